@@ -1,0 +1,53 @@
+"""Creates and resets the development and test databases."""
+
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+from sqlalchemy import insert, make_url, select, text
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from scrapline.database import SessionFactory, create_engine
+from scrapline.migrations import upgrade_database
+from scrapline.models import Base, FollowUpRule, Locality
+
+
+@asynccontextmanager
+async def connect_to_maintenance_database(database_url: str) -> AsyncIterator[AsyncConnection]:
+    maintenance_url = make_url(database_url).set(database="postgres")
+    engine = create_engine(maintenance_url.render_as_string(hide_password=False))
+    try:
+        async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
+            yield connection
+    finally:
+        await engine.dispose()
+
+
+async def prepare_database(database_url: str, *, drop_existing: bool = False) -> None:
+    """Create the database unless it exists, then migrate it."""
+    database_name = str(make_url(database_url).database)
+    async with connect_to_maintenance_database(database_url) as connection:
+        quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+        if drop_existing:
+            await connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+        exists_query = text("SELECT true FROM pg_database WHERE datname = :name")
+        if not await connection.scalar(exists_query, {"name": database_name}):
+            await connection.execute(
+                text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
+            )
+    # Alembic starts its own event loop.
+    await asyncio.to_thread(upgrade_database, database_url)
+
+
+async def create_data_resetter(session_factory: SessionFactory) -> Callable[[], Awaitable[None]]:
+    """Return a function that restores the state of the newly migrated database behind `session_factory`."""
+    async with session_factory() as session:
+        default_rules = [row._asdict() for row in await session.execute(select(FollowUpRule.__table__))]
+    table_names = ", ".join(name for name in Base.metadata.tables if name != Locality.__tablename__)
+
+    async def reset_data() -> None:
+        async with session_factory.begin() as session:
+            await session.execute(text(f"TRUNCATE {table_names}"))
+            await session.execute(insert(FollowUpRule), default_rules)
+
+    return reset_data

@@ -1,0 +1,56 @@
+"""The server for end-to-end tests: its own database, an adjustable clock, and routes that control both."""
+
+import asyncio
+import os
+from datetime import datetime
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import Annotated
+
+import uvicorn
+from fastapi import APIRouter, Body
+
+from dev.accounts import create_accounts
+from dev.clock import AdjustableClock
+from dev.database import create_data_resetter, prepare_database
+from dev.main import create_preview_app
+from dev.seed import seed_demo_data
+from dev.settings import build_dev_settings
+from scrapline.clock import SystemClock
+from scrapline.dependencies import AppContext
+
+
+async def create_control_router(context: AppContext, clock: AdjustableClock) -> APIRouter:
+    router = APIRouter(prefix="/e2e")
+    reset_data = await create_data_resetter(context.session_factory)
+
+    @router.post("/reset", status_code=204)
+    async def reset_database(demo: bool = False) -> None:
+        await reset_data()
+        async with context.session_factory.begin() as session:
+            if demo:
+                await seed_demo_data(session, settings=context.settings, now=clock.now())
+            else:
+                await create_accounts(session)
+
+    @router.put("/time", status_code=204)
+    async def set_time(time: Annotated[datetime, Body(embed=True)]) -> None:
+        clock.current_time = time
+
+    return router
+
+
+async def main() -> None:
+    with TemporaryDirectory() as media_directory:
+        settings = build_dev_settings("_e2e").model_copy(update={"media_directory": Path(media_directory)})
+        await prepare_database(settings.database_url, drop_existing=True)
+        clock = AdjustableClock(SystemClock().now())
+        app = create_preview_app(settings, clock)
+        app.include_router(await create_control_router(app.state.context, clock))
+        await uvicorn.Server(
+            uvicorn.Config(app, port=int(os.environ["API_PORT"]), log_level="warning")
+        ).serve()
+
+
+if __name__ == "__main__":
+    asyncio.run(main())

@@ -1,0 +1,24 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.settings import build_dev_settings
+from scrapline.clock import Clock, SystemClock
+from scrapline.config import Settings
+from scrapline.main import create_app
+
+
+def create_preview_app(settings: Settings, clock: Clock) -> FastAPI:
+    """Create the application with the CORS headers that the browser preview needs and phones do not."""
+    app = create_app(settings, clock)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app
+
+
+def create_dev_app() -> FastAPI:
+    """Entry point for `uvicorn --factory`."""
+    return create_preview_app(build_dev_settings(), SystemClock())

@@ -1,0 +1,33 @@
+"""Access rules that several features share. A feature's own rules are in its `access.py`."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from scrapline.errors import ErrorCode, ForbiddenError
+from scrapline.models import Role, User
+
+MANAGEMENT_ROLES = (Role.MANAGER, Role.ADMIN)
+SALES_ROLES = (Role.TELECALLER, *MANAGEMENT_ROLES)
+
+EDIT_WINDOW = timedelta(hours=24)
+
+
+def require_role(user: User, allowed_roles: Collection[Role]) -> None:
+    if user.role not in allowed_roles:
+        message = f"role={user.role} is not in allowed_roles=[{', '.join(allowed_roles)}]"
+        raise ForbiddenError(ErrorCode.FORBIDDEN, message)
+
+
+def can_edit(user: User, *, owner_id: UUID, created_at: datetime, now: datetime) -> bool:
+    """Owners edit and delete within `EDIT_WINDOW`; managers and admins at any time."""
+    return user.role in MANAGEMENT_ROLES or (user.id == owner_id and now - created_at <= EDIT_WINDOW)
+
+
+def require_edit_access(user: User, *, owner_id: UUID, created_at: datetime, now: datetime) -> None:
+    if can_edit(user, owner_id=owner_id, created_at=created_at, now=now):
+        return
+    if user.id != owner_id:
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"user id={user.id} is not owner_id={owner_id}")
+    message = f"created_at={created_at.isoformat()} is older than EDIT_WINDOW={EDIT_WINDOW}"
+    raise ForbiddenError(ErrorCode.EDIT_WINDOW_EXPIRED, message)

@@ -1,0 +1,96 @@
+import secrets
+from datetime import datetime, timedelta
+from uuid import uuid4
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from scrapline.auth.passwords import verify_password
+from scrapline.auth.schemas import AuthTokens, Credentials
+from scrapline.auth.tokens import create_access_token, hash_token, read_device_session_id
+from scrapline.config import Settings
+from scrapline.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from scrapline.models import DeviceSession, User
+
+DEVICE_SESSION_IDLE_TIMEOUT = timedelta(days=60)
+
+
+async def authenticate_credentials(session: AsyncSession, credentials: Credentials) -> User:
+    user = await session.scalar(select(User).where(User.email == credentials.email))
+    is_password_correct = await verify_password(credentials.password, user.password_hash if user else None)
+    if user is None or not is_password_correct:
+        raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+    if not user.active:
+        raise ForbiddenError(ErrorCode.INACTIVE, f"user id={user.id} has active=false")
+    return user
+
+
+async def authenticate_access_token(
+    session: AsyncSession, access_token: str, *, settings: Settings, now: datetime
+) -> User:
+    device_session_id = read_device_session_id(access_token, settings=settings, now=now)
+    user = await session.scalar(
+        select(User)
+        .join(DeviceSession)
+        .where(DeviceSession.id == device_session_id, User.active)
+        .options(joinedload(User.department))
+    )
+    if user is None:
+        message = f"device session id={device_session_id} is revoked, or its user is inactive"
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, message)
+    return user
+
+
+async def create_device_session(
+    session: AsyncSession, *, user: User, device_id: str, settings: Settings, now: datetime
+) -> AuthTokens:
+    """Replace the user's previous session on `device_id`, which revokes that session's tokens."""
+    device_session_id = uuid4()
+    refresh_token = secrets.token_urlsafe(32)
+    new_values = {
+        "id": device_session_id,
+        "refresh_token_hash": hash_token(refresh_token),
+        "expires_at": now + DEVICE_SESSION_IDLE_TIMEOUT,
+    }
+    await session.execute(
+        insert(DeviceSession)
+        .values(user_id=user.id, device_id=device_id, **new_values)
+        .on_conflict_do_update(index_elements=["user_id", "device_id"], set_=new_values)
+    )
+    access_token = create_access_token(
+        user=user, device_session_id=device_session_id, settings=settings, now=now
+    )
+    return AuthTokens(access_token=access_token, refresh_token=refresh_token)
+
+
+async def refresh_device_session(
+    session: AsyncSession, refresh_token: str, *, settings: Settings, now: datetime
+) -> AuthTokens:
+    """Issue an access token. The refresh token is not rotated, so a lost response signs nobody out."""
+    device_session = await session.scalar(
+        select(DeviceSession)
+        .join(DeviceSession.user)
+        .where(
+            DeviceSession.refresh_token_hash == hash_token(refresh_token),
+            DeviceSession.expires_at > now,
+            User.active,
+        )
+        .options(contains_eager(DeviceSession.user))
+        .with_for_update(of=DeviceSession)
+    )
+    if device_session is None:
+        message = "refreshToken is unknown, revoked or expired, or its user is inactive"
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, message)
+    device_session.expires_at = now + DEVICE_SESSION_IDLE_TIMEOUT
+    access_token = create_access_token(
+        user=device_session.user, device_session_id=device_session.id, settings=settings, now=now
+    )
+    return AuthTokens(access_token=access_token, refresh_token=refresh_token)
+
+
+async def revoke_device_session(session: AsyncSession, refresh_token: str) -> None:
+    await session.execute(
+        delete(DeviceSession).where(DeviceSession.refresh_token_hash == hash_token(refresh_token))
+    )

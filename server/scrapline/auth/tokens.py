@@ -1,0 +1,42 @@
+import hashlib
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+
+from scrapline.config import Settings
+from scrapline.errors import ErrorCode, UnauthorizedError
+from scrapline.models import User
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+SIGNING_ALGORITHM = "HS256"
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def create_access_token(*, user: User, device_session_id: UUID, settings: Settings, now: datetime) -> str:
+    claims = {
+        "sub": str(user.id),
+        "sid": str(device_session_id),
+        "role": user.role,
+        "exp": now + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def read_device_session_id(access_token: str, *, settings: Settings, now: datetime) -> UUID:
+    try:
+        # PyJWT compares `exp` with the system clock, so expiry is checked below against `now`.
+        claims = jwt.decode(
+            access_token,
+            settings.secret_key.get_secret_value(),
+            algorithms=[SIGNING_ALGORITHM],
+            options={"verify_exp": False, "require": ["exp", "sid"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, f"access token is invalid: {error}") from error
+    if claims["exp"] <= now.timestamp():
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, f"access token expired at exp={claims['exp']}")
+    return UUID(claims["sid"])

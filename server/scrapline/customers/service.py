@@ -1,0 +1,65 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.customers.phones import require_phone
+from scrapline.customers.schemas import CustomerDetail, CustomerPage, CustomerUpdate
+from scrapline.database import violates_constraint
+from scrapline.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.models import Customer, Lead
+from scrapline.pagination import PageQuery, fetch_page
+
+
+async def get_or_create_customer_id(
+    session: AsyncSession, *, phone: str, name: str, address: str, now: datetime
+) -> UUID:
+    """`name` and `address` are stored only for a new customer."""
+    result = await session.execute(
+        insert(Customer)
+        .values(phone=phone, name=name, address=address, created_at=now)
+        # DO NOTHING would return no row for an existing customer.
+        .on_conflict_do_update(index_elements=["phone"], set_={"name": Customer.name})
+        .returning(Customer.id)
+    )
+    return result.scalar_one()
+
+
+async def delete_customer_without_leads(session: AsyncSession, customer_id: UUID) -> None:
+    # The lock waits for a concurrent lead creation, so that the DELETE sees that lead.
+    await session.execute(select(Customer.id).where(Customer.id == customer_id).with_for_update())
+    has_leads = exists().where(Lead.phone == Customer.phone)
+    await session.execute(delete(Customer).where(Customer.id == customer_id, ~has_leads))
+
+
+async def list_customers(session: AsyncSession, page_query: PageQuery) -> CustomerPage:
+    customers, next_cursor = await fetch_page(
+        session, select(Customer), sort_column=Customer.created_at, page_query=page_query
+    )
+    items = [CustomerDetail.model_validate(customer) for customer in customers]
+    return CustomerPage(items=items, next_cursor=next_cursor)
+
+
+async def get_customer(session: AsyncSession, customer_id: UUID) -> Customer:
+    customer = await session.get(Customer, customer_id)
+    if customer is None:
+        raise NotFoundError("customer", customer_id)
+    return customer
+
+
+async def update_customer(
+    session: AsyncSession, *, customer_id: UUID, customer_update: CustomerUpdate, phone_region: str
+) -> None:
+    customer = await get_customer(session, customer_id)
+    customer.name = customer_update.name
+    customer.address = customer_update.address
+    customer.phone = require_phone(customer_update.phone, phone_region)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if violates_constraint(error, "uq_customers_phone"):
+            raise ConflictError(ErrorCode.PHONE_IN_USE, "phone belongs to another customer") from error
+        raise

@@ -1,0 +1,45 @@
+"""Request dependencies. They are `async` because FastAPI runs synchronous dependencies in a thread pool."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.clock import Clock
+from scrapline.config import Settings
+from scrapline.database import SessionFactory
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    clock: Clock
+    session_factory: SessionFactory
+
+
+def get_app_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    return get_app_context(connection).settings
+
+
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    return get_app_context(connection).clock.now()
+
+
+async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with get_app_context(connection).session_factory.begin() as session:
+        yield session
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+CurrentTime = Annotated[datetime, Depends(get_current_time)]
+# scope="function" commits before the response is sent, so a failed commit is never reported as a success.
+DatabaseSession = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]

@@ -1,0 +1,43 @@
+"""Converts every exception to an `ErrorResponse`."""
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from scrapline.errors import ApiError, ErrorCode, ErrorResponse
+
+ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
+
+
+def build_json_response(status_code: int, error: ErrorResponse) -> JSONResponse:
+    return JSONResponse(error.model_dump(mode="json", exclude_none=True), status_code)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_json_response(error.status_code, error.response)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+        # loc[0] is the request part ("body", "query"); the remainder is the field path.
+        messages = {".".join(map(str, issue["loc"][1:])): issue["msg"] for issue in error.errors()}
+        response = ErrorResponse(
+            code=ErrorCode.VALIDATION_FAILED,
+            message="; ".join(f"{field or 'request'}: {message}" for field, message in messages.items()),
+            invalid_fields=[field for field in messages if field],
+        )
+        return build_json_response(422, response)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
+        response = build_json_response(error.status_code, ErrorResponse(code=code, message=error.detail))
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, error: Exception) -> JSONResponse:
+        message = f"unhandled {type(error).__name__}; the server log has the traceback"
+        return build_json_response(500, ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message=message))

@@ -1,0 +1,90 @@
+"""The exception hierarchy. `message` is for developers; the app translates `code` for its users."""
+
+from enum import StrEnum, auto
+from typing import ClassVar
+
+from scrapline.models import Stage
+from scrapline.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    # Any route
+    FORBIDDEN = auto()
+    ID_CONFLICT = auto()
+    INTERNAL_ERROR = auto()
+    NOT_FOUND = auto()
+    REQUEST_TOO_LARGE = auto()
+    UNAUTHORIZED = auto()
+    VALIDATION_FAILED = auto()
+
+    # Accounts
+    INACTIVE = auto()
+    INVALID_CREDENTIALS = auto()
+    USER_UNAVAILABLE = auto()
+
+    # Leads
+    CALLBACK_IN_PAST = auto()
+    EDIT_WINDOW_EXPIRED = auto()
+    INVALID_PHONE = auto()
+    LEAD_CONVERTED = auto()
+    LEAD_LOST = auto()
+    PHONE_IN_USE = auto()
+    REGISTRATION_REQUIRED = auto()
+
+    # Pickups
+    PICKUP_ALREADY_BOOKED = auto()
+    PICKUP_FINISHED = auto()
+    SLOT_IN_PAST = auto()
+
+    # Vehicles
+    CERTIFICATE_IN_USE = auto()
+    INVALID_MEDIA_REFERENCE = auto()
+    REQUIREMENTS_NOT_MET = auto()
+    STAGE_CONFLICT = auto()
+
+    # Media
+    MEDIA_TOO_LARGE = auto()
+    UNSUPPORTED_MEDIA = auto()
+    VIDEO_TOO_LONG = auto()
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    message: str
+    invalid_fields: list[str] | None = None
+    unmet_requirements: list[str] | None = None
+    current_stage: Stage | None = None
+    moved_by_name: str | None = None
+
+
+class ApiError(Exception):
+    status_code: ClassVar[int]
+
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.response = ErrorResponse(code=code, message=message)
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+
+
+class NotFoundError(ApiError):
+    """Also raised for a row that the user may not see, so that its existence is not disclosed."""
+
+    status_code = 404
+
+    def __init__(self, resource_name: str, resource_id: object) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{resource_name} id={resource_id} not found")
+
+
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class InvalidInputError(ApiError):
+    status_code = 422

@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from scrapline.models import Outcome
+from scrapline.schemas import ApiModel
+
+
+class FollowUpRuleDetail(ApiModel):
+    id: UUID
+    on_outcome: Outcome | None = Field(description="null for a new lead's first follow-up.")
+    delay_hours: int
+    active: bool

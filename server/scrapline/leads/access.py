@@ -1,0 +1,21 @@
+from sqlalchemy import ColumnElement, exists, or_, true
+
+from scrapline.auth.access import SALES_ROLES
+from scrapline.models import Lead, Pickup, User, Vehicle
+
+
+def can_open_lead(user: User, lead: Lead) -> bool:
+    return user.role in SALES_ROLES or lead.owner_id == user.id
+
+
+def build_visible_lead_filter(user: User) -> ColumnElement[bool]:
+    """SQL form of `can_open_lead`."""
+    return true() if user.role in SALES_ROLES else Lead.owner_id == user.id
+
+
+def build_loggable_lead_filter(user: User) -> ColumnElement[bool]:
+    """An agent also logs interactions onto the lead of their pickup, without being able to open it."""
+    has_pickup = exists().where(
+        Vehicle.lead_id == Lead.id, Pickup.vehicle_id == Vehicle.id, Pickup.agent_id == user.id
+    )
+    return or_(build_visible_lead_filter(user), has_pickup)

@@ -1,0 +1,44 @@
+from typing import Literal
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from scrapline.config import Settings
+from scrapline.customers.phones import parse_phone
+from scrapline.leads.access import can_open_lead
+from scrapline.leads.schemas import DuplicateMatch, DuplicateQuery, LeadSummary
+from scrapline.leads.search import build_registration_key
+from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, User, Vehicle
+
+
+async def find_duplicates(
+    session: AsyncSession, query: DuplicateQuery, *, user: User, settings: Settings
+) -> list[DuplicateMatch]:
+    """Return the newest match per field. Incomplete input matches nothing, since the user is typing."""
+    filters: dict[Literal["phone", "registrationNumber"], ColumnElement[bool]] = {}
+    if phone := parse_phone(query.phone, settings.phone_region):
+        filters["phone"] = and_(Lead.phone == phone, Lead.status.in_(OPEN_LEAD_STATUSES))
+    if registration_key := build_registration_key(query.registration_number):
+        filters["registrationNumber"] = and_(
+            Lead.registration_key == registration_key, Lead.status != LeadStatus.LOST
+        )
+
+    newest_lead = (
+        select(Lead, Vehicle.id)
+        .outerjoin(Vehicle)
+        .where(Lead.id != query.exclude_lead_id)
+        .options(joinedload(Lead.owner))
+        .order_by(Lead.created_at.desc())
+        .limit(1)
+    )
+    return [
+        DuplicateMatch(
+            matched_field=matched_field,
+            owner_name=lead.owner.name,
+            lead=LeadSummary.model_validate(lead) if can_open_lead(user, lead) else None,
+            vehicle_id=vehicle_id,
+        )
+        for matched_field, field_filter in filters.items()
+        for lead, vehicle_id in await session.execute(newest_lead.where(field_filter))
+    ]

@@ -1,0 +1,44 @@
+from datetime import datetime
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from scrapline.idempotency import QueueableWrite
+from scrapline.models import InteractionType, Outcome
+from scrapline.schemas import ApiModel, Note, RequestModel, Timestamp
+from scrapline.users.schemas import UserReference
+
+
+class InteractionFields(RequestModel):
+    type: InteractionType
+    outcome: Outcome | None = None
+    note: Note = ""
+    callback_at: Timestamp | None = Field(default=None, description="Overrides the callback rule's delay.")
+
+    @model_validator(mode="after")
+    def validate_combination(self) -> Self:
+        is_note = self.type == InteractionType.NOTE
+        if is_note and (self.outcome or not self.note):
+            raise ValueError("type=note requires note and takes no outcome")
+        if not is_note and not self.outcome:
+            raise ValueError(f"type={self.type} requires outcome")
+        if self.callback_at and self.outcome != Outcome.CALLBACK:
+            raise ValueError("callbackAt requires outcome=callback")
+        return self
+
+
+class InteractionCreate(InteractionFields, QueueableWrite):
+    pass
+
+
+class InteractionDetail(ApiModel):
+    id: UUID
+    lead_id: UUID
+    user: UserReference
+    type: InteractionType
+    outcome: Outcome | None
+    note: str
+    callback_at: datetime | None
+    occurred_at: datetime
+    can_edit: bool

@@ -1,0 +1,113 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.auth.access import require_edit_access
+from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
+from scrapline.follow_ups.service import (
+    build_follow_up_task_filter,
+    calculate_first_follow_up,
+    calculate_next_follow_up,
+)
+from scrapline.idempotency import claim_write_id
+from scrapline.leads.access import build_loggable_lead_filter
+from scrapline.leads.interaction_schemas import InteractionCreate, InteractionFields
+from scrapline.leads.service import get_lead_for_update
+from scrapline.models import Interaction, Lead, LeadStatus, Outcome, User
+from scrapline.tasks.automatic_tasks import complete_tasks
+
+CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
+
+
+def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: InteractionFields) -> None:
+    if fields.callback_at and fields.callback_at <= interaction.occurred_at:
+        message = f"callbackAt={fields.callback_at} is not after occurredAt={interaction.occurred_at}"
+        raise InvalidInputError(ErrorCode.CALLBACK_IN_PAST, message)
+    interaction.type = fields.type
+    interaction.outcome = fields.outcome
+    interaction.note = fields.note
+    interaction.callback_at = fields.callback_at
+    if lead.status == LeadStatus.NEW and fields.outcome in CONTACT_OUTCOMES:
+        lead.status = LeadStatus.CONTACTED
+
+
+async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -> Interaction | None:
+    result = await session.scalars(
+        select(Interaction)
+        .where(Interaction.lead_id == lead_id, Interaction.outcome.is_not(None))
+        .order_by(Interaction.occurred_at.desc())
+        .limit(1)
+    )
+    return result.first()
+
+
+async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_interaction: Interaction) -> None:
+    """Recalculate the follow-up after an edit or deletion, unless a newer outcome has set it."""
+    if not lead.is_open:
+        return
+    newest = await get_newest_outcome_interaction(session, lead.id)
+    if newest is None:
+        lead.next_follow_up_at = await calculate_first_follow_up(session, lead.created_at)
+    elif newest.occurred_at <= changed_interaction.occurred_at:
+        lead.next_follow_up_at = await calculate_next_follow_up(session, newest)
+
+
+async def log_interaction(
+    session: AsyncSession, *, lead_id: UUID, interaction_create: InteractionCreate, user: User, now: datetime
+) -> None:
+    if not await claim_write_id(session, interaction_create, target_id=lead_id, user=user):
+        return
+    lead = await get_lead_for_update(session, lead_id, build_loggable_lead_filter(user))
+    occurred_at = max(interaction_create.get_occurred_at(now), lead.created_at)
+    newest = await get_newest_outcome_interaction(session, lead.id)
+    is_newest = newest is None or newest.occurred_at <= occurred_at
+
+    interaction = Interaction(
+        id=interaction_create.id, lead_id=lead.id, user=user, occurred_at=occurred_at, received_at=now
+    )
+    apply_interaction_fields(interaction, lead, interaction_create)
+    if interaction.outcome and is_newest and lead.is_open:
+        await complete_tasks(session, build_follow_up_task_filter(lead.id), occurred_at)
+        lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
+    lead.updated_at = now
+    session.add(interaction)
+
+
+async def get_interaction_for_edit(
+    session: AsyncSession, interaction_id: UUID, *, user: User, now: datetime
+) -> tuple[Interaction, Lead]:
+    result = await session.execute(
+        select(Interaction, Lead)
+        .join(Lead)
+        .where(Interaction.id == interaction_id, build_loggable_lead_filter(user))
+        .with_for_update(of=(Lead, Interaction))
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError("interaction", interaction_id)
+    interaction, lead = row
+    require_edit_access(user, owner_id=interaction.user_id, created_at=interaction.occurred_at, now=now)
+    return interaction, lead
+
+
+async def update_interaction(
+    session: AsyncSession, *, interaction_id: UUID, fields: InteractionFields, user: User, now: datetime
+) -> None:
+    interaction, lead = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
+    affects_follow_up = (interaction.outcome, interaction.callback_at) != (fields.outcome, fields.callback_at)
+    apply_interaction_fields(interaction, lead, fields)
+    lead.updated_at = now
+    if affects_follow_up:
+        await reschedule_follow_up(session, lead, interaction)
+
+
+async def delete_interaction(
+    session: AsyncSession, *, interaction_id: UUID, user: User, now: datetime
+) -> None:
+    interaction, lead = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
+    await session.delete(interaction)
+    lead.updated_at = now
+    if interaction.outcome:
+        await reschedule_follow_up(session, lead, interaction)

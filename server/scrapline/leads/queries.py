@@ -1,0 +1,90 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, can_edit
+from scrapline.config import Settings
+from scrapline.customers.phones import format_phone
+from scrapline.errors import NotFoundError
+from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.interaction_schemas import InteractionDetail
+from scrapline.leads.schemas import LeadDetail, LeadListQuery, LeadPage, LeadSummary
+from scrapline.leads.search import build_name_or_registration_filter, build_phone_filter
+from scrapline.models import Interaction, Lead, LeadStatus, LeadStatusChange, User, Vehicle
+from scrapline.pagination import fetch_page
+
+MAX_OTHER_LEADS = 20
+
+
+async def list_leads(session: AsyncSession, query: LeadListQuery, user: User) -> LeadPage:
+    statement = select(Lead).where(build_visible_lead_filter(user))
+    if query.search:
+        statement = statement.where(
+            or_(build_name_or_registration_filter(query.search), build_phone_filter(query.search))
+        )
+    if query.status:
+        statement = statement.where(Lead.status == query.status)
+    if query.source:
+        statement = statement.where(Lead.source == query.source)
+    if query.owner_id:
+        statement = statement.where(Lead.owner_id == query.owner_id)
+    leads, next_cursor = await fetch_page(session, statement, sort_column=Lead.created_at, page_query=query)
+    return LeadPage(items=[LeadSummary.model_validate(lead) for lead in leads], next_cursor=next_cursor)
+
+
+def build_interaction_detail(interaction: Interaction, user: User, now: datetime) -> InteractionDetail:
+    is_editable = can_edit(user, owner_id=interaction.user_id, created_at=interaction.occurred_at, now=now)
+    return InteractionDetail.from_entity(interaction, can_edit=is_editable)
+
+
+async def get_interaction_detail(
+    session: AsyncSession, interaction_id: UUID, *, user: User, now: datetime
+) -> InteractionDetail:
+    interaction = await session.scalar(
+        select(Interaction).where(Interaction.id == interaction_id).options(joinedload(Interaction.user))
+    )
+    if interaction is None:
+        raise NotFoundError("interaction", interaction_id)
+    return build_interaction_detail(interaction, user, now)
+
+
+async def get_lead_detail(
+    session: AsyncSession, lead_id: UUID, *, user: User, settings: Settings, now: datetime
+) -> LeadDetail:
+    result = await session.execute(
+        select(Lead, Vehicle.id)
+        .outerjoin(Vehicle)
+        .where(Lead.id == lead_id, build_visible_lead_filter(user))
+        .options(
+            joinedload(Lead.owner),
+            joinedload(Lead.interactions).joinedload(Interaction.user),
+            joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
+        )
+    )
+    row = result.unique().one_or_none()
+    if row is None:
+        raise NotFoundError("lead", lead_id)
+    lead, vehicle_id = row
+
+    other_leads = await session.scalars(
+        select(Lead)
+        .where(Lead.phone == lead.phone, Lead.id != lead.id, build_visible_lead_filter(user))
+        .order_by(Lead.created_at.desc())
+        .limit(MAX_OTHER_LEADS)
+    )
+    is_editable = can_edit(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
+    return LeadDetail.from_entity(
+        lead,
+        formatted_phone=format_phone(lead.phone, settings.phone_region),
+        vehicle_id=vehicle_id,
+        interactions=[build_interaction_detail(interaction, user, now) for interaction in lead.interactions],
+        other_leads=other_leads.all(),
+        can_edit=is_editable,
+        can_delete=is_editable and vehicle_id is None,
+        can_change_status=lead.status != LeadStatus.CONVERTED,
+        can_change_owner=user.role in MANAGEMENT_ROLES,
+        can_convert=lead.is_open and user.role in SALES_ROLES,
+    )

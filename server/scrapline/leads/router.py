@@ -1,0 +1,139 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from scrapline.auth.dependencies import CurrentUser
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.leads import duplicates, interactions, queries, service, status
+from scrapline.leads.interaction_schemas import InteractionCreate, InteractionDetail, InteractionFields
+from scrapline.leads.schemas import (
+    DuplicateMatch,
+    DuplicateQuery,
+    LeadCreate,
+    LeadDetail,
+    LeadFields,
+    LeadListQuery,
+    LeadOwnerUpdate,
+    LeadPage,
+    LeadStatusUpdate,
+)
+
+router = APIRouter(tags=["leads"])
+
+
+@router.get("/leads")
+async def list_leads(
+    query: Annotated[LeadListQuery, Query()], session: DatabaseSession, user: CurrentUser
+) -> LeadPage:
+    return await queries.list_leads(session, query, user)
+
+
+@router.get("/leads/duplicates")
+async def find_duplicate_leads(
+    query: Annotated[DuplicateQuery, Query()],
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+) -> list[DuplicateMatch]:
+    return await duplicates.find_duplicates(session, query, user=user, settings=settings)
+
+
+@router.post("/leads", status_code=201)
+async def create_lead(
+    lead_create: LeadCreate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> LeadDetail:
+    await service.create_lead(session, lead_create, user=user, settings=settings, now=now)
+    return await queries.get_lead_detail(session, lead_create.id, user=user, settings=settings, now=now)
+
+
+@router.get("/leads/{lead_id}")
+async def get_lead(
+    lead_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
+) -> LeadDetail:
+    return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
+
+
+@router.put("/leads/{lead_id}")
+async def update_lead(
+    lead_id: UUID,
+    fields: LeadFields,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> LeadDetail:
+    await service.update_lead(session, lead_id=lead_id, fields=fields, user=user, settings=settings, now=now)
+    return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
+
+
+@router.delete("/leads/{lead_id}", status_code=204)
+async def delete_lead(lead_id: UUID, session: DatabaseSession, user: CurrentUser, now: CurrentTime) -> None:
+    await service.delete_lead(session, lead_id=lead_id, user=user, now=now)
+
+
+@router.post("/leads/{lead_id}/status")
+async def change_lead_status(
+    lead_id: UUID,
+    status_update: LeadStatusUpdate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> LeadDetail:
+    await status.change_lead_status(session, lead_id=lead_id, status_update=status_update, user=user, now=now)
+    return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
+
+
+@router.put("/leads/{lead_id}/owner")
+async def change_lead_owner(
+    lead_id: UUID,
+    owner_update: LeadOwnerUpdate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> LeadDetail:
+    await service.change_lead_owner(
+        session, lead_id=lead_id, owner_id=owner_update.owner_id, user=user, now=now
+    )
+    return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
+
+
+@router.post("/leads/{lead_id}/interactions", status_code=201)
+async def log_interaction(
+    lead_id: UUID,
+    interaction_create: InteractionCreate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    now: CurrentTime,
+) -> InteractionDetail:
+    await interactions.log_interaction(
+        session, lead_id=lead_id, interaction_create=interaction_create, user=user, now=now
+    )
+    return await queries.get_interaction_detail(session, interaction_create.id, user=user, now=now)
+
+
+@router.put("/interactions/{interaction_id}")
+async def update_interaction(
+    interaction_id: UUID,
+    fields: InteractionFields,
+    session: DatabaseSession,
+    user: CurrentUser,
+    now: CurrentTime,
+) -> InteractionDetail:
+    await interactions.update_interaction(
+        session, interaction_id=interaction_id, fields=fields, user=user, now=now
+    )
+    return await queries.get_interaction_detail(session, interaction_id, user=user, now=now)
+
+
+@router.delete("/interactions/{interaction_id}", status_code=204)
+async def delete_interaction(
+    interaction_id: UUID, session: DatabaseSession, user: CurrentUser, now: CurrentTime
+) -> None:
+    await interactions.delete_interaction(session, interaction_id=interaction_id, user=user, now=now)

@@ -1,0 +1,119 @@
+from datetime import datetime
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from scrapline.customers.schemas import Address, CustomerName, PhoneInput
+from scrapline.idempotency import QueueableWrite
+from scrapline.leads.interaction_schemas import InteractionDetail
+from scrapline.models import Fuel, LeadSource, LeadStatus
+from scrapline.pagination import Page, PageQuery
+from scrapline.schemas import ApiModel, Note, Reason, RequestModel, SearchTerm
+from scrapline.users.schemas import UserReference
+
+RegistrationNumber = Annotated[str, Field(max_length=20)]
+
+
+class LeadFields(RequestModel):
+    customer_name: CustomerName
+    phone: PhoneInput
+    source: LeadSource
+    registration_number: RegistrationNumber = ""
+    make: str = Field(default="", max_length=50)
+    model: str = Field(default="", max_length=50)
+    year: int | None = Field(default=None, ge=1900, le=2100)
+    fuel: Fuel | None = None
+    address: Address = ""
+    notes: Note = ""
+
+
+class LeadCreate(LeadFields, QueueableWrite):
+    pass
+
+
+class LeadStatusUpdate(QueueableWrite):
+    status: Literal[LeadStatus.NEW, LeadStatus.CONTACTED, LeadStatus.INTERESTED, LeadStatus.LOST]
+    lost_reason: Reason | None = None
+
+    @model_validator(mode="after")
+    def validate_lost_reason(self) -> Self:
+        if (self.status == LeadStatus.LOST) != (self.lost_reason is not None):
+            raise ValueError("lostReason is required if and only if status=lost")
+        return self
+
+
+class LeadOwnerUpdate(RequestModel):
+    owner_id: UUID
+
+
+class LeadListQuery(PageQuery):
+    search: SearchTerm = ""
+    status: LeadStatus | None = None
+    source: LeadSource | None = None
+    owner_id: UUID | None = None
+
+
+class DuplicateQuery(RequestModel):
+    phone: SearchTerm = ""
+    registration_number: SearchTerm = ""
+    exclude_lead_id: UUID | None = None
+
+
+class LeadSubject(ApiModel):
+    """The customer and vehicle that a lead is about. It holds no contact details."""
+
+    customer_name: str
+    registration_number: str | None
+    make: str
+    model: str
+    year: int | None
+    fuel: Fuel | None
+
+
+class LeadSummary(LeadSubject):
+    id: UUID
+    source: LeadSource
+    status: LeadStatus
+    next_follow_up_at: datetime | None
+    resolved_at: datetime | None
+    created_at: datetime
+
+
+class LeadPage(Page[LeadSummary]):
+    pass
+
+
+class LeadStatusChangeDetail(ApiModel):
+    id: UUID
+    user: UserReference
+    status: LeadStatus
+    lost_reason: str | None
+    occurred_at: datetime
+
+
+class LeadDetail(LeadSummary):
+    customer_id: UUID
+    phone: str
+    formatted_phone: str
+    address: str
+    notes: str
+    owner: UserReference
+    lost_reason: str | None
+    updated_at: datetime
+    vehicle_id: UUID | None
+    interactions: list[InteractionDetail]
+    status_changes: list[LeadStatusChangeDetail]
+    other_leads: list[LeadSummary]
+    can_edit: bool
+    can_delete: bool
+    can_change_status: bool
+    can_change_owner: bool
+    can_convert: bool
+
+
+class DuplicateMatch(ApiModel):
+    matched_field: Literal["phone", "registrationNumber"]
+    owner_name: str
+    lead: LeadSummary | None = Field(description="null when the user may not open the lead.")
+    vehicle_id: UUID | None

@@ -1,0 +1,45 @@
+"""Search and comparison keys of a lead, and the SQL filters that use them."""
+
+import re
+
+from sqlalchemy import ColumnElement, false, or_
+
+from scrapline.models import Lead
+from scrapline.text import compact_identifier, normalize_text
+
+LEADING_ZEROS = re.compile(r"(?<=[a-z])0+(?=\d)")
+# Characters typed between the groups of a phone or registration, including Unicode dashes.
+SEPARATORS = re.compile(r"[\s()./+\-\u2010-\u2015]")
+QUOTED_DIGIT_COUNT = 4
+
+
+def build_registration_key(registration_number: str | None) -> str | None:
+    """Return the same key for "DL 1C AA 1111" and "dl-01-caa-1111", and None for an empty value."""
+    return LEADING_ZEROS.sub("", compact_identifier(registration_number or "")) or None
+
+
+def build_search_text(customer_name: str, registration_number: str | None) -> str:
+    # A normalized search term has no newline, so it cannot match across two parts.
+    parts = [
+        normalize_text(customer_name),
+        compact_identifier(registration_number or ""),
+        build_registration_key(registration_number) or "",
+    ]
+    return "\n".join(dict.fromkeys(parts))
+
+
+def build_name_or_registration_filter(search: str) -> ColumnElement[bool]:
+    term = normalize_text(search)
+    compact_term = SEPARATORS.sub("", term)
+    variants = {term, compact_term, LEADING_ZEROS.sub("", compact_term)} - {""}
+    return or_(false(), *(Lead.search_text.contains(variant, autoescape=True) for variant in variants))
+
+
+def build_phone_filter(search: str) -> ColumnElement[bool]:
+    digits = SEPARATORS.sub("", normalize_text(search))
+    if not digits.isdecimal():
+        return false()
+    # E.164 has no trunk prefix. In a short term, a leading zero is one of the quoted last digits.
+    if len(digits) > QUOTED_DIGIT_COUNT:
+        digits = digits.removeprefix("00").removeprefix("0")
+    return Lead.phone.contains(digits)

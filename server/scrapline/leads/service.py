@@ -1,0 +1,117 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.auth.access import MANAGEMENT_ROLES, require_edit_access, require_role
+from scrapline.config import Settings
+from scrapline.customers.phones import require_phone
+from scrapline.customers.service import delete_customer_without_leads, get_or_create_customer_id
+from scrapline.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
+from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
+from scrapline.idempotency import claim_write_id
+from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.schemas import LeadCreate, LeadFields
+from scrapline.leads.search import build_registration_key, build_search_text
+from scrapline.models import Lead, LeadStatus, User
+from scrapline.tasks.automatic_tasks import cancel_tasks, reassign_tasks
+from scrapline.users.service import get_assignable_user
+
+
+async def get_lead_for_update(
+    session: AsyncSession, lead_id: UUID, access_filter: ColumnElement[bool]
+) -> Lead:
+    lead = await session.scalar(select(Lead).where(Lead.id == lead_id, access_filter).with_for_update())
+    if lead is None:
+        raise NotFoundError("lead", lead_id)
+    return lead
+
+
+def require_unconverted_lead(lead: Lead) -> None:
+    if lead.status == LeadStatus.CONVERTED:
+        raise ConflictError(ErrorCode.LEAD_CONVERTED, f"lead id={lead.id} has status=converted")
+
+
+def require_registration(registration_number: str | None) -> None:
+    if build_registration_key(registration_number) is None:
+        raise InvalidInputError(ErrorCode.REGISTRATION_REQUIRED, "a vehicle requires registrationNumber")
+
+
+def set_registration(lead: Lead, registration_number: str) -> None:
+    lead.registration_key = build_registration_key(registration_number)
+    lead.registration_number = (
+        " ".join(registration_number.upper().split()) if lead.registration_key else None
+    )
+    lead.search_text = build_search_text(lead.customer_name, lead.registration_number)
+
+
+async def apply_lead_fields(
+    session: AsyncSession, lead: Lead, fields: LeadFields, *, settings: Settings, now: datetime
+) -> None:
+    phone = require_phone(fields.phone, settings.phone_region)
+    lead.customer_id = await get_or_create_customer_id(
+        session, phone=phone, name=fields.customer_name, address=fields.address, now=now
+    )
+    lead.phone = phone
+    lead.customer_name = fields.customer_name
+    lead.address = fields.address
+    lead.source = fields.source
+    lead.make = fields.make
+    lead.model = fields.model
+    lead.year = fields.year
+    lead.fuel = fields.fuel
+    lead.notes = fields.notes
+    lead.updated_at = now
+    set_registration(lead, fields.registration_number)
+
+
+async def create_lead(
+    session: AsyncSession, lead_create: LeadCreate, *, user: User, settings: Settings, now: datetime
+) -> None:
+    if not await claim_write_id(session, lead_create, target_id=lead_create.id, user=user):
+        return
+    created_at = lead_create.get_occurred_at(now)
+    lead = Lead(
+        id=lead_create.id,
+        status=LeadStatus.NEW,
+        owner_id=user.id,
+        next_follow_up_at=await calculate_first_follow_up(session, created_at),
+        created_at=created_at,
+        received_at=now,
+    )
+    await apply_lead_fields(session, lead, lead_create, settings=settings, now=now)
+    session.add(lead)
+
+
+async def update_lead(
+    session: AsyncSession, *, lead_id: UUID, fields: LeadFields, user: User, settings: Settings, now: datetime
+) -> None:
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
+    if lead.status == LeadStatus.CONVERTED:
+        require_registration(fields.registration_number)
+    previous_customer_id = lead.customer_id
+    await apply_lead_fields(session, lead, fields, settings=settings, now=now)
+    if lead.customer_id != previous_customer_id:
+        await delete_customer_without_leads(session, previous_customer_id)
+
+
+async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: datetime) -> None:
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
+    require_unconverted_lead(lead)
+    await cancel_tasks(session, build_follow_up_task_filter(lead.id))
+    await session.delete(lead)
+    await delete_customer_without_leads(session, lead.customer_id)
+
+
+async def change_lead_owner(
+    session: AsyncSession, *, lead_id: UUID, owner_id: UUID, user: User, now: datetime
+) -> None:
+    require_role(user, MANAGEMENT_ROLES)
+    new_owner = await get_assignable_user(session, owner_id)
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    lead.owner = new_owner
+    lead.updated_at = now
+    await reassign_tasks(session, build_follow_up_task_filter(lead.id), new_owner.id)

@@ -1,0 +1,58 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
+from scrapline.idempotency import claim_write_id
+from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.schemas import LeadStatusUpdate
+from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
+from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
+from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
+
+
+async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadStatusChange) -> None:
+    # Queries precede the assignments: they autoflush, and a partly updated lead violates its constraints.
+    if change.status == LeadStatus.CONVERTED:
+        await complete_tasks(session, build_follow_up_task_filter(lead.id), change.occurred_at)
+    elif change.status == LeadStatus.LOST:
+        await cancel_tasks(session, build_follow_up_task_filter(lead.id))
+
+    will_be_open = change.status in OPEN_LEAD_STATUSES
+    if will_be_open and not lead.is_open:
+        lead.next_follow_up_at = await calculate_first_follow_up(session, change.occurred_at)
+        lead.resolved_at = None
+    elif lead.is_open and not will_be_open:
+        lead.next_follow_up_at = None
+        lead.resolved_at = change.occurred_at
+    lead.status = change.status
+    lead.lost_reason = change.lost_reason
+    lead.updated_at = change.received_at
+
+
+async def change_lead_status(
+    session: AsyncSession, *, lead_id: UUID, status_update: LeadStatusUpdate, user: User, now: datetime
+) -> None:
+    if not await claim_write_id(session, status_update, target_id=lead_id, user=user):
+        return
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    require_unconverted_lead(lead)
+    change = LeadStatusChange(
+        id=status_update.id,
+        lead_id=lead.id,
+        user=user,
+        status=status_update.status,
+        lost_reason=status_update.lost_reason,
+        occurred_at=max(status_update.get_occurred_at(now), lead.created_at),
+        received_at=now,
+    )
+    session.add(change)
+
+    # A change that was queued offline joins the timeline but does not override a newer one.
+    has_newer_change = exists().where(
+        LeadStatusChange.lead_id == lead.id, LeadStatusChange.occurred_at > change.occurred_at
+    )
+    if not await session.scalar(select(has_newer_change)):
+        await apply_status_change(session, lead, change)

@@ -1,0 +1,8 @@
+from scrapline.schemas import ApiModel
+
+
+class LocalitySummary(ApiModel):
+    id: int
+    label: str
+    lat: float
+    lng: float

@@ -1,0 +1,86 @@
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import FileResponse
+from pydantic import ValidationError
+from starlette.datastructures import FormData, UploadFile
+
+from scrapline.auth.access import require_role
+from scrapline.auth.dependencies import AccessToken, CurrentUser
+from scrapline.auth.service import authenticate_access_token
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession, get_app_context
+from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.media import service
+from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
+from scrapline.media.limits import MAX_FILE_BYTES
+from scrapline.media.schemas import MediaDetail, MediaUpload
+from scrapline.media.storage import get_content_path, get_thumbnail_path
+from scrapline.models import Media, User
+
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+router = APIRouter(prefix="/media", tags=["media"])
+
+
+async def get_uploader(
+    request: Request, access_token: AccessToken, settings: AppSettings, now: CurrentTime
+) -> User:
+    """Authenticate in a separate session, so that a slow upload holds no database connection."""
+    async with get_app_context(request).session_factory() as session:
+        user = await authenticate_access_token(session, access_token, settings=settings, now=now)
+    require_role(user, UPLOADER_ROLES)
+    return user
+
+
+def parse_upload_form(form: FormData) -> tuple[MediaUpload, UploadFile]:
+    fields = dict(form)
+    file = fields.pop("file", None)
+    if not isinstance(file, UploadFile):
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "multipart body has no file part named file")
+    try:
+        return MediaUpload.model_validate(fields), file
+    except ValidationError as error:
+        issues = [{**issue, "loc": ("body", *issue["loc"])} for issue in error.errors()]
+        raise RequestValidationError(issues) from error
+
+
+def build_file_response(path: Path, media: Media) -> FileResponse:
+    # Identity documents must not remain in the HTTP cache of a shared phone.
+    is_document = media.category in DOCUMENT_CATEGORIES
+    cache_control = "no-store" if is_document else "private, max-age=31536000, immutable"
+    return FileResponse(path, headers={"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"})
+
+
+@router.post("", status_code=201, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+async def upload_media(
+    request: Request,
+    user: Annotated[User, Depends(get_uploader)],
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> MediaDetail:
+    """Takes multipart/form-data with the parts `id`, `vehicleId`, `category`, `ageMs` and `file`."""
+    # A declared `UploadFile` parameter would be read in full before authentication.
+    async with request.form(max_files=1, max_fields=len(MediaUpload.model_fields)) as form:
+        upload, file = parse_upload_form(form)
+        await service.create_media(session, upload, file.file, user=user, settings=settings, now=now)
+    return service.build_media_detail(await service.get_viewable_media(session, upload.id, user), user)
+
+
+@router.get("/{media_id}", response_class=FileResponse)
+async def download_media(
+    media_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> FileResponse:
+    media = await service.get_viewable_media(session, media_id, user)
+    return build_file_response(get_content_path(settings.media_directory, media.sha256, media.kind), media)
+
+
+@router.get("/{media_id}/thumbnail", response_class=FileResponse)
+async def download_thumbnail(
+    media_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> FileResponse:
+    media = await service.get_viewable_media(session, media_id, user)
+    return build_file_response(get_thumbnail_path(settings.media_directory, media.sha256), media)

@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from scrapline.idempotency import QueueableWrite
+from scrapline.models import MediaCategory, MediaKind
+from scrapline.schemas import ApiModel
+
+
+class MediaUpload(QueueableWrite):
+    vehicle_id: UUID
+    category: MediaCategory
+
+
+class MediaDetail(ApiModel):
+    id: UUID
+    category: MediaCategory
+    kind: MediaKind
+    size_bytes: int
+    created_at: datetime
+    can_view: bool
+
+
+class MediaLimits(ApiModel):
+    max_file_bytes: int
+    max_video_seconds: int
+    max_photo_edge_pixels: int

@@ -1,0 +1,51 @@
+from scrapline.models.applied_write import AppliedWrite
+from scrapline.models.base import Base, Entity
+from scrapline.models.customer import Customer
+from scrapline.models.follow_up_rule import FollowUpRule
+from scrapline.models.interaction import Interaction, InteractionType, Outcome
+from scrapline.models.lead import OPEN_LEAD_STATUSES, Fuel, Lead, LeadSource, LeadStatus, LeadStatusChange
+from scrapline.models.locality import Locality
+from scrapline.models.media import Media, MediaCategory, MediaKind
+from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
+from scrapline.models.stage_record import Stage, StageRecord, StageRecordKind
+from scrapline.models.task import UNFINISHED_TASK_STATUSES, Task, TaskKind, TaskPriority, TaskStatus
+from scrapline.models.user import Department, DeviceSession, Role, User
+from scrapline.models.vehicle import Vehicle
+
+__all__ = [
+    "OPEN_LEAD_STATUSES",
+    "OPEN_PICKUP_STATUSES",
+    "UNFINISHED_TASK_STATUSES",
+    "AppliedWrite",
+    "Base",
+    "Customer",
+    "Department",
+    "DeviceSession",
+    "Entity",
+    "FollowUpRule",
+    "Fuel",
+    "Interaction",
+    "InteractionType",
+    "Lead",
+    "LeadSource",
+    "LeadStatus",
+    "LeadStatusChange",
+    "Locality",
+    "Media",
+    "MediaCategory",
+    "MediaKind",
+    "Outcome",
+    "Pickup",
+    "PickupSlot",
+    "PickupStatus",
+    "Role",
+    "Stage",
+    "StageRecord",
+    "StageRecordKind",
+    "Task",
+    "TaskKind",
+    "TaskPriority",
+    "TaskStatus",
+    "User",
+    "Vehicle",
+]

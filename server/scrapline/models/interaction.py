@@ -1,0 +1,42 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from scrapline.models.base import Entity
+from scrapline.models.user import User
+
+
+class InteractionType(StrEnum):
+    CALL = auto()
+    VISIT = auto()
+    MESSAGE = auto()
+    NOTE = auto()
+
+
+class Outcome(StrEnum):
+    REACHED = auto()
+    NO_ANSWER = auto()
+    CALLBACK = auto()
+    NOT_INTERESTED = auto()
+
+
+class Interaction(Entity):
+    __tablename__ = "interactions"
+    __table_args__ = (
+        CheckConstraint("(type = 'note') = (outcome IS NULL)", name="only_note_lacks_outcome"),
+        Index(None, "lead_id", "occurred_at"),
+    )
+
+    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    type: Mapped[InteractionType]
+    outcome: Mapped[Outcome | None]
+    note: Mapped[str]
+    callback_at: Mapped[datetime | None]
+    occurred_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="raise")

@@ -1,0 +1,108 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from scrapline.models.base import Entity, build_trigram_index
+from scrapline.models.interaction import Interaction
+from scrapline.models.user import User
+
+
+class LeadSource(StrEnum):
+    CALL = auto()
+    WALK_IN = auto()
+    WEBSITE = auto()
+    REFERRAL = auto()
+    OTHER = auto()
+
+
+class LeadStatus(StrEnum):
+    NEW = auto()
+    CONTACTED = auto()
+    INTERESTED = auto()
+    CONVERTED = auto()
+    LOST = auto()
+
+
+OPEN_LEAD_STATUSES = (LeadStatus.NEW, LeadStatus.CONTACTED, LeadStatus.INTERESTED)
+
+
+class Fuel(StrEnum):
+    PETROL = auto()
+    DIESEL = auto()
+    CNG = auto()
+    LPG = auto()
+    ELECTRIC = auto()
+    HYBRID = auto()
+
+
+class LeadStatusChange(Entity):
+    __tablename__ = "lead_status_changes"
+
+    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[LeadStatus]
+    lost_reason: Mapped[str | None]
+    occurred_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="raise")
+
+
+class Lead(Entity):
+    __tablename__ = "leads"
+    __table_args__ = (
+        # `phone` is copied from the customer so that search reads one table. The cascade keeps them equal.
+        ForeignKeyConstraint(
+            ["customer_id", "phone"], ["customers.id", "customers.phone"], onupdate="CASCADE"
+        ),
+        CheckConstraint("(status = 'lost') = (lost_reason IS NOT NULL)", name="lost_has_reason"),
+        CheckConstraint(
+            "(status IN ('converted', 'lost')) = (resolved_at IS NOT NULL)", name="resolved_has_time"
+        ),
+        CheckConstraint("resolved_at IS NULL OR next_follow_up_at IS NULL", name="resolved_has_no_follow_up"),
+        CheckConstraint(
+            "status <> 'converted' OR registration_number IS NOT NULL", name="converted_has_registration"
+        ),
+        Index(None, "created_at", "id"),
+        Index(None, "status", "created_at", "id"),
+        Index(None, "owner_id", "created_at", "id"),
+        build_trigram_index("ix_leads_search_text_trigram", "search_text"),
+        build_trigram_index("ix_leads_phone_trigram", "phone"),
+    )
+
+    customer_id: Mapped[UUID]
+    phone: Mapped[str] = mapped_column(index=True)
+    customer_name: Mapped[str]
+    address: Mapped[str]
+    source: Mapped[LeadSource]
+    status: Mapped[LeadStatus]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    registration_number: Mapped[str | None]
+    registration_key: Mapped[str | None] = mapped_column(index=True)
+    make: Mapped[str]
+    model: Mapped[str]
+    year: Mapped[int | None]
+    fuel: Mapped[Fuel | None]
+    notes: Mapped[str]
+    search_text: Mapped[str]
+    next_follow_up_at: Mapped[datetime | None]
+    lost_reason: Mapped[str | None]
+    resolved_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+
+    owner: Mapped[User] = relationship(lazy="raise", innerjoin=True)
+    interactions: Mapped[list[Interaction]] = relationship(
+        lazy="raise", viewonly=True, order_by=Interaction.occurred_at.desc()
+    )
+    status_changes: Mapped[list[LeadStatusChange]] = relationship(
+        lazy="raise", viewonly=True, order_by=LeadStatusChange.occurred_at.desc()
+    )
+
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_LEAD_STATUSES

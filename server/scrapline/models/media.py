@@ -1,0 +1,38 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from scrapline.models.base import Entity
+
+
+class MediaKind(StrEnum):
+    PHOTO = auto()
+    VIDEO = auto()
+
+
+class MediaCategory(StrEnum):
+    VEHICLE = auto()
+    REGISTRATION_DOCUMENT = auto()
+    OWNER_ID = auto()
+    OWNERSHIP_PROOF = auto()
+    DEPOLLUTION = auto()
+    DISMANTLING = auto()
+    OTHER = auto()
+
+
+class Media(Entity):
+    """An uploaded file. It becomes evidence when a stage record lists its id."""
+
+    __tablename__ = "media"
+
+    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
+    uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    category: Mapped[MediaCategory]
+    kind: Mapped[MediaKind]
+    size_bytes: Mapped[int]
+    # Digest of the stored file, and its name on disk.
+    sha256: Mapped[str]
+    created_at: Mapped[datetime]

@@ -1,0 +1,68 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from scrapline.models.base import Entity
+from scrapline.models.locality import Locality
+from scrapline.models.user import User
+
+
+class PickupSlot(StrEnum):
+    MORNING = auto()
+    AFTERNOON = auto()
+    EVENING = auto()
+
+
+class PickupStatus(StrEnum):
+    SCHEDULED = auto()
+    EN_ROUTE = auto()
+    COLLECTED = auto()
+    FAILED = auto()
+
+
+OPEN_PICKUP_STATUSES = (PickupStatus.SCHEDULED, PickupStatus.EN_ROUTE)
+
+
+class Pickup(Entity):
+    """One attempt to collect a vehicle. Booking again after a failure adds a row."""
+
+    __tablename__ = "pickups"
+    __table_args__ = (
+        CheckConstraint("(status = 'failed') = (failure_reason IS NOT NULL)", name="failed_has_reason"),
+        Index("uq_pickups_current_attempt", "vehicle_id", unique=True, postgresql_where="status <> 'failed'"),
+        Index(None, "agent_id", "scheduled_at"),
+    )
+
+    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
+    agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    scheduled_at: Mapped[datetime]
+    slot: Mapped[PickupSlot]
+    street: Mapped[str]
+    locality_id: Mapped[int] = mapped_column(ForeignKey("localities.id"))
+    status: Mapped[PickupStatus]
+    started_at: Mapped[datetime | None]
+    start_lat: Mapped[float | None]
+    start_lng: Mapped[float | None]
+    start_accuracy_meters: Mapped[float | None]
+    failure_reason: Mapped[str | None]
+    finished_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+    agent: Mapped[User] = relationship(lazy="raise")
+    locality: Mapped[Locality] = relationship(lazy="raise")
+
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_PICKUP_STATUSES
+
+    @property
+    def address(self) -> str:
+        return f"{self.street}, {self.locality.label}"
+
+    def reset_to_scheduled(self) -> None:
+        self.status = PickupStatus.SCHEDULED
+        self.started_at = self.finished_at = None
+        self.start_lat = self.start_lng = self.start_accuracy_meters = None

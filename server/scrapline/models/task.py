@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from scrapline.models.base import Entity
+
+
+class TaskKind(StrEnum):
+    MANUAL = auto()
+    FOLLOW_UP = auto()
+    PICKUP = auto()
+    REBOOKING = auto()
+
+
+class TaskPriority(StrEnum):
+    LOW = auto()
+    NORMAL = auto()
+    HIGH = auto()
+
+
+class TaskStatus(StrEnum):
+    OPEN = auto()
+    IN_PROGRESS = auto()
+    DONE = auto()
+    CANCELLED = auto()
+
+
+UNFINISHED_TASK_STATUSES = (TaskStatus.OPEN, TaskStatus.IN_PROGRESS)
+
+
+class Task(Entity):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        CheckConstraint("(status = 'done') = (done_at IS NOT NULL)", name="done_has_time"),
+        CheckConstraint("lead_id IS NULL OR vehicle_id IS NULL", name="at_most_one_related_item"),
+        CheckConstraint("(kind = 'pickup') = (pickup_id IS NOT NULL)", name="pickup_task_has_pickup"),
+        Index(None, "assignee_id", "due_at", "id"),
+    )
+
+    kind: Mapped[TaskKind]
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # NULL for a follow-up or rebooking task, which no user assigned.
+    creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="SET NULL"), index=True)
+    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
+    pickup_id: Mapped[UUID | None] = mapped_column(ForeignKey("pickups.id"), unique=True)
+    due_at: Mapped[datetime]
+    priority: Mapped[TaskPriority] = mapped_column(default=TaskPriority.NORMAL)
+    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
+    done_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]

@@ -1,0 +1,52 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from scrapline.models.base import Entity
+
+
+class Role(StrEnum):
+    TELECALLER = auto()
+    AGENT = auto()
+    YARD = auto()
+    COMPLIANCE = auto()
+    MANAGER = auto()
+    ADMIN = auto()
+
+
+class Department(Entity):
+    __tablename__ = "departments"
+
+    name: Mapped[str] = mapped_column(unique=True)
+
+
+class User(Entity):
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("email = lower(email)", name="email_is_lowercase"),)
+
+    name: Mapped[str]
+    email: Mapped[str] = mapped_column(unique=True)
+    phone: Mapped[str | None]
+    role: Mapped[Role]
+    department_id: Mapped[UUID | None] = mapped_column(ForeignKey("departments.id"))
+    active: Mapped[bool]
+    password_hash: Mapped[str | None]
+
+    department: Mapped[Department | None] = relationship(lazy="raise")
+
+
+class DeviceSession(Entity):
+    """One user's sign-in on one device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "device_sessions"
+    __table_args__ = (UniqueConstraint("user_id", "device_id"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    device_id: Mapped[str]
+    refresh_token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="raise")

@@ -1,0 +1,17 @@
+from scrapline.auth.access import SALES_ROLES
+from scrapline.models import Pickup, Role, User
+
+CUSTOMER_CONTACT_ROLES = (*SALES_ROLES, Role.COMPLIANCE)
+
+
+def can_open_pickup(user: User, pickup: Pickup) -> bool:
+    """A pickup shows the customer's phone and address, so it opens only for users who may see those."""
+    return user.role in CUSTOMER_CONTACT_ROLES or is_assigned_agent(user, pickup)
+
+
+def is_assigned_agent(user: User, pickup: Pickup) -> bool:
+    return user.role == Role.AGENT and pickup.agent_id == user.id
+
+
+def can_perform_pickup(user: User, pickup: Pickup) -> bool:
+    return user.role == Role.MANAGER or is_assigned_agent(user, pickup)

@@ -1,0 +1,83 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.auth.access import SALES_ROLES, require_role
+from scrapline.config import Settings
+from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.idempotency import claim_write_id
+from scrapline.models import Customer, Locality, Pickup, PickupStatus, Role, Stage, User
+from scrapline.pickups.locks import get_open_pickup_for_update, get_vehicle_for_update
+from scrapline.pickups.pickup_tasks import build_pickup_task, build_rebooking_task_filter, sync_pickup_task
+from scrapline.pickups.schemas import PickupCreate, PickupFields
+from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
+from scrapline.tasks.automatic_tasks import complete_tasks
+from scrapline.users.service import get_assignable_user
+
+
+async def apply_pickup_fields(
+    session: AsyncSession, pickup: Pickup, fields: PickupFields, *, settings: Settings, now: datetime
+) -> None:
+    agent = await get_assignable_user(session, fields.agent_id)
+    if agent.role != Role.AGENT:
+        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agentId={agent.id} has role={agent.role}")
+    locality = await session.get(Locality, fields.locality_id)
+    if locality is None:
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, f"localityId={fields.locality_id} is unknown")
+    scheduled_at = get_slot_start(fields.date, fields.slot, settings.business_timezone)
+    # A late pickup keeps its slot when only its agent or address changes.
+    if scheduled_at != pickup.scheduled_at and scheduled_at + SLOT_DURATION <= now:
+        raise InvalidInputError(ErrorCode.SLOT_IN_PAST, f"slot={fields.slot} on date={fields.date} has ended")
+
+    pickup.agent_id = agent.id
+    pickup.locality = locality
+    pickup.street = fields.street
+    pickup.slot = fields.slot
+    pickup.scheduled_at = scheduled_at
+
+
+async def book_pickup(
+    session: AsyncSession, pickup_create: PickupCreate, *, user: User, settings: Settings, now: datetime
+) -> None:
+    require_role(user, SALES_ROLES)
+    if not await claim_write_id(session, pickup_create, target_id=pickup_create.vehicle_id, user=user):
+        return
+    vehicle = await get_vehicle_for_update(session, pickup_create.vehicle_id)
+    if vehicle.stage != Stage.PICKUP_SCHEDULED:
+        raise ConflictError(ErrorCode.PICKUP_FINISHED, f"vehicle id={vehicle.id} has stage={vehicle.stage}")
+    if vehicle.current_pickup:
+        message = f"vehicle id={vehicle.id} already has pickup id={vehicle.current_pickup.id}"
+        raise ConflictError(ErrorCode.PICKUP_ALREADY_BOOKED, message)
+
+    pickup = Pickup(id=pickup_create.id, status=PickupStatus.SCHEDULED, created_at=now)
+    await apply_pickup_fields(session, pickup, pickup_create, settings=settings, now=now)
+    vehicle.pickups.append(pickup)
+    # The task's foreign key requires the pickup's row.
+    await session.flush()
+    session.add(build_pickup_task(pickup, vehicle, creator=user))
+    await complete_tasks(session, build_rebooking_task_filter(vehicle.id), now)
+    await session.execute(
+        update(Customer)
+        .where(Customer.id == vehicle.lead.customer_id, Customer.lat.is_(None))
+        .values(lat=pickup.locality.lat, lng=pickup.locality.lng)
+    )
+
+
+async def update_pickup(
+    session: AsyncSession,
+    *,
+    pickup_id: UUID,
+    fields: PickupFields,
+    user: User,
+    settings: Settings,
+    now: datetime,
+) -> None:
+    require_role(user, SALES_ROLES)
+    pickup, _vehicle = await get_open_pickup_for_update(session, pickup_id, user)
+    previous_assignment = (pickup.agent_id, pickup.scheduled_at)
+    await apply_pickup_fields(session, pickup, fields, settings=settings, now=now)
+    if (pickup.agent_id, pickup.scheduled_at) != previous_assignment:
+        pickup.reset_to_scheduled()
+    await sync_pickup_task(session, pickup)

@@ -1,0 +1,93 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from scrapline.auth.access import SALES_ROLES, require_role
+from scrapline.auth.dependencies import CurrentUser
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.pickups import booking, progress, queries
+from scrapline.pickups.schemas import (
+    AgentAvailability,
+    PickupCreate,
+    PickupDetail,
+    PickupFailure,
+    PickupFields,
+    PickupStart,
+    SlotSelection,
+)
+
+router = APIRouter(prefix="/pickups", tags=["pickups"])
+
+
+@router.get("/agents")
+async def list_agent_availability(
+    selection: Annotated[SlotSelection, Query()],
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+) -> list[AgentAvailability]:
+    require_role(user, SALES_ROLES)
+    return await queries.list_agent_availability(session, selection, settings)
+
+
+@router.post("", status_code=201)
+async def book_pickup(
+    pickup_create: PickupCreate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> PickupDetail:
+    await booking.book_pickup(session, pickup_create, user=user, settings=settings, now=now)
+    return await queries.get_pickup_detail(session, pickup_create.id, user=user, settings=settings, now=now)
+
+
+@router.get("/{pickup_id}")
+async def get_pickup(
+    pickup_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
+) -> PickupDetail:
+    return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+
+
+@router.put("/{pickup_id}")
+async def update_pickup(
+    pickup_id: UUID,
+    fields: PickupFields,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> PickupDetail:
+    await booking.update_pickup(
+        session, pickup_id=pickup_id, fields=fields, user=user, settings=settings, now=now
+    )
+    return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+
+
+@router.post("/{pickup_id}/start")
+async def start_pickup(
+    pickup_id: UUID,
+    pickup_start: PickupStart,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> PickupDetail:
+    await progress.start_pickup(session, pickup_id=pickup_id, pickup_start=pickup_start, user=user, now=now)
+    return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+
+
+@router.post("/{pickup_id}/failure")
+async def fail_pickup(
+    pickup_id: UUID,
+    failure: PickupFailure,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> PickupDetail:
+    await progress.fail_pickup(
+        session, pickup_id=pickup_id, failure=failure, user=user, settings=settings, now=now
+    )
+    return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)

@@ -1,0 +1,76 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from scrapline.idempotency import IdempotentWrite, QueueableWrite
+from scrapline.leads.interaction_schemas import InteractionDetail
+from scrapline.leads.schemas import LeadSubject
+from scrapline.localities.schemas import LocalitySummary
+from scrapline.models import PickupSlot, PickupStatus
+from scrapline.schemas import ApiModel, CalendarDate, DeviceLocation, Reason, RequestModel
+from scrapline.users.schemas import UserReference
+
+MAX_POSTGRES_INTEGER = 2**31 - 1
+
+
+class SlotSelection(RequestModel):
+    date: CalendarDate
+    slot: PickupSlot
+
+
+class PickupFields(SlotSelection):
+    agent_id: UUID
+    locality_id: int = Field(ge=0, le=MAX_POSTGRES_INTEGER)
+    street: str = Field(min_length=1, max_length=300)
+
+
+class PickupCreate(PickupFields, IdempotentWrite):
+    vehicle_id: UUID
+
+
+class PickupStart(QueueableWrite):
+    location: DeviceLocation
+
+
+class PickupFailure(QueueableWrite):
+    reason: Reason
+
+
+class AgentAvailability(UserReference):
+    pickup_count: int
+
+
+class PickupTime(ApiModel):
+    scheduled_at: datetime
+    slot: PickupSlot
+
+
+class PickupSummary(PickupTime):
+    id: UUID
+    agent: UserReference
+    status: PickupStatus
+    failure_reason: str | None = Field(description="null unless the user may open the pickup.")
+    can_open: bool
+
+
+class PickupDetail(PickupTime):
+    id: UUID
+    vehicle_id: UUID
+    lead_id: UUID
+    subject: LeadSubject
+    agent: UserReference
+    status: PickupStatus
+    phone: str
+    formatted_phone: str
+    street: str
+    locality: LocalitySummary
+    address: str
+    started_at: datetime | None
+    finished_at: datetime | None
+    failure_reason: str | None
+    other_attempts: list[PickupSummary]
+    interactions: list[InteractionDetail] = Field(description="Those logged since the booking.")
+    can_reschedule: bool
+    can_perform: bool
+    can_log_interaction: bool

@@ -1,0 +1,54 @@
+"""Base model and field types shared by the features' request and response schemas."""
+
+from datetime import date
+from typing import Annotated, Self, TypeVar
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
+from pydantic.alias_generators import to_camel
+
+DateT = TypeVar("DateT", bound=date)
+
+# Date arithmetic and time zone conversion overflow near years 1 and 9999.
+SUPPORTED_YEARS = range(2000, 2101)
+
+
+def validate_year(value: DateT) -> DateT:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year={value.year} is outside {SUPPORTED_YEARS[0]}-{SUPPORTED_YEARS[-1]}")
+    return value
+
+
+CalendarDate = Annotated[date, AfterValidator(validate_year)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
+SearchTerm = Annotated[str, Field(max_length=100)]
+Note = Annotated[str, Field(max_length=2000)]
+Reason = Annotated[str, Field(min_length=1, max_length=500)]
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, from_attributes=True
+    )
+
+    @classmethod
+    def from_entity(cls, entity: object, **computed_fields: object) -> Self:
+        """Read every field that `computed_fields` omits from the `entity` attribute of the same name."""
+        copied_names = cls.model_fields.keys() - computed_fields.keys()
+        return cls.model_validate({name: getattr(entity, name) for name in copied_names} | computed_fields)
+
+
+class RequestModel(ApiModel):
+    model_config = ConfigDict(extra="forbid", str_strip_whitespace=True, allow_inf_nan=False)
+
+    @field_validator("*")
+    @classmethod
+    def reject_nul_character(cls, value: object) -> object:
+        if isinstance(value, str) and "\x00" in value:
+            raise ValueError("text must not contain U+0000, which PostgreSQL cannot store")
+        return value
+
+
+class DeviceLocation(RequestModel):
+    lat: float = Field(ge=-90, le=90)
+    lng: float = Field(ge=-180, le=180)
+    accuracy_meters: float = Field(ge=0)

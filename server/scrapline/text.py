@@ -1,0 +1,13 @@
+import unicodedata
+
+
+def normalize_text(text: str) -> str:
+    """Fold case, compatibility characters, digit scripts and whitespace, for comparison and search."""
+    folded_text = unicodedata.normalize("NFKC", text).casefold()
+    with_ascii_digits = "".join(str(unicodedata.decimal(character, character)) for character in folded_text)
+    return " ".join(with_ascii_digits.split())
+
+
+def compact_identifier(identifier: str) -> str:
+    """Keep only the letters and digits of a normalized registration or certificate number."""
+    return "".join(character for character in normalize_text(identifier) if character.isalnum())

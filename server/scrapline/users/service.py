@@ -1,0 +1,36 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from scrapline.auth.access import SALES_ROLES
+from scrapline.config import Settings
+from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.models import User
+from scrapline.users.schemas import UserPermissions, UserProfile
+
+
+def build_user_profile(user: User, settings: Settings) -> UserProfile:
+    return UserProfile.from_entity(
+        user,
+        permissions=UserPermissions(can_view_all_leads=user.role in SALES_ROLES),
+        business_timezone=settings.business_timezone.key,
+    )
+
+
+async def list_users(session: AsyncSession) -> Sequence[User]:
+    return (
+        await session.scalars(select(User).options(joinedload(User.department)).order_by(User.name))
+    ).all()
+
+
+async def get_assignable_user(session: AsyncSession, user_id: UUID) -> User:
+    """Return an active user. The shared row lock delays a concurrent deactivation until the commit."""
+    user = await session.scalar(
+        select(User).where(User.id == user_id, User.active).with_for_update(read=True)
+    )
+    if user is None:
+        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"user id={user_id} is unknown or inactive")
+    return user

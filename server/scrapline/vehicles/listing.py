@@ -1,0 +1,67 @@
+from datetime import datetime
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, selectinload
+
+from scrapline.leads.search import build_name_or_registration_filter
+from scrapline.models import Stage, Vehicle
+from scrapline.pagination import fetch_page
+from scrapline.vehicles.overdue import build_overdue_filter, is_overdue
+from scrapline.vehicles.schemas import (
+    StageCount,
+    VehicleCounts,
+    VehicleListQuery,
+    VehiclePage,
+    VehicleSummary,
+)
+
+
+def build_vehicle_summary(vehicle: Vehicle, now: datetime) -> VehicleSummary:
+    return VehicleSummary.from_entity(
+        vehicle, subject=vehicle.lead, is_overdue=is_overdue(vehicle, now), pickup_time=vehicle.current_pickup
+    )
+
+
+async def list_vehicles(session: AsyncSession, query: VehicleListQuery, now: datetime) -> VehiclePage:
+    statement = (
+        select(Vehicle)
+        .join(Vehicle.lead)
+        .options(contains_eager(Vehicle.lead), selectinload(Vehicle.pickups))
+    )
+    if query.search:
+        # Phones are not searched, because some roles may not see them.
+        statement = statement.where(build_name_or_registration_filter(query.search))
+    if query.stage:
+        statement = statement.where(Vehicle.stage == query.stage)
+    if query.overdue:
+        statement = statement.where(build_overdue_filter(now))
+
+    # A work queue starts with the vehicle that has waited longest; other lists with the latest move.
+    is_work_queue = query.overdue or query.stage not in (None, Stage.CLOSED)
+    vehicles, next_cursor = await fetch_page(
+        session,
+        statement,
+        sort_column=Vehicle.stage_entered_at,
+        page_query=query,
+        descending=not is_work_queue,
+    )
+    items = [build_vehicle_summary(vehicle, now) for vehicle in vehicles]
+    return VehiclePage(items=items, next_cursor=next_cursor)
+
+
+async def count_vehicles(session: AsyncSession, search: str, now: datetime) -> VehicleCounts:
+    statement = select(
+        Vehicle.stage,
+        func.count().label("vehicle_count"),
+        func.count().filter(build_overdue_filter(now)).label("overdue_count"),
+    ).group_by(Vehicle.stage)
+    if search:
+        statement = statement.join(Vehicle.lead).where(build_name_or_registration_filter(search))
+    rows = (await session.execute(statement)).all()
+    counts_by_stage = {row.stage: row.vehicle_count for row in rows}
+    return VehicleCounts(
+        total_count=sum(counts_by_stage.values()),
+        overdue_count=sum(row.overdue_count for row in rows),
+        stages=[StageCount(stage=stage, vehicle_count=counts_by_stage.get(stage, 0)) for stage in Stage],
+    )

@@ -1,0 +1,58 @@
+"""Appends a stage record and updates the vehicle columns that derive from the records."""
+
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.database import violates_constraint
+from scrapline.errors import ConflictError, ErrorCode
+from scrapline.models import MediaCategory, Stage, StageRecord, StageRecordKind, Vehicle
+from scrapline.text import compact_identifier
+from scrapline.vehicles.evidence import Evidence, get_effective_evidence
+from scrapline.vehicles.requirements import validate_evidence
+from scrapline.vehicles.schemas import EvidenceInput
+from scrapline.vehicles.stage_schemas import StageField
+
+
+def read_evidence_columns(evidence_input: EvidenceInput) -> dict[str, object]:
+    """Return the `StageRecord` columns that advances and corrections fill in the same way."""
+    return {
+        "id": evidence_input.id,
+        "checklist": evidence_input.checklist,
+        "media_ids": list(dict.fromkeys(evidence_input.media_ids)),
+        **{field.attribute_name: getattr(evidence_input, field.attribute_name) for field in StageField},
+    }
+
+
+def find_cover_media_id(vehicle: Vehicle, collection: Evidence) -> UUID:
+    vehicle_photo_ids = {media.id for media in vehicle.media if media.category == MediaCategory.VEHICLE}
+    return next(media_id for media_id in collection.media_ids if media_id in vehicle_photo_ids)
+
+
+def build_certificate_key(certification: Evidence) -> str:
+    return compact_identifier(str(certification.values[StageField.CERTIFICATE_NO]))
+
+
+async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: StageRecord) -> None:
+    evidence_by_stage = get_effective_evidence([*vehicle.stage_records, record])
+    if record.kind != StageRecordKind.ROLLBACK:
+        validate_evidence(evidence_by_stage[record.stage], vehicle.media)
+
+    vehicle.stage_records.append(record)
+    if record.kind != StageRecordKind.CORRECTION:
+        vehicle.stage = record.stage
+        vehicle.stage_entered_at = record.occurred_at
+    collection = evidence_by_stage.get(Stage.COLLECTED)
+    vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
+    certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
+    certificate_key = build_certificate_key(certification) if certification else None
+    vehicle.certificate_key = certificate_key
+
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if violates_constraint(error, "uq_vehicles_certificate_key"):
+            message = f"certificate_key={certificate_key} belongs to another vehicle"
+            raise ConflictError(ErrorCode.CERTIFICATE_IN_USE, message) from error
+        raise

@@ -1,0 +1,146 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from scrapline.idempotency import IdempotentWrite, QueueableWrite
+from scrapline.leads.schemas import LeadSubject
+from scrapline.media.schemas import MediaDetail
+from scrapline.models import Stage, StageRecordKind
+from scrapline.pagination import Page, PageQuery
+from scrapline.pickups.schemas import PickupSummary, PickupTime
+from scrapline.schemas import ApiModel, DeviceLocation, Note, Reason, RequestModel, SearchTerm
+from scrapline.text import compact_identifier
+from scrapline.users.schemas import UserReference
+from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem
+
+
+def clear_punctuation_only(identifier: str) -> str:
+    """Staff type "-" for "none", which must not satisfy a required field."""
+    return identifier if compact_identifier(identifier) else ""
+
+
+Identifier = Annotated[str, Field(max_length=50), AfterValidator(clear_punctuation_only)]
+MediaIds = Annotated[list[UUID], Field(max_length=100)]
+
+
+class StageValues(RequestModel):
+    weight_kg: float | None = Field(default=None, ge=1, le=100_000)
+    chassis_no: Identifier | None = None
+    engine_no: Identifier | None = None
+    certificate_no: Identifier | None = None
+    reference_number: Identifier | None = None
+
+
+class EvidenceInput(StageValues, QueueableWrite):
+    checklist: dict[ChecklistItem, ChecklistAnswer] = {}
+    media_ids: MediaIds = []
+
+
+class StageMove(EvidenceInput):
+    expected_stage: Stage = Field(description="The stage that the client believes to be current.")
+    location: DeviceLocation | None = None
+    note: Note = ""
+
+
+class StageCorrection(EvidenceInput):
+    """`mediaIds` are added. A value or a checklist, when given, replaces the previous one."""
+
+    stage: Stage
+    superseded_media_ids: MediaIds = []
+    reason: Reason
+
+
+class StageRollback(IdempotentWrite):
+    expected_stage: Stage
+    reason: Reason
+
+
+class VehicleSearchQuery(RequestModel):
+    search: SearchTerm = ""
+
+
+class VehicleListQuery(VehicleSearchQuery, PageQuery):
+    stage: Stage | None = None
+    overdue: bool = False
+
+
+class StageCount(ApiModel):
+    stage: Stage
+    vehicle_count: int
+
+
+class VehicleCounts(ApiModel):
+    total_count: int
+    overdue_count: int
+    stages: list[StageCount]
+
+
+class VehicleSummary(ApiModel):
+    id: UUID
+    subject: LeadSubject
+    stage: Stage
+    stage_entered_at: datetime
+    is_overdue: bool
+    cover_media_id: UUID | None
+    pickup_time: PickupTime | None = Field(description="null while no pickup is booked.")
+
+
+class VehiclePage(Page[VehicleSummary]):
+    pass
+
+
+class CustomerContact(ApiModel):
+    phone: str
+    formatted_phone: str
+    address: str
+
+
+class ChecklistEntry(ApiModel):
+    item: ChecklistItem
+    answer: ChecklistAnswer
+
+
+class StageEntry(ApiModel):
+    stage: Stage
+    user: UserReference
+    occurred_at: datetime
+    note: str
+    values: StageValues
+    checklist: list[ChecklistEntry]
+    media: list[MediaDetail]
+
+
+class StageEvidence(StageEntry):
+    """The advance into a stage with its corrections applied."""
+
+    is_corrected: bool
+    has_location: bool
+    location: DeviceLocation | None = Field(
+        description="null unless the user may see the customer's address."
+    )
+
+
+class StageRecordDetail(StageEntry):
+    id: UUID
+    kind: StageRecordKind
+    superseded_media: list[MediaDetail]
+
+
+class VehicleDetail(VehicleSummary):
+    lead_id: UUID
+    pickup_id: UUID | None
+    chassis_no: str | None
+    engine_no: str | None
+    certificate_no: str | None
+    creator: UserReference
+    created_at: datetime
+    customer_contact: CustomerContact | None
+    pickups: list[PickupSummary]
+    evidence: list[StageEvidence]
+    stage_records: list[StageRecordDetail]
+    allowed_stages: list[Stage]
+    can_open_lead: bool
+    can_book_pickup: bool
+    can_move_back: bool

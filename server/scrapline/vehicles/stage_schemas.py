@@ -1,0 +1,84 @@
+"""The types in which `stages.py` defines each stage."""
+
+from enum import StrEnum, auto
+
+from pydantic import ConfigDict
+
+from scrapline.media.schemas import MediaLimits
+from scrapline.models import MediaCategory, Role, Stage
+from scrapline.schemas import ApiModel
+
+
+class StageField(StrEnum):
+    """A typed value of a stage record. The member's value is its JSON name."""
+
+    WEIGHT_KG = "weightKg"
+    CHASSIS_NO = "chassisNo"
+    ENGINE_NO = "engineNo"
+    CERTIFICATE_NO = "certificateNo"
+    REFERENCE_NUMBER = "referenceNumber"
+
+    @property
+    def attribute_name(self) -> str:
+        return self.name.lower()
+
+
+class ChecklistItem(StrEnum):
+    # Depollution
+    FUEL = auto()
+    OIL = auto()
+    COOLANT = auto()
+    BATTERY = auto()
+    TYRES = auto()
+    REFRIGERANT = auto()
+    GAS_CYLINDER = auto()
+    AIRBAGS = auto()
+
+    # Dismantling
+    BODY_STEEL = auto()
+    ENGINE_AND_GEARBOX = auto()
+    NON_FERROUS_METALS = auto()
+    CATALYTIC_CONVERTER = auto()
+    ELECTRICALS = auto()
+    PLASTICS_AND_RUBBER = auto()
+    GLASS = auto()
+
+
+class ChecklistAnswer(StrEnum):
+    REMOVED = auto()
+    NOT_APPLICABLE = auto()
+    RECYCLED = auto()
+
+
+class MediaRequirement(ApiModel):
+    category: MediaCategory
+    min_photo_count: int
+
+
+class FieldRequirement(ApiModel):
+    field: StageField
+    required: bool
+
+
+class ChecklistRequirement(ApiModel):
+    """Every required item needs an answer. Without required items, at least one optional item does."""
+
+    answers: list[ChecklistAnswer]
+    required_items: list[ChecklistItem]
+    optional_items: list[ChecklistItem]
+
+
+class StageDefinition(ApiModel):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+    stage: Stage
+    roles: list[Role]
+    media: list[MediaRequirement] = []
+    fields: list[FieldRequirement] = []
+    checklist: ChecklistRequirement | None = None
+    requires_location: bool = False
+
+
+class StageCatalog(ApiModel):
+    stages: list[StageDefinition]
+    media_limits: MediaLimits

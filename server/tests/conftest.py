@@ -1,0 +1,133 @@
+from contextlib import AsyncExitStack
+from uuid import uuid4
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from dev.clock import AdjustableClock
+from dev.database import create_data_resetter, prepare_database
+from dev.settings import build_dev_settings
+from scrapline.auth.service import create_device_session
+from scrapline.main import create_app
+from scrapline.models import Role
+from tests.factories.users import create_user
+from tests.times import NOW
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    media_directory = tmp_path_factory.mktemp("media")
+    return build_dev_settings("_test").model_copy(update={"media_directory": media_directory})
+
+
+@pytest.fixture(scope="session")
+def clock():
+    return AdjustableClock(NOW)
+
+
+@pytest.fixture(scope="session")
+async def app(settings, clock):
+    await prepare_database(settings.database_url, drop_existing=True)
+    app = create_app(settings, clock)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture(scope="session")
+async def reset_data(app):
+    return await create_data_resetter(app.state.context.session_factory)
+
+
+@pytest.fixture(autouse=True)
+async def isolate_test(reset_data, clock):
+    clock.current_time = NOW
+    await reset_data()
+
+
+@pytest.fixture
+async def session(app):
+    async with app.state.context.session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+async def create_client(app, session, settings, clock):
+    """Return a function that creates an HTTP client, signed in as `user` unless that is None."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def create_client(user):
+            client = AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+            if user:
+                tokens = await create_device_session(
+                    session, user=user, device_id=str(uuid4()), settings=settings, now=clock.now()
+                )
+                await session.commit()
+                client.headers["Authorization"] = f"Bearer {tokens.access_token}"
+            return await exit_stack.enter_async_context(client)
+
+        yield create_client
+
+
+@pytest.fixture
+async def anonymous_client(create_client):
+    return await create_client(None)
+
+
+@pytest.fixture
+async def telecaller(session):
+    return await create_user(session, role=Role.TELECALLER, name="Priya Nair")
+
+
+@pytest.fixture
+async def telecaller_client(create_client, telecaller):
+    return await create_client(telecaller)
+
+
+@pytest.fixture
+async def agent(session):
+    return await create_user(session, role=Role.AGENT, name="Imran Khan")
+
+
+@pytest.fixture
+async def agent_client(create_client, agent):
+    return await create_client(agent)
+
+
+@pytest.fixture
+async def yard_operator(session):
+    return await create_user(session, role=Role.YARD, name="Suresh Pal")
+
+
+@pytest.fixture
+async def yard_client(create_client, yard_operator):
+    return await create_client(yard_operator)
+
+
+@pytest.fixture
+async def compliance_officer(session):
+    return await create_user(session, role=Role.COMPLIANCE, name="Kavita Rao")
+
+
+@pytest.fixture
+async def compliance_client(create_client, compliance_officer):
+    return await create_client(compliance_officer)
+
+
+@pytest.fixture
+async def manager(session):
+    return await create_user(session, role=Role.MANAGER, name="Vikram Sethi")
+
+
+@pytest.fixture
+async def manager_client(create_client, manager):
+    return await create_client(manager)
+
+
+@pytest.fixture
+async def admin(session):
+    return await create_user(session, role=Role.ADMIN, name="Anita Menon")
+
+
+@pytest.fixture
+async def admin_client(create_client, admin):
+    return await create_client(admin)
