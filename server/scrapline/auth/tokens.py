@@ -16,6 +16,10 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def create_access_token(*, user: User, device_session_id: UUID, settings: Settings, now: datetime) -> str:
     claims = {
         "sub": str(user.id),
@@ -23,7 +27,7 @@ def create_access_token(*, user: User, device_session_id: UUID, settings: Settin
         "role": user.role,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
 
 
 def read_device_session_id(access_token: str, *, settings: Settings, now: datetime) -> UUID:
@@ -31,7 +35,7 @@ def read_device_session_id(access_token: str, *, settings: Settings, now: dateti
         # PyJWT compares `exp` with the system clock, so expiry is checked below against `now`.
         claims = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[SIGNING_ALGORITHM],
             options={"verify_exp": False, "require": ["exp", "sid"]},
         )
