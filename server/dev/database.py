@@ -4,12 +4,12 @@ import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
-from sqlalchemy import insert, make_url, select, text
+from sqlalchemy import TextClause, insert, make_url, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from scrapline.database import SessionFactory, create_engine
 from scrapline.migrations import upgrade_database
-from scrapline.models import Base, FollowUpRule, Locality
+from scrapline.models import Base, FollowUpRule, Locality, StageRecord
 
 
 @asynccontextmanager
@@ -39,15 +39,26 @@ async def prepare_database(database_url: str, *, drop_existing: bool = False) ->
     await asyncio.to_thread(upgrade_database, database_url)
 
 
+def build_delete_statement() -> TextClause:
+    """Empty every table but `localities`. DELETE is faster on small tables, as TRUNCATE replaces files."""
+    tables = [table for table in reversed(Base.metadata.sorted_tables) if table is not Locality.__table__]
+    # The lock keeps a concurrent request from inserting a child row between two statements.
+    statements = [f"LOCK {', '.join(table.name for table in tables)} IN EXCLUSIVE MODE"]
+    for table in tables:
+        is_append_only = table is StageRecord.__table__
+        statements.append(f"TRUNCATE {table.name}" if is_append_only else f"DELETE FROM {table.name}")
+    return text(f"DO $$ BEGIN {'; '.join(statements)}; END $$")
+
+
 async def create_data_resetter(session_factory: SessionFactory) -> Callable[[], Awaitable[None]]:
     """Return a function that restores the state of the newly migrated database behind `session_factory`."""
     async with session_factory() as session:
         default_rules = [row._asdict() for row in await session.execute(select(FollowUpRule.__table__))]
-    table_names = ", ".join(name for name in Base.metadata.tables if name != Locality.__tablename__)
+    delete_statement = build_delete_statement()
 
     async def reset_data() -> None:
         async with session_factory.begin() as session:
-            await session.execute(text(f"TRUNCATE {table_names}"))
+            await session.execute(delete_statement)
             await session.execute(insert(FollowUpRule), default_rules)
 
     return reset_data
