@@ -4,6 +4,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from scrapline.errors import ApiError, ErrorCode, ErrorResponse
 
@@ -12,6 +13,27 @@ ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LA
 
 def build_json_response(status_code: int, error: ErrorResponse) -> JSONResponse:
     return JSONResponse(error.model_dump(mode="json", exclude_none=True), status_code)
+
+
+class BodyLimitErrorMiddleware:
+    """Replaces the plain-text 413 of `RequestBodyLimitMiddleware`, which bypasses the exception handlers."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_message(message: Message) -> None:
+            nonlocal is_replaced
+            if message["type"] == "http.response.start" and message["status"] == 413:
+                is_replaced = True
+                error = ErrorResponse(code=ErrorCode.REQUEST_TOO_LARGE, message="body exceeds max_body_size")
+                await build_json_response(413, error)(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await self.app(scope, receive, send_message)
 
 
 def register_error_handlers(app: FastAPI) -> None:

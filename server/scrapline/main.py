@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from scrapline.auth.router import router as auth_router
 from scrapline.clock import Clock, SystemClock
@@ -10,7 +11,7 @@ from scrapline.config import Settings
 from scrapline.customers.router import router as customers_router
 from scrapline.database import create_engine, create_session_factory
 from scrapline.dependencies import AppContext
-from scrapline.error_handlers import register_error_handlers
+from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from scrapline.errors import ErrorResponse
 from scrapline.follow_ups.router import router as follow_ups_router
 from scrapline.leads.router import router as leads_router
@@ -49,12 +50,14 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
         title="Scrapline",
         version=version("scrapline"),
         lifespan=lifespan,
-        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.state.context = AppContext(settings, clock, create_session_factory(engine))
     register_error_handlers(app)
+    # FastAPI(max_body_size=...) would apply the limit outside BodyLimitErrorMiddleware.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(BodyLimitErrorMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -6,19 +6,19 @@ from datetime import datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.models import Entity
-from scrapline.schemas import ApiModel, RequestModel
+from scrapline.schemas import ApiModel, RequestModel, Timestamp
 
 ItemT = TypeVar("ItemT")
 EntityT = TypeVar("EntityT", bound=Entity)
 
-cursor_adapter = TypeAdapter(tuple[AwareDatetime, UUID])
+cursor_adapter = TypeAdapter(tuple[Timestamp, UUID])
 
 
 class PageQuery(RequestModel):

@@ -12,11 +12,18 @@ def parse_phone(text: str, region: str) -> str | None:
     digit_count = sum(character.isdecimal() for character in text)
     if not MIN_PHONE_DIGITS <= digit_count <= MAX_PHONE_DIGITS:
         return None
+    # phonenumbers reads letters as keypad digits, so "9876543210 Ram" would become another number.
+    if any(character.isalpha() for character in text):
+        return None
     try:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException:
         return None
     if not phonenumbers.is_possible_number(number):
+        return None
+    # A country code or trunk prefix must not make up for missing digits, as in "+91 98765 4321".
+    national_digit_count = len(phonenumbers.national_significant_number(number))
+    if national_digit_count < MIN_PHONE_DIGITS and not phonenumbers.is_valid_number(number):
         return None
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
@@ -15,7 +15,8 @@ from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_loggable_lead_filter
 from scrapline.leads.interaction_schemas import InteractionCreate, InteractionFields
 from scrapline.leads.service import get_lead_for_update
-from scrapline.models import Interaction, Lead, LeadStatus, Outcome, User
+from scrapline.leads.status import get_opened_at
+from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, User
 from scrapline.tasks.automatic_tasks import complete_tasks
 
 CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
@@ -25,11 +26,12 @@ def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: Inter
     if fields.callback_at and fields.callback_at <= interaction.occurred_at:
         message = f"callbackAt={fields.callback_at} is not after occurredAt={interaction.occurred_at}"
         raise InvalidInputError(ErrorCode.CALLBACK_IN_PAST, message)
+    is_new_contact = fields.outcome in CONTACT_OUTCOMES and interaction.outcome not in CONTACT_OUTCOMES
     interaction.type = fields.type
     interaction.outcome = fields.outcome
     interaction.note = fields.note
     interaction.callback_at = fields.callback_at
-    if lead.status == LeadStatus.NEW and fields.outcome in CONTACT_OUTCOMES:
+    if lead.status == LeadStatus.NEW and is_new_contact:
         lead.status = LeadStatus.CONTACTED
 
 
@@ -44,13 +46,18 @@ async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -
 
 
 async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_interaction: Interaction) -> None:
-    """Recalculate the follow-up after an edit or deletion, unless a newer outcome has set it."""
-    if not lead.is_open:
+    """Recalculate the follow-up after an edit or deletion, unless a newer outcome or reopening set it."""
+    opened_at = await get_opened_at(session, lead)
+    if not lead.is_open or changed_interaction.occurred_at < opened_at:
         return
     newest = await get_newest_outcome_interaction(session, lead.id)
-    if newest is None:
-        lead.next_follow_up_at = await calculate_first_follow_up(session, lead.created_at)
+    if newest is None or newest.occurred_at < opened_at:
+        lead.next_follow_up_at = await calculate_first_follow_up(session, opened_at)
     elif newest.occurred_at <= changed_interaction.occurred_at:
+        if newest is changed_interaction:
+            # A note that is edited into an outcome completes the task that was open at its time.
+            was_open = and_(build_follow_up_task_filter(lead.id), Task.created_at <= newest.occurred_at)
+            await complete_tasks(session, was_open, newest.occurred_at)
         lead.next_follow_up_at = await calculate_next_follow_up(session, newest)
 
 
@@ -62,13 +69,14 @@ async def log_interaction(
     lead = await get_lead_for_update(session, lead_id, build_loggable_lead_filter(user))
     occurred_at = max(interaction_create.get_occurred_at(now), lead.created_at)
     newest = await get_newest_outcome_interaction(session, lead.id)
+    is_since_opening = lead.is_open and occurred_at >= await get_opened_at(session, lead)
     is_newest = newest is None or newest.occurred_at <= occurred_at
 
     interaction = Interaction(
         id=interaction_create.id, lead_id=lead.id, user=user, occurred_at=occurred_at, received_at=now
     )
     apply_interaction_fields(interaction, lead, interaction_create)
-    if interaction.outcome and is_newest and lead.is_open:
+    if interaction.outcome and is_newest and is_since_opening:
         await complete_tasks(session, build_follow_up_task_filter(lead.id), occurred_at)
         lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
     lead.updated_at = now

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import MANAGEMENT_ROLES, require_edit_access, require_role
@@ -14,7 +14,7 @@ from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
-from scrapline.models import Lead, LeadStatus, User
+from scrapline.models import Lead, LeadStatus, Task, TaskKind, User, Vehicle
 from scrapline.tasks.automatic_tasks import cancel_tasks, reassign_tasks
 from scrapline.users.service import get_assignable_user
 
@@ -115,3 +115,6 @@ async def change_lead_owner(
     lead.owner = new_owner
     lead.updated_at = now
     await reassign_tasks(session, build_follow_up_task_filter(lead.id), new_owner.id)
+    vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == lead.id)
+    is_rebooking_task = and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
+    await reassign_tasks(session, is_rebooking_task, new_owner.id)

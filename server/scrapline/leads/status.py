@@ -13,6 +13,24 @@ from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusCha
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 
 
+async def get_opened_at(session: AsyncSession, lead: Lead) -> datetime:
+    """Return the time of the lead's last reopening, or `created_at` if it has none."""
+    change_times = select(LeadStatusChange.occurred_at).where(LeadStatusChange.lead_id == lead.id).limit(1)
+    lost_at = await session.scalar(
+        change_times.where(LeadStatusChange.status == LeadStatus.LOST).order_by(
+            LeadStatusChange.occurred_at.desc()
+        )
+    )
+    if lost_at is None:
+        return lead.created_at
+    reopened_at = await session.scalar(
+        change_times.where(LeadStatusChange.status.in_(OPEN_LEAD_STATUSES))
+        .where(LeadStatusChange.occurred_at >= lost_at)
+        .order_by(LeadStatusChange.occurred_at)
+    )
+    return reopened_at or lead.created_at
+
+
 async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadStatusChange) -> None:
     # Queries precede the assignments: they autoflush, and a partly updated lead violates its constraints.
     if change.status == LeadStatus.CONVERTED:

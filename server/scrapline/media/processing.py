@@ -5,6 +5,7 @@ from io import BytesIO
 from typing import BinaryIO
 
 import av
+from av.container import InputContainer
 from PIL import Image, ImageOps, UnidentifiedImageError
 
 from scrapline.errors import ErrorCode, InvalidInputError
@@ -51,10 +52,35 @@ def process_photo(image: Image.Image) -> ProcessedMedia:
     )
 
 
-def process_video(file: BinaryIO) -> ProcessedMedia:
+def open_video(file: BinaryIO) -> InputContainer:
     file.seek(0)
     # Naming the demuxer excludes playlist formats, which would make FFmpeg open other files and URLs.
-    with av.open(file, "r", format="mp4") as container:
+    return av.open(file, "r", format="mp4")
+
+
+def remove_video_metadata(file: BinaryIO) -> BytesIO:
+    """Copy the packets to a new container, without the GPS position that a phone's camera records."""
+    output = BytesIO()
+    with open_video(file) as source, av.open(output, "w", format="mp4") as target:
+        source_streams: list[av.VideoStream | av.AudioStream] = [
+            source.streams.video[0],
+            *source.streams.audio[:1],
+        ]
+        target_streams = {stream.index: target.add_stream_from_template(stream) for stream in source_streams}
+        for stream in source_streams:
+            # iOS plays HEVC only with the tag hvc1, and FFmpeg's default is hev1.
+            if stream.cctx.name == "hevc":
+                target_streams[stream.index].cctx.codec_tag = "hvc1"
+        for packet in source.demux(*source_streams):
+            # The demuxer ends each stream with an empty packet.
+            if packet.size:
+                packet.stream = target_streams[packet.stream_index]
+                target.mux(packet)
+    return output
+
+
+def process_video(file: BinaryIO) -> ProcessedMedia:
+    with open_video(file) as container:
         if not container.streams.video or not container.duration:
             raise ValueError("container has no video stream with a duration")
         # A camera that stops at the limit overshoots it by a few frames.
@@ -63,12 +89,14 @@ def process_video(file: BinaryIO) -> ProcessedMedia:
             message = f"duration_seconds={duration_seconds} exceeds MAX_VIDEO_SECONDS={MAX_VIDEO_SECONDS}"
             raise InvalidInputError(ErrorCode.VIDEO_TOO_LONG, message)
         stream = container.streams.video[0]
-        require_decodable_size(stream.width, stream.height)
+        require_decodable_size(stream.cctx.width, stream.cctx.height)
         first_frame = next(container.decode(stream), None)
         if first_frame is None:
             raise ValueError("video stream has no frame")
         poster = first_frame.to_image().rotate(first_frame.rotation, expand=True)
-    return ProcessedMedia(MediaKind.VIDEO, file, encode_jpeg(poster, THUMBNAIL_EDGE_PIXELS))
+    return ProcessedMedia(
+        MediaKind.VIDEO, remove_video_metadata(file), encode_jpeg(poster, THUMBNAIL_EDGE_PIXELS)
+    )
 
 
 def open_photo(file: BinaryIO) -> Image.Image | None:

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.database import violates_constraint
 from scrapline.errors import ConflictError, ErrorCode
-from scrapline.models import MediaCategory, Stage, StageRecord, StageRecordKind, Vehicle
+from scrapline.models import MediaCategory, MediaKind, Stage, StageRecord, StageRecordKind, Vehicle
 from scrapline.text import compact_identifier
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence
 from scrapline.vehicles.requirements import validate_evidence
@@ -26,7 +26,11 @@ def read_evidence_columns(evidence_input: EvidenceInput) -> dict[str, object]:
 
 
 def find_cover_media_id(vehicle: Vehicle, collection: Evidence) -> UUID:
-    vehicle_photo_ids = {media.id for media in vehicle.media if media.category == MediaCategory.VEHICLE}
+    vehicle_photo_ids = {
+        media.id
+        for media in vehicle.media
+        if media.category == MediaCategory.VEHICLE and media.kind == MediaKind.PHOTO
+    }
     return next(media_id for media_id in collection.media_ids if media_id in vehicle_photo_ids)
 
 
