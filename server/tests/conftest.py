@@ -1,8 +1,10 @@
+import asyncio
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import text
 
 from dev.clock import AdjustableClock
 from dev.database import create_data_resetter, prepare_database
@@ -10,6 +12,7 @@ from dev.settings import build_dev_settings
 from scrapline.auth.service import create_device_session
 from scrapline.main import create_app
 from scrapline.models import Role
+from tests.factories.pickups import get_locality
 from tests.factories.users import create_user
 from tests.times import NOW
 
@@ -131,3 +134,34 @@ async def admin(session):
 @pytest.fixture
 async def admin_client(create_client, admin):
     return await create_client(admin)
+
+
+@pytest.fixture
+async def role_client(create_client, session, role):
+    """A client of a new user with the `role` that the test is parametrized with."""
+    return await create_client(await create_user(session, role=role))
+
+
+@pytest.fixture
+async def locality(session):
+    return await get_locality(session)
+
+
+@pytest.fixture
+def send_concurrently(session):
+    """Return a function that blocks all `requests` on a table lock, so that their transactions overlap."""
+    blocked_count_query = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+
+    async def send_concurrently(requests, *, locked_model):
+        await session.execute(text(f"LOCK {locked_model.__tablename__} IN EXCLUSIVE MODE"))
+        responses = asyncio.gather(*requests)
+        async with asyncio.timeout(10):
+            while await session.scalar(blocked_count_query) < len(requests):
+                await session.execute(text("SELECT pg_stat_clear_snapshot()"))
+        await session.commit()
+        return await responses
+
+    return send_concurrently

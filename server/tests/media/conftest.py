@@ -1,0 +1,8 @@
+import pytest
+
+from tests.factories.vehicles import create_vehicle
+
+
+@pytest.fixture
+async def vehicle(session):
+    return await create_vehicle(session)

@@ -1,0 +1,63 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from tests.factories.media import upload_media
+from tests.factories.media_files import build_image, build_video
+from tests.responses import get_error
+
+
+async def download_image(client, upload_response, path=""):
+    response = await client.get(f"/media/{upload_response.json()['id']}{path}")
+    return Image.open(BytesIO(response.content))
+
+
+@pytest.mark.parametrize("path", ["", "/thumbnail"])
+async def test_photo_with_exif_orientation_6_is_served_upright(manager_client, vehicle, path):
+    content = build_image(size=(80, 60), exif_tags={ExifTags.Base.Orientation: 6})
+
+    response = await upload_media(manager_client, vehicle, content)
+
+    assert (await download_image(manager_client, response, path)).size == (60, 80)
+
+
+@pytest.mark.parametrize(("path", "expected_size"), [("", (1600, 800)), ("/thumbnail", (320, 160))])
+async def test_large_photo_is_reduced(manager_client, vehicle, path, expected_size):
+    response = await upload_media(manager_client, vehicle, build_image(size=(2000, 1000)))
+
+    assert (await download_image(manager_client, response, path)).size == expected_size
+
+
+async def test_photo_is_served_without_its_gps_position(manager_client, vehicle):
+    content = build_image(exif_tags={ExifTags.IFD.GPSInfo: {ExifTags.GPS.GPSLatitude: (28, 38, 24)}})
+
+    response = await upload_media(manager_client, vehicle, content)
+
+    assert dict((await download_image(manager_client, response)).getexif()) == {}
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+async def test_image_bytes_are_accepted_under_any_filename(manager_client, vehicle, image_format):
+    response = await upload_media(
+        manager_client, vehicle, build_image(image_format=image_format), filename="a.heic"
+    )
+
+    assert response.json()["kind"] == "photo"
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"plain text", b"", build_image()[:-40], build_video()[:100]],
+    ids=["text", "empty", "truncated photo", "truncated video"],
+)
+async def test_other_bytes_are_refused_despite_an_image_filename(manager_client, vehicle, content):
+    response = await upload_media(manager_client, vehicle, content, filename="b.jpg")
+
+    assert get_error(response) == (422, "unsupported_media")
+
+
+async def test_image_with_too_many_pixels_is_refused(manager_client, vehicle):
+    response = await upload_media(manager_client, vehicle, build_image(size=(4001, 4000), image_format="PNG"))
+
+    assert get_error(response) == (422, "media_too_large")
