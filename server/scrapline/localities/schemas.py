@@ -1,4 +1,8 @@
-from scrapline.schemas import ApiModel
+from scrapline.schemas import ApiModel, RequestModel, SearchTerm
+
+
+class LocalityQuery(RequestModel):
+    search: SearchTerm = ""
 
 
 class LocalitySummary(ApiModel):
