@@ -1,10 +1,40 @@
+"""Twelve weeks of demo data, written through the service functions at simulated times."""
+
 from datetime import datetime
+from random import Random
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.accounts import create_accounts
+from dev.seed.collected_vehicles import generate_vehicle_scenarios, seed_collected_vehicle
+from dev.seed.context import SeedContext
+from dev.seed.customers import generate_customers
+from dev.seed.lead_history import seed_lead
+from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_lead_scenarios
+from dev.seed.locations import list_nearest_localities
+from dev.seed.media import store_sample_files
+from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
 from scrapline.config import Settings
+
+RANDOM_SEED = 1
 
 
 async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: datetime) -> None:
-    await create_accounts(session)
+    context = SeedContext(
+        session=session,
+        settings=settings,
+        now=now,
+        random=Random(RANDOM_SEED),
+        users=await create_accounts(session),
+        localities=await list_nearest_localities(session, settings),
+        sample_files=await store_sample_files(settings.media_directory),
+    )
+    customers = generate_customers(context.random, context.localities)
+
+    for lead_scenario in generate_open_lead_scenarios(context):
+        await seed_lead(context, next(customers), lead_scenario)
+    await seed_uncollected_vehicles(context, customers)
+    for vehicle_scenario in generate_vehicle_scenarios(context.random):
+        await seed_collected_vehicle(context, next(customers), vehicle_scenario)
+    for lead_scenario in generate_lost_lead_scenarios(context):
+        await seed_lead(context, next(customers), lead_scenario)

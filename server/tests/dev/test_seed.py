@@ -1,0 +1,117 @@
+from collections import Counter
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import func, select, union_all
+
+from dev.seed import seed_demo_data
+from scrapline.media.storage import get_content_path
+from scrapline.models import (
+    OPEN_PICKUP_STATUSES,
+    Interaction,
+    Lead,
+    LeadSource,
+    LeadStatus,
+    LeadStatusChange,
+    Media,
+    MediaKind,
+    Pickup,
+    PickupStatus,
+    Role,
+    Stage,
+    StageRecord,
+    StageRecordKind,
+    User,
+    Vehicle,
+)
+from scrapline.vehicles.overdue import build_overdue_filter
+from tests.times import BUSINESS_TIMEZONE, parse_local_time
+
+# A Sunday before opening time, when no action can be dated today.
+SEED_TIME = parse_local_time("2026-06-14 06:30")
+ACTION_TIME_COLUMNS = [
+    Lead.created_at,
+    Interaction.occurred_at,
+    LeadStatusChange.occurred_at,
+    Pickup.created_at,
+    Pickup.started_at,
+    Pickup.finished_at,
+    StageRecord.occurred_at,
+]
+
+
+@pytest.fixture(scope="module", autouse=True)
+async def isolate_test(app, settings, reset_data):
+    """Override the per-test reset: these tests only read, so they share one run of the seed."""
+    await reset_data()
+    async with app.state.context.session_factory.begin() as session:
+        await seed_demo_data(session, settings=settings, now=SEED_TIME)
+
+
+@pytest.fixture
+async def action_times(session):
+    query = union_all(*(select(column).where(column.is_not(None)) for column in ACTION_TIME_COLUMNS))
+    return [time.astimezone(BUSINESS_TIMEZONE) for time in await session.scalars(query)]
+
+
+def test_actions_are_within_the_previous_twelve_weeks(action_times):
+    assert min(action_times) >= SEED_TIME - timedelta(weeks=12)
+    assert max(action_times) <= SEED_TIME
+
+
+def test_actions_are_in_working_hours(action_times):
+    assert {time.hour for time in action_times} == set(range(9, 18))
+
+
+@pytest.mark.parametrize(
+    ("column", "enum_type"),
+    [
+        (Lead.status, LeadStatus),
+        (Lead.source, LeadSource),
+        (Pickup.status, PickupStatus),
+        (StageRecord.kind, StageRecordKind),
+        (Media.kind, MediaKind),
+    ],
+)
+async def test_every_enum_member_occurs(session, column, enum_type):
+    assert set(await session.scalars(select(column))) == set(enum_type)
+
+
+async def test_every_stage_has_several_vehicles(session):
+    vehicle_counts = Counter(await session.scalars(select(Vehicle.stage)))
+
+    assert min(vehicle_counts[stage] for stage in Stage) >= 3
+
+
+async def test_few_vehicles_are_overdue(session):
+    overdue_count = await session.scalar(
+        select(func.count(Vehicle.id)).where(build_overdue_filter(SEED_TIME))
+    )
+
+    assert 1 <= overdue_count <= 5
+
+
+async def test_few_follow_ups_are_late(session):
+    late_count = await session.scalar(select(func.count(Lead.id)).where(Lead.next_follow_up_at < SEED_TIME))
+
+    assert 1 <= late_count <= 7
+
+
+async def test_each_agent_has_open_pickups_today_and_tomorrow(session):
+    agent_ids = await session.scalars(select(User.id).where(User.role == Role.AGENT))
+    pickups = await session.scalars(select(Pickup).where(Pickup.status.in_(OPEN_PICKUP_STATUSES)))
+    expected_dates = [SEED_TIME.date(), SEED_TIME.date() + timedelta(days=1)]
+
+    bookings = {
+        (pickup.agent_id, pickup.scheduled_at.astimezone(BUSINESS_TIMEZONE).date()) for pickup in pickups
+    }
+
+    assert bookings == {(agent_id, date) for agent_id in agent_ids for date in expected_dates}
+
+
+async def test_every_media_row_has_a_stored_file(session, settings):
+    rows = await session.execute(select(Media.sha256, Media.kind).distinct())
+
+    paths = [get_content_path(settings.media_directory, sha256, kind) for sha256, kind in rows]
+
+    assert {path.is_file() for path in paths} == {True}
