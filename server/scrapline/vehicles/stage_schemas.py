@@ -2,7 +2,7 @@
 
 from enum import StrEnum, auto
 
-from pydantic import ConfigDict
+from pydantic import ConfigDict, Field
 
 from scrapline.media.schemas import MediaLimits
 from scrapline.models import MediaCategory, Role, Stage
@@ -69,14 +69,15 @@ class ChecklistRequirement(ApiModel):
 
 
 class StageDefinition(ApiModel):
+    # Factories keep the defaults out of OpenAPI, where they would make the generated fields optional.
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     stage: Stage
     roles: list[Role]
-    media: list[MediaRequirement] = []
-    fields: list[FieldRequirement] = []
-    checklist: ChecklistRequirement | None = None
-    requires_location: bool = False
+    media: list[MediaRequirement] = Field(default_factory=list)
+    fields: list[FieldRequirement] = Field(default_factory=list)
+    checklist: ChecklistRequirement | None = Field(default_factory=lambda: None)
+    requires_location: bool = Field(default_factory=lambda: False)
 
 
 class StageCatalog(ApiModel):

@@ -1,0 +1,30 @@
+import type { DevicePlatform } from '../../../src/platform/PlatformContext';
+import { fakeMediaPicker } from './mediaPicker';
+import { createFakeFileStore, fakeDeviceInfo, fakeKeyValueStorage, fakeTokenStorage } from './storage';
+import {
+  fakeAppLifecycle,
+  fakeConnectivity,
+  fakeExternalApps,
+  fakeLocationProvider,
+  fakePermissions,
+} from './system';
+import { fakeViews } from './views';
+
+export async function createPreviewPlatform(): Promise<DevicePlatform> {
+  return {
+    appLifecycle: fakeAppLifecycle,
+    connectivity: fakeConnectivity,
+    crashReporter: { recordError: error => console.error(error) },
+    // In a browser, React Navigation reads links from the address bar.
+    deepLinks: { getInitialUrl: async () => null, subscribe: () => () => undefined },
+    deviceInfo: fakeDeviceInfo,
+    externalApps: fakeExternalApps,
+    fileStore: await createFakeFileStore(),
+    keyValueStorage: fakeKeyValueStorage,
+    locationProvider: fakeLocationProvider,
+    mediaPicker: fakeMediaPicker,
+    permissions: fakePermissions,
+    tokenStorage: fakeTokenStorage,
+    views: fakeViews,
+  };
+}

@@ -1,0 +1,48 @@
+import * as indexedDb from 'idb-keyval';
+
+import type { FileStore, KeyValueStorage, TokenStorage } from '../../../src/platform/storage';
+import type { DeviceInfo } from '../../../src/platform/system';
+import { TOKENS_KEY } from '../storageKeys';
+
+const DEVICE_ID_KEY = 'preview.deviceId';
+
+export const fakeKeyValueStorage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+export const fakeTokenStorage: TokenStorage = {
+  readTokens: () => fakeKeyValueStorage.getItem(TOKENS_KEY),
+  writeTokens: serializedTokens => fakeKeyValueStorage.setItem(TOKENS_KEY, serializedTokens),
+  deleteTokens: () => fakeKeyValueStorage.removeItem(TOKENS_KEY),
+};
+
+export const fakeDeviceInfo: DeviceInfo = {
+  getDeviceId: async () => {
+    const deviceId = localStorage.getItem(DEVICE_ID_KEY) ?? crypto.randomUUID();
+    localStorage.setItem(DEVICE_ID_KEY, deviceId);
+    return deviceId;
+  },
+};
+
+/** Keeps files in IndexedDB, so that they survive a reload as a phone's files survive a restart. */
+export async function createFakeFileStore(): Promise<FileStore> {
+  const storedFiles = await indexedDb.entries<string, Blob>();
+  const objectUrls = new Map(storedFiles.map(([fileName, blob]) => [fileName, URL.createObjectURL(blob)]));
+  return {
+    importFile: async (sourceUri, fileName) => {
+      await indexedDb.set(fileName, await (await fetch(sourceUri)).blob());
+      objectUrls.set(fileName, sourceUri);
+    },
+    getFileUri: fileName => objectUrls.get(fileName) ?? '',
+    appendFileToForm: async (form, fileName) => {
+      const blob = await indexedDb.get<Blob>(fileName);
+      if (!blob) {
+        throw new Error(`fileName=${fileName} is not in the file store`);
+      }
+      form.append('file', blob, fileName);
+    },
+    deleteFile: fileName => indexedDb.del(fileName),
+  };
+}

@@ -1,0 +1,28 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../src/App';
+import { createPreviewPlatform } from './fakes/createPreviewPlatform';
+import { offlineAwareAdapter } from './fakes/system';
+import type { PreviewConfig } from './previewConfig';
+import { Controls } from './shell/Controls';
+import { CameraDialog, ExternalAppDialog } from './shell/DeviceApps';
+
+async function main(): Promise<void> {
+  const { apiBaseUrl, sampleFileNames }: PreviewConfig = await (await fetch('/config.json')).json();
+  const platform = await createPreviewPlatform();
+
+  createRoot(document.getElementById('app')!).render(
+    <App platform={platform} apiBaseUrl={apiBaseUrl} httpAdapter={offlineAwareAdapter} />,
+  );
+
+  // The body is the phone's frame, so the shell is mounted beside it.
+  createRoot(document.documentElement.appendChild(document.createElement('div'))).render(
+    <>
+      <Controls apiBaseUrl={apiBaseUrl} />
+      <CameraDialog sampleFileNames={sampleFileNames} />
+      <ExternalAppDialog />
+    </>,
+  );
+}
+
+main();

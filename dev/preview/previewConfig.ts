@@ -1,0 +1,4 @@
+export interface PreviewConfig {
+  apiBaseUrl: string;
+  sampleFileNames: string[];
+}

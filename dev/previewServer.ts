@@ -1,0 +1,46 @@
+import express from 'express';
+import { loadConfig, runServer } from 'metro';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { PreviewConfig } from './preview/previewConfig';
+
+const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web';
+const SAMPLES_DIRECTORY = path.join(__dirname, 'samples');
+const PUBLIC_DIRECTORY = path.join(__dirname, 'preview/public');
+const FONTS_DIRECTORY = path.join(__dirname, '../node_modules/@react-native-vector-icons/ionicons/fonts');
+
+function createStaticApp(apiPort: number): express.Express {
+  return (
+    express()
+      .get('/config.json', async (_request, response) => {
+        const config: PreviewConfig = {
+          apiBaseUrl: `http://127.0.0.1:${apiPort}`,
+          sampleFileNames: await readdir(SAMPLES_DIRECTORY),
+        };
+        response.json(config);
+      })
+      .use('/samples', express.static(SAMPLES_DIRECTORY))
+      .use('/fonts', express.static(FONTS_DIRECTORY))
+      .use(express.static(PUBLIC_DIRECTORY))
+      // A path without a file extension is a screen of the app.
+      .get(/^[^.]*$/, (_request, response) => response.sendFile('index.html', { root: PUBLIC_DIRECTORY }))
+  );
+}
+
+/** Resolves to the preview's address once its bundle has been built. */
+export async function startPreviewServer(port: number, apiPort: number): Promise<string> {
+  const config = await loadConfig({ config: path.join(__dirname, 'metro.config.js'), port });
+  await runServer(
+    { ...config, reporter: { update: () => undefined } },
+    { host: '127.0.0.1', unstable_extraMiddleware: [createStaticApp(apiPort)] },
+  );
+
+  const previewUrl = `http://127.0.0.1:${port}`;
+  const response = await fetch(`${previewUrl}${BUNDLE_PATH}`);
+  const body = await response.text();
+  if (!response.ok) {
+    throw new Error(`Building the preview bundle failed: ${JSON.parse(body).message}`);
+  }
+  return previewUrl;
+}

@@ -1,0 +1,53 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type AriaRole = Parameters<Page['getByRole']>[0];
+
+/** Operates the preview as a user would. Locators match only what is on the active screen. */
+export class AppDriver {
+  private readonly activeElements: Locator;
+
+  constructor(readonly page: Page) {
+    // Covered screens and inactive tabs stay mounted, under an aria-hidden ancestor.
+    this.activeElements = page.locator('body :not([aria-hidden="true"] *)');
+  }
+
+  getByText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).and(this.activeElements);
+  }
+
+  getByRole(role: AriaRole, name: string | RegExp): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** The last match is the one in the topmost sheet. */
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.getByRole('button', name).last().tap();
+  }
+
+  async selectOption(name: string | RegExp): Promise<void> {
+    await this.getByRole('radio', name).last().tap();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.getByRole('tab', name).tap();
+  }
+
+  async fillFields(valuesByLabel: Record<string, string>): Promise<void> {
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      await this.getByRole('textbox', label).fill(value);
+    }
+  }
+
+  /** Takes each of `sampleFileNames` with the fake camera, in the checklist card titled `cardTitle`. */
+  async takePhotos(cardTitle: string, sampleFileNames: string[]): Promise<void> {
+    const card = this.getByRole('group', cardTitle);
+    const photos = card.getByRole('button', { name: /^Photo / });
+    for (const fileName of sampleFileNames) {
+      await expect(card).toBeVisible();
+      const photoCount = await photos.count();
+      await card.getByRole('button', { name: 'Take photo' }).tap();
+      await this.pressButton(fileName);
+      await expect(photos).toHaveCount(photoCount + 1);
+    }
+  }
+}

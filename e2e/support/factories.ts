@@ -1,0 +1,170 @@
+/** Creates test data through the real API, as the staff member whose job it is. */
+
+import type { AxiosInstance } from 'axios';
+import { addDays } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
+
+import type {
+  LeadDetail,
+  LeadFields,
+  LocalitySummary,
+  MediaCategory,
+  PickupCreate,
+  PickupDetail,
+  Role,
+  Stage,
+  StageMove,
+  UserProfile,
+  VehicleDetail,
+} from '../../src/services/generated/api';
+import { getNextStage } from '../../src/utils/stages';
+import type { TestServer } from './TestServer';
+
+export const VEHICLE_PHOTOS = ['side', 'front', 'rear', 'other-side'].map(
+  angle => `vehicle-red-${angle}.jpg`,
+);
+
+interface StageRecipe {
+  role: Role;
+  media?: Partial<Record<MediaCategory, string[]>>;
+  values?: Partial<StageMove>;
+}
+
+const STAGE_RECIPES: Partial<Record<Stage, StageRecipe>> = {
+  collected: {
+    role: 'agent',
+    media: { vehicle: VEHICLE_PHOTOS, registration_document: ['registration-document.jpg'] },
+    values: { location: { lat: 28.63, lng: 77.12, accuracyMeters: 10 } },
+  },
+  received_at_yard: { role: 'yard', values: { weightKg: 640 } },
+  documents_verified: {
+    role: 'compliance',
+    media: { owner_id: ['owner-id.jpg'], ownership_proof: ['ownership-proof.jpg'] },
+  },
+  depolluted: {
+    role: 'yard',
+    media: { depollution: ['depollution-1.jpg'] },
+    values: {
+      checklist: {
+        fuel: 'removed',
+        oil: 'removed',
+        coolant: 'removed',
+        battery: 'removed',
+        tyres: 'removed',
+        refrigerant: 'not_applicable',
+      },
+    },
+  },
+  dismantled: {
+    role: 'yard',
+    media: { dismantling: ['dismantling-1.jpg'] },
+    values: { checklist: { body_steel: 'recycled' } },
+  },
+  certificate_issued: { role: 'compliance', values: { certificateNo: 'COD-2026-0001' } },
+  registration_cancelled: { role: 'compliance', values: { referenceNumber: 'RTO-4471' } },
+  closed: { role: 'compliance' },
+};
+
+export async function createLead(
+  server: TestServer,
+  overrides: Partial<LeadFields> = {},
+): Promise<LeadDetail> {
+  const client = await server.createClient('telecaller');
+  const fields: LeadFields = {
+    customerName: 'Rakesh Sharma',
+    phone: '9876543210',
+    source: 'call',
+    registrationNumber: 'DL 3C AB 4821',
+    make: 'Maruti',
+    model: '800',
+    ...overrides,
+  };
+  return (await client.post('/leads', { id: randomUUID(), ...fields })).data;
+}
+
+export async function convertLead(server: TestServer, leadId: string): Promise<VehicleDetail> {
+  const client = await server.createClient('telecaller');
+  return (await client.post(`/leads/${leadId}/convert`, {})).data;
+}
+
+/** Books the first agent for tomorrow morning. */
+export async function bookPickup(
+  server: TestServer,
+  vehicleId: string,
+  overrides: Partial<PickupCreate> = {},
+): Promise<PickupDetail> {
+  const client = await server.createClient('telecaller');
+  const { data: agent } = await (await server.createClient('agent')).get<UserProfile>('/me');
+  const { data: localities } = await client.get<[LocalitySummary]>('/localities', {
+    params: { search: 'Mayapuri' },
+  });
+  const pickupCreate: PickupCreate = {
+    id: randomUUID(),
+    vehicleId,
+    agentId: agent.id,
+    date: formatInTimeZone(addDays(server.currentTime, 1), agent.businessTimezone, 'yyyy-MM-dd'),
+    slot: 'morning',
+    localityId: localities[0].id,
+    street: 'B-42, Phase 1',
+    ...overrides,
+  };
+  return (await client.post('/pickups', pickupCreate)).data;
+}
+
+async function uploadSample(
+  client: AxiosInstance,
+  vehicleId: string,
+  category: string,
+  fileName: string,
+): Promise<string> {
+  const id = randomUUID();
+  await client.postForm('/media', {
+    id,
+    vehicleId,
+    category,
+    file: createReadStream(path.join(__dirname, '../../dev/samples', fileName)),
+  });
+  return id;
+}
+
+export async function advanceVehicle(
+  server: TestServer,
+  { id: vehicleId, stage }: VehicleDetail,
+): Promise<VehicleDetail> {
+  const nextStage = getNextStage(stage);
+  const recipe = nextStage && STAGE_RECIPES[nextStage];
+  if (!recipe) {
+    throw new Error(`stage=${stage} has no next stage`);
+  }
+  const client = await server.createClient(recipe.role);
+  const uploads = Object.entries(recipe.media ?? {}).flatMap(([category, fileNames]) =>
+    fileNames.map(fileName => uploadSample(client, vehicleId, category, fileName)),
+  );
+  const stageMove: StageMove = {
+    id: randomUUID(),
+    expectedStage: stage,
+    mediaIds: await Promise.all(uploads),
+    ...recipe.values,
+  };
+  return (await client.post(`/vehicles/${vehicleId}/stage`, stageMove)).data;
+}
+
+/** Creates a vehicle with a booked pickup, and advances it to `stage`. */
+export async function createVehicle(
+  server: TestServer,
+  stage: Stage,
+  leadOverrides: Partial<LeadFields> = {},
+): Promise<VehicleDetail> {
+  const lead = await createLead(server, leadOverrides);
+  const { id: vehicleId } = await convertLead(server, lead.id);
+  await bookPickup(server, vehicleId);
+  const client = await server.createClient('manager');
+  let vehicle: VehicleDetail = (await client.get(`/vehicles/${vehicleId}`)).data;
+  while (vehicle.stage !== stage) {
+    vehicle = await advanceVehicle(server, vehicle);
+  }
+  return vehicle;
+}

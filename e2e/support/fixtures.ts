@@ -1,0 +1,65 @@
+import { test as baseTest, type BrowserContext, expect } from '@playwright/test';
+
+import type { LocationState } from '../../dev/preview/deviceState';
+import { DEVICE_STATE_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
+import { PREVIEW_URL } from './addresses';
+import { AppDriver } from './AppDriver';
+import { type AccountSelector, parseLocalTime, TestServer } from './TestServer';
+
+// A Monday.
+const START_TIME = parseLocalTime('2026-06-15 10:00');
+
+interface DeviceOptions {
+  /** A deep link path, such as "/leads". */
+  path?: string;
+  locationState?: LocationState;
+}
+
+interface Fixtures {
+  server: TestServer;
+  /** Opens the app on a new device, signed in as `account` unless that is null. */
+  openApp(account: AccountSelector | null, options?: DeviceOptions): Promise<AppDriver>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  server: async ({}, provide) => {
+    const server = new TestServer(START_TIME);
+    await server.resetData();
+    await provide(server);
+  },
+
+  openApp: async ({ browser, server }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const consoleProblems: string[] = [];
+
+    await provide(async (account, { path = '/', locationState = 'available' } = {}) => {
+      const localStorage = [{ name: DEVICE_STATE_KEY, value: JSON.stringify({ state: { locationState } }) }];
+      if (account) {
+        localStorage.push({ name: TOKENS_KEY, value: JSON.stringify(await server.logIn(account)) });
+      }
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
+      });
+      contexts.push(context);
+      context.on('weberror', webError => consoleProblems.push(String(webError.error())));
+      context.on('console', message => {
+        // A message without arguments is the browser's own report of a failed request.
+        if (['warning', 'error'].includes(message.type()) && message.args().length > 0) {
+          consoleProblems.push(message.text());
+        }
+      });
+      await context.clock.setSystemTime(server.currentTime);
+      server.addTimeListener(time => context.clock.setSystemTime(time));
+
+      const page = await context.newPage();
+      await page.goto(path);
+      return new AppDriver(page);
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(consoleProblems).toEqual([]);
+  },
+});
+
+export { expect };

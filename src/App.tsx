@@ -1,0 +1,42 @@
+import './i18n';
+
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { ToastProvider } from './components/layout/ToastProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import { PlatformContext } from './platform/PlatformContext';
+import { restoreSession } from './redux/authThunks';
+import { type AppDependencies, createStore } from './redux/createStore';
+import { subscribeToDeviceState } from './redux/deviceListeners';
+
+export function App(dependencies: AppDependencies) {
+  const { platform } = dependencies;
+  const [store] = useState(() => createStore(dependencies));
+
+  useEffect(() => {
+    store.dispatch(restoreSession());
+    return store.dispatch(subscribeToDeviceState());
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PlatformContext value={platform}>
+          <StoreProvider store={store}>
+            <StatusBar barStyle="light-content" />
+            <ErrorBoundary crashReporter={platform.crashReporter}>
+              <ToastProvider>
+                <RootNavigator />
+              </ToastProvider>
+            </ErrorBoundary>
+          </StoreProvider>
+        </PlatformContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Stack';
+import type { ControlledFieldProps } from './Field';
+import { PickerButton } from './PickerButton';
+
+interface DateFieldProps<Values extends FieldValues, Output> extends ControlledFieldProps<Values, Output> {
+  mode: 'date' | 'datetime';
+  minimumDate?: Date;
+  placeholder?: string;
+  /** Offers to set the value back to null. */
+  isClearable?: boolean;
+}
+
+/** The value is an instant (`Date`) or null. It is picked and shown in the business time zone. */
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  mode,
+  minimumDate,
+  placeholder,
+  isClearable,
+}: DateFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { DatePickerView } = usePlatform().views;
+  const { field, fieldState } = useController({ control, name });
+  const value: Date | null = field.value;
+  const [pickerWallClock, setPickerWallClock] = useState<Date | null>(null);
+
+  function commitValue(newValue: Date | null): void {
+    field.onChange(newValue);
+    setPickerWallClock(null);
+  }
+
+  function formatValue(instant: Date): string {
+    return mode === 'date' ? dates.formatLongDay(instant) : dates.formatDayAndTime(instant);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        valueText={value ? formatValue(value) : undefined}
+        placeholder={placeholder}
+        icon="calendar-outline"
+        errorMessage={fieldState.error?.message}
+        onPress={() => setPickerWallClock(dates.toWallClock(value ?? dates.now))}
+      />
+      {pickerWallClock && (
+        <Sheet title={label} onClose={() => setPickerWallClock(null)}>
+          <View style={styles.picker}>
+            <DatePickerView
+              mode={mode}
+              value={pickerWallClock}
+              minimumDate={minimumDate && dates.toWallClock(minimumDate)}
+              onChange={setPickerWallClock}
+            />
+          </View>
+          <Row gap="md">
+            {isClearable && value && (
+              <Button fill variant="neutral" label={t('common.clear')} onPress={() => commitValue(null)} />
+            )}
+            <Button
+              fill
+              label={t('common.done')}
+              onPress={() => commitValue(dates.fromWallClock(pickerWallClock))}
+            />
+          </Row>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignItems: 'center' },
+});

@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Stack';
+import { DiscardSheet } from './DiscardSheet';
+
+interface FormSheetProps {
+  title: string;
+  submitLabel: string;
+  formState: { isDirty: boolean; isSubmitting: boolean };
+  /** A button beside the submit button. */
+  secondaryAction?: ReactNode;
+  onSubmit(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function FormSheet({
+  title,
+  submitLabel,
+  formState,
+  secondaryAction,
+  onSubmit,
+  onClose,
+  children,
+}: FormSheetProps) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  return (
+    <Sheet
+      title={title}
+      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      footer={
+        <Row gap="md">
+          {secondaryAction}
+          <Button fill label={submitLabel} isBusy={formState.isSubmitting} onPress={onSubmit} />
+        </Row>
+      }
+    >
+      {children}
+      {isConfirmingDiscard && (
+        <DiscardSheet onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
+      )}
+    </Sheet>
+  );
+}

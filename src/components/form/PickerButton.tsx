@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Field, useInputBoxStyles } from './Field';
+
+interface PickerButtonProps {
+  label: string;
+  valueText?: string;
+  placeholder?: string;
+  icon: IconName;
+  errorMessage?: string;
+  onPress(): void;
+}
+
+/** Looks like a text field, and opens a sheet in which the value is chosen. */
+export function PickerButton({
+  label,
+  valueText,
+  placeholder,
+  icon,
+  errorMessage,
+  onPress,
+}: PickerButtonProps) {
+  const boxStyles = useInputBoxStyles();
+  const displayedText = valueText ?? placeholder ?? '';
+  return (
+    <Field label={label} errorMessage={errorMessage}>
+      <Touchable
+        aria-label={`${label}: ${displayedText}`}
+        onPress={onPress}
+        style={[boxStyles.box, Boolean(errorMessage) && boxStyles.invalid, styles.button]}
+      >
+        <Text color={valueText ? 'text' : 'neutral'} style={styles.text}>
+          {displayedText}
+        </Text>
+        <Icon name={icon} />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { InteractionDetail, InteractionType, Outcome } from '../../services/generated/api';
+import type { Tone } from '../../theme';
+import { joinDetails } from '../../utils/formatting';
+import { TimelineEvent } from '../TimelineEvent';
+import type { IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { EditInteractionSheet } from './EditInteractionSheet';
+
+const TYPE_ICONS: Record<InteractionType, IconName> = {
+  call: 'call',
+  visit: 'walk',
+  message: 'chatbubble',
+  note: 'document-text',
+};
+const OUTCOME_TONES: Record<Outcome, Tone> = {
+  reached: 'success',
+  no_answer: 'neutral',
+  callback: 'warning',
+  not_interested: 'danger',
+};
+
+interface InteractionEventProps {
+  interaction: InteractionDetail;
+  isLast: boolean;
+}
+
+export function InteractionEvent({ interaction, isLast }: InteractionEventProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const [isEditing, setIsEditing] = useState(false);
+  const { type, outcome, note, callbackAt } = interaction;
+  return (
+    <TimelineEvent
+      icon={TYPE_ICONS[type]}
+      tone={outcome ? OUTCOME_TONES[outcome] : 'primary'}
+      title={joinDetails(t(`interactions.types.${type}`), outcome && t(`interactions.outcomes.${outcome}`))}
+      occurredAt={interaction.occurredAt}
+      userName={interaction.user.name}
+      action={
+        interaction.canEdit && (
+          <IconButton
+            variant="plain"
+            icon="create-outline"
+            label={t('interactions.editTitle')}
+            onPress={() => setIsEditing(true)}
+          />
+        )
+      }
+      isLast={isLast}
+    >
+      {note ? <Text variant="small">{note}</Text> : null}
+      {callbackAt ? (
+        <Text variant="smallStrong" color="warning">
+          {t('interactions.callbackRequested', { time: dates.formatDayAndTime(callbackAt) })}
+        </Text>
+      ) : null}
+      {isEditing && <EditInteractionSheet interaction={interaction} onClose={() => setIsEditing(false)} />}
+    </TimelineEvent>
+  );
+}

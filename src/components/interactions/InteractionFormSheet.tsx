@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
+import { zInteractionType, zOutcome } from '../../services/generated/zod.gen';
+import { ChoiceField } from '../form/ChoiceField';
+import { DateField } from '../form/DateField';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+import { FollowUpPreview } from './FollowUpPreview';
+import { interactionSchema } from './interactionSchema';
+
+interface InteractionFormSheetProps {
+  /** The interaction being edited. */
+  interaction?: InteractionDetail;
+  showsFollowUp?: boolean;
+  secondaryAction?: ReactNode;
+  onSubmit(fields: InteractionFields): Promise<void>;
+  onClose(): void;
+}
+
+export function InteractionFormSheet({
+  interaction,
+  showsFollowUp,
+  onSubmit,
+  ...sheetProps
+}: InteractionFormSheetProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { control, formState, handleSubmit, watch } = useZodForm(interactionSchema, {
+    type: interaction?.type ?? 'call',
+    outcome: interaction?.outcome ?? null,
+    note: interaction?.note ?? '',
+    callbackAt: interaction?.callbackAt ? new Date(interaction.callbackAt) : null,
+  });
+  const [type, outcome, callbackAt] = watch(['type', 'outcome', 'callbackAt']);
+  const hasOutcome = type !== 'note';
+
+  return (
+    <FormSheet
+      title={interaction ? t('interactions.editTitle') : t(`interactions.titles.${type}`)}
+      submitLabel={t('common.save')}
+      formState={formState}
+      onSubmit={handleSubmit(onSubmit)}
+      {...sheetProps}
+    >
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('interactions.type')}
+        options={zInteractionType.options.map(value => ({ value, label: t(`interactions.types.${value}`) }))}
+      />
+      {hasOutcome && (
+        <ChoiceField
+          control={control}
+          name="outcome"
+          label={t('interactions.outcome')}
+          layout="grid"
+          options={zOutcome.options.map(value => ({ value, label: t(`interactions.outcomes.${value}`) }))}
+        />
+      )}
+      {hasOutcome && outcome === 'callback' && (
+        <DateField
+          isClearable
+          control={control}
+          name="callbackAt"
+          mode="datetime"
+          label={t('interactions.callbackTime')}
+          placeholder={t('interactions.callbackPlaceholder')}
+          minimumDate={dates.now}
+        />
+      )}
+      <TextField
+        control={control}
+        name="note"
+        label={t('common.note')}
+        placeholder={hasOutcome ? t('common.optional') : undefined}
+        multiline
+      />
+      {hasOutcome && showsFollowUp && <FollowUpPreview outcome={outcome} callbackAt={callbackAt} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { Page } from '../../services/pagination';
+import { sizes, spacing, useTheme } from '../../theme';
+import { Button } from '../ui/Button';
+import { StateMessage, type StateMessageProps } from '../ui/StateMessage';
+import { QueryFallback } from './QueryFallback';
+import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
+import { ScrollBody } from './ScrollBody';
+import { useRefreshControl } from './useRefreshControl';
+
+interface PagedQuery<Item> extends QueryStatus {
+  currentData?: { pages: Page<Item>[] };
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem(item: Item): ReactElement;
+  emptyState: StateMessageProps;
+  errorTitle: string;
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!query.hasNextPage) {
+    return null;
+  }
+  return query.error && !query.isFetching ? (
+    <Button label={t('common.tryAgain')} icon="refresh" variant="plain" onPress={query.fetchNextPage} />
+  ) : (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
+  );
+}
+
+/** An infinite list with its loading, error and empty states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  errorTitle,
+}: PagedListProps<Item>) {
+  const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useBottomInset() + sizes.floatingButton + spacing.xxxl;
+
+  if (!items) {
+    return (
+      <ScrollBody>
+        <QueryFallback query={query} errorTitle={errorTitle} />
+      </ScrollBody>
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <ScrollBody query={query}>
+        <StateMessage {...emptyState} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      // An item added at the top must scroll into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<RefreshFailureNotice query={query} />}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  spinner: { height: sizes.control },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { toApiError } from '../../services/apiError';
+import { Skeleton } from '../ui/Skeleton';
+import { StateMessage } from '../ui/StateMessage';
+import type { QueryStatus } from './RefreshFailureNotice';
+
+interface QueryFallbackProps {
+  query: QueryStatus;
+  errorTitle: string;
+  /** For use inside a sheet or a form. */
+  compact?: boolean;
+}
+
+/** Whether the server answered that the item is gone or forbidden, which no retry changes. */
+export function isUnavailable({ error }: QueryStatus): boolean {
+  return Boolean(error) && ['not_found', 'forbidden'].includes(toApiError(error).code);
+}
+
+/** The loading or error state of a query that has no data to show. */
+export function QueryFallback({ query, errorTitle, compact }: QueryFallbackProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!query.error || query.isFetching) {
+    return <Skeleton cardCount={compact ? 1 : undefined} />;
+  }
+  const messageProps = { compact, title: errorTitle, message: getErrorMessage(query.error) };
+  if (isUnavailable(query)) {
+    return <StateMessage icon="eye-off-outline" {...messageProps} />;
+  }
+  return (
+    <StateMessage
+      icon="cloud-offline-outline"
+      action={{ label: t('common.tryAgain'), icon: 'refresh', variant: 'secondary', onPress: query.refetch }}
+      {...messageProps}
+    />
+  );
+}

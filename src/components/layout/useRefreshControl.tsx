@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useTheme } from '../../theme';
+
+/** Spins only for a refresh that the user pulled, not for background refetches. */
+export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        colors={[colors.primary]}
+        tintColor={colors.primary}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}

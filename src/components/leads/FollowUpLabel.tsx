@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { LeadSummary } from '../../services/generated/api';
+import { IconLabel } from '../ui/IconLabel';
+
+interface FollowUpLabelProps {
+  lead: LeadSummary;
+  withPrefix?: boolean;
+}
+
+/** The next follow-up of an open lead, or the day on which the lead was converted or lost. */
+export function FollowUpLabel({ lead: { nextFollowUpAt, resolvedAt }, withPrefix }: FollowUpLabelProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  if (resolvedAt) {
+    return <IconLabel icon="flag-outline" label={dates.formatDay(resolvedAt)} />;
+  }
+  if (!nextFollowUpAt) {
+    return <IconLabel icon="alarm-outline" label={t('leads.noFollowUp')} />;
+  }
+  const isLate = dates.isPast(nextFollowUpAt);
+  const time = isLate
+    ? t('dates.late', { duration: dates.formatElapsed(nextFollowUpAt) })
+    : dates.formatDayAndTime(nextFollowUpAt);
+  return (
+    <IconLabel
+      icon="alarm-outline"
+      label={withPrefix ? t('leads.detail.followUp', { time }) : time}
+      color={isLate ? 'danger' : 'neutral'}
+    />
+  );
+}

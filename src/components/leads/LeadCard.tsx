@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { LeadSummary } from '../../services/generated/api';
+import { formatVehicleDescription } from '../../utils/formatting';
+import { NumberPlate } from '../NumberPlate';
+import { Avatar } from '../ui/Avatar';
+import { Card, Divider } from '../ui/Card';
+import { Column, Row, SplitRow } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { FollowUpLabel } from './FollowUpLabel';
+import { LEAD_STATUS_TONES, LeadStatusPill } from './LeadStatusPill';
+
+export function LeadCard({ lead }: { lead: LeadSummary }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <Card onPress={() => navigation.push('LeadDetail', { leadId: lead.id })}>
+      <Row gap="md">
+        <Avatar name={lead.customerName} tone={LEAD_STATUS_TONES[lead.status]} />
+        <Column fill>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {lead.customerName}
+          </Text>
+          <Text variant="small" color="neutral" numberOfLines={1}>
+            {formatVehicleDescription(lead) || t('leads.noVehicleDetails')}
+          </Text>
+        </Column>
+        <LeadStatusPill status={lead.status} />
+      </Row>
+      <Divider />
+      <SplitRow>
+        {lead.registrationNumber ? (
+          <NumberPlate registrationNumber={lead.registrationNumber} />
+        ) : (
+          <Text variant="small" color="neutral">
+            {t('leads.noRegistration')}
+          </Text>
+        )}
+        <FollowUpLabel lead={lead} />
+      </SplitRow>
+    </Card>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useToast } from '../../hooks/useToast';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { MediaThumbnail } from './MediaThumbnail';
+import { MediaViewer } from './MediaViewer';
+import type { MediaItem } from './types';
+
+const CELL_PADDING = 3;
+const REMOVE_BUTTON_SIZE = 28;
+const REMOVE_HIT_SLOP = (sizes.touchTarget - REMOVE_BUTTON_SIZE) / 2;
+
+interface MediaGridProps<Item> {
+  items: Item[];
+  columnCount: number;
+  /** A tile after the last thumbnail. */
+  lastTile?: ReactNode;
+  onRemove?(item: Item): void;
+}
+
+/** Thumbnails that open the viewer. */
+export function MediaGrid<Item extends MediaItem>({
+  items,
+  columnCount,
+  lastTile,
+  onRemove,
+}: MediaGridProps<Item>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const viewableItems = items.filter(item => item.canView !== false);
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` as const }];
+
+  function openItem(item: Item): void {
+    if (viewableItems.includes(item)) {
+      setViewerIndex(viewableItems.indexOf(item));
+    } else {
+      showToast({ type: 'info', text: t('media.restricted') });
+    }
+  }
+
+  return (
+    <View style={styles.grid}>
+      {items.map((item, index) => {
+        const label = t('media.itemLabel', {
+          kind: t(`media.kinds.${item.kind}`),
+          number: index + 1,
+          category: t(`media.categories.${item.category}`),
+        });
+        return (
+          <View key={item.id} style={cellStyle}>
+            <Touchable aria-label={label} onPress={() => openItem(item)}>
+              <MediaThumbnail media={item} />
+            </Touchable>
+            {onRemove && (
+              <Touchable
+                aria-label={t('media.removeItem', { label })}
+                hitSlop={REMOVE_HIT_SLOP}
+                onPress={() => onRemove(item)}
+                style={styles.removeButton}
+              >
+                <Icon name="close" size={16} color="onGradient" />
+              </Touchable>
+            )}
+          </View>
+        );
+      })}
+      {lastTile && <View style={cellStyle}>{lastTile}</View>}
+      {viewerIndex !== null && (
+        <MediaViewer items={viewableItems} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  removeButton: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -1,
+    width: REMOVE_BUTTON_SIZE,
+    height: REMOVE_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.inverseSurface,
+  },
+}));

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useMediaUri } from '../../hooks/useMediaUri';
+import { usePlatform } from '../../platform/PlatformContext';
+import { spacing, useTheme } from '../../theme';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import type { MediaItem } from './types';
+
+interface MediaPageProps {
+  media: MediaItem;
+  /** Only the page on screen plays its video. */
+  isActive: boolean;
+  size: { width: number; height: number };
+}
+
+export function MediaPage({ media, isActive, size }: MediaPageProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { ImageView, VideoView } = usePlatform().views;
+  const { source, handleError, retryLoading } = useMediaUri(media, 'full');
+
+  if (!source) {
+    return (
+      <View style={[styles.page, size]}>
+        <Text color="onGradient">{t('media.viewer.loadFailed')}</Text>
+        <Button variant="onGradient" icon="refresh" label={t('common.tryAgain')} onPress={retryLoading} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.page, size]}>
+      {/* The loaded media covers the spinner. */}
+      <ActivityIndicator aria-hidden color={colors.onGradient} />
+      {media.kind === 'photo' && (
+        <ImageView
+          source={source}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+          onError={handleError}
+        />
+      )}
+      {media.kind === 'video' && isActive && (
+        <VideoView source={source} style={StyleSheet.absoluteFill} onError={handleError} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+});

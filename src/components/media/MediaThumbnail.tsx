@@ -1,0 +1,66 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useMediaUri } from '../../hooks/useMediaUri';
+import { usePlatform } from '../../platform/PlatformContext';
+import { createStylesHook, radii } from '../../theme';
+import { Icon, type IconName } from '../ui/Icon';
+import type { MediaItem } from './types';
+
+function ThumbnailImage({ media }: { media: MediaItem }) {
+  const { ImageView } = usePlatform().views;
+  const { source, handleError } = useMediaUri(media, 'thumbnail');
+  return (
+    source && (
+      <ImageView source={source} resizeMode="cover" style={StyleSheet.absoluteFill} onError={handleError} />
+    )
+  );
+}
+
+function getPlaceholderIcon(media: MediaItem | null): IconName {
+  if (media?.canView === false) {
+    return 'lock-closed';
+  }
+  return !media || media.category === 'vehicle' ? 'car-sport' : 'image';
+}
+
+interface MediaThumbnailProps {
+  /** null shows the placeholder of a vehicle that has no photo yet. */
+  media: MediaItem | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
+  const styles = useStyles();
+  const isVideo = media?.kind === 'video';
+  // Only the server can extract a frame from a video.
+  const hasImage = media && media.canView !== false && !(isVideo && media.fileName);
+  return (
+    <View aria-hidden style={[styles.thumbnail, style]}>
+      {!isVideo && <Icon name={getPlaceholderIcon(media)} size={24} />}
+      {hasImage && <ThumbnailImage key={media.id} media={media} />}
+      {isVideo && (
+        <View style={styles.videoOverlay}>
+          <Icon name="play-circle" size={28} color="onGradient" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  thumbnail: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.muted,
+    overflow: 'hidden',
+  },
+  videoOverlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.backdrop,
+  },
+}));

@@ -1,0 +1,95 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { createStylesHook, sizes, spacing } from '../../theme';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { MediaPage } from './MediaPage';
+import type { MediaItem } from './types';
+
+interface MediaViewerProps {
+  items: MediaItem[];
+  initialIndex: number;
+  onClose(): void;
+}
+
+/** Full-screen photos and videos, with swipe and pinch to zoom. */
+export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [activeIndex, setActiveIndex] = useState(initialIndex);
+  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
+  const category = items[activeIndex]?.category;
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Row gap="md" style={styles.bar}>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <Text role="heading" variant="subheading" color="onGradient">
+            {category && t(`media.categories.${category}`)}
+          </Text>
+        </Row>
+        <View
+          style={styles.gallery}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setPageSize({ width: layout.width, height: layout.height })
+          }
+        >
+          <Gallery
+            ref={galleryRef}
+            data={items}
+            initialIndex={initialIndex}
+            keyExtractor={media => media.id}
+            renderItem={(media, index) => (
+              <MediaPage media={media} isActive={index === activeIndex} size={pageSize} />
+            )}
+            onIndexChange={setActiveIndex}
+            tapOnEdgeToItem={false}
+            windowSize={3}
+          />
+        </View>
+        <Row style={[styles.bar, styles.pager]}>
+          <View style={styles.pagerButton}>
+            {activeIndex > 0 && (
+              <IconButton
+                icon="chevron-back"
+                label={t('media.viewer.previous')}
+                onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
+              />
+            )}
+          </View>
+          <Text variant="smallStrong" color="onGradient" aria-live="polite">
+            {t('media.viewer.position', { number: activeIndex + 1, total: items.length })}
+          </Text>
+          <View style={styles.pagerButton}>
+            {activeIndex < items.length - 1 && (
+              <IconButton
+                icon="chevron-forward"
+                label={t('media.viewer.next')}
+                onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
+              />
+            )}
+          </View>
+        </Row>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  viewer: { flex: 1, backgroundColor: colors.viewerBackground },
+  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  gallery: { flex: 1, overflow: 'hidden' },
+  pager: { justifyContent: 'space-between' },
+  pagerButton: { width: sizes.touchTarget, height: sizes.touchTarget },
+}));

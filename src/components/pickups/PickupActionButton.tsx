@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import type { PickupDetail } from '../../services/generated/api';
+import { LocationFailureSheet } from '../LocationFailureSheet';
+import { Button } from '../ui/Button';
+
+interface PickupActionButtonProps {
+  pickup: Pick<PickupDetail, 'id' | 'vehicleId' | 'status'>;
+  compact?: boolean;
+}
+
+/** The agent's next step for an open pickup: start it, then collect the vehicle. */
+export function PickupActionButton({
+  pickup: { id: pickupId, vehicleId, status },
+  compact,
+}: PickupActionButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const submitWrite = useSubmitWrite();
+  const locationRequest = useDeviceLocation();
+  const [isStarting, setIsStarting] = useState(false);
+
+  async function startPickup(): Promise<void> {
+    setIsStarting(true);
+    const location = await locationRequest.requestLocation();
+    if (location) {
+      await submitWrite(
+        { type: 'startPickup', pickupId, vehicleId, body: { location } },
+        t('pickups.detail.startedMessage'),
+      );
+    }
+    setIsStarting(false);
+  }
+
+  if (status === 'en_route') {
+    return (
+      <Button
+        fill
+        compact={compact}
+        label={t('stages.actions.collected')}
+        onPress={() => navigation.navigate('StageForm', { vehicleId, stage: 'collected', mode: 'advance' })}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        fill
+        compact={compact}
+        label={t('pickups.detail.start')}
+        isBusy={isStarting}
+        onPress={startPickup}
+      />
+      <LocationFailureSheet request={locationRequest} onRetry={startPickup} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { PickupSummary } from '../../services/generated/api';
+import { joinDetails } from '../../utils/formatting';
+import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Stack';
+import { PickupStatusPill } from './PickupStatusPill';
+
+/** Lists a vehicle's pickup attempts, newest first. */
+export function PickupList({ pickups }: { pickups: PickupSummary[] }) {
+  const dates = useDateFormatter();
+  const navigation = useStackNavigation();
+  return (
+    <ListCard>
+      {[...pickups].reverse().map(pickup => (
+        <ListRow
+          key={pickup.id}
+          title={dates.formatPickupTime(pickup)}
+          subtitle={joinDetails(pickup.agent.name, pickup.failureReason)}
+          trailing={
+            <Row gap="xs">
+              <PickupStatusPill status={pickup.status} />
+              {pickup.canOpen && <Icon name="chevron-forward" size={18} />}
+            </Row>
+          }
+          onPress={
+            pickup.canOpen ? () => navigation.push('PickupDetail', { pickupId: pickup.id }) : undefined
+          }
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  isSelected: boolean;
+}
+
+export function Chip({ label, isSelected, style, ...touchableProps }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
+      {...touchableProps}
+    >
+      <Text variant="smallStrong" color={isSelected ? 'primary' : 'neutral'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface ChipGroupProps<Value> {
+  /** Accessible name of the group. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** "grid" lays the options out in two equal columns. */
+  layout?: 'wrap' | 'grid';
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'wrap',
+}: ChipGroupProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={layout === 'grid' && styles.gridChip}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, tints }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    minWidth: sizes.control,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  gridChip: { flexBasis: '40%', flexGrow: 1, borderRadius: radii.control },
+  selectedChip: { borderColor: colors.primary, backgroundColor: tints.primary },
+  label: { textAlign: 'center' },
+}));

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { Chip, type ChipGroupProps } from './ChipGroup';
+
+/** One scrolling row of chips that keeps the selected chip in view. */
+export function FilterBar<Value>({ label, options, value, onChange }: Omit<ChipGroupProps<Value>, 'layout'>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = chipOffsets[String(value)] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * sizes.touchTarget) });
+  }, [selectedOffset]);
+
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipOffsets(offsets => ({ ...offsets, [String(option.value)]: layout.x }))
+            }
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

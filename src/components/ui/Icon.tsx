@@ -1,0 +1,17 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+
+import { type ColorName, useTheme } from '../../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, size = 20, color = 'neutral' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { MenuRow, type MenuRowProps } from './ListRow';
+import { Sheet } from './Sheet';
+
+interface MenuSheetProps {
+  /** `false` entries are skipped, so that an item can be written as `condition && item`. */
+  items: (MenuRowProps | false)[];
+  onClose(): void;
+}
+
+export function MenuSheet({ items, onClose }: MenuSheetProps) {
+  return (
+    <Sheet onClose={onClose}>
+      <View>
+        {items
+          .filter(item => item !== false)
+          .map(item => (
+            <MenuRow
+              key={item.title}
+              {...item}
+              onPress={() => {
+                onClose();
+                item.onPress();
+              }}
+            />
+          ))}
+      </View>
+    </Sheet>
+  );
+}

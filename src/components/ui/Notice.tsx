@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, type Tone, useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string | null;
+  /** Makes the whole notice pressable. */
+  link?: { label: string; onPress(): void };
+}
+
+export function Notice({ tone, icon, title, message, link }: NoticeProps) {
+  const { tints } = useTheme();
+  const style = [styles.notice, { backgroundColor: tints[tone] }];
+  const content = (
+    <>
+      <Icon name={icon} size={22} color={tone} />
+      <Column fill aria-live="polite">
+        <Text variant="smallStrong" color={tone}>
+          {title}
+        </Text>
+        <View style={styles.details}>
+          {message ? (
+            <Text variant="small" color={tone} style={styles.message}>
+              {message}
+            </Text>
+          ) : null}
+          {link && (
+            <Text variant="smallStrong" color={tone} style={styles.link}>
+              {link.label}
+            </Text>
+          )}
+        </View>
+      </Column>
+    </>
+  );
+  return link ? (
+    <Touchable role="link" onPress={() => link.onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  message: { flexShrink: 1 },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, type Tone, useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface PillProps {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+/** A status word. Danger always has an icon, so that it does not depend on colour alone. */
+export function Pill({ label, tone, icon = tone === 'danger' ? 'alert-circle' : undefined }: PillProps) {
+  const { tints } = useTheme();
+  return (
+    <Row gap="xs" style={[styles.pill, { backgroundColor: tints[tone] }]}>
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <Text variant="captionStrong" color={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.round },
+});

@@ -1,0 +1,91 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+const ENTRY_OFFSET = 120;
+const ENTRY_DURATION_MS = 180;
+
+export interface SheetProps {
+  title?: string;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the full height, for content whose length changes while the user types. */
+  fullHeight?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ title, header, footer, fullHeight, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useSharedValue(ENTRY_OFFSET);
+  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+
+  useEffect(() => translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [translateY]);
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[!fullHeight && styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, fullHeight && styles.fill, { paddingBottom: insets.bottom }, entryStyle]}
+        >
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            {title ? (
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            ) : null}
+            {header}
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.section}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.section}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  fill: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.inputBorder,
+  },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));

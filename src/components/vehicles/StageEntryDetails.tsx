@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import type { StageEvidence } from '../../services/generated/api';
+import { zChecklistAnswer, zStageField } from '../../services/generated/zod.gen';
+import { formatNumber } from '../../utils/formatting';
+import { MediaGrid } from '../media/MediaGrid';
+import { Text } from '../ui/Text';
+
+export const EVIDENCE_COLUMN_COUNT = 5;
+
+function LabelledValue({ label, value }: { label: string; value?: string | null }) {
+  return value ? (
+    <Text variant="small" color="neutral">
+      {label}:{' '}
+      <Text variant="smallStrong" selectable>
+        {value}
+      </Text>
+    </Text>
+  ) : null;
+}
+
+interface StageEntryDetailsProps {
+  entry: Pick<StageEvidence, 'values' | 'checklist' | 'note' | 'media'>;
+}
+
+/** The values, checklist answers, note and media recorded for a stage. */
+export function StageEntryDetails({ entry: { values, checklist, note, media } }: StageEntryDetailsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {values.weightKg ? (
+        <LabelledValue
+          label={t('stages.weightLabel')}
+          value={t('stages.weight', { weight: formatNumber(values.weightKg) })}
+        />
+      ) : null}
+      {zStageField.exclude(['weightKg']).options.map(field => (
+        <LabelledValue key={field} label={t(`stages.fields.${field}`)} value={values[field]} />
+      ))}
+      {zChecklistAnswer.options.map(answer => (
+        <LabelledValue
+          key={answer}
+          label={t(`stages.checklist.answers.${answer}`)}
+          value={checklist
+            .filter(entry => entry.answer === answer)
+            .map(entry => t(`stages.checklist.items.${entry.item}`))
+            .join(', ')}
+        />
+      ))}
+      {note ? <Text variant="small">{note}</Text> : null}
+      {media.length > 0 && <MediaGrid items={media} columnCount={EVIDENCE_COLUMN_COUNT} />}
+    </>
+  );
+}

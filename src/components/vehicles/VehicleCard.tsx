@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { VehicleSummary } from '../../services/generated/api';
+import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
+import { MediaThumbnail } from '../media/MediaThumbnail';
+import { NumberPlate } from '../NumberPlate';
+import { Card } from '../ui/Card';
+import { IconLabel } from '../ui/IconLabel';
+import { Pill } from '../ui/Pill';
+import { Column, Row, SplitRow } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { StageProgress } from './StageProgress';
+
+function StageTimeLabel({ vehicle }: { vehicle: VehicleSummary }) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  if (vehicle.stage === 'closed') {
+    return <IconLabel icon="checkmark-done" label={dates.formatDay(vehicle.stageEnteredAt)} />;
+  }
+  if (vehicle.stage !== 'pickup_scheduled') {
+    return <IconLabel icon="time-outline" label={dates.formatElapsed(vehicle.stageEnteredAt)} />;
+  }
+  return vehicle.pickupTime ? (
+    <IconLabel icon="calendar-outline" label={dates.formatPickupTime(vehicle.pickupTime)} />
+  ) : (
+    <IconLabel icon="warning-outline" label={t('pickups.notBooked')} color="warning" />
+  );
+}
+
+export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { subject, coverMediaId } = vehicle;
+  return (
+    <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}>
+      <Row gap="md">
+        <MediaThumbnail
+          media={coverMediaId ? { id: coverMediaId, kind: 'photo', category: 'vehicle' } : null}
+          style={styles.cover}
+        />
+        <Column fill gap="xs">
+          <SplitRow>
+            <NumberPlate registrationNumber={subject.registrationNumber} />
+            {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
+          </SplitRow>
+          <Text variant="small" color="neutral" numberOfLines={1}>
+            {joinDetails(formatMakeAndModel(subject), subject.customerName)}
+          </Text>
+        </Column>
+      </Row>
+      <Column gap="sm">
+        <StageProgress stage={vehicle.stage} />
+        <SplitRow>
+          <Text variant="smallStrong">{t(`stages.names.${vehicle.stage}`)}</Text>
+          <StageTimeLabel vehicle={vehicle} />
+        </SplitRow>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 56 },
+});

@@ -1,0 +1,28 @@
+import { type ApiError, toApiError } from '../services/apiError';
+import { useErrorMessage } from './useErrorMessage';
+import { useToast } from './useToast';
+
+export type MutationResult<Data = unknown> =
+  { status: 'sent'; data: Data } | { status: 'rejected'; error: ApiError };
+
+/** For writes that need the server's answer. Reports the result in a toast. */
+export function useAwaitMutation() {
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  return async function awaitMutation<Data>(
+    mutation: { unwrap(): Promise<Data> },
+    successText?: string,
+  ): Promise<MutationResult<Data>> {
+    try {
+      const data = await mutation.unwrap();
+      if (successText) {
+        showToast({ type: 'success', text: successText });
+      }
+      return { status: 'sent', data };
+    } catch (error) {
+      showToast({ type: 'error', text: getErrorMessage(error) });
+      return { status: 'rejected', error: toApiError(error) };
+    }
+  };
+}

@@ -1,0 +1,39 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../platform/PlatformContext';
+import { useToast } from './useToast';
+
+/** Opens the phone's own apps, with a toast when one is missing. */
+export function useExternalApps() {
+  const { t } = useTranslation();
+  const { externalApps, appLifecycle } = usePlatform();
+  const showToast = useToast();
+  const returnCallback = useRef<(() => void) | undefined>(undefined);
+
+  useEffect(
+    () =>
+      appLifecycle.subscribe(isInForeground => {
+        if (isInForeground) {
+          returnCallback.current?.();
+          returnCallback.current = undefined;
+        }
+      }),
+    [appLifecycle],
+  );
+
+  function handleMissingApp(): void {
+    returnCallback.current = undefined;
+    showToast({ type: 'error', text: t('common.noAppFound') });
+  }
+
+  return {
+    /** `onReturn` runs when the user comes back from the dialler. */
+    openDialer: (phone: string, onReturn?: () => void) => {
+      returnCallback.current = onReturn;
+      return externalApps.openDialer(phone).catch(handleMissingApp);
+    },
+    openWhatsApp: (phone: string) => externalApps.openWhatsApp(phone).catch(handleMissingApp),
+    openMaps: (destination: string) => externalApps.openMaps(destination).catch(handleMissingApp),
+  };
+}

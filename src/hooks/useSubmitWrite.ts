@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch } from '../redux/hooks';
+import { submitWrite } from '../redux/writes/submitWrite';
+import type { QueueableWrite, WriteResult } from '../redux/writes/types';
+import { useErrorMessage } from './useErrorMessage';
+import { useToast } from './useToast';
+
+/** For writes that can be queued. Reports the result in a toast. */
+export function useSubmitWrite(): (write: QueueableWrite, successText: string) => Promise<WriteResult> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  return async (write, successText) => {
+    const result = await dispatch(submitWrite(write));
+    if (result.status === 'rejected') {
+      showToast({ type: 'error', text: getErrorMessage(result.error) });
+    } else if (result.status === 'queued') {
+      showToast({ type: 'info', text: t('common.queued') });
+    } else {
+      showToast({ type: 'success', text: successText });
+    }
+    return result;
+  };
+}

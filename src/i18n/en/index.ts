@@ -1,0 +1,25 @@
+import account from './account.json';
+import common from './common.json';
+import dates from './dates.json';
+import errors from './errors.json';
+import interactions from './interactions.json';
+import leads from './leads.json';
+import location from './location.json';
+import media from './media.json';
+import pickups from './pickups.json';
+import stages from './stages.json';
+import vehicles from './vehicles.json';
+
+export const en = {
+  account,
+  common,
+  dates,
+  errors,
+  interactions,
+  leads,
+  location,
+  media,
+  pickups,
+  stages,
+  vehicles,
+};

@@ -1,0 +1,36 @@
+import { NavigationContainer } from '@react-navigation/native';
+
+import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
+import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
+import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
+import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
+import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
+import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
+import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
+import { VehicleDetailScreen } from '../screens/VehicleDetail/VehicleDetailScreen';
+import { VehicleHistoryScreen } from '../screens/VehicleHistory/VehicleHistoryScreen';
+import { Stack, useNavigationTheme } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { useLinkingOptions } from './useLinkingOptions';
+
+export function SignedInNavigator() {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+
+        <Stack.Screen name="NewLead" component={NewLeadScreen} />
+        <Stack.Screen name="EditLead" component={EditLeadScreen} />
+        <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+
+        <Stack.Screen name="BookPickup" component={BookPickupScreen} />
+        <Stack.Screen name="EditPickup" component={EditPickupScreen} />
+        <Stack.Screen name="PickupDetail" component={PickupDetailScreen} />
+
+        <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
+        <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
+        <Stack.Screen name="StageForm" component={StageFormScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

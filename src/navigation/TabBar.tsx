@@ -1,0 +1,98 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GradientFill } from '../components/ui/GradientFill';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { createStylesHook, radii, shadows, sizes, spacing } from '../theme';
+import type { TabParamList } from '../types/navigation';
+
+type TabName = keyof TabParamList;
+
+const TAB_ICONS = {
+  Leads: 'people',
+  Vehicles: 'car',
+  More: 'grid',
+} as const satisfies Record<TabName, IconName>;
+
+interface TabItemProps {
+  name: TabName;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function TabItem({ name, isSelected, onPress }: TabItemProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable role="tab" aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+      <View style={styles.indicator}>
+        {isSelected && <GradientFill />}
+        <Icon
+          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={22}
+          color={isSelected ? 'onGradient' : 'neutral'}
+        />
+      </View>
+      {/* Six labels share the width of a small phone, so they cannot grow with the font scale. */}
+      <Text
+        variant="captionStrong"
+        color={isSelected ? 'primary' : 'neutral'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const bottom = Math.max(insets.bottom, spacing.md);
+  return (
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height + bottom)}
+      style={[styles.bar, { bottom }]}
+    >
+      {state.routes.map((route, index) => (
+        <TabItem
+          key={route.key}
+          name={route.name as TabName}
+          isSelected={index === state.index}
+          onPress={() => navigation.navigate(route.name, route.params)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  indicator: {
+    width: sizes.touchTarget,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+  },
+}));

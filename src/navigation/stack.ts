@@ -1,0 +1,17 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { useTheme } from '../theme';
+import type { RootStackParamList } from '../types/navigation';
+
+export const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Gives screen transitions the app's background colour. */
+export function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [isDark, colors]);
+}

@@ -1,0 +1,35 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { usePlatform } from '../platform/PlatformContext';
+import type { RootStackParamList } from '../types/navigation';
+
+const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
+  // Puts the tabs under a linked screen, so that Back has a destination.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Leads: 'leads',
+        Vehicles: 'vehicles',
+        More: 'more',
+      },
+    },
+    LeadDetail: 'leads/:leadId',
+    PickupDetail: 'pickups/:pickupId',
+    VehicleDetail: 'vehicles/:vehicleId',
+  },
+};
+
+export function useLinkingOptions(): LinkingOptions<RootStackParamList> {
+  const { deepLinks } = usePlatform();
+  return useMemo(
+    () => ({
+      prefixes: ['scrapline://'],
+      config: LINKING_CONFIG,
+      getInitialURL: () => deepLinks.getInitialUrl(),
+      subscribe: listener => deepLinks.subscribe(listener),
+    }),
+    [deepLinks],
+  );
+}

@@ -1,0 +1,39 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../utils/useRequiredContext';
+import type { LocationProvider } from './location';
+import type { MediaPicker } from './mediaPicker';
+import type { FileStore, KeyValueStorage, TokenStorage } from './storage';
+import type {
+  AppLifecycle,
+  Connectivity,
+  CrashReporter,
+  DeepLinks,
+  DeviceInfo,
+  ExternalApps,
+  Permissions,
+} from './system';
+import type { NativeViews } from './views';
+
+/** Every device capability that the app uses. The entry point supplies the implementations. */
+export interface DevicePlatform {
+  appLifecycle: AppLifecycle;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  deepLinks: DeepLinks;
+  deviceInfo: DeviceInfo;
+  externalApps: ExternalApps;
+  fileStore: FileStore;
+  keyValueStorage: KeyValueStorage;
+  locationProvider: LocationProvider;
+  mediaPicker: MediaPicker;
+  permissions: Permissions;
+  tokenStorage: TokenStorage;
+  views: NativeViews;
+}
+
+export const PlatformContext = createContext<DevicePlatform | null>(null);
+
+export function usePlatform(): DevicePlatform {
+  return useRequiredContext(PlatformContext, 'PlatformContext');
+}

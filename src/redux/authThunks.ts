@@ -1,0 +1,29 @@
+import { baseApi } from '../services/baseApi';
+import type { Credentials } from '../services/generated/api';
+import { signedIn, signedOut, type SignOutReason } from './authSlice';
+import type { AppThunk } from './rootReducer';
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { apiClient, platform }) => {
+    const hasTokens = await apiClient.restoreTokens().catch((error: Error) => {
+      platform.crashReporter.recordError(error);
+      return false;
+    });
+    dispatch(hasTokens ? signedIn() : signedOut(null));
+  };
+}
+
+export function signIn(credentials: Omit<Credentials, 'deviceId'>): AppThunk {
+  return async (dispatch, _getState, { apiClient, platform }) => {
+    await apiClient.logIn({ ...credentials, deviceId: await platform.deviceInfo.getDeviceId() });
+    dispatch(signedIn());
+  };
+}
+
+export function signOut(reason: SignOutReason): AppThunk {
+  return async (dispatch, _getState, { apiClient, platform }) => {
+    dispatch(signedOut(reason));
+    dispatch(baseApi.util.resetApiState());
+    await apiClient.logOut().catch((error: Error) => platform.crashReporter.recordError(error));
+  };
+}

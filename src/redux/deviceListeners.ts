@@ -1,0 +1,23 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+
+import type { Unsubscribe } from '../platform/system';
+import { baseApi } from '../services/baseApi';
+import type { AppThunk, RootState } from './rootReducer';
+
+/** Forwards connectivity and foreground changes to RTK Query, which refetches on both. */
+export function subscribeToDeviceState(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { platform }) =>
+    setupListeners(dispatch, (_dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
+      const unsubscribers = [
+        platform.connectivity.subscribe(isOnline => dispatch(isOnline ? onOnline() : onOffline())),
+        platform.appLifecycle.subscribe(isInForeground =>
+          dispatch(isInForeground ? onFocus() : onFocusLost()),
+        ),
+      ];
+      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    });
+}
+
+export function selectIsOnline(state: RootState): boolean {
+  return state[baseApi.reducerPath].config.online;
+}

@@ -1,0 +1,10 @@
+import type { MediaUri } from '../platform/views';
+import type { AppThunk } from './rootReducer';
+
+export function getAuthorizedUri(path: string): AppThunk<MediaUri> {
+  return (_dispatch, _getState, { apiClient }) => apiClient.buildAuthorizedUri(path);
+}
+
+export function refreshAccessToken(): AppThunk {
+  return (_dispatch, _getState, { apiClient }) => apiClient.refreshAccessToken();
+}

@@ -1,0 +1,10 @@
+import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+
+import { type AppServices, baseApi } from '../services/baseApi';
+import { authSlice } from './authSlice';
+
+export const rootReducer = combineSlices(baseApi, authSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, AppServices, UnknownAction>;

@@ -1,0 +1,34 @@
+import type { ApiError } from '../../services/apiError';
+import type {
+  InteractionCreate,
+  LeadCreate,
+  LeadStatusUpdate,
+  PickupFailure,
+  PickupStart,
+  StageCorrection,
+  StageMove,
+} from '../../services/generated/api';
+import type { Attachment } from '../../services/mediaUpload';
+
+/** A request body without the fields that `sendWrite` adds. */
+type WriteBody<RequestBody> = Omit<RequestBody, 'id' | 'ageMs' | 'mediaIds'>;
+
+/** A user action that does not depend on the server's answer, and so can be sent later. */
+export type QueueableWrite =
+  | { type: 'createLead'; body: WriteBody<LeadCreate> }
+  | { type: 'changeLeadStatus'; leadId: string; body: WriteBody<LeadStatusUpdate> }
+  | { type: 'logInteraction'; leadId: string; body: WriteBody<InteractionCreate> }
+  | { type: 'startPickup'; pickupId: string; vehicleId: string; body: WriteBody<PickupStart> }
+  | { type: 'failPickup'; pickupId: string; vehicleId: string; body: WriteBody<PickupFailure> }
+  | { type: 'advanceStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageMove> }
+  | { type: 'correctStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageCorrection> };
+
+export interface SubmittedWrite {
+  /** The server applies each id once, and uses it as the id of the row that the write creates. */
+  id: string;
+  submittedAtMs: number;
+  write: QueueableWrite;
+}
+
+export type WriteResult =
+  { status: 'sent'; id: string } | { status: 'queued'; id: string } | { status: 'rejected'; error: ApiError };

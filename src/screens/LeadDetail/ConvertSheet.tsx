@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormSheet } from '../../components/form/FormSheet';
+import { TextField } from '../../components/form/TextField';
+import { Text } from '../../components/ui/Text';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useZodForm } from '../../hooks/useZodForm';
+import { zLeadConversion } from '../../services/generated/zod.gen';
+import { useConvertLeadMutation } from '../../services/leadsApi';
+import { requireText } from '../../utils/validation';
+import type { LeadSheetProps } from './types';
+
+const conversionSchema = z.object({
+  registrationNumber: requireText(
+    zLeadConversion.shape.registrationNumber.nonoptional(),
+    'errors.registration_required',
+  ),
+});
+
+/** Conversion cannot be undone, so the sheet also serves as its confirmation. */
+export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const awaitMutation = useAwaitMutation();
+  const [convertLead] = useConvertLeadMutation();
+  const { control, formState, handleSubmit } = useZodForm(conversionSchema, {
+    registrationNumber: lead.registrationNumber ?? '',
+  });
+
+  const submitForm = handleSubmit(async leadConversion => {
+    const result = await awaitMutation(convertLead({ leadId: lead.id, leadConversion }));
+    if (result.status === 'sent') {
+      onClose();
+      // A colleague may have converted the lead and booked its pickup in the meantime.
+      navigation.navigate(result.data.canBookPickup ? 'BookPickup' : 'VehicleDetail', {
+        vehicleId: result.data.id,
+      });
+    }
+  });
+
+  return (
+    <FormSheet
+      title={t('leads.convert.title')}
+      submitLabel={t('leads.convert.confirm')}
+      formState={formState}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <Text color="neutral">{t('leads.convert.message')}</Text>
+      <TextField
+        control={control}
+        name="registrationNumber"
+        label={t('leads.form.registration')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </FormSheet>
+  );
+}

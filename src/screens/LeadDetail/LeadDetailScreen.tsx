@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CustomerHeader } from '../../components/CustomerHeader';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { LeadCard } from '../../components/leads/LeadCard';
+import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { LeadDetail } from '../../services/generated/api';
+import { useGetLeadQuery } from '../../services/leadsApi';
+import type { StackScreenProps } from '../../types/navigation';
+import { LeadSheets } from './LeadSheets';
+import { LeadSummaryCard } from './LeadSummaryCard';
+import { LeadTimeline } from './LeadTimeline';
+import type { LeadSheetName } from './types';
+
+function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [openSheet, setOpenSheet] = useState<LeadSheetName | null>(null);
+  const { vehicleId } = lead;
+
+  const headerActions = (
+    <>
+      {lead.canEdit && (
+        <IconButton
+          icon="create-outline"
+          label={t('leads.form.editTitle')}
+          onPress={() => navigation.navigate('EditLead', { leadId: lead.id })}
+        />
+      )}
+      {(lead.canDelete || lead.canChangeOwner) && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.moreActions')}
+          onPress={() => setOpenSheet('menu')}
+        />
+      )}
+    </>
+  );
+  const headerContent = (
+    <CustomerHeader
+      name={lead.customerName}
+      contact={lead}
+      statusPill={<LeadStatusPill status={lead.status} />}
+      extraAction={
+        lead.canChangeStatus
+          ? {
+              icon: 'swap-horizontal',
+              label: t('leads.detail.status'),
+              onPress: () => setOpenSheet('status'),
+            }
+          : undefined
+      }
+      onReturnFromCall={() => setOpenSheet('interaction')}
+    />
+  );
+  const footer = (
+    <>
+      <Button
+        fill
+        variant="secondary"
+        icon="add"
+        label={t('interactions.log')}
+        onPress={() => setOpenSheet('interaction')}
+      />
+      {lead.canConvert && (
+        <Button fill icon="car" label={t('leads.convert.action')} onPress={() => setOpenSheet('convert')} />
+      )}
+      {vehicleId ? (
+        <Button
+          fill
+          icon="car"
+          label={t('vehicles.detail.title')}
+          onPress={() => navigation.navigate('VehicleDetail', { vehicleId })}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('leads.detail.title')}
+      headerActions={headerActions}
+      headerContent={headerContent}
+      footer={footer}
+    >
+      <ScrollBody query={query}>
+        {lead.status === 'lost' && (
+          <Notice
+            tone="neutral"
+            icon="flag"
+            title={t('leads.detail.lostTitle')}
+            message={lead.lostReason}
+            link={{ label: t('leads.detail.reopen'), onPress: () => setOpenSheet('status') }}
+          />
+        )}
+        <LeadSummaryCard lead={lead} />
+        <SectionTitle title={t('leads.detail.timeline')} />
+        <LeadTimeline lead={lead} />
+        {lead.otherLeads.length > 0 && <SectionTitle title={t('leads.detail.otherLeads')} />}
+        {lead.otherLeads.map(otherLead => (
+          <LeadCard key={otherLead.id} lead={otherLead} />
+        ))}
+      </ScrollBody>
+      <LeadSheets lead={lead} openSheet={openSheet} setOpenSheet={setOpenSheet} />
+    </Screen>
+  );
+}
+
+export function LeadDetailScreen({ route }: StackScreenProps<'LeadDetail'>) {
+  const { t } = useTranslation();
+  const leadQuery = useGetLeadQuery({ leadId: route.params.leadId });
+  return (
+    <QueryScreen title={t('leads.detail.title')} errorTitle={t('leads.detail.errorTitle')} query={leadQuery}>
+      {lead => <LeadDetailView lead={lead} query={leadQuery} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
+import { MenuSheet } from '../../components/ui/MenuSheet';
+import { UserPickerSheet } from '../../components/UserPickerSheet';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import type { LeadDetail, UserSummary } from '../../services/generated/api';
+import { useChangeLeadOwnerMutation } from '../../services/leadsApi';
+import { ConvertSheet } from './ConvertSheet';
+import { DeleteLeadSheet } from './DeleteLeadSheet';
+import { LostReasonSheet, StatusSheet } from './StatusSheets';
+import type { LeadSheetName } from './types';
+
+interface LeadSheetsProps {
+  lead: LeadDetail;
+  openSheet: LeadSheetName | null;
+  setOpenSheet(sheet: LeadSheetName | null): void;
+}
+
+export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
+  const { t } = useTranslation();
+  const awaitMutation = useAwaitMutation();
+  const [changeLeadOwner] = useChangeLeadOwnerMutation();
+  const closeSheet = () => setOpenSheet(null);
+  const isLeadOpen = lead.resolvedAt === null;
+
+  function assignOwner({ id: ownerId, name }: UserSummary): void {
+    awaitMutation(
+      changeLeadOwner({ leadId: lead.id, leadOwnerUpdate: { ownerId } }),
+      t('leads.owner.changed', { name }),
+    );
+  }
+
+  switch (openSheet) {
+    case null:
+      return null;
+    case 'menu':
+      return (
+        <MenuSheet
+          items={[
+            lead.canChangeOwner && {
+              icon: 'person-outline',
+              title: t('leads.owner.title'),
+              onPress: () => setOpenSheet('owner'),
+            },
+            lead.canDelete && {
+              icon: 'trash-outline',
+              tone: 'danger',
+              title: t('leads.delete.action'),
+              onPress: () => setOpenSheet('delete'),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      );
+    case 'interaction':
+      return (
+        <LogInteractionSheet
+          leadId={lead.id}
+          isLeadOpen={isLeadOpen}
+          onLogged={({ outcome }) => isLeadOpen && outcome === 'not_interested' && setOpenSheet('lost')}
+          onClose={closeSheet}
+        />
+      );
+    case 'status':
+      return <StatusSheet lead={lead} onSelectLost={() => setOpenSheet('lost')} onClose={closeSheet} />;
+    case 'lost':
+      return <LostReasonSheet lead={lead} onClose={closeSheet} />;
+    case 'owner':
+      return (
+        <UserPickerSheet
+          title={t('leads.owner.title')}
+          selectedUserId={lead.owner.id}
+          onSelect={assignOwner}
+          onClose={closeSheet}
+        />
+      );
+    case 'convert':
+      return <ConvertSheet lead={lead} onClose={closeSheet} />;
+    case 'delete':
+      return <DeleteLeadSheet lead={lead} onClose={closeSheet} />;
+  }
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { FollowUpLabel } from '../../components/leads/FollowUpLabel';
+import { PlateRow } from '../../components/SubjectCard';
+import { Card, Divider } from '../../components/ui/Card';
+import { IconLabel } from '../../components/ui/IconLabel';
+import { SplitRow } from '../../components/ui/Stack';
+import type { LeadDetail } from '../../services/generated/api';
+import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
+
+export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <PlateRow
+        title={formatMakeAndModel(lead) || t('leads.noVehicleDetails')}
+        subtitle={joinDetails(
+          lead.year,
+          lead.fuel && t(`leads.fuels.${lead.fuel}`),
+          t(`leads.sources.${lead.source}`),
+        )}
+        registrationNumber={lead.registrationNumber}
+      />
+      {lead.address ? <IconLabel icon="location-outline" label={lead.address} /> : null}
+      {lead.notes ? <IconLabel icon="document-text-outline" label={lead.notes} /> : null}
+      <Divider />
+      <SplitRow>
+        <FollowUpLabel withPrefix lead={lead} />
+        <IconLabel icon="person-outline" label={lead.owner.name} />
+      </SplitRow>
+    </Card>
+  );
+}

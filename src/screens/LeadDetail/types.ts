@@ -1,0 +1,8 @@
+import type { LeadDetail } from '../../services/generated/api';
+
+export type LeadSheetName = 'menu' | 'interaction' | 'status' | 'lost' | 'owner' | 'convert' | 'delete';
+
+export interface LeadSheetProps {
+  lead: LeadDetail;
+  onClose(): void;
+}

@@ -1,0 +1,142 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Column, Row } from '../../components/ui/Stack';
+import type { MutationResult } from '../../hooks/useAwaitMutation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { WriteResult } from '../../redux/writes/types';
+import type { LeadDetail, LeadFields } from '../../services/generated/api';
+import { zFuel, zLeadSource } from '../../services/generated/zod.gen';
+import { DuplicateWarning } from './DuplicateWarning';
+import { buildLeadFormValues, leadSchema } from './leadSchema';
+import { styles } from './styles';
+
+interface LeadFormProps {
+  title: string;
+  lead?: LeadDetail;
+  onSave(fields: LeadFields): Promise<WriteResult | MutationResult>;
+}
+
+export function LeadForm({ title, lead, onSave }: LeadFormProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { control, formState, handleSubmit, setError, setFocus, watch } = useZodForm(
+    leadSchema,
+    buildLeadFormValues(lead),
+  );
+  const discardGuard = useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async fields => {
+    const result = await onSave(fields);
+    if (result.status !== 'rejected') {
+      discardGuard.allowLeaving();
+      navigation.goBack();
+    } else if (result.error.code === 'invalid_phone') {
+      setError('phone', { message: t('errors.invalid_phone') }, { shouldFocus: true });
+    }
+  });
+
+  return (
+    <FormScreen
+      title={title}
+      submitLabel={t('leads.form.save')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
+      discardGuard={discardGuard}
+    >
+      <SectionTitle title={t('leads.form.customerSection')} />
+      {/* Autofill is off in this form, because it would offer the staff member's own details. */}
+      <TextField
+        control={control}
+        name="phone"
+        label={t('leads.form.phone')}
+        inputMode="tel"
+        autoComplete="off"
+        autoFocus={!lead}
+        onNext={() => setFocus('customerName')}
+      />
+      <DuplicateWarning field="phone" value={watch('phone')} editedLeadId={lead?.id} />
+      <TextField
+        control={control}
+        name="customerName"
+        label={t('leads.form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        onNext={() => setFocus('registrationNumber')}
+      />
+      <ChoiceField
+        control={control}
+        name="source"
+        label={t('leads.form.source')}
+        options={zLeadSource.options.map(value => ({ value, label: t(`leads.sources.${value}`) }))}
+      />
+
+      <SectionTitle title={t('leads.form.vehicleSection')} />
+      <TextField
+        control={control}
+        name="registrationNumber"
+        label={t('leads.form.registration')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onNext={() => setFocus('make')}
+      />
+      <DuplicateWarning
+        field="registrationNumber"
+        value={watch('registrationNumber')}
+        editedLeadId={lead?.id}
+      />
+      <Row gap="md" style={styles.fieldPair}>
+        <Column fill>
+          <TextField
+            control={control}
+            name="make"
+            label={t('leads.form.make')}
+            autoCapitalize="words"
+            onNext={() => setFocus('model')}
+          />
+        </Column>
+        <Column fill>
+          <TextField
+            control={control}
+            name="model"
+            label={t('leads.form.model')}
+            autoCapitalize="words"
+            onNext={() => setFocus('year')}
+          />
+        </Column>
+      </Row>
+      <TextField
+        control={control}
+        name="year"
+        label={t('leads.form.year')}
+        inputMode="numeric"
+        maxLength={4}
+        onNext={() => setFocus('address')}
+      />
+      <ChoiceField
+        isClearable
+        control={control}
+        name="fuel"
+        label={t('leads.form.fuel')}
+        options={zFuel.options.map(value => ({ value, label: t(`leads.fuels.${value}`) }))}
+      />
+
+      <SectionTitle title={t('leads.form.otherSection')} />
+      <TextField
+        control={control}
+        name="address"
+        label={t('leads.form.address')}
+        autoCapitalize="words"
+        autoComplete="off"
+        multiline
+      />
+      <TextField control={control} name="notes" label={t('leads.form.notes')} multiline />
+    </FormScreen>
+  );
+}

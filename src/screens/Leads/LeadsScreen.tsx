@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchInput } from '../../components/form/SearchInput';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { LeadCard } from '../../components/leads/LeadCard';
+import { FilterBar } from '../../components/ui/FilterBar';
+import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
+import { IconButton } from '../../components/ui/IconButton';
+import type { StateMessageProps } from '../../components/ui/StateMessage';
+import { useSearch } from '../../hooks/useSearch';
+import { zLeadStatus } from '../../services/generated/zod.gen';
+import { useListLeadPagesInfiniteQuery } from '../../services/leadsApi';
+import type { TabScreenProps } from '../../types/navigation';
+import { LeadFilterSheet } from './LeadFilterSheet';
+
+export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
+  const { t } = useTranslation();
+  const { searchText, setSearchText, searchTerm } = useSearch();
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const filters = route.params ?? {};
+  const leadsQuery = useListLeadPagesInfiniteQuery({ ...filters, search: searchTerm });
+
+  const filterCount = Object.values(filters).filter(Boolean).length;
+  const isFiltered = filterCount > 0 || searchTerm !== '';
+  const hasNoLeads = !isFiltered && leadsQuery.currentData?.pages[0]?.items.length === 0;
+  const statusOptions = [
+    { value: undefined, label: t('common.all') },
+    ...zLeadStatus.options.map(value => ({ value, label: t(`leads.statuses.${value}`) })),
+  ];
+
+  const openNewLead = () => navigation.navigate('NewLead');
+  const resetFilters = () => navigation.replaceParams({});
+
+  const emptyState: StateMessageProps = {
+    icon: 'people-outline',
+    title: t('leads.list.emptyTitle'),
+    message: t('leads.list.emptyMessage'),
+    action: { label: t('leads.list.add'), icon: 'add', onPress: openNewLead },
+  };
+  const noMatchState: StateMessageProps = {
+    icon: 'search-outline',
+    title: t('leads.list.noMatchTitle'),
+    message: t('leads.list.noMatchMessage'),
+    action: {
+      label: t('common.clearFilters'),
+      variant: 'secondary',
+      onPress: () => {
+        setSearchText('');
+        resetFilters();
+      },
+    },
+  };
+
+  return (
+    <Screen
+      title={t('common.tabs.Leads')}
+      headerActions={
+        <IconButton
+          icon="options-outline"
+          label={t('leads.filters.title')}
+          badgeCount={filterCount}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      }
+      headerContent={
+        <SearchInput
+          placeholder={t('leads.list.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      {!hasNoLeads && (
+        <FilterBar
+          label={t('leads.filters.status')}
+          options={statusOptions}
+          value={filters.status}
+          onChange={status => navigation.setParams({ status })}
+        />
+      )}
+      <PagedList
+        query={leadsQuery}
+        renderItem={lead => <LeadCard lead={lead} />}
+        emptyState={isFiltered ? noMatchState : emptyState}
+        errorTitle={t('leads.list.errorTitle')}
+      />
+      {!hasNoLeads && <FloatingAddButton label={t('leads.list.add')} onPress={openNewLead} />}
+      {isFilterSheetOpen && (
+        <LeadFilterSheet
+          filters={filters}
+          statusOptions={statusOptions}
+          onChange={navigation.setParams}
+          onReset={resetFilters}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/ui/Card';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { MenuRow } from '../../components/ui/ListRow';
+import { signOut } from '../../redux/authThunks';
+import { useAppDispatch } from '../../redux/hooks';
+
+export function SignOutCard() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListCard>
+        <MenuRow
+          tone="danger"
+          icon="log-out-outline"
+          title={t('account.more.signOut')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListCard>
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          icon="log-out-outline"
+          title={t('account.more.signOutTitle')}
+          message={t('account.more.signOutMessage')}
+          confirmLabel={t('account.more.signOut')}
+          onConfirm={() => dispatch(signOut('requested'))}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

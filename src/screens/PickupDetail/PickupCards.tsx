@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { LocalityMap } from '../../components/pickups/LocalityMap';
+import { PlateRow } from '../../components/SubjectCard';
+import { Button } from '../../components/ui/Button';
+import { Card, Divider } from '../../components/ui/Card';
+import { IconLabel } from '../../components/ui/IconLabel';
+import { SplitRow } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import type { PickupDetail } from '../../services/generated/api';
+import { formatVehicleDescription } from '../../utils/formatting';
+
+export function ScheduleCard({ pickup }: { pickup: PickupDetail }) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { subject, status, startedAt, finishedAt } = pickup;
+  return (
+    <Card>
+      <PlateRow
+        title={dates.formatPickupTime(pickup)}
+        subtitle={formatVehicleDescription(subject)}
+        registrationNumber={subject.registrationNumber}
+      />
+      <Divider />
+      <SplitRow>
+        <IconLabel icon="person-outline" label={pickup.agent.name} />
+        {status === 'en_route' && startedAt ? (
+          <IconLabel
+            icon="navigate-outline"
+            label={t('pickups.detail.started', { time: dates.formatDayAndTime(startedAt) })}
+          />
+        ) : null}
+        {status === 'collected' && finishedAt ? (
+          <IconLabel
+            icon="checkmark-done"
+            label={t('pickups.detail.collected', { time: dates.formatDayAndTime(finishedAt) })}
+          />
+        ) : null}
+      </SplitRow>
+    </Card>
+  );
+}
+
+export function AddressCard({ pickup }: { pickup: PickupDetail }) {
+  const { t } = useTranslation();
+  const { openMaps } = useExternalApps();
+  return (
+    <Card>
+      <Text variant="bodyStrong" selectable>
+        {pickup.address}
+      </Text>
+      <LocalityMap locality={pickup.locality} />
+      <Button
+        compact
+        variant="secondary"
+        icon="navigate"
+        label={t('pickups.detail.navigate')}
+        onPress={() => openMaps(pickup.address)}
+      />
+    </Card>
+  );
+}

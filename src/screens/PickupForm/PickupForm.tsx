@@ -1,0 +1,82 @@
+import { format } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { LocalityMap } from '../../components/pickups/LocalityMap';
+import { SubjectCard } from '../../components/SubjectCard';
+import type { MutationResult } from '../../hooks/useAwaitMutation';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { LeadSubject, PickupFields } from '../../services/generated/api';
+import { zPickupSlot } from '../../services/generated/zod.gen';
+import { AgentField } from './AgentField';
+import { LocalityField } from './LocalityField';
+import { type PickupFormValues, pickupSchema } from './pickupSchema';
+
+interface PickupFormProps {
+  title: string;
+  submitLabel: string;
+  subject: LeadSubject;
+  defaultValues: PickupFormValues;
+  onSave(fields: PickupFields): Promise<MutationResult>;
+  onSaved(): void;
+}
+
+export function PickupForm({ title, submitLabel, subject, defaultValues, onSave, onSaved }: PickupFormProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { control, formState, handleSubmit, setError, watch } = useZodForm(pickupSchema, defaultValues);
+  const discardGuard = useDiscardGuard(formState.isDirty);
+  const date = format(dates.toWallClock(watch('day')), 'yyyy-MM-dd');
+  const selectedLocality = watch('locality');
+
+  const submitForm = handleSubmit(async ({ slot, agentId, locality, street }) => {
+    const result = await onSave({ date, slot, agentId, localityId: locality.id, street });
+    if (result.status === 'sent') {
+      discardGuard.allowLeaving();
+      onSaved();
+    } else if (result.error.code === 'slot_in_past') {
+      setError('slot', { message: t('errors.slot_in_past') });
+    }
+  });
+
+  return (
+    <FormScreen
+      title={title}
+      submitLabel={submitLabel}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
+      discardGuard={discardGuard}
+    >
+      <SubjectCard subject={subject} />
+      <DateField
+        control={control}
+        name="day"
+        mode="date"
+        label={t('pickups.form.date')}
+        minimumDate={dates.now}
+      />
+      <ChoiceField
+        control={control}
+        name="slot"
+        label={t('pickups.form.slot')}
+        options={zPickupSlot.options.map(value => ({ value, label: t(`pickups.slots.${value}`) }))}
+      />
+      <AgentField control={control} date={date} slot={watch('slot')} />
+      <LocalityField control={control} />
+      <TextField
+        control={control}
+        name="street"
+        label={t('pickups.form.street')}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      {selectedLocality && <LocalityMap locality={selectedLocality} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Brand } from '../../components/Brand';
+import { PasswordField } from '../../components/form/PasswordField';
+import { TextField } from '../../components/form/TextField';
+import { Button } from '../../components/ui/Button';
+import { GradientFill } from '../../components/ui/GradientFill';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { selectWasSessionRevoked } from '../../redux/authSlice';
+import { useAppSelector } from '../../redux/hooks';
+import { spacing } from '../../theme';
+import { useStyles } from './styles';
+import { useSignInForm } from './useSignInForm';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wasSessionRevoked = useAppSelector(selectWasSessionRevoked);
+  const { form, submitForm } = useSignInForm();
+  const { errors, isSubmitted, isSubmitting } = form.formState;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <GradientFill />
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={styles.content}
+      >
+        <Brand />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xxxl }]}>
+          <Text role="heading" variant="title">
+            {t('account.signIn.title')}
+          </Text>
+          {wasSessionRevoked && !isSubmitted && (
+            <Notice tone="info" icon="information-circle" title={t('account.signIn.sessionEnded')} />
+          )}
+          <TextField
+            control={form.control}
+            name="email"
+            label={t('account.signIn.email')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onNext={() => form.setFocus('password')}
+          />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={t('account.signIn.password')}
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={() => submitForm()}
+          />
+          {errors.root?.message ? (
+            <Notice tone="danger" icon="alert-circle" title={errors.root.message} />
+          ) : null}
+          <Button label={t('account.signIn.title')} isBusy={isSubmitting} onPress={submitForm} />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

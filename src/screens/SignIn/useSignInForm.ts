@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useZodForm } from '../../hooks/useZodForm';
+import { signIn } from '../../redux/authThunks';
+import { useAppDispatch } from '../../redux/hooks';
+import { zCredentials } from '../../services/generated/zod.gen';
+import { withMessage } from '../../utils/validation';
+
+const signInSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .includes('@', withMessage('account.signIn.emailInvalid'))
+    .pipe(zCredentials.shape.email),
+  password: z
+    .string()
+    .min(1, withMessage('account.signIn.passwordRequired'))
+    .pipe(zCredentials.shape.password),
+});
+
+export function useSignInForm() {
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const form = useZodForm(signInSchema, { email: '', password: '' });
+
+  const submitForm = form.handleSubmit(async credentials => {
+    try {
+      await dispatch(signIn(credentials));
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return { form, submitForm };
+}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MediaGrid } from '../../components/media/MediaGrid';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Stack';
+import { Touchable } from '../../components/ui/Touchable';
+import type { MediaSource } from '../../platform/mediaPicker';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useAppDispatch } from '../../redux/hooks';
+import { deleteAttachments } from '../../redux/writes/deleteAttachments';
+import type { MediaLimits, MediaRequirement } from '../../services/generated/api';
+import { RequirementCard } from './RequirementCard';
+import { countPhotos, type DraftMedia, isAttachment, type StageDraftControl } from './stageDraft';
+import { useStyles } from './styles';
+import { useAttachmentPicker } from './useAttachmentPicker';
+
+interface MediaCardProps {
+  control: StageDraftControl;
+  requirement: MediaRequirement;
+  limits: MediaLimits;
+}
+
+export function MediaCard({ control, requirement: { category, minPhotoCount }, limits }: MediaCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { permissions } = usePlatform();
+  const { field, fieldState, formState } = useController({ control, name: `media.${category}` });
+  const { pickAttachments, isPermissionDenied, clearPermissionDenied } = useAttachmentPicker(
+    category,
+    limits,
+  );
+  const [itemToRemove, setItemToRemove] = useState<DraftMedia | null>(null);
+  const items = field.value ?? [];
+
+  async function addMedia(source: MediaSource): Promise<void> {
+    field.onChange([...items, ...(await pickAttachments(source))]);
+  }
+
+  function removeMedia(removedItem: DraftMedia): void {
+    field.onChange(items.filter(item => item.id !== removedItem.id));
+    dispatch(deleteAttachments([removedItem].filter(isAttachment)));
+    setItemToRemove(null);
+  }
+
+  const cameraTile = (
+    <Touchable
+      aria-label={t('media.takePhoto')}
+      onPress={() => addMedia('photoCamera')}
+      style={styles.cameraTile}
+    >
+      <Icon name="camera-outline" size={28} color="primary" />
+    </Touchable>
+  );
+
+  return (
+    <RequirementCard
+      title={t(`media.categories.${category}`)}
+      completedCount={countPhotos(items)}
+      requiredCount={minPhotoCount}
+      errorMessage={fieldState.error?.message}
+    >
+      <MediaGrid<DraftMedia>
+        items={items}
+        columnCount={4}
+        lastTile={cameraTile}
+        onRemove={formState.isSubmitting ? undefined : setItemToRemove}
+      />
+      <Row gap="sm" style={styles.mediaSources}>
+        <Button
+          compact
+          variant="plain"
+          icon="images-outline"
+          label={t('media.gallery')}
+          onPress={() => addMedia('gallery')}
+        />
+        <Button
+          compact
+          variant="plain"
+          icon="videocam-outline"
+          label={t('media.recordVideo')}
+          onPress={() => addMedia('videoCamera')}
+        />
+      </Row>
+      {itemToRemove && (
+        <ConfirmSheet
+          isDestructive
+          icon="trash-outline"
+          title={t(`media.remove.titles.${itemToRemove.kind}`)}
+          message={t(
+            isAttachment(itemToRemove) ? 'media.remove.unsavedMessage' : 'media.remove.savedMessage',
+          )}
+          confirmLabel={t('media.remove.confirm')}
+          onConfirm={() => removeMedia(itemToRemove)}
+          onClose={() => setItemToRemove(null)}
+        />
+      )}
+      {isPermissionDenied && (
+        <ConfirmSheet
+          icon="camera-outline"
+          title={t('media.permission.title')}
+          message={t('media.permission.message')}
+          confirmLabel={t('common.openSettings')}
+          cancelLabel={t('common.notNow')}
+          onConfirm={() => {
+            clearPermissionDenied();
+            permissions.openAppSettings();
+          }}
+          onClose={clearPermissionDenied}
+        />
+      )}
+    </RequirementCard>
+  );
+}

@@ -1,0 +1,17 @@
+import { createStylesHook, radii, spacing } from '../../theme';
+
+export const useStyles = createStylesHook(({ colors, tints }) => ({
+  cameraTile: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+    backgroundColor: tints.primary,
+  },
+  // Aligns the buttons' labels, not their touch targets, with the card's content.
+  mediaSources: { margin: -spacing.sm },
+  checklistItemName: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+}));

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/ui/Avatar';
+import { ListCard } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListRow, MenuRow } from '../../components/ui/ListRow';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { VehicleDetail } from '../../services/generated/api';
+
+export function CustomerCard({ vehicle }: { vehicle: VehicleDetail }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { openDialer } = useExternalApps();
+  const { subject, customerContact, leadId } = vehicle;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar name={subject.customerName} size={36} />}
+        title={subject.customerName}
+        subtitle={
+          customerContact ? `${customerContact.formattedPhone}\n${customerContact.address}`.trim() : undefined
+        }
+        trailing={
+          customerContact && (
+            <IconButton
+              variant="secondary"
+              icon="call"
+              label={t('common.call')}
+              onPress={() => openDialer(customerContact.phone)}
+            />
+          )
+        }
+      />
+      {vehicle.canOpenLead && (
+        <MenuRow
+          icon="people-outline"
+          title={t('vehicles.detail.openLead')}
+          onPress={() => navigation.navigate('LeadDetail', { leadId }, { pop: true })}
+        />
+      )}
+    </ListCard>
+  );
+}

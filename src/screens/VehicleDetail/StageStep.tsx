@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/ui/Button';
+import { Pill } from '../../components/ui/Pill';
+import { SplitRow } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { TimelineRow } from '../../components/ui/Timeline';
+import { StageEntryDetails } from '../../components/vehicles/StageEntryDetails';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import type { DeviceLocation, Stage, VehicleDetail } from '../../services/generated/api';
+import { useGetStageCatalogQuery } from '../../services/vehiclesApi';
+import { formatNumber, joinDetails } from '../../utils/formatting';
+import { getNextStage, STAGES } from '../../utils/stages';
+import { StageMarker, type StepState } from './StageMarker';
+import { useStyles } from './styles';
+
+function getStepState(stage: Stage, currentStage: Stage): StepState {
+  if (STAGES.indexOf(stage) < STAGES.indexOf(currentStage) || currentStage === 'closed') {
+    return 'complete';
+  }
+  return stage === currentStage ? 'current' : 'upcoming';
+}
+
+function LocationButton({ location: { lat, lng, accuracyMeters } }: { location: DeviceLocation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { openMaps } = useExternalApps();
+  return (
+    <Button
+      compact
+      variant="plain"
+      icon="location-outline"
+      label={t('vehicles.detail.viewLocation', { meters: formatNumber(Math.ceil(accuracyMeters)) })}
+      onPress={() => openMaps(`${lat},${lng}`)}
+      style={styles.locationButton}
+    />
+  );
+}
+
+function ResponsibleRoles({ stage }: { stage: Stage }) {
+  const { t } = useTranslation();
+  const roles = useGetStageCatalogQuery().data?.stages.find(definition => definition.stage === stage)?.roles;
+  return (
+    roles && (
+      <Text variant="caption" color="neutral">
+        {t('vehicles.detail.waitingFor', {
+          roles: roles.map(role => t(`account.roles.${role}`)).join(' / '),
+        })}
+      </Text>
+    )
+  );
+}
+
+export function StageStep({ vehicle, stage }: { vehicle: VehicleDetail; stage: Stage }) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const state = getStepState(stage, vehicle.stage);
+  const isNext = stage === getNextStage(vehicle.stage);
+  const evidence = vehicle.evidence.find(entry => entry.stage === stage);
+  // The first stage has no record: a vehicle enters it when its lead is converted.
+  const entry =
+    stage === 'pickup_scheduled' ? { occurredAt: vehicle.createdAt, user: vehicle.creator } : evidence;
+
+  return (
+    <TimelineRow
+      marker={<StageMarker state={state} stageNumber={STAGES.indexOf(stage) + 1} />}
+      isComplete={state === 'complete'}
+      isLast={!getNextStage(stage)}
+    >
+      <SplitRow>
+        <Text
+          variant={state === 'upcoming' ? 'body' : 'bodyStrong'}
+          color={state === 'upcoming' ? 'neutral' : 'text'}
+        >
+          {t(`stages.names.${stage}`)}
+        </Text>
+        {isNext && <Pill tone="primary" label={t('vehicles.detail.next')} />}
+        {evidence?.isCorrected && <Pill tone="warning" label={t('vehicles.detail.corrected')} />}
+      </SplitRow>
+      {isNext && <ResponsibleRoles stage={stage} />}
+      {entry && (
+        <Text variant="caption" color="neutral">
+          {joinDetails(
+            dates.formatDayAndTime(entry.occurredAt),
+            entry.user.name,
+            evidence?.hasLocation && t('vehicles.detail.locationSaved'),
+          )}
+        </Text>
+      )}
+      {state === 'current' && (
+        <Text variant="captionStrong" color={vehicle.isOverdue ? 'danger' : 'primary'}>
+          {t('vehicles.detail.timeInStage', { duration: dates.formatElapsed(vehicle.stageEnteredAt) })}
+        </Text>
+      )}
+      {evidence && <StageEntryDetails entry={evidence} />}
+      {evidence?.location && <LocationButton location={evidence.location} />}
+    </TimelineRow>
+  );
+}

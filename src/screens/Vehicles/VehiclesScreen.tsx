@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchInput } from '../../components/form/SearchInput';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { FilterBar } from '../../components/ui/FilterBar';
+import { IconButton } from '../../components/ui/IconButton';
+import { Sheet } from '../../components/ui/Sheet';
+import type { StateMessageProps } from '../../components/ui/StateMessage';
+import { VehicleCard } from '../../components/vehicles/VehicleCard';
+import { useSearch } from '../../hooks/useSearch';
+import { useListVehiclePagesInfiniteQuery } from '../../services/vehiclesApi';
+import type { TabScreenProps, VehicleListFilter } from '../../types/navigation';
+import { useFilterOptions } from './useFilterOptions';
+
+export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>) {
+  const { t } = useTranslation();
+  const { searchText, setSearchText, searchTerm } = useSearch();
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const filter = route.params?.filter;
+  const { filterOptions, refetchCounts } = useFilterOptions(searchTerm);
+  const vehiclesQuery = useListVehiclePagesInfiniteQuery({
+    search: searchTerm,
+    ...(filter === 'overdue' ? { overdue: true } : { stage: filter }),
+  });
+
+  const isFiltered = filter !== undefined || searchTerm !== '';
+  const hasNoVehicles = !isFiltered && vehiclesQuery.currentData?.pages[0]?.items.length === 0;
+
+  function selectFilter(selectedFilter: VehicleListFilter): void {
+    navigation.setParams({ filter: selectedFilter });
+    setIsFilterSheetOpen(false);
+  }
+  const filterProps = {
+    label: t('vehicles.list.stageFilter'),
+    options: filterOptions,
+    value: filter,
+    onChange: selectFilter,
+  };
+
+  const emptyState: StateMessageProps = {
+    icon: 'car-outline',
+    title: t('vehicles.list.emptyTitle'),
+    message: t('vehicles.list.emptyMessage'),
+    action: {
+      label: t('vehicles.list.goToLeads'),
+      variant: 'secondary',
+      onPress: () => navigation.navigate('Leads'),
+    },
+  };
+  const noMatchState: StateMessageProps = {
+    icon: 'search-outline',
+    title: t('vehicles.list.noMatchTitle'),
+    message: t('vehicles.list.noMatchMessage'),
+    action: {
+      label: t('common.clearFilters'),
+      variant: 'secondary',
+      onPress: () => {
+        setSearchText('');
+        selectFilter(undefined);
+      },
+    },
+  };
+
+  return (
+    <Screen
+      title={t('common.tabs.Vehicles')}
+      headerActions={
+        <IconButton
+          icon="options-outline"
+          label={t('vehicles.list.stageMenu')}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      }
+      headerContent={
+        <SearchInput
+          placeholder={t('vehicles.list.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      {!hasNoVehicles && <FilterBar {...filterProps} />}
+      <PagedList
+        query={{ ...vehiclesQuery, refetch: () => Promise.all([vehiclesQuery.refetch(), refetchCounts()]) }}
+        renderItem={vehicle => <VehicleCard vehicle={vehicle} />}
+        emptyState={isFiltered ? noMatchState : emptyState}
+        errorTitle={t('vehicles.list.errorTitle')}
+      />
+      {isFilterSheetOpen && (
+        <Sheet title={t('vehicles.list.stageMenu')} onClose={() => setIsFilterSheetOpen(false)}>
+          <ChipGroup {...filterProps} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

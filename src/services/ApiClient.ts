@@ -1,0 +1,125 @@
+import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+
+import type { TokenStorage } from '../platform/storage';
+import type { MediaUri } from '../platform/views';
+import type { AuthTokens, Credentials } from './generated/api';
+import { zAuthTokens } from './generated/zod.gen';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  tokenStorage: TokenStorage;
+  /** Called when the server has refused the refresh token. */
+  onUnauthorized(): void;
+  adapter?: AxiosAdapter;
+}
+
+// The code distinguishes the server's 401 from that of a proxy or a captive portal.
+function isUnauthorizedError(error: unknown): boolean {
+  return (
+    isAxiosError(error) && error.response?.status === 401 && error.response.data?.code === 'unauthorized'
+  );
+}
+
+/** Owns the tokens: stores them, adds them to requests and refreshes them. */
+export class ApiClient {
+  private readonly publicHttp: AxiosInstance;
+  private readonly authorizedHttp: AxiosInstance;
+  private tokens: AuthTokens | null = null;
+  private pendingRefresh: Promise<void> | null = null;
+
+  constructor(private readonly options: ApiClientOptions) {
+    const config = {
+      baseURL: options.baseUrl,
+      adapter: options.adapter,
+      timeout: REQUEST_TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+    };
+    this.publicHttp = axios.create(config);
+    this.authorizedHttp = axios.create(config);
+    this.authorizedHttp.interceptors.request.use(request => {
+      request.headers.set(this.getAuthorizationHeaders());
+      return request;
+    });
+  }
+
+  /** Resolves to whether tokens were stored. */
+  async restoreTokens(): Promise<boolean> {
+    const serializedTokens = await this.options.tokenStorage.readTokens();
+    this.tokens = serializedTokens ? zAuthTokens.parse(JSON.parse(serializedTokens)) : null;
+    return this.tokens !== null;
+  }
+
+  async logIn(credentials: Credentials): Promise<void> {
+    const response = await this.publicHttp.post('/auth/login', credentials);
+    await this.saveTokens(zAuthTokens.parse(response.data));
+  }
+
+  async logOut(): Promise<void> {
+    if (this.tokens) {
+      // Not awaited: signing out must work offline, and an unrevoked token expires on the server.
+      this.publicHttp.post('/auth/logout', { refreshToken: this.tokens.refreshToken }).catch(() => undefined);
+    }
+    this.tokens = null;
+    await this.options.tokenStorage.deleteTokens();
+  }
+
+  /** Resolves to the response body. After a 401 it refreshes the access token and retries once. */
+  async sendRequest(config: AxiosRequestConfig): Promise<unknown> {
+    const usedTokens = this.tokens;
+    try {
+      return (await this.authorizedHttp.request(config)).data;
+    } catch (error) {
+      // A request must never be retried as a user who signed in after it was sent.
+      const isSameSession = usedTokens !== null && usedTokens.refreshToken === this.tokens?.refreshToken;
+      if (!isUnauthorizedError(error) || !isSameSession) {
+        throw error;
+      }
+      if (this.tokens === usedTokens) {
+        await this.refreshAccessToken();
+      }
+      return (await this.authorizedHttp.request(config)).data;
+    }
+  }
+
+  /** Concurrent callers share one request. */
+  refreshAccessToken(): Promise<void> {
+    this.pendingRefresh ??= this.requestAccessToken().finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  /** For the image and video views, which send their own requests. */
+  buildAuthorizedUri(path: string): MediaUri {
+    return { uri: this.authorizedHttp.getUri({ url: path }), headers: this.getAuthorizationHeaders() };
+  }
+
+  private getAuthorizationHeaders(): Record<string, string> {
+    return this.tokens ? { Authorization: `Bearer ${this.tokens.accessToken}` } : {};
+  }
+
+  private async requestAccessToken(): Promise<void> {
+    const usedTokens = this.tokens;
+    try {
+      const response = await this.publicHttp.post('/auth/refresh', {
+        refreshToken: usedTokens?.refreshToken,
+      });
+      if (this.tokens !== usedTokens) {
+        throw new Error('the session ended while its access token was being refreshed');
+      }
+      await this.saveTokens(zAuthTokens.parse(response.data));
+    } catch (error) {
+      if (isUnauthorizedError(error) && this.tokens === usedTokens) {
+        this.options.onUnauthorized();
+      }
+      throw error;
+    }
+  }
+
+  private async saveTokens(tokens: AuthTokens): Promise<void> {
+    this.tokens = tokens;
+    await this.options.tokenStorage.writeTokens(JSON.stringify(tokens));
+  }
+}

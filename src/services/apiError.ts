@@ -1,0 +1,38 @@
+import { isAxiosError } from 'axios';
+
+import type { ErrorCode, ErrorResponse } from './generated/api';
+import { zErrorResponse } from './generated/zod.gen';
+
+/** Failures that have no `ErrorResponse` from the server. */
+export type ClientErrorCode = 'unreachable' | 'timeout' | 'invalid_response' | 'unexpected';
+
+export interface ApiError extends Omit<ErrorResponse, 'code'> {
+  code: ErrorCode | ClientErrorCode;
+  /** null when no response arrived. */
+  httpStatus: number | null;
+}
+
+function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'httpStatus' in error;
+}
+
+/** Converts anything that a request can throw into a serializable `ApiError`. */
+export function toApiError(error: unknown): ApiError {
+  if (isApiError(error)) {
+    return error;
+  }
+  if (!isAxiosError(error)) {
+    return { code: 'unexpected', message: String(error), httpStatus: null };
+  }
+  const { response, message } = error;
+  if (!response) {
+    return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable', message, httpStatus: null };
+  }
+  const body = zErrorResponse.safeParse(response.data);
+  if (body.success) {
+    return { ...body.data, httpStatus: response.status };
+  }
+  // The body size limit and reverse proxies answer in plain text or HTML.
+  const code = response.status === 413 ? 'request_too_large' : 'invalid_response';
+  return { code, message, httpStatus: response.status };
+}

@@ -1,0 +1,49 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+
+import type { DevicePlatform } from '../platform/PlatformContext';
+import type { ApiClient } from './ApiClient';
+import { type ApiError, toApiError } from './apiError';
+
+/** The `extraArgument` of every thunk and query. */
+export interface AppServices {
+  apiClient: ApiClient;
+  platform: DevicePlatform;
+}
+
+interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {
+  body?: unknown;
+}
+
+const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body, ...config }, { extra }) => {
+  try {
+    return { data: await (extra as AppServices).apiClient.sendRequest({ ...config, data: body }) };
+  } catch (error) {
+    return { error: toApiError(error) };
+  }
+};
+
+/** The one API slice. `generated/api.ts` adds the endpoints; each `<feature>Api.ts` adds schemas and tags. */
+export const baseApi = createApi({
+  baseQuery: sendApiRequest,
+  tagTypes: [
+    'FollowUpRule',
+    'Interaction',
+    'Lead',
+    'LeadList',
+    'Pickup',
+    'Profile',
+    'User',
+    'Vehicle',
+    'VehicleList',
+  ],
+  refetchOnFocus: true,
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  catchSchemaFailure: (error): ApiError => ({
+    code: 'invalid_response',
+    message: error.message,
+    httpStatus: null,
+  }),
+  endpoints: () => ({}),
+});

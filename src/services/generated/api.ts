@@ -1,0 +1,1049 @@
+import { baseApi as api } from "../baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: "POST",
+        body: queryArg.credentials,
+      }),
+    }),
+    refreshTokens: build.mutation<
+      RefreshTokensApiResponse,
+      RefreshTokensApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: "POST",
+        body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/logout`,
+        method: "POST",
+        body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+      query: (queryArg) => ({
+        url: `/customers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.customerId))}`,
+      }),
+    }),
+    updateCustomer: build.mutation<
+      UpdateCustomerApiResponse,
+      UpdateCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.customerId))}`,
+        method: "PUT",
+        body: queryArg.customerUpdate,
+      }),
+    }),
+    listFollowUpRules: build.query<
+      ListFollowUpRulesApiResponse,
+      ListFollowUpRulesApiArg
+    >({
+      query: () => ({ url: `/follow-up-rules` }),
+    }),
+    listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
+      query: (queryArg) => ({
+        url: `/leads`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          status: queryArg.status,
+          source: queryArg.source,
+          ownerId: queryArg.ownerId,
+        },
+      }),
+    }),
+    createLead: build.mutation<CreateLeadApiResponse, CreateLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads`,
+        method: "POST",
+        body: queryArg.leadCreate,
+      }),
+    }),
+    findDuplicateLeads: build.query<
+      FindDuplicateLeadsApiResponse,
+      FindDuplicateLeadsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/duplicates`,
+        params: {
+          phone: queryArg.phone,
+          registrationNumber: queryArg.registrationNumber,
+          excludeLeadId: queryArg.excludeLeadId,
+        },
+      }),
+    }),
+    getLead: build.query<GetLeadApiResponse, GetLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
+      }),
+    }),
+    updateLead: build.mutation<UpdateLeadApiResponse, UpdateLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
+        method: "PUT",
+        body: queryArg.leadFields,
+      }),
+    }),
+    deleteLead: build.mutation<DeleteLeadApiResponse, DeleteLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
+        method: "DELETE",
+      }),
+    }),
+    changeLeadStatus: build.mutation<
+      ChangeLeadStatusApiResponse,
+      ChangeLeadStatusApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/status`,
+        method: "POST",
+        body: queryArg.leadStatusUpdate,
+      }),
+    }),
+    changeLeadOwner: build.mutation<
+      ChangeLeadOwnerApiResponse,
+      ChangeLeadOwnerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/owner`,
+        method: "PUT",
+        body: queryArg.leadOwnerUpdate,
+      }),
+    }),
+    logInteraction: build.mutation<
+      LogInteractionApiResponse,
+      LogInteractionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/interactions`,
+        method: "POST",
+        body: queryArg.interactionCreate,
+      }),
+    }),
+    updateInteraction: build.mutation<
+      UpdateInteractionApiResponse,
+      UpdateInteractionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/interactions/${encodeURIComponent(String(queryArg.interactionId))}`,
+        method: "PUT",
+        body: queryArg.interactionFields,
+      }),
+    }),
+    deleteInteraction: build.mutation<
+      DeleteInteractionApiResponse,
+      DeleteInteractionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/interactions/${encodeURIComponent(String(queryArg.interactionId))}`,
+        method: "DELETE",
+      }),
+    }),
+    searchLocalities: build.query<
+      SearchLocalitiesApiResponse,
+      SearchLocalitiesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/localities`,
+        params: {
+          search: queryArg.search,
+        },
+      }),
+    }),
+    uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+      query: () => ({ url: `/media`, method: "POST" }),
+    }),
+    downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>({
+      query: (queryArg) => ({
+        url: `/media/${encodeURIComponent(String(queryArg.mediaId))}`,
+      }),
+    }),
+    downloadThumbnail: build.query<
+      DownloadThumbnailApiResponse,
+      DownloadThumbnailApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/thumbnail`,
+      }),
+    }),
+    listAgentAvailability: build.query<
+      ListAgentAvailabilityApiResponse,
+      ListAgentAvailabilityApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/pickups/agents`,
+        params: {
+          date: queryArg.date,
+          slot: queryArg.slot,
+        },
+      }),
+    }),
+    bookPickup: build.mutation<BookPickupApiResponse, BookPickupApiArg>({
+      query: (queryArg) => ({
+        url: `/pickups`,
+        method: "POST",
+        body: queryArg.pickupCreate,
+      }),
+    }),
+    getPickup: build.query<GetPickupApiResponse, GetPickupApiArg>({
+      query: (queryArg) => ({
+        url: `/pickups/${encodeURIComponent(String(queryArg.pickupId))}`,
+      }),
+    }),
+    updatePickup: build.mutation<UpdatePickupApiResponse, UpdatePickupApiArg>({
+      query: (queryArg) => ({
+        url: `/pickups/${encodeURIComponent(String(queryArg.pickupId))}`,
+        method: "PUT",
+        body: queryArg.pickupFields,
+      }),
+    }),
+    startPickup: build.mutation<StartPickupApiResponse, StartPickupApiArg>({
+      query: (queryArg) => ({
+        url: `/pickups/${encodeURIComponent(String(queryArg.pickupId))}/start`,
+        method: "POST",
+        body: queryArg.pickupStart,
+      }),
+    }),
+    failPickup: build.mutation<FailPickupApiResponse, FailPickupApiArg>({
+      query: (queryArg) => ({
+        url: `/pickups/${encodeURIComponent(String(queryArg.pickupId))}/failure`,
+        method: "POST",
+        body: queryArg.pickupFailure,
+      }),
+    }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: () => ({ url: `/users` }),
+    }),
+    getStageCatalog: build.query<
+      GetStageCatalogApiResponse,
+      GetStageCatalogApiArg
+    >({
+      query: () => ({ url: `/stages` }),
+    }),
+    listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          stage: queryArg.stage,
+          overdue: queryArg.overdue,
+        },
+      }),
+    }),
+    countVehicles: build.query<CountVehiclesApiResponse, CountVehiclesApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/counts`,
+        params: {
+          search: queryArg.search,
+        },
+      }),
+    }),
+    getVehicle: build.query<GetVehicleApiResponse, GetVehicleApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+      }),
+    }),
+    advanceStage: build.mutation<AdvanceStageApiResponse, AdvanceStageApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/stage`,
+        method: "POST",
+        body: queryArg.stageMove,
+      }),
+    }),
+    rollBackStage: build.mutation<
+      RollBackStageApiResponse,
+      RollBackStageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/rollback`,
+        method: "POST",
+        body: queryArg.stageRollback,
+      }),
+    }),
+    correctStage: build.mutation<CorrectStageApiResponse, CorrectStageApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/corrections`,
+        method: "POST",
+        body: queryArg.stageCorrection,
+      }),
+    }),
+    convertLead: build.mutation<ConvertLeadApiResponse, ConvertLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/convert`,
+        method: "POST",
+        body: queryArg.leadConversion,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type LogInApiResponse = /** status 200 Successful Response */ AuthTokens;
+export type LogInApiArg = {
+  credentials: Credentials;
+};
+export type RefreshTokensApiResponse =
+  /** status 200 Successful Response */ AuthTokens;
+export type RefreshTokensApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type ListCustomersApiResponse =
+  /** status 200 Successful Response */ CustomerPage;
+export type ListCustomersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetCustomerApiResponse =
+  /** status 200 Successful Response */ CustomerDetail;
+export type GetCustomerApiArg = {
+  customerId: string;
+};
+export type UpdateCustomerApiResponse =
+  /** status 200 Successful Response */ CustomerDetail;
+export type UpdateCustomerApiArg = {
+  customerId: string;
+  customerUpdate: CustomerUpdate;
+};
+export type ListFollowUpRulesApiResponse =
+  /** status 200 Successful Response */ FollowUpRuleDetail[];
+export type ListFollowUpRulesApiArg = void;
+export type ListLeadsApiResponse =
+  /** status 200 Successful Response */ LeadPage;
+export type ListLeadsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  search?: string;
+  status?: LeadStatus | null;
+  source?: LeadSource | null;
+  ownerId?: string | null;
+};
+export type CreateLeadApiResponse =
+  /** status 201 Successful Response */ LeadDetail;
+export type CreateLeadApiArg = {
+  leadCreate: LeadCreate;
+};
+export type FindDuplicateLeadsApiResponse =
+  /** status 200 Successful Response */ DuplicateMatch[];
+export type FindDuplicateLeadsApiArg = {
+  phone?: string;
+  registrationNumber?: string;
+  excludeLeadId?: string | null;
+};
+export type GetLeadApiResponse =
+  /** status 200 Successful Response */ LeadDetail;
+export type GetLeadApiArg = {
+  leadId: string;
+};
+export type UpdateLeadApiResponse =
+  /** status 200 Successful Response */ LeadDetail;
+export type UpdateLeadApiArg = {
+  leadId: string;
+  leadFields: LeadFields;
+};
+export type DeleteLeadApiResponse = unknown;
+export type DeleteLeadApiArg = {
+  leadId: string;
+};
+export type ChangeLeadStatusApiResponse =
+  /** status 200 Successful Response */ LeadDetail;
+export type ChangeLeadStatusApiArg = {
+  leadId: string;
+  leadStatusUpdate: LeadStatusUpdate;
+};
+export type ChangeLeadOwnerApiResponse =
+  /** status 200 Successful Response */ LeadDetail;
+export type ChangeLeadOwnerApiArg = {
+  leadId: string;
+  leadOwnerUpdate: LeadOwnerUpdate;
+};
+export type LogInteractionApiResponse =
+  /** status 201 Successful Response */ InteractionDetail;
+export type LogInteractionApiArg = {
+  leadId: string;
+  interactionCreate: InteractionCreate;
+};
+export type UpdateInteractionApiResponse =
+  /** status 200 Successful Response */ InteractionDetail;
+export type UpdateInteractionApiArg = {
+  interactionId: string;
+  interactionFields: InteractionFields;
+};
+export type DeleteInteractionApiResponse = unknown;
+export type DeleteInteractionApiArg = {
+  interactionId: string;
+};
+export type SearchLocalitiesApiResponse =
+  /** status 200 Successful Response */ LocalitySummary[];
+export type SearchLocalitiesApiArg = {
+  search?: string;
+};
+export type UploadMediaApiResponse =
+  /** status 201 Successful Response */ MediaDetail;
+export type UploadMediaApiArg = void;
+export type DownloadMediaApiResponse = unknown;
+export type DownloadMediaApiArg = {
+  mediaId: string;
+};
+export type DownloadThumbnailApiResponse = unknown;
+export type DownloadThumbnailApiArg = {
+  mediaId: string;
+};
+export type ListAgentAvailabilityApiResponse =
+  /** status 200 Successful Response */ AgentAvailability[];
+export type ListAgentAvailabilityApiArg = {
+  date: string;
+  slot: PickupSlot;
+};
+export type BookPickupApiResponse =
+  /** status 201 Successful Response */ PickupDetail;
+export type BookPickupApiArg = {
+  pickupCreate: PickupCreate;
+};
+export type GetPickupApiResponse =
+  /** status 200 Successful Response */ PickupDetail;
+export type GetPickupApiArg = {
+  pickupId: string;
+};
+export type UpdatePickupApiResponse =
+  /** status 200 Successful Response */ PickupDetail;
+export type UpdatePickupApiArg = {
+  pickupId: string;
+  pickupFields: PickupFields;
+};
+export type StartPickupApiResponse =
+  /** status 200 Successful Response */ PickupDetail;
+export type StartPickupApiArg = {
+  pickupId: string;
+  pickupStart: PickupStart;
+};
+export type FailPickupApiResponse =
+  /** status 200 Successful Response */ PickupDetail;
+export type FailPickupApiArg = {
+  pickupId: string;
+  pickupFailure: PickupFailure;
+};
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ UserProfile;
+export type GetProfileApiArg = void;
+export type ListUsersApiResponse =
+  /** status 200 Successful Response */ UserSummary[];
+export type ListUsersApiArg = void;
+export type GetStageCatalogApiResponse =
+  /** status 200 Successful Response */ StageCatalog;
+export type GetStageCatalogApiArg = void;
+export type ListVehiclesApiResponse =
+  /** status 200 Successful Response */ VehiclePage;
+export type ListVehiclesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  search?: string;
+  stage?: Stage | null;
+  overdue?: boolean;
+};
+export type CountVehiclesApiResponse =
+  /** status 200 Successful Response */ VehicleCounts;
+export type CountVehiclesApiArg = {
+  search?: string;
+};
+export type GetVehicleApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type GetVehicleApiArg = {
+  vehicleId: string;
+};
+export type AdvanceStageApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type AdvanceStageApiArg = {
+  vehicleId: string;
+  stageMove: StageMove;
+};
+export type RollBackStageApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type RollBackStageApiArg = {
+  vehicleId: string;
+  stageRollback: StageRollback;
+};
+export type CorrectStageApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type CorrectStageApiArg = {
+  vehicleId: string;
+  stageCorrection: StageCorrection;
+};
+export type ConvertLeadApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type ConvertLeadApiArg = {
+  leadId: string;
+  leadConversion: LeadConversion;
+};
+export type AuthTokens = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type ErrorCode =
+  | "forbidden"
+  | "id_conflict"
+  | "internal_error"
+  | "not_found"
+  | "request_too_large"
+  | "unauthorized"
+  | "validation_failed"
+  | "inactive"
+  | "invalid_credentials"
+  | "user_unavailable"
+  | "callback_in_past"
+  | "edit_window_expired"
+  | "invalid_phone"
+  | "lead_converted"
+  | "lead_lost"
+  | "phone_in_use"
+  | "registration_required"
+  | "pickup_already_booked"
+  | "pickup_finished"
+  | "slot_in_past"
+  | "certificate_in_use"
+  | "invalid_media_reference"
+  | "requirements_not_met"
+  | "stage_conflict"
+  | "media_too_large"
+  | "unsupported_media"
+  | "video_too_long";
+export type Stage =
+  | "pickup_scheduled"
+  | "collected"
+  | "received_at_yard"
+  | "documents_verified"
+  | "depolluted"
+  | "dismantled"
+  | "certificate_issued"
+  | "registration_cancelled"
+  | "closed";
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  invalidFields?: string[] | null;
+  unmetRequirements?: string[] | null;
+  currentStage?: Stage | null;
+  movedByName?: string | null;
+};
+export type Credentials = {
+  email: string;
+  password: string;
+  deviceId: string;
+};
+export type RefreshTokenRequest = {
+  refreshToken: string;
+};
+export type CustomerDetail = {
+  id: string;
+  name: string;
+  phone: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+};
+export type CustomerPage = {
+  items: CustomerDetail[];
+  nextCursor: string | null;
+};
+export type CustomerUpdate = {
+  name: string;
+  phone: string;
+  address: string;
+};
+export type Outcome = "reached" | "no_answer" | "callback" | "not_interested";
+export type FollowUpRuleDetail = {
+  id: string;
+  /** null for a new lead's first follow-up. */
+  onOutcome: Outcome | null;
+  delayHours: number;
+  active: boolean;
+};
+export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
+export type LeadSource = "call" | "walk_in" | "website" | "referral" | "other";
+export type LeadStatus =
+  "new" | "contacted" | "interested" | "converted" | "lost";
+export type LeadSummary = {
+  customerName: string;
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+  id: string;
+  source: LeadSource;
+  status: LeadStatus;
+  nextFollowUpAt: string | null;
+  resolvedAt: string | null;
+  createdAt: string;
+};
+export type LeadPage = {
+  items: LeadSummary[];
+  nextCursor: string | null;
+};
+export type UserReference = {
+  id: string;
+  name: string;
+};
+export type InteractionType = "call" | "visit" | "message" | "note";
+export type InteractionDetail = {
+  id: string;
+  leadId: string;
+  user: UserReference;
+  type: InteractionType;
+  outcome: Outcome | null;
+  note: string;
+  callbackAt: string | null;
+  occurredAt: string;
+  canEdit: boolean;
+};
+export type LeadStatusChangeDetail = {
+  id: string;
+  user: UserReference;
+  status: LeadStatus;
+  lostReason: string | null;
+  occurredAt: string;
+};
+export type LeadDetail = {
+  customerName: string;
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+  id: string;
+  source: LeadSource;
+  status: LeadStatus;
+  nextFollowUpAt: string | null;
+  resolvedAt: string | null;
+  createdAt: string;
+  customerId: string;
+  phone: string;
+  formattedPhone: string;
+  address: string;
+  notes: string;
+  owner: UserReference;
+  lostReason: string | null;
+  updatedAt: string;
+  vehicleId: string | null;
+  interactions: InteractionDetail[];
+  statusChanges: LeadStatusChangeDetail[];
+  otherLeads: LeadSummary[];
+  canEdit: boolean;
+  canDelete: boolean;
+  canChangeStatus: boolean;
+  canChangeOwner: boolean;
+  canConvert: boolean;
+};
+export type LeadCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  customerName: string;
+  phone: string;
+  source: LeadSource;
+  registrationNumber?: string;
+  make?: string;
+  model?: string;
+  year?: number | null;
+  fuel?: Fuel | null;
+  address?: string;
+  notes?: string;
+};
+export type DuplicateMatch = {
+  matchedField: "phone" | "registrationNumber";
+  ownerName: string;
+  /** null when the user may not open the lead. */
+  lead: LeadSummary | null;
+  vehicleId: string | null;
+};
+export type LeadFields = {
+  customerName: string;
+  phone: string;
+  source: LeadSource;
+  registrationNumber?: string;
+  make?: string;
+  model?: string;
+  year?: number | null;
+  fuel?: Fuel | null;
+  address?: string;
+  notes?: string;
+};
+export type LeadStatusUpdate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  status: "new" | "contacted" | "interested" | "lost";
+  lostReason?: string | null;
+};
+export type LeadOwnerUpdate = {
+  ownerId: string;
+};
+export type InteractionCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  type: InteractionType;
+  outcome?: Outcome | null;
+  note?: string;
+  /** Overrides the callback rule's delay. */
+  callbackAt?: string | null;
+};
+export type InteractionFields = {
+  type: InteractionType;
+  outcome?: Outcome | null;
+  note?: string;
+  /** Overrides the callback rule's delay. */
+  callbackAt?: string | null;
+};
+export type LocalitySummary = {
+  id: number;
+  label: string;
+  lat: number;
+  lng: number;
+};
+export type MediaCategory =
+  | "vehicle"
+  | "registration_document"
+  | "owner_id"
+  | "ownership_proof"
+  | "depollution"
+  | "dismantling"
+  | "other";
+export type MediaKind = "photo" | "video";
+export type MediaDetail = {
+  id: string;
+  category: MediaCategory;
+  kind: MediaKind;
+  sizeBytes: number;
+  createdAt: string;
+  canView: boolean;
+};
+export type AgentAvailability = {
+  id: string;
+  name: string;
+  pickupCount: number;
+};
+export type PickupSlot = "morning" | "afternoon" | "evening";
+export type LeadSubject = {
+  customerName: string;
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+};
+export type PickupStatus = "scheduled" | "en_route" | "collected" | "failed";
+export type PickupSummary = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  agent: UserReference;
+  status: PickupStatus;
+  /** null unless the user may open the pickup. */
+  failureReason: string | null;
+  canOpen: boolean;
+};
+export type PickupDetail = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  vehicleId: string;
+  leadId: string;
+  subject: LeadSubject;
+  agent: UserReference;
+  status: PickupStatus;
+  phone: string;
+  formattedPhone: string;
+  street: string;
+  locality: LocalitySummary;
+  address: string;
+  startedAt: string | null;
+  finishedAt: string | null;
+  failureReason: string | null;
+  otherAttempts: PickupSummary[];
+  /** Those logged since the booking. */
+  interactions: InteractionDetail[];
+  canReschedule: boolean;
+  canPerform: boolean;
+  canLogInteraction: boolean;
+};
+export type PickupCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  date: string;
+  slot: PickupSlot;
+  agentId: string;
+  localityId: number;
+  street: string;
+  vehicleId: string;
+};
+export type PickupFields = {
+  date: string;
+  slot: PickupSlot;
+  agentId: string;
+  localityId: number;
+  street: string;
+};
+export type DeviceLocation = {
+  lat: number;
+  lng: number;
+  accuracyMeters: number;
+};
+export type PickupStart = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  location: DeviceLocation;
+};
+export type PickupFailure = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  reason: string;
+};
+export type Role =
+  "telecaller" | "agent" | "yard" | "compliance" | "manager" | "admin";
+export type DepartmentSummary = {
+  id: string;
+  name: string;
+};
+export type UserPermissions = {
+  canViewAllLeads: boolean;
+};
+export type UserProfile = {
+  id: string;
+  name: string;
+  role: Role;
+  department: DepartmentSummary | null;
+  active: boolean;
+  email: string;
+  phone: string | null;
+  permissions: UserPermissions;
+  businessTimezone: string;
+};
+export type UserSummary = {
+  id: string;
+  name: string;
+  role: Role;
+  department: DepartmentSummary | null;
+  active: boolean;
+};
+export type MediaRequirement = {
+  category: MediaCategory;
+  minPhotoCount: number;
+};
+export type StageField =
+  "weightKg" | "chassisNo" | "engineNo" | "certificateNo" | "referenceNumber";
+export type FieldRequirement = {
+  field: StageField;
+  required: boolean;
+};
+export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
+export type ChecklistItem =
+  | "fuel"
+  | "oil"
+  | "coolant"
+  | "battery"
+  | "tyres"
+  | "refrigerant"
+  | "gas_cylinder"
+  | "airbags"
+  | "body_steel"
+  | "engine_and_gearbox"
+  | "non_ferrous_metals"
+  | "catalytic_converter"
+  | "electricals"
+  | "plastics_and_rubber"
+  | "glass";
+export type ChecklistRequirement = {
+  answers: ChecklistAnswer[];
+  requiredItems: ChecklistItem[];
+  optionalItems: ChecklistItem[];
+};
+export type StageDefinition = {
+  stage: Stage;
+  roles: Role[];
+  media: MediaRequirement[];
+  fields: FieldRequirement[];
+  checklist: ChecklistRequirement | null;
+  requiresLocation: boolean;
+};
+export type MediaLimits = {
+  maxFileBytes: number;
+  maxVideoSeconds: number;
+  maxPhotoEdgePixels: number;
+};
+export type StageCatalog = {
+  stages: StageDefinition[];
+  mediaLimits: MediaLimits;
+};
+export type PickupTime = {
+  scheduledAt: string;
+  slot: PickupSlot;
+};
+export type VehicleSummary = {
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  coverMediaId: string | null;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+};
+export type VehiclePage = {
+  items: VehicleSummary[];
+  nextCursor: string | null;
+};
+export type StageCount = {
+  stage: Stage;
+  vehicleCount: number;
+};
+export type VehicleCounts = {
+  totalCount: number;
+  overdueCount: number;
+  stages: StageCount[];
+};
+export type CustomerContact = {
+  phone: string;
+  formattedPhone: string;
+  address: string;
+};
+export type StageValues = {
+  weightKg?: number | null;
+  chassisNo?: string | null;
+  engineNo?: string | null;
+  certificateNo?: string | null;
+  referenceNumber?: string | null;
+};
+export type ChecklistEntry = {
+  item: ChecklistItem;
+  answer: ChecklistAnswer;
+};
+export type StageEvidence = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  media: MediaDetail[];
+  isCorrected: boolean;
+  hasLocation: boolean;
+  /** null unless the user may see the customer's address. */
+  location: DeviceLocation | null;
+};
+export type StageRecordKind = "advance" | "rollback" | "correction";
+export type StageRecordDetail = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  media: MediaDetail[];
+  id: string;
+  kind: StageRecordKind;
+  supersededMedia: MediaDetail[];
+};
+export type VehicleDetail = {
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  coverMediaId: string | null;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+  leadId: string;
+  pickupId: string | null;
+  chassisNo: string | null;
+  engineNo: string | null;
+  certificateNo: string | null;
+  creator: UserReference;
+  createdAt: string;
+  customerContact: CustomerContact | null;
+  pickups: PickupSummary[];
+  evidence: StageEvidence[];
+  stageRecords: StageRecordDetail[];
+  allowedStages: Stage[];
+  canOpenLead: boolean;
+  canBookPickup: boolean;
+  canMoveBack: boolean;
+};
+export type StageMove = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  weightKg?: number | null;
+  chassisNo?: string | null;
+  engineNo?: string | null;
+  certificateNo?: string | null;
+  referenceNumber?: string | null;
+  checklist?: {
+    [key: string]: ChecklistAnswer;
+  };
+  mediaIds?: string[];
+  /** The stage that the client believes to be current. */
+  expectedStage: Stage;
+  location?: DeviceLocation | null;
+  note?: string;
+};
+export type StageRollback = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  expectedStage: Stage;
+  reason: string;
+};
+export type StageCorrection = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  weightKg?: number | null;
+  chassisNo?: string | null;
+  engineNo?: string | null;
+  certificateNo?: string | null;
+  referenceNumber?: string | null;
+  checklist?: {
+    [key: string]: ChecklistAnswer;
+  };
+  mediaIds?: string[];
+  stage: Stage;
+  supersededMediaIds?: string[];
+  reason: string;
+};
+export type LeadConversion = {
+  /** Required if the lead has none. */
+  registrationNumber?: string;
+};

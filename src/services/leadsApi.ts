@@ -1,0 +1,72 @@
+import { generatedApi, type LeadPage, type ListLeadsApiArg } from './generated/api';
+import {
+  zFindDuplicateLeadsResponse,
+  zInteractionDetail,
+  zLeadDetail,
+  zLeadPage,
+  zListFollowUpRulesResponse,
+  zVehicleDetail,
+} from './generated/zod.gen';
+import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
+
+export type LeadFilters = PageFilters<ListLeadsApiArg>;
+
+function getLeadTags(_result: unknown, _error: unknown, { leadId }: { leadId: string }) {
+  return [{ type: 'Lead', id: leadId }, 'LeadList'] as const;
+}
+
+function getLeadAndVehicleListTags(_result: unknown, _error: unknown, { leadId }: { leadId: string }) {
+  return [{ type: 'Lead', id: leadId }, 'LeadList', 'VehicleList'] as const;
+}
+
+function getInteractionTags(_result: unknown, _error: unknown, { interactionId }: { interactionId: string }) {
+  return [{ type: 'Interaction', id: interactionId }, 'LeadList'] as const;
+}
+
+export const leadsApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getLead: {
+        responseSchema: zLeadDetail,
+        providesTags: (lead, _error, { leadId }) => [
+          { type: 'Lead', id: leadId },
+          ...(lead?.otherLeads ?? []).map(({ id }) => ({ type: 'Lead', id }) as const),
+          ...(lead?.interactions ?? []).map(({ id }) => ({ type: 'Interaction', id }) as const),
+        ],
+      },
+      findDuplicateLeads: { responseSchema: zFindDuplicateLeadsResponse },
+      listFollowUpRules: { responseSchema: zListFollowUpRulesResponse, providesTags: ['FollowUpRule'] },
+      createLead: { responseSchema: zLeadDetail, invalidatesTags: ['LeadList'] },
+      updateLead: { responseSchema: zLeadDetail, invalidatesTags: getLeadAndVehicleListTags },
+      deleteLead: { invalidatesTags: ['LeadList'] },
+      changeLeadStatus: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
+      changeLeadOwner: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
+      convertLead: { responseSchema: zVehicleDetail, invalidatesTags: getLeadAndVehicleListTags },
+      logInteraction: { responseSchema: zInteractionDetail, invalidatesTags: getLeadTags },
+      updateInteraction: { responseSchema: zInteractionDetail, invalidatesTags: getInteractionTags },
+      deleteInteraction: { invalidatesTags: getInteractionTags },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listLeadPages: build.infiniteQuery<LeadPage, LeadFilters, Cursor>({
+        query: ({ queryArg, pageParam }) => ({ url: '/leads', params: { ...queryArg, cursor: pageParam } }),
+        infiniteQueryOptions: cursorPaginationOptions,
+        responseSchema: zLeadPage,
+        providesTags: ['LeadList'],
+      }),
+    }),
+  });
+
+export const {
+  useChangeLeadOwnerMutation,
+  useConvertLeadMutation,
+  useDeleteInteractionMutation,
+  useDeleteLeadMutation,
+  useFindDuplicateLeadsQuery,
+  useGetLeadQuery,
+  useListFollowUpRulesQuery,
+  useListLeadPagesInfiniteQuery,
+  useUpdateInteractionMutation,
+  useUpdateLeadMutation,
+} = leadsApi;

@@ -1,0 +1,51 @@
+import { generatedApi, type PickupDetail } from './generated/api';
+import {
+  zListAgentAvailabilityResponse,
+  zPickupDetail,
+  zSearchLocalitiesResponse,
+} from './generated/zod.gen';
+
+function getPickupTags(_result: unknown, _error: unknown, { pickupId }: { pickupId: string }) {
+  return [{ type: 'Pickup', id: pickupId }, 'VehicleList'] as const;
+}
+
+// A pickup shows its lead's details and interactions, and a stage move changes its status.
+function getParentTags(pickup: PickupDetail) {
+  return [
+    { type: 'Lead', id: pickup.leadId },
+    { type: 'Vehicle', id: pickup.vehicleId },
+  ] as const;
+}
+
+export const pickupsApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getPickup: {
+      responseSchema: zPickupDetail,
+      providesTags: (pickup, _error, { pickupId }) => [
+        { type: 'Pickup', id: pickupId },
+        ...(pickup ? getParentTags(pickup) : []),
+        ...(pickup?.interactions ?? []).map(({ id }) => ({ type: 'Interaction', id }) as const),
+      ],
+    },
+    listAgentAvailability: { responseSchema: zListAgentAvailabilityResponse },
+    searchLocalities: { responseSchema: zSearchLocalitiesResponse },
+    bookPickup: {
+      responseSchema: zPickupDetail,
+      invalidatesTags: (_result, _error, { pickupCreate }) => [
+        { type: 'Vehicle', id: pickupCreate.vehicleId },
+        'VehicleList',
+      ],
+    },
+    updatePickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },
+    startPickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },
+    failPickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },
+  },
+});
+
+export const {
+  useBookPickupMutation,
+  useGetPickupQuery,
+  useListAgentAvailabilityQuery,
+  useSearchLocalitiesQuery,
+  useUpdatePickupMutation,
+} = pickupsApi;

@@ -1,0 +1,49 @@
+import { generatedApi, type ListVehiclesApiArg, type VehiclePage } from './generated/api';
+import { zStageCatalog, zVehicleCounts, zVehicleDetail, zVehiclePage } from './generated/zod.gen';
+import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
+
+export type VehicleFilters = PageFilters<ListVehiclesApiArg>;
+
+function getVehicleTags(_result: unknown, _error: unknown, { vehicleId }: { vehicleId: string }) {
+  return [{ type: 'Vehicle', id: vehicleId }, 'VehicleList'] as const;
+}
+
+export const vehiclesApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getStageCatalog: { responseSchema: zStageCatalog },
+      countVehicles: { responseSchema: zVehicleCounts, providesTags: ['VehicleList'] },
+      getVehicle: {
+        responseSchema: zVehicleDetail,
+        providesTags: (vehicle, _error, { vehicleId }) => [
+          { type: 'Vehicle', id: vehicleId },
+          ...(vehicle ? [{ type: 'Lead', id: vehicle.leadId } as const] : []),
+          ...(vehicle?.pickups ?? []).map(({ id }) => ({ type: 'Pickup', id }) as const),
+        ],
+      },
+      advanceStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      rollBackStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      correctStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listVehiclePages: build.infiniteQuery<VehiclePage, VehicleFilters, Cursor>({
+        query: ({ queryArg, pageParam }) => ({
+          url: '/vehicles',
+          params: { ...queryArg, cursor: pageParam },
+        }),
+        infiniteQueryOptions: cursorPaginationOptions,
+        responseSchema: zVehiclePage,
+        providesTags: ['VehicleList'],
+      }),
+    }),
+  });
+
+export const {
+  useCountVehiclesQuery,
+  useGetStageCatalogQuery,
+  useGetVehicleQuery,
+  useListVehiclePagesInfiniteQuery,
+  useRollBackStageMutation,
+} = vehiclesApi;

@@ -1,0 +1,16 @@
+import type { TextStyle } from 'react-native';
+
+export const typography = {
+  display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
+  title: { fontSize: 24, lineHeight: 32, fontWeight: '700' },
+  heading: { fontSize: 20, lineHeight: 28, fontWeight: '700' },
+  subheading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+  bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  smallStrong: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

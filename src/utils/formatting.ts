@@ -1,0 +1,39 @@
+import type { LeadSubject } from '../services/generated/api';
+
+const STANDARD_REGISTRATION = /^([A-Z]{2})(\d{1,2})([A-Z]{0,3})(\d{4})$/;
+
+const numberFormat = new Intl.NumberFormat('en-IN');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | number | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Spaces "DL3CAB4821" into groups. Any other form is shown as it was typed. */
+export function formatRegistration(registrationNumber: string): string {
+  const groups = STANDARD_REGISTRATION.exec(registrationNumber)?.slice(1);
+  return groups ? groups.filter(Boolean).join(' ') : registrationNumber;
+}
+
+/** "Maruti 800" */
+export function formatMakeAndModel({ make, model }: LeadSubject): string {
+  return `${make} ${model}`.trim();
+}
+
+/** "Maruti 800 · 2004" */
+export function formatVehicleDescription(subject: LeadSubject): string {
+  return joinDetails(formatMakeAndModel(subject), subject.year);
+}
+
+export function getInitials(name: string): string {
+  // Destructuring reads a whole code point, where an index could split a surrogate pair.
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map(([initial]) => initial);
+  return (initials.length > 1 ? [initials[0], initials.at(-1)] : initials).join('').toUpperCase();
+}
