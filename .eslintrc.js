@@ -28,6 +28,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['/android/', '/ios/', '/server/', '/build/', '/src/services/generated/'],
   rules: {
     'import/no-duplicates': 'error',

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns';
 
+import type { TestServer } from './support/TestServer';
 import { createVehicle, VEHICLE_PHOTOS } from './support/factories';
 import { expect, test } from './support/fixtures';
-import type { TestServer } from './support/TestServer';
 
 async function fetchStage(server: TestServer, vehicleId: string) {
   const client = await server.createClient('manager');

@@ -1,9 +1,8 @@
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 
+import { DEVICE_STATE_KEY } from './storageKeys';
 import type { LocationFailure } from '../../src/platform/location';
 import type { MediaSource } from '../../src/platform/mediaPicker';
-import { DEVICE_STATE_KEY } from './storageKeys';
 
 export type LocationState = LocationFailure | 'available';
 
@@ -16,17 +15,14 @@ interface DeviceState {
 }
 
 /** State of the simulated phone. The fakes read it, and the controls and dialogs change it. */
-export const useDeviceState = create<DeviceState>()(
-  persist(
-    (): DeviceState => ({
-      isOnline: true,
-      locationState: 'available',
-      externalApp: null,
-      mediaRequest: null,
-    }),
-    {
-      name: DEVICE_STATE_KEY,
-      partialize: ({ isOnline, locationState }) => ({ isOnline, locationState }),
-    },
-  ),
+export const useDeviceState = create<DeviceState>(() => ({
+  isOnline: true,
+  locationState: 'available',
+  externalApp: null,
+  mediaRequest: null,
+  ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}'),
+}));
+
+useDeviceState.subscribe(({ isOnline, locationState }) =>
+  localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify({ isOnline, locationState })),
 );

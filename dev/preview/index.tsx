@@ -1,11 +1,11 @@
 import { createRoot } from 'react-dom/client';
 
-import { App } from '../../src/App';
 import { createPreviewPlatform } from './fakes/createPreviewPlatform';
 import { offlineAwareAdapter } from './fakes/system';
 import type { PreviewConfig } from './previewConfig';
 import { Controls } from './shell/Controls';
 import { CameraDialog, ExternalAppDialog } from './shell/DeviceApps';
+import { App } from '../../src/App';
 
 async function main(): Promise<void> {
   const { apiBaseUrl, sampleFileNames }: PreviewConfig = await (await fetch('/config.json')).json();

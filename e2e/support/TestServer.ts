@@ -1,9 +1,9 @@
 import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 
+import { API_URL } from './addresses';
 import accounts from '../../dev/accounts.json';
 import type { AuthTokens, Role } from '../../src/services/generated/api';
-import { API_URL } from './addresses';
 
 /** A role selects its first account in `dev/accounts.json`. */
 export type AccountSelector = Role | { name: string };

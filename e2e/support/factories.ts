@@ -7,6 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 
+import type { TestServer } from './TestServer';
 import type {
   LeadDetail,
   LeadFields,
@@ -21,7 +22,6 @@ import type {
   VehicleDetail,
 } from '../../src/services/generated/api';
 import { getNextStage } from '../../src/utils/stages';
-import type { TestServer } from './TestServer';
 
 export const VEHICLE_PHOTOS = ['side', 'front', 'rear', 'other-side'].map(
   angle => `vehicle-red-${angle}.jpg`,

@@ -1,10 +1,10 @@
 import { test as baseTest, type BrowserContext, expect } from '@playwright/test';
 
-import type { LocationState } from '../../dev/preview/deviceState';
-import { DEVICE_STATE_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
-import { PREVIEW_URL } from './addresses';
 import { AppDriver } from './AppDriver';
 import { type AccountSelector, parseLocalTime, TestServer } from './TestServer';
+import { PREVIEW_URL } from './addresses';
+import type { LocationState } from '../../dev/preview/deviceState';
+import { DEVICE_STATE_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
 
 // A Monday.
 const START_TIME = parseLocalTime('2026-06-15 10:00');
@@ -22,7 +22,6 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   server: async ({}, provide) => {
     const server = new TestServer(START_TIME);
     await server.resetData();
@@ -34,7 +33,7 @@ export const test = baseTest.extend<Fixtures>({
     const consoleProblems: string[] = [];
 
     await provide(async (account, { path = '/', locationState = 'available' } = {}) => {
-      const localStorage = [{ name: DEVICE_STATE_KEY, value: JSON.stringify({ state: { locationState } }) }];
+      const localStorage = [{ name: DEVICE_STATE_KEY, value: JSON.stringify({ locationState }) }];
       if (account) {
         localStorage.push({ name: TOKENS_KEY, value: JSON.stringify(await server.logIn(account)) });
       }

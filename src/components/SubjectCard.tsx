@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import type { LeadSubject } from '../services/generated/api';
-import { formatVehicleDescription } from '../utils/formatting';
 import { NumberPlate } from './NumberPlate';
+import { formatVehicleDescription } from '../utils/formatting';
 import { Card } from './ui/Card';
 import { Column, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
+import type { LeadSubject } from '../services/generated/api';
 
 interface PlateRowProps {
   title: string;

@@ -1,6 +1,6 @@
-import { type ApiError, toApiError } from '../services/apiError';
 import { useErrorMessage } from './useErrorMessage';
 import { useToast } from './useToast';
+import { type ApiError, toApiError } from '../services/apiError';
 
 export type MutationResult<Data = unknown> =
   { status: 'sent'; data: Data } | { status: 'rejected'; error: ApiError };

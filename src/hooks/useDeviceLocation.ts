@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { LocationFailure, LocationFix } from '../platform/location';
 import { usePlatform } from '../platform/PlatformContext';
+import type { LocationFailure, LocationFix } from '../platform/location';
 
 export interface DeviceLocationRequest {
   /** Resolves to null and sets `failure` when there is no fix. */

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlatform } from '../platform/PlatformContext';
 import { useToast } from './useToast';
+import { usePlatform } from '../platform/PlatformContext';
 
 /** Opens the phone's own apps, with a toast when one is missing. */
 export function useExternalApps() {

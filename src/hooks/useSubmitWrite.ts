@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useErrorMessage } from './useErrorMessage';
+import { useToast } from './useToast';
 import { useAppDispatch } from '../redux/hooks';
 import { submitWrite } from '../redux/writes/submitWrite';
 import type { QueueableWrite, WriteResult } from '../redux/writes/types';
-import { useErrorMessage } from './useErrorMessage';
-import { useToast } from './useToast';
 
 /** For writes that can be queued. Reports the result in a toast. */
 export function useSubmitWrite(): (write: QueueableWrite, successText: string) => Promise<WriteResult> {

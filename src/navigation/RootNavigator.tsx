@@ -1,9 +1,9 @@
-import { selectAuthStatus } from '../redux/authSlice';
-import { useAppSelector } from '../redux/hooks';
-import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { SessionProvider } from './SessionProvider';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+import { selectAuthStatus } from '../redux/authSlice';
+import { useAppSelector } from '../redux/hooks';
+import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 
 export function RootNavigator() {
   switch (useAppSelector(selectAuthStatus)) {

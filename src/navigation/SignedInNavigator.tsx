@@ -1,5 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 
+import { TabNavigator } from './TabNavigator';
+import { Stack, useNavigationTheme } from './stack';
+import { useLinkingOptions } from './useLinkingOptions';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
@@ -9,9 +12,6 @@ import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
 import { VehicleDetailScreen } from '../screens/VehicleDetail/VehicleDetailScreen';
 import { VehicleHistoryScreen } from '../screens/VehicleHistory/VehicleHistoryScreen';
-import { Stack, useNavigationTheme } from './stack';
-import { TabNavigator } from './TabNavigator';
-import { useLinkingOptions } from './useLinkingOptions';
 
 export function SignedInNavigator() {
   return (

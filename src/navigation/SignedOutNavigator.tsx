@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 
-import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { Stack, useNavigationTheme } from './stack';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
 
 export function SignedOutNavigator() {
   return (

@@ -54,30 +54,39 @@ function TabItem({ name, isSelected, onPress }: TabItemProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const bottom = Math.max(insets.bottom, spacing.md);
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
   return (
     <View
-      role="tablist"
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height + bottom)}
-      style={[styles.bar, { bottom }]}
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.container, { paddingBottom }]}
     >
-      {state.routes.map((route, index) => (
-        <TabItem
-          key={route.key}
-          name={route.name as TabName}
-          isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name, route.params)}
-        />
-      ))}
+      <View style={styles.contentMask} />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <TabItem
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name, route.params)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  bar: {
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.md },
+  // Hides the content that would otherwise scroll through the gap below the bar.
+  contentMask: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    top: radii.card,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
+  bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card,

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { TabBar } from './TabBar';
 import { LeadsScreen } from '../screens/Leads/LeadsScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
 import { VehiclesScreen } from '../screens/Vehicles/VehiclesScreen';
 import type { TabParamList } from '../types/navigation';
-import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,6 +1,5 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '../utils/useRequiredContext';
 import type { LocationProvider } from './location';
 import type { MediaPicker } from './mediaPicker';
 import type { FileStore, KeyValueStorage, TokenStorage } from './storage';
@@ -14,6 +13,7 @@ import type {
   Permissions,
 } from './system';
 import type { NativeViews } from './views';
+import { useRequiredContext } from '../utils/useRequiredContext';
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface DevicePlatform {

@@ -1,7 +1,7 @@
-import { baseApi } from '../services/baseApi';
-import type { Credentials } from '../services/generated/api';
 import { signedIn, signedOut, type SignOutReason } from './authSlice';
 import type { AppThunk } from './rootReducer';
+import { baseApi } from '../services/baseApi';
+import type { Credentials } from '../services/generated/api';
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { apiClient, platform }) => {

@@ -1,11 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
 
+import { signOut } from './authThunks';
+import { rootReducer } from './rootReducer';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
 import { type AppServices, baseApi } from '../services/baseApi';
-import { signOut } from './authThunks';
-import { rootReducer } from './rootReducer';
 
 export interface AppDependencies {
   platform: DevicePlatform;

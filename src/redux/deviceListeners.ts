@@ -1,8 +1,8 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 
+import type { AppThunk, RootState } from './rootReducer';
 import type { Unsubscribe } from '../platform/system';
 import { baseApi } from '../services/baseApi';
-import type { AppThunk, RootState } from './rootReducer';
 
 /** Forwards connectivity and foreground changes to RTK Query, which refetches on both. */
 export function subscribeToDeviceState(): AppThunk<Unsubscribe> {

@@ -1,5 +1,5 @@
-import type { MediaUri } from '../platform/views';
 import type { AppThunk } from './rootReducer';
+import type { MediaUri } from '../platform/views';
 
 export function getAuthorizedUri(path: string): AppThunk<MediaUri> {
   return (_dispatch, _getState, { apiClient }) => apiClient.buildAuthorizedUri(path);

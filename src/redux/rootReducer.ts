@@ -1,7 +1,7 @@
 import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 
-import { type AppServices, baseApi } from '../services/baseApi';
 import { authSlice } from './authSlice';
+import { type AppServices, baseApi } from '../services/baseApi';
 
 export const rootReducer = combineSlices(baseApi, authSlice);
 

@@ -1,9 +1,9 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
-import type { DevicePlatform } from '../platform/PlatformContext';
 import type { ApiClient } from './ApiClient';
 import { type ApiError, toApiError } from './apiError';
+import type { DevicePlatform } from '../platform/PlatformContext';
 
 /** The `extraArgument` of every thunk and query. */
 export interface AppServices {

@@ -1,5 +1,7 @@
 import type { LeadSubject } from '../services/generated/api';
 
+// In Delhi, the first letter after the district number is the vehicle class and belongs to that group.
+const DELHI_REGISTRATION = /^(DL)(\d{1,2}[A-Z])([A-Z]{0,2})(\d{4})$/;
 const STANDARD_REGISTRATION = /^([A-Z]{2})(\d{1,2})([A-Z]{0,3})(\d{4})$/;
 
 const numberFormat = new Intl.NumberFormat('en-IN');
@@ -15,8 +17,8 @@ export function joinDetails(...parts: (string | number | false | null | undefine
 
 /** Spaces "DL3CAB4821" into groups. Any other form is shown as it was typed. */
 export function formatRegistration(registrationNumber: string): string {
-  const groups = STANDARD_REGISTRATION.exec(registrationNumber)?.slice(1);
-  return groups ? groups.filter(Boolean).join(' ') : registrationNumber;
+  const match = DELHI_REGISTRATION.exec(registrationNumber) ?? STANDARD_REGISTRATION.exec(registrationNumber);
+  return match ? match.slice(1).filter(Boolean).join(' ') : registrationNumber;
 }
 
 /** "Maruti 800" */

@@ -1,4 +1,3 @@
-import type { DevicePlatform } from '../../../src/platform/PlatformContext';
 import { fakeMediaPicker } from './mediaPicker';
 import { createFakeFileStore, fakeDeviceInfo, fakeKeyValueStorage, fakeTokenStorage } from './storage';
 import {
@@ -9,6 +8,7 @@ import {
   fakePermissions,
 } from './system';
 import { fakeViews } from './views';
+import type { DevicePlatform } from '../../../src/platform/PlatformContext';
 
 export async function createPreviewPlatform(): Promise<DevicePlatform> {
   return {

@@ -1,13 +1,13 @@
 import { format, parseISO } from 'date-fns';
 import { View } from 'react-native';
 
+import { FakeImageView, FakeVideoView } from './mediaViews';
 import type {
   DatePickerViewProps,
   GradientViewProps,
   MapViewProps,
   NativeViews,
 } from '../../../src/platform/views';
-import { FakeImageView, FakeVideoView } from './mediaViews';
 
 const DATE_INPUTS = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
@@ -17,10 +17,7 @@ const DATE_INPUTS = {
 function FakeGradientView({ startColor, endColor, style }: GradientViewProps) {
   return (
     <View style={style}>
-      <div
-        className="fill"
-        style={{ background: `linear-gradient(to bottom right, ${startColor}, ${endColor})` }}
-      />
+      <div className="fill" style={{ background: `linear-gradient(125deg, ${startColor}, ${endColor})` }} />
     </View>
   );
 }

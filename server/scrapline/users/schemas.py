@@ -21,7 +21,10 @@ class UserSummary(UserReference):
 
 
 class UserPermissions(ApiModel):
+    can_administer: bool
     can_view_all_leads: bool
+    can_view_reports: bool
+    can_view_team_tasks: bool
 
 
 class UserProfile(UserSummary):

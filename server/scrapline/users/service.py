@@ -5,17 +5,22 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from scrapline.auth.access import SALES_ROLES
+from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.models import User
+from scrapline.models import Role, User
 from scrapline.users.schemas import UserPermissions, UserProfile
 
 
 def build_user_profile(user: User, settings: Settings) -> UserProfile:
     return UserProfile.from_entity(
         user,
-        permissions=UserPermissions(can_view_all_leads=user.role in SALES_ROLES),
+        permissions=UserPermissions(
+            can_administer=user.role == Role.ADMIN,
+            can_view_all_leads=user.role in SALES_ROLES,
+            can_view_reports=user.role in MANAGEMENT_ROLES,
+            can_view_team_tasks=user.role in MANAGEMENT_ROLES,
+        ),
         business_timezone=settings.business_timezone.key,
     )
 

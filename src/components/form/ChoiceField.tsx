@@ -1,7 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { ChipGroup, type ChipGroupProps } from '../ui/ChipGroup';
 import { type ControlledFieldProps, Field } from './Field';
+import { ChipGroup, type ChipGroupProps } from '../ui/ChipGroup';
 
 interface ChoiceFieldProps<Values extends FieldValues, Output>
   extends ControlledFieldProps<Values, Output>, Pick<ChipGroupProps<string>, 'options' | 'layout'> {

@@ -3,13 +3,13 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ControlledFieldProps } from './Field';
+import { PickerButton } from './PickerButton';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
-import type { ControlledFieldProps } from './Field';
-import { PickerButton } from './PickerButton';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends ControlledFieldProps<Values, Output> {
   mode: 'date' | 'datetime';

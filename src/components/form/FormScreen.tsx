@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { DiscardSheet } from './DiscardSheet';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Button } from '../ui/Button';
-import { DiscardSheet } from './DiscardSheet';
 
 interface FormScreenProps {
   title: string;

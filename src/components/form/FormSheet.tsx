@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { DiscardSheet } from './DiscardSheet';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
-import { DiscardSheet } from './DiscardSheet';
 
 interface FormSheetProps {
   title: string;

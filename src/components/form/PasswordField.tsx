@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../ui/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { IconButton } from '../ui/IconButton';
 
 export function PasswordField<Values extends FieldValues, Output>(
   fieldProps: TextFieldProps<Values, Output>,

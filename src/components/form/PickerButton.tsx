@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { Field, useInputBoxStyles } from './Field';
 import { spacing } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { Field, useInputBoxStyles } from './Field';
 
 interface PickerButtonProps {
   label: string;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FormSheet } from './FormSheet';
+import { TextField } from './TextField';
 import { useZodForm } from '../../hooks/useZodForm';
 import { zStageRollback } from '../../services/generated/zod.gen';
 import { requireText } from '../../utils/validation';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Text } from '../ui/Text';
-import { FormSheet } from './FormSheet';
-import { TextField } from './TextField';
 
 // The server applies the same limits to every reason.
 const reasonSchema = z.object({ reason: requireText(zStageRollback.shape.reason, 'common.reason.required') });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { Input } from './Input';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
-import { Input } from './Input';
 
 const MAX_SEARCH_LENGTH = 100;
 

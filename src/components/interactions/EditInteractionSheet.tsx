@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InteractionFormSheet } from './InteractionFormSheet';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
 import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
 import { useDeleteInteractionMutation, useUpdateInteractionMutation } from '../../services/leadsApi';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { InteractionFormSheet } from './InteractionFormSheet';
 
 interface EditInteractionSheetProps {
   interaction: InteractionDetail;

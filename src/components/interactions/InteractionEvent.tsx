@@ -6,10 +6,10 @@ import type { InteractionDetail, InteractionType, Outcome } from '../../services
 import type { Tone } from '../../theme';
 import { joinDetails } from '../../utils/formatting';
 import { TimelineEvent } from '../TimelineEvent';
+import { EditInteractionSheet } from './EditInteractionSheet';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { EditInteractionSheet } from './EditInteractionSheet';
 
 const TYPE_ICONS: Record<InteractionType, IconName> = {
   call: 'call',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FollowUpPreview } from './FollowUpPreview';
+import { interactionSchema } from './interactionSchema';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
@@ -9,8 +11,6 @@ import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
-import { FollowUpPreview } from './FollowUpPreview';
-import { interactionSchema } from './interactionSchema';
 
 interface InteractionFormSheetProps {
   /** The interaction being edited. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { InteractionFormSheet } from './InteractionFormSheet';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import type { InteractionFields } from '../../services/generated/api';
-import { InteractionFormSheet } from './InteractionFormSheet';
 
 interface LogInteractionSheetProps {
   leadId: string;

@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StandaloneScreen } from './StandaloneScreen';
 import type { CrashReporter } from '../../platform/system';
 import { StateMessage } from '../ui/StateMessage';
-import { StandaloneScreen } from './StandaloneScreen';
 
 function CrashScreen({ onRestart }: { onRestart(): void }) {
   const { t } = useTranslation();

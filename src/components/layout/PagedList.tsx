@@ -3,15 +3,15 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { QueryFallback } from './QueryFallback';
+import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
+import { ScrollBody } from './ScrollBody';
+import { useRefreshControl } from './useRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { Page } from '../../services/pagination';
 import { sizes, spacing, useTheme } from '../../theme';
 import { Button } from '../ui/Button';
 import { StateMessage, type StateMessageProps } from '../ui/StateMessage';
-import { QueryFallback } from './QueryFallback';
-import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
-import { ScrollBody } from './ScrollBody';
-import { useRefreshControl } from './useRefreshControl';
 
 interface PagedQuery<Item> extends QueryStatus {
   currentData?: { pages: Page<Item>[] };

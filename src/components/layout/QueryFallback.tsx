@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import type { QueryStatus } from './RefreshFailureNotice';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { toApiError } from '../../services/apiError';
 import { Skeleton } from '../ui/Skeleton';
 import { StateMessage } from '../ui/StateMessage';
-import type { QueryStatus } from './RefreshFailureNotice';
 
 interface QueryFallbackProps {
   query: QueryStatus;

@@ -4,9 +4,9 @@ import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, spacing } from '../../theme';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+import { createStylesHook, spacing } from '../../theme';
 
 interface ScreenProps {
   title?: string;

@@ -1,24 +1,22 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { spacing } from '../../theme';
 import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
 import { useRefreshControl } from './useRefreshControl';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { spacing } from '../../theme';
 
 interface ScrollBodyProps {
   /** The query whose data is shown. It enables pull to refresh. */
   query?: QueryStatus;
-  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ScrollBody({ query, ref, children }: ScrollBodyProps) {
+export function ScrollBody({ query, children }: ScrollBodyProps) {
   const paddingBottom = useBottomInset() + spacing.lg;
   const refreshControl = useRefreshControl(query?.refetch);
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStylesHook } from '../../theme';
 import { Header } from './Header';
 import { ScrollBody } from './ScrollBody';
+import { createStylesHook } from '../../theme';
 
 /** A screen outside the navigator. */
 export function StandaloneScreen({ children }: { children: ReactNode }) {

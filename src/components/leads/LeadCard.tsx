@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { FollowUpLabel } from './FollowUpLabel';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadSummary } from '../../services/generated/api';
 import { formatVehicleDescription } from '../../utils/formatting';
 import { NumberPlate } from '../NumberPlate';
+import { LEAD_STATUS_TONES, LeadStatusPill } from './LeadStatusPill';
 import { Avatar } from '../ui/Avatar';
 import { Card, Divider } from '../ui/Card';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { FollowUpLabel } from './FollowUpLabel';
-import { LEAD_STATUS_TONES, LeadStatusPill } from './LeadStatusPill';
 
 export function LeadCard({ lead }: { lead: LeadSummary }) {
   const { t } = useTranslation();

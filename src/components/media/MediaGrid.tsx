@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MediaThumbnail } from './MediaThumbnail';
+import { MediaViewer } from './MediaViewer';
+import type { MediaItem } from './types';
 import { useToast } from '../../hooks/useToast';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { MediaThumbnail } from './MediaThumbnail';
-import { MediaViewer } from './MediaViewer';
-import type { MediaItem } from './types';
 
 const CELL_PADDING = 3;
 const REMOVE_BUTTON_SIZE = 28;

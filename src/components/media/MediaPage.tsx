@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import type { MediaItem } from './types';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { usePlatform } from '../../platform/PlatformContext';
 import { spacing, useTheme } from '../../theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import type { MediaItem } from './types';
 
 interface MediaPageProps {
   media: MediaItem;

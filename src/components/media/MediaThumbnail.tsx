@@ -1,10 +1,10 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import type { MediaItem } from './types';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createStylesHook, radii } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
-import type { MediaItem } from './types';
 
 function ThumbnailImage({ media }: { media: MediaItem }) {
   const { ImageView } = usePlatform().views;

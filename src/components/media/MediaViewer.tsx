@@ -5,12 +5,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { MediaPage } from './MediaPage';
+import type { MediaItem } from './types';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { MediaPage } from './MediaPage';
-import type { MediaItem } from './types';
 
 interface MediaViewerProps {
   items: MediaItem[];

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Coordinates } from '../../platform/location';
 import { usePlatform } from '../../platform/PlatformContext';
+import type { Coordinates } from '../../platform/location';
 import { radii } from '../../theme';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -1,3 +1,4 @@
+import { PickupStatusPill } from './PickupStatusPill';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupSummary } from '../../services/generated/api';
@@ -6,7 +7,6 @@ import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Stack';
-import { PickupStatusPill } from './PickupStatusPill';
 
 /** Lists a vehicle's pickup attempts, newest first. */
 export function PickupList({ pickups }: { pickups: PickupSummary[] }) {

@@ -1,7 +1,7 @@
-import { sizes, type Tone } from '../../theme';
-import { getInitials } from '../../utils/formatting';
 import { TintedCircle } from './IconCircle';
 import { Text } from './Text';
+import { sizes, type Tone } from '../../theme';
+import { getInitials } from '../../utils/formatting';
 
 const AVATAR_TONES = ['info', 'violet', 'success', 'warning'] as const;
 

@@ -1,10 +1,10 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { type ColorName, createStylesHook, radii, shadows, sizes, spacing, useTheme } from '../../theme';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { type ColorName, createStylesHook, radii, shadows, sizes, spacing, useTheme } from '../../theme';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'plain' | 'onGradient';
 

@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStylesHook, radii, shadows, spacing } from '../../theme';
 import { Touchable } from './Touchable';
+import { createStylesHook, radii, shadows, spacing } from '../../theme';
 
 interface CardProps extends Pick<ViewProps, 'role' | 'aria-label' | 'style'> {
   children: ReactNode;

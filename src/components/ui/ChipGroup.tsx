@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -64,12 +64,12 @@ export function ChipGroup<Value>({
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     minWidth: sizes.control,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,

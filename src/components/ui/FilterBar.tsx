@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
 import { Chip, type ChipGroupProps } from './ChipGroup';
+import { sizes, spacing } from '../../theme';
 
 /** One scrolling row of chips that keeps the selected chip in view. */
 export function FilterBar<Value>({ label, options, value, onChange }: Omit<ChipGroupProps<Value>, 'layout'>) {

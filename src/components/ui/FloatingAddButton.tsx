@@ -1,7 +1,7 @@
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { createStylesHook, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { createStylesHook, radii, shadows, sizes, spacing } from '../../theme';
 
 interface FloatingAddButtonProps {
   label: string;

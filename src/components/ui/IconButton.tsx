@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const ICON_COLORS = { onGradient: 'onGradient', secondary: 'primary', plain: 'neutral' } as const;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, type Tone, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { radii, sizes, type Tone, useTheme } from '../../theme';
 
 interface TintedCircleProps {
   tone: Tone;

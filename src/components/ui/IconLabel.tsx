@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import type { ColorName } from '../../theme';
 
 interface IconLabelProps {
   icon: IconName;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, sizes, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { type ColorName, sizes, spacing, type Tone } from '../../theme';
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;

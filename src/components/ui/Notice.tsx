@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { radii, spacing, type Tone, useTheme } from '../../theme';
 
 interface NoticeProps {
   tone: Tone;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, type Tone, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { radii, spacing, type Tone, useTheme } from '../../theme';
 
 interface PillProps {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '../../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { createStylesHook, radii, spacing } from '../../theme';
 
 interface SectionTitleProps {
   title: string;

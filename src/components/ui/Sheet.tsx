@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 180;

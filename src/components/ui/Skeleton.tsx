@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Card, Divider } from './Card';
 import { Column, Row } from './Stack';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const PULSE_DURATION_MS = 800;
 

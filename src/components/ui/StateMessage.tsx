@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+import { spacing, type Tone } from '../../theme';
 
 export interface StateMessageProps {
   icon: IconName;

@@ -1,11 +1,11 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createStylesHook, radii, shadows, spacing, type Tone } from '../../theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { createStylesHook, radii, shadows, spacing, type Tone } from '../../theme';
 
 interface ToastCardProps {
   tone: Tone;

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { StageProgress } from './StageProgress';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleSummary } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
-import { MediaThumbnail } from '../media/MediaThumbnail';
 import { NumberPlate } from '../NumberPlate';
+import { MediaThumbnail } from '../media/MediaThumbnail';
 import { Card } from '../ui/Card';
 import { IconLabel } from '../ui/IconLabel';
 import { Pill } from '../ui/Pill';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { StageProgress } from './StageProgress';
 
 function StageTimeLabel({ vehicle }: { vehicle: VehicleSummary }) {
   const { t } = useTranslation();

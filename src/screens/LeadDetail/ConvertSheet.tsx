@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { LeadSheetProps } from './types';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/ui/Text';
@@ -10,7 +11,6 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { zLeadConversion } from '../../services/generated/zod.gen';
 import { useConvertLeadMutation } from '../../services/leadsApi';
 import { requireText } from '../../utils/validation';
-import type { LeadSheetProps } from './types';
 
 const conversionSchema = z.object({
   registrationNumber: requireText(

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import type { LeadSheetProps } from './types';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useDeleteLeadMutation } from '../../services/leadsApi';
-import type { LeadSheetProps } from './types';
 
 export function DeleteLeadSheet({ lead, onClose }: LeadSheetProps) {
   const { t } = useTranslation();

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeadSheets } from './LeadSheets';
+import { LeadSummaryCard } from './LeadSummaryCard';
+import { LeadTimeline } from './LeadTimeline';
+import type { LeadSheetName } from './types';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
@@ -16,10 +20,6 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadDetail } from '../../services/generated/api';
 import { useGetLeadQuery } from '../../services/leadsApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { LeadSheets } from './LeadSheets';
-import { LeadSummaryCard } from './LeadSummaryCard';
-import { LeadTimeline } from './LeadTimeline';
-import type { LeadSheetName } from './types';
 
 function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus }) {
   const { t } = useTranslation();

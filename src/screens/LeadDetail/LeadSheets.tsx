@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
-import { MenuSheet } from '../../components/ui/MenuSheet';
-import { UserPickerSheet } from '../../components/UserPickerSheet';
-import { useAwaitMutation } from '../../hooks/useAwaitMutation';
-import type { LeadDetail, UserSummary } from '../../services/generated/api';
-import { useChangeLeadOwnerMutation } from '../../services/leadsApi';
 import { ConvertSheet } from './ConvertSheet';
 import { DeleteLeadSheet } from './DeleteLeadSheet';
 import { LostReasonSheet, StatusSheet } from './StatusSheets';
 import type { LeadSheetName } from './types';
+import { UserPickerSheet } from '../../components/UserPickerSheet';
+import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
+import { MenuSheet } from '../../components/ui/MenuSheet';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import type { LeadDetail, UserSummary } from '../../services/generated/api';
+import { useChangeLeadOwnerMutation } from '../../services/leadsApi';
 
 interface LeadSheetsProps {
   lead: LeadDetail;

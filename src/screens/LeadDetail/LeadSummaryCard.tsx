@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FollowUpLabel } from '../../components/leads/FollowUpLabel';
 import { PlateRow } from '../../components/SubjectCard';
+import { FollowUpLabel } from '../../components/leads/FollowUpLabel';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { SplitRow } from '../../components/ui/Stack';

@@ -1,9 +1,9 @@
 import { compareDesc } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { TimelineEvent } from '../../components/TimelineEvent';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
-import { TimelineEvent } from '../../components/TimelineEvent';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';

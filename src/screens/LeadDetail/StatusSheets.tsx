@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { LeadSheetProps } from './types';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
 import { IconCircle } from '../../components/ui/IconCircle';
@@ -9,7 +10,6 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import type { LeadStatusUpdate } from '../../services/generated/api';
 import { zLeadStatusUpdate } from '../../services/generated/zod.gen';
-import type { LeadSheetProps } from './types';
 
 function useChangeStatus(leadId: string) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { LeadForm } from './LeadForm';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useGetLeadQuery, useUpdateLeadMutation } from '../../services/leadsApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { LeadForm } from './LeadForm';
 
 export function EditLeadScreen({ route }: StackScreenProps<'EditLead'>) {
   const { t } = useTranslation();

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { DuplicateWarning } from './DuplicateWarning';
+import { buildLeadFormValues, leadSchema } from './leadSchema';
+import { styles } from './styles';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -12,9 +15,6 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { WriteResult } from '../../redux/writes/types';
 import type { LeadDetail, LeadFields } from '../../services/generated/api';
 import { zFuel, zLeadSource } from '../../services/generated/zod.gen';
-import { DuplicateWarning } from './DuplicateWarning';
-import { buildLeadFormValues, leadSchema } from './leadSchema';
-import { styles } from './styles';
 
 interface LeadFormProps {
   title: string;

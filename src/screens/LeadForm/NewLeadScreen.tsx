@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { LeadForm } from './LeadForm';
+import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 
 export function NewLeadScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UserPickerSheet } from '../../components/UserPickerSheet';
 import { Field } from '../../components/form/Field';
 import { PickerButton } from '../../components/form/PickerButton';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup, type ChipOption } from '../../components/ui/ChipGroup';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
-import { UserPickerSheet } from '../../components/UserPickerSheet';
 import { useProfile } from '../../hooks/useProfile';
 import type { LeadStatus } from '../../services/generated/api';
 import { zLeadSource } from '../../services/generated/zod.gen';

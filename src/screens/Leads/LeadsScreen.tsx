@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeadFilterSheet } from './LeadFilterSheet';
 import { SearchInput } from '../../components/form/SearchInput';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -13,7 +14,6 @@ import { useSearch } from '../../hooks/useSearch';
 import { zLeadStatus } from '../../services/generated/zod.gen';
 import { useListLeadPagesInfiniteQuery } from '../../services/leadsApi';
 import type { TabScreenProps } from '../../types/navigation';
-import { LeadFilterSheet } from './LeadFilterSheet';
 
 export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const { t } = useTranslation();

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { ProfileHeader } from './ProfileHeader';
+import { SignOutCard } from './SignOutCard';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ListCard } from '../../components/ui/Card';
@@ -7,8 +9,6 @@ import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useProfile } from '../../hooks/useProfile';
-import { ProfileHeader } from './ProfileHeader';
-import { SignOutCard } from './SignOutCard';
 
 export function MoreScreen() {
   const { t } = useTranslation();

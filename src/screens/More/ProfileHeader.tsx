@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useStyles } from './styles';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useProfile } from '../../hooks/useProfile';
 import { getInitials, joinDetails } from '../../utils/formatting';
-import { useStyles } from './styles';
 
 export function ProfileHeader() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { LocalityMap } from '../../components/pickups/LocalityMap';
 import { PlateRow } from '../../components/SubjectCard';
+import { LocalityMap } from '../../components/pickups/LocalityMap';
 import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FailureSheet } from './FailureSheet';
+import { AddressCard, ScheduleCard } from './PickupCards';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
@@ -21,8 +23,6 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { FailureSheet } from './FailureSheet';
-import { AddressCard, ScheduleCard } from './PickupCards';
 
 function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: QueryStatus }) {
   const { t } = useTranslation();

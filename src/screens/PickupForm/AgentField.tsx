@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { PickupFormControl } from './pickupSchema';
 import { Field } from '../../components/form/Field';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Avatar } from '../../components/ui/Avatar';
@@ -9,7 +10,6 @@ import { SelectableRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import type { ListAgentAvailabilityApiArg } from '../../services/generated/api';
 import { useListAgentAvailabilityQuery } from '../../services/pickupsApi';
-import type { PickupFormControl } from './pickupSchema';
 
 interface AgentFieldProps extends ListAgentAvailabilityApiArg {
   control: PickupFormControl;

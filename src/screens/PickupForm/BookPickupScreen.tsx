@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import { PickupForm } from './PickupForm';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -11,7 +12,6 @@ import type { PickupDetail, VehicleDetail } from '../../services/generated/api';
 import { useBookPickupMutation, useGetPickupQuery } from '../../services/pickupsApi';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { PickupForm } from './PickupForm';
 
 interface BookingFormProps {
   vehicle: VehicleDetail;

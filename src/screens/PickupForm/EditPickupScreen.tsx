@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { PickupForm } from './PickupForm';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useGetPickupQuery, useUpdatePickupMutation } from '../../services/pickupsApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { PickupForm } from './PickupForm';
 
 export function EditPickupScreen({ navigation, route }: StackScreenProps<'EditPickup'>) {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PickerButton } from '../../components/form/PickerButton';
 import { LocalitySearchSheet } from './LocalitySearchSheet';
 import type { PickupFormControl } from './pickupSchema';
+import { PickerButton } from '../../components/form/PickerButton';
 
 export function LocalityField({ control }: { control: PickupFormControl }) {
   const { t } = useTranslation();

@@ -1,21 +1,21 @@
 import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { AgentField } from './AgentField';
+import { LocalityField } from './LocalityField';
+import { type PickupFormValues, pickupSchema } from './pickupSchema';
+import { SubjectCard } from '../../components/SubjectCard';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { LocalityMap } from '../../components/pickups/LocalityMap';
-import { SubjectCard } from '../../components/SubjectCard';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { LeadSubject, PickupFields } from '../../services/generated/api';
 import { zPickupSlot } from '../../services/generated/zod.gen';
-import { AgentField } from './AgentField';
-import { LocalityField } from './LocalityField';
-import { type PickupFormValues, pickupSchema } from './pickupSchema';
 
 interface PickupFormProps {
   title: string;

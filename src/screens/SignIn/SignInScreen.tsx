@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStyles } from './styles';
+import { useSignInForm } from './useSignInForm';
 import { Brand } from '../../components/Brand';
 import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
@@ -12,8 +14,6 @@ import { Text } from '../../components/ui/Text';
 import { selectWasSessionRevoked } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
-import { useStyles } from './styles';
-import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen() {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RequirementCard } from './RequirementCard';
+import type { StageDraftControl } from './stageDraft';
+import { useStyles } from './styles';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { SelectableRow } from '../../components/ui/ListRow';
 import { Column, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import type { ChecklistAnswer, ChecklistItem, ChecklistRequirement } from '../../services/generated/api';
-import { RequirementCard } from './RequirementCard';
-import type { StageDraftControl } from './stageDraft';
-import { useStyles } from './styles';
 
 interface ChecklistCardProps {
   control: StageDraftControl;

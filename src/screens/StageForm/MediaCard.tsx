@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RequirementCard } from './RequirementCard';
+import { countPhotos, type DraftMedia, isAttachment, type StageDraftControl } from './stageDraft';
+import { useStyles } from './styles';
+import { useAttachmentPicker } from './useAttachmentPicker';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
-import type { MediaSource } from '../../platform/mediaPicker';
 import { usePlatform } from '../../platform/PlatformContext';
+import type { MediaSource } from '../../platform/mediaPicker';
 import { useAppDispatch } from '../../redux/hooks';
 import { deleteAttachments } from '../../redux/writes/deleteAttachments';
 import type { MediaLimits, MediaRequirement } from '../../services/generated/api';
-import { RequirementCard } from './RequirementCard';
-import { countPhotos, type DraftMedia, isAttachment, type StageDraftControl } from './stageDraft';
-import { useStyles } from './styles';
-import { useAttachmentPicker } from './useAttachmentPicker';
 
 interface MediaCardProps {
   control: StageDraftControl;

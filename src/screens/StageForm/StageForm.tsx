@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '../../components/form/FormScreen';
-import { TextField } from '../../components/form/TextField';
-import { LocationFailureSheet } from '../../components/LocationFailureSheet';
-import { SubjectCard } from '../../components/SubjectCard';
-import { Notice } from '../../components/ui/Notice';
-import type { MediaLimits } from '../../services/generated/api';
 import { ChecklistCard } from './ChecklistCard';
 import { LocationCard } from './LocationCard';
 import { MediaCard } from './MediaCard';
 import { type StageFormOptions, useStageForm } from './useStageForm';
+import { LocationFailureSheet } from '../../components/LocationFailureSheet';
+import { SubjectCard } from '../../components/SubjectCard';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/ui/Notice';
+import type { MediaLimits } from '../../services/generated/api';
 
 interface StageFormProps extends StageFormOptions {
   title: string;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { StageForm } from './StageForm';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useGetStageCatalogQuery, useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { StageForm } from './StageForm';
 
 export function StageFormScreen({ route }: StackScreenProps<'StageForm'>) {
   const { t } = useTranslation();

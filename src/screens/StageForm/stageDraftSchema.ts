@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { countPhotos, type StageDraft } from './stageDraft';
 import { i18n } from '../../i18n';
 import type {
   ChecklistRequirement,
@@ -11,7 +12,6 @@ import { zStageCorrection, zStageMove, zStageValues } from '../../services/gener
 import type { StageFormMode } from '../../types/navigation';
 import { parseWeight } from '../../utils/numbers';
 import { requireText, translateIssue } from '../../utils/validation';
-import { countPhotos, type StageDraft } from './stageDraft';
 
 type ErrorMessage = string | undefined;
 

@@ -1,12 +1,12 @@
 import { shallowEqual } from 'react-redux';
 
+import { getDraftMedia, isAttachment, type StageDraft } from './stageDraft';
 import type { LocationFix } from '../../platform/location';
 import type { QueueableWrite } from '../../redux/writes/types';
 import type { Stage, StageValues } from '../../services/generated/api';
 import { zStageField } from '../../services/generated/zod.gen';
 import { parseWeight } from '../../utils/numbers';
 import { getPreviousStage } from '../../utils/stages';
-import { getDraftMedia, isAttachment, type StageDraft } from './stageDraft';
 
 interface StageSubmission {
   vehicleId: string;

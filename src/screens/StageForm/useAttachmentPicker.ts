@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import { useToast } from '../../hooks/useToast';
-import type { MediaSource, PickedFile } from '../../platform/mediaPicker';
 import { usePlatform } from '../../platform/PlatformContext';
+import type { MediaSource, PickedFile } from '../../platform/mediaPicker';
 import type { MediaCategory, MediaLimits } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 

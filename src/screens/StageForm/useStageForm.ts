@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createStageDraft, getDraftMedia, isAttachment, type StageDraft } from './stageDraft';
+import { buildStageDraftSchema } from './stageDraftSchema';
+import { buildAdvanceWrite, buildCorrectionWrite } from './stageWrites';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -13,9 +16,6 @@ import { deleteAttachments } from '../../redux/writes/deleteAttachments';
 import type { QueueableWrite } from '../../redux/writes/types';
 import type { StageDefinition, VehicleDetail } from '../../services/generated/api';
 import type { StageFormMode } from '../../types/navigation';
-import { createStageDraft, getDraftMedia, isAttachment, type StageDraft } from './stageDraft';
-import { buildStageDraftSchema } from './stageDraftSchema';
-import { buildAdvanceWrite, buildCorrectionWrite } from './stageWrites';
 
 export interface StageFormOptions {
   vehicle: VehicleDetail;

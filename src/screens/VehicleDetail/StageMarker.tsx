@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { useStyles } from './styles';
 import { GradientFill } from '../../components/ui/GradientFill';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { useStyles } from './styles';
 
 export type StepState = 'complete' | 'current' | 'upcoming';
 

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { StageMarker, type StepState } from './StageMarker';
+import { useStyles } from './styles';
 import { Button } from '../../components/ui/Button';
 import { Pill } from '../../components/ui/Pill';
 import { SplitRow } from '../../components/ui/Stack';
@@ -12,8 +14,6 @@ import type { DeviceLocation, Stage, VehicleDetail } from '../../services/genera
 import { useGetStageCatalogQuery } from '../../services/vehiclesApi';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 import { getNextStage, STAGES } from '../../utils/stages';
-import { StageMarker, type StepState } from './StageMarker';
-import { useStyles } from './styles';
 
 function getStepState(stage: Stage, currentStage: Stage): StepState {
   if (STAGES.indexOf(stage) < STAGES.indexOf(currentStage) || currentStage === 'closed') {

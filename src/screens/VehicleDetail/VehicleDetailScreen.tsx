@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { CustomerCard } from './CustomerCard';
+import { StageStep } from './StageStep';
+import { VehicleHeader } from './VehicleHeader';
+import { VehicleMenu } from './VehicleMenu';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -15,10 +19,6 @@ import type { VehicleDetail } from '../../services/generated/api';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { getNextStage, STAGES } from '../../utils/stages';
-import { CustomerCard } from './CustomerCard';
-import { StageStep } from './StageStep';
-import { VehicleHeader } from './VehicleHeader';
-import { VehicleMenu } from './VehicleMenu';
 
 function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: QueryStatus }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RollbackSheet } from './RollbackSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import type { MenuRowProps } from '../../components/ui/ListRow';
 import { MenuSheet } from '../../components/ui/MenuSheet';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
-import { RollbackSheet } from './RollbackSheet';
 
 export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();

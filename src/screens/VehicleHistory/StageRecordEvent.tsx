@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MediaGrid } from '../../components/media/MediaGrid';
 import { TimelineEvent } from '../../components/TimelineEvent';
+import { MediaGrid } from '../../components/media/MediaGrid';
 import type { IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { EVIDENCE_COLUMN_COUNT, StageEntryDetails } from '../../components/vehicles/StageEntryDetails';

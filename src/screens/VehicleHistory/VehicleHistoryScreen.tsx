@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { StageRecordEvent } from './StageRecordEvent';
+import { SubjectCard } from '../../components/SubjectCard';
+import { TimelineEvent } from '../../components/TimelineEvent';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { SubjectCard } from '../../components/SubjectCard';
-import { TimelineEvent } from '../../components/TimelineEvent';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Stack';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { StageRecordEvent } from './StageRecordEvent';
 
 /** Every stage record, including those that a rollback or a correction has superseded. */
 export function VehicleHistoryScreen({ route }: StackScreenProps<'VehicleHistory'>) {

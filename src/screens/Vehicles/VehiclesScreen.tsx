@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFilterOptions } from './useFilterOptions';
 import { SearchInput } from '../../components/form/SearchInput';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -13,7 +14,6 @@ import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import { useSearch } from '../../hooks/useSearch';
 import { useListVehiclePagesInfiniteQuery } from '../../services/vehiclesApi';
 import type { TabScreenProps, VehicleListFilter } from '../../types/navigation';
-import { useFilterOptions } from './useFilterOptions';
 
 export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>) {
   const { t } = useTranslation();

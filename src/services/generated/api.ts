@@ -837,7 +837,10 @@ export type DepartmentSummary = {
   name: string;
 };
 export type UserPermissions = {
+  canAdminister: boolean;
   canViewAllLeads: boolean;
+  canViewReports: boolean;
+  canViewTeamTasks: boolean;
 };
 export type UserProfile = {
   id: string;

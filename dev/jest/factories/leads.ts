@@ -1,0 +1,39 @@
+import { v4 as generateUuid } from 'uuid';
+
+import { buildUserReference } from './users';
+import type { LeadDetail } from '../../../src/services/generated/api';
+
+export function buildLead(overrides: Partial<LeadDetail> = {}): LeadDetail {
+  return {
+    id: generateUuid(),
+    customerId: generateUuid(),
+    customerName: 'Rakesh Sharma',
+    phone: '+919876543210',
+    formattedPhone: '98765 43210',
+    address: '',
+    notes: '',
+    source: 'call',
+    status: 'new',
+    owner: buildUserReference(),
+    registrationNumber: 'DL 3C AB 4821',
+    make: 'Maruti',
+    model: '800',
+    year: 2004,
+    fuel: 'petrol',
+    nextFollowUpAt: null,
+    lostReason: null,
+    resolvedAt: null,
+    createdAt: new Date().toISOString(),
+    updatedAt: new Date().toISOString(),
+    vehicleId: null,
+    interactions: [],
+    statusChanges: [],
+    otherLeads: [],
+    canEdit: true,
+    canDelete: true,
+    canChangeStatus: true,
+    canChangeOwner: false,
+    canConvert: true,
+    ...overrides,
+  };
+}

@@ -1,0 +1,38 @@
+import { renderAsync, userEvent } from '@testing-library/react-native';
+
+import { FakeBackend } from './FakeBackend';
+import { createTestPlatform, type TestPlatform } from './createTestPlatform';
+import { buildProfile } from './factories/users';
+import { App } from '../../src/App';
+import type { AuthTokens, UserProfile } from '../../src/services/generated/api';
+
+export const TEST_TOKENS: AuthTokens = { accessToken: 'access-token', refreshToken: 'refresh-token' };
+
+interface RenderOptions {
+  /** A deep link path, such as "leads". */
+  path?: string;
+  /** null starts signed out. */
+  profile?: UserProfile | null;
+  backend?: FakeBackend;
+  platform?: TestPlatform;
+}
+
+/** Renders the whole app, with its real store and navigators, on fakes. */
+export async function renderApp({
+  path,
+  profile = buildProfile(),
+  backend = new FakeBackend(),
+  platform = createTestPlatform(),
+}: RenderOptions = {}) {
+  if (profile) {
+    backend.setResponse('GET /me', profile);
+    await platform.tokenStorage.writeTokens(JSON.stringify(TEST_TOKENS));
+  }
+  if (path) {
+    platform.deepLinks.getInitialUrl.mockResolvedValue(`scrapline://${path}`);
+  }
+  await renderAsync(
+    <App platform={platform} apiBaseUrl="https://api.example.com" httpAdapter={backend.adapter} />,
+  );
+  return { user: userEvent.setup(), backend, platform };
+}
