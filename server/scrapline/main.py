@@ -14,6 +14,7 @@ from scrapline.dependencies import AppContext
 from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from scrapline.errors import ErrorResponse
 from scrapline.follow_ups.router import router as follow_ups_router
+from scrapline.health.router import router as health_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
 from scrapline.media.router import router as media_router
@@ -28,6 +29,7 @@ ROUTERS = (
     auth_router,
     customers_router,
     follow_ups_router,
+    health_router,
     leads_router,
     localities_router,
     media_router,

@@ -17,6 +17,11 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
 
+  Profile: undefined;
+  Users: undefined;
+  Departments: undefined;
+  FollowUpRules: undefined;
+
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   NewLead: undefined;

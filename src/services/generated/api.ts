@@ -55,6 +55,9 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/follow-up-rules` }),
     }),
+    checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
     listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
       query: (queryArg) => ({
         url: `/leads`,
@@ -332,6 +335,8 @@ export type UpdateCustomerApiArg = {
 export type ListFollowUpRulesApiResponse =
   /** status 200 Successful Response */ FollowUpRuleDetail[];
 export type ListFollowUpRulesApiArg = void;
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
 export type ListLeadsApiResponse =
   /** status 200 Successful Response */ LeadPage;
 export type ListLeadsApiArg = {
