@@ -6,6 +6,7 @@ from scrapline.models.interaction import Interaction, InteractionType, Outcome
 from scrapline.models.lead import OPEN_LEAD_STATUSES, Fuel, Lead, LeadSource, LeadStatus, LeadStatusChange
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
+from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
 from scrapline.models.stage_record import Stage, StageRecord, StageRecordKind
 from scrapline.models.task import UNFINISHED_TASK_STATUSES, Task, TaskKind, TaskPriority, TaskStatus
@@ -34,10 +35,14 @@ __all__ = [
     "Media",
     "MediaCategory",
     "MediaKind",
+    "MutedNotificationKind",
+    "Notification",
+    "NotificationKind",
     "Outcome",
     "Pickup",
     "PickupSlot",
     "PickupStatus",
+    "PushStatus",
     "Role",
     "Stage",
     "StageRecord",

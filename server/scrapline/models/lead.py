@@ -69,6 +69,11 @@ class Lead(Entity):
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "owner_id", "created_at", "id"),
+        Index(
+            "ix_leads_unnotified_follow_up",
+            "next_follow_up_at",
+            postgresql_where="next_follow_up_at IS DISTINCT FROM notified_follow_up_at",
+        ),
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
     )
@@ -89,6 +94,8 @@ class Lead(Entity):
     notes: Mapped[str]
     search_text: Mapped[str]
     next_follow_up_at: Mapped[datetime | None]
+    # The last value of `next_follow_up_at` for which the owner got a task and a notification.
+    notified_follow_up_at: Mapped[datetime | None]
     lost_reason: Mapped[str | None]
     resolved_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

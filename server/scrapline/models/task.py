@@ -37,6 +37,12 @@ class Task(Entity):
         CheckConstraint("(status = 'done') = (done_at IS NOT NULL)", name="done_has_time"),
         CheckConstraint("lead_id IS NULL OR vehicle_id IS NULL", name="at_most_one_related_item"),
         CheckConstraint("(kind = 'pickup') = (pickup_id IS NOT NULL)", name="pickup_task_has_pickup"),
+        Index(
+            "uq_tasks_unfinished_follow_up",
+            "lead_id",
+            unique=True,
+            postgresql_where="kind = 'follow_up' AND status IN ('open', 'in_progress')",
+        ),
         Index(None, "assignee_id", "due_at", "id"),
     )
 

@@ -47,6 +47,7 @@ class DeviceSession(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     device_id: Mapped[str]
     refresh_token_hash: Mapped[str] = mapped_column(unique=True)
+    push_token: Mapped[str | None]
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise")

@@ -1,0 +1,65 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, insert, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.models import Notification, NotificationKind, User
+from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
+
+MAX_DETAIL_LENGTH = 200
+
+
+async def notify_user(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    kind: NotificationKind,
+    actor: User | None,
+    subject: str,
+    now: datetime,
+    detail: str = "",
+    scheduled_at: datetime | None = None,
+    lead_id: UUID | None = None,
+    pickup_id: UUID | None = None,
+    task_id: UUID | None = None,
+) -> None:
+    """Add an inbox item, which is pushed after the commit. Do nothing if `actor` is the recipient.
+
+    `subject` names the item: a task's title, a customer's name or a registration. `detail` is a comment's
+    text or a pickup's locality. `scheduled_at` is a task's due time, or the time of a follow-up or pickup.
+    A tap opens whichever of `lead_id`, `pickup_id` and `task_id` is set.
+    """
+    if actor and actor.id == user_id:
+        return
+    # The foreign keys require the rows that the caller has added.
+    await session.flush()
+    await session.execute(
+        insert(Notification).values(
+            user_id=user_id,
+            kind=kind,
+            actor_id=actor.id if actor else None,
+            subject=subject,
+            detail=detail if len(detail) <= MAX_DETAIL_LENGTH else f"{detail[: MAX_DETAIL_LENGTH - 1]}…",
+            scheduled_at=scheduled_at,
+            lead_id=lead_id,
+            pickup_id=pickup_id,
+            task_id=task_id,
+            created_at=now,
+            next_push_at=now,
+        )
+    )
+    await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
+
+
+async def mark_notifications_read(
+    session: AsyncSession, notification_filter: ColumnElement[bool], *, user: User, now: datetime
+) -> None:
+    updated_id = await session.scalar(
+        update(Notification)
+        .where(Notification.user_id == user.id, Notification.read_at.is_(None), notification_filter)
+        .values(read_at=now)
+        .returning(Notification.id)
+    )
+    if updated_id:
+        await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user.id]))

@@ -1,0 +1,100 @@
+"""Events for connected apps. They carry ids only; an app fetches the data through the authorized routes."""
+
+from collections.abc import Sequence
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict, Field
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.models import Role
+from scrapline.schemas import ApiModel
+
+EVENT_CHANNEL = "scrapline_events"
+
+
+class BaseEvent(ApiModel):
+    # `type` has a default, but is present in every serialized event.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+
+class VehicleStageEvent(BaseEvent):
+    type: Literal["vehicle.stage"] = "vehicle.stage"
+    vehicle_id: UUID
+
+
+class TaskChangedEvent(BaseEvent):
+    type: Literal["task.changed"] = "task.changed"
+    task_id: UUID
+
+
+class LeadChangedEvent(BaseEvent):
+    type: Literal["lead.changed"] = "lead.changed"
+    lead_id: UUID
+
+
+class PickupChangedEvent(BaseEvent):
+    type: Literal["pickup.changed"] = "pickup.changed"
+    pickup_id: UUID
+
+
+class UserChangedEvent(BaseEvent):
+    """The sockets of `user_id` authenticate again, and close if their session has ended."""
+
+    type: Literal["user.changed"] = "user.changed"
+    user_id: UUID
+
+
+class DashboardTickEvent(BaseEvent):
+    """Follows any vehicle, task, lead, pickup or user event, so a service need not publish it."""
+
+    type: Literal["dashboard.tick"] = "dashboard.tick"
+
+
+class InboxChangedEvent(BaseEvent):
+    type: Literal["inbox.changed"] = "inbox.changed"
+
+
+class PushSentEvent(BaseEvent):
+    type: Literal["push.sent"] = "push.sent"
+    notification_id: UUID
+
+
+BusinessEvent = (
+    VehicleStageEvent | TaskChangedEvent | LeadChangedEvent | PickupChangedEvent | UserChangedEvent
+)
+Event = Annotated[
+    BusinessEvent | DashboardTickEvent | InboxChangedEvent | PushSentEvent, Field(discriminator="type")
+]
+
+
+class Audience(BaseModel):
+    """The users in `user_ids`, and every user who has one of `roles`."""
+
+    user_ids: Sequence[UUID] = ()
+    roles: Sequence[Role] = ()
+
+    def includes_user(self, user_id: UUID, role: Role) -> bool:
+        return user_id in self.user_ids or role in self.roles
+
+
+ALL_USERS = Audience(roles=tuple(Role))
+
+
+class EventEnvelope(BaseModel):
+    event: Event
+    audience: Audience
+
+
+async def publish_event(session: AsyncSession, event: Event, audience: Audience) -> None:
+    """Send `event` to every worker when the transaction commits. A rollback discards it."""
+    payload = EventEnvelope(event=event, audience=audience).model_dump_json()
+    # Executing on the connection skips autoflush, so the caller's entities may be partly updated.
+    connection = await session.connection()
+    await connection.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+
+
+async def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
+    """Every user lists colleagues in the pickers, so all receive this event."""
+    await publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)
