@@ -3,6 +3,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    ['module:react-native-dotenv', { allowUndefined: false, quiet: true }],
     // Must be last.
     'react-native-worklets/plugin',
   ],

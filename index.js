@@ -1,0 +1,21 @@
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+
+import { API_BASE_URL } from '@env';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativePlatform } from './src/platform/native/nativePlatform';
+
+const platform = createNativePlatform({
+  apiBaseUrl: API_BASE_URL,
+  // Read from process.env because it is optional: importing an unset variable from @env fails the build.
+  hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY),
+});
+
+function Root() {
+  return <App platform={platform} apiBaseUrl={API_BASE_URL} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

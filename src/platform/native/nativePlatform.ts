@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+
+import { DatePickerView } from './DatePickerView';
+import { GradientView } from './GradientView';
+import { ImageView } from './ImageView';
+import { MapView } from './MapView';
+import { VideoView } from './VideoView';
+import { appLifecycle } from './appLifecycle';
+import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
+import { deepLinks } from './deepLinks';
+import { deviceInfo } from './deviceInfo';
+import { externalApps } from './externalApps';
+import { fileStore } from './fileStore';
+import { keyValueStorage } from './keyValueStorage';
+import { createLocationProvider } from './locationProvider';
+import { mediaPicker } from './mediaPicker';
+import { permissions } from './permissions';
+import { createTokenStorage } from './tokenStorage';
+import type { DevicePlatform } from '../PlatformContext';
+
+interface NativePlatformOptions {
+  apiBaseUrl: string;
+  hasGoogleMapsKey: boolean;
+}
+
+export function createNativePlatform({
+  apiBaseUrl,
+  hasGoogleMapsKey,
+}: NativePlatformOptions): DevicePlatform {
+  // iOS uses Apple Maps, which needs no key. Android crashes when a map mounts without one.
+  const canShowMap = Platform.OS === 'ios' || hasGoogleMapsKey;
+  return {
+    appLifecycle,
+    connectivity: createConnectivity(apiBaseUrl),
+    crashReporter: createCrashReporter(),
+    deepLinks,
+    deviceInfo,
+    externalApps,
+    fileStore,
+    keyValueStorage,
+    locationProvider: createLocationProvider(),
+    mediaPicker,
+    permissions,
+    tokenStorage: createTokenStorage(keyValueStorage),
+    views: { DatePickerView, GradientView, ImageView, MapView: canShowMap ? MapView : null, VideoView },
+  };
+}
