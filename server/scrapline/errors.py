@@ -42,6 +42,11 @@ class ErrorCode(StrEnum):
     REQUIREMENTS_NOT_MET = auto()
     STAGE_CONFLICT = auto()
 
+    # Tasks
+    DUE_TIME_IN_PAST = auto()
+    TASK_AUTOMATIC = auto()
+    TASK_FINISHED = auto()
+
     # Media
     MEDIA_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()

@@ -15,10 +15,12 @@ from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_ha
 from scrapline.errors import ErrorResponse
 from scrapline.follow_ups.router import router as follow_ups_router
 from scrapline.health.router import router as health_router
+from scrapline.home.router import router as home_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
 from scrapline.media.router import router as media_router
 from scrapline.pickups.router import router as pickups_router
+from scrapline.tasks.router import router as tasks_router
 from scrapline.users.router import router as users_router
 from scrapline.vehicles.router import router as vehicles_router
 from scrapline.workflows.router import router as workflows_router
@@ -30,10 +32,12 @@ ROUTERS = (
     customers_router,
     follow_ups_router,
     health_router,
+    home_router,
     leads_router,
     localities_router,
     media_router,
     pickups_router,
+    tasks_router,
     users_router,
     vehicles_router,
     workflows_router,

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.auth.access import MANAGEMENT_ROLES, require_edit_access, require_role
+from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, require_edit_access, require_role
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.customers.service import delete_customer_without_leads, get_or_create_customer_id
@@ -114,7 +114,10 @@ async def change_lead_owner(
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
     lead.owner = new_owner
     lead.updated_at = now
-    await reassign_tasks(session, build_follow_up_task_filter(lead.id), new_owner.id)
-    vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == lead.id)
-    is_rebooking_task = and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
-    await reassign_tasks(session, is_rebooking_task, new_owner.id)
+    await reassign_tasks(
+        session, build_follow_up_task_filter(lead.id), assignee=new_owner, assigner=user, now=now
+    )
+    if new_owner.role in SALES_ROLES:
+        vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == lead.id)
+        is_rebooking_task = and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
+        await reassign_tasks(session, is_rebooking_task, assignee=new_owner, assigner=user, now=now)

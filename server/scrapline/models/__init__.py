@@ -1,5 +1,6 @@
 from scrapline.models.applied_write import AppliedWrite
 from scrapline.models.base import Base, Entity
+from scrapline.models.comment import Comment, Mention, MentionSpan
 from scrapline.models.customer import Customer
 from scrapline.models.follow_up_rule import FollowUpRule
 from scrapline.models.interaction import Interaction, InteractionType, Outcome
@@ -9,16 +10,25 @@ from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
 from scrapline.models.stage_record import Stage, StageRecord, StageRecordKind
-from scrapline.models.task import UNFINISHED_TASK_STATUSES, Task, TaskKind, TaskPriority, TaskStatus
+from scrapline.models.task import (
+    UNFINISHED_TASK_FILTER,
+    UNFINISHED_TASK_STATUSES,
+    Task,
+    TaskKind,
+    TaskPriority,
+    TaskStatus,
+)
 from scrapline.models.user import Department, DeviceSession, Role, User
 from scrapline.models.vehicle import Vehicle
 
 __all__ = [
     "OPEN_LEAD_STATUSES",
     "OPEN_PICKUP_STATUSES",
+    "UNFINISHED_TASK_FILTER",
     "UNFINISHED_TASK_STATUSES",
     "AppliedWrite",
     "Base",
+    "Comment",
     "Customer",
     "Department",
     "DeviceSession",
@@ -35,6 +45,8 @@ __all__ = [
     "Media",
     "MediaCategory",
     "MediaKind",
+    "Mention",
+    "MentionSpan",
     "MutedNotificationKind",
     "Notification",
     "NotificationKind",

@@ -67,6 +67,7 @@ class Lead(Entity):
             "status <> 'converted' OR registration_number IS NOT NULL", name="converted_has_registration"
         ),
         Index(None, "created_at", "id"),
+        Index(None, "owner_id", "next_follow_up_at", "id", postgresql_where="next_follow_up_at IS NOT NULL"),
         Index(None, "status", "created_at", "id"),
         Index(None, "owner_id", "created_at", "id"),
         Index(

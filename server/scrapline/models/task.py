@@ -2,10 +2,14 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, bindparam
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
+from scrapline.models.lead import Lead
+from scrapline.models.pickup import Pickup
+from scrapline.models.user import User
+from scrapline.models.vehicle import Vehicle
 
 
 class TaskKind(StrEnum):
@@ -29,6 +33,7 @@ class TaskStatus(StrEnum):
 
 
 UNFINISHED_TASK_STATUSES = (TaskStatus.OPEN, TaskStatus.IN_PROGRESS)
+UNFINISHED_PREDICATE = "status IN ('open', 'in_progress')"
 
 
 class Task(Entity):
@@ -44,6 +49,24 @@ class Task(Entity):
             postgresql_where="kind = 'follow_up' AND status IN ('open', 'in_progress')",
         ),
         Index(None, "assignee_id", "due_at", "id"),
+        Index(None, "status", "due_at", "id"),
+        # Finished tasks accumulate without bound, so Home and the default lists read partial indexes.
+        Index("ix_tasks_unfinished", "due_at", "id", postgresql_where=UNFINISHED_PREDICATE),
+        Index(
+            "ix_tasks_unfinished_by_assignee",
+            "assignee_id",
+            "due_at",
+            "id",
+            postgresql_where=UNFINISHED_PREDICATE,
+        ),
+        Index(
+            "ix_tasks_delegated",
+            "creator_id",
+            "status",
+            "due_at",
+            "id",
+            postgresql_where="creator_id <> assignee_id",
+        ),
     )
 
     kind: Mapped[TaskKind]
@@ -60,3 +83,19 @@ class Task(Entity):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
     done_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)
+    creator: Mapped[User | None] = relationship(lazy="raise", viewonly=True, foreign_keys=creator_id)
+    lead: Mapped[Lead | None] = relationship(lazy="raise", viewonly=True)
+    vehicle: Mapped[Vehicle | None] = relationship(lazy="raise", viewonly=True)
+    pickup: Mapped[Pickup | None] = relationship(lazy="raise", viewonly=True)
+
+    @property
+    def is_unfinished(self) -> bool:
+        return self.status in UNFINISHED_TASK_STATUSES
+
+
+# The statuses are rendered as literals: a generic plan cannot match parameters to a partial index.
+UNFINISHED_TASK_FILTER = Task.status.in_(
+    bindparam("unfinished_statuses", UNFINISHED_TASK_STATUSES, literal_execute=True)
+)

@@ -13,7 +13,7 @@ from scrapline.pickups.locks import get_open_pickup_for_update, get_vehicle_for_
 from scrapline.pickups.pickup_tasks import build_pickup_task, build_rebooking_task_filter, sync_pickup_task
 from scrapline.pickups.schemas import PickupCreate, PickupFields
 from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
-from scrapline.tasks.automatic_tasks import complete_tasks
+from scrapline.tasks.automatic_tasks import add_task, complete_tasks
 from scrapline.users.service import get_assignable_user
 
 
@@ -56,7 +56,7 @@ async def book_pickup(
     vehicle.pickups.append(pickup)
     # The task's foreign key requires the pickup's row.
     await session.flush()
-    session.add(build_pickup_task(pickup, vehicle, creator=user))
+    await add_task(session, build_pickup_task(pickup, vehicle, creator=user))
     await complete_tasks(session, build_rebooking_task_filter(vehicle.id), now)
     await session.execute(
         update(Customer)

@@ -11,7 +11,7 @@ from scrapline.idempotency import claim_write_id
 from scrapline.models import Pickup, PickupStatus, User, Vehicle
 from scrapline.pickups.access import can_perform_pickup
 from scrapline.pickups.locks import get_open_pickup_for_update
-from scrapline.pickups.pickup_tasks import build_rebooking_task, build_rebooking_task_filter, sync_pickup_task
+from scrapline.pickups.pickup_tasks import add_rebooking_task, build_rebooking_task_filter, sync_pickup_task
 from scrapline.pickups.schemas import PickupFailure, PickupStart
 from scrapline.tasks.automatic_tasks import cancel_tasks
 
@@ -56,7 +56,7 @@ async def fail_pickup(
     pickup.failure_reason = failure.reason
     pickup.finished_at = max(failure.get_occurred_at(now), pickup.created_at)
     await sync_pickup_task(session, pickup)
-    session.add(build_rebooking_task(vehicle, reason=failure.reason, settings=settings, now=now))
+    await add_rebooking_task(session, pickup, vehicle, settings=settings, now=now)
 
 
 async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, collected_at: datetime) -> None:

@@ -1,27 +1,44 @@
 """Changes that other features make to the tasks they generate."""
 
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Update, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import UNFINISHED_TASK_STATUSES, Task, TaskStatus
+from scrapline.models import UNFINISHED_TASK_FILTER, Task, TaskStatus, User
+from scrapline.tasks.events import notify_assignee, publish_task_change
 
 
-def build_unfinished_task_update(task_filter: ColumnElement[bool]) -> Update:
-    return update(Task).where(task_filter, Task.status.in_(UNFINISHED_TASK_STATUSES))
+async def add_task(session: AsyncSession, task: Task) -> None:
+    session.add(task)
+    await publish_task_change(session, task)
+
+
+async def finish_tasks(
+    session: AsyncSession, task_filter: ColumnElement[bool], status: TaskStatus, done_at: datetime | None
+) -> None:
+    statement = update(Task).where(task_filter, UNFINISHED_TASK_FILTER).values(status=status, done_at=done_at)
+    for task in await session.scalars(statement.returning(Task)):
+        await publish_task_change(session, task)
 
 
 async def complete_tasks(session: AsyncSession, task_filter: ColumnElement[bool], done_at: datetime) -> None:
-    await session.execute(
-        build_unfinished_task_update(task_filter).values(status=TaskStatus.DONE, done_at=done_at)
-    )
+    await finish_tasks(session, task_filter, TaskStatus.DONE, done_at)
 
 
 async def cancel_tasks(session: AsyncSession, task_filter: ColumnElement[bool]) -> None:
-    await session.execute(build_unfinished_task_update(task_filter).values(status=TaskStatus.CANCELLED))
+    await finish_tasks(session, task_filter, TaskStatus.CANCELLED, done_at=None)
 
 
-async def reassign_tasks(session: AsyncSession, task_filter: ColumnElement[bool], assignee_id: UUID) -> None:
-    await session.execute(build_unfinished_task_update(task_filter).values(assignee_id=assignee_id))
+async def reassign_tasks(
+    session: AsyncSession, task_filter: ColumnElement[bool], *, assignee: User, assigner: User, now: datetime
+) -> None:
+    tasks = await session.scalars(
+        select(Task)
+        .where(task_filter, UNFINISHED_TASK_FILTER, Task.assignee_id != assignee.id)
+        .with_for_update(key_share=True)
+    )
+    for task in tasks:
+        previous_assignee_id, task.assignee_id = task.assignee_id, assignee.id
+        await publish_task_change(session, task, previous_user_ids=[previous_assignee_id])
+        await notify_assignee(session, task, assigner=assigner, now=now)

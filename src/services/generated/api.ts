@@ -58,6 +58,57 @@ const injectedRtkApi = api.injectEndpoints({
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: () => ({ url: `/home` }),
+    }),
+    listAssignedPickups: build.query<
+      ListAssignedPickupsApiResponse,
+      ListAssignedPickupsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/home/pickups`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listDueFollowUps: build.query<
+      ListDueFollowUpsApiResponse,
+      ListDueFollowUpsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/home/follow-ups`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listQueuedVehicles: build.query<
+      ListQueuedVehiclesApiResponse,
+      ListQueuedVehiclesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/home/vehicles`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listUnreadMentions: build.query<
+      ListUnreadMentionsApiResponse,
+      ListUnreadMentionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/home/mentions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
       query: (queryArg) => ({
         url: `/leads`,
@@ -230,6 +281,93 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pickupFailure,
       }),
     }),
+    listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          view: queryArg.view,
+          status: queryArg.status,
+          assigneeId: queryArg.assigneeId,
+        },
+      }),
+    }),
+    createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        method: "POST",
+        body: queryArg.taskCreate,
+      }),
+    }),
+    getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+      }),
+    }),
+    updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+        method: "PUT",
+        body: queryArg.taskFields,
+      }),
+    }),
+    cancelTask: build.mutation<CancelTaskApiResponse, CancelTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    startTask: build.mutation<StartTaskApiResponse, StartTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/start`,
+        method: "POST",
+        body: queryArg.taskTransition,
+      }),
+    }),
+    completeTask: build.mutation<CompleteTaskApiResponse, CompleteTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/done`,
+        method: "POST",
+        body: queryArg.taskTransition,
+      }),
+    }),
+    addComment: build.mutation<AddCommentApiResponse, AddCommentApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/comments`,
+        method: "POST",
+        body: queryArg.commentCreate,
+      }),
+    }),
+    updateComment: build.mutation<
+      UpdateCommentApiResponse,
+      UpdateCommentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+        method: "PUT",
+        body: queryArg.commentFields,
+      }),
+    }),
+    deleteComment: build.mutation<
+      DeleteCommentApiResponse,
+      DeleteCommentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+        method: "DELETE",
+      }),
+    }),
+    markMentionsRead: build.mutation<
+      MarkMentionsReadApiResponse,
+      MarkMentionsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/mentions/read`,
+        method: "POST",
+        body: queryArg.mentionsRead,
+      }),
+    }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -337,6 +475,32 @@ export type ListFollowUpRulesApiResponse =
 export type ListFollowUpRulesApiArg = void;
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
+export type GetHomeApiArg = void;
+export type ListAssignedPickupsApiResponse =
+  /** status 200 Successful Response */ AssignedPickupPage;
+export type ListAssignedPickupsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListDueFollowUpsApiResponse =
+  /** status 200 Successful Response */ DueFollowUpPage;
+export type ListDueFollowUpsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListQueuedVehiclesApiResponse =
+  /** status 200 Successful Response */ VehiclePage;
+export type ListQueuedVehiclesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListUnreadMentionsApiResponse =
+  /** status 200 Successful Response */ UnreadMentionPage;
+export type ListUnreadMentionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListLeadsApiResponse =
   /** status 200 Successful Response */ LeadPage;
 export type ListLeadsApiArg = {
@@ -452,6 +616,69 @@ export type FailPickupApiArg = {
   pickupId: string;
   pickupFailure: PickupFailure;
 };
+export type ListTasksApiResponse =
+  /** status 200 Successful Response */ TaskPage;
+export type ListTasksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  view?: TaskView;
+  /** Omit for open and in_progress. */
+  status?: TaskStatus | null;
+  assigneeId?: string | null;
+};
+export type CreateTaskApiResponse =
+  /** status 201 Successful Response */ TaskDetail;
+export type CreateTaskApiArg = {
+  taskCreate: TaskCreate;
+};
+export type GetTaskApiResponse =
+  /** status 200 Successful Response */ TaskDetail;
+export type GetTaskApiArg = {
+  taskId: string;
+};
+export type UpdateTaskApiResponse =
+  /** status 200 Successful Response */ TaskDetail;
+export type UpdateTaskApiArg = {
+  taskId: string;
+  taskFields: TaskFields;
+};
+export type CancelTaskApiResponse =
+  /** status 200 Successful Response */ TaskDetail;
+export type CancelTaskApiArg = {
+  taskId: string;
+};
+export type StartTaskApiResponse =
+  /** status 200 Successful Response */ WriteReceipt;
+export type StartTaskApiArg = {
+  taskId: string;
+  taskTransition: TaskTransition;
+};
+export type CompleteTaskApiResponse =
+  /** status 200 Successful Response */ WriteReceipt;
+export type CompleteTaskApiArg = {
+  taskId: string;
+  taskTransition: TaskTransition;
+};
+export type AddCommentApiResponse =
+  /** status 201 Successful Response */ WriteReceipt;
+export type AddCommentApiArg = {
+  taskId: string;
+  commentCreate: CommentCreate;
+};
+export type UpdateCommentApiResponse =
+  /** status 200 Successful Response */ WriteReceipt;
+export type UpdateCommentApiArg = {
+  commentId: string;
+  commentFields: CommentFields;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  commentId: string;
+};
+export type MarkMentionsReadApiResponse = unknown;
+export type MarkMentionsReadApiArg = {
+  mentionsRead: MentionsRead;
+};
 export type GetProfileApiResponse =
   /** status 200 Successful Response */ UserProfile;
 export type GetProfileApiArg = void;
@@ -533,6 +760,9 @@ export type ErrorCode =
   | "invalid_media_reference"
   | "requirements_not_met"
   | "stage_conflict"
+  | "due_time_in_past"
+  | "task_automatic"
+  | "task_finished"
   | "media_too_large"
   | "unsupported_media"
   | "video_too_long";
@@ -587,10 +817,145 @@ export type FollowUpRuleDetail = {
   delayHours: number;
   active: boolean;
 };
+export type HomeCounts = {
+  pickups: number;
+  followUps: number;
+  vehicles: number;
+  tasks: number;
+  teamTasks: number;
+  mentions: number;
+};
+export type VehicleQueue = "waiting" | "unbooked" | "overdue";
+export type PickupSlot = "morning" | "afternoon" | "evening";
 export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
+export type LeadSubject = {
+  customerName: string;
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+};
+export type PickupStatus = "scheduled" | "en_route" | "collected" | "failed";
+export type AssignedPickup = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  vehicleId: string;
+  leadId: string;
+  subject: LeadSubject;
+  status: PickupStatus;
+  phone: string;
+  address: string;
+};
 export type LeadSource = "call" | "walk_in" | "website" | "referral" | "other";
 export type LeadStatus =
   "new" | "contacted" | "interested" | "converted" | "lost";
+export type DueFollowUp = {
+  customerName: string;
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+  id: string;
+  source: LeadSource;
+  status: LeadStatus;
+  nextFollowUpAt: string | null;
+  resolvedAt: string | null;
+  createdAt: string;
+  phone: string;
+};
+export type PickupTime = {
+  scheduledAt: string;
+  slot: PickupSlot;
+};
+export type VehicleSummary = {
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  coverMediaId: string | null;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+};
+export type TaskKind = "manual" | "follow_up" | "pickup" | "rebooking";
+export type UserReference = {
+  id: string;
+  name: string;
+};
+export type TaskPriority = "low" | "normal" | "high";
+export type TaskStatus = "open" | "in_progress" | "done" | "cancelled";
+export type RelatedType = "lead" | "vehicle" | "none";
+export type TaskSubject = {
+  customerName: string;
+  registrationNumber: string | null;
+};
+export type TaskSummary = {
+  id: string;
+  kind: TaskKind;
+  title: string;
+  assignee: UserReference;
+  dueAt: string;
+  priority: TaskPriority;
+  status: TaskStatus;
+  doneAt: string | null;
+  relatedType: RelatedType;
+  relatedId: string | null;
+  pickupId: string | null;
+  /** null unless canOpenRelated. */
+  subject: TaskSubject | null;
+  canOpenRelated: boolean;
+  /** A pickup task starts through its pickup. */
+  canStart: boolean;
+  /** An automatic task completes through its lead or vehicle. */
+  canComplete: boolean;
+};
+export type CommentSegment = {
+  text: string;
+  /** The mentioned user, or null for plain text. */
+  userId: string | null;
+};
+export type UnreadMention = {
+  id: string;
+  taskId: string;
+  user: UserReference;
+  segments: CommentSegment[];
+  createdAt: string;
+  taskTitle: string;
+};
+export type Home = {
+  /** The role's sections, main work first. */
+  sectionOrder: (
+    "pickups" | "followUps" | "vehicles" | "tasks" | "teamTasks" | "mentions"
+  )[];
+  counts: HomeCounts;
+  vehicleQueue: VehicleQueue;
+  pickups: AssignedPickup[];
+  followUps: DueFollowUp[];
+  vehicles: VehicleSummary[];
+  tasks: TaskSummary[];
+  /** Other users' overdue tasks. */
+  teamTasks: TaskSummary[];
+  mentions: UnreadMention[];
+};
+export type AssignedPickupPage = {
+  items: AssignedPickup[];
+  nextCursor: string | null;
+};
+export type DueFollowUpPage = {
+  items: DueFollowUp[];
+  nextCursor: string | null;
+};
+export type VehiclePage = {
+  items: VehicleSummary[];
+  nextCursor: string | null;
+};
+export type UnreadMentionPage = {
+  items: UnreadMention[];
+  nextCursor: string | null;
+};
 export type LeadSummary = {
   customerName: string;
   registrationNumber: string | null;
@@ -608,10 +973,6 @@ export type LeadSummary = {
 export type LeadPage = {
   items: LeadSummary[];
   nextCursor: string | null;
-};
-export type UserReference = {
-  id: string;
-  name: string;
 };
 export type InteractionType = "call" | "visit" | "message" | "note";
 export type InteractionDetail = {
@@ -755,16 +1116,6 @@ export type AgentAvailability = {
   name: string;
   pickupCount: number;
 };
-export type PickupSlot = "morning" | "afternoon" | "evening";
-export type LeadSubject = {
-  customerName: string;
-  registrationNumber: string | null;
-  make: string;
-  model: string;
-  year: number | null;
-  fuel: Fuel | null;
-};
-export type PickupStatus = "scheduled" | "en_route" | "collected" | "failed";
 export type PickupSummary = {
   scheduledAt: string;
   slot: PickupSlot;
@@ -834,6 +1185,97 @@ export type PickupFailure = {
   /** Time between the user's action and this request. */
   ageMs?: number;
   reason: string;
+};
+export type TaskPage = {
+  items: TaskSummary[];
+  nextCursor: string | null;
+};
+export type TaskView = "mine" | "delegated" | "team";
+export type CommentDetail = {
+  id: string;
+  taskId: string;
+  user: UserReference;
+  segments: CommentSegment[];
+  createdAt: string;
+  text: string;
+  mentions: string[];
+  editedAt: string | null;
+  hasUnreadMention: boolean;
+  canEdit: boolean;
+};
+export type TaskDetail = {
+  id: string;
+  kind: TaskKind;
+  title: string;
+  assignee: UserReference;
+  dueAt: string;
+  priority: TaskPriority;
+  status: TaskStatus;
+  doneAt: string | null;
+  relatedType: RelatedType;
+  relatedId: string | null;
+  pickupId: string | null;
+  /** null unless canOpenRelated. */
+  subject: TaskSubject | null;
+  canOpenRelated: boolean;
+  /** A pickup task starts through its pickup. */
+  canStart: boolean;
+  /** An automatic task completes through its lead or vehicle. */
+  canComplete: boolean;
+  description: string;
+  creator: UserReference | null;
+  createdAt: string;
+  comments: CommentDetail[];
+  canOpenPickup: boolean;
+  /** Covers editing, reassigning and cancelling. */
+  canEdit: boolean;
+};
+export type TaskCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  title: string;
+  description?: string;
+  assigneeId: string;
+  dueAt: string;
+  priority?: TaskPriority;
+  relatedType?: RelatedType;
+  relatedId?: string | null;
+};
+export type TaskFields = {
+  title: string;
+  description?: string;
+  assigneeId: string;
+  dueAt: string;
+  priority?: TaskPriority;
+};
+export type WriteReceipt = {
+  id: string;
+};
+export type TaskTransition = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+};
+export type CommentCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  text: string;
+  /** Users chosen from the suggestions, in order. Decides between users who share a name. */
+  mentions?: string[];
+};
+export type CommentFields = {
+  text: string;
+  /** Users chosen from the suggestions, in order. Decides between users who share a name. */
+  mentions?: string[];
+};
+export type MentionsRead = {
+  /** The comments that the app displayed. */
+  commentIds: string[];
 };
 export type Role =
   "telecaller" | "agent" | "yard" | "compliance" | "manager" | "admin";
@@ -913,24 +1355,6 @@ export type MediaLimits = {
 export type StageCatalog = {
   stages: StageDefinition[];
   mediaLimits: MediaLimits;
-};
-export type PickupTime = {
-  scheduledAt: string;
-  slot: PickupSlot;
-};
-export type VehicleSummary = {
-  id: string;
-  subject: LeadSubject;
-  stage: Stage;
-  stageEnteredAt: string;
-  isOverdue: boolean;
-  coverMediaId: string | null;
-  /** null while no pickup is booked. */
-  pickupTime: PickupTime | null;
-};
-export type VehiclePage = {
-  items: VehicleSummary[];
-  nextCursor: string | null;
 };
 export type StageCount = {
   stage: Stage;

@@ -1,0 +1,47 @@
+"""A task's link to its lead, vehicle or pickup. Access to a task grants no access to these."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.errors import NotFoundError
+from scrapline.leads.access import build_visible_lead_filter, can_open_lead
+from scrapline.models import Lead, Task, TaskKind, User, Vehicle
+from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, can_open_pickup
+from scrapline.tasks.schemas import RelatedType, TaskCreate
+
+
+def get_related_type(task: Task) -> RelatedType:
+    if task.lead_id:
+        return RelatedType.LEAD
+    return RelatedType.VEHICLE if task.vehicle_id else RelatedType.NONE
+
+
+def get_visible_subject(task: Task, user: User) -> Lead | None:
+    if task.vehicle:
+        return task.vehicle.lead
+    return task.lead if task.lead and can_open_lead(user, task.lead) else None
+
+
+def get_visible_description(task: Task, user: User) -> str:
+    """A rebooking task holds the pickup's failure reason, which may quote an address or a phone."""
+    is_restricted = task.kind == TaskKind.REBOOKING and user.role not in CUSTOMER_CONTACT_ROLES
+    return "" if is_restricted else task.description
+
+
+def can_open_task_pickup(user: User, task: Task) -> bool:
+    return task.pickup is not None and can_open_pickup(user, task.pickup)
+
+
+async def link_related_item(session: AsyncSession, task: Task, task_create: TaskCreate, user: User) -> None:
+    related_id = task_create.related_id
+    if task_create.related_type == RelatedType.LEAD:
+        task.lead_id = await session.scalar(
+            select(Lead.id)
+            .where(Lead.id == related_id, build_visible_lead_filter(user))
+            # The lock delays a concurrent deletion of the lead until the task's row exists.
+            .with_for_update(read=True, key_share=True)
+        )
+    elif task_create.related_type == RelatedType.VEHICLE:
+        task.vehicle_id = await session.scalar(select(Vehicle.id).where(Vehicle.id == related_id))
+    if get_related_type(task) != task_create.related_type:
+        raise NotFoundError(task_create.related_type, related_id)
