@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.mailer import PrintingMailer
 from dev.settings import build_dev_settings
 from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings
@@ -9,7 +10,7 @@ from scrapline.main import create_app
 
 def create_preview_app(settings: Settings, clock: Clock) -> FastAPI:
     """Create the application with the CORS headers that the browser preview needs and phones do not."""
-    app = create_app(settings, clock)
+    app = create_app(settings, clock, mailer=PrintingMailer())
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",

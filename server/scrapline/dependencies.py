@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.clock import Clock
 from scrapline.config import Settings
 from scrapline.database import SessionFactory
+from scrapline.mail.mailer import Mailer
 
 
 @dataclass(frozen=True)
@@ -19,11 +20,16 @@ class AppContext:
     settings: Settings
     clock: Clock
     session_factory: SessionFactory
+    mailer: Mailer | None
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:
     context: AppContext = connection.app.state.context
     return context
+
+
+async def resolve_app_context(connection: HTTPConnection) -> AppContext:
+    return get_app_context(connection)
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
@@ -39,6 +45,8 @@ async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSe
         yield session
 
 
+# For a route that hashes a password or sends mail, and therefore opens its own short transactions.
+Context = Annotated[AppContext, Depends(resolve_app_context)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 # scope="function" commits before the response is sent, so a failed commit is never reported as a success.

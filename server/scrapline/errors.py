@@ -13,14 +13,23 @@ class ErrorCode(StrEnum):
     ID_CONFLICT = auto()
     INTERNAL_ERROR = auto()
     NOT_FOUND = auto()
+    RATE_LIMITED = auto()
     REQUEST_TOO_LARGE = auto()
     UNAUTHORIZED = auto()
     VALIDATION_FAILED = auto()
 
     # Accounts
+    DEPARTMENT_EXISTS = auto()
+    EMAIL_IN_USE = auto()
     INACTIVE = auto()
+    INVALID_CODE = auto()
     INVALID_CREDENTIALS = auto()
+    LAST_ADMIN = auto()
+    OPEN_PICKUPS_REMAIN = auto()
+    UNKNOWN_DEPARTMENT = auto()
+    USER_DEACTIVATED = auto()
     USER_UNAVAILABLE = auto()
+    WRONG_PASSWORD = auto()
 
     # Leads
     CALLBACK_IN_PAST = auto()
@@ -93,3 +102,7 @@ class ConflictError(ApiError):
 
 class InvalidInputError(ApiError):
     status_code = 422
+
+
+class RateLimitError(ApiError):
+    status_code = 429

@@ -5,11 +5,13 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from scrapline.accounts.router import router as accounts_router
 from scrapline.auth.router import router as auth_router
 from scrapline.clock import Clock, SystemClock
-from scrapline.config import Settings
+from scrapline.config import Settings, load_settings
 from scrapline.customers.router import router as customers_router
 from scrapline.database import create_engine, create_session_factory
+from scrapline.departments.router import router as departments_router
 from scrapline.dependencies import AppContext
 from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from scrapline.errors import ErrorResponse
@@ -18,6 +20,9 @@ from scrapline.health.router import router as health_router
 from scrapline.home.router import router as home_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
+from scrapline.logs import configure_logging
+from scrapline.mail.mailer import Mailer
+from scrapline.mail.smtp import SmtpMailer
 from scrapline.media.router import router as media_router
 from scrapline.pickups.router import router as pickups_router
 from scrapline.tasks.router import router as tasks_router
@@ -28,8 +33,10 @@ from scrapline.workflows.router import router as workflows_router
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 ROUTERS = (
+    accounts_router,
     auth_router,
     customers_router,
+    departments_router,
     follow_ups_router,
     health_router,
     home_router,
@@ -44,7 +51,7 @@ ROUTERS = (
 )
 
 
-def create_app(settings: Settings, clock: Clock) -> FastAPI:
+def create_app(settings: Settings, clock: Clock, mailer: Mailer | None = None) -> FastAPI:
     engine = create_engine(settings.database_url)
 
     @asynccontextmanager
@@ -59,7 +66,7 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
-    app.state.context = AppContext(settings, clock, create_session_factory(engine))
+    app.state.context = AppContext(settings, clock, create_session_factory(engine), mailer)
     register_error_handlers(app)
     # FastAPI(max_body_size=...) would apply the limit outside BodyLimitErrorMiddleware.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
@@ -71,4 +78,6 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     """Entry point for `uvicorn --factory`."""
-    return create_app(Settings(), SystemClock())
+    configure_logging()
+    settings, clock = load_settings(Settings), SystemClock()
+    return create_app(settings, clock, mailer=SmtpMailer(settings, clock) if settings.smtp_host else None)

@@ -1,12 +1,13 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from scrapline.auth.access import require_role
 from scrapline.auth.service import authenticate_access_token
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.errors import ErrorCode, UnauthorizedError
-from scrapline.models import User
+from scrapline.models import Role, User
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -29,3 +30,35 @@ async def get_current_user(
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_admin(user: CurrentUser) -> User:
+    require_role(user, [Role.ADMIN])
+    return user
+
+
+CurrentAdmin = Annotated[User, Depends(get_current_admin)]
+
+
+async def get_detached_user(access_token: AccessToken, context: Context, now: CurrentTime) -> User:
+    """Authenticate without keeping a pooled connection, for a route that then waits for bcrypt or SMTP."""
+    async with context.session_factory() as session:
+        return await authenticate_access_token(session, access_token, settings=context.settings, now=now)
+
+
+DetachedUser = Annotated[User, Depends(get_detached_user)]
+
+
+async def get_detached_admin(user: DetachedUser) -> User:
+    return await get_current_admin(user)
+
+
+DetachedAdmin = Annotated[User, Depends(get_detached_admin)]
+
+
+async def get_client_address(request: Request) -> str:
+    """uvicorn takes the address from X-Forwarded-For if the peer is in `--forwarded-allow-ips`."""
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,4 +1,6 @@
-"""Password hashing. bcrypt takes about 0.3 s, so it runs in a thread."""
+"""Password hashing. bcrypt takes about 0.3 s: it runs in a thread, outside any database transaction."""
+
+import unicodedata
 
 from fastapi.concurrency import run_in_threadpool
 from passlib.context import CryptContext
@@ -7,10 +9,15 @@ from passlib.context import CryptContext
 password_context = CryptContext(schemes=["bcrypt_sha256"])
 
 
+def normalize_password(password: str) -> str:
+    """Keyboards encode the same letter differently, for example with a separate or a precomposed nukta."""
+    return unicodedata.normalize("NFKC", password)
+
+
 async def hash_password(password: str) -> str:
-    return await run_in_threadpool(password_context.hash, password)
+    return await run_in_threadpool(password_context.hash, normalize_password(password))
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """Take the same time when `password_hash` is None, so that timing does not reveal an account."""
-    return await run_in_threadpool(password_context.verify, password, password_hash)
+    return await run_in_threadpool(password_context.verify, normalize_password(password), password_hash)

@@ -1,14 +1,38 @@
+from datetime import datetime
+from enum import StrEnum, auto
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
+from scrapline.auth.passwords import normalize_password
 from scrapline.schemas import ApiModel, RequestModel
 
-Password = Annotated[str, StringConstraints(strip_whitespace=False, min_length=1, max_length=256)]
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 256
+
+
+def validate_normalized_length(password: str) -> str:
+    # Normalization expands some characters to 18, which could exceed passlib's size limit.
+    if len(normalize_password(password)) > MAX_PASSWORD_LENGTH:
+        raise ValueError(f"normalized password exceeds MAX_PASSWORD_LENGTH={MAX_PASSWORD_LENGTH}")
+    return password
+
+
+Password = Annotated[
+    str,
+    StringConstraints(strip_whitespace=False, min_length=1, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(validate_normalized_length),
+]
+NewPassword = Annotated[
+    str,
+    StringConstraints(strip_whitespace=False, min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(validate_normalized_length),
+]
+LoginEmail = Annotated[str, StringConstraints(to_lower=True, min_length=1, max_length=254)]
 
 
 class Credentials(RequestModel):
-    email: Annotated[str, StringConstraints(to_lower=True, min_length=1, max_length=254)]
+    email: LoginEmail
     password: Password
     device_id: str = Field(min_length=1, max_length=200)
 
@@ -20,3 +44,42 @@ class RefreshTokenRequest(RequestModel):
 class AuthTokens(ApiModel):
     access_token: str
     refresh_token: str
+
+
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(RequestModel):
+    email: LoginEmail
+
+
+class PasswordResetReceipt(ApiModel):
+    is_mail_configured: bool = Field(description="If false, only an admin can issue a reset code.")
+
+
+class CodeRedemption(RequestModel):
+    code: str = Field(min_length=1, max_length=50, description="Case, spaces and dashes are ignored.")
+    password: NewPassword
+
+
+class RedeemedAccount(ApiModel):
+    email: str
+
+
+class CodePurpose(StrEnum):
+    INVITATION = auto()
+    PASSWORD_RESET = auto()
+
+
+class MailStatus(StrEnum):
+    SENT = auto()
+    FAILED = auto()
+    NOT_CONFIGURED = auto()
+
+
+class IssuedCode(ApiModel):
+    code: str
+    purpose: CodePurpose
+    expires_at: datetime

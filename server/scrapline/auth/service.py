@@ -1,30 +1,66 @@
 import secrets
 from datetime import datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
+from scrapline.auth import rate_limits
 from scrapline.auth.passwords import verify_password
+from scrapline.auth.rate_limits import RateLimitKey, count_attempt, uncount_attempt
 from scrapline.auth.schemas import AuthTokens, Credentials
 from scrapline.auth.tokens import create_access_token, hash_token, read_device_session_id
 from scrapline.config import Settings
-from scrapline.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from scrapline.dependencies import AppContext
+from scrapline.errors import ErrorCode, ForbiddenError, NotFoundError, UnauthorizedError
 from scrapline.models import DeviceSession, User
+from scrapline.realtime.events import publish_user_changed
 
 DEVICE_SESSION_IDLE_TIMEOUT = timedelta(days=60)
 
 
-async def authenticate_credentials(session: AsyncSession, credentials: Credentials) -> User:
-    user = await session.scalar(select(User).where(User.email == credentials.email))
+async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    if user is None:
+        raise NotFoundError("user", user_id)
+    return user
+
+
+async def authenticate_credentials(
+    context: AppContext, credentials: Credentials, client_address: str
+) -> User:
+    rate_limit_keys = [
+        RateLimitKey(rate_limits.PASSWORDS_PER_ADDRESS, client_address),
+        RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, credentials.email),
+    ]
+    await count_attempt(context, rate_limit_keys)
+    async with context.session_factory() as session:
+        user = await session.scalar(select(User).where(User.email == credentials.email))
     is_password_correct = await verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not is_password_correct:
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-    if not user.active:
-        raise ForbiddenError(ErrorCode.INACTIVE, f"user id={user.id} has active=false")
+    await uncount_attempt(context, rate_limit_keys)
     return user
+
+
+async def log_in(context: AppContext, credentials: Credentials, client_address: str) -> AuthTokens:
+    verified_user = await authenticate_credentials(context, credentials, client_address)
+    async with context.session_factory.begin() as session:
+        # A password change or deactivation may have committed while bcrypt ran.
+        user = await get_user_for_update(session, verified_user.id)
+        if user.password_hash != verified_user.password_hash:
+            raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "a concurrent request replaced password")
+        if not user.active:
+            raise ForbiddenError(ErrorCode.INACTIVE, f"user id={user.id} has active=false")
+        return await create_device_session(
+            session,
+            user=user,
+            device_id=credentials.device_id,
+            settings=context.settings,
+            now=context.clock.now(),
+        )
 
 
 async def authenticate_access_token(
@@ -91,6 +127,21 @@ async def refresh_device_session(
 
 
 async def revoke_device_session(session: AsyncSession, refresh_token: str) -> None:
-    await session.execute(
-        delete(DeviceSession).where(DeviceSession.refresh_token_hash == hash_token(refresh_token))
+    user_id = await session.scalar(
+        delete(DeviceSession)
+        .where(DeviceSession.refresh_token_hash == hash_token(refresh_token))
+        .returning(DeviceSession.user_id)
     )
+    if user_id:
+        await publish_user_changed(session, user_id)
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, *, retained_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(DeviceSession).where(
+            DeviceSession.user_id == user_id, DeviceSession.id.is_distinct_from(retained_session_id)
+        )
+    )
+    await publish_user_changed(session, user_id)

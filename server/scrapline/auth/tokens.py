@@ -1,4 +1,5 @@
 import hashlib
+import hmac
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -14,6 +15,11 @@ SIGNING_ALGORITHM = "HS256"
 
 def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
+
+
+def hash_with_secret_key(value: str, settings: Settings) -> str:
+    """For values short enough that an unkeyed hash in a database copy could be reversed by brute force."""
+    return hmac.new(settings.secret_key.get_secret_value().encode(), value.encode(), "sha256").hexdigest()
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:

@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from scrapline.auth.dependencies import CurrentUser
+from scrapline.auth.dependencies import CurrentAdmin, CurrentUser
 from scrapline.dependencies import DatabaseSession
-from scrapline.follow_ups import service
-from scrapline.follow_ups.schemas import FollowUpRuleDetail
+from scrapline.follow_ups import rule_editing, service
+from scrapline.follow_ups.schemas import FollowUpRuleDetail, FollowUpRuleFields
 
 router = APIRouter(prefix="/follow-up-rules", tags=["follow-ups"])
 
@@ -11,3 +11,11 @@ router = APIRouter(prefix="/follow-up-rules", tags=["follow-ups"])
 @router.get("")
 async def list_follow_up_rules(session: DatabaseSession, _user: CurrentUser) -> list[FollowUpRuleDetail]:
     return [FollowUpRuleDetail.model_validate(rule) for rule in await service.list_follow_up_rules(session)]
+
+
+@router.put("")
+async def save_follow_up_rule(
+    fields: FollowUpRuleFields, session: DatabaseSession, _admin: CurrentAdmin
+) -> FollowUpRuleDetail:
+    """Create or replace the rule for `onOutcome`. Follow-ups that are already scheduled keep their time."""
+    return FollowUpRuleDetail.model_validate(await rule_editing.save_follow_up_rule(session, fields))

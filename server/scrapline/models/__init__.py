@@ -1,3 +1,4 @@
+from scrapline.models.account_code import AccountCode
 from scrapline.models.applied_write import AppliedWrite
 from scrapline.models.base import Base, Entity
 from scrapline.models.comment import Comment, Mention, MentionSpan
@@ -9,6 +10,7 @@ from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
+from scrapline.models.rate_limit_counter import RateLimitCounter
 from scrapline.models.stage_record import Stage, StageRecord, StageRecordKind
 from scrapline.models.task import (
     UNFINISHED_TASK_FILTER,
@@ -26,6 +28,7 @@ __all__ = [
     "OPEN_PICKUP_STATUSES",
     "UNFINISHED_TASK_FILTER",
     "UNFINISHED_TASK_STATUSES",
+    "AccountCode",
     "AppliedWrite",
     "Base",
     "Comment",
@@ -55,6 +58,7 @@ __all__ = [
     "PickupSlot",
     "PickupStatus",
     "PushStatus",
+    "RateLimitCounter",
     "Role",
     "Stage",
     "StageRecord",

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
@@ -19,8 +19,9 @@ class Role(StrEnum):
 
 class Department(Entity):
     __tablename__ = "departments"
+    __table_args__ = (Index("uq_departments_lowercase_name", text("lower(name)"), unique=True),)
 
-    name: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
 
 
 class User(Entity):
@@ -33,6 +34,7 @@ class User(Entity):
     role: Mapped[Role]
     department_id: Mapped[UUID | None] = mapped_column(ForeignKey("departments.id"))
     active: Mapped[bool]
+    # NULL until the user accepts their invitation.
     password_hash: Mapped[str | None]
 
     department: Mapped[Department | None] = relationship(lazy="raise")

@@ -1,7 +1,23 @@
+import unicodedata
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import AfterValidator, Field
 
 from scrapline.models import Role
 from scrapline.schemas import ApiModel
+
+
+def normalize_name(name: str) -> str:
+    single_line_name = " ".join(unicodedata.normalize("NFC", name).split())
+    if any(unicodedata.category(character) == "Cc" for character in single_line_name):
+        raise ValueError("name must not contain control characters")
+    if not any(character.isalnum() for character in single_line_name):
+        raise ValueError("name must contain a letter or a digit")
+    return single_line_name
+
+
+DisplayName = Annotated[str, Field(min_length=1, max_length=100), AfterValidator(normalize_name)]
 
 
 class UserReference(ApiModel):

@@ -10,4 +10,11 @@ async def test_only_the_sign_in_routes_work_without_a_token(anonymous_client, ap
             if response.status_code != 401:
                 public_paths.add(path)
 
-    assert public_paths == {"/auth/login", "/auth/refresh", "/auth/logout", "/health"}
+    assert public_paths == {
+        "/auth/login",
+        "/auth/refresh",
+        "/auth/logout",
+        "/auth/forgot-password",
+        "/auth/redeem-code",
+        "/health",
+    }

@@ -1,6 +1,59 @@
 import { baseApi as api } from "../baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getOwnAccount: build.query<GetOwnAccountApiResponse, GetOwnAccountApiArg>({
+      query: () => ({ url: `/me/account` }),
+    }),
+    updateOwnAccount: build.mutation<
+      UpdateOwnAccountApiResponse,
+      UpdateOwnAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/account`,
+        method: "PUT",
+        body: queryArg.profileFields,
+      }),
+    }),
+    listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
+      query: () => ({ url: `/accounts` }),
+    }),
+    inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+      query: (queryArg) => ({
+        url: `/accounts`,
+        method: "POST",
+        body: queryArg.accountFields,
+      }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}`,
+      }),
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "PUT",
+        body: queryArg.accountUpdate,
+      }),
+    }),
+    issueAccountCode: build.mutation<
+      IssueAccountCodeApiResponse,
+      IssueAccountCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}/code`,
+        method: "POST",
+      }),
+    }),
+    activateUser: build.mutation<ActivateUserApiResponse, ActivateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}/activate`,
+        method: "POST",
+      }),
+    }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
       query: (queryArg) => ({
         url: `/auth/login`,
@@ -23,6 +76,33 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/auth/logout`,
         method: "POST",
         body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/change-password`,
+        method: "POST",
+        body: queryArg.passwordChange,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/forgot-password`,
+        method: "POST",
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
+    redeemCode: build.mutation<RedeemCodeApiResponse, RedeemCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/redeem-code`,
+        method: "POST",
+        body: queryArg.codeRedemption,
       }),
     }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
@@ -49,11 +129,56 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.customerUpdate,
       }),
     }),
+    listDepartments: build.query<
+      ListDepartmentsApiResponse,
+      ListDepartmentsApiArg
+    >({
+      query: () => ({ url: `/departments` }),
+    }),
+    createDepartment: build.mutation<
+      CreateDepartmentApiResponse,
+      CreateDepartmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/departments`,
+        method: "POST",
+        body: queryArg.departmentFields,
+      }),
+    }),
+    updateDepartment: build.mutation<
+      UpdateDepartmentApiResponse,
+      UpdateDepartmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/departments/${encodeURIComponent(String(queryArg.departmentId))}`,
+        method: "PUT",
+        body: queryArg.departmentFields,
+      }),
+    }),
+    deleteDepartment: build.mutation<
+      DeleteDepartmentApiResponse,
+      DeleteDepartmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/departments/${encodeURIComponent(String(queryArg.departmentId))}`,
+        method: "DELETE",
+      }),
+    }),
     listFollowUpRules: build.query<
       ListFollowUpRulesApiResponse,
       ListFollowUpRulesApiArg
     >({
       query: () => ({ url: `/follow-up-rules` }),
+    }),
+    saveFollowUpRule: build.mutation<
+      SaveFollowUpRuleApiResponse,
+      SaveFollowUpRuleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/follow-up-rules`,
+        method: "PUT",
+        body: queryArg.followUpRuleFields,
+      }),
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -436,10 +561,69 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.leadConversion,
       }),
     }),
+    countOpenWork: build.query<CountOpenWorkApiResponse, CountOpenWorkApiArg>({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}/open-work`,
+      }),
+    }),
+    reassignWork: build.mutation<ReassignWorkApiResponse, ReassignWorkApiArg>({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}/reassign-work`,
+        method: "POST",
+        body: queryArg.workReassignment,
+      }),
+    }),
+    deactivateUser: build.mutation<
+      DeactivateUserApiResponse,
+      DeactivateUserApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/accounts/${encodeURIComponent(String(queryArg.userId))}/deactivate`,
+        method: "POST",
+        body: queryArg.workReassignment,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type GetOwnAccountApiResponse =
+  /** status 200 Successful Response */ AccountDetail;
+export type GetOwnAccountApiArg = void;
+export type UpdateOwnAccountApiResponse =
+  /** status 200 Successful Response */ AccountDetail;
+export type UpdateOwnAccountApiArg = {
+  profileFields: ProfileFields;
+};
+export type ListAccountsApiResponse =
+  /** status 200 Successful Response */ AccountDetail[];
+export type ListAccountsApiArg = void;
+export type InviteUserApiResponse =
+  /** status 201 Successful Response */ CodeDelivery;
+export type InviteUserApiArg = {
+  accountFields: AccountFields;
+};
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ AccountDetail;
+export type GetAccountApiArg = {
+  userId: string;
+};
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ AccountDetail;
+export type UpdateAccountApiArg = {
+  userId: string;
+  accountUpdate: AccountUpdate;
+};
+export type IssueAccountCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type IssueAccountCodeApiArg = {
+  userId: string;
+};
+export type ActivateUserApiResponse =
+  /** status 200 Successful Response */ AccountDetail;
+export type ActivateUserApiArg = {
+  userId: string;
+};
 export type LogInApiResponse = /** status 200 Successful Response */ AuthTokens;
 export type LogInApiArg = {
   credentials: Credentials;
@@ -452,6 +636,20 @@ export type RefreshTokensApiArg = {
 export type LogOutApiResponse = unknown;
 export type LogOutApiArg = {
   refreshTokenRequest: RefreshTokenRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type RequestPasswordResetApiResponse =
+  /** status 200 Successful Response */ PasswordResetReceipt;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type RedeemCodeApiResponse =
+  /** status 200 Successful Response */ RedeemedAccount;
+export type RedeemCodeApiArg = {
+  codeRedemption: CodeRedemption;
 };
 export type ListCustomersApiResponse =
   /** status 200 Successful Response */ CustomerPage;
@@ -470,9 +668,32 @@ export type UpdateCustomerApiArg = {
   customerId: string;
   customerUpdate: CustomerUpdate;
 };
+export type ListDepartmentsApiResponse =
+  /** status 200 Successful Response */ DepartmentDetail[];
+export type ListDepartmentsApiArg = void;
+export type CreateDepartmentApiResponse =
+  /** status 201 Successful Response */ DepartmentSummary;
+export type CreateDepartmentApiArg = {
+  departmentFields: DepartmentFields;
+};
+export type UpdateDepartmentApiResponse =
+  /** status 200 Successful Response */ DepartmentSummary;
+export type UpdateDepartmentApiArg = {
+  departmentId: string;
+  departmentFields: DepartmentFields;
+};
+export type DeleteDepartmentApiResponse = unknown;
+export type DeleteDepartmentApiArg = {
+  departmentId: string;
+};
 export type ListFollowUpRulesApiResponse =
   /** status 200 Successful Response */ FollowUpRuleDetail[];
 export type ListFollowUpRulesApiArg = void;
+export type SaveFollowUpRuleApiResponse =
+  /** status 200 Successful Response */ FollowUpRuleDetail;
+export type SaveFollowUpRuleApiArg = {
+  followUpRuleFields: FollowUpRuleFields;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
@@ -731,21 +952,62 @@ export type ConvertLeadApiArg = {
   leadId: string;
   leadConversion: LeadConversion;
 };
-export type AuthTokens = {
-  accessToken: string;
-  refreshToken: string;
+export type CountOpenWorkApiResponse =
+  /** status 200 Successful Response */ OpenWork;
+export type CountOpenWorkApiArg = {
+  userId: string;
+};
+export type ReassignWorkApiResponse = unknown;
+export type ReassignWorkApiArg = {
+  userId: string;
+  workReassignment: WorkReassignment;
+};
+export type DeactivateUserApiResponse =
+  /** status 200 Successful Response */ AccountDetail;
+export type DeactivateUserApiArg = {
+  userId: string;
+  workReassignment: WorkReassignment;
+};
+export type Role =
+  "telecaller" | "agent" | "yard" | "compliance" | "manager" | "admin";
+export type DepartmentSummary = {
+  id: string;
+  name: string;
+};
+export type AccountStatus = "active" | "invited" | "inactive";
+export type AccountDetail = {
+  id: string;
+  name: string;
+  role: Role;
+  department: DepartmentSummary | null;
+  active: boolean;
+  email: string;
+  phone: string | null;
+  formattedPhone: string | null;
+  status: AccountStatus;
+  /** null unless an invitation code exists. */
+  invitationExpiresAt: string | null;
 };
 export type ErrorCode =
   | "forbidden"
   | "id_conflict"
   | "internal_error"
   | "not_found"
+  | "rate_limited"
   | "request_too_large"
   | "unauthorized"
   | "validation_failed"
+  | "department_exists"
+  | "email_in_use"
   | "inactive"
+  | "invalid_code"
   | "invalid_credentials"
+  | "last_admin"
+  | "open_pickups_remain"
+  | "unknown_department"
+  | "user_deactivated"
   | "user_unavailable"
+  | "wrong_password"
   | "callback_in_past"
   | "edit_window_expired"
   | "invalid_phone"
@@ -784,6 +1046,39 @@ export type ErrorResponse = {
   currentStage?: Stage | null;
   movedByName?: string | null;
 };
+export type ProfileFields = {
+  name: string;
+  phone?: string;
+};
+export type CodePurpose = "invitation" | "password_reset";
+export type MailStatus = "sent" | "failed" | "not_configured";
+export type CodeDelivery = {
+  code: string;
+  purpose: CodePurpose;
+  expiresAt: string;
+  account: AccountDetail;
+  mailStatus: MailStatus;
+};
+export type AccountFields = {
+  name: string;
+  phone?: string;
+  email: string;
+  role: Role;
+  departmentId?: string | null;
+};
+export type AccountUpdate = {
+  name: string;
+  phone?: string;
+  email: string;
+  role: Role;
+  departmentId?: string | null;
+  /** Required when an agent with open pickups gets another role. */
+  pickupAgentId?: string | null;
+};
+export type AuthTokens = {
+  accessToken: string;
+  refreshToken: string;
+};
 export type Credentials = {
   email: string;
   password: string;
@@ -791,6 +1086,25 @@ export type Credentials = {
 };
 export type RefreshTokenRequest = {
   refreshToken: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PasswordResetReceipt = {
+  /** If false, only an admin can issue a reset code. */
+  isMailConfigured: boolean;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type RedeemedAccount = {
+  email: string;
+};
+export type CodeRedemption = {
+  /** Case, spaces and dashes are ignored. */
+  code: string;
+  password: string;
 };
 export type CustomerDetail = {
   id: string;
@@ -809,9 +1123,24 @@ export type CustomerUpdate = {
   phone: string;
   address: string;
 };
+export type DepartmentDetail = {
+  id: string;
+  name: string;
+  /** Excludes deactivated users. */
+  memberCount: number;
+};
+export type DepartmentFields = {
+  name: string;
+};
 export type Outcome = "reached" | "no_answer" | "callback" | "not_interested";
 export type FollowUpRuleDetail = {
   id: string;
+  /** null for a new lead's first follow-up. */
+  onOutcome: Outcome | null;
+  delayHours: number;
+  active: boolean;
+};
+export type FollowUpRuleFields = {
   /** null for a new lead's first follow-up. */
   onOutcome: Outcome | null;
   delayHours: number;
@@ -1277,12 +1606,6 @@ export type MentionsRead = {
   /** The comments that the app displayed. */
   commentIds: string[];
 };
-export type Role =
-  "telecaller" | "agent" | "yard" | "compliance" | "manager" | "admin";
-export type DepartmentSummary = {
-  id: string;
-  name: string;
-};
 export type UserPermissions = {
   canAdminister: boolean;
   canViewAllLeads: boolean;
@@ -1478,4 +1801,15 @@ export type StageCorrection = {
 export type LeadConversion = {
   /** Required if the lead has none. */
   registrationNumber?: string;
+};
+export type OpenWork = {
+  leadCount: number;
+  taskCount: number;
+  pickupCount: number;
+};
+export type WorkReassignment = {
+  /** Receives leads and tasks; null moves none. */
+  successorId?: string | null;
+  /** Receives pickups; null moves none. */
+  pickupAgentId?: string | null;
 };

@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from scrapline.accounts import queries, service
+from scrapline.accounts.schemas import AccountDetail, AccountFields, CodeDelivery, ProfileFields
+from scrapline.auth.code_mail import send_code_mail
+from scrapline.auth.dependencies import CurrentAdmin, CurrentUser, DetachedAdmin
+from scrapline.auth.service import get_user_for_update
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.get("/me/account")
+async def get_own_account(
+    session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> AccountDetail:
+    return await queries.get_account_detail(session, user.id, settings)
+
+
+@router.put("/me/account")
+async def update_own_account(
+    fields: ProfileFields, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> AccountDetail:
+    await service.update_profile(session, user, fields, settings)
+    return await queries.get_account_detail(session, user.id, settings)
+
+
+@router.get("/accounts")
+async def list_accounts(
+    session: DatabaseSession, _admin: CurrentAdmin, settings: AppSettings
+) -> list[AccountDetail]:
+    return await queries.list_accounts(session, settings)
+
+
+@router.get("/accounts/{user_id}")
+async def get_account(
+    user_id: UUID, session: DatabaseSession, _admin: CurrentAdmin, settings: AppSettings
+) -> AccountDetail:
+    return await queries.get_account_detail(session, user_id, settings)
+
+
+@router.post("/accounts", status_code=201)
+async def invite_user(
+    fields: AccountFields, _admin: DetachedAdmin, context: Context, now: CurrentTime
+) -> CodeDelivery:
+    """The invitation is committed before it is mailed, and is returned whatever `mailStatus` is."""
+    async with context.session_factory.begin() as session:
+        user = await service.create_account(session, fields, context.settings)
+        issued_code = await service.replace_code(session, user, settings=context.settings, now=now)
+        account = await queries.get_account_detail(session, user.id, context.settings)
+    mail_status = await send_code_mail(context.mailer, user, issued_code)
+    return CodeDelivery.from_entity(issued_code, account=account, mail_status=mail_status)
+
+
+@router.post("/accounts/{user_id}/code")
+async def issue_account_code(
+    user_id: UUID, _admin: DetachedAdmin, context: Context, now: CurrentTime
+) -> CodeDelivery:
+    """Replace the user's codes with a new invitation, or with a reset code if they have a password."""
+    async with context.session_factory.begin() as session:
+        user = await get_user_for_update(session, user_id)
+        issued_code = await service.replace_code(session, user, settings=context.settings, now=now)
+        account = await queries.get_account_detail(session, user.id, context.settings)
+    mail_status = await send_code_mail(context.mailer, user, issued_code)
+    return CodeDelivery.from_entity(issued_code, account=account, mail_status=mail_status)
+
+
+@router.post("/accounts/{user_id}/activate")
+async def activate_user(
+    user_id: UUID, session: DatabaseSession, _admin: CurrentAdmin, settings: AppSettings
+) -> AccountDetail:
+    await service.activate_account(session, user_id)
+    return await queries.get_account_detail(session, user_id, settings)

@@ -1,0 +1,106 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.accounts.schemas import AccountFields, ProfileFields
+from scrapline.auth.codes import issue_code, revoke_codes
+from scrapline.auth.schemas import IssuedCode
+from scrapline.auth.service import get_user_for_update, revoke_user_sessions
+from scrapline.config import Settings
+from scrapline.customers.phones import require_phone
+from scrapline.database import violates_constraint
+from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.models import Role, User
+from scrapline.realtime.events import publish_user_changed
+
+
+async def lock_account(session: AsyncSession, user_id: UUID) -> User:
+    """Serialize changes to `role` and `active`, so that two admins cannot remove each other at once."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("scrapline.accounts"))))
+    return await get_user_for_update(session, user_id)
+
+
+async def require_remaining_admin(session: AsyncSession, removed_user: User) -> None:
+    if removed_user.role != Role.ADMIN:
+        return
+    # An invited admin does not count, since the invitation may never be accepted.
+    other_admin_exists = exists().where(
+        User.role == Role.ADMIN, User.active, User.password_hash.is_not(None), User.id != removed_user.id
+    )
+    if not await session.scalar(select(other_admin_exists)):
+        raise ConflictError(ErrorCode.LAST_ADMIN, f"user id={removed_user.id} is the last active admin")
+
+
+def apply_profile_fields(user: User, fields: ProfileFields, settings: Settings) -> None:
+    user.name = fields.name
+    user.phone = require_phone(fields.phone, settings.phone_region) if fields.phone else None
+
+
+async def save_account_fields(
+    session: AsyncSession, user: User, fields: AccountFields, settings: Settings
+) -> None:
+    apply_profile_fields(user, fields, settings)
+    user.email = fields.email
+    user.role = fields.role
+    user.department_id = fields.department_id
+    session.add(user)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if violates_constraint(error, "uq_users_email"):
+            raise ConflictError(ErrorCode.EMAIL_IN_USE, "email belongs to another user") from error
+        if violates_constraint(error, "fk_users_department_id"):
+            message = f"departmentId={fields.department_id} is unknown"
+            raise InvalidInputError(ErrorCode.UNKNOWN_DEPARTMENT, message) from error
+        raise
+
+
+async def create_account(session: AsyncSession, fields: AccountFields, settings: Settings) -> User:
+    user = User(active=True, password_hash=None)
+    await save_account_fields(session, user, fields, settings)
+    await publish_user_changed(session, user.id)
+    return user
+
+
+async def update_profile(
+    session: AsyncSession, user: User, fields: ProfileFields, settings: Settings
+) -> None:
+    apply_profile_fields(user, fields, settings)
+    await publish_user_changed(session, user.id)
+
+
+async def update_account(
+    session: AsyncSession, user: User, fields: AccountFields, settings: Settings
+) -> None:
+    """`user` must come from `lock_account`."""
+    if fields.role != Role.ADMIN:
+        await require_remaining_admin(session, user)
+    if fields.email != user.email:
+        # The codes were mailed to the previous address, which may be someone else's.
+        await revoke_codes(session, user.id)
+    await save_account_fields(session, user, fields, settings)
+    await publish_user_changed(session, user.id)
+
+
+async def deactivate_account(session: AsyncSession, user: User) -> None:
+    """`user` must come from `lock_account`."""
+    await require_remaining_admin(session, user)
+    user.active = False
+    await revoke_codes(session, user.id)
+    await revoke_user_sessions(session, user.id)
+
+
+async def activate_account(session: AsyncSession, user_id: UUID) -> None:
+    user = await lock_account(session, user_id)
+    user.active = True
+    await publish_user_changed(session, user.id)
+
+
+async def replace_code(session: AsyncSession, user: User, *, settings: Settings, now: datetime) -> IssuedCode:
+    if not user.active:
+        raise ConflictError(ErrorCode.USER_DEACTIVATED, f"user id={user.id} has active=false")
+    await revoke_codes(session, user.id)
+    return issue_code(session, user, settings=settings, now=now)

@@ -1,0 +1,48 @@
+import logging
+
+from scrapline.auth.schemas import CodePurpose, IssuedCode, MailStatus
+from scrapline.mail.mailer import Mail, MailDeliveryError, Mailer
+from scrapline.models import User
+
+logger = logging.getLogger(__name__)
+
+INVITATION_BODY = """\
+Hello {name},
+
+You have been invited to Scrapline. Open the app, tap "Enter your invite code" and type:
+
+{code}
+
+The code works once and is valid for 7 days.
+After that, sign in with {email} and the password that you chose.
+"""
+
+PASSWORD_RESET_BODY = """\
+Hello {name},
+
+To choose a new password, open Scrapline, tap "Forgot password?", then "I have a code", and type:
+
+{code}
+
+The code works once and is valid for 1 hour.
+If you did not ask for it, ignore this message. Your password has not changed.
+"""
+
+TEMPLATES = {
+    CodePurpose.INVITATION: ("Your Scrapline invite code", INVITATION_BODY),
+    CodePurpose.PASSWORD_RESET: ("Your Scrapline reset code", PASSWORD_RESET_BODY),
+}
+
+
+async def send_code_mail(mailer: Mailer | None, user: User, issued_code: IssuedCode) -> MailStatus:
+    """Call it after the code's transaction has committed, so that a mail failure cannot lose the code."""
+    if mailer is None:
+        return MailStatus.NOT_CONFIGURED
+    subject, body_template = TEMPLATES[issued_code.purpose]
+    body = body_template.format(name=user.name, email=user.email, code=issued_code.code)
+    try:
+        await mailer.send_mail(Mail(recipient=user.email, subject=subject, body=body))
+    except MailDeliveryError as error:
+        logger.warning("mail with purpose=%s to user id=%s failed: %s", issued_code.purpose, user.id, error)
+        return MailStatus.FAILED
+    return MailStatus.SENT

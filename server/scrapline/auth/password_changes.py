@@ -1,0 +1,89 @@
+"""The ways to set a password. Each opens its own transactions, so that none is open while bcrypt runs."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.auth import rate_limits
+from scrapline.auth.code_mail import send_code_mail
+from scrapline.auth.codes import get_code_user_id, issue_code, revoke_codes
+from scrapline.auth.passwords import hash_password, verify_password
+from scrapline.auth.rate_limits import RateLimitKey, clear_attempts, count_attempt, uncount_attempt
+from scrapline.auth.schemas import CodeRedemption, PasswordChange
+from scrapline.auth.service import get_user_for_update, revoke_user_sessions
+from scrapline.config import Settings
+from scrapline.dependencies import AppContext
+from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.models import User
+
+
+async def replace_password(
+    session: AsyncSession,
+    user: User,
+    password_hash: str,
+    *,
+    settings: Settings,
+    retained_session_id: UUID | None = None,
+) -> None:
+    """Set the password, revoke the user's codes and other device sessions, and end a login lockout."""
+    user.password_hash = password_hash
+    await revoke_codes(session, user.id)
+    await revoke_user_sessions(session, user.id, retained_session_id=retained_session_id)
+    await clear_attempts(session, RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email), settings)
+
+
+async def change_password(
+    context: AppContext, password_change: PasswordChange, *, user: User, device_session_id: UUID
+) -> None:
+    await count_attempt(context, [RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)])
+    if not await verify_password(password_change.current_password, user.password_hash):
+        raise InvalidInputError(ErrorCode.WRONG_PASSWORD, "currentPassword is incorrect")
+    password_hash = await hash_password(password_change.new_password)
+    async with context.session_factory.begin() as session:
+        locked_user = await get_user_for_update(session, user.id)
+        if locked_user.password_hash != user.password_hash:
+            raise InvalidInputError(ErrorCode.WRONG_PASSWORD, "a concurrent request replaced currentPassword")
+        await replace_password(
+            session,
+            locked_user,
+            password_hash,
+            settings=context.settings,
+            retained_session_id=device_session_id,
+        )
+
+
+async def redeem_code(context: AppContext, redemption: CodeRedemption, client_address: str) -> User:
+    settings, now = context.settings, context.clock.now()
+    rate_limit_keys = [RateLimitKey(rate_limits.CODES_PER_ADDRESS, client_address)]
+    await count_attempt(context, rate_limit_keys)
+    async with context.session_factory() as session:
+        user_id = await get_code_user_id(session, redemption.code, settings=settings, now=now)
+    await uncount_attempt(context, rate_limit_keys)
+
+    password_hash = await hash_password(redemption.password)
+    async with context.session_factory.begin() as session:
+        user = await get_user_for_update(session, user_id)
+        # A concurrent request may have used or revoked the code while bcrypt ran.
+        await get_code_user_id(session, redemption.code, settings=settings, now=now)
+        await replace_password(session, user, password_hash, settings=settings)
+    return user
+
+
+async def count_reset_request(context: AppContext, *, email: str, client_address: str) -> None:
+    address_key = RateLimitKey(rate_limits.RESET_REQUESTS_PER_ADDRESS, client_address)
+    await count_attempt(context, [address_key, RateLimitKey(rate_limits.RESET_REQUESTS_PER_EMAIL, email)])
+
+
+async def mail_reset_code(context: AppContext, email: str) -> None:
+    """Anyone can request this, so it neither revokes an earlier code nor renews an invitation."""
+    async with context.session_factory.begin() as session:
+        user = await session.scalar(
+            select(User)
+            .where(User.email == email, User.active, User.password_hash.is_not(None))
+            .with_for_update(read=True)
+        )
+        if user is None:
+            return
+        issued_code = issue_code(session, user, settings=context.settings, now=context.clock.now())
+    await send_code_mail(context.mailer, user, issued_code)

@@ -1,0 +1,23 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.accounts.service import deactivate_account, lock_account
+from scrapline.config import Settings
+from scrapline.models import User
+from scrapline.workflows.reassign_work import WorkReassignment, reassign_work
+
+
+async def deactivate_user(
+    session: AsyncSession,
+    user_id: UUID,
+    reassignment: WorkReassignment,
+    *,
+    admin: User,
+    settings: Settings,
+    now: datetime,
+) -> None:
+    """Reassignment is optional: access must be revocable even when nobody can take over the work yet."""
+    await reassign_work(session, user_id, reassignment, admin=admin, settings=settings, now=now)
+    await deactivate_account(session, await lock_account(session, user_id))

@@ -1,0 +1,123 @@
+"""Moves a user's open work through each feature's own service, so that tasks and notifications follow."""
+
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.accounts.service import lock_account
+from scrapline.config import Settings
+from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
+from scrapline.leads.service import change_lead_owner
+from scrapline.models import (
+    OPEN_LEAD_STATUSES,
+    OPEN_PICKUP_STATUSES,
+    UNFINISHED_TASK_FILTER,
+    Lead,
+    Pickup,
+    Stage,
+    Task,
+    TaskKind,
+    User,
+    Vehicle,
+)
+from scrapline.pickups.booking import update_pickup
+from scrapline.pickups.locks import get_vehicle_for_update
+from scrapline.pickups.schemas import PickupFields
+from scrapline.schemas import ApiModel, RequestModel
+from scrapline.tasks.automatic_tasks import reassign_tasks
+from scrapline.users.service import get_assignable_user
+
+
+class OpenWork(ApiModel):
+    lead_count: int
+    task_count: int
+    pickup_count: int
+
+
+class WorkReassignment(RequestModel):
+    successor_id: UUID | None = Field(default=None, description="Receives leads and tasks; null moves none.")
+    pickup_agent_id: UUID | None = Field(default=None, description="Receives pickups; null moves none.")
+
+
+def build_open_lead_filter(user_id: UUID) -> ColumnElement[bool]:
+    # Until collection, a failed pickup gives the owner of the converted lead a rebooking task.
+    awaits_collection = exists().where(Vehicle.lead_id == Lead.id, Vehicle.stage == Stage.PICKUP_SCHEDULED)
+    return and_(Lead.owner_id == user_id, or_(Lead.status.in_(OPEN_LEAD_STATUSES), awaits_collection))
+
+
+def build_open_task_filter(user_id: UUID) -> ColumnElement[bool]:
+    """A pickup's task is excluded, since it moves with the pickup."""
+    return and_(Task.assignee_id == user_id, UNFINISHED_TASK_FILTER, Task.kind != TaskKind.PICKUP)
+
+
+def build_open_pickup_filter(user_id: UUID) -> ColumnElement[bool]:
+    return and_(Pickup.agent_id == user_id, Pickup.status.in_(OPEN_PICKUP_STATUSES))
+
+
+async def count_open_work(session: AsyncSession, user_id: UUID) -> OpenWork:
+    result = await session.execute(
+        select(
+            select(func.count(Lead.id)).where(build_open_lead_filter(user_id)).label("lead_count"),
+            select(func.count(Task.id)).where(build_open_task_filter(user_id)).label("task_count"),
+            select(func.count(Pickup.id)).where(build_open_pickup_filter(user_id)).label("pickup_count"),
+        ).where(User.id == user_id)
+    )
+    counts = result.one_or_none()
+    if counts is None:
+        raise NotFoundError("user", user_id)
+    return OpenWork.model_validate(counts)
+
+
+async def reassign_pickups(
+    session: AsyncSession, user_id: UUID, agent_id: UUID, *, admin: User, settings: Settings, now: datetime
+) -> None:
+    vehicle_ids = await session.scalars(select(Pickup.vehicle_id).where(build_open_pickup_filter(user_id)))
+    for vehicle_id in vehicle_ids:
+        pickup = (await get_vehicle_for_update(session, vehicle_id)).current_pickup
+        # The pickup may have been finished or reassigned before the lock was granted.
+        if pickup is None or not pickup.is_open or pickup.agent_id != user_id:
+            continue
+        pickup_date = pickup.scheduled_at.astimezone(settings.business_timezone).date()
+        fields = PickupFields.from_entity(pickup, agent_id=agent_id, date=pickup_date)
+        await update_pickup(
+            session, pickup_id=pickup.id, fields=fields, user=admin, settings=settings, now=now
+        )
+
+
+async def reassign_leads_and_tasks(
+    session: AsyncSession, user_id: UUID, successor_id: UUID, *, admin: User, now: datetime
+) -> None:
+    successor = await get_assignable_user(session, successor_id)
+    for lead_id in await session.scalars(
+        select(Lead.id).where(build_open_lead_filter(user_id)).with_for_update()
+    ):
+        await change_lead_owner(session, lead_id=lead_id, owner_id=successor_id, user=admin, now=now)
+    await reassign_tasks(
+        session, build_open_task_filter(user_id), assignee=successor, assigner=admin, now=now
+    )
+
+
+async def reassign_work(
+    session: AsyncSession,
+    user_id: UUID,
+    reassignment: WorkReassignment,
+    *,
+    admin: User,
+    settings: Settings,
+    now: datetime,
+) -> None:
+    if user_id in (reassignment.successor_id, reassignment.pickup_agent_id):
+        raise InvalidInputError(
+            ErrorCode.USER_UNAVAILABLE, f"user id={user_id} cannot receive their own work"
+        )
+    # The lock waits for assignments in progress and blocks new ones, so no work is missed.
+    await lock_account(session, user_id)
+    if reassignment.pickup_agent_id:
+        await reassign_pickups(
+            session, user_id, reassignment.pickup_agent_id, admin=admin, settings=settings, now=now
+        )
+    if reassignment.successor_id:
+        await reassign_leads_and_tasks(session, user_id, reassignment.successor_id, admin=admin, now=now)

@@ -1,0 +1,44 @@
+import pytest
+
+from dev.settings import SERVER_DIRECTORY
+from scrapline.config import Settings, load_settings
+
+EXAMPLE_TEXT = (SERVER_DIRECTORY / ".env.example").read_text()
+
+
+def test_example_file_is_refused_until_its_secret_is_replaced(monkeypatch, tmp_path):
+    (tmp_path / ".env").write_text(EXAMPLE_TEXT)
+    assert load_settings(Settings).smtp_host is None
+
+    monkeypatch.delenv("SECRET_KEY")
+
+    with pytest.raises(SystemExit, match="SECRET_KEY: is the placeholder"):
+        load_settings(Settings)
+
+
+@pytest.mark.parametrize("field_name", Settings.model_fields)
+def test_example_file_lists_every_setting(field_name):
+    assert f"{field_name.upper()}=" in EXAMPLE_TEXT
+
+
+@pytest.mark.parametrize(
+    ("variable", "value"),
+    [
+        ("SECRET_KEY", ""),
+        ("SECRET_KEY", "private-value"),
+        ("SECRET_KEY", "x" * 64),
+        ("DATABASE_URL", "private-value"),
+        ("DATABASE_URL", "mysql://user:private-value@/scrapline"),
+        ("BUSINESS_TIMEZONE", "India"),
+        ("PHONE_REGION", "India"),
+        ("SMTP_HOST", "smtp.example.com"),
+        ("SMTP_PASSWORD", "private-value"),
+    ],
+)
+def test_invalid_setting_exits_with_one_line_that_names_it(monkeypatch, variable, value):
+    monkeypatch.setenv(variable, value)
+
+    with pytest.raises(SystemExit, match=rf"\AConfiguration error: .*{variable}.*\Z") as exit_info:
+        load_settings(Settings)
+
+    assert "private-value" not in str(exit_info.value)

@@ -1,0 +1,157 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select
+
+from scrapline.models import (
+    LeadStatus,
+    Pickup,
+    Role,
+    Stage,
+    Task,
+)
+from tests.factories.accounts import (
+    deactivate_user,
+    issue_code,
+    log_in,
+    redeem_code,
+    update_account,
+)
+from tests.factories.leads import create_lead
+from tests.factories.tasks import create_follow_up_task
+from tests.factories.users import create_user
+from tests.factories.vehicles import create_vehicle
+from tests.responses import get_error
+
+NO_WORK = {"leadCount": 0, "taskCount": 0, "pickupCount": 0}
+AGENT_WORK = {"leadCount": 1, "taskCount": 1, "pickupCount": 1}
+
+
+@pytest.fixture
+async def successor(session):
+    return await create_user(session, role=Role.AGENT)
+
+
+@pytest.fixture
+async def agent_with_work(session, agent):
+    await create_follow_up_task(session, await create_lead(session, owner=agent))
+    await create_vehicle(session, agent=agent)
+    return agent
+
+
+def build_reassignment(successor):
+    return {"successorId": str(successor.id), "pickupAgentId": str(successor.id)}
+
+
+async def get_open_work(admin_client, user):
+    return (await admin_client.get(f"/accounts/{user.id}/open-work")).json()
+
+
+async def test_tokens_and_codes_stay_revoked_after_reactivation(admin_client, agent, agent_client):
+    code = await issue_code(admin_client, agent.id)
+    await deactivate_user(admin_client, agent)
+
+    await admin_client.post(f"/accounts/{agent.id}/activate")
+
+    assert (await agent_client.get("/me")).status_code == 401
+    assert (await redeem_code(agent_client, code)).status_code == 422
+
+
+async def test_reactivated_user_logs_in_with_their_previous_password(admin_client, anonymous_client, agent):
+    await deactivate_user(admin_client, agent)
+
+    await admin_client.post(f"/accounts/{agent.id}/activate")
+
+    assert (await log_in(anonymous_client, agent)).status_code == 200
+
+
+async def test_deactivated_user_gets_no_code(admin_client, agent):
+    await deactivate_user(admin_client, agent)
+
+    assert get_error(await admin_client.post(f"/accounts/{agent.id}/code")) == (409, "user_deactivated")
+
+
+async def test_deactivation_moves_the_open_work(admin_client, agent_with_work, successor, session):
+    await deactivate_user(admin_client, agent_with_work, **build_reassignment(successor))
+
+    assert await get_open_work(admin_client, agent_with_work) == NO_WORK
+    assert await get_open_work(admin_client, successor) == AGENT_WORK
+    assert set(await session.scalars(select(Task.assignee_id))) == {successor.id}
+
+
+async def test_overdue_pickup_moves_and_keeps_its_slot(
+    create_client, admin, agent_with_work, successor, session, clock
+):
+    scheduled_at = await session.scalar(select(Pickup.scheduled_at))
+    clock.advance_by(timedelta(days=3))
+
+    await deactivate_user(await create_client(admin), agent_with_work, **build_reassignment(successor))
+
+    assert (await session.execute(select(Pickup.agent_id, Pickup.scheduled_at))).one() == (
+        successor.id,
+        scheduled_at,
+    )
+
+
+async def test_finished_work_keeps_its_user(admin_client, agent, successor, session):
+    lead = await create_lead(session, owner=agent, status=LeadStatus.LOST)
+    await create_vehicle(session, stage=Stage.COLLECTED, agent=agent)
+
+    await deactivate_user(admin_client, agent, **build_reassignment(successor))
+
+    await session.refresh(lead)
+    assert lead.owner_id == await session.scalar(select(Pickup.agent_id)) == agent.id
+
+
+async def test_converted_lead_moves_while_it_awaits_collection(admin_client, telecaller, successor, session):
+    vehicle = await create_vehicle(session, owner=telecaller)
+
+    await deactivate_user(admin_client, telecaller, successorId=str(successor.id))
+
+    assert (await admin_client.get(f"/leads/{vehicle.lead_id}")).json()["owner"]["id"] == str(successor.id)
+
+
+@pytest.mark.parametrize("overrides", [{"role": Role.MANAGER}, {"role": Role.AGENT, "active": False}])
+async def test_nothing_changes_unless_pickups_go_to_an_active_agent(
+    admin_client, agent_with_work, agent_client, session, overrides
+):
+    recipient = await create_user(session, **overrides)
+
+    response = await deactivate_user(admin_client, agent_with_work, **build_reassignment(recipient))
+
+    assert get_error(response) == (422, "user_unavailable")
+    assert await get_open_work(admin_client, agent_with_work) == AGENT_WORK
+    assert (await agent_client.get("/me")).status_code == 200
+
+
+async def test_user_cannot_receive_their_own_work(admin_client, agent):
+    assert get_error(await deactivate_user(admin_client, agent, **build_reassignment(agent))) == (
+        422,
+        "user_unavailable",
+    )
+
+
+async def test_work_can_be_reassigned_after_the_deactivation(admin_client, agent_with_work, successor):
+    await deactivate_user(admin_client, agent_with_work)
+
+    await admin_client.post(
+        f"/accounts/{agent_with_work.id}/reassign-work", json=build_reassignment(successor)
+    )
+
+    assert await get_open_work(admin_client, successor) == AGENT_WORK
+
+
+async def test_role_change_is_refused_while_pickups_would_remain(admin_client, agent_with_work):
+    assert get_error(await update_account(admin_client, agent_with_work, role="yard")) == (
+        409,
+        "open_pickups_remain",
+    )
+
+
+async def test_role_change_moves_only_the_pickups(admin_client, agent_with_work, successor):
+    response = await update_account(
+        admin_client, agent_with_work, role="yard", pickupAgentId=str(successor.id)
+    )
+
+    assert response.json()["role"] == "yard"
+    assert await get_open_work(admin_client, successor) == NO_WORK | {"pickupCount": 1}
