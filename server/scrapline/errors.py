@@ -56,6 +56,12 @@ class ErrorCode(StrEnum):
     TASK_AUTOMATIC = auto()
     TASK_FINISHED = auto()
 
+    # Reports
+    RANGE_TOO_LONG = auto()
+    TOO_MANY_GROUPS = auto()
+    UNKNOWN_FILTER_VALUE = auto()
+    UNSUPPORTED_COMBINATION = auto()
+
     # Media
     MEDIA_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()

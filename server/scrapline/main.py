@@ -25,6 +25,7 @@ from scrapline.mail.mailer import Mailer
 from scrapline.mail.smtp import SmtpMailer
 from scrapline.media.router import router as media_router
 from scrapline.pickups.router import router as pickups_router
+from scrapline.reports.router import router as reports_router
 from scrapline.tasks.router import router as tasks_router
 from scrapline.users.router import router as users_router
 from scrapline.vehicles.router import router as vehicles_router
@@ -44,6 +45,7 @@ ROUTERS = (
     localities_router,
     media_router,
     pickups_router,
+    reports_router,
     tasks_router,
     users_router,
     vehicles_router,

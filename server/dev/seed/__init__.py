@@ -13,6 +13,7 @@ from dev.seed.lead_history import seed_lead
 from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_lead_scenarios
 from dev.seed.locations import list_nearest_localities
 from dev.seed.media import store_sample_files
+from dev.seed.saved_reports import seed_saved_reports
 from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
 from scrapline.config import Settings
 
@@ -38,3 +39,4 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
         await seed_collected_vehicle(context, next(customers), vehicle_scenario)
     for lead_scenario in generate_lost_lead_scenarios(context):
         await seed_lead(context, next(customers), lead_scenario)
+    await seed_saved_reports(context)

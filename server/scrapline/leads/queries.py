@@ -13,7 +13,15 @@ from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadDetail, LeadListQuery, LeadPage, LeadSummary
 from scrapline.leads.search import build_name_or_registration_filter, build_phone_filter
-from scrapline.models import Interaction, Lead, LeadStatus, LeadStatusChange, User, Vehicle
+from scrapline.models import (
+    OPEN_LEAD_STATUSES,
+    Interaction,
+    Lead,
+    LeadStatus,
+    LeadStatusChange,
+    User,
+    Vehicle,
+)
 from scrapline.pagination import fetch_page
 
 MAX_OTHER_LEADS = 20
@@ -25,7 +33,9 @@ async def list_leads(session: AsyncSession, query: LeadListQuery, user: User) ->
         statement = statement.where(
             or_(build_name_or_registration_filter(query.search), build_phone_filter(query.search))
         )
-    if query.status:
+    if query.status == "open":
+        statement = statement.where(Lead.status.in_(OPEN_LEAD_STATUSES))
+    elif query.status:
         statement = statement.where(Lead.status == query.status)
     if query.source:
         statement = statement.where(Lead.source == query.source)

@@ -49,7 +49,7 @@ class LeadOwnerUpdate(RequestModel):
 
 class LeadListQuery(PageQuery):
     search: SearchTerm = ""
-    status: LeadStatus | None = None
+    status: LeadStatus | Literal["open"] | None = None
     source: LeadSource | None = None
     owner_id: UUID | None = None
 

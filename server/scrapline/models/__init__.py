@@ -11,7 +11,8 @@ from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
 from scrapline.models.rate_limit_counter import RateLimitCounter
-from scrapline.models.stage_record import Stage, StageRecord, StageRecordKind
+from scrapline.models.saved_report import Grouping, SavedReport
+from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord, StageRecordKind
 from scrapline.models.task import (
     UNFINISHED_TASK_FILTER,
     UNFINISHED_TASK_STATUSES,
@@ -24,6 +25,7 @@ from scrapline.models.user import Department, DeviceSession, Role, User
 from scrapline.models.vehicle import Vehicle
 
 __all__ = [
+    "IN_PROCESS_STAGES",
     "OPEN_LEAD_STATUSES",
     "OPEN_PICKUP_STATUSES",
     "UNFINISHED_TASK_FILTER",
@@ -38,6 +40,7 @@ __all__ = [
     "Entity",
     "FollowUpRule",
     "Fuel",
+    "Grouping",
     "Interaction",
     "InteractionType",
     "Lead",
@@ -60,6 +63,7 @@ __all__ = [
     "PushStatus",
     "RateLimitCounter",
     "Role",
+    "SavedReport",
     "Stage",
     "StageRecord",
     "StageRecordKind",

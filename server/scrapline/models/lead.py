@@ -75,6 +75,8 @@ class Lead(Entity):
             "next_follow_up_at",
             postgresql_where="next_follow_up_at IS DISTINCT FROM notified_follow_up_at",
         ),
+        Index(None, "created_at", postgresql_include=["source", "owner_id"]),
+        Index(None, "resolved_at", postgresql_include=["status", "source", "owner_id"]),
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
     )

@@ -24,6 +24,9 @@ class Stage(StrEnum):
     CLOSED = auto()
 
 
+IN_PROCESS_STAGES = tuple(stage for stage in Stage if stage != Stage.CLOSED)
+
+
 class StageRecordKind(StrEnum):
     ADVANCE = auto()
     ROLLBACK = auto()
@@ -37,6 +40,14 @@ class StageRecord(Entity):
     __table_args__ = (
         CheckConstraint("kind = 'advance' OR note <> ''", name="amendment_has_reason"),
         Index(None, "vehicle_id", "sequence_number"),
+        Index(
+            None,
+            "kind",
+            "stage",
+            "occurred_at",
+            postgresql_include=["vehicle_id", "sequence_number", "user_id", "weight_kg"],
+        ),
+        Index(None, "kind", "stage", "vehicle_id", postgresql_include=["sequence_number", "occurred_at"]),
     )
 
     # Orders a vehicle's records. `occurred_at` cannot, because queued records arrive late.

@@ -48,6 +48,7 @@ class Task(Entity):
             unique=True,
             postgresql_where="kind = 'follow_up' AND status IN ('open', 'in_progress')",
         ),
+        Index(None, "due_at", postgresql_include=["status", "done_at", "assignee_id"]),
         Index(None, "assignee_id", "due_at", "id"),
         Index(None, "status", "due_at", "id"),
         # Finished tasks accumulate without bound, so Home and the default lists read partial indexes.

@@ -17,6 +17,7 @@ class Vehicle(Entity):
 
     __tablename__ = "vehicles"
     __table_args__ = (
+        Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
         Index(None, "stage", "stage_entered_at", "id"),
     )

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -5,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, selectinload
 
 from scrapline.leads.search import build_name_or_registration_filter
-from scrapline.models import Stage, Vehicle
+from scrapline.models import IN_PROCESS_STAGES, Stage, Vehicle
 from scrapline.pagination import fetch_page
 from scrapline.vehicles.overdue import build_overdue_filter, is_overdue
 from scrapline.vehicles.schemas import (
@@ -34,6 +35,8 @@ async def list_vehicles(session: AsyncSession, query: VehicleListQuery, now: dat
         statement = statement.where(build_name_or_registration_filter(query.search))
     if query.stage:
         statement = statement.where(Vehicle.stage == query.stage)
+    if query.in_process:
+        statement = statement.where(Vehicle.stage.in_(IN_PROCESS_STAGES))
     if query.overdue:
         statement = statement.where(build_overdue_filter(now))
 
@@ -50,12 +53,18 @@ async def list_vehicles(session: AsyncSession, query: VehicleListQuery, now: dat
     return VehiclePage(items=items, next_cursor=next_cursor)
 
 
-async def count_vehicles(session: AsyncSession, search: str, now: datetime) -> VehicleCounts:
-    statement = select(
-        Vehicle.stage,
-        func.count().label("vehicle_count"),
-        func.count().filter(build_overdue_filter(now)).label("overdue_count"),
-    ).group_by(Vehicle.stage)
+async def count_vehicles(
+    session: AsyncSession, search: str, now: datetime, *, stages: Sequence[Stage] = tuple(Stage)
+) -> VehicleCounts:
+    statement = (
+        select(
+            Vehicle.stage,
+            func.count().label("vehicle_count"),
+            func.count().filter(build_overdue_filter(now)).label("overdue_count"),
+        )
+        .where(Vehicle.stage.in_(stages))
+        .group_by(Vehicle.stage)
+    )
     if search:
         statement = statement.join(Vehicle.lead).where(build_name_or_registration_filter(search))
     rows = (await session.execute(statement)).all()
@@ -63,5 +72,5 @@ async def count_vehicles(session: AsyncSession, search: str, now: datetime) -> V
     return VehicleCounts(
         total_count=sum(counts_by_stage.values()),
         overdue_count=sum(row.overdue_count for row in rows),
-        stages=[StageCount(stage=stage, vehicle_count=counts_by_stage.get(stage, 0)) for stage in Stage],
+        stages=[StageCount(stage=stage, vehicle_count=counts_by_stage.get(stage, 0)) for stage in stages],
     )

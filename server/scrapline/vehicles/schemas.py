@@ -64,6 +64,7 @@ class VehicleSearchQuery(RequestModel):
 class VehicleListQuery(VehicleSearchQuery, PageQuery):
     stage: Stage | None = None
     overdue: bool = False
+    in_process: bool = False
 
 
 class StageCount(ApiModel):

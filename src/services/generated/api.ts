@@ -406,6 +406,97 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pickupFailure,
       }),
     }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    listStaffPerformance: build.query<
+      ListStaffPerformanceApiResponse,
+      ListStaffPerformanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff-performance`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          departmentId: queryArg.departmentId,
+        },
+      }),
+    }),
+    getReportOptions: build.query<
+      GetReportOptionsApiResponse,
+      GetReportOptionsApiArg
+    >({
+      query: () => ({ url: `/reports/options` }),
+    }),
+    runReport: build.mutation<RunReportApiResponse, RunReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/run`,
+        method: "POST",
+        body: queryArg.reportDefinition,
+      }),
+    }),
+    exportReport: build.mutation<ExportReportApiResponse, ExportReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/export`,
+        method: "POST",
+        body: queryArg.namedReport,
+      }),
+    }),
+    listSavedReports: build.query<
+      ListSavedReportsApiResponse,
+      ListSavedReportsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/saved-reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createSavedReport: build.mutation<
+      CreateSavedReportApiResponse,
+      CreateSavedReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/saved-reports`,
+        method: "POST",
+        body: queryArg.savedReportCreate,
+      }),
+    }),
+    getSavedReport: build.query<
+      GetSavedReportApiResponse,
+      GetSavedReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/saved-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+      }),
+    }),
+    updateSavedReport: build.mutation<
+      UpdateSavedReportApiResponse,
+      UpdateSavedReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/saved-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+        method: "PUT",
+        body: queryArg.namedReport,
+      }),
+    }),
+    deleteSavedReport: build.mutation<
+      DeleteSavedReportApiResponse,
+      DeleteSavedReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/saved-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+        method: "DELETE",
+      }),
+    }),
     listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
       query: (queryArg) => ({
         url: `/tasks`,
@@ -514,6 +605,7 @@ const injectedRtkApi = api.injectEndpoints({
           search: queryArg.search,
           stage: queryArg.stage,
           overdue: queryArg.overdue,
+          inProcess: queryArg.inProcess,
         },
       }),
     }),
@@ -728,7 +820,7 @@ export type ListLeadsApiArg = {
   cursor?: string | null;
   limit?: number;
   search?: string;
-  status?: LeadStatus | null;
+  status?: LeadStatus | "open" | null;
   source?: LeadSource | null;
   ownerId?: string | null;
 };
@@ -837,6 +929,58 @@ export type FailPickupApiArg = {
   pickupId: string;
   pickupFailure: PickupFailure;
 };
+export type GetDashboardApiResponse =
+  /** status 200 Successful Response */ Dashboard;
+export type GetDashboardApiArg = {
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type ListStaffPerformanceApiResponse =
+  /** status 200 Successful Response */ StaffPerformance[];
+export type ListStaffPerformanceApiArg = {
+  startDate: string;
+  endDate: string;
+  departmentId?: string | null;
+};
+export type GetReportOptionsApiResponse =
+  /** status 200 Successful Response */ ReportOptions;
+export type GetReportOptionsApiArg = void;
+export type RunReportApiResponse =
+  /** status 200 Successful Response */ ReportResult;
+export type RunReportApiArg = {
+  reportDefinition: ReportDefinition;
+};
+export type ExportReportApiResponse =
+  /** status 200 Successful Response */ ReportFile;
+export type ExportReportApiArg = {
+  namedReport: NamedReport;
+};
+export type ListSavedReportsApiResponse =
+  /** status 200 Successful Response */ SavedReportPage;
+export type ListSavedReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateSavedReportApiResponse =
+  /** status 201 Successful Response */ SavedReportDetail;
+export type CreateSavedReportApiArg = {
+  savedReportCreate: SavedReportCreate;
+};
+export type GetSavedReportApiResponse =
+  /** status 200 Successful Response */ SavedReportDetail;
+export type GetSavedReportApiArg = {
+  reportId: string;
+};
+export type UpdateSavedReportApiResponse =
+  /** status 200 Successful Response */ SavedReportDetail;
+export type UpdateSavedReportApiArg = {
+  reportId: string;
+  namedReport: NamedReport;
+};
+export type DeleteSavedReportApiResponse = unknown;
+export type DeleteSavedReportApiArg = {
+  reportId: string;
+};
 export type ListTasksApiResponse =
   /** status 200 Successful Response */ TaskPage;
 export type ListTasksApiArg = {
@@ -917,6 +1061,7 @@ export type ListVehiclesApiArg = {
   search?: string;
   stage?: Stage | null;
   overdue?: boolean;
+  inProcess?: boolean;
 };
 export type CountVehiclesApiResponse =
   /** status 200 Successful Response */ VehicleCounts;
@@ -1025,6 +1170,10 @@ export type ErrorCode =
   | "due_time_in_past"
   | "task_automatic"
   | "task_finished"
+  | "range_too_long"
+  | "too_many_groups"
+  | "unknown_filter_value"
+  | "unsupported_combination"
   | "media_too_large"
   | "unsupported_media"
   | "video_too_long";
@@ -1515,6 +1664,158 @@ export type PickupFailure = {
   ageMs?: number;
   reason: string;
 };
+export type DateRange = {
+  startDate: string;
+  endDate: string;
+};
+export type MetricComparison = {
+  value: number | null;
+  previousValue: number | null;
+};
+export type StageCount = {
+  stage: Stage;
+  vehicleCount: number;
+};
+export type WeeklyCount = {
+  week: DateRange;
+  vehicleCount: number;
+};
+export type OverdueTaskCount = {
+  assignee: UserReference;
+  taskCount: number;
+};
+export type Dashboard = {
+  range: DateRange;
+  previousRange: DateRange;
+  openLeadCount: number;
+  addedLeadCount: number;
+  conversionRate: MetricComparison;
+  daysToCertificate: MetricComparison;
+  inProcessVehicleCount: number;
+  overdueVehicleCount: number;
+  /** The stages before `closed`. */
+  vehiclesByStage: StageCount[];
+  closedPerWeek: WeeklyCount[];
+  overdueTasks: OverdueTaskCount[];
+};
+export type UserSummary = {
+  id: string;
+  name: string;
+  role: Role;
+  department: DepartmentSummary | null;
+  active: boolean;
+};
+export type StaffPerformance = {
+  user: UserSummary;
+  onTimeShare: number | null;
+  onTimeTaskCount: number;
+  /** The denominator of `onTimeShare`. */
+  dueTaskCount: number;
+  stageMoveCount: number;
+  interactionCount: number;
+  conversionCount: number;
+};
+export type Grouping =
+  "source" | "owner" | "department" | "stage" | "day" | "week" | "month";
+export type Metric =
+  | "leads_added"
+  | "leads_converted"
+  | "leads_lost"
+  | "conversion_rate"
+  | "interactions"
+  | "pickups_collected"
+  | "pickups_failed"
+  | "stage_moves"
+  | "vehicles_closed"
+  | "weight_received"
+  | "days_to_certificate"
+  | "on_time_share";
+export type GroupingOption = {
+  grouping: Grouping;
+  /** Those that support the grouping and its filter. */
+  metrics: Metric[];
+  maxRangeDays: number;
+};
+export type ReportOptions = {
+  groupings: GroupingOption[];
+  departments: DepartmentSummary[];
+  maxRangeDays: number;
+};
+export type ReportGroup = {
+  source?: LeadSource | null;
+  stage?: Stage | null;
+  name?: string | null;
+  period?: DateRange | null;
+};
+export type MetricUnit = "items" | "ratio" | "kilograms" | "days";
+export type ReportColumn = {
+  metric: Metric;
+  unit: MetricUnit;
+  /** One per group. Null is an empty rate or average. */
+  values: (number | null)[];
+  total: number | null;
+};
+export type ReportResult = {
+  groups: ReportGroup[];
+  columns: ReportColumn[];
+  /** No row matched the range and the filters. */
+  isEmpty: boolean;
+  /** Name of `filters.ownerId`. */
+  ownerName: string | null;
+  /** Name of `filters.departmentId`. */
+  departmentName: string | null;
+};
+export type ReportFilters = {
+  ownerId?: string | null;
+  departmentId?: string | null;
+  source?: LeadSource | null;
+  stage?: Stage | null;
+};
+export type ReportDefinition = {
+  startDate: string;
+  endDate: string;
+  metrics: Metric[];
+  filters?: ReportFilters;
+  groupBy: Grouping;
+};
+export type ReportFile = {
+  fileName: string;
+  mediaType: string;
+  contentBase64: string;
+};
+export type NamedReport = {
+  startDate: string;
+  endDate: string;
+  metrics: Metric[];
+  filters?: ReportFilters;
+  groupBy: Grouping;
+  name: string;
+};
+export type SavedReportDetail = {
+  startDate: string;
+  endDate: string;
+  id: string;
+  ownerId: string;
+  name: string;
+  metrics: Metric[];
+  filters: ReportFilters;
+  groupBy: Grouping;
+  createdAt: string;
+};
+export type SavedReportPage = {
+  items: SavedReportDetail[];
+  nextCursor: string | null;
+};
+export type SavedReportCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  startDate: string;
+  endDate: string;
+  metrics: Metric[];
+  filters?: ReportFilters;
+  groupBy: Grouping;
+  name: string;
+};
 export type TaskPage = {
   items: TaskSummary[];
   nextCursor: string | null;
@@ -1623,13 +1924,6 @@ export type UserProfile = {
   permissions: UserPermissions;
   businessTimezone: string;
 };
-export type UserSummary = {
-  id: string;
-  name: string;
-  role: Role;
-  department: DepartmentSummary | null;
-  active: boolean;
-};
 export type MediaRequirement = {
   category: MediaCategory;
   minPhotoCount: number;
@@ -1678,10 +1972,6 @@ export type MediaLimits = {
 export type StageCatalog = {
   stages: StageDefinition[];
   mediaLimits: MediaLimits;
-};
-export type StageCount = {
-  stage: Stage;
-  vehicleCount: number;
 };
 export type VehicleCounts = {
   totalCount: number;

@@ -1,0 +1,109 @@
+from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.models import (
+    IN_PROCESS_STAGES,
+    OPEN_LEAD_STATUSES,
+    UNFINISHED_TASK_FILTER,
+    Grouping,
+    Lead,
+    Task,
+    User,
+)
+from scrapline.reports.aggregation import MetricSeries, aggregate_metrics
+from scrapline.reports.dashboard_schemas import (
+    Dashboard,
+    DashboardQuery,
+    MetricComparison,
+    OverdueTaskCount,
+    WeeklyCount,
+)
+from scrapline.reports.metrics import METRIC_DEFINITIONS, Metric
+from scrapline.reports.periods import (
+    DateRange,
+    get_enclosing_period,
+    get_previous_range,
+    split_range,
+    validate_range_length,
+)
+from scrapline.users.schemas import UserReference
+from scrapline.vehicles.listing import count_vehicles
+
+MIN_CHART_WEEKS = 8
+COMPARED_METRICS = (Metric.LEADS_ADDED, Metric.CONVERSION_RATE, Metric.DAYS_TO_CERTIFICATE)
+PREVIOUS_PERIOD_KEY, CURRENT_PERIOD_KEY = "0", "1"
+
+
+def list_chart_weeks(date_range: DateRange, today: date) -> list[DateRange]:
+    """Return the whole weeks that overlap `date_range` up to `today`, extended back to `MIN_CHART_WEEKS`."""
+    last_week = get_enclosing_period(min(date_range.end_date, today), Grouping.WEEK)
+    start_date = min(
+        get_enclosing_period(date_range.start_date, Grouping.WEEK).start_date,
+        last_week.start_date - timedelta(weeks=MIN_CHART_WEEKS - 1),
+    )
+    return split_range(DateRange(start_date=start_date, end_date=last_week.end_date), Grouping.WEEK)
+
+
+def build_comparison(series: MetricSeries) -> MetricComparison:
+    return MetricComparison(
+        value=series.get_value(CURRENT_PERIOD_KEY), previous_value=series.get_value(PREVIOUS_PERIOD_KEY)
+    )
+
+
+async def count_overdue_tasks(session: AsyncSession, now: datetime) -> list[OverdueTaskCount]:
+    rows = await session.execute(
+        select(User.id, User.name, func.count())
+        .join(Task, Task.assignee_id == User.id)
+        .where(UNFINISHED_TASK_FILTER, Task.due_at < now)
+        .group_by(User.id)
+        .order_by(func.count().desc(), User.name, User.id)
+    )
+    return [
+        OverdueTaskCount(assignee=UserReference(id=user_id, name=name), task_count=task_count)
+        for user_id, name, task_count in rows
+    ]
+
+
+async def get_dashboard(
+    session: AsyncSession, query: DashboardQuery, *, timezone: ZoneInfo, now: datetime
+) -> Dashboard:
+    today = now.astimezone(timezone).date()
+    date_range = (
+        DateRange.model_validate(query) if query.start_date else get_enclosing_period(today, Grouping.MONTH)
+    )
+    validate_range_length(date_range)
+    previous_range = get_previous_range(date_range)
+    weeks = list_chart_weeks(date_range, today)
+
+    added_leads, conversion_rate, days_to_certificate = await aggregate_metrics(
+        session,
+        [METRIC_DEFINITIONS[metric] for metric in COMPARED_METRICS],
+        periods=[previous_range, date_range],
+        timezone=timezone,
+        now=now,
+    )
+    [closed_vehicles] = await aggregate_metrics(
+        session, [METRIC_DEFINITIONS[Metric.VEHICLES_CLOSED]], periods=weeks, timezone=timezone, now=now
+    )
+    open_leads = await session.scalars(select(func.count()).where(Lead.status.in_(OPEN_LEAD_STATUSES)))
+    vehicle_counts = await count_vehicles(session, "", now, stages=IN_PROCESS_STAGES)
+
+    return Dashboard(
+        range=date_range,
+        previous_range=previous_range,
+        open_lead_count=open_leads.one(),
+        added_lead_count=added_leads.get_value(CURRENT_PERIOD_KEY),
+        conversion_rate=build_comparison(conversion_rate),
+        days_to_certificate=build_comparison(days_to_certificate),
+        in_process_vehicle_count=vehicle_counts.total_count,
+        overdue_vehicle_count=vehicle_counts.overdue_count,
+        vehicles_by_stage=vehicle_counts.stages,
+        closed_per_week=[
+            WeeklyCount(week=week, vehicle_count=closed_vehicles.get_value(str(index)))
+            for index, week in enumerate(weeks)
+        ],
+        overdue_tasks=await count_overdue_tasks(session, now),
+    )

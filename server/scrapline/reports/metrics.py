@@ -1,0 +1,112 @@
+"""The one definition of each metric, used by the dashboard, staff performance and reports."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+from sqlalchemy import ColumnElement, DateTime, Subquery, and_, bindparam, func, or_
+
+from scrapline.models import UNFINISHED_TASK_STATUSES, Grouping, LeadStatus, PickupStatus, TaskStatus
+from scrapline.reports import datasets
+
+
+class Metric(StrEnum):
+    LEADS_ADDED = auto()
+    LEADS_CONVERTED = auto()
+    LEADS_LOST = auto()
+    CONVERSION_RATE = auto()
+    INTERACTIONS = auto()
+    PICKUPS_COLLECTED = auto()
+    PICKUPS_FAILED = auto()
+    STAGE_MOVES = auto()
+    VEHICLES_CLOSED = auto()
+    WEIGHT_RECEIVED = auto()
+    DAYS_TO_CERTIFICATE = auto()
+    ON_TIME_SHARE = auto()
+
+
+class MetricUnit(StrEnum):
+    """A `ratio` is between 0 and 1."""
+
+    ITEMS = auto()
+    RATIO = auto()
+    KILOGRAMS = auto()
+    DAYS = auto()
+
+
+@dataclass(frozen=True, eq=False)
+class MetricDefinition:
+    """`numerator` and `denominator` are additive aggregates, so a total is computed from their sums."""
+
+    dataset: Subquery
+    numerator: ColumnElement[int] | ColumnElement[float]
+    denominator: ColumnElement[int] | None = None
+    unit: MetricUnit = MetricUnit.ITEMS
+    # The metric can be neither grouped nor filtered by these.
+    unsupported_dimensions: tuple[Grouping, ...] = ()
+
+
+CONVERTED_LEAD_COUNT = func.count().filter(datasets.RESOLVED_LEADS.c.status == LeadStatus.CONVERTED)
+
+IS_TASK_DONE_OR_OVERDUE = or_(
+    datasets.DUE_TASKS.c.status == TaskStatus.DONE,
+    and_(
+        datasets.DUE_TASKS.c.status.in_(UNFINISHED_TASK_STATUSES),
+        datasets.DUE_TASKS.c.occurred_at < bindparam("now", type_=DateTime(timezone=True)),
+    ),
+)
+
+METRIC_DEFINITIONS = {
+    Metric.LEADS_ADDED: MetricDefinition(
+        datasets.ADDED_LEADS, func.count(), unsupported_dimensions=(Grouping.STAGE,)
+    ),
+    Metric.LEADS_CONVERTED: MetricDefinition(datasets.RESOLVED_LEADS, CONVERTED_LEAD_COUNT),
+    Metric.LEADS_LOST: MetricDefinition(
+        datasets.RESOLVED_LEADS,
+        func.count().filter(datasets.RESOLVED_LEADS.c.status == LeadStatus.LOST),
+        unsupported_dimensions=(Grouping.STAGE,),
+    ),
+    Metric.CONVERSION_RATE: MetricDefinition(
+        datasets.RESOLVED_LEADS,
+        numerator=CONVERTED_LEAD_COUNT,
+        denominator=func.count(),
+        unit=MetricUnit.RATIO,
+        unsupported_dimensions=(Grouping.STAGE,),
+    ),
+    Metric.INTERACTIONS: MetricDefinition(
+        datasets.INTERACTIONS, func.count(), unsupported_dimensions=(Grouping.STAGE,)
+    ),
+    Metric.PICKUPS_COLLECTED: MetricDefinition(
+        datasets.FINISHED_PICKUPS,
+        func.count().filter(datasets.FINISHED_PICKUPS.c.status == PickupStatus.COLLECTED),
+    ),
+    Metric.PICKUPS_FAILED: MetricDefinition(
+        datasets.FINISHED_PICKUPS,
+        func.count().filter(datasets.FINISHED_PICKUPS.c.status == PickupStatus.FAILED),
+    ),
+    Metric.STAGE_MOVES: MetricDefinition(datasets.ADVANCES, func.count()),
+    Metric.VEHICLES_CLOSED: MetricDefinition(
+        datasets.CLOSURES, func.count(), unsupported_dimensions=(Grouping.STAGE,)
+    ),
+    Metric.WEIGHT_RECEIVED: MetricDefinition(
+        datasets.YARD_RECEIPTS,
+        func.sum(datasets.YARD_RECEIPTS.c.effective_weight_kg),
+        unit=MetricUnit.KILOGRAMS,
+    ),
+    Metric.DAYS_TO_CERTIFICATE: MetricDefinition(
+        datasets.CERTIFICATIONS,
+        numerator=func.sum(datasets.CERTIFICATIONS.c.days_since_collection),
+        denominator=func.count(),
+        unit=MetricUnit.DAYS,
+        unsupported_dimensions=(Grouping.STAGE,),
+    ),
+    Metric.ON_TIME_SHARE: MetricDefinition(
+        datasets.DUE_TASKS,
+        numerator=func.count().filter(datasets.DUE_TASKS.c.done_at <= datasets.DUE_TASKS.c.occurred_at),
+        denominator=func.count().filter(IS_TASK_DONE_OR_OVERDUE),
+        unit=MetricUnit.RATIO,
+        unsupported_dimensions=(Grouping.SOURCE, Grouping.STAGE),
+    ),
+}
+
+# Credits the user who converted the lead, where `leads_converted` credits the lead's owner.
+CONVERSIONS_MADE = MetricDefinition(datasets.CONVERSIONS, func.count())

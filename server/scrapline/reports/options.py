@@ -1,0 +1,50 @@
+"""The valid combinations of metrics, filters, grouping and range."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.models import Department, Grouping
+from scrapline.reports.metrics import METRIC_DEFINITIONS, Metric
+from scrapline.reports.periods import MAX_RANGE_DAYS, validate_range_length
+from scrapline.reports.schemas import GroupingOption, ReportDefinition, ReportOptions
+from scrapline.users.schemas import DepartmentSummary
+
+# MAX_RANGE_DAYS has fewer weeks and months than this.
+MAX_DAY_GROUPS = 366
+
+
+def supports_dimension(metric: Metric, dimension: Grouping) -> bool:
+    return dimension not in METRIC_DEFINITIONS[metric].unsupported_dimensions
+
+
+def get_max_range_days(grouping: Grouping) -> int:
+    return MAX_DAY_GROUPS if grouping == Grouping.DAY else MAX_RANGE_DAYS
+
+
+def validate_definition(definition: ReportDefinition) -> None:
+    validate_range_length(definition)
+    if definition.day_count > get_max_range_days(definition.group_by):
+        message = f"day_count={definition.day_count} exceeds MAX_DAY_GROUPS={MAX_DAY_GROUPS}"
+        raise InvalidInputError(ErrorCode.TOO_MANY_GROUPS, message)
+    for dimension in (definition.group_by, *definition.filters.get_values()):
+        for metric in definition.metrics:
+            if not supports_dimension(metric, dimension):
+                message = f"metric={metric} cannot be grouped or filtered by dimension={dimension}"
+                raise InvalidInputError(ErrorCode.UNSUPPORTED_COMBINATION, message)
+
+
+async def get_report_options(session: AsyncSession) -> ReportOptions:
+    departments = await session.scalars(select(Department).order_by(Department.name))
+    return ReportOptions(
+        groupings=[
+            GroupingOption(
+                grouping=grouping,
+                metrics=[metric for metric in Metric if supports_dimension(metric, grouping)],
+                max_range_days=get_max_range_days(grouping),
+            )
+            for grouping in Grouping
+        ],
+        departments=[DepartmentSummary.model_validate(department) for department in departments],
+        max_range_days=MAX_RANGE_DAYS,
+    )

@@ -1,0 +1,104 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+from fastapi.concurrency import run_in_threadpool
+
+from scrapline.auth.access import MANAGEMENT_ROLES, require_role
+from scrapline.auth.dependencies import CurrentUser
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.pagination import PageQuery
+from scrapline.reports import dashboard, export, options, saved_reports, service, staff
+from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
+from scrapline.reports.schemas import (
+    NamedReport,
+    ReportDefinition,
+    ReportFile,
+    ReportOptions,
+    ReportResult,
+    SavedReportCreate,
+    SavedReportDetail,
+    SavedReportPage,
+)
+from scrapline.reports.staff import StaffPerformance, StaffPerformanceQuery
+
+
+async def require_management_role(user: CurrentUser) -> None:
+    require_role(user, MANAGEMENT_ROLES)
+
+
+router = APIRouter(tags=["reports"], dependencies=[Depends(require_management_role)])
+
+
+@router.get("/dashboard")
+async def get_dashboard(
+    query: Annotated[DashboardQuery, Query()],
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> Dashboard:
+    return await dashboard.get_dashboard(session, query, timezone=settings.business_timezone, now=now)
+
+
+@router.get("/staff-performance")
+async def list_staff_performance(
+    query: Annotated[StaffPerformanceQuery, Query()],
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> list[StaffPerformance]:
+    return await staff.list_staff_performance(session, query, timezone=settings.business_timezone, now=now)
+
+
+@router.get("/reports/options")
+async def get_report_options(session: DatabaseSession) -> ReportOptions:
+    return await options.get_report_options(session)
+
+
+@router.post("/reports/run")
+async def run_report(
+    definition: ReportDefinition, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+) -> ReportResult:
+    return await service.run_report(session, definition, timezone=settings.business_timezone, now=now)
+
+
+@router.post("/reports/export")
+async def export_report(
+    report: NamedReport, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+) -> ReportFile:
+    """Return the workbook in Base64, the form in which a phone's file API takes binary content."""
+    result = await service.run_report(session, report, timezone=settings.business_timezone, now=now)
+    return await run_in_threadpool(export.build_report_file, report, result)
+
+
+@router.get("/saved-reports")
+async def list_saved_reports(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, user: CurrentUser
+) -> SavedReportPage:
+    return await saved_reports.list_saved_reports(session, query, user)
+
+
+@router.post("/saved-reports", status_code=201)
+async def create_saved_report(
+    report_create: SavedReportCreate, session: DatabaseSession, user: CurrentUser, now: CurrentTime
+) -> SavedReportDetail:
+    await saved_reports.create_saved_report(session, report_create, user=user, now=now)
+    return await get_saved_report(report_create.id, session, user)
+
+
+@router.get("/saved-reports/{report_id}")
+async def get_saved_report(report_id: UUID, session: DatabaseSession, user: CurrentUser) -> SavedReportDetail:
+    return SavedReportDetail.model_validate(await saved_reports.get_saved_report(session, report_id, user))
+
+
+@router.put("/saved-reports/{report_id}")
+async def update_saved_report(
+    report_id: UUID, fields: NamedReport, session: DatabaseSession, user: CurrentUser
+) -> SavedReportDetail:
+    await saved_reports.update_saved_report(session, report_id, fields, user)
+    return await get_saved_report(report_id, session, user)
+
+
+@router.delete("/saved-reports/{report_id}", status_code=204)
+async def delete_saved_report(report_id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
+    await saved_reports.delete_saved_report(session, report_id, user)

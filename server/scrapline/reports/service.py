@@ -1,0 +1,91 @@
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.models import Department, Grouping, LeadSource, Stage, User
+from scrapline.reports.aggregation import GroupKey, MetricSeries, aggregate_metrics
+from scrapline.reports.metrics import METRIC_DEFINITIONS
+from scrapline.reports.options import validate_definition
+from scrapline.reports.periods import TIME_GROUPINGS, DateRange, split_range
+from scrapline.reports.schemas import ReportColumn, ReportDefinition, ReportGroup, ReportResult
+
+
+async def get_filter_name(
+    session: AsyncSession, model: type[User | Department], entity_id: UUID | None
+) -> str | None:
+    if entity_id is None:
+        return None
+    name = await session.scalar(select(model.name).where(model.id == entity_id))
+    if name is None:
+        message = f"filter id={entity_id} is not in table={model.__tablename__}"
+        raise InvalidInputError(ErrorCode.UNKNOWN_FILTER_VALUE, message)
+    return name
+
+
+async def list_dimension_groups(
+    session: AsyncSession, definition: ReportDefinition, series_list: list[MetricSeries]
+) -> dict[GroupKey, ReportGroup]:
+    """Stages are in process order. Other groups are in descending order of the first metric."""
+    filters = definition.filters
+    if definition.group_by == Grouping.STAGE:
+        return {stage: ReportGroup(stage=stage) for stage in Stage if filters.stage in (None, stage)}
+
+    groups: dict[GroupKey, ReportGroup]
+    if definition.group_by == Grouping.SOURCE:
+        groups = {
+            source: ReportGroup(source=source) for source in LeadSource if filters.source in (None, source)
+        }
+    else:
+        model = User if definition.group_by == Grouping.OWNER else Department
+        rows = await session.execute(select(model.id, model.name).order_by(model.name, model.id))
+        names = [*((str(entity_id), name) for entity_id, name in rows), (None, None)]
+        used_keys = {key for series in series_list for key in series.aggregates}
+        groups = {key: ReportGroup(name=name) for key, name in names if key in used_keys}
+    sorted_keys = sorted(groups, key=lambda key: series_list[0].get_value(key) or 0, reverse=True)
+    return {key: groups[key] for key in sorted_keys}
+
+
+async def run_report(
+    session: AsyncSession, definition: ReportDefinition, *, timezone: ZoneInfo, now: datetime
+) -> ReportResult:
+    validate_definition(definition)
+    owner_name = await get_filter_name(session, User, definition.filters.owner_id)
+    department_name = await get_filter_name(session, Department, definition.filters.department_id)
+
+    is_time_series = definition.group_by in TIME_GROUPINGS
+    periods: list[DateRange] = (
+        split_range(definition, definition.group_by) if is_time_series else [definition]
+    )
+    series_list = await aggregate_metrics(
+        session,
+        [METRIC_DEFINITIONS[metric] for metric in definition.metrics],
+        periods=periods,
+        dimension=None if is_time_series else definition.group_by,
+        filters=definition.filters,
+        timezone=timezone,
+        now=now,
+    )
+    groups: dict[GroupKey, ReportGroup] = (
+        {str(index): ReportGroup(period=period) for index, period in enumerate(periods)}
+        if is_time_series
+        else await list_dimension_groups(session, definition, series_list)
+    )
+    return ReportResult(
+        groups=list(groups.values()),
+        columns=[
+            ReportColumn(
+                metric=metric,
+                unit=series.definition.unit,
+                values=[series.get_value(key) for key in groups],
+                total=series.compute_total(),
+            )
+            for metric, series in zip(definition.metrics, series_list, strict=True)
+        ],
+        is_empty=not any(series.aggregates for series in series_list),
+        owner_name=owner_name,
+        department_name=department_name,
+    )
