@@ -1,12 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { Marker } from 'react-native-maps';
 
-import type { MapViewProps } from '../views';
+import type { MapViewProps, NativeViews } from '../views';
 
 /** About 2 km, the size of a locality. */
 const SPAN_DEGREES = 0.02;
 
-export function MapView({ marker, style }: MapViewProps) {
+function MapView({ marker, style }: MapViewProps) {
   const coordinate = { latitude: marker.lat, longitude: marker.lng };
   return (
     <View pointerEvents="none" style={style}>
@@ -20,4 +20,9 @@ export function MapView({ marker, style }: MapViewProps) {
       </NativeMapView>
     </View>
   );
+}
+
+export function getMapView(hasGoogleMapsKey: boolean): NativeViews['MapView'] {
+  // iOS uses Apple Maps, which needs no key. Android crashes when a map mounts without one.
+  return Platform.OS === 'ios' || hasGoogleMapsKey ? MapView : null;
 }

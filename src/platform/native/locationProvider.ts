@@ -1,4 +1,5 @@
 import Geolocation, { type GeolocationError } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 import type { LocationFailure, LocationProvider, LocationResult } from '../location';
 
@@ -11,7 +12,8 @@ function getFailure(error: GeolocationError): LocationFailure {
     case error.PERMISSION_DENIED:
       return 'permissionDenied';
     case error.POSITION_UNAVAILABLE:
-      return 'servicesDisabled';
+      // iOS uses this code for a missing signal, and reports disabled services as a denied permission.
+      return Platform.OS === 'ios' ? 'timeout' : 'servicesDisabled';
     default:
       return 'timeout';
   }

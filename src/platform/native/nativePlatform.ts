@@ -1,9 +1,7 @@
-import { Platform } from 'react-native';
-
 import { DatePickerView } from './DatePickerView';
 import { GradientView } from './GradientView';
 import { ImageView } from './ImageView';
-import { MapView } from './MapView';
+import { getMapView } from './MapView';
 import { VideoView } from './VideoView';
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
@@ -28,8 +26,6 @@ export function createNativePlatform({
   apiBaseUrl,
   hasGoogleMapsKey,
 }: NativePlatformOptions): DevicePlatform {
-  // iOS uses Apple Maps, which needs no key. Android crashes when a map mounts without one.
-  const canShowMap = Platform.OS === 'ios' || hasGoogleMapsKey;
   return {
     appLifecycle,
     connectivity: createConnectivity(apiBaseUrl),
@@ -43,6 +39,6 @@ export function createNativePlatform({
     mediaPicker,
     permissions,
     tokenStorage: createTokenStorage(keyValueStorage),
-    views: { DatePickerView, GradientView, ImageView, MapView: canShowMap ? MapView : null, VideoView },
+    views: { DatePickerView, GradientView, ImageView, MapView: getMapView(hasGoogleMapsKey), VideoView },
   };
 }
