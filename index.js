@@ -8,6 +8,10 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativePlatform } from './src/platform/native/nativePlatform';
 
+if (!__DEV__ && !API_BASE_URL.startsWith('https://')) {
+  throw new Error(`API_BASE_URL=${API_BASE_URL} must start with https:// in a release build`);
+}
+
 const platform = createNativePlatform({
   apiBaseUrl: API_BASE_URL,
   // Read from process.env because it is optional: importing an unset variable from @env fails the build.

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#9DBDF5</color>
+</resources>
