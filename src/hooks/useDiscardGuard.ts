@@ -35,6 +35,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void
     cancelDiscard: () => setBlockedAction(null),
     allowLeaving: () => {
       isLeavingAllowed.current = true;
+      setBlockedAction(null);
     },
   };
 }

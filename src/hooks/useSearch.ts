@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 
 export const SEARCH_DEBOUNCE_MS = 250;
 
@@ -12,6 +12,16 @@ interface Search {
 
 export function useSearch(): Search {
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  return { searchText, setSearchText, searchTerm: searchText ? debouncedText : '' };
+  const [searchTerm, setSearchTerm] = useState('');
+  const scheduleSearchTerm = useDebouncedCallback(setSearchTerm, SEARCH_DEBOUNCE_MS);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    scheduleSearchTerm(text.trim());
+    if (!text) {
+      scheduleSearchTerm.flush();
+    }
+  }
+
+  return { searchText, setSearchText: changeSearchText, searchTerm };
 }

@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
 
+import type { ApiError } from './apiError';
 import type { TokenStorage } from '../platform/storage';
 import type { MediaUri } from '../platform/views';
 import type { AuthTokens, Credentials } from './generated/api';
@@ -69,7 +70,7 @@ export class ApiClient {
   async sendRequest(config: AxiosRequestConfig): Promise<unknown> {
     const usedTokens = this.tokens;
     try {
-      return (await this.authorizedHttp.request(config)).data;
+      return await this.fetchBody(config);
     } catch (error) {
       // A request must never be retried as a user who signed in after it was sent.
       const isSameSession = usedTokens !== null && usedTokens.refreshToken === this.tokens?.refreshToken;
@@ -79,7 +80,7 @@ export class ApiClient {
       if (this.tokens === usedTokens) {
         await this.refreshAccessToken();
       }
-      return (await this.authorizedHttp.request(config)).data;
+      return this.fetchBody(config);
     }
   }
 
@@ -94,6 +95,17 @@ export class ApiClient {
   /** For the image and video views, which send their own requests. */
   buildAuthorizedUri(path: string): MediaUri {
     return { uri: this.authorizedHttp.getUri({ url: path }), headers: this.getAuthorizationHeaders() };
+  }
+
+  private async fetchBody(config: AxiosRequestConfig): Promise<unknown> {
+    const { data, status } = await this.authorizedHttp.request(config);
+    // A captive portal answers 200 with HTML, and a request with no response schema would accept it.
+    if (!config.responseType && typeof data === 'string' && data !== '') {
+      const message = `response body of url=${config.url} is not JSON`;
+      const error: ApiError = { code: 'invalid_response', message, httpStatus: status };
+      throw error;
+    }
+    return data;
   }
 
   private getAuthorizationHeaders(): Record<string, string> {

@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import { ZodError } from 'zod';
 
 import type { ErrorCode, ErrorResponse } from './generated/api';
 import { zErrorResponse } from './generated/zod.gen';
@@ -20,6 +21,9 @@ function isApiError(error: unknown): error is ApiError {
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) {
     return error;
+  }
+  if (error instanceof ZodError) {
+    return { code: 'invalid_response', message: error.message, httpStatus: null };
   }
   if (!isAxiosError(error)) {
     return { code: 'unexpected', message: String(error), httpStatus: null };

@@ -29,7 +29,8 @@ export function FormScreen({
       footer={<Button fill label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />}
     >
       <ScrollBody>{children}</ScrollBody>
-      {discardGuard.isConfirming && (
+      {/* A submitted write cannot be discarded, so the question waits for its result. */}
+      {discardGuard.isConfirming && !isSubmitting && (
         <DiscardSheet onDiscard={discardGuard.confirmDiscard} onKeepEditing={discardGuard.cancelDiscard} />
       )}
     </Screen>

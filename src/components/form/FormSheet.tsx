@@ -38,7 +38,7 @@ export function FormSheet({
       }
     >
       {children}
-      {isConfirmingDiscard && (
+      {isConfirmingDiscard && !formState.isSubmitting && (
         <DiscardSheet onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
       )}
     </Sheet>

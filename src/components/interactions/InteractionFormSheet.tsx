@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FollowUpPreview } from './FollowUpPreview';
-import { interactionSchema } from './interactionSchema';
+import { buildInteractionSchema } from './interactionSchema';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
@@ -29,7 +29,8 @@ export function InteractionFormSheet({
 }: InteractionFormSheetProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { control, formState, handleSubmit, watch } = useZodForm(interactionSchema, {
+  const schema = buildInteractionSchema(interaction?.occurredAt);
+  const { control, formState, handleSubmit, watch } = useZodForm(schema, {
     type: interaction?.type ?? 'call',
     outcome: interaction?.outcome ?? null,
     note: interaction?.note ?? '',

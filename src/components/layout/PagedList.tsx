@@ -32,11 +32,13 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   if (!query.hasNextPage) {
     return null;
   }
-  return query.error && !query.isFetching ? (
-    <Button label={t('common.tryAgain')} icon="refresh" variant="plain" onPress={query.fetchNextPage} />
-  ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
-  );
+  if (query.isFetching) {
+    return (
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
+    );
+  }
+  // `fetchNextPage` is ignored during a refetch, and `onEndReached` does not fire a second time.
+  return <Button label={t('common.loadMore')} variant="plain" onPress={query.fetchNextPage} />;
 }
 
 /** An infinite list with its loading, error and empty states. */

@@ -29,7 +29,7 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
     leadSchema,
     buildLeadFormValues(lead),
   );
-  const discardGuard = useDiscardGuard(formState.isDirty);
+  const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
 
   const submitForm = handleSubmit(async fields => {
     const result = await onSave(fields);

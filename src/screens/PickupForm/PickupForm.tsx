@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgentField } from './AgentField';
@@ -29,10 +30,16 @@ interface PickupFormProps {
 export function PickupForm({ title, submitLabel, subject, defaultValues, onSave, onSaved }: PickupFormProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { control, formState, handleSubmit, setError, watch } = useZodForm(pickupSchema, defaultValues);
-  const discardGuard = useDiscardGuard(formState.isDirty);
+  const { clearErrors, control, formState, handleSubmit, setError, watch } = useZodForm(
+    pickupSchema,
+    defaultValues,
+  );
+  const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   const date = format(dates.toWallClock(watch('day')), 'yyyy-MM-dd');
   const selectedLocality = watch('locality');
+
+  // A `slot_in_past` error applies to one date.
+  useEffect(() => clearErrors('slot'), [clearErrors, date]);
 
   const submitForm = handleSubmit(async ({ slot, agentId, locality, street }) => {
     const result = await onSave({ date, slot, agentId, localityId: locality.id, street });

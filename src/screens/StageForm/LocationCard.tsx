@@ -5,11 +5,14 @@ import { Card } from '../../components/ui/Card';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { usePlatform } from '../../platform/PlatformContext';
 
-export function LocationCard({ isPermissionDenied }: { isPermissionDenied: boolean }) {
+interface LocationCardProps {
+  isPermissionDenied: boolean;
+  onOpenSettings(): void;
+}
+
+export function LocationCard({ isPermissionDenied, onOpenSettings }: LocationCardProps) {
   const { t } = useTranslation();
-  const { permissions } = usePlatform();
   return (
     <Card hasError={isPermissionDenied}>
       <Row gap="md">
@@ -24,12 +27,7 @@ export function LocationCard({ isPermissionDenied }: { isPermissionDenied: boole
         </Column>
       </Row>
       {isPermissionDenied && (
-        <Button
-          compact
-          variant="secondary"
-          label={t('common.openSettings')}
-          onPress={() => permissions.openAppSettings()}
-        />
+        <Button compact variant="secondary" label={t('common.openSettings')} onPress={onOpenSettings} />
       )}
     </Card>
   );

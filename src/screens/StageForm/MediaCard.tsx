@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RequirementCard } from './RequirementCard';
-import { countPhotos, type DraftMedia, isAttachment, type StageDraftControl } from './stageDraft';
+import { countPhotos, type DraftMedia, isAttachment, type StageDraft } from './stageDraft';
 import { useStyles } from './styles';
 import { useAttachmentPicker } from './useAttachmentPicker';
 import { MediaGrid } from '../../components/media/MediaGrid';
@@ -19,17 +19,18 @@ import { deleteAttachments } from '../../redux/writes/deleteAttachments';
 import type { MediaLimits, MediaRequirement } from '../../services/generated/api';
 
 interface MediaCardProps {
-  control: StageDraftControl;
+  form: UseFormReturn<StageDraft, unknown, StageDraft>;
   requirement: MediaRequirement;
   limits: MediaLimits;
 }
 
-export function MediaCard({ control, requirement: { category, minPhotoCount }, limits }: MediaCardProps) {
+export function MediaCard({ form, requirement: { category, minPhotoCount }, limits }: MediaCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { permissions } = usePlatform();
-  const { field, fieldState, formState } = useController({ control, name: `media.${category}` });
+  const name = `media.${category}` as const;
+  const { field, fieldState, formState } = useController({ control: form.control, name });
   const { pickAttachments, isPermissionDenied, clearPermissionDenied } = useAttachmentPicker(
     category,
     limits,
@@ -38,7 +39,13 @@ export function MediaCard({ control, requirement: { category, minPhotoCount }, l
   const items = field.value ?? [];
 
   async function addMedia(source: MediaSource): Promise<void> {
-    field.onChange([...items, ...(await pickAttachments(source))]);
+    // The submitted write already has its attachments, so a file added now would be lost.
+    if (formState.isSubmitting) {
+      return;
+    }
+    const attachments = await pickAttachments(source);
+    // `items` is stale if the user added or removed a file during the import.
+    field.onChange([...(form.getValues(name) ?? []), ...attachments]);
   }
 
   function removeMedia(removedItem: DraftMedia): void {

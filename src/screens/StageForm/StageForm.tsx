@@ -18,7 +18,15 @@ interface StageFormProps extends StageFormOptions {
 
 export function StageForm({ title, mediaLimits, vehicle, definition, mode }: StageFormProps) {
   const { t } = useTranslation();
-  const { form, submitForm, discardGuard, needsLocation, isLocationDenied, locationRequest } = useStageForm({
+  const {
+    form,
+    submitForm,
+    discardGuard,
+    needsLocation,
+    isLocationDenied,
+    openAppSettings,
+    locationRequest,
+  } = useStageForm({
     vehicle,
     definition,
     mode,
@@ -61,14 +69,11 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
       ))}
       {definition.checklist && <ChecklistCard control={control} requirement={definition.checklist} />}
       {definition.media.map(requirement => (
-        <MediaCard
-          key={requirement.category}
-          control={control}
-          requirement={requirement}
-          limits={mediaLimits}
-        />
+        <MediaCard key={requirement.category} form={form} requirement={requirement} limits={mediaLimits} />
       ))}
-      {needsLocation && <LocationCard isPermissionDenied={isLocationDenied} />}
+      {needsLocation && (
+        <LocationCard isPermissionDenied={isLocationDenied} onOpenSettings={openAppSettings} />
+      )}
       <TextField
         control={control}
         name="note"

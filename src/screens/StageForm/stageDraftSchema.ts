@@ -15,6 +15,9 @@ import { requireText, translateIssue } from '../../utils/validation';
 
 type ErrorMessage = string | undefined;
 
+// The server treats punctuation alone, such as "-", as an empty value.
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
+
 const NOTE_SCHEMAS = {
   advance: zStageMove.shape.note,
   correction: requireText(zStageCorrection.shape.reason, 'common.reason.required'),
@@ -34,8 +37,8 @@ function validateMedia({ category, minPhotoCount }: MediaRequirement, draft: Sta
 }
 
 function validateField({ field, required }: FieldRequirement, draft: StageDraft): ErrorMessage {
-  const text = draft.fields[field]?.trim();
-  if (!text) {
+  const text = draft.fields[field]?.trim() ?? '';
+  if (!LETTER_OR_DIGIT_PATTERN.test(text)) {
     return required ? i18n.t('stages.fieldRequired', { field: i18n.t(`stages.fields.${field}`) }) : undefined;
   }
   if (field !== 'weightKg') {

@@ -39,7 +39,7 @@ export function useStageForm({ vehicle, definition, mode }: StageFormOptions) {
     mode === 'correction' ? vehicle.evidence.find(entry => entry.stage === stage) : undefined;
   const [initialDraft] = useState(() => createStageDraft(definition, correctedEvidence));
   const form = useZodForm(buildStageDraftSchema(definition, mode), initialDraft);
-  const discardGuard = useDiscardGuard(form.formState.isDirty, () =>
+  const discardGuard = useDiscardGuard(form.formState.isDirty || form.formState.isSubmitting, () =>
     dispatch(deleteAttachments(getDraftMedia(form.getValues()).filter(isAttachment))),
   );
 
@@ -72,12 +72,19 @@ export function useStageForm({ vehicle, definition, mode }: StageFormOptions) {
     setIsLocationDenied(needsLocation && !(await permissions.requestLocationPermission()));
   }
 
+  // Reading the permission can prompt for it, so it is checked again only on the next submit.
+  function openAppSettings(): void {
+    setIsLocationDenied(false);
+    permissions.openAppSettings();
+  }
+
   return {
     form,
     submitForm: form.handleSubmit(handleValidDraft, handleInvalidDraft),
     discardGuard,
     needsLocation,
     isLocationDenied,
+    openAppSettings,
     locationRequest,
   };
 }
