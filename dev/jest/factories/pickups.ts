@@ -1,0 +1,39 @@
+import { v4 as generateUuid } from 'uuid';
+
+import { buildUserReference } from './users';
+import { buildLeadSubject } from './vehicles';
+import type { LocalitySummary, PickupDetail } from '../../../src/services/generated/api';
+
+export const LOCALITY: LocalitySummary = {
+  id: 1,
+  label: 'Tilak Nagar, Delhi 110018',
+  lat: 28.64,
+  lng: 77.09,
+};
+
+export function buildPickup(overrides: Partial<PickupDetail> = {}): PickupDetail {
+  return {
+    id: generateUuid(),
+    vehicleId: generateUuid(),
+    leadId: generateUuid(),
+    subject: buildLeadSubject(),
+    agent: buildUserReference('Imran Khan'),
+    status: 'scheduled',
+    scheduledAt: '2026-06-16T03:30:00Z',
+    slot: 'morning',
+    phone: '+919876543210',
+    formattedPhone: '98765 43210',
+    street: '12 Mall Road',
+    locality: LOCALITY,
+    address: `12 Mall Road, ${LOCALITY.label}`,
+    startedAt: null,
+    finishedAt: null,
+    failureReason: null,
+    otherAttempts: [],
+    interactions: [],
+    canReschedule: true,
+    canPerform: true,
+    canLogInteraction: true,
+    ...overrides,
+  };
+}

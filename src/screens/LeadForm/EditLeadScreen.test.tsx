@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDeferred } from '../../../dev/jest/createDeferred';
+import { openLead } from '../../../dev/jest/openScreens';
+import { fillField, pressButton } from '../../../dev/jest/userActions';
+
+async function openEditForm() {
+  const testContext = await openLead();
+  await pressButton('Edit lead');
+  return testContext;
+}
+
+test('saves the edit and shows it on the detail screen', async () => {
+  const { backend, lead } = await openEditForm();
+  const editedLead = { ...lead, customerName: 'Rakesh Verma' };
+  await fillField('Name', 'Rakesh Verma');
+  backend.setResponse(`PUT /leads/${lead.id}`, editedLead).setResponse(`GET /leads/${lead.id}`, editedLead);
+
+  await pressButton('Save lead');
+
+  expect(await screen.findByRole('heading', { name: 'Rakesh Verma' })).toBeOnTheScreen();
+  expect(backend.getRequests(`PUT /leads/${lead.id}`)).toMatchObject([
+    { body: { customerName: 'Rakesh Verma', make: 'Maruti', year: 2004, fuel: 'petrol' } },
+  ]);
+});
+
+test('refuses a year in the future', async () => {
+  await openEditForm();
+
+  await fillField('Year', '2027');
+  await pressButton('Save lead');
+
+  expect(await screen.findByText('Enter the year it was made, such as 2008')).toBeOnTheScreen();
+});
+
+test('keeps the input when the edit window has expired', async () => {
+  const { backend, lead } = await openEditForm();
+  backend.setError(`PUT /leads/${lead.id}`, 403, { code: 'edit_window_expired' });
+
+  await fillField('Name', 'Rakesh Verma');
+  await pressButton('Save lead');
+
+  expect(await screen.findByText('After 24 hours, only a manager can change this.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rakesh Verma');
+});
+
+test('does not offer to discard an edit that is being saved', async () => {
+  const { backend, lead } = await openEditForm();
+  const response = createDeferred();
+  backend.setHandler(`PUT /leads/${lead.id}`, () => response.promise);
+  await fillField('Name', 'Rakesh Verma');
+  await pressButton('Save lead');
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  response.resolve({ status: 200, body: lead });
+  expect(await screen.findByText('Timeline')).toBeOnTheScreen();
+});

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildLead } from '../../../dev/jest/factories/leads';
+import { buildPage } from '../../../dev/jest/factories/pages';
+import { buildProfile } from '../../../dev/jest/factories/users';
+import { renderApp } from '../../../dev/jest/renderApp';
+import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
+
+const OWNER = buildProfile({ name: 'Neha Kapoor' });
+
+async function openLeads() {
+  const backend = new FakeBackend()
+    .setResponse('GET /leads', buildPage([buildLead()]))
+    .setResponse('GET /users', [OWNER]);
+  await renderApp({ path: 'leads', backend });
+  await screen.findByText('Rakesh Sharma');
+  return backend.setResponse('GET /leads', buildPage([buildLead({ customerName: 'Sita Devi' })]));
+}
+
+test('shows the leads that match the search', async () => {
+  const backend = await openLeads();
+
+  await fillField('Name, phone or registration', '4821');
+
+  expect(await screen.findByText('Sita Devi')).toBeOnTheScreen();
+  expect(backend.getRequests('GET /leads').at(-1).params).toMatchObject({ search: '4821' });
+});
+
+test('combines the status, source and owner filters', async () => {
+  const backend = await openLeads();
+
+  await selectOption('Interested');
+  await pressButton('Filters (1)');
+  await selectOption('Website');
+  await pressButton('Owner: Anyone');
+  await selectOption(/Neha Kapoor/);
+  await pressButton('Show leads');
+
+  expect(await screen.findByText('Sita Devi')).toBeOnTheScreen();
+  expect(backend.getRequests('GET /leads').at(-1).params).toMatchObject({
+    status: 'interested',
+    source: 'website',
+    ownerId: OWNER.id,
+  });
+});
+
+test('clears the search and filters from the no-match state', async () => {
+  const backend = await openLeads();
+  backend.setResponse('GET /leads', buildPage([]));
+  await fillField('Name, phone or registration', 'Nobody');
+  await selectOption('Lost');
+  await screen.findByText('No leads match');
+  backend.setHandler('GET /leads', ({ params }) => ({
+    status: 200,
+    body: buildPage(params.search || params.status ? [] : [buildLead()]),
+  }));
+
+  await pressButton('Clear search and filters');
+
+  expect(await screen.findByText('Rakesh Sharma')).toBeOnTheScreen();
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPickup } from '../../../dev/jest/factories/pickups';
+import { openPickup } from '../../../dev/jest/openScreens';
+import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
+
+test('opens the maps app with the full address', async () => {
+  const { pickup, platform } = await openPickup();
+
+  await pressButton('Navigate');
+
+  expect(platform.externalApps.openMaps).toHaveBeenCalledWith(pickup.address);
+});
+
+test('sends the reason of a failed pickup', async () => {
+  const { backend, pickup } = await openPickup();
+  backend.setResponse(`POST /pickups/${pickup.id}/failure`, pickup);
+
+  await pressButton('Could not collect');
+  await selectOption('Documents missing');
+  await pressButton('Send for rebooking');
+
+  await screen.findByText('Sent to the lead’s owner to rebook');
+  expect(backend.getRequests(`POST /pickups/${pickup.id}/failure`)).toMatchObject([
+    { body: { reason: 'Documents missing' } },
+  ]);
+});
+
+test('keeps the reason when the pickup is already over', async () => {
+  const { backend, pickup } = await openPickup();
+  backend.setError(`POST /pickups/${pickup.id}/failure`, 409, { code: 'pickup_finished' });
+
+  await pressButton('Could not collect');
+  await fillField('Reason', 'Gate locked');
+  await pressButton('Send for rebooking');
+
+  expect(await screen.findByText('This pickup is already over.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Gate locked');
+});
+
+test('hides the actions that the server does not allow', async () => {
+  await openPickup(buildPickup({ canPerform: false, canReschedule: false, canLogInteraction: false }));
+
+  expect(
+    screen.queryAllByRole('button', { name: /Start pickup|Could not collect|Reschedule|Log interaction/ }),
+  ).toEqual([]);
+});

@@ -1,0 +1,60 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { buildStageDefinition } from '../../../dev/jest/factories/stages';
+import { openStageForm } from '../../../dev/jest/openScreens';
+import { pressButton } from '../../../dev/jest/userActions';
+
+const DEPOLLUTION = buildStageDefinition('depolluted', {
+  checklist: {
+    answers: ['removed', 'not_applicable'],
+    requiredItems: ['fuel', 'oil'],
+    optionalItems: ['airbags'],
+  },
+});
+const DISMANTLING = buildStageDefinition('dismantled', {
+  checklist: { answers: ['recycled'], requiredItems: [], optionalItems: ['body_steel', 'glass'] },
+});
+
+function answerItem(user, itemLabel, answerLabel) {
+  return user.press(within(screen.getByLabelText(itemLabel)).getByRole('radio', { name: answerLabel }));
+}
+
+test('preselects no answer', async () => {
+  await openStageForm(DEPOLLUTION);
+
+  expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(6);
+});
+
+test('removes an item from the error when it is answered', async () => {
+  const { user } = await openStageForm(DEPOLLUTION);
+  await pressButton('Mark as depolluted');
+  await screen.findByText('Still to mark: Fuel, Oil');
+
+  await answerItem(user, 'Fuel', 'Removed');
+
+  expect(await screen.findByText('Still to mark: Oil')).toBeOnTheScreen();
+});
+
+test('sends the answers without the unanswered optional items', async () => {
+  const { backend, moveRoute, user } = await openStageForm(DEPOLLUTION);
+
+  await answerItem(user, 'Fuel', 'Removed');
+  await answerItem(user, 'Oil', 'Not applicable');
+  await pressButton('Mark as depolluted');
+
+  await screen.findByText('Moved to Depolluted');
+  expect(backend.getRequests(moveRoute)[0].body.checklist).toEqual({
+    fuel: 'removed',
+    oil: 'not_applicable',
+  });
+});
+
+test('shows an error until one part is marked for recycling', async () => {
+  const { user } = await openStageForm(DISMANTLING);
+  await pressButton('Mark as dismantled');
+  await screen.findByText('Mark at least one kind of part');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Glass' }));
+
+  expect(screen.queryByText('Mark at least one kind of part')).not.toBeOnTheScreen();
+});
