@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { TabNavigator } from './TabNavigator';
 import { Stack, useNavigationTheme } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
+import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
@@ -10,6 +11,9 @@ import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
+import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
+import { EditTaskScreen } from '../screens/TaskForm/EditTaskScreen';
+import { NewTaskScreen } from '../screens/TaskForm/NewTaskScreen';
 import { VehicleDetailScreen } from '../screens/VehicleDetail/VehicleDetailScreen';
 import { VehicleHistoryScreen } from '../screens/VehicleHistory/VehicleHistoryScreen';
 
@@ -30,6 +34,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
         <Stack.Screen name="StageForm" component={StageFormScreen} />
+
+        <Stack.Screen name="HomeSection" component={HomeSectionScreen} />
+        <Stack.Screen name="NewTask" component={NewTaskScreen} />
+        <Stack.Screen name="EditTask" component={EditTaskScreen} />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={({ params }) => params.taskId} />
       </Stack.Navigator>
     </NavigationContainer>
   );

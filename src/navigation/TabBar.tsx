@@ -13,8 +13,10 @@ import type { TabParamList } from '../types/navigation';
 type TabName = keyof TabParamList;
 
 const TAB_ICONS = {
+  Home: 'home',
   Leads: 'people',
   Vehicles: 'car',
+  Tasks: 'checkbox',
   More: 'grid',
 } as const satisfies Record<TabName, IconName>;
 

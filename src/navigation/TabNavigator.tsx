@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
+import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LeadsScreen } from '../screens/Leads/LeadsScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
+import { TasksScreen } from '../screens/Tasks/TasksScreen';
 import { VehiclesScreen } from '../screens/Vehicles/VehiclesScreen';
 import type { TabParamList } from '../types/navigation';
 
@@ -11,8 +13,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Leads" component={LeadsScreen} />
       <Tab.Screen name="Vehicles" component={VehiclesScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -10,13 +10,16 @@ const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   screens: {
     Tabs: {
       screens: {
+        Home: 'home',
         Leads: 'leads',
         Vehicles: 'vehicles',
+        Tasks: 'tasks',
         More: 'more',
       },
     },
     LeadDetail: 'leads/:leadId',
     PickupDetail: 'pickups/:pickupId',
+    TaskDetail: 'tasks/:taskId',
     VehicleDetail: 'vehicles/:vehicleId',
   },
 };

@@ -23,16 +23,22 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body
   }
 };
 
+/** Lead, pickup and stage writes also change the automatic tasks and Home. */
+export const TASK_AND_HOME_TAGS = ['Task', 'TaskList', 'Home'] as const;
+
 /** The one API slice. `generated/api.ts` adds the endpoints; each `<feature>Api.ts` adds schemas and tags. */
 export const baseApi = createApi({
   baseQuery: sendApiRequest,
   tagTypes: [
     'FollowUpRule',
+    'Home',
     'Interaction',
     'Lead',
     'LeadList',
     'Pickup',
     'Profile',
+    'Task',
+    'TaskList',
     'User',
     'Vehicle',
     'VehicleList',

@@ -1,3 +1,4 @@
+import { TASK_AND_HOME_TAGS } from './baseApi';
 import { generatedApi, type LeadPage, type ListLeadsApiArg } from './generated/api';
 import {
   zFindDuplicateLeadsResponse,
@@ -12,15 +13,15 @@ import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagina
 export type LeadFilters = PageFilters<ListLeadsApiArg>;
 
 function getLeadTags(_result: unknown, _error: unknown, { leadId }: { leadId: string }) {
-  return [{ type: 'Lead', id: leadId }, 'LeadList'] as const;
+  return [{ type: 'Lead', id: leadId }, 'LeadList', ...TASK_AND_HOME_TAGS] as const;
 }
 
 function getLeadAndVehicleListTags(_result: unknown, _error: unknown, { leadId }: { leadId: string }) {
-  return [{ type: 'Lead', id: leadId }, 'LeadList', 'VehicleList'] as const;
+  return [{ type: 'Lead', id: leadId }, 'LeadList', 'VehicleList', ...TASK_AND_HOME_TAGS] as const;
 }
 
 function getInteractionTags(_result: unknown, _error: unknown, { interactionId }: { interactionId: string }) {
-  return [{ type: 'Interaction', id: interactionId }, 'LeadList'] as const;
+  return [{ type: 'Interaction', id: interactionId }, 'LeadList', ...TASK_AND_HOME_TAGS] as const;
 }
 
 export const leadsApi = generatedApi
@@ -36,9 +37,9 @@ export const leadsApi = generatedApi
       },
       findDuplicateLeads: { responseSchema: zFindDuplicateLeadsResponse },
       listFollowUpRules: { responseSchema: zListFollowUpRulesResponse, providesTags: ['FollowUpRule'] },
-      createLead: { responseSchema: zLeadDetail, invalidatesTags: ['LeadList'] },
+      createLead: { responseSchema: zLeadDetail, invalidatesTags: ['LeadList', 'Home'] },
       updateLead: { responseSchema: zLeadDetail, invalidatesTags: getLeadAndVehicleListTags },
-      deleteLead: { invalidatesTags: ['LeadList'] },
+      deleteLead: { invalidatesTags: ['LeadList', ...TASK_AND_HOME_TAGS] },
       changeLeadStatus: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
       changeLeadOwner: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
       convertLead: { responseSchema: zVehicleDetail, invalidatesTags: getLeadAndVehicleListTags },

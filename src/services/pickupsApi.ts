@@ -1,3 +1,4 @@
+import { TASK_AND_HOME_TAGS } from './baseApi';
 import { generatedApi, type PickupDetail } from './generated/api';
 import {
   zListAgentAvailabilityResponse,
@@ -6,7 +7,7 @@ import {
 } from './generated/zod.gen';
 
 function getPickupTags(_result: unknown, _error: unknown, { pickupId }: { pickupId: string }) {
-  return [{ type: 'Pickup', id: pickupId }, 'VehicleList'] as const;
+  return [{ type: 'Pickup', id: pickupId }, 'VehicleList', ...TASK_AND_HOME_TAGS] as const;
 }
 
 // A pickup shows its lead's details and interactions, and a stage move changes its status.
@@ -34,6 +35,7 @@ export const pickupsApi = generatedApi.enhanceEndpoints({
       invalidatesTags: (_result, _error, { pickupCreate }) => [
         { type: 'Vehicle', id: pickupCreate.vehicleId },
         'VehicleList',
+        ...TASK_AND_HOME_TAGS,
       ],
     },
     updatePickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },

@@ -1,3 +1,4 @@
+import { TASK_AND_HOME_TAGS } from './baseApi';
 import { generatedApi, type ListVehiclesApiArg, type VehiclePage } from './generated/api';
 import { zStageCatalog, zVehicleCounts, zVehicleDetail, zVehiclePage } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
@@ -5,7 +6,7 @@ import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagina
 export type VehicleFilters = PageFilters<ListVehiclesApiArg>;
 
 function getVehicleTags(_result: unknown, _error: unknown, { vehicleId }: { vehicleId: string }) {
-  return [{ type: 'Vehicle', id: vehicleId }, 'VehicleList'] as const;
+  return [{ type: 'Vehicle', id: vehicleId }, 'VehicleList', ...TASK_AND_HOME_TAGS] as const;
 }
 
 export const vehiclesApi = generatedApi

@@ -2,15 +2,29 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LeadSource, LeadStatus, Stage } from '../services/generated/api';
+import type {
+  Home,
+  LeadSource,
+  LeadStatus,
+  LeadSubject,
+  RelatedType,
+  Stage,
+  TaskStatus,
+  TaskView,
+} from '../services/generated/api';
 
 export type LeadListFilters = { status?: LeadStatus; source?: LeadSource; ownerId?: string };
 export type VehicleListFilter = Stage | 'overdue' | undefined;
 export type StageFormMode = 'advance' | 'correction';
+export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
+export type TaskRelation = { relatedType: RelatedType; relatedId: string; subject: LeadSubject };
+export type HomeSectionName = Home['sectionOrder'][number];
 
 export type TabParamList = {
+  Home: undefined;
   Leads: LeadListFilters | undefined;
   Vehicles: { filter?: VehicleListFilter } | undefined;
+  Tasks: TaskListFilters | undefined;
   More: undefined;
 };
 
@@ -35,6 +49,11 @@ export type RootStackParamList = {
   VehicleDetail: { vehicleId: string };
   VehicleHistory: { vehicleId: string };
   StageForm: { vehicleId: string; stage: Stage; mode: StageFormMode };
+
+  HomeSection: { section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>; title: string };
+  NewTask: TaskRelation | undefined;
+  EditTask: { taskId: string };
+  TaskDetail: { taskId: string };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

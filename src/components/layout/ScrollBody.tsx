@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
@@ -9,10 +9,12 @@ import { spacing } from '../../theme';
 interface ScrollBodyProps {
   /** The query whose data is shown. It enables pull to refresh. */
   query?: QueryStatus;
+  ref?: Ref<ScrollView>;
+  onContentSizeChange?(): void;
   children: ReactNode;
 }
 
-export function ScrollBody({ query, children }: ScrollBodyProps) {
+export function ScrollBody({ query, children, ...scrollViewProps }: ScrollBodyProps) {
   const paddingBottom = useBottomInset() + spacing.lg;
   const refreshControl = useRefreshControl(query?.refetch);
   return (
@@ -20,6 +22,7 @@ export function ScrollBody({ query, children }: ScrollBodyProps) {
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...scrollViewProps}
     >
       {query && <RefreshFailureNotice query={query} />}
       {children}

@@ -2,12 +2,14 @@ import account from './account.json';
 import common from './common.json';
 import dates from './dates.json';
 import errors from './errors.json';
+import home from './home.json';
 import interactions from './interactions.json';
 import leads from './leads.json';
 import location from './location.json';
 import media from './media.json';
 import pickups from './pickups.json';
 import stages from './stages.json';
+import tasks from './tasks.json';
 import vehicles from './vehicles.json';
 
 export const en = {
@@ -15,11 +17,13 @@ export const en = {
   common,
   dates,
   errors,
+  home,
   interactions,
   leads,
   location,
   media,
   pickups,
   stages,
+  tasks,
   vehicles,
 };

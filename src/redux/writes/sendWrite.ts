@@ -1,6 +1,7 @@
 import { leadsApi } from '../../services/leadsApi';
 import { uploadAttachment } from '../../services/mediaUpload';
 import { pickupsApi } from '../../services/pickupsApi';
+import { tasksApi } from '../../services/tasksApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
 import type { AppDispatch, AppThunk } from '../rootReducer';
 import type { SubmittedWrite } from './types';
@@ -8,6 +9,7 @@ import type { SubmittedWrite } from './types';
 const { createLead, changeLeadStatus, logInteraction } = leadsApi.endpoints;
 const { startPickup, failPickup } = pickupsApi.endpoints;
 const { advanceStage, correctStage } = vehiclesApi.endpoints;
+const { createTask, startTask, completeTask, addComment } = tasksApi.endpoints;
 
 function getAgeMs({ submittedAtMs }: SubmittedWrite): number {
   return Math.max(0, Date.now() - submittedAtMs);
@@ -49,6 +51,16 @@ function startMutation(dispatch: AppDispatch, submittedWrite: SubmittedWrite) {
           vehicleId: write.vehicleId,
           stageCorrection: { ...write.body, ...metadata },
         }),
+      );
+    case 'createTask':
+      return dispatch(createTask.initiate({ taskCreate: { ...write.body, ...metadata } }));
+    case 'startTask':
+      return dispatch(startTask.initiate({ taskId: write.taskId, taskTransition: metadata }));
+    case 'completeTask':
+      return dispatch(completeTask.initiate({ taskId: write.taskId, taskTransition: metadata }));
+    case 'addComment':
+      return dispatch(
+        addComment.initiate({ taskId: write.taskId, commentCreate: { ...write.body, ...metadata } }),
       );
   }
 }

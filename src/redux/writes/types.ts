@@ -1,5 +1,6 @@
 import type { ApiError } from '../../services/apiError';
 import type {
+  CommentCreate,
   InteractionCreate,
   LeadCreate,
   LeadStatusUpdate,
@@ -7,6 +8,7 @@ import type {
   PickupStart,
   StageCorrection,
   StageMove,
+  TaskCreate,
 } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 
@@ -21,7 +23,11 @@ export type QueueableWrite =
   | { type: 'startPickup'; pickupId: string; vehicleId: string; body: WriteBody<PickupStart> }
   | { type: 'failPickup'; pickupId: string; vehicleId: string; body: WriteBody<PickupFailure> }
   | { type: 'advanceStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageMove> }
-  | { type: 'correctStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageCorrection> };
+  | { type: 'correctStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageCorrection> }
+  | { type: 'createTask'; body: WriteBody<TaskCreate> }
+  | { type: 'startTask'; taskId: string }
+  | { type: 'completeTask'; taskId: string }
+  | { type: 'addComment'; taskId: string; body: WriteBody<CommentCreate> };
 
 export interface SubmittedWrite {
   /** The server applies each id once, and uses it as the id of the row that the write creates. */

@@ -36,13 +36,11 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
           onPress={() => navigation.navigate('EditLead', { leadId: lead.id })}
         />
       )}
-      {(lead.canDelete || lead.canChangeOwner) && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('common.moreActions')}
-          onPress={() => setOpenSheet('menu')}
-        />
-      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
     </>
   );
   const headerContent = (

@@ -8,7 +8,9 @@ import { UserPickerSheet } from '../../components/UserPickerSheet';
 import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
 import { MenuSheet } from '../../components/ui/MenuSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadDetail, UserSummary } from '../../services/generated/api';
+import { zLeadSubject } from '../../services/generated/zod.gen';
 import { useChangeLeadOwnerMutation } from '../../services/leadsApi';
 
 interface LeadSheetsProps {
@@ -19,6 +21,7 @@ interface LeadSheetsProps {
 
 export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
   const [changeLeadOwner] = useChangeLeadOwnerMutation();
   const closeSheet = () => setOpenSheet(null);
@@ -38,6 +41,16 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
       return (
         <MenuSheet
           items={[
+            {
+              icon: 'checkbox-outline',
+              title: t('tasks.add'),
+              onPress: () =>
+                navigation.navigate('NewTask', {
+                  relatedType: 'lead',
+                  relatedId: lead.id,
+                  subject: zLeadSubject.parse(lead),
+                }),
+            },
             lead.canChangeOwner && {
               icon: 'person-outline',
               title: t('leads.owner.title'),

@@ -38,6 +38,16 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
               title: t('vehicles.history.title'),
               onPress: () => navigation.navigate('VehicleHistory', { vehicleId }),
             },
+            {
+              icon: 'checkbox-outline',
+              title: t('tasks.add'),
+              onPress: () =>
+                navigation.navigate('NewTask', {
+                  relatedType: 'vehicle',
+                  relatedId: vehicleId,
+                  subject: vehicle.subject,
+                }),
+            },
             ...correctionItems,
             vehicle.canMoveBack && {
               icon: 'arrow-undo-outline',

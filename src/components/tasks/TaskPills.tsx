@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getDueGroup } from './dueTimes';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { TaskStatus, TaskSummary } from '../../services/generated/api';
+import type { Tone } from '../../theme';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Stack';
+
+const STATUS_TONES: Record<TaskStatus, Tone> = {
+  open: 'neutral',
+  in_progress: 'info',
+  done: 'success',
+  cancelled: 'neutral',
+};
+
+interface TaskPillsProps {
+  task: TaskSummary;
+  /** Shows only the most important pill, and none for an ordinary task. */
+  compact?: boolean;
+}
+
+export function TaskPills({ task, compact }: TaskPillsProps) {
+  const { t } = useTranslation();
+  const { status, priority } = task;
+  const isOverdue = getDueGroup(task, useDateFormatter()) === 'overdue';
+
+  const overduePill = isOverdue && <Pill tone="danger" label={t('tasks.overdue')} />;
+  const statusPill = <Pill tone={STATUS_TONES[status]} label={t(`tasks.statuses.${status}`)} />;
+  const priorityPill = priority !== 'normal' && (
+    <Pill tone={priority === 'high' ? 'warning' : 'neutral'} label={t(`tasks.priorities.${priority}`)} />
+  );
+
+  if (compact) {
+    return overduePill || (status === 'open' ? priorityPill : statusPill);
+  }
+  return (
+    <Row gap="sm" style={styles.row}>
+      {overduePill}
+      {statusPill}
+      {priorityPill}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', flexShrink: 1 },
+});

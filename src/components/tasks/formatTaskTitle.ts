@@ -1,0 +1,10 @@
+import type { TFunction } from 'i18next';
+
+import type { TaskSummary } from '../../services/generated/api';
+
+/** An automatic task is titled from its lead's current details, because its stored title can be stale. */
+export function formatTaskTitle({ kind, title, subject }: TaskSummary, t: TFunction): string {
+  return kind === 'manual' || !subject
+    ? title
+    : t(`tasks.automaticTitles.${kind}`, { name: subject.customerName });
+}

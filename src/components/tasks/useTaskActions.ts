@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInteractionSheet } from './useInteractionSheet';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import type { TaskSummary } from '../../services/generated/api';
+
+export interface TaskActions {
+  startTask(task: TaskSummary): Promise<void>;
+  completeTask(task: TaskSummary): Promise<void>;
+}
+
+/** Start and Done. The screen must render `interactionSheet`. */
+export function useTaskActions(): TaskActions & { interactionSheet: ReactNode } {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const submitWrite = useSubmitWrite();
+  const { interactionSheet, openInteractionSheet } = useInteractionSheet();
+
+  async function startTask({ id: taskId }: TaskSummary): Promise<void> {
+    await submitWrite({ type: 'startTask', taskId }, t('tasks.started'));
+  }
+
+  /** For an automatic task, opens the work that completes it. */
+  async function completeTask({ id: taskId, kind, relatedId }: TaskSummary): Promise<void> {
+    if (kind === 'manual' || relatedId === null) {
+      await submitWrite({ type: 'completeTask', taskId }, t('tasks.completed'));
+    } else if (kind === 'follow_up') {
+      openInteractionSheet({ leadId: relatedId, isLeadOpen: true });
+    } else if (kind === 'pickup') {
+      navigation.navigate('StageForm', { vehicleId: relatedId, stage: 'collected', mode: 'advance' });
+    } else {
+      navigation.navigate('BookPickup', { vehicleId: relatedId });
+    }
+  }
+
+  return { startTask, completeTask, interactionSheet };
+}

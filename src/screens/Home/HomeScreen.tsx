@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { HomeHeader } from './HomeHeader';
+import { SectionPreview } from './SectionPreview';
+import { useCustomerCall } from './useCustomerCall';
+import { QueryFallback } from '../../components/layout/QueryFallback';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useGetHomeQuery } from '../../services/homeApi';
+import type { TabScreenProps } from '../../types/navigation';
+
+// No event announces a new day, or that a task or vehicle has become overdue.
+const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const homeQuery = useGetHomeQuery(undefined, {
+    pollingInterval: REFRESH_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  const { callCustomer, interactionSheet } = useCustomerCall();
+  const home = homeQuery.currentData;
+  const sections = home?.sectionOrder.filter(section => home[section].length > 0) ?? [];
+
+  return (
+    <Screen headerContent={<HomeHeader home={home} />}>
+      <ScrollBody query={home && homeQuery}>
+        {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} />}
+        {home &&
+          sections.map(section => (
+            <SectionPreview key={section} home={home} section={section} onCall={callCustomer} />
+          ))}
+        {home && sections.length === 0 && (
+          <StateMessage
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyMessage')}
+            action={{
+              label: t('home.emptyAction'),
+              variant: 'secondary',
+              onPress: () => navigation.navigate('Tasks', { view: 'mine' }),
+            }}
+          />
+        )}
+      </ScrollBody>
+      {interactionSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CallCustomer } from './useCustomerCall';
+import { NumberPlate } from '../../components/NumberPlate';
+import { PlateRow } from '../../components/SubjectCard';
+import { PickupActionButton } from '../../components/pickups/PickupActionButton';
+import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
+import { Button } from '../../components/ui/Button';
+import { Card, Divider } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { IconLabel } from '../../components/ui/IconLabel';
+import { ListRow } from '../../components/ui/ListRow';
+import { Column, Row, SplitRow } from '../../components/ui/Stack';
+import { Touchable } from '../../components/ui/Touchable';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { AssignedPickup } from '../../services/generated/api';
+import { formatMakeAndModel } from '../../utils/formatting';
+
+interface PickupCardProps {
+  pickup: AssignedPickup;
+  onCall: CallCustomer;
+}
+
+export function PickupCard({ pickup, onCall }: PickupCardProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const navigation = useStackNavigation();
+  const { openMaps } = useExternalApps();
+  const { subject } = pickup;
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('PickupDetail', { pickupId: pickup.id })}>
+        <Column gap="md">
+          <Row gap="md">
+            <IconCircle icon="car" />
+            <Column fill>
+              <PlateRow
+                title={subject.customerName}
+                subtitle={formatMakeAndModel(subject)}
+                registrationNumber={subject.registrationNumber}
+              />
+            </Column>
+          </Row>
+          <Divider />
+          <Column gap="sm">
+            <SplitRow>
+              <IconLabel
+                icon="time-outline"
+                label={dates.formatPickupTime(pickup)}
+                color={dates.getDayOffset(pickup.scheduledAt) < 0 ? 'danger' : 'neutral'}
+              />
+              <PickupStatusPill status={pickup.status} />
+            </SplitRow>
+            <IconLabel icon="location-outline" label={pickup.address} />
+          </Column>
+        </Column>
+      </Touchable>
+      <Row gap="sm">
+        <IconButton
+          variant="secondary"
+          icon="call"
+          label={t('home.callCustomer', { name: subject.customerName })}
+          onPress={() => onCall(pickup.phone, { leadId: pickup.leadId, isLeadOpen: false })}
+        />
+        <Button
+          fill
+          compact
+          variant="secondary"
+          icon="navigate"
+          label={t('pickups.detail.navigate')}
+          onPress={() => openMaps(pickup.address)}
+        />
+        <PickupActionButton compact pickup={pickup} />
+      </Row>
+    </Card>
+  );
+}
+
+export function PickupRow({ pickup }: { pickup: AssignedPickup }) {
+  const dates = useDateFormatter();
+  const navigation = useStackNavigation();
+  return (
+    <ListRow
+      title={pickup.subject.customerName}
+      subtitle={dates.formatPickupTime(pickup)}
+      trailing={<NumberPlate registrationNumber={pickup.subject.registrationNumber} />}
+      onPress={() => navigation.navigate('PickupDetail', { pickupId: pickup.id })}
+    />
+  );
+}

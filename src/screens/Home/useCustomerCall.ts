@@ -1,0 +1,12 @@
+import { type InteractionTarget, useInteractionSheet } from '../../components/tasks/useInteractionSheet';
+import { useExternalApps } from '../../hooks/useExternalApps';
+
+export type CallCustomer = (phone: string, target: InteractionTarget) => void;
+
+/** Dials a customer, and opens Log interaction when the user returns. */
+export function useCustomerCall() {
+  const { openDialer } = useExternalApps();
+  const { interactionSheet, openInteractionSheet } = useInteractionSheet();
+  const callCustomer: CallCustomer = (phone, target) => openDialer(phone, () => openInteractionSheet(target));
+  return { callCustomer, interactionSheet };
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Home } from '../../services/generated/api';
+import type { HomeSectionName, TabScreenProps } from '../../types/navigation';
+
+/** A section's title, and the navigation to its full list. */
+export function useSectionLink(home: Home, section: HomeSectionName) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const title = t(`home.titles.${section === 'vehicles' ? home.vehicleQueue : section}`);
+
+  function openSection(): void {
+    if (section === 'tasks' || section === 'teamTasks') {
+      navigation.navigate('Tasks', { view: section === 'tasks' ? 'mine' : 'team' });
+    } else {
+      navigation.navigate('HomeSection', { section, title });
+    }
+  }
+
+  return { title, openSection };
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CommentInput } from './CommentInput';
+import { useCommentDraft } from './useCommentDraft';
+import { FormSheet } from '../../components/form/FormSheet';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
+import type { CommentDetail } from '../../services/generated/api';
+import { useDeleteCommentMutation, useUpdateCommentMutation } from '../../services/tasksApi';
+
+interface EditCommentSheetProps {
+  comment: CommentDetail;
+  onClose(): void;
+}
+
+export function EditCommentSheet({ comment, onClose }: EditCommentSheetProps) {
+  const { t } = useTranslation();
+  const draft = useCommentDraft(comment);
+  const awaitMutation = useAwaitMutation();
+  const [updateComment] = useUpdateCommentMutation();
+  const [deleteComment, { isLoading: isDeleting }] = useDeleteCommentMutation();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { isDirty, isSubmitting } = draft.form.formState;
+  const commentId = comment.id;
+
+  function closeIfSent({ status }: MutationResult): void {
+    if (status === 'sent') {
+      onClose();
+    }
+  }
+
+  const handleSave = draft.form.handleSubmit(async commentFields => {
+    closeIfSent(await awaitMutation(updateComment({ commentId, commentFields }), t('tasks.comments.saved')));
+  });
+
+  async function handleDelete(): Promise<void> {
+    closeIfSent(await awaitMutation(deleteComment({ commentId }), t('tasks.comments.deleted')));
+  }
+
+  return (
+    <FormSheet
+      title={t('tasks.comments.edit')}
+      submitLabel={t('common.save')}
+      formState={{ isDirty, isSubmitting }}
+      secondaryAction={
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      }
+      onSubmit={handleSave}
+      onClose={onClose}
+    >
+      <CommentInput draft={draft} />
+      {isConfirmingDelete && (
+        <ConfirmSheet
+          isDestructive
+          icon="trash-outline"
+          title={t('tasks.comments.deleteTitle')}
+          message={t('tasks.comments.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isBusy={isDeleting}
+          onConfirm={handleDelete}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { CommentComposer } from './CommentComposer';
+import { CommentList } from './CommentList';
+import { RelatedLinks } from './RelatedLinks';
+import { TaskMenu } from './TaskMenu';
+import { TaskSummaryCard } from './TaskSummaryCard';
+import { useMarkMentionsRead } from './useMarkMentionsRead';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useTaskActions } from '../../components/tasks/useTaskActions';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import type { TaskDetail } from '../../services/generated/api';
+import { useGetTaskQuery } from '../../services/tasksApi';
+import type { StackScreenProps } from '../../types/navigation';
+
+function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus }) {
+  const { t } = useTranslation();
+  const { interactionSheet, ...taskActions } = useTaskActions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // An unread mention or a sent comment can scroll into view only after it has been laid out.
+  const isScrollPending = useRef(task.comments.some(comment => comment.hasUnreadMention));
+  useMarkMentionsRead(task.comments);
+
+  function handleCommentSent(): void {
+    isScrollPending.current = true;
+    scrollViewRef.current?.scrollToEnd();
+  }
+
+  function handleContentSizeChange(): void {
+    if (isScrollPending.current) {
+      isScrollPending.current = false;
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('tasks.detail.title')}
+      headerActions={task.canEdit && <TaskMenu task={task} />}
+      footer={<CommentComposer taskId={task.id} onSent={handleCommentSent} />}
+    >
+      <ScrollBody ref={scrollViewRef} query={query} onContentSizeChange={handleContentSizeChange}>
+        <TaskSummaryCard task={task} taskActions={taskActions} />
+        <RelatedLinks task={task} />
+        <SectionTitle title={t('tasks.comments.title')} />
+        <CommentList comments={task.comments} />
+      </ScrollBody>
+      {interactionSheet}
+    </Screen>
+  );
+}
+
+export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
+  const { t } = useTranslation();
+  const taskQuery = useGetTaskQuery({ taskId: route.params.taskId });
+  return (
+    <QueryScreen title={t('tasks.detail.title')} errorTitle={t('tasks.detail.errorTitle')} query={taskQuery}>
+      {task => <TaskDetailView task={task} query={taskQuery} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  type AssignedPickupPage,
+  type DueFollowUpPage,
+  generatedApi,
+  type UnreadMentionPage,
+  type VehiclePage,
+} from './generated/api';
+import {
+  zAssignedPickupPage,
+  zDueFollowUpPage,
+  zHome,
+  zUnreadMentionPage,
+  zVehiclePage,
+} from './generated/zod.gen';
+import { type Cursor, cursorPaginationOptions } from './pagination';
+
+function buildSectionEndpoint(url: string) {
+  return {
+    query: ({ pageParam }: { pageParam: Cursor }) => ({ url, params: { cursor: pageParam } }),
+    infiniteQueryOptions: cursorPaginationOptions,
+    providesTags: ['Home'] as const,
+  };
+}
+
+export const homeApi = generatedApi
+  .enhanceEndpoints({ endpoints: { getHome: { responseSchema: zHome, providesTags: ['Home'] } } })
+  .injectEndpoints({
+    endpoints: build => ({
+      listAssignedPickupPages: build.infiniteQuery<AssignedPickupPage, void, Cursor>({
+        ...buildSectionEndpoint('/home/pickups'),
+        responseSchema: zAssignedPickupPage,
+      }),
+      listDueFollowUpPages: build.infiniteQuery<DueFollowUpPage, void, Cursor>({
+        ...buildSectionEndpoint('/home/follow-ups'),
+        responseSchema: zDueFollowUpPage,
+      }),
+      listQueuedVehiclePages: build.infiniteQuery<VehiclePage, void, Cursor>({
+        ...buildSectionEndpoint('/home/vehicles'),
+        responseSchema: zVehiclePage,
+      }),
+      listUnreadMentionPages: build.infiniteQuery<UnreadMentionPage, void, Cursor>({
+        ...buildSectionEndpoint('/home/mentions'),
+        responseSchema: zUnreadMentionPage,
+      }),
+    }),
+  });
+
+export const {
+  useGetHomeQuery,
+  useListAssignedPickupPagesInfiniteQuery,
+  useListDueFollowUpPagesInfiniteQuery,
+  useListQueuedVehiclePagesInfiniteQuery,
+  useListUnreadMentionPagesInfiniteQuery,
+} = homeApi;

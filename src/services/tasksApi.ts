@@ -1,0 +1,50 @@
+import { generatedApi, type ListTasksApiArg, type TaskPage } from './generated/api';
+import { zTaskDetail, zTaskPage, zWriteReceipt } from './generated/zod.gen';
+import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
+
+function getTaskTags(_result: unknown, _error: unknown, { taskId }: { taskId: string }) {
+  return [{ type: 'Task', id: taskId }, 'TaskList', 'Home'] as const;
+}
+
+export const tasksApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getTask: {
+        responseSchema: zTaskDetail,
+        providesTags: (_result, _error, { taskId }) => [{ type: 'Task', id: taskId }],
+      },
+      createTask: { responseSchema: zTaskDetail, invalidatesTags: ['TaskList', 'Home'] },
+      updateTask: { responseSchema: zTaskDetail, invalidatesTags: getTaskTags },
+      cancelTask: { responseSchema: zTaskDetail, invalidatesTags: getTaskTags },
+      startTask: { responseSchema: zWriteReceipt, invalidatesTags: getTaskTags },
+      completeTask: { responseSchema: zWriteReceipt, invalidatesTags: getTaskTags },
+      addComment: {
+        responseSchema: zWriteReceipt,
+        invalidatesTags: (_result, _error, { taskId }) => [{ type: 'Task', id: taskId }],
+      },
+      updateComment: { responseSchema: zWriteReceipt, invalidatesTags: ['Task'] },
+      deleteComment: { invalidatesTags: ['Task'] },
+      // The task is not refetched, so its "New" labels stay while the user reads.
+      markMentionsRead: { invalidatesTags: ['Home'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listTaskPages: build.infiniteQuery<TaskPage, PageFilters<ListTasksApiArg>, Cursor>({
+        query: ({ queryArg, pageParam }) => ({ url: '/tasks', params: { ...queryArg, cursor: pageParam } }),
+        infiniteQueryOptions: cursorPaginationOptions,
+        responseSchema: zTaskPage,
+        providesTags: ['TaskList'],
+      }),
+    }),
+  });
+
+export const {
+  useCancelTaskMutation,
+  useDeleteCommentMutation,
+  useGetTaskQuery,
+  useListTaskPagesInfiniteQuery,
+  useMarkMentionsReadMutation,
+  useUpdateCommentMutation,
+  useUpdateTaskMutation,
+} = tasksApi;
