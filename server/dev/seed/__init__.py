@@ -14,7 +14,9 @@ from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_
 from dev.seed.locations import list_nearest_localities
 from dev.seed.media import store_sample_files
 from dev.seed.saved_reports import seed_saved_reports
+from dev.seed.task_history import seed_task_history
 from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
+from dev.seed.unfinished_tasks import seed_unfinished_tasks
 from scrapline.config import Settings
 
 RANDOM_SEED = 1
@@ -40,3 +42,5 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
     for lead_scenario in generate_lost_lead_scenarios(context):
         await seed_lead(context, next(customers), lead_scenario)
     await seed_saved_reports(context)
+    await seed_task_history(context)
+    await seed_unfinished_tasks(context)
