@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from scrapline.models import Task, TaskKind
 from tests.factories.persistence import save_entity
@@ -15,3 +16,39 @@ async def create_follow_up_task(session, lead):
         created_at=NOW,
     )
     return await save_entity(session, task)
+
+
+async def create_task(session, *, assignee, creator=None, **overrides):
+    defaults = {
+        "kind": TaskKind.MANUAL,
+        "title": "Refuel the tow truck",
+        "assignee_id": assignee.id,
+        "creator_id": (creator or assignee).id,
+        "due_at": NOW + timedelta(hours=7),
+        "done_at": NOW if overrides.get("status") == "done" else None,
+        "created_at": NOW - timedelta(days=1),
+    }
+    return await save_entity(session, Task(**defaults | overrides))
+
+
+def build_task_fields(assignee, **overrides):
+    defaults = {
+        "title": "Refuel the tow truck",
+        "assigneeId": str(assignee.id),
+        "dueAt": (NOW + timedelta(hours=7)).isoformat(),
+    }
+    return defaults | overrides
+
+
+def build_task_create(assignee, **overrides):
+    return build_task_fields(assignee, id=str(uuid4())) | overrides
+
+
+def build_transition(**overrides):
+    return {"id": str(uuid4())} | overrides
+
+
+async def post_comment(client, task, text, **overrides):
+    return await client.post(
+        f"/tasks/{task.id}/comments", json={"id": str(uuid4()), "text": text} | overrides
+    )
