@@ -15,7 +15,11 @@ async function deleteLead() {
 test('hides the actions that the server does not allow', async () => {
   await openLead(buildLead({ canEdit: false, canDelete: false, canChangeStatus: false, canConvert: false }));
 
-  expect(screen.queryAllByRole('button', { name: /Edit lead|More actions|Status|Convert/ })).toEqual([]);
+  await pressButton('More actions');
+
+  expect(
+    screen.queryAllByRole('button', { name: /Edit lead|Delete lead|Change owner|Status|Convert/ }),
+  ).toEqual([]);
 });
 
 test('leaves the screen after deleting the lead', async () => {
