@@ -15,19 +15,28 @@ from dev.accounts import create_accounts
 from dev.clock import AdjustableClock
 from dev.database import create_data_resetter, prepare_database
 from dev.main import create_preview_app
+from dev.push_gateway import RecordedPush, RecordingPushGateway
 from dev.seed import seed_demo_data
 from dev.settings import build_dev_settings
 from scrapline.clock import SystemClock
 from scrapline.dependencies import AppContext
+from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.notifications.jobs import deliver_due_pushes
+
+# Longer than any test run, so that only POST /e2e/jobs scans the follow-ups.
+JOB_INTERVAL_SECONDS = 24 * 60 * 60
 
 
-async def create_control_router(context: AppContext, clock: AdjustableClock) -> APIRouter:
+async def create_control_router(
+    context: AppContext, clock: AdjustableClock, push_gateway: RecordingPushGateway
+) -> APIRouter:
     router = APIRouter(prefix="/e2e")
     reset_data = await create_data_resetter(context.session_factory)
 
     @router.post("/reset", status_code=204)
     async def reset_database(demo: bool = False) -> None:
         await reset_data()
+        push_gateway.pushes.clear()
         async with context.session_factory.begin() as session:
             if demo:
                 await seed_demo_data(session, settings=context.settings, now=clock.now())
@@ -38,16 +47,28 @@ async def create_control_router(context: AppContext, clock: AdjustableClock) -> 
     async def set_time(time: Annotated[datetime, Body(embed=True)]) -> None:
         clock.current_time = time
 
+    @router.post("/jobs", status_code=204)
+    async def run_jobs() -> None:
+        await assign_due_follow_ups(context)
+        await deliver_due_pushes(context)
+
+    @router.get("/pushes")
+    async def list_recorded_pushes() -> list[RecordedPush]:
+        return list(push_gateway.pushes)
+
     return router
 
 
 async def main() -> None:
     with TemporaryDirectory() as media_directory:
-        settings = build_dev_settings("_e2e").model_copy(update={"media_directory": Path(media_directory)})
+        settings = build_dev_settings("_e2e").model_copy(
+            update={"media_directory": Path(media_directory), "job_interval_seconds": JOB_INTERVAL_SECONDS}
+        )
         await prepare_database(settings.database_url, drop_existing=True)
         clock = AdjustableClock(SystemClock().now())
-        app = create_preview_app(settings, clock)
-        app.include_router(await create_control_router(app.state.context, clock))
+        push_gateway = RecordingPushGateway()
+        app = create_preview_app(settings, clock, push_gateway)
+        app.include_router(await create_control_router(app.state.context, clock, push_gateway))
         await uvicorn.Server(
             uvicorn.Config(app, port=int(os.environ["API_PORT"]), log_level="warning")
         ).serve()

@@ -1,8 +1,17 @@
 import json
 
+from pydantic.json_schema import models_json_schema
+
 from dev.main import create_dev_app
 from dev.settings import SERVER_DIRECTORY
+from scrapline.realtime.schemas import ServerEvent, SocketAuthentication
 
 if __name__ == "__main__":
-    document = json.dumps(create_dev_app().openapi(), indent=2)
-    (SERVER_DIRECTORY / "openapi.json").write_text(f"{document}\n", encoding="utf-8")
+    document = create_dev_app().openapi()
+    # OpenAPI cannot describe a WebSocket route, so its frames are added as plain schemas.
+    _references, frame_schemas = models_json_schema(
+        [(ServerEvent, "serialization"), (SocketAuthentication, "validation")],
+        ref_template="#/components/schemas/{model}",
+    )
+    document["components"]["schemas"] |= frame_schemas["$defs"]
+    (SERVER_DIRECTORY / "openapi.json").write_text(f"{json.dumps(document, indent=2)}\n", encoding="utf-8")

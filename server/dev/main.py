@@ -2,15 +2,16 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.mailer import PrintingMailer
+from dev.push_gateway import RecordingPushGateway
 from dev.settings import build_dev_settings
 from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings
 from scrapline.main import create_app
 
 
-def create_preview_app(settings: Settings, clock: Clock) -> FastAPI:
+def create_preview_app(settings: Settings, clock: Clock, push_gateway: RecordingPushGateway) -> FastAPI:
     """Create the application with the CORS headers that the browser preview needs and phones do not."""
-    app = create_app(settings, clock, mailer=PrintingMailer())
+    app = create_app(settings, clock, push_gateway, mailer=PrintingMailer())
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
@@ -22,4 +23,4 @@ def create_preview_app(settings: Settings, clock: Clock) -> FastAPI:
 
 def create_dev_app() -> FastAPI:
     """Entry point for `uvicorn --factory`."""
-    return create_preview_app(build_dev_settings(), SystemClock())
+    return create_preview_app(build_dev_settings(), SystemClock(), RecordingPushGateway())

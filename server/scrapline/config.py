@@ -40,6 +40,8 @@ class Settings(DatabaseSettings):
     media_directory: Path
     business_timezone: ZoneInfo = ZoneInfo("Asia/Kolkata")
     phone_region: str = "IN"
+    # How often each worker looks for due follow-ups and push retries.
+    job_interval_seconds: float = Field(default=10, gt=0)
     # Place search ranks localities by distance from these coordinates. The default is Mayapuri, Delhi.
     yard_latitude: float = Field(default=28.6289, ge=-90, le=90)
     yard_longitude: float = Field(default=77.1270, ge=-180, le=180)

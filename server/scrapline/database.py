@@ -10,6 +10,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         # Statement parameters hold personal data, which must not reach the logs.
         hide_parameters=True,
+        # Replaces a connection that the database has dropped, before a request fails on it.
+        pool_pre_ping=True,
         # JIT compilation takes longer than any query that it could accelerate here.
         connect_args={"server_settings": {"jit": "off"}},
     )

@@ -13,6 +13,8 @@ from scrapline.clock import Clock
 from scrapline.config import Settings
 from scrapline.database import SessionFactory
 from scrapline.mail.mailer import Mailer
+from scrapline.notifications.gateway import PushGateway
+from scrapline.realtime.hub import EventHub
 
 
 @dataclass(frozen=True)
@@ -21,6 +23,8 @@ class AppContext:
     clock: Clock
     session_factory: SessionFactory
     mailer: Mailer | None
+    event_hub: EventHub
+    push_gateway: PushGateway
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:

@@ -7,6 +7,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from scrapline.accounts.router import router as accounts_router
 from scrapline.auth.router import router as auth_router
+from scrapline.background import run_background_tasks
 from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings, load_settings
 from scrapline.customers.router import router as customers_router
@@ -24,7 +25,11 @@ from scrapline.logs import configure_logging
 from scrapline.mail.mailer import Mailer
 from scrapline.mail.smtp import SmtpMailer
 from scrapline.media.router import router as media_router
+from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
+from scrapline.notifications.router import router as notifications_router
 from scrapline.pickups.router import router as pickups_router
+from scrapline.realtime.hub import EventHub
+from scrapline.realtime.router import router as realtime_router
 from scrapline.reports.router import router as reports_router
 from scrapline.tasks.router import router as tasks_router
 from scrapline.users.router import router as users_router
@@ -44,7 +49,9 @@ ROUTERS = (
     leads_router,
     localities_router,
     media_router,
+    notifications_router,
     pickups_router,
+    realtime_router,
     reports_router,
     tasks_router,
     users_router,
@@ -53,12 +60,15 @@ ROUTERS = (
 )
 
 
-def create_app(settings: Settings, clock: Clock, mailer: Mailer | None = None) -> FastAPI:
+def create_app(
+    settings: Settings, clock: Clock, push_gateway: PushGateway, mailer: Mailer | None = None
+) -> FastAPI:
     engine = create_engine(settings.database_url)
 
     @asynccontextmanager
-    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with run_background_tasks(app.state.context):
+            yield
         await engine.dispose()
 
     app = FastAPI(
@@ -68,7 +78,9 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer | None = None) -
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
-    app.state.context = AppContext(settings, clock, create_session_factory(engine), mailer)
+    app.state.context = AppContext(
+        settings, clock, create_session_factory(engine), mailer, EventHub(), push_gateway
+    )
     register_error_handlers(app)
     # FastAPI(max_body_size=...) would apply the limit outside BodyLimitErrorMiddleware.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
@@ -82,4 +94,5 @@ def create_production_app() -> FastAPI:
     """Entry point for `uvicorn --factory`."""
     configure_logging()
     settings, clock = load_settings(Settings), SystemClock()
-    return create_app(settings, clock, mailer=SmtpMailer(settings, clock) if settings.smtp_host else None)
+    mailer = SmtpMailer(settings, clock) if settings.smtp_host else None
+    return create_app(settings, clock, WebSocketPushGateway(), mailer)

@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import AsyncExitStack
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -8,6 +9,7 @@ from sqlalchemy import text
 
 from dev.clock import AdjustableClock
 from dev.database import create_data_resetter, prepare_database
+from dev.push_gateway import RecordingPushGateway
 from dev.settings import build_dev_settings
 from scrapline.auth.service import create_device_session
 from scrapline.main import create_app
@@ -30,10 +32,11 @@ def clock():
 
 @pytest.fixture(scope="session")
 async def app(settings, clock):
+    """The application without its lifespan, so that no job runs unless a test calls it."""
     await prepare_database(settings.database_url, drop_existing=True)
-    app = create_app(settings, clock)
-    async with app.router.lifespan_context(app):
-        yield app
+    app = create_app(settings, clock, RecordingPushGateway())
+    yield app
+    await app.state.context.session_factory().bind.dispose()
 
 
 @pytest.fixture(scope="session")
@@ -45,6 +48,12 @@ async def reset_data(app):
 async def isolate_test(reset_data, clock):
     clock.current_time = NOW
     await reset_data()
+
+
+@pytest.fixture
+def job_context(app):
+    """The argument of a job, with a push gateway that has recorded nothing."""
+    return replace(app.state.context, push_gateway=RecordingPushGateway())
 
 
 @pytest.fixture

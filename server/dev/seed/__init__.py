@@ -9,6 +9,7 @@ from dev.accounts import create_accounts
 from dev.seed.collected_vehicles import generate_vehicle_scenarios, seed_collected_vehicle
 from dev.seed.context import SeedContext
 from dev.seed.customers import generate_customers
+from dev.seed.inbox import seed_due_follow_ups, seed_inbox_state
 from dev.seed.lead_history import seed_lead
 from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_lead_scenarios
 from dev.seed.locations import list_nearest_localities
@@ -44,3 +45,5 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
     await seed_saved_reports(context)
     await seed_task_history(context)
     await seed_unfinished_tasks(context)
+    await seed_due_follow_ups(context)
+    await seed_inbox_state(context)

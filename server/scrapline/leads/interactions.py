@@ -13,6 +13,7 @@ from scrapline.follow_ups.service import (
 )
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_loggable_lead_filter
+from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.interaction_schemas import InteractionCreate, InteractionFields
 from scrapline.leads.service import get_lead_for_update
 from scrapline.leads.status import get_opened_at
@@ -81,6 +82,7 @@ async def log_interaction(
         lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
     lead.updated_at = now
     session.add(interaction)
+    await publish_lead_changed(session, lead)
 
 
 async def get_interaction_for_edit(
@@ -109,6 +111,7 @@ async def update_interaction(
     lead.updated_at = now
     if affects_follow_up:
         await reschedule_follow_up(session, lead, interaction)
+    await publish_lead_changed(session, lead)
 
 
 async def delete_interaction(
@@ -119,3 +122,4 @@ async def delete_interaction(
     lead.updated_at = now
     if interaction.outcome:
         await reschedule_follow_up(session, lead, interaction)
+    await publish_lead_changed(session, lead)

@@ -12,6 +12,7 @@ from scrapline.errors import ConflictError, ErrorCode, InvalidInputError, NotFou
 from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
 from scrapline.models import Lead, LeadStatus, Task, TaskKind, User, Vehicle
@@ -82,6 +83,7 @@ async def create_lead(
     )
     await apply_lead_fields(session, lead, lead_create, settings=settings, now=now)
     session.add(lead)
+    await publish_lead_changed(session, lead)
 
 
 async def update_lead(
@@ -95,6 +97,7 @@ async def update_lead(
     await apply_lead_fields(session, lead, fields, settings=settings, now=now)
     if lead.customer_id != previous_customer_id:
         await delete_customer_without_leads(session, previous_customer_id)
+    await publish_lead_changed(session, lead)
 
 
 async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: datetime) -> None:
@@ -102,6 +105,7 @@ async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: 
     require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     require_unconverted_lead(lead)
     await cancel_tasks(session, build_follow_up_task_filter(lead.id))
+    await publish_lead_changed(session, lead)
     await session.delete(lead)
     await delete_customer_without_leads(session, lead.customer_id)
 
@@ -112,6 +116,7 @@ async def change_lead_owner(
     require_role(user, MANAGEMENT_ROLES)
     new_owner = await get_assignable_user(session, owner_id)
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    previous_owner_id = lead.owner_id
     lead.owner = new_owner
     lead.updated_at = now
     await reassign_tasks(
@@ -121,3 +126,4 @@ async def change_lead_owner(
         vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == lead.id)
         is_rebooking_task = and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
         await reassign_tasks(session, is_rebooking_task, assignee=new_owner, assigner=user, now=now)
+    await publish_lead_changed(session, lead, previous_owner_id=previous_owner_id)

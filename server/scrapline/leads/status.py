@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
 from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
@@ -74,3 +75,4 @@ async def change_lead_status(
     )
     if not await session.scalar(select(has_newer_change)):
         await apply_status_change(session, lead, change)
+    await publish_lead_changed(session, lead)

@@ -54,6 +54,10 @@ class Notification(Entity):
 
     actor: Mapped[User | None] = relationship(lazy="raise", foreign_keys=actor_id)
 
+    @property
+    def actor_name(self) -> str | None:
+        return self.actor.name if self.actor else None
+
 
 class MutedNotificationKind(Base):
     """A kind that the user receives in the inbox only."""

@@ -1,13 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, insert, update
+from sqlalchemy import ColumnElement, func, insert, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import Notification, NotificationKind, User
+from scrapline.models import Notification, NotificationKind, PushStatus, User
+from scrapline.notifications.schemas import ReadSelection
 from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
 
 MAX_DETAIL_LENGTH = 200
+NOTIFICATION_ITEM_ID = func.coalesce(Notification.lead_id, Notification.pickup_id, Notification.task_id)
 
 
 async def notify_user(
@@ -52,6 +54,15 @@ async def notify_user(
     await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
 
 
+def build_selection_filter(selection: ReadSelection) -> ColumnElement[bool]:
+    selection_filter: ColumnElement[bool] = true()
+    if selection.notification_id:
+        selection_filter &= Notification.id == selection.notification_id
+    if selection.item_id:
+        selection_filter &= NOTIFICATION_ITEM_ID.in_([selection.item_id])
+    return selection_filter
+
+
 async def mark_notifications_read(
     session: AsyncSession, notification_filter: ColumnElement[bool], *, user: User, now: datetime
 ) -> None:
@@ -63,3 +74,11 @@ async def mark_notifications_read(
     )
     if updated_id:
         await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user.id]))
+
+
+async def acknowledge_pushes(session: AsyncSession, notification_ids: list[UUID], user: User) -> None:
+    await session.execute(
+        update(Notification)
+        .where(Notification.user_id == user.id, Notification.id.in_(notification_ids))
+        .values(push_status=PushStatus.ACKNOWLEDGED, next_push_at=None)
+    )

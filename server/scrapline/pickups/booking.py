@@ -8,7 +8,8 @@ from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.config import Settings
 from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Customer, Locality, Pickup, PickupStatus, Role, Stage, User
+from scrapline.models import Customer, Locality, NotificationKind, Pickup, PickupStatus, Role, Stage, User
+from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.pickups.locks import get_open_pickup_for_update, get_vehicle_for_update
 from scrapline.pickups.pickup_tasks import build_pickup_task, build_rebooking_task_filter, sync_pickup_task
 from scrapline.pickups.schemas import PickupCreate, PickupFields
@@ -63,6 +64,8 @@ async def book_pickup(
         .where(Customer.id == vehicle.lead.customer_id, Customer.lat.is_(None))
         .values(lat=pickup.locality.lat, lng=pickup.locality.lng)
     )
+    await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
+    await publish_pickup_changed(session, pickup)
 
 
 async def update_pickup(
@@ -75,9 +78,20 @@ async def update_pickup(
     now: datetime,
 ) -> None:
     require_role(user, SALES_ROLES)
-    pickup, _vehicle = await get_open_pickup_for_update(session, pickup_id, user)
-    previous_assignment = (pickup.agent_id, pickup.scheduled_at)
+    pickup, vehicle = await get_open_pickup_for_update(session, pickup_id, user)
+    previous_agent_id, previous_scheduled_at = pickup.agent_id, pickup.scheduled_at
+    is_reassigned = fields.agent_id != previous_agent_id
+    has_new_address = (fields.street, fields.locality_id) != (pickup.street, pickup.locality_id)
+    if is_reassigned:
+        await notify_agent(session, NotificationKind.PICKUP_UNASSIGNED, pickup, vehicle, actor=user, now=now)
+
     await apply_pickup_fields(session, pickup, fields, settings=settings, now=now)
-    if (pickup.agent_id, pickup.scheduled_at) != previous_assignment:
+    is_rescheduled = pickup.scheduled_at != previous_scheduled_at
+    if is_reassigned or is_rescheduled:
         pickup.reset_to_scheduled()
     await sync_pickup_task(session, pickup)
+    if is_reassigned:
+        await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
+    elif is_rescheduled or has_new_address:
+        await notify_agent(session, NotificationKind.PICKUP_RESCHEDULED, pickup, vehicle, actor=user, now=now)
+    await publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)

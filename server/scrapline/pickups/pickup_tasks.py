@@ -68,7 +68,13 @@ async def choose_rebooking_assignee_id(session: AsyncSession, pickup: Pickup, le
 
 
 async def add_rebooking_task(
-    session: AsyncSession, failed_pickup: Pickup, vehicle: Vehicle, *, settings: Settings, now: datetime
+    session: AsyncSession,
+    failed_pickup: Pickup,
+    vehicle: Vehicle,
+    *,
+    user: User,
+    settings: Settings,
+    now: datetime,
 ) -> None:
     task = Task(
         kind=TaskKind.REBOOKING,
@@ -81,7 +87,7 @@ async def add_rebooking_task(
         created_at=now,
     )
     await add_task(session, task)
-    await notify_assignee(session, task, assigner=None, now=now)
+    await notify_assignee(session, task, assigner=user, now=now)
 
 
 def build_rebooking_task_filter(vehicle_id: UUID) -> ColumnElement[bool]:

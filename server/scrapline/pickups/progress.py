@@ -10,6 +10,7 @@ from scrapline.errors import ErrorCode, ForbiddenError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Pickup, PickupStatus, User, Vehicle
 from scrapline.pickups.access import can_perform_pickup
+from scrapline.pickups.events import publish_pickup_changed
 from scrapline.pickups.locks import get_open_pickup_for_update
 from scrapline.pickups.pickup_tasks import add_rebooking_task, build_rebooking_task_filter, sync_pickup_task
 from scrapline.pickups.schemas import PickupFailure, PickupStart
@@ -37,6 +38,7 @@ async def start_pickup(
     pickup.start_lng = pickup_start.location.lng
     pickup.start_accuracy_meters = pickup_start.location.accuracy_meters
     await sync_pickup_task(session, pickup)
+    await publish_pickup_changed(session, pickup)
 
 
 async def fail_pickup(
@@ -56,7 +58,8 @@ async def fail_pickup(
     pickup.failure_reason = failure.reason
     pickup.finished_at = max(failure.get_occurred_at(now), pickup.created_at)
     await sync_pickup_task(session, pickup)
-    await add_rebooking_task(session, pickup, vehicle, settings=settings, now=now)
+    await publish_pickup_changed(session, pickup)
+    await add_rebooking_task(session, pickup, vehicle, user=user, settings=settings, now=now)
 
 
 async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, collected_at: datetime) -> None:
@@ -66,9 +69,11 @@ async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, colle
         pickup.status = PickupStatus.COLLECTED
         pickup.finished_at = collected_at
         await sync_pickup_task(session, pickup)
+        await publish_pickup_changed(session, pickup)
 
 
 async def reopen_current_pickup(session: AsyncSession, vehicle: Vehicle) -> None:
     if pickup := vehicle.current_pickup:
         pickup.reset_to_scheduled()
         await sync_pickup_task(session, pickup)
+        await publish_pickup_changed(session, pickup)

@@ -1,7 +1,7 @@
 """Events for connected apps. They carry ids only; an app fetches the data through the authorized routes."""
 
 from collections.abc import Sequence
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -64,9 +64,7 @@ class PushSentEvent(BaseEvent):
 BusinessEvent = (
     VehicleStageEvent | TaskChangedEvent | LeadChangedEvent | PickupChangedEvent | UserChangedEvent
 )
-Event = Annotated[
-    BusinessEvent | DashboardTickEvent | InboxChangedEvent | PushSentEvent, Field(discriminator="type")
-]
+Event = BusinessEvent | DashboardTickEvent | InboxChangedEvent | PushSentEvent
 
 
 class Audience(BaseModel):
@@ -83,7 +81,7 @@ ALL_USERS = Audience(roles=tuple(Role))
 
 
 class EventEnvelope(BaseModel):
-    event: Event
+    event: Event = Field(discriminator="type")
     audience: Audience
 
 

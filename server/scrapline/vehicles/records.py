@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.database import violates_constraint
 from scrapline.errors import ConflictError, ErrorCode
 from scrapline.models import MediaCategory, MediaKind, Stage, StageRecord, StageRecordKind, Vehicle
+from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
 from scrapline.text import compact_identifier
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence
 from scrapline.vehicles.requirements import validate_evidence
@@ -60,3 +61,4 @@ async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: S
             message = f"certificate_key={certificate_key} belongs to another vehicle"
             raise ConflictError(ErrorCode.CERTIFICATE_IN_USE, message) from error
         raise
+    await publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)

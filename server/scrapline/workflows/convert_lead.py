@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.errors import ConflictError, ErrorCode
 from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import RegistrationNumber
 from scrapline.leads.service import get_lead_for_update, require_registration, set_registration
 from scrapline.leads.status import apply_status_change
@@ -46,4 +47,5 @@ async def convert_lead(
         created_at=now,
     )
     session.add_all([status_change, vehicle])
+    await publish_lead_changed(session, lead)
     return vehicle.id

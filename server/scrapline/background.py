@@ -1,0 +1,64 @@
+"""What each worker runs besides requests: the event listener and the scheduled jobs."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from scrapline.dependencies import AppContext
+from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.notifications.jobs import deliver_due_pushes
+from scrapline.realtime.events import EventEnvelope, InboxChangedEvent
+from scrapline.realtime.listener import listen_for_events
+
+logger = logging.getLogger(__name__)
+
+
+async def run_job_on_trigger(
+    job: Callable[[AppContext], Awaitable[None]], trigger: asyncio.Event, context: AppContext
+) -> None:
+    """Run `job` now and whenever `trigger` is set. Any number of triggers during a run cause one more run."""
+    while True:
+        trigger.clear()
+        try:
+            await job(context)
+        except Exception:
+            logger.exception("job %s failed and runs again at its next trigger", job.__name__)
+        await trigger.wait()
+
+
+@asynccontextmanager
+async def run_background_tasks(context: AppContext) -> AsyncIterator[None]:
+    follow_up_trigger, push_trigger = asyncio.Event(), asyncio.Event()
+
+    # APScheduler would run a synchronous function in a thread, where asyncio.Event is unsafe.
+    async def trigger_jobs() -> None:
+        follow_up_trigger.set()
+        push_trigger.set()
+
+    def trigger_push_delivery(envelope: EventEnvelope) -> None:
+        if isinstance(envelope.event, InboxChangedEvent):
+            push_trigger.set()
+
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    scheduler.add_job(
+        trigger_jobs, "interval", seconds=context.settings.job_interval_seconds, misfire_grace_time=None
+    )
+    scheduler.start()
+    coroutines = (
+        listen_for_events(context.settings.database_url, context.event_hub, trigger_push_delivery),
+        context.event_hub.emit_dashboard_ticks(),
+        run_job_on_trigger(assign_due_follow_ups, follow_up_trigger, context),
+        run_job_on_trigger(deliver_due_pushes, push_trigger, context),
+    )
+    tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks)

@@ -1,0 +1,56 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.config import Settings
+from scrapline.dependencies import AppContext
+from scrapline.follow_ups.service import build_follow_up_task_filter
+from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind
+from scrapline.notifications.service import notify_user
+from scrapline.tasks.automatic_tasks import add_task
+from scrapline.tasks.due_times import calculate_due_at
+
+
+async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Settings, now: datetime) -> None:
+    """Give the owner of the locked `lead` a task and a notification for its `next_follow_up_at`."""
+    # Editing an interaction moves the follow-up and may leave its task unfinished, which is then reused.
+    task = await session.scalar(
+        select(Task)
+        .where(build_follow_up_task_filter(lead.id), UNFINISHED_TASK_FILTER)
+        .with_for_update(key_share=True)
+    ) or Task(kind=TaskKind.FOLLOW_UP, lead_id=lead.id, created_at=now)
+    task.title = f"Follow up with {lead.customer_name}"
+    task.assignee_id = lead.owner_id
+    task.due_at = calculate_due_at(now, settings.business_timezone)
+    await add_task(session, task)
+    lead.notified_follow_up_at = lead.next_follow_up_at
+    await notify_user(
+        session,
+        user_id=lead.owner_id,
+        kind=NotificationKind.FOLLOW_UP_DUE,
+        actor=None,
+        subject=lead.customer_name,
+        scheduled_at=lead.next_follow_up_at,
+        lead_id=lead.id,
+        now=now,
+    )
+
+
+async def assign_due_follow_ups(context: AppContext) -> None:
+    while True:
+        now = context.clock.now()
+        async with context.session_factory.begin() as session:
+            lead = await session.scalar(
+                select(Lead)
+                .where(
+                    Lead.next_follow_up_at <= now,
+                    Lead.next_follow_up_at.is_distinct_from(Lead.notified_follow_up_at),
+                )
+                .order_by(Lead.next_follow_up_at)
+                .limit(1)
+                .with_for_update(key_share=True, skip_locked=True)
+            )
+            if lead is None:
+                return
+            await assign_follow_up(session, lead, settings=context.settings, now=now)

@@ -1,0 +1,81 @@
+import asyncio
+import logging
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from scrapline.dependencies import AppContext
+from scrapline.models import Notification, NotificationKind, PushStatus
+from scrapline.notifications.gateway import PushGateway
+from scrapline.notifications.preferences import get_muted_kinds
+from scrapline.notifications.schemas import NotificationDetail
+
+RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1), timedelta(minutes=5))
+SEND_TIMEOUT_SECONDS = 10
+
+# For a gateway whose pushes the operating system displays without running the app.
+PUSH_TITLES = {
+    NotificationKind.PICKUP_BOOKED: "New pickup",
+    NotificationKind.PICKUP_RESCHEDULED: "Pickup changed",
+    NotificationKind.PICKUP_UNASSIGNED: "Pickup removed",
+    NotificationKind.FOLLOW_UP_DUE: "Follow-up due",
+    NotificationKind.MENTION: "You were mentioned",
+    NotificationKind.TASK_ASSIGNED: "New task",
+}
+
+logger = logging.getLogger(__name__)
+
+
+async def send_push(session: AsyncSession, notification: Notification, gateway: PushGateway) -> PushStatus:
+    if notification.kind in await get_muted_kinds(session, notification.user_id):
+        return PushStatus.MUTED
+    notification.push_attempt_count += 1
+    try:
+        # The savepoint keeps a gateway's failed statement from aborting the record of this attempt.
+        async with session.begin_nested(), asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            await gateway.send(
+                session,
+                user_id=notification.user_id,
+                title=PUSH_TITLES[notification.kind],
+                body=notification.subject,
+                data=NotificationDetail.model_validate(notification),
+            )
+    except Exception:
+        if notification.push_attempt_count <= len(RETRY_DELAYS):
+            return PushStatus.PENDING
+        logger.exception(
+            "push of notification id=%s failed after attempt_count=%s",
+            notification.id,
+            notification.push_attempt_count,
+        )
+        return PushStatus.FAILED
+    return PushStatus.SENT
+
+
+async def deliver_next_push(session: AsyncSession, gateway: PushGateway, now: datetime) -> bool:
+    """Return False if no push is due."""
+    notification = await session.scalar(
+        select(Notification)
+        .where(Notification.next_push_at <= now)
+        .options(joinedload(Notification.actor))
+        .order_by(Notification.next_push_at)
+        .limit(1)
+        .with_for_update(of=Notification, skip_locked=True)
+    )
+    if notification is None:
+        return False
+    notification.push_status = await send_push(session, notification, gateway)
+    will_retry = notification.push_status == PushStatus.PENDING
+    notification.next_push_at = (
+        now + RETRY_DELAYS[notification.push_attempt_count - 1] if will_retry else None
+    )
+    return True
+
+
+async def deliver_due_pushes(context: AppContext) -> None:
+    while True:
+        async with context.session_factory.begin() as session:
+            if not await deliver_next_push(session, context.push_gateway, context.clock.now()):
+                return

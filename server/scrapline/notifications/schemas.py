@@ -1,0 +1,72 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import Field
+
+from scrapline.models import NotificationKind
+from scrapline.pagination import Page
+from scrapline.schemas import ApiModel, RequestModel
+
+MAX_PENDING_PUSHES = 100
+
+
+class NotificationDetail(ApiModel):
+    id: UUID
+    kind: NotificationKind
+    actor_name: str | None
+    subject: str = Field(description="A task's title, a customer's name or a registration.")
+    detail: str = Field(description="A comment's text or a pickup's locality.")
+    scheduled_at: datetime | None
+    lead_id: UUID | None
+    pickup_id: UUID | None
+    task_id: UUID | None
+    created_at: datetime
+    read_at: datetime | None
+
+
+class NotificationPage(Page[NotificationDetail]):
+    pass
+
+
+class UnreadSummary(ApiModel):
+    unread_count: int
+    item_ids: list[UUID] = Field(description="The leads, pickups and tasks that have an unread notification.")
+
+
+class ReadSelection(RequestModel):
+    """Each field narrows the selection. Without any, it is the whole inbox."""
+
+    notification_id: UUID | None = None
+    item_id: UUID | None = Field(default=None, description="A lead, pickup or task.")
+
+
+class PushAcknowledgement(RequestModel):
+    notification_ids: list[UUID] = Field(max_length=MAX_PENDING_PUSHES)
+
+
+class PushRegistration(RequestModel):
+    token: str = Field(min_length=1, max_length=1000)
+
+
+class NotificationSetting(ApiModel):
+    kind: NotificationKind
+    is_enabled: bool
+
+
+class NotificationSettingUpdate(RequestModel):
+    is_enabled: bool
+
+
+class ReminderKind(StrEnum):
+    FOLLOW_UP = auto()
+    PICKUP = auto()
+
+
+class Reminder(ApiModel):
+    kind: ReminderKind
+    item_id: UUID = Field(description="The lead or the pickup.")
+    subject: str
+    detail: str
+    scheduled_at: datetime
+    remind_at: datetime

@@ -1,0 +1,50 @@
+"""The events and notifications that pickups generate."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.models import Locality, NotificationKind, Pickup, User, Vehicle
+from scrapline.notifications.service import notify_user
+from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES
+from scrapline.realtime.events import (
+    ALL_USERS,
+    Audience,
+    PickupChangedEvent,
+    VehicleStageEvent,
+    publish_event,
+)
+
+
+async def publish_pickup_changed(
+    session: AsyncSession, pickup: Pickup, *, previous_agent_id: UUID | None = None
+) -> None:
+    agent_ids = [pickup.agent_id, previous_agent_id] if previous_agent_id else [pickup.agent_id]
+    audience = Audience(user_ids=agent_ids, roles=CUSTOMER_CONTACT_ROLES)
+    await publish_event(session, PickupChangedEvent(pickup_id=pickup.id), audience)
+    # A vehicle shows its pickup's time and status to users who cannot open the pickup.
+    await publish_event(session, VehicleStageEvent(vehicle_id=pickup.vehicle_id), ALL_USERS)
+
+
+async def notify_agent(
+    session: AsyncSession,
+    kind: NotificationKind,
+    pickup: Pickup,
+    vehicle: Vehicle,
+    *,
+    actor: User,
+    now: datetime,
+) -> None:
+    await notify_user(
+        session,
+        user_id=pickup.agent_id,
+        kind=kind,
+        actor=actor,
+        subject=str(vehicle.lead.registration_number),
+        detail=(await session.get_one(Locality, pickup.locality_id)).label,
+        scheduled_at=pickup.scheduled_at,
+        # An agent cannot open a pickup after losing it.
+        pickup_id=None if kind == NotificationKind.PICKUP_UNASSIGNED else pickup.id,
+        now=now,
+    )
