@@ -1,6 +1,7 @@
 import { Image, TextInput, View } from 'react-native';
 
 import { FakeEventSource } from './FakeEventSource';
+import { FakePushGateway, FakeReminderScheduler } from './FakeNotifications';
 import type { DevicePlatform } from '../../src/platform/PlatformContext';
 import type { LocationResult } from '../../src/platform/location';
 import type { PickResult } from '../../src/platform/mediaPicker';
@@ -86,6 +87,8 @@ export function createTestPlatform() {
       openAppSettings: jest.fn(async () => {}),
       openLocationSettings: jest.fn(async () => {}),
     },
+    pushGateway: new FakePushGateway(),
+    reminderScheduler: new FakeReminderScheduler(),
     tokenStorage: createTokenStorage(),
     views: testViews,
   } satisfies DevicePlatform;

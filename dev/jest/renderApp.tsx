@@ -1,6 +1,7 @@
 import { renderAsync, userEvent } from '@testing-library/react-native';
 
 import { FakeBackend } from './FakeBackend';
+import { FakeSocketServer } from './FakeSocketServer';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 import { buildProfile } from './factories/users';
 import { App } from '../../src/App';
@@ -31,8 +32,14 @@ export async function renderApp({
   if (path) {
     platform.deepLinks.getInitialUrl.mockResolvedValue(`scrapline://${path}`);
   }
+  const socketServer = new FakeSocketServer();
   await renderAsync(
-    <App platform={platform} apiBaseUrl="https://api.example.com" httpAdapter={backend.adapter} />,
+    <App
+      platform={platform}
+      apiBaseUrl="https://api.example.com"
+      httpAdapter={backend.adapter}
+      createWebSocket={socketServer.createWebSocket}
+    />,
   );
-  return { user: userEvent.setup(), backend, platform };
+  return { user: userEvent.setup(), backend, platform, socketServer };
 }

@@ -1,10 +1,12 @@
+import { createPortal } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
 import { createPreviewPlatform } from './fakes/createPreviewPlatform';
-import { offlineAwareAdapter } from './fakes/system';
+import { createOfflineAwareSocket, offlineAwareAdapter } from './fakes/system';
 import type { PreviewConfig } from './previewConfig';
 import { Controls } from './shell/Controls';
 import { CameraDialog, ExternalAppDialog } from './shell/DeviceApps';
+import { PushBanners } from './shell/PushBanners';
 import { App } from '../../src/App';
 
 async function main(): Promise<void> {
@@ -12,7 +14,12 @@ async function main(): Promise<void> {
   const platform = await createPreviewPlatform();
 
   createRoot(document.getElementById('app')!).render(
-    <App platform={platform} apiBaseUrl={apiBaseUrl} httpAdapter={offlineAwareAdapter} />,
+    <App
+      platform={platform}
+      apiBaseUrl={apiBaseUrl}
+      httpAdapter={offlineAwareAdapter}
+      createWebSocket={createOfflineAwareSocket}
+    />,
   );
 
   // The body is the phone's frame, so the shell is mounted beside it.
@@ -21,6 +28,7 @@ async function main(): Promise<void> {
       <Controls apiBaseUrl={apiBaseUrl} />
       <CameraDialog sampleFileNames={sampleFileNames} />
       <ExternalAppDialog />
+      {createPortal(<PushBanners />, document.body)}
     </>,
   );
 }

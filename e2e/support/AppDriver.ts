@@ -8,7 +8,7 @@ export class AppDriver {
 
   constructor(readonly page: Page) {
     // Covered screens and inactive tabs stay mounted, under an aria-hidden ancestor.
-    this.activeElements = page.locator('body :not([aria-hidden="true"] *)');
+    this.activeElements = page.locator('body :not([aria-hidden="true"] *, .push-banners *)');
   }
 
   getByText(text: string | RegExp): Locator {

@@ -1,12 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 
+import { renderItemScreenLayout } from './ItemScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { Stack, useNavigationTheme } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
 import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { InboxScreen } from '../screens/Inbox/InboxScreen';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
+import { NotificationSettingsScreen } from '../screens/NotificationSettings/NotificationSettingsScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
@@ -18,18 +22,22 @@ import { VehicleDetailScreen } from '../screens/VehicleDetail/VehicleDetailScree
 import { VehicleHistoryScreen } from '../screens/VehicleHistory/VehicleHistoryScreen';
 
 export function SignedInNavigator() {
+  useLiveUpdates();
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />
-        <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+        <Stack.Screen name="LeadDetail" component={LeadDetailScreen} layout={renderItemScreenLayout} />
 
         <Stack.Screen name="BookPickup" component={BookPickupScreen} />
         <Stack.Screen name="EditPickup" component={EditPickupScreen} />
-        <Stack.Screen name="PickupDetail" component={PickupDetailScreen} />
+        <Stack.Screen name="PickupDetail" component={PickupDetailScreen} layout={renderItemScreenLayout} />
 
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />

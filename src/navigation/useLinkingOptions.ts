@@ -17,6 +17,8 @@ const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
         More: 'more',
       },
     },
+    Inbox: 'inbox',
+    NotificationSettings: 'notification-settings',
     LeadDetail: 'leads/:leadId',
     PickupDetail: 'pickups/:pickupId',
     TaskDetail: 'tasks/:taskId',

@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 import type { LocationProvider } from './location';
 import type { MediaPicker } from './mediaPicker';
+import type { PushGateway, ReminderScheduler } from './notifications';
 import type { FileStore, KeyValueStorage, TokenStorage } from './storage';
 import type {
   AppLifecycle,
@@ -28,6 +29,8 @@ export interface DevicePlatform {
   locationProvider: LocationProvider;
   mediaPicker: MediaPicker;
   permissions: Permissions;
+  pushGateway: PushGateway;
+  reminderScheduler: ReminderScheduler;
   tokenStorage: TokenStorage;
   views: NativeViews;
 }

@@ -21,9 +21,11 @@ export function signIn(credentials: Omit<Credentials, 'deviceId'>): AppThunk {
 }
 
 export function signOut(reason: SignOutReason): AppThunk {
-  return async (dispatch, _getState, { apiClient, platform }) => {
+  return async (dispatch, _getState, { apiClient, notificationPresenter, platform }) => {
     dispatch(signedOut(reason));
     dispatch(baseApi.util.resetApiState());
-    await apiClient.logOut().catch((error: Error) => platform.crashReporter.recordError(error));
+    await Promise.all([apiClient.logOut(), notificationPresenter.clearNotifications()]).catch(
+      (error: Error) => platform.crashReporter.recordError(error),
+    );
   };
 }

@@ -97,6 +97,15 @@ export class ApiClient {
     return { uri: this.authorizedHttp.getUri({ url: path }), headers: this.getAuthorizationHeaders() };
   }
 
+  buildSocketUrl(path: string): string {
+    return this.publicHttp.getUri({ url: path }).replace(/^http/, 'ws');
+  }
+
+  /** For the WebSocket, which authenticates in its first frame. */
+  getAccessToken(): string | undefined {
+    return this.tokens?.accessToken;
+  }
+
   private async fetchBody(config: AxiosRequestConfig): Promise<unknown> {
     const { data, status } = await this.authorizedHttp.request(config);
     // A captive portal answers 200 with HTML, and a request with no response schema would accept it.

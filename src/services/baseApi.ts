@@ -4,10 +4,14 @@ import type { AxiosRequestConfig } from 'axios';
 import type { ApiClient } from './ApiClient';
 import { type ApiError, toApiError } from './apiError';
 import type { DevicePlatform } from '../platform/PlatformContext';
+import type { NotificationPresenter } from './notifications/NotificationPresenter';
+import type { CreateWebSocket } from './realtime/EventSocket';
 
 /** The `extraArgument` of every thunk and query. */
 export interface AppServices {
   apiClient: ApiClient;
+  createWebSocket: CreateWebSocket;
+  notificationPresenter: NotificationPresenter;
   platform: DevicePlatform;
 }
 
@@ -30,11 +34,14 @@ export const TASK_AND_HOME_TAGS = ['Task', 'TaskList', 'Home'] as const;
 export const baseApi = createApi({
   baseQuery: sendApiRequest,
   tagTypes: [
+    'Dashboard',
     'FollowUpRule',
     'Home',
+    'Inbox',
     'Interaction',
     'Lead',
     'LeadList',
+    'NotificationSetting',
     'Pickup',
     'Profile',
     'Task',

@@ -38,6 +38,9 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
+  Inbox: undefined;
+  NotificationSettings: undefined;
+
   NewLead: undefined;
   EditLead: { leadId: string };
   LeadDetail: { leadId: string };

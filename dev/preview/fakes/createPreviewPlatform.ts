@@ -1,4 +1,5 @@
 import { fakeMediaPicker } from './mediaPicker';
+import { createFakeReminderScheduler, fakePushGateway } from './notifications';
 import { createFakeFileStore, fakeDeviceInfo, fakeKeyValueStorage, fakeTokenStorage } from './storage';
 import {
   fakeAppLifecycle,
@@ -24,6 +25,8 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     locationProvider: fakeLocationProvider,
     mediaPicker: fakeMediaPicker,
     permissions: fakePermissions,
+    pushGateway: fakePushGateway,
+    reminderScheduler: createFakeReminderScheduler(),
     tokenStorage: fakeTokenStorage,
     views: fakeViews,
   };

@@ -2,6 +2,7 @@ import axios, { type AxiosAdapter, AxiosError } from 'axios';
 
 import type { LocationProvider } from '../../../src/platform/location';
 import type { AppLifecycle, Connectivity, ExternalApps, Permissions } from '../../../src/platform/system';
+import type { CreateWebSocket } from '../../../src/services/realtime/EventSocket';
 import { useDeviceState } from '../deviceState';
 
 async function openExternalApp(name: string, detail: string): Promise<void> {
@@ -36,6 +37,17 @@ export const offlineAwareAdapter: AxiosAdapter = config =>
   useDeviceState.getState().isOnline
     ? axios.getAdapter('xhr')(config)
     : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+
+/** Reaches the real server, and drops when the simulated phone goes offline. */
+export const createOfflineAwareSocket: CreateWebSocket = url => {
+  if (!useDeviceState.getState().isOnline) {
+    return { onopen: null, onmessage: null, onclose: null, send: () => undefined, close: () => undefined };
+  }
+  const socket = new WebSocket(url);
+  const unsubscribe = useDeviceState.subscribe(({ isOnline }) => isOnline || socket.close());
+  socket.addEventListener('close', unsubscribe);
+  return socket;
+};
 
 export const fakeExternalApps: ExternalApps = {
   openDialer: phone => openExternalApp('Phone', `Calling ${phone}`),

@@ -124,6 +124,39 @@ body :is(input, textarea, [tabindex]):focus {
   object-fit: cover;
 }
 
+.push-banners {
+  position: fixed;
+  inset: calc(env(safe-area-inset-top) + 8px) 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 6px;
+}
+.push-banners a {
+  display: grid;
+  gap: 2px;
+  padding: 12px 16px;
+  border-radius: 20px;
+  color: light-dark(#141b2a, #eff2f7);
+  background: light-dark(#fff, #39414f);
+  box-shadow: 0 6px 24px rgb(0 0 0 / 35%);
+  text-decoration: none;
+  overflow-wrap: anywhere;
+  animation: push-banner 5s forwards;
+}
+.push-banners small {
+  opacity: 0.75;
+}
+@keyframes push-banner {
+  0%,
+  100% {
+    opacity: 0;
+  }
+  4%,
+  96% {
+    opacity: 1;
+  }
+}
+
 .fill {
   position: absolute;
   inset: 0;

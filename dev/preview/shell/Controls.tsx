@@ -23,7 +23,7 @@ async function switchAccount(apiBaseUrl: string, email: string): Promise<void> {
 }
 
 export function Controls({ apiBaseUrl }: { apiBaseUrl: string }) {
-  const { isOnline, locationState } = useDeviceState();
+  const { isOnline, locationState, areNotificationsAllowed } = useDeviceState();
   return (
     <aside className="controls">
       <h1>Scrapline preview</h1>
@@ -61,6 +61,18 @@ export function Controls({ apiBaseUrl }: { apiBaseUrl: string }) {
               {label}
             </option>
           ))}
+        </select>
+      </label>
+      <label>
+        Notifications
+        <select
+          value={areNotificationsAllowed ? 'allowed' : 'denied'}
+          onChange={({ target }) =>
+            useDeviceState.setState({ areNotificationsAllowed: target.value === 'allowed' })
+          }
+        >
+          <option value="allowed">Allowed</option>
+          <option value="denied">Permission denied</option>
         </select>
       </label>
     </aside>

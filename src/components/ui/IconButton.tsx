@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
+const MAX_BADGE_COUNT = 99;
 const ICON_COLORS = { onGradient: 'onGradient', secondary: 'primary', plain: 'neutral' } as const;
 
 interface IconButtonProps {
@@ -33,7 +34,7 @@ export function IconButton({
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <Text variant="captionStrong" color="onGold">
-            {badgeCount}
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>
       )}

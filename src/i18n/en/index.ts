@@ -7,6 +7,7 @@ import interactions from './interactions.json';
 import leads from './leads.json';
 import location from './location.json';
 import media from './media.json';
+import notifications from './notifications.json';
 import pickups from './pickups.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
@@ -22,6 +23,7 @@ export const en = {
   leads,
   location,
   media,
+  notifications,
   pickups,
   stages,
   tasks,

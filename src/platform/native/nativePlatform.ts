@@ -16,6 +16,8 @@ import { mediaPicker } from './mediaPicker';
 import { permissions } from './permissions';
 import { createTokenStorage } from './tokenStorage';
 import type { DevicePlatform } from '../PlatformContext';
+import { addNotificationLinks } from './notificationLinks';
+import { pushGateway, reminderScheduler } from './notifications';
 
 interface NativePlatformOptions {
   apiBaseUrl: string;
@@ -30,7 +32,7 @@ export function createNativePlatform({
     appLifecycle,
     connectivity: createConnectivity(apiBaseUrl),
     crashReporter: createCrashReporter(),
-    deepLinks,
+    deepLinks: addNotificationLinks(deepLinks),
     deviceInfo,
     externalApps,
     fileStore,
@@ -38,6 +40,8 @@ export function createNativePlatform({
     locationProvider: createLocationProvider(),
     mediaPicker,
     permissions,
+    pushGateway,
+    reminderScheduler,
     tokenStorage: createTokenStorage(keyValueStorage),
     views: { DatePickerView, GradientView, ImageView, MapView: getMapView(hasGoogleMapsKey), VideoView },
   };

@@ -1,0 +1,17 @@
+import type { NotificationKind } from '../../services/generated/api';
+import type { Tone } from '../../theme';
+import type { IconName } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+
+const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+  pickup_booked: { icon: 'car-outline', tone: 'primary' },
+  pickup_rescheduled: { icon: 'calendar-outline', tone: 'info' },
+  pickup_unassigned: { icon: 'swap-horizontal-outline', tone: 'neutral' },
+  follow_up_due: { icon: 'alarm-outline', tone: 'warning' },
+  mention: { icon: 'at-outline', tone: 'violet' },
+  task_assigned: { icon: 'checkbox-outline', tone: 'success' },
+};
+
+export function NotificationKindIcon({ kind, size }: { kind: NotificationKind; size?: number }) {
+  return <IconCircle size={size} {...KIND_ICONS[kind]} />;
+}

@@ -1,0 +1,29 @@
+import { Fragment, type ReactNode, useEffect } from 'react';
+
+import { useAppDispatch } from '../redux/hooks';
+import { markItemRead } from '../redux/notificationThunks';
+
+interface ItemScreenLayoutProps {
+  route: { params: { leadId?: string; pickupId?: string; taskId?: string } };
+  children: ReactNode;
+}
+
+function ItemScreenLayout({ route: { params }, children }: ItemScreenLayoutProps) {
+  const dispatch = useAppDispatch();
+  const itemId = params.leadId ?? params.pickupId ?? params.taskId;
+
+  // A tap on a push for the item that is already open changes only the identity of `params`.
+  useEffect(() => {
+    if (itemId) {
+      dispatch(markItemRead(itemId));
+    }
+  }, [dispatch, itemId, params]);
+
+  // A link to another item reuses the route, and must not inherit the state of its screen.
+  return <Fragment key={itemId}>{children}</Fragment>;
+}
+
+/** The `layout` of a screen that notifications open. Opening the item marks its notifications as read. */
+export function renderItemScreenLayout(props: ItemScreenLayoutProps) {
+  return <ItemScreenLayout {...props} />;
+}

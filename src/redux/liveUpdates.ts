@@ -1,0 +1,63 @@
+import { displayPendingPushes, registerForPushes, scheduleReminders } from './notificationThunks';
+import type { AppThunk } from './rootReducer';
+import type { Unsubscribe } from '../platform/system';
+import { baseApi } from '../services/baseApi';
+import { EventBatcher } from '../services/realtime/EventBatcher';
+import { EventSocket, type ServerEvent } from '../services/realtime/EventSocket';
+import { getEventTags, LIVE_TAGS } from '../services/realtime/eventTags';
+import { coalesceCalls } from '../utils/coalesceCalls';
+
+const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['lead.changed', 'pickup.changed', 'inbox.changed'];
+
+/** Keeps the cache, the pushes and the reminders of the signed-in user in step with the server. */
+export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { apiClient, createWebSocket, platform }) => {
+    const abortController = new AbortController();
+    const recipient = { userId, timeZone, signal: abortController.signal };
+    const reportError = (error: Error) => platform.crashReporter.recordError(error);
+
+    const registration = dispatch(registerForPushes()).catch(reportError);
+    const syncReminders = coalesceCalls(() => dispatch(scheduleReminders(recipient)), reportError);
+    const syncNotifications = coalesceCalls(async () => {
+      // The system discards a push that is displayed before the permission prompt is answered.
+      await registration;
+      syncReminders();
+      await dispatch(displayPendingPushes(recipient));
+    }, reportError);
+
+    const batcher = new EventBatcher(events => {
+      dispatch(baseApi.util.invalidateTags(events.flatMap(event => getEventTags(event, userId))));
+      if (events.some(({ type }) => REMINDER_EVENT_TYPES.includes(type))) {
+        syncReminders();
+      }
+    });
+    const socket = new EventSocket({
+      apiClient,
+      createWebSocket,
+      onConnect: () => {
+        dispatch(baseApi.util.invalidateTags(LIVE_TAGS));
+        syncNotifications();
+      },
+      // Android suspends timers in the background, so a push bypasses the batcher.
+      onEvent: event => (event.type === 'push.sent' ? syncNotifications() : batcher.addEvent(event)),
+    });
+    socket.connect();
+    syncNotifications();
+
+    const unsubscribers = [
+      platform.connectivity.subscribe(isOnline => (isOnline ? socket.connect() : socket.disconnect())),
+      platform.appLifecycle.subscribe(isInForeground => {
+        if (isInForeground) {
+          socket.connect();
+          syncNotifications();
+        }
+      }),
+    ];
+    return () => {
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      abortController.abort();
+      socket.disconnect();
+      batcher.discardEvents();
+    };
+  };
+}

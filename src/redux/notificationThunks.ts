@@ -1,0 +1,64 @@
+import type { AppThunk } from './rootReducer';
+import { i18n } from '../i18n';
+import { buildPushContent, buildReminderContent } from '../services/notifications/notificationContent';
+import { notificationsApi } from '../services/notificationsApi';
+import { DateFormatter } from '../utils/DateFormatter';
+
+const { endpoints } = notificationsApi;
+const UNCACHED = { subscribe: false, forceRefetch: true };
+const UNTRACKED = { track: false };
+
+export interface Recipient {
+  userId: string;
+  timeZone: string;
+  /** Aborted at sign-out, after which a late response must display nothing. */
+  signal: AbortSignal;
+}
+
+/** Without a push vendor, the device id is the token. */
+export function registerForPushes(): AppThunk {
+  return async (dispatch, _getState, { platform }) => {
+    const token = await platform.deviceInfo.getDeviceId();
+    dispatch(endpoints.registerPushToken.initiate({ pushRegistration: { token } }, UNTRACKED));
+    await platform.pushGateway.register(token);
+  };
+}
+
+export function displayPendingPushes({ userId, timeZone, signal }: Recipient): AppThunk {
+  return async (dispatch, _getState, { notificationPresenter }) => {
+    const { data, isSuccess } = await dispatch(endpoints.listPendingPushes.initiate(undefined, UNCACHED));
+    if (!isSuccess || data.length === 0 || signal.aborted) {
+      return;
+    }
+    const dateFormatter = new DateFormatter(new Date(), timeZone, i18n.t);
+    const pushes = data.map(notification => buildPushContent(notification, dateFormatter));
+    await notificationPresenter.displayPushes(userId, pushes);
+    const pushAcknowledgement = { notificationIds: data.map(({ id }) => id) };
+    await dispatch(endpoints.acknowledgePushes.initiate({ pushAcknowledgement }, UNTRACKED));
+  };
+}
+
+export function scheduleReminders({ timeZone, signal }: Recipient): AppThunk {
+  return async (dispatch, _getState, { notificationPresenter }) => {
+    const { data, isSuccess } = await dispatch(endpoints.listReminders.initiate(undefined, UNCACHED));
+    if (!isSuccess || signal.aborted) {
+      return;
+    }
+    await notificationPresenter.replaceReminders(
+      data.map(reminder => {
+        const time = new Date(reminder.remindAt);
+        return { time, content: buildReminderContent(reminder, new DateFormatter(time, timeZone, i18n.t)) };
+      }),
+    );
+  };
+}
+
+/** `itemId` is a lead, a pickup or a task. */
+export function markItemRead(itemId: string): AppThunk {
+  return async dispatch => {
+    const { data } = await dispatch(endpoints.getUnreadSummary.initiate(undefined, { subscribe: false }));
+    if (data?.itemIds.includes(itemId)) {
+      await dispatch(endpoints.markNotificationsRead.initiate({ readSelection: { itemId } }, UNTRACKED));
+    }
+  };
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useStyles } from './styles';
+import { NumberPlate } from '../../components/NumberPlate';
+import { NotificationKindIcon } from '../../components/notifications/NotificationKindIcon';
+import { Card } from '../../components/ui/Card';
+import { Column, Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { NotificationDetail } from '../../services/generated/api';
+import { joinDetails } from '../../utils/formatting';
+
+interface NotificationCardProps {
+  notification: NotificationDetail;
+  onPress(): void;
+}
+
+export function NotificationCard({ notification, onPress }: NotificationCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dateFormatter = useDateFormatter();
+  const { kind, actorName, subject, detail, scheduledAt, createdAt, readAt } = notification;
+  const isPickup = kind.startsWith('pickup_');
+  const time = scheduledAt && dateFormatter.formatDayAndTime(scheduledAt);
+  const details = joinDetails(time && (isPickup ? time : t('notifications.inbox.due', { time })), detail);
+
+  return (
+    <Card onPress={onPress} style={[styles.card, !readAt && styles.unreadCard]}>
+      <NotificationKindIcon kind={kind} />
+      <Column fill gap="xs">
+        <Row gap="sm">
+          <Text variant="smallStrong" color={readAt ? 'neutral' : 'primary'} style={styles.title}>
+            {t(`notifications.titles.${kind}`, { actorName })}
+          </Text>
+          {!readAt && (
+            <View style={styles.unreadBadge}>
+              <Text variant="captionStrong" color="onGold">
+                {t('notifications.inbox.unread')}
+              </Text>
+            </View>
+          )}
+        </Row>
+        {isPickup ? (
+          <Row>
+            <NumberPlate registrationNumber={subject} />
+          </Row>
+        ) : (
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {subject}
+          </Text>
+        )}
+        {details ? (
+          <Text variant="small" numberOfLines={3}>
+            {details}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="neutral">
+          {t('notifications.inbox.age', { duration: dateFormatter.formatElapsed(createdAt) })}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { buildSummaryContent } from './notificationContent';
+import type { DevicePlatform } from '../../platform/PlatformContext';
+import type { PushContent } from '../../platform/notifications';
+
+const PRESENTED_IDS_KEY = 'presentedNotificationIds';
+const MAX_PRESENTED_IDS = 500;
+const MAX_SEPARATE_PUSHES = 4;
+
+export interface TimedReminder {
+  content: PushContent;
+  time: Date;
+}
+
+/** Displays each id at most once, as a push or as a reminder, also across restarts. */
+export class NotificationPresenter {
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly platform: DevicePlatform) {}
+
+  displayPushes(userId: string, pushes: PushContent[]): Promise<void> {
+    return this.updatePresentedIds(async presentedIds => {
+      // A push may arrive before the alarm of its reminder.
+      await this.cancelReminders(presentedIds, id => pushes.some(({ data }) => data.id === id));
+      const newPushes = pushes.filter(({ data }) => !presentedIds.has(data.id));
+      const contents =
+        newPushes.length > MAX_SEPARATE_PUSHES ? [buildSummaryContent(newPushes.length)] : newPushes;
+      for (const { title, body, data } of contents) {
+        await this.platform.pushGateway.send(userId, title, body, data);
+      }
+      newPushes.forEach(({ data }) => presentedIds.add(data.id));
+    });
+  }
+
+  replaceReminders(reminders: TimedReminder[]): Promise<void> {
+    return this.updatePresentedIds(async presentedIds => {
+      await this.cancelReminders(
+        presentedIds,
+        id => !reminders.some(({ content }) => content.data.id === id),
+      );
+      for (const { content, time } of reminders) {
+        if (time > new Date()) {
+          await this.platform.reminderScheduler.scheduleReminder(content, time);
+          presentedIds.add(content.data.id);
+        }
+      }
+    });
+  }
+
+  async clearNotifications(): Promise<void> {
+    await this.replaceReminders([]);
+    await this.platform.pushGateway.dismissPushes();
+  }
+
+  private async cancelReminders(
+    presentedIds: Set<string>,
+    shouldCancel: (id: string) => boolean,
+  ): Promise<void> {
+    const { reminderScheduler } = this.platform;
+    for (const id of (await reminderScheduler.listScheduledIds()).filter(shouldCancel)) {
+      await reminderScheduler.cancelReminder(id);
+      presentedIds.delete(id);
+    }
+  }
+
+  /** Runs one `update` at a time on the stored ids of everything that was displayed or is scheduled. */
+  private updatePresentedIds(update: (presentedIds: Set<string>) => Promise<void>): Promise<void> {
+    const { keyValueStorage } = this.platform;
+    const operation = this.lastOperation.then(async () => {
+      const presentedIds = new Set<string>(
+        JSON.parse((await keyValueStorage.getItem(PRESENTED_IDS_KEY)) ?? '[]'),
+      );
+      try {
+        await update(presentedIds);
+      } finally {
+        await keyValueStorage.setItem(
+          PRESENTED_IDS_KEY,
+          JSON.stringify([...presentedIds].slice(-MAX_PRESENTED_IDS)),
+        );
+      }
+    });
+    this.lastOperation = operation.catch(() => undefined);
+    return operation;
+  }
+}

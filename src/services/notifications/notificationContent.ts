@@ -1,0 +1,71 @@
+import { i18n } from '../../i18n';
+import type { PushContent } from '../../platform/notifications';
+import type { DateFormatter } from '../../utils/DateFormatter';
+import { formatRegistration } from '../../utils/formatting';
+import type { NotificationDetail, Reminder } from '../generated/api';
+
+const INBOX_URL = 'scrapline://inbox';
+
+function buildReminderId(itemId: string, scheduledAt: string): string {
+  return `${itemId}@${Date.parse(scheduledAt)}`;
+}
+
+function buildItemUrl({ leadId, pickupId, taskId }: Partial<NotificationDetail>): string {
+  if (taskId) {
+    return `scrapline://tasks/${taskId}`;
+  }
+  if (pickupId) {
+    return `scrapline://pickups/${pickupId}`;
+  }
+  return leadId ? `scrapline://leads/${leadId}` : INBOX_URL;
+}
+
+export function buildPushContent(
+  notification: NotificationDetail,
+  dateFormatter: DateFormatter,
+): PushContent {
+  const { kind, actorName, subject, detail, leadId, scheduledAt } = notification;
+  const time = scheduledAt && dateFormatter.formatDayAndTime(scheduledAt);
+  const registration = formatRegistration(subject);
+  return {
+    title: i18n.t(`notifications.titles.${kind}`, { actorName }),
+    body: i18n.t(`notifications.bodies.${kind}`, { subject, registration, detail, time }),
+    data: {
+      // A due follow-up shares its reminder's id, so that only one of the two is displayed.
+      id:
+        kind === 'follow_up_due' && leadId && scheduledAt
+          ? buildReminderId(leadId, scheduledAt)
+          : notification.id,
+      url: buildItemUrl(notification),
+    },
+  };
+}
+
+export function buildReminderContent(
+  { kind, itemId, subject, detail, scheduledAt }: Reminder,
+  dateFormatter: DateFormatter,
+): PushContent {
+  const time = dateFormatter.formatDayAndTime(scheduledAt);
+  const id = buildReminderId(itemId, scheduledAt);
+  if (kind === 'follow_up') {
+    return {
+      title: i18n.t('notifications.titles.follow_up_due'),
+      body: i18n.t('notifications.bodies.follow_up_due', { subject, time }),
+      data: { id, url: buildItemUrl({ leadId: itemId }) },
+    };
+  }
+  const registration = formatRegistration(subject);
+  return {
+    title: i18n.t('notifications.pickupReminder'),
+    body: i18n.t('notifications.bodies.pickup_booked', { registration, detail, time }),
+    data: { id, url: buildItemUrl({ pickupId: itemId }) },
+  };
+}
+
+export function buildSummaryContent(count: number): PushContent {
+  return {
+    title: i18n.t('notifications.summary.title', { count }),
+    body: i18n.t('notifications.summary.body'),
+    data: { id: 'summary', url: INBOX_URL },
+  };
+}

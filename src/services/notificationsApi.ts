@@ -1,0 +1,55 @@
+import { generatedApi, type NotificationPage } from './generated/api';
+import {
+  zListNotificationSettingsResponse,
+  zListPendingPushesResponse,
+  zListRemindersResponse,
+  zNotificationPage,
+  zUnreadSummary,
+} from './generated/zod.gen';
+import { type Cursor, cursorPaginationOptions } from './pagination';
+
+export const notificationsApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getUnreadSummary: { responseSchema: zUnreadSummary, providesTags: ['Inbox'] },
+      markNotificationsRead: { invalidatesTags: ['Inbox'] },
+      listNotificationSettings: {
+        responseSchema: zListNotificationSettingsResponse,
+        providesTags: ['NotificationSetting'],
+      },
+      updateNotificationSetting: {
+        invalidatesTags: ['NotificationSetting'],
+        // The switch moves at once, and moves back if the request fails.
+        async onQueryStarted({ kind, notificationSettingUpdate }, { dispatch, queryFulfilled }) {
+          const patch = dispatch(
+            generatedApi.util.updateQueryData('listNotificationSettings', undefined, settings =>
+              settings.map(setting =>
+                setting.kind === kind ? { kind, ...notificationSettingUpdate } : setting,
+              ),
+            ),
+          );
+          await queryFulfilled.catch(patch.undo);
+        },
+      },
+      listPendingPushes: { responseSchema: zListPendingPushesResponse },
+      listReminders: { responseSchema: zListRemindersResponse },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listNotificationPages: build.infiniteQuery<NotificationPage, void, Cursor>({
+        query: ({ pageParam }) => ({ url: '/notifications', params: { cursor: pageParam } }),
+        infiniteQueryOptions: cursorPaginationOptions,
+        responseSchema: zNotificationPage,
+        providesTags: ['Inbox'],
+      }),
+    }),
+  });
+
+export const {
+  useGetUnreadSummaryQuery,
+  useListNotificationPagesInfiniteQuery,
+  useListNotificationSettingsQuery,
+  useMarkNotificationsReadMutation,
+  useUpdateNotificationSettingMutation,
+} = notificationsApi;

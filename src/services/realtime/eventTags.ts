@@ -1,0 +1,43 @@
+import type { ServerEvent } from './EventSocket';
+import type { baseApi } from '../baseApi';
+
+export type CacheTag = Parameters<typeof baseApi.util.invalidateTags>[0][number];
+
+/** Every tag type that `getEventTags` can return. */
+export const LIVE_TAGS: CacheTag[] = [
+  'Dashboard',
+  'Home',
+  'Inbox',
+  'Lead',
+  'LeadList',
+  'Pickup',
+  'Profile',
+  'Task',
+  'TaskList',
+  'User',
+  'Vehicle',
+  'VehicleList',
+];
+
+export function getEventTags(event: ServerEvent, signedInUserId: string): CacheTag[] {
+  switch (event.type) {
+    case 'vehicle.stage':
+      return [{ type: 'Vehicle', id: event.vehicleId }, 'VehicleList', 'Home'];
+    case 'lead.changed':
+      return [{ type: 'Lead', id: event.leadId }, 'LeadList', 'Home'];
+    case 'pickup.changed':
+      return [{ type: 'Pickup', id: event.pickupId }, 'Home'];
+    case 'task.changed':
+      return [{ type: 'Task', id: event.taskId }, 'TaskList', 'Home'];
+    case 'user.changed':
+      // A new role changes what every response contains.
+      return event.userId === signedInUserId ? LIVE_TAGS : ['User'];
+    case 'dashboard.tick':
+      return ['Dashboard'];
+    case 'inbox.changed':
+      return ['Inbox'];
+    case 'push.sent':
+    case 'heartbeat':
+      return [];
+  }
+}
