@@ -361,6 +361,79 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/thumbnail`,
       }),
     }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getUnreadSummary: build.query<
+      GetUnreadSummaryApiResponse,
+      GetUnreadSummaryApiArg
+    >({
+      query: () => ({ url: `/notifications/unread` }),
+    }),
+    markNotificationsRead: build.mutation<
+      MarkNotificationsReadApiResponse,
+      MarkNotificationsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/read`,
+        method: "POST",
+        body: queryArg.readSelection,
+      }),
+    }),
+    listNotificationSettings: build.query<
+      ListNotificationSettingsApiResponse,
+      ListNotificationSettingsApiArg
+    >({
+      query: () => ({ url: `/notification-settings` }),
+    }),
+    updateNotificationSetting: build.mutation<
+      UpdateNotificationSettingApiResponse,
+      UpdateNotificationSettingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notification-settings/${encodeURIComponent(String(queryArg.kind))}`,
+        method: "PUT",
+        body: queryArg.notificationSettingUpdate,
+      }),
+    }),
+    registerPushToken: build.mutation<
+      RegisterPushTokenApiResponse,
+      RegisterPushTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/pushes/token`,
+        method: "PUT",
+        body: queryArg.pushRegistration,
+      }),
+    }),
+    listPendingPushes: build.query<
+      ListPendingPushesApiResponse,
+      ListPendingPushesApiArg
+    >({
+      query: () => ({ url: `/pushes/pending` }),
+    }),
+    acknowledgePushes: build.mutation<
+      AcknowledgePushesApiResponse,
+      AcknowledgePushesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/pushes/acknowledge`,
+        method: "POST",
+        body: queryArg.pushAcknowledgement,
+      }),
+    }),
+    listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
+      query: () => ({ url: `/reminders` }),
+    }),
     listAgentAvailability: build.query<
       ListAgentAvailabilityApiResponse,
       ListAgentAvailabilityApiArg
@@ -895,6 +968,41 @@ export type DownloadThumbnailApiResponse = unknown;
 export type DownloadThumbnailApiArg = {
   mediaId: string;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUnreadSummaryApiResponse =
+  /** status 200 Successful Response */ UnreadSummary;
+export type GetUnreadSummaryApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  readSelection: ReadSelection;
+};
+export type ListNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSetting[];
+export type ListNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingApiResponse = unknown;
+export type UpdateNotificationSettingApiArg = {
+  kind: NotificationKind;
+  notificationSettingUpdate: NotificationSettingUpdate;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushRegistration: PushRegistration;
+};
+export type ListPendingPushesApiResponse =
+  /** status 200 Successful Response */ NotificationDetail[];
+export type ListPendingPushesApiArg = void;
+export type AcknowledgePushesApiResponse = unknown;
+export type AcknowledgePushesApiArg = {
+  pushAcknowledgement: PushAcknowledgement;
+};
+export type ListRemindersApiResponse =
+  /** status 200 Successful Response */ Reminder[];
+export type ListRemindersApiArg = void;
 export type ListAgentAvailabilityApiResponse =
   /** status 200 Successful Response */ AgentAvailability[];
 export type ListAgentAvailabilityApiArg = {
@@ -1588,6 +1696,65 @@ export type MediaDetail = {
   sizeBytes: number;
   createdAt: string;
   canView: boolean;
+};
+export type NotificationKind =
+  | "pickup_booked"
+  | "pickup_rescheduled"
+  | "pickup_unassigned"
+  | "follow_up_due"
+  | "mention"
+  | "task_assigned";
+export type NotificationDetail = {
+  id: string;
+  kind: NotificationKind;
+  actorName: string | null;
+  /** A task's title, a customer's name or a registration. */
+  subject: string;
+  /** A comment's text or a pickup's locality. */
+  detail: string;
+  scheduledAt: string | null;
+  leadId: string | null;
+  pickupId: string | null;
+  taskId: string | null;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  items: NotificationDetail[];
+  nextCursor: string | null;
+};
+export type UnreadSummary = {
+  unreadCount: number;
+  /** The leads, pickups and tasks that have an unread notification. */
+  itemIds: string[];
+};
+export type ReadSelection = {
+  notificationId?: string | null;
+  /** A lead, pickup or task. */
+  itemId?: string | null;
+};
+export type NotificationSetting = {
+  kind: NotificationKind;
+  isEnabled: boolean;
+};
+export type NotificationSettingUpdate = {
+  isEnabled: boolean;
+};
+export type PushRegistration = {
+  token: string;
+};
+export type PushAcknowledgement = {
+  notificationIds: string[];
+};
+export type ReminderKind = "follow_up" | "pickup";
+export type Reminder = {
+  kind: ReminderKind;
+  /** The lead or the pickup. */
+  itemId: string;
+  subject: string;
+  detail: string;
+  scheduledAt: string;
+  remindAt: string;
 };
 export type AgentAvailability = {
   id: string;
