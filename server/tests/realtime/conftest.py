@@ -1,0 +1,70 @@
+"""Sockets connect to their own worker and HTTP clients to `app`, so every event crosses two instances."""
+
+import asyncio
+import json
+import socket
+from contextlib import AsyncExitStack
+from uuid import uuid4
+
+import pytest
+import uvicorn
+from websockets.asyncio.client import connect
+
+from scrapline.auth.service import create_device_session
+from scrapline.main import create_app
+from scrapline.notifications.gateway import WebSocketPushGateway
+from tests.sockets import receive_event
+
+
+@pytest.fixture
+def job_interval_seconds():
+    return 3600
+
+
+@pytest.fixture
+async def worker_url(app, settings, clock, job_interval_seconds):
+    worker_settings = settings.model_copy(update={"job_interval_seconds": job_interval_seconds})
+    worker = create_app(worker_settings, clock, WebSocketPushGateway())
+    server = uvicorn.Server(uvicorn.Config(worker, log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        server_task = asyncio.create_task(server.serve([server_socket]))
+        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/events"
+        server.should_exit = True
+        await server_task
+
+
+@pytest.fixture
+async def open_socket(worker_url):
+    async with AsyncExitStack() as exit_stack:
+
+        async def open_socket(first_frame):
+            client_socket = await exit_stack.enter_async_context(connect(worker_url, proxy=None))
+            await client_socket.send(first_frame)
+            return client_socket
+
+        yield open_socket
+
+
+@pytest.fixture
+def create_tokens(session, settings, clock):
+    async def create_tokens(user):
+        tokens = await create_device_session(
+            session, user=user, device_id=str(uuid4()), settings=settings, now=clock.now()
+        )
+        await session.commit()
+        return tokens
+
+    return create_tokens
+
+
+@pytest.fixture
+def connect_user(open_socket, create_tokens):
+    """Return a function that opens a socket and waits for the server to accept its token."""
+
+    async def connect_user(user, tokens=None):
+        tokens = tokens or await create_tokens(user)
+        client_socket = await open_socket(json.dumps({"accessToken": tokens.access_token}))
+        await receive_event(client_socket, "heartbeat")
+        return client_socket
+
+    return connect_user

@@ -1,0 +1,33 @@
+import asyncio
+import json
+from uuid import uuid4
+
+from scrapline.realtime.events import ALL_USERS, PushSentEvent, publish_event
+
+RECEIVE_TIMEOUT_SECONDS = 10
+
+
+async def receive_event(socket, event_type):
+    """Return the next event of `event_type`, skipping the others."""
+    async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+        while (event := json.loads(await socket.recv()))["type"] != event_type:
+            pass
+    return event
+
+
+async def receive_committed_event_types(socket, session):
+    """Events arrive in commit order, so a sentinel event marks the end of those committed so far."""
+    sentinel = PushSentEvent(notification_id=uuid4())
+    await publish_event(session, sentinel, ALL_USERS)
+    await session.commit()
+    event_types = set()
+    async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+        while (frame := await socket.recv()) != sentinel.model_dump_json():
+            event_types.add(json.loads(frame)["type"])
+    return event_types
+
+
+async def wait_for_close_code(socket):
+    async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+        await socket.wait_closed()
+    return socket.close_code
