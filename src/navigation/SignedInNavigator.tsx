@@ -4,8 +4,8 @@ import { renderItemScreenLayout } from './ItemScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { Stack, useNavigationTheme } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
-import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
@@ -46,7 +46,12 @@ export function SignedInNavigator() {
         <Stack.Screen name="HomeSection" component={HomeSectionScreen} />
         <Stack.Screen name="NewTask" component={NewTaskScreen} />
         <Stack.Screen name="EditTask" component={EditTaskScreen} />
-        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={({ params }) => params.taskId} />
+        <Stack.Screen
+          name="TaskDetail"
+          component={TaskDetailScreen}
+          layout={renderItemScreenLayout}
+          getId={({ params }) => params.taskId}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

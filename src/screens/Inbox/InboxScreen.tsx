@@ -20,8 +20,10 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
   const { data: unreadSummary } = useGetUnreadSummaryQuery();
   const [markRead] = useMarkNotificationsReadMutation();
 
-  function openNotification({ id, readAt, leadId, pickupId }: NotificationDetail) {
-    if (pickupId) {
+  function openNotification({ id, readAt, leadId, pickupId, taskId }: NotificationDetail) {
+    if (taskId) {
+      navigation.navigate('TaskDetail', { taskId });
+    } else if (pickupId) {
       navigation.navigate('PickupDetail', { pickupId });
     } else if (leadId) {
       navigation.navigate('LeadDetail', { leadId });
