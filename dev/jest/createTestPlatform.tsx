@@ -89,6 +89,7 @@ export function createTestPlatform() {
     },
     pushGateway: new FakePushGateway(),
     reminderScheduler: new FakeReminderScheduler(),
+    textSharing: { shareText: jest.fn(async () => {}) },
     tokenStorage: createTokenStorage(),
     views: testViews,
   } satisfies DevicePlatform;

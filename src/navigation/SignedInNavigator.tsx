@@ -7,6 +7,9 @@ import { useLinkingOptions } from './useLinkingOptions';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
+import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
+import { DepartmentsScreen } from '../screens/Departments/DepartmentsScreen';
+import { FollowUpRulesScreen } from '../screens/FollowUpRules/FollowUpRulesScreen';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
@@ -14,10 +17,15 @@ import { NotificationSettingsScreen } from '../screens/NotificationSettings/Noti
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { EditTaskScreen } from '../screens/TaskForm/EditTaskScreen';
 import { NewTaskScreen } from '../screens/TaskForm/NewTaskScreen';
+import { UserDetailScreen } from '../screens/UserDetail/UserDetailScreen';
+import { EditUserScreen } from '../screens/UserForm/EditUserScreen';
+import { InviteUserScreen } from '../screens/UserForm/InviteUserScreen';
+import { UsersScreen } from '../screens/Users/UsersScreen';
 import { VehicleDetailScreen } from '../screens/VehicleDetail/VehicleDetailScreen';
 import { VehicleHistoryScreen } from '../screens/VehicleHistory/VehicleHistoryScreen';
 
@@ -30,6 +38,14 @@ export function SignedInNavigator() {
 
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Users" component={UsersScreen} />
+        <Stack.Screen name="InviteUser" component={InviteUserScreen} />
+        <Stack.Screen name="EditUser" component={EditUserScreen} />
+        <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+        <Stack.Screen name="Departments" component={DepartmentsScreen} />
+        <Stack.Screen name="FollowUpRules" component={FollowUpRulesScreen} />
 
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />

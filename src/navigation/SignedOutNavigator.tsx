@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 
 import { Stack, useNavigationTheme } from './stack';
+import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
+import { RedeemCodeScreen } from '../screens/RedeemCode/RedeemCodeScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 
 export function SignedOutNavigator() {
@@ -8,6 +10,8 @@ export function SignedOutNavigator() {
     <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,6 +13,7 @@ import type {
   ExternalApps,
   Permissions,
 } from './system';
+import type { TextSharing } from './textSharing';
 import type { NativeViews } from './views';
 import { useRequiredContext } from '../utils/useRequiredContext';
 
@@ -31,6 +32,7 @@ export interface DevicePlatform {
   permissions: Permissions;
   pushGateway: PushGateway;
   reminderScheduler: ReminderScheduler;
+  textSharing: TextSharing;
   tokenStorage: TokenStorage;
   views: NativeViews;
 }

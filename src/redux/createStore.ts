@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
 
 import { signOut } from './authThunks';
+import { profileRefreshMiddleware } from './profileRefreshMiddleware';
 import { rootReducer } from './rootReducer';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
@@ -43,7 +44,7 @@ export function createStore({
         // These development checks walk the whole query cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, profileRefreshMiddleware),
   });
   return store;
 }

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type {
+  CodePurpose,
   Home,
   LeadSource,
   LeadStatus,
@@ -30,9 +31,15 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
+  ForgotPassword: { email: string };
+  RedeemCode: { purpose: CodePurpose; mailedTo?: string };
 
   Profile: undefined;
+  ChangePassword: undefined;
   Users: undefined;
+  InviteUser: undefined;
+  EditUser: { userId: string };
+  UserDetail: { userId: string };
   Departments: undefined;
   FollowUpRules: undefined;
 

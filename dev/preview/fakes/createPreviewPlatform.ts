@@ -8,6 +8,7 @@ import {
   fakeLocationProvider,
   fakePermissions,
 } from './system';
+import { fakeTextSharing } from './textSharing';
 import { fakeViews } from './views';
 import type { DevicePlatform } from '../../../src/platform/PlatformContext';
 
@@ -27,6 +28,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     permissions: fakePermissions,
     pushGateway: fakePushGateway,
     reminderScheduler: createFakeReminderScheduler(),
+    textSharing: fakeTextSharing,
     tokenStorage: fakeTokenStorage,
     views: fakeViews,
   };

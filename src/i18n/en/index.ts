@@ -1,4 +1,5 @@
 import account from './account.json';
+import admin from './admin.json';
 import common from './common.json';
 import dates from './dates.json';
 import errors from './errors.json';
@@ -15,6 +16,7 @@ import vehicles from './vehicles.json';
 
 export const en = {
   account,
+  admin,
   common,
   dates,
   errors,

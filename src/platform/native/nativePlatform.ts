@@ -14,6 +14,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { createLocationProvider } from './locationProvider';
 import { mediaPicker } from './mediaPicker';
 import { permissions } from './permissions';
+import { textSharing } from './textSharing';
 import { createTokenStorage } from './tokenStorage';
 import type { DevicePlatform } from '../PlatformContext';
 import { addNotificationLinks } from './notificationLinks';
@@ -42,6 +43,7 @@ export function createNativePlatform({
     permissions,
     pushGateway,
     reminderScheduler,
+    textSharing,
     tokenStorage: createTokenStorage(keyValueStorage),
     views: { DatePickerView, GradientView, ImageView, MapView: getMapView(hasGoogleMapsKey), VideoView },
   };

@@ -11,11 +11,13 @@ import { Button } from '../../components/ui/Button';
 import { GradientFill } from '../../components/ui/GradientFill';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { selectWasSessionRevoked } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
+import type { StackScreenProps } from '../../types/navigation';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -33,7 +35,7 @@ export function SignInScreen() {
         contentContainerStyle={styles.content}
       >
         <Brand />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xxxl }]}>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="title">
             {t('account.signIn.title')}
           </Text>
@@ -58,10 +60,29 @@ export function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={() => submitForm()}
           />
+          <Touchable
+            style={styles.forgotLink}
+            onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          >
+            <Text variant="smallStrong" color="primary">
+              {t('account.signIn.forgotPassword')}
+            </Text>
+          </Touchable>
           {errors.root?.message ? (
             <Notice tone="danger" icon="alert-circle" title={errors.root.message} />
           ) : null}
           <Button label={t('account.signIn.title')} isBusy={isSubmitting} onPress={submitForm} />
+          <Touchable
+            style={styles.inviteLink}
+            onPress={() => navigation.navigate('RedeemCode', { purpose: 'invitation' })}
+          >
+            <Text variant="small" color="neutral">
+              {t('account.signIn.newHere')}{' '}
+              <Text variant="smallStrong" color="primary">
+                {t('account.signIn.enterInviteCode')}
+              </Text>
+            </Text>
+          </Touchable>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

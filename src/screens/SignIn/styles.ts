@@ -1,4 +1,4 @@
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.gradientStart },
@@ -11,4 +11,11 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  forgotLink: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+  },
+  inviteLink: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },
 }));

@@ -5,14 +5,11 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { signIn } from '../../redux/authThunks';
 import { useAppDispatch } from '../../redux/hooks';
 import { zCredentials } from '../../services/generated/zod.gen';
+import { loginEmailSchema } from '../../utils/accountSchemas';
 import { withMessage } from '../../utils/validation';
 
 const signInSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .includes('@', withMessage('account.signIn.emailInvalid'))
-    .pipe(zCredentials.shape.email),
+  email: loginEmailSchema,
   password: z
     .string()
     .min(1, withMessage('account.signIn.passwordRequired'))

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { formatDelay, getRuleTitle } from './ruleText';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormSheet } from '../../components/form/FormSheet';
+import { TextField } from '../../components/form/TextField';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useZodForm } from '../../hooks/useZodForm';
+import { useSaveFollowUpRuleMutation } from '../../services/accountsApi';
+import type { FollowUpRuleFields } from '../../services/generated/api';
+import { zFollowUpRuleFields } from '../../services/generated/zod.gen';
+import { toAsciiDigits } from '../../utils/numbers';
+import { withMessage } from '../../utils/validation';
+
+const COMMON_DELAYS_HOURS = [1, 4, 24, 72];
+
+const ruleSchema = z.object({
+  state: z.enum(['on', 'off']),
+  delayHours: z
+    .string()
+    .transform(text => Number(toAsciiDigits(text)))
+    .refine(
+      hours => zFollowUpRuleFields.shape.delayHours.safeParse(hours).success,
+      withMessage('admin.rules.delayInvalid'),
+    ),
+});
+
+export function RuleSheet({ rule, onClose }: { rule: FollowUpRuleFields; onClose(): void }) {
+  const { t } = useTranslation();
+  const awaitMutation = useAwaitMutation();
+  const [saveFollowUpRule] = useSaveFollowUpRuleMutation();
+  const { control, formState, handleSubmit, setValue, watch } = useZodForm(ruleSchema, {
+    state: rule.active ? 'on' : 'off',
+    delayHours: String(rule.delayHours),
+  });
+
+  const submitForm = handleSubmit(async ({ state, delayHours }) => {
+    const followUpRuleFields = { onOutcome: rule.onOutcome, delayHours, active: state === 'on' };
+    const result = await awaitMutation(saveFollowUpRule({ followUpRuleFields }), t('admin.rules.saved'));
+    if (result.status === 'sent') {
+      onClose();
+    }
+  });
+
+  return (
+    <FormSheet
+      title={getRuleTitle(rule, t)}
+      submitLabel={t('common.save')}
+      formState={formState}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <ChoiceField
+        control={control}
+        name="state"
+        label={t('admin.rules.automatic')}
+        layout="grid"
+        options={ruleSchema.shape.state.options.map(value => ({ value, label: t(`admin.rules.${value}`) }))}
+      />
+      <TextField
+        control={control}
+        name="delayHours"
+        label={t('admin.rules.delay')}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <ChipGroup
+        label={t('admin.rules.commonDelays')}
+        options={COMMON_DELAYS_HOURS.map(hours => ({ value: String(hours), label: formatDelay(hours, t) }))}
+        value={watch('delayHours')}
+        onChange={value => setValue('delayHours', value, { shouldDirty: true, shouldValidate: true })}
+      />
+    </FormSheet>
+  );
+}
