@@ -13,7 +13,7 @@ export function ProfileScreen() {
       errorTitle={t('account.profileErrorTitle')}
       query={accountQuery}
     >
-      {account => <ProfileForm key={`${account.name}:${account.phone}`} account={account} />}
+      {account => <ProfileForm account={account} />}
     </QueryScreen>
   );
 }

@@ -32,7 +32,7 @@ export function OpenWorkSection({ account }: { account: AccountDetail }) {
                   {formatNumber(openWork[countName])}
                 </Text>
                 <Text variant="small" color="neutral">
-                  {t(`admin.work.${countName}`)}
+                  {t(`admin.work.${countName}`, { count: openWork[countName] })}
                 </Text>
               </Column>
             ))}

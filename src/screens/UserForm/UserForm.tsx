@@ -9,6 +9,7 @@ import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { AccountDetail } from '../../services/generated/api';
 
@@ -22,13 +23,14 @@ interface UserFormProps<Data> {
 
 export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }: UserFormProps<Data>) {
   const { t } = useTranslation();
+  const showToast = useToast();
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(
     userSchema,
     buildUserFormValues(account),
   );
   const discardGuard = useDiscardGuard(formState.isDirty);
 
-  const submitForm = handleSubmit(async fields => {
+  async function saveFields(fields: UserFormOutput): Promise<void> {
     const result = await onSave(fields);
     if (result.status === 'sent') {
       Keyboard.dismiss();
@@ -43,6 +45,13 @@ export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }:
         unknown_department: 'departmentId',
         user_unavailable: 'pickupAgentId',
       });
+    }
+  }
+
+  // The role chips cannot take focus, so on a small screen their error can be out of view.
+  const submitForm = handleSubmit(saveFields, ({ role }) => {
+    if (role?.message) {
+      showToast({ type: 'error', text: role.message });
     }
   });
 

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { renderApp } from '../../../dev/jest/renderApp';
+
+async function submitCode(backend, password = 'a new password') {
+  const { user } = await renderApp({ profile: null, backend });
+  await user.press(await screen.findByRole('button', { name: /Enter your invite code/ }));
+  await user.paste(screen.getByLabelText('Invite code'), 'kqwd htbn xrfm');
+  await user.paste(screen.getByLabelText('New password'), password);
+  await user.press(screen.getByRole('button', { name: 'Join' }));
+}
+
+test('refuses a password of 7 characters', async () => {
+  await submitCode(new FakeBackend(), '1234567');
+
+  expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
+});
+
+test('keeps the input when the code is refused', async () => {
+  await submitCode(new FakeBackend().setError('POST /auth/redeem-code', 422, { code: 'invalid_code' }));
+
+  expect(await screen.findByRole('alert', { name: /This code is wrong/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('kqwd htbn xrfm');
+});
+
+test('returns to Sign in when the network fails after the code was used', async () => {
+  await submitCode(new FakeBackend().setResponse('POST /auth/redeem-code', { email: 'ravi@example.com' }));
+
+  expect(await screen.findByText('Your password is set. Sign in with ravi@example.com.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildAccount, buildAdminProfile } from '../../../dev/jest/factories/accounts';
+import { renderApp } from '../../../dev/jest/renderApp';
+
+const agent = buildAccount({ name: 'Imran Khan', phone: '+919876543210' });
+const otherAgent = buildAccount({ name: 'Deepak Verma' });
+const formerAgent = buildAccount({ name: 'Gopal Das', active: false, status: 'inactive' });
+const yardOperator = buildAccount({ name: 'सीता देवी', role: 'yard' });
+
+async function openUsers(backend = new FakeBackend()) {
+  backend
+    .setResponse('GET /accounts', [agent, otherAgent, formerAgent, yardOperator])
+    .setResponse(`GET /accounts/${agent.id}`, agent)
+    .setResponse(`GET /accounts/${agent.id}/open-work`, { leadCount: 0, taskCount: 0, pickupCount: 2 })
+    .setResponse('GET /departments', []);
+  const testContext = await renderApp({ path: 'more', profile: buildAdminProfile(), backend });
+  await testContext.user.press(await screen.findByRole('button', { name: 'Users' }));
+  await screen.findByText('Imran Khan');
+  return testContext;
+}
+
+async function submitInvitation(user) {
+  await user.press(screen.getByRole('button', { name: 'Invite user' }));
+  await user.paste(screen.getByLabelText('Name'), 'Ravi Kumar');
+  await user.paste(screen.getByLabelText('Email'), 'ravi@example.com');
+  await user.press(screen.getByRole('radio', { name: 'Manager' }));
+  await user.press(screen.getByRole('button', { name: 'Create invite' }));
+}
+
+test.each([
+  ['khan IMRAN', 'Imran Khan'],
+  ['98765 43210', 'Imran Khan'],
+  ['सीता', 'सीता देवी'],
+  ['yard', 'सीता देवी'],
+])('searching for "%s" finds %s', async (searchText, expectedName) => {
+  const { user } = await openUsers();
+
+  await user.paste(screen.getByRole('searchbox'), searchText);
+
+  expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  expect(screen.queryByText('Deepak Verma')).not.toBeOnTheScreen();
+});
+
+test('the admin can share a code whose mail failed', async () => {
+  const delivery = {
+    code: 'KQWD-HTBN-XRFM',
+    purpose: 'invitation',
+    expiresAt: '2026-06-22T04:30:00Z',
+    mailStatus: 'failed',
+    account: buildAccount(),
+  };
+  const { user, platform } = await openUsers(new FakeBackend().setResponse('POST /accounts', delivery));
+  await submitInvitation(user);
+
+  await user.press(await screen.findByRole('button', { name: 'Share code' }));
+
+  expect(screen.getByText(/The email couldn’t be sent/)).toBeOnTheScreen();
+  expect(platform.textSharing.shareText).toHaveBeenCalledWith(expect.stringContaining('KQWD-HTBN-XRFM'));
+});
+
+test('an email that is in use keeps the invitation form', async () => {
+  const { user } = await openUsers(
+    new FakeBackend().setError('POST /accounts', 409, { code: 'email_in_use' }),
+  );
+
+  await submitInvitation(user);
+
+  expect(await screen.findByRole('alert', { name: /already has this email/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ravi Kumar');
+});
+
+test('only other active agents are offered the pickups', async () => {
+  const { user } = await openUsers();
+  await user.press(screen.getByText('Imran Khan'));
+  await user.press(await screen.findByRole('button', { name: 'Deactivate' }));
+
+  await user.press(await screen.findByRole('button', { name: /^Give 2 pickups to/ }));
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Deepak Verma/);
+});
+
+test('changing the role of an agent sends who takes the pickups', async () => {
+  const { user, backend } = await openUsers(
+    new FakeBackend().setResponse(`PUT /accounts/${agent.id}`, agent),
+  );
+  await user.press(screen.getByText('Imran Khan'));
+  await user.press(await screen.findByRole('button', { name: 'Edit user' }));
+
+  await user.press(await screen.findByRole('radio', { name: 'Manager' }));
+  await user.press(await screen.findByRole('button', { name: /^Give 2 pickups to/ }));
+  await user.press(screen.getByRole('radio', { name: /Deepak Verma/ }));
+  await user.press(screen.getByRole('button', { name: 'Save changes' }));
+
+  await screen.findByText('User saved');
+  expect(backend.getRequests(`PUT /accounts/${agent.id}`)).toMatchObject([
+    { body: { role: 'manager', pickupAgentId: otherAgent.id } },
+  ]);
+});
