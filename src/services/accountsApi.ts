@@ -12,7 +12,16 @@ import {
 } from './generated/zod.gen';
 
 const USER_TAGS = ['User', 'Profile'] as const;
-const WORK_TAGS = ['Lead', 'LeadList', 'Pickup', 'Vehicle', 'VehicleList'] as const;
+const WORK_TAGS = [
+  'Home',
+  'Lead',
+  'LeadList',
+  'Pickup',
+  'Task',
+  'TaskList',
+  'Vehicle',
+  'VehicleList',
+] as const;
 const REASSIGNMENT_TAGS = [...USER_TAGS, ...WORK_TAGS];
 
 export const accountsApi = generatedApi.enhanceEndpoints({

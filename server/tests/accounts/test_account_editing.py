@@ -3,15 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from scrapline.models import (
-    Role,
-    User,
-)
-from tests.factories.accounts import (
-    deactivate_user,
-    invite_user,
-    update_account,
-)
+from scrapline.models import Role, User
+from tests.factories.accounts import deactivate_user, invite_user, update_account
 from tests.factories.users import create_user
 from tests.responses import get_error
 

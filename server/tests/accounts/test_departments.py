@@ -1,11 +1,7 @@
 import pytest
 
-from scrapline.models import (
-    Department,
-)
-from tests.factories.accounts import (
-    update_account,
-)
+from scrapline.models import Department
+from tests.factories.accounts import update_account
 from tests.factories.persistence import save_entity
 from tests.factories.users import create_user
 from tests.responses import get_error

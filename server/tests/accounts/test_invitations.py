@@ -5,17 +5,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from scrapline.models import (
-    AccountCode,
-    User,
-)
-from tests.factories.accounts import (
-    NEW_PASSWORD,
-    invite_user,
-    issue_code,
-    log_in,
-    redeem_code,
-)
+from scrapline.models import AccountCode, User
+from tests.factories.accounts import NEW_PASSWORD, invite_user, issue_code, log_in, redeem_code
 from tests.factories.users import create_user
 from tests.responses import get_error
 

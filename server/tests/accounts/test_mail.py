@@ -1,9 +1,6 @@
 import pytest
 
-from tests.factories.accounts import (
-    invite_user,
-    redeem_code,
-)
+from tests.factories.accounts import invite_user, redeem_code
 
 
 async def test_invitation_is_mailed_with_its_code(admin_client, configure_mail, smtp_handler):

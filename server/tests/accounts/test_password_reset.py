@@ -3,13 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.factories.accounts import (
-    NEW_PASSWORD,
-    issue_code,
-    log_in,
-    redeem_code,
-    update_account,
-)
+from tests.factories.accounts import NEW_PASSWORD, issue_code, log_in, redeem_code, update_account
 from tests.factories.users import create_user
 from tests.responses import get_error
 

@@ -1,12 +1,7 @@
 import pytest
 
 from scrapline.auth import passwords
-from tests.factories.accounts import (
-    NEW_PASSWORD,
-    issue_code,
-    log_in,
-    redeem_code,
-)
+from tests.factories.accounts import NEW_PASSWORD, issue_code, log_in, redeem_code
 from tests.factories.users import DEFAULT_PASSWORD
 from tests.responses import get_error
 

@@ -4,15 +4,8 @@ from datetime import timedelta
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import func, select
 
-from scrapline.models import (
-    RateLimitCounter,
-)
-from tests.factories.accounts import (
-    NEW_PASSWORD,
-    issue_code,
-    log_in,
-    redeem_code,
-)
+from scrapline.models import RateLimitCounter
+from tests.factories.accounts import NEW_PASSWORD, issue_code, log_in, redeem_code
 from tests.responses import get_error
 
 

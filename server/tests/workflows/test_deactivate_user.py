@@ -3,20 +3,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from scrapline.models import (
-    LeadStatus,
-    Pickup,
-    Role,
-    Stage,
-    Task,
-)
-from tests.factories.accounts import (
-    deactivate_user,
-    issue_code,
-    log_in,
-    redeem_code,
-    update_account,
-)
+from scrapline.models import LeadStatus, Notification, Pickup, Role, Stage, Task
+from tests.factories.accounts import deactivate_user, issue_code, log_in, redeem_code, update_account
 from tests.factories.leads import create_lead
 from tests.factories.tasks import create_follow_up_task
 from tests.factories.users import create_user
@@ -77,6 +65,15 @@ async def test_deactivation_moves_the_open_work(admin_client, agent_with_work, s
     assert await get_open_work(admin_client, agent_with_work) == NO_WORK
     assert await get_open_work(admin_client, successor) == AGENT_WORK
     assert set(await session.scalars(select(Task.assignee_id))) == {successor.id}
+
+
+async def test_successor_is_notified_of_the_pickup_and_the_task(
+    admin_client, agent_with_work, successor, session
+):
+    await deactivate_user(admin_client, agent_with_work, **build_reassignment(successor))
+
+    kinds = await session.scalars(select(Notification.kind).where(Notification.user_id == successor.id))
+    assert sorted(kinds) == ["pickup_booked", "task_assigned"]
 
 
 async def test_overdue_pickup_moves_and_keeps_its_slot(

@@ -14,13 +14,11 @@ test('a 403 removes the Admin section of a demoted admin', async () => {
   const profile = buildAdminProfile();
   const { user, backend } = await renderApp({ path: 'more', profile });
   const usersButton = await screen.findByRole('button', { name: 'Users' });
-  backend
-    .setError('GET /accounts', 403, { code: 'forbidden' })
-    .setResponse('GET /me', {
-      ...profile,
-      role: 'yard',
-      permissions: { ...profile.permissions, canAdminister: false },
-    });
+  backend.setError('GET /accounts', 403, { code: 'forbidden' }).setResponse('GET /me', {
+    ...profile,
+    role: 'yard',
+    permissions: { ...profile.permissions, canAdminister: false },
+  });
 
   await user.press(usersButton);
   await user.press(screen.getByRole('button', { name: 'Back' }));
