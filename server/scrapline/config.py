@@ -9,6 +9,7 @@ from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
+from uvicorn.config import STARTUP_FAILURE
 
 EXAMPLE_SECRET_KEY = "replace-with-the-output-of-openssl-rand-hex-32"
 MIN_SECRET_KEY_LENGTH = 32
@@ -92,4 +93,6 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        sys.exit(f"Configuration error: {'. '.join(map(describe_issue, error.errors()))}")
+        print(f"Configuration error: {'. '.join(map(describe_issue, error.errors()))}", file=sys.stderr)
+        # uvicorn's parent process restarts a worker that exits with any other status.
+        sys.exit(STARTUP_FAILURE)

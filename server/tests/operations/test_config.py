@@ -6,14 +6,15 @@ from scrapline.config import Settings, load_settings
 EXAMPLE_TEXT = (SERVER_DIRECTORY / ".env.example").read_text()
 
 
-def test_example_file_is_refused_until_its_secret_is_replaced(monkeypatch, tmp_path):
+def test_example_file_is_refused_until_its_secret_is_replaced(monkeypatch, tmp_path, capsys):
     (tmp_path / ".env").write_text(EXAMPLE_TEXT)
     assert load_settings(Settings).smtp_host is None
 
     monkeypatch.delenv("SECRET_KEY")
 
-    with pytest.raises(SystemExit, match="SECRET_KEY: is the placeholder"):
+    with pytest.raises(SystemExit):
         load_settings(Settings)
+    assert "SECRET_KEY: is the placeholder" in capsys.readouterr().err
 
 
 @pytest.mark.parametrize("field_name", Settings.model_fields)
@@ -35,10 +36,13 @@ def test_example_file_lists_every_setting(field_name):
         ("SMTP_PASSWORD", "private-value"),
     ],
 )
-def test_invalid_setting_exits_with_one_line_that_names_it(monkeypatch, variable, value):
+def test_invalid_setting_exits_with_one_line_that_names_it(monkeypatch, capsys, variable, value):
     monkeypatch.setenv(variable, value)
 
-    with pytest.raises(SystemExit, match=rf"\AConfiguration error: .*{variable}.*\Z") as exit_info:
+    with pytest.raises(SystemExit) as exit_info:
         load_settings(Settings)
 
-    assert "private-value" not in str(exit_info.value)
+    [line] = capsys.readouterr().err.splitlines()
+    assert exit_info.value.code == 3
+    assert variable in line
+    assert "private-value" not in line
