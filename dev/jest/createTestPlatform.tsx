@@ -89,6 +89,7 @@ export function createTestPlatform() {
     },
     pushGateway: new FakePushGateway(),
     reminderScheduler: new FakeReminderScheduler(),
+    shareSheet: { shareFile: jest.fn(async () => {}) },
     textSharing: { shareText: jest.fn(async () => {}) },
     tokenStorage: createTokenStorage(),
     views: testViews,

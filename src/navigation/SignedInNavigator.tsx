@@ -18,6 +18,10 @@ import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { ReportBuilderScreen } from '../screens/ReportBuilder/ReportBuilderScreen';
+import { ReportResultScreen } from '../screens/ReportResult/ReportResultScreen';
+import { SavedReportsScreen } from '../screens/SavedReports/SavedReportsScreen';
+import { StaffPerformanceScreen } from '../screens/StaffPerformance/StaffPerformanceScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { EditTaskScreen } from '../screens/TaskForm/EditTaskScreen';
@@ -50,6 +54,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />
         <Stack.Screen name="LeadDetail" component={LeadDetailScreen} layout={renderItemScreenLayout} />
+
+        <Stack.Screen name="StaffPerformance" component={StaffPerformanceScreen} />
+        <Stack.Screen name="SavedReports" component={SavedReportsScreen} />
+        <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
+        <Stack.Screen name="ReportResult" component={ReportResultScreen} />
 
         <Stack.Screen name="BookPickup" component={BookPickupScreen} />
         <Stack.Screen name="EditPickup" component={EditPickupScreen} />

@@ -17,6 +17,7 @@ const TAB_ICONS = {
   Leads: 'people',
   Vehicles: 'car',
   Tasks: 'checkbox',
+  Dashboard: 'stats-chart',
   More: 'grid',
 } as const satisfies Record<TabName, IconName>;
 

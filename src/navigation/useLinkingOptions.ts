@@ -14,6 +14,7 @@ const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
         Leads: 'leads',
         Vehicles: 'vehicles',
         Tasks: 'tasks',
+        Dashboard: 'dashboard',
         More: 'more',
       },
     },

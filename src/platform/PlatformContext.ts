@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import type { LocationProvider } from './location';
 import type { MediaPicker } from './mediaPicker';
 import type { PushGateway, ReminderScheduler } from './notifications';
+import type { ShareSheet } from './shareSheet';
 import type { FileStore, KeyValueStorage, TokenStorage } from './storage';
 import type {
   AppLifecycle,
@@ -32,6 +33,7 @@ export interface DevicePlatform {
   permissions: Permissions;
   pushGateway: PushGateway;
   reminderScheduler: ReminderScheduler;
+  shareSheet: ShareSheet;
   textSharing: TextSharing;
   tokenStorage: TokenStorage;
   views: NativeViews;

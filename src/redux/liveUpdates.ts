@@ -1,3 +1,4 @@
+import { socketConnected, socketDisconnected } from './connectionSlice';
 import { displayPendingPushes, registerForPushes, scheduleReminders } from './notificationThunks';
 import type { AppThunk } from './rootReducer';
 import type { Unsubscribe } from '../platform/system';
@@ -35,9 +36,11 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       apiClient,
       createWebSocket,
       onConnect: () => {
+        dispatch(socketConnected());
         dispatch(baseApi.util.invalidateTags(LIVE_TAGS));
         syncNotifications();
       },
+      onDisconnect: () => dispatch(socketDisconnected()),
       // Android suspends timers in the background, so a push bypasses the batcher.
       onEvent: event => (event.type === 'push.sent' ? syncNotifications() : batcher.addEvent(event)),
     });

@@ -46,6 +46,7 @@ export const baseApi = createApi({
     'Profile',
     'Task',
     'TaskList',
+    'SavedReportList',
     'User',
     'Vehicle',
     'VehicleList',

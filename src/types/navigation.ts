@@ -9,23 +9,28 @@ import type {
   LeadStatus,
   LeadSubject,
   RelatedType,
+  ReportDefinition,
+  SavedReportDetail,
   Stage,
   TaskStatus,
   TaskView,
 } from '../services/generated/api';
 
-export type LeadListFilters = { status?: LeadStatus; source?: LeadSource; ownerId?: string };
-export type VehicleListFilter = Stage | 'overdue' | undefined;
+export type LeadListFilters = { status?: LeadStatus | 'open'; source?: LeadSource; ownerId?: string };
+export type VehicleListFilter = Stage | 'inProcess' | 'overdue' | undefined;
 export type StageFormMode = 'advance' | 'correction';
 export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
 export type TaskRelation = { relatedType: RelatedType; relatedId: string; subject: LeadSubject };
 export type HomeSectionName = Home['sectionOrder'][number];
+/** `savedReport` is the stored version of `definition`, which may have been edited since. */
+type ReportParams = { definition: ReportDefinition; savedReport?: SavedReportDetail };
 
 export type TabParamList = {
   Home: undefined;
   Leads: LeadListFilters | undefined;
   Vehicles: { filter?: VehicleListFilter } | undefined;
   Tasks: TaskListFilters | undefined;
+  Dashboard: undefined;
   More: undefined;
 };
 
@@ -51,6 +56,11 @@ export type RootStackParamList = {
   NewLead: undefined;
   EditLead: { leadId: string };
   LeadDetail: { leadId: string };
+
+  StaffPerformance: undefined;
+  SavedReports: undefined;
+  ReportBuilder: ReportParams | undefined;
+  ReportResult: ReportParams;
 
   BookPickup: { vehicleId: string };
   EditPickup: { pickupId: string };

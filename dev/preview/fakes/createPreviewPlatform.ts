@@ -1,5 +1,6 @@
 import { fakeMediaPicker } from './mediaPicker';
 import { createFakeReminderScheduler, fakePushGateway } from './notifications';
+import { fakeShareSheet } from './shareSheet';
 import { createFakeFileStore, fakeDeviceInfo, fakeKeyValueStorage, fakeTokenStorage } from './storage';
 import {
   fakeAppLifecycle,
@@ -28,6 +29,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     permissions: fakePermissions,
     pushGateway: fakePushGateway,
     reminderScheduler: createFakeReminderScheduler(),
+    shareSheet: fakeShareSheet,
     textSharing: fakeTextSharing,
     tokenStorage: fakeTokenStorage,
     views: fakeViews,

@@ -54,17 +54,16 @@ def build_comparison(series: MetricSeries) -> MetricComparison:
 
 
 async def count_overdue_tasks(session: AsyncSession, now: datetime) -> list[OverdueTaskCount]:
+    overdue_count = func.count().filter(Task.due_at < now).label("overdue_count")
     rows = await session.execute(
-        select(User.id, User.name, func.count())
+        select(User.id, User.name, overdue_count, func.count().label("unfinished_count"))
         .join(Task, Task.assignee_id == User.id)
-        .where(UNFINISHED_TASK_FILTER, Task.due_at < now)
+        .where(UNFINISHED_TASK_FILTER)
         .group_by(User.id)
-        .order_by(func.count().desc(), User.name, User.id)
+        .having(overdue_count > 0)
+        .order_by(overdue_count.desc(), User.name, User.id)
     )
-    return [
-        OverdueTaskCount(assignee=UserReference(id=user_id, name=name), task_count=task_count)
-        for user_id, name, task_count in rows
-    ]
+    return [OverdueTaskCount.from_entity(row, assignee=UserReference.model_validate(row)) for row in rows]
 
 
 async def get_dashboard(

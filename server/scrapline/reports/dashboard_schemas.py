@@ -35,7 +35,8 @@ class WeeklyCount(ApiModel):
 
 class OverdueTaskCount(ApiModel):
     assignee: UserReference
-    task_count: int
+    overdue_count: int
+    unfinished_count: int = Field(description="Includes the overdue tasks.")
 
 
 class Dashboard(ApiModel):

@@ -67,30 +67,32 @@ def build_yard_receipts() -> Subquery:
 
 def build_certifications() -> Subquery:
     certifications = build_effective_advances(Stage.CERTIFICATE_ISSUED)
-    collections = build_effective_advances(Stage.COLLECTED)
-    seconds = func.date_part("epoch", certifications.c.occurred_at - collections.c.occurred_at, type_=Double)
-    return (
-        select(certifications, (seconds / SECONDS_PER_DAY).label("days_since_collection"))
-        .join_from(certifications, collections, collections.c.vehicle_id == certifications.c.vehicle_id)
-        .subquery()
+    # A certified vehicle's latest collection is in effect, because a rollback is followed by a new advance.
+    collected_at = (
+        select(func.max(StageRecord.occurred_at))
+        .where(
+            StageRecord.kind == StageRecordKind.ADVANCE,
+            StageRecord.stage == Stage.COLLECTED,
+            StageRecord.vehicle_id == certifications.c.vehicle_id,
+        )
+        .scalar_subquery()
     )
+    seconds = func.date_part("epoch", certifications.c.occurred_at - collected_at, type_=Double)
+    return select(certifications, (seconds / SECONDS_PER_DAY).label("days_since_collection")).subquery()
 
 
 ADDED_LEADS = select(
     Lead.created_at.label("occurred_at"), Lead.owner_id.label("user_id"), Lead.source
 ).subquery()
 
-RESOLVED_LEADS = (
-    select(
-        Lead.resolved_at.label("occurred_at"),
-        Lead.owner_id.label("user_id"),
-        Lead.source,
-        Vehicle.stage,
-        Lead.status,
-    )
-    .outerjoin_from(Lead, Vehicle)
-    .subquery()
-)
+RESOLVED_LEADS = select(
+    Lead.resolved_at.label("occurred_at"),
+    Lead.owner_id.label("user_id"),
+    Lead.source,
+    # A join would read `leads.id` even when omitted, which prevents an index-only scan.
+    select(Vehicle.stage).where(Vehicle.lead_id == Lead.id).label("stage"),
+    Lead.status,
+).subquery()
 
 # Converting a lead creates its vehicle, so the vehicle records who converted and when.
 CONVERSIONS = select(Vehicle.created_at.label("occurred_at"), Vehicle.creator_id.label("user_id")).subquery()

@@ -1,14 +1,10 @@
 """The valid combinations of metrics, filters, grouping and range."""
 
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.models import Department, Grouping
+from scrapline.models import Grouping
 from scrapline.reports.metrics import METRIC_DEFINITIONS, Metric
 from scrapline.reports.periods import MAX_RANGE_DAYS, validate_range_length
 from scrapline.reports.schemas import GroupingOption, ReportDefinition, ReportOptions
-from scrapline.users.schemas import DepartmentSummary
 
 # MAX_RANGE_DAYS has fewer weeks and months than this.
 MAX_DAY_GROUPS = 366
@@ -34,8 +30,7 @@ def validate_definition(definition: ReportDefinition) -> None:
                 raise InvalidInputError(ErrorCode.UNSUPPORTED_COMBINATION, message)
 
 
-async def get_report_options(session: AsyncSession) -> ReportOptions:
-    departments = await session.scalars(select(Department).order_by(Department.name))
+def build_report_options() -> ReportOptions:
     return ReportOptions(
         groupings=[
             GroupingOption(
@@ -45,6 +40,5 @@ async def get_report_options(session: AsyncSession) -> ReportOptions:
             )
             for grouping in Grouping
         ],
-        departments=[DepartmentSummary.model_validate(department) for department in departments],
         max_range_days=MAX_RANGE_DAYS,
     )

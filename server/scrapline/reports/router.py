@@ -51,8 +51,8 @@ async def list_staff_performance(
 
 
 @router.get("/reports/options")
-async def get_report_options(session: DatabaseSession) -> ReportOptions:
-    return await options.get_report_options(session)
+async def get_report_options() -> ReportOptions:
+    return options.build_report_options()
 
 
 @router.post("/reports/run")

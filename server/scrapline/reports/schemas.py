@@ -9,7 +9,6 @@ from scrapline.pagination import Page
 from scrapline.reports.metrics import Metric, MetricUnit
 from scrapline.reports.periods import DateRange, RequestedRange
 from scrapline.schemas import ApiModel, RequestModel
-from scrapline.users.schemas import DepartmentSummary
 
 
 class ReportFilters(RequestModel):
@@ -101,5 +100,4 @@ class GroupingOption(ApiModel):
 
 class ReportOptions(ApiModel):
     groupings: list[GroupingOption]
-    departments: list[DepartmentSummary]
     max_range_days: int

@@ -40,7 +40,7 @@ class StaffPerformance(ApiModel):
 async def list_staff_performance(
     session: AsyncSession, query: StaffPerformanceQuery, *, timezone: ZoneInfo, now: datetime
 ) -> list[StaffPerformance]:
-    """Return the active users, and the inactive users who have a figure in the range, by name."""
+    """Return the active users, and the inactive users who have a figure in the range, best share first."""
     validate_range_length(query)
     await get_filter_name(session, Department, query.department_id)
     series_list = await aggregate_metrics(
@@ -55,7 +55,7 @@ async def list_staff_performance(
     tasks, stage_moves, interactions, conversions = series_list
     used_keys = {key for series in series_list for key in series.aggregates}
     users_by_key = {str(user.id): user for user in await list_users(session)}
-    return [
+    performances = [
         StaffPerformance(
             user=UserSummary.model_validate(user),
             on_time_share=tasks.get_value(key),
@@ -68,3 +68,4 @@ async def list_staff_performance(
         for key, user in users_by_key.items()
         if (user.active or key in used_keys) and query.department_id in (None, user.department_id)
     ]
+    return sorted(performances, key=lambda row: (row.on_time_share or 0, row.due_task_count), reverse=True)

@@ -116,9 +116,11 @@ async def test_overdue_tasks_are_counted_per_assignee_in_descending_order(
 
     counts = (await fetch_dashboard(manager_client))["overdueTasks"]
 
-    assert [(count["assignee"]["name"], count["taskCount"]) for count in counts] == [
-        ("Priya Nair", 2),
-        ("Imran Khan", 1),
+    assert [
+        (count["assignee"]["name"], count["overdueCount"], count["unfinishedCount"]) for count in counts
+    ] == [
+        ("Priya Nair", 2, 2),
+        ("Imran Khan", 1, 2),
     ]
 
 

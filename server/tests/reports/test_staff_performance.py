@@ -79,3 +79,14 @@ async def test_an_inactive_user_is_listed_only_with_work_in_the_range(session, m
     await create_due_task(session, former_agent, "2026-06-10 19:00")
 
     assert list(await fetch_performance_by_name(manager_client)) == ["Arjun Das", manager.name]
+
+
+async def test_users_are_ordered_by_on_time_share(session, manager_client, manager, agent, telecaller):
+    await create_due_task(session, manager, "2026-06-10 19:00", done_time="2026-06-10 12:00")
+    await create_due_task(session, telecaller, "2026-06-10 19:00")
+
+    assert list(await fetch_performance_by_name(manager_client)) == [
+        manager.name,
+        telecaller.name,
+        agent.name,
+    ]

@@ -1,6 +1,7 @@
 import account from './account.json';
 import admin from './admin.json';
 import common from './common.json';
+import dashboard from './dashboard.json';
 import dates from './dates.json';
 import errors from './errors.json';
 import home from './home.json';
@@ -10,6 +11,7 @@ import location from './location.json';
 import media from './media.json';
 import notifications from './notifications.json';
 import pickups from './pickups.json';
+import reports from './reports.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
 import vehicles from './vehicles.json';
@@ -18,6 +20,7 @@ export const en = {
   account,
   admin,
   common,
+  dashboard,
   dates,
   errors,
   home,
@@ -27,6 +30,7 @@ export const en = {
   media,
   notifications,
   pickups,
+  reports,
   stages,
   tasks,
   vehicles,

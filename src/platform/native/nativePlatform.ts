@@ -14,6 +14,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { createLocationProvider } from './locationProvider';
 import { mediaPicker } from './mediaPicker';
 import { permissions } from './permissions';
+import { shareSheet } from './shareSheet';
 import { textSharing } from './textSharing';
 import { createTokenStorage } from './tokenStorage';
 import type { DevicePlatform } from '../PlatformContext';
@@ -43,6 +44,7 @@ export function createNativePlatform({
     permissions,
     pushGateway,
     reminderScheduler,
+    shareSheet,
     textSharing,
     tokenStorage: createTokenStorage(keyValueStorage),
     views: { DatePickerView, GradientView, ImageView, MapView: getMapView(hasGoogleMapsKey), VideoView },

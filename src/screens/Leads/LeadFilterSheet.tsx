@@ -9,14 +9,13 @@ import { ChipGroup, type ChipOption } from '../../components/ui/ChipGroup';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
 import { useProfile } from '../../hooks/useProfile';
-import type { LeadStatus } from '../../services/generated/api';
 import { zLeadSource } from '../../services/generated/zod.gen';
 import { useListUsersQuery } from '../../services/usersApi';
 import type { LeadListFilters } from '../../types/navigation';
 
 interface LeadFilterSheetProps {
   filters: LeadListFilters;
-  statusOptions: ChipOption<LeadStatus | undefined>[];
+  statusOptions: ChipOption<LeadListFilters['status']>[];
   onChange(changedFilters: LeadListFilters): void;
   onReset(): void;
   onClose(): void;

@@ -27,6 +27,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const hasNoLeads = !isFiltered && leadsQuery.currentData?.pages[0]?.items.length === 0;
   const statusOptions = [
     { value: undefined, label: t('common.all') },
+    { value: 'open' as const, label: t('leads.filters.open') },
     ...zLeadStatus.options.map(value => ({ value, label: t(`leads.statuses.${value}`) })),
   ];
 

@@ -23,7 +23,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
   const { filterOptions, refetchCounts } = useFilterOptions(searchTerm);
   const vehiclesQuery = useListVehiclePagesInfiniteQuery({
     search: searchTerm,
-    ...(filter === 'overdue' ? { overdue: true } : { stage: filter }),
+    ...(filter === 'overdue' || filter === 'inProcess' ? { [filter]: true } : { stage: filter }),
   });
 
   const isFiltered = filter !== undefined || searchTerm !== '';

@@ -14,8 +14,10 @@ function buildOption(value: VehicleListFilter, name: string, count?: number): Ch
 export function useFilterOptions(searchTerm: string) {
   const { t } = useTranslation();
   const { data: counts, refetch: refetchCounts } = useCountVehiclesQuery({ search: searchTerm });
+  const closedCount = counts?.stages.find(count => count.stage === 'closed')?.vehicleCount ?? 0;
   const filterOptions = [
     buildOption(undefined, t('common.all'), counts?.totalCount),
+    buildOption('inProcess', t('vehicles.inProcess'), counts && counts.totalCount - closedCount),
     buildOption('overdue', t('vehicles.overdue'), counts?.overdueCount),
     ...STAGES.map(stage =>
       buildOption(

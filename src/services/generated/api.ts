@@ -1849,7 +1849,9 @@ export type WeeklyCount = {
 };
 export type OverdueTaskCount = {
   assignee: UserReference;
-  taskCount: number;
+  overdueCount: number;
+  /** Includes the overdue tasks. */
+  unfinishedCount: number;
 };
 export type Dashboard = {
   range: DateRange;
@@ -1905,7 +1907,6 @@ export type GroupingOption = {
 };
 export type ReportOptions = {
   groupings: GroupingOption[];
-  departments: DepartmentSummary[];
   maxRangeDays: number;
 };
 export type ReportGroup = {

@@ -21,6 +21,7 @@ interface EventSocketOptions {
   createWebSocket: CreateWebSocket;
   /** Called once the server has accepted the token. Events before that moment are not replayed. */
   onConnect(): void;
+  onDisconnect(): void;
   onEvent(event: ServerEvent): void;
 }
 
@@ -85,6 +86,7 @@ export class EventSocket {
       this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
       this.socket.close();
       this.socket = null;
+      this.options.onDisconnect();
     }
   }
 

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CustomRangeSheet } from './CustomRangeSheet';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { DateRange } from '../../services/generated/api';
+import { getPresetRange } from '../../utils/dateRanges';
+import { ChipGroup } from '../ui/ChipGroup';
+
+type PeriodPreset = 'thisWeek' | 'thisMonth';
+type PeriodSelection = PeriodPreset | DateRange;
+
+interface Period {
+  selection: PeriodSelection;
+  range: DateRange;
+  setSelection(selection: PeriodSelection): void;
+}
+
+/** Stores the preset and not its dates, so that an open screen follows the calendar into a new month. */
+export function usePeriod(): Period {
+  const dates = useDateFormatter();
+  const [selection, setSelection] = useState<PeriodSelection>('thisMonth');
+  const range =
+    typeof selection === 'string' ? getPresetRange(selection, dates.toWallClock(dates.now)) : selection;
+  return { selection, range, setSelection };
+}
+
+export function PeriodSwitch({ period: { selection, range, setSelection } }: { period: Period }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = [
+    { value: 'thisWeek', label: t('reports.groupings.week') },
+    { value: 'thisMonth', label: t('reports.groupings.month') },
+    { value: 'custom', label: t('reports.range.custom') },
+  ] as const;
+  return (
+    <>
+      <ChipGroup<PeriodPreset | 'custom'>
+        label={t('reports.range.label')}
+        options={options}
+        value={typeof selection === 'string' ? selection : 'custom'}
+        onChange={value => (value === 'custom' ? setIsSheetOpen(true) : setSelection(value))}
+      />
+      {isSheetOpen && (
+        <CustomRangeSheet range={range} onChange={setSelection} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

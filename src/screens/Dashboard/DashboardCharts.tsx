@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenList } from './useOpenList';
+import { BarList } from '../../components/charts/BarList';
+import { ChartCard } from '../../components/charts/ChartCard';
+import { TimeSeriesChart } from '../../components/charts/TimeSeriesChart';
+import { IconLabel } from '../../components/ui/IconLabel';
+import type { Dashboard } from '../../services/generated/api';
+import { formatNumber } from '../../utils/formatting';
+
+export function DashboardCharts({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation();
+  const openList = useOpenList();
+
+  const weekPoints = dashboard.closedPerWeek.map(({ week, vehicleCount }) => ({
+    period: week,
+    value: vehicleCount,
+  }));
+  const stageBars = dashboard.vehiclesByStage.map(({ stage, vehicleCount }) => ({
+    label: t(`stages.names.${stage}`),
+    value: vehicleCount,
+    valueText: formatNumber(vehicleCount),
+    onPress: () => openList('Vehicles', { filter: stage }),
+  }));
+  const taskBars = dashboard.overdueTasks.map(({ assignee, overdueCount, unfinishedCount }) => ({
+    label: assignee.name,
+    value: overdueCount,
+    valueText: t('dashboard.overdueTaskCount', {
+      overdueCount: formatNumber(overdueCount),
+      unfinishedCount: formatNumber(unfinishedCount),
+    }),
+    onPress: () => openList('Tasks', { view: 'team', assigneeId: assignee.id }),
+  }));
+
+  return (
+    <>
+      <ChartCard title={t('dashboard.closedPerWeek')}>
+        <TimeSeriesChart points={weekPoints} unit="items" />
+      </ChartCard>
+      <ChartCard title={t('dashboard.vehiclesByStage')}>
+        <BarList bars={stageBars} />
+      </ChartCard>
+      <ChartCard title={t('dashboard.overdueTasks')}>
+        {taskBars.length > 0 ? (
+          <BarList bars={taskBars} />
+        ) : (
+          <IconLabel icon="checkmark-circle" color="success" label={t('dashboard.noOverdueTasks')} />
+        )}
+      </ChartCard>
+    </>
+  );
+}

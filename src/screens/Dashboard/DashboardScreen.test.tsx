@@ -1,0 +1,147 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+
+import { buildDashboard, JUNE } from '../../../dev/jest/factories/reports';
+import { buildUserReference } from '../../../dev/jest/factories/users';
+import { renderApp } from '../../../dev/jest/renderApp';
+import { createReportsBackend, renderDashboard } from '../../../dev/jest/renderReports';
+import { pickDate, pressButton, selectOption } from '../../../dev/jest/userActions';
+
+async function applyCustomEndDate(endDate) {
+  await selectOption('Custom');
+  await pickDate('To', `${endDate}T00:00`);
+  await pressButton('Apply');
+}
+
+test('hides the tab from a user who may not view reports', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Dashboard' })).toBeNull();
+});
+
+test('shows the change from the previous period', async () => {
+  await renderDashboard();
+
+  expect(await screen.findByLabelText('Conversion: 75%, up 12 pts')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Days to certificate: 5.2, down 0.8')).toBeOnTheScreen();
+});
+
+test('shows a dash without a trend for an empty rate', async () => {
+  const dashboard = buildDashboard({ conversionRate: { value: null, previousValue: 0.75 } });
+
+  await renderDashboard(createReportsBackend().setResponse('GET /dashboard', dashboard));
+
+  expect(await screen.findByLabelText('Conversion: —')).toBeOnTheScreen();
+});
+
+test('draws the weekly line once its width is known, and describes its values', async () => {
+  await renderDashboard();
+
+  fireEvent(await screen.findByText('8 Jun'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+  expect(
+    screen.getByRole('img', { name: '8–14 Jun 2026: 0, 15–21 Jun 2026: 4' }).findAllByType(Path),
+  ).not.toEqual([]);
+});
+
+test('requests this month, then the selected week', async () => {
+  const { backend } = await renderDashboard();
+
+  await selectOption('Week');
+
+  expect(backend.getRequests('GET /dashboard')).toMatchObject([
+    { params: JUNE },
+    { params: { startDate: '2026-06-15', endDate: '2026-06-21' } },
+  ]);
+});
+
+test('requests a custom range', async () => {
+  const { backend } = await renderDashboard();
+
+  await applyCustomEndDate('2026-06-10');
+
+  expect(backend.getRequests('GET /dashboard').at(-1)?.params).toEqual({ ...JUNE, endDate: '2026-06-10' });
+});
+
+test('refuses a custom range that ends before it starts', async () => {
+  await renderDashboard();
+
+  await applyCustomEndDate('2026-05-31');
+
+  expect(await screen.findByText('Choose a date on or after the start date')).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Open leads: 128/, 'GET /leads', { status: 'open' }],
+  [/^Vehicles in process: 6/, 'GET /vehicles', { inProcess: true }],
+  ['Collected: 6', 'GET /vehicles', { stage: 'collected' }],
+] as const)('the count %s opens its filtered list', async (label, route, expectedParams) => {
+  const { user, backend } = await renderDashboard();
+
+  await user.press(await screen.findByLabelText(label));
+
+  expect(backend.getRequests(route).at(-1)?.params).toMatchObject(expectedParams);
+});
+
+test('an overdue count opens the Team view of that assignee', async () => {
+  const assignee = buildUserReference('Imran Khan');
+  const dashboard = buildDashboard({ overdueTasks: [{ assignee, overdueCount: 2, unfinishedCount: 5 }] });
+  const { user, backend } = await renderDashboard(
+    createReportsBackend().setResponse('GET /dashboard', dashboard),
+  );
+
+  await user.press(await screen.findByLabelText('Imran Khan: 2 of 5'));
+
+  expect(backend.getRequests('GET /tasks').at(-1)?.params).toMatchObject({
+    view: 'team',
+    assigneeId: assignee.id,
+  });
+});
+
+test('a count opens its list without the earlier search text', async () => {
+  const { user } = await renderDashboard();
+  await user.press(await screen.findByRole('tab', { name: 'Leads' }));
+  await user.paste(screen.getByPlaceholderText(/name/i), 'Rakesh');
+  await user.press(screen.getByRole('tab', { name: 'Dashboard' }));
+
+  await user.press(screen.getByLabelText(/^Open leads: 128/));
+
+  expect(screen.getByPlaceholderText(/name/i)).toHaveDisplayValue('');
+});
+
+test('loads after a retry', async () => {
+  const { user, backend } = await renderDashboard(
+    createReportsBackend().setError('GET /dashboard', 500, { code: 'internal_error' }),
+  );
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  backend.setResponse('GET /dashboard', buildDashboard());
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('128')).toBeOnTheScreen();
+});
+
+test('shows Live only while the socket is connected', async () => {
+  const { socketServer } = await renderDashboard();
+  await screen.findByText('128');
+
+  await act(async () => socketServer.getLastSocket().acceptConnection());
+  expect(await screen.findByText('Live')).toBeOnTheScreen();
+
+  await act(async () => socketServer.getLastSocket().closeConnection());
+  expect(await screen.findByText('Not live')).toBeOnTheScreen();
+});
+
+test('keeps the figures on screen while a tick refetches them', async () => {
+  const { backend, socketServer } = await renderDashboard();
+  await screen.findByText('128');
+  await act(async () => socketServer.getLastSocket().acceptConnection());
+  const pendingHandler = jest.fn(() => new Promise<null>(() => {}));
+  backend.setHandler('GET /dashboard', pendingHandler);
+
+  await act(async () => socketServer.getLastSocket().emitEvent({ type: 'dashboard.tick' }));
+
+  await waitFor(() => expect(pendingHandler).toHaveBeenCalled());
+  expect(screen.getByText('128')).toBeOnTheScreen();
+});

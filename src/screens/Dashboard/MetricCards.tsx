@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MetricCard } from './MetricCard';
+import { buildTrendBadge } from './trendBadge';
+import { useOpenList } from './useOpenList';
+import { Row } from '../../components/ui/Stack';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { Dashboard, Grouping, Metric } from '../../services/generated/api';
+import { formatNumber } from '../../utils/formatting';
+import { formatMetricValue } from '../../utils/metrics';
+
+export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openList = useOpenList();
+  const { addedLeadCount, conversionRate, daysToCertificate, overdueVehicleCount } = dashboard;
+  const addedLeadsText = t('dashboard.addedLeads', { value: formatNumber(addedLeadCount) });
+  const overdueText = t('dashboard.overdueVehicles', { value: formatNumber(overdueVehicleCount) });
+
+  function openReport(metrics: Metric[], groupBy: Grouping): void {
+    navigation.navigate('ReportResult', { definition: { ...dashboard.range, metrics, groupBy } });
+  }
+
+  return (
+    <>
+      <Row gap="md" style={styles.row}>
+        <MetricCard
+          label={t('dashboard.openLeads')}
+          valueText={formatNumber(dashboard.openLeadCount)}
+          badge={addedLeadCount > 0 ? { label: addedLeadsText, tone: 'info' } : null}
+          onPress={() => openList('Leads', { status: 'open' })}
+        />
+        <MetricCard
+          label={t('dashboard.conversion')}
+          valueText={formatMetricValue(conversionRate.value, 'ratio')}
+          badge={buildTrendBadge(conversionRate, 'ratio', 'up')}
+          onPress={() => openReport(['conversion_rate', 'leads_converted', 'leads_lost'], 'source')}
+        />
+      </Row>
+      <Row gap="md" style={styles.row}>
+        <MetricCard
+          label={t('reports.metrics.days_to_certificate')}
+          valueText={formatMetricValue(daysToCertificate.value, 'days')}
+          badge={buildTrendBadge(daysToCertificate, 'days', 'down')}
+          onPress={() => openReport(['days_to_certificate'], 'week')}
+        />
+        <MetricCard
+          label={t('dashboard.vehiclesInProcess')}
+          valueText={formatNumber(dashboard.inProcessVehicleCount)}
+          badge={overdueVehicleCount > 0 ? { label: overdueText, tone: 'danger' } : null}
+          onPress={() => openList('Vehicles', { filter: 'inProcess' })}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+});

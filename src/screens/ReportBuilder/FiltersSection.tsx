@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterPicker } from './FilterPicker';
+import { describeGroupingConflict } from './combinations';
+import type { SectionProps } from './types';
+import { UserPickerSheet } from '../../components/UserPickerSheet';
+import { PickerButton } from '../../components/form/PickerButton';
+import { Button } from '../../components/ui/Button';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useListDepartmentsQuery } from '../../services/accountsApi';
+import type { ReportFilters } from '../../services/generated/api';
+import { zLeadSource } from '../../services/generated/zod.gen';
+import { useListUsersQuery } from '../../services/usersApi';
+import { STAGES } from '../../utils/stages';
+
+export function FiltersSection({ definition, options, onChange }: SectionProps) {
+  const { t } = useTranslation();
+  const { data: users } = useListUsersQuery();
+  const { data: departments = [] } = useListDepartmentsQuery();
+  const [isPickingOwner, setIsPickingOwner] = useState(false);
+  const { filters = {} } = definition;
+
+  function changeFilters(changedFilters: ReportFilters): void {
+    onChange({ filters: { ...filters, ...changedFilters } });
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={t('reports.builder.filters')}
+        action={
+          Object.values(filters).some(Boolean) && (
+            <Button
+              compact
+              variant="plain"
+              label={t('common.clear')}
+              onPress={() => onChange({ filters: {} })}
+            />
+          )
+        }
+      />
+      <PickerButton
+        label={t('reports.groupings.owner')}
+        valueText={users?.find(user => user.id === filters.ownerId)?.name}
+        placeholder={filters.ownerId ? t('common.loading') : t('reports.builder.anyone')}
+        icon="person-outline"
+        onPress={() => setIsPickingOwner(true)}
+      />
+      <FilterPicker
+        label={t('reports.groupings.department')}
+        placeholder={t('reports.allDepartments')}
+        options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+        value={filters.departmentId ?? null}
+        conflict={describeGroupingConflict(options, definition, 'department')}
+        onChange={departmentId => changeFilters({ departmentId })}
+      />
+      <FilterPicker
+        label={t('reports.groupings.source')}
+        placeholder={t('reports.builder.anySource')}
+        options={zLeadSource.options.map(value => ({ value, label: t(`leads.sources.${value}`) }))}
+        value={filters.source ?? null}
+        conflict={describeGroupingConflict(options, definition, 'source')}
+        onChange={source => changeFilters({ source })}
+      />
+      <FilterPicker
+        label={t('reports.groupings.stage')}
+        placeholder={t('reports.builder.anyStage')}
+        options={STAGES.map(value => ({ value, label: t(`stages.names.${value}`) }))}
+        value={filters.stage ?? null}
+        conflict={describeGroupingConflict(options, definition, 'stage')}
+        onChange={stage => changeFilters({ stage })}
+      />
+      {isPickingOwner && (
+        <UserPickerSheet
+          includeInactive
+          title={t('reports.groupings.owner')}
+          selectedUserId={filters.ownerId ?? undefined}
+          onSelect={user => changeFilters({ ownerId: user.id === filters.ownerId ? null : user.id })}
+          onClose={() => setIsPickingOwner(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { parseISO } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+
+import { formatGroupLabel } from './groupLabels';
+import { BarList } from '../../components/charts/BarList';
+import { TimeSeriesChart, type TimeSeriesPoint } from '../../components/charts/TimeSeriesChart';
+import { IconLabel } from '../../components/ui/IconLabel';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { ReportColumn, ReportGroup } from '../../services/generated/api';
+import { formatMetricValue } from '../../utils/metrics';
+
+interface ReportChartProps {
+  groups: ReportGroup[];
+  column: ReportColumn;
+}
+
+/** Omits null values at both ends, and the zeros of future periods, which would look like a decline. */
+function listPoints({ groups, column }: ReportChartProps, today: Date): TimeSeriesPoint[] {
+  const points = groups.flatMap(({ period }, index) =>
+    period ? { period, value: column.values[index] ?? null } : [],
+  );
+  const hasValue = points.map(
+    ({ period, value }) => value !== null && (value > 0 || parseISO(period.startDate) <= today),
+  );
+  return points.slice(hasValue.indexOf(true), hasValue.lastIndexOf(true) + 1);
+}
+
+export function ReportChart({ groups, column }: ReportChartProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const points = listPoints({ groups, column }, dates.toWallClock(dates.now));
+  if (points.length > 1) {
+    return <TimeSeriesChart points={points} unit={column.unit} />;
+  }
+  // A single period cannot form a line.
+  const isTimeSeries = groups.some(group => group.period);
+  const rows = isTimeSeries
+    ? points
+    : groups.map((group, index) => ({ ...group, value: column.values[index] ?? null }));
+  if (rows.length === 0) {
+    return <IconLabel icon="information-circle-outline" label={t('reports.result.emptyTitle')} />;
+  }
+  return (
+    <BarList
+      bars={rows.map(row => ({
+        label: formatGroupLabel(row),
+        value: row.value ?? 0,
+        valueText: formatMetricValue(row.value, column.unit),
+      }))}
+    />
+  );
+}

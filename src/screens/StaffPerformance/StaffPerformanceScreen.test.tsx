@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { v4 as generateUuid } from 'uuid';
+
+import { buildStaffPerformance, JUNE } from '../../../dev/jest/factories/reports';
+import { createReportsBackend, renderDashboard } from '../../../dev/jest/renderReports';
+import { selectOption } from '../../../dev/jest/userActions';
+
+const SALES = { id: generateUuid(), name: 'Sales', memberCount: 2 };
+
+async function openStaffPerformance(performance = buildStaffPerformance()) {
+  const testContext = await renderDashboard(
+    createReportsBackend()
+      .setResponse('GET /departments', [SALES])
+      .setResponse('GET /staff-performance', [performance]),
+  );
+  await testContext.user.press(await screen.findByLabelText('Staff performance'));
+  return testContext;
+}
+
+test('shows the on-time share with its counts', async () => {
+  await openStaffPerformance();
+
+  expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/90%18 of 20 on time/);
+});
+
+test('shows a dash for a person without due tasks', async () => {
+  await openStaffPerformance(
+    buildStaffPerformance({ onTimeShare: null, onTimeTaskCount: 0, dueTaskCount: 0 }),
+  );
+
+  expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/—No tasks due/);
+});
+
+test('requests the selected department', async () => {
+  const { backend } = await openStaffPerformance();
+
+  await selectOption('Sales');
+
+  expect(backend.getRequests('GET /staff-performance').at(-1)?.params).toEqual({
+    ...JUNE,
+    departmentId: SALES.id,
+  });
+});

@@ -1,0 +1,19 @@
+import { formatNumber } from './formatting';
+import { i18n } from '../i18n';
+import type { MetricUnit } from '../services/generated/api';
+
+/** The number as it is displayed: a whole percentage for a ratio, otherwise at most one decimal. */
+export function roundMetricValue(value: number, unit: MetricUnit): number {
+  return unit === 'ratio' ? Math.round(value * 100) : Math.round(value * 10) / 10;
+}
+
+/** "1,040", "75%", "640.5 kg", or "—" for an empty rate or average. */
+export function formatMetricValue(value: number | null, unit: MetricUnit): string {
+  if (value === null) {
+    return '—';
+  }
+  const roundedValue = roundMetricValue(value, unit);
+  return i18n.t(`reports.units.${unit}`, {
+    value: unit === 'days' ? roundedValue.toFixed(1) : formatNumber(roundedValue),
+  });
+}
