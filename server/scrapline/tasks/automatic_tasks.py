@@ -5,7 +5,8 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import UNFINISHED_TASK_FILTER, Task, TaskStatus, User
+from scrapline.auth.access import SALES_ROLES
+from scrapline.models import UNFINISHED_TASK_FILTER, Task, TaskKind, TaskStatus, User
 from scrapline.tasks.events import notify_assignee, publish_task_change
 
 
@@ -33,12 +34,15 @@ async def cancel_tasks(session: AsyncSession, task_filter: ColumnElement[bool]) 
 async def reassign_tasks(
     session: AsyncSession, task_filter: ColumnElement[bool], *, assignee: User, assigner: User, now: datetime
 ) -> None:
+    """A rebooking task goes to `assigner`, a manager or admin, if `assignee` may not book pickups."""
     tasks = await session.scalars(
         select(Task)
         .where(task_filter, UNFINISHED_TASK_FILTER, Task.assignee_id != assignee.id)
         .with_for_update(key_share=True)
     )
     for task in tasks:
-        previous_assignee_id, task.assignee_id = task.assignee_id, assignee.id
+        previous_assignee_id = task.assignee_id
+        can_perform_task = task.kind != TaskKind.REBOOKING or assignee.role in SALES_ROLES
+        task.assignee_id = assignee.id if can_perform_task else assigner.id
         await publish_task_change(session, task, previous_user_ids=[previous_assignee_id])
         await notify_assignee(session, task, assigner=assigner, now=now)
