@@ -5,6 +5,7 @@ import { buildLead } from './factories/leads';
 import { buildMedia } from './factories/media';
 import { buildPickup } from './factories/pickups';
 import { buildStageCatalog } from './factories/stages';
+import { buildTask } from './factories/tasks';
 import { buildVehicle } from './factories/vehicles';
 import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
@@ -47,4 +48,11 @@ export async function openStageForm(definition: StageDefinition) {
   await pressButton('Advance stage');
   await screen.findByLabelText('Note');
   return { ...testContext, moveRoute };
+}
+
+export async function openTask(task = buildTask(), backend = new FakeBackend()) {
+  backend.setResponse(`GET /tasks/${task.id}`, task);
+  const testContext = await renderApp({ path: `tasks/${task.id}`, backend });
+  await screen.findByRole('heading', { name: 'Comments' });
+  return { ...testContext, task };
 }

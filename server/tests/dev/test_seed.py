@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import func, select, union_all
 
 from dev.seed import seed_demo_data
+from scrapline.home.service import get_home
 from scrapline.media.storage import get_content_path
 from scrapline.models import (
     OPEN_PICKUP_STATUSES,
@@ -21,6 +22,7 @@ from scrapline.models import (
     Stage,
     StageRecord,
     StageRecordKind,
+    Task,
     User,
     Vehicle,
 )
@@ -115,3 +117,20 @@ async def test_every_media_row_has_a_stored_file(session, settings):
     paths = [get_content_path(settings.media_directory, sha256, kind) for sha256, kind in rows]
 
     assert {path.is_file() for path in paths} == {True}
+
+
+@pytest.mark.parametrize("role", Role)
+async def test_home_has_items_in_its_first_three_sections(session, settings, role):
+    users = await session.scalars(select(User).where(User.role == role, User.active))
+
+    homes = [await get_home(session, user=user, settings=settings, now=SEED_TIME) for user in users]
+
+    assert min(home.counts.model_dump()[name] for home in homes for name in home.section_order[:3]) > 0
+
+
+async def test_on_time_shares_differ_between_users(session):
+    on_time_share = func.count().filter(Task.done_at <= Task.due_at) / func.count(Task.done_at)
+
+    shares = (await session.scalars(select(on_time_share).group_by(Task.assignee_id))).all()
+
+    assert max(shares) - min(shares) > 0.15

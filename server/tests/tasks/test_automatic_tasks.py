@@ -108,3 +108,14 @@ async def test_failure_reason_is_hidden_from_a_mentioned_yard_operator(
     await post_comment(manager_client, task, "@Suresh this one arrives later")
 
     assert (await yard_client.get(f"/tasks/{task.id}")).json()["description"] == ""
+
+
+async def test_admin_rebooks_when_the_successor_may_not(
+    agent_client, admin_client, session, pickup, booker, agent, admin
+):
+    task = await fail_pickup(agent_client, session, pickup)
+
+    await admin_client.post(f"/accounts/{booker.id}/deactivate", json={"successorId": str(agent.id)})
+
+    await session.refresh(task)
+    assert task.assignee_id == admin.id

@@ -1,0 +1,107 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { v4 as generateUuid } from 'uuid';
+
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildComment, buildTask } from '../../../dev/jest/factories/tasks';
+import { buildProfile } from '../../../dev/jest/factories/users';
+import { openTask } from '../../../dev/jest/openScreens';
+import { fillField, pressButton } from '../../../dev/jest/userActions';
+
+test.each([
+  ['follow_up', 'How did the call go?'],
+  ['pickup', 'Mark as collected'],
+  ['rebooking', 'Book pickup'],
+])('Done on a %s task opens %s', async (kind, expectedHeading) => {
+  await openTask(buildTask({ kind, relatedId: generateUuid() }));
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+test('hides the actions that the server does not allow', async () => {
+  await openTask(
+    buildTask({
+      relatedType: 'lead',
+      relatedId: generateUuid(),
+      canStart: false,
+      canComplete: false,
+      canEdit: false,
+    }),
+  );
+
+  expect(screen.queryAllByRole('button', { name: /Start|Done|More actions|Open lead/ })).toEqual([]);
+});
+
+test('cancels the task only after a confirmation', async () => {
+  const { backend, task } = await openTask();
+  backend.setResponse(`POST /tasks/${task.id}/cancel`, task);
+  await pressButton('More actions');
+  await pressButton('Cancel task');
+  expect(backend.getRequests(`POST /tasks/${task.id}/cancel`)).toEqual([]);
+
+  await pressButton('Cancel task');
+
+  expect(await screen.findByText('Task cancelled')).toBeOnTheScreen();
+});
+
+test('marks the unread mentions as read', async () => {
+  const unreadComment = buildComment({ hasUnreadMention: true });
+
+  const { backend } = await openTask(buildTask({ comments: [buildComment(), unreadComment] }));
+
+  await waitFor(() =>
+    expect(backend.getRequests('POST /mentions/read')).toMatchObject([
+      { body: { commentIds: [unreadComment.id] } },
+    ]),
+  );
+});
+
+test('mentions the namesake whose department was selected', async () => {
+  const namesakes = ['Sales', 'Stores'].map(name =>
+    buildProfile({ name: 'Suresh Pal', department: { id: generateUuid(), name } }),
+  );
+  const { backend, task } = await openTask(
+    buildTask(),
+    new FakeBackend().setResponse('GET /users', namesakes),
+  );
+  backend.setResponse(`POST /tasks/${task.id}/comments`, { id: task.id });
+
+  await fillField('Comment', 'Ask @su');
+  await pressButton(/Stores/);
+  await pressButton('Send comment');
+
+  await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
+  expect(backend.getRequests(`POST /tasks/${task.id}/comments`)).toMatchObject([
+    { body: { text: 'Ask @Suresh Pal', mentions: [namesakes[1].id] } },
+  ]);
+});
+
+test('keeps a comment that the server refuses', async () => {
+  const { backend, task } = await openTask();
+  backend.setError(`POST /tasks/${task.id}/comments`, 422, { code: 'validation_failed' });
+
+  await fillField('Comment', 'On my way');
+  await pressButton('Send comment');
+
+  await screen.findByRole('alert');
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('On my way');
+});
+
+test('refuses a comment of more than 2,000 characters', async () => {
+  await openTask();
+
+  await fillField('Comment', 'a'.repeat(2001));
+  await pressButton('Send comment');
+
+  expect(await screen.findByText('Use at most 2000 characters')).toBeOnTheScreen();
+});
+
+test('asks before discarding an unsent comment', async () => {
+  await openTask();
+  await fillField('Comment', 'On my way');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

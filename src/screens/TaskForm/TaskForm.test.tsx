@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTask } from '../../../dev/jest/factories/tasks';
+import { openLead, openTask, openVehicle } from '../../../dev/jest/openScreens';
+import { renderApp } from '../../../dev/jest/renderApp';
+import { fillField, pickDate, pressButton, selectOption } from '../../../dev/jest/userActions';
+
+async function submitNewTask() {
+  await pressButton('More actions');
+  await pressButton('Add task');
+  await fillField('Title', 'Send the quote');
+  await pressButton('Save task');
+  await screen.findByText('Task added');
+}
+
+test('links a task that is added from a lead', async () => {
+  const { backend, lead } = await openLead();
+  backend.setResponse('POST /tasks', buildTask());
+
+  await submitNewTask();
+
+  expect(backend.getRequests('POST /tasks')).toMatchObject([
+    { body: { relatedType: 'lead', relatedId: lead.id } },
+  ]);
+});
+
+test('links a task that is added from a vehicle', async () => {
+  const { backend, vehicle } = await openVehicle();
+  backend.setResponse('POST /tasks', buildTask());
+
+  await submitNewTask();
+
+  expect(backend.getRequests('POST /tasks')).toMatchObject([
+    { body: { relatedType: 'vehicle', relatedId: vehicle.id } },
+  ]);
+});
+
+test('refuses a due time in the past', async () => {
+  await renderApp({ path: 'tasks' });
+  await pressButton('Add task');
+  await fillField('Title', 'Send the quote');
+
+  await pickDate('Due', '2026-06-15T09:00');
+  await pressButton('Save task');
+
+  expect(await screen.findByText('Choose a due time in the future')).toBeOnTheScreen();
+});
+
+test('saves an overdue task with its due time unchanged', async () => {
+  const { backend, task } = await openTask(buildTask({ dueAt: '2026-06-14T10:00:00.000Z' }));
+  backend.setResponse(`PUT /tasks/${task.id}`, task);
+  await pressButton('More actions');
+  await pressButton('Edit task');
+
+  await selectOption('High');
+  await pressButton('Save changes');
+
+  await screen.findByText('Task updated');
+  expect(backend.getRequests(`PUT /tasks/${task.id}`)).toMatchObject([
+    { body: { priority: 'high', dueAt: task.dueAt } },
+  ]);
+});
