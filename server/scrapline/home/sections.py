@@ -39,7 +39,7 @@ def get_day_end(now: datetime, timezone: ZoneInfo) -> datetime:
 
 def build_pickup_task_filter(user: User) -> ColumnElement[bool]:
     # A former agent may no longer see the customer's phone and address.
-    return Task.kind == TaskKind.PICKUP if user.role == Role.AGENT else false()
+    return Task.pickup_id.is_not(None) if user.role == Role.AGENT else false()
 
 
 def build_assigned_pickup(task: Task) -> AssignedPickup:
@@ -53,7 +53,7 @@ def build_pickup_section(user: User) -> Section[Task, AssignedPickup]:
     return Section(
         statement=select(Task).options(
             joinedload(Task.pickup).joinedload(Pickup.locality),
-            joinedload(Task.vehicle, innerjoin=True).joinedload(Vehicle.lead),
+            joinedload(Task.vehicle).joinedload(Vehicle.lead, innerjoin=False),
         ),
         filters=[Task.assignee_id == user.id, UNFINISHED_TASK_FILTER, build_pickup_task_filter(user)],
         sort_column=Task.due_at,
