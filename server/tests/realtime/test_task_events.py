@@ -1,0 +1,79 @@
+import pytest
+
+from scrapline.models import Task
+from tests.factories.interactions import build_interaction_create
+from tests.factories.leads import create_lead
+from tests.factories.persistence import load_entity
+from tests.factories.pickups import build_pickup_start, create_pickup
+from tests.factories.tasks import (
+    build_task_create,
+    build_task_fields,
+    build_transition,
+    create_follow_up_task,
+    create_task,
+    post_comment,
+)
+from tests.factories.vehicles import create_vehicle
+from tests.sockets import receive_committed_event_types, receive_event
+
+
+async def receive_task_id(socket):
+    return (await receive_event(socket, "task.changed"))["taskId"]
+
+
+async def test_new_task_reaches_its_assignee(connect_user, agent, yard_client):
+    socket = await connect_user(agent)
+
+    response = await yard_client.post("/tasks", json=build_task_create(agent))
+
+    assert await receive_task_id(socket) == response.json()["id"]
+
+
+@pytest.mark.parametrize("action", ["start", "done", "cancel"])
+async def test_status_change_reaches_a_manager(connect_user, session, agent, agent_client, manager, action):
+    task = await create_task(session, assignee=agent)
+    socket = await connect_user(manager)
+
+    await agent_client.post(f"/tasks/{task.id}/{action}", json=build_transition())
+
+    assert await receive_task_id(socket) == str(task.id)
+
+
+async def test_reassignment_reaches_the_previous_assignee(
+    connect_user, session, agent, manager, manager_client
+):
+    task = await create_task(session, assignee=agent, creator=manager)
+    socket = await connect_user(agent)
+
+    await manager_client.put(f"/tasks/{task.id}", json=build_task_fields(manager))
+
+    assert await receive_task_id(socket) == str(task.id)
+
+
+@pytest.mark.parametrize(("text", "is_received"), [("@Suresh please check", True), ("On my way", False)])
+async def test_comment_reaches_another_user_only_if_mentioned(
+    connect_user, session, agent, agent_client, yard_operator, text, is_received
+):
+    socket = await connect_user(yard_operator)
+
+    await post_comment(agent_client, await create_task(session, assignee=agent), text)
+
+    assert ("task.changed" in await receive_committed_event_types(socket, session)) == is_received
+
+
+async def test_outcome_publishes_the_follow_up_task(connect_user, session, agent, manager_client):
+    task = await create_follow_up_task(session, await create_lead(session, owner=agent))
+    socket = await connect_user(agent)
+
+    await manager_client.post(f"/leads/{task.lead_id}/interactions", json=build_interaction_create())
+
+    assert await receive_task_id(socket) == str(task.id)
+
+
+async def test_pickup_start_publishes_the_pickup_task(connect_user, session, agent, agent_client, manager):
+    pickup = await create_pickup(session, await create_vehicle(session), agent=agent)
+    socket = await connect_user(manager)
+
+    await agent_client.post(f"/pickups/{pickup.id}/start", json=build_pickup_start())
+
+    assert await receive_task_id(socket) == str((await load_entity(session, Task)).id)
