@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSectionLink } from './useSectionLink';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -62,6 +63,7 @@ export function HomeHeader({ home }: { home?: Home }) {
             {profile.name}
           </Text>
         </Column>
+        <NotificationBell />
       </Row>
       {home && (
         <View style={styles.tiles}>
