@@ -1,4 +1,5 @@
 const ESM_PACKAGES = [
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',

@@ -1,5 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { DISPLAYED_PUSHES_KEY } from '../../dev/preview/storageKeys';
+import type { PushContent } from '../../src/platform/notifications';
+
 type AriaRole = Parameters<Page['getByRole']>[0];
 
 /** Operates the preview as a user would. Locators match only what is on the active screen. */
@@ -36,6 +39,11 @@ export class AppDriver {
     for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.getByRole('textbox', label).fill(value);
     }
+  }
+
+  /** Includes reminders, and banners that have since disappeared. */
+  async listDisplayedPushes(): Promise<PushContent[]> {
+    return JSON.parse(await this.page.evaluate(key => sessionStorage.getItem(key) ?? '[]', DISPLAYED_PUSHES_KEY));
   }
 
   /** Takes each of `sampleFileNames` with the fake camera, in the checklist card titled `cardTitle`. */

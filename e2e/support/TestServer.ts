@@ -42,6 +42,15 @@ export class TestServer {
     await Promise.all(this.timeListeners.map(listener => listener(time)));
   }
 
+  /** Assigns the due follow-ups and delivers the due pushes. */
+  async runJobs(): Promise<void> {
+    await this.http.post('/e2e/jobs');
+  }
+
+  async listPushes(): Promise<{ userId: string; title: string; body: string }[]> {
+    return (await this.http.get('/e2e/pushes')).data;
+  }
+
   addTimeListener(listener: (time: Date) => Promise<void>): void {
     this.timeListeners.push(listener);
   }

@@ -37,8 +37,10 @@ export class NotificationPresenter {
         presentedIds,
         id => !reminders.some(({ content }) => content.data.id === id),
       );
+      const scheduledIds = await this.platform.reminderScheduler.listScheduledIds();
       for (const { content, time } of reminders) {
-        if (time > new Date()) {
+        const wasDisplayed = presentedIds.has(content.data.id) && !scheduledIds.includes(content.data.id);
+        if (!wasDisplayed && time > new Date()) {
           await this.platform.reminderScheduler.scheduleReminder(content, time);
           presentedIds.add(content.data.id);
         }

@@ -1,0 +1,41 @@
+import { advanceVehicle, createVehicle } from './support/factories';
+import { expect, test } from './support/fixtures';
+
+test('a stage move appears on a second client without a refresh', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'collected');
+  const managerApp = await openApp('manager', { path: '/vehicles' });
+  const card = managerApp.getByRole('button', /^DL 3C AB 4821/);
+  await expect(card).toContainText('Collected');
+  const yardApp = await openApp('yard', { path: `/vehicles/${vehicle.id}` });
+
+  await yardApp.pressButton('Advance stage');
+  await yardApp.getByRole('textbox', /^Weight/).fill('640');
+  await yardApp.pressButton(/^Mark as received/);
+
+  await expect(card).toContainText('Received at yard');
+});
+
+test('a client shows the change that it missed offline, then live ones again', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'pickup_scheduled');
+  const app = await openApp('manager', { path: '/vehicles' });
+  const card = app.getByRole('button', /^DL 3C AB 4821/);
+  await expect(card).toContainText('Pickup scheduled');
+  await app.page.context().setOffline(true);
+  const collectedVehicle = await advanceVehicle(server, vehicle);
+
+  await app.page.context().setOffline(false);
+
+  await expect(card).toContainText('Collected');
+  await advanceVehicle(server, collectedVehicle);
+  await expect(card).toContainText('Received at yard');
+});
+
+test('deactivation signs out an idle app', async ({ server, openApp }) => {
+  const { data: agent } = await (await server.createClient('agent')).get('/me');
+  const app = await openApp('agent', { path: '/inbox' });
+  await expect(app.getByText('No notifications yet')).toBeVisible();
+
+  await (await server.createClient('admin')).post(`/accounts/${agent.id}/deactivate`, {});
+
+  await expect(app.getByRole('button', 'Sign in')).toBeVisible();
+});

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import { parseLocalTime } from './support/TestServer';
+import { createLead, createVehicle } from './support/factories';
+import { expect, test } from './support/fixtures';
+
+test('no answer at 10:00 gives the owner a task and one push at 14:00', async ({ server, openApp }) => {
+  const lead = await createLead(server);
+  const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
+  await app.pressButton('Log interaction');
+  await app.selectOption('No answer');
+  await app.pressButton('Save');
+  await expect(app.getByText('Follow-up: Today, 2:00 pm')).toBeVisible();
+  await app.pressButton('Back');
+  await app.openTab('Tasks');
+
+  await server.setTime(parseLocalTime('2026-06-15 14:00'));
+  await server.runJobs();
+
+  await expect(app.getByRole('button', /^Follow up with Rakesh Sharma/)).toBeVisible();
+  await expect.poll(() => server.listPushes()).toMatchObject([{ userId: lead.owner.id }]);
+  await expect
+    .poll(() => app.listDisplayedPushes())
+    .toMatchObject([{ title: 'Follow-up due', body: 'Rakesh Sharma · Today, 2:00 pm' }]);
+});
+
+test('converting a lead and booking its pickup gives the agent a task and a push', async ({ server, openApp }) => {
+  const lead = await createLead(server);
+  const client = await server.createClient('telecaller');
+  await client.post(`/leads/${lead.id}/status`, { id: randomUUID(), status: 'interested' });
+  const agentApp = await openApp('agent', { path: '/tasks' });
+  const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
+
+  await app.pressButton('Convert');
+  await app.pressButton('Convert and book pickup');
+  await app.selectOption(/^Imran Khan/);
+  await app.pressButton(/^Area or PIN code/);
+  await app.getByRole('searchbox', 'Area name or PIN code').fill('maya puri');
+  await app.pressButton('Mayapuri, Delhi 110064');
+  await app.fillFields({ 'House and street': 'B-42, Phase 1' });
+  await app.pressButton('Book pickup');
+
+  await expect(agentApp.getByRole('button', /^Pick up/)).toContainText('DL 3C AB 4821');
+  await expect.poll(() => agentApp.listDisplayedPushes()).toMatchObject([{ title: 'New pickup' }]);
+  await agentApp.openTab('Vehicles');
+  await expect(agentApp.getByRole('button', /^DL 3C AB 4821/)).toContainText('Pickup scheduled');
+});
+
+test('a push missed by a closed app appears at its start, and a tap opens the item', async ({ server, openApp }) => {
+  await createVehicle(server, 'pickup_scheduled');
+  const app = await openApp('agent');
+
+  await app.getByRole('link', /New pickup/).tap();
+
+  await expect(app.getByRole('heading', 'Pickup')).toBeVisible();
+  await app.pressButton('Back');
+  await expect(app.getByRole('button', 'Notifications')).toBeVisible();
+});
+
+test('a kind that is switched off reaches the inbox without a push', async ({ server, openApp }) => {
+  const app = await openApp('agent', { path: '/inbox' });
+  await app.pressButton('Notification settings');
+  await Promise.all([
+    app.page.waitForResponse('**/notification-settings/pickup_booked'),
+    app.getByRole('switch', 'New pickups').tap(),
+  ]);
+  await app.pressButton('Back');
+
+  await createVehicle(server, 'pickup_scheduled');
+  await server.runJobs();
+
+  await expect(app.getByRole('button', /^New pickup Unread/)).toBeVisible();
+  expect(await server.listPushes()).toEqual([]);
+});

@@ -1,0 +1,28 @@
+import notifee, { EventType } from '@notifee/react-native';
+
+import { addNotificationLinks } from './notificationLinks';
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+
+const notification = { data: { url: 'scrapline://tasks/1' } };
+const systemLinks = { getInitialUrl: async () => 'scrapline://leads', subscribe: () => () => {} };
+
+test.each([
+  [{ notification }, 'scrapline://tasks/1'],
+  [null, 'scrapline://leads'],
+])('starts with initial notification %j at %s', async (initialNotification, expectedUrl) => {
+  notifee.getInitialNotification.mockResolvedValue(initialNotification);
+
+  expect(await addNotificationLinks(systemLinks).getInitialUrl()).toBe(expectedUrl);
+});
+
+test.each(['onForegroundEvent', 'onBackgroundEvent'])('passes only a tap from %s', async method => {
+  const listener = jest.fn();
+  addNotificationLinks(systemLinks).subscribe(listener);
+  const [emitEvent] = notifee[method].mock.lastCall;
+
+  await emitEvent({ type: EventType.DELIVERED, detail: { notification } });
+  await emitEvent({ type: EventType.PRESS, detail: { notification } });
+
+  expect(listener.mock.calls).toEqual([['scrapline://tasks/1']]);
+});
