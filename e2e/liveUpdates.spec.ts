@@ -15,7 +15,10 @@ test('a stage move appears on a second client without a refresh', async ({ serve
   await expect(card).toContainText('Received at yard');
 });
 
-test('a client shows the change that it missed offline, then live ones again', async ({ server, openApp }) => {
+test('a client shows the change that it missed offline, then live ones again', async ({
+  server,
+  openApp,
+}) => {
   const vehicle = await createVehicle(server, 'pickup_scheduled');
   const app = await openApp('manager', { path: '/vehicles' });
   const card = app.getByRole('button', /^DL 3C AB 4821/);

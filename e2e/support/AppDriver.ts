@@ -43,7 +43,9 @@ export class AppDriver {
 
   /** Includes reminders, and banners that have since disappeared. */
   async listDisplayedPushes(): Promise<PushContent[]> {
-    return JSON.parse(await this.page.evaluate(key => sessionStorage.getItem(key) ?? '[]', DISPLAYED_PUSHES_KEY));
+    return JSON.parse(
+      await this.page.evaluate(key => sessionStorage.getItem(key) ?? '[]', DISPLAYED_PUSHES_KEY),
+    );
   }
 
   /** Takes each of `sampleFileNames` with the fake camera, in the checklist card titled `cardTitle`. */

@@ -14,7 +14,10 @@ async function subscribeToVehicle() {
   const testContext = await startLiveStore({ backend });
   await testContext.acceptConnection();
   await testContext.store.dispatch(vehiclesApi.endpoints.getVehicle.initiate({ vehicleId: vehicle.id }));
-  return { ...testContext, countRefetches: () => backend.getRequests(`GET /vehicles/${vehicle.id}`).length - 1 };
+  return {
+    ...testContext,
+    countRefetches: () => backend.getRequests(`GET /vehicles/${vehicle.id}`).length - 1,
+  };
 }
 
 test('refetches a vehicle once after a burst of its events', async () => {

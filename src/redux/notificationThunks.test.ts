@@ -10,7 +10,9 @@ const itemId = generateUuid();
 const pushEvent = { type: 'push.sent', notificationId: generateUuid() } as const;
 
 async function connectStore({ pushes = [] as NotificationDetail[], reminders = [] as Reminder[] } = {}) {
-  const backend = new FakeBackend().setResponse('GET /pushes/pending', pushes).setResponse('GET /reminders', reminders);
+  const backend = new FakeBackend()
+    .setResponse('GET /pushes/pending', pushes)
+    .setResponse('GET /reminders', reminders);
   const testContext = await startLiveStore({ backend });
   await testContext.acceptConnection();
   async function sendPush(notification: NotificationDetail) {
@@ -33,11 +35,21 @@ describe('pushes', () => {
     appLifecycle.emit(false);
 
     await sendPush(
-      buildNotification({ kind: 'mention', actorName: 'सीता', subject: 'Refuel', detail: '@Priya see {{time}}', taskId: itemId }),
+      buildNotification({
+        kind: 'mention',
+        actorName: 'सीता',
+        subject: 'Refuel',
+        detail: '@Priya see {{time}}',
+        taskId: itemId,
+      }),
     );
 
     expect(pushGateway.displayedPushes).toMatchObject([
-      { title: 'सीता mentioned you', body: 'Refuel: @Priya see {{time}}', data: { url: `scrapline://tasks/${itemId}` } },
+      {
+        title: 'सीता mentioned you',
+        body: 'Refuel: @Priya see {{time}}',
+        data: { url: `scrapline://tasks/${itemId}` },
+      },
     ]);
   });
 
@@ -48,13 +60,19 @@ describe('pushes', () => {
     const { platform } = await startLiveStore({ backend });
 
     expect(platform.pushGateway.displayedPushes).toMatchObject([{ body: 'Rakesh Sharma · Today, 2:00 pm' }]);
-    expect(backend.getRequests('POST /pushes/acknowledge')).toMatchObject([{ body: { notificationIds: [notification.id] } }]);
+    expect(backend.getRequests('POST /pushes/acknowledge')).toMatchObject([
+      { body: { notificationIds: [notification.id] } },
+    ]);
   });
 
   test('summarizes many missed pushes in one', async () => {
-    const { pushGateway } = await connectStore({ pushes: Array.from({ length: 5 }, () => buildNotification()) });
+    const { pushGateway } = await connectStore({
+      pushes: Array.from({ length: 5 }, () => buildNotification()),
+    });
 
-    expect(pushGateway.displayedPushes).toMatchObject([{ title: '5 new notifications', data: { url: 'scrapline://inbox' } }]);
+    expect(pushGateway.displayedPushes).toMatchObject([
+      { title: '5 new notifications', data: { url: 'scrapline://inbox' } },
+    ]);
   });
 
   test('does not repeat a push after a lost acknowledgement and a restart', async () => {
@@ -84,12 +102,23 @@ describe('reminders', () => {
   test('words a reminder for the day on which it appears', async () => {
     const remindAt = '2026-06-16T08:00:00+05:30';
     const scheduledAt = '2026-06-16T09:00:00+05:30';
-    const reminder = buildReminder({ kind: 'pickup', itemId, subject: 'DL3CAB4821', detail: 'Mayapuri', scheduledAt, remindAt });
+    const reminder = buildReminder({
+      kind: 'pickup',
+      itemId,
+      subject: 'DL3CAB4821',
+      detail: 'Mayapuri',
+      scheduledAt,
+      remindAt,
+    });
 
     const { reminderScheduler } = await connectStore({ reminders: [reminder] });
 
     expect(reminderScheduler.scheduledReminders).toMatchObject([
-      { time: new Date(remindAt), body: 'DL 3C AB 4821 · Today, 9:00 am · Mayapuri', data: { url: `scrapline://pickups/${itemId}` } },
+      {
+        time: new Date(remindAt),
+        body: 'DL 3C AB 4821 · Today, 9:00 am · Mayapuri',
+        data: { url: `scrapline://pickups/${itemId}` },
+      },
     ]);
   });
 
@@ -113,7 +142,9 @@ describe('reminders', () => {
   });
 
   test('omits the push of a follow-up whose reminder has appeared', async () => {
-    const { pushGateway, reminderScheduler, sendPush } = await connectStore({ reminders: [buildReminder({ itemId })] });
+    const { pushGateway, reminderScheduler, sendPush } = await connectStore({
+      reminders: [buildReminder({ itemId })],
+    });
     jest.setSystemTime(new Date(FOLLOW_UP_TIME));
     reminderScheduler.fireReminders();
 
@@ -123,7 +154,9 @@ describe('reminders', () => {
   });
 
   test('replaces a reminder with its push when the device clock is behind', async () => {
-    const { pushGateway, reminderScheduler, sendPush } = await connectStore({ reminders: [buildReminder({ itemId })] });
+    const { pushGateway, reminderScheduler, sendPush } = await connectStore({
+      reminders: [buildReminder({ itemId })],
+    });
 
     await sendPush(buildNotification({ leadId: itemId }));
     await sendPush(buildNotification({ leadId: itemId }));
@@ -133,7 +166,10 @@ describe('reminders', () => {
   });
 
   test('removes reminders and pushes at sign-out', async () => {
-    const { store, pushGateway, reminderScheduler } = await connectStore({ pushes: [buildNotification()], reminders: [buildReminder()] });
+    const { store, pushGateway, reminderScheduler } = await connectStore({
+      pushes: [buildNotification()],
+      reminders: [buildReminder()],
+    });
 
     await store.dispatch(signOut('requested'));
 

@@ -33,6 +33,11 @@ body :is(input, textarea, [tabindex]):focus {
   visibility: hidden;
 }
 
+/* Unlike a phone, the web renderer ignores thumbColor while a switch is on. */
+#app div:has(+ input[role='switch']) {
+  background: white !important;
+}
+
 .controls {
   display: none;
 }

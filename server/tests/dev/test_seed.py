@@ -16,8 +16,10 @@ from scrapline.models import (
     LeadStatusChange,
     Media,
     MediaKind,
+    Notification,
     Pickup,
     PickupStatus,
+    PushStatus,
     Role,
     Stage,
     StageRecord,
@@ -134,3 +136,16 @@ async def test_on_time_shares_differ_between_users(session):
     shares = (await session.scalars(select(on_time_share).group_by(Task.assignee_id))).all()
 
     assert max(shares) - min(shares) > 0.15
+
+
+async def test_every_user_has_an_inbox_without_pending_pushes(session):
+    rows = set(await session.execute(select(Notification.user_id, Notification.push_status)))
+
+    user_ids = await session.scalars(select(User.id).where(User.active))
+    assert rows == {(user_id, PushStatus.ACKNOWLEDGED) for user_id in user_ids}
+
+
+async def test_no_due_follow_up_is_left_for_the_job(session):
+    leads = (await session.scalars(select(Lead).where(Lead.next_follow_up_at <= SEED_TIME))).all()
+
+    assert {lead.notified_follow_up_at == lead.next_follow_up_at for lead in leads} == {True}

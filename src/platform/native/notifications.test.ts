@@ -41,12 +41,15 @@ test.each([
   [AuthorizationStatus.AUTHORIZED, true, false],
   [AuthorizationStatus.DENIED, false, false],
   [AuthorizationStatus.NOT_DETERMINED, false, false],
-])('maps status=%d and isChannelBlocked=%s to permission=%s', async (authorizationStatus, isBlocked, expected) => {
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
-  notifee.isChannelBlocked.mockResolvedValue(isBlocked);
+])(
+  'maps status=%d and isChannelBlocked=%s to permission=%s',
+  async (authorizationStatus, isBlocked, expected) => {
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+    notifee.isChannelBlocked.mockResolvedValue(isBlocked);
 
-  expect(await pushGateway.hasPermission()).toBe(expected);
-});
+    expect(await pushGateway.hasPermission()).toBe(expected);
+  },
+);
 
 test('schedules a reminder with an inexact alarm', async () => {
   const time = new Date('2026-06-15T14:00:00+05:30');

@@ -39,7 +39,10 @@ test('the bell shows the unread count and opens the inbox', async () => {
 });
 
 test('a notification opens its item', async () => {
-  const { user } = await renderApp({ path: 'inbox', backend: createBackend([buildNotification({ leadId: lead.id })]) });
+  const { user } = await renderApp({
+    path: 'inbox',
+    backend: createBackend([buildNotification({ leadId: lead.id })]),
+  });
 
   await user.press(await screen.findByText('Follow-up due'));
 

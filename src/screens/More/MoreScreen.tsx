@@ -25,6 +25,11 @@ export function MoreScreen() {
             title={t('account.more.profile')}
             onPress={() => navigation.navigate('Profile')}
           />
+          <MenuRow
+            icon="notifications-outline"
+            title={t('notifications.settings.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
         </ListCard>
         {permissions.canAdminister && <AdminSection />}
         <SignOutCard />

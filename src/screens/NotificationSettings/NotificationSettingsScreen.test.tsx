@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createTestPlatform } from '../../../dev/jest/createTestPlatform';
@@ -9,29 +9,33 @@ const UPDATE_ROUTE = 'PUT /notification-settings/mention';
 function renderSettings({ isPermissionGranted = true } = {}) {
   const platform = createTestPlatform();
   platform.pushGateway.isPermissionGranted = isPermissionGranted;
-  const backend = new FakeBackend().setResponse('GET /notification-settings', [{ kind: 'mention', isEnabled: true }]);
+  const backend = new FakeBackend().setResponse('GET /notification-settings', [
+    { kind: 'mention', isEnabled: true },
+  ]);
   return renderApp({ path: 'notification-settings', backend, platform });
 }
 
 test('switches a kind off before the server answers', async () => {
-  const { backend } = await renderSettings();
+  const { user, backend } = await renderSettings();
   backend.setHandler(UPDATE_ROUTE, () => new Promise(() => {}));
 
-  fireEvent(await screen.findByRole('switch', { name: 'Mentions' }), 'valueChange', false);
+  await user.press(await screen.findByRole('switch', { name: /^Mentions/ }));
 
-  await waitFor(() => expect(backend.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { isEnabled: false } }]));
-  expect(screen.getByRole('switch', { name: 'Mentions' })).not.toBeChecked();
+  await waitFor(() =>
+    expect(backend.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { isEnabled: false } }]),
+  );
+  expect(screen.getByRole('switch', { name: /^Mentions/ })).not.toBeChecked();
 });
 
 test('restores the switch when the server is unreachable', async () => {
-  const { backend } = await renderSettings();
-  const mentionSwitch = await screen.findByRole('switch', { name: 'Mentions' });
+  const { user, backend } = await renderSettings();
+  const mentionSwitch = await screen.findByRole('switch', { name: /^Mentions/ });
   backend.setHandler('GET /notification-settings', () => null);
 
-  fireEvent(mentionSwitch, 'valueChange', false);
+  await user.press(mentionSwitch);
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Mentions' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: /^Mentions/ })).toBeChecked();
 });
 
 test('links to the phone settings when the permission is denied', async () => {

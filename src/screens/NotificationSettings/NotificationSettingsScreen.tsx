@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { PermissionNotice } from './PermissionNotice';
 import { QueryScreen } from '../../components/layout/QueryScreen';
@@ -7,8 +6,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { NotificationKindIcon } from '../../components/notifications/NotificationKindIcon';
 import { ListCard } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import {
@@ -32,21 +31,14 @@ export function NotificationSettingsScreen() {
             <SectionTitle title={t('notifications.settings.kindsTitle')} />
             <ListCard>
               {settings.map(({ kind, isEnabled }) => (
-                <ListRow
+                <SwitchRow
                   key={kind}
                   leading={<NotificationKindIcon kind={kind} size={36} />}
                   title={t(`notifications.settings.kinds.${kind}.title`)}
                   subtitle={t(`notifications.settings.kinds.${kind}.description`)}
-                  trailing={
-                    <Switch
-                      aria-label={t(`notifications.settings.kinds.${kind}.title`)}
-                      value={isEnabled}
-                      onValueChange={value => {
-                        awaitMutation(
-                          updateSetting({ kind, notificationSettingUpdate: { isEnabled: value } }),
-                        );
-                      }}
-                    />
+                  value={isEnabled}
+                  onChange={value =>
+                    awaitMutation(updateSetting({ kind, notificationSettingUpdate: { isEnabled: value } }))
                   }
                 />
               ))}

@@ -28,18 +28,21 @@ test('sends the token in the first frame and not in the URL', async () => {
 test.each([
   [0, [500, 1000, 2000, 4000, 8000, 15_000, 15_000]],
   [0.5, [750, 1500, 3000, 6000, 12_000, 22_500, 22_500]],
-])('backs off with jitter %d while the server accepts and closes sockets', async (jitter, expectedDelaysMs) => {
-  const { socketServer } = await startLiveStore();
-  jest.spyOn(Math, 'random').mockReturnValue(jitter);
-  const delaysMs = [];
+])(
+  'backs off with jitter %d while the server accepts and closes sockets',
+  async (jitter, expectedDelaysMs) => {
+    const { socketServer } = await startLiveStore();
+    jest.spyOn(Math, 'random').mockReturnValue(jitter);
+    const delaysMs = [];
 
-  while (delaysMs.length < expectedDelaysMs.length) {
-    socketServer.getLastSocket().acceptConnection();
-    delaysMs.push(await measureReconnectDelayMs(socketServer));
-  }
+    while (delaysMs.length < expectedDelaysMs.length) {
+      socketServer.getLastSocket().acceptConnection();
+      delaysMs.push(await measureReconnectDelayMs(socketServer));
+    }
 
-  expect(delaysMs).toEqual(expectedDelaysMs);
-});
+    expect(delaysMs).toEqual(expectedDelaysMs);
+  },
+);
 
 test('resets the backoff after a stable connection', async () => {
   const { socketServer, acceptConnection, emitEvent } = await startLiveStore();
@@ -65,7 +68,10 @@ test('opens one socket when the app resumes five times during a reconnect delay'
 });
 
 test('reconnects with a fresh token after the server refuses the old one', async () => {
-  const backend = new FakeBackend().setResponse('POST /auth/refresh', { accessToken: 'second', refreshToken: 'refresh' });
+  const backend = new FakeBackend().setResponse('POST /auth/refresh', {
+    accessToken: 'second',
+    refreshToken: 'refresh',
+  });
   const { socketServer } = await startLiveStore({ backend });
 
   await measureReconnectDelayMs(socketServer, 4401);
