@@ -45,7 +45,6 @@ function Plot({ points, unit, width, maxValue }: TimeSeriesChartProps & { width:
       initialSpacing={PLOT_INSET}
       spacing={(width - 2 * PLOT_INSET) / Math.max(1, points.length - 1)}
       endSpacing={0}
-      overflowBottom={PLOT_INSET}
       maxValue={maxValue}
       noOfSections={AXIS_SECTION_COUNT}
       disableScroll

@@ -7,10 +7,12 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { DateRange } from '../../services/generated/api';
 import { useGetReportOptionsQuery } from '../../services/reportsApi';
 import type { DateFormatter } from '../../utils/DateFormatter';
-import { buildDateRange, countRangeDays } from '../../utils/dateRanges';
+import { buildDateRange, countRangeDays, formatDateRange } from '../../utils/dateRanges';
+import { joinDetails } from '../../utils/formatting';
 import { withMessage } from '../../utils/validation';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
+import { Text } from '../ui/Text';
 
 function buildRangeSchema(dates: DateFormatter, maxRangeDays = Infinity) {
   return z
@@ -36,10 +38,15 @@ export function CustomRangeSheet({ range, onChange, onClose }: CustomRangeSheetP
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { data: options } = useGetReportOptionsQuery();
-  const { control, formState, handleSubmit } = useZodForm(buildRangeSchema(dates, options?.maxRangeDays), {
-    start: dates.fromWallClock(parseISO(range.startDate)),
-    end: dates.fromWallClock(parseISO(range.endDate)),
-  });
+  const { control, formState, handleSubmit, watch } = useZodForm(
+    buildRangeSchema(dates, options?.maxRangeDays),
+    {
+      start: dates.fromWallClock(parseISO(range.startDate)),
+      end: dates.fromWallClock(parseISO(range.endDate)),
+    },
+  );
+  const draftRange = buildDateRange(dates.toWallClock(watch('start')), dates.toWallClock(watch('end')));
+  const dayCount = countRangeDays(draftRange);
 
   const submitForm = handleSubmit(selectedRange => {
     onChange(selectedRange);
@@ -56,6 +63,11 @@ export function CustomRangeSheet({ range, onChange, onClose }: CustomRangeSheetP
     >
       <DateField control={control} name="start" mode="date" label={t('reports.range.from')} />
       <DateField control={control} name="end" mode="date" label={t('reports.range.to')} />
+      {dayCount > 0 && (
+        <Text variant="small" color="neutral">
+          {joinDetails(formatDateRange(draftRange), t('dates.days', { count: dayCount }))}
+        </Text>
+      )}
     </FormSheet>
   );
 }
