@@ -21,7 +21,8 @@ export function LocalitySearchSheet({ onSelect, onClose }: LocalitySearchSheetPr
   const { t } = useTranslation();
   const { searchText, setSearchText, searchTerm } = useSearch();
   const localitiesQuery = useSearchLocalitiesQuery({ search: searchTerm });
-  const localities = localitiesQuery.currentData;
+  // The previous results stay while the next ones load, so that a row does not vanish under a finger.
+  const localities = localitiesQuery.isFetching ? localitiesQuery.data : localitiesQuery.currentData;
 
   return (
     <Sheet
