@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
@@ -42,6 +43,7 @@ class RefreshTokenRequest(RequestModel):
 
 
 class AuthTokens(ApiModel):
+    user_id: UUID = Field(description="The owner of the tokens, whose stored data the app opens offline.")
     access_token: str
     refresh_token: str
 

@@ -98,7 +98,7 @@ async def create_device_session(
     access_token = create_access_token(
         user=user, device_session_id=device_session_id, settings=settings, now=now
     )
-    return AuthTokens(access_token=access_token, refresh_token=refresh_token)
+    return AuthTokens(user_id=user.id, access_token=access_token, refresh_token=refresh_token)
 
 
 async def refresh_device_session(
@@ -123,7 +123,7 @@ async def refresh_device_session(
     access_token = create_access_token(
         user=device_session.user, device_session_id=device_session.id, settings=settings, now=now
     )
-    return AuthTokens(access_token=access_token, refresh_token=refresh_token)
+    return AuthTokens(user_id=device_session.user_id, access_token=access_token, refresh_token=refresh_token)
 
 
 async def revoke_device_session(session: AsyncSession, refresh_token: str) -> None:

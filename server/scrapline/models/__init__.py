@@ -3,6 +3,7 @@ from scrapline.models.applied_write import AppliedWrite
 from scrapline.models.base import Base, Entity
 from scrapline.models.comment import Comment, Mention, MentionSpan
 from scrapline.models.customer import Customer
+from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
 from scrapline.models.interaction import Interaction, InteractionType, Outcome
 from scrapline.models.lead import OPEN_LEAD_STATUSES, Fuel, Lead, LeadSource, LeadStatus, LeadStatusChange
@@ -38,6 +39,7 @@ __all__ = [
     "Department",
     "DeviceSession",
     "Entity",
+    "EvidenceAddition",
     "FollowUpRule",
     "Fuel",
     "Grouping",

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
+from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.lead import Lead
 from scrapline.models.media import Media
 from scrapline.models.pickup import Pickup, PickupStatus
@@ -33,6 +34,9 @@ class Vehicle(Entity):
 
     lead: Mapped[Lead] = relationship(lazy="raise", innerjoin=True)
     creator: Mapped[User] = relationship(lazy="raise", innerjoin=True)
+    evidence_additions: Mapped[list[EvidenceAddition]] = relationship(
+        lazy="raise", viewonly=True, order_by=EvidenceAddition.occurred_at
+    )
     media: Mapped[list[Media]] = relationship(lazy="raise", viewonly=True)
     pickups: Mapped[list[Pickup]] = relationship(lazy="raise", order_by=Pickup.created_at)
     stage_records: Mapped[list[StageRecord]] = relationship(

@@ -12,7 +12,7 @@ from scrapline.errors import NotFoundError
 from scrapline.leads.access import can_open_lead
 from scrapline.media.schemas import MediaDetail
 from scrapline.media.service import build_media_detail
-from scrapline.models import Pickup, Stage, StageRecord, User, Vehicle
+from scrapline.models import EvidenceAddition, Pickup, Stage, StageRecord, User, Vehicle
 from scrapline.pickups.queries import build_pickup_summary
 from scrapline.schemas import DeviceLocation
 from scrapline.vehicles.access import ROLLBACK_ROLES, can_view_customer_contact, get_allowed_stages
@@ -21,6 +21,7 @@ from scrapline.vehicles.listing import build_vehicle_summary
 from scrapline.vehicles.schemas import (
     ChecklistEntry,
     CustomerContact,
+    EvidenceAdditionDetail,
     StageEvidence,
     StageRecordDetail,
     VehicleDetail,
@@ -39,6 +40,7 @@ async def load_vehicle(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
             joinedload(Vehicle.creator),
             joinedload(Vehicle.pickups).options(joinedload(Pickup.agent), joinedload(Pickup.locality)),
             selectinload(Vehicle.stage_records).joinedload(StageRecord.user),
+            selectinload(Vehicle.evidence_additions).joinedload(EvidenceAddition.user),
             selectinload(Vehicle.media),
         )
     )
@@ -83,6 +85,13 @@ def build_record_detail(record: StageRecord, media_by_id: dict[UUID, MediaDetail
     )
 
 
+def build_addition_detail(
+    addition: EvidenceAddition, media_by_id: dict[UUID, MediaDetail]
+) -> EvidenceAdditionDetail:
+    media = [media_by_id[media_id] for media_id in addition.media_ids]
+    return EvidenceAdditionDetail.from_entity(addition, media=media)
+
+
 def build_customer_contact(vehicle: Vehicle, settings: Settings) -> CustomerContact:
     return CustomerContact(
         phone=vehicle.lead.phone,
@@ -115,6 +124,9 @@ async def get_vehicle_detail(
             for evidence in all_evidence
         ],
         stage_records=[build_record_detail(record, media_by_id) for record in vehicle.stage_records],
+        evidence_additions=[
+            build_addition_detail(addition, media_by_id) for addition in vehicle.evidence_additions
+        ],
         allowed_stages=get_allowed_stages(user, vehicle),
         can_open_lead=can_open_lead(user, vehicle.lead),
         can_book_pickup=user.role in SALES_ROLES and vehicle.stage == Stage.PICKUP_SCHEDULED and not pickup,

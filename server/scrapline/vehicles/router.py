@@ -5,9 +5,10 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.vehicles import listing, service
+from scrapline.vehicles import evidence_additions, listing, service
 from scrapline.vehicles.detail import get_vehicle_detail
 from scrapline.vehicles.schemas import (
+    EvidenceAdditionCreate,
     StageCorrection,
     StageMove,
     StageRollback,
@@ -91,4 +92,19 @@ async def correct_stage(
     now: CurrentTime,
 ) -> VehicleDetail:
     await service.correct_stage(session, vehicle_id=vehicle_id, correction=correction, user=user, now=now)
+    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+
+
+@router.post("/vehicles/{vehicle_id}/evidence")
+async def add_evidence(
+    vehicle_id: UUID,
+    addition: EvidenceAdditionCreate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> VehicleDetail:
+    await evidence_additions.add_evidence(
+        session, vehicle_id=vehicle_id, addition=addition, user=user, now=now
+    )
     return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)

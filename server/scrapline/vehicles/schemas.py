@@ -52,6 +52,12 @@ class StageCorrection(EvidenceInput):
     reason: Reason
 
 
+class EvidenceAdditionCreate(QueueableWrite):
+    stage: Stage = Field(description="The stage for which the media was captured.")
+    media_ids: Annotated[MediaIds, Field(min_length=1)]
+    note: Note = ""
+
+
 class StageRollback(IdempotentWrite):
     expected_stage: Stage
     reason: Reason
@@ -129,6 +135,15 @@ class StageRecordDetail(StageEntry):
     superseded_media: list[MediaDetail]
 
 
+class EvidenceAdditionDetail(ApiModel):
+    id: UUID
+    stage: Stage
+    user: UserReference
+    occurred_at: datetime
+    note: str
+    media: list[MediaDetail]
+
+
 class VehicleDetail(VehicleSummary):
     lead_id: UUID
     pickup_id: UUID | None
@@ -141,6 +156,7 @@ class VehicleDetail(VehicleSummary):
     pickups: list[PickupSummary]
     evidence: list[StageEvidence]
     stage_records: list[StageRecordDetail]
+    evidence_additions: list[EvidenceAdditionDetail]
     allowed_stages: list[Stage]
     can_open_lead: bool
     can_book_pickup: bool

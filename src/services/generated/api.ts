@@ -719,6 +719,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.stageCorrection,
       }),
     }),
+    addEvidence: build.mutation<AddEvidenceApiResponse, AddEvidenceApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/evidence`,
+        method: "POST",
+        body: queryArg.evidenceAdditionCreate,
+      }),
+    }),
     convertLead: build.mutation<ConvertLeadApiResponse, ConvertLeadApiArg>({
       query: (queryArg) => ({
         url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/convert`,
@@ -1199,6 +1206,12 @@ export type CorrectStageApiArg = {
   vehicleId: string;
   stageCorrection: StageCorrection;
 };
+export type AddEvidenceApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type AddEvidenceApiArg = {
+  vehicleId: string;
+  evidenceAdditionCreate: EvidenceAdditionCreate;
+};
 export type ConvertLeadApiResponse =
   /** status 200 Successful Response */ VehicleDetail;
 export type ConvertLeadApiArg = {
@@ -1333,6 +1346,8 @@ export type AccountUpdate = {
   pickupAgentId?: string | null;
 };
 export type AuthTokens = {
+  /** The owner of the tokens, whose stored data the app opens offline. */
+  userId: string;
   accessToken: string;
   refreshToken: string;
 };
@@ -2188,6 +2203,14 @@ export type StageRecordDetail = {
   kind: StageRecordKind;
   supersededMedia: MediaDetail[];
 };
+export type EvidenceAdditionDetail = {
+  id: string;
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  media: MediaDetail[];
+};
 export type VehicleDetail = {
   id: string;
   subject: LeadSubject;
@@ -2208,6 +2231,7 @@ export type VehicleDetail = {
   pickups: PickupSummary[];
   evidence: StageEvidence[];
   stageRecords: StageRecordDetail[];
+  evidenceAdditions: EvidenceAdditionDetail[];
   allowedStages: Stage[];
   canOpenLead: boolean;
   canBookPickup: boolean;
@@ -2255,6 +2279,16 @@ export type StageCorrection = {
   stage: Stage;
   supersededMediaIds?: string[];
   reason: string;
+};
+export type EvidenceAdditionCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  /** The stage for which the media was captured. */
+  stage: Stage;
+  mediaIds: string[];
+  note?: string;
 };
 export type LeadConversion = {
   /** Required if the lead has none. */
