@@ -10,7 +10,6 @@ import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ToastProvider } from './components/layout/ToastProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { PlatformContext } from './platform/PlatformContext';
-import { restoreSession } from './redux/authThunks';
 import { type AppDependencies, createStore } from './redux/createStore';
 import { subscribeToDeviceState } from './redux/deviceListeners';
 
@@ -18,10 +17,7 @@ export function App(dependencies: AppDependencies) {
   const { platform } = dependencies;
   const [store] = useState(() => createStore(dependencies));
 
-  useEffect(() => {
-    store.dispatch(restoreSession());
-    return store.dispatch(subscribeToDeviceState());
-  }, [store]);
+  useEffect(() => store.dispatch(subscribeToDeviceState()), [store]);
 
   return (
     <GestureHandlerRootView>

@@ -49,8 +49,14 @@ function createFileStore(): FileStore & { fileNames: Set<string> } {
     importFile: async (_sourceUri, fileName) => {
       fileNames.add(fileName);
     },
+    listFileNames: async () => [...fileNames],
     getFileUri: fileName => `file:///documents/${fileName}`,
-    appendFileToForm: async (form, fileName) => form.append('file', fileName),
+    appendFileToForm: async (form, fileName) => {
+      if (!fileNames.has(fileName)) {
+        throw new Error(`fileName=${fileName} is not in the file store`);
+      }
+      form.append('file', fileName);
+    },
     deleteFile: async fileName => {
       fileNames.delete(fileName);
     },

@@ -3,11 +3,15 @@ import { renderAsync, userEvent } from '@testing-library/react-native';
 import { FakeBackend } from './FakeBackend';
 import { FakeSocketServer } from './FakeSocketServer';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
-import { buildProfile } from './factories/users';
+import { buildProfile, TEST_USER_ID } from './factories/users';
 import { App } from '../../src/App';
 import type { AuthTokens, UserProfile } from '../../src/services/generated/api';
 
-export const TEST_TOKENS: AuthTokens = { accessToken: 'access-token', refreshToken: 'refresh-token' };
+export const TEST_TOKENS: AuthTokens = {
+  userId: TEST_USER_ID,
+  accessToken: 'access-token',
+  refreshToken: 'refresh-token',
+};
 
 interface RenderOptions {
   /** A deep link path, such as "leads". */
@@ -27,7 +31,7 @@ export async function renderApp({
 }: RenderOptions = {}) {
   if (profile) {
     backend.setResponse('GET /me', profile);
-    await platform.tokenStorage.writeTokens(JSON.stringify(TEST_TOKENS));
+    await platform.tokenStorage.writeTokens(JSON.stringify({ ...TEST_TOKENS, userId: profile.id }));
   }
   if (path) {
     platform.deepLinks.getInitialUrl.mockResolvedValue(`scrapline://${path}`);

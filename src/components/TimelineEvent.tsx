@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { sizes, spacing, type Tone } from '../theme';
 import { joinDetails } from '../utils/formatting';
+import { PendingPill } from './sendQueue/PendingPill';
 import type { IconName } from './ui/Icon';
 import { IconCircle } from './ui/IconCircle';
+import { SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
 import { TIMELINE_MARKER_SIZE, TimelineRow } from './ui/Timeline';
 
@@ -17,6 +19,7 @@ interface TimelineEventProps {
   userName?: string;
   /** An icon button in the top right corner. */
   action?: ReactNode;
+  isPending?: boolean;
   isLast: boolean;
   children?: ReactNode;
 }
@@ -29,15 +32,19 @@ export function TimelineEvent({
   occurredAt,
   userName,
   action,
+  isPending,
   isLast,
   children,
 }: TimelineEventProps) {
   const dates = useDateFormatter();
   return (
     <TimelineRow marker={<IconCircle icon={icon} tone={tone} size={TIMELINE_MARKER_SIZE} />} isLast={isLast}>
-      <Text variant="bodyStrong" style={Boolean(action) && styles.titleBesideAction}>
-        {title}
-      </Text>
+      <SplitRow>
+        <Text variant="bodyStrong" style={Boolean(action) && styles.titleBesideAction}>
+          {title}
+        </Text>
+        {isPending && <PendingPill />}
+      </SplitRow>
       <Text variant="caption" color="neutral">
         {joinDetails(dates.formatDayAndTime(occurredAt), userName)}
       </Text>

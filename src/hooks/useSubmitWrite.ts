@@ -1,20 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from './useErrorMessage';
+import { useProfile } from './useProfile';
 import { useToast } from './useToast';
 import { useAppDispatch } from '../redux/hooks';
+import type { StoredDraft } from '../redux/unsentWork/draftsSlice';
 import { submitWrite } from '../redux/writes/submitWrite';
 import type { QueueableWrite, WriteResult } from '../redux/writes/types';
 
 /** For writes that can be queued. Reports the result in a toast. */
-export function useSubmitWrite(): (write: QueueableWrite, successText: string) => Promise<WriteResult> {
+export function useSubmitWrite(): (
+  write: QueueableWrite,
+  successText: string,
+  draft?: StoredDraft,
+) => Promise<WriteResult> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { id: userId } = useProfile();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
 
-  return async (write, successText) => {
-    const result = await dispatch(submitWrite(write));
+  return async (write, successText, draft) => {
+    const result = await dispatch(submitWrite(userId, write, draft));
     if (result.status === 'rejected') {
       showToast({ type: 'error', text: getErrorMessage(result.error) });
     } else if (result.status === 'queued') {

@@ -22,6 +22,7 @@ import { ReportBuilderScreen } from '../screens/ReportBuilder/ReportBuilderScree
 import { ReportResultScreen } from '../screens/ReportResult/ReportResultScreen';
 import { SavedReportsScreen } from '../screens/SavedReports/SavedReportsScreen';
 import { StaffPerformanceScreen } from '../screens/StaffPerformance/StaffPerformanceScreen';
+import { SendQueueScreen } from '../screens/SendQueue/SendQueueScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { EditTaskScreen } from '../screens/TaskForm/EditTaskScreen';
@@ -50,6 +51,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="UserDetail" component={UserDetailScreen} />
         <Stack.Screen name="Departments" component={DepartmentsScreen} />
         <Stack.Screen name="FollowUpRules" component={FollowUpRulesScreen} />
+        <Stack.Screen name="SendQueue" component={SendQueueScreen} />
 
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />

@@ -14,8 +14,9 @@ export interface KeyValueStorage {
 /** Files that the app owns. They are addressed by name, because an app update can move their directory. */
 export interface FileStore {
   importFile(sourceUri: string, fileName: string): Promise<void>;
+  listFileNames(): Promise<string[]>;
   getFileUri(fileName: string): string;
-  /** Adds the file to `form` as the part named "file". */
+  /** Adds the file to `form` as the part named "file". Rejects if the file does not exist. */
   appendFileToForm(form: FormData, fileName: string): Promise<void>;
   /** Resolves if the file does not exist. */
   deleteFile(fileName: string): Promise<void>;

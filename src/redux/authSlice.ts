@@ -3,13 +3,18 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type SignOutReason = 'requested' | 'revoked';
 
 type AuthState =
-  { status: 'restoring' } | { status: 'signedIn' } | { status: 'signedOut'; reason: SignOutReason | null };
+  | { status: 'restoring' }
+  | { status: 'signedIn'; userId: string }
+  | { status: 'signedOut'; reason: SignOutReason | null };
 
 export const authSlice = createSlice({
   name: 'auth',
   initialState: { status: 'restoring' } as AuthState,
   reducers: {
-    signedIn: (): AuthState => ({ status: 'signedIn' }),
+    signedIn: (_state, { payload: userId }: PayloadAction<string>): AuthState => ({
+      status: 'signedIn',
+      userId,
+    }),
     signedOut: (_state, action: PayloadAction<SignOutReason | null>): AuthState => ({
       status: 'signedOut',
       reason: action.payload,
@@ -17,9 +22,10 @@ export const authSlice = createSlice({
   },
   selectors: {
     selectAuthStatus: state => state.status,
+    selectUserId: state => (state.status === 'signedIn' ? state.userId : null),
     selectWasSessionRevoked: state => state.status === 'signedOut' && state.reason === 'revoked',
   },
 });
 
 export const { signedIn, signedOut } = authSlice.actions;
-export const { selectAuthStatus, selectWasSessionRevoked } = authSlice.selectors;
+export const { selectAuthStatus, selectUserId, selectWasSessionRevoked } = authSlice.selectors;

@@ -1,22 +1,29 @@
 import { signedIn, signedOut, type SignOutReason } from './authSlice';
 import type { AppThunk } from './rootReducer';
 import { baseApi } from '../services/baseApi';
+import { loadUnsentWork } from './unsentWork/commitChanges';
 import type { Credentials } from '../services/generated/api';
+
+/** Call after the API client's tokens have changed. */
+function startSession(): AppThunk<void> {
+  return (dispatch, _getState, { apiClient }) => {
+    const userId = apiClient.getUserId();
+    dispatch(userId ? signedIn(userId) : signedOut(null));
+    dispatch(loadUnsentWork());
+  };
+}
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { apiClient, platform }) => {
-    const hasTokens = await apiClient.restoreTokens().catch((error: Error) => {
-      platform.crashReporter.recordError(error);
-      return false;
-    });
-    dispatch(hasTokens ? signedIn() : signedOut(null));
+    await apiClient.restoreTokens().catch((error: Error) => platform.crashReporter.recordError(error));
+    dispatch(startSession());
   };
 }
 
 export function signIn(credentials: Omit<Credentials, 'deviceId'>): AppThunk {
   return async (dispatch, _getState, { apiClient, platform }) => {
     await apiClient.logIn({ ...credentials, deviceId: await platform.deviceInfo.getDeviceId() });
-    dispatch(signedIn());
+    dispatch(startSession());
   };
 }
 

@@ -1,14 +1,21 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
+import { persistStore } from 'redux-persist';
 
-import { signOut } from './authThunks';
 import { profileRefreshMiddleware } from './profileRefreshMiddleware';
-import { rootReducer } from './rootReducer';
+import { signedOut } from './authSlice';
+import { restoreSession, signOut } from './authThunks';
+import { type AppDispatch, createRootReducer, type RootState } from './rootReducer';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
 import { type AppServices, baseApi } from '../services/baseApi';
 import { NotificationPresenter } from '../services/notifications/NotificationPresenter';
 import type { CreateWebSocket } from '../services/realtime/EventSocket';
+import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
+import { addPrefetchListeners } from './offlineCache/prefetchListeners';
+import { addReachabilityListener } from './reachability';
+import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
+import { Mutex } from '../utils/Mutex';
 
 export interface AppDependencies {
   platform: DevicePlatform;
@@ -29,6 +36,7 @@ export function createStore({
     platform,
     createWebSocket,
     notificationPresenter: new NotificationPresenter(platform),
+    storageMutex: new Mutex(),
     apiClient: new ApiClient({
       baseUrl: apiBaseUrl,
       adapter: httpAdapter,
@@ -36,15 +44,29 @@ export function createStore({
       onUnauthorized: () => store.dispatch(signOut('revoked')),
     }),
   };
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
   const store = configureStore({
-    reducer: rootReducer,
+    reducer: createRootReducer(platform.keyValueStorage),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // These development checks walk the whole query cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, profileRefreshMiddleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware, profileRefreshMiddleware),
+  });
+  addOfflineCacheListeners(listeners.startListening);
+  addPrefetchListeners(listeners.startListening);
+  addReachabilityListener(listeners.startListening);
+  addSendQueueListeners(listeners.startListening);
+
+  // The first queries need the stored cache, so the session starts after rehydration.
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  listeners.startListening({
+    matcher: isAnyOf(signedOut, baseApi.internalActions.onFocusLost, baseApi.internalActions.onOffline),
+    effect: () => persistor.flush(),
   });
   return store;
 }

@@ -1,11 +1,32 @@
-import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
 
 import { authSlice } from './authSlice';
 import { connectionSlice } from './connectionSlice';
+import type { KeyValueStorage } from '../platform/storage';
 import { type AppServices, baseApi } from '../services/baseApi';
+import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
+import { reachabilitySlice } from './reachability';
+import { attemptsSlice } from './sendQueue/attemptsSlice';
+import { unsentWorkSlice } from './unsentWork/unsentWorkSlice';
 
-export const rootReducer = combineSlices(baseApi, authSlice, connectionSlice);
+const CACHE_WRITE_THROTTLE_MS = 500;
 
-export type RootState = ReturnType<typeof rootReducer>;
+export function createRootReducer(storage: KeyValueStorage) {
+  // With a timeout, redux-persist would replace the stored cache after a slow read.
+  const cacheConfig = { key: 'offlineCache.v1', storage, throttle: CACHE_WRITE_THROTTLE_MS, timeout: 0 };
+  return combineSlices(baseApi, authSlice, attemptsSlice, connectionSlice, reachabilitySlice, unsentWorkSlice, {
+    offlineCache: persistReducer(cacheConfig, offlineCacheSlice.reducer),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, AppServices, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch>;

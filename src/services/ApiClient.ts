@@ -66,6 +66,17 @@ export class ApiClient {
     await this.options.tokenStorage.deleteTokens();
   }
 
+  getUserId(): string | null {
+    return this.tokens?.userId ?? null;
+  }
+
+  /** Call directly before a request that must not be sent with another user's token. */
+  requireUser(userId: string): void {
+    if (this.getUserId() !== userId) {
+      throw new Error(`userId=${userId} is not signed in`);
+    }
+  }
+
   /** Resolves to the response body. After a 401 it refreshes the access token and retries once. */
   async sendRequest(config: AxiosRequestConfig): Promise<unknown> {
     const usedTokens = this.tokens;

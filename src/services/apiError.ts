@@ -5,7 +5,8 @@ import type { ErrorCode, ErrorResponse } from './generated/api';
 import { zErrorResponse } from './generated/zod.gen';
 
 /** Failures that have no `ErrorResponse` from the server. */
-export type ClientErrorCode = 'unreachable' | 'timeout' | 'invalid_response' | 'unexpected';
+export type ClientErrorCode =
+  'unreachable' | 'timeout' | 'invalid_response' | 'file_missing' | 'storage_failed' | 'unexpected';
 
 export interface ApiError extends Omit<ErrorResponse, 'code'> {
   code: ErrorCode | ClientErrorCode;

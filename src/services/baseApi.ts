@@ -6,6 +6,7 @@ import { type ApiError, toApiError } from './apiError';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import type { NotificationPresenter } from './notifications/NotificationPresenter';
 import type { CreateWebSocket } from './realtime/EventSocket';
+import type { Mutex } from '../utils/Mutex';
 
 /** The `extraArgument` of every thunk and query. */
 export interface AppServices {
@@ -13,6 +14,8 @@ export interface AppServices {
   createWebSocket: CreateWebSocket;
   notificationPresenter: NotificationPresenter;
   platform: DevicePlatform;
+  /** Serializes access to the stored queue and drafts. */
+  storageMutex: Mutex;
 }
 
 interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {
@@ -42,6 +45,7 @@ export const baseApi = createApi({
     'Lead',
     'LeadList',
     'NotificationSetting',
+    'OtherLead',
     'Pickup',
     'Profile',
     'Task',

@@ -32,6 +32,7 @@ export const leadsApi = generatedApi
         providesTags: (lead, _error, { leadId }) => [
           { type: 'Lead', id: leadId },
           ...(lead?.otherLeads ?? []).map(({ id }) => ({ type: 'Lead', id }) as const),
+          ...(lead?.otherLeads ?? []).map(({ id }) => ({ type: 'OtherLead', id }) as const),
           ...(lead?.interactions ?? []).map(({ id }) => ({ type: 'Interaction', id }) as const),
         ],
       },
@@ -39,7 +40,14 @@ export const leadsApi = generatedApi
       listFollowUpRules: { responseSchema: zListFollowUpRulesResponse, providesTags: ['FollowUpRule'] },
       createLead: { responseSchema: zLeadDetail, invalidatesTags: ['LeadList', 'Home'] },
       updateLead: { responseSchema: zLeadDetail, invalidatesTags: getLeadAndVehicleListTags },
-      deleteLead: { invalidatesTags: ['LeadList', ...TASK_AND_HOME_TAGS] },
+      // The `Lead` tag would also refetch the deleted lead, whose screen is still open.
+      deleteLead: {
+        invalidatesTags: (_result, _error, { leadId }) => [
+          { type: 'OtherLead', id: leadId },
+          'LeadList',
+          ...TASK_AND_HOME_TAGS,
+        ],
+      },
       changeLeadStatus: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
       changeLeadOwner: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
       convertLead: { responseSchema: zVehicleDetail, invalidatesTags: getLeadAndVehicleListTags },

@@ -16,20 +16,26 @@ export interface Attachment {
 interface Upload {
   attachment: Attachment;
   vehicleId: string;
+  userId: string;
   ageMs: number;
+  /** `fraction` is from 0 to 1. */
+  onProgress(fraction: number): void;
 }
 
 /** Has no overall timeout, so a large file can finish on a slow connection. Only a stall aborts it. */
 export async function uploadAttachment(
   { apiClient, platform }: AppServices,
-  { attachment, vehicleId, ageMs }: Upload,
+  { attachment, vehicleId, userId, ageMs, onProgress }: Upload,
 ): Promise<void> {
   const form = new FormData();
   form.append('id', attachment.id);
   form.append('vehicleId', vehicleId);
   form.append('category', attachment.category);
   form.append('ageMs', String(ageMs));
-  await platform.fileStore.appendFileToForm(form, attachment.fileName);
+  await platform.fileStore.appendFileToForm(form, attachment.fileName).catch(error => {
+    throw { code: 'file_missing', message: String(error), httpStatus: null } satisfies ApiError;
+  });
+  apiClient.requireUser(userId);
 
   const abortController = new AbortController();
   const startStallTimer = () => setTimeout(() => abortController.abort(), STALL_TIMEOUT_MS);
@@ -42,7 +48,8 @@ export async function uploadAttachment(
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       signal: abortController.signal,
-      onUploadProgress: () => {
+      onUploadProgress: ({ progress = 0 }) => {
+        onProgress(progress);
         clearTimeout(stallTimer);
         stallTimer = startStallTimer();
       },

@@ -25,6 +25,7 @@ export const vehiclesApi = generatedApi
       advanceStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       rollBackStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       correctStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      addEvidence: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
     },
   })
   .injectEndpoints({

@@ -52,6 +52,7 @@ export type RootStackParamList = {
 
   Inbox: undefined;
   NotificationSettings: undefined;
+  SendQueue: undefined;
 
   NewLead: undefined;
   EditLead: { leadId: string };

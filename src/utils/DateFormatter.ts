@@ -62,6 +62,11 @@ export class DateFormatter {
     return this.t('dates.dayAndTime', { day: this.formatDay(instant), time: this.formatTime(instant) });
   }
 
+  /** Omits the day when it is today. */
+  formatRecentTime(instant: Instant): string {
+    return this.getDayOffset(instant) === 0 ? this.formatTime(instant) : this.formatDayAndTime(instant);
+  }
+
   /** "Today, 12–3 pm" */
   formatPickupTime({ scheduledAt, slot }: PickupTime): string {
     return this.t('dates.dayAndTime', {

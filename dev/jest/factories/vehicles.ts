@@ -29,6 +29,7 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     pickups: [],
     evidence: [],
     stageRecords: [],
+    evidenceAdditions: [],
     allowedStages: [],
     canOpenLead: false,
     canBookPickup: false,

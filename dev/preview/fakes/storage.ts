@@ -35,6 +35,7 @@ export async function createFakeFileStore(): Promise<FileStore> {
       await indexedDb.set(fileName, await (await fetch(sourceUri)).blob());
       objectUrls.set(fileName, sourceUri);
     },
+    listFileNames: () => indexedDb.keys<string>(),
     getFileUri: fileName => objectUrls.get(fileName) ?? '',
     appendFileToForm: async (form, fileName) => {
       const blob = await indexedDb.get<Blob>(fileName);

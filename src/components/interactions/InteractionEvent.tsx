@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { InteractionDetail, InteractionType, Outcome } from '../../services/generated/api';
+import type { InteractionType, Outcome } from '../../services/generated/api';
 import type { Tone } from '../../theme';
 import { joinDetails } from '../../utils/formatting';
 import { TimelineEvent } from '../TimelineEvent';
 import { EditInteractionSheet } from './EditInteractionSheet';
+import type { TimelineInteraction } from './useTimelineInteractions';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -25,7 +26,7 @@ const OUTCOME_TONES: Record<Outcome, Tone> = {
 };
 
 interface InteractionEventProps {
-  interaction: InteractionDetail;
+  interaction: TimelineInteraction;
   isLast: boolean;
 }
 
@@ -51,6 +52,7 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
           />
         )
       }
+      isPending={interaction.isPending}
       isLast={isLast}
     >
       {note ? <Text variant="small">{note}</Text> : null}

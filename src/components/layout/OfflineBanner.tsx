@@ -1,36 +1,70 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { selectIsOnline } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { selectCacheUpdatedAtMs } from '../../redux/offlineCache/offlineCacheSlice';
+import { selectIsServerReachable } from '../../redux/reachability';
+import { selectFailedItems, selectVisibleItems } from '../../redux/sendQueue/selectors';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { QueueCountPills } from '../sendQueue/QueueCountPills';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
+function LastUpdated({ updatedAt }: { updatedAt: Date }) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  return (
+    <Text variant="small" color="onGradientMuted">
+      {t('queue.lastUpdated', { time: dates.formatRecentTime(updatedAt) })}
+    </Text>
+  );
+}
+
+/** Shown without a connection to the server, and whenever there is unsent work. */
 export function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOnline = useAppSelector(selectIsOnline);
-  if (isOnline) {
+  const navigation = useStackNavigation();
+  const isOffline = useAppSelector(state => !selectIsOnline(state) || !selectIsServerReachable(state));
+  const updatedAtMs = useAppSelector(state => (isOffline ? selectCacheUpdatedAtMs(state) : null));
+  const hasItems = useAppSelector(state => selectVisibleItems(state).length > 0);
+  const hasFailedItems = useAppSelector(state => selectFailedItems(state).length > 0);
+  if (!isOffline && !hasItems) {
     return null;
   }
-  return (
-    <Row gap="sm" aria-live="polite" style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={18} color="onGradient" />
-      <Text variant="smallStrong" color="onGradient">
-        {t('common.offline')}
-      </Text>
+
+  const queueTitle = t(hasFailedItems ? 'queue.needsAttention' : 'queue.statuses.sending');
+  const content = (
+    <Row gap="sm" style={styles.content}>
+      <Icon
+        name={isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
+        size={18}
+        color="onGradient"
+      />
+      <Row fill style={styles.labels}>
+        <Text variant="smallStrong" color="onGradient">
+          {isOffline ? t('common.offline') : queueTitle}
+        </Text>
+        {updatedAtMs !== null && <LastUpdated updatedAt={new Date(updatedAtMs)} />}
+      </Row>
+      <QueueCountPills />
     </Row>
+  );
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      {hasItems ? <Touchable onPress={() => navigation.navigate('SendQueue')}>{content}</Touchable> : content}
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   // Extends under the header, to fill the gaps beside its rounded corners.
-  banner: {
-    marginTop: -radii.header,
-    paddingTop: radii.header + spacing.md,
-    paddingBottom: spacing.md,
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.inverseSurface,
-  },
+  banner: { marginTop: -radii.header, paddingTop: radii.header, backgroundColor: colors.inverseSurface },
+  content: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
+  labels: { flexWrap: 'wrap', columnGap: spacing.sm },
 }));

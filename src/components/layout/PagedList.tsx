@@ -8,8 +8,10 @@ import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
 import { ScrollBody } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import type { QueueItem } from '../../redux/writes/types';
 import type { Page } from '../../services/pagination';
 import { sizes, spacing, useTheme } from '../../theme';
+import { PendingCard } from '../sendQueue/PendingCard';
 import { Button } from '../ui/Button';
 import { StateMessage, type StateMessageProps } from '../ui/StateMessage';
 
@@ -22,6 +24,8 @@ interface PagedQuery<Item> extends QueryStatus {
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem(item: Item): ReactElement;
+  /** Unsent writes that create items of this list. They are shown above it. */
+  pendingItems?: QueueItem[];
   emptyState: StateMessageProps;
   errorTitle: string;
 }
@@ -45,16 +49,21 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
+  pendingItems = [],
   emptyState,
   errorTitle,
 }: PagedListProps<Item>) {
   const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomInset() + sizes.floatingButton + spacing.xxxl;
+  const pendingCards = pendingItems
+    .filter(({ id }) => !items?.some(item => item.id === id))
+    .map(item => <PendingCard key={item.id} item={item} />);
 
   if (!items) {
     return (
       <ScrollBody>
+        {pendingCards}
         <QueryFallback query={query} errorTitle={errorTitle} />
       </ScrollBody>
     );
@@ -62,7 +71,7 @@ export function PagedList<Item extends { id: string }>({
   if (items.length === 0) {
     return (
       <ScrollBody query={query}>
-        <StateMessage {...emptyState} />
+        {pendingCards.length > 0 ? pendingCards : <StateMessage {...emptyState} />}
       </ScrollBody>
     );
   }
@@ -77,7 +86,16 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={<RefreshFailureNotice query={query} />}
+      ListHeaderComponent={
+        <>
+          <RefreshFailureNotice query={query} />
+          {pendingCards.map(card => (
+            <View key={card.key} style={styles.item}>
+              {card}
+            </View>
+          ))}
+        </>
+      }
       ListFooterComponent={<NextPageStatus query={query} />}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />

@@ -2,27 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { type PickupReference, usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
-import type { PickupDetail } from '../../services/generated/api';
 import { LocationFailureSheet } from '../LocationFailureSheet';
 import { Button } from '../ui/Button';
 
 interface PickupActionButtonProps {
-  pickup: Pick<PickupDetail, 'id' | 'vehicleId' | 'status'>;
+  pickup: PickupReference;
   compact?: boolean;
 }
 
 /** The agent's next step for an open pickup: start it, then collect the vehicle. */
-export function PickupActionButton({
-  pickup: { id: pickupId, vehicleId, status },
-  compact,
-}: PickupActionButtonProps) {
+export function PickupActionButton({ pickup, compact }: PickupActionButtonProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const submitWrite = useSubmitWrite();
   const locationRequest = useDeviceLocation();
   const [isStarting, setIsStarting] = useState(false);
+  const { id: pickupId, vehicleId } = pickup;
+  const status = usePendingPickupStatus(pickup) ?? pickup.status;
 
   async function startPickup(): Promise<void> {
     setIsStarting(true);
@@ -36,6 +35,9 @@ export function PickupActionButton({
     setIsStarting(false);
   }
 
+  if (status === 'collected' || status === 'failed') {
+    return null;
+  }
   if (status === 'en_route') {
     return (
       <Button

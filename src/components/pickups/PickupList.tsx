@@ -9,7 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Stack';
 
 /** Lists a vehicle's pickup attempts, newest first. */
-export function PickupList({ pickups }: { pickups: PickupSummary[] }) {
+export function PickupList({ vehicleId, pickups }: { vehicleId: string; pickups: PickupSummary[] }) {
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
   return (
@@ -21,7 +21,7 @@ export function PickupList({ pickups }: { pickups: PickupSummary[] }) {
           subtitle={joinDetails(pickup.agent.name, pickup.failureReason)}
           trailing={
             <Row gap="xs">
-              <PickupStatusPill status={pickup.status} />
+              <PickupStatusPill pickup={{ ...pickup, vehicleId }} />
               {pickup.canOpen && <Icon name="chevron-forward" size={18} />}
             </Row>
           }

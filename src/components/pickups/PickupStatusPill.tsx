@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { type PickupReference, usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import type { PickupStatus } from '../../services/generated/api';
 import type { Tone } from '../../theme';
+import { PendingPill } from '../sendQueue/PendingPill';
 import { Pill } from '../ui/Pill';
 
 const STATUS_TONES: Record<PickupStatus, Tone> = {
@@ -11,7 +13,13 @@ const STATUS_TONES: Record<PickupStatus, Tone> = {
   failed: 'danger',
 };
 
-export function PickupStatusPill({ status }: { status: PickupStatus }) {
+export function PickupStatusPill({ pickup }: { pickup: PickupReference }) {
   const { t } = useTranslation();
-  return <Pill label={t(`pickups.statuses.${status}`)} tone={STATUS_TONES[status]} />;
+  const pendingStatus = usePendingPickupStatus(pickup);
+  const label = t(`pickups.statuses.${pendingStatus ?? pickup.status}`);
+  return pendingStatus ? (
+    <PendingPill label={label} />
+  ) : (
+    <Pill label={label} tone={STATUS_TONES[pickup.status]} />
+  );
 }

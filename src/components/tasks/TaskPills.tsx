@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { getDueGroup } from './dueTimes';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePendingTaskState } from '../../hooks/usePendingStatus';
 import type { TaskStatus, TaskSummary } from '../../services/generated/api';
 import type { Tone } from '../../theme';
+import { PendingPill } from '../sendQueue/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 
@@ -23,17 +25,23 @@ interface TaskPillsProps {
 
 export function TaskPills({ task, compact }: TaskPillsProps) {
   const { t } = useTranslation();
-  const { status, priority } = task;
+  const { priority } = task;
+  const { status, isPending } = usePendingTaskState(task);
+  const statusLabel = t(`tasks.statuses.${status}`);
   const isOverdue = getDueGroup(task, useDateFormatter()) === 'overdue';
 
   const overduePill = isOverdue && <Pill tone="danger" label={t('tasks.overdue')} />;
-  const statusPill = <Pill tone={STATUS_TONES[status]} label={t(`tasks.statuses.${status}`)} />;
+  const statusPill = isPending ? (
+    <PendingPill label={compact ? undefined : statusLabel} />
+  ) : (
+    <Pill tone={STATUS_TONES[status]} label={statusLabel} />
+  );
   const priorityPill = priority !== 'normal' && (
     <Pill tone={priority === 'high' ? 'warning' : 'neutral'} label={t(`tasks.priorities.${priority}`)} />
   );
 
   if (compact) {
-    return overduePill || (status === 'open' ? priorityPill : statusPill);
+    return (!isPending && overduePill) || (status === 'open' ? priorityPill : statusPill);
   }
   return (
     <Row gap="sm" style={styles.row}>

@@ -4,6 +4,7 @@ import type { StageEvidence } from '../../services/generated/api';
 import { zChecklistAnswer, zStageField } from '../../services/generated/zod.gen';
 import { formatNumber } from '../../utils/formatting';
 import { MediaGrid } from '../media/MediaGrid';
+import type { MediaItem } from '../media/types';
 import { Text } from '../ui/Text';
 
 export const EVIDENCE_COLUMN_COUNT = 5;
@@ -20,7 +21,7 @@ function LabelledValue({ label, value }: { label: string; value?: string | null 
 }
 
 interface StageEntryDetailsProps {
-  entry: Pick<StageEvidence, 'values' | 'checklist' | 'note' | 'media'>;
+  entry: Pick<StageEvidence, 'values' | 'checklist' | 'note'> & { media: MediaItem[] };
 }
 
 /** The values, checklist answers, note and media recorded for a stage. */

@@ -3,11 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { StageProgress } from './StageProgress';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePendingItems } from '../../hooks/usePendingItems';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { getWriteStage } from '../../redux/writes/writeProperties';
 import type { VehicleSummary } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 import { NumberPlate } from '../NumberPlate';
 import { MediaThumbnail } from '../media/MediaThumbnail';
+import { PendingPill } from '../sendQueue/PendingPill';
 import { Card } from '../ui/Card';
 import { IconLabel } from '../ui/IconLabel';
 import { Pill } from '../ui/Pill';
@@ -34,6 +37,7 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { subject, coverMediaId } = vehicle;
+  const pendingMove = usePendingItems(['advanceStage'], vehicle.id).at(-1);
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}>
       <Row gap="md">
@@ -55,7 +59,11 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }) {
         <StageProgress stage={vehicle.stage} />
         <SplitRow>
           <Text variant="smallStrong">{t(`stages.names.${vehicle.stage}`)}</Text>
-          <StageTimeLabel vehicle={vehicle} />
+          {pendingMove ? (
+            <PendingPill label={t(`stages.names.${getWriteStage(pendingMove.write)}`)} />
+          ) : (
+            <StageTimeLabel vehicle={vehicle} />
+          )}
         </SplitRow>
       </Column>
     </Card>

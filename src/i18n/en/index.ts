@@ -12,6 +12,7 @@ import media from './media.json';
 import notifications from './notifications.json';
 import pickups from './pickups.json';
 import reports from './reports.json';
+import queue from './queue.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
 import vehicles from './vehicles.json';
@@ -31,6 +32,7 @@ export const en = {
   notifications,
   pickups,
   reports,
+  queue,
   stages,
   tasks,
   vehicles,

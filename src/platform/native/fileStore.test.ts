@@ -1,4 +1,4 @@
-import { copyFile, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { copyFile, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
 
 import { fileStore } from './fileStore';
 
@@ -7,6 +7,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   copyFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
+  readdir: jest.fn(),
   unlink: jest.fn(),
 }));
 
@@ -66,4 +67,17 @@ test('resolves when deleting a missing file', async () => {
   unlink.mockRejectedValue(new Error('ENOENT'));
 
   await expect(fileStore.deleteFile('a.jpg')).resolves.toBeUndefined();
+});
+
+test('lists the names of its files', async () => {
+  readdir.mockResolvedValue(['a.jpg']);
+
+  expect(await fileStore.listFileNames()).toEqual(['a.jpg']);
+  expect(readdir).toHaveBeenCalledWith('/app data/attachments');
+});
+
+test('lists no files before its directory exists', async () => {
+  exists.mockResolvedValue(false);
+
+  expect(await fileStore.listFileNames()).toEqual([]);
 });

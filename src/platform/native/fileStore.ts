@@ -1,4 +1,4 @@
-import { copyFile, DocumentDirectoryPath, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { copyFile, DocumentDirectoryPath, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
 
 import type { FileStore } from '../storage';
 
@@ -17,6 +17,9 @@ export const fileStore: FileStore = {
     await mkdir(STORE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
     // copyFile strips the scheme of a file URI but does not decode it.
     await copyFile(decodeURIComponent(sourceUri), getFilePath(fileName));
+  },
+  async listFileNames() {
+    return (await exists(STORE_DIRECTORY)) ? readdir(STORE_DIRECTORY) : [];
   },
   getFileUri,
   async appendFileToForm(form, fileName) {

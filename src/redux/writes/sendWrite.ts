@@ -4,11 +4,17 @@ import { pickupsApi } from '../../services/pickupsApi';
 import { tasksApi } from '../../services/tasksApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
 import type { AppDispatch, AppThunk } from '../rootReducer';
-import type { SubmittedWrite } from './types';
+import type { QueueItem, SubmittedWrite, WriteError } from './types';
+import type { StageWrite } from './writeProperties';
+import { toApiError } from '../../services/apiError';
+import { uploadProgressed } from '../sendQueue/attemptsSlice';
+import { commitChanges } from '../unsentWork/commitChanges';
+import { attachmentUploaded } from '../unsentWork/sendQueueSlice';
+import { selectUploadedAttachmentIds } from '../unsentWork/unsentWorkSlice';
 
 const { createLead, changeLeadStatus, logInteraction } = leadsApi.endpoints;
 const { startPickup, failPickup } = pickupsApi.endpoints;
-const { advanceStage, correctStage } = vehiclesApi.endpoints;
+const { advanceStage, correctStage, addEvidence } = vehiclesApi.endpoints;
 const { createTask, startTask, completeTask, addComment } = tasksApi.endpoints;
 
 function getAgeMs({ submittedAtMs }: SubmittedWrite): number {
@@ -52,6 +58,13 @@ function startMutation(dispatch: AppDispatch, submittedWrite: SubmittedWrite) {
           stageCorrection: { ...write.body, ...metadata },
         }),
       );
+    case 'addEvidence':
+      return dispatch(
+        addEvidence.initiate({
+          vehicleId: write.vehicleId,
+          evidenceAdditionCreate: { mediaIds: [], ...write.body, ...metadata },
+        }),
+      );
     case 'createTask':
       return dispatch(createTask.initiate({ taskCreate: { ...write.body, ...metadata } }));
     case 'startTask':
@@ -65,20 +78,31 @@ function startMutation(dispatch: AppDispatch, submittedWrite: SubmittedWrite) {
   }
 }
 
-/** Makes one attempt to send a write and its attachments. Rejects if any request fails. */
-export function sendWrite(submittedWrite: SubmittedWrite): AppThunk {
-  return async (dispatch, _getState, services) => {
-    const { write } = submittedWrite;
-    if ('attachments' in write) {
-      for (const attachment of write.attachments) {
-        await uploadAttachment(services, {
-          attachment,
-          vehicleId: write.vehicleId,
-          ageMs: getAgeMs(submittedWrite),
+function uploadAttachments(item: QueueItem, { vehicleId, attachments }: StageWrite): AppThunk {
+  return async (dispatch, getState, services) => {
+    for (const [index, attachment] of attachments.entries()) {
+      const onProgress = (fraction: number) =>
+        dispatch(uploadProgressed({ itemId: item.id, progress: (index + fraction) / attachments.length }));
+      if (!selectUploadedAttachmentIds(getState()).includes(attachment.id)) {
+        const upload = { attachment, vehicleId, userId: item.userId, ageMs: getAgeMs(item), onProgress };
+        await uploadAttachment(services, upload).catch(error => {
+          throw { ...toApiError(error), attachmentId: attachment.id } satisfies WriteError;
         });
+        await dispatch(commitChanges(item.userId, [attachmentUploaded(attachment.id)]));
       }
+      onProgress(1);
     }
-    const mutation = startMutation(dispatch, submittedWrite);
+  };
+}
+
+/** Makes one attempt to send a write and its attachments. Rejects if any request fails. */
+export function sendWrite(item: QueueItem): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    if ('attachments' in item.write) {
+      await dispatch(uploadAttachments(item, item.write));
+    }
+    apiClient.requireUser(item.userId);
+    const mutation = startMutation(dispatch, item);
     try {
       await mutation.unwrap();
     } finally {

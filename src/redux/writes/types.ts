@@ -1,6 +1,7 @@
 import type { ApiError } from '../../services/apiError';
 import type {
   CommentCreate,
+  EvidenceAdditionCreate,
   InteractionCreate,
   LeadCreate,
   LeadStatusUpdate,
@@ -15,7 +16,10 @@ import type { Attachment } from '../../services/mediaUpload';
 /** A request body without the fields that `sendWrite` adds. */
 type WriteBody<RequestBody> = Omit<RequestBody, 'id' | 'ageMs' | 'mediaIds'>;
 
-/** A user action that does not depend on the server's answer, and so can be sent later. */
+/**
+ * A user action that does not depend on the server's answer, and so can be sent later. A new member needs a
+ * case in `sendWrite` and a title in `queue.json`. Members are stored, so changing one needs a migration.
+ */
 export type QueueableWrite =
   | { type: 'createLead'; body: WriteBody<LeadCreate> }
   | { type: 'changeLeadStatus'; leadId: string; body: WriteBody<LeadStatusUpdate> }
@@ -24,6 +28,12 @@ export type QueueableWrite =
   | { type: 'failPickup'; pickupId: string; vehicleId: string; body: WriteBody<PickupFailure> }
   | { type: 'advanceStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageMove> }
   | { type: 'correctStage'; vehicleId: string; attachments: Attachment[]; body: WriteBody<StageCorrection> }
+  | {
+      type: 'addEvidence';
+      vehicleId: string;
+      attachments: Attachment[];
+      body: WriteBody<EvidenceAdditionCreate>;
+    }
   | { type: 'createTask'; body: WriteBody<TaskCreate> }
   | { type: 'startTask'; taskId: string }
   | { type: 'completeTask'; taskId: string }
@@ -34,6 +44,24 @@ export interface SubmittedWrite {
   id: string;
   submittedAtMs: number;
   write: QueueableWrite;
+}
+
+/** The customer or task that a queue item or a draft is about. */
+export interface WriteSubject {
+  name: string;
+  registrationNumber: string | null;
+}
+
+export interface WriteError extends ApiError {
+  /** Set when the upload of this attachment failed. */
+  attachmentId?: string;
+}
+
+export interface QueueItem extends SubmittedWrite {
+  userId: string;
+  subject: WriteSubject;
+  /** A rejected item is not sent again until the user decides what to do with it. */
+  rejection: WriteError | null;
 }
 
 export type WriteResult =

@@ -6,6 +6,7 @@ import { useCustomerCall } from './useCustomerCall';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useGetHomeQuery } from '../../services/homeApi';
 import type { TabScreenProps } from '../../types/navigation';
@@ -26,6 +27,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   return (
     <Screen headerContent={<HomeHeader home={home} />}>
       <ScrollBody query={home && homeQuery}>
+        <DraftNotices />
         {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} />}
         {home &&
           sections.map(section => (

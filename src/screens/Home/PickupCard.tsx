@@ -52,7 +52,7 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
                 label={dates.formatPickupTime(pickup)}
                 color={dates.getDayOffset(pickup.scheduledAt) < 0 ? 'danger' : 'neutral'}
               />
-              <PickupStatusPill status={pickup.status} />
+              <PickupStatusPill pickup={pickup} />
             </SplitRow>
             <IconLabel icon="location-outline" label={pickup.address} />
           </Column>

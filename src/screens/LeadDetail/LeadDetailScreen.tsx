@@ -12,10 +12,12 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { LeadCard } from '../../components/leads/LeadCard';
 import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
+import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { usePendingItems } from '../../hooks/usePendingItems';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadDetail } from '../../services/generated/api';
 import { useGetLeadQuery } from '../../services/leadsApi';
@@ -26,6 +28,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
   const navigation = useStackNavigation();
   const [openSheet, setOpenSheet] = useState<LeadSheetName | null>(null);
   const { vehicleId } = lead;
+  const pendingStatus = usePendingItems(['changeLeadStatus'], lead.id).at(-1)?.write.body.status;
 
   const headerActions = (
     <>
@@ -47,7 +50,13 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
     <CustomerHeader
       name={lead.customerName}
       contact={lead}
-      statusPill={<LeadStatusPill status={lead.status} />}
+      statusPill={
+        pendingStatus ? (
+          <PendingPill label={t(`leads.statuses.${pendingStatus}`)} />
+        ) : (
+          <LeadStatusPill status={lead.status} />
+        )
+      }
       extraAction={
         lead.canChangeStatus
           ? {
@@ -108,7 +117,11 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
           <LeadCard key={otherLead.id} lead={otherLead} />
         ))}
       </ScrollBody>
-      <LeadSheets lead={lead} openSheet={openSheet} setOpenSheet={setOpenSheet} />
+      <LeadSheets
+        lead={{ ...lead, status: pendingStatus ?? lead.status }}
+        openSheet={openSheet}
+        setOpenSheet={setOpenSheet}
+      />
     </Screen>
   );
 }

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { TimelineEvent } from '../../components/TimelineEvent';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
+import { useTimelineInteractions } from '../../components/interactions/useTimelineInteractions';
 import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { usePendingItems } from '../../hooks/usePendingItems';
+import { useProfile } from '../../hooks/useProfile';
 import type { LeadDetail, LeadStatusChangeDetail } from '../../services/generated/api';
 
-function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail }) {
+function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPending?: boolean } }) {
   const { t } = useTranslation();
   return (
     <TimelineEvent
@@ -18,6 +21,7 @@ function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail }) {
       title={t('leads.detail.statusChanged', { status: t(`leads.statuses.${change.status}`) })}
       occurredAt={change.occurredAt}
       userName={change.user.name}
+      isPending={change.isPending}
       isLast={false}
     >
       {change.lostReason ? <Text variant="small">{change.lostReason}</Text> : null}
@@ -27,7 +31,19 @@ function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail }) {
 
 export function LeadTimeline({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
-  const events = [...lead.statusChanges, ...lead.interactions].sort((first, second) =>
+  const user = useProfile();
+  const interactions = useTimelineInteractions(lead.id, lead.interactions);
+  const pendingChanges = usePendingItems(['changeLeadStatus'], lead.id, lead.statusChanges).map(
+    ({ id, write: { body }, submittedAtMs }) => ({
+      id,
+      user,
+      status: body.status,
+      lostReason: body.lostReason ?? null,
+      occurredAt: new Date(submittedAtMs).toISOString(),
+      isPending: true,
+    }),
+  );
+  const events = [...pendingChanges, ...lead.statusChanges, ...interactions].sort((first, second) =>
     compareDesc(first.occurredAt, second.occurredAt),
   );
   return (

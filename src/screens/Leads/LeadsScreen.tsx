@@ -10,6 +10,7 @@ import { FilterBar } from '../../components/ui/FilterBar';
 import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
 import { IconButton } from '../../components/ui/IconButton';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
+import { usePendingItems } from '../../hooks/usePendingItems';
 import { useSearch } from '../../hooks/useSearch';
 import { zLeadStatus } from '../../services/generated/zod.gen';
 import { useListLeadPagesInfiniteQuery } from '../../services/leadsApi';
@@ -21,10 +22,12 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filters = route.params ?? {};
   const leadsQuery = useListLeadPagesInfiniteQuery({ ...filters, search: searchTerm });
+  const pendingLeads = usePendingItems(['createLead']);
 
   const filterCount = Object.values(filters).filter(Boolean).length;
   const isFiltered = filterCount > 0 || searchTerm !== '';
-  const hasNoLeads = !isFiltered && leadsQuery.currentData?.pages[0]?.items.length === 0;
+  const hasNoLeads =
+    !isFiltered && pendingLeads.length === 0 && leadsQuery.currentData?.pages[0]?.items.length === 0;
   const statusOptions = [
     { value: undefined, label: t('common.all') },
     { value: 'open' as const, label: t('leads.filters.open') },
@@ -84,6 +87,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
       <PagedList
         query={leadsQuery}
         renderItem={lead => <LeadCard lead={lead} />}
+        pendingItems={isFiltered ? [] : pendingLeads}
         emptyState={isFiltered ? noMatchState : emptyState}
         errorTitle={t('leads.list.errorTitle')}
       />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminSection } from './AdminSection';
 import { ProfileHeader } from './ProfileHeader';
+import { SendQueueRow } from './SendQueueRow';
 import { SignOutCard } from './SignOutCard';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -30,6 +31,7 @@ export function MoreScreen() {
             title={t('notifications.settings.title')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          <SendQueueRow />
         </ListCard>
         {permissions.canAdminister && <AdminSection />}
         <SignOutCard />

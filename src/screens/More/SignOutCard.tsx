@@ -5,11 +5,13 @@ import { ListCard } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { MenuRow } from '../../components/ui/ListRow';
 import { signOut } from '../../redux/authThunks';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectQueueItems } from '../../redux/unsentWork/unsentWorkSlice';
 
 export function SignOutCard() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector(state => selectQueueItems(state).length);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -26,7 +28,11 @@ export function SignOutCard() {
           isDestructive
           icon="log-out-outline"
           title={t('account.more.signOutTitle')}
-          message={t('account.more.signOutMessage')}
+          message={
+            unsentCount > 0
+              ? t('queue.signOutWarning', { count: unsentCount })
+              : t('account.more.signOutMessage')
+          }
           confirmLabel={t('account.more.signOut')}
           onConfirm={() => dispatch(signOut('requested'))}
           onClose={() => setIsConfirming(false)}

@@ -6,6 +6,7 @@ import { AddressCard, ScheduleCard } from './PickupCards';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
+import { useTimelineInteractions } from '../../components/interactions/useTimelineInteractions';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -19,6 +20,7 @@ import { MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
+import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
@@ -28,18 +30,21 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [openSheet, setOpenSheet] = useState<'interaction' | 'failure' | null>(null);
-  const { interactions, otherAttempts, vehicleId } = pickup;
+  const { otherAttempts, vehicleId } = pickup;
+  const interactions = useTimelineInteractions(pickup.leadId, pickup.interactions);
+  const pendingStatus = usePendingPickupStatus(pickup);
+  const canPerform = pickup.canPerform && (!pendingStatus || pendingStatus === 'en_route');
   const closeSheet = () => setOpenSheet(null);
 
   const headerContent = (
     <CustomerHeader
       name={pickup.subject.customerName}
       contact={pickup}
-      statusPill={<PickupStatusPill status={pickup.status} />}
+      statusPill={<PickupStatusPill pickup={pickup} />}
       onReturnFromCall={pickup.canLogInteraction ? () => setOpenSheet('interaction') : undefined}
     />
   );
-  const footer = pickup.canPerform && (
+  const footer = canPerform && (
     <>
       <Button
         fill
@@ -104,7 +109,7 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
         {otherAttempts.length > 0 && (
           <>
             <SectionTitle title={t('pickups.detail.otherAttempts')} />
-            <PickupList pickups={otherAttempts} />
+            <PickupList vehicleId={vehicleId} pickups={otherAttempts} />
           </>
         )}
       </ScrollBody>

@@ -3,7 +3,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RequirementCard } from './RequirementCard';
-import { countPhotos, type DraftMedia, isAttachment, type StageDraft } from './stageDraft';
+import { countPhotos } from './stageDraft';
 import { useStyles } from './styles';
 import { useAttachmentPicker } from './useAttachmentPicker';
 import { MediaGrid } from '../../components/media/MediaGrid';
@@ -14,23 +14,30 @@ import { Row } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource } from '../../platform/mediaPicker';
-import { useAppDispatch } from '../../redux/hooks';
-import { deleteAttachments } from '../../redux/writes/deleteAttachments';
+import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/unsentWork/draftsSlice';
 import type { MediaLimits, MediaRequirement } from '../../services/generated/api';
 
 interface MediaCardProps {
   form: UseFormReturn<StageDraft, unknown, StageDraft>;
   requirement: MediaRequirement;
   limits: MediaLimits;
+  isSubmitting: boolean;
+  /** Receives each pick, which resolves once its files are in the form. */
+  onImport(operation: Promise<void>): void;
 }
 
-export function MediaCard({ form, requirement: { category, minPhotoCount }, limits }: MediaCardProps) {
+export function MediaCard({
+  form,
+  requirement: { category, minPhotoCount },
+  limits,
+  isSubmitting,
+  onImport,
+}: MediaCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const { permissions } = usePlatform();
   const name = `media.${category}` as const;
-  const { field, fieldState, formState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({ control: form.control, name });
   const { pickAttachments, isPermissionDenied, clearPermissionDenied } = useAttachmentPicker(
     category,
     limits,
@@ -38,11 +45,14 @@ export function MediaCard({ form, requirement: { category, minPhotoCount }, limi
   const [itemToRemove, setItemToRemove] = useState<DraftMedia | null>(null);
   const items = field.value ?? [];
 
-  async function addMedia(source: MediaSource): Promise<void> {
+  function addMedia(source: MediaSource): void {
     // The submitted write already has its attachments, so a file added now would be lost.
-    if (formState.isSubmitting) {
-      return;
+    if (!isSubmitting) {
+      onImport(importMedia(source));
     }
+  }
+
+  async function importMedia(source: MediaSource): Promise<void> {
     const attachments = await pickAttachments(source);
     // `items` is stale if the user added or removed a file during the import.
     field.onChange([...(form.getValues(name) ?? []), ...attachments]);
@@ -50,7 +60,6 @@ export function MediaCard({ form, requirement: { category, minPhotoCount }, limi
 
   function removeMedia(removedItem: DraftMedia): void {
     field.onChange(items.filter(item => item.id !== removedItem.id));
-    dispatch(deleteAttachments([removedItem].filter(isAttachment)));
     setItemToRemove(null);
   }
 
@@ -75,7 +84,7 @@ export function MediaCard({ form, requirement: { category, minPhotoCount }, limi
         items={items}
         columnCount={4}
         lastTile={cameraTile}
-        onRemove={formState.isSubmitting ? undefined : setItemToRemove}
+        onRemove={isSubmitting ? undefined : setItemToRemove}
       />
       <Row gap="sm" style={styles.mediaSources}>
         <Button

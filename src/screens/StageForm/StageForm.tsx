@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistCard } from './ChecklistCard';
+import { DraftStatus } from './DraftStatus';
 import { LocationCard } from './LocationCard';
 import { MediaCard } from './MediaCard';
-import { type StageFormOptions, useStageForm } from './useStageForm';
+import type { StageFormOptions } from './useDraftForm';
+import { useStageForm } from './useStageForm';
 import { LocationFailureSheet } from '../../components/LocationFailureSheet';
 import { SubjectCard } from '../../components/SubjectCard';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -19,7 +21,11 @@ interface StageFormProps extends StageFormOptions {
 export function StageForm({ title, mediaLimits, vehicle, definition, mode }: StageFormProps) {
   const { t } = useTranslation();
   const {
-    form,
+    draftForm,
+    isSubmitting,
+    isBusy,
+    trackImport,
+    addEvidence,
     submitForm,
     discardGuard,
     needsLocation,
@@ -31,18 +37,37 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
     definition,
     mode,
   });
+  const { form, hasSaveFailed } = draftForm;
   const { control } = form;
   const isCorrection = mode === 'correction';
+  const submitLabel = isCorrection ? t('vehicles.correction.save') : title;
 
   return (
     <FormScreen
       title={title}
-      submitLabel={isCorrection ? t('vehicles.correction.save') : title}
-      isSubmitting={form.formState.isSubmitting}
-      onSubmit={submitForm}
+      submitLabel={addEvidence ? t('queue.evidence.action') : submitLabel}
+      isSubmitting={isBusy}
+      onSubmit={addEvidence ?? submitForm}
       discardGuard={discardGuard}
     >
       <SubjectCard subject={vehicle.subject} />
+      {hasSaveFailed && (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          title={t('queue.drafts.notSaved')}
+          message={t('errors.storage_failed')}
+          link={{ label: t('common.tryAgain'), onPress: draftForm.saveDraft }}
+        />
+      )}
+      {addEvidence && (
+        <Notice
+          tone="warning"
+          icon="images"
+          title={t('queue.evidence.offerTitle')}
+          message={t('queue.evidence.offerMessage')}
+        />
+      )}
       {isCorrection && (
         <Notice tone="info" icon="information-circle" title={t('vehicles.correction.notice')} />
       )}
@@ -69,7 +94,14 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
       ))}
       {definition.checklist && <ChecklistCard control={control} requirement={definition.checklist} />}
       {definition.media.map(requirement => (
-        <MediaCard key={requirement.category} form={form} requirement={requirement} limits={mediaLimits} />
+        <MediaCard
+          key={requirement.category}
+          form={form}
+          requirement={requirement}
+          limits={mediaLimits}
+          isSubmitting={isSubmitting}
+          onImport={trackImport}
+        />
       ))}
       {needsLocation && (
         <LocationCard isPermissionDenied={isLocationDenied} onOpenSettings={openAppSettings} />
@@ -81,6 +113,7 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
         placeholder={isCorrection ? undefined : t('common.optional')}
         multiline
       />
+      {draftForm.isStored && !hasSaveFailed && !isBusy && <DraftStatus onDiscard={draftForm.discardDraft} />}
       <LocationFailureSheet hasPhotos request={locationRequest} onRetry={submitForm} />
     </FormScreen>
   );

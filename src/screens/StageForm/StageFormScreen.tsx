@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StageForm } from './StageForm';
 import { QueryScreen } from '../../components/layout/QueryScreen';
+import { useUnsentWorkQuery } from '../../hooks/useUnsentWorkQuery';
 import { useGetStageCatalogQuery, useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 
@@ -10,11 +11,20 @@ export function StageFormScreen({ route }: StackScreenProps<'StageForm'>) {
   const { vehicleId, stage, mode } = route.params;
   const vehicleQuery = useGetVehicleQuery({ vehicleId });
   const catalogQuery = useGetStageCatalogQuery();
+  const unsentWorkQuery = useUnsentWorkQuery();
   const title =
     mode === 'advance'
       ? t(`stages.actions.${stage}`)
       : t('vehicles.correction.action', { stage: t(`stages.names.${stage}`) });
 
+  // A form that opened before the drafts had loaded would overwrite its stored draft.
+  if (!unsentWorkQuery.currentData) {
+    return (
+      <QueryScreen title={title} errorTitle={t('queue.errorTitle')} query={unsentWorkQuery}>
+        {() => null}
+      </QueryScreen>
+    );
+  }
   return (
     <QueryScreen title={title} errorTitle={t('vehicles.detail.errorTitle')} query={vehicleQuery}>
       {vehicle => (

@@ -1,26 +1,7 @@
 import type { Control } from 'react-hook-form';
 
-import type {
-  ChecklistAnswer,
-  MediaCategory,
-  MediaDetail,
-  StageDefinition,
-  StageEvidence,
-  StageField,
-} from '../../services/generated/api';
-import type { Attachment } from '../../services/mediaUpload';
-
-/** A file on this phone, or media on the server that a correction keeps. */
-export type DraftMedia = Attachment | MediaDetail;
-
-/** The serializable form values of a stage's checklist. */
-export interface StageDraft {
-  media: Partial<Record<MediaCategory, DraftMedia[]>>;
-  fields: Partial<Record<StageField, string>>;
-  checklist: Record<string, ChecklistAnswer>;
-  /** The note of an advance, or the reason of a correction. */
-  note: string;
-}
+import type { DraftMedia, StageDraft } from '../../redux/unsentWork/draftsSlice';
+import type { StageDefinition, StageEvidence } from '../../services/generated/api';
 
 export type StageDraftControl = Control<StageDraft, unknown, StageDraft>;
 
@@ -40,10 +21,6 @@ export function createStageDraft(definition: StageDefinition, evidence?: StageEv
     checklist: Object.fromEntries((evidence?.checklist ?? []).map(({ item, answer }) => [item, answer])),
     note: '',
   };
-}
-
-export function isAttachment(media: DraftMedia): media is Attachment {
-  return 'fileName' in media;
 }
 
 export function getDraftMedia(draft: StageDraft): DraftMedia[] {

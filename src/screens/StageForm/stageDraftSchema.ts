@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { countPhotos, type StageDraft } from './stageDraft';
+import { countPhotos } from './stageDraft';
 import { i18n } from '../../i18n';
+import type { StageDraft } from '../../redux/unsentWork/draftsSlice';
 import type {
   ChecklistRequirement,
   FieldRequirement,

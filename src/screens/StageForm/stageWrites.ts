@@ -1,7 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
-import { getDraftMedia, isAttachment, type StageDraft } from './stageDraft';
+import { getDraftMedia } from './stageDraft';
 import type { LocationFix } from '../../platform/location';
+import { getDraftAttachments, type StageDraft } from '../../redux/unsentWork/draftsSlice';
 import type { QueueableWrite } from '../../redux/writes/types';
 import type { Stage, StageValues } from '../../services/generated/api';
 import { zStageField } from '../../services/generated/zod.gen';
@@ -25,7 +26,7 @@ export function buildAdvanceWrite(
   return {
     type: 'advanceStage',
     vehicleId,
-    attachments: getDraftMedia(draft).filter(isAttachment),
+    attachments: getDraftAttachments(draft),
     body: {
       ...parseFields(draft.fields),
       expectedStage: getPreviousStage(stage) ?? stage,
@@ -48,7 +49,7 @@ export function buildCorrectionWrite(
   return {
     type: 'correctStage',
     vehicleId,
-    attachments: getDraftMedia(draft).filter(isAttachment),
+    attachments: getDraftAttachments(draft),
     body: {
       ...parseFields(Object.fromEntries(changedFields.map(field => [field, draft.fields[field]]))),
       stage,

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource, PickedFile } from '../../platform/mediaPicker';
+import { getFileNamePrefix } from '../../redux/unsentWork/commitChanges';
 import type { MediaCategory, MediaLimits } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 
@@ -17,6 +19,7 @@ export function useAttachmentPicker(
 ) {
   const { t } = useTranslation();
   const { mediaPicker, fileStore } = usePlatform();
+  const { id: userId } = useProfile();
   const showToast = useToast();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
@@ -37,7 +40,7 @@ export function useAttachmentPicker(
       return null;
     }
     const id = generateUuid();
-    const fileName = `${id}.${FILE_EXTENSIONS[file.kind]}`;
+    const fileName = `${getFileNamePrefix(userId)}${id}.${FILE_EXTENSIONS[file.kind]}`;
     try {
       await fileStore.importFile(file.uri, fileName);
       return { id, category, kind: file.kind, fileName };

@@ -1,60 +1,86 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createStageDraft, getDraftMedia, isAttachment, type StageDraft } from './stageDraft';
-import { buildStageDraftSchema } from './stageDraftSchema';
 import { buildAdvanceWrite, buildCorrectionWrite } from './stageWrites';
+import { type StageFormOptions, useDraftForm } from './useDraftForm';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useToast } from '../../hooks/useToast';
-import { useZodForm } from '../../hooks/useZodForm';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useAppDispatch } from '../../redux/hooks';
-import { deleteAttachments } from '../../redux/writes/deleteAttachments';
+import { getDraftAttachments, type StageDraft } from '../../redux/unsentWork/draftsSlice';
 import type { QueueableWrite } from '../../redux/writes/types';
-import type { StageDefinition, VehicleDetail } from '../../services/generated/api';
-import type { StageFormMode } from '../../types/navigation';
+import { STAGES } from '../../utils/stages';
 
-export interface StageFormOptions {
-  vehicle: VehicleDetail;
-  definition: StageDefinition;
-  mode: StageFormMode;
+/** Refusals that no change to the form can resolve. */
+const FINAL_ERROR_CODES = ['stage_conflict', 'forbidden'];
+
+function isStageUnavailable({ vehicle, definition: { stage }, mode }: StageFormOptions): boolean {
+  const isReached = STAGES.indexOf(stage) <= STAGES.indexOf(vehicle.stage);
+  return !vehicle.allowedStages.includes(stage) || (mode === 'advance' ? isReached : !isReached);
 }
 
-export function useStageForm({ vehicle, definition, mode }: StageFormOptions) {
+export function useStageForm(options: StageFormOptions) {
+  const { vehicle, definition, mode } = options;
   const { t } = useTranslation();
   const { permissions } = usePlatform();
-  const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const submitWrite = useSubmitWrite();
   const locationRequest = useDeviceLocation();
   const [isLocationDenied, setIsLocationDenied] = useState(false);
+  const [isInQueue, setIsInQueue] = useState(false);
+  const [importCount, setImportCount] = useState(0);
+  const [hasFinalRefusal, setHasFinalRefusal] = useState(false);
   const { stage, requiresLocation } = definition;
   const needsLocation = requiresLocation && mode === 'advance';
 
-  const correctedEvidence =
-    mode === 'correction' ? vehicle.evidence.find(entry => entry.stage === stage) : undefined;
-  const [initialDraft] = useState(() => createStageDraft(definition, correctedEvidence));
-  const form = useZodForm(buildStageDraftSchema(definition, mode), initialDraft);
-  const discardGuard = useDiscardGuard(form.formState.isDirty || form.formState.isSubmitting, () =>
-    dispatch(deleteAttachments(getDraftMedia(form.getValues()).filter(isAttachment))),
-  );
+  const draftForm = useDraftForm(options);
+  const { form } = draftForm;
+  const isSubmitting = form.formState.isSubmitting || isInQueue;
+  const discardGuard = useDiscardGuard(draftForm.hasSaveFailed || isSubmitting || importCount > 0);
+  // A file that is still being copied would be in neither the write nor the draft.
+  const isBusy = isSubmitting || importCount > 0;
+  const hasAttachments = getDraftAttachments(form.getValues()).length > 0;
+  const canAddEvidence = hasAttachments && !isBusy && (hasFinalRefusal || isStageUnavailable(options));
 
   async function submitAndLeave(write: QueueableWrite, successText: string): Promise<void> {
-    const result = await submitWrite(write, successText);
+    setIsInQueue(true);
+    draftForm.setAutosavePaused(true);
+    const result = await submitWrite(write, successText, draftForm.getCurrentDraft());
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();
+      return;
     }
+    setIsInQueue(false);
+    setHasFinalRefusal(wasRefused => wasRefused || FINAL_ERROR_CODES.includes(result.error.code));
+    draftForm.setAutosavePaused(false);
+    await draftForm.saveDraft();
+  }
+
+  function trackImport(operation: Promise<void>): void {
+    setImportCount(count => count + 1);
+    operation.finally(() => setImportCount(count => count - 1));
+  }
+
+  function addEvidence(): Promise<void> {
+    const { values } = draftForm.getCurrentDraft();
+    const attachments = getDraftAttachments(values);
+    return submitAndLeave(
+      { type: 'addEvidence', vehicleId: vehicle.id, attachments, body: { stage, note: values.note } },
+      t('queue.evidence.added'),
+    );
   }
 
   async function handleValidDraft(draft: StageDraft): Promise<void> {
     const submission = { vehicleId: vehicle.id, stage, draft };
     if (mode === 'correction') {
-      return submitAndLeave(buildCorrectionWrite(submission, initialDraft), t('vehicles.correction.saved'));
+      return submitAndLeave(
+        buildCorrectionWrite(submission, draftForm.initialValues),
+        t('vehicles.correction.saved'),
+      );
     }
     setIsLocationDenied(false);
     const location = needsLocation ? await locationRequest.requestLocation() : null;
@@ -79,7 +105,11 @@ export function useStageForm({ vehicle, definition, mode }: StageFormOptions) {
   }
 
   return {
-    form,
+    draftForm,
+    isSubmitting,
+    isBusy,
+    trackImport,
+    addEvidence: canAddEvidence ? addEvidence : undefined,
     submitForm: form.handleSubmit(handleValidDraft, handleInvalidDraft),
     discardGuard,
     needsLocation,

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EditCommentSheet } from './EditCommentSheet';
+import type { ListedComment } from './useListedComments';
+import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { CommentText } from '../../components/tasks/CommentText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card, ListCard } from '../../components/ui/Card';
@@ -16,12 +18,10 @@ import type { CommentDetail } from '../../services/generated/api';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/formatting';
 
-function CommentRow({ comment, onEdit }: { comment: CommentDetail; onEdit(): void }) {
+function CommentRow({ comment, onEdit }: { comment: ListedComment; onEdit(): void }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { createdAt } = comment;
-  const time =
-    dates.getDayOffset(createdAt) === 0 ? dates.formatTime(createdAt) : dates.formatDayAndTime(createdAt);
+  const time = dates.formatRecentTime(comment.createdAt);
   return (
     <Row gap="md" style={styles.row}>
       <Avatar name={comment.user.name} />
@@ -31,6 +31,7 @@ function CommentRow({ comment, onEdit }: { comment: CommentDetail; onEdit(): voi
             {comment.user.name}
           </Text>
           <Row gap="sm">
+            {comment.isPending && <PendingPill />}
             {comment.hasUnreadMention && <Pill tone="info" label={t('tasks.comments.unread')} />}
             <Text variant="caption" color="neutral">
               {joinDetails(time, comment.editedAt && t('tasks.comments.edited'))}
@@ -53,7 +54,7 @@ function CommentRow({ comment, onEdit }: { comment: CommentDetail; onEdit(): voi
   );
 }
 
-export function CommentList({ comments }: { comments: CommentDetail[] }) {
+export function CommentList({ comments }: { comments: ListedComment[] }) {
   const { t } = useTranslation();
   const [editedComment, setEditedComment] = useState<CommentDetail | null>(null);
   return (

@@ -7,6 +7,7 @@ import { CommentList } from './CommentList';
 import { RelatedLinks } from './RelatedLinks';
 import { TaskMenu } from './TaskMenu';
 import { TaskSummaryCard } from './TaskSummaryCard';
+import { useListedComments } from './useListedComments';
 import { useMarkMentionsRead } from './useMarkMentionsRead';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
@@ -21,6 +22,7 @@ import type { StackScreenProps } from '../../types/navigation';
 function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus }) {
   const { t } = useTranslation();
   const { interactionSheet, ...taskActions } = useTaskActions();
+  const comments = useListedComments(task);
   const scrollViewRef = useRef<ScrollView>(null);
   // An unread mention or a sent comment can scroll into view only after it has been laid out.
   const isScrollPending = useRef(task.comments.some(comment => comment.hasUnreadMention));
@@ -48,7 +50,7 @@ function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus 
         <TaskSummaryCard task={task} taskActions={taskActions} />
         <RelatedLinks task={task} />
         <SectionTitle title={t('tasks.comments.title')} />
-        <CommentList comments={task.comments} />
+        <CommentList comments={comments} />
       </ScrollBody>
       {interactionSheet}
     </Screen>

@@ -13,6 +13,7 @@ import { IconLabel } from '../../components/ui/IconLabel';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePendingTaskState } from '../../hooks/usePendingStatus';
 import type { TaskDetail } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
 
@@ -61,6 +62,7 @@ function TaskButtons({ task, taskActions }: TaskSummaryCardProps) {
 export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
+  const { canStart, canComplete } = usePendingTaskState(task);
   const dueGroup = getDueGroup(task, dates);
   return (
     <Card>
@@ -103,7 +105,7 @@ export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
       {dueGroup && task.kind !== 'manual' && (
         <IconLabel icon="information-circle-outline" label={t(`tasks.detail.completionHints.${task.kind}`)} />
       )}
-      {task.canComplete && <TaskButtons task={task} taskActions={taskActions} />}
+      {canComplete && <TaskButtons task={{ ...task, canStart }} taskActions={taskActions} />}
     </Card>
   );
 }

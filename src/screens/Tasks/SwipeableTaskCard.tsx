@@ -8,6 +8,7 @@ import type { TaskActions } from '../../components/tasks/useTaskActions';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { usePendingTaskState } from '../../hooks/usePendingStatus';
 import type { TaskSummary } from '../../services/generated/api';
 import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 
@@ -42,7 +43,8 @@ export function SwipeableTaskCard({ task, showsAssignee, taskActions }: Swipeabl
   const { tints } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
-  const actions = SWIPE_ACTIONS.filter(action => action.isAvailable(task));
+  const pendingState = usePendingTaskState(task);
+  const actions = SWIPE_ACTIONS.filter(action => action.isAvailable({ ...task, ...pendingState }));
 
   // FlashList reuses this component for other tasks.
   useEffect(() => {

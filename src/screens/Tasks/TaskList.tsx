@@ -8,6 +8,7 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePendingItems } from '../../hooks/usePendingItems';
 import type { TaskSummary } from '../../services/generated/api';
 import { useListTaskPagesInfiniteQuery } from '../../services/tasksApi';
 import type { TaskListFilters } from '../../types/navigation';
@@ -37,6 +38,7 @@ export function TaskList({ filters, emptyState }: TaskListProps) {
   const dates = useDateFormatter();
   const { interactionSheet, ...taskActions } = useTaskActions();
   const tasksQuery = useListTaskPagesInfiniteQuery(filters);
+  const pendingTasks = usePendingItems(['createTask']);
   const groupStarts = findGroupStarts(tasksQuery.currentData?.pages.flatMap(page => page.items) ?? [], dates);
 
   function renderTask(task: TaskSummary) {
@@ -54,6 +56,7 @@ export function TaskList({ filters, emptyState }: TaskListProps) {
       <PagedList
         query={tasksQuery}
         renderItem={renderTask}
+        pendingItems={filters.status || filters.assigneeId ? [] : pendingTasks}
         emptyState={emptyState}
         errorTitle={t('tasks.list.errorTitle')}
       />

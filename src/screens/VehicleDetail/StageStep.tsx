@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StageMarker, type StepState } from './StageMarker';
 import { useStyles } from './styles';
+import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { Button } from '../../components/ui/Button';
 import { Pill } from '../../components/ui/Pill';
 import { SplitRow } from '../../components/ui/Stack';
@@ -10,7 +11,9 @@ import { TimelineRow } from '../../components/ui/Timeline';
 import { StageEntryDetails } from '../../components/vehicles/StageEntryDetails';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import type { PendingItem } from '../../hooks/usePendingItems';
 import type { DeviceLocation, Stage, VehicleDetail } from '../../services/generated/api';
+import { zChecklistItem } from '../../services/generated/zod.gen';
 import { useGetStageCatalogQuery } from '../../services/vehiclesApi';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 import { getNextStage, STAGES } from '../../utils/stages';
@@ -52,11 +55,36 @@ function ResponsibleRoles({ stage }: { stage: Stage }) {
   );
 }
 
-export function StageStep({ vehicle, stage }: { vehicle: VehicleDetail; stage: Stage }) {
+function PendingMoveDetails({ move: { write, submittedAtMs } }: { move: PendingItem<'advanceStage'> }) {
+  const dates = useDateFormatter();
+  const { body, attachments } = write;
+  const checklist = zChecklistItem.options.flatMap(item => {
+    const answer = body.checklist?.[item];
+    return answer ? [{ item, answer }] : [];
+  });
+  return (
+    <>
+      <Text variant="caption" color="neutral">
+        {dates.formatDayAndTime(new Date(submittedAtMs))}
+      </Text>
+      <StageEntryDetails entry={{ values: body, checklist, note: body.note ?? '', media: attachments }} />
+    </>
+  );
+}
+
+interface StageStepProps {
+  vehicle: VehicleDetail;
+  stage: Stage;
+  isNext: boolean;
+  pendingMove?: PendingItem<'advanceStage'>;
+}
+
+export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const state = getStepState(stage, vehicle.stage);
-  const isNext = stage === getNextStage(vehicle.stage);
+  const isPending = pendingMove !== undefined && state === 'upcoming';
+  const isMuted = state === 'upcoming' && !isPending;
   const evidence = vehicle.evidence.find(entry => entry.stage === stage);
   // The first stage has no record: a vehicle enters it when its lead is converted.
   const entry =
@@ -69,16 +97,15 @@ export function StageStep({ vehicle, stage }: { vehicle: VehicleDetail; stage: S
       isLast={!getNextStage(stage)}
     >
       <SplitRow>
-        <Text
-          variant={state === 'upcoming' ? 'body' : 'bodyStrong'}
-          color={state === 'upcoming' ? 'neutral' : 'text'}
-        >
+        <Text variant={isMuted ? 'body' : 'bodyStrong'} color={isMuted ? 'neutral' : 'text'}>
           {t(`stages.names.${stage}`)}
         </Text>
+        {isPending && <PendingPill />}
         {isNext && <Pill tone="primary" label={t('vehicles.detail.next')} />}
         {evidence?.isCorrected && <Pill tone="warning" label={t('vehicles.detail.corrected')} />}
       </SplitRow>
       {isNext && <ResponsibleRoles stage={stage} />}
+      {isPending && <PendingMoveDetails move={pendingMove} />}
       {entry && (
         <Text variant="caption" color="neutral">
           {joinDetails(

@@ -1,0 +1,35 @@
+import { PendingPill } from './PendingPill';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { QueueItem } from '../../redux/writes/types';
+import { NumberPlate } from '../NumberPlate';
+import { Card, Divider } from '../ui/Card';
+import { IconCircle } from '../ui/IconCircle';
+import { Column, Row, SplitRow } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+/** A new lead or task in its list, until the server has created it. */
+export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueItem }) {
+  const dates = useDateFormatter();
+  const navigation = useStackNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('SendQueue')}>
+      <Row gap="md">
+        <IconCircle icon="add" tone="warning" />
+        <Column fill>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {subject.name}
+          </Text>
+          <Text variant="small" color="neutral">
+            {dates.formatDayAndTime(new Date(submittedAtMs))}
+          </Text>
+        </Column>
+      </Row>
+      <Divider />
+      <SplitRow>
+        <PendingPill />
+        <NumberPlate registrationNumber={subject.registrationNumber} />
+      </SplitRow>
+    </Card>
+  );
+}

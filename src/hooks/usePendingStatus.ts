@@ -1,0 +1,51 @@
+import { usePendingItems } from './usePendingItems';
+import { getWriteStage } from '../redux/writes/writeProperties';
+import type { PickupStatus, TaskStatus, TaskSummary } from '../services/generated/api';
+
+export interface PickupReference {
+  id: string;
+  vehicleId: string;
+  status: PickupStatus;
+}
+
+/** The status that unsent writes will give an open pickup. */
+export function usePendingPickupStatus({ id, vehicleId, status }: PickupReference): PickupStatus | undefined {
+  const statuses = usePendingItems(['startPickup', 'failPickup', 'advanceStage'], vehicleId).flatMap(
+    ({ write }): PickupStatus[] => {
+      if (write.type === 'advanceStage') {
+        return getWriteStage(write) === 'collected' ? ['collected'] : [];
+      }
+      return write.pickupId === id ? [write.type === 'startPickup' ? 'en_route' : 'failed'] : [];
+    },
+  );
+  return status === 'scheduled' || status === 'en_route' ? statuses.at(-1) : undefined;
+}
+
+const PICKUP_TASK_STATUSES: Record<PickupStatus, TaskStatus> = {
+  scheduled: 'open',
+  en_route: 'in_progress',
+  collected: 'done',
+  failed: 'cancelled',
+};
+
+/** The task's status and actions once its unsent writes, or those of its pickup, have been accepted. */
+export function usePendingTaskState(task: TaskSummary) {
+  const lastWrite = usePendingItems(['startTask', 'completeTask'], task.id).at(-1)?.write;
+  const pickupStatus = usePendingPickupStatus({
+    id: task.pickupId ?? '',
+    vehicleId: task.relatedId ?? '',
+    status: 'scheduled',
+  });
+  let pendingStatus: TaskStatus | undefined;
+  if (lastWrite) {
+    pendingStatus = lastWrite.type === 'startTask' ? 'in_progress' : 'done';
+  } else if (pickupStatus && task.kind === 'pickup' && task.canComplete) {
+    pendingStatus = PICKUP_TASK_STATUSES[pickupStatus];
+  }
+  return {
+    isPending: pendingStatus !== undefined,
+    status: pendingStatus ?? task.status,
+    canStart: task.canStart && !pendingStatus,
+    canComplete: task.canComplete && (!pendingStatus || pendingStatus === 'in_progress'),
+  };
+}

@@ -1,0 +1,53 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { type CacheEntry, selectCacheEntries } from './offlineCacheSlice';
+import * as schemas from '../../services/generated/zod.gen';
+import type { RootState } from '../rootReducer';
+
+function buildPagesSchema<PageSchema extends z.ZodType>(pageSchema: PageSchema) {
+  return z.object({ pages: z.array(pageSchema), pageParams: z.array(z.string()) });
+}
+
+/** The queries that are available offline. */
+const CACHED_SCHEMAS = {
+  countVehicles: schemas.zVehicleCounts,
+  getHome: schemas.zHome,
+  getLead: schemas.zLeadDetail,
+  getPickup: schemas.zPickupDetail,
+  getProfile: schemas.zUserProfile,
+  getStageCatalog: schemas.zStageCatalog,
+  getTask: schemas.zTaskDetail,
+  getVehicle: schemas.zVehicleDetail,
+  listAssignedPickupPages: buildPagesSchema(schemas.zAssignedPickupPage),
+  listDueFollowUpPages: buildPagesSchema(schemas.zDueFollowUpPage),
+  listFollowUpRules: schemas.zListFollowUpRulesResponse,
+  listLeadPages: buildPagesSchema(schemas.zLeadPage),
+  listQueuedVehiclePages: buildPagesSchema(schemas.zVehiclePage),
+  listTaskPages: buildPagesSchema(schemas.zTaskPage),
+  listUnreadMentionPages: buildPagesSchema(schemas.zUnreadMentionPage),
+  listUsers: schemas.zListUsersResponse,
+  listVehiclePages: buildPagesSchema(schemas.zVehiclePage),
+};
+
+type CachedEndpointName = keyof typeof CACHED_SCHEMAS;
+type CachedResponse<Name extends CachedEndpointName> = z.infer<(typeof CACHED_SCHEMAS)[Name]>;
+
+export function isCachedEndpoint(endpointName: string): endpointName is CachedEndpointName {
+  return endpointName in CACHED_SCHEMAS;
+}
+
+/** False for an entry that another version of the app stored in a different shape. */
+export const isValidEntry = weakMapMemoize(
+  ({ endpointName, data }: CacheEntry): boolean =>
+    isCachedEndpoint(endpointName) && CACHED_SCHEMAS[endpointName].safeParse(data).success,
+);
+
+export function selectCachedResponses<Name extends CachedEndpointName>(
+  state: RootState,
+  endpointName: Name,
+): CachedResponse<Name>[] {
+  return selectCacheEntries(state)
+    .filter(entry => entry.endpointName === endpointName && isValidEntry(entry))
+    .map(entry => entry.data as CachedResponse<Name>);
+}

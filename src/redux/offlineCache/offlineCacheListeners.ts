@@ -1,0 +1,121 @@
+import { isAnyOf, isFulfilled, isPending, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { isCachedEndpoint, isValidEntry } from './cachedResponses';
+import { entryRemoved, responseReceived, selectCacheEntries } from './offlineCacheSlice';
+import { toApiError } from '../../services/apiError';
+import { generatedApi } from '../../services/generated/api';
+import type { RootState, StartListening } from '../rootReducer';
+
+// RTK Query refetches every page that a list holds, one after another.
+const MAX_PAGE_COUNT = 3;
+const BYTES_PER_CODE_UNIT = 2;
+
+const { endpoints, util } = generatedApi;
+const isVehicleResponse = isAnyOf(
+  endpoints.advanceStage.matchFulfilled,
+  endpoints.correctStage.matchFulfilled,
+  endpoints.addEvidence.matchFulfilled,
+);
+const isPickupResponse = isAnyOf(endpoints.startPickup.matchFulfilled, endpoints.failPickup.matchFulfilled);
+
+const queryActionSchema = z.object({
+  meta: z.object({
+    arg: z.object({
+      endpointName: z.string(),
+      queryCacheKey: z.string(),
+      originalArgs: z.unknown().optional(),
+    }),
+  }),
+});
+const searchArgumentSchema = z.object({ search: z.string().min(1) });
+const pagesSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+/** Reads `data` from the state, not from `action`, which may answer a request of the previous user. */
+function findQuery(action: UnknownAction, state: RootState) {
+  const meta = queryActionSchema.safeParse(action).data?.meta;
+  if (
+    !meta ||
+    !isCachedEndpoint(meta.arg.endpointName) ||
+    searchArgumentSchema.safeParse(meta.arg.originalArgs).success
+  ) {
+    return null;
+  }
+  const queryState = state.api.queries[meta.arg.queryCacheKey];
+  return queryState ? { ...meta.arg, data: queryState.data } : null;
+}
+
+function limitPages(data: unknown): unknown {
+  const list = pagesSchema.safeParse(data).data;
+  return list
+    ? { pages: list.pages.slice(0, MAX_PAGE_COUNT), pageParams: list.pageParams.slice(0, MAX_PAGE_COUNT) }
+    : data;
+}
+
+export function addOfflineCacheListeners(startListening: StartListening): void {
+  startListening({
+    predicate: action => isPending(action),
+    effect: (action, { dispatch, getState }) => {
+      const query = findQuery(action, getState());
+      const entry = selectCacheEntries(getState()).find(
+        ({ queryCacheKey }) => queryCacheKey === query?.queryCacheKey,
+      );
+      if (!query || !entry || query.data !== undefined) {
+        return;
+      }
+      if (!isValidEntry(entry)) {
+        dispatch(entryRemoved(entry.queryCacheKey));
+        return;
+      }
+      // The types cannot relate a run-time endpoint name to its data. `isValidEntry` has done so.
+      const upsert = {
+        endpointName: query.endpointName,
+        arg: query.originalArgs,
+        value: entry.data,
+      } as never;
+      dispatch(util.upsertQueryEntries([upsert], { keepRequestState: true }));
+    },
+  });
+
+  startListening({
+    predicate: action => isFulfilled(action),
+    effect: (action, { dispatch, getState }) => {
+      const query = findQuery(action, getState());
+      if (query?.data !== undefined) {
+        const { queryCacheKey, endpointName } = query;
+        const data = limitPages(query.data);
+        const sizeBytes = JSON.stringify(data).length * BYTES_PER_CODE_UNIT;
+        dispatch(
+          responseReceived({
+            entry: { queryCacheKey, endpointName, data, sizeBytes },
+            receivedAtMs: Date.now(),
+          }),
+        );
+      }
+    },
+  });
+
+  startListening({
+    predicate: action =>
+      isRejectedWithValue(action) && ['not_found', 'forbidden'].includes(toApiError(action.payload).code),
+    effect: (action, { dispatch, getState }) => {
+      const query = findQuery(action, getState());
+      if (query) {
+        dispatch(entryRemoved(query.queryCacheKey));
+      }
+    },
+  });
+
+  // The signal can be lost before the refetch, and the screen would then offer the accepted action again.
+  startListening({
+    // A mutation of the previous user is no longer in the state.
+    predicate: (action, state) => isFulfilled(action) && action.meta.requestId in state.api.mutations,
+    effect: (action, { dispatch }) => {
+      if (isVehicleResponse(action)) {
+        dispatch(util.upsertQueryData('getVehicle', { vehicleId: action.payload.id }, action.payload));
+      } else if (isPickupResponse(action)) {
+        dispatch(util.upsertQueryData('getPickup', { pickupId: action.payload.id }, action.payload));
+      }
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import { attemptFailed, attemptFinished, attemptStarted } from './attemptsSlice';
+import { type ApiError, toApiError } from '../../services/apiError';
+import type { AppThunk } from '../rootReducer';
+import { commitChanges, STORAGE_ERROR } from '../unsentWork/commitChanges';
+import { itemRemoved, itemUpdated } from '../unsentWork/sendQueueSlice';
+import { sendWrite } from '../writes/sendWrite';
+import type { QueueItem, WriteResult } from '../writes/types';
+
+const RETRIED_CLIENT_STATUSES = [401, 408, 429];
+
+/** Whether repeating the same request cannot succeed. */
+function isRefusal({ code, httpStatus }: ApiError): boolean {
+  if (code === 'file_missing') {
+    return true;
+  }
+  // An `invalid_response` comes from a proxy or a captive portal, whatever its status.
+  const isServerAnswer = httpStatus !== null && code !== 'invalid_response';
+  return isServerAnswer && httpStatus < 500 && !RETRIED_CLIENT_STATUSES.includes(httpStatus);
+}
+
+/** Sends `item` once and stores the result. Never rejects. */
+export function attemptItem(item: QueueItem): AppThunk<Promise<WriteResult>> {
+  return async dispatch => {
+    const { id, userId } = item;
+
+    function scheduleRetry(error: ApiError): WriteResult {
+      dispatch(attemptFailed({ itemId: id, error }));
+      return { status: 'queued', id };
+    }
+
+    dispatch(attemptStarted(id));
+    const error = await dispatch(sendWrite(item)).then(() => null, toApiError);
+    if (error && !isRefusal(error)) {
+      return scheduleRetry(error);
+    }
+    const change = error ? itemUpdated({ id, changes: { rejection: error } }) : itemRemoved(id);
+    if (!(await dispatch(commitChanges(userId, [change])))) {
+      return scheduleRetry(STORAGE_ERROR);
+    }
+    dispatch(attemptFinished(id));
+    return error ? { status: 'rejected', error } : { status: 'sent', id };
+  };
+}

@@ -1,0 +1,77 @@
+import { attemptItem } from './attemptItem';
+import { attemptFailed, attemptStarted, backoffEnded, selectAttempts } from './attemptsSlice';
+import { selectIsBlocked, selectPendingItems } from './selectors';
+import { selectIsOnline } from '../deviceListeners';
+import type { RootState, StartListening } from '../rootReducer';
+import { loadUnsentWork } from '../unsentWork/commitChanges';
+import { loadingFailed, selectQueueItems } from '../unsentWork/unsentWorkSlice';
+import type { QueueItem } from '../writes/types';
+import { getAttachments } from '../writes/writeProperties';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const LOAD_RETRY_DELAY_MS = 10_000;
+// Android runs five requests per host at once, and screens and forms need some of them.
+const MAX_BACKGROUND_UPLOAD_COUNT = 2;
+
+function getRetryDelayMs(failureCount: number): number {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  // Jitter spreads the retries of all phones after an outage.
+  return delayMs * (1 - Math.random() / 4);
+}
+
+function hasAttachments(item: QueueItem): boolean {
+  return getAttachments(item.write).length > 0;
+}
+
+function findNextItem(state: RootState): QueueItem | undefined {
+  const getStatus = (item: QueueItem) => selectAttempts(state)[item.id]?.status ?? 'due';
+  const uploads = selectQueueItems(state).filter(
+    item => hasAttachments(item) && getStatus(item) === 'sending',
+  );
+  const canUpload = uploads.length < MAX_BACKGROUND_UPLOAD_COUNT;
+  return selectPendingItems(state).find(
+    item =>
+      getStatus(item) === 'due' && (canUpload || !hasAttachments(item)) && !selectIsBlocked(state, item),
+  );
+}
+
+export function addSendQueueListeners(startListening: StartListening): void {
+  // Starting an attempt changes `attempts`, which runs this listener again for the next item.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsOnline(state) &&
+      (!selectIsOnline(previousState) ||
+        state.unsentWork !== previousState.unsentWork ||
+        state.attempts !== previousState.attempts),
+    effect: (_action, { dispatch, getState }) => {
+      const item = findNextItem(getState());
+      if (item) {
+        dispatch(attemptItem(item));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: attemptFailed,
+    effect: async ({ payload: { itemId } }, { condition, dispatch, getState }) => {
+      const delayMs = getRetryDelayMs(selectAttempts(getState())[itemId]?.failureCount ?? 1);
+      const wasRetriedEarlier = await condition(
+        action => attemptStarted.match(action) && action.payload === itemId,
+        delayMs,
+      );
+      if (!wasRetriedEarlier) {
+        dispatch(backoffEnded(itemId));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: loadingFailed,
+    effect: async (_action, { cancelActiveListeners, delay, dispatch }) => {
+      cancelActiveListeners();
+      await delay(LOAD_RETRY_DELAY_MS);
+      await dispatch(loadUnsentWork());
+    },
+  });
+}

@@ -1,0 +1,110 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { getDraftAttachments } from './draftsSlice';
+import { uploadsPruned } from './sendQueueSlice';
+import { readUnsentWork, writeUnsentWork } from './storage';
+import {
+  loadingFailed,
+  reduceUnsentWork,
+  selectUnsentWork,
+  selectUnsentWorkStatus,
+  storedWorkChanged,
+  type UnsentWork,
+} from './unsentWorkSlice';
+import type { FileStore } from '../../platform/storage';
+import type { ApiError } from '../../services/apiError';
+import type { Attachment } from '../../services/mediaUpload';
+import { selectUserId } from '../authSlice';
+import type { AppThunk } from '../rootReducer';
+import { getAttachments } from '../writes/writeProperties';
+
+export const STORAGE_ERROR: ApiError = {
+  code: 'storage_failed',
+  message: 'the key-value storage failed',
+  httpStatus: null,
+};
+
+/** Users share one directory. The prefix keeps one user's cleanup away from another's files. */
+export function getFileNamePrefix(userId: string): string {
+  return `${userId}_`;
+}
+
+function listAttachments({ sendQueue, drafts }: UnsentWork): Attachment[] {
+  return [
+    ...sendQueue.items.flatMap(item => getAttachments(item.write)),
+    ...drafts.flatMap(draft => getDraftAttachments(draft.values)),
+  ];
+}
+
+function listFileNames(work: UnsentWork): string[] {
+  return listAttachments(work).map(attachment => attachment.fileName);
+}
+
+/** Never rejects: the next `loadUnsentWork` deletes a file that remains. */
+async function deleteUnusedFiles(fileStore: FileStore, fileNames: string[], work: UnsentWork): Promise<void> {
+  const usedFileNames = new Set(listFileNames(work));
+  await Promise.allSettled(
+    fileNames.filter(name => !usedFileNames.has(name)).map(name => fileStore.deleteFile(name)),
+  );
+}
+
+/** Loads the signed-in user's queue and drafts, unless they are loaded, and deletes their orphan files. */
+export function loadUnsentWork(): AppThunk {
+  return (dispatch, getState, { platform: { keyValueStorage, fileStore, crashReporter }, storageMutex }) =>
+    storageMutex.runExclusively(async () => {
+      const userId = selectUserId(getState());
+      if (!userId || selectUnsentWorkStatus(getState()) === 'loaded') {
+        return;
+      }
+      const work = await readUnsentWork(keyValueStorage, userId).catch((error: Error) => {
+        crashReporter.recordError(error);
+        return null;
+      });
+      if (work) {
+        // A checklist opens only after loading, so no imported file is still on its way into a draft.
+        const fileNames = await fileStore.listFileNames().catch(() => []);
+        await deleteUnusedFiles(
+          fileStore,
+          fileNames.filter(name => name.startsWith(getFileNamePrefix(userId))),
+          work,
+        );
+      }
+      if (selectUserId(getState()) === userId) {
+        dispatch(work ? storedWorkChanged(work) : loadingFailed());
+      }
+    });
+}
+
+/**
+ * Applies queue and draft `actions` to the stored work of `userId` in one storage write, then deletes the
+ * files that it no longer refers to. Resolves to false, with nothing changed, if the storage fails.
+ */
+export function commitChanges(userId: string, actions: UnknownAction[]): AppThunk<Promise<boolean>> {
+  return (dispatch, getState, { platform: { keyValueStorage, fileStore, crashReporter }, storageMutex }) => {
+    // A request can finish after its user has signed out.
+    const isSignedIn = () => selectUserId(getState()) === userId;
+
+    return storageMutex
+      .runExclusively(async () => {
+        const isLoaded = isSignedIn() && selectUnsentWorkStatus(getState()) === 'loaded';
+        const previousWork = isLoaded
+          ? selectUnsentWork(getState())
+          : await readUnsentWork(keyValueStorage, userId);
+        const changedWork = actions.reduce<UnsentWork>(reduceUnsentWork, previousWork);
+        const work = reduceUnsentWork(
+          changedWork,
+          uploadsPruned(listAttachments(changedWork).map(({ id }) => id)),
+        );
+        await writeUnsentWork(keyValueStorage, userId, work);
+        if (isSignedIn()) {
+          dispatch(storedWorkChanged(work));
+        }
+        await deleteUnusedFiles(fileStore, listFileNames(previousWork), work);
+        return true;
+      })
+      .catch((error: Error) => {
+        crashReporter.recordError(error);
+        return false;
+      });
+  };
+}

@@ -1,0 +1,65 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type {
+  ChecklistAnswer,
+  MediaCategory,
+  MediaDetail,
+  Stage,
+  StageField,
+} from '../../services/generated/api';
+import type { Attachment } from '../../services/mediaUpload';
+import type { StageFormMode } from '../../types/navigation';
+import type { WriteSubject } from '../writes/types';
+
+/** A file on this phone, or media on the server that a correction keeps. */
+export type DraftMedia = Attachment | MediaDetail;
+
+/** The serializable form values of a stage's checklist. */
+export interface StageDraft {
+  media: Partial<Record<MediaCategory, DraftMedia[]>>;
+  fields: Partial<Record<StageField, string>>;
+  checklist: Record<string, ChecklistAnswer>;
+  /** The note of an advance, or the reason of a correction. */
+  note: string;
+}
+
+export interface DraftKey {
+  vehicleId: string;
+  stage: Stage;
+  mode: StageFormMode;
+}
+
+export interface StoredDraft extends DraftKey {
+  subject: WriteSubject;
+  values: StageDraft;
+  /** The values that the user started from. A correction sends only the difference. */
+  initialValues: StageDraft;
+  savedAtMs: number;
+}
+
+export function hasDraftKey(draft: StoredDraft, { vehicleId, stage, mode }: DraftKey): boolean {
+  return draft.vehicleId === vehicleId && draft.stage === stage && draft.mode === mode;
+}
+
+export function isAttachment(media: DraftMedia): media is Attachment {
+  return 'fileName' in media;
+}
+
+export function getDraftAttachments(draft: StageDraft): Attachment[] {
+  return Object.values(draft.media).flat().filter(isAttachment);
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: [] as StoredDraft[],
+  reducers: {
+    draftSaved: (drafts, { payload }: PayloadAction<StoredDraft>) => [
+      payload,
+      ...drafts.filter(draft => !hasDraftKey(draft, payload)),
+    ],
+    draftRemoved: (drafts, { payload }: PayloadAction<DraftKey>) =>
+      drafts.filter(draft => !hasDraftKey(draft, payload)),
+  },
+});
+
+export const { draftSaved, draftRemoved } = draftsSlice.actions;

@@ -1,0 +1,42 @@
+import { createPersistoid, getStoredState } from 'redux-persist';
+
+import { NO_UNSENT_WORK, type UnsentWork } from './unsentWorkSlice';
+import type { KeyValueStorage } from '../../platform/storage';
+
+/** A new version needs a migration in `readUnsentWork`. */
+const FORMAT_VERSION = 1;
+
+type StoredRecord = UnsentWork & { version: number };
+
+function getKey(userId: string): string {
+  return `unsentWork.${userId}`;
+}
+
+export async function readUnsentWork(storage: KeyValueStorage, userId: string): Promise<UnsentWork> {
+  const record = (await getStoredState({ key: getKey(userId), storage })) as StoredRecord | undefined;
+  if (!record) {
+    return NO_UNSENT_WORK;
+  }
+  const { version, ...work } = record;
+  if (version !== FORMAT_VERSION) {
+    throw new Error(`stored version=${version} differs from FORMAT_VERSION=${FORMAT_VERSION}`);
+  }
+  return work;
+}
+
+/** Resolves once `work` is stored and rejects otherwise, which `persistReducer` cannot report. */
+export async function writeUnsentWork(
+  storage: KeyValueStorage,
+  userId: string,
+  work: UnsentWork,
+): Promise<void> {
+  const persistoid = createPersistoid({
+    key: getKey(userId),
+    storage,
+    writeFailHandler: error => {
+      throw error;
+    },
+  });
+  persistoid.update({ version: FORMAT_VERSION, ...work } satisfies StoredRecord);
+  await persistoid.flush();
+}

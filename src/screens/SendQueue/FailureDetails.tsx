@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { MediaGrid } from '../../components/media/MediaGrid';
+import { Text } from '../../components/ui/Text';
+import { EVIDENCE_COLUMN_COUNT } from '../../components/vehicles/StageEntryDetails';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useAppSelector } from '../../redux/hooks';
+import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
+import type { QueueItem } from '../../redux/writes/types';
+import { getAttachments, getTypedText } from '../../redux/writes/writeProperties';
+
+/** Says why an item was not sent, and shows what discarding it would lose. */
+export function FailureDetails({ item: { id, write, rejection } }: { item: QueueItem }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const lastError = useAppSelector(state => selectAttempts(state)[id]?.lastError);
+  const attachments = getAttachments(write);
+  const refusedFile = attachments.find(attachment => attachment.id === rejection?.attachmentId);
+  const typedText = getTypedText(write);
+
+  if (refusedFile) {
+    return (
+      <>
+        <Text variant="small">
+          {t(rejection?.code === 'file_missing' ? 'queue.fileMissing' : 'queue.fileRefused')}
+        </Text>
+        <MediaGrid items={[refusedFile]} columnCount={EVIDENCE_COLUMN_COUNT} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Text variant="small">
+        {getErrorMessage(rejection ?? lastError)}
+        {attachments.length > 0 && ` ${t('queue.photosKept')}`}
+      </Text>
+      {typedText ? (
+        <Text selectable variant="small" color="neutral">
+          {typedText}
+        </Text>
+      ) : null}
+      {attachments.length > 0 && <MediaGrid items={attachments} columnCount={EVIDENCE_COLUMN_COUNT} />}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStyles } from './styles';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Row } from '../../components/ui/Stack';
+import { useToast } from '../../hooks/useToast';
+import { selectIsOnline } from '../../redux/deviceListeners';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
+import {
+  discardItem,
+  type ItemThunk,
+  retryAsEvidence,
+  retryItem,
+  retryWithoutRefusedFile,
+} from '../../redux/sendQueue/itemThunks';
+import type { QueueItem } from '../../redux/writes/types';
+
+export function ItemActions({ item }: { item: QueueItem }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const isOnline = useAppSelector(selectIsOnline);
+  const status = useAppSelector(state => selectAttempts(state)[item.id]?.status);
+  const [openSheet, setOpenSheet] = useState<'discard' | 'skipFile' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const { write, rejection } = item;
+  const hasFiles = 'attachments' in write && write.attachments.length > 0;
+  const isEvidence = write.type === 'addEvidence';
+  const canRetry = rejection ? rejection.code !== 'stage_conflict' : isOnline && status === 'backingOff';
+  const canSkipFile =
+    hasFiles && rejection?.attachmentId !== undefined && (!isEvidence || write.attachments.length > 1);
+  const canAddEvidence = hasFiles && rejection !== null && !rejection.attachmentId && !isEvidence;
+
+  async function applyDecision(thunk: ItemThunk): Promise<void> {
+    closeSheet();
+    if (!(await dispatch(thunk))) {
+      showToast({ type: 'error', text: t('errors.storage_failed') });
+    }
+  }
+
+  // The server may be applying a request that is in flight, so its item cannot be discarded.
+  const isSending = status === 'sending';
+  return (
+    <>
+      {!isSending && (
+        <Row gap="sm" style={styles.actions}>
+          <Button
+            fill
+            compact
+            variant="neutral"
+            label={t('queue.discard.action')}
+            onPress={() => setOpenSheet('discard')}
+          />
+          {canRetry && (
+            <Button
+              fill
+              compact
+              variant="secondary"
+              label={t('queue.retry')}
+              onPress={() => applyDecision(retryItem(item))}
+            />
+          )}
+          {canSkipFile && (
+            <Button
+              fill
+              compact
+              variant="secondary"
+              label={t('queue.skipFile.action')}
+              onPress={() => setOpenSheet('skipFile')}
+            />
+          )}
+          {canAddEvidence && (
+            <Button
+              fill
+              compact
+              variant="secondary"
+              label={t('queue.evidence.action')}
+              onPress={() => applyDecision(retryAsEvidence(item, write))}
+            />
+          )}
+        </Row>
+      )}
+      {openSheet === 'discard' && (
+        <ConfirmSheet
+          isDestructive
+          icon="trash-outline"
+          title={t('queue.discard.title')}
+          message={t(hasFiles ? 'queue.discard.messageWithFiles' : 'queue.discard.message')}
+          confirmLabel={t('queue.discard.action')}
+          isBusy={isSending}
+          onConfirm={() => applyDecision(discardItem(item))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'skipFile' && canSkipFile && (
+        <ConfirmSheet
+          isDestructive
+          icon="image-outline"
+          title={t('queue.skipFile.title')}
+          message={t('queue.skipFile.message')}
+          confirmLabel={t('queue.skipFile.action')}
+          onConfirm={() => applyDecision(retryWithoutRefusedFile(item, write))}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

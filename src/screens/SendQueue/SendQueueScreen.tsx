@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { FailureDetails } from './FailureDetails';
+import { ItemActions } from './ItemActions';
+import { ItemStatus } from './ItemStatus';
+import { DraftCard, ItemCard } from './WorkCards';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useUnsentWorkQuery } from '../../hooks/useUnsentWorkQuery';
+import { useAppSelector } from '../../redux/hooks';
+import { selectFailedItems, selectVisibleItems } from '../../redux/sendQueue/selectors';
+import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
+
+function SendQueueView() {
+  const { t } = useTranslation();
+  const items = useAppSelector(selectVisibleItems);
+  const failedItems = useAppSelector(selectFailedItems);
+  const drafts = useAppSelector(selectDrafts);
+  const pendingItems = items.filter(item => !failedItems.includes(item));
+
+  return (
+    <Screen title={t('queue.title')}>
+      <ScrollBody>
+        {items.length === 0 && drafts.length === 0 && (
+          <StateMessage
+            icon="cloud-done-outline"
+            tone="success"
+            title={t('queue.emptyTitle')}
+            message={t('queue.emptyMessage')}
+          />
+        )}
+        {pendingItems.length > 0 && <SectionTitle title={t('queue.pending')} />}
+        {pendingItems.map(item => (
+          <ItemCard key={item.id} item={item}>
+            <ItemStatus item={item} />
+            <ItemActions item={item} />
+          </ItemCard>
+        ))}
+        {failedItems.length > 0 && <SectionTitle title={t('queue.needsAttention')} />}
+        {failedItems.map(item => (
+          <ItemCard key={item.id} item={item} hasFailed>
+            <FailureDetails item={item} />
+            <ItemActions item={item} />
+          </ItemCard>
+        ))}
+        {drafts.length > 0 && <SectionTitle title={t('queue.drafts.title')} />}
+        {drafts.map(draft => (
+          <DraftCard key={`${draft.vehicleId}.${draft.stage}.${draft.mode}`} draft={draft} />
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function SendQueueScreen() {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('queue.title')} errorTitle={t('queue.errorTitle')} query={useUnsentWorkQuery()}>
+      {() => <SendQueueView />}
+    </QueryScreen>
+  );
+}

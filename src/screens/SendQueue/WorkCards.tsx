@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlateRow } from '../../components/SubjectCard';
+import { Button } from '../../components/ui/Button';
+import { Card, Divider } from '../../components/ui/Card';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { Column, Row } from '../../components/ui/Stack';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { getDraftAttachments, type StoredDraft } from '../../redux/unsentWork/draftsSlice';
+import type { QueueItem, WriteSubject } from '../../redux/writes/types';
+import { getAttachments, getWriteStage } from '../../redux/writes/writeProperties';
+import { zMediaKind } from '../../services/generated/zod.gen';
+import type { Attachment } from '../../services/mediaUpload';
+import { joinDetails } from '../../utils/formatting';
+
+interface WorkCardProps {
+  icon: ReactNode;
+  title: string;
+  subject: WriteSubject;
+  attachments: Attachment[];
+  savedAt: Date;
+  children: ReactNode;
+}
+
+function WorkCard({ icon, title, subject, attachments, savedAt, children }: WorkCardProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const fileCounts = zMediaKind.options.map(kind => {
+    const count = attachments.filter(attachment => attachment.kind === kind).length;
+    return count > 0 && t(`queue.${kind}Count`, { count });
+  });
+  const subtitle = joinDetails(
+    attachments.length === 0 && subject.name,
+    ...fileCounts,
+    dates.formatRecentTime(savedAt),
+  );
+  return (
+    <Card role="group" aria-label={title}>
+      <Row gap="md">
+        {icon}
+        <Column fill>
+          <PlateRow title={title} subtitle={subtitle} registrationNumber={subject.registrationNumber} />
+        </Column>
+      </Row>
+      <Divider />
+      {children}
+    </Card>
+  );
+}
+
+interface ItemCardProps {
+  item: QueueItem;
+  hasFailed?: boolean;
+  children: ReactNode;
+}
+
+export function ItemCard({ item: { write, subject, submittedAtMs }, hasFailed, children }: ItemCardProps) {
+  const { t } = useTranslation();
+  const stage = 'attachments' in write ? t(`stages.names.${getWriteStage(write)}`) : '';
+  return (
+    <WorkCard
+      icon={
+        hasFailed ? (
+          <IconCircle icon="alert-circle-outline" tone="danger" />
+        ) : (
+          <IconCircle icon="cloud-upload-outline" tone="warning" />
+        )
+      }
+      title={t(`queue.writes.${write.type}`, { stage })}
+      subject={subject}
+      attachments={getAttachments(write)}
+      savedAt={new Date(submittedAtMs)}
+    >
+      {children}
+    </WorkCard>
+  );
+}
+
+export function DraftCard({
+  draft: { vehicleId, stage, mode, subject, values, savedAtMs },
+}: {
+  draft: StoredDraft;
+}) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <WorkCard
+      icon={<IconCircle icon="create-outline" tone="info" />}
+      title={t(mode === 'advance' ? 'queue.writes.advanceStage' : 'queue.writes.correctStage', {
+        stage: t(`stages.names.${stage}`),
+      })}
+      subject={subject}
+      attachments={getDraftAttachments(values)}
+      savedAt={new Date(savedAtMs)}
+    >
+      <Button
+        compact
+        variant="secondary"
+        label={t('queue.drafts.continue')}
+        onPress={() => navigation.navigate('StageForm', { vehicleId, stage, mode })}
+      />
+    </WorkCard>
+  );
+}

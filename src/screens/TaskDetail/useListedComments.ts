@@ -1,0 +1,26 @@
+import { usePendingItems } from '../../hooks/usePendingItems';
+import { useProfile } from '../../hooks/useProfile';
+import type { CommentDetail, TaskDetail } from '../../services/generated/api';
+
+export type ListedComment = CommentDetail & { isPending?: boolean };
+
+/** The task's comments, followed by the unsent ones. Only the server resolves mentions. */
+export function useListedComments({ id: taskId, comments }: TaskDetail): ListedComment[] {
+  const user = useProfile();
+  const pendingComments = usePendingItems(['addComment'], taskId, comments).map(
+    ({ id, write: { body }, submittedAtMs }): ListedComment => ({
+      id,
+      taskId,
+      user,
+      text: body.text,
+      segments: [{ text: body.text, userId: null }],
+      createdAt: new Date(submittedAtMs).toISOString(),
+      mentions: [],
+      editedAt: null,
+      canEdit: false,
+      hasUnreadMention: false,
+      isPending: true,
+    }),
+  );
+  return [...comments, ...pendingComments];
+}
