@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from scrapline.database import SessionFactory, create_engine
 from scrapline.migrations import upgrade_database
-from scrapline.models import Base, FollowUpRule, Locality, StageRecord
+from scrapline.models import Base, EvidenceAddition, FollowUpRule, Locality, StageRecord
 
 
 @asynccontextmanager
@@ -45,7 +45,7 @@ def build_delete_statement() -> TextClause:
     # The lock keeps a concurrent request from inserting a child row between two statements.
     statements = [f"LOCK {', '.join(table.name for table in tables)} IN EXCLUSIVE MODE"]
     for table in tables:
-        is_append_only = table is StageRecord.__table__
+        is_append_only = table in (StageRecord.__table__, EvidenceAddition.__table__)
         statements.append(f"TRUNCATE {table.name}" if is_append_only else f"DELETE FROM {table.name}")
     return text(f"DO $$ BEGIN {'; '.join(statements)}; END $$")
 

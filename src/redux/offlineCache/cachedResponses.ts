@@ -23,6 +23,7 @@ const CACHED_SCHEMAS = {
   listDueFollowUpPages: buildPagesSchema(schemas.zDueFollowUpPage),
   listFollowUpRules: schemas.zListFollowUpRulesResponse,
   listLeadPages: buildPagesSchema(schemas.zLeadPage),
+  listNotificationPages: buildPagesSchema(schemas.zNotificationPage),
   listQueuedVehiclePages: buildPagesSchema(schemas.zVehiclePage),
   listTaskPages: buildPagesSchema(schemas.zTaskPage),
   listUnreadMentionPages: buildPagesSchema(schemas.zUnreadMentionPage),

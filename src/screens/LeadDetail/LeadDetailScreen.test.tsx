@@ -72,3 +72,18 @@ test('explains that no app can open WhatsApp', async () => {
 
   expect(await screen.findByText('This phone has no app that can open this.')).toBeOnTheScreen();
 });
+
+test('removes a deleted lead from the other leads of its customer', async () => {
+  const otherLead = buildLead({ customerName: 'Meena Iyer', canDelete: true });
+  const { backend, lead } = await openLead(buildLead({ otherLeads: [otherLead] }));
+  backend
+    .setResponse(`GET /leads/${otherLead.id}`, otherLead)
+    .setResponse(`DELETE /leads/${otherLead.id}`, '')
+    .setResponse(`GET /leads/${lead.id}`, { ...lead, otherLeads: [] });
+  await pressButton(/Meena Iyer/);
+
+  await deleteLead();
+
+  await screen.findByRole('heading', { name: lead.customerName });
+  expect(screen.queryByText('Meena Iyer')).not.toBeOnTheScreen();
+});

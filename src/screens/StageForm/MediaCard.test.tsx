@@ -70,7 +70,7 @@ test('does not open the camera while the move is being sent', async () => {
 
 test.each([
   ['the photo is removed', 'Remove Photo 1, Depollution photos', 'Remove'],
-  ['the form is discarded', 'Back', 'Discard'],
+  ['the draft is discarded', 'Discard draft', 'Discard'],
 ])('deletes the file when %s', async (_description, actionLabel, confirmLabel) => {
   const { platform } = await openStageForm(DEPOLLUTION);
   await pressButton('Take photo');

@@ -1,0 +1,6 @@
+import type { QueueableWrite } from '../../../src/redux/writes/types';
+import type { Attachment } from '../../../src/services/mediaUpload';
+
+export function buildMoveWrite(vehicleId: string, attachments: Attachment[] = []): QueueableWrite {
+  return { type: 'advanceStage', vehicleId, attachments, body: { expectedStage: 'documents_verified' } };
+}

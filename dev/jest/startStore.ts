@@ -1,0 +1,69 @@
+import { v4 as generateUuid } from 'uuid';
+
+import { FakeBackend } from './FakeBackend';
+import { createTestPlatform } from './createTestPlatform';
+import { TEST_USER_ID } from './factories/users';
+import { createStore } from '../../src/redux/createStore';
+import { getFileNamePrefix } from '../../src/redux/unsentWork/commitChanges';
+import type { StoredDraft } from '../../src/redux/unsentWork/draftsSlice';
+import { selectQueueItems } from '../../src/redux/unsentWork/unsentWorkSlice';
+import { submitWrite } from '../../src/redux/writes/submitWrite';
+import type { QueueableWrite } from '../../src/redux/writes/types';
+import { baseApi } from '../../src/services/baseApi';
+import type { Attachment } from '../../src/services/mediaUpload';
+
+/** Starts the app's store without its screens, signed in as `userId`. */
+export async function startStore({ backend = new FakeBackend(), platform = createTestPlatform(), userId = TEST_USER_ID, isOnline = true } = {}) {
+  let isKilled = false;
+  // A killed process starts no operation and sees no result.
+  function guardOperation<Args extends unknown[], Result>(operation: (...args: Args) => Promise<Result>) {
+    const suspendIfKilled = () => (isKilled ? new Promise(() => {}) : undefined);
+    return async (...args: Args) => {
+      await suspendIfKilled();
+      return operation(...args).finally(suspendIfKilled);
+    };
+  }
+
+  await platform.tokenStorage.writeTokens(JSON.stringify({ userId, accessToken: userId, refreshToken: userId }));
+  const { keyValueStorage } = platform;
+  const store = createStore({
+    apiBaseUrl: 'https://api.example.com',
+    httpAdapter: guardOperation(backend.adapter),
+    platform: {
+      ...platform,
+      keyValueStorage: {
+        getItem: guardOperation(key => keyValueStorage.getItem(key)),
+        setItem: guardOperation((key, value) => keyValueStorage.setItem(key, value)),
+        removeItem: guardOperation(key => keyValueStorage.removeItem(key)),
+      },
+    },
+  });
+
+  async function setOnline(isNowOnline: boolean): Promise<void> {
+    store.dispatch(isNowOnline ? baseApi.internalActions.onOnline() : baseApi.internalActions.onOffline());
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  async function importPhoto(): Promise<Attachment> {
+    const id = generateUuid();
+    const fileName = `${getFileNamePrefix(userId)}${id}.jpg`;
+    await platform.fileStore.importFile('file:///cache/photo.jpg', fileName);
+    return { id, fileName, category: 'depollution', kind: 'photo' };
+  }
+
+  await setOnline(isOnline);
+  return {
+    store,
+    backend,
+    platform,
+    setOnline,
+    importPhoto,
+    submitWrite: (write: QueueableWrite, draft?: StoredDraft) => store.dispatch(submitWrite(userId, write, draft)),
+    getItems: () => selectQueueItems(store.getState()),
+    /** Returns what outlives the process, for the next `startStore`. */
+    killProcess: () => {
+      isKilled = true;
+      return { backend, platform };
+    },
+  };
+}

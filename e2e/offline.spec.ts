@@ -1,0 +1,79 @@
+import type { AppDriver } from './support/AppDriver';
+import { advanceVehicle, createVehicle } from './support/factories';
+import { expect, test } from './support/fixtures';
+
+async function setOnline(app: AppDriver, isOnline: boolean): Promise<void> {
+  await app.page.evaluate(type => window.dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline');
+}
+
+/** The task list is the last query that Home prefetches. */
+async function restartOfflineAfterPrefetch(app: AppDriver): Promise<void> {
+  await expect.poll(() => app.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1'))).toContain('listTaskPages');
+  await setOnline(app, false);
+  await app.page.reload();
+  await expect(app.getByText('Offline')).toBeVisible();
+}
+
+async function submitDepollution(app: AppDriver): Promise<void> {
+  await app.pressButton('Advance stage');
+  await app.takePhotos('Depollution photos', ['depollution-2.jpg']);
+  for (const option of await app.getByRole('radio', 'Removed').all()) {
+    await option.tap();
+  }
+  await app.pressButton('Mark as depolluted');
+  await expect(app.getByText('1 pending')).toBeVisible();
+}
+
+test('a move saved offline is pending, and reaches a second device within 5 s of reconnecting', async ({ server, openApp }) => {
+  await createVehicle(server, 'documents_verified');
+  const managerApp = await openApp('manager', { path: '/vehicles' });
+  const managerCard = managerApp.getByRole('button', /^DL 3C AB 4821/);
+  const app = await openApp('yard');
+  await restartOfflineAfterPrefetch(app);
+  await app.pressButton(/DL 3C AB 4821/);
+  await submitDepollution(app);
+  await app.page.reload();
+  await expect(app.getByText('1 pending')).toBeVisible();
+  await expect(managerCard).toContainText('Documents verified');
+
+  await setOnline(app, true);
+
+  await expect(managerCard).toContainText('Depolluted', { timeout: 5000 });
+  await expect(app.getByText('1 pending')).toBeHidden();
+});
+
+test('a queued move that conflicts shows the current stage and keeps its photo as evidence', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'documents_verified');
+  const path = `/vehicles/${vehicle.id}`;
+  const app = await openApp('yard', { path });
+  await restartOfflineAfterPrefetch(app);
+  await submitDepollution(app);
+  await advanceVehicle(server, vehicle);
+
+  await setOnline(app, true);
+  await app.pressButton(/1 not sent/);
+  await expect(app.getByText(/moved this vehicle first\. It is now at Depolluted\./)).toBeVisible();
+  await app.pressButton('Add as evidence');
+  await expect(app.getByText('Everything is sent')).toBeVisible();
+
+  const managerApp = await openApp('manager', { path });
+  await expect(managerApp.getByRole('group', 'Additional evidence').getByRole('button')).toHaveCount(1);
+});
+
+test('two stages queued in a row arrive in order', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'documents_verified');
+  const app = await openApp('yard', { path: `/vehicles/${vehicle.id}` });
+  await restartOfflineAfterPrefetch(app);
+  await submitDepollution(app);
+  await app.pressButton('Advance stage');
+  await app.takePhotos('Dismantling photos', ['dismantling-1.jpg']);
+  await app.getByRole('checkbox', 'Glass').tap();
+  await app.pressButton('Mark as dismantled');
+  await expect(app.getByText('2 pending')).toBeVisible();
+  await expect(app.getByRole('button', 'Advance stage')).toBeHidden();
+
+  await setOnline(app, true);
+
+  const client = await server.createClient('manager');
+  await expect.poll(async () => (await client.get(`/vehicles/${vehicle.id}`)).data.stage).toBe('dismantled');
+});

@@ -1,0 +1,57 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildPage } from '../../../dev/jest/factories/pages';
+import { buildPickup } from '../../../dev/jest/factories/pickups';
+import { buildStageCatalog, buildStageDefinition } from '../../../dev/jest/factories/stages';
+import { buildVehicle } from '../../../dev/jest/factories/vehicles';
+import { openLead, openPickup } from '../../../dev/jest/openScreens';
+import { renderApp } from '../../../dev/jest/renderApp';
+import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
+
+test('lists an unsent lead as pending', async () => {
+  await renderApp({ path: 'leads', backend: new FakeBackend().setResponse('GET /leads', buildPage([])) });
+  await pressButton('Add lead');
+  await fillField('Phone', '9876543210');
+  await fillField('Name', 'Meena Iyer');
+
+  await pressButton('Save lead');
+
+  expect(await screen.findByRole('button', { name: /Meena Iyer/ })).toHaveTextContent(/Pending/);
+});
+
+test('shows an unsent interaction in the timeline as pending', async () => {
+  await openLead();
+  await pressButton('Log interaction');
+  await selectOption('No answer');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Call · No answer')).toBeOnTheScreen();
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
+});
+
+test('sends the location of the collection for a pickup started and collected offline', async () => {
+  const pickup = buildPickup({ status: 'scheduled', canPerform: true });
+  const vehicle = buildVehicle({ id: pickup.vehicleId, stage: 'pickup_scheduled', allowedStages: ['collected'] });
+  const moveRoute = `POST /vehicles/${vehicle.id}/stage`;
+  const backend = new FakeBackend()
+    .setResponse(`GET /vehicles/${vehicle.id}`, vehicle)
+    .setResponse('GET /stages', buildStageCatalog([buildStageDefinition('collected', { requiresLocation: true })]))
+    .setResponse(`POST /pickups/${pickup.id}/start`, pickup);
+  const { platform } = await openPickup(pickup, backend);
+  const setLatitude = lat => platform.locationProvider.getCurrentLocation.mockResolvedValue({ fix: { lat, lng: 77, accuracyMeters: 10 } });
+  await act(async () => platform.connectivity.emit(false));
+
+  setLatitude(1);
+  await pressButton('Start pickup');
+  await pressButton('Mark as collected');
+  await screen.findByLabelText('Note');
+  setLatitude(2);
+  await pressButton('Mark as collected');
+  await screen.findByText('Collected · Pending');
+  setLatitude(3);
+  await act(async () => platform.connectivity.emit(true));
+
+  expect(backend.getRequests(moveRoute)).toMatchObject([{ body: { location: { lat: 2 } } }]);
+});

@@ -1,0 +1,115 @@
+import { MAX_ENTRY_COUNT, MAX_TOTAL_BYTES, offlineCacheSlice, responseReceived } from './offlineCacheSlice';
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildPage } from '../../../dev/jest/factories/pages';
+import { buildUserReference } from '../../../dev/jest/factories/users';
+import { buildVehicle } from '../../../dev/jest/factories/vehicles';
+import { buildMoveWrite } from '../../../dev/jest/factories/writes';
+import { startStore } from '../../../dev/jest/startStore';
+import { vehiclesApi } from '../../services/vehiclesApi';
+import { signOut } from '../authThunks';
+
+const VEHICLE = buildVehicle();
+const VEHICLE_ROUTE = `GET /vehicles/${VEHICLE.id}`;
+const STORAGE_KEY = 'persist:offlineCache.v1';
+const { getVehicle, listVehiclePages } = vehiclesApi.endpoints;
+
+async function fetchVehicle({ store }) {
+  return (await store.dispatch(getVehicle.initiate({ vehicleId: VEHICLE.id }, { subscribe: false, forceRefetch: true }))).data;
+}
+
+async function startWithCachedVehicle() {
+  const app = await startStore({ backend: new FakeBackend().setResponse(VEHICLE_ROUTE, VEHICLE) });
+  await fetchVehicle(app);
+  await jest.advanceTimersByTimeAsync(5000);
+  return app;
+}
+
+async function restartStore(app, options) {
+  await jest.advanceTimersByTimeAsync(5000);
+  return startStore({ platform: app.killProcess().platform, ...options });
+}
+
+test('serves a response after a failed refetch and a second restart', async () => {
+  const app = await restartStore(await startWithCachedVehicle());
+  await fetchVehicle(app);
+
+  expect(await fetchVehicle(await restartStore(app))).toEqual(VEHICLE);
+});
+
+test('serves a response whose tag was invalidated', async () => {
+  const app = await startWithCachedVehicle();
+  app.backend.setHandler(VEHICLE_ROUTE, () => null);
+
+  app.store.dispatch(vehiclesApi.util.invalidateTags(['Vehicle']));
+
+  expect(await fetchVehicle(app)).toEqual(VEHICLE);
+});
+
+test('serves the vehicle that an accepted move returned', async () => {
+  const app = await startWithCachedVehicle();
+  app.backend.setResponse(`POST /vehicles/${VEHICLE.id}/stage`, { ...VEHICLE, stage: 'depolluted' });
+
+  await app.submitWrite(buildMoveWrite(VEHICLE.id));
+
+  expect(await fetchVehicle(await restartStore(app))).toMatchObject({ stage: 'depolluted' });
+});
+
+test('replaces the cached pages of a list with the fetched ones', async () => {
+  const backend = new FakeBackend().setResponse('GET /vehicles', buildPage([VEHICLE]));
+  const app = await startStore({ backend });
+  await app.store.dispatch(listVehiclePages.initiate({ search: '' }));
+  const { store } = await restartStore(app, { backend: backend.setResponse('GET /vehicles', buildPage([])) });
+
+  const { data } = await store.dispatch(listVehiclePages.initiate({ search: '' }));
+
+  expect(data.pages).toEqual([buildPage([])]);
+});
+
+test('drops a response that the server now refuses', async () => {
+  const app = await startWithCachedVehicle();
+  app.backend.setError(VEHICLE_ROUTE, 404, { code: 'not_found' });
+
+  await fetchVehicle(app);
+
+  expect(await fetchVehicle(await restartStore(app))).toBeUndefined();
+});
+
+test('drops a response whose shape no longer matches its schema', async () => {
+  const app = await startWithCachedVehicle();
+  const { getItem, setItem } = app.platform.keyValueStorage;
+
+  await setItem(STORAGE_KEY, (await getItem(STORAGE_KEY)).replace('allowedStages', 'permittedStages'));
+
+  expect(await fetchVehicle(await restartStore(app))).toBeUndefined();
+});
+
+test('serves nothing to another user', async () => {
+  const app = await restartStore(await startWithCachedVehicle(), { userId: buildUserReference().id });
+
+  expect(await fetchVehicle(app)).toBeUndefined();
+});
+
+test('removes the stored responses at sign-out', async () => {
+  const { store, platform } = await startWithCachedVehicle();
+  expect(await platform.keyValueStorage.getItem(STORAGE_KEY)).toContain(VEHICLE.id);
+
+  await store.dispatch(signOut('requested'));
+
+  expect(await platform.keyValueStorage.getItem(STORAGE_KEY)).not.toContain(VEHICLE.id);
+});
+
+test.each([
+  ['entry', 1, MAX_ENTRY_COUNT],
+  ['byte', MAX_TOTAL_BYTES / 4, 4],
+])('evicts the oldest unpinned entry at the %s limit', (_description, sizeBytes, expectedCount) => {
+  const actions = Array.from({ length: expectedCount + 1 }, (_value, index) => {
+    const endpointName = index === 0 ? 'getProfile' : 'getVehicle';
+    return responseReceived({ entry: { queryCacheKey: `key-${index}`, endpointName, data: {}, sizeBytes }, receivedAtMs: index });
+  });
+
+  const keys = actions.reduce(offlineCacheSlice.reducer, undefined).entries.map(entry => entry.queryCacheKey);
+
+  expect(keys).toHaveLength(expectedCount);
+  expect(keys).toContain('key-0');
+  expect(keys).not.toContain('key-1');
+});

@@ -1,0 +1,64 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildStageDefinition } from '../../../dev/jest/factories/stages';
+import { openStageForm } from '../../../dev/jest/openScreens';
+import { pressButton } from '../../../dev/jest/userActions';
+
+const DEPOLLUTION = buildStageDefinition('depolluted', { media: [{ category: 'depollution', minPhotoCount: 1 }] });
+
+async function queueMove() {
+  const testContext = await openStageForm(DEPOLLUTION);
+  const setOnline = isOnline => act(async () => testContext.platform.connectivity.emit(isOnline));
+  await setOnline(false);
+  await pressButton('Take photo');
+  await pressButton('Take photo');
+  await pressButton('Mark as depolluted');
+  return { ...testContext, setOnline };
+}
+
+test('deletes the item and its files only after the discard is confirmed', async () => {
+  const { platform, user } = await queueMove();
+  await pressButton(/1 pending/);
+
+  await pressButton('Discard');
+  expect(platform.fileStore.fileNames.size).toBe(2);
+  await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  expect(platform.fileStore.fileNames.size).toBe(0);
+});
+
+test('sends a refused item again on Retry', async () => {
+  const { backend, moveRoute, vehicle, setOnline } = await queueMove();
+  backend.setError(moveRoute, 403, { code: 'forbidden' });
+  await setOnline(true);
+  await pressButton(/1 not sent/);
+  backend.setResponse(moveRoute, vehicle);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+test('sends the other photos when one file is missing', async () => {
+  const { backend, moveRoute, platform, user, setOnline } = await queueMove();
+  await platform.fileStore.deleteFile([...platform.fileStore.fileNames][0]);
+  await setOnline(true);
+  await pressButton(/1 not sent/);
+
+  await pressButton('Send without this file');
+  await user.press(screen.getAllByRole('button', { name: 'Send without this file' }).at(-1));
+
+  await screen.findByText('Everything is sent');
+  expect(backend.getRequests(moveRoute)[0].body.mediaIds).toHaveLength(1);
+});
+
+test('warns with the count before signing out', async () => {
+  const { user } = await queueMove();
+  await pressButton('Back');
+  await user.press(await screen.findByRole('tab', { name: 'More' }));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^1 item has not been sent/)).toBeOnTheScreen();
+});
