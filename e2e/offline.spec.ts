@@ -8,7 +8,9 @@ async function setOnline(app: AppDriver, isOnline: boolean): Promise<void> {
 
 /** The task list is the last query that Home prefetches. */
 async function restartOfflineAfterPrefetch(app: AppDriver): Promise<void> {
-  await expect.poll(() => app.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1'))).toContain('listTaskPages');
+  await expect
+    .poll(() => app.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1')))
+    .toContain('listTaskPages');
   await setOnline(app, false);
   await app.page.reload();
   await expect(app.getByText('Offline')).toBeVisible();
@@ -24,7 +26,10 @@ async function submitDepollution(app: AppDriver): Promise<void> {
   await expect(app.getByText('1 pending')).toBeVisible();
 }
 
-test('a move saved offline is pending, and reaches a second device within 5 s of reconnecting', async ({ server, openApp }) => {
+test('a move saved offline is pending, and reaches a second device within 5 s of reconnecting', async ({
+  server,
+  openApp,
+}) => {
   await createVehicle(server, 'documents_verified');
   const managerApp = await openApp('manager', { path: '/vehicles' });
   const managerCard = managerApp.getByRole('button', /^DL 3C AB 4821/);
@@ -42,7 +47,10 @@ test('a move saved offline is pending, and reaches a second device within 5 s of
   await expect(app.getByText('1 pending')).toBeHidden();
 });
 
-test('a queued move that conflicts shows the current stage and keeps its photo as evidence', async ({ server, openApp }) => {
+test('a queued move that conflicts shows the current stage and keeps its photo as evidence', async ({
+  server,
+  openApp,
+}) => {
   const vehicle = await createVehicle(server, 'documents_verified');
   const path = `/vehicles/${vehicle.id}`;
   const app = await openApp('yard', { path });

@@ -13,7 +13,12 @@ import { baseApi } from '../../src/services/baseApi';
 import type { Attachment } from '../../src/services/mediaUpload';
 
 /** Starts the app's store without its screens, signed in as `userId`. */
-export async function startStore({ backend = new FakeBackend(), platform = createTestPlatform(), userId = TEST_USER_ID, isOnline = true } = {}) {
+export async function startStore({
+  backend = new FakeBackend(),
+  platform = createTestPlatform(),
+  userId = TEST_USER_ID,
+  isOnline = true,
+} = {}) {
   let isKilled = false;
   // A killed process starts no operation and sees no result.
   function guardOperation<Args extends unknown[], Result>(operation: (...args: Args) => Promise<Result>) {
@@ -24,7 +29,9 @@ export async function startStore({ backend = new FakeBackend(), platform = creat
     };
   }
 
-  await platform.tokenStorage.writeTokens(JSON.stringify({ userId, accessToken: userId, refreshToken: userId }));
+  await platform.tokenStorage.writeTokens(
+    JSON.stringify({ userId, accessToken: userId, refreshToken: userId }),
+  );
   const { keyValueStorage } = platform;
   const store = createStore({
     apiBaseUrl: 'https://api.example.com',
@@ -58,7 +65,8 @@ export async function startStore({ backend = new FakeBackend(), platform = creat
     platform,
     setOnline,
     importPhoto,
-    submitWrite: (write: QueueableWrite, draft?: StoredDraft) => store.dispatch(submitWrite(userId, write, draft)),
+    submitWrite: (write: QueueableWrite, draft?: StoredDraft) =>
+      store.dispatch(submitWrite(userId, write, draft)),
     getItems: () => selectQueueItems(store.getState()),
     /** Returns what outlives the process, for the next `startStore`. */
     killProcess: () => {

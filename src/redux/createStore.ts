@@ -2,19 +2,19 @@ import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/tool
 import type { AxiosAdapter } from 'axios';
 import { persistStore } from 'redux-persist';
 
-import { profileRefreshMiddleware } from './profileRefreshMiddleware';
 import { signedOut } from './authSlice';
 import { restoreSession, signOut } from './authThunks';
+import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
+import { addPrefetchListeners } from './offlineCache/prefetchListeners';
+import { profileRefreshMiddleware } from './profileRefreshMiddleware';
+import { addReachabilityListener } from './reachability';
 import { type AppDispatch, createRootReducer, type RootState } from './rootReducer';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
 import { type AppServices, baseApi } from '../services/baseApi';
+import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
 import { NotificationPresenter } from '../services/notifications/NotificationPresenter';
 import type { CreateWebSocket } from '../services/realtime/EventSocket';
-import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
-import { addPrefetchListeners } from './offlineCache/prefetchListeners';
-import { addReachabilityListener } from './reachability';
-import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
 import { Mutex } from '../utils/Mutex';
 
 export interface AppDependencies {

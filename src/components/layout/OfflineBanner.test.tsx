@@ -21,7 +21,9 @@ test('shows cached data and its time after a cold start with an unreachable serv
 
 test('refetches when the server returns without a connectivity event', async () => {
   const { backend, lead } = await restartWithUnreachableServer();
-  backend.setResponse('GET /health', {}).setResponse(`GET /leads/${lead.id}`, { ...lead, customerName: 'Meena Iyer' });
+  backend
+    .setResponse('GET /health', {})
+    .setResponse(`GET /leads/${lead.id}`, { ...lead, customerName: 'Meena Iyer' });
 
   await act(() => jest.advanceTimersByTimeAsync(10_000));
 

@@ -33,14 +33,24 @@ test('shows an unsent interaction in the timeline as pending', async () => {
 
 test('sends the location of the collection for a pickup started and collected offline', async () => {
   const pickup = buildPickup({ status: 'scheduled', canPerform: true });
-  const vehicle = buildVehicle({ id: pickup.vehicleId, stage: 'pickup_scheduled', allowedStages: ['collected'] });
+  const vehicle = buildVehicle({
+    id: pickup.vehicleId,
+    stage: 'pickup_scheduled',
+    allowedStages: ['collected'],
+  });
   const moveRoute = `POST /vehicles/${vehicle.id}/stage`;
   const backend = new FakeBackend()
     .setResponse(`GET /vehicles/${vehicle.id}`, vehicle)
-    .setResponse('GET /stages', buildStageCatalog([buildStageDefinition('collected', { requiresLocation: true })]))
+    .setResponse(
+      'GET /stages',
+      buildStageCatalog([buildStageDefinition('collected', { requiresLocation: true })]),
+    )
     .setResponse(`POST /pickups/${pickup.id}/start`, pickup);
   const { platform } = await openPickup(pickup, backend);
-  const setLatitude = lat => platform.locationProvider.getCurrentLocation.mockResolvedValue({ fix: { lat, lng: 77, accuracyMeters: 10 } });
+  const setLatitude = lat =>
+    platform.locationProvider.getCurrentLocation.mockResolvedValue({
+      fix: { lat, lng: 77, accuracyMeters: 10 },
+    });
   await act(async () => platform.connectivity.emit(false));
 
   setLatitude(1);

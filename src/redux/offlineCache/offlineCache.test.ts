@@ -14,7 +14,11 @@ const STORAGE_KEY = 'persist:offlineCache.v1';
 const { getVehicle, listVehiclePages } = vehiclesApi.endpoints;
 
 async function fetchVehicle({ store }) {
-  return (await store.dispatch(getVehicle.initiate({ vehicleId: VEHICLE.id }, { subscribe: false, forceRefetch: true }))).data;
+  return (
+    await store.dispatch(
+      getVehicle.initiate({ vehicleId: VEHICLE.id }, { subscribe: false, forceRefetch: true }),
+    )
+  ).data;
 }
 
 async function startWithCachedVehicle() {
@@ -104,7 +108,10 @@ test.each([
 ])('evicts the oldest unpinned entry at the %s limit', (_description, sizeBytes, expectedCount) => {
   const actions = Array.from({ length: expectedCount + 1 }, (_value, index) => {
     const endpointName = index === 0 ? 'getProfile' : 'getVehicle';
-    return responseReceived({ entry: { queryCacheKey: `key-${index}`, endpointName, data: {}, sizeBytes }, receivedAtMs: index });
+    return responseReceived({
+      entry: { queryCacheKey: `key-${index}`, endpointName, data: {}, sizeBytes },
+      receivedAtMs: index,
+    });
   });
 
   const keys = actions.reduce(offlineCacheSlice.reducer, undefined).entries.map(entry => entry.queryCacheKey);

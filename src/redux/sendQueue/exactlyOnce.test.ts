@@ -1,18 +1,27 @@
 import fc from 'fast-check';
 
+import { selectAwaitedItemIds } from './attemptsSlice';
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
 import { startStore } from '../../../dev/jest/startStore';
-import { selectAwaitedItemIds } from './attemptsSlice';
 
 const VEHICLES = [buildVehicle(), buildVehicle()];
 
 const commandArbitrary = fc.oneof(
-  { weight: 3, arbitrary: fc.record({ type: fc.constant('enqueue'), vehicleIndex: fc.nat(1), photoCount: fc.nat(2) }) },
-  { weight: 3, arbitrary: fc.record({ type: fc.constant('fault'), fault: fc.constantFrom('none', 'lostRequest', 'lostResponse', 'pendingResponse') }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constant('enqueue'), vehicleIndex: fc.nat(1), photoCount: fc.nat(2) }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      type: fc.constant('fault'),
+      fault: fc.constantFrom('none', 'lostRequest', 'lostResponse', 'pendingResponse'),
+    }),
+  },
   fc.record({ type: fc.constant('restart'), isOnline: fc.boolean() }),
   fc.record({ type: fc.constant('connectivity'), isOnline: fc.boolean() }),
   fc.constant({ type: 'wait' }),
@@ -25,19 +34,24 @@ function createServer() {
   const uploadedIds = new Set();
   const missingMediaIds = [];
 
-  const withFault = (applyRequest, responseBody) => ({ body }) => {
-    const fault = faults.shift();
-    if (fault === 'lostRequest') {
-      return null;
-    }
-    applyRequest(body);
-    if (fault === 'pendingResponse') {
-      return createDeferred().promise;
-    }
-    return fault === 'lostResponse' ? null : { status: 200, body: responseBody };
-  };
+  const withFault =
+    (applyRequest, responseBody) =>
+    ({ body }) => {
+      const fault = faults.shift();
+      if (fault === 'lostRequest') {
+        return null;
+      }
+      applyRequest(body);
+      if (fault === 'pendingResponse') {
+        return createDeferred().promise;
+      }
+      return fault === 'lostResponse' ? null : { status: 200, body: responseBody };
+    };
 
-  const backend = new FakeBackend().setHandler('POST /media', withFault(form => uploadedIds.add(form.getAll('id')[0]), buildMedia()));
+  const backend = new FakeBackend().setHandler(
+    'POST /media',
+    withFault(form => uploadedIds.add(form.getAll('id')[0]), buildMedia()),
+  );
   VEHICLES.forEach((vehicle, vehicleIndex) => {
     function applyMove({ id, mediaIds }) {
       appliedIds[vehicleIndex].add(id);

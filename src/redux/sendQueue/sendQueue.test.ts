@@ -1,14 +1,14 @@
+import { selectFailedItems } from './selectors';
 import { buildErrorResponse, FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildMedia } from '../../../dev/jest/factories/media';
+import { buildUserReference, TEST_USER_ID } from '../../../dev/jest/factories/users';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
 import { startStore } from '../../../dev/jest/startStore';
-import { buildUserReference, TEST_USER_ID } from '../../../dev/jest/factories/users';
 import { baseApi } from '../../services/baseApi';
 import { signIn, signOut } from '../authThunks';
 import { FORM_TIMEOUT_MS } from '../writes/submitWrite';
-import { selectFailedItems } from './selectors';
 
 const VEHICLE = buildVehicle();
 const OTHER_VEHICLE = buildVehicle();
@@ -39,7 +39,11 @@ test('resends an item with the same id after each lost response', async () => {
 test('keeps an item after a 500 and an HTML body, and removes it after valid JSON', async () => {
   const { backend, submitWrite, setOnline, getItems } = await startQueue({ isOnline: false });
   await submitWrite(buildMoveWrite(VEHICLE.id));
-  const responses = [buildErrorResponse(500, { code: 'internal_error' }), { status: 200, body: '<html>' }, { status: 200, body: VEHICLE }];
+  const responses = [
+    buildErrorResponse(500, { code: 'internal_error' }),
+    { status: 200, body: '<html>' },
+    { status: 200, body: VEHICLE },
+  ];
 
   const pendingCounts = [];
   for (const response of responses) {
@@ -161,7 +165,9 @@ test.each([
 
 test('keeps the item when the session is revoked', async () => {
   const { backend, submitWrite, killProcess } = await startQueue();
-  backend.setError(MOVE_ROUTE, 401, { code: 'unauthorized' }).setError('POST /auth/refresh', 401, { code: 'unauthorized' });
+  backend
+    .setError(MOVE_ROUTE, 401, { code: 'unauthorized' })
+    .setError('POST /auth/refresh', 401, { code: 'unauthorized' });
   const { id } = await submitWrite(buildMoveWrite(VEHICLE.id));
 
   const { getItems } = await startStore({ ...killProcess(), isOnline: false });

@@ -12,7 +12,12 @@ const MOVE_ROUTE = `POST /vehicles/${VEHICLE.id}/stage`;
 const STORAGE_KEY = `persist:unsentWork.${TEST_USER_ID}`;
 
 function buildDraft(photo) {
-  return { vehicleId: VEHICLE.id, stage: 'depolluted', mode: 'advance', values: { media: { depollution: [photo] } } };
+  return {
+    vehicleId: VEHICLE.id,
+    stage: 'depolluted',
+    mode: 'advance',
+    values: { media: { depollution: [photo] } },
+  };
 }
 
 async function queuePhotoAndKill() {
@@ -50,7 +55,8 @@ test('keeps the stored queue and its files while reads fail', async () => {
 test('appends to the stored queue when the first read takes 6 s', async () => {
   const { platform, id } = await queuePhotoAndKill();
   const { getItem } = platform.keyValueStorage;
-  platform.keyValueStorage.getItem = key => key === STORAGE_KEY ? new Promise(resolve => setTimeout(resolve, 6000, getItem(key))) : getItem(key);
+  platform.keyValueStorage.getItem = key =>
+    key === STORAGE_KEY ? new Promise(resolve => setTimeout(resolve, 6000, getItem(key))) : getItem(key);
   const { submitWrite, getItems } = await startStore({ platform, isOnline: false });
 
   const result = submitWrite(buildMoveWrite(VEHICLE.id));
@@ -81,7 +87,10 @@ test('uploads the file by its name after the documents directory has moved', asy
 
 test('deletes an uploaded file only once the server has accepted its record', async () => {
   const { backend, platform } = await queuePhotoAndKill();
-  const { setOnline } = await startStore({ backend: backend.setResponse('POST /media', buildMedia()), platform });
+  const { setOnline } = await startStore({
+    backend: backend.setResponse('POST /media', buildMedia()),
+    platform,
+  });
   expect(platform.fileStore.fileNames.size).toBe(1);
 
   backend.setResponse(MOVE_ROUTE, VEHICLE);
@@ -99,7 +108,9 @@ test('stores the photo in exactly one of draft and queue throughout a refused su
 
   await submitWrite(buildMoveWrite(VEHICLE.id, [photo]), buildDraft(photo));
 
-  const referenceCounts = setItem.mock.calls.filter(([key]) => key === STORAGE_KEY).map(([, value]) => value.split(photo.fileName).length - 1);
+  const referenceCounts = setItem.mock.calls
+    .filter(([key]) => key === STORAGE_KEY)
+    .map(([, value]) => value.split(photo.fileName).length - 1);
   expect(new Set(referenceCounts)).toEqual(new Set([1]));
   expect(selectDrafts(store.getState())).toEqual([buildDraft(photo)]);
 });

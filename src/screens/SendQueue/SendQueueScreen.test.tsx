@@ -4,7 +4,9 @@ import { buildStageDefinition } from '../../../dev/jest/factories/stages';
 import { openStageForm } from '../../../dev/jest/openScreens';
 import { pressButton } from '../../../dev/jest/userActions';
 
-const DEPOLLUTION = buildStageDefinition('depolluted', { media: [{ category: 'depollution', minPhotoCount: 1 }] });
+const DEPOLLUTION = buildStageDefinition('depolluted', {
+  media: [{ category: 'depollution', minPhotoCount: 1 }],
+});
 
 async function queueMove() {
   const testContext = await openStageForm(DEPOLLUTION);

@@ -6,7 +6,9 @@ import { openStageForm } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
-const DEPOLLUTION = buildStageDefinition('depolluted', { media: [{ category: 'depollution', minPhotoCount: 1 }] });
+const DEPOLLUTION = buildStageDefinition('depolluted', {
+  media: [{ category: 'depollution', minPhotoCount: 1 }],
+});
 const PHOTO_LABEL = 'Photo 1, Depollution photos';
 
 test('restores the photos and answers when the app is recreated while the camera is open', async () => {
@@ -41,7 +43,8 @@ test('restores the draft after the user leaves the checklist', async () => {
 test('keeps the form and says so when the storage is full', async () => {
   const { backend, moveRoute, platform } = await openStageForm(DEPOLLUTION);
   const { setItem } = platform.keyValueStorage;
-  platform.keyValueStorage.setItem = (key, value) => key.includes('unsentWork') ? Promise.reject(new Error('SQLITE_FULL')) : setItem(key, value);
+  platform.keyValueStorage.setItem = (key, value) =>
+    key.includes('unsentWork') ? Promise.reject(new Error('SQLITE_FULL')) : setItem(key, value);
 
   await pressButton('Take photo');
   await pressButton('Mark as depolluted');
