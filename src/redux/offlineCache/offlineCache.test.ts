@@ -49,6 +49,15 @@ test('serves a response whose tag was invalidated', async () => {
   expect(await fetchVehicle(app)).toEqual(VEHICLE);
 });
 
+test('serves a response whose tag was invalidated while it was being fetched', async () => {
+  const app = await startStore({ backend: new FakeBackend().setResponse(VEHICLE_ROUTE, VEHICLE) });
+
+  fetchVehicle(app);
+  app.store.dispatch(vehiclesApi.util.invalidateTags(['Vehicle']));
+
+  expect(await fetchVehicle(await restartStore(app))).toEqual(VEHICLE);
+});
+
 test('serves the vehicle that an accepted move returned', async () => {
   const app = await startWithCachedVehicle();
   app.backend.setResponse(`POST /vehicles/${VEHICLE.id}/stage`, { ...VEHICLE, stage: 'depolluted' });

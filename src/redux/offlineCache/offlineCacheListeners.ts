@@ -21,6 +21,7 @@ const isPickupResponse = isAnyOf(endpoints.startPickup.matchFulfilled, endpoints
 
 const queryActionSchema = z.object({
   meta: z.object({
+    requestId: z.string(),
     arg: z.object({
       endpointName: z.string(),
       queryCacheKey: z.string(),
@@ -31,7 +32,7 @@ const queryActionSchema = z.object({
 const searchArgumentSchema = z.object({ search: z.string().min(1) });
 const pagesSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
-/** Reads `data` from the state, not from `action`, which may answer a request of the previous user. */
+/** Returns the cacheable query that `action` belongs to, as it is in `state`. */
 function findQuery(action: UnknownAction, state: RootState) {
   const meta = queryActionSchema.safeParse(action).data?.meta;
   if (
@@ -42,7 +43,7 @@ function findQuery(action: UnknownAction, state: RootState) {
     return null;
   }
   const queryState = state.api.queries[meta.arg.queryCacheKey];
-  return queryState ? { ...meta.arg, data: queryState.data } : null;
+  return queryState ? { ...meta.arg, data: queryState.data, isCurrentRequest: queryState.requestId === meta.requestId } : null;
 }
 
 function limitPages(data: unknown): unknown {
@@ -79,11 +80,14 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
 
   startListening({
     predicate: action => isFulfilled(action),
-    effect: (action, { dispatch, getState }) => {
-      const query = findQuery(action, getState());
-      if (query?.data !== undefined) {
+    effect: (action, { dispatch, getOriginalState, getState }) => {
+      // An invalidation that waited for this request has already deleted an unsubscribed entry.
+      const query = findQuery(action, getOriginalState());
+      // The payload of any other request is an upsert, or an answer to the previous user.
+      const response = query?.isCurrentRequest ? action.payload : findQuery(action, getState())?.data;
+      if (query && response !== undefined) {
         const { queryCacheKey, endpointName } = query;
-        const data = limitPages(query.data);
+        const data = limitPages(response);
         const sizeBytes = JSON.stringify(data).length * BYTES_PER_CODE_UNIT;
         dispatch(
           responseReceived({
