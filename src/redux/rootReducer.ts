@@ -21,9 +21,17 @@ const CACHE_WRITE_THROTTLE_MS = 500;
 export function createRootReducer(storage: KeyValueStorage) {
   // With a timeout, redux-persist would replace the stored cache after a slow read.
   const cacheConfig = { key: 'offlineCache.v1', storage, throttle: CACHE_WRITE_THROTTLE_MS, timeout: 0 };
-  return combineSlices(baseApi, authSlice, attemptsSlice, connectionSlice, reachabilitySlice, unsentWorkSlice, {
-    offlineCache: persistReducer(cacheConfig, offlineCacheSlice.reducer),
-  });
+  return combineSlices(
+    baseApi,
+    authSlice,
+    attemptsSlice,
+    connectionSlice,
+    reachabilitySlice,
+    unsentWorkSlice,
+    {
+      offlineCache: persistReducer(cacheConfig, offlineCacheSlice.reducer),
+    },
+  );
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -45,11 +45,9 @@ export class ApiClient {
     });
   }
 
-  /** Resolves to whether tokens were stored. */
-  async restoreTokens(): Promise<boolean> {
+  async restoreTokens(): Promise<void> {
     const serializedTokens = await this.options.tokenStorage.readTokens();
     this.tokens = serializedTokens ? zAuthTokens.parse(JSON.parse(serializedTokens)) : null;
-    return this.tokens !== null;
   }
 
   async logIn(credentials: Credentials): Promise<void> {

@@ -5,7 +5,7 @@ import { buildPage } from '../../../dev/jest/factories/pages';
 import { buildPickup } from '../../../dev/jest/factories/pickups';
 import { buildStageCatalog, buildStageDefinition } from '../../../dev/jest/factories/stages';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
-import { openLead, openPickup } from '../../../dev/jest/openScreens';
+import { openLead, openPickup, openTask } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 
@@ -64,4 +64,23 @@ test('sends the location of the collection for a pickup started and collected of
   await act(async () => platform.connectivity.emit(true));
 
   expect(backend.getRequests(moveRoute)).toMatchObject([{ body: { location: { lat: 2 } } }]);
+});
+
+test('shows an unsent Done as pending and hides the task’s actions', async () => {
+  await openTask();
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Done · Pending')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /^(Start|Done)$/ })).toEqual([]);
+});
+
+test('lists an unsent comment as pending', async () => {
+  await openTask();
+  await fillField('Comment', 'Gate is locked');
+
+  await pressButton('Send comment');
+
+  expect(await screen.findByText('Gate is locked')).toBeOnTheScreen();
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
 });

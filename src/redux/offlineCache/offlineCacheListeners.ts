@@ -43,7 +43,9 @@ function findQuery(action: UnknownAction, state: RootState) {
     return null;
   }
   const queryState = state.api.queries[meta.arg.queryCacheKey];
-  return queryState ? { ...meta.arg, data: queryState.data, isCurrentRequest: queryState.requestId === meta.requestId } : null;
+  return queryState
+    ? { ...meta.arg, data: queryState.data, isCurrentRequest: queryState.requestId === meta.requestId }
+    : null;
 }
 
 function limitPages(data: unknown): unknown {

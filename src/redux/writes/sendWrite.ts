@@ -17,6 +17,19 @@ const { startPickup, failPickup } = pickupsApi.endpoints;
 const { advanceStage, correctStage, addEvidence } = vehiclesApi.endpoints;
 const { createTask, startTask, completeTask, addComment } = tasksApi.endpoints;
 
+const FILE_ERROR_CODES: WriteError['code'][] = [
+  'file_missing',
+  'media_too_large',
+  'request_too_large',
+  'unsupported_media',
+  'video_too_long',
+];
+
+function toUploadError(error: unknown, attachmentId: string): WriteError {
+  const apiError = toApiError(error);
+  return FILE_ERROR_CODES.includes(apiError.code) ? { ...apiError, attachmentId } : apiError;
+}
+
 function getAgeMs({ submittedAtMs }: SubmittedWrite): number {
   return Math.max(0, Date.now() - submittedAtMs);
 }
@@ -86,7 +99,7 @@ function uploadAttachments(item: QueueItem, { vehicleId, attachments }: StageWri
       if (!selectUploadedAttachmentIds(getState()).includes(attachment.id)) {
         const upload = { attachment, vehicleId, userId: item.userId, ageMs: getAgeMs(item), onProgress };
         await uploadAttachment(services, upload).catch(error => {
-          throw { ...toApiError(error), attachmentId: attachment.id } satisfies WriteError;
+          throw toUploadError(error, attachment.id);
         });
         await dispatch(commitChanges(item.userId, [attachmentUploaded(attachment.id)]));
       }

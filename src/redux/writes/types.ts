@@ -53,7 +53,7 @@ export interface WriteSubject {
 }
 
 export interface WriteError extends ApiError {
-  /** Set when the upload of this attachment failed. */
+  /** Set when the file of this attachment caused the error. */
   attachmentId?: string;
 }
 
