@@ -97,7 +97,7 @@ export function PagedList<Item extends { id: string }>({
         </>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom }}
     />
   );
 }
