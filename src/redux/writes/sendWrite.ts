@@ -30,8 +30,9 @@ function toUploadError(error: unknown, attachmentId: string): WriteError {
   return FILE_ERROR_CODES.includes(apiError.code) ? { ...apiError, attachmentId } : apiError;
 }
 
+/** Counts whole seconds, so the time taken to store a write does not backdate it. */
 function getAgeMs({ submittedAtMs }: SubmittedWrite): number {
-  return Math.max(0, Date.now() - submittedAtMs);
+  return Math.max(0, Math.floor((Date.now() - submittedAtMs) / 1000) * 1000);
 }
 
 function startMutation(dispatch: AppDispatch, submittedWrite: SubmittedWrite) {
