@@ -22,7 +22,9 @@ export async function startLiveStore({ backend = new FakeBackend(), platform = c
     httpAdapter: backend.adapter,
     createWebSocket: socketServer.createWebSocket,
   });
-  await platform.tokenStorage.writeTokens(JSON.stringify({ accessToken: 'first', refreshToken: 'refresh' }));
+  await platform.tokenStorage.writeTokens(
+    JSON.stringify({ userId: profile.id, accessToken: 'first', refreshToken: 'refresh' }),
+  );
   await store.dispatch(restoreSession());
   const unsubscribe = store.dispatch(subscribeToLiveUpdates(profile.id, profile.businessTimezone));
   await flushPromises();

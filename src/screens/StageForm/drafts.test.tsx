@@ -22,7 +22,7 @@ test('restores the photos and answers when the app is recreated while the camera
 
   await screen.unmountAsync();
   platform.deepLinks.getInitialUrl.mockResolvedValue(null);
-  await renderApp({ backend, platform });
+  await renderApp({ profile: null, backend, platform });
   await userEvent.press(await screen.findByRole('link', { name: /Unfinished checklist/ }));
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Tank was empty');

@@ -1,5 +1,6 @@
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import type { FakeSocketServer } from '../../../dev/jest/FakeSocketServer';
+import { TEST_USER_ID } from '../../../dev/jest/factories/users';
 import { flushPromises, startLiveStore } from '../../../dev/jest/startLiveStore';
 import { selectWasSessionRevoked } from '../../redux/authSlice';
 
@@ -69,6 +70,7 @@ test('opens one socket when the app resumes five times during a reconnect delay'
 
 test('reconnects with a fresh token after the server refuses the old one', async () => {
   const backend = new FakeBackend().setResponse('POST /auth/refresh', {
+    userId: TEST_USER_ID,
     accessToken: 'second',
     refreshToken: 'refresh',
   });
