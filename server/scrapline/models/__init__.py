@@ -10,6 +10,8 @@ from scrapline.models.lead import OPEN_LEAD_STATUSES, Fuel, Lead, LeadSource, Le
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
+from scrapline.models.order_record import OrderRecord, OrderRecordKind
+from scrapline.models.payment import Payment, PaymentMethod
 from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
 from scrapline.models.rate_limit_counter import RateLimitCounter
 from scrapline.models.saved_report import Grouping, SavedReport
@@ -58,7 +60,11 @@ __all__ = [
     "MutedNotificationKind",
     "Notification",
     "NotificationKind",
+    "OrderRecord",
+    "OrderRecordKind",
     "Outcome",
+    "Payment",
+    "PaymentMethod",
     "Pickup",
     "PickupSlot",
     "PickupStatus",

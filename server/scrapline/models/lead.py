@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_trigram_index
@@ -95,6 +95,7 @@ class Lead(Entity):
     year: Mapped[int | None]
     fuel: Mapped[Fuel | None]
     notes: Mapped[str]
+    quoted_price_paise: Mapped[int | None] = mapped_column(BigInteger)
     search_text: Mapped[str]
     next_follow_up_at: Mapped[datetime | None]
     # The last value of `next_follow_up_at` for which the owner got a task and a notification.

@@ -13,6 +13,7 @@ class NotificationKind(StrEnum):
     PICKUP_BOOKED = auto()
     PICKUP_RESCHEDULED = auto()
     PICKUP_UNASSIGNED = auto()
+    PICKUP_CANCELLED = auto()
     FOLLOW_UP_DUE = auto()
     MENTION = auto()
     TASK_ASSIGNED = auto()

@@ -21,6 +21,7 @@ class PickupStatus(StrEnum):
     EN_ROUTE = auto()
     COLLECTED = auto()
     FAILED = auto()
+    CANCELLED = auto()
 
 
 OPEN_PICKUP_STATUSES = (PickupStatus.SCHEDULED, PickupStatus.EN_ROUTE)

@@ -63,6 +63,7 @@ class StageRecord(Entity):
     chassis_no: Mapped[str | None]
     engine_no: Mapped[str | None]
     certificate_no: Mapped[str | None]
+    scrapping_certificate_no: Mapped[str | None]
     reference_number: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]

@@ -1,16 +1,23 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.lead import Lead
 from scrapline.models.media import Media
+from scrapline.models.order_record import OrderRecord
+from scrapline.models.payment import Payment
 from scrapline.models.pickup import Pickup, PickupStatus
 from scrapline.models.stage_record import Stage, StageRecord
 from scrapline.models.user import User
+
+UNPAID_PREDICATE = (
+    "cancelled_at IS NULL AND stage <> 'pickup_scheduled' AND (paid_paise < agreed_price_paise"
+    " OR agreed_price_paise IS NULL AND paid_paise = 0 AND stage <> 'closed')"
+)
 
 
 class Vehicle(Entity):
@@ -18,12 +25,19 @@ class Vehicle(Entity):
 
     __tablename__ = "vehicles"
     __table_args__ = (
+        CheckConstraint("paid_paise BETWEEN 0 AND agreed_price_paise", name="paid_within_price"),
+        Index(
+            "uq_vehicles_uncancelled_lead", "lead_id", unique=True, postgresql_where="cancelled_at IS NULL"
+        ),
+        Index("ix_vehicles_cancelled", "stage_entered_at", "id", postgresql_where="cancelled_at IS NOT NULL"),
+        Index("ix_vehicles_held", "stage_entered_at", "id", postgresql_where="hold_reason IS NOT NULL"),
+        Index("ix_vehicles_unpaid", "stage_entered_at", "id", postgresql_where=UNPAID_PREDICATE),
         Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
         Index(None, "stage", "stage_entered_at", "id"),
     )
 
-    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id"), unique=True)
+    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id"), index=True)
     stage: Mapped[Stage]
     stage_entered_at: Mapped[datetime]
     # The next two columns are derived from the stage records, for the unique constraint and for lists.
@@ -32,12 +46,23 @@ class Vehicle(Entity):
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
 
+    # Derived from the order records and the payments that are not voided.
+    hold_reason: Mapped[str | None]
+    cancelled_at: Mapped[datetime | None]
+    deposit_certificate_no: Mapped[str | None]
+    agreed_price_paise: Mapped[int | None] = mapped_column(BigInteger)
+    paid_paise: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
+
     lead: Mapped[Lead] = relationship(lazy="raise", innerjoin=True)
     creator: Mapped[User] = relationship(lazy="raise", innerjoin=True)
     evidence_additions: Mapped[list[EvidenceAddition]] = relationship(
         lazy="raise", viewonly=True, order_by=EvidenceAddition.occurred_at
     )
     media: Mapped[list[Media]] = relationship(lazy="raise", viewonly=True)
+    order_records: Mapped[list[OrderRecord]] = relationship(
+        lazy="raise", order_by=OrderRecord.sequence_number
+    )
+    payments: Mapped[list[Payment]] = relationship(lazy="raise", viewonly=True, order_by=Payment.created_at)
     pickups: Mapped[list[Pickup]] = relationship(lazy="raise", order_by=Pickup.created_at)
     stage_records: Mapped[list[StageRecord]] = relationship(
         lazy="raise", order_by=StageRecord.sequence_number
@@ -45,4 +70,13 @@ class Vehicle(Entity):
 
     @property
     def current_pickup(self) -> Pickup | None:
-        return next((pickup for pickup in self.pickups if pickup.status != PickupStatus.FAILED), None)
+        abandoned_statuses = (PickupStatus.FAILED, PickupStatus.CANCELLED)
+        return next((pickup for pickup in self.pickups if pickup.status not in abandoned_statuses), None)
+
+    @property
+    def is_held(self) -> bool:
+        return self.hold_reason is not None
+
+    @property
+    def is_cancelled(self) -> bool:
+        return self.cancelled_at is not None

@@ -20,6 +20,7 @@ PUSH_TITLES = {
     NotificationKind.PICKUP_BOOKED: "New pickup",
     NotificationKind.PICKUP_RESCHEDULED: "Pickup changed",
     NotificationKind.PICKUP_UNASSIGNED: "Pickup removed",
+    NotificationKind.PICKUP_CANCELLED: "Pickup cancelled",
     NotificationKind.FOLLOW_UP_DUE: "Follow-up due",
     NotificationKind.MENTION: "You were mentioned",
     NotificationKind.TASK_ASSIGNED: "New task",

@@ -12,6 +12,7 @@ AGENT_ONLY_KINDS = (
     NotificationKind.PICKUP_BOOKED,
     NotificationKind.PICKUP_RESCHEDULED,
     NotificationKind.PICKUP_UNASSIGNED,
+    NotificationKind.PICKUP_CANCELLED,
 )
 
 

@@ -29,6 +29,7 @@ TASK_STATUS_BY_PICKUP_STATUS = {
     PickupStatus.EN_ROUTE: TaskStatus.IN_PROGRESS,
     PickupStatus.COLLECTED: TaskStatus.DONE,
     PickupStatus.FAILED: TaskStatus.CANCELLED,
+    PickupStatus.CANCELLED: TaskStatus.CANCELLED,
 }
 
 

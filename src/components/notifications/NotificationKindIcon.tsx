@@ -7,6 +7,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   pickup_booked: { icon: 'car-outline', tone: 'primary' },
   pickup_rescheduled: { icon: 'calendar-outline', tone: 'info' },
   pickup_unassigned: { icon: 'swap-horizontal-outline', tone: 'neutral' },
+  pickup_cancelled: { icon: 'close-circle-outline', tone: 'danger' },
   follow_up_due: { icon: 'alarm-outline', tone: 'warning' },
   mention: { icon: 'at-outline', tone: 'violet' },
   task_assigned: { icon: 'checkbox-outline', tone: 'success' },

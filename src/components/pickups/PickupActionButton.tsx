@@ -35,7 +35,7 @@ export function PickupActionButton({ pickup, compact }: PickupActionButtonProps)
     setIsStarting(false);
   }
 
-  if (status === 'collected' || status === 'failed') {
+  if (status !== 'scheduled' && status !== 'en_route') {
     return null;
   }
   if (status === 'en_route') {

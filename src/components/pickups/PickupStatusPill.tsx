@@ -11,6 +11,7 @@ const STATUS_TONES: Record<PickupStatus, Tone> = {
   en_route: 'warning',
   collected: 'success',
   failed: 'danger',
+  cancelled: 'neutral',
 };
 
 export function PickupStatusPill({ pickup }: { pickup: PickupReference }) {

@@ -1437,7 +1437,8 @@ export type LeadSubject = {
   year: number | null;
   fuel: Fuel | null;
 };
-export type PickupStatus = "scheduled" | "en_route" | "collected" | "failed";
+export type PickupStatus =
+  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
 export type AssignedPickup = {
   scheduledAt: string;
   slot: PickupSlot;
@@ -1716,6 +1717,7 @@ export type NotificationKind =
   | "pickup_booked"
   | "pickup_rescheduled"
   | "pickup_unassigned"
+  | "pickup_cancelled"
   | "follow_up_due"
   | "mention"
   | "task_assigned";
