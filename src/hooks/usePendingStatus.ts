@@ -26,6 +26,7 @@ const PICKUP_TASK_STATUSES: Record<PickupStatus, TaskStatus> = {
   en_route: 'in_progress',
   collected: 'done',
   failed: 'cancelled',
+  cancelled: 'cancelled',
 };
 
 /** The task's status and actions once its unsent writes, or those of its pickup, have been accepted. */
