@@ -10,7 +10,8 @@ from dev.seed.task_scripts import TASK_SCRIPTS, DueGroup, TaskScript
 from dev.seed.working_hours import WORKDAY_HOURS
 from scrapline.models import Lead, LeadStatus, User, Vehicle
 from scrapline.tasks.comment_schemas import CommentCreate
-from scrapline.tasks.comments import add_comment, mark_mentions_read
+from scrapline.tasks.comments import add_comment
+from scrapline.tasks.mentions import mark_mentions_read
 from scrapline.tasks.schemas import RelatedType, TaskCreate, TaskTransition
 from scrapline.tasks.service import create_task, start_task
 

@@ -47,6 +47,7 @@ class Notification(Entity):
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"), index=True)
     pickup_id: Mapped[UUID | None] = mapped_column(ForeignKey("pickups.id"))
     task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"), index=True)
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
     push_status: Mapped[PushStatus] = mapped_column(default=PushStatus.PENDING)

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import MutedNotificationKind, NotificationKind, Role, User
 from scrapline.notifications.schemas import NotificationSetting
-from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
+from scrapline.notifications.service import publish_inbox_changed
 
 AGENT_ONLY_KINDS = (
     NotificationKind.PICKUP_BOOKED,
@@ -39,4 +39,4 @@ async def update_notification_setting(
     else:
         await session.execute(insert(MutedNotificationKind).values(key).on_conflict_do_nothing())
     # The user's apps reschedule their reminders on this event.
-    await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user.id]))
+    await publish_inbox_changed(session, user.id)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, insert, true, update
+from sqlalchemy import ColumnElement, delete, func, insert, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import Notification, NotificationKind, PushStatus, User
@@ -10,6 +10,14 @@ from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
 
 MAX_DETAIL_LENGTH = 200
 NOTIFICATION_ITEM_ID = func.coalesce(Notification.lead_id, Notification.pickup_id, Notification.task_id)
+
+
+def truncate_detail(detail: str) -> str:
+    return detail if len(detail) <= MAX_DETAIL_LENGTH else f"{detail[: MAX_DETAIL_LENGTH - 1]}…"
+
+
+async def publish_inbox_changed(session: AsyncSession, user_id: UUID) -> None:
+    await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
 
 
 async def notify_user(
@@ -25,6 +33,7 @@ async def notify_user(
     lead_id: UUID | None = None,
     pickup_id: UUID | None = None,
     task_id: UUID | None = None,
+    comment_id: UUID | None = None,
 ) -> None:
     """Add an inbox item, which is pushed after the commit. Do nothing if `actor` is the recipient.
 
@@ -42,16 +51,31 @@ async def notify_user(
             kind=kind,
             actor_id=actor.id if actor else None,
             subject=subject,
-            detail=detail if len(detail) <= MAX_DETAIL_LENGTH else f"{detail[: MAX_DETAIL_LENGTH - 1]}…",
+            detail=truncate_detail(detail),
             scheduled_at=scheduled_at,
             lead_id=lead_id,
             pickup_id=pickup_id,
             task_id=task_id,
+            comment_id=comment_id,
             created_at=now,
             next_push_at=now,
         )
     )
-    await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
+    await publish_inbox_changed(session, user_id)
+
+
+async def update_notification_details(
+    session: AsyncSession, notification_filter: ColumnElement[bool], detail: str
+) -> None:
+    statement = update(Notification).where(notification_filter).values(detail=truncate_detail(detail))
+    for user_id in await session.scalars(statement.returning(Notification.user_id)):
+        await publish_inbox_changed(session, user_id)
+
+
+async def delete_notifications(session: AsyncSession, notification_filter: ColumnElement[bool]) -> None:
+    statement = delete(Notification).where(notification_filter)
+    for user_id in await session.scalars(statement.returning(Notification.user_id)):
+        await publish_inbox_changed(session, user_id)
 
 
 def build_selection_filter(selection: ReadSelection) -> ColumnElement[bool]:
@@ -73,7 +97,7 @@ async def mark_notifications_read(
         .returning(Notification.id)
     )
     if updated_id:
-        await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user.id]))
+        await publish_inbox_changed(session, user.id)
 
 
 async def acknowledge_pushes(session: AsyncSession, notification_ids: list[UUID], user: User) -> None:

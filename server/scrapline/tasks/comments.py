@@ -1,18 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, delete, select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
 from scrapline.errors import NotFoundError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Comment, Mention, Notification, NotificationKind, Task, User
-from scrapline.notifications.service import mark_notifications_read
+from scrapline.models import Comment, Notification, Task, User
+from scrapline.notifications.service import update_notification_details
 from scrapline.tasks.access import build_visible_task_filter
 from scrapline.tasks.comment_schemas import CommentCreate, CommentFields
-from scrapline.tasks.events import notify_mentioned_user, publish_task_change
+from scrapline.tasks.events import publish_task_change
 from scrapline.tasks.mention_parser import build_name_index, find_mention_spans, index_existing_mentions
+from scrapline.tasks.mentions import add_mention, delete_mentions
 from scrapline.tasks.service import get_task_for_update
 
 
@@ -30,12 +31,9 @@ async def save_comment(
     session.add(comment)
 
     if removed_user_ids := set(previous_user_ids) - set(comment.mentioned_user_ids):
-        await session.execute(
-            delete(Mention).where(Mention.comment_id == comment.id, Mention.user_id.in_(removed_user_ids))
-        )
+        await delete_mentions(session, comment.id, removed_user_ids)
     for user_id in set(comment.mentioned_user_ids) - {*previous_user_ids, user.id}:
-        session.add(Mention(comment=comment, user_id=user_id, created_at=now))
-        await notify_mentioned_user(session, comment, task, user_id=user_id, author=user, now=now)
+        await add_mention(session, comment, task, user_id=user_id, author=user, now=now)
     await publish_task_change(session, task, previous_user_ids=removed_user_ids)
 
 
@@ -80,24 +78,11 @@ async def update_comment(
     if fields.text != comment.text:
         comment.edited_at = now
     await save_comment(session, comment, task, fields, user=user, now=now)
+    await update_notification_details(session, Notification.comment_id == comment.id, comment.text)
 
 
 async def delete_comment(session: AsyncSession, *, comment_id: UUID, user: User, now: datetime) -> None:
     comment, task = await get_comment_for_edit(session, comment_id, user=user, now=now)
+    await delete_mentions(session, comment.id, comment.mentioned_user_ids)
     await session.delete(comment)
     await publish_task_change(session, task, previous_user_ids=comment.mentioned_user_ids)
-
-
-async def mark_mentions_read(
-    session: AsyncSession, comment_ids: list[UUID], *, user: User, now: datetime
-) -> None:
-    await session.execute(
-        update(Mention)
-        .where(Mention.user_id == user.id, Mention.comment_id.in_(comment_ids), Mention.read_at.is_(None))
-        .values(read_at=now)
-    )
-    task_ids = select(Comment.task_id).where(Comment.id.in_(comment_ids))
-    is_mention_in_tasks = and_(
-        Notification.kind == NotificationKind.MENTION, Notification.task_id.in_(task_ids)
-    )
-    await mark_notifications_read(session, is_mention_in_tasks, user=user, now=now)

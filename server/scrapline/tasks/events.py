@@ -37,18 +37,3 @@ async def notify_assignee(session: AsyncSession, task: Task, *, assigner: User |
         task_id=task.id,
         now=now,
     )
-
-
-async def notify_mentioned_user(
-    session: AsyncSession, comment: Comment, task: Task, *, user_id: UUID, author: User, now: datetime
-) -> None:
-    await notify_user(
-        session,
-        user_id=user_id,
-        kind=NotificationKind.MENTION,
-        actor=author,
-        subject=task.title,
-        detail=comment.text,
-        task_id=task.id,
-        now=now,
-    )

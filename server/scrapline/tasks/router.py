@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import CurrentTime, DatabaseSession
-from scrapline.tasks import comments, queries, service
+from scrapline.tasks import comments, mentions, queries, service
 from scrapline.tasks.comment_schemas import CommentCreate, CommentFields, MentionsRead
 from scrapline.tasks.schemas import (
     TaskCreate,
@@ -105,4 +105,4 @@ async def delete_comment(
 async def mark_mentions_read(
     mentions_read: MentionsRead, session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> None:
-    await comments.mark_mentions_read(session, mentions_read.comment_ids, user=user, now=now)
+    await mentions.mark_mentions_read(session, mentions_read.comment_ids, user=user, now=now)
