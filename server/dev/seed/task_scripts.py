@@ -60,10 +60,8 @@ TASK_SCRIPTS = [
         vehicle_stage=Stage.DISMANTLED,
         comments=[("Kavita Rao", "@Neha Kapoor a photo of a cancelled cheque is enough.")],
     ),
-    TaskScript("Reply to the dealer's email", "Vikram Sethi", "Neha Kapoor", "overdue"),
-    TaskScript(
-        "Collect the signed form", "Priya Nair", "Imran Khan", "overdue", vehicle_stage=Stage.COLLECTED
-    ),
+    TaskScript("Reply to the dealer's email", "Vikram Sethi", "Neha Kapoor", "today"),
+    TaskScript("Collect the signed form", "Priya Nair", "Imran Khan", "today", vehicle_stage=Stage.COLLECTED),
     TaskScript(
         "Retake the RC photo",
         "Kavita Rao",
@@ -90,6 +88,9 @@ TASK_SCRIPTS = [
     TaskScript(
         "Replace the worn tow strap", "Deepak Verma", "Deepak Verma", "today", priority=TaskPriority.HIGH
     ),
+    TaskScript("Return the spare number plates", "Kavita Rao", "Deepak Verma", "overdue"),
+    TaskScript("Fill in the truck's log book", "Vikram Sethi", "Deepak Verma", "overdue"),
+    TaskScript("Send the battery count to the recycler", "Vikram Sethi", "Suresh Pal", "overdue"),
     TaskScript("Label the full oil drums", "Kavita Rao", "Suresh Pal", "overdue"),
     TaskScript(
         "Load the tyres for the recycler",
@@ -126,7 +127,7 @@ TASK_SCRIPTS = [
         "upcoming",
         priority=TaskPriority.HIGH,
     ),
-    TaskScript("Approve the overtime sheet", "Anita Menon", "Vikram Sethi", "overdue"),
+    TaskScript("Approve the overtime sheet", "Anita Menon", "Vikram Sethi", "today"),
     TaskScript(
         "Agree the steel rate with the mill",
         "Vikram Sethi",
@@ -136,7 +137,7 @@ TASK_SCRIPTS = [
     ),
     TaskScript("Interview two yard helpers", "Anita Menon", "Vikram Sethi", "upcoming"),
     TaskScript(
-        "Renew the tow truck insurance", "Vikram Sethi", "Anita Menon", "overdue", priority=TaskPriority.HIGH
+        "Renew the tow truck insurance", "Vikram Sethi", "Anita Menon", "today", priority=TaskPriority.HIGH
     ),
     TaskScript(
         "Invite the new telecaller",

@@ -9,6 +9,7 @@ from scrapline.home.service import get_home
 from scrapline.media.storage import get_content_path
 from scrapline.models import (
     OPEN_PICKUP_STATUSES,
+    UNFINISHED_TASK_FILTER,
     Interaction,
     Lead,
     LeadSource,
@@ -149,3 +150,12 @@ async def test_no_due_follow_up_is_left_for_the_job(session):
     leads = (await session.scalars(select(Lead).where(Lead.next_follow_up_at <= SEED_TIME))).all()
 
     assert {lead.notified_follow_up_at == lead.next_follow_up_at for lead in leads} == {True}
+
+
+async def test_a_minority_has_overdue_tasks_in_differing_numbers(session):
+    overdue_counts = Counter(
+        await session.scalars(select(Task.assignee_id).where(UNFINISHED_TASK_FILTER, Task.due_at < SEED_TIME))
+    )
+
+    assert len(overdue_counts) < await session.scalar(select(func.count(User.id)).where(User.active)) / 2
+    assert set(overdue_counts.values()) == {1, 2, 3}
