@@ -16,6 +16,7 @@ from scrapline.main import create_app
 from scrapline.models import Role
 from tests.factories.pickups import get_locality
 from tests.factories.users import create_user
+from tests.locks import wait_until_blocked
 from tests.times import NOW
 
 
@@ -159,17 +160,11 @@ async def locality(session):
 @pytest.fixture
 def send_concurrently(session):
     """Return a function that blocks all `requests` on a table lock, so that their transactions overlap."""
-    blocked_count_query = text(
-        "SELECT count(*) FROM pg_stat_activity "
-        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-    )
 
     async def send_concurrently(requests, *, locked_model):
         await session.execute(text(f"LOCK {locked_model.__tablename__} IN EXCLUSIVE MODE"))
         responses = asyncio.gather(*requests)
-        async with asyncio.timeout(10):
-            while await session.scalar(blocked_count_query) < len(requests):
-                await session.execute(text("SELECT pg_stat_clear_snapshot()"))
+        await wait_until_blocked(session, connection_count=len(requests))
         await session.commit()
         return await responses
 

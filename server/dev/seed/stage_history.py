@@ -36,7 +36,12 @@ async def seed_rollback(context: SeedContext, vehicle: SeededVehicle, stage: Sta
     manager = context.choose_user(Role.MANAGER)
     async with context.simulate_request(age_hours) as now:
         await roll_back_stage(
-            context.session, vehicle_id=vehicle.id, rollback=rollback, user=manager, now=now
+            context.session,
+            vehicle_id=vehicle.id,
+            rollback=rollback,
+            user=manager,
+            settings=context.settings,
+            now=now,
         )
 
 

@@ -4,7 +4,7 @@ from datetime import datetime, time, timedelta
 from typing import cast
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, false, select
+from sqlalchemy import ColumnElement, and_, false, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload, selectinload
 
 from scrapline.auth.access import MANAGEMENT_ROLES
@@ -88,10 +88,9 @@ def build_vehicle_filter(user: User, now: datetime) -> ColumnElement[bool]:
         case VehicleQueue.OVERDUE:
             return build_overdue_filter(now)
         case VehicleQueue.UNBOOKED:
+            is_responsible = or_(Vehicle.creator_id == user.id, Vehicle.lead.has(Lead.owner_id == user.id))
             # A vehicle whose pickup failed appears as a rebooking task instead.
-            return and_(
-                Vehicle.stage == Stage.PICKUP_SCHEDULED, Vehicle.creator_id == user.id, ~Vehicle.pickups.any()
-            )
+            return and_(Vehicle.stage == Stage.PICKUP_SCHEDULED, is_responsible, ~Vehicle.pickups.any())
         case VehicleQueue.WAITING:
             return Vehicle.stage.in_(
                 stage

@@ -64,6 +64,11 @@ class Pickup(Entity):
     def address(self) -> str:
         return f"{self.street}, {self.locality.label}"
 
+    def mark_failed(self, reason: str, failed_at: datetime) -> None:
+        self.status = PickupStatus.FAILED
+        self.failure_reason = reason
+        self.finished_at = failed_at
+
     def reset_to_scheduled(self) -> None:
         self.status = PickupStatus.SCHEDULED
         self.started_at = self.finished_at = None

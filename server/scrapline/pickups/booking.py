@@ -8,22 +8,25 @@ from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.config import Settings
 from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Customer, Locality, NotificationKind, Pickup, PickupStatus, Role, Stage, User
+from scrapline.models import Customer, Locality, NotificationKind, Pickup, PickupStatus, Stage, User
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.locks import get_open_pickup_for_update, get_vehicle_for_update
-from scrapline.pickups.pickup_tasks import build_pickup_task, build_rebooking_task_filter, sync_pickup_task
+from scrapline.pickups.locks import get_open_pickup_for_update, get_vehicle_for_update, lock_active_agent
+from scrapline.pickups.pickup_tasks import build_pickup_task, sync_pickup_task
+from scrapline.pickups.rebooking_tasks import build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupCreate, PickupFields
 from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
 from scrapline.tasks.automatic_tasks import add_task, complete_tasks
-from scrapline.users.service import get_assignable_user
+
+
+async def require_active_agent(session: AsyncSession, agent_id: UUID) -> None:
+    """Call before locking the vehicle. Deactivation locks in that order, and the reverse would deadlock."""
+    if not await lock_active_agent(session, agent_id):
+        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agentId={agent_id} is not an active agent")
 
 
 async def apply_pickup_fields(
     session: AsyncSession, pickup: Pickup, fields: PickupFields, *, settings: Settings, now: datetime
 ) -> None:
-    agent = await get_assignable_user(session, fields.agent_id)
-    if agent.role != Role.AGENT:
-        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agentId={agent.id} has role={agent.role}")
     locality = await session.get(Locality, fields.locality_id)
     if locality is None:
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, f"localityId={fields.locality_id} is unknown")
@@ -32,7 +35,7 @@ async def apply_pickup_fields(
     if scheduled_at != pickup.scheduled_at and scheduled_at + SLOT_DURATION <= now:
         raise InvalidInputError(ErrorCode.SLOT_IN_PAST, f"slot={fields.slot} on date={fields.date} has ended")
 
-    pickup.agent_id = agent.id
+    pickup.agent_id = fields.agent_id
     pickup.locality = locality
     pickup.street = fields.street
     pickup.slot = fields.slot
@@ -45,6 +48,7 @@ async def book_pickup(
     require_role(user, SALES_ROLES)
     if not await claim_write_id(session, pickup_create, target_id=pickup_create.vehicle_id, user=user):
         return
+    await require_active_agent(session, pickup_create.agent_id)
     vehicle = await get_vehicle_for_update(session, pickup_create.vehicle_id)
     if vehicle.stage != Stage.PICKUP_SCHEDULED:
         raise ConflictError(ErrorCode.PICKUP_FINISHED, f"vehicle id={vehicle.id} has stage={vehicle.stage}")
@@ -78,6 +82,7 @@ async def update_pickup(
     now: datetime,
 ) -> None:
     require_role(user, SALES_ROLES)
+    await require_active_agent(session, fields.agent_id)
     pickup, vehicle = await get_open_pickup_for_update(session, pickup_id, user)
     previous_agent_id, previous_scheduled_at = pickup.agent_id, pickup.scheduled_at
     is_reassigned = fields.agent_id != previous_agent_id

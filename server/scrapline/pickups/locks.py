@@ -7,8 +7,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.models import Pickup, User, Vehicle
+from scrapline.models import Pickup, Role, User, Vehicle
 from scrapline.pickups.access import can_open_pickup
+
+
+async def lock_active_agent(session: AsyncSession, user_id: UUID) -> User | None:
+    """The shared row lock delays a concurrent deactivation or role change until the commit."""
+    agents = await session.scalars(
+        select(User)
+        .where(User.id == user_id, User.active, User.role == Role.AGENT)
+        .with_for_update(read=True)
+    )
+    return agents.one_or_none()
 
 
 async def get_vehicle_for_update(session: AsyncSession, vehicle_id: UUID) -> Vehicle:

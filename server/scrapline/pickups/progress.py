@@ -8,13 +8,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, ForbiddenError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Pickup, PickupStatus, User, Vehicle
+from scrapline.models import NotificationKind, Pickup, PickupStatus, User, Vehicle
 from scrapline.pickups.access import can_perform_pickup
-from scrapline.pickups.events import publish_pickup_changed
-from scrapline.pickups.locks import get_open_pickup_for_update
-from scrapline.pickups.pickup_tasks import add_rebooking_task, build_rebooking_task_filter, sync_pickup_task
+from scrapline.pickups.events import notify_agent, publish_pickup_changed
+from scrapline.pickups.locks import get_open_pickup_for_update, lock_active_agent
+from scrapline.pickups.pickup_tasks import sync_pickup_task
+from scrapline.pickups.rebooking_tasks import add_rebooking_task, build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupFailure, PickupStart
 from scrapline.tasks.automatic_tasks import cancel_tasks
+
+AGENT_UNAVAILABLE_REASON = "The vehicle was moved back, and its agent no longer does pickups."
 
 
 def require_performer(user: User, pickup: Pickup) -> None:
@@ -54,9 +57,7 @@ async def fail_pickup(
         return
     pickup, vehicle = await get_open_pickup_for_update(session, pickup_id, user)
     require_performer(user, pickup)
-    pickup.status = PickupStatus.FAILED
-    pickup.failure_reason = failure.reason
-    pickup.finished_at = max(failure.get_occurred_at(now), pickup.created_at)
+    pickup.mark_failed(failure.reason, max(failure.get_occurred_at(now), pickup.created_at))
     await sync_pickup_task(session, pickup)
     await publish_pickup_changed(session, pickup)
     await add_rebooking_task(session, pickup, vehicle, user=user, settings=settings, now=now)
@@ -72,8 +73,22 @@ async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, colle
         await publish_pickup_changed(session, pickup)
 
 
-async def reopen_current_pickup(session: AsyncSession, vehicle: Vehicle) -> None:
-    if pickup := vehicle.current_pickup:
-        pickup.reset_to_scheduled()
+async def reopen_current_pickup(
+    session: AsyncSession, vehicle: Vehicle, *, user: User, settings: Settings, now: datetime
+) -> None:
+    """Return the pickup to its agent. If no agent can perform it, add a rebooking task."""
+    if not vehicle.pickups:
+        return
+    pickup = vehicle.current_pickup or max(vehicle.pickups, key=lambda attempt: attempt.created_at)
+    if pickup.status == PickupStatus.COLLECTED:
+        if await lock_active_agent(session, pickup.agent_id):
+            pickup.reset_to_scheduled()
+        else:
+            pickup.mark_failed(AGENT_UNAVAILABLE_REASON, now)
         await sync_pickup_task(session, pickup)
         await publish_pickup_changed(session, pickup)
+
+    if pickup.is_open:
+        await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
+    else:
+        await add_rebooking_task(session, pickup, vehicle, user=user, settings=settings, now=now)

@@ -78,7 +78,9 @@ async def roll_back_stage(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.roll_back_stage(session, vehicle_id=vehicle_id, rollback=rollback, user=user, now=now)
+    await service.roll_back_stage(
+        session, vehicle_id=vehicle_id, rollback=rollback, user=user, settings=settings, now=now
+    )
     return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
 
 

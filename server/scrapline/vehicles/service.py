@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
+from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Stage, StageRecord, StageRecordKind, User, Vehicle
@@ -52,7 +53,13 @@ async def advance_stage(
 
 
 async def roll_back_stage(
-    session: AsyncSession, *, vehicle_id: UUID, rollback: StageRollback, user: User, now: datetime
+    session: AsyncSession,
+    *,
+    vehicle_id: UUID,
+    rollback: StageRollback,
+    user: User,
+    settings: Settings,
+    now: datetime,
 ) -> None:
     require_role(user, ROLLBACK_ROLES)
     if not await claim_write_id(session, rollback, target_id=vehicle_id, user=user):
@@ -72,7 +79,7 @@ async def roll_back_stage(
     )
     await append_stage_record(session, vehicle, record)
     if rollback.expected_stage == Stage.COLLECTED:
-        await reopen_current_pickup(session, vehicle)
+        await reopen_current_pickup(session, vehicle, user=user, settings=settings, now=now)
 
 
 async def correct_stage(

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.accounts.service import deactivate_account, lock_account
 from scrapline.config import Settings
 from scrapline.models import User
+from scrapline.pickups.rebooking_tasks import reassign_rebooking_tasks
 from scrapline.workflows.reassign_work import WorkReassignment, reassign_work
 
 
@@ -20,4 +21,6 @@ async def deactivate_user(
 ) -> None:
     """Reassignment is optional: access must be revocable even when nobody can take over the work yet."""
     await reassign_work(session, user_id, reassignment, admin=admin, settings=settings, now=now)
-    await deactivate_account(session, await lock_account(session, user_id))
+    user = await lock_account(session, user_id)
+    await deactivate_account(session, user)
+    await reassign_rebooking_tasks(session, user, assigner=admin, now=now)

@@ -9,6 +9,7 @@ from scrapline.accounts.schemas import AccountFields
 from scrapline.config import Settings
 from scrapline.errors import ConflictError, ErrorCode
 from scrapline.models import Role, User
+from scrapline.pickups.rebooking_tasks import reassign_rebooking_tasks
 from scrapline.workflows.reassign_work import count_open_work, reassign_pickups
 
 
@@ -36,3 +37,4 @@ async def update_account(
             message = f"user id={user.id} has pickup_count={open_work.pickup_count}; set pickupAgentId"
             raise ConflictError(ErrorCode.OPEN_PICKUPS_REMAIN, message)
     await account_service.update_account(session, user, account_update, settings)
+    await reassign_rebooking_tasks(session, user, assigner=admin, now=now)

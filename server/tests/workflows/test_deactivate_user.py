@@ -152,3 +152,15 @@ async def test_role_change_moves_only_the_pickups(admin_client, agent_with_work,
 
     assert response.json()["role"] == "yard"
     assert await get_open_work(admin_client, successor) == NO_WORK | {"pickupCount": 1}
+
+
+async def test_unbooked_vehicle_appears_on_the_home_of_the_successor(
+    admin_client, telecaller_client, telecaller, session
+):
+    previous_owner = await create_user(session, role=Role.TELECALLER)
+    vehicle = await create_vehicle(session, owner=previous_owner)
+
+    await deactivate_user(admin_client, previous_owner, successorId=str(telecaller.id))
+
+    home = (await telecaller_client.get("/home")).json()
+    assert [item["id"] for item in home["vehicles"]] == [str(vehicle.id)]
