@@ -14,6 +14,7 @@ export interface FakeRequest {
 export interface FakeResponse {
   status: number;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 /** Returning null simulates a network failure. */
@@ -59,7 +60,13 @@ export class FakeBackend {
     if (!result) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const response = { status: result.status, statusText: '', data: result.body, headers: {}, config };
+    const response = {
+      status: result.status,
+      statusText: '',
+      data: result.body,
+      headers: result.headers ?? {},
+      config,
+    };
     if (result.status >= 400) {
       throw new AxiosError(`status=${result.status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }

@@ -4,6 +4,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.mailer import PrintingMailer
 from dev.push_gateway import RecordingPushGateway
 from dev.settings import build_dev_settings
+from scrapline.auth.role_header import ROLE_HEADER
 from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings
 from scrapline.main import create_app
@@ -17,6 +18,7 @@ def create_preview_app(settings: Settings, clock: Clock, push_gateway: Recording
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=[ROLE_HEADER],
     )
     return app
 

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from scrapline.accounts.router import router as accounts_router
+from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
 from scrapline.clock import Clock, SystemClock
@@ -85,6 +86,7 @@ def create_app(
     # FastAPI(max_body_size=...) would apply the limit outside BodyLimitErrorMiddleware.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(RoleHeaderMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -6,8 +6,8 @@ import { signedOut } from './authSlice';
 import { restoreSession, signOut } from './authThunks';
 import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
 import { addPrefetchListeners } from './offlineCache/prefetchListeners';
-import { profileRefreshMiddleware } from './profileRefreshMiddleware';
 import { addReachabilityListener } from './reachability';
+import { refreshStaleProfile } from './refreshStaleProfile';
 import { type AppDispatch, createRootReducer, type RootState } from './rootReducer';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
@@ -42,6 +42,7 @@ export function createStore({
       adapter: httpAdapter,
       tokenStorage: platform.tokenStorage,
       onUnauthorized: () => store.dispatch(signOut('revoked')),
+      onRoleReceived: role => store.dispatch(refreshStaleProfile(role)),
     }),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
@@ -55,7 +56,7 @@ export function createStore({
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(baseApi.middleware, profileRefreshMiddleware),
+        .concat(baseApi.middleware),
   });
   addOfflineCacheListeners(listeners.startListening);
   addPrefetchListeners(listeners.startListening);

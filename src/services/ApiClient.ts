@@ -1,4 +1,10 @@
-import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
 import type { ApiError } from './apiError';
 import type { TokenStorage } from '../platform/storage';
@@ -13,6 +19,8 @@ export interface ApiClientOptions {
   tokenStorage: TokenStorage;
   /** Called when the server has refused the refresh token. */
   onUnauthorized(): void;
+  /** Called with the user's current role, which the server names in its responses. */
+  onRoleReceived?(role: string): void;
   adapter?: AxiosAdapter;
 }
 
@@ -43,6 +51,16 @@ export class ApiClient {
       request.headers.set(this.getAuthorizationHeaders());
       return request;
     });
+    this.authorizedHttp.interceptors.response.use(
+      response => {
+        this.reportRole(response);
+        return response;
+      },
+      error => {
+        this.reportRole(error.response);
+        throw error;
+      },
+    );
   }
 
   async restoreTokens(): Promise<void> {
@@ -124,6 +142,13 @@ export class ApiClient {
       throw error;
     }
     return data;
+  }
+
+  private reportRole(response?: AxiosResponse): void {
+    const role = response?.headers['x-user-role'];
+    if (role) {
+      this.options.onRoleReceived?.(role);
+    }
   }
 
   private getAuthorizationHeaders(): Record<string, string> {

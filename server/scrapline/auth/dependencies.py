@@ -24,9 +24,15 @@ AccessToken = Annotated[str, Depends(get_access_token)]
 
 
 async def get_current_user(
-    access_token: AccessToken, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+    request: Request,
+    access_token: AccessToken,
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: CurrentTime,
 ) -> User:
-    return await authenticate_access_token(session, access_token, settings=settings, now=now)
+    user = await authenticate_access_token(session, access_token, settings=settings, now=now)
+    request.state.user_role = user.role
+    return user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
@@ -40,10 +46,12 @@ async def get_current_admin(user: CurrentUser) -> User:
 CurrentAdmin = Annotated[User, Depends(get_current_admin)]
 
 
-async def get_detached_user(access_token: AccessToken, context: Context, now: CurrentTime) -> User:
+async def get_detached_user(
+    request: Request, access_token: AccessToken, context: Context, now: CurrentTime
+) -> User:
     """Authenticate without keeping a pooled connection, for a route that then waits for bcrypt or SMTP."""
     async with context.session_factory() as session:
-        return await authenticate_access_token(session, access_token, settings=context.settings, now=now)
+        return await get_current_user(request, access_token, session, context.settings, now)
 
 
 DetachedUser = Annotated[User, Depends(get_detached_user)]

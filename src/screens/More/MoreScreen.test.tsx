@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildErrorResponse, FakeBackend } from '../../../dev/jest/FakeBackend';
 import { buildAccount, buildAdminProfile } from '../../../dev/jest/factories/accounts';
 import { renderApp } from '../../../dev/jest/renderApp';
 
@@ -8,13 +8,15 @@ function createBackend() {
   return new FakeBackend().setResponse('GET /me/account', buildAccount());
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a 403 removes the Admin section of a demoted admin', async () => {
   const profile = buildAdminProfile();
   const { user, backend } = await renderApp({ path: 'more', profile });
   const usersButton = await screen.findByRole('button', { name: 'Users' });
-  backend.setError('GET /accounts', 403, { code: 'forbidden' }).setResponse('GET /me', {
+  backend.setHandler('GET /accounts', () => ({
+    ...buildErrorResponse(403, { code: 'forbidden' }),
+    headers: { 'x-user-role': 'yard' },
+  }));
+  backend.setResponse('GET /me', {
     ...profile,
     role: 'yard',
     permissions: { ...profile.permissions, canAdminister: false },
@@ -27,12 +29,15 @@ test('a 403 removes the Admin section of a demoted admin', async () => {
   expect(screen.queryByRole('button', { name: 'Users' })).not.toBeOnTheScreen();
 });
 
-test('a successful request a minute later adds the Admin section of a promoted user', async () => {
+test('the next successful request adds the Admin section of a promoted user', async () => {
   const { user, backend } = await renderApp({ path: 'more', backend: createBackend() });
   const profileButton = await screen.findByRole('button', { name: 'Profile' });
   backend.setResponse('GET /me', buildAdminProfile());
-  const getCurrentTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getCurrentTime() + 61_000);
+  backend.setHandler('GET /me/account', () => ({
+    status: 200,
+    body: buildAccount(),
+    headers: { 'x-user-role': 'admin' },
+  }));
 
   await user.press(profileButton);
   await user.press(screen.getByRole('button', { name: 'Back' }));
