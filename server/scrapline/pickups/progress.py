@@ -79,7 +79,7 @@ async def reopen_current_pickup(
     """Return the pickup to its agent. If no agent can perform it, add a rebooking task."""
     if not vehicle.pickups:
         return
-    pickup = vehicle.current_pickup or max(vehicle.pickups, key=lambda attempt: attempt.created_at)
+    pickup = vehicle.current_pickup or vehicle.pickups[-1]
     if pickup.status == PickupStatus.COLLECTED:
         if await lock_active_agent(session, pickup.agent_id):
             pickup.reset_to_scheduled()
