@@ -49,7 +49,7 @@ CurrentAdmin = Annotated[User, Depends(get_current_admin)]
 async def get_detached_user(
     request: Request, access_token: AccessToken, context: Context, now: CurrentTime
 ) -> User:
-    """Authenticate without keeping a pooled connection, for a route that then waits for bcrypt or SMTP."""
+    """Authenticate without keeping a pooled connection, for a route that then does slow work."""
     async with context.session_factory() as session:
         return await get_current_user(request, access_token, session, context.settings, now)
 

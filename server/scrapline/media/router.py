@@ -9,9 +9,8 @@ from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
 
 from scrapline.auth.access import require_role
-from scrapline.auth.dependencies import AccessToken, CurrentUser
-from scrapline.auth.service import authenticate_access_token
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession, get_app_context
+from scrapline.auth.dependencies import CurrentUser, DetachedUser
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.media import service
 from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
@@ -25,12 +24,7 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 router = APIRouter(prefix="/media", tags=["media"])
 
 
-async def get_uploader(
-    request: Request, access_token: AccessToken, settings: AppSettings, now: CurrentTime
-) -> User:
-    """Authenticate in a separate session, so that a slow upload holds no database connection."""
-    async with get_app_context(request).session_factory() as session:
-        user = await authenticate_access_token(session, access_token, settings=settings, now=now)
+async def get_uploader(user: DetachedUser) -> User:
     require_role(user, UPLOADER_ROLES)
     return user
 
