@@ -40,14 +40,7 @@ class StageRecord(Entity):
     __table_args__ = (
         CheckConstraint("kind = 'advance' OR note <> ''", name="amendment_has_reason"),
         Index(None, "vehicle_id", "sequence_number"),
-        Index(
-            None,
-            "kind",
-            "stage",
-            "occurred_at",
-            postgresql_include=["vehicle_id", "sequence_number", "user_id", "weight_kg"],
-        ),
-        Index(None, "kind", "stage", "vehicle_id", postgresql_include=["sequence_number", "occurred_at"]),
+        Index(None, "kind", "stage", "occurred_at", postgresql_include=["vehicle_id", "user_id"]),
     )
 
     # Orders a vehicle's records. `occurred_at` cannot, because queued records arrive late.

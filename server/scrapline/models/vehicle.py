@@ -35,16 +35,28 @@ class Vehicle(Entity):
         Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
         Index(None, "stage", "stage_entered_at", "id"),
+        Index(None, "yard_received_at", postgresql_include=["yard_receiver_id", "lead_id", "weight_kg"]),
+        Index(None, "certified_at", postgresql_include=["certifier_id", "lead_id", "collected_at"]),
+        Index(None, "closed_at", postgresql_include=["closer_id", "lead_id"]),
     )
 
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id"), index=True)
-    stage: Mapped[Stage]
+    stage: Mapped[Stage] = mapped_column(index=True)
     stage_entered_at: Mapped[datetime]
-    # The next two columns are derived from the stage records, for the unique constraint and for lists.
-    certificate_key: Mapped[str | None] = mapped_column(unique=True)
-    cover_media_id: Mapped[UUID | None]
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
+
+    # Derived from the stage records in effect, for the unique constraint, lists and metrics.
+    certificate_key: Mapped[str | None] = mapped_column(unique=True)
+    cover_media_id: Mapped[UUID | None]
+    collected_at: Mapped[datetime | None]
+    yard_received_at: Mapped[datetime | None]
+    yard_receiver_id: Mapped[UUID | None]
+    weight_kg: Mapped[float | None]
+    certified_at: Mapped[datetime | None]
+    certifier_id: Mapped[UUID | None]
+    closed_at: Mapped[datetime | None]
+    closer_id: Mapped[UUID | None]
 
     # Derived from the order records and the payments that are not voided.
     hold_reason: Mapped[str | None]

@@ -4,82 +4,11 @@ Every dataset has `occurred_at` and `user_id`, and has `source` and `stage` wher
 Related tables are outer-joined on a unique key, so PostgreSQL omits each join that a query does not read.
 """
 
-from sqlalchemy import Double, Subquery, and_, exists, func, select
-from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import aliased
+from sqlalchemy import Double, func, select
 
 from scrapline.models import Interaction, Lead, Pickup, Stage, StageRecord, StageRecordKind, Task, Vehicle
-from scrapline.vehicles.stages import PREVIOUS_STAGES
 
 SECONDS_PER_DAY = 86_400
-
-
-def build_effective_advances(stage: Stage) -> Subquery:
-    """SQL form of `get_effective_evidence`: each vehicle's advance to `stage` that no rollback undid."""
-    rollback = aliased(StageRecord)
-    is_rolled_back = exists().where(
-        rollback.kind == StageRecordKind.ROLLBACK,
-        rollback.stage == PREVIOUS_STAGES[stage],
-        rollback.vehicle_id == StageRecord.vehicle_id,
-        rollback.sequence_number > StageRecord.sequence_number,
-    )
-    return (
-        select(
-            StageRecord.occurred_at,
-            StageRecord.user_id,
-            Lead.source,
-            Vehicle.stage,
-            StageRecord.vehicle_id,
-            StageRecord.sequence_number,
-            StageRecord.weight_kg,
-        )
-        .outerjoin_from(StageRecord, Vehicle)
-        .outerjoin(Vehicle.lead)
-        .where(StageRecord.kind == StageRecordKind.ADVANCE, StageRecord.stage == stage, ~is_rolled_back)
-        .subquery()
-    )
-
-
-def build_yard_receipts() -> Subquery:
-    receipts = build_effective_advances(Stage.RECEIVED_AT_YARD)
-    latest_corrections = (
-        select(StageRecord.vehicle_id, StageRecord.sequence_number, StageRecord.weight_kg)
-        .where(
-            StageRecord.kind == StageRecordKind.CORRECTION,
-            StageRecord.stage == Stage.RECEIVED_AT_YARD,
-            StageRecord.weight_kg.is_not(None),
-        )
-        .ext(distinct_on(StageRecord.vehicle_id))
-        .order_by(StageRecord.vehicle_id, StageRecord.sequence_number.desc())
-        .subquery()
-    )
-    corrects_receipt = and_(
-        latest_corrections.c.vehicle_id == receipts.c.vehicle_id,
-        latest_corrections.c.sequence_number > receipts.c.sequence_number,
-    )
-    weight_kg = func.coalesce(latest_corrections.c.weight_kg, receipts.c.weight_kg)
-    return (
-        select(receipts, weight_kg.label("effective_weight_kg"))
-        .outerjoin_from(receipts, latest_corrections, corrects_receipt)
-        .subquery()
-    )
-
-
-def build_certifications() -> Subquery:
-    certifications = build_effective_advances(Stage.CERTIFICATE_ISSUED)
-    # A certified vehicle's latest collection is in effect, because a rollback is followed by a new advance.
-    collected_at = (
-        select(func.max(StageRecord.occurred_at))
-        .where(
-            StageRecord.kind == StageRecordKind.ADVANCE,
-            StageRecord.stage == Stage.COLLECTED,
-            StageRecord.vehicle_id == certifications.c.vehicle_id,
-        )
-        .scalar_subquery()
-    )
-    seconds = func.date_part("epoch", certifications.c.occurred_at - collected_at, type_=Double)
-    return select(certifications, (seconds / SECONDS_PER_DAY).label("days_since_collection")).subquery()
-
 
 ADDED_LEADS = select(
     Lead.created_at.label("occurred_at"), Lead.owner_id.label("user_id"), Lead.source
@@ -129,6 +58,33 @@ DUE_TASKS = select(
     Task.due_at.label("occurred_at"), Task.assignee_id.label("user_id"), Task.status, Task.done_at
 ).subquery()
 
-CERTIFICATIONS = build_certifications()
-CLOSURES = build_effective_advances(Stage.CLOSED)
-YARD_RECEIPTS = build_yard_receipts()
+YARD_RECEIPTS = (
+    select(
+        Vehicle.yard_received_at.label("occurred_at"),
+        Vehicle.yard_receiver_id.label("user_id"),
+        Lead.source,
+        Vehicle.stage,
+        Vehicle.weight_kg,
+    )
+    .outerjoin_from(Vehicle, Lead)
+    .subquery()
+)
+
+SECONDS_TO_CERTIFICATE = func.date_part("epoch", Vehicle.certified_at - Vehicle.collected_at, type_=Double)
+
+CERTIFICATIONS = (
+    select(
+        Vehicle.certified_at.label("occurred_at"),
+        Vehicle.certifier_id.label("user_id"),
+        Lead.source,
+        (SECONDS_TO_CERTIFICATE / SECONDS_PER_DAY).label("days_since_collection"),
+    )
+    .outerjoin_from(Vehicle, Lead)
+    .subquery()
+)
+
+CLOSURES = (
+    select(Vehicle.closed_at.label("occurred_at"), Vehicle.closer_id.label("user_id"), Lead.source)
+    .outerjoin_from(Vehicle, Lead)
+    .subquery()
+)

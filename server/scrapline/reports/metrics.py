@@ -89,7 +89,7 @@ METRIC_DEFINITIONS = {
     ),
     Metric.WEIGHT_RECEIVED: MetricDefinition(
         datasets.YARD_RECEIPTS,
-        func.sum(datasets.YARD_RECEIPTS.c.effective_weight_kg),
+        func.sum(datasets.YARD_RECEIPTS.c.weight_kg),
         unit=MetricUnit.KILOGRAMS,
     ),
     Metric.DAYS_TO_CERTIFICATE: MetricDefinition(

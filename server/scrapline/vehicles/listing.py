@@ -56,21 +56,18 @@ async def list_vehicles(session: AsyncSession, query: VehicleListQuery, now: dat
 async def count_vehicles(
     session: AsyncSession, search: str, now: datetime, *, stages: Sequence[Stage] = tuple(Stage)
 ) -> VehicleCounts:
-    statement = (
-        select(
-            Vehicle.stage,
-            func.count().label("vehicle_count"),
-            func.count().filter(build_overdue_filter(now)).label("overdue_count"),
-        )
-        .where(Vehicle.stage.in_(stages))
-        .group_by(Vehicle.stage)
-    )
+    count_statement = select(func.count()).select_from(Vehicle).where(Vehicle.stage.in_(stages))
     if search:
-        statement = statement.join(Vehicle.lead).where(build_name_or_registration_filter(search))
-    rows = (await session.execute(statement)).all()
+        count_statement = count_statement.join(Vehicle.lead).where(build_name_or_registration_filter(search))
+    # Counting the overdue vehicles separately lets the count by stage read only the index on `stage`.
+    overdue_count = count_statement.where(build_overdue_filter(now)).correlate(None).label("overdue_count")
+    statement = count_statement.with_only_columns(
+        Vehicle.stage, func.count().label("vehicle_count"), overdue_count
+    )
+    rows = (await session.execute(statement.group_by(Vehicle.stage))).all()
     counts_by_stage = {row.stage: row.vehicle_count for row in rows}
     return VehicleCounts(
         total_count=sum(counts_by_stage.values()),
-        overdue_count=sum(row.overdue_count for row in rows),
+        overdue_count=rows[0].overdue_count if rows else 0,
         stages=[StageCount(stage=stage, vehicle_count=counts_by_stage.get(stage, 0)) for stage in stages],
     )

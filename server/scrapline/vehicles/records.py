@@ -1,5 +1,6 @@
 """Appends a stage record and updates the vehicle columns that derive from the records."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -39,6 +40,24 @@ def build_certificate_key(certification: Evidence) -> str:
     return compact_identifier(str(certification.values[StageField.CERTIFICATE_NO]))
 
 
+def get_advance_time_and_user_id(evidence: Evidence | None) -> tuple[datetime | None, UUID | None]:
+    if evidence is None:
+        return None, None
+    return evidence.advance_record.occurred_at, evidence.advance_record.user.id
+
+
+def update_metric_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:
+    collection = evidence_by_stage.get(Stage.COLLECTED)
+    receipt = evidence_by_stage.get(Stage.RECEIVED_AT_YARD)
+    certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
+    closure = evidence_by_stage.get(Stage.CLOSED)
+    vehicle.collected_at, _ = get_advance_time_and_user_id(collection)
+    vehicle.yard_received_at, vehicle.yard_receiver_id = get_advance_time_and_user_id(receipt)
+    vehicle.weight_kg = float(receipt.values[StageField.WEIGHT_KG]) if receipt else None
+    vehicle.certified_at, vehicle.certifier_id = get_advance_time_and_user_id(certification)
+    vehicle.closed_at, vehicle.closer_id = get_advance_time_and_user_id(closure)
+
+
 async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: StageRecord) -> None:
     evidence_by_stage = get_effective_evidence([*vehicle.stage_records, record])
     if record.kind != StageRecordKind.ROLLBACK:
@@ -53,6 +72,7 @@ async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: S
     certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
     certificate_key = build_certificate_key(certification) if certification else None
     vehicle.certificate_key = certificate_key
+    update_metric_columns(vehicle, evidence_by_stage)
 
     try:
         await session.flush()

@@ -2,18 +2,24 @@
 
 from uuid import uuid4
 
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
 from scrapline.models import (
     Department,
     LeadStatus,
     Pickup,
     PickupSlot,
     PickupStatus,
+    Stage,
     StageRecord,
     StageRecordKind,
     Task,
     TaskKind,
     TaskStatus,
 )
+from scrapline.vehicles.evidence import get_effective_evidence
+from scrapline.vehicles.records import update_metric_columns
 from tests.factories.leads import create_lead
 from tests.factories.persistence import save_entity
 from tests.factories.pickups import get_locality
@@ -59,11 +65,20 @@ async def create_stage_record(session, vehicle, stage, local_time, **overrides):
         "kind": StageRecordKind.ADVANCE,
         "stage": stage,
         "user_id": vehicle.creator_id,
+        "weight_kg": 640 if stage == Stage.RECEIVED_AT_YARD else None,
         "note": "Test record",
         "occurred_at": occurred_at,
         "received_at": occurred_at,
     }
-    return await save_entity(session, StageRecord(**defaults | overrides))
+    session.add(StageRecord(**defaults | overrides))
+    records = await session.scalars(
+        select(StageRecord)
+        .where(StageRecord.vehicle_id == vehicle.id)
+        .options(joinedload(StageRecord.user))
+        .order_by(StageRecord.sequence_number)
+    )
+    update_metric_columns(vehicle, get_effective_evidence(records))
+    await save_entity(session, vehicle)
 
 
 async def create_finished_pickup(session, vehicle, status, local_time, *, agent):

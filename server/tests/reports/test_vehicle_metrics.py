@@ -141,3 +141,21 @@ async def test_days_to_certificate_is_null_without_a_certificate(fetch_total, ad
     await add_record(Stage.COLLECTED, "2026-06-01 10:00")
 
     assert await fetch_total("days_to_certificate") is None
+
+
+@pytest.mark.parametrize(
+    ("metric", "stage", "expected_total"),
+    [
+        ("weight_received", Stage.RECEIVED_AT_YARD, 640),
+        ("days_to_certificate", Stage.CERTIFICATE_ISSUED, 2),
+        ("vehicles_closed", Stage.CLOSED, 1),
+    ],
+)
+async def test_a_corrected_stage_stays_credited_to_the_user_who_entered_it(
+    fetch_total, add_record, yard_operator, metric, stage, expected_total
+):
+    await add_record(Stage.COLLECTED, "2026-06-01 10:00")
+    await add_record(stage, "2026-06-03 10:00", user_id=yard_operator.id)
+    await add_record(stage, "2026-06-04 10:00", kind=CORRECTION)
+
+    assert await fetch_total(metric, filters={"ownerId": str(yard_operator.id)}) == expected_total
