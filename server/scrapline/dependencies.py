@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated
 
 from fastapi import Depends
@@ -41,7 +41,8 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 
 
 async def get_current_time(connection: HTTPConnection) -> datetime:
-    return get_app_context(connection).clock.now()
+    # In UTC, a time serializes identically before and after it is read back from the database.
+    return get_app_context(connection).clock.now().astimezone(UTC)
 
 
 async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:

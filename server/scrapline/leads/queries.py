@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -9,7 +9,7 @@ from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
 from scrapline.errors import NotFoundError
-from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.access import build_visible_lead_filter, can_open_lead
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadDetail, LeadListQuery, LeadPage, LeadSummary
 from scrapline.leads.search import build_name_or_registration_filter, build_phone_filter
@@ -25,6 +25,18 @@ from scrapline.models import (
 from scrapline.pagination import fetch_page
 
 MAX_OTHER_LEADS = 20
+
+# Built once, so that no request constructs the loader options and their cache key.
+LEAD_STATEMENT = (
+    select(Lead, Vehicle.id)
+    .outerjoin(Vehicle)
+    .where(Lead.id == bindparam("lead_id"))
+    .options(
+        joinedload(Lead.owner),
+        joinedload(Lead.interactions).joinedload(Interaction.user),
+        joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
+    )
+)
 
 
 async def list_leads(session: AsyncSession, query: LeadListQuery, user: User) -> LeadPage:
@@ -64,18 +76,9 @@ async def get_interaction_detail(
 async def get_lead_detail(
     session: AsyncSession, lead_id: UUID, *, user: User, settings: Settings, now: datetime
 ) -> LeadDetail:
-    result = await session.execute(
-        select(Lead, Vehicle.id)
-        .outerjoin(Vehicle)
-        .where(Lead.id == lead_id, build_visible_lead_filter(user))
-        .options(
-            joinedload(Lead.owner),
-            joinedload(Lead.interactions).joinedload(Interaction.user),
-            joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
-        )
-    )
+    result = await session.execute(LEAD_STATEMENT, {"lead_id": lead_id})
     row = result.unique().one_or_none()
-    if row is None:
+    if row is None or not can_open_lead(user, row.Lead):
         raise NotFoundError("lead", lead_id)
     lead, vehicle_id = row
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -29,21 +29,24 @@ from scrapline.vehicles.schemas import (
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
 from scrapline.vehicles.stages import PREVIOUS_STAGES
 
+# Built once, so that no request constructs the loader options and their cache key.
+VEHICLE_STATEMENT = (
+    select(Vehicle)
+    .where(Vehicle.id == bindparam("vehicle_id"))
+    .options(
+        joinedload(Vehicle.lead),
+        joinedload(Vehicle.creator),
+        joinedload(Vehicle.pickups).options(joinedload(Pickup.agent), joinedload(Pickup.locality)),
+        joinedload(Vehicle.evidence_additions).joinedload(EvidenceAddition.user),
+        selectinload(Vehicle.stage_records).joinedload(StageRecord.user),
+        selectinload(Vehicle.media),
+    )
+)
+
 
 async def load_vehicle(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
     """Load a vehicle with its lead, pickups, stage records and media."""
-    result = await session.scalars(
-        select(Vehicle)
-        .where(Vehicle.id == vehicle_id)
-        .options(
-            joinedload(Vehicle.lead),
-            joinedload(Vehicle.creator),
-            joinedload(Vehicle.pickups).options(joinedload(Pickup.agent), joinedload(Pickup.locality)),
-            selectinload(Vehicle.stage_records).joinedload(StageRecord.user),
-            selectinload(Vehicle.evidence_additions).joinedload(EvidenceAddition.user),
-            selectinload(Vehicle.media),
-        )
-    )
+    result = await session.scalars(VEHICLE_STATEMENT, {"vehicle_id": vehicle_id})
     vehicle = result.unique().one_or_none()
     if vehicle is None:
         raise NotFoundError("vehicle", vehicle_id)
@@ -100,10 +103,8 @@ def build_customer_contact(vehicle: Vehicle, settings: Settings) -> CustomerCont
     )
 
 
-async def get_vehicle_detail(
-    session: AsyncSession, vehicle_id: UUID, *, user: User, settings: Settings, now: datetime
-) -> VehicleDetail:
-    vehicle = await load_vehicle(session, vehicle_id)
+def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, now: datetime) -> VehicleDetail:
+    """`vehicle` must come from `load_vehicle`."""
     pickup = vehicle.current_pickup
     media_by_id = {media.id: build_media_detail(media, user) for media in vehicle.media}
     all_evidence = get_effective_evidence(vehicle.stage_records).values()
@@ -131,4 +132,12 @@ async def get_vehicle_detail(
         can_open_lead=can_open_lead(user, vehicle.lead),
         can_book_pickup=user.role in SALES_ROLES and vehicle.stage == Stage.PICKUP_SCHEDULED and not pickup,
         can_move_back=user.role in ROLLBACK_ROLES and vehicle.stage in PREVIOUS_STAGES,
+    )
+
+
+async def get_vehicle_detail(
+    session: AsyncSession, vehicle_id: UUID, *, user: User, settings: Settings, now: datetime
+) -> VehicleDetail:
+    return build_vehicle_detail(
+        await load_vehicle(session, vehicle_id), user=user, settings=settings, now=now
     )

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.vehicles import evidence_additions, listing, service
-from scrapline.vehicles.detail import get_vehicle_detail
+from scrapline.vehicles.detail import build_vehicle_detail, get_vehicle_detail
 from scrapline.vehicles.schemas import (
     EvidenceAdditionCreate,
     StageCorrection,
@@ -65,8 +65,10 @@ async def advance_stage(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.advance_stage(session, vehicle_id=vehicle_id, stage_move=stage_move, user=user, now=now)
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    vehicle = await service.advance_stage(
+        session, vehicle_id=vehicle_id, stage_move=stage_move, user=user, now=now
+    )
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
 @router.post("/vehicles/{vehicle_id}/rollback")
@@ -78,10 +80,10 @@ async def roll_back_stage(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.roll_back_stage(
+    vehicle = await service.roll_back_stage(
         session, vehicle_id=vehicle_id, rollback=rollback, user=user, settings=settings, now=now
     )
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
 @router.post("/vehicles/{vehicle_id}/corrections")
@@ -93,8 +95,10 @@ async def correct_stage(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.correct_stage(session, vehicle_id=vehicle_id, correction=correction, user=user, now=now)
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    vehicle = await service.correct_stage(
+        session, vehicle_id=vehicle_id, correction=correction, user=user, now=now
+    )
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
 @router.post("/vehicles/{vehicle_id}/evidence")

@@ -1,6 +1,7 @@
 """The types in which `stages.py` defines each stage."""
 
 from enum import StrEnum, auto
+from functools import cached_property
 
 from pydantic import ConfigDict, Field
 
@@ -18,7 +19,7 @@ class StageField(StrEnum):
     CERTIFICATE_NO = "certificateNo"
     REFERENCE_NUMBER = "referenceNumber"
 
-    @property
+    @cached_property
     def attribute_name(self) -> str:
         return self.name.lower()
 
