@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
+from scrapline.database import force_custom_plans
 from scrapline.errors import NotFoundError
 from scrapline.leads.access import build_visible_lead_filter, can_open_lead
 from scrapline.leads.interaction_schemas import InteractionDetail
@@ -42,6 +43,7 @@ LEAD_STATEMENT = (
 async def list_leads(session: AsyncSession, query: LeadListQuery, user: User) -> LeadPage:
     statement = select(Lead).where(build_visible_lead_filter(user))
     if query.search:
+        await force_custom_plans(session)
         statement = statement.where(
             or_(build_name_or_registration_filter(query.search), build_phone_filter(query.search))
         )

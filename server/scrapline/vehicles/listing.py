@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, selectinload
 
+from scrapline.database import force_custom_plans
 from scrapline.leads.search import build_name_or_registration_filter
 from scrapline.models import IN_PROCESS_STAGES, Stage, Vehicle
 from scrapline.pagination import fetch_page
@@ -31,6 +32,7 @@ async def list_vehicles(session: AsyncSession, query: VehicleListQuery, now: dat
         .options(contains_eager(Vehicle.lead), selectinload(Vehicle.pickups))
     )
     if query.search:
+        await force_custom_plans(session)
         # Phones are not searched, because some roles may not see them.
         statement = statement.where(build_name_or_registration_filter(query.search))
     if query.stage:
@@ -58,6 +60,7 @@ async def count_vehicles(
 ) -> VehicleCounts:
     count_statement = select(func.count()).select_from(Vehicle).where(Vehicle.stage.in_(stages))
     if search:
+        await force_custom_plans(session)
         count_statement = count_statement.join(Vehicle.lead).where(build_name_or_registration_filter(search))
     # Counting the overdue vehicles separately lets the count by stage read only the index on `stage`.
     overdue_count = count_statement.where(build_overdue_filter(now)).correlate(None).label("overdue_count")

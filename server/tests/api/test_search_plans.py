@@ -1,0 +1,26 @@
+import pytest
+from sqlalchemy import text
+
+from scrapline.leads.queries import list_leads
+from scrapline.leads.schemas import LeadListQuery
+from scrapline.vehicles.listing import count_vehicles, list_vehicles
+from scrapline.vehicles.schemas import VehicleListQuery
+from tests.times import NOW
+
+SEARCHES = {
+    "leads": lambda session, user: list_leads(session, LeadListQuery(search="ravi"), user),
+    "vehicles": lambda session, _: list_vehicles(session, VehicleListQuery(search="ravi"), NOW),
+    "vehicle_counts": lambda session, _: count_vehicles(session, "ravi", NOW),
+}
+GENERIC_PLAN_COUNT = text(
+    "SELECT sum(generic_plans) FROM pg_prepared_statements WHERE statement LIKE :pattern"
+).bindparams(pattern="%search_text LIKE%")
+
+
+@pytest.mark.parametrize("search_name", SEARCHES)
+async def test_search_never_uses_a_generic_plan(session, telecaller, search_name):
+    await session.execute(text("SET LOCAL plan_cache_mode = force_generic_plan"))
+
+    await SEARCHES[search_name](session, telecaller)
+
+    assert await session.scalar(GENERIC_PLAN_COUNT) == 0
