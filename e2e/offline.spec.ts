@@ -2,16 +2,10 @@ import type { AppDriver } from './support/AppDriver';
 import { advanceVehicle, createVehicle } from './support/factories';
 import { expect, test } from './support/fixtures';
 
-async function setOnline(app: AppDriver, isOnline: boolean): Promise<void> {
-  await app.page.evaluate(type => window.dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline');
-}
-
 /** The task list is the last query that Home prefetches. */
 async function restartOfflineAfterPrefetch(app: AppDriver): Promise<void> {
-  await expect
-    .poll(() => app.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1')))
-    .toContain('listTaskPages');
-  await setOnline(app, false);
+  await app.waitForCachedText('listTaskPages');
+  await app.setOnline(false);
   await app.page.reload();
   await expect(app.getByText('Offline')).toBeVisible();
 }
@@ -41,7 +35,7 @@ test('a move saved offline is pending, and reaches a second device within 5 s of
   await expect(app.getByText('1 pending')).toBeVisible();
   await expect(managerCard).toContainText('Documents verified');
 
-  await setOnline(app, true);
+  await app.setOnline(true);
 
   await expect(managerCard).toContainText('Depolluted', { timeout: 5000 });
   await expect(app.getByText('1 pending')).toBeHidden();
@@ -58,7 +52,7 @@ test('a queued move that conflicts shows the current stage and keeps its photo a
   await submitDepollution(app);
   await advanceVehicle(server, vehicle);
 
-  await setOnline(app, true);
+  await app.setOnline(true);
   await app.pressButton(/1 not sent/);
   await expect(app.getByText(/moved this vehicle first\. It is now at Depolluted\./)).toBeVisible();
   await app.pressButton('Add as evidence');
@@ -80,7 +74,7 @@ test('two stages queued in a row arrive in order', async ({ server, openApp }) =
   await expect(app.getByText('2 pending')).toBeVisible();
   await expect(app.getByRole('button', 'Advance stage')).toBeHidden();
 
-  await setOnline(app, true);
+  await app.setOnline(true);
 
   const client = await server.createClient('manager');
   await expect.poll(async () => (await client.get(`/vehicles/${vehicle.id}`)).data.stage).toBe('dismantled');

@@ -41,6 +41,16 @@ export class AppDriver {
     }
   }
 
+  async setOnline(isOnline: boolean): Promise<void> {
+    await this.page.evaluate(type => window.dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline');
+  }
+
+  async waitForCachedText(text: string): Promise<void> {
+    await expect
+      .poll(() => this.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1')))
+      .toContain(text);
+  }
+
   /** Includes reminders, and banners that have since disappeared. */
   async listDisplayedPushes(): Promise<PushContent[]> {
     return JSON.parse(

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from scrapline.database import SessionFactory, create_engine
 from scrapline.migrations import upgrade_database
-from scrapline.models import Base, EvidenceAddition, FollowUpRule, Locality, StageRecord
+from scrapline.models import Base, EvidenceAddition, FollowUpRule, Locality, OrderRecord, Payment, StageRecord
 
 
 @asynccontextmanager
@@ -21,6 +21,9 @@ async def connect_to_maintenance_database(database_url: str) -> AsyncIterator[As
             yield connection
     finally:
         await engine.dispose()
+
+
+UNDELETABLE_TABLES = [model.__table__ for model in (EvidenceAddition, OrderRecord, Payment, StageRecord)]
 
 
 async def prepare_database(database_url: str, *, drop_existing: bool = False) -> None:
@@ -45,8 +48,10 @@ def build_delete_statement() -> TextClause:
     # The lock keeps a concurrent request from inserting a child row between two statements.
     statements = [f"LOCK {', '.join(table.name for table in tables)} IN EXCLUSIVE MODE"]
     for table in tables:
-        is_append_only = table in (StageRecord.__table__, EvidenceAddition.__table__)
-        statements.append(f"TRUNCATE {table.name}" if is_append_only else f"DELETE FROM {table.name}")
+        if table in UNDELETABLE_TABLES:
+            statements.append(f"IF EXISTS (SELECT FROM {table.name}) THEN TRUNCATE {table.name}; END IF")
+        else:
+            statements.append(f"DELETE FROM {table.name}")
     return text(f"DO $$ BEGIN {'; '.join(statements)}; END $$")
 
 

@@ -36,8 +36,10 @@ class ErrorCode(StrEnum):
     EDIT_WINDOW_EXPIRED = auto()
     INVALID_PHONE = auto()
     LEAD_CONVERTED = auto()
+    LEAD_HAS_VEHICLE = auto()
     LEAD_LOST = auto()
     PHONE_IN_USE = auto()
+    REGISTRATION_LOCKED = auto()
     REGISTRATION_REQUIRED = auto()
 
     # Pickups
@@ -47,9 +49,20 @@ class ErrorCode(StrEnum):
 
     # Vehicles
     CERTIFICATE_IN_USE = auto()
+    HOLD_CONFLICT = auto()
     INVALID_MEDIA_REFERENCE = auto()
     REQUIREMENTS_NOT_MET = auto()
+    SCRAPPING_CERTIFICATE_IN_USE = auto()
     STAGE_CONFLICT = auto()
+    TOO_LATE_TO_CANCEL = auto()
+    VEHICLE_CANCELLED = auto()
+    VEHICLE_HELD = auto()
+
+    # Payments
+    AMOUNT_EXCEEDS_BALANCE = auto()
+    PAYMENT_ALREADY_RECORDED = auto()
+    PAYMENT_VOIDED = auto()
+    PRICE_BELOW_PAID = auto()
 
     # Tasks
     DUE_TIME_IN_PAST = auto()

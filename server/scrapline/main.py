@@ -9,6 +9,8 @@ from scrapline.accounts.router import router as accounts_router
 from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
+from scrapline.cancellations.router import router as cancellations_router
+from scrapline.certificates.router import router as certificates_router
 from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings, load_settings
 from scrapline.customers.router import router as customers_router
@@ -19,6 +21,7 @@ from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_ha
 from scrapline.errors import ErrorResponse
 from scrapline.follow_ups.router import router as follow_ups_router
 from scrapline.health.router import router as health_router
+from scrapline.holds.router import router as holds_router
 from scrapline.home.router import router as home_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
@@ -28,6 +31,7 @@ from scrapline.mail.smtp import SmtpMailer
 from scrapline.media.router import router as media_router
 from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
 from scrapline.notifications.router import router as notifications_router
+from scrapline.payments.router import router as payments_router
 from scrapline.pickups.router import router as pickups_router
 from scrapline.realtime.hub import EventHub
 from scrapline.realtime.router import router as realtime_router
@@ -42,15 +46,19 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 ROUTERS = (
     accounts_router,
     auth_router,
+    cancellations_router,
+    certificates_router,
     customers_router,
     departments_router,
     follow_ups_router,
     health_router,
+    holds_router,
     home_router,
     leads_router,
     localities_router,
     media_router,
     notifications_router,
+    payments_router,
     pickups_router,
     realtime_router,
     reports_router,

@@ -14,6 +14,7 @@ import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
 import { NotificationSettingsScreen } from '../screens/NotificationSettings/NotificationSettingsScreen';
+import { PaymentsScreen } from '../screens/Payments/PaymentsScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
@@ -68,6 +69,7 @@ export function SignedInNavigator() {
 
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
+        <Stack.Screen name="Payments" component={PaymentsScreen} />
         <Stack.Screen name="StageForm" component={StageFormScreen} />
 
         <Stack.Screen name="HomeSection" component={HomeSectionScreen} />

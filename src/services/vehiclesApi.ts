@@ -5,7 +5,7 @@ import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagina
 
 export type VehicleFilters = PageFilters<ListVehiclesApiArg>;
 
-function getVehicleTags(_result: unknown, _error: unknown, { vehicleId }: { vehicleId: string }) {
+export function getVehicleTags(_result: unknown, _error: unknown, { vehicleId }: { vehicleId: string }) {
   return [{ type: 'Vehicle', id: vehicleId }, 'VehicleList', ...TASK_AND_HOME_TAGS] as const;
 }
 
@@ -25,6 +25,18 @@ export const vehiclesApi = generatedApi
       advanceStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       rollBackStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       correctStage: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      holdVehicle: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      releaseHold: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      recordDepositCertificate: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      cancelOrder: {
+        responseSchema: zVehicleDetail,
+        invalidatesTags: (result, error, request) => [
+          ...getVehicleTags(result, error, request),
+          'Lead',
+          'LeadList',
+          'OtherLead',
+        ],
+      },
       addEvidence: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
     },
   })
@@ -43,9 +55,13 @@ export const vehiclesApi = generatedApi
   });
 
 export const {
+  useCancelOrderMutation,
   useCountVehiclesQuery,
   useGetStageCatalogQuery,
   useGetVehicleQuery,
+  useHoldVehicleMutation,
   useListVehiclePagesInfiniteQuery,
+  useRecordDepositCertificateMutation,
+  useReleaseHoldMutation,
   useRollBackStageMutation,
 } = vehiclesApi;

@@ -17,7 +17,7 @@ import type {
 } from '../services/generated/api';
 
 export type LeadListFilters = { status?: LeadStatus | 'open'; source?: LeadSource; ownerId?: string };
-export type VehicleListFilter = Stage | 'inProcess' | 'overdue' | undefined;
+export type VehicleListFilter = Stage | 'inProcess' | 'overdue' | 'unpaid' | 'held' | 'cancelled' | undefined;
 export type StageFormMode = 'advance' | 'correction';
 export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
 export type TaskRelation = { relatedType: RelatedType; relatedId: string; subject: LeadSubject };
@@ -69,6 +69,7 @@ export type RootStackParamList = {
 
   VehicleDetail: { vehicleId: string };
   VehicleHistory: { vehicleId: string };
+  Payments: { vehicleId: string };
   StageForm: { vehicleId: string; stage: Stage; mode: StageFormMode };
 
   HomeSection: { section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>; title: string };

@@ -11,3 +11,7 @@ export function getNextStage(stage: Stage): Stage | undefined {
 export function getPreviousStage(stage: Stage): Stage | undefined {
   return STAGES[STAGES.indexOf(stage) - 1];
 }
+
+export function isStage(value: string): value is Stage {
+  return zStage.safeParse(value).success;
+}

@@ -29,3 +29,8 @@ export const phoneSchema = z
     text => /^\d{10,15}$/.test(toAsciiDigits(text).replace(/\D/g, '')),
     withMessage('errors.invalid_phone'),
   );
+
+/** The server treats an identifier of punctuation alone, such as "-", as an empty value. */
+export function hasLetterOrDigit(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}

@@ -29,6 +29,8 @@ export function buildPickup(overrides: Partial<PickupDetail> = {}): PickupDetail
     startedAt: null,
     finishedAt: null,
     failureReason: null,
+    holdReason: null,
+    agreedPricePaise: null,
     otherAttempts: [],
     interactions: [],
     canReschedule: true,

@@ -58,6 +58,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     tasks: [],
     teamTasks: [],
     mentions: [],
+    holdReasons: {},
     ...overrides,
   };
 }

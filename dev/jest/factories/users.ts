@@ -19,6 +19,8 @@ export function buildProfile(overrides: Partial<UserProfile> = {}): UserProfile 
     permissions: {
       canAdminister: false,
       canViewAllLeads: true,
+      canViewPayments: true,
+      canViewQuotes: true,
       canViewTeamTasks: false,
       canViewReports: false,
     },

@@ -2,7 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { buildLead } from './leads';
 import { buildUserReference } from './users';
-import type { LeadSubject, VehicleDetail } from '../../../src/services/generated/api';
+import type { LeadSubject, OrderRecordDetail, VehicleDetail } from '../../../src/services/generated/api';
 import { zLeadSubject } from '../../../src/services/generated/zod.gen';
 
 export function buildLeadSubject(overrides: Partial<LeadSubject> = {}): LeadSubject {
@@ -17,6 +17,11 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     stage: 'collected',
     stageEnteredAt: new Date().toISOString(),
     isOverdue: false,
+    holdReason: null,
+    activeHoldId: null,
+    cancelledAt: null,
+    agreedPricePaise: null,
+    balance: null,
     coverMediaId: null,
     pickupTime: null,
     pickupId: null,
@@ -29,11 +34,29 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     pickups: [],
     evidence: [],
     stageRecords: [],
+    orderRecords: [],
     evidenceAdditions: [],
     allowedStages: [],
     canOpenLead: false,
     canBookPickup: false,
     canMoveBack: false,
+    canHold: false,
+    canRelease: false,
+    canCancel: false,
+    canRecordCertificate: false,
+    ...overrides,
+  };
+}
+
+export function buildOrderRecord(overrides: Partial<OrderRecordDetail> = {}): OrderRecordDetail {
+  return {
+    id: generateUuid(),
+    kind: 'hold',
+    user: buildUserReference('Kavita Rao'),
+    occurredAt: new Date().toISOString(),
+    reason: 'Open loan',
+    certificateNo: null,
+    pricePaise: null,
     ...overrides,
   };
 }

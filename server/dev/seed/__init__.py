@@ -14,6 +14,7 @@ from dev.seed.lead_history import seed_lead
 from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_lead_scenarios
 from dev.seed.locations import list_nearest_localities
 from dev.seed.media import store_sample_files
+from dev.seed.orders import seed_orders
 from dev.seed.saved_reports import seed_saved_reports
 from dev.seed.task_history import seed_task_history
 from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
@@ -45,5 +46,6 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
     await seed_saved_reports(context)
     await seed_task_history(context)
     await seed_unfinished_tasks(context)
+    await seed_orders(context, customers)
     await seed_due_follow_ups(context)
     await seed_inbox_state(context)

@@ -30,6 +30,7 @@ class AssignedPickup(PickupTime):
     status: PickupStatus
     phone: str
     address: str
+    hold_reason: str | None
 
 
 class DueFollowUp(LeadSummary):
@@ -73,3 +74,6 @@ class Home(ApiModel):
     tasks: list[TaskSummary]
     team_tasks: list[TaskSummary] = Field(description="Other users' overdue tasks.")
     mentions: list[UnreadMention]
+    hold_reasons: dict[UUID, str] = Field(
+        description="Every active hold by vehicle id, for an offline app to mark vehicles cached earlier."
+    )

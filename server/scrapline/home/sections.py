@@ -11,6 +11,7 @@ from scrapline.auth.access import MANAGEMENT_ROLES
 from scrapline.home.schemas import AssignedPickup, DueFollowUp, UnreadMention, VehicleQueue
 from scrapline.home.section import Section
 from scrapline.models import (
+    UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
     Comment,
     Lead,
@@ -45,7 +46,9 @@ def build_pickup_task_filter(user: User) -> ColumnElement[bool]:
 def build_assigned_pickup(task: Task) -> AssignedPickup:
     assert task.vehicle, f"pickup task id={task.id} has no vehicle"
     lead = task.vehicle.lead
-    return AssignedPickup.from_entity(task.pickup, lead_id=lead.id, subject=lead, phone=lead.phone)
+    return AssignedPickup.from_entity(
+        task.pickup, lead_id=lead.id, subject=lead, phone=lead.phone, hold_reason=task.vehicle.hold_reason
+    )
 
 
 def build_pickup_section(user: User) -> Section[Task, AssignedPickup]:
@@ -84,15 +87,18 @@ def get_vehicle_queue(user: User) -> VehicleQueue:
 
 
 def build_vehicle_filter(user: User, now: datetime) -> ColumnElement[bool]:
+    can_advance = and_(UNCANCELLED_VEHICLE_FILTER, Vehicle.hold_reason.is_(None))
     match get_vehicle_queue(user):
         case VehicleQueue.OVERDUE:
             return build_overdue_filter(now)
         case VehicleQueue.UNBOOKED:
             is_responsible = or_(Vehicle.creator_id == user.id, Vehicle.lead.has(Lead.owner_id == user.id))
             # A vehicle whose pickup failed appears as a rebooking task instead.
-            return and_(Vehicle.stage == Stage.PICKUP_SCHEDULED, is_responsible, ~Vehicle.pickups.any())
+            return and_(
+                Vehicle.stage == Stage.PICKUP_SCHEDULED, can_advance, is_responsible, ~Vehicle.pickups.any()
+            )
         case VehicleQueue.WAITING:
-            return Vehicle.stage.in_(
+            return can_advance & Vehicle.stage.in_(
                 stage
                 for stage, next_stage in NEXT_STAGES.items()
                 if user.role in STAGE_DEFINITIONS[next_stage].roles
@@ -104,7 +110,7 @@ def build_vehicle_section(user: User, now: datetime) -> Section[Vehicle, Vehicle
         statement=select(Vehicle).options(joinedload(Vehicle.lead), selectinload(Vehicle.pickups)),
         filters=[build_vehicle_filter(user, now)],
         sort_column=Vehicle.stage_entered_at,
-        build_item=lambda vehicle: build_vehicle_summary(vehicle, now),
+        build_item=lambda vehicle: build_vehicle_summary(vehicle, user, now),
     )
 
 

@@ -1,14 +1,15 @@
 from datetime import datetime
 from typing import Any, get_args
 
-from sqlalchemy import select
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
 from scrapline.home import sections
 from scrapline.home.schemas import Home, SectionName
 from scrapline.home.section import Section
-from scrapline.models import Role, User
+from scrapline.models import Role, User, Vehicle
 
 SECTION_ORDERS: dict[Role, list[SectionName]] = {
     Role.TELECALLER: ["followUps", "tasks", "mentions", "vehicles"],
@@ -18,6 +19,12 @@ SECTION_ORDERS: dict[Role, list[SectionName]] = {
     Role.MANAGER: ["teamTasks", "tasks", "mentions", "vehicles", "followUps"],
     Role.ADMIN: ["tasks", "teamTasks", "mentions", "vehicles", "followUps"],
 }
+
+HOLD_REASONS_SUBQUERY = (
+    select(func.jsonb_object_agg(Vehicle.id, Vehicle.hold_reason, type_=JSONB))
+    .where(Vehicle.hold_reason.is_not(None))
+    .scalar_subquery()
+)
 
 
 def build_section(name: SectionName, *, user: User, now: datetime, day_end: datetime) -> Section[Any, Any]:
@@ -43,9 +50,10 @@ async def get_home(session: AsyncSession, *, user: User, settings: Settings, now
         name: build_section(name, user=user, now=now, day_end=day_end) for name in SECTION_ORDERS[user.role]
     }
     result = await session.execute(
-        select(*(section.build_count_subquery() for section in role_sections.values()))
+        select(HOLD_REASONS_SUBQUERY, *(section.build_count_subquery() for section in role_sections.values()))
     )
-    counts = dict.fromkeys(get_args(SectionName), 0) | dict(zip(role_sections, result.one(), strict=True))
+    hold_reasons, *section_counts = result.one()
+    counts = dict.fromkeys(get_args(SectionName), 0) | dict(zip(role_sections, section_counts, strict=True))
     previews = {
         name: await role_sections[name].fetch_preview(session) if count else []
         for name, count in counts.items()
@@ -55,6 +63,7 @@ async def get_home(session: AsyncSession, *, user: User, settings: Settings, now
             "sectionOrder": list(role_sections),
             "counts": counts,
             "vehicleQueue": sections.get_vehicle_queue(user),
+            "holdReasons": hold_reasons or {},
             **previews,
         }
     )

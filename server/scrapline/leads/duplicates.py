@@ -9,7 +9,7 @@ from scrapline.customers.phones import parse_phone
 from scrapline.leads.access import can_open_lead
 from scrapline.leads.schemas import DuplicateMatch, DuplicateQuery, LeadSummary
 from scrapline.leads.search import build_registration_key
-from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, User, Vehicle
+from scrapline.models import OPEN_LEAD_STATUSES, UNCANCELLED_VEHICLE_FILTER, Lead, LeadStatus, User, Vehicle
 
 
 async def find_duplicates(
@@ -26,7 +26,7 @@ async def find_duplicates(
 
     newest_lead = (
         select(Lead, Vehicle.id)
-        .outerjoin(Vehicle)
+        .outerjoin(Vehicle, and_(Vehicle.lead_id == Lead.id, UNCANCELLED_VEHICLE_FILTER))
         .where(Lead.id != query.exclude_lead_id)
         .options(joinedload(Lead.owner))
         .order_by(Lead.created_at.desc())

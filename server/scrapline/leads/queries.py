@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, can_edit
+from scrapline.auth.access import MANAGEMENT_ROLES, QUOTE_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
 from scrapline.database import force_custom_plans
@@ -29,7 +29,7 @@ MAX_OTHER_LEADS = 20
 
 # Built once, so that no request constructs the loader options and their cache key.
 LEAD_STATEMENT = (
-    select(Lead, Vehicle.id)
+    select(Lead, Vehicle.id, Vehicle.cancelled_at, Vehicle.hold_reason)
     .outerjoin(Vehicle)
     .where(Lead.id == bindparam("lead_id"))
     .options(
@@ -79,10 +79,12 @@ async def get_lead_detail(
     session: AsyncSession, lead_id: UUID, *, user: User, settings: Settings, now: datetime
 ) -> LeadDetail:
     result = await session.execute(LEAD_STATEMENT, {"lead_id": lead_id})
-    row = result.unique().one_or_none()
-    if row is None or not can_open_lead(user, row.Lead):
+    rows = result.unique().all()
+    if not rows or not can_open_lead(user, rows[0].Lead):
         raise NotFoundError("lead", lead_id)
-    lead, vehicle_id = row
+    lead = rows[0].Lead
+    vehicle_id = next((row.id for row in rows if row.cancelled_at is None), None)
+    cancelled_vehicles = sorted((row for row in rows if row.cancelled_at), key=lambda row: row.cancelled_at)
 
     other_leads = await session.scalars(
         select(Lead)
@@ -94,11 +96,13 @@ async def get_lead_detail(
     return LeadDetail.from_entity(
         lead,
         formatted_phone=format_phone(lead.phone, settings.phone_region),
+        quoted_price_paise=lead.quoted_price_paise if user.role in QUOTE_ROLES else None,
         vehicle_id=vehicle_id,
+        cancelled_vehicles=cancelled_vehicles,
         interactions=[build_interaction_detail(interaction, user, now) for interaction in lead.interactions],
         other_leads=other_leads.all(),
         can_edit=is_editable,
-        can_delete=is_editable and vehicle_id is None,
+        can_delete=is_editable and vehicle_id is None and not cancelled_vehicles,
         can_change_status=lead.status != LeadStatus.CONVERTED,
         can_change_owner=user.role in MANAGEMENT_ROLES,
         can_convert=lead.is_open and user.role in SALES_ROLES,

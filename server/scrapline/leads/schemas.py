@@ -9,7 +9,7 @@ from scrapline.idempotency import QueueableWrite
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.models import Fuel, LeadSource, LeadStatus
 from scrapline.pagination import Page, PageQuery
-from scrapline.schemas import ApiModel, Note, Reason, RequestModel, SearchTerm
+from scrapline.schemas import ApiModel, Note, Paise, Reason, RequestModel, SearchTerm
 from scrapline.users.schemas import UserReference
 
 RegistrationNumber = Annotated[str, Field(max_length=20)]
@@ -26,6 +26,9 @@ class LeadFields(RequestModel):
     fuel: Fuel | None = None
     address: Address = ""
     notes: Note = ""
+    quoted_price_paise: Paise | None = Field(
+        default=None, description="Ignored for a user who may not see it."
+    )
 
 
 class LeadCreate(LeadFields, QueueableWrite):
@@ -92,6 +95,12 @@ class LeadStatusChangeDetail(ApiModel):
     occurred_at: datetime
 
 
+class CancelledVehicle(ApiModel):
+    id: UUID
+    cancelled_at: datetime
+    hold_reason: str | None
+
+
 class LeadDetail(LeadSummary):
     customer_id: UUID
     phone: str
@@ -101,7 +110,9 @@ class LeadDetail(LeadSummary):
     owner: UserReference
     lost_reason: str | None
     updated_at: datetime
-    vehicle_id: UUID | None
+    quoted_price_paise: int | None = Field(description="Also null when the user may not see it.")
+    vehicle_id: UUID | None = Field(description="The vehicle that is not cancelled.")
+    cancelled_vehicles: list[CancelledVehicle]
     interactions: list[InteractionDetail]
     status_changes: list[LeadStatusChangeDetail]
     other_leads: list[LeadSummary]

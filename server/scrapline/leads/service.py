@@ -1,10 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, require_edit_access, require_role
+from scrapline.auth.access import (
+    MANAGEMENT_ROLES,
+    QUOTE_ROLES,
+    SALES_ROLES,
+    require_edit_access,
+    require_role,
+)
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.customers.service import delete_customer_without_leads, get_or_create_customer_id
@@ -15,7 +21,7 @@ from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
-from scrapline.models import Lead, LeadStatus, Task, TaskKind, User, Vehicle
+from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, LeadStatus, Task, TaskKind, User, Vehicle
 from scrapline.tasks.automatic_tasks import cancel_tasks, reassign_tasks
 from scrapline.users.service import get_assignable_user
 
@@ -37,6 +43,20 @@ def require_unconverted_lead(lead: Lead) -> None:
 def require_registration(registration_number: str | None) -> None:
     if build_registration_key(registration_number) is None:
         raise InvalidInputError(ErrorCode.REGISTRATION_REQUIRED, "a vehicle requires registrationNumber")
+
+
+async def require_unlocked_registration(session: AsyncSession, lead: Lead, registration_number: str) -> None:
+    """A cancelled vehicle reads its registration from the lead, so a change would rewrite its record."""
+    if build_registration_key(registration_number) == lead.registration_key:
+        return
+    if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id, ~UNCANCELLED_VEHICLE_FILTER))):
+        message = f"registrationNumber cannot change, because lead id={lead.id} has a cancelled vehicle"
+        raise ConflictError(ErrorCode.REGISTRATION_LOCKED, message)
+
+
+def apply_quoted_price(lead: Lead, fields: LeadFields, user: User) -> None:
+    if user.role in QUOTE_ROLES:
+        lead.quoted_price_paise = fields.quoted_price_paise
 
 
 def set_registration(lead: Lead, registration_number: str) -> None:
@@ -82,6 +102,7 @@ async def create_lead(
         received_at=now,
     )
     await apply_lead_fields(session, lead, lead_create, settings=settings, now=now)
+    apply_quoted_price(lead, lead_create, user)
     session.add(lead)
     await publish_lead_changed(session, lead)
 
@@ -93,6 +114,8 @@ async def update_lead(
     require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     if lead.status == LeadStatus.CONVERTED:
         require_registration(fields.registration_number)
+    await require_unlocked_registration(session, lead, fields.registration_number)
+    apply_quoted_price(lead, fields, user)
     previous_customer_id = lead.customer_id
     await apply_lead_fields(session, lead, fields, settings=settings, now=now)
     if lead.customer_id != previous_customer_id:
@@ -104,6 +127,8 @@ async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: 
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
     require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     require_unconverted_lead(lead)
+    if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id))):
+        raise ConflictError(ErrorCode.LEAD_HAS_VEHICLE, f"lead id={lead.id} has a cancelled vehicle")
     await cancel_tasks(session, build_follow_up_task_filter(lead.id))
     await publish_lead_changed(session, lead)
     await session.delete(lead)

@@ -43,7 +43,7 @@ async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadSta
     if will_be_open and not lead.is_open:
         lead.next_follow_up_at = await calculate_first_follow_up(session, change.occurred_at)
         lead.resolved_at = None
-    elif lead.is_open and not will_be_open:
+    elif not will_be_open and change.status != lead.status:
         lead.next_follow_up_at = None
         lead.resolved_at = change.occurred_at
     lead.status = change.status

@@ -10,7 +10,7 @@ from scrapline.models.lead import OPEN_LEAD_STATUSES, Fuel, Lead, LeadSource, Le
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
-from scrapline.models.order_record import OrderRecord, OrderRecordKind
+from scrapline.models.order_record import HOLD_KINDS, OrderRecord, OrderRecordKind
 from scrapline.models.payment import Payment, PaymentMethod
 from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
 from scrapline.models.rate_limit_counter import RateLimitCounter
@@ -25,12 +25,14 @@ from scrapline.models.task import (
     TaskStatus,
 )
 from scrapline.models.user import Department, DeviceSession, Role, User
-from scrapline.models.vehicle import Vehicle
+from scrapline.models.vehicle import UNCANCELLED_VEHICLE_FILTER, Vehicle
 
 __all__ = [
+    "HOLD_KINDS",
     "IN_PROCESS_STAGES",
     "OPEN_LEAD_STATUSES",
     "OPEN_PICKUP_STATUSES",
+    "UNCANCELLED_VEHICLE_FILTER",
     "UNFINISHED_TASK_FILTER",
     "UNFINISHED_TASK_STATUSES",
     "AccountCode",

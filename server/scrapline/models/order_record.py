@@ -19,6 +19,9 @@ class OrderRecordKind(StrEnum):
     AGREED_PRICE = auto()
 
 
+HOLD_KINDS = (OrderRecordKind.HOLD, OrderRecordKind.INHERITED_HOLD)
+
+
 class OrderRecord(Entity):
     """A change to a vehicle that is not a stage record. Append-only: a trigger refuses UPDATE and DELETE."""
 

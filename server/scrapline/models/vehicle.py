@@ -8,7 +8,7 @@ from scrapline.models.base import Entity
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.lead import Lead
 from scrapline.models.media import Media
-from scrapline.models.order_record import OrderRecord
+from scrapline.models.order_record import HOLD_KINDS, OrderRecord
 from scrapline.models.payment import Payment
 from scrapline.models.pickup import Pickup, PickupStatus
 from scrapline.models.stage_record import Stage, StageRecord
@@ -34,20 +34,22 @@ class Vehicle(Entity):
         Index("ix_vehicles_unpaid", "stage_entered_at", "id", postgresql_where=UNPAID_PREDICATE),
         Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
-        Index(None, "stage", "stage_entered_at", "id"),
+        Index(None, "stage", postgresql_where="cancelled_at IS NULL"),
+        Index(None, "stage", "stage_entered_at", "id", postgresql_where="cancelled_at IS NULL"),
         Index(None, "yard_received_at", postgresql_include=["yard_receiver_id", "lead_id", "weight_kg"]),
         Index(None, "certified_at", postgresql_include=["certifier_id", "lead_id", "collected_at"]),
         Index(None, "closed_at", postgresql_include=["closer_id", "lead_id"]),
     )
 
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id"), index=True)
-    stage: Mapped[Stage] = mapped_column(index=True)
+    stage: Mapped[Stage]
     stage_entered_at: Mapped[datetime]
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
 
     # Derived from the stage records in effect, for the unique constraint, lists and metrics.
     certificate_key: Mapped[str | None] = mapped_column(unique=True)
+    scrapping_certificate_key: Mapped[str | None] = mapped_column(unique=True)
     cover_media_id: Mapped[UUID | None]
     collected_at: Mapped[datetime | None]
     yard_received_at: Mapped[datetime | None]
@@ -90,5 +92,13 @@ class Vehicle(Entity):
         return self.hold_reason is not None
 
     @property
+    def active_hold_id(self) -> UUID | None:
+        hold_ids = [record.id for record in self.order_records if record.kind in HOLD_KINDS]
+        return hold_ids[-1] if self.is_held else None
+
+    @property
     def is_cancelled(self) -> bool:
         return self.cancelled_at is not None
+
+
+UNCANCELLED_VEHICLE_FILTER = Vehicle.cancelled_at.is_(None)

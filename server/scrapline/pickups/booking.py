@@ -10,7 +10,13 @@ from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Customer, Locality, NotificationKind, Pickup, PickupStatus, Stage, User
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.locks import get_open_pickup_for_update, get_vehicle_for_update, lock_active_agent
+from scrapline.pickups.locks import (
+    get_open_pickup_for_update,
+    get_vehicle_for_update,
+    lock_active_agent,
+    require_no_hold,
+    require_uncancelled_vehicle,
+)
 from scrapline.pickups.pickup_tasks import build_pickup_task, sync_pickup_task
 from scrapline.pickups.rebooking_tasks import build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupCreate, PickupFields
@@ -50,6 +56,8 @@ async def book_pickup(
         return
     await require_active_agent(session, pickup_create.agent_id)
     vehicle = await get_vehicle_for_update(session, pickup_create.vehicle_id)
+    require_uncancelled_vehicle(vehicle)
+    require_no_hold(vehicle)
     if vehicle.stage != Stage.PICKUP_SCHEDULED:
         raise ConflictError(ErrorCode.PICKUP_FINISHED, f"vehicle id={vehicle.id} has stage={vehicle.stage}")
     if vehicle.current_pickup:

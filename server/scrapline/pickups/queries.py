@@ -74,6 +74,8 @@ async def get_pickup_detail(
         subject=lead,
         phone=lead.phone,
         formatted_phone=format_phone(lead.phone, settings.phone_region),
+        hold_reason=vehicle.hold_reason,
+        agreed_price_paise=vehicle.agreed_price_paise if pickup is vehicle.current_pickup else None,
         other_attempts=[
             build_pickup_summary(other, user) for other in vehicle.pickups if other is not pickup
         ],

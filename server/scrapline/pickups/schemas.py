@@ -69,6 +69,8 @@ class PickupDetail(PickupTime):
     started_at: datetime | None
     finished_at: datetime | None
     failure_reason: str | None
+    hold_reason: str | None
+    agreed_price_paise: int | None = Field(description="Also null for a failed or cancelled pickup.")
     other_attempts: list[PickupSummary]
     interactions: list[InteractionDetail] = Field(description="Those logged since the booking.")
     can_reschedule: bool

@@ -30,7 +30,7 @@ from scrapline.reports.periods import (
     validate_range_length,
 )
 from scrapline.users.schemas import UserReference
-from scrapline.vehicles.listing import count_vehicles
+from scrapline.vehicles.counts import count_by_stage
 
 MIN_CHART_WEEKS = 8
 COMPARED_METRICS = (Metric.LEADS_ADDED, Metric.CONVERSION_RATE, Metric.DAYS_TO_CERTIFICATE)
@@ -88,7 +88,7 @@ async def get_dashboard(
         session, [METRIC_DEFINITIONS[Metric.VEHICLES_CLOSED]], periods=weeks, timezone=timezone, now=now
     )
     open_leads = await session.scalars(select(func.count()).where(Lead.status.in_(OPEN_LEAD_STATUSES)))
-    vehicle_counts = await count_vehicles(session, "", now, stages=IN_PROCESS_STAGES)
+    vehicle_counts = await count_by_stage(session, "", now, stages=IN_PROCESS_STAGES)
 
     return Dashboard(
         range=date_range,

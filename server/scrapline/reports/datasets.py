@@ -6,7 +6,18 @@ Related tables are outer-joined on a unique key, so PostgreSQL omits each join t
 
 from sqlalchemy import Double, func, select
 
-from scrapline.models import Interaction, Lead, Pickup, Stage, StageRecord, StageRecordKind, Task, Vehicle
+from scrapline.models import (
+    UNCANCELLED_VEHICLE_FILTER,
+    Interaction,
+    Lead,
+    Payment,
+    Pickup,
+    Stage,
+    StageRecord,
+    StageRecordKind,
+    Task,
+    Vehicle,
+)
 
 SECONDS_PER_DAY = 86_400
 
@@ -19,12 +30,16 @@ RESOLVED_LEADS = select(
     Lead.owner_id.label("user_id"),
     Lead.source,
     # A join would read `leads.id` even when omitted, which prevents an index-only scan.
-    select(Vehicle.stage).where(Vehicle.lead_id == Lead.id).label("stage"),
+    select(Vehicle.stage).where(Vehicle.lead_id == Lead.id, UNCANCELLED_VEHICLE_FILTER).label("stage"),
     Lead.status,
 ).subquery()
 
 # Converting a lead creates its vehicle, so the vehicle records who converted and when.
-CONVERSIONS = select(Vehicle.created_at.label("occurred_at"), Vehicle.creator_id.label("user_id")).subquery()
+CONVERSIONS = (
+    select(Vehicle.created_at.label("occurred_at"), Vehicle.creator_id.label("user_id"))
+    .where(UNCANCELLED_VEHICLE_FILTER)
+    .subquery()
+)
 
 INTERACTIONS = (
     select(Interaction.occurred_at, Interaction.user_id, Lead.source)
@@ -86,5 +101,19 @@ CERTIFICATIONS = (
 CLOSURES = (
     select(Vehicle.closed_at.label("occurred_at"), Vehicle.closer_id.label("user_id"), Lead.source)
     .outerjoin_from(Vehicle, Lead)
+    .subquery()
+)
+
+PAYMENTS = (
+    select(
+        Payment.created_at.label("occurred_at"),
+        Payment.recorder_id.label("user_id"),
+        Lead.source,
+        Vehicle.stage,
+        Payment.amount_paise,
+    )
+    .outerjoin_from(Payment, Vehicle)
+    .outerjoin(Vehicle.lead)
+    .where(Payment.voided_at.is_(None))
     .subquery()
 )

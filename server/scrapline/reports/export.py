@@ -16,17 +16,20 @@ XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.s
 MAX_FILE_STEM_LENGTH = 50
 COLUMN_WIDTH = 22
 EMPTY_VALUE_TEXT = "—"
+PAISE_PER_RUPEE = 100
 
 NUMBER_FORMATS = {
     MetricUnit.ITEMS: "#,##0",
     MetricUnit.RATIO: "0%",
     MetricUnit.KILOGRAMS: "#,##0.0",
     MetricUnit.DAYS: "0.0",
+    MetricUnit.PAISE: "#,##0.00",
 }
 IRREGULAR_LABELS: dict[str, str] = {
     Grouping.WEEK: "Week from",
     Grouping.MONTH: "Month from",
     LeadSource.WALK_IN: "Walk-in",
+    Metric.AMOUNT_PAID: "Amount paid (₹)",
     Metric.ON_TIME_SHARE: "Tasks on time",
     Metric.WEIGHT_RECEIVED: "Weight received (kg)",
 }
@@ -42,6 +45,12 @@ def get_group_label(group: ReportGroup) -> str | date:
     if enum_value := group.source or group.stage:
         return format_label(enum_value)
     return group.name or "No department"
+
+
+def get_cell_value(value: float | None, unit: MetricUnit) -> float | str:
+    if value is None:
+        return EMPTY_VALUE_TEXT
+    return value / PAISE_PER_RUPEE if unit == MetricUnit.PAISE else value
 
 
 def list_parameters(report: NamedReport, result: ReportResult) -> list[tuple[str, str | date]]:
@@ -90,7 +99,7 @@ def build_workbook(report: NamedReport, result: ReportResult) -> bytes:
         for column_index, column in enumerate(result.columns, start=1):
             style = {"num_format": NUMBER_FORMATS[column.unit], "align": "right"}
             *cells, total_cell = (
-                EMPTY_VALUE_TEXT if value is None else value for value in [*column.values, column.total]
+                get_cell_value(value, column.unit) for value in [*column.values, column.total]
             )
             sheet.write_string(heading_index, column_index, format_label(column.metric), heading_format)
             sheet.write_column(heading_index + 1, column_index, cells, workbook.add_format(style))

@@ -20,6 +20,7 @@ class Metric(StrEnum):
     STAGE_MOVES = auto()
     VEHICLES_CLOSED = auto()
     WEIGHT_RECEIVED = auto()
+    AMOUNT_PAID = auto()
     DAYS_TO_CERTIFICATE = auto()
     ON_TIME_SHARE = auto()
 
@@ -31,6 +32,7 @@ class MetricUnit(StrEnum):
     RATIO = auto()
     KILOGRAMS = auto()
     DAYS = auto()
+    PAISE = auto()
 
 
 @dataclass(frozen=True, eq=False)
@@ -91,6 +93,9 @@ METRIC_DEFINITIONS = {
         datasets.YARD_RECEIPTS,
         func.sum(datasets.YARD_RECEIPTS.c.weight_kg),
         unit=MetricUnit.KILOGRAMS,
+    ),
+    Metric.AMOUNT_PAID: MetricDefinition(
+        datasets.PAYMENTS, func.sum(datasets.PAYMENTS.c.amount_paise), unit=MetricUnit.PAISE
     ),
     Metric.DAYS_TO_CERTIFICATE: MetricDefinition(
         datasets.CERTIFICATIONS,

@@ -39,6 +39,8 @@ class UserSummary(UserReference):
 class UserPermissions(ApiModel):
     can_administer: bool
     can_view_all_leads: bool
+    can_view_payments: bool
+    can_view_quotes: bool
     can_view_reports: bool
     can_view_team_tasks: bool
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES
+from scrapline.auth.access import MANAGEMENT_ROLES, PAYMENT_VIEWER_ROLES, QUOTE_ROLES, SALES_ROLES
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.models import Role, User
@@ -18,6 +18,8 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
         permissions=UserPermissions(
             can_administer=user.role == Role.ADMIN,
             can_view_all_leads=user.role in SALES_ROLES,
+            can_view_payments=user.role in PAYMENT_VIEWER_ROLES,
+            can_view_quotes=user.role in QUOTE_ROLES,
             can_view_reports=user.role in MANAGEMENT_ROLES,
             can_view_team_tasks=user.role in MANAGEMENT_ROLES,
         ),

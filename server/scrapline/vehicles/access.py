@@ -1,9 +1,13 @@
+from scrapline.auth.access import PAYMENT_VIEWER_ROLES, SALES_ROLES
 from scrapline.errors import ErrorCode, ForbiddenError
 from scrapline.models import Role, Stage, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, is_assigned_agent
-from scrapline.vehicles.stages import STAGE_DEFINITIONS
+from scrapline.vehicles.stages import STAGE_DEFINITIONS, is_before_stage
 
 ROLLBACK_ROLES = (Role.MANAGER,)
+HOLD_ROLES = (Role.COMPLIANCE, Role.MANAGER)
+CERTIFICATE_ROLES = (Role.COMPLIANCE,)
+PAYER_ROLES = (Role.COMPLIANCE, Role.MANAGER)
 
 
 def is_current_agent(user: User, vehicle: Vehicle) -> bool:
@@ -16,7 +20,7 @@ def can_view_customer_contact(user: User, vehicle: Vehicle) -> bool:
 
 def get_allowed_stages(user: User, vehicle: Vehicle) -> list[Stage]:
     """Return the stages of `vehicle` that `user` may enter or correct."""
-    if user.role == Role.AGENT and not is_current_agent(user, vehicle):
+    if vehicle.is_cancelled or (user.role == Role.AGENT and not is_current_agent(user, vehicle)):
         return []
     return [stage for stage, definition in STAGE_DEFINITIONS.items() if user.role in definition.roles]
 
@@ -25,3 +29,47 @@ def require_stage_access(user: User, vehicle: Vehicle, stage: Stage) -> None:
     if stage not in get_allowed_stages(user, vehicle):
         message = f"user with role={user.role} may not record stage={stage} of vehicle id={vehicle.id}"
         raise ForbiddenError(ErrorCode.FORBIDDEN, message)
+
+
+def can_book_pickup(user: User, vehicle: Vehicle) -> bool:
+    is_unbooked = vehicle.stage == Stage.PICKUP_SCHEDULED and vehicle.current_pickup is None
+    return user.role in SALES_ROLES and is_unbooked and not (vehicle.is_held or vehicle.is_cancelled)
+
+
+def can_view_price(user: User, vehicle: Vehicle) -> bool:
+    return user.role in PAYMENT_VIEWER_ROLES or is_current_agent(user, vehicle)
+
+
+def can_set_price(user: User, vehicle: Vehicle) -> bool:
+    """Sales staff negotiate until the vehicle is collected or paid for."""
+    is_negotiable = vehicle.stage == Stage.PICKUP_SCHEDULED and vehicle.paid_paise == 0
+    return not vehicle.is_cancelled and user.role in (PAYMENT_VIEWER_ROLES if is_negotiable else PAYER_ROLES)
+
+
+def can_hold_vehicle(user: User, vehicle: Vehicle) -> bool:
+    is_in_process = vehicle.stage != Stage.CLOSED and not vehicle.is_cancelled
+    return user.role in HOLD_ROLES and is_in_process and not vehicle.is_held
+
+
+def get_cancellation_cutoff(user: User, vehicle: Vehicle) -> Stage | None:
+    """Return the first stage at which `user` can no longer cancel, or None if `user` never can."""
+    if user.role == Role.MANAGER:
+        return Stage.DEPOLLUTED
+    return Stage.COLLECTED if user.id == vehicle.lead.owner_id else None
+
+
+def can_cancel_order(user: User, vehicle: Vehicle) -> bool:
+    cutoff_stage = get_cancellation_cutoff(user, vehicle)
+    return (
+        not vehicle.is_cancelled and cutoff_stage is not None and is_before_stage(vehicle.stage, cutoff_stage)
+    )
+
+
+def can_record_certificate(user: User, vehicle: Vehicle) -> bool:
+    """An existing number stays editable after a cancellation or a rollback, so that it can be freed."""
+    is_in_custody = vehicle.stage != Stage.PICKUP_SCHEDULED and not vehicle.is_cancelled
+    return (
+        user.role in CERTIFICATE_ROLES
+        and is_before_stage(vehicle.stage, Stage.CERTIFICATE_ISSUED)
+        and (is_in_custody or vehicle.deposit_certificate_no is not None)
+    )

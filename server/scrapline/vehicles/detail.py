@@ -5,17 +5,35 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from scrapline.auth.access import SALES_ROLES
+from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
 from scrapline.errors import NotFoundError
 from scrapline.leads.access import can_open_lead
 from scrapline.media.schemas import MediaDetail
 from scrapline.media.service import build_media_detail
-from scrapline.models import EvidenceAddition, Pickup, Stage, StageRecord, User, Vehicle
+from scrapline.models import (
+    EvidenceAddition,
+    OrderRecord,
+    OrderRecordKind,
+    Pickup,
+    StageRecord,
+    User,
+    Vehicle,
+)
 from scrapline.pickups.queries import build_pickup_summary
 from scrapline.schemas import DeviceLocation
-from scrapline.vehicles.access import ROLLBACK_ROLES, can_view_customer_contact, get_allowed_stages
+from scrapline.vehicles.access import (
+    HOLD_ROLES,
+    ROLLBACK_ROLES,
+    can_book_pickup,
+    can_cancel_order,
+    can_hold_vehicle,
+    can_record_certificate,
+    can_view_customer_contact,
+    can_view_price,
+    get_allowed_stages,
+)
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, read_field_values
 from scrapline.vehicles.listing import build_vehicle_summary
 from scrapline.vehicles.schemas import (
@@ -38,6 +56,7 @@ VEHICLE_STATEMENT = (
         joinedload(Vehicle.creator),
         joinedload(Vehicle.pickups).options(joinedload(Pickup.agent), joinedload(Pickup.locality)),
         joinedload(Vehicle.evidence_additions).joinedload(EvidenceAddition.user),
+        joinedload(Vehicle.order_records).joinedload(OrderRecord.user),
         selectinload(Vehicle.stage_records).joinedload(StageRecord.user),
         selectinload(Vehicle.media),
     )
@@ -112,11 +131,12 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
     can_view_contact = can_view_customer_contact(user, vehicle)
     return VehicleDetail.from_entity(
         vehicle,
-        **dict(build_vehicle_summary(vehicle, now)),
+        **dict(build_vehicle_summary(vehicle, user, now)),
         pickup_id=pickup.id if pickup else None,
         chassis_no=values.get(StageField.CHASSIS_NO),
         engine_no=values.get(StageField.ENGINE_NO),
-        certificate_no=values.get(StageField.CERTIFICATE_NO),
+        certificate_no=values.get(StageField.CERTIFICATE_NO, vehicle.deposit_certificate_no),
+        agreed_price_paise=vehicle.agreed_price_paise if can_view_price(user, vehicle) else None,
         customer_contact=build_customer_contact(vehicle, settings) if can_view_contact else None,
         pickups=[build_pickup_summary(attempt, user) for attempt in vehicle.pickups],
         # The location of a collection is the customer's address.
@@ -125,13 +145,24 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
             for evidence in all_evidence
         ],
         stage_records=[build_record_detail(record, media_by_id) for record in vehicle.stage_records],
+        order_records=[
+            record
+            for record in vehicle.order_records
+            if record.kind != OrderRecordKind.AGREED_PRICE or user.role in PAYMENT_VIEWER_ROLES
+        ],
         evidence_additions=[
             build_addition_detail(addition, media_by_id) for addition in vehicle.evidence_additions
         ],
         allowed_stages=get_allowed_stages(user, vehicle),
         can_open_lead=can_open_lead(user, vehicle.lead),
-        can_book_pickup=user.role in SALES_ROLES and vehicle.stage == Stage.PICKUP_SCHEDULED and not pickup,
-        can_move_back=user.role in ROLLBACK_ROLES and vehicle.stage in PREVIOUS_STAGES,
+        can_book_pickup=can_book_pickup(user, vehicle),
+        can_move_back=user.role in ROLLBACK_ROLES
+        and vehicle.stage in PREVIOUS_STAGES
+        and not vehicle.is_cancelled,
+        can_hold=can_hold_vehicle(user, vehicle),
+        can_release=user.role in HOLD_ROLES and vehicle.is_held,
+        can_cancel=can_cancel_order(user, vehicle),
+        can_record_certificate=can_record_certificate(user, vehicle),
     )
 
 

@@ -2,15 +2,20 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, and_
 
-from scrapline.models import IN_PROCESS_STAGES, Stage, Vehicle
+from scrapline.models import IN_PROCESS_STAGES, UNCANCELLED_VEHICLE_FILTER, Stage, Vehicle
 
 MAX_TIME_IN_STAGE = timedelta(hours=72)
 
 
 def is_overdue(vehicle: Vehicle, now: datetime) -> bool:
-    return vehicle.stage != Stage.CLOSED and vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE
+    is_in_process = vehicle.stage != Stage.CLOSED and not vehicle.is_cancelled
+    return is_in_process and vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE
 
 
 def build_overdue_filter(now: datetime) -> ColumnElement[bool]:
     """SQL form of `is_overdue`. Listing the open stages, not excluding `closed`, lets it use the index."""
-    return and_(Vehicle.stage.in_(IN_PROCESS_STAGES), Vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE)
+    return and_(
+        UNCANCELLED_VEHICLE_FILTER,
+        Vehicle.stage.in_(IN_PROCESS_STAGES),
+        Vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE,
+    )

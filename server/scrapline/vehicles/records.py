@@ -3,14 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.database import violates_constraint
-from scrapline.errors import ConflictError, ErrorCode
 from scrapline.models import MediaCategory, MediaKind, Stage, StageRecord, StageRecordKind, Vehicle
 from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
-from scrapline.text import compact_identifier
+from scrapline.vehicles.certificate_keys import flush_certificate_keys
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence
 from scrapline.vehicles.requirements import validate_evidence
 from scrapline.vehicles.schemas import EvidenceInput
@@ -34,10 +31,6 @@ def find_cover_media_id(vehicle: Vehicle, collection: Evidence) -> UUID:
         if media.category == MediaCategory.VEHICLE and media.kind == MediaKind.PHOTO
     }
     return next(media_id for media_id in collection.media_ids if media_id in vehicle_photo_ids)
-
-
-def build_certificate_key(certification: Evidence) -> str:
-    return compact_identifier(str(certification.values[StageField.CERTIFICATE_NO]))
 
 
 def get_advance_time_and_user_id(evidence: Evidence | None) -> tuple[datetime | None, UUID | None]:
@@ -69,16 +62,6 @@ async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: S
         vehicle.stage_entered_at = record.occurred_at
     collection = evidence_by_stage.get(Stage.COLLECTED)
     vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
-    certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
-    certificate_key = build_certificate_key(certification) if certification else None
-    vehicle.certificate_key = certificate_key
     update_metric_columns(vehicle, evidence_by_stage)
-
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        if violates_constraint(error, "uq_vehicles_certificate_key"):
-            message = f"certificate_key={certificate_key} belongs to another vehicle"
-            raise ConflictError(ErrorCode.CERTIFICATE_IN_USE, message) from error
-        raise
+    await flush_certificate_keys(session, vehicle, evidence_by_stage.get(Stage.CERTIFICATE_ISSUED))
     await publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)

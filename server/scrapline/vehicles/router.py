@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.vehicles import evidence_additions, listing, service
+from scrapline.vehicles import counts, evidence_additions, listing, service
 from scrapline.vehicles.detail import build_vehicle_detail, get_vehicle_detail
 from scrapline.vehicles.schemas import (
     EvidenceAdditionCreate,
@@ -33,20 +33,20 @@ async def get_stage_catalog(_user: CurrentUser) -> StageCatalog:
 async def list_vehicles(
     query: Annotated[VehicleListQuery, Query()],
     session: DatabaseSession,
-    _user: CurrentUser,
+    user: CurrentUser,
     now: CurrentTime,
 ) -> VehiclePage:
-    return await listing.list_vehicles(session, query, now)
+    return await listing.list_vehicles(session, query, user, now)
 
 
 @router.get("/vehicles/counts")
 async def count_vehicles(
     query: Annotated[VehicleSearchQuery, Query()],
     session: DatabaseSession,
-    _user: CurrentUser,
+    user: CurrentUser,
     now: CurrentTime,
 ) -> VehicleCounts:
-    return await listing.count_vehicles(session, query.search, now)
+    return await counts.count_vehicles(session, query.search, user, now)
 
 
 @router.get("/vehicles/{vehicle_id}")

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 from scrapline.idempotency import IdempotentWrite, QueueableWrite
 from scrapline.leads.schemas import LeadSubject
 from scrapline.media.schemas import MediaDetail
-from scrapline.models import Stage, StageRecordKind
+from scrapline.models import OrderRecordKind, Stage, StageRecordKind
 from scrapline.pagination import Page, PageQuery
 from scrapline.pickups.schemas import PickupSummary, PickupTime
 from scrapline.schemas import ApiModel, DeviceLocation, Note, Reason, RequestModel, SearchTerm
@@ -30,6 +30,7 @@ class StageValues(RequestModel):
     chassis_no: Identifier | None = None
     engine_no: Identifier | None = None
     certificate_no: Identifier | None = None
+    scrapping_certificate_no: Identifier | None = None
     reference_number: Identifier | None = None
 
 
@@ -71,6 +72,9 @@ class VehicleListQuery(VehicleSearchQuery, PageQuery):
     stage: Stage | None = None
     overdue: bool = False
     in_process: bool = False
+    unpaid: bool = False
+    held: bool = False
+    cancelled: bool = False
 
 
 class StageCount(ApiModel):
@@ -78,10 +82,24 @@ class StageCount(ApiModel):
     vehicle_count: int
 
 
-class VehicleCounts(ApiModel):
+class StageCounts(ApiModel):
     total_count: int
     overdue_count: int
     stages: list[StageCount]
+
+
+class VehicleCounts(StageCounts):
+    """`totalCount` includes the cancelled vehicles, which are in no stage's count."""
+
+    cancelled_count: int
+    held_count: int
+    unpaid_count: int | None = Field(description="null unless the user may see payments.")
+
+
+class Balance(ApiModel):
+    paid_paise: int
+    due_paise: int | None = Field(description="null without an agreed price, and for a cancelled order.")
+    is_unpaid: bool
 
 
 class VehicleSummary(ApiModel):
@@ -90,6 +108,9 @@ class VehicleSummary(ApiModel):
     stage: Stage
     stage_entered_at: datetime
     is_overdue: bool
+    hold_reason: str | None
+    cancelled_at: datetime | None
+    balance: Balance | None = Field(description="null unless the user may see payments.")
     cover_media_id: UUID | None
     pickup_time: PickupTime | None = Field(description="null while no pickup is booked.")
 
@@ -144,20 +165,37 @@ class EvidenceAdditionDetail(ApiModel):
     media: list[MediaDetail]
 
 
+class OrderRecordDetail(ApiModel):
+    id: UUID
+    kind: OrderRecordKind
+    user: UserReference
+    occurred_at: datetime
+    reason: str
+    certificate_no: str | None
+    price_paise: int | None
+
+
 class VehicleDetail(VehicleSummary):
     lead_id: UUID
     pickup_id: UUID | None
     chassis_no: str | None
     engine_no: str | None
     certificate_no: str | None
+    agreed_price_paise: int | None = Field(description="Also null when the user may not see it.")
+    active_hold_id: UUID | None
     creator: UserReference
     created_at: datetime
     customer_contact: CustomerContact | None
     pickups: list[PickupSummary]
     evidence: list[StageEvidence]
     stage_records: list[StageRecordDetail]
+    order_records: list[OrderRecordDetail]
     evidence_additions: list[EvidenceAdditionDetail]
     allowed_stages: list[Stage]
     can_open_lead: bool
     can_book_pickup: bool
     can_move_back: bool
+    can_hold: bool
+    can_release: bool
+    can_cancel: bool
+    can_record_certificate: bool

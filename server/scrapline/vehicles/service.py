@@ -8,7 +8,7 @@ from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Stage, StageRecord, StageRecordKind, User, Vehicle
-from scrapline.pickups.locks import get_vehicle_for_update
+from scrapline.pickups.locks import get_vehicle_for_update, require_no_hold, require_uncancelled_vehicle
 from scrapline.pickups.progress import complete_current_pickup, reopen_current_pickup
 from scrapline.vehicles.access import ROLLBACK_ROLES, require_stage_access
 from scrapline.vehicles.detail import load_vehicle
@@ -31,10 +31,12 @@ async def advance_stage(
     if not await claim_write_id(session, stage_move, target_id=vehicle_id, user=user):
         return await load_vehicle(session, vehicle_id)
     vehicle = await load_vehicle_for_update(session, vehicle_id)
+    require_uncancelled_vehicle(vehicle)
     if vehicle.stage != stage_move.expected_stage or vehicle.stage not in NEXT_STAGES:
         raise StageConflictError(vehicle, stage_move.expected_stage)
     next_stage = NEXT_STAGES[vehicle.stage]
     require_stage_access(user, vehicle, next_stage)
+    require_no_hold(vehicle)
 
     record = StageRecord(
         kind=StageRecordKind.ADVANCE,
@@ -66,6 +68,7 @@ async def roll_back_stage(
     if not await claim_write_id(session, rollback, target_id=vehicle_id, user=user):
         return await load_vehicle(session, vehicle_id)
     vehicle = await load_vehicle_for_update(session, vehicle_id)
+    require_uncancelled_vehicle(vehicle)
     if vehicle.stage != rollback.expected_stage or vehicle.stage not in PREVIOUS_STAGES:
         raise StageConflictError(vehicle, rollback.expected_stage)
 
@@ -90,6 +93,7 @@ async def correct_stage(
     if not await claim_write_id(session, correction, target_id=vehicle_id, user=user):
         return await load_vehicle(session, vehicle_id)
     vehicle = await load_vehicle_for_update(session, vehicle_id)
+    require_uncancelled_vehicle(vehicle)
     require_stage_access(user, vehicle, correction.stage)
     evidence = get_effective_evidence(vehicle.stage_records).get(correction.stage)
     if evidence is None:

@@ -17,6 +17,7 @@ class StageField(StrEnum):
     CHASSIS_NO = "chassisNo"
     ENGINE_NO = "engineNo"
     CERTIFICATE_NO = "certificateNo"
+    SCRAPPING_CERTIFICATE_NO = "scrappingCertificateNo"
     REFERENCE_NUMBER = "referenceNumber"
 
     @cached_property

@@ -91,7 +91,10 @@ STAGE_CATALOG = StageCatalog(
         StageDefinition(
             stage=Stage.CERTIFICATE_ISSUED,
             roles=[Role.COMPLIANCE],
-            fields=[FieldRequirement(field=StageField.CERTIFICATE_NO, required=True)],
+            fields=[
+                FieldRequirement(field=StageField.CERTIFICATE_NO, required=True),
+                FieldRequirement(field=StageField.SCRAPPING_CERTIFICATE_NO, required=False),
+            ],
         ),
         StageDefinition(
             stage=Stage.REGISTRATION_CANCELLED,
@@ -105,3 +108,8 @@ STAGE_CATALOG = StageCatalog(
 STAGE_DEFINITIONS = {definition.stage: definition for definition in STAGE_CATALOG.stages}
 NEXT_STAGES = dict(pairwise(Stage))
 PREVIOUS_STAGES = {next_stage: stage for stage, next_stage in NEXT_STAGES.items()}
+STAGE_INDEXES = {stage: index for index, stage in enumerate(Stage)}
+
+
+def is_before_stage(stage: Stage, other_stage: Stage) -> bool:
+    return STAGE_INDEXES[stage] < STAGE_INDEXES[other_stage]

@@ -7,17 +7,33 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.errors import ConflictError, ErrorCode
+from scrapline.holds.service import inherit_hold
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import RegistrationNumber
-from scrapline.leads.service import get_lead_for_update, require_registration, set_registration
+from scrapline.leads.service import (
+    get_lead_for_update,
+    require_registration,
+    require_unlocked_registration,
+    set_registration,
+)
 from scrapline.leads.status import apply_status_change
-from scrapline.models import LeadStatus, LeadStatusChange, Stage, User, Vehicle
-from scrapline.schemas import RequestModel
+from scrapline.models import (
+    UNCANCELLED_VEHICLE_FILTER,
+    LeadStatus,
+    LeadStatusChange,
+    OrderRecord,
+    OrderRecordKind,
+    Stage,
+    User,
+    Vehicle,
+)
+from scrapline.schemas import Paise, RequestModel
 
 
 class LeadConversion(RequestModel):
     registration_number: RegistrationNumber = Field(default="", description="Required if the lead has none.")
+    agreed_price_paise: Paise | None = Field(default=None, description="The lead's quote, if omitted.")
 
 
 async def convert_lead(
@@ -27,10 +43,15 @@ async def convert_lead(
     require_role(user, SALES_ROLES)
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
     if lead.status == LeadStatus.CONVERTED:
-        return (await session.scalars(select(Vehicle.id).where(Vehicle.lead_id == lead.id))).one()
+        return (
+            await session.scalars(
+                select(Vehicle.id).where(Vehicle.lead_id == lead.id, UNCANCELLED_VEHICLE_FILTER)
+            )
+        ).one()
     if lead.status == LeadStatus.LOST:
         raise ConflictError(ErrorCode.LEAD_LOST, f"lead id={lead.id} has status=lost")
     if conversion.registration_number:
+        await require_unlocked_registration(session, lead, conversion.registration_number)
         set_registration(lead, conversion.registration_number)
     require_registration(lead.registration_number)
 
@@ -38,14 +59,26 @@ async def convert_lead(
         lead_id=lead.id, user_id=user.id, status=LeadStatus.CONVERTED, occurred_at=now, received_at=now
     )
     await apply_status_change(session, lead, status_change)
+    has_price = "agreed_price_paise" in conversion.model_fields_set
     vehicle = Vehicle(
         id=uuid4(),
         lead_id=lead.id,
         stage=Stage.PICKUP_SCHEDULED,
         stage_entered_at=now,
+        agreed_price_paise=conversion.agreed_price_paise if has_price else lead.quoted_price_paise,
         creator_id=user.id,
         created_at=now,
     )
+    if vehicle.agreed_price_paise is not None:
+        vehicle.order_records.append(
+            OrderRecord(
+                kind=OrderRecordKind.AGREED_PRICE,
+                user=user,
+                price_paise=vehicle.agreed_price_paise,
+                occurred_at=now,
+            )
+        )
+    await inherit_hold(session, vehicle, lead)
     session.add_all([status_change, vehicle])
     await publish_lead_changed(session, lead)
     return vehicle.id

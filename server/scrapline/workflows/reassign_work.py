@@ -14,6 +14,7 @@ from scrapline.leads.service import change_lead_owner
 from scrapline.models import (
     OPEN_LEAD_STATUSES,
     OPEN_PICKUP_STATUSES,
+    UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
     Lead,
     Pickup,
@@ -44,7 +45,9 @@ class WorkReassignment(RequestModel):
 
 def build_open_lead_filter(user_id: UUID) -> ColumnElement[bool]:
     # Until collection, a failed pickup gives the owner of the converted lead a rebooking task.
-    awaits_collection = exists().where(Vehicle.lead_id == Lead.id, Vehicle.stage == Stage.PICKUP_SCHEDULED)
+    awaits_collection = exists().where(
+        Vehicle.lead_id == Lead.id, Vehicle.stage == Stage.PICKUP_SCHEDULED, UNCANCELLED_VEHICLE_FILTER
+    )
     return and_(Lead.owner_id == user_id, or_(Lead.status.in_(OPEN_LEAD_STATUSES), awaits_collection))
 
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { BalancePill } from './BalancePill';
+import { HoldNotice } from './HoldNotice';
 import { StageProgress } from './StageProgress';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingItems } from '../../hooks/usePendingItems';
@@ -20,6 +22,9 @@ import { Text } from '../ui/Text';
 function StageTimeLabel({ vehicle }: { vehicle: VehicleSummary }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
+  if (vehicle.cancelledAt) {
+    return <IconLabel icon="close-circle-outline" label={dates.formatDay(vehicle.cancelledAt)} />;
+  }
   if (vehicle.stage === 'closed') {
     return <IconLabel icon="checkmark-done" label={dates.formatDay(vehicle.stageEnteredAt)} />;
   }
@@ -33,7 +38,7 @@ function StageTimeLabel({ vehicle }: { vehicle: VehicleSummary }) {
   );
 }
 
-export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }) {
+export function VehicleCard({ vehicle, showsBalance }: { vehicle: VehicleSummary; showsBalance?: boolean }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { subject, coverMediaId } = vehicle;
@@ -49,18 +54,22 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }) {
           <SplitRow>
             <NumberPlate registrationNumber={subject.registrationNumber} />
             {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
+            {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
           </SplitRow>
           <Text variant="small" color="neutral" numberOfLines={1}>
             {joinDetails(formatMakeAndModel(subject), subject.customerName)}
           </Text>
         </Column>
       </Row>
+      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} />
       <Column gap="sm">
-        <StageProgress stage={vehicle.stage} />
+        {!vehicle.cancelledAt && <StageProgress stage={vehicle.stage} />}
         <SplitRow>
           <Text variant="smallStrong">{t(`stages.names.${vehicle.stage}`)}</Text>
           {pendingMove ? (
             <PendingPill label={t(`stages.names.${getWriteStage(pendingMove.write)}`)} />
+          ) : showsBalance && vehicle.balance ? (
+            <BalancePill balance={vehicle.balance} />
           ) : (
             <StageTimeLabel vehicle={vehicle} />
           )}

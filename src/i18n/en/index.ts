@@ -10,6 +10,8 @@ import leads from './leads.json';
 import location from './location.json';
 import media from './media.json';
 import notifications from './notifications.json';
+import orders from './orders.json';
+import payments from './payments.json';
 import pickups from './pickups.json';
 import queue from './queue.json';
 import reports from './reports.json';
@@ -30,6 +32,8 @@ export const en = {
   location,
   media,
   notifications,
+  orders,
+  payments,
   pickups,
   reports,
   queue,

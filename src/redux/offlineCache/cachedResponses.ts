@@ -19,6 +19,7 @@ const CACHED_SCHEMAS = {
   getStageCatalog: schemas.zStageCatalog,
   getTask: schemas.zTaskDetail,
   getVehicle: schemas.zVehicleDetail,
+  getVehiclePayments: schemas.zVehiclePayments,
   listAssignedPickupPages: buildPagesSchema(schemas.zAssignedPickupPage),
   listDueFollowUpPages: buildPagesSchema(schemas.zDueFollowUpPage),
   listFollowUpRules: schemas.zListFollowUpRulesResponse,

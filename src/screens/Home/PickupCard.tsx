@@ -13,11 +13,12 @@ import { IconLabel } from '../../components/ui/IconLabel';
 import { ListRow } from '../../components/ui/ListRow';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
+import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { AssignedPickup } from '../../services/generated/api';
-import { formatMakeAndModel } from '../../utils/formatting';
+import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 
 interface PickupCardProps {
   pickup: AssignedPickup;
@@ -44,6 +45,7 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
               />
             </Column>
           </Row>
+          <HoldNotice vehicleId={pickup.vehicleId} holdReason={pickup.holdReason} />
           <Divider />
           <Column gap="sm">
             <SplitRow>
@@ -80,12 +82,13 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
 }
 
 export function PickupRow({ pickup }: { pickup: AssignedPickup }) {
+  const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
   return (
     <ListRow
       title={pickup.subject.customerName}
-      subtitle={dates.formatPickupTime(pickup)}
+      subtitle={joinDetails(dates.formatPickupTime(pickup), pickup.holdReason && t('orders.hold.filter'))}
       trailing={<NumberPlate registrationNumber={pickup.subject.registrationNumber} />}
       onPress={() => navigation.navigate('PickupDetail', { pickupId: pickup.id })}
     />

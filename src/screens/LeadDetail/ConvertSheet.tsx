@@ -4,12 +4,14 @@ import { z } from 'zod';
 import type { LeadSheetProps } from './types';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { zLeadConversion } from '../../services/generated/zod.gen';
 import { useConvertLeadMutation } from '../../services/leadsApi';
+import { formatAmount, moneySchema } from '../../utils/money';
 import { requireText } from '../../utils/validation';
 
 const conversionSchema = z.object({
@@ -17,26 +19,30 @@ const conversionSchema = z.object({
     zLeadConversion.shape.registrationNumber.nonoptional(),
     'errors.registration_required',
   ),
+  agreedPricePaise: moneySchema,
 });
 
-/** Conversion cannot be undone, so the sheet also serves as its confirmation. */
+/** Only a cancellation undoes a conversion, so the sheet also serves as its confirmation. */
 export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
   const [convertLead] = useConvertLeadMutation();
-  const { control, formState, handleSubmit } = useZodForm(conversionSchema, {
+  const { control, formState, handleSubmit, setError, setFocus } = useZodForm(conversionSchema, {
     registrationNumber: lead.registrationNumber ?? '',
+    agreedPricePaise: formatAmount(lead.quotedPricePaise),
   });
 
   const submitForm = handleSubmit(async leadConversion => {
     const result = await awaitMutation(convertLead({ leadId: lead.id, leadConversion }));
     if (result.status === 'sent') {
       onClose();
-      // A colleague may have converted the lead and booked its pickup in the meantime.
+      // The vehicle may have inherited a hold, or a colleague may have booked its pickup in the meantime.
       navigation.navigate(result.data.canBookPickup ? 'BookPickup' : 'VehicleDetail', {
         vehicleId: result.data.id,
       });
+    } else {
+      setFieldError(setError, result.error, { registration_locked: 'registrationNumber' });
     }
   });
 
@@ -55,7 +61,16 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         label={t('leads.form.registration')}
         autoCapitalize="characters"
         autoCorrect={false}
+        onNext={() => setFocus('agreedPricePaise')}
+      />
+      <TextField
+        control={control}
+        name="agreedPricePaise"
+        label={t('payments.price.label')}
+        placeholder={t('common.optional')}
+        inputMode="decimal"
         returnKeyType="done"
+        selectTextOnFocus
       />
     </FormSheet>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancelledOrders } from './CancelledOrders';
 import { LeadSheets } from './LeadSheets';
 import { LeadSummaryCard } from './LeadSummaryCard';
 import { LeadTimeline } from './LeadTimeline';
@@ -110,6 +111,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
           />
         )}
         <LeadSummaryCard lead={lead} />
+        {lead.cancelledVehicles.length > 0 && <CancelledOrders vehicles={lead.cancelledVehicles} />}
         <SectionTitle title={t('leads.detail.timeline')} />
         <LeadTimeline lead={lead} />
         {lead.otherLeads.length > 0 && <SectionTitle title={t('leads.detail.otherLeads')} />}

@@ -7,6 +7,7 @@ import { IconLabel } from '../../components/ui/IconLabel';
 import { SplitRow } from '../../components/ui/Stack';
 import type { LeadDetail } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
+import { formatMoney } from '../../utils/money';
 
 export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
@@ -21,6 +22,13 @@ export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
         )}
         registrationNumber={lead.registrationNumber}
       />
+      {lead.quotedPricePaise !== null && (
+        <IconLabel
+          icon="wallet-outline"
+          color="text"
+          label={t('payments.quoted', { amount: formatMoney(lead.quotedPricePaise) })}
+        />
+      )}
       {lead.address ? <IconLabel icon="location-outline" label={lead.address} /> : null}
       {lead.notes ? <IconLabel icon="document-text-outline" label={lead.notes} /> : null}
       <Divider />

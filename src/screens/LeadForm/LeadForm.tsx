@@ -6,10 +6,12 @@ import { styles } from './styles';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column, Row } from '../../components/ui/Stack';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { WriteResult } from '../../redux/writes/types';
@@ -24,6 +26,7 @@ interface LeadFormProps {
 
 export function LeadForm({ title, lead, onSave }: LeadFormProps) {
   const { t } = useTranslation();
+  const { permissions } = useProfile();
   const navigation = useStackNavigation();
   const { control, formState, handleSubmit, setError, setFocus, watch } = useZodForm(
     leadSchema,
@@ -36,8 +39,11 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();
-    } else if (result.error.code === 'invalid_phone') {
-      setError('phone', { message: t('errors.invalid_phone') }, { shouldFocus: true });
+    } else {
+      setFieldError(setError, result.error, {
+        invalid_phone: 'phone',
+        registration_locked: 'registrationNumber',
+      });
     }
   });
 
@@ -117,7 +123,7 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         label={t('leads.form.year')}
         inputMode="numeric"
         maxLength={4}
-        onNext={() => setFocus('address')}
+        onNext={() => setFocus(permissions.canViewQuotes ? 'quotedPricePaise' : 'address')}
       />
       <ChoiceField
         isClearable
@@ -126,6 +132,16 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         label={t('leads.form.fuel')}
         options={zFuel.options.map(value => ({ value, label: t(`leads.fuels.${value}`) }))}
       />
+      {permissions.canViewQuotes && (
+        <TextField
+          control={control}
+          name="quotedPricePaise"
+          label={t('payments.quotedPrice')}
+          inputMode="decimal"
+          selectTextOnFocus
+          onNext={() => setFocus('address')}
+        />
+      )}
 
       <SectionTitle title={t('leads.form.otherSection')} />
       <TextField

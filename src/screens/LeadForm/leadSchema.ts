@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LeadDetail } from '../../services/generated/api';
 import { zLeadFields } from '../../services/generated/zod.gen';
+import { formatAmount, moneySchema } from '../../utils/money';
 import { toAsciiDigits } from '../../utils/numbers';
 import { phoneSchema, requireText, withMessage } from '../../utils/validation';
 
@@ -14,6 +15,7 @@ function isValidYear(year: number | null): boolean {
 export const leadSchema = zLeadFields.extend({
   customerName: requireText(zLeadFields.shape.customerName, 'leads.form.nameRequired'),
   phone: phoneSchema.pipe(zLeadFields.shape.phone),
+  quotedPricePaise: moneySchema,
   year: z
     .string()
     .trim()
@@ -33,6 +35,7 @@ export function buildLeadFormValues(lead?: LeadDetail): LeadFormValues {
     model: lead?.model ?? '',
     year: String(lead?.year ?? ''),
     fuel: lead?.fuel ?? null,
+    quotedPricePaise: formatAmount(lead?.quotedPricePaise ?? null),
     address: lead?.address ?? '',
     notes: lead?.notes ?? '',
   };

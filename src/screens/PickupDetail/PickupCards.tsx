@@ -11,6 +11,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import type { PickupDetail } from '../../services/generated/api';
 import { formatVehicleDescription } from '../../utils/formatting';
+import { formatMoney } from '../../utils/money';
 
 export function ScheduleCard({ pickup }: { pickup: PickupDetail }) {
   const { t } = useTranslation();
@@ -23,6 +24,13 @@ export function ScheduleCard({ pickup }: { pickup: PickupDetail }) {
         subtitle={formatVehicleDescription(subject)}
         registrationNumber={subject.registrationNumber}
       />
+      {pickup.agreedPricePaise !== null && (
+        <IconLabel
+          icon="wallet-outline"
+          color="text"
+          label={t('payments.agreed', { amount: formatMoney(pickup.agreedPricePaise) })}
+        />
+      )}
       <Divider />
       <SplitRow>
         <IconLabel icon="person-outline" label={pickup.agent.name} />

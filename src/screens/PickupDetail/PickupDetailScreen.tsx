@@ -20,6 +20,7 @@ import { MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
+import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupDetail } from '../../services/generated/api';
@@ -59,6 +60,15 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
   return (
     <Screen title={t('pickups.detail.title')} headerContent={headerContent} footer={footer}>
       <ScrollBody query={query}>
+        <HoldNotice vehicleId={vehicleId} holdReason={pickup.holdReason} />
+        {pickup.status === 'cancelled' && (
+          <Notice
+            tone="danger"
+            icon="close-circle"
+            title={t('orders.cancel.saved')}
+            message={t('orders.cancel.pickupMessage')}
+          />
+        )}
         {pickup.status === 'failed' && (
           <Notice
             tone="danger"

@@ -31,7 +31,9 @@ export function ItemActions({ item }: { item: QueueItem }) {
   const { write, rejection } = item;
   const hasFiles = 'attachments' in write && write.attachments.length > 0;
   const isEvidence = write.type === 'addEvidence';
-  const canRetry = rejection ? rejection.code !== 'stage_conflict' : isOnline && status === 'backingOff';
+  const canRetry = rejection
+    ? !['stage_conflict', 'vehicle_cancelled'].includes(rejection.code)
+    : isOnline && status === 'backingOff';
   const canSkipFile =
     hasFiles && rejection?.attachmentId !== undefined && (!isEvidence || write.attachments.length > 1);
   const canAddEvidence = hasFiles && rejection !== null && !rejection.attachmentId && !isEvidence;

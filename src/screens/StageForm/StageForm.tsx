@@ -11,6 +11,7 @@ import { SubjectCard } from '../../components/SubjectCard';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/ui/Notice';
+import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import type { MediaLimits } from '../../services/generated/api';
 
 interface StageFormProps extends StageFormOptions {
@@ -50,6 +51,10 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
       onSubmit={addEvidence ?? submitForm}
       discardGuard={discardGuard}
     >
+      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} />
+      {vehicle.cancelledAt ? (
+        <Notice tone="danger" icon="close-circle" title={t('errors.vehicle_cancelled')} />
+      ) : null}
       <SubjectCard subject={vehicle.subject} />
       {hasSaveFailed && (
         <Notice

@@ -1,12 +1,17 @@
 import type { Control } from 'react-hook-form';
 
 import type { DraftMedia, StageDraft } from '../../redux/unsentWork/draftsSlice';
-import type { StageDefinition, StageEvidence } from '../../services/generated/api';
+import type { StageDefinition, StageEvidence, StageValues } from '../../services/generated/api';
 
 export type StageDraftControl = Control<StageDraft, unknown, StageDraft>;
 
-/** Returns an empty draft, or one that starts from the `evidence` being corrected. */
-export function createStageDraft(definition: StageDefinition, evidence?: StageEvidence): StageDraft {
+/** Returns a draft with only `prefilledValues`, or one that starts from the `evidence` being corrected. */
+export function createStageDraft(
+  definition: StageDefinition,
+  prefilledValues: StageValues,
+  evidence?: StageEvidence,
+): StageDraft {
+  const values = evidence?.values ?? prefilledValues;
   const existingMedia = evidence?.media ?? [];
   return {
     media: Object.fromEntries(
@@ -15,9 +20,7 @@ export function createStageDraft(definition: StageDefinition, evidence?: StageEv
         existingMedia.filter(media => media.category === category),
       ]),
     ),
-    fields: Object.fromEntries(
-      definition.fields.map(({ field }) => [field, String(evidence?.values[field] ?? '')]),
-    ),
+    fields: Object.fromEntries(definition.fields.map(({ field }) => [field, String(values[field] ?? '')])),
     checklist: Object.fromEntries((evidence?.checklist ?? []).map(({ item, answer }) => [item, answer])),
     note: '',
   };

@@ -12,12 +12,9 @@ import type {
 import { zStageCorrection, zStageMove, zStageValues } from '../../services/generated/zod.gen';
 import type { StageFormMode } from '../../types/navigation';
 import { parseWeight } from '../../utils/numbers';
-import { requireText, translateIssue } from '../../utils/validation';
+import { hasLetterOrDigit, requireText, translateIssue } from '../../utils/validation';
 
 type ErrorMessage = string | undefined;
-
-// The server treats punctuation alone, such as "-", as an empty value.
-const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 
 const NOTE_SCHEMAS = {
   advance: zStageMove.shape.note,
@@ -39,7 +36,7 @@ function validateMedia({ category, minPhotoCount }: MediaRequirement, draft: Sta
 
 function validateField({ field, required }: FieldRequirement, draft: StageDraft): ErrorMessage {
   const text = draft.fields[field]?.trim() ?? '';
-  if (!LETTER_OR_DIGIT_PATTERN.test(text)) {
+  if (!hasLetterOrDigit(text)) {
     return required ? i18n.t('stages.fieldRequired', { field: i18n.t(`stages.fields.${field}`) }) : undefined;
   }
   if (field !== 'weightKg') {

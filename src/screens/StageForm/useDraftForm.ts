@@ -43,7 +43,9 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
   const correctedEvidence =
     mode === 'correction' ? vehicle.evidence.find(entry => entry.stage === key.stage) : undefined;
   const [initialValues] = useState(
-    () => storedDraft?.initialValues ?? createStageDraft(definition, correctedEvidence),
+    () =>
+      storedDraft?.initialValues ??
+      createStageDraft(definition, { certificateNo: vehicle.certificateNo }, correctedEvidence),
   );
   const form = useZodForm(buildStageDraftSchema(definition, mode), storedDraft?.values ?? initialValues);
 

@@ -5,6 +5,7 @@ import { buildAdvanceWrite, buildCorrectionWrite } from './stageWrites';
 import { type StageFormOptions, useDraftForm } from './useDraftForm';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useHoldReason } from '../../hooks/useHoldReason';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useToast } from '../../hooks/useToast';
@@ -14,7 +15,7 @@ import type { QueueableWrite } from '../../redux/writes/types';
 import { STAGES } from '../../utils/stages';
 
 /** Refusals that no change to the form can resolve. */
-const FINAL_ERROR_CODES = ['stage_conflict', 'forbidden'];
+const FINAL_ERROR_CODES = ['stage_conflict', 'forbidden', 'vehicle_cancelled'];
 
 function isStageUnavailable({ vehicle, definition: { stage }, mode }: StageFormOptions): boolean {
   const isReached = STAGES.indexOf(stage) <= STAGES.indexOf(vehicle.stage);
@@ -28,6 +29,7 @@ export function useStageForm(options: StageFormOptions) {
   const navigation = useStackNavigation();
   const showToast = useToast();
   const submitWrite = useSubmitWrite();
+  const holdReason = useHoldReason(vehicle.id, vehicle.holdReason);
   const locationRequest = useDeviceLocation();
   const [isLocationDenied, setIsLocationDenied] = useState(false);
   const [isInQueue, setIsInQueue] = useState(false);
@@ -81,6 +83,9 @@ export function useStageForm(options: StageFormOptions) {
         buildCorrectionWrite(submission, draftForm.initialValues),
         t('vehicles.correction.saved'),
       );
+    }
+    if (holdReason !== null) {
+      return showToast({ type: 'error', text: t('errors.vehicle_held') });
     }
     setIsLocationDenied(false);
     const location = needsLocation ? await locationRequest.requestLocation() : null;

@@ -115,7 +115,7 @@ export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProp
           )}
         </Text>
       )}
-      {state === 'current' && (
+      {state === 'current' && !vehicle.cancelledAt && (
         <Text variant="captionStrong" color={vehicle.isOverdue ? 'danger' : 'primary'}>
           {t('vehicles.detail.timeInStage', { duration: dates.formatElapsed(vehicle.stageEnteredAt) })}
         </Text>

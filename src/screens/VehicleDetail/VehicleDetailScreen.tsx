@@ -1,7 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerCard } from './CustomerCard';
 import { EvidenceAdditions } from './EvidenceAdditions';
+import { ReleaseSheet } from './HoldSheets';
+import { OrderCard } from './OrderCard';
+import { VehicleNotices } from './VehicleNotices';
+import { useHoldReason } from '../../hooks/useHoldReason';
 import { StageStep } from './StageStep';
 import { VehicleHeader } from './VehicleHeader';
 import { VehicleMenu } from './VehicleMenu';
@@ -10,10 +15,8 @@ import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PickupList } from '../../components/pickups/PickupList';
-import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
 import { usePendingItems } from '../../hooks/usePendingItems';
@@ -27,16 +30,26 @@ import { STAGES } from '../../utils/stages';
 function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: QueryStatus }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { id: vehicleId, canBookPickup, pickups } = vehicle;
+  const { id: vehicleId, canBookPickup, canRelease, pickups } = vehicle;
+  const [holdIdToRelease, setHoldIdToRelease] = useState<string | null>(null);
+  const isBlocked = useHoldReason(vehicleId, vehicle.holdReason) !== null || vehicle.cancelledAt !== null;
   const pendingMoves = usePendingItems(['advanceStage'], vehicleId);
   const findPendingMove = (stage: Stage) => pendingMoves.find(move => getWriteStage(move.write) === stage);
   const nextStage = STAGES.slice(STAGES.indexOf(vehicle.stage) + 1).find(stage => !findPendingMove(stage));
-  const canAdvance = nextStage !== undefined && vehicle.allowedStages.includes(nextStage);
+  const canAdvance = !isBlocked && nextStage !== undefined && vehicle.allowedStages.includes(nextStage);
   const awaitsPickup = vehicle.stage === 'pickup_scheduled';
-  const lastMove = vehicle.stageRecords.filter(record => record.kind !== 'correction').at(-1);
 
-  const footer = (canAdvance || canBookPickup) && (
+  const footer = (canAdvance || canBookPickup || canRelease) && (
     <>
+      {canRelease && (
+        <Button
+          fill
+          variant="secondary"
+          icon="lock-open-outline"
+          label={t('orders.release.action')}
+          onPress={() => setHoldIdToRelease(vehicle.activeHoldId)}
+        />
+      )}
       {canAdvance && (
         <Button
           fill
@@ -64,24 +77,9 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
       footer={footer}
     >
       <ScrollBody query={query}>
-        <DraftNotices vehicleId={vehicleId} />
-        {lastMove?.kind === 'rollback' && (
-          <Notice
-            tone="warning"
-            icon="arrow-undo"
-            title={t('vehicles.detail.movedBackBy', { name: lastMove.user.name })}
-            message={lastMove.note}
-          />
-        )}
-        {awaitsPickup && !vehicle.pickupId && (
-          <Notice
-            tone="warning"
-            icon="warning"
-            title={t('pickups.notBooked')}
-            message={t('vehicles.detail.notBookedMessage')}
-          />
-        )}
+        <VehicleNotices vehicle={vehicle} />
         {awaitsPickup && pickups.length > 0 && <PickupList vehicleId={vehicleId} pickups={pickups} />}
+        <OrderCard vehicle={vehicle} />
         <Card>
           <Column>
             {STAGES.map(stage => (
@@ -89,7 +87,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
                 key={stage}
                 vehicle={vehicle}
                 stage={stage}
-                isNext={stage === nextStage}
+                isNext={!isBlocked && stage === nextStage}
                 pendingMove={findPendingMove(stage)}
               />
             ))}
@@ -109,6 +107,9 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
           </>
         )}
       </ScrollBody>
+      {holdIdToRelease ? (
+        <ReleaseSheet vehicle={vehicle} holdId={holdIdToRelease} onClose={() => setHoldIdToRelease(null)} />
+      ) : null}
     </Screen>
   );
 }

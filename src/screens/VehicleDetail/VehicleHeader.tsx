@@ -15,6 +15,7 @@ export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail }) {
       <SplitRow>
         <NumberPlate large registrationNumber={subject.registrationNumber} />
         {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
+        {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
         {vehicle.stage === 'closed' && (
           <Pill tone="success" icon="checkmark" label={t('stages.names.closed')} />
         )}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancelOrderSheet } from './CancelOrderSheet';
+import { HoldSheet } from './HoldSheets';
 import { RollbackSheet } from './RollbackSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import type { MenuRowProps } from '../../components/ui/ListRow';
@@ -11,7 +13,7 @@ import type { VehicleDetail } from '../../services/generated/api';
 export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rollback' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rollback' | 'hold' | 'cancel' | null>(null);
   const vehicleId = vehicle.id;
   const closeSheet = () => setOpenSheet(null);
 
@@ -49,16 +51,30 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
                 }),
             },
             ...correctionItems,
+            vehicle.canHold && {
+              icon: 'hand-left-outline',
+              tone: 'danger',
+              title: t('orders.hold.action'),
+              onPress: () => setOpenSheet('hold'),
+            },
             vehicle.canMoveBack && {
               icon: 'arrow-undo-outline',
               tone: 'danger',
               title: t('vehicles.rollback.action'),
               onPress: () => setOpenSheet('rollback'),
             },
+            vehicle.canCancel && {
+              icon: 'close-circle-outline',
+              tone: 'danger',
+              title: t('orders.cancel.action'),
+              onPress: () => setOpenSheet('cancel'),
+            },
           ]}
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'hold' && <HoldSheet vehicle={vehicle} onClose={closeSheet} />}
+      {openSheet === 'cancel' && <CancelOrderSheet vehicle={vehicle} onClose={closeSheet} />}
       {openSheet === 'rollback' && <RollbackSheet vehicle={vehicle} onClose={closeSheet} />}
     </>
   );

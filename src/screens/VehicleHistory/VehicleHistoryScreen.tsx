@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { OrderRecordEvent } from './OrderRecordEvent';
 import { StageRecordEvent } from './StageRecordEvent';
+import { mergeRecords } from './mergeRecords';
 import { SubjectCard } from '../../components/SubjectCard';
 import { TimelineEvent } from '../../components/TimelineEvent';
 import { QueryScreen } from '../../components/layout/QueryScreen';
@@ -11,7 +13,7 @@ import { Column } from '../../components/ui/Stack';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 
-/** Every stage record, including those that a rollback or a correction has superseded. */
+/** Every stage and order record, including those that a rollback or a correction has superseded. */
 export function VehicleHistoryScreen({ route }: StackScreenProps<'VehicleHistory'>) {
   const { t } = useTranslation();
   const vehicleQuery = useGetVehicleQuery({ vehicleId: route.params.vehicleId });
@@ -24,9 +26,13 @@ export function VehicleHistoryScreen({ route }: StackScreenProps<'VehicleHistory
             <SubjectCard subject={vehicle.subject} />
             <Card>
               <Column>
-                {[...vehicle.stageRecords].reverse().map(record => (
-                  <StageRecordEvent key={record.id} record={record} />
-                ))}
+                {mergeRecords(vehicle).map(record =>
+                  'stage' in record ? (
+                    <StageRecordEvent key={record.id} record={record} />
+                  ) : (
+                    <OrderRecordEvent key={record.id} record={record} />
+                  ),
+                )}
                 <TimelineEvent
                   icon="add"
                   tone="info"

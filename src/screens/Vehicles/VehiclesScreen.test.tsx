@@ -7,7 +7,14 @@ import { buildLeadSubject, buildVehicle } from '../../../dev/jest/factories/vehi
 import { renderApp } from '../../../dev/jest/renderApp';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 
-const COUNTS = { totalCount: 5, overdueCount: 2, stages: [{ stage: 'collected', vehicleCount: 3 }] };
+const COUNTS = {
+  totalCount: 5,
+  overdueCount: 2,
+  cancelledCount: 0,
+  heldCount: 0,
+  unpaidCount: 1,
+  stages: [{ stage: 'collected', vehicleCount: 3 }],
+};
 
 function openVehicles(handler = () => ({ status: 200, body: buildPage([buildVehicle()]) })) {
   const backend = new FakeBackend()

@@ -14,6 +14,7 @@ import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import { useSearch } from '../../hooks/useSearch';
 import { useListVehiclePagesInfiniteQuery } from '../../services/vehiclesApi';
 import type { TabScreenProps, VehicleListFilter } from '../../types/navigation';
+import { isStage } from '../../utils/stages';
 
 export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
   const { filterOptions, refetchCounts } = useFilterOptions(searchTerm);
   const vehiclesQuery = useListVehiclePagesInfiniteQuery({
     search: searchTerm,
-    ...(filter === 'overdue' || filter === 'inProcess' ? { [filter]: true } : { stage: filter }),
+    ...(filter === undefined || isStage(filter) ? { stage: filter } : { [filter]: true }),
   });
 
   const isFiltered = filter !== undefined || searchTerm !== '';
@@ -85,7 +86,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
       {!hasNoVehicles && <FilterBar {...filterProps} />}
       <PagedList
         query={{ ...vehiclesQuery, refetch: () => Promise.all([vehiclesQuery.refetch(), refetchCounts()]) }}
-        renderItem={vehicle => <VehicleCard vehicle={vehicle} />}
+        renderItem={vehicle => <VehicleCard vehicle={vehicle} showsBalance={filter === 'unpaid'} />}
         emptyState={isFiltered ? noMatchState : emptyState}
         errorTitle={t('vehicles.list.errorTitle')}
       />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ChipOption } from '../../components/ui/ChipGroup';
+import { useProfile } from '../../hooks/useProfile';
 import { useCountVehiclesQuery } from '../../services/vehiclesApi';
 import type { VehicleListFilter } from '../../types/navigation';
 import { formatNumber } from '../../utils/formatting';
@@ -13,12 +14,21 @@ function buildOption(value: VehicleListFilter, name: string, count?: number): Ch
 /** The filters, each with the number of its vehicles that match `searchTerm`. */
 export function useFilterOptions(searchTerm: string) {
   const { t } = useTranslation();
+  const { permissions } = useProfile();
   const { data: counts, refetch: refetchCounts } = useCountVehiclesQuery({ search: searchTerm });
   const closedCount = counts?.stages.find(count => count.stage === 'closed')?.vehicleCount ?? 0;
   const filterOptions = [
     buildOption(undefined, t('common.all'), counts?.totalCount),
-    buildOption('inProcess', t('vehicles.inProcess'), counts && counts.totalCount - closedCount),
+    buildOption(
+      'inProcess',
+      t('vehicles.inProcess'),
+      counts && counts.totalCount - closedCount - counts.cancelledCount,
+    ),
     buildOption('overdue', t('vehicles.overdue'), counts?.overdueCount),
+    ...(permissions.canViewPayments
+      ? [buildOption('unpaid', t('payments.unpaid'), counts?.unpaidCount ?? undefined)]
+      : []),
+    buildOption('held', t('orders.hold.filter'), counts?.heldCount),
     ...STAGES.map(stage =>
       buildOption(
         stage,
@@ -26,6 +36,7 @@ export function useFilterOptions(searchTerm: string) {
         counts?.stages.find(count => count.stage === stage)?.vehicleCount,
       ),
     ),
+    buildOption('cancelled', t('orders.cancel.status'), counts?.cancelledCount),
   ];
   return { filterOptions, refetchCounts };
 }

@@ -105,6 +105,23 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.codeRedemption,
       }),
     }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/cancel`,
+        method: "POST",
+        body: queryArg.orderCancellation,
+      }),
+    }),
+    recordDepositCertificate: build.mutation<
+      RecordDepositCertificateApiResponse,
+      RecordDepositCertificateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/deposit-certificate`,
+        method: "PUT",
+        body: queryArg.depositCertificateUpdate,
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -182,6 +199,20 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    holdVehicle: build.mutation<HoldVehicleApiResponse, HoldVehicleApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/hold`,
+        method: "POST",
+        body: queryArg.holdCreate,
+      }),
+    }),
+    releaseHold: build.mutation<ReleaseHoldApiResponse, ReleaseHoldApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/release`,
+        method: "POST",
+        body: queryArg.holdRelease,
+      }),
     }),
     getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
       query: () => ({ url: `/home` }),
@@ -434,6 +465,41 @@ const injectedRtkApi = api.injectEndpoints({
     listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
       query: () => ({ url: `/reminders` }),
     }),
+    setAgreedPrice: build.mutation<
+      SetAgreedPriceApiResponse,
+      SetAgreedPriceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/price`,
+        method: "PUT",
+        body: queryArg.priceUpdate,
+      }),
+    }),
+    getVehiclePayments: build.query<
+      GetVehiclePaymentsApiResponse,
+      GetVehiclePaymentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/payments`,
+      }),
+    }),
+    recordPayment: build.mutation<
+      RecordPaymentApiResponse,
+      RecordPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/payments`,
+        method: "POST",
+        body: queryArg.paymentCreate,
+      }),
+    }),
+    voidPayment: build.mutation<VoidPaymentApiResponse, VoidPaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/payments/${encodeURIComponent(String(queryArg.paymentId))}/void`,
+        method: "POST",
+        body: queryArg.paymentVoid,
+      }),
+    }),
     listAgentAvailability: build.query<
       ListAgentAvailabilityApiResponse,
       ListAgentAvailabilityApiArg
@@ -679,6 +745,9 @@ const injectedRtkApi = api.injectEndpoints({
           stage: queryArg.stage,
           overdue: queryArg.overdue,
           inProcess: queryArg.inProcess,
+          unpaid: queryArg.unpaid,
+          held: queryArg.held,
+          cancelled: queryArg.cancelled,
         },
       }),
     }),
@@ -823,6 +892,18 @@ export type RedeemCodeApiResponse =
 export type RedeemCodeApiArg = {
   codeRedemption: CodeRedemption;
 };
+export type CancelOrderApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type CancelOrderApiArg = {
+  vehicleId: string;
+  orderCancellation: OrderCancellation;
+};
+export type RecordDepositCertificateApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type RecordDepositCertificateApiArg = {
+  vehicleId: string;
+  depositCertificateUpdate: DepositCertificateUpdate;
+};
 export type ListCustomersApiResponse =
   /** status 200 Successful Response */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -868,6 +949,18 @@ export type SaveFollowUpRuleApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type HoldVehicleApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type HoldVehicleApiArg = {
+  vehicleId: string;
+  holdCreate: HoldCreate;
+};
+export type ReleaseHoldApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type ReleaseHoldApiArg = {
+  vehicleId: string;
+  holdRelease: HoldRelease;
+};
 export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
 export type GetHomeApiArg = void;
 export type ListAssignedPickupsApiResponse =
@@ -1010,6 +1103,30 @@ export type AcknowledgePushesApiArg = {
 export type ListRemindersApiResponse =
   /** status 200 Successful Response */ Reminder[];
 export type ListRemindersApiArg = void;
+export type SetAgreedPriceApiResponse =
+  /** status 200 Successful Response */ VehiclePayments;
+export type SetAgreedPriceApiArg = {
+  vehicleId: string;
+  priceUpdate: PriceUpdate;
+};
+export type GetVehiclePaymentsApiResponse =
+  /** status 200 Successful Response */ VehiclePayments;
+export type GetVehiclePaymentsApiArg = {
+  vehicleId: string;
+};
+export type RecordPaymentApiResponse =
+  /** status 201 Successful Response */ VehiclePayments;
+export type RecordPaymentApiArg = {
+  vehicleId: string;
+  paymentCreate: PaymentCreate;
+};
+export type VoidPaymentApiResponse =
+  /** status 200 Successful Response */ VehiclePayments;
+export type VoidPaymentApiArg = {
+  vehicleId: string;
+  paymentId: string;
+  paymentVoid: PaymentVoid;
+};
 export type ListAgentAvailabilityApiResponse =
   /** status 200 Successful Response */ AgentAvailability[];
 export type ListAgentAvailabilityApiArg = {
@@ -1177,6 +1294,9 @@ export type ListVehiclesApiArg = {
   stage?: Stage | null;
   overdue?: boolean;
   inProcess?: boolean;
+  unpaid?: boolean;
+  held?: boolean;
+  cancelled?: boolean;
 };
 export type CountVehiclesApiResponse =
   /** status 200 Successful Response */ VehicleCounts;
@@ -1278,16 +1398,27 @@ export type ErrorCode =
   | "edit_window_expired"
   | "invalid_phone"
   | "lead_converted"
+  | "lead_has_vehicle"
   | "lead_lost"
   | "phone_in_use"
+  | "registration_locked"
   | "registration_required"
   | "pickup_already_booked"
   | "pickup_finished"
   | "slot_in_past"
   | "certificate_in_use"
+  | "hold_conflict"
   | "invalid_media_reference"
   | "requirements_not_met"
+  | "scrapping_certificate_in_use"
   | "stage_conflict"
+  | "too_late_to_cancel"
+  | "vehicle_cancelled"
+  | "vehicle_held"
+  | "amount_exceeds_balance"
+  | "payment_already_recorded"
+  | "payment_voided"
+  | "price_below_paid"
   | "due_time_in_past"
   | "task_automatic"
   | "task_finished"
@@ -1378,6 +1509,197 @@ export type CodeRedemption = {
   code: string;
   password: string;
 };
+export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
+export type LeadSubject = {
+  customerName: string;
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+};
+export type Balance = {
+  paidPaise: number;
+  /** null without an agreed price, and for a cancelled order. */
+  duePaise: number | null;
+  isUnpaid: boolean;
+};
+export type PickupSlot = "morning" | "afternoon" | "evening";
+export type PickupTime = {
+  scheduledAt: string;
+  slot: PickupSlot;
+};
+export type UserReference = {
+  id: string;
+  name: string;
+};
+export type CustomerContact = {
+  phone: string;
+  formattedPhone: string;
+  address: string;
+};
+export type PickupStatus =
+  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
+export type PickupSummary = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  agent: UserReference;
+  status: PickupStatus;
+  /** null unless the user may open the pickup. */
+  failureReason: string | null;
+  canOpen: boolean;
+};
+export type StageValues = {
+  weightKg?: number | null;
+  chassisNo?: string | null;
+  engineNo?: string | null;
+  certificateNo?: string | null;
+  scrappingCertificateNo?: string | null;
+  referenceNumber?: string | null;
+};
+export type ChecklistItem =
+  | "fuel"
+  | "oil"
+  | "coolant"
+  | "battery"
+  | "tyres"
+  | "refrigerant"
+  | "gas_cylinder"
+  | "airbags"
+  | "body_steel"
+  | "engine_and_gearbox"
+  | "non_ferrous_metals"
+  | "catalytic_converter"
+  | "electricals"
+  | "plastics_and_rubber"
+  | "glass";
+export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
+export type ChecklistEntry = {
+  item: ChecklistItem;
+  answer: ChecklistAnswer;
+};
+export type MediaCategory =
+  | "vehicle"
+  | "registration_document"
+  | "owner_id"
+  | "ownership_proof"
+  | "depollution"
+  | "dismantling"
+  | "other";
+export type MediaKind = "photo" | "video";
+export type MediaDetail = {
+  id: string;
+  category: MediaCategory;
+  kind: MediaKind;
+  sizeBytes: number;
+  createdAt: string;
+  canView: boolean;
+};
+export type DeviceLocation = {
+  lat: number;
+  lng: number;
+  accuracyMeters: number;
+};
+export type StageEvidence = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  media: MediaDetail[];
+  isCorrected: boolean;
+  hasLocation: boolean;
+  /** null unless the user may see the customer's address. */
+  location: DeviceLocation | null;
+};
+export type StageRecordKind = "advance" | "rollback" | "correction";
+export type StageRecordDetail = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  media: MediaDetail[];
+  id: string;
+  kind: StageRecordKind;
+  supersededMedia: MediaDetail[];
+};
+export type OrderRecordKind =
+  | "hold"
+  | "inherited_hold"
+  | "release"
+  | "cancellation"
+  | "deposit_certificate"
+  | "agreed_price";
+export type OrderRecordDetail = {
+  id: string;
+  kind: OrderRecordKind;
+  user: UserReference;
+  occurredAt: string;
+  reason: string;
+  certificateNo: string | null;
+  pricePaise: number | null;
+};
+export type EvidenceAdditionDetail = {
+  id: string;
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  media: MediaDetail[];
+};
+export type VehicleDetail = {
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  holdReason: string | null;
+  cancelledAt: string | null;
+  /** null unless the user may see payments. */
+  balance: Balance | null;
+  coverMediaId: string | null;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+  leadId: string;
+  pickupId: string | null;
+  chassisNo: string | null;
+  engineNo: string | null;
+  certificateNo: string | null;
+  /** Also null when the user may not see it. */
+  agreedPricePaise: number | null;
+  activeHoldId: string | null;
+  creator: UserReference;
+  createdAt: string;
+  customerContact: CustomerContact | null;
+  pickups: PickupSummary[];
+  evidence: StageEvidence[];
+  stageRecords: StageRecordDetail[];
+  orderRecords: OrderRecordDetail[];
+  evidenceAdditions: EvidenceAdditionDetail[];
+  allowedStages: Stage[];
+  canOpenLead: boolean;
+  canBookPickup: boolean;
+  canMoveBack: boolean;
+  canHold: boolean;
+  canRelease: boolean;
+  canCancel: boolean;
+  canRecordCertificate: boolean;
+};
+export type OrderCancellation = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  reason: string;
+};
+export type DepositCertificateUpdate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** An empty string removes the number. */
+  certificateNo: string;
+};
 export type CustomerDetail = {
   id: string;
   name: string;
@@ -1418,6 +1740,18 @@ export type FollowUpRuleFields = {
   delayHours: number;
   active: boolean;
 };
+export type HoldCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  reason: string;
+};
+export type HoldRelease = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  /** The order record of the hold that the client believes to be active. */
+  holdId: string;
+  reason: string;
+};
 export type HomeCounts = {
   pickups: number;
   followUps: number;
@@ -1427,18 +1761,6 @@ export type HomeCounts = {
   mentions: number;
 };
 export type VehicleQueue = "waiting" | "unbooked" | "overdue";
-export type PickupSlot = "morning" | "afternoon" | "evening";
-export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
-export type LeadSubject = {
-  customerName: string;
-  registrationNumber: string | null;
-  make: string;
-  model: string;
-  year: number | null;
-  fuel: Fuel | null;
-};
-export type PickupStatus =
-  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
 export type AssignedPickup = {
   scheduledAt: string;
   slot: PickupSlot;
@@ -1449,6 +1771,7 @@ export type AssignedPickup = {
   status: PickupStatus;
   phone: string;
   address: string;
+  holdReason: string | null;
 };
 export type LeadSource = "call" | "walk_in" | "website" | "referral" | "other";
 export type LeadStatus =
@@ -1468,25 +1791,21 @@ export type DueFollowUp = {
   createdAt: string;
   phone: string;
 };
-export type PickupTime = {
-  scheduledAt: string;
-  slot: PickupSlot;
-};
 export type VehicleSummary = {
   id: string;
   subject: LeadSubject;
   stage: Stage;
   stageEnteredAt: string;
   isOverdue: boolean;
+  holdReason: string | null;
+  cancelledAt: string | null;
+  /** null unless the user may see payments. */
+  balance: Balance | null;
   coverMediaId: string | null;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
 };
 export type TaskKind = "manual" | "follow_up" | "pickup" | "rebooking";
-export type UserReference = {
-  id: string;
-  name: string;
-};
 export type TaskPriority = "low" | "normal" | "high";
 export type TaskStatus = "open" | "in_progress" | "done" | "cancelled";
 export type RelatedType = "lead" | "vehicle" | "none";
@@ -1541,6 +1860,10 @@ export type Home = {
   /** Other users' overdue tasks. */
   teamTasks: TaskSummary[];
   mentions: UnreadMention[];
+  /** Every active hold by vehicle id, so that an offline app can mark vehicles cached earlier. */
+  holdReasons: {
+    [key: string]: string;
+  };
 };
 export type AssignedPickupPage = {
   items: AssignedPickup[];
@@ -1575,6 +1898,11 @@ export type LeadSummary = {
 export type LeadPage = {
   items: LeadSummary[];
   nextCursor: string | null;
+};
+export type CancelledVehicle = {
+  id: string;
+  cancelledAt: string;
+  holdReason: string | null;
 };
 export type InteractionType = "call" | "visit" | "message" | "note";
 export type InteractionDetail = {
@@ -1616,7 +1944,11 @@ export type LeadDetail = {
   owner: UserReference;
   lostReason: string | null;
   updatedAt: string;
+  /** Also null when the user may not see it. */
+  quotedPricePaise: number | null;
+  /** The vehicle that is not cancelled. */
   vehicleId: string | null;
+  cancelledVehicles: CancelledVehicle[];
   interactions: InteractionDetail[];
   statusChanges: LeadStatusChangeDetail[];
   otherLeads: LeadSummary[];
@@ -1641,6 +1973,8 @@ export type LeadCreate = {
   fuel?: Fuel | null;
   address?: string;
   notes?: string;
+  /** Ignored for a user who may not see it. */
+  quotedPricePaise?: number | null;
 };
 export type DuplicateMatch = {
   matchedField: "phone" | "registrationNumber";
@@ -1660,6 +1994,8 @@ export type LeadFields = {
   fuel?: Fuel | null;
   address?: string;
   notes?: string;
+  /** Ignored for a user who may not see it. */
+  quotedPricePaise?: number | null;
 };
 export type LeadStatusUpdate = {
   /** Client-generated. A repeated id applies nothing and returns success. */
@@ -1695,23 +2031,6 @@ export type LocalitySummary = {
   label: string;
   lat: number;
   lng: number;
-};
-export type MediaCategory =
-  | "vehicle"
-  | "registration_document"
-  | "owner_id"
-  | "ownership_proof"
-  | "depollution"
-  | "dismantling"
-  | "other";
-export type MediaKind = "photo" | "video";
-export type MediaDetail = {
-  id: string;
-  category: MediaCategory;
-  kind: MediaKind;
-  sizeBytes: number;
-  createdAt: string;
-  canView: boolean;
 };
 export type NotificationKind =
   | "pickup_booked"
@@ -1773,20 +2092,51 @@ export type Reminder = {
   scheduledAt: string;
   remindAt: string;
 };
+export type PaymentMethod = "bank_transfer" | "upi" | "cheque";
+export type PaymentDetail = {
+  id: string;
+  amountPaise: number;
+  method: PaymentMethod;
+  reference: string;
+  recorder: UserReference;
+  createdAt: string;
+  voider: UserReference | null;
+  voidedAt: string | null;
+  voidReason: string | null;
+  canVoid: boolean;
+};
+export type VehiclePayments = {
+  subject: LeadSubject;
+  holdReason: string | null;
+  cancelledAt: string | null;
+  agreedPricePaise: number | null;
+  balance: Balance;
+  /** Newest first, including voided payments. */
+  payments: PaymentDetail[];
+  canSetPrice: boolean;
+  canRecordPayment: boolean;
+};
+export type PriceUpdate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  agreedPricePaise: number | null;
+};
+export type PaymentCreate = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  amountPaise: number;
+  method: PaymentMethod;
+  reference?: string;
+};
+export type PaymentVoid = {
+  /** Client-generated. A repeated id applies nothing and returns success. */
+  id: string;
+  reason: string;
+};
 export type AgentAvailability = {
   id: string;
   name: string;
   pickupCount: number;
-};
-export type PickupSummary = {
-  scheduledAt: string;
-  slot: PickupSlot;
-  id: string;
-  agent: UserReference;
-  status: PickupStatus;
-  /** null unless the user may open the pickup. */
-  failureReason: string | null;
-  canOpen: boolean;
 };
 export type PickupDetail = {
   scheduledAt: string;
@@ -1805,6 +2155,9 @@ export type PickupDetail = {
   startedAt: string | null;
   finishedAt: string | null;
   failureReason: string | null;
+  holdReason: string | null;
+  /** Also null for a failed or cancelled pickup. */
+  agreedPricePaise: number | null;
   otherAttempts: PickupSummary[];
   /** Those logged since the booking. */
   interactions: InteractionDetail[];
@@ -1828,11 +2181,6 @@ export type PickupFields = {
   agentId: string;
   localityId: number;
   street: string;
-};
-export type DeviceLocation = {
-  lat: number;
-  lng: number;
-  accuracyMeters: number;
 };
 export type PickupStart = {
   /** Client-generated. A repeated id applies nothing and returns success. */
@@ -1914,6 +2262,7 @@ export type Metric =
   | "stage_moves"
   | "vehicles_closed"
   | "weight_received"
+  | "amount_paid"
   | "days_to_certificate"
   | "on_time_share";
 export type GroupingOption = {
@@ -1932,7 +2281,7 @@ export type ReportGroup = {
   name?: string | null;
   period?: DateRange | null;
 };
-export type MetricUnit = "items" | "ratio" | "kilograms" | "days";
+export type MetricUnit = "items" | "ratio" | "kilograms" | "days" | "paise";
 export type ReportColumn = {
   metric: Metric;
   unit: MetricUnit;
@@ -2095,6 +2444,8 @@ export type MentionsRead = {
 export type UserPermissions = {
   canAdminister: boolean;
   canViewAllLeads: boolean;
+  canViewPayments: boolean;
+  canViewQuotes: boolean;
   canViewReports: boolean;
   canViewTeamTasks: boolean;
 };
@@ -2114,28 +2465,16 @@ export type MediaRequirement = {
   minPhotoCount: number;
 };
 export type StageField =
-  "weightKg" | "chassisNo" | "engineNo" | "certificateNo" | "referenceNumber";
+  | "weightKg"
+  | "chassisNo"
+  | "engineNo"
+  | "certificateNo"
+  | "scrappingCertificateNo"
+  | "referenceNumber";
 export type FieldRequirement = {
   field: StageField;
   required: boolean;
 };
-export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
-export type ChecklistItem =
-  | "fuel"
-  | "oil"
-  | "coolant"
-  | "battery"
-  | "tyres"
-  | "refrigerant"
-  | "gas_cylinder"
-  | "airbags"
-  | "body_steel"
-  | "engine_and_gearbox"
-  | "non_ferrous_metals"
-  | "catalytic_converter"
-  | "electricals"
-  | "plastics_and_rubber"
-  | "glass";
 export type ChecklistRequirement = {
   answers: ChecklistAnswer[];
   requiredItems: ChecklistItem[];
@@ -2162,82 +2501,10 @@ export type VehicleCounts = {
   totalCount: number;
   overdueCount: number;
   stages: StageCount[];
-};
-export type CustomerContact = {
-  phone: string;
-  formattedPhone: string;
-  address: string;
-};
-export type StageValues = {
-  weightKg?: number | null;
-  chassisNo?: string | null;
-  engineNo?: string | null;
-  certificateNo?: string | null;
-  referenceNumber?: string | null;
-};
-export type ChecklistEntry = {
-  item: ChecklistItem;
-  answer: ChecklistAnswer;
-};
-export type StageEvidence = {
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  values: StageValues;
-  checklist: ChecklistEntry[];
-  media: MediaDetail[];
-  isCorrected: boolean;
-  hasLocation: boolean;
-  /** null unless the user may see the customer's address. */
-  location: DeviceLocation | null;
-};
-export type StageRecordKind = "advance" | "rollback" | "correction";
-export type StageRecordDetail = {
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  values: StageValues;
-  checklist: ChecklistEntry[];
-  media: MediaDetail[];
-  id: string;
-  kind: StageRecordKind;
-  supersededMedia: MediaDetail[];
-};
-export type EvidenceAdditionDetail = {
-  id: string;
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  media: MediaDetail[];
-};
-export type VehicleDetail = {
-  id: string;
-  subject: LeadSubject;
-  stage: Stage;
-  stageEnteredAt: string;
-  isOverdue: boolean;
-  coverMediaId: string | null;
-  /** null while no pickup is booked. */
-  pickupTime: PickupTime | null;
-  leadId: string;
-  pickupId: string | null;
-  chassisNo: string | null;
-  engineNo: string | null;
-  certificateNo: string | null;
-  creator: UserReference;
-  createdAt: string;
-  customerContact: CustomerContact | null;
-  pickups: PickupSummary[];
-  evidence: StageEvidence[];
-  stageRecords: StageRecordDetail[];
-  evidenceAdditions: EvidenceAdditionDetail[];
-  allowedStages: Stage[];
-  canOpenLead: boolean;
-  canBookPickup: boolean;
-  canMoveBack: boolean;
+  cancelledCount: number;
+  heldCount: number;
+  /** null unless the user may see payments. */
+  unpaidCount: number | null;
 };
 export type StageMove = {
   /** Client-generated. A repeated id applies nothing and returns success. */
@@ -2248,6 +2515,7 @@ export type StageMove = {
   chassisNo?: string | null;
   engineNo?: string | null;
   certificateNo?: string | null;
+  scrappingCertificateNo?: string | null;
   referenceNumber?: string | null;
   checklist?: {
     [key: string]: ChecklistAnswer;
@@ -2273,6 +2541,7 @@ export type StageCorrection = {
   chassisNo?: string | null;
   engineNo?: string | null;
   certificateNo?: string | null;
+  scrappingCertificateNo?: string | null;
   referenceNumber?: string | null;
   checklist?: {
     [key: string]: ChecklistAnswer;
@@ -2295,6 +2564,8 @@ export type EvidenceAdditionCreate = {
 export type LeadConversion = {
   /** Required if the lead has none. */
   registrationNumber?: string;
+  /** The lead's quote, if omitted. */
+  agreedPricePaise?: number | null;
 };
 export type OpenWork = {
   leadCount: number;

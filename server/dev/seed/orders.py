@@ -1,0 +1,106 @@
+"""Prices, payments, holds, a cancellation and early certificate numbers for the seeded vehicles."""
+
+from collections.abc import Iterator
+from datetime import timedelta
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import joinedload
+
+from dev.seed.context import SeedContext
+from dev.seed.conversions import seed_converted_lead
+from dev.seed.customers import CustomerProfile
+from scrapline.cancellations.schemas import OrderCancellation
+from scrapline.cancellations.service import cancel_order
+from scrapline.certificates.schemas import DepositCertificateUpdate
+from scrapline.certificates.service import record_deposit_certificate
+from scrapline.holds.schemas import HoldCreate
+from scrapline.holds.service import hold_vehicle
+from scrapline.models import (
+    Lead,
+    LeadStatus,
+    OrderRecord,
+    OrderRecordKind,
+    Payment,
+    PaymentMethod,
+    Role,
+    Stage,
+    Vehicle,
+)
+
+PRICE_RANGE_PAISE = range(1_400_000, 4_200_000, 50_000)
+QUOTED_PRICE_PAISE = 2_200_000
+UNPAID_STAGES = (Stage.PICKUP_SCHEDULED, Stage.COLLECTED, Stage.RECEIVED_AT_YARD)
+MAX_PAYMENT_DELAY = timedelta(days=5)
+
+
+def build_payment(context: SeedContext, vehicle: Vehicle) -> Payment:
+    method = context.random.choice(list(PaymentMethod))
+    digit_count = 6 if method == PaymentMethod.CHEQUE else 12
+    return Payment(
+        id=context.generate_id(),
+        vehicle_id=vehicle.id,
+        amount_paise=vehicle.paid_paise,
+        method=method,
+        reference=str(context.random.randrange(10 ** (digit_count - 1), 10**digit_count)),
+        recorder_id=context.choose_user(Role.COMPLIANCE).id,
+        created_at=min(vehicle.created_at + MAX_PAYMENT_DELAY, vehicle.stage_entered_at),
+    )
+
+
+async def seed_prices_and_payments(context: SeedContext) -> None:
+    """Write the rows in one flush, because a service call per vehicle would slow the seed."""
+    session = context.session
+    async with context.simulate_request(age_hours=0):
+        await session.execute(
+            update(Lead)
+            .where(Lead.status == LeadStatus.INTERESTED)
+            .values(quoted_price_paise=QUOTED_PRICE_PAISE)
+        )
+        for vehicle in await session.scalars(
+            select(Vehicle).options(joinedload(Vehicle.lead)).order_by(Vehicle.created_at)
+        ):
+            price_paise = context.random.choice(PRICE_RANGE_PAISE)
+            vehicle.lead.quoted_price_paise = vehicle.agreed_price_paise = price_paise
+            session.add(
+                OrderRecord(
+                    vehicle_id=vehicle.id,
+                    kind=OrderRecordKind.AGREED_PRICE,
+                    user_id=vehicle.creator_id,
+                    price_paise=price_paise,
+                    occurred_at=vehicle.created_at,
+                )
+            )
+            if vehicle.stage not in UNPAID_STAGES:
+                is_part_paid = vehicle.stage == Stage.DOCUMENTS_VERIFIED
+                vehicle.paid_paise = price_paise // 2 if is_part_paid else price_paise
+                session.add(build_payment(context, vehicle))
+
+
+async def seed_hold_and_certificate(context: SeedContext) -> None:
+    officer = context.choose_user(Role.COMPLIANCE)
+    _overdue_id, held_id, certified_id, *_ = await context.session.scalars(
+        select(Vehicle.id).where(Vehicle.stage == Stage.RECEIVED_AT_YARD).order_by(Vehicle.stage_entered_at)
+    )
+    hold = HoldCreate(id=context.generate_id(), reason="Open loan on the RC. Waiting for the bank's NOC.")
+    async with context.simulate_request(age_hours=4) as now:
+        await hold_vehicle(context.session, vehicle_id=held_id, hold=hold, user=officer, now=now)
+    certificate = DepositCertificateUpdate(id=context.generate_id(), certificate_no="COD-DL-0418276")
+    async with context.simulate_request(age_hours=3) as now:
+        await record_deposit_certificate(
+            context.session, vehicle_id=certified_id, certificate=certificate, user=officer, now=now
+        )
+
+
+async def seed_orders(context: SeedContext, customers: Iterator[CustomerProfile]) -> None:
+    vehicle = await seed_converted_lead(context, next(customers), age_hours=16)
+    await seed_prices_and_payments(context)
+    await seed_hold_and_certificate(context)
+    cancellation = OrderCancellation(id=context.generate_id(), reason="Customer changed their mind")
+    async with context.simulate_request(age_hours=6) as now:
+        await cancel_order(
+            context.session,
+            vehicle_id=vehicle.id,
+            cancellation=cancellation,
+            user=vehicle.lead.owner,
+            now=now,
+        )

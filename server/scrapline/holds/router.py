@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from scrapline.auth.dependencies import CurrentUser
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.holds import service
+from scrapline.holds.schemas import HoldCreate, HoldRelease
+from scrapline.vehicles.detail import get_vehicle_detail
+from scrapline.vehicles.schemas import VehicleDetail
+
+router = APIRouter(prefix="/vehicles/{vehicle_id}", tags=["holds"])
+
+
+@router.post("/hold")
+async def hold_vehicle(
+    vehicle_id: UUID,
+    hold: HoldCreate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> VehicleDetail:
+    await service.hold_vehicle(session, vehicle_id=vehicle_id, hold=hold, user=user, now=now)
+    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+
+
+@router.post("/release")
+async def release_hold(
+    vehicle_id: UUID,
+    release: HoldRelease,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> VehicleDetail:
+    await service.release_hold(session, vehicle_id=vehicle_id, release=release, user=user, now=now)
+    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)

@@ -1,0 +1,79 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from scrapline.auth.access import require_role
+from scrapline.errors import ConflictError, ErrorCode
+from scrapline.holds.schemas import HoldCreate, HoldRelease
+from scrapline.idempotency import claim_write_id
+from scrapline.models import HOLD_KINDS, Lead, OrderRecord, OrderRecordKind, User, Vehicle
+from scrapline.pickups.locks import require_uncancelled_vehicle
+from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
+from scrapline.vehicles.access import HOLD_ROLES, can_hold_vehicle
+from scrapline.vehicles.service import load_vehicle_for_update
+
+
+async def append_hold_record(session: AsyncSession, vehicle: Vehicle, record: OrderRecord) -> None:
+    vehicle.order_records.append(record)
+    vehicle.hold_reason = record.reason if record.kind in HOLD_KINDS else None
+    await publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
+
+
+async def hold_vehicle(
+    session: AsyncSession, *, vehicle_id: UUID, hold: HoldCreate, user: User, now: datetime
+) -> None:
+    require_role(user, HOLD_ROLES)
+    if not await claim_write_id(session, hold, target_id=vehicle_id, user=user):
+        return
+    vehicle = await load_vehicle_for_update(session, vehicle_id)
+    require_uncancelled_vehicle(vehicle)
+    if not can_hold_vehicle(user, vehicle):
+        message = f"vehicle id={vehicle_id} has is_held={vehicle.is_held} and stage={vehicle.stage}"
+        raise ConflictError(ErrorCode.HOLD_CONFLICT if vehicle.is_held else ErrorCode.STAGE_CONFLICT, message)
+    record = OrderRecord(
+        id=hold.id, kind=OrderRecordKind.HOLD, user=user, reason=hold.reason, occurred_at=now
+    )
+    await append_hold_record(session, vehicle, record)
+
+
+async def release_hold(
+    session: AsyncSession, *, vehicle_id: UUID, release: HoldRelease, user: User, now: datetime
+) -> None:
+    require_role(user, HOLD_ROLES)
+    if not await claim_write_id(session, release, target_id=vehicle_id, user=user):
+        return
+    vehicle = await load_vehicle_for_update(session, vehicle_id)
+    if vehicle.active_hold_id != release.hold_id:
+        message = f"holdId={release.hold_id} conflicts with active_hold_id={vehicle.active_hold_id}"
+        raise ConflictError(ErrorCode.HOLD_CONFLICT, message)
+    record = OrderRecord(
+        id=release.id, kind=OrderRecordKind.RELEASE, user=user, reason=release.reason, occurred_at=now
+    )
+    await append_hold_record(session, vehicle, record)
+
+
+async def inherit_hold(session: AsyncSession, new_vehicle: Vehicle, lead: Lead) -> None:
+    """Hold `new_vehicle` if its registration has a hold, on any lead, that no later release follows."""
+    latest_record = await session.scalar(
+        select(OrderRecord)
+        .join(Vehicle)
+        .join(Vehicle.lead)
+        .where(
+            Lead.registration_key == lead.registration_key,
+            OrderRecord.kind.in_([*HOLD_KINDS, OrderRecordKind.RELEASE]),
+        )
+        .options(joinedload(OrderRecord.user))
+        .order_by(OrderRecord.sequence_number.desc())
+        .limit(1)
+    )
+    if latest_record and latest_record.kind in HOLD_KINDS:
+        record = OrderRecord(
+            kind=OrderRecordKind.INHERITED_HOLD,
+            user=latest_record.user,
+            reason=latest_record.reason,
+            occurred_at=new_vehicle.created_at,
+        )
+        await append_hold_record(session, new_vehicle, record)

@@ -1,0 +1,29 @@
+from sqlalchemy import text
+
+from scrapline.models import Stage, Vehicle
+from scrapline.models.vehicle import UNPAID_PREDICATE
+from scrapline.vehicles.schemas import Balance
+
+# The predicate has no parameters: a generic plan cannot match them to a partial index.
+UNPAID_FILTER = text(UNPAID_PREDICATE)
+
+
+def get_due_paise(vehicle: Vehicle) -> int | None:
+    if vehicle.agreed_price_paise is None or vehicle.is_cancelled:
+        return None
+    return vehicle.agreed_price_paise - vehicle.paid_paise
+
+
+def is_unpaid(vehicle: Vehicle) -> bool:
+    """Python form of `UNPAID_FILTER`."""
+    if vehicle.is_cancelled or vehicle.stage == Stage.PICKUP_SCHEDULED:
+        return False
+    if vehicle.agreed_price_paise is None:
+        return vehicle.paid_paise == 0 and vehicle.stage != Stage.CLOSED
+    return vehicle.paid_paise < vehicle.agreed_price_paise
+
+
+def build_balance(vehicle: Vehicle) -> Balance:
+    return Balance(
+        paid_paise=vehicle.paid_paise, due_paise=get_due_paise(vehicle), is_unpaid=is_unpaid(vehicle)
+    )

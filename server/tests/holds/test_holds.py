@@ -1,0 +1,117 @@
+from uuid import uuid4
+
+import pytest
+
+from scrapline.models import Role, Stage
+from tests.factories.leads import create_lead
+from tests.factories.orders import post_cancellation, post_hold, post_release, reopen_and_convert
+from tests.factories.pickups import build_pickup_create
+from tests.factories.stages import create_stage_move
+from tests.factories.vehicles import create_vehicle
+from tests.responses import get_error
+
+
+@pytest.fixture
+async def vehicle(session):
+    return await create_vehicle(session, stage=Stage.DOCUMENTS_VERIFIED)
+
+
+@pytest.mark.parametrize("role", [Role.TELECALLER, Role.AGENT, Role.YARD, Role.ADMIN])
+async def test_only_compliance_and_managers_hold_or_release(role_client, manager_client, vehicle):
+    held_vehicle = (await post_hold(manager_client, vehicle)).json()
+
+    assert get_error(await post_hold(role_client, vehicle)) == (403, "forbidden")
+    assert get_error(await post_release(role_client, held_vehicle)) == (403, "forbidden")
+
+
+async def test_move_refused_by_a_hold_succeeds_after_the_release(
+    compliance_client, yard_client, session, vehicle
+):
+    stage_move = await create_stage_move(session, vehicle)
+    held_vehicle = (await post_hold(compliance_client, vehicle)).json()
+
+    refused_response = await yard_client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
+    await post_release(compliance_client, held_vehicle)
+    retry_response = await yard_client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
+
+    assert get_error(refused_response) == (409, "vehicle_held")
+    assert retry_response.json()["stage"] == "depolluted"
+
+
+async def test_held_vehicle_is_not_waiting_work(compliance_client, yard_client, vehicle):
+    await post_hold(compliance_client, vehicle)
+
+    home = (await yard_client.get("/home")).json()
+
+    assert (home["vehicles"], home["holdReasons"]) == ([], {str(vehicle.id): "Open loan"})
+
+
+async def test_held_filter_lists_the_reason(compliance_client, yard_client, session, vehicle):
+    await create_vehicle(session)
+    await post_hold(compliance_client, vehicle)
+
+    response = await yard_client.get("/vehicles?held=true")
+
+    assert [item["holdReason"] for item in response.json()["items"]] == ["Open loan"]
+
+
+async def test_history_has_each_hold_and_release_once(compliance_client, manager_client, vehicle):
+    hold_id = str(uuid4())
+    await post_release(manager_client, (await post_hold(compliance_client, vehicle, id=hold_id)).json())
+
+    replay_response = await post_hold(compliance_client, vehicle, id=hold_id)
+
+    assert [
+        (record["kind"], record["user"]["name"]) for record in replay_response.json()["orderRecords"]
+    ] == [("hold", "Kavita Rao"), ("release", "Vikram Sethi")]
+
+
+async def test_second_hold_does_not_replace_the_first(manager_client, vehicle):
+    await post_hold(manager_client, vehicle)
+
+    assert get_error(await post_hold(manager_client, vehicle, reason="Theft flag")) == (409, "hold_conflict")
+
+
+async def test_stale_release_does_not_end_a_newer_hold(manager_client, vehicle):
+    held_vehicle = (await post_hold(manager_client, vehicle)).json()
+    await post_release(manager_client, held_vehicle)
+    await post_hold(manager_client, vehicle, reason="Theft flag")
+
+    assert get_error(await post_release(manager_client, held_vehicle)) == (409, "hold_conflict")
+
+
+async def test_held_vehicle_cannot_be_booked(manager_client, session, agent, locality):
+    vehicle = await create_vehicle(session)
+    await post_hold(manager_client, vehicle)
+
+    response = await manager_client.post("/pickups", json=build_pickup_create(vehicle, agent, locality))
+
+    assert get_error(response) == (409, "vehicle_held")
+
+
+async def test_converting_again_inherits_the_hold(manager_client, telecaller_client, vehicle):
+    await post_hold(manager_client, vehicle)
+    await post_cancellation(manager_client, vehicle)
+
+    new_vehicle = (await reopen_and_convert(telecaller_client, vehicle.lead_id)).json()
+
+    assert (new_vehicle["holdReason"], new_vehicle["canBookPickup"]) == ("Open loan", False)
+    assert [record["kind"] for record in new_vehicle["orderRecords"]] == ["inherited_hold"]
+
+
+async def test_new_lead_with_the_same_registration_inherits_the_hold(manager_client, session, vehicle):
+    await post_hold(manager_client, vehicle)
+    await post_cancellation(manager_client, vehicle)
+    lead = await create_lead(session, registration_number="ab 12 cd 3456")
+
+    response = await manager_client.post(f"/leads/{lead.id}/convert", json={})
+
+    assert response.json()["holdReason"] == "Open loan"
+
+
+async def test_released_hold_is_not_inherited(manager_client, vehicle):
+    held_vehicle = (await post_hold(manager_client, vehicle)).json()
+    await post_cancellation(manager_client, vehicle)
+    await post_release(manager_client, held_vehicle)
+
+    assert (await reopen_and_convert(manager_client, vehicle.lead_id)).json()["holdReason"] is None

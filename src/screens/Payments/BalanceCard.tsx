@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/ui/Text';
+import { Button } from '../../components/ui/Button';
+import { Pill } from '../../components/ui/Pill';
+import { Card, Divider } from '../../components/ui/Card';
+import { Column, Row, SplitRow } from '../../components/ui/Stack';
+import type { VehiclePayments } from '../../services/generated/api';
+import type { ColorName } from '../../theme';
+import { formatMoney } from '../../utils/money';
+
+function LabelledAmount({
+  label,
+  amountPaise,
+  color,
+}: {
+  label: string;
+  amountPaise: number;
+  color: ColorName;
+}) {
+  return (
+    <Column fill>
+      <Text variant="small" color="neutral">
+        {label}
+      </Text>
+      <Text variant="subheading" color={amountPaise > 0 ? color : 'text'}>
+        {formatMoney(amountPaise)}
+      </Text>
+    </Column>
+  );
+}
+
+interface BalanceCardProps {
+  vehiclePayments: VehiclePayments;
+  onSetPrice(): void;
+}
+
+export function BalanceCard({ vehiclePayments, onSetPrice }: BalanceCardProps) {
+  const { t } = useTranslation();
+  const { agreedPricePaise, balance, canSetPrice, cancelledAt } = vehiclePayments;
+  const hasPrice = agreedPricePaise !== null;
+  return (
+    <Card>
+      <SplitRow>
+        <Column>
+          <Text variant="small" color="neutral">
+            {t('payments.agreedPrice')}
+          </Text>
+          <Text variant="display" color={hasPrice ? 'text' : 'neutral'}>
+            {hasPrice ? formatMoney(agreedPricePaise) : t('payments.notSet')}
+          </Text>
+        </Column>
+        {canSetPrice && (
+          <Button
+            compact
+            variant="secondary"
+            label={t(hasPrice ? 'payments.price.change' : 'payments.price.set')}
+            onPress={onSetPrice}
+          />
+        )}
+        {cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.saved')} /> : null}
+      </SplitRow>
+      <Divider />
+      <Row gap="md">
+        <LabelledAmount label={t('payments.paid')} amountPaise={balance.paidPaise} color="success" />
+        {balance.duePaise !== null && (
+          <LabelledAmount label={t('payments.stillToPay')} amountPaise={balance.duePaise} color="warning" />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../components/ui/Text';
+import { Button } from '../../components/ui/Button';
+import { Pill } from '../../components/ui/Pill';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { IconLabel } from '../../components/ui/IconLabel';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { Card, Divider } from '../../components/ui/Card';
+import type { IconName } from '../../components/ui/Icon';
+import { Column, Row, SplitRow } from '../../components/ui/Stack';
+import type { PaymentDetail, PaymentMethod } from '../../services/generated/api';
+import { joinDetails } from '../../utils/formatting';
+import { formatMoney } from '../../utils/money';
+
+const METHOD_ICONS: Record<PaymentMethod, IconName> = {
+  bank_transfer: 'business-outline',
+  upi: 'phone-portrait-outline',
+  cheque: 'document-text-outline',
+};
+
+export function PaymentCard({ payment, onVoid }: { payment: PaymentDetail; onVoid(): void }) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { voider } = payment;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconCircle icon={METHOD_ICONS[payment.method]} tone={voider ? 'neutral' : 'success'} />
+        <Column fill>
+          <Text
+            variant="subheading"
+            color={voider ? 'neutral' : 'text'}
+            style={voider && styles.voidedAmount}
+          >
+            {formatMoney(payment.amountPaise)}
+          </Text>
+          <Text variant="small" color="neutral" selectable>
+            {joinDetails(t(`payments.methods.${payment.method}`), payment.reference)}
+          </Text>
+        </Column>
+        {voider && <Pill tone="neutral" label={t('payments.void.status')} />}
+        {payment.canVoid && (
+          <Button compact variant="neutral" label={t('payments.void.action')} onPress={onVoid} />
+        )}
+      </Row>
+      <Divider />
+      <SplitRow>
+        <IconLabel icon="time-outline" label={dates.formatDayAndTime(payment.createdAt)} />
+        <IconLabel icon="person-outline" label={payment.recorder.name} />
+      </SplitRow>
+      {voider && (
+        <IconLabel
+          icon="close-circle-outline"
+          color="danger"
+          label={t('payments.void.detail', { name: voider.name, reason: payment.voidReason })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  voidedAmount: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { HoldNotice } from '../../components/vehicles/HoldNotice';
+import { SubjectCard } from '../../components/SubjectCard';
+import { BalanceCard } from './BalanceCard';
+import { PaymentCard } from './PaymentCard';
+import { PriceSheet } from './PriceSheet';
+import { RecordPaymentSheet } from './RecordPaymentSheet';
+import { VoidPaymentSheet } from './VoidPaymentSheet';
+import type { PaymentDetail } from '../../services/generated/api';
+import { useGetVehiclePaymentsQuery } from '../../services/paymentsApi';
+import type { StackScreenProps } from '../../types/navigation';
+
+export function PaymentsScreen({ route }: StackScreenProps<'Payments'>) {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const paymentsQuery = useGetVehiclePaymentsQuery({ vehicleId });
+  const [openSheet, setOpenSheet] = useState<'price' | 'payment' | null>(null);
+  const [paymentToVoid, setPaymentToVoid] = useState<PaymentDetail | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const title = t('payments.title');
+
+  return (
+    <QueryScreen title={title} errorTitle={t('payments.errorTitle')} query={paymentsQuery}>
+      {vehiclePayments => {
+        const { subject, holdReason, agreedPricePaise, balance, payments, canRecordPayment } =
+          vehiclePayments;
+        const footer = canRecordPayment && (
+          <Button
+            fill
+            icon="add"
+            label={t('payments.record.action')}
+            onPress={() => setOpenSheet('payment')}
+          />
+        );
+        return (
+          <Screen title={title} footer={footer}>
+            <ScrollBody query={paymentsQuery}>
+              <HoldNotice vehicleId={vehicleId} holdReason={holdReason} />
+              <SubjectCard subject={subject} />
+              <BalanceCard vehiclePayments={vehiclePayments} onSetPrice={() => setOpenSheet('price')} />
+              <SectionTitle title={t('payments.list.title')} />
+              {payments.length === 0 && (
+                <Notice
+                  tone="neutral"
+                  icon="wallet-outline"
+                  title={t('payments.list.emptyTitle')}
+                  message={t('payments.list.emptyMessage')}
+                />
+              )}
+              {payments.map(payment => (
+                <PaymentCard key={payment.id} payment={payment} onVoid={() => setPaymentToVoid(payment)} />
+              ))}
+            </ScrollBody>
+            {openSheet === 'price' && (
+              <PriceSheet vehicleId={vehicleId} agreedPricePaise={agreedPricePaise} onClose={closeSheet} />
+            )}
+            {openSheet === 'payment' && (
+              <RecordPaymentSheet vehicleId={vehicleId} duePaise={balance.duePaise} onClose={closeSheet} />
+            )}
+            {paymentToVoid && (
+              <VoidPaymentSheet
+                vehicleId={vehicleId}
+                payment={paymentToVoid}
+                onClose={() => setPaymentToVoid(null)}
+              />
+            )}
+          </Screen>
+        );
+      }}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+import { FormSheet } from '../../components/form/FormSheet';
+import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
+import { Text } from '../../components/ui/Text';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useZodForm } from '../../hooks/useZodForm';
+import { useSetAgreedPriceMutation } from '../../services/paymentsApi';
+import { formatAmount, moneySchema } from '../../utils/money';
+
+const priceSchema = z.object({ agreedPricePaise: moneySchema });
+
+interface PriceSheetProps {
+  vehicleId: string;
+  agreedPricePaise: number | null;
+  onClose(): void;
+}
+
+export function PriceSheet({ vehicleId, agreedPricePaise, onClose }: PriceSheetProps) {
+  const { t } = useTranslation();
+  const awaitMutation = useAwaitMutation();
+  const [setAgreedPrice] = useSetAgreedPriceMutation();
+  const { control, formState, handleSubmit, setError } = useZodForm(priceSchema, {
+    agreedPricePaise: formatAmount(agreedPricePaise),
+  });
+
+  const submitForm = handleSubmit(async fields => {
+    const result = await awaitMutation(
+      setAgreedPrice({ vehicleId, priceUpdate: { ...fields, id: generateUuid() } }),
+      t('payments.price.saved'),
+    );
+    if (result.status === 'sent') {
+      onClose();
+    } else {
+      setFieldError(setError, result.error, { price_below_paid: 'agreedPricePaise' });
+    }
+  });
+
+  return (
+    <FormSheet
+      title={t('payments.agreedPrice')}
+      submitLabel={t('payments.price.save')}
+      formState={formState}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <Text color="neutral">{t('payments.price.message')}</Text>
+      <TextField
+        control={control}
+        name="agreedPricePaise"
+        label={t('payments.price.label')}
+        inputMode="decimal"
+        returnKeyType="done"
+        selectTextOnFocus
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { BalancePill } from '../../components/vehicles/BalancePill';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { CertificateSheet } from './CertificateSheet';
+import { ListCard } from '../../components/ui/Card';
+import { ListRow, MenuRow, type MenuRowProps } from '../../components/ui/ListRow';
+import type { VehicleDetail } from '../../services/generated/api';
+import { formatMoney } from '../../utils/money';
+
+function OrderRow({ canOpen, ...rowProps }: MenuRowProps & { canOpen: boolean }) {
+  const { icon, title, subtitle } = rowProps;
+  return canOpen ? (
+    <MenuRow {...rowProps} />
+  ) : (
+    <ListRow leading={<IconCircle icon={icon} size={36} />} title={title} subtitle={subtitle} />
+  );
+}
+
+/** The price and the Certificate of Deposit, as far as the user may see them. */
+export function OrderCard({ vehicle }: { vehicle: VehicleDetail }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [isCertificateSheetOpen, setIsCertificateSheetOpen] = useState(false);
+  const { agreedPricePaise, balance, certificateNo, canRecordCertificate } = vehicle;
+  const hasPrice = agreedPricePaise !== null;
+  const showsPrice = hasPrice || balance !== null;
+  const isCertified = vehicle.evidence.some(({ stage }) => stage === 'certificate_issued');
+  const showsCertificate = canRecordCertificate || (certificateNo !== null && !isCertified);
+
+  return (
+    <>
+      {(showsPrice || showsCertificate) && (
+        <ListCard>
+          {showsPrice && (
+            <OrderRow
+              icon="wallet-outline"
+              title={hasPrice ? formatMoney(agreedPricePaise) : t('payments.noPrice')}
+              subtitle={hasPrice ? t('payments.agreedPrice') : undefined}
+              trailing={balance && <BalancePill balance={balance} />}
+              canOpen={balance !== null}
+              onPress={() => navigation.navigate('Payments', { vehicleId: vehicle.id })}
+            />
+          )}
+          {showsCertificate && (
+            <OrderRow
+              icon="ribbon-outline"
+              title={t('orders.certificate.title')}
+              subtitle={certificateNo ?? t('orders.certificate.notRecorded')}
+              canOpen={canRecordCertificate}
+              onPress={() => setIsCertificateSheetOpen(true)}
+            />
+          )}
+        </ListCard>
+      )}
+      {isCertificateSheetOpen && (
+        <CertificateSheet vehicle={vehicle} onClose={() => setIsCertificateSheetOpen(false)} />
+      )}
+    </>
+  );
+}

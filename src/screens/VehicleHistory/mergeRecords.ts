@@ -1,0 +1,15 @@
+import type { OrderRecordDetail, StageRecordDetail, VehicleDetail } from '../../services/generated/api';
+
+type HistoryRecord = StageRecordDetail | OrderRecordDetail;
+
+/** Newest first. Stage records keep their sequence, because a queued one can have an earlier time. */
+export function mergeRecords({ stageRecords, orderRecords }: VehicleDetail): HistoryRecord[] {
+  const records: HistoryRecord[] = [...stageRecords];
+  for (const orderRecord of orderRecords) {
+    const index = records.findIndex(
+      record => Date.parse(record.occurredAt) > Date.parse(orderRecord.occurredAt),
+    );
+    records.splice(index === -1 ? records.length : index, 0, orderRecord);
+  }
+  return records.reverse();
+}
