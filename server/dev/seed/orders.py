@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 from dev.seed.context import SeedContext
 from dev.seed.conversions import seed_converted_lead
 from dev.seed.customers import CustomerProfile
+from dev.seed.pickup_history import PickupAttempt, get_nearest_slot, seed_pickup
 from scrapline.cancellations.schemas import OrderCancellation
 from scrapline.cancellations.service import cancel_order
 from scrapline.certificates.schemas import DepositCertificateUpdate
@@ -93,6 +94,10 @@ async def seed_hold_and_certificate(context: SeedContext) -> None:
 
 async def seed_orders(context: SeedContext, customers: Iterator[CustomerProfile]) -> None:
     vehicle = await seed_converted_lead(context, next(customers), age_hours=16)
+    attempt = PickupAttempt(
+        context.choose_user(Role.AGENT), get_nearest_slot(context, context.now), booked_age_hours=15.9
+    )
+    await seed_pickup(context, vehicle, attempt)
     await seed_prices_and_payments(context)
     await seed_hold_and_certificate(context)
     cancellation = OrderCancellation(id=context.generate_id(), reason="Customer changed their mind")
