@@ -3,14 +3,15 @@ from sqlalchemy import text
 
 from scrapline.leads.queries import list_leads
 from scrapline.leads.schemas import LeadListQuery
-from scrapline.vehicles.listing import count_vehicles, list_vehicles
+from scrapline.vehicles.counts import count_vehicles
+from scrapline.vehicles.listing import list_vehicles
 from scrapline.vehicles.schemas import VehicleListQuery
 from tests.times import NOW
 
 SEARCHES = {
     "leads": lambda session, user: list_leads(session, LeadListQuery(search="ravi"), user),
-    "vehicles": lambda session, _: list_vehicles(session, VehicleListQuery(search="ravi"), NOW),
-    "vehicle_counts": lambda session, _: count_vehicles(session, "ravi", NOW),
+    "vehicles": lambda session, user: list_vehicles(session, VehicleListQuery(search="ravi"), user, NOW),
+    "vehicle_counts": lambda session, user: count_vehicles(session, "ravi", user, NOW),
 }
 GENERIC_PLAN_COUNT = text(
     "SELECT sum(generic_plans) FROM pg_prepared_statements WHERE statement LIKE :pattern"
