@@ -46,11 +46,12 @@ def require_registration(registration_number: str | None) -> None:
 
 
 async def require_unlocked_registration(session: AsyncSession, lead: Lead, registration_number: str) -> None:
-    """A cancelled vehicle reads its registration from the lead, so a change would rewrite its record."""
+    """A change would rewrite a cancelled vehicle's record, or detach a hold from its registration."""
     if build_registration_key(registration_number) == lead.registration_key:
         return
-    if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id, ~UNCANCELLED_VEHICLE_FILTER))):
-        message = f"registrationNumber cannot change, because lead id={lead.id} has a cancelled vehicle"
+    is_cancelled_or_held = ~UNCANCELLED_VEHICLE_FILTER | Vehicle.hold_reason.is_not(None)
+    if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id, is_cancelled_or_held))):
+        message = f"registrationNumber is locked: lead id={lead.id} has a cancelled or held vehicle"
         raise ConflictError(ErrorCode.REGISTRATION_LOCKED, message)
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from scrapline.models import Role, Stage
-from tests.factories.leads import create_lead
+from tests.factories.leads import build_lead_fields, create_lead
 from tests.factories.orders import post_cancellation, post_hold, post_release, reopen_and_convert
 from tests.factories.pickups import build_pickup_create
 from tests.factories.stages import create_stage_move
@@ -115,3 +115,12 @@ async def test_released_hold_is_not_inherited(manager_client, vehicle):
     await post_release(manager_client, held_vehicle)
 
     assert (await reopen_and_convert(manager_client, vehicle.lead_id)).json()["holdReason"] is None
+
+
+async def test_registration_cannot_change_during_a_hold(manager_client, vehicle):
+    await post_hold(manager_client, vehicle)
+
+    fields = build_lead_fields(registrationNumber="XY99Z0001")
+    response = await manager_client.put(f"/leads/{vehicle.lead_id}", json=fields)
+
+    assert get_error(response) == (409, "registration_locked")
