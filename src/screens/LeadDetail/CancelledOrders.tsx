@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/ui/Card';
+import { MenuRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { ListCard } from '../../components/ui/Card';
-import { MenuRow } from '../../components/ui/ListRow';
 import type { CancelledVehicle } from '../../services/generated/api';
 
 export function CancelledOrders({ vehicles }: { vehicles: CancelledVehicle[] }) {

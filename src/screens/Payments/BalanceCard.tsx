@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components/ui/Text';
+
 import { Button } from '../../components/ui/Button';
-import { Pill } from '../../components/ui/Pill';
 import { Card, Divider } from '../../components/ui/Card';
+import { Pill } from '../../components/ui/Pill';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
 import type { VehiclePayments } from '../../services/generated/api';
 import type { ColorName } from '../../theme';
 import { formatMoney } from '../../utils/money';

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/ui/Text';
+
 import { Button } from '../../components/ui/Button';
-import { Pill } from '../../components/ui/Pill';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { IconLabel } from '../../components/ui/IconLabel';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { Card, Divider } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { IconLabel } from '../../components/ui/IconLabel';
+import { Pill } from '../../components/ui/Pill';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { PaymentDetail, PaymentMethod } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
-import { SectionTitle } from '../../components/ui/SectionTitle';
-import { QueryScreen } from '../../components/layout/QueryScreen';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
-import { HoldNotice } from '../../components/vehicles/HoldNotice';
-import { SubjectCard } from '../../components/SubjectCard';
+
 import { BalanceCard } from './BalanceCard';
 import { PaymentCard } from './PaymentCard';
 import { PriceSheet } from './PriceSheet';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 import { VoidPaymentSheet } from './VoidPaymentSheet';
+import { SubjectCard } from '../../components/SubjectCard';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import type { PaymentDetail } from '../../services/generated/api';
 import { useGetVehiclePaymentsQuery } from '../../services/paymentsApi';
 import type { StackScreenProps } from '../../types/navigation';

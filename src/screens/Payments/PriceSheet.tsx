@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
+
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';

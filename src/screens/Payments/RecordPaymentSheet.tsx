@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
+
+import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useZodForm } from '../../hooks/useZodForm';

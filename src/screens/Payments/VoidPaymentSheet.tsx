@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
+
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import type { PaymentDetail } from '../../services/generated/api';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
+
+import type { VehicleSheetProps } from './types';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
-import type { VehicleSheetProps } from './types';
 import { useCancelOrderMutation } from '../../services/vehiclesApi';
 import { formatMoney } from '../../utils/money';
 

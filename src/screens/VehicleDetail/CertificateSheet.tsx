@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
+
+import type { VehicleSheetProps } from './types';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { VehicleSheetProps } from './types';
 import { zDepositCertificateUpdate } from '../../services/generated/zod.gen';
 import { useRecordDepositCertificateMutation } from '../../services/vehiclesApi';
 import { hasLetterOrDigit, withMessage } from '../../utils/validation';

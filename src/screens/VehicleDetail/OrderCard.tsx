@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { BalancePill } from '../../components/vehicles/BalancePill';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+
 import { CertificateSheet } from './CertificateSheet';
 import { ListCard } from '../../components/ui/Card';
+import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow, MenuRow, type MenuRowProps } from '../../components/ui/ListRow';
+import { BalancePill } from '../../components/vehicles/BalancePill';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
 import { formatMoney } from '../../utils/money';
 

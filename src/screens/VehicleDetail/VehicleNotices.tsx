@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+
+import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import { Notice } from '../../components/ui/Notice';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
-import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import type { VehicleDetail } from '../../services/generated/api';
 
 export function VehicleNotices({ vehicle }: { vehicle: VehicleDetail }) {

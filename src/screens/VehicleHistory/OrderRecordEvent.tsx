@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components/ui/Text';
+
 import { TimelineEvent } from '../../components/TimelineEvent';
 import type { IconName } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
 import type { OrderRecordDetail, OrderRecordKind } from '../../services/generated/api';
 import type { Tone } from '../../theme';
 import { formatMoney } from '../../utils/money';
