@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ConvertSheet } from './ConvertSheet';
 import { DeleteLeadSheet } from './DeleteLeadSheet';
-import { LostReasonSheet, StatusSheet } from './StatusSheets';
+import { StatusSheet } from './StatusSheets';
 import type { LeadSheetName } from './types';
 import { UserPickerSheet } from '../../components/UserPickerSheet';
 import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
+import { LostReasonSheet } from '../../components/leads/LostReasonSheet';
 import { MenuSheet } from '../../components/ui/MenuSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -78,7 +79,7 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
     case 'status':
       return <StatusSheet lead={lead} onSelectLost={() => setOpenSheet('lost')} onClose={closeSheet} />;
     case 'lost':
-      return <LostReasonSheet lead={lead} onClose={closeSheet} />;
+      return <LostReasonSheet leadId={lead.id} onClose={closeSheet} />;
     case 'owner':
       return (
         <UserPickerSheet

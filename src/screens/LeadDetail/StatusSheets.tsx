@@ -2,28 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LeadSheetProps } from './types';
-import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
+import { useChangeLeadStatus } from '../../components/leads/useChangeLeadStatus';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { SelectableRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import type { LeadStatusUpdate } from '../../services/generated/api';
 import { zLeadStatusUpdate } from '../../services/generated/zod.gen';
 
-function useChangeStatus(leadId: string) {
-  const { t } = useTranslation();
-  const submitWrite = useSubmitWrite();
-  return (body: Pick<LeadStatusUpdate, 'status' | 'lostReason'>) =>
-    submitWrite(
-      { type: 'changeLeadStatus', leadId, body },
-      t('leads.status.changed', { status: t(`leads.statuses.${body.status}`) }),
-    );
-}
-
 export function StatusSheet({ lead, onSelectLost, onClose }: LeadSheetProps & { onSelectLost(): void }) {
   const { t } = useTranslation();
-  const changeStatus = useChangeStatus(lead.id);
+  const changeStatus = useChangeLeadStatus(lead.id);
 
   function selectStatus(status: LeadStatusUpdate['status']): void {
     onClose();
@@ -48,19 +37,5 @@ export function StatusSheet({ lead, onSelectLost, onClose }: LeadSheetProps & { 
         ))}
       </View>
     </Sheet>
-  );
-}
-
-export function LostReasonSheet({ lead, onClose }: LeadSheetProps) {
-  const { t } = useTranslation();
-  const changeStatus = useChangeStatus(lead.id);
-  return (
-    <ReasonSheet
-      title={t('leads.status.lostTitle')}
-      suggestions={Object.values(t('leads.status.lostReasons', { returnObjects: true }))}
-      submitLabel={t('leads.status.markAsLost')}
-      onSubmit={lostReason => changeStatus({ status: 'lost', lostReason })}
-      onClose={onClose}
-    />
   );
 }
