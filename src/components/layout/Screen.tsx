@@ -24,7 +24,12 @@ export function Screen({ title, headerActions, headerContent, footer, children }
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // An open keyboard covers the footer's safe area padding.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}
+    >
       <Header title={title} actions={headerActions} onBack={isTab ? undefined : navigation.goBack}>
         {headerContent}
       </Header>

@@ -35,7 +35,12 @@ export function Sheet({ title, header, footer, fullHeight, onClose, children }: 
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // An open keyboard covers the sheet's safe area padding.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}

@@ -52,6 +52,7 @@ export function CommentInput({ draft, trailing }: CommentInputProps) {
         <Row fill style={[boxStyles.box, Boolean(draft.errorMessage) && boxStyles.invalid]}>
           <Input
             multiline
+            numberOfLines={draft.inputProps.value === '' ? 1 : undefined}
             aria-label={t('tasks.comments.label')}
             placeholder={t('tasks.comments.placeholder')}
             autoCapitalize="sentences"
