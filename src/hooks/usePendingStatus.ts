@@ -21,6 +21,18 @@ export function usePendingPickupStatus({ id, vehicleId, status }: PickupReferenc
   return status === 'scheduled' || status === 'en_route' ? statuses.at(-1) : undefined;
 }
 
+/** The status that unsent writes will give the lead's due follow-up. */
+export function usePendingFollowUpStatus(leadId: string): TaskStatus | undefined {
+  return usePendingItems(['logInteraction', 'changeLeadStatus'], leadId)
+    .flatMap(({ write }): TaskStatus[] => {
+      if (write.type === 'logInteraction') {
+        return write.body.outcome ? ['done'] : [];
+      }
+      return write.body.status === 'lost' ? ['cancelled'] : [];
+    })
+    .at(0);
+}
+
 const PICKUP_TASK_STATUSES: Record<PickupStatus, TaskStatus> = {
   scheduled: 'open',
   en_route: 'in_progress',
@@ -29,7 +41,7 @@ const PICKUP_TASK_STATUSES: Record<PickupStatus, TaskStatus> = {
   cancelled: 'cancelled',
 };
 
-/** The task's status and actions once its unsent writes, or those of its pickup, have been accepted. */
+/** The task's status and actions once its unsent writes, or those of its pickup or lead, are accepted. */
 export function usePendingTaskState(task: TaskSummary) {
   const lastWrite = usePendingItems(['startTask', 'completeTask'], task.id).at(-1)?.write;
   const pickupStatus = usePendingPickupStatus({
@@ -37,8 +49,11 @@ export function usePendingTaskState(task: TaskSummary) {
     vehicleId: task.relatedId ?? '',
     status: 'scheduled',
   });
+  const followUpStatus = usePendingFollowUpStatus(task.relatedId ?? '');
   let pendingStatus: TaskStatus | undefined;
-  if (lastWrite) {
+  if (followUpStatus && task.kind === 'follow_up' && task.canComplete) {
+    pendingStatus = followUpStatus;
+  } else if (lastWrite) {
     pendingStatus = lastWrite.type === 'startTask' ? 'in_progress' : 'done';
   } else if (pickupStatus && task.kind === 'pickup' && task.canComplete) {
     pendingStatus = PICKUP_TASK_STATUSES[pickupStatus];

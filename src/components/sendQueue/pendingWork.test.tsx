@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildPage } from '../../../dev/jest/factories/pages';
 import { buildPickup } from '../../../dev/jest/factories/pickups';
 import { buildStageCatalog, buildStageDefinition } from '../../../dev/jest/factories/stages';
+import { buildTask } from '../../../dev/jest/factories/tasks';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openLead, openPickup, openTask } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
@@ -70,6 +72,17 @@ test('shows an unsent Done as pending and hides the task’s actions', async () 
   await openTask();
 
   await pressButton('Done');
+
+  expect(await screen.findByText('Done · Pending')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /^(Start|Done)$/ })).toEqual([]);
+});
+
+test('shows a follow-up task as done once its outcome is queued', async () => {
+  await openTask(buildTask({ kind: 'follow_up', relatedType: 'lead', relatedId: buildLead().id }));
+  await pressButton('Done');
+  await selectOption('No answer');
+
+  await pressButton('Save');
 
   expect(await screen.findByText('Done · Pending')).toBeOnTheScreen();
   expect(screen.queryAllByRole('button', { name: /^(Start|Done)$/ })).toEqual([]);

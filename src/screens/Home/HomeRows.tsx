@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { CallCustomer } from './useCustomerCall';
 import { FollowUpLabel } from '../../components/leads/FollowUpLabel';
 import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
+import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { CommentText } from '../../components/tasks/CommentText';
 import { TaskPills } from '../../components/tasks/TaskPills';
 import { formatDueTime } from '../../components/tasks/dueTimes';
@@ -15,6 +16,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePendingFollowUpStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { DueFollowUp, TaskSummary, UnreadMention } from '../../services/generated/api';
 import { spacing } from '../../theme';
@@ -24,6 +26,7 @@ export function FollowUpRow({ lead, onCall }: { lead: DueFollowUp; onCall: CallC
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { id: leadId, customerName } = lead;
+  const pendingStatus = usePendingFollowUpStatus(leadId);
   return (
     <Row gap="md">
       <Touchable
@@ -38,7 +41,13 @@ export function FollowUpRow({ lead, onCall }: { lead: DueFollowUp; onCall: CallC
           <Text variant="small" color="neutral" numberOfLines={1}>
             {joinDetails(t(`leads.statuses.${lead.status}`), formatMakeAndModel(lead))}
           </Text>
-          <FollowUpLabel lead={lead} />
+          {pendingStatus ? (
+            <Row style={styles.caption}>
+              <PendingPill label={t(`tasks.statuses.${pendingStatus}`)} />
+            </Row>
+          ) : (
+            <FollowUpLabel lead={lead} />
+          )}
         </Column>
       </Touchable>
       <IconButton
