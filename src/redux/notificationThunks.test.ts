@@ -65,6 +65,15 @@ describe('pushes', () => {
     ]);
   });
 
+  test('acknowledges a displayed push when the storage is full', async () => {
+    const { backend, keyValueStorage, sendPush } = await connectStore();
+    jest.spyOn(keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    await sendPush(buildNotification());
+
+    expect(backend.getRequests('POST /pushes/acknowledge')).toHaveLength(1);
+  });
+
   test('summarizes many missed pushes in one', async () => {
     const { pushGateway } = await connectStore({
       pushes: Array.from({ length: 5 }, () => buildNotification()),
@@ -163,6 +172,18 @@ describe('reminders', () => {
 
     expect(pushGateway.displayedPushes).toHaveLength(1);
     expect(reminderScheduler.scheduledReminders).toEqual([]);
+  });
+
+  test('removes reminders and pushes at sign-out when the storage cannot be read', async () => {
+    const { store, keyValueStorage, pushGateway, reminderScheduler } = await connectStore({
+      pushes: [buildNotification()],
+      reminders: [buildReminder()],
+    });
+    jest.spyOn(keyValueStorage, 'getItem').mockRejectedValue(new Error('read failed'));
+
+    await store.dispatch(signOut('requested'));
+
+    expect([...reminderScheduler.scheduledReminders, ...pushGateway.displayedPushes]).toEqual([]);
   });
 
   test('removes reminders and pushes at sign-out', async () => {

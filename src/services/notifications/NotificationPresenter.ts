@@ -1,6 +1,7 @@
 import { buildSummaryContent } from './notificationContent';
 import type { DevicePlatform } from '../../platform/PlatformContext';
 import type { PushContent } from '../../platform/notifications';
+import { Mutex } from '../../utils/Mutex';
 
 const PRESENTED_IDS_KEY = 'presentedNotificationIds';
 const MAX_PRESENTED_IDS = 500;
@@ -13,7 +14,7 @@ export interface TimedReminder {
 
 /** Displays each id at most once, as a push or as a reminder, also across restarts. */
 export class NotificationPresenter {
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly mutex = new Mutex();
 
   constructor(private readonly platform: DevicePlatform) {}
 
@@ -64,23 +65,23 @@ export class NotificationPresenter {
     }
   }
 
-  /** Runs one `update` at a time on the stored ids of everything that was displayed or is scheduled. */
+  /**
+   * Runs one `update` at a time on the stored ids of everything that was displayed or is scheduled. A storage
+   * failure is only recorded, because it must not prevent an acknowledgement or the cleanup at sign-out.
+   */
   private updatePresentedIds(update: (presentedIds: Set<string>) => Promise<void>): Promise<void> {
-    const { keyValueStorage } = this.platform;
-    const operation = this.lastOperation.then(async () => {
-      const presentedIds = new Set<string>(
-        JSON.parse((await keyValueStorage.getItem(PRESENTED_IDS_KEY)) ?? '[]'),
-      );
+    const { keyValueStorage, crashReporter } = this.platform;
+    const recordError = (error: Error) => crashReporter.recordError(error);
+    return this.mutex.runExclusively(async () => {
+      const serializedIds = await keyValueStorage.getItem(PRESENTED_IDS_KEY).catch(recordError);
+      const presentedIds = new Set<string>(JSON.parse(serializedIds ?? '[]'));
       try {
         await update(presentedIds);
       } finally {
-        await keyValueStorage.setItem(
-          PRESENTED_IDS_KEY,
-          JSON.stringify([...presentedIds].slice(-MAX_PRESENTED_IDS)),
-        );
+        await keyValueStorage
+          .setItem(PRESENTED_IDS_KEY, JSON.stringify([...presentedIds].slice(-MAX_PRESENTED_IDS)))
+          .catch(recordError);
       }
     });
-    this.lastOperation = operation.catch(() => undefined);
-    return operation;
   }
 }

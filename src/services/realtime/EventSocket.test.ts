@@ -82,6 +82,22 @@ test('reconnects with a fresh token after the server refuses the old one', async
   expect(socketServer.getLastSocket().receivedFrames).toEqual([{ accessToken: 'second' }]);
 });
 
+test('replaces a stable socket whose token expires in the background, where timers do not run', async () => {
+  const tokens = { userId: TEST_USER_ID, accessToken: 'second', refreshToken: 'refresh' };
+  const backend = new FakeBackend().setResponse('POST /auth/refresh', tokens);
+  const { socketServer, acceptConnection, emitEvent } = await startLiveStore({ backend });
+  await acceptConnection();
+  await emitEvent({ type: 'heartbeat' });
+
+  // The second closure must wait for the backoff.
+  for (let closureCount = 0; closureCount < 2; closureCount++) {
+    socketServer.getLastSocket().closeConnection(4401);
+    await flushPromises();
+  }
+
+  expect(socketServer.sockets).toHaveLength(2);
+});
+
 test('signs out when the socket and the refresh are both refused', async () => {
   const backend = new FakeBackend().setError('POST /auth/refresh', 401, { code: 'unauthorized' });
   const { socketServer, store } = await startLiveStore({ backend });

@@ -72,16 +72,22 @@ export class EventSocket {
       }
     };
     socket.onclose = ({ code }) => {
+      const wasStable = isAuthenticated && this.failureCount === 0;
       this.scheduleReconnect();
       if (code === UNAUTHORIZED_CLOSE_CODE) {
         // A refused refresh signs the user out. After any other failure, the next closure retries it.
-        apiClient.refreshAccessToken().catch(() => undefined);
+        apiClient
+          .refreshAccessToken()
+          // Android suspends timers in the background, where the reconnect delay would never end.
+          .then(() => wasStable && this.timer !== undefined && this.connect())
+          .catch(() => undefined);
       }
     };
   }
 
   disconnect(): void {
     clearTimeout(this.timer);
+    this.timer = undefined;
     if (this.socket) {
       this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
       this.socket.close();
