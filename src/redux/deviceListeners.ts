@@ -6,10 +6,17 @@ import { baseApi } from '../services/baseApi';
 
 /** Forwards connectivity and foreground changes to RTK Query, which refetches on both. */
 export function subscribeToDeviceState(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, { platform }) =>
+  return (dispatch, getState, { platform }) =>
     setupListeners(dispatch, (_dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
       const unsubscribers = [
-        platform.connectivity.subscribe(isOnline => dispatch(isOnline ? onOnline() : onOffline())),
+        platform.connectivity.subscribe(isOnline => {
+          if (!isOnline) {
+            dispatch(onOffline());
+          } else if (!selectIsConnected(getState())) {
+            // The first event arrives after the first queries, and must not repeat those that succeeded.
+            dispatch(onOnline());
+          }
+        }),
         platform.appLifecycle.subscribe(isInForeground =>
           dispatch(isInForeground ? onFocus() : onFocusLost()),
         ),
@@ -20,4 +27,9 @@ export function subscribeToDeviceState(): AppThunk<Unsubscribe> {
 
 export function selectIsOnline(state: RootState): boolean {
   return state[baseApi.reducerPath].config.online;
+}
+
+/** Whether the phone is online and the latest request reached the server. */
+export function selectIsConnected(state: RootState): boolean {
+  return selectIsOnline(state) && state.isServerReachable;
 }

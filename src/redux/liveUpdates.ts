@@ -1,3 +1,5 @@
+import { addListener, removeListener } from '@reduxjs/toolkit';
+
 import { socketConnected, socketDisconnected } from './connectionSlice';
 import { displayPendingPushes, registerForPushes, scheduleReminders } from './notificationThunks';
 import type { AppThunk } from './rootReducer';
@@ -47,8 +49,16 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
     socket.connect();
     syncNotifications();
 
+    // A health check can find the server without a connectivity event.
+    const reconnectListener = {
+      actionCreator: baseApi.internalActions.onOnline,
+      effect: () => socket.connect(),
+    };
+    dispatch(addListener(reconnectListener));
+
     const unsubscribers = [
       platform.connectivity.subscribe(isOnline => (isOnline ? socket.connect() : socket.disconnect())),
+      () => dispatch(removeListener(reconnectListener)),
       platform.appLifecycle.subscribe(isInForeground => {
         if (isInForeground) {
           socket.connect();

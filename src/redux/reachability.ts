@@ -1,13 +1,13 @@
 import { createSlice, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 
-import { selectIsOnline } from './deviceListeners';
+import { selectIsConnected } from './deviceListeners';
 import type { StartListening } from './rootReducer';
 import { type ApiError, toApiError } from '../services/apiError';
 import { generatedApi } from '../services/generated/api';
 
 const HEALTH_CHECK_INTERVAL_MS = 10_000;
 
-function isConnectionFailure({ code, httpStatus }: ApiError): boolean {
+export function isConnectionFailure({ code, httpStatus }: ApiError): boolean {
   const isProxyResponse = code === 'invalid_response' && httpStatus !== null;
   return code === 'unreachable' || code === 'timeout' || isProxyResponse;
 }
@@ -26,23 +26,23 @@ export const reachabilitySlice = createSlice({
       ),
 });
 
-export const selectIsServerReachable = reachabilitySlice.selectSlice;
-
-/** Polls an unreachable server, and treats its return as a reconnect. */
+/**
+ * Polls the server while there is no connection, and treats its answer as a reconnect. It also polls while
+ * the phone reports no network, because NetInfo can miss a change that happens in the background.
+ */
 export function addReachabilityListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
-      selectIsServerReachable(previousState) && !selectIsServerReachable(state),
+      selectIsConnected(previousState) && !selectIsConnected(state),
     effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
       const checkHealth = generatedApi.endpoints.checkHealth.initiate(undefined, {
         subscribe: false,
         forceRefetch: true,
       });
-      while (!selectIsServerReachable(getState())) {
+      while (!selectIsConnected(getState())) {
         await delay(HEALTH_CHECK_INTERVAL_MS);
-        const needsCheck = selectIsOnline(getState()) && !selectIsServerReachable(getState());
-        if (needsCheck && (await dispatch(checkHealth)).isSuccess && selectIsOnline(getState())) {
+        if (!selectIsConnected(getState()) && (await dispatch(checkHealth)).isSuccess) {
           dispatch(generatedApi.internalActions.onOnline());
         }
       }

@@ -29,3 +29,11 @@ test('refetches when the server returns without a connectivity event', async () 
 
   expect(await screen.findByRole('heading', { name: 'Meena Iyer' })).toBeOnTheScreen();
 });
+
+test('shows no refresh failure notice under the banner', async () => {
+  const { lead } = await restartWithUnreachableServer();
+
+  await screen.findByRole('heading', { name: lead.customerName });
+
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+});

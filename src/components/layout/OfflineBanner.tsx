@@ -3,10 +3,9 @@ import { View } from 'react-native';
 
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { selectIsOnline } from '../../redux/deviceListeners';
+import { selectIsConnected } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCacheUpdatedAtMs } from '../../redux/offlineCache/offlineCacheSlice';
-import { selectIsServerReachable } from '../../redux/reachability';
 import { selectFailedItems, selectVisibleItems } from '../../redux/sendQueue/selectors';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { QueueCountPills } from '../sendQueue/QueueCountPills';
@@ -30,7 +29,7 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const isOffline = useAppSelector(state => !selectIsOnline(state) || !selectIsServerReachable(state));
+  const isOffline = !useAppSelector(selectIsConnected);
   const updatedAtMs = useAppSelector(state => (isOffline ? selectCacheUpdatedAtMs(state) : null));
   const hasItems = useAppSelector(state => selectVisibleItems(state).length > 0);
   const hasFailedItems = useAppSelector(state => selectFailedItems(state).length > 0);

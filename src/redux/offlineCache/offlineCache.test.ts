@@ -1,12 +1,14 @@
 import { MAX_ENTRY_COUNT, MAX_TOTAL_BYTES, offlineCacheSlice, responseReceived } from './offlineCacheSlice';
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildPage } from '../../../dev/jest/factories/pages';
-import { buildUserReference } from '../../../dev/jest/factories/users';
+import { buildProfile, buildUserReference, TEST_USER_ID } from '../../../dev/jest/factories/users';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
 import { startStore } from '../../../dev/jest/startStore';
+import { usersApi } from '../../services/usersApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
-import { signOut } from '../authThunks';
+import { signIn, signOut } from '../authThunks';
 
 const VEHICLE = buildVehicle();
 const VEHICLE_ROUTE = `GET /vehicles/${VEHICLE.id}`;
@@ -87,6 +89,44 @@ test('drops a response that the server now refuses', async () => {
   expect(await fetchVehicle(await restartStore(app))).toBeUndefined();
 });
 
+test('does not serve a refused response when the next request gets no answer', async () => {
+  const app = await startWithCachedVehicle();
+  app.backend.setError(VEHICLE_ROUTE, 404, { code: 'not_found' });
+  await fetchVehicle(app);
+
+  app.backend.setHandler(VEHICLE_ROUTE, () => null);
+
+  expect(await fetchVehicle(app)).toBeUndefined();
+});
+
+test('drops the pages of a list that the server now refuses', async () => {
+  const backend = new FakeBackend().setResponse('GET /vehicles', buildPage([VEHICLE]));
+  const { store } = await startStore({ backend });
+  const query = store.dispatch(listVehiclePages.initiate({ search: '' }));
+  await query;
+
+  backend.setError('GET /vehicles', 403, { code: 'forbidden' });
+  await query.refetch();
+
+  const { data, error } = listVehiclePages.select({ search: '' })(store.getState());
+  expect(data).toBeUndefined();
+  expect(error).toMatchObject({ code: 'forbidden' });
+});
+
+test.each([
+  ['keeps', 'manager', VEHICLE],
+  ['drops', 'yard', undefined],
+])('%s a manager’s response when the profile has role=%s', async (_description, role, expected) => {
+  const app = await startWithCachedVehicle();
+
+  for (const profileRole of ['manager', role]) {
+    app.backend.setResponse('GET /me', buildProfile({ id: TEST_USER_ID, role: profileRole }));
+    await app.store.dispatch(usersApi.endpoints.getProfile.initiate(undefined, { forceRefetch: true }));
+  }
+
+  expect(await fetchVehicle(await restartStore(app))).toEqual(expected);
+});
+
 test('drops a response whose shape no longer matches its schema', async () => {
   const app = await startWithCachedVehicle();
   const { getItem, setItem } = app.platform.keyValueStorage;
@@ -98,6 +138,26 @@ test('drops a response whose shape no longer matches its schema', async () => {
 
 test('serves nothing to another user', async () => {
   const app = await restartStore(await startWithCachedVehicle(), { userId: buildUserReference().id });
+
+  expect(await fetchVehicle(app)).toBeUndefined();
+});
+
+test('discards a response that arrives after another user has signed in', async () => {
+  const response = createDeferred();
+  const userId = buildUserReference().id;
+  const backend = new FakeBackend()
+    .setHandler(VEHICLE_ROUTE, () => response.promise)
+    .setResponse('POST /auth/login', { userId, accessToken: userId, refreshToken: userId });
+  const app = await startStore({ backend });
+  fetchVehicle(app);
+  await jest.advanceTimersByTimeAsync(0);
+  await app.store.dispatch(signOut('requested'));
+  await app.store.dispatch(signIn({ email: 'user@example.com', password: 'password' }));
+  backend.setHandler(VEHICLE_ROUTE, () => null);
+  await fetchVehicle(app);
+
+  response.resolve({ status: 200, body: VEHICLE });
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(await fetchVehicle(app)).toBeUndefined();
 });

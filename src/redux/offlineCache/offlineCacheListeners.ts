@@ -1,8 +1,8 @@
 import { isAnyOf, isFulfilled, isPending, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { isCachedEndpoint, isValidEntry } from './cachedResponses';
-import { entryRemoved, responseReceived, selectCacheEntries } from './offlineCacheSlice';
+import { isCachedEndpoint, isValidEntry, selectCachedResponses } from './cachedResponses';
+import { entryRemoved, responseReceived, roleChanged, selectCacheEntries } from './offlineCacheSlice';
 import { toApiError } from '../../services/apiError';
 import { generatedApi } from '../../services/generated/api';
 import type { RootState, StartListening } from '../rootReducer';
@@ -48,6 +48,13 @@ function findQuery(action: UnknownAction, state: RootState) {
     : null;
 }
 
+/** Leaves the query's request status and error as they are. */
+function replaceQueryData(query: { endpointName: string; originalArgs?: unknown }, data: unknown) {
+  // The types cannot relate a run-time endpoint name to its data.
+  const entry = { endpointName: query.endpointName, arg: query.originalArgs, value: data } as never;
+  return util.upsertQueryEntries([entry], { keepRequestState: true });
+}
+
 function limitPages(data: unknown): unknown {
   const list = pagesSchema.safeParse(data).data;
   return list
@@ -70,13 +77,7 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
         dispatch(entryRemoved(entry.queryCacheKey));
         return;
       }
-      // The types cannot relate a run-time endpoint name to its data. `isValidEntry` has done so.
-      const upsert = {
-        endpointName: query.endpointName,
-        arg: query.originalArgs,
-        value: entry.data,
-      } as never;
-      dispatch(util.upsertQueryEntries([upsert], { keepRequestState: true }));
+      dispatch(replaceQueryData(query, entry.data));
     },
   });
 
@@ -104,10 +105,26 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
   startListening({
     predicate: action =>
       isRejectedWithValue(action) && ['not_found', 'forbidden'].includes(toApiError(action.payload).code),
-    effect: (action, { dispatch, getState }) => {
-      const query = findQuery(action, getState());
-      if (query) {
+    effect: (action, { dispatch, getOriginalState, getState }) => {
+      const query = findQuery(action, getOriginalState());
+      if (query?.isCurrentRequest) {
         dispatch(entryRemoved(query.queryCacheKey));
+        // RTK Query keeps the data, which would reappear once a connection failure replaced this error.
+        if (findQuery(action, getState())?.data !== undefined) {
+          dispatch(replaceQueryData(query, undefined));
+        }
+      }
+    },
+  });
+
+  startListening({
+    matcher: endpoints.getProfile.matchFulfilled,
+    effect: ({ payload: { id, role } }, { dispatch, getOriginalState }) => {
+      const [cachedProfile] = selectCachedResponses(getOriginalState(), 'getProfile');
+      if (cachedProfile?.id === id && cachedProfile.role !== role) {
+        dispatch(roleChanged());
+        // Home starts the prefetch for the new role.
+        dispatch(util.invalidateTags(['Home']));
       }
     },
   });

@@ -23,9 +23,12 @@ interface OfflineCacheState {
 
 const initialState: OfflineCacheState = { userId: null, updatedAtMs: null, entries: [] };
 
+function isPinned(entry: CacheEntry): boolean {
+  return PINNED_ENDPOINTS.includes(entry.endpointName);
+}
+
 /** `entries` are ordered from the most recently fetched. */
 function evictEntries(entries: CacheEntry[]): CacheEntry[] {
-  const isPinned = (entry: CacheEntry) => PINNED_ENDPOINTS.includes(entry.endpointName);
   let totalBytes = 0;
   return [...entries.filter(isPinned), ...entries.filter(entry => !isPinned(entry))]
     .filter(entry => entry.sizeBytes <= MAX_TOTAL_BYTES)
@@ -54,6 +57,9 @@ export const offlineCacheSlice = createSlice({
         ...state.entries.filter(({ queryCacheKey }) => queryCacheKey !== entry.queryCacheKey),
       ]);
     },
+    roleChanged: state => {
+      state.entries = state.entries.filter(isPinned);
+    },
     entryRemoved: (state, { payload: queryCacheKey }: PayloadAction<string>) => {
       state.entries = state.entries.filter(entry => entry.queryCacheKey !== queryCacheKey);
     },
@@ -70,5 +76,5 @@ export const offlineCacheSlice = createSlice({
   },
 });
 
-export const { responseReceived, entryRemoved } = offlineCacheSlice.actions;
+export const { responseReceived, entryRemoved, roleChanged } = offlineCacheSlice.actions;
 export const { selectCacheEntries, selectCacheUpdatedAtMs } = offlineCacheSlice.selectors;

@@ -1,3 +1,6 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { roleChanged } from './offlineCacheSlice';
 import type { Home } from '../../services/generated/api';
 import { homeApi } from '../../services/homeApi';
 import { leadsApi } from '../../services/leadsApi';
@@ -6,7 +9,7 @@ import { tasksApi } from '../../services/tasksApi';
 import { usersApi } from '../../services/usersApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
 import { selectUserId, signedOut } from '../authSlice';
-import { selectIsOnline } from '../deviceListeners';
+import { selectIsConnected } from '../deviceListeners';
 import type { AppThunk, StartListening } from '../rootReducer';
 
 const MAX_PREFETCH_AGE_MS = 15 * 60 * 1000;
@@ -51,7 +54,7 @@ function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentio
 export function addPrefetchListeners(startListening: StartListening): void {
   const fetchTimesMs = new Map<string, number>();
 
-  startListening({ actionCreator: signedOut, effect: () => fetchTimesMs.clear() });
+  startListening({ matcher: isAnyOf(signedOut, roleChanged), effect: () => fetchTimesMs.clear() });
 
   startListening({
     matcher: homeApi.endpoints.getHome.matchFulfilled,
@@ -62,7 +65,7 @@ export function addPrefetchListeners(startListening: StartListening): void {
         !signal.aborted &&
         userId !== null &&
         selectUserId(getState()) === userId &&
-        selectIsOnline(getState());
+        selectIsConnected(getState());
 
       // One request at a time leaves a weak connection to the screen in use.
       for (const [key, request] of listPrefetches(home)) {

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { type AttemptState, selectAttempts, selectAwaitedItemIds } from './attemptsSlice';
+import { isConnectionFailure } from '../reachability';
 import type { RootState } from '../rootReducer';
 import { selectQueueItems } from '../unsentWork/unsentWorkSlice';
 import type { QueueItem } from '../writes/types';
@@ -27,9 +28,9 @@ export function selectIsBlocked(state: RootState, item: QueueItem): boolean {
 /** A missing connection is expected, and says nothing about the item. */
 export function isFailingRepeatedly(attempt?: AttemptState): boolean {
   return (
-    attempt !== undefined &&
+    attempt?.lastError !== undefined &&
     attempt.failureCount >= MIN_REPORTED_FAILURE_COUNT &&
-    attempt.lastError?.code !== 'unreachable'
+    !isConnectionFailure(attempt.lastError)
   );
 }
 

@@ -95,6 +95,16 @@ test('reports an item that keeps failing on the server', async () => {
   expect(selectFailedItems(store.getState())).toMatchObject([{ id, rejection: null }]);
 });
 
+test('does not report an item while a proxy answers for a stopped server', async () => {
+  const { backend, store, submitWrite } = await startQueue();
+  backend.setHandler(MOVE_ROUTE, () => ({ status: 502, body: '<html>' }));
+
+  await submitWrite(buildMoveWrite(VEHICLE.id));
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(selectFailedItems(store.getState())).toEqual([]);
+});
+
 test('holds back only the later items of a refused vehicle', async () => {
   const { backend, submitWrite, setOnline, getItems } = await startQueue({ isOnline: false });
   backend.setError(MOVE_ROUTE, 403, { code: 'forbidden' });
