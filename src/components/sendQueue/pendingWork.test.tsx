@@ -5,7 +5,7 @@ import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildPage } from '../../../dev/jest/factories/pages';
 import { buildPickup } from '../../../dev/jest/factories/pickups';
 import { buildStageCatalog, buildStageDefinition } from '../../../dev/jest/factories/stages';
-import { buildTask } from '../../../dev/jest/factories/tasks';
+import { buildHome, buildTask } from '../../../dev/jest/factories/tasks';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openLead, openPickup, openTask } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
@@ -66,6 +66,19 @@ test('sends the location of the collection for a pickup started and collected of
   await act(async () => platform.connectivity.emit(true));
 
   expect(backend.getRequests(moveRoute)).toMatchObject([{ body: { location: { lat: 2 } } }]);
+});
+
+test('marks a later pickup on Home when its start is unsent', async () => {
+  const pickup = buildPickup();
+  const home = buildHome({ sectionOrder: ['pickups'], pickups: [buildPickup(), pickup] });
+  await openPickup(pickup, new FakeBackend().setResponse('GET /home', home));
+  await pressButton('Start pickup');
+  await screen.findByText('On the way · Pending');
+
+  await pressButton('Back');
+
+  await screen.findByRole('heading', { name: 'Next pickup' });
+  expect(screen.getByText('On the way · Pending')).toBeOnTheScreen();
 });
 
 test('shows an unsent Done as pending and hides the task’s actions', async () => {

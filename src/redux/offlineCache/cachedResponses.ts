@@ -18,6 +18,7 @@ const CACHED_SCHEMAS = {
   getProfile: schemas.zUserProfile,
   getStageCatalog: schemas.zStageCatalog,
   getTask: schemas.zTaskDetail,
+  getUnreadSummary: schemas.zUnreadSummary,
   getVehicle: schemas.zVehicleDetail,
   getVehiclePayments: schemas.zVehiclePayments,
   listAssignedPickupPages: buildPagesSchema(schemas.zAssignedPickupPage),

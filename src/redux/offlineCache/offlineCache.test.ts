@@ -6,6 +6,7 @@ import { buildProfile, buildUserReference, TEST_USER_ID } from '../../../dev/jes
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
 import { startStore } from '../../../dev/jest/startStore';
+import { notificationsApi } from '../../services/notificationsApi';
 import { usersApi } from '../../services/usersApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
 import { signIn, signOut } from '../authThunks';
@@ -67,6 +68,19 @@ test('serves the vehicle that an accepted move returned', async () => {
   await app.submitWrite(buildMoveWrite(VEHICLE.id));
 
   expect(await fetchVehicle(await restartStore(app))).toMatchObject({ stage: 'depolluted' });
+});
+
+test('serves the unread count after a restart', async () => {
+  const summary = { unreadCount: 2, itemIds: [] };
+  const fetchSummary = notificationsApi.endpoints.getUnreadSummary.initiate();
+  const app = await startStore({
+    backend: new FakeBackend().setResponse('GET /notifications/unread', summary),
+  });
+  await app.store.dispatch(fetchSummary);
+
+  const { store } = await restartStore(app);
+
+  expect((await store.dispatch(fetchSummary)).data).toEqual(summary);
 });
 
 test('replaces the cached pages of a list with the fetched ones', async () => {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { CallCustomer } from './useCustomerCall';
 import { NumberPlate } from '../../components/NumberPlate';
@@ -16,6 +17,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { AssignedPickup } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
@@ -85,12 +87,22 @@ export function PickupRow({ pickup }: { pickup: AssignedPickup }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
+  const isPending = usePendingPickupStatus(pickup) !== undefined;
   return (
     <ListRow
       title={pickup.subject.customerName}
       subtitle={joinDetails(dates.formatPickupTime(pickup), pickup.holdReason && t('orders.hold.filter'))}
-      trailing={<NumberPlate registrationNumber={pickup.subject.registrationNumber} />}
+      trailing={
+        <Column gap="xs" style={styles.trailing}>
+          <NumberPlate registrationNumber={pickup.subject.registrationNumber} />
+          {isPending && <PickupStatusPill pickup={pickup} />}
+        </Column>
+      }
       onPress={() => navigation.navigate('PickupDetail', { pickupId: pickup.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end' },
+});
