@@ -32,8 +32,9 @@ test('refetches when the server returns without a connectivity event', async () 
 
 test('shows no refresh failure notice under the banner', async () => {
   const { lead } = await restartWithUnreachableServer();
-
   await screen.findByRole('heading', { name: lead.customerName });
 
-  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.queryByText('Couldn’t refresh. This may be out of date.')).not.toBeOnTheScreen();
 });
