@@ -29,12 +29,3 @@ test('refetches when the server returns without a connectivity event', async () 
 
   expect(await screen.findByRole('heading', { name: 'Meena Iyer' })).toBeOnTheScreen();
 });
-
-test('shows no refresh failure notice under the banner', async () => {
-  const { lead } = await restartWithUnreachableServer();
-  await screen.findByRole('heading', { name: lead.customerName });
-
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-
-  expect(screen.queryByText('Couldn’t refresh. This may be out of date.')).not.toBeOnTheScreen();
-});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectIsConnected } from '../../redux/deviceListeners';
+import { selectIsOnline } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 import { Notice } from '../ui/Notice';
 
@@ -13,8 +13,8 @@ export interface QueryStatus {
 /** Says that the data on screen is stale. While offline, the offline banner already does. */
 export function RefreshFailureNotice({ query }: { query: QueryStatus }) {
   const { t } = useTranslation();
-  const isConnected = useAppSelector(selectIsConnected);
-  if (!query.error || query.isFetching || !isConnected) {
+  const isOnline = useAppSelector(selectIsOnline);
+  if (!query.error || query.isFetching || !isOnline) {
     return null;
   }
   return (
