@@ -1,12 +1,11 @@
-import { selectIsOnline } from '../redux/deviceListeners';
+import { selectIsConnected } from '../redux/deviceListeners';
 import { useAppSelector } from '../redux/hooks';
 import { selectCachedResponses } from '../redux/offlineCache/cachedResponses';
-import { selectIsServerReachable } from '../redux/reachability';
 
 /** A cached `holdReason` may predate a hold, so offline it falls back to Home, which lists every hold. */
 export function useHoldReason(vehicleId: string, holdReason: string | null): string | null {
   return useAppSelector(state =>
-    holdReason !== null || (selectIsOnline(state) && selectIsServerReachable(state))
+    holdReason !== null || selectIsConnected(state)
       ? holdReason
       : (selectCachedResponses(state, 'getHome')[0]?.holdReasons[vehicleId] ?? null),
   );
