@@ -168,3 +168,8 @@ body :is(input, textarea, [tabindex]):focus {
   width: 100%;
   height: 100%;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
