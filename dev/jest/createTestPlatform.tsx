@@ -2,7 +2,9 @@ import { Image, TextInput, View } from 'react-native';
 
 import { FakeEventSource } from './FakeEventSource';
 import { FakePushGateway, FakeReminderScheduler } from './FakeNotifications';
+import { buildPickedDocument } from './factories/leadImports';
 import type { DevicePlatform } from '../../src/platform/PlatformContext';
+import type { PickedDocument } from '../../src/platform/documentPicker';
 import type { LocationResult } from '../../src/platform/location';
 import type { PickResult } from '../../src/platform/mediaPicker';
 import type { FileStore, KeyValueStorage, TokenStorage } from '../../src/platform/storage';
@@ -73,6 +75,9 @@ export function createTestPlatform() {
       getInitialUrl: jest.fn(async (): Promise<string | null> => null),
     }),
     deviceInfo: { getDeviceId: async () => 'test-device' },
+    documentPicker: {
+      pickSpreadsheet: jest.fn(async (): Promise<PickedDocument | null> => buildPickedDocument()),
+    },
     externalApps: {
       openDialer: jest.fn(async () => {}),
       openWhatsApp: jest.fn(async () => {}),

@@ -5,7 +5,7 @@ import { createPreviewPlatform } from './fakes/createPreviewPlatform';
 import { createOfflineAwareSocket, offlineAwareAdapter } from './fakes/system';
 import type { PreviewConfig } from './previewConfig';
 import { Controls } from './shell/Controls';
-import { CameraDialog, ExternalAppDialog } from './shell/DeviceApps';
+import { CameraDialog, ExternalAppDialog, FilesDialog } from './shell/DeviceApps';
 import { PushBanners } from './shell/PushBanners';
 import { App } from '../../src/App';
 
@@ -27,6 +27,7 @@ async function main(): Promise<void> {
     <>
       <Controls apiBaseUrl={apiBaseUrl} />
       <CameraDialog sampleFileNames={sampleFileNames} />
+      <FilesDialog sampleFileNames={sampleFileNames} />
       <ExternalAppDialog />
       {createPortal(<PushBanners />, document.body)}
     </>,

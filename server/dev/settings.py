@@ -20,5 +20,6 @@ def build_dev_settings(database_suffix: str = "") -> Settings:
     return Settings(
         database_url=base_url.set(database=database_name).render_as_string(hide_password=False),
         secret_key=SecretStr("development-only-signing-key-0123456789"),
+        intake_key=SecretStr("development-only-intake-key-0123456789"),
         media_directory=SERVER_DIRECTORY / "var" / database_name,
     )

@@ -46,6 +46,8 @@ class Settings(DatabaseSettings):
     # Place search ranks localities by distance from these coordinates. The default is Mayapuri, Delhi.
     yard_latitude: float = Field(default=28.6289, ge=-90, le=90)
     yard_longitude: float = Field(default=77.1270, ge=-180, le=180)
+    # Authenticates the business's website. Without it, the route for website inquiries returns 404.
+    intake_key: SecretStr | None = None
 
     smtp_host: str | None = None
     smtp_port: int = Field(default=587, ge=1, le=65535)
@@ -54,9 +56,11 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_from: EmailStr | None = None
 
-    @field_validator("secret_key")
+    @field_validator("secret_key", "intake_key")
     @classmethod
-    def validate_secret_key(cls, secret_key: SecretStr) -> SecretStr:
+    def validate_secret_key(cls, secret_key: SecretStr | None) -> SecretStr | None:
+        if secret_key is None:
+            return None
         value = secret_key.get_secret_value()
         if value == EXAMPLE_SECRET_KEY:
             raise ValueError("is the placeholder from .env.example; use `openssl rand -hex 32`")
@@ -70,6 +74,12 @@ class Settings(DatabaseSettings):
         if phone_region not in phonenumbers.SUPPORTED_REGIONS:
             raise ValueError("must be an uppercase ISO 3166 country code, such as IN")
         return phone_region
+
+    @model_validator(mode="after")
+    def validate_distinct_keys(self) -> Self:
+        if self.intake_key == self.secret_key:
+            raise ValueError("INTAKE_KEY must differ from SECRET_KEY, which signs access tokens")
+        return self
 
     @model_validator(mode="after")
     def validate_mail_settings(self) -> Self:

@@ -42,6 +42,15 @@ class ErrorCode(StrEnum):
     REGISTRATION_LOCKED = auto()
     REGISTRATION_REQUIRED = auto()
 
+    # Lead import
+    IMPORT_EMPTY = auto()
+    IMPORT_LEGACY_FORMAT = auto()
+    IMPORT_MALFORMED_ROW = auto()
+    IMPORT_PASSWORD_PROTECTED = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+    IMPORT_UNREADABLE = auto()
+    IMPORT_WORKBOOK_TOO_LARGE = auto()
+
     # Pickups
     PICKUP_ALREADY_BOOKED = auto()
     PICKUP_FINISHED = auto()
@@ -85,6 +94,7 @@ class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
     invalid_fields: list[str] | None = None
+    row_number: int | None = None
     unmet_requirements: list[str] | None = None
     current_stage: Stage | None = None
     moved_by_name: str | None = None

@@ -23,6 +23,7 @@ from scrapline.follow_ups.router import router as follow_ups_router
 from scrapline.health.router import router as health_router
 from scrapline.holds.router import router as holds_router
 from scrapline.home.router import router as home_router
+from scrapline.lead_import.router import router as lead_import_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
 from scrapline.logs import configure_logging
@@ -39,6 +40,7 @@ from scrapline.reports.router import router as reports_router
 from scrapline.tasks.router import router as tasks_router
 from scrapline.users.router import router as users_router
 from scrapline.vehicles.router import router as vehicles_router
+from scrapline.website_inquiries.router import router as website_inquiries_router
 from scrapline.workflows.router import router as workflows_router
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -54,6 +56,7 @@ ROUTERS = (
     health_router,
     holds_router,
     home_router,
+    lead_import_router,
     leads_router,
     localities_router,
     media_router,
@@ -65,6 +68,7 @@ ROUTERS = (
     tasks_router,
     users_router,
     vehicles_router,
+    website_inquiries_router,
     workflows_router,
 )
 

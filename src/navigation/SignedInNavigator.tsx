@@ -13,6 +13,7 @@ import { InboxScreen } from '../screens/Inbox/InboxScreen';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
+import { LeadImportScreen } from '../screens/LeadImport/LeadImportScreen';
 import { NotificationSettingsScreen } from '../screens/NotificationSettings/NotificationSettingsScreen';
 import { PaymentsScreen } from '../screens/Payments/PaymentsScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
@@ -56,6 +57,7 @@ export function SignedInNavigator() {
 
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />
+        <Stack.Screen name="LeadImport" component={LeadImportScreen} />
         <Stack.Screen name="LeadDetail" component={LeadDetailScreen} layout={renderItemScreenLayout} />
 
         <Stack.Screen name="StaffPerformance" component={StaffPerformanceScreen} />

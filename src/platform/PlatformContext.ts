@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 
+import type { DocumentPicker } from './documentPicker';
 import type { LocationProvider } from './location';
 import type { MediaPicker } from './mediaPicker';
 import type { PushGateway, ReminderScheduler } from './notifications';
@@ -25,6 +26,7 @@ export interface DevicePlatform {
   crashReporter: CrashReporter;
   deepLinks: DeepLinks;
   deviceInfo: DeviceInfo;
+  documentPicker: DocumentPicker;
   externalApps: ExternalApps;
   fileStore: FileStore;
   keyValueStorage: KeyValueStorage;

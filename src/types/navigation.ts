@@ -57,6 +57,7 @@ export type RootStackParamList = {
   NewLead: undefined;
   EditLead: { leadId: string };
   LeadDetail: { leadId: string };
+  LeadImport: undefined;
 
   StaffPerformance: undefined;
   SavedReports: undefined;

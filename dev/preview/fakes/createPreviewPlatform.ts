@@ -1,3 +1,4 @@
+import { fakeDocumentPicker } from './documentPicker';
 import { fakeMediaPicker } from './mediaPicker';
 import { createFakeReminderScheduler, fakePushGateway } from './notifications';
 import { fakeShareSheet } from './shareSheet';
@@ -21,6 +22,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     // In a browser, React Navigation reads links from the address bar.
     deepLinks: { getInitialUrl: async () => null, subscribe: () => () => undefined },
     deviceInfo: fakeDeviceInfo,
+    documentPicker: fakeDocumentPicker,
     externalApps: fakeExternalApps,
     fileStore: await createFakeFileStore(),
     keyValueStorage: fakeKeyValueStorage,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useDeviceState } from '../deviceState';
+import { useDocumentRequest } from '../fakes/documentPicker';
 
-const SAMPLE_PATTERNS = { photoCamera: /\.jpg$/, videoCamera: /\.mp4$/, gallery: /./ };
+const SAMPLE_PATTERNS = { photoCamera: /\.jpg$/, videoCamera: /\.mp4$/, gallery: /\.(jpg|mp4)$/ };
 
 function showModal(dialog: HTMLDialogElement | null): void {
   dialog?.showModal();
@@ -66,6 +67,34 @@ export function CameraDialog({ sampleFileNames }: { sampleFileNames: string[] })
             </button>
           ))}
       </div>
+    </DeviceDialog>
+  );
+}
+
+export function FilesDialog({ sampleFileNames }: { sampleFileNames: string[] }) {
+  const resolve = useDocumentRequest(state => state.resolve);
+  if (!resolve) {
+    return null;
+  }
+  const pickSample = async (fileName: string) =>
+    resolve(new File([await (await fetch(`/samples/${fileName}`)).blob()], fileName));
+
+  return (
+    <DeviceDialog title="Files" onClose={() => resolve(null)}>
+      <div className="actions">
+        <label className="file-button">
+          Choose from disk
+          <input hidden type="file" onChange={({ target }) => resolve(target.files?.[0] ?? null)} />
+        </label>
+        <button onClick={() => resolve(null)}>Cancel</button>
+      </div>
+      {sampleFileNames
+        .filter(fileName => fileName.endsWith('.csv'))
+        .map(fileName => (
+          <button key={fileName} onClick={() => pickSample(fileName)}>
+            {fileName}
+          </button>
+        ))}
     </DeviceDialog>
   );
 }

@@ -17,6 +17,7 @@ class NotificationKind(StrEnum):
     FOLLOW_UP_DUE = auto()
     MENTION = auto()
     TASK_ASSIGNED = auto()
+    WEBSITE_INQUIRY = auto()
 
 
 class PushStatus(StrEnum):

@@ -24,6 +24,7 @@ PUSH_TITLES = {
     NotificationKind.FOLLOW_UP_DUE: "Follow-up due",
     NotificationKind.MENTION: "You were mentioned",
     NotificationKind.TASK_ASSIGNED: "New task",
+    NotificationKind.WEBSITE_INQUIRY: "Website inquiry",
 }
 
 logger = logging.getLogger(__name__)

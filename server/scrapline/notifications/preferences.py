@@ -4,6 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.auth.access import SALES_ROLES
 from scrapline.models import MutedNotificationKind, NotificationKind, Role, User
 from scrapline.notifications.schemas import NotificationSetting
 from scrapline.notifications.service import publish_inbox_changed
@@ -27,6 +28,7 @@ async def list_notification_settings(session: AsyncSession, user: User) -> list[
         NotificationSetting(kind=kind, is_enabled=kind not in muted_kinds)
         for kind in NotificationKind
         if user.role == Role.AGENT or kind not in AGENT_ONLY_KINDS
+        if user.role in SALES_ROLES or kind != NotificationKind.WEBSITE_INQUIRY
     ]
 
 

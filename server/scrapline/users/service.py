@@ -17,6 +17,7 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
         user,
         permissions=UserPermissions(
             can_administer=user.role == Role.ADMIN,
+            can_import_leads=user.role in MANAGEMENT_ROLES,
             can_view_all_leads=user.role in SALES_ROLES,
             can_view_payments=user.role in PAYMENT_VIEWER_ROLES,
             can_view_quotes=user.role in QUOTE_ROLES,

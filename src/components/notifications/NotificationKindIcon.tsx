@@ -11,6 +11,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   follow_up_due: { icon: 'alarm-outline', tone: 'warning' },
   mention: { icon: 'at-outline', tone: 'violet' },
   task_assigned: { icon: 'checkbox-outline', tone: 'success' },
+  website_inquiry: { icon: 'globe-outline', tone: 'info' },
 };
 
 export function NotificationKindIcon({ kind, size }: { kind: NotificationKind; size?: number }) {

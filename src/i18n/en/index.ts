@@ -6,6 +6,7 @@ import dates from './dates.json';
 import errors from './errors.json';
 import home from './home.json';
 import interactions from './interactions.json';
+import leadImport from './leadImport.json';
 import leads from './leads.json';
 import location from './location.json';
 import media from './media.json';
@@ -28,6 +29,7 @@ export const en = {
   errors,
   home,
   interactions,
+  leadImport,
   leads,
   location,
   media,

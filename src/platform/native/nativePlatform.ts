@@ -8,6 +8,7 @@ import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { deepLinks } from './deepLinks';
 import { deviceInfo } from './deviceInfo';
+import { documentPicker } from './documentPicker';
 import { externalApps } from './externalApps';
 import { fileStore } from './fileStore';
 import { keyValueStorage } from './keyValueStorage';
@@ -36,6 +37,7 @@ export function createNativePlatform({
     crashReporter: createCrashReporter(),
     deepLinks: addNotificationLinks(deepLinks),
     deviceInfo,
+    documentPicker,
     externalApps,
     fileStore,
     keyValueStorage,

@@ -33,6 +33,16 @@ export function MoreScreen() {
           />
           <SendQueueRow />
         </ListCard>
+        {permissions.canImportLeads && (
+          <ListCard>
+            <MenuRow
+              icon="document-attach-outline"
+              title={t('leadImport.title')}
+              subtitle={t('leadImport.menuSubtitle')}
+              onPress={() => navigation.navigate('LeadImport')}
+            />
+          </ListCard>
+        )}
         {permissions.canAdminister && <AdminSection />}
         <SignOutCard />
       </ScrollBody>

@@ -265,6 +265,15 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    previewLeadImport: build.mutation<
+      PreviewLeadImportApiResponse,
+      PreviewLeadImportApiArg
+    >({
+      query: () => ({ url: `/lead-imports/preview`, method: "POST" }),
+    }),
+    importLeads: build.mutation<ImportLeadsApiResponse, ImportLeadsApiArg>({
+      query: () => ({ url: `/lead-imports`, method: "POST" }),
+    }),
     listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
       query: (queryArg) => ({
         url: `/leads`,
@@ -795,6 +804,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.evidenceAdditionCreate,
       }),
     }),
+    createWebsiteInquiry: build.mutation<
+      CreateWebsiteInquiryApiResponse,
+      CreateWebsiteInquiryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/website-inquiries`,
+        method: "POST",
+        body: queryArg.websiteInquiry,
+      }),
+    }),
     convertLead: build.mutation<ConvertLeadApiResponse, ConvertLeadApiArg>({
       query: (queryArg) => ({
         url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/convert`,
@@ -987,6 +1006,12 @@ export type ListUnreadMentionsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type PreviewLeadImportApiResponse =
+  /** status 200 Successful Response */ ImportPreview;
+export type PreviewLeadImportApiArg = void;
+export type ImportLeadsApiResponse =
+  /** status 200 Successful Response */ ImportResult;
+export type ImportLeadsApiArg = void;
 export type ListLeadsApiResponse =
   /** status 200 Successful Response */ LeadPage;
 export type ListLeadsApiArg = {
@@ -1332,6 +1357,10 @@ export type AddEvidenceApiArg = {
   vehicleId: string;
   evidenceAdditionCreate: EvidenceAdditionCreate;
 };
+export type CreateWebsiteInquiryApiResponse = unknown;
+export type CreateWebsiteInquiryApiArg = {
+  websiteInquiry: WebsiteInquiry;
+};
 export type ConvertLeadApiResponse =
   /** status 200 Successful Response */ VehicleDetail;
 export type ConvertLeadApiArg = {
@@ -1403,6 +1432,13 @@ export type ErrorCode =
   | "phone_in_use"
   | "registration_locked"
   | "registration_required"
+  | "import_empty"
+  | "import_legacy_format"
+  | "import_malformed_row"
+  | "import_password_protected"
+  | "import_too_many_rows"
+  | "import_unreadable"
+  | "import_workbook_too_large"
   | "pickup_already_booked"
   | "pickup_finished"
   | "slot_in_past"
@@ -1443,6 +1479,7 @@ export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   invalidFields?: string[] | null;
+  rowNumber?: number | null;
   unmetRequirements?: string[] | null;
   currentStage?: Stage | null;
   movedByName?: string | null;
@@ -1860,7 +1897,7 @@ export type Home = {
   /** Other users' overdue tasks. */
   teamTasks: TaskSummary[];
   mentions: UnreadMention[];
-  /** Every active hold by vehicle id, so that an offline app can mark vehicles cached earlier. */
+  /** Every active hold by vehicle id, for an offline app to mark vehicles cached earlier. */
   holdReasons: {
     [key: string]: string;
   };
@@ -1880,6 +1917,92 @@ export type VehiclePage = {
 export type UnreadMentionPage = {
   items: UnreadMention[];
   nextCursor: string | null;
+};
+export type ImportColumn = {
+  index: number;
+  letter: string;
+  header: string;
+  sampleValue: string;
+};
+export type ImportField =
+  | "customer_name"
+  | "phone"
+  | "registration_number"
+  | "make"
+  | "model"
+  | "year"
+  | "fuel"
+  | "source"
+  | "address"
+  | "notes";
+export type ColumnMatch = {
+  field: ImportField;
+  columnIndex: number;
+};
+export type NewRow = {
+  customerName: string;
+  phone: string;
+  source: LeadSource;
+  registrationNumber?: string;
+  make?: string;
+  model?: string;
+  year?: number | null;
+  fuel?: Fuel | null;
+  address?: string;
+  notes?: string;
+  /** Ignored for a user who may not see it. */
+  quotedPricePaise?: number | null;
+  rowNumber: number;
+};
+export type DuplicateReason =
+  "earlier_row" | "already_imported" | "registration" | "phone";
+export type DuplicateRow = {
+  /** As a spreadsheet program shows it. */
+  rowNumber: number;
+  customerName: string;
+  registrationNumber: string;
+  reason: DuplicateReason;
+  earlierRowNumber: number | null;
+};
+export type CellErrorCode =
+  | "missing"
+  | "too_long"
+  | "invalid_phone"
+  | "scientific_notation"
+  | "lost_characters";
+export type CellError = {
+  field: ImportField;
+  code: CellErrorCode;
+  value: string;
+};
+export type InvalidRow = {
+  /** As a spreadsheet program shows it. */
+  rowNumber: number;
+  customerName: string;
+  errors: CellError[];
+};
+export type ImportPreview = {
+  /** Empty for a text file. */
+  sheetNames: string[];
+  sheetIndex: number;
+  columns: ImportColumn[];
+  matches: ColumnMatch[];
+  requiredFields: ImportField[];
+  rowCount: number;
+  newCount: number;
+  duplicateCount: number;
+  /** The first rows only. */
+  newRows: NewRow[];
+  /** The first rows only. */
+  duplicateRows: DuplicateRow[];
+  invalidRows: InvalidRow[];
+};
+export type ImportResult = {
+  importedCount: number;
+  duplicateCount: number;
+  invalidCount: number;
+  firstFollowUpAt: string | null;
+  lastFollowUpAt: string | null;
 };
 export type LeadSummary = {
   customerName: string;
@@ -2039,7 +2162,8 @@ export type NotificationKind =
   | "pickup_cancelled"
   | "follow_up_due"
   | "mention"
-  | "task_assigned";
+  | "task_assigned"
+  | "website_inquiry";
 export type NotificationDetail = {
   id: string;
   kind: NotificationKind;
@@ -2443,6 +2567,7 @@ export type MentionsRead = {
 };
 export type UserPermissions = {
   canAdminister: boolean;
+  canImportLeads: boolean;
   canViewAllLeads: boolean;
   canViewPayments: boolean;
   canViewQuotes: boolean;
@@ -2560,6 +2685,17 @@ export type EvidenceAdditionCreate = {
   stage: Stage;
   mediaIds: string[];
   note?: string;
+};
+export type WebsiteInquiry = {
+  customerName: string;
+  phone: string;
+  registrationNumber?: string;
+  make?: string;
+  model?: string;
+  year?: number | null;
+  fuel?: Fuel | null;
+  address?: string;
+  notes?: string;
 };
 export type LeadConversion = {
   /** Required if the lead has none. */

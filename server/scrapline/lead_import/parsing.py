@@ -1,0 +1,111 @@
+"""Converts a file to lead candidates. It is CPU-bound, so callers run it in a thread."""
+
+import hashlib
+from dataclasses import dataclass
+from itertools import zip_longest
+from uuid import UUID, uuid5
+
+from openpyxl.utils import get_column_letter
+
+from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.lead_import.csv_reader import read_csv
+from scrapline.lead_import.headers import match_headers
+from scrapline.lead_import.limits import MAX_FILE_BYTES
+from scrapline.lead_import.rows import MAX_QUOTED_LENGTH, parse_row, read_cells
+from scrapline.lead_import.schemas import (
+    REQUIRED_FIELDS,
+    ColumnMatch,
+    ImportColumn,
+    ImportField,
+    InvalidRow,
+    NewRow,
+    PreviewOptions,
+)
+from scrapline.lead_import.tables import Sheet, Table, build_table
+from scrapline.lead_import.xlsx_reader import read_xlsx
+from scrapline.leads.search import build_registration_key
+from scrapline.text import normalize_text
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+# Both an .xls file and an encrypted .xlsx file are OLE compound files.
+COMPOUND_FILE_SIGNATURE = bytes.fromhex("d0cf11e0a1b11ae1")
+ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
+VEHICLE_FIELDS = (ImportField.REGISTRATION_NUMBER, ImportField.MAKE, ImportField.MODEL, ImportField.YEAR)
+
+
+@dataclass(frozen=True)
+class Candidate:
+    # Derived from the file's content and the row number, so it identifies the lead after any edit.
+    lead_id: UUID
+    row: NewRow
+    registration_key: str | None
+    # Distinguishes a customer's vehicles that have no registration.
+    vehicle_key: str
+
+
+@dataclass(frozen=True)
+class ParsedFile:
+    sheet: Sheet
+    columns: list[ImportColumn]
+    matches: list[ColumnMatch]
+    row_count: int
+    candidates: list[Candidate]
+    invalid_rows: list[InvalidRow]
+
+
+def read_sheet(content: bytes, sheet_index: int | None) -> Sheet:
+    if len(content) > MAX_FILE_BYTES:
+        message = f"size_bytes={len(content)} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
+        raise InvalidInputError(ErrorCode.REQUEST_TOO_LARGE, message)
+    if content.startswith(COMPOUND_FILE_SIGNATURE):
+        if ENCRYPTED_STREAM_NAME in content:
+            raise InvalidInputError(ErrorCode.IMPORT_PASSWORD_PROTECTED, "file is an encrypted workbook")
+        raise InvalidInputError(ErrorCode.IMPORT_LEGACY_FORMAT, "file is in the binary Office 97-2003 format")
+    return read_xlsx(content, sheet_index) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
+
+
+def list_columns(table: Table) -> list[ImportColumn]:
+    columns = (
+        ImportColumn(
+            index=index,
+            letter=get_column_letter(index + 1),
+            header=table.header.get_cell(index)[:MAX_QUOTED_LENGTH],
+            sample_value=next(filter(None, cells), "")[:MAX_QUOTED_LENGTH],
+        )
+        for index, (_, *cells) in enumerate(
+            zip_longest(table.header.cells, *(row.cells for row in table.rows), fillvalue="")
+        )
+    )
+    return [column for column in columns if column.header or column.sample_value]
+
+
+def parse_file(content: bytes, options: PreviewOptions, phone_region: str) -> ParsedFile:
+    sheet = read_sheet(content, options.sheet_index)
+    table = build_table(sheet.rows, phone_region)
+    # With several sheets, the preview must succeed so that the user can choose another.
+    if not table.rows and len(sheet.workbook_sheet_names) <= 1:
+        raise InvalidInputError(ErrorCode.IMPORT_EMPTY, "file has no data rows")
+    matches = match_headers(table.header.cells) if options.matches is None else options.matches
+    parsed_file = ParsedFile(sheet, list_columns(table), matches, len(table.rows), [], [])
+    if not has_required_fields(matches):
+        return parsed_file
+
+    file_id = UUID(bytes=hashlib.sha256(content).digest()[:16])
+    vehicle_matches = [match for match in matches if match.field in VEHICLE_FIELDS]
+    for sheet_row in table.rows:
+        row = parse_row(sheet_row, matches, phone_region)
+        if isinstance(row, InvalidRow):
+            parsed_file.invalid_rows.append(row)
+            continue
+        candidate = Candidate(
+            lead_id=uuid5(file_id, f"{sheet.index}:{row.row_number}"),
+            row=row,
+            registration_key=build_registration_key(row.registration_number),
+            vehicle_key=normalize_text(" ".join(read_cells(sheet_row, vehicle_matches).values())),
+        )
+        parsed_file.candidates.append(candidate)
+    return parsed_file
+
+
+def has_required_fields(matches: list[ColumnMatch]) -> bool:
+    return {match.field for match in matches}.issuperset(REQUIRED_FIELDS)

@@ -1,0 +1,21 @@
+from pydantic import Field
+
+from scrapline.customers.schemas import Address, CustomerName, PhoneInput
+from scrapline.leads.schemas import RegistrationNumber
+from scrapline.models import Fuel
+from scrapline.schemas import RequestModel
+
+
+class WebsiteInquiry(RequestModel):
+    """The subset of `LeadFields` that a customer may set."""
+
+    customer_name: CustomerName
+    phone: PhoneInput
+    registration_number: RegistrationNumber = ""
+    make: str = Field(default="", max_length=50)
+    model: str = Field(default="", max_length=50)
+    year: int | None = Field(default=None, ge=1900, le=2100)
+    fuel: Fuel | None = None
+    address: Address = ""
+    # The note for a repeat inquiry holds this text and every other field, within the length of a `Note`.
+    notes: str = Field(default="", max_length=1300)

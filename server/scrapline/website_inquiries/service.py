@@ -1,0 +1,122 @@
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.auth.access import SALES_ROLES
+from scrapline.config import Settings
+from scrapline.customers.phones import require_phone
+from scrapline.errors import ConflictError, ErrorCode
+from scrapline.follow_ups.service import calculate_first_follow_up
+from scrapline.leads.events import publish_lead_changed
+from scrapline.leads.schemas import LeadFields
+from scrapline.leads.search import build_registration_key
+from scrapline.leads.service import apply_lead_fields
+from scrapline.models import (
+    OPEN_LEAD_STATUSES,
+    Interaction,
+    InteractionType,
+    Lead,
+    LeadSource,
+    LeadStatus,
+    NotificationKind,
+    Role,
+    User,
+)
+from scrapline.notifications.service import notify_user
+from scrapline.website_inquiries.schemas import WebsiteInquiry
+
+
+async def choose_owner(session: AsyncSession) -> User:
+    """Return the active telecaller with the fewest open leads; without one a manager, then an admin."""
+    open_lead_count = (
+        select(func.count())
+        .where(Lead.owner_id == User.id, Lead.status.in_(OPEN_LEAD_STATUSES))
+        .scalar_subquery()
+    )
+    owner = await session.scalar(
+        select(User)
+        .where(User.active, User.role.in_(SALES_ROLES))
+        .order_by(User.role != Role.TELECALLER, User.role != Role.MANAGER, open_lead_count, User.id)
+        .limit(1)
+        .with_for_update(read=True)
+    )
+    if owner is None:
+        raise ConflictError(ErrorCode.USER_UNAVAILABLE, "no active user has a role in SALES_ROLES")
+    return owner
+
+
+async def lock_open_lead(session: AsyncSession, phone: str, registration_number: str) -> Lead | None:
+    """Among the open leads of `phone`, prefer the one with `registration_number`, then the newest."""
+    is_other_vehicle = Lead.registration_key.is_distinct_from(build_registration_key(registration_number))
+    leads = await session.scalars(
+        select(Lead)
+        .where(Lead.phone == phone, Lead.status.in_(OPEN_LEAD_STATUSES))
+        .order_by(is_other_vehicle, Lead.created_at.desc())
+        .limit(1)
+        .with_for_update()
+    )
+    return leads.first()
+
+
+async def add_lead(session: AsyncSession, inquiry: WebsiteInquiry, settings: Settings, now: datetime) -> Lead:
+    lead = Lead(
+        id=uuid4(),
+        status=LeadStatus.NEW,
+        owner_id=(await choose_owner(session)).id,
+        next_follow_up_at=await calculate_first_follow_up(session, now),
+        created_at=now,
+        received_at=now,
+    )
+    fields = LeadFields(source=LeadSource.WEBSITE, **inquiry.model_dump())
+    await apply_lead_fields(session, lead, fields, settings=settings, now=now)
+    session.add(lead)
+    return lead
+
+
+def add_repeat_note(session: AsyncSession, lead: Lead, inquiry: WebsiteInquiry, now: datetime) -> None:
+    vehicle_details = [inquiry.registration_number, inquiry.make, inquiry.model, inquiry.year, inquiry.fuel]
+    lines = [
+        f"Website inquiry from {inquiry.customer_name}",
+        " · ".join(str(detail) for detail in vehicle_details if detail),
+        inquiry.address,
+        inquiry.notes,
+    ]
+    session.add(
+        Interaction(
+            lead_id=lead.id,
+            user_id=lead.owner_id,
+            type=InteractionType.NOTE,
+            note="\n".join(filter(None, lines)),
+            occurred_at=now,
+            received_at=now,
+        )
+    )
+    lead.updated_at = now
+
+
+async def record_inquiry(
+    session: AsyncSession, inquiry: WebsiteInquiry, *, settings: Settings, now: datetime
+) -> None:
+    phone = require_phone(inquiry.phone, settings.phone_region)
+    # Inquiries run one at a time, so that each sees the lead and the workload that the previous one left.
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("scrapline.website_inquiries"))))
+    if lead := await lock_open_lead(session, phone, inquiry.registration_number):
+        add_repeat_note(session, lead, inquiry, now)
+    else:
+        lead = await add_lead(session, inquiry, settings, now)
+
+    owner = await session.get_one(User, lead.owner_id)
+    recipient = owner if owner.active else await choose_owner(session)
+    await notify_user(
+        session,
+        user_id=recipient.id,
+        kind=NotificationKind.WEBSITE_INQUIRY,
+        actor=None,
+        subject=lead.customer_name,
+        detail=inquiry.notes,
+        lead_id=lead.id,
+        now=now,
+    )
+    await publish_lead_changed(session, lead)

@@ -1,0 +1,159 @@
+from dataclasses import replace
+from datetime import timedelta
+
+import pytest
+from pydantic import ValidationError
+
+from scrapline.config import Settings
+from scrapline.dependencies import resolve_app_context
+from scrapline.models import Interaction, Lead, LeadSource, LeadStatus, Notification, Role
+from scrapline.notifications.jobs import deliver_due_pushes
+from scrapline.website_inquiries.router import INQUIRIES_PER_ADDRESS
+from tests.factories.leads import create_lead
+from tests.factories.persistence import count_rows, load_entity
+from tests.factories.users import create_user
+from tests.responses import get_error
+from tests.times import NOW
+
+PHONE = "+919876543210"
+
+
+@pytest.fixture
+def post_inquiry(anonymous_client, settings):
+    valid_headers = {"X-Intake-Key": settings.intake_key.get_secret_value()}
+
+    async def post_inquiry(headers=valid_headers, **overrides):
+        inquiry = {"customerName": "Asha Verma", "phone": "98765 43210"} | overrides
+        return await anonymous_client.post("/website-inquiries", json=inquiry, headers=headers)
+
+    return post_inquiry
+
+
+async def test_inquiry_creates_a_website_lead_with_a_follow_up(post_inquiry, session, telecaller):
+    await post_inquiry(registrationNumber="dl 1c aa 1111")
+
+    lead = await load_entity(session, Lead, phone=PHONE, owner_id=telecaller.id)
+    assert (lead.source, lead.registration_number) == (LeadSource.WEBSITE, "DL 1C AA 1111")
+    assert lead.next_follow_up_at == NOW + timedelta(hours=1)
+
+
+async def test_owner_gets_a_push(post_inquiry, telecaller, job_context):
+    await post_inquiry()
+
+    await deliver_due_pushes(job_context)
+
+    [push] = job_context.push_gateway.pushes
+    assert (push.user_id, push.title) == (telecaller.id, "Website inquiry")
+
+
+async def test_owner_is_the_active_telecaller_with_the_fewest_open_leads(
+    post_inquiry, session, telecaller, manager
+):
+    await create_user(session, active=False)
+    other_telecaller = await create_user(session)
+    for status in (LeadStatus.NEW, LeadStatus.INTERESTED):
+        await create_lead(session, owner=other_telecaller, status=status)
+    for status in (LeadStatus.NEW, LeadStatus.LOST, LeadStatus.LOST):
+        await create_lead(session, owner=telecaller, status=status)
+
+    await post_inquiry()
+
+    assert (await load_entity(session, Lead, phone=PHONE)).owner_id == telecaller.id
+
+
+@pytest.mark.parametrize("roles", [(Role.AGENT, Role.ADMIN, Role.MANAGER), (Role.AGENT, Role.ADMIN)])
+async def test_without_an_active_telecaller_a_manager_or_else_an_admin_is_the_owner(
+    post_inquiry, session, roles
+):
+    await create_user(session, active=False)
+    users = [await create_user(session, role=role) for role in roles]
+
+    await post_inquiry()
+
+    assert (await load_entity(session, Lead)).owner_id == users[-1].id
+
+
+async def test_repeat_inquiry_becomes_a_note_on_the_lead_of_that_vehicle(post_inquiry, session):
+    lead = await create_lead(
+        session, phone=PHONE, registration_number="MPJ 123", created_at=NOW - timedelta(days=1)
+    )
+    await create_lead(session, phone=PHONE, registration_number="MPJ 456")
+
+    await post_inquiry(registrationNumber="MPJ123", make="Tata", notes="Call after 5")
+
+    interaction = await load_entity(session, Interaction, lead_id=lead.id)
+    assert interaction.note == "Website inquiry from Asha Verma\nMPJ123 · Tata\nCall after 5"
+    assert await count_rows(session, Lead) == 2
+
+
+async def test_repeat_inquiry_for_an_inactive_owner_notifies_a_telecaller(post_inquiry, session, telecaller):
+    await create_lead(session, phone=PHONE, owner=await create_user(session, active=False))
+
+    await post_inquiry()
+
+    assert (await load_entity(session, Notification)).user_id == telecaller.id
+
+
+async def test_inquiry_after_a_lost_lead_creates_a_new_one(post_inquiry, session):
+    await create_lead(session, phone=PHONE, status=LeadStatus.LOST)
+
+    await post_inquiry()
+
+    assert await count_rows(session, Lead) == 2
+
+
+async def test_two_inquiries_at_once_make_one_lead_and_one_note(
+    post_inquiry, session, telecaller, send_concurrently
+):
+    await send_concurrently([post_inquiry(), post_inquiry(phone=PHONE)], locked_model=Lead)
+
+    assert (await count_rows(session, Lead), await count_rows(session, Interaction)) == (1, 1)
+
+
+async def test_response_is_the_same_for_a_new_and_a_known_phone(post_inquiry, telecaller):
+    responses = [await post_inquiry(), await post_inquiry()]
+
+    assert [(response.status_code, response.content) for response in responses] == [(204, b"")] * 2
+
+
+async def test_route_returns_404_without_a_configured_key(post_inquiry, app, settings, monkeypatch):
+    context = replace(app.state.context, settings=settings.model_copy(update={"intake_key": None}))
+    monkeypatch.setitem(app.dependency_overrides, resolve_app_context, lambda: context)
+
+    assert get_error(await post_inquiry()) == (404, "not_found")
+
+
+@pytest.mark.parametrize("headers", [{}, {"X-Intake-Key": "wrong"}, {"X-Intake-Key": b"\xe9"}])
+async def test_wrong_key_is_refused(post_inquiry, headers):
+    assert get_error(await post_inquiry(headers)) == (401, "unauthorized")
+
+
+async def test_rate_limit_counts_wrong_keys_and_expires(post_inquiry, telecaller, clock):
+    for _ in range(INQUIRIES_PER_ADDRESS.max_attempts):
+        await post_inquiry({"X-Intake-Key": "wrong"})
+
+    assert get_error(await post_inquiry()) == (429, "rate_limited")
+    clock.current_time += INQUIRIES_PER_ADDRESS.window
+    assert (await post_inquiry()).status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_code"),
+    [
+        ({"phone": "12345"}, "invalid_phone"),
+        ({"customerName": " "}, "validation_failed"),
+        ({"source": "call"}, "validation_failed"),
+    ],
+)
+async def test_invalid_inquiry_is_refused(post_inquiry, overrides, expected_code):
+    assert get_error(await post_inquiry(**overrides)) == (422, expected_code)
+
+
+def test_short_intake_key_is_refused(settings):
+    with pytest.raises(ValidationError, match="32 random characters"):
+        Settings(**dict(settings) | {"intake_key": "short"})
+
+
+def test_signing_key_is_refused_as_the_intake_key(settings):
+    with pytest.raises(ValidationError, match="must differ"):
+        Settings(**dict(settings) | {"intake_key": settings.secret_key})

@@ -1,0 +1,56 @@
+import { usePreventRemove } from '@react-navigation/native';
+
+import { ColumnsStep } from './ColumnsStep';
+import { FileStep } from './FileStep';
+import { OwnersStep } from './OwnersStep';
+import { ResultStep } from './ResultStep';
+import { RowsStep } from './RowsStep';
+import { IMPORT_STEPS, useLeadImport } from './useLeadImport';
+import type { StackScreenProps } from '../../types/navigation';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+export function LeadImportScreen({ navigation }: StackScreenProps<'LeadImport'>) {
+  const leadImport = useLeadImport();
+  const { step, setStep, preview, result, isBusy } = leadImport;
+
+  // Back returns to the previous step. During a request it leaves, since the response would change the step.
+  usePreventRemove(step !== 'file' && !result, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type) && !isBusy) {
+      setStep(IMPORT_STEPS[IMPORT_STEPS.indexOf(step) - 1] ?? 'file');
+    } else {
+      navigation.dispatch(action);
+    }
+  });
+
+  if (result) {
+    return (
+      <ResultStep
+        result={result}
+        onViewLeads={() => navigation.popTo('Tabs', { screen: 'Leads', params: {} })}
+      />
+    );
+  }
+  if (step === 'file' || !preview) {
+    return <FileStep errorMessage={leadImport.fileError} isBusy={isBusy} onPick={leadImport.pickFile} />;
+  }
+  switch (step) {
+    case 'columns':
+      return (
+        <ColumnsStep
+          key={preview.sheetIndex}
+          fileName={leadImport.fileName}
+          preview={preview}
+          isBusy={isBusy}
+          onSelectSheet={leadImport.selectSheet}
+          onConfirm={leadImport.confirmMatches}
+        />
+      );
+    case 'rows':
+      return (
+        <RowsStep preview={preview} onConfirm={() => setStep('owners')} onRestart={() => setStep('file')} />
+      );
+    case 'owners':
+      return <OwnersStep leadCount={preview.newCount} isBusy={isBusy} onImport={leadImport.importLeads} />;
+  }
+}

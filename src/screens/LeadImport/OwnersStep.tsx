@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StepScreen } from './StepScreen';
+import { QueryFallback } from '../../components/layout/QueryFallback';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Avatar } from '../../components/ui/Avatar';
+import { ListCard } from '../../components/ui/Card';
+import { SelectableRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useToast } from '../../hooks/useToast';
+import { useListUsersQuery } from '../../services/usersApi';
+import { formatNumber, joinDetails } from '../../utils/formatting';
+
+interface OwnersStepProps {
+  leadCount: number;
+  isBusy: boolean;
+  onImport(ownerIds: string[]): void;
+}
+
+export function OwnersStep({ leadCount, isBusy, onImport }: OwnersStepProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const usersQuery = useListUsersQuery();
+  const [ownerIds, setOwnerIds] = useState<string[]>([]);
+  const users = usersQuery.data
+    ?.filter(user => user.active)
+    .sort((first, second) => Number(second.role === 'telecaller') - Number(first.role === 'telecaller'));
+  const label = t('leadImport.owners.submit', { count: leadCount, formattedCount: formatNumber(leadCount) });
+
+  function toggleOwner(userId: string): void {
+    setOwnerIds(ownerIds.includes(userId) ? ownerIds.filter(id => id !== userId) : [...ownerIds, userId]);
+  }
+
+  function submitOwners(): void {
+    if (ownerIds.length > 0) {
+      onImport(ownerIds);
+    } else {
+      showToast({ type: 'error', text: t('leadImport.owners.required') });
+    }
+  }
+
+  return (
+    <StepScreen step="owners" action={{ label, isBusy, onPress: submitOwners }}>
+      <ScrollBody>
+        <Notice
+          tone="info"
+          icon="alarm-outline"
+          title={t('leadImport.owners.noticeTitle')}
+          message={t('leadImport.owners.noticeMessage')}
+        />
+        <SectionTitle title={t('leadImport.owners.title')} />
+        {users ? (
+          <ListCard role="group" aria-label={t('leadImport.owners.title')}>
+            {users.map(user => (
+              <SelectableRow
+                key={user.id}
+                role="checkbox"
+                leading={<Avatar name={user.name} />}
+                title={user.name}
+                subtitle={joinDetails(t(`account.roles.${user.role}`), user.department?.name)}
+                isSelected={ownerIds.includes(user.id)}
+                onPress={() => toggleOwner(user.id)}
+              />
+            ))}
+          </ListCard>
+        ) : (
+          <QueryFallback compact query={usersQuery} errorTitle={t('account.picker.errorTitle')} />
+        )}
+      </ScrollBody>
+    </StepScreen>
+  );
+}

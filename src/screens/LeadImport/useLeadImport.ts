@@ -1,0 +1,110 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { PickedDocument } from '../../platform/documentPicker';
+import { toApiError } from '../../services/apiError';
+import type { ColumnMatch, ImportPreview } from '../../services/generated/api';
+import {
+  MAX_IMPORT_FILE_BYTES,
+  type PreviewOptions,
+  useImportLeadFileMutation,
+  usePreviewLeadFileMutation,
+} from '../../services/leadImportApi';
+
+export const IMPORT_STEPS = ['file', 'columns', 'rows', 'owners'] as const;
+export type ImportStep = (typeof IMPORT_STEPS)[number];
+
+export function useLeadImport() {
+  const { t } = useTranslation();
+  const { crashReporter, documentPicker } = usePlatform();
+  const awaitMutation = useAwaitMutation();
+  const getErrorMessage = useErrorMessage();
+  const [previewFile, previewMutation] = usePreviewLeadFileMutation();
+  const [importFile, importMutation] = useImportLeadFileMutation();
+  const [step, setStep] = useState<ImportStep>('file');
+  const [isPicking, setIsPicking] = useState(false);
+  const [document, setDocument] = useState<PickedDocument>();
+  const [preview, setPreview] = useState<ImportPreview>();
+  const [fileError, setFileError] = useState<string>();
+
+  useEffect(
+    () => () => {
+      document?.deleteCopy().catch(error => crashReporter.recordError(error));
+    },
+    [crashReporter, document],
+  );
+
+  function describeFileError(error: unknown): string {
+    const { code, rowNumber } = toApiError(error);
+    if (code === 'request_too_large') {
+      return t('leadImport.file.tooLarge');
+    }
+    return rowNumber ? t('leadImport.file.malformedRow', { rowNumber }) : getErrorMessage(error);
+  }
+
+  async function openDocument(pickedDocument: PickedDocument): Promise<void> {
+    setDocument(pickedDocument);
+    if ((pickedDocument.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
+      setFileError(t('leadImport.file.tooLarge'));
+      return;
+    }
+    setFileError(undefined);
+    try {
+      setPreview(await previewFile({ document: pickedDocument, options: {} }).unwrap());
+      setStep('columns');
+    } catch (error) {
+      setFileError(describeFileError(error));
+    }
+  }
+
+  async function pickFile(): Promise<void> {
+    setIsPicking(true);
+    const pickedDocument = await documentPicker
+      .pickSpreadsheet()
+      .catch(() => setFileError(t('leadImport.file.pickFailed')));
+    if (pickedDocument) {
+      await openDocument(pickedDocument);
+    }
+    setIsPicking(false);
+  }
+
+  async function reloadPreview(options: PreviewOptions, nextStep: ImportStep): Promise<void> {
+    const result = document && (await awaitMutation(previewFile({ document, options })));
+    if (result?.status === 'sent') {
+      setPreview(result.data);
+      setStep(nextStep);
+    }
+  }
+
+  async function confirmMatches(matches: ColumnMatch[]): Promise<void> {
+    if (matches === preview?.matches) {
+      setStep('rows');
+    } else {
+      await reloadPreview({ sheetIndex: preview?.sheetIndex, matches }, 'rows');
+    }
+  }
+
+  async function importLeads(ownerIds: string[]): Promise<void> {
+    if (document && preview) {
+      const { sheetIndex, matches } = preview;
+      await awaitMutation(importFile({ document, options: { sheetIndex, matches, ownerIds } }));
+    }
+  }
+
+  return {
+    step,
+    setStep,
+    fileName: document?.fileName ?? '',
+    fileError,
+    preview,
+    result: importMutation.data,
+    isBusy: isPicking || previewMutation.isLoading || importMutation.isLoading,
+    pickFile,
+    selectSheet: (sheetIndex: number) => reloadPreview({ sheetIndex }, 'columns'),
+    confirmMatches,
+    importLeads,
+  };
+}
