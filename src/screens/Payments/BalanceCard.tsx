@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { styles } from './styles';
 import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { Pill } from '../../components/ui/Pill';
@@ -56,6 +57,7 @@ export function BalanceCard({ vehiclePayments, onSetPrice }: BalanceCardProps) {
             variant="secondary"
             label={t(hasPrice ? 'payments.price.change' : 'payments.price.set')}
             onPress={onSetPrice}
+            style={styles.inlineButton}
           />
         )}
         {cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.saved')} /> : null}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { styles } from './styles';
 import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
@@ -42,7 +42,13 @@ export function PaymentCard({ payment, onVoid }: { payment: PaymentDetail; onVoi
         </Column>
         {voider && <Pill tone="neutral" label={t('payments.void.status')} />}
         {payment.canVoid && (
-          <Button compact variant="neutral" label={t('payments.void.action')} onPress={onVoid} />
+          <Button
+            compact
+            variant="neutral"
+            label={t('payments.void.action')}
+            onPress={onVoid}
+            style={styles.inlineButton}
+          />
         )}
       </Row>
       <Divider />
@@ -60,7 +66,3 @@ export function PaymentCard({ payment, onVoid }: { payment: PaymentDetail; onVoi
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  voidedAmount: { textDecorationLine: 'line-through' },
-});
