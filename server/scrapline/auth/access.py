@@ -21,12 +21,12 @@ def require_role(user: User, allowed_roles: Collection[Role]) -> None:
         raise ForbiddenError(ErrorCode.FORBIDDEN, message)
 
 
-def can_edit(user: User, *, owner_id: UUID, created_at: datetime, now: datetime) -> bool:
+def can_edit(user: User, *, owner_id: UUID | None, created_at: datetime, now: datetime) -> bool:
     """Owners edit and delete within `EDIT_WINDOW`; managers and admins at any time."""
     return user.role in MANAGEMENT_ROLES or (user.id == owner_id and now - created_at <= EDIT_WINDOW)
 
 
-def require_edit_access(user: User, *, owner_id: UUID, created_at: datetime, now: datetime) -> None:
+def require_edit_access(user: User, *, owner_id: UUID | None, created_at: datetime, now: datetime) -> None:
     if can_edit(user, owner_id=owner_id, created_at=created_at, now=now):
         return
     if user.id != owner_id:

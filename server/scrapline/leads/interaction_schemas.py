@@ -35,7 +35,7 @@ class InteractionCreate(InteractionFields, QueueableWrite):
 class InteractionDetail(ApiModel):
     id: UUID
     lead_id: UUID
-    user: UserReference
+    user: UserReference | None = Field(description="null for the note of a website inquiry.")
     type: InteractionType
     outcome: Outcome | None
     note: str

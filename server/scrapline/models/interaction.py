@@ -32,7 +32,8 @@ class Interaction(Entity):
     )
 
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # NULL for the note of a website inquiry, which no user wrote.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     type: Mapped[InteractionType]
     outcome: Mapped[Outcome | None]
     note: Mapped[str]
@@ -40,4 +41,4 @@ class Interaction(Entity):
     occurred_at: Mapped[datetime]
     received_at: Mapped[datetime]
 
-    user: Mapped[User] = relationship(lazy="raise")
+    user: Mapped[User | None] = relationship(lazy="raise")

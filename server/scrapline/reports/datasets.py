@@ -44,6 +44,7 @@ CONVERSIONS = (
 INTERACTIONS = (
     select(Interaction.occurred_at, Interaction.user_id, Lead.source)
     .outerjoin_from(Interaction, Lead)
+    .where(Interaction.user_id.is_not(None))
     .subquery()
 )
 

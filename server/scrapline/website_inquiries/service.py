@@ -86,7 +86,6 @@ def add_repeat_note(session: AsyncSession, lead: Lead, inquiry: WebsiteInquiry, 
     session.add(
         Interaction(
             lead_id=lead.id,
-            user_id=lead.owner_id,
             type=InteractionType.NOTE,
             note="\n".join(filter(None, lines)),
             occurred_at=now,

@@ -11,6 +11,7 @@ from scrapline.notifications.jobs import deliver_due_pushes
 from scrapline.website_inquiries.router import INQUIRIES_PER_ADDRESS
 from tests.factories.leads import create_lead
 from tests.factories.persistence import count_rows, load_entity
+from tests.factories.reports import build_report_definition
 from tests.factories.users import create_user
 from tests.responses import get_error
 from tests.times import NOW
@@ -84,6 +85,26 @@ async def test_repeat_inquiry_becomes_a_note_on_the_lead_of_that_vehicle(post_in
     interaction = await load_entity(session, Interaction, lead_id=lead.id)
     assert interaction.note == "Website inquiry from Asha Verma\nMPJ123 · Tata\nCall after 5"
     assert await count_rows(session, Lead) == 2
+
+
+async def test_note_of_a_repeat_inquiry_has_no_author(post_inquiry, session, telecaller, telecaller_client):
+    lead = await create_lead(session, phone=PHONE, owner=telecaller)
+    await post_inquiry()
+
+    response = await telecaller_client.get(f"/leads/{lead.id}")
+
+    assert [interaction["user"] for interaction in response.json()["interactions"]] == [None]
+
+
+async def test_repeat_inquiry_is_not_counted_as_an_interaction(post_inquiry, session, manager_client):
+    await create_lead(session, phone=PHONE)
+    await post_inquiry()
+
+    response = await manager_client.post(
+        "/reports/run", json=build_report_definition(metrics=["interactions"])
+    )
+
+    assert response.json()["columns"][0]["total"] == 0
 
 
 async def test_repeat_inquiry_for_an_inactive_owner_notifies_a_telecaller(post_inquiry, session, telecaller):

@@ -41,7 +41,7 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
       tone={outcome ? OUTCOME_TONES[outcome] : 'primary'}
       title={joinDetails(t(`interactions.types.${type}`), outcome && t(`interactions.outcomes.${outcome}`))}
       occurredAt={interaction.occurredAt}
-      userName={interaction.user.name}
+      userName={interaction.user?.name}
       action={
         interaction.canEdit && (
           <IconButton

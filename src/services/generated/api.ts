@@ -2031,7 +2031,8 @@ export type InteractionType = "call" | "visit" | "message" | "note";
 export type InteractionDetail = {
   id: string;
   leadId: string;
-  user: UserReference;
+  /** null for the note of a website inquiry. */
+  user: UserReference | null;
   type: InteractionType;
   outcome: Outcome | null;
   note: string;

@@ -1,4 +1,4 @@
-"""Allow the notification kind website_inquiry."""
+"""Allow the notification kind website_inquiry, and interactions without a user."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -19,6 +19,7 @@ NOTIFICATION_KINDS = (
 
 
 def upgrade() -> None:
+    op.alter_column("interactions", "user_id", nullable=True)
     for table_name in ("notifications", "muted_notification_kinds"):
         constraint_name = op.f(f"ck_{table_name}_notificationkind")
         op.drop_constraint(constraint_name, table_name)
