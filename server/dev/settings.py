@@ -22,4 +22,5 @@ def build_dev_settings(database_suffix: str = "") -> Settings:
         secret_key=SecretStr("development-only-signing-key-0123456789"),
         intake_key=SecretStr("development-only-intake-key-0123456789"),
         media_directory=SERVER_DIRECTORY / "var" / database_name,
+        business_name="Mayapuri Auto Recyclers",
     )

@@ -39,6 +39,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr
     media_directory: Path
+    # The title of audit files and of the vehicle register.
+    business_name: str = Field(default="Vehicle scrapping facility", max_length=100)
     business_timezone: ZoneInfo = ZoneInfo("Asia/Kolkata")
     phone_region: str = "IN"
     # How often each worker looks for due follow-ups and push retries.

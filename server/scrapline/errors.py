@@ -33,6 +33,8 @@ class ErrorCode(StrEnum):
 
     # Leads
     CALLBACK_IN_PAST = auto()
+    CUSTOMER_ERASED = auto()
+    CUSTOMER_HAS_VEHICLE = auto()
     EDIT_WINDOW_EXPIRED = auto()
     INVALID_PHONE = auto()
     LEAD_CONVERTED = auto()

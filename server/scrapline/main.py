@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from scrapline.accounts.router import router as accounts_router
+from scrapline.audit.router import router as audit_router
 from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
@@ -17,6 +18,7 @@ from scrapline.customers.router import router as customers_router
 from scrapline.database import create_engine, create_session_factory
 from scrapline.departments.router import router as departments_router
 from scrapline.dependencies import AppContext
+from scrapline.erasure.router import router as erasure_router
 from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from scrapline.errors import ErrorResponse
 from scrapline.follow_ups.router import router as follow_ups_router
@@ -47,11 +49,13 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 
 ROUTERS = (
     accounts_router,
+    audit_router,
     auth_router,
     cancellations_router,
     certificates_router,
     customers_router,
     departments_router,
+    erasure_router,
     follow_ups_router,
     health_router,
     holds_router,

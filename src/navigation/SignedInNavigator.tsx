@@ -35,6 +35,7 @@ import { InviteUserScreen } from '../screens/UserForm/InviteUserScreen';
 import { UsersScreen } from '../screens/Users/UsersScreen';
 import { VehicleDetailScreen } from '../screens/VehicleDetail/VehicleDetailScreen';
 import { VehicleHistoryScreen } from '../screens/VehicleHistory/VehicleHistoryScreen';
+import { VehicleRegisterScreen } from '../screens/VehicleRegister/VehicleRegisterScreen';
 
 export function SignedInNavigator() {
   useLiveUpdates();
@@ -72,6 +73,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
         <Stack.Screen name="Payments" component={PaymentsScreen} />
+        <Stack.Screen name="VehicleRegister" component={VehicleRegisterScreen} />
         <Stack.Screen name="StageForm" component={StageFormScreen} />
 
         <Stack.Screen name="HomeSection" component={HomeSectionScreen} />

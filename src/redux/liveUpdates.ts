@@ -2,6 +2,7 @@ import { addListener, removeListener } from '@reduxjs/toolkit';
 
 import { socketConnected, socketDisconnected } from './connectionSlice';
 import { displayPendingPushes, registerForPushes, scheduleReminders } from './notificationThunks';
+import { applyErasures } from './offlineCache/applyErasures';
 import type { AppThunk } from './rootReducer';
 import type { Unsubscribe } from '../platform/system';
 import { baseApi } from '../services/baseApi';
@@ -21,6 +22,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
 
     const registration = dispatch(registerForPushes()).catch(reportError);
     const syncReminders = coalesceCalls(() => dispatch(scheduleReminders(recipient)), reportError);
+    const syncErasures = coalesceCalls(() => dispatch(applyErasures(abortController.signal)), reportError);
     const syncNotifications = coalesceCalls(async () => {
       // The system discards a push that is displayed before the permission prompt is answered.
       await registration;
@@ -33,6 +35,9 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       if (events.some(({ type }) => REMINDER_EVENT_TYPES.includes(type))) {
         syncReminders();
       }
+      if (events.some(({ type }) => type === 'customer.erased')) {
+        syncErasures();
+      }
     });
     const socket = new EventSocket({
       apiClient,
@@ -40,6 +45,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       onConnect: () => {
         dispatch(socketConnected());
         dispatch(baseApi.util.invalidateTags(LIVE_TAGS));
+        syncErasures();
         syncNotifications();
       },
       onDisconnect: () => dispatch(socketDisconnected()),

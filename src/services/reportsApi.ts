@@ -6,8 +6,8 @@ import {
 } from './generated/api';
 import {
   zDashboard,
+  zExportedFile,
   zListStaffPerformanceResponse,
-  zReportFile,
   zReportOptions,
   zReportResult,
   zSavedReportDetail,
@@ -21,7 +21,7 @@ export const reportsApi = generatedApi
       getDashboard: { responseSchema: zDashboard, providesTags: ['Dashboard'] },
       listStaffPerformance: { responseSchema: zListStaffPerformanceResponse, providesTags: ['Dashboard'] },
       getReportOptions: { responseSchema: zReportOptions },
-      exportReport: { responseSchema: zReportFile },
+      exportReport: { responseSchema: zExportedFile },
       createSavedReport: { responseSchema: zSavedReportDetail, invalidatesTags: ['SavedReportList'] },
       updateSavedReport: { responseSchema: zSavedReportDetail, invalidatesTags: ['SavedReportList'] },
       deleteSavedReport: { invalidatesTags: ['SavedReportList'] },

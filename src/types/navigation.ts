@@ -71,6 +71,7 @@ export type RootStackParamList = {
   VehicleDetail: { vehicleId: string };
   VehicleHistory: { vehicleId: string };
   Payments: { vehicleId: string };
+  VehicleRegister: undefined;
   StageForm: { vehicleId: string; stage: Stage; mode: StageFormMode };
 
   HomeSection: { section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>; title: string };

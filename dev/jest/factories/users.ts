@@ -18,6 +18,7 @@ export function buildProfile(overrides: Partial<UserProfile> = {}): UserProfile 
     phone: null,
     permissions: {
       canAdminister: false,
+      canExportRecords: false,
       canImportLeads: false,
       canViewAllLeads: true,
       canViewPayments: true,

@@ -10,7 +10,7 @@ from scrapline.customers.phones import require_phone
 from scrapline.customers.schemas import CustomerDetail, CustomerPage, CustomerUpdate
 from scrapline.database import violates_constraint
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.models import Customer, Lead
+from scrapline.models import Customer, Lead, Task, Vehicle
 from scrapline.pagination import PageQuery, fetch_page
 
 
@@ -32,7 +32,15 @@ async def delete_customer_without_leads(session: AsyncSession, customer_id: UUID
     # The lock waits for a concurrent lead creation, so that the DELETE sees that lead.
     await session.execute(select(Customer.id).where(Customer.id == customer_id).with_for_update())
     has_leads = exists().where(Lead.phone == Customer.phone)
-    await session.execute(delete(Customer).where(Customer.id == customer_id, ~has_leads))
+    # The tasks of a deleted lead still name the customer, who must therefore remain erasable.
+    has_tasks = exists().where(Task.deleted_lead_customer_id == Customer.id)
+    await session.execute(delete(Customer).where(Customer.id == customer_id, ~has_leads, ~has_tasks))
+
+
+async def has_vehicle(session: AsyncSession, phone: str) -> bool:
+    """A cancelled vehicle counts too, because its records are kept."""
+    result = await session.execute(select(exists().where(Lead.phone == phone, Vehicle.lead_id == Lead.id)))
+    return result.scalar_one()
 
 
 async def list_customers(session: AsyncSession, page_query: PageQuery) -> CustomerPage:

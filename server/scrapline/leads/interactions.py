@@ -15,7 +15,7 @@ from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_loggable_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.interaction_schemas import InteractionCreate, InteractionFields
-from scrapline.leads.service import get_lead_for_update
+from scrapline.leads.service import get_lead_for_update, require_unerased_lead
 from scrapline.leads.status import get_opened_at
 from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, User
 from scrapline.tasks.automatic_tasks import complete_tasks
@@ -98,6 +98,7 @@ async def get_interaction_for_edit(
     if row is None:
         raise NotFoundError("interaction", interaction_id)
     interaction, lead = row
+    require_unerased_lead(lead)
     require_edit_access(user, owner_id=interaction.user_id, created_at=interaction.occurred_at, now=now)
     return interaction, lead
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 from scrapline.auth.access import MANAGEMENT_ROLES, QUOTE_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
+from scrapline.customers.service import has_vehicle
 from scrapline.database import force_custom_plans
 from scrapline.errors import NotFoundError
 from scrapline.leads.access import build_visible_lead_filter, can_open_lead
@@ -20,6 +21,7 @@ from scrapline.models import (
     Lead,
     LeadStatus,
     LeadStatusChange,
+    Role,
     User,
     Vehicle,
 )
@@ -89,21 +91,31 @@ async def get_lead_detail(
     other_leads = await session.scalars(
         select(Lead)
         .where(Lead.phone == lead.phone, Lead.id != lead.id, build_visible_lead_filter(user))
+        .where(Lead.erased_at.is_(None))
         .order_by(Lead.created_at.desc())
         .limit(MAX_OTHER_LEADS)
     )
     is_editable = can_edit(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
+    is_erased = lead.erased_at is not None
+    interactions = [
+        InteractionDetail.from_entity(interaction, can_edit=False)
+        if is_erased
+        else build_interaction_detail(interaction, user, now)
+        for interaction in lead.interactions
+    ]
+    can_erase = user.role == Role.ADMIN and not is_erased and not await has_vehicle(session, lead.phone)
     return LeadDetail.from_entity(
         lead,
-        formatted_phone=format_phone(lead.phone, settings.phone_region),
+        formatted_phone="" if is_erased else format_phone(lead.phone, settings.phone_region),
         quoted_price_paise=lead.quoted_price_paise if user.role in QUOTE_ROLES else None,
         vehicle_id=vehicle_id,
         cancelled_vehicles=cancelled_vehicles,
-        interactions=[build_interaction_detail(interaction, user, now) for interaction in lead.interactions],
+        interactions=interactions,
         other_leads=other_leads.all(),
-        can_edit=is_editable,
+        can_erase_customer=can_erase,
+        can_edit=is_editable and not is_erased,
         can_delete=is_editable and vehicle_id is None and not cancelled_vehicles,
-        can_change_status=lead.status != LeadStatus.CONVERTED,
+        can_change_status=lead.status != LeadStatus.CONVERTED and not is_erased,
         can_change_owner=user.role in MANAGEMENT_ROLES,
-        can_convert=lead.is_open and user.role in SALES_ROLES,
+        can_convert=lead.is_open and user.role in SALES_ROLES and not is_erased,
     )

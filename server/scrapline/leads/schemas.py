@@ -102,7 +102,8 @@ class CancelledVehicle(ApiModel):
 
 
 class LeadDetail(LeadSummary):
-    customer_id: UUID
+    customer_id: UUID | None = Field(description="null once the customer is erased.")
+    erased_at: datetime | None
     phone: str
     formatted_phone: str
     address: str
@@ -121,6 +122,7 @@ class LeadDetail(LeadSummary):
     can_change_status: bool
     can_change_owner: bool
     can_convert: bool
+    can_erase_customer: bool
 
 
 class DuplicateMatch(ApiModel):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import (
@@ -26,12 +26,19 @@ from scrapline.tasks.automatic_tasks import cancel_tasks, reassign_tasks
 from scrapline.users.service import get_assignable_user
 
 
+def require_unerased_lead(lead: Lead) -> None:
+    if lead.erased_at:
+        raise ConflictError(ErrorCode.CUSTOMER_ERASED, f"lead id={lead.id} has erased_at={lead.erased_at}")
+
+
 async def get_lead_for_update(
-    session: AsyncSession, lead_id: UUID, access_filter: ColumnElement[bool]
+    session: AsyncSession, lead_id: UUID, access_filter: ColumnElement[bool], *, allow_erased: bool = False
 ) -> Lead:
     lead = await session.scalar(select(Lead).where(Lead.id == lead_id, access_filter).with_for_update())
     if lead is None:
         raise NotFoundError("lead", lead_id)
+    if not allow_erased:
+        require_unerased_lead(lead)
     return lead
 
 
@@ -119,21 +126,25 @@ async def update_lead(
     apply_quoted_price(lead, fields, user)
     previous_customer_id = lead.customer_id
     await apply_lead_fields(session, lead, fields, settings=settings, now=now)
-    if lead.customer_id != previous_customer_id:
+    if previous_customer_id and lead.customer_id != previous_customer_id:
         await delete_customer_without_leads(session, previous_customer_id)
     await publish_lead_changed(session, lead)
 
 
 async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: datetime) -> None:
-    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=True)
     require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     require_unconverted_lead(lead)
     if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id))):
         raise ConflictError(ErrorCode.LEAD_HAS_VEHICLE, f"lead id={lead.id} has a cancelled vehicle")
     await cancel_tasks(session, build_follow_up_task_filter(lead.id))
     await publish_lead_changed(session, lead)
+    await session.execute(
+        update(Task).where(Task.lead_id == lead.id).values(deleted_lead_customer_id=lead.customer_id)
+    )
     await session.delete(lead)
-    await delete_customer_without_leads(session, lead.customer_id)
+    if lead.customer_id:
+        await delete_customer_without_leads(session, lead.customer_id)
 
 
 async def change_lead_owner(
@@ -141,7 +152,7 @@ async def change_lead_owner(
 ) -> None:
     require_role(user, MANAGEMENT_ROLES)
     new_owner = await get_assignable_user(session, owner_id)
-    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=True)
     previous_owner_id = lead.owner_id
     lead.owner = new_owner
     lead.updated_at = now

@@ -10,7 +10,7 @@ from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
-from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
+from scrapline.models import ERASED_TEXT, OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 
 
@@ -56,14 +56,16 @@ async def change_lead_status(
 ) -> None:
     if not await claim_write_id(session, status_update, target_id=lead_id, user=user):
         return
-    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    # An erased lead keeps its status, and leaves the open leads when it is marked as lost.
+    is_loss = status_update.status == LeadStatus.LOST
+    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=is_loss)
     require_unconverted_lead(lead)
     change = LeadStatusChange(
         id=status_update.id,
         lead_id=lead.id,
         user=user,
         status=status_update.status,
-        lost_reason=status_update.lost_reason,
+        lost_reason=ERASED_TEXT if lead.erased_at else status_update.lost_reason,
         occurred_at=max(status_update.get_occurred_at(now), lead.created_at),
         received_at=now,
     )

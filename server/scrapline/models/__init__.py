@@ -3,6 +3,7 @@ from scrapline.models.applied_write import AppliedWrite
 from scrapline.models.base import Base, Entity
 from scrapline.models.comment import Comment, Mention, MentionSpan
 from scrapline.models.customer import Customer
+from scrapline.models.erasure import ERASED_TEXT, Erasure
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
 from scrapline.models.interaction import Interaction, InteractionType, Outcome
@@ -28,6 +29,7 @@ from scrapline.models.user import Department, DeviceSession, Role, User
 from scrapline.models.vehicle import UNCANCELLED_VEHICLE_FILTER, Vehicle
 
 __all__ = [
+    "ERASED_TEXT",
     "HOLD_KINDS",
     "IN_PROCESS_STAGES",
     "OPEN_LEAD_STATUSES",
@@ -43,6 +45,7 @@ __all__ = [
     "Department",
     "DeviceSession",
     "Entity",
+    "Erasure",
     "EvidenceAddition",
     "FollowUpRule",
     "Fuel",

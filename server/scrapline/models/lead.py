@@ -66,6 +66,10 @@ class Lead(Entity):
         CheckConstraint(
             "status <> 'converted' OR registration_number IS NOT NULL", name="converted_has_registration"
         ),
+        CheckConstraint("(erased_at IS NULL) = (customer_id IS NOT NULL)", name="only_erased_lacks_customer"),
+        CheckConstraint(
+            "erased_at IS NULL OR (phone = '' AND next_follow_up_at IS NULL)", name="erased_has_no_contact"
+        ),
         Index(None, "created_at", "id"),
         Index(None, "owner_id", "next_follow_up_at", "id", postgresql_where="next_follow_up_at IS NOT NULL"),
         Index(None, "status", "created_at", "id"),
@@ -81,7 +85,7 @@ class Lead(Entity):
         build_trigram_index("ix_leads_phone_trigram", "phone"),
     )
 
-    customer_id: Mapped[UUID]
+    customer_id: Mapped[UUID | None]
     phone: Mapped[str] = mapped_column(index=True)
     customer_name: Mapped[str]
     address: Mapped[str]
@@ -102,6 +106,7 @@ class Lead(Entity):
     notified_follow_up_at: Mapped[datetime | None]
     lost_reason: Mapped[str | None]
     resolved_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     received_at: Mapped[datetime]
     updated_at: Mapped[datetime]

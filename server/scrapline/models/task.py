@@ -77,6 +77,8 @@ class Task(Entity):
     # NULL for a follow-up or rebooking task, which no user assigned.
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="SET NULL"), index=True)
+    # Set when the lead is deleted, so that erasing its customer still finds the task.
+    deleted_lead_customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"), index=True)
     vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
     pickup_id: Mapped[UUID | None] = mapped_column(ForeignKey("pickups.id"), unique=True)
     due_at: Mapped[datetime]

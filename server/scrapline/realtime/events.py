@@ -56,6 +56,10 @@ class InboxChangedEvent(BaseEvent):
     type: Literal["inbox.changed"] = "inbox.changed"
 
 
+class CustomerErasedEvent(BaseEvent):
+    type: Literal["customer.erased"] = "customer.erased"
+
+
 class PushSentEvent(BaseEvent):
     type: Literal["push.sent"] = "push.sent"
     notification_id: UUID
@@ -64,7 +68,7 @@ class PushSentEvent(BaseEvent):
 BusinessEvent = (
     VehicleStageEvent | TaskChangedEvent | LeadChangedEvent | PickupChangedEvent | UserChangedEvent
 )
-Event = BusinessEvent | DashboardTickEvent | InboxChangedEvent | PushSentEvent
+Event = BusinessEvent | CustomerErasedEvent | DashboardTickEvent | InboxChangedEvent | PushSentEvent
 
 
 class Audience(BaseModel):

@@ -1,19 +1,16 @@
 """Writes a report's result as an XLSX workbook."""
 
-import unicodedata
-from base64 import b64encode
 from datetime import date
 from io import BytesIO
 
 from xlsxwriter import Workbook
 
+from scrapline.files import ExportedFile, build_file_stem
 from scrapline.models import Grouping, LeadSource
 from scrapline.reports.metrics import Metric, MetricUnit
-from scrapline.reports.schemas import NamedReport, ReportFile, ReportGroup, ReportResult
+from scrapline.reports.schemas import NamedReport, ReportGroup, ReportResult
+from scrapline.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
 
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-# At 4 bytes a character, the name and its dates stay under the file systems' limit of 255 bytes.
-MAX_FILE_STEM_LENGTH = 50
 COLUMN_WIDTH = 22
 EMPTY_VALUE_TEXT = "—"
 PAISE_PER_RUPEE = 100
@@ -70,31 +67,17 @@ def list_parameters(report: NamedReport, result: ReportResult) -> list[tuple[str
 def build_workbook(report: NamedReport, result: ReportResult) -> bytes:
     output = BytesIO()
     with Workbook(output, {"in_memory": True}) as workbook:
-        sheet = workbook.add_worksheet("Report")
+        writer = SheetWriter(workbook, "Report")
+        sheet = writer.sheet
         sheet.set_column(0, len(result.columns), COLUMN_WIDTH)
-        label_format = workbook.add_format({"bold": True})
         heading_format = workbook.add_format({"bold": True, "align": "right"})
-        date_format = workbook.add_format({"num_format": "d mmm yyyy", "align": "left"})
-        text_format = workbook.add_format({"num_format": "@"})
 
-        def write_label(row_index: int, column_index: int, label: str | date) -> None:
-            if isinstance(label, date):
-                sheet.write_datetime(row_index, column_index, label, date_format)
-            else:
-                # Unlike write(), write_string() never turns users' text into a formula or a link.
-                sheet.write_string(row_index, column_index, label, text_format)
-
-        parameters = list_parameters(report, result)
-        for row_index, (label, value) in enumerate(parameters):
-            sheet.write_string(row_index, 0, label, label_format)
-            write_label(row_index, 1, value)
-
-        heading_index = len(parameters) + 1
+        heading_index = writer.write_parameters(list_parameters(report, result))
         total_index = heading_index + len(result.groups) + 1
-        sheet.write_string(heading_index, 0, format_label(report.group_by), label_format)
+        writer.write_label(heading_index, format_label(report.group_by))
         for row_index, group in enumerate(result.groups, start=heading_index + 1):
-            write_label(row_index, 0, get_group_label(group))
-        sheet.write_string(total_index, 0, "Total", label_format)
+            writer.write_value(row_index, 0, get_group_label(group))
+        writer.write_label(total_index, "Total")
 
         for column_index, column in enumerate(result.columns, start=1):
             style = {"num_format": NUMBER_FORMATS[column.unit], "align": "right"}
@@ -107,18 +90,10 @@ def build_workbook(report: NamedReport, result: ReportResult) -> bytes:
     return output.getvalue()
 
 
-def build_file_name(report: NamedReport) -> str:
-    # Combining marks (M) are the vowel signs of Indian scripts.
-    characters = (
-        character if unicodedata.category(character)[0] in "LMN" else " " for character in report.name
-    )
-    words = "".join(characters)[:MAX_FILE_STEM_LENGTH].split() or ["Report"]
-    return f"{'-'.join(words)}_{report.start_date}_{report.end_date}.xlsx"
-
-
-def build_report_file(report: NamedReport, result: ReportResult) -> ReportFile:
-    return ReportFile(
-        file_name=build_file_name(report),
+def build_report_file(report: NamedReport, result: ReportResult) -> ExportedFile:
+    file_stem = build_file_stem(report.name, default="Report")
+    return ExportedFile.from_content(
+        build_workbook(report, result),
+        file_name=f"{file_stem}_{report.start_date}_{report.end_date}.xlsx",
         media_type=XLSX_MEDIA_TYPE,
-        content_base64=b64encode(build_workbook(report, result)).decode(),
     )

@@ -7,13 +7,13 @@ from fastapi.concurrency import run_in_threadpool
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.files import ExportedFile
 from scrapline.pagination import PageQuery
 from scrapline.reports import dashboard, export, options, saved_reports, service, staff
 from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
 from scrapline.reports.schemas import (
     NamedReport,
     ReportDefinition,
-    ReportFile,
     ReportOptions,
     ReportResult,
     SavedReportCreate,
@@ -65,8 +65,7 @@ async def run_report(
 @router.post("/reports/export")
 async def export_report(
     report: NamedReport, session: DatabaseSession, settings: AppSettings, now: CurrentTime
-) -> ReportFile:
-    """Return the workbook in Base64, the form in which a phone's file API takes binary content."""
+) -> ExportedFile:
     result = await service.run_report(session, report, timezone=settings.business_timezone, now=now)
     return await run_in_threadpool(export.build_report_file, report, result)
 

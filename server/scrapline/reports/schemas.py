@@ -86,12 +86,6 @@ class ReportResult(ApiModel):
     department_name: str | None = Field(description="Name of `filters.departmentId`.")
 
 
-class ReportFile(ApiModel):
-    file_name: str
-    media_type: str
-    content_base64: str
-
-
 class GroupingOption(ApiModel):
     grouping: Grouping
     metrics: list[Metric] = Field(description="Those that support the grouping and its filter.")

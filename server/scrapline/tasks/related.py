@@ -37,7 +37,7 @@ async def link_related_item(session: AsyncSession, task: Task, task_create: Task
     if task_create.related_type == RelatedType.LEAD:
         task.lead_id = await session.scalar(
             select(Lead.id)
-            .where(Lead.id == related_id, build_visible_lead_filter(user))
+            .where(Lead.id == related_id, Lead.erased_at.is_(None), build_visible_lead_filter(user))
             # The lock delays a concurrent deletion of the lead until the task's row exists.
             .with_for_update(read=True, key_share=True)
         )

@@ -38,6 +38,7 @@ class UserSummary(UserReference):
 
 class UserPermissions(ApiModel):
     can_administer: bool
+    can_export_records: bool
     can_import_leads: bool
     can_view_all_leads: bool
     can_view_payments: bool

@@ -5,7 +5,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from scrapline.auth.access import MANAGEMENT_ROLES, PAYMENT_VIEWER_ROLES, QUOTE_ROLES, SALES_ROLES
+from scrapline.auth.access import (
+    AUDIT_ROLES,
+    MANAGEMENT_ROLES,
+    PAYMENT_VIEWER_ROLES,
+    QUOTE_ROLES,
+    SALES_ROLES,
+)
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.models import Role, User
@@ -17,6 +23,7 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
         user,
         permissions=UserPermissions(
             can_administer=user.role == Role.ADMIN,
+            can_export_records=user.role in AUDIT_ROLES,
             can_import_leads=user.role in MANAGEMENT_ROLES,
             can_view_all_leads=user.role in SALES_ROLES,
             can_view_payments=user.role in PAYMENT_VIEWER_ROLES,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useProfile } from '../../hooks/useProfile';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { DateRange } from '../../services/generated/api';
 import { useGetReportOptionsQuery } from '../../services/reportsApi';
@@ -37,7 +38,8 @@ interface CustomRangeSheetProps {
 export function CustomRangeSheet({ range, onChange, onClose }: CustomRangeSheetProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { data: options } = useGetReportOptionsQuery();
+  const { permissions } = useProfile();
+  const { data: options } = useGetReportOptionsQuery(undefined, { skip: !permissions.canViewReports });
   const { control, formState, handleSubmit, watch } = useZodForm(
     buildRangeSchema(dates, options?.maxRangeDays),
     {

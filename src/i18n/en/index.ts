@@ -15,6 +15,7 @@ import orders from './orders.json';
 import payments from './payments.json';
 import pickups from './pickups.json';
 import queue from './queue.json';
+import records from './records.json';
 import reports from './reports.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
@@ -37,6 +38,7 @@ export const en = {
   orders,
   payments,
   pickups,
+  records,
   reports,
   queue,
   stages,

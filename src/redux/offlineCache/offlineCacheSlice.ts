@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ErasureSummary } from '../../services/generated/api';
 import { signedIn, signedOut } from '../authSlice';
 
 export const MAX_ENTRY_COUNT = 300;
@@ -19,9 +20,15 @@ interface OfflineCacheState {
   userId: string | null;
   updatedAtMs: number | null;
   entries: CacheEntry[];
+  appliedErasureIds: string[];
 }
 
-const initialState: OfflineCacheState = { userId: null, updatedAtMs: null, entries: [] };
+const initialState: OfflineCacheState = {
+  userId: null,
+  updatedAtMs: null,
+  entries: [],
+  appliedErasureIds: [],
+};
 
 function isPinned(entry: CacheEntry): boolean {
   return PINNED_ENDPOINTS.includes(entry.endpointName);
@@ -63,6 +70,16 @@ export const offlineCacheSlice = createSlice({
     entryRemoved: (state, { payload: queryCacheKey }: PayloadAction<string>) => {
       state.entries = state.entries.filter(entry => entry.queryCacheKey !== queryCacheKey);
     },
+    erasuresReceived: (state, { payload: erasures }: PayloadAction<ErasureSummary[]>) => {
+      const erasedIds = erasures
+        .filter(({ id }) => !state.appliedErasureIds.includes(id))
+        .flatMap(({ itemIds }) => itemIds);
+      state.entries = state.entries.filter(({ data }) => {
+        const serializedData = JSON.stringify(data);
+        return !erasedIds.some(itemId => serializedData.includes(itemId));
+      });
+      state.appliedErasureIds = erasures.map(({ id }) => id);
+    },
   },
   extraReducers: builder =>
     builder
@@ -71,10 +88,12 @@ export const offlineCacheSlice = createSlice({
       )
       .addCase(signedOut, () => initialState),
   selectors: {
+    selectAppliedErasureIds: state => state.appliedErasureIds,
     selectCacheEntries: state => state.entries,
     selectCacheUpdatedAtMs: state => state.updatedAtMs,
   },
 });
 
-export const { responseReceived, entryRemoved, roleChanged } = offlineCacheSlice.actions;
-export const { selectCacheEntries, selectCacheUpdatedAtMs } = offlineCacheSlice.selectors;
+export const { responseReceived, entryRemoved, erasuresReceived, roleChanged } = offlineCacheSlice.actions;
+export const { selectAppliedErasureIds, selectCacheEntries, selectCacheUpdatedAtMs } =
+  offlineCacheSlice.selectors;

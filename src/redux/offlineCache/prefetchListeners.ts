@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { roleChanged } from './offlineCacheSlice';
+import { erasuresReceived, roleChanged } from './offlineCacheSlice';
 import type { Home } from '../../services/generated/api';
 import { homeApi } from '../../services/homeApi';
 import { leadsApi } from '../../services/leadsApi';
@@ -54,7 +54,10 @@ function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentio
 export function addPrefetchListeners(startListening: StartListening): void {
   const fetchTimesMs = new Map<string, number>();
 
-  startListening({ matcher: isAnyOf(signedOut, roleChanged), effect: () => fetchTimesMs.clear() });
+  startListening({
+    matcher: isAnyOf(signedOut, roleChanged, erasuresReceived),
+    effect: () => fetchTimesMs.clear(),
+  });
 
   startListening({
     matcher: homeApi.endpoints.getHome.matchFulfilled,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CancelledOrders } from './CancelledOrders';
+import { ErasedLeadView } from './ErasedLeadView';
 import { LeadSheets } from './LeadSheets';
 import { LeadSummaryCard } from './LeadSummaryCard';
 import { LeadTimeline } from './LeadTimeline';
@@ -133,7 +134,13 @@ export function LeadDetailScreen({ route }: StackScreenProps<'LeadDetail'>) {
   const leadQuery = useGetLeadQuery({ leadId: route.params.leadId });
   return (
     <QueryScreen title={t('leads.detail.title')} errorTitle={t('leads.detail.errorTitle')} query={leadQuery}>
-      {lead => <LeadDetailView lead={lead} query={leadQuery} />}
+      {lead =>
+        lead.erasedAt ? (
+          <ErasedLeadView lead={lead} query={leadQuery} />
+        ) : (
+          <LeadDetailView lead={lead} query={leadQuery} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConvertSheet } from './ConvertSheet';
 import { DeleteLeadSheet } from './DeleteLeadSheet';
+import { EraseCustomerSheet } from './EraseCustomerSheet';
 import { StatusSheet } from './StatusSheets';
 import type { LeadSheetName } from './types';
 import { UserPickerSheet } from '../../components/UserPickerSheet';
@@ -63,6 +64,12 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
               title: t('leads.delete.action'),
               onPress: () => setOpenSheet('delete'),
             },
+            lead.canEraseCustomer && {
+              icon: 'person-remove-outline',
+              tone: 'danger',
+              title: t('records.erasure.action'),
+              onPress: () => setOpenSheet('erase'),
+            },
           ]}
           onClose={closeSheet}
         />
@@ -91,6 +98,8 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
       );
     case 'convert':
       return <ConvertSheet lead={lead} onClose={closeSheet} />;
+    case 'erase':
+      return <EraseCustomerSheet lead={lead} onClose={closeSheet} />;
     case 'delete':
       return <DeleteLeadSheet lead={lead} onClose={closeSheet} />;
   }

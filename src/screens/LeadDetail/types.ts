@@ -1,6 +1,7 @@
 import type { LeadDetail } from '../../services/generated/api';
 
-export type LeadSheetName = 'menu' | 'interaction' | 'status' | 'lost' | 'owner' | 'convert' | 'delete';
+export type LeadSheetName =
+  'menu' | 'interaction' | 'status' | 'lost' | 'owner' | 'convert' | 'delete' | 'erase';
 
 export interface LeadSheetProps {
   lead: LeadDetail;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminSection } from './AdminSection';
 import { ProfileHeader } from './ProfileHeader';
+import { RecordsSection } from './RecordsSection';
 import { SendQueueRow } from './SendQueueRow';
 import { SignOutCard } from './SignOutCard';
 import { Screen } from '../../components/layout/Screen';
@@ -43,6 +44,7 @@ export function MoreScreen() {
             />
           </ListCard>
         )}
+        {permissions.canExportRecords && <RecordsSection />}
         {permissions.canAdminister && <AdminSection />}
         <SignOutCard />
       </ScrollBody>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FiltersSection } from './FiltersSection';
 import { GroupingSection } from './GroupingSection';
 import { MetricsSection } from './MetricsSection';
-import { RangeSection } from './RangeSection';
 import { describeGroupingConflict } from './combinations';
 import type { SectionProps } from './types';
 import { FormScreen } from '../../components/form/FormScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
+import { RangeSection } from '../../components/reports/RangeSection';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToast } from '../../hooks/useToast';
@@ -59,7 +59,7 @@ function ReportForm({ title, options, initialDefinition, onSubmit }: ReportFormP
       discardGuard={discardGuard}
     >
       <MetricsSection {...sectionProps} />
-      <RangeSection {...sectionProps} />
+      <RangeSection range={definition} onChange={sectionProps.onChange} />
       <GroupingSection {...sectionProps} />
       <FiltersSection {...sectionProps} />
     </FormScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import { HoldSheet } from './HoldSheets';
 import { RollbackSheet } from './RollbackSheet';
+import { useAuditFileMenuItem } from './useAuditFileMenuItem';
 import { IconButton } from '../../components/ui/IconButton';
 import type { MenuRowProps } from '../../components/ui/ListRow';
 import { MenuSheet } from '../../components/ui/MenuSheet';
@@ -15,6 +16,7 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
   const navigation = useStackNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rollback' | 'hold' | 'cancel' | null>(null);
   const vehicleId = vehicle.id;
+  const auditFileItem = useAuditFileMenuItem(vehicleId);
   const closeSheet = () => setOpenSheet(null);
 
   const correctionItems = vehicle.evidence
@@ -40,6 +42,7 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
               title: t('vehicles.history.title'),
               onPress: () => navigation.navigate('VehicleHistory', { vehicleId }),
             },
+            auditFileItem,
             {
               icon: 'checkbox-outline',
               title: t('tasks.add'),

@@ -54,6 +54,25 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    exportAuditFile: build.mutation<
+      ExportAuditFileApiResponse,
+      ExportAuditFileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/audit-file`,
+        method: "POST",
+      }),
+    }),
+    exportVehicleRegister: build.mutation<
+      ExportVehicleRegisterApiResponse,
+      ExportVehicleRegisterApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicle-register`,
+        method: "POST",
+        body: queryArg.registerQuery,
+      }),
+    }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
       query: (queryArg) => ({
         url: `/auth/login`,
@@ -180,6 +199,21 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/departments/${encodeURIComponent(String(queryArg.departmentId))}`,
         method: "DELETE",
       }),
+    }),
+    eraseCustomer: build.mutation<
+      EraseCustomerApiResponse,
+      EraseCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.customerId))}/erase`,
+        method: "POST",
+      }),
+    }),
+    listRecentErasures: build.query<
+      ListRecentErasuresApiResponse,
+      ListRecentErasuresApiArg
+    >({
+      query: () => ({ url: `/erasures` }),
     }),
     listFollowUpRules: build.query<
       ListFollowUpRulesApiResponse,
@@ -884,6 +918,16 @@ export type ActivateUserApiResponse =
 export type ActivateUserApiArg = {
   userId: string;
 };
+export type ExportAuditFileApiResponse =
+  /** status 200 Successful Response */ ExportedFile;
+export type ExportAuditFileApiArg = {
+  vehicleId: string;
+};
+export type ExportVehicleRegisterApiResponse =
+  /** status 200 Successful Response */ ExportedFile;
+export type ExportVehicleRegisterApiArg = {
+  registerQuery: RegisterQuery;
+};
 export type LogInApiResponse = /** status 200 Successful Response */ AuthTokens;
 export type LogInApiArg = {
   credentials: Credentials;
@@ -958,6 +1002,13 @@ export type DeleteDepartmentApiResponse = unknown;
 export type DeleteDepartmentApiArg = {
   departmentId: string;
 };
+export type EraseCustomerApiResponse = unknown;
+export type EraseCustomerApiArg = {
+  customerId: string;
+};
+export type ListRecentErasuresApiResponse =
+  /** status 200 Successful Response */ ErasureSummary[];
+export type ListRecentErasuresApiArg = void;
 export type ListFollowUpRulesApiResponse =
   /** status 200 Successful Response */ FollowUpRuleDetail[];
 export type ListFollowUpRulesApiArg = void;
@@ -1208,7 +1259,7 @@ export type RunReportApiArg = {
   reportDefinition: ReportDefinition;
 };
 export type ExportReportApiResponse =
-  /** status 200 Successful Response */ ReportFile;
+  /** status 200 Successful Response */ ExportedFile;
 export type ExportReportApiArg = {
   namedReport: NamedReport;
 };
@@ -1424,6 +1475,8 @@ export type ErrorCode =
   | "user_unavailable"
   | "wrong_password"
   | "callback_in_past"
+  | "customer_erased"
+  | "customer_has_vehicle"
   | "edit_window_expired"
   | "invalid_phone"
   | "lead_converted"
@@ -1512,6 +1565,20 @@ export type AccountUpdate = {
   departmentId?: string | null;
   /** Required when an agent with open pickups gets another role. */
   pickupAgentId?: string | null;
+};
+export type ExportedFile = {
+  fileName: string;
+  mediaType: string;
+  /** A phone's file API takes binary content in Base64. */
+  contentBase64: string;
+};
+export type RegisterDate =
+  "order_created" | "received_at_yard" | "certificate_issued";
+export type RegisterQuery = {
+  startDate: string;
+  endDate: string;
+  /** The date of a vehicle that must be in the range. */
+  dateField: RegisterDate;
 };
 export type AuthTokens = {
   /** The owner of the tokens, whose stored data the app opens offline. */
@@ -1762,6 +1829,11 @@ export type DepartmentDetail = {
 };
 export type DepartmentFields = {
   name: string;
+};
+export type ErasureSummary = {
+  id: string;
+  /** Leads and tasks whose cached copies an app must delete. */
+  itemIds: string[];
 };
 export type Outcome = "reached" | "no_answer" | "callback" | "not_interested";
 export type FollowUpRuleDetail = {
@@ -2060,7 +2132,9 @@ export type LeadDetail = {
   nextFollowUpAt: string | null;
   resolvedAt: string | null;
   createdAt: string;
-  customerId: string;
+  /** null once the customer is erased. */
+  customerId: string | null;
+  erasedAt: string | null;
   phone: string;
   formattedPhone: string;
   address: string;
@@ -2081,6 +2155,7 @@ export type LeadDetail = {
   canChangeStatus: boolean;
   canChangeOwner: boolean;
   canConvert: boolean;
+  canEraseCustomer: boolean;
 };
 export type LeadCreate = {
   /** Client-generated. A repeated id applies nothing and returns success. */
@@ -2437,11 +2512,6 @@ export type ReportDefinition = {
   filters?: ReportFilters;
   groupBy: Grouping;
 };
-export type ReportFile = {
-  fileName: string;
-  mediaType: string;
-  contentBase64: string;
-};
 export type NamedReport = {
   startDate: string;
   endDate: string;
@@ -2568,6 +2638,7 @@ export type MentionsRead = {
 };
 export type UserPermissions = {
   canAdminister: boolean;
+  canExportRecords: boolean;
   canImportLeads: boolean;
   canViewAllLeads: boolean;
   canViewPayments: boolean;

@@ -36,6 +36,7 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
       return ['Dashboard'];
     case 'inbox.changed':
       return ['Inbox'];
+    case 'customer.erased':
     case 'push.sent':
     case 'heartbeat':
       return [];

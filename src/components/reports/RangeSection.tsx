@@ -1,15 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SectionProps } from './types';
-import { PickerButton } from '../../components/form/PickerButton';
-import { CustomRangeSheet } from '../../components/reports/CustomRangeSheet';
-import { ChipGroup } from '../../components/ui/ChipGroup';
-import { SectionTitle } from '../../components/ui/SectionTitle';
+import { CustomRangeSheet } from './CustomRangeSheet';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { DateRange } from '../../services/generated/api';
 import { findRangePreset, formatDateRange, getPresetRange, RANGE_PRESETS } from '../../utils/dateRanges';
+import { PickerButton } from '../form/PickerButton';
+import { ChipGroup } from '../ui/ChipGroup';
+import { SectionTitle } from '../ui/SectionTitle';
 
-export function RangeSection({ definition, onChange }: SectionProps) {
+interface RangeSectionProps {
+  range: DateRange;
+  onChange(range: DateRange): void;
+}
+
+export function RangeSection({ range, onChange }: RangeSectionProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -20,17 +25,17 @@ export function RangeSection({ definition, onChange }: SectionProps) {
       <ChipGroup
         label={t('reports.range.label')}
         options={RANGE_PRESETS.map(value => ({ value, label: t(`reports.range.presets.${value}`) }))}
-        value={findRangePreset(definition, today)}
+        value={findRangePreset(range, today)}
         onChange={preset => preset && onChange(getPresetRange(preset, today))}
       />
       <PickerButton
         label={t('reports.range.dates')}
-        valueText={formatDateRange(definition)}
+        valueText={formatDateRange(range)}
         icon="calendar-outline"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <CustomRangeSheet range={definition} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+        <CustomRangeSheet range={range} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -1,0 +1,39 @@
+from datetime import datetime
+
+from scrapline.audit.document import Document
+from scrapline.audit.formatting import format_time, join_details
+from scrapline.audit.history import write_evidence_additions, write_stage_records
+from scrapline.audit.orders import write_order_records, write_payments
+from scrapline.audit.photos import PhotoWriter
+from scrapline.audit.summary import write_summary
+from scrapline.config import Settings
+from scrapline.files import ExportedFile, build_file_stem
+from scrapline.models import User, Vehicle
+
+
+def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: datetime) -> ExportedFile:
+    """Blocks on the CPU and on media files, so call it in a thread. It does not query the database."""
+    timezone = settings.business_timezone
+    registration_number = vehicle.lead.registration_number or ""
+    document = Document()
+    document.set_title(join_details("Vehicle audit file", registration_number))
+    document.set_author(settings.business_name)
+    document.set_creator("Scrapline")
+    document.set_creation_date(now)
+
+    photos = PhotoWriter(document, vehicle, settings.media_directory)
+    write_summary(document, vehicle, settings)
+    write_stage_records(document, vehicle, photos, timezone)
+    write_evidence_additions(document, vehicle, photos, timezone)
+    write_order_records(document, vehicle, timezone)
+    write_payments(document, vehicle, timezone)
+    origin = f"Exported {format_time(now, timezone)} by {user.name}"
+    document.write_footers(
+        join_details(registration_number, origin, f"Times in {now.astimezone(timezone):%Z}")
+    )
+
+    return ExportedFile.from_content(
+        bytes(document.output()),
+        file_name=f"Audit-file_{build_file_stem(registration_number, default='Vehicle')}.pdf",
+        media_type="application/pdf",
+    )

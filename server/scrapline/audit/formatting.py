@@ -1,0 +1,77 @@
+"""The words and number formats of the audit file and the register. They match the app's."""
+
+import re
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from scrapline.models import Fuel, MediaCategory, PaymentMethod, Vehicle
+from scrapline.reports.export import PAISE_PER_RUPEE, format_label
+from scrapline.vehicles.evidence import FieldValues, get_effective_evidence
+from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
+
+# Indian grouping: the last three digits, then pairs.
+DIGIT_GROUP_BOUNDARY = re.compile(r"(?<=\d)(?=(?:\d\d)*\d{3}\.)")
+
+IRREGULAR_TERMS: dict[str, str] = {
+    ChecklistAnswer.RECYCLED: "For recycling",
+    ChecklistItem.BODY_STEEL: "Body and chassis steel",
+    ChecklistItem.ELECTRICALS: "Wiring and electricals",
+    ChecklistItem.NON_FERROUS_METALS: "Aluminium and copper",
+    Fuel.CNG: "CNG",
+    Fuel.LPG: "LPG",
+    MediaCategory.OWNER_ID: "Owner ID",
+    PaymentMethod.UPI: "UPI",
+    StageField.CERTIFICATE_NO: "Certificate of Deposit no.",
+    StageField.CHASSIS_NO: "Chassis no.",
+    StageField.ENGINE_NO: "Engine no.",
+    StageField.REFERENCE_NUMBER: "Registration cancellation ref.",
+    StageField.SCRAPPING_CERTIFICATE_NO: "Certificate of Scrapping no.",
+    StageField.WEIGHT_KG: "Weight",
+}
+
+
+def format_term(enum_value: str) -> str:
+    return IRREGULAR_TERMS.get(enum_value) or format_label(enum_value)
+
+
+def format_number(value: float) -> str:
+    return DIGIT_GROUP_BOUNDARY.sub(",", f"{value:.2f}").removesuffix(".00")
+
+
+def format_rupees(amount_paise: int) -> str:
+    return f"₹{format_number(amount_paise / PAISE_PER_RUPEE)}"
+
+
+def format_time(instant: datetime, timezone: ZoneInfo) -> str:
+    local_time = instant.astimezone(timezone)
+    period = "am" if local_time.hour < 12 else "pm"
+    return f"{local_time.day} {local_time:%b %Y}, {local_time.hour % 12 or 12}:{local_time:%M} {period}"
+
+
+def join_details(*details: object) -> str:
+    return " · ".join(str(detail) for detail in details if detail)
+
+
+def format_status(vehicle: Vehicle) -> str:
+    stage_name = format_term(vehicle.stage)
+    if vehicle.is_cancelled:
+        return f"Order cancelled ({stage_name})"
+    return f"On hold ({stage_name})" if vehicle.is_held else stage_name
+
+
+def get_effective_values(vehicle: Vehicle) -> FieldValues:
+    """The Certificate of Deposit can be recorded before its stage, whose value then takes precedence."""
+    values: FieldValues = {}
+    if vehicle.deposit_certificate_no:
+        values[StageField.CERTIFICATE_NO] = vehicle.deposit_certificate_no
+    for evidence in get_effective_evidence(vehicle.stage_records).values():
+        values |= evidence.values
+    return values
+
+
+def format_values(values: FieldValues) -> list[tuple[str, str]]:
+    return [
+        (format_term(field), value if isinstance(value, str) else f"{format_number(value)} kg")
+        for field in StageField
+        if (value := values.get(field)) is not None
+    ]

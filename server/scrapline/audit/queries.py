@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from scrapline.models import Payment, Vehicle
+from scrapline.vehicles.detail import load_vehicle
+
+
+async def load_vehicle_record(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
+    """Load everything that the audit file prints. `session` must not have begun a transaction."""
+    # The vehicle and its records are read by several statements, which must see one snapshot.
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    vehicle = await load_vehicle(session, vehicle_id)
+    result = await session.scalars(
+        select(Vehicle)
+        .where(Vehicle.id == vehicle.id)
+        .options(
+            selectinload(Vehicle.payments).options(joinedload(Payment.recorder), joinedload(Payment.voider)),
+        )
+    )
+    return result.one()

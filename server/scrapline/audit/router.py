@@ -1,0 +1,36 @@
+"""Each route closes its own session before it builds the file, so that it holds no connection meanwhile."""
+
+from uuid import UUID
+
+from fastapi import APIRouter
+from fastapi.concurrency import run_in_threadpool
+
+from scrapline.audit.audit_file import build_audit_file
+from scrapline.audit.queries import load_vehicle_record
+from scrapline.audit.register_file import build_register_file
+from scrapline.audit.register_rows import list_register_rows
+from scrapline.audit.schemas import RegisterQuery
+from scrapline.auth.access import AUDIT_ROLES, require_role
+from scrapline.auth.dependencies import DetachedUser
+from scrapline.dependencies import Context, CurrentTime
+from scrapline.files import ExportedFile
+
+router = APIRouter(tags=["audit"])
+
+
+@router.post("/vehicles/{vehicle_id}/audit-file")
+async def export_audit_file(
+    vehicle_id: UUID, context: Context, user: DetachedUser, now: CurrentTime
+) -> ExportedFile:
+    require_role(user, AUDIT_ROLES)
+    async with context.session_factory() as session:
+        vehicle = await load_vehicle_record(session, vehicle_id)
+    return await run_in_threadpool(build_audit_file, vehicle, user=user, settings=context.settings, now=now)
+
+
+@router.post("/vehicle-register")
+async def export_vehicle_register(query: RegisterQuery, context: Context, user: DetachedUser) -> ExportedFile:
+    require_role(user, AUDIT_ROLES)
+    async with context.session_factory() as session:
+        rows = await list_register_rows(session, query, context.settings.business_timezone)
+    return await run_in_threadpool(build_register_file, query, rows, context.settings.business_name)

@@ -1,0 +1,53 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.customers.service import has_vehicle
+from scrapline.erasure.redaction import (
+    delete_notifications,
+    finish_follow_up_tasks,
+    redact_leads,
+    redact_tasks,
+)
+from scrapline.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.models import Customer, Erasure, Lead, User
+from scrapline.realtime.events import ALL_USERS, CustomerErasedEvent, publish_event
+
+MAX_RECENT_ERASURES = 100
+
+
+async def lock_leads(session: AsyncSession, customer_id: UUID) -> Sequence[Lead]:
+    statement = select(Lead).join(Customer).where(Customer.id == customer_id).order_by(Lead.id)
+    return (await session.scalars(statement.with_for_update(of=Lead))).all()
+
+
+async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User, now: datetime) -> None:
+    # Editing and deleting a lead lock it before its customer. The same order here prevents a deadlock.
+    await lock_leads(session, customer_id)
+    customer = await session.get(Customer, customer_id, with_for_update=True)
+    if customer is None:
+        # The erasure has the customer's id, so a retry after a lost response succeeds.
+        if await session.get(Erasure, customer_id):
+            return
+        raise NotFoundError("customer", customer_id)
+    # A lead can have been added before the customer was locked.
+    leads = await lock_leads(session, customer_id)
+    if await has_vehicle(session, customer.phone):
+        raise ConflictError(ErrorCode.CUSTOMER_HAS_VEHICLE, f"customer id={customer_id} has a vehicle")
+
+    lead_ids = [lead.id for lead in leads]
+    await redact_leads(session, leads, now)
+    await finish_follow_up_tasks(session, lead_ids, now)
+    task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids)
+    await delete_notifications(session, lead_ids=lead_ids, task_ids=task_ids)
+    await session.delete(customer)
+    session.add(Erasure(id=customer_id, user_id=user.id, item_ids=[*lead_ids, *task_ids], created_at=now))
+    await publish_event(session, CustomerErasedEvent(), ALL_USERS)
+
+
+async def list_recent_erasures(session: AsyncSession) -> Sequence[Erasure]:
+    statement = select(Erasure).order_by(Erasure.created_at.desc()).limit(MAX_RECENT_ERASURES)
+    return (await session.scalars(statement)).all()

@@ -1,0 +1,91 @@
+import pytest
+
+from tests.factories.interactions import (
+    build_interaction_create,
+    build_interaction_fields,
+    create_interaction,
+)
+from tests.factories.leads import build_lead_create, build_lead_fields, build_status_update, create_lead
+from tests.factories.tasks import build_task_create
+from tests.responses import get_error
+
+
+async def test_an_erased_lead_has_no_contact_and_no_sales_action(session, lead, admin_client, erase_customer):
+    await create_interaction(session, lead)
+    await erase_customer(lead)
+
+    detail = (await admin_client.get(f"/leads/{lead.id}")).json()
+
+    assert (detail["customerName"], detail["formattedPhone"]) == ("Erased customer", "")
+    assert {name for name, value in detail.items() if value is True} == {"canDelete", "canChangeOwner"}
+    assert detail["interactions"][0]["canEdit"] is False
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PUT", "", build_lead_fields()),
+        ("POST", "/interactions", build_interaction_create()),
+        ("POST", "/status", build_status_update()),
+        ("POST", "/convert", {"registrationNumber": "AB12CD3456"}),
+    ],
+)
+async def test_a_write_to_an_erased_lead_is_refused(lead, admin_client, erase_customer, method, path, body):
+    await erase_customer(lead)
+
+    response = await admin_client.request(method, f"/leads/{lead.id}{path}", json=body)
+
+    assert get_error(response) == (409, "customer_erased")
+
+
+async def test_an_interaction_of_an_erased_lead_cannot_be_edited(session, lead, admin_client, erase_customer):
+    interaction = await create_interaction(session, lead)
+    await erase_customer(lead)
+
+    response = await admin_client.put(f"/interactions/{interaction.id}", json=build_interaction_fields())
+
+    assert get_error(response) == (409, "customer_erased")
+
+
+async def test_an_erased_lead_takes_no_new_task(lead, admin, admin_client, erase_customer):
+    await erase_customer(lead)
+
+    response = await admin_client.post(
+        "/tasks", json=build_task_create(admin, relatedType="lead", relatedId=str(lead.id))
+    )
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_an_erased_lead_can_be_deleted(lead, admin_client, erase_customer):
+    await erase_customer(lead)
+
+    assert (await admin_client.delete(f"/leads/{lead.id}")).status_code == 204
+
+
+async def test_leads_of_different_erased_customers_are_not_linked(
+    session, lead, admin_client, erase_customer
+):
+    await erase_customer(lead)
+    await erase_customer(await create_lead(session))
+
+    assert (await admin_client.get(f"/leads/{lead.id}")).json()["otherLeads"] == []
+
+
+async def test_an_erased_lead_is_not_a_duplicate(lead, admin_client, erase_customer):
+    await erase_customer(lead)
+
+    response = await admin_client.get(
+        "/leads/duplicates", params={"phone": lead.phone, "registrationNumber": lead.registration_number}
+    )
+
+    assert response.json() == []
+
+
+async def test_the_phone_can_become_a_new_customer(lead, admin_client, erase_customer):
+    await erase_customer(lead)
+
+    detail = (await admin_client.post("/leads", json=build_lead_create(phone=lead.phone))).json()
+
+    assert detail["customerId"] != str(lead.customer_id)
+    assert detail["otherLeads"] == []

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAwaitMutation } from './useAwaitMutation';
+import { useToast } from './useToast';
+import { usePlatform } from '../platform/PlatformContext';
+import type { SharedFile } from '../platform/shareSheet';
+
+/** Passes the file that a mutation returns to the share sheet. Reports either failure in a toast. */
+export function useShareFile() {
+  const { t } = useTranslation();
+  const { shareSheet } = usePlatform();
+  const showToast = useToast();
+  const awaitMutation = useAwaitMutation();
+
+  return async function shareFile(mutation: { unwrap(): Promise<SharedFile> }): Promise<void> {
+    const result = await awaitMutation(mutation);
+    if (result.status === 'sent') {
+      await shareSheet
+        .shareFile(result.data)
+        .catch(() => showToast({ type: 'error', text: t('common.shareFailed') }));
+    }
+  };
+}
