@@ -29,7 +29,7 @@ export function CustomerHeader({
     <>
       <Row gap="md">
         <Column fill>
-          <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
+          <Text role="heading" variant="title" color="onGradient" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="small" color="onGradientMuted" selectable>

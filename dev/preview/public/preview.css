@@ -5,6 +5,7 @@
 
 html {
   height: 100%;
+  overflow: hidden;
   color-scheme: light dark;
   font:
     15px Roboto,
