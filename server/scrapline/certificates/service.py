@@ -38,7 +38,6 @@ async def record_deposit_certificate(
     vehicle.deposit_certificate_no = certificate_no
     session.add(
         OrderRecord(
-            id=certificate.id,
             vehicle_id=vehicle_id,
             kind=OrderRecordKind.DEPOSIT_CERTIFICATE,
             user_id=user.id,

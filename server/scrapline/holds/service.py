@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -9,7 +9,15 @@ from scrapline.auth.access import require_role
 from scrapline.errors import ConflictError, ErrorCode
 from scrapline.holds.schemas import HoldCreate, HoldRelease
 from scrapline.idempotency import claim_write_id
-from scrapline.models import HOLD_KINDS, Lead, OrderRecord, OrderRecordKind, User, Vehicle
+from scrapline.models import (
+    HOLD_KINDS,
+    UNCANCELLED_VEHICLE_FILTER,
+    Lead,
+    OrderRecord,
+    OrderRecordKind,
+    User,
+    Vehicle,
+)
 from scrapline.pickups.locks import require_uncancelled_vehicle
 from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
 from scrapline.vehicles.access import HOLD_ROLES, can_hold_vehicle
@@ -33,9 +41,7 @@ async def hold_vehicle(
     if not can_hold_vehicle(user, vehicle):
         message = f"vehicle id={vehicle_id} has is_held={vehicle.is_held} and stage={vehicle.stage}"
         raise ConflictError(ErrorCode.HOLD_CONFLICT if vehicle.is_held else ErrorCode.STAGE_CONFLICT, message)
-    record = OrderRecord(
-        id=hold.id, kind=OrderRecordKind.HOLD, user=user, reason=hold.reason, occurred_at=now
-    )
+    record = OrderRecord(kind=OrderRecordKind.HOLD, user=user, reason=hold.reason, occurred_at=now)
     await append_hold_record(session, vehicle, record)
 
 
@@ -49,31 +55,35 @@ async def release_hold(
     if vehicle.active_hold_id != release.hold_id:
         message = f"holdId={release.hold_id} conflicts with active_hold_id={vehicle.active_hold_id}"
         raise ConflictError(ErrorCode.HOLD_CONFLICT, message)
-    record = OrderRecord(
-        id=release.id, kind=OrderRecordKind.RELEASE, user=user, reason=release.reason, occurred_at=now
-    )
+    record = OrderRecord(kind=OrderRecordKind.RELEASE, user=user, reason=release.reason, occurred_at=now)
     await append_hold_record(session, vehicle, record)
 
 
-async def inherit_hold(session: AsyncSession, new_vehicle: Vehicle, lead: Lead) -> None:
-    """Hold `new_vehicle` if its registration has a hold, on any lead, that no later release follows."""
-    latest_record = await session.scalar(
+async def inherit_hold(session: AsyncSession, vehicle: Vehicle, lead: Lead, now: datetime) -> None:
+    """Hold `vehicle` if another vehicle with the registration of `lead` is held."""
+    active_hold = await session.scalar(
         select(OrderRecord)
         .join(Vehicle)
         .join(Vehicle.lead)
         .where(
             Lead.registration_key == lead.registration_key,
-            OrderRecord.kind.in_([*HOLD_KINDS, OrderRecordKind.RELEASE]),
+            Vehicle.hold_reason.is_not(None),
+            OrderRecord.kind.in_(HOLD_KINDS),
         )
         .options(joinedload(OrderRecord.user))
         .order_by(OrderRecord.sequence_number.desc())
         .limit(1)
     )
-    if latest_record and latest_record.kind in HOLD_KINDS:
-        record = OrderRecord(
-            kind=OrderRecordKind.INHERITED_HOLD,
-            user=latest_record.user,
-            reason=latest_record.reason,
-            occurred_at=new_vehicle.created_at,
-        )
-        await append_hold_record(session, new_vehicle, record)
+    if active_hold is None:
+        return
+    # A cancelled vehicle's hold is moved, not copied, so that one release ends it.
+    await session.execute(
+        update(Vehicle)
+        .where(Vehicle.id == active_hold.vehicle_id, ~UNCANCELLED_VEHICLE_FILTER)
+        .values(hold_reason=None)
+    )
+    await publish_event(session, VehicleStageEvent(vehicle_id=active_hold.vehicle_id), ALL_USERS)
+    record = OrderRecord(
+        kind=OrderRecordKind.INHERITED_HOLD, user=active_hold.user, reason=active_hold.reason, occurred_at=now
+    )
+    await append_hold_record(session, vehicle, record)

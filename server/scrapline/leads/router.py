@@ -12,7 +12,6 @@ from scrapline.leads.schemas import (
     DuplicateQuery,
     LeadCreate,
     LeadDetail,
-    LeadFields,
     LeadListQuery,
     LeadOwnerUpdate,
     LeadPage,
@@ -55,19 +54,6 @@ async def create_lead(
 async def get_lead(
     lead_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
 ) -> LeadDetail:
-    return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
-
-
-@router.put("/leads/{lead_id}")
-async def update_lead(
-    lead_id: UUID,
-    fields: LeadFields,
-    session: DatabaseSession,
-    user: CurrentUser,
-    settings: AppSettings,
-    now: CurrentTime,
-) -> LeadDetail:
-    await service.update_lead(session, lead_id=lead_id, fields=fields, user=user, settings=settings, now=now)
     return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
 
 

@@ -45,7 +45,6 @@ async def set_agreed_price(
     vehicle.agreed_price_paise = price_paise
     session.add(
         OrderRecord(
-            id=price_update.id,
             vehicle_id=vehicle_id,
             kind=OrderRecordKind.AGREED_PRICE,
             user_id=user.id,

@@ -78,7 +78,7 @@ async def convert_lead(
                 occurred_at=now,
             )
         )
-    await inherit_hold(session, vehicle, lead)
+    await inherit_hold(session, vehicle, lead, now)
     session.add_all([status_change, vehicle])
     await publish_lead_changed(session, lead)
     return vehicle.id

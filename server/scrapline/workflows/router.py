@@ -6,17 +6,35 @@ from scrapline.accounts.queries import get_account_detail
 from scrapline.accounts.schemas import AccountDetail
 from scrapline.auth.dependencies import CurrentAdmin, CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.leads.queries import get_lead_detail
+from scrapline.leads.schemas import LeadDetail, LeadFields
 from scrapline.vehicles.detail import get_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail
 from scrapline.workflows import convert_lead as conversion_workflow
 from scrapline.workflows import deactivate_user as deactivation_workflow
 from scrapline.workflows import reassign_work as reassignment_workflow
 from scrapline.workflows import update_account as account_update_workflow
+from scrapline.workflows import update_lead as lead_update_workflow
 from scrapline.workflows.convert_lead import LeadConversion
 from scrapline.workflows.reassign_work import OpenWork, WorkReassignment
 from scrapline.workflows.update_account import AccountUpdate
 
 router = APIRouter()
+
+
+@router.put("/leads/{lead_id}", tags=["leads"])
+async def update_lead(
+    lead_id: UUID,
+    fields: LeadFields,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> LeadDetail:
+    await lead_update_workflow.update_lead(
+        session, lead_id=lead_id, fields=fields, user=user, settings=settings, now=now
+    )
+    return await get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
 
 
 @router.post("/leads/{lead_id}/convert", tags=["leads"])

@@ -26,8 +26,8 @@ async def post_hold(client, vehicle, **overrides):
     return await client.post(f"/vehicles/{vehicle.id}/hold", json=build_write(reason="Open loan") | overrides)
 
 
-async def post_release(client, held_vehicle_json):
-    release = build_write(holdId=held_vehicle_json["activeHoldId"], reason="NOC received")
+async def post_release(client, held_vehicle_json, **overrides):
+    release = build_write(holdId=held_vehicle_json["activeHoldId"], reason="NOC received") | overrides
     return await client.post(f"/vehicles/{held_vehicle_json['id']}/release", json=release)
 
 

@@ -346,17 +346,17 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
       }),
     }),
+    deleteLead: build.mutation<DeleteLeadApiResponse, DeleteLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
+        method: "DELETE",
+      }),
+    }),
     updateLead: build.mutation<UpdateLeadApiResponse, UpdateLeadApiArg>({
       query: (queryArg) => ({
         url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
         method: "PUT",
         body: queryArg.leadFields,
-      }),
-    }),
-    deleteLead: build.mutation<DeleteLeadApiResponse, DeleteLeadApiArg>({
-      query: (queryArg) => ({
-        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
-        method: "DELETE",
       }),
     }),
     changeLeadStatus: build.mutation<
@@ -1090,15 +1090,15 @@ export type GetLeadApiResponse =
 export type GetLeadApiArg = {
   leadId: string;
 };
+export type DeleteLeadApiResponse = unknown;
+export type DeleteLeadApiArg = {
+  leadId: string;
+};
 export type UpdateLeadApiResponse =
   /** status 200 Successful Response */ LeadDetail;
 export type UpdateLeadApiArg = {
   leadId: string;
   leadFields: LeadFields;
-};
-export type DeleteLeadApiResponse = unknown;
-export type DeleteLeadApiArg = {
-  leadId: string;
 };
 export type ChangeLeadStatusApiResponse =
   /** status 200 Successful Response */ LeadDetail;
