@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -58,10 +59,23 @@ async def get_customer(session: AsyncSession, customer_id: UUID) -> Customer:
     return customer
 
 
+async def lock_leads(session: AsyncSession, customer_id: UUID) -> Sequence[Lead]:
+    statement = select(Lead).join(Customer).where(Customer.id == customer_id).order_by(Lead.id)
+    return (await session.scalars(statement.with_for_update(of=Lead))).all()
+
+
+async def lock_customer(session: AsyncSession, customer_id: UUID) -> Customer | None:
+    # Editing and deleting a lead lock it before its customer. The same order here prevents a deadlock.
+    await lock_leads(session, customer_id)
+    return await session.get(Customer, customer_id, with_for_update=True)
+
+
 async def update_customer(
     session: AsyncSession, *, customer_id: UUID, customer_update: CustomerUpdate, phone_region: str
 ) -> None:
-    customer = await get_customer(session, customer_id)
+    customer = await lock_customer(session, customer_id)
+    if customer is None:
+        raise NotFoundError("customer", customer_id)
     customer.name = customer_update.name
     customer.address = customer_update.address
     customer.phone = require_phone(customer_update.phone, phone_region)

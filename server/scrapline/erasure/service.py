@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.customers.service import has_vehicle
+from scrapline.customers.service import has_vehicle, lock_customer, lock_leads
 from scrapline.erasure.redaction import (
     delete_notifications,
     finish_follow_up_tasks,
@@ -13,21 +13,14 @@ from scrapline.erasure.redaction import (
     redact_tasks,
 )
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.models import Customer, Erasure, Lead, User
+from scrapline.models import Erasure, User
 from scrapline.realtime.events import ALL_USERS, CustomerErasedEvent, publish_event
 
 MAX_RECENT_ERASURES = 100
 
 
-async def lock_leads(session: AsyncSession, customer_id: UUID) -> Sequence[Lead]:
-    statement = select(Lead).join(Customer).where(Customer.id == customer_id).order_by(Lead.id)
-    return (await session.scalars(statement.with_for_update(of=Lead))).all()
-
-
 async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User, now: datetime) -> None:
-    # Editing and deleting a lead lock it before its customer. The same order here prevents a deadlock.
-    await lock_leads(session, customer_id)
-    customer = await session.get(Customer, customer_id, with_for_update=True)
+    customer = await lock_customer(session, customer_id)
     if customer is None:
         # The erasure has the customer's id, so a retry after a lost response succeeds.
         if await session.get(Erasure, customer_id):

@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
-from scrapline.errors import NotFoundError
+from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Comment, Notification, Task, User
+from scrapline.models import Comment, Erasure, Notification, Task, User
 from scrapline.notifications.service import update_notification_details
 from scrapline.tasks.access import build_visible_task_filter
 from scrapline.tasks.comment_schemas import CommentCreate, CommentFields
@@ -37,18 +37,28 @@ async def save_comment(
     await publish_task_change(session, task, previous_user_ids=removed_user_ids)
 
 
+async def require_no_later_erasure(session: AsyncSession, task: Task, occurred_at: datetime) -> None:
+    """A comment that was queued before an erasure must not restore the customer's details."""
+    has_later_erasure = exists().where(Erasure.created_at > occurred_at, Erasure.item_ids.contains([task.id]))
+    if await session.scalar(select(has_later_erasure)):
+        message = f"task id={task.id} was erased after occurred_at={occurred_at}"
+        raise ConflictError(ErrorCode.CUSTOMER_ERASED, message)
+
+
 async def add_comment(
     session: AsyncSession, *, task_id: UUID, comment_create: CommentCreate, user: User, now: datetime
 ) -> None:
     if not await claim_write_id(session, comment_create, target_id=task_id, user=user):
         return
     task = await get_task_for_update(session, task_id, user)
+    occurred_at = comment_create.get_occurred_at(now)
+    await require_no_later_erasure(session, task, occurred_at)
     comment = Comment(
         id=comment_create.id,
         task_id=task.id,
         user_id=user.id,
         mention_spans=[],
-        created_at=max(comment_create.get_occurred_at(now), task.created_at),
+        created_at=max(occurred_at, task.created_at),
         received_at=now,
     )
     await save_comment(session, comment, task, comment_create, user=user, now=now)

@@ -1,7 +1,9 @@
+import asyncio
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from scrapline.models import Lead, LeadStatus, Role, Task, Vehicle
 from scrapline.reports.metrics import Metric
@@ -11,6 +13,7 @@ from tests.factories.persistence import count_rows, load_entity
 from tests.factories.reports import build_report_definition
 from tests.factories.tasks import create_follow_up_task, create_task
 from tests.factories.vehicles import create_vehicle
+from tests.locks import wait_until_blocked
 from tests.responses import get_error
 from tests.times import NOW
 
@@ -104,3 +107,17 @@ async def test_any_user_can_list_the_ids_of_erased_items(session, lead, yard_cli
     response = await yard_client.get("/erasures")
 
     assert response.json() == [{"id": str(lead.customer_id), "itemIds": [str(lead.id), str(task.id)]}]
+
+
+async def test_a_concurrent_customer_edit_and_erasure_do_not_deadlock(
+    session, lead, manager_client, erase_customer
+):
+    await session.execute(select(Lead).with_for_update())
+    erasure = asyncio.create_task(erase_customer(lead))
+    await wait_until_blocked(session, connection_count=1)
+    customer_update = {"name": "Zubin", "phone": "9811122244", "address": ""}
+    edit = asyncio.create_task(manager_client.put(f"/customers/{lead.customer_id}", json=customer_update))
+    await wait_until_blocked(session, connection_count=2)
+    await session.commit()
+
+    assert [response.status_code for response in await asyncio.gather(erasure, edit)] == [204, 404]

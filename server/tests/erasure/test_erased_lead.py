@@ -1,12 +1,16 @@
 import pytest
 
+from scrapline.models import Lead
 from tests.factories.interactions import (
     build_interaction_create,
     build_interaction_fields,
     create_interaction,
 )
+from tests.factories.lead_imports import HEADER, ROW, build_csv, post_import
 from tests.factories.leads import build_lead_create, build_lead_fields, build_status_update, create_lead
-from tests.factories.tasks import build_task_create
+from tests.factories.orders import build_write
+from tests.factories.persistence import load_entity
+from tests.factories.tasks import build_task_create, create_follow_up_task
 from tests.responses import get_error
 
 
@@ -89,3 +93,27 @@ async def test_the_phone_can_become_a_new_customer(lead, admin_client, erase_cus
 
     assert detail["customerId"] != str(lead.customer_id)
     assert detail["otherLeads"] == []
+
+
+@pytest.mark.parametrize(("age_ms", "expected_result"), [(1000, (409, "customer_erased")), (0, (201, None))])
+async def test_only_a_comment_written_before_the_erasure_is_refused(
+    session, lead, telecaller_client, erase_customer, age_ms, expected_result
+):
+    task = await create_follow_up_task(session, lead)
+    await erase_customer(lead)
+
+    response = await telecaller_client.post(
+        f"/tasks/{task.id}/comments", json=build_write(text="No answer", ageMs=age_ms)
+    )
+
+    assert get_error(response) == expected_result
+
+
+async def test_importing_the_same_file_does_not_restore_the_customer(
+    session, admin, admin_client, erase_customer
+):
+    content = build_csv([HEADER, ROW])
+    await post_import(admin_client, content, admin)
+    await erase_customer(await load_entity(session, Lead))
+
+    assert (await post_import(admin_client, content, admin)).json()["importedCount"] == 0
