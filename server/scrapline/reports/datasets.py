@@ -83,6 +83,8 @@ YARD_RECEIPTS = (
         Vehicle.weight_kg,
     )
     .outerjoin_from(Vehicle, Lead)
+    # A cancelled vehicle leaves the yard, and a second order would count its weight again.
+    .where(UNCANCELLED_VEHICLE_FILTER)
     .subquery()
 )
 

@@ -110,3 +110,13 @@ async def test_conversion_cannot_change_the_registration(manager_client, vehicle
     response = await reopen_and_convert(manager_client, vehicle.lead_id, registrationNumber="XY99Z0001")
 
     assert get_error(response) == (409, "registration_locked")
+
+
+async def test_weight_received_omits_a_cancelled_order(manager_client, session):
+    await post_cancellation(manager_client, await create_vehicle(session, stage=Stage.RECEIVED_AT_YARD))
+    await create_vehicle(session, stage=Stage.RECEIVED_AT_YARD)
+
+    definition = build_report_definition(metrics=["weight_received"])
+    response = await manager_client.post("/reports/run", json=definition)
+
+    assert response.json()["columns"][0]["total"] == 740
