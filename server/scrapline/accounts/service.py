@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +11,7 @@ from scrapline.auth.schemas import IssuedCode
 from scrapline.auth.service import get_user_for_update, revoke_user_sessions
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
-from scrapline.database import violates_constraint
+from scrapline.database import acquire_advisory_lock, violates_constraint
 from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.models import Role, User
 from scrapline.realtime.events import publish_user_changed
@@ -19,7 +19,7 @@ from scrapline.realtime.events import publish_user_changed
 
 async def lock_account(session: AsyncSession, user_id: UUID) -> User:
     """Serialize changes to `role` and `active`, so that two admins cannot remove each other at once."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("scrapline.accounts"))))
+    await acquire_advisory_lock(session, "scrapline.accounts")
     return await get_user_for_update(session, user_id)
 
 

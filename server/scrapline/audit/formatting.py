@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from scrapline.models import Fuel, MediaCategory, PaymentMethod, Vehicle
 from scrapline.reports.export import PAISE_PER_RUPEE, format_label
-from scrapline.vehicles.evidence import FieldValues, get_effective_evidence
+from scrapline.vehicles.evidence import FieldValues
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
 
 # Indian grouping: the last three digits, then pairs.
@@ -57,16 +57,6 @@ def format_status(vehicle: Vehicle) -> str:
     if vehicle.is_cancelled:
         return f"Order cancelled ({stage_name})"
     return f"On hold ({stage_name})" if vehicle.is_held else stage_name
-
-
-def get_effective_values(vehicle: Vehicle) -> FieldValues:
-    """The Certificate of Deposit can be recorded before its stage, whose value then takes precedence."""
-    values: FieldValues = {}
-    if vehicle.deposit_certificate_no:
-        values[StageField.CERTIFICATE_NO] = vehicle.deposit_certificate_no
-    for evidence in get_effective_evidence(vehicle.stage_records).values():
-        values |= evidence.values
-    return values
 
 
 def format_values(values: FieldValues) -> list[tuple[str, str]]:

@@ -7,12 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from scrapline.audit.formatting import format_status, format_term, get_effective_values
+from scrapline.audit.formatting import format_status, format_term
 from scrapline.audit.schemas import RegisterDate, RegisterQuery
 from scrapline.models import Vehicle
 from scrapline.reports.export import PAISE_PER_RUPEE
 from scrapline.reports.periods import get_period_boundaries, validate_range_length
-from scrapline.vehicles.evidence import get_effective_evidence
+from scrapline.vehicles.evidence import get_effective_evidence, get_effective_values
 from scrapline.vehicles.stage_schemas import StageField
 from scrapline.vehicles.stages import PREVIOUS_STAGES
 

@@ -10,13 +10,12 @@ from scrapline.audit.formatting import (
     format_term,
     format_time,
     format_values,
-    get_effective_values,
     join_details,
 )
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
 from scrapline.models import Vehicle
-from scrapline.vehicles.evidence import get_effective_evidence
+from scrapline.vehicles.evidence import get_effective_evidence, get_effective_values
 from scrapline.vehicles.stages import PREVIOUS_STAGES
 
 DISCLAIMER = (

@@ -5,13 +5,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
-from scrapline.database import force_custom_plans
+from scrapline.database import acquire_advisory_lock, force_custom_plans
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.lead_import.duplicates import separate_duplicates
 from scrapline.lead_import.parsing import Candidate, ParsedFile, has_required_fields
@@ -94,7 +93,7 @@ async def import_leads(
     if not has_required_fields(parsed_file.matches):
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "matches must include customer_name and phone")
     # Imports run one at a time, so that each sees the leads of the previous one.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("scrapline.lead_import"))))
+    await acquire_advisory_lock(session, "scrapline.lead_import")
     follow_up_times: dict[UUID, Iterator[datetime | None]] = {}
     for owner_id in owner_ids:
         await get_assignable_user(session, owner_id)

@@ -13,6 +13,8 @@ from scrapline.schemas import ApiModel, Note, Paise, Reason, RequestModel, Searc
 from scrapline.users.schemas import UserReference
 
 RegistrationNumber = Annotated[str, Field(max_length=20)]
+MakeOrModel = Annotated[str, Field(max_length=50)]
+ModelYear = Annotated[int, Field(ge=1900, le=2100)]
 
 
 class LeadFields(RequestModel):
@@ -20,9 +22,9 @@ class LeadFields(RequestModel):
     phone: PhoneInput
     source: LeadSource
     registration_number: RegistrationNumber = ""
-    make: str = Field(default="", max_length=50)
-    model: str = Field(default="", max_length=50)
-    year: int | None = Field(default=None, ge=1900, le=2100)
+    make: MakeOrModel = ""
+    model: MakeOrModel = ""
+    year: ModelYear | None = None
     fuel: Fuel | None = None
     address: Address = ""
     notes: Note = ""

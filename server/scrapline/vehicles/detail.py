@@ -34,7 +34,12 @@ from scrapline.vehicles.access import (
     can_view_price,
     get_allowed_stages,
 )
-from scrapline.vehicles.evidence import Evidence, get_effective_evidence, read_field_values
+from scrapline.vehicles.evidence import (
+    Evidence,
+    get_effective_evidence,
+    get_effective_values,
+    read_field_values,
+)
 from scrapline.vehicles.listing import build_vehicle_summary
 from scrapline.vehicles.schemas import (
     ChecklistEntry,
@@ -127,7 +132,7 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
     pickup = vehicle.current_pickup
     media_by_id = {media.id: build_media_detail(media, user) for media in vehicle.media}
     all_evidence = get_effective_evidence(vehicle.stage_records).values()
-    values = {field: value for evidence in all_evidence for field, value in evidence.values.items()}
+    values = get_effective_values(vehicle)
     can_view_contact = can_view_customer_contact(user, vehicle)
     return VehicleDetail.from_entity(
         vehicle,
@@ -135,7 +140,7 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         pickup_id=pickup.id if pickup else None,
         chassis_no=values.get(StageField.CHASSIS_NO),
         engine_no=values.get(StageField.ENGINE_NO),
-        certificate_no=values.get(StageField.CERTIFICATE_NO, vehicle.deposit_certificate_no),
+        certificate_no=values.get(StageField.CERTIFICATE_NO),
         agreed_price_paise=vehicle.agreed_price_paise if can_view_price(user, vehicle) else None,
         customer_contact=build_customer_contact(vehicle, settings) if can_view_contact else None,
         pickups=[build_pickup_summary(attempt, user) for attempt in vehicle.pickups],

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from scrapline.models import Stage, StageRecord, StageRecordKind
+from scrapline.models import Stage, StageRecord, StageRecordKind, Vehicle
 from scrapline.vehicles.stage_schemas import StageField
 from scrapline.vehicles.stages import NEXT_STAGES
 
@@ -47,3 +47,13 @@ def get_effective_evidence(records: Iterable[StageRecord]) -> dict[Stage, Eviden
             evidence_by_stage[record.stage] = Evidence(record)
         evidence_by_stage[record.stage].apply_record(record)
     return evidence_by_stage
+
+
+def get_effective_values(vehicle: Vehicle) -> FieldValues:
+    """The Certificate of Deposit can be recorded before its stage, whose value then takes precedence."""
+    values: FieldValues = {}
+    if vehicle.deposit_certificate_no:
+        values[StageField.CERTIFICATE_NO] = vehicle.deposit_certificate_no
+    for evidence in get_effective_evidence(vehicle.stage_records).values():
+        values |= evidence.values
+    return values

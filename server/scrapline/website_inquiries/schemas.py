@@ -1,7 +1,7 @@
 from pydantic import Field
 
 from scrapline.customers.schemas import Address, CustomerName, PhoneInput
-from scrapline.leads.schemas import RegistrationNumber
+from scrapline.leads.schemas import MakeOrModel, ModelYear, RegistrationNumber
 from scrapline.models import Fuel
 from scrapline.schemas import RequestModel
 
@@ -12,9 +12,9 @@ class WebsiteInquiry(RequestModel):
     customer_name: CustomerName
     phone: PhoneInput
     registration_number: RegistrationNumber = ""
-    make: str = Field(default="", max_length=50)
-    model: str = Field(default="", max_length=50)
-    year: int | None = Field(default=None, ge=1900, le=2100)
+    make: MakeOrModel = ""
+    model: MakeOrModel = ""
+    year: ModelYear | None = None
     fuel: Fuel | None = None
     address: Address = ""
     # The note for a repeat inquiry holds this text and every other field, within the length of a `Note`.

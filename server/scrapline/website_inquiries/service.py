@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
+from scrapline.database import acquire_advisory_lock
 from scrapline.errors import ConflictError, ErrorCode
 from scrapline.follow_ups.service import calculate_first_follow_up
 from scrapline.leads.events import publish_lead_changed
@@ -100,7 +101,7 @@ async def record_inquiry(
 ) -> None:
     phone = require_phone(inquiry.phone, settings.phone_region)
     # Inquiries run one at a time, so that each sees the lead and the workload that the previous one left.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("scrapline.website_inquiries"))))
+    await acquire_advisory_lock(session, "scrapline.website_inquiries")
     if lead := await lock_open_lead(session, phone, inquiry.registration_number):
         add_repeat_note(session, lead, inquiry, now)
     else:
