@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.cancellations.schemas import OrderCancellation
@@ -76,7 +77,7 @@ async def cancel_order(
     )
     session.add_all([record, status_change])
     await cancel_open_pickup(session, vehicle, user=user, now=now)
-    await cancel_tasks(session, Task.vehicle_id == vehicle_id)
+    await cancel_tasks(session, or_(Task.vehicle_id == vehicle_id, Task.lead_id == vehicle.lead_id))
     await apply_status_change(session, vehicle.lead, status_change)
     await publish_lead_changed(session, vehicle.lead)
     await publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)

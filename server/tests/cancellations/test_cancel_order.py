@@ -60,6 +60,14 @@ async def test_pickup_tasks_and_reminder_are_cancelled(
     assert (await agent_client.get("/reminders")).json() == []
 
 
+async def test_a_task_of_the_lead_is_cancelled(telecaller_client, agent_client, agent, session, vehicle):
+    task = await create_task(session, assignee=agent, lead_id=vehicle.lead_id)
+
+    await post_cancellation(telecaller_client, vehicle)
+
+    assert (await agent_client.get(f"/tasks/{task.id}")).json()["status"] == "cancelled"
+
+
 async def test_agent_is_notified_once_despite_a_retry(telecaller_client, agent_client, vehicle):
     cancellation_id = str(uuid4())
     for _ in range(2):
