@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.customers.service import has_vehicle, lock_customer, lock_leads
+from scrapline.erasure.quotations import mask_quotations
 from scrapline.erasure.redaction import (
     delete_notifications,
     finish_follow_up_tasks,
@@ -32,6 +33,7 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
         raise ConflictError(ErrorCode.CUSTOMER_HAS_VEHICLE, f"customer id={customer_id} has a vehicle")
 
     lead_ids = [lead.id for lead in leads]
+    await mask_quotations(session, customer, leads)
     await redact_leads(session, leads, now)
     await finish_follow_up_tasks(session, lead_ids, now)
     task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids)
