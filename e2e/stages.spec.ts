@@ -60,3 +60,18 @@ test('a vehicle that has been at the yard for four days has the overdue badge', 
 
   await expect(app.getByRole('button', /^DL 3C AB 4821/)).toContainText(/Overdue.*4 days/);
 });
+
+test('a video in the viewer can be paused', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'collected');
+  const app = await openApp('yard', { path: `/vehicles/${vehicle.id}` });
+  await app.pressButton('Advance stage');
+  await app.pressButton('Record video');
+  await app.pressButton('walkaround.mp4');
+  await app.pressButton('Video 1, Photos');
+  const video = app.page.locator('video');
+  await expect(video).toHaveJSProperty('paused', false);
+
+  await video.click();
+
+  await expect(video).toHaveJSProperty('paused', true);
+});

@@ -10,12 +10,10 @@ import { Text } from '../ui/Text';
 
 interface MediaPageProps {
   media: MediaItem;
-  /** Only the page on screen plays its video. */
-  isActive: boolean;
   size: { width: number; height: number };
 }
 
-export function MediaPage({ media, isActive, size }: MediaPageProps) {
+export function MediaPage({ media, size }: MediaPageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { ImageView, VideoView } = usePlatform().views;
@@ -41,7 +39,7 @@ export function MediaPage({ media, isActive, size }: MediaPageProps) {
           onError={handleError}
         />
       )}
-      {media.kind === 'video' && isActive && (
+      {media.kind === 'video' && (
         <VideoView source={source} style={StyleSheet.absoluteFill} onError={handleError} />
       )}
     </View>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -26,7 +26,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
   const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
-  const category = items[activeIndex]?.category;
+  const activeItem = items[activeIndex];
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
@@ -36,7 +36,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
         <Row gap="md" style={styles.bar}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           <Text role="heading" variant="subheading" color="onGradient">
-            {category && t(`media.categories.${category}`)}
+            {activeItem && t(`media.categories.${activeItem.category}`)}
           </Text>
         </Row>
         <View
@@ -45,18 +45,30 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
             setPageSize({ width: layout.width, height: layout.height })
           }
         >
-          <Gallery
-            ref={galleryRef}
-            data={items}
-            initialIndex={initialIndex}
-            keyExtractor={media => media.id}
-            renderItem={(media, index) => (
-              <MediaPage media={media} isActive={index === activeIndex} size={pageSize} />
-            )}
-            onIndexChange={setActiveIndex}
-            tapOnEdgeToItem={false}
-            windowSize={3}
-          />
+          <View collapsable={false} style={styles.gallery}>
+            <Gallery
+              ref={galleryRef}
+              data={items}
+              initialIndex={initialIndex}
+              keyExtractor={media => media.id}
+              renderItem={media =>
+                media.kind === 'photo' ? (
+                  <MediaPage media={media} size={pageSize} />
+                ) : (
+                  <View style={pageSize} />
+                )
+              }
+              onIndexChange={setActiveIndex}
+              tapOnEdgeToItem={false}
+              windowSize={3}
+            />
+          </View>
+          {/* The gallery's gesture layer covers its pages, so a video and its controls are drawn above it. */}
+          {activeItem?.kind === 'video' && (
+            <View style={StyleSheet.absoluteFill}>
+              <MediaPage key={activeItem.id} media={activeItem} size={pageSize} />
+            </View>
+          )}
         </View>
         <Row style={[styles.bar, styles.pager]}>
           <View style={styles.pagerButton}>
