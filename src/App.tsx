@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { LanguageProvider } from './components/language/LanguageProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ToastProvider } from './components/layout/ToastProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -25,11 +26,13 @@ export function App(dependencies: AppDependencies) {
         <PlatformContext value={platform}>
           <StoreProvider store={store}>
             <StatusBar barStyle="light-content" />
-            <ErrorBoundary crashReporter={platform.crashReporter}>
-              <ToastProvider>
-                <RootNavigator />
-              </ToastProvider>
-            </ErrorBoundary>
+            <LanguageProvider>
+              <ErrorBoundary crashReporter={platform.crashReporter}>
+                <ToastProvider>
+                  <RootNavigator />
+                </ToastProvider>
+              </ErrorBoundary>
+            </LanguageProvider>
           </StoreProvider>
         </PlatformContext>
       </SafeAreaProvider>

@@ -75,6 +75,7 @@ export function createTestPlatform() {
       getInitialUrl: jest.fn(async (): Promise<string | null> => null),
     }),
     deviceInfo: { getDeviceId: async () => 'test-device' },
+    deviceLocale: { getLanguageTag: jest.fn(() => 'en-IN') },
     documentPicker: {
       pickSpreadsheet: jest.fn(async (): Promise<PickedDocument | null> => buildPickedDocument()),
     },

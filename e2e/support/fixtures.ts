@@ -13,6 +13,8 @@ interface DeviceOptions {
   /** A deep link path, such as "/leads". */
   path?: string;
   locationState?: LocationState;
+  /** The device's language, such as "hi-IN". */
+  locale?: string;
 }
 
 interface Fixtures {
@@ -32,12 +34,13 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await provide(async (account, { path = '/', locationState = 'available' } = {}) => {
+    await provide(async (account, { path = '/', locationState = 'available', locale = 'en-US' } = {}) => {
       const localStorage = [{ name: DEVICE_STATE_KEY, value: JSON.stringify({ locationState }) }];
       if (account) {
         localStorage.push({ name: TOKENS_KEY, value: JSON.stringify(await server.logIn(account)) });
       }
       const context = await browser.newContext({
+        locale,
         storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
       });
       contexts.push(context);

@@ -12,6 +12,7 @@ import type {
   CrashReporter,
   DeepLinks,
   DeviceInfo,
+  DeviceLocale,
   ExternalApps,
   Permissions,
 } from './system';
@@ -26,6 +27,7 @@ export interface DevicePlatform {
   crashReporter: CrashReporter;
   deepLinks: DeepLinks;
   deviceInfo: DeviceInfo;
+  deviceLocale: DeviceLocale;
   documentPicker: DocumentPicker;
   externalApps: ExternalApps;
   fileStore: FileStore;

@@ -39,3 +39,8 @@ export interface CrashReporter {
 export interface DeviceInfo {
   getDeviceId(): Promise<string>;
 }
+
+export interface DeviceLocale {
+  /** The BCP 47 tag, such as "hi-IN", that the system's settings give this app. */
+  getLanguageTag(): string;
+}

@@ -4,6 +4,7 @@ import { socketConnected, socketDisconnected } from './connectionSlice';
 import { displayPendingPushes, registerForPushes, scheduleReminders } from './notificationThunks';
 import { applyErasures } from './offlineCache/applyErasures';
 import type { AppThunk } from './rootReducer';
+import { subscribeToLanguageChange } from '../i18n';
 import type { Unsubscribe } from '../platform/system';
 import { baseApi } from '../services/baseApi';
 import { EventBatcher } from '../services/realtime/EventBatcher';
@@ -64,6 +65,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
 
     const unsubscribers = [
       platform.connectivity.subscribe(isOnline => (isOnline ? socket.connect() : socket.disconnect())),
+      subscribeToLanguageChange(syncReminders),
       () => dispatch(removeListener(reconnectListener)),
       platform.appLifecycle.subscribe(isInForeground => {
         if (isInForeground) {

@@ -4,6 +4,7 @@ import { signOut } from './authThunks';
 import { FakeBackend, type FakeResponse } from '../../dev/jest/FakeBackend';
 import { buildNotification, buildReminder, FOLLOW_UP_TIME } from '../../dev/jest/factories/notifications';
 import { flushPromises, startLiveStore } from '../../dev/jest/startLiveStore';
+import { i18n } from '../i18n';
 import type { NotificationDetail, Reminder } from '../services/generated/api';
 
 const itemId = generateUuid();
@@ -195,5 +196,29 @@ describe('reminders', () => {
     await store.dispatch(signOut('requested'));
 
     expect([...reminderScheduler.scheduledReminders, ...pushGateway.displayedPushes]).toEqual([]);
+  });
+});
+
+describe('in Hindi', () => {
+  afterEach(() => i18n.changeLanguage('en'));
+
+  test('displays a push in the current language', async () => {
+    const { pushGateway, sendPush } = await connectStore();
+    await i18n.changeLanguage('hi');
+
+    await sendPush(buildNotification());
+
+    expect(pushGateway.displayedPushes).toMatchObject([
+      { title: 'फ़ॉलो-अप का समय', body: 'Rakesh Sharma · आज, दोपहर 2:00' },
+    ]);
+  });
+
+  test('a language change reschedules the reminders', async () => {
+    const { reminderScheduler } = await connectStore({ reminders: [buildReminder()] });
+
+    await i18n.changeLanguage('hi');
+    await flushPromises();
+
+    expect(reminderScheduler.scheduledReminders).toMatchObject([{ title: 'फ़ॉलो-अप का समय' }]);
   });
 });

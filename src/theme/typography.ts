@@ -1,4 +1,7 @@
+import { createContext } from 'react';
 import type { TextStyle } from 'react-native';
+
+import type { Language } from '../i18n/languages';
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
@@ -14,3 +17,21 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+type Typography = Record<TextVariant, TextStyle>;
+
+// Devanagari has marks above and below its letters, which a phone clips in a shorter line.
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+
+const devanagariTypography = Object.fromEntries(
+  Object.entries(typography).map(([variant, style]) => [
+    variant,
+    { ...style, lineHeight: style.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO },
+  ]),
+) as Typography;
+
+export const TYPOGRAPHY_BY_LANGUAGE: Record<Language, Typography> = {
+  en: typography,
+  hi: devanagariTypography,
+};
+
+export const TypographyContext = createContext<Typography>(typography);

@@ -40,3 +40,22 @@ test('reads a picked wall-clock time in the business time zone', () => {
     new Date('2026-06-16T03:30:00Z'),
   );
 });
+
+describe('in Hindi', () => {
+  beforeEach(() => i18n.changeLanguage('hi'));
+  afterEach(() => i18n.changeLanguage('en'));
+
+  test.each([
+    ['2026-06-14T03:59:00+05:30', 'बीते कल, रात 3:59'],
+    ['2026-06-15T04:00:00+05:30', 'आज, सुबह 4:00'],
+    ['2026-06-16T12:00:00+05:30', 'कल, दोपहर 12:00'],
+    ['2026-01-06T16:00:00+05:30', '6 जनवरी, शाम 4:00'],
+    ['2025-12-31T20:00:00+05:30', '31 दिसंबर 2025, रात 8:00'],
+  ])('formats %s as %s', (instant, expectedText) => {
+    expect(createFormatter().formatDayAndTime(instant)).toBe(expectedText);
+  });
+
+  test('names the weekday', () => {
+    expect(createFormatter().formatLongDay('2026-06-15T10:00:00+05:30')).toBe('सोमवार, 15 जून');
+  });
+});

@@ -2,6 +2,7 @@ import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } fro
 import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 import type { TFunction } from 'i18next';
 
+import { formatDate } from './formatDate';
 import type { PickupTime } from '../services/generated/api';
 
 /** A `Date`, or an ISO string with an offset. */
@@ -10,6 +11,14 @@ export type Instant = Date | string;
 const RELATIVE_DAY_KEYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' } as const;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+// Hindi names the part of the day where English says am or pm.
+const DAY_PERIODS = [
+  { name: 'earlyMorning', endHour: 4 },
+  { name: 'morning', endHour: 12 },
+  { name: 'afternoon', endHour: 16 },
+  { name: 'evening', endHour: 20 },
+] as const;
 
 /** Formats instants in the business time zone, whatever the device's zone is. */
 export class DateFormatter {
@@ -39,7 +48,9 @@ export class DateFormatter {
 
   /** "2:00 pm" */
   formatTime(instant: Instant): string {
-    return this.formatPattern(instant, 'h:mm aaa');
+    const wallClock = this.toWallClock(instant);
+    const dayPeriod = DAY_PERIODS.find(({ endHour }) => wallClock.getHours() < endHour)?.name ?? 'night';
+    return this.t(`dates.times.${dayPeriod}`, { time: format(wallClock, 'h:mm') });
   }
 
   /** "Today", "6 Jan" or "6 Jan 2025" */
@@ -49,12 +60,12 @@ export class DateFormatter {
       return this.t(RELATIVE_DAY_KEYS[dayOffset]);
     }
     const isThisYear = isSameYear(this.toWallClock(instant), this.toWallClock(this.now));
-    return this.formatPattern(instant, isThisYear ? 'd MMM' : 'd MMM yyyy');
+    return formatDate(this.toWallClock(instant), isThisYear ? 'dayMonth' : 'dayMonthYear');
   }
 
   /** "Monday, 11 January" */
   formatLongDay(instant: Instant): string {
-    return this.formatPattern(instant, 'EEEE, d MMMM');
+    return formatDate(this.toWallClock(instant), 'longWeekday');
   }
 
   /** "Today, 2:00 pm" */
@@ -85,9 +96,5 @@ export class DateFormatter {
       return this.t('dates.hours', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
     }
     return this.t('dates.minutes', { count: minuteCount });
-  }
-
-  private formatPattern(instant: Instant, pattern: string): string {
-    return format(this.toWallClock(instant), pattern);
   }
 }

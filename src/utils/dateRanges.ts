@@ -19,6 +19,7 @@ import {
   subYears,
 } from 'date-fns';
 
+import { formatDate } from './formatDate';
 import type { DateRange } from '../services/generated/api';
 
 const APRIL_MONTH_INDEX = 3;
@@ -81,18 +82,18 @@ export function countRangeDays({ startDate, endDate }: DateRange): number {
 /** "6 Jan 2027", "1–31 Dec 2026", "1 Apr – 30 Jun 2026" or "1 Apr 2026 – 31 Mar 2027" */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const [start, end] = [parseISO(startDate), parseISO(endDate)];
-  const endText = format(end, 'd MMM yyyy');
+  const endText = formatDate(end, 'dayMonthYear');
   if (startDate === endDate) {
     return endText;
   }
   if (isSameMonth(start, end)) {
     return `${format(start, 'd')}–${endText}`;
   }
-  return `${format(start, isSameYear(start, end) ? 'd MMM' : 'd MMM yyyy')} – ${endText}`;
+  return `${formatDate(start, isSameYear(start, end) ? 'dayMonth' : 'dayMonthYear')} – ${endText}`;
 }
 
 /** Like `formatDateRange`, but "Dec 2026" for a whole month. */
 export function formatPeriod(period: DateRange): string {
   const start = parseISO(period.startDate);
-  return isSameRange(period, getMonth(start)) ? format(start, 'MMM yyyy') : formatDateRange(period);
+  return isSameRange(period, getMonth(start)) ? formatDate(start, 'monthYear') : formatDateRange(period);
 }

@@ -22,6 +22,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     // In a browser, React Navigation reads links from the address bar.
     deepLinks: { getInitialUrl: async () => null, subscribe: () => () => undefined },
     deviceInfo: fakeDeviceInfo,
+    deviceLocale: { getLanguageTag: () => navigator.language },
     documentPicker: fakeDocumentPicker,
     externalApps: fakeExternalApps,
     fileStore: await createFakeFileStore(),

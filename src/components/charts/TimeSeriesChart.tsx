@@ -1,4 +1,4 @@
-import { differenceInYears, format, parseISO } from 'date-fns';
+import { differenceInYears, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
@@ -7,6 +7,7 @@ import { AXIS_SECTION_COUNT, getAxisStep } from './axis';
 import type { DateRange, MetricUnit } from '../../services/generated/api';
 import { spacing, typography, useTheme } from '../../theme';
 import { formatPeriod } from '../../utils/dateRanges';
+import { formatDate } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatting';
 import { formatMetricValue, roundMetricValue } from '../../utils/metrics';
 import { Column, Row } from '../ui/Stack';
@@ -71,7 +72,7 @@ function Plot({ points, unit, width, maxValue }: TimeSeriesChartProps & { width:
 function TimeAxis({ points }: Pick<TimeSeriesChartProps, 'points'>) {
   const days = points.map(point => parseISO(point.period.startDate));
   const spansYears = days.some(day => differenceInYears(day, days[0] ?? day) > 0);
-  const labels = days.map(day => format(day, spansYears ? 'MMM yyyy' : 'd MMM'));
+  const labels = days.map(day => formatDate(day, spansYears ? 'monthYear' : 'dayMonth'));
   const lastIndex = points.length - 1;
   const middleIndex = Math.floor(lastIndex / 2);
   return (

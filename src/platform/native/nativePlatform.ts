@@ -8,6 +8,7 @@ import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { deepLinks } from './deepLinks';
 import { deviceInfo } from './deviceInfo';
+import { deviceLocale } from './deviceLocale';
 import { documentPicker } from './documentPicker';
 import { externalApps } from './externalApps';
 import { fileStore } from './fileStore';
@@ -37,6 +38,7 @@ export function createNativePlatform({
     crashReporter: createCrashReporter(),
     deepLinks: addNotificationLinks(deepLinks),
     deviceInfo,
+    deviceLocale,
     documentPicker,
     externalApps,
     fileStore,

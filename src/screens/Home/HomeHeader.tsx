@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { useProfile } from '../../hooks/useProfile';
 import type { Home } from '../../services/generated/api';
 import { createStylesHook, radii, spacing } from '../../theme';
 import type { HomeSectionName } from '../../types/navigation';
+import { formatDate } from '../../utils/formatDate';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 
 const MAX_TILES = 3;
@@ -56,7 +56,7 @@ export function HomeHeader({ home }: { home?: Home }) {
           <Text variant="small" color="onGradientMuted">
             {joinDetails(
               t(`home.greetings.${getDayPeriod(wallClock.getHours())}`),
-              format(wallClock, 'EEE, d MMM'),
+              formatDate(wallClock, 'shortWeekday'),
             )}
           </Text>
           <Text role="heading" variant="title" color="onGradient" numberOfLines={1}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AdminSection } from './AdminSection';
+import { LanguageRow } from './LanguageRow';
 import { ProfileHeader } from './ProfileHeader';
 import { RecordsSection } from './RecordsSection';
 import { SendQueueRow } from './SendQueueRow';
@@ -32,6 +33,7 @@ export function MoreScreen() {
             title={t('notifications.settings.title')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          <LanguageRow />
           <SendQueueRow />
         </ListCard>
         {permissions.canImportLeads && (

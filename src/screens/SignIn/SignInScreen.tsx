@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LanguageButton } from './LanguageButton';
 import { useStyles } from './styles';
 import { useSignInForm } from './useSignInForm';
 import { Brand } from '../../components/Brand';
@@ -22,8 +23,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wasSessionRevoked = useAppSelector(selectWasSessionRevoked);
-  const { form, submitForm } = useSignInForm();
-  const { errors, isSubmitted, isSubmitting } = form.formState;
+  const { form, submitForm, errorMessage } = useSignInForm();
+  const { isSubmitted, isSubmitting } = form.formState;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -35,6 +36,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         contentContainerStyle={styles.content}
       >
         <Brand />
+        <LanguageButton />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="title">
             {t('account.signIn.title')}
@@ -68,9 +70,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
               {t('account.signIn.forgotPassword')}
             </Text>
           </Touchable>
-          {errors.root?.message ? (
-            <Notice tone="danger" icon="alert-circle" title={errors.root.message} />
-          ) : null}
+          {errorMessage ? <Notice tone="danger" icon="alert-circle" title={errorMessage} /> : null}
           <Button label={t('account.signIn.title')} isBusy={isSubmitting} onPress={submitForm} />
           <Touchable
             style={styles.inviteLink}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -20,14 +21,13 @@ export function useSignInForm() {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const form = useZodForm(signInSchema, { email: '', password: '' });
+  // Translated on render, because the language can change on this screen.
+  const [signInError, setSignInError] = useState<unknown>(null);
 
-  const submitForm = form.handleSubmit(async credentials => {
-    try {
-      await dispatch(signIn(credentials));
-    } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
-    }
-  });
+  function submitForm(): Promise<void> {
+    setSignInError(null);
+    return form.handleSubmit(credentials => dispatch(signIn(credentials)).catch(setSignInError))();
+  }
 
-  return { form, submitForm };
+  return { form, submitForm, errorMessage: signInError ? getErrorMessage(signInError) : null };
 }

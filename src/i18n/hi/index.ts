@@ -1,0 +1,47 @@
+import account from './account.json';
+import admin from './admin.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import dates from './dates.json';
+import errors from './errors.json';
+import home from './home.json';
+import interactions from './interactions.json';
+import leadImport from './leadImport.json';
+import leads from './leads.json';
+import location from './location.json';
+import media from './media.json';
+import notifications from './notifications.json';
+import orders from './orders.json';
+import payments from './payments.json';
+import pickups from './pickups.json';
+import queue from './queue.json';
+import records from './records.json';
+import reports from './reports.json';
+import stages from './stages.json';
+import tasks from './tasks.json';
+import vehicles from './vehicles.json';
+
+export const hi = {
+  account,
+  admin,
+  common,
+  dashboard,
+  dates,
+  errors,
+  home,
+  interactions,
+  leadImport,
+  leads,
+  location,
+  media,
+  notifications,
+  orders,
+  payments,
+  pickups,
+  records,
+  reports,
+  queue,
+  stages,
+  tasks,
+  vehicles,
+};

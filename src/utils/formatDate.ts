@@ -1,0 +1,16 @@
+import { format, type Locale } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { hi } from 'date-fns/locale/hi';
+
+import { i18n } from '../i18n';
+import type { en } from '../i18n/en';
+import { type Language, matchLanguage } from '../i18n/languages';
+
+// Only the month and weekday names are used. The order of the fields comes from `dates.patterns`.
+const DATE_LOCALES: Record<Language, Locale> = { en: enUS, hi };
+
+/** Formats the device-local fields of `wallClock` in the current language. */
+export function formatDate(wallClock: Date, patternName: keyof typeof en.dates.patterns): string {
+  const locale = DATE_LOCALES[matchLanguage(i18n.language)];
+  return format(wallClock, i18n.t(`dates.patterns.${patternName}`), { locale });
+}
