@@ -12,6 +12,7 @@ from scrapline.models import AppliedWrite, User
 from scrapline.schemas import RequestModel
 
 MAX_WRITE_AGE = timedelta(days=365)
+CLAIM_STATEMENT = insert(AppliedWrite).on_conflict_do_nothing().returning(AppliedWrite.id)
 
 
 class IdempotentWrite(RequestModel):
@@ -33,8 +34,8 @@ async def claim_write_id(
 
     A concurrent request with the same id blocks on the insert until the first transaction ends.
     """
-    statement = insert(AppliedWrite).values(id=write.id, target_id=target_id, user_id=user.id)
-    if await session.scalar(statement.on_conflict_do_nothing().returning(AppliedWrite.id)):
+    connection = await session.connection()
+    if await connection.scalar(CLAIM_STATEMENT, {"id": write.id, "target_id": target_id, "user_id": user.id}):
         return True
     applied_write = await session.get_one(AppliedWrite, write.id)
     if (applied_write.target_id, applied_write.user_id) != (target_id, user.id):

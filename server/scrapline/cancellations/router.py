@@ -6,7 +6,7 @@ from scrapline.auth.dependencies import CurrentUser
 from scrapline.cancellations import service
 from scrapline.cancellations.schemas import OrderCancellation
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.vehicles.detail import get_vehicle_detail
+from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail
 
 router = APIRouter(tags=["cancellations"])
@@ -21,5 +21,7 @@ async def cancel_order(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.cancel_order(session, vehicle_id=vehicle_id, cancellation=cancellation, user=user, now=now)
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    vehicle = await service.cancel_order(
+        session, vehicle_id=vehicle_id, cancellation=cancellation, user=user, now=now
+    )
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)

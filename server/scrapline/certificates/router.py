@@ -6,7 +6,7 @@ from scrapline.auth.dependencies import CurrentUser
 from scrapline.certificates import service
 from scrapline.certificates.schemas import DepositCertificateUpdate
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.vehicles.detail import get_vehicle_detail
+from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail
 
 router = APIRouter(tags=["certificates"])
@@ -21,7 +21,7 @@ async def record_deposit_certificate(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.record_deposit_certificate(
+    vehicle = await service.record_deposit_certificate(
         session, vehicle_id=vehicle_id, certificate=certificate, user=user, now=now
     )
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,28 +14,38 @@ from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import Customer, Lead, Task, Vehicle
 from scrapline.pagination import PageQuery, fetch_page
 
+UPSERT_STATEMENT = (
+    insert(Customer)
+    # DO NOTHING would return no row for an existing customer.
+    .on_conflict_do_update(index_elements=["phone"], set_={"name": Customer.name})
+    .returning(Customer.id, Customer.phone)
+)
+LOCK_STATEMENT = select(Customer.id).where(Customer.id == bindparam("customer_id")).with_for_update()
+DELETE_UNUSED_STATEMENT = (
+    delete(Customer)
+    .where(
+        Customer.id == bindparam("customer_id"),
+        ~exists().where(Lead.phone == Customer.phone),
+        # The tasks of a deleted lead still name the customer, who must therefore remain erasable.
+        ~exists().where(Task.deleted_lead_customer_id == Customer.id),
+    )
+    .execution_options(synchronize_session=False)
+)
+
 
 async def get_or_create_customer_id(
     session: AsyncSession, *, phone: str, name: str, address: str, now: datetime
 ) -> UUID:
     """`name` and `address` are stored only for a new customer."""
-    result = await session.execute(
-        insert(Customer)
-        .values(phone=phone, name=name, address=address, created_at=now)
-        # DO NOTHING would return no row for an existing customer.
-        .on_conflict_do_update(index_elements=["phone"], set_={"name": Customer.name})
-        .returning(Customer.id)
-    )
-    return result.scalar_one()
+    values = {"phone": phone, "name": name, "address": address, "created_at": now}
+    connection = await session.connection()
+    return (await connection.execute(UPSERT_STATEMENT, values)).scalar_one()
 
 
 async def delete_customer_without_leads(session: AsyncSession, customer_id: UUID) -> None:
     # The lock waits for a concurrent lead creation, so that the DELETE sees that lead.
-    await session.execute(select(Customer.id).where(Customer.id == customer_id).with_for_update())
-    has_leads = exists().where(Lead.phone == Customer.phone)
-    # The tasks of a deleted lead still name the customer, who must therefore remain erasable.
-    has_tasks = exists().where(Task.deleted_lead_customer_id == Customer.id)
-    await session.execute(delete(Customer).where(Customer.id == customer_id, ~has_leads, ~has_tasks))
+    await session.execute(LOCK_STATEMENT, {"customer_id": customer_id})
+    await session.execute(DELETE_UNUSED_STATEMENT, {"customer_id": customer_id})
 
 
 async def has_vehicle(session: AsyncSession, phone: str) -> bool:

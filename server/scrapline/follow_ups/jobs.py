@@ -8,8 +8,8 @@ from scrapline.dependencies import AppContext
 from scrapline.follow_ups.service import build_follow_up_task_filter
 from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind
 from scrapline.notifications.service import notify_user
-from scrapline.tasks.automatic_tasks import add_task
 from scrapline.tasks.due_times import calculate_due_at
+from scrapline.tasks.events import publish_task_change
 
 
 async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Settings, now: datetime) -> None:
@@ -23,7 +23,8 @@ async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Setti
     task.title = f"Follow up with {lead.customer_name}"
     task.assignee_id = lead.owner_id
     task.due_at = calculate_due_at(now, settings.business_timezone)
-    await add_task(session, task)
+    session.add(task)
+    await publish_task_change(session, task)
     lead.notified_follow_up_at = lead.next_follow_up_at
     await notify_user(
         session,

@@ -6,7 +6,7 @@ from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.holds import service
 from scrapline.holds.schemas import HoldCreate, HoldRelease
-from scrapline.vehicles.detail import get_vehicle_detail
+from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail
 
 router = APIRouter(prefix="/vehicles/{vehicle_id}", tags=["holds"])
@@ -21,8 +21,8 @@ async def hold_vehicle(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.hold_vehicle(session, vehicle_id=vehicle_id, hold=hold, user=user, now=now)
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    vehicle = await service.hold_vehicle(session, vehicle_id=vehicle_id, hold=hold, user=user, now=now)
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
 @router.post("/release")
@@ -34,5 +34,5 @@ async def release_hold(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await service.release_hold(session, vehicle_id=vehicle_id, release=release, user=user, now=now)
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    vehicle = await service.release_hold(session, vehicle_id=vehicle_id, release=release, user=user, now=now)
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
@@ -21,6 +21,12 @@ from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, User
 from scrapline.tasks.automatic_tasks import complete_tasks
 
 CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
+NEWEST_OUTCOME_STATEMENT = (
+    select(Interaction)
+    .where(Interaction.lead_id == bindparam("lead_id"), Interaction.outcome.is_not(None))
+    .order_by(Interaction.occurred_at.desc())
+    .limit(1)
+)
 
 
 def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: InteractionFields) -> None:
@@ -37,13 +43,15 @@ def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: Inter
 
 
 async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -> Interaction | None:
-    result = await session.scalars(
-        select(Interaction)
-        .where(Interaction.lead_id == lead_id, Interaction.outcome.is_not(None))
-        .order_by(Interaction.occurred_at.desc())
-        .limit(1)
-    )
-    return result.first()
+    return (await session.scalars(NEWEST_OUTCOME_STATEMENT, {"lead_id": lead_id})).first()
+
+
+async def is_newest_activity(session: AsyncSession, lead: Lead, occurred_at: datetime) -> bool:
+    """Return False if an outcome or a reopening is newer than `occurred_at`."""
+    newest = await get_newest_outcome_interaction(session, lead.id)
+    if newest and newest.occurred_at > occurred_at:
+        return False
+    return occurred_at >= await get_opened_at(session, lead)
 
 
 async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_interaction: Interaction) -> None:
@@ -69,17 +77,16 @@ async def log_interaction(
         return
     lead = await get_lead_for_update(session, lead_id, build_loggable_lead_filter(user))
     occurred_at = max(interaction_create.get_occurred_at(now), lead.created_at)
-    newest = await get_newest_outcome_interaction(session, lead.id)
-    is_since_opening = lead.is_open and occurred_at >= await get_opened_at(session, lead)
-    is_newest = newest is None or newest.occurred_at <= occurred_at
 
     interaction = Interaction(
         id=interaction_create.id, lead_id=lead.id, user=user, occurred_at=occurred_at, received_at=now
     )
     apply_interaction_fields(interaction, lead, interaction_create)
-    if interaction.outcome and is_newest and is_since_opening:
-        await complete_tasks(session, build_follow_up_task_filter(lead.id), occurred_at)
-        lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
+    # An autoflush would update the lead's row twice.
+    with session.no_autoflush:
+        if interaction.outcome and lead.is_open and await is_newest_activity(session, lead, occurred_at):
+            await complete_tasks(session, build_follow_up_task_filter(lead.id), occurred_at)
+            lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
     lead.updated_at = now
     session.add(interaction)
     await publish_lead_changed(session, lead)

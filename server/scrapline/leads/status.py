@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
@@ -13,23 +13,22 @@ from scrapline.leads.service import get_lead_for_update, require_unconverted_lea
 from scrapline.models import ERASED_TEXT, OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 
+LAST_LOSS_TIME = (
+    select(func.max(LeadStatusChange.occurred_at))
+    .where(LeadStatusChange.lead_id == bindparam("lead_id"), LeadStatusChange.status == LeadStatus.LOST)
+    .correlate(None)
+    .scalar_subquery()
+)
+REOPENING_TIME_STATEMENT = select(func.min(LeadStatusChange.occurred_at)).where(
+    LeadStatusChange.lead_id == bindparam("lead_id"),
+    LeadStatusChange.status.in_(OPEN_LEAD_STATUSES),
+    LeadStatusChange.occurred_at >= LAST_LOSS_TIME,
+)
+
 
 async def get_opened_at(session: AsyncSession, lead: Lead) -> datetime:
     """Return the time of the lead's last reopening, or `created_at` if it has none."""
-    change_times = select(LeadStatusChange.occurred_at).where(LeadStatusChange.lead_id == lead.id).limit(1)
-    lost_at = await session.scalar(
-        change_times.where(LeadStatusChange.status == LeadStatus.LOST).order_by(
-            LeadStatusChange.occurred_at.desc()
-        )
-    )
-    if lost_at is None:
-        return lead.created_at
-    reopened_at = await session.scalar(
-        change_times.where(LeadStatusChange.status.in_(OPEN_LEAD_STATUSES))
-        .where(LeadStatusChange.occurred_at >= lost_at)
-        .order_by(LeadStatusChange.occurred_at)
-    )
-    return reopened_at or lead.created_at
+    return await session.scalar(REOPENING_TIME_STATEMENT, {"lead_id": lead.id}) or lead.created_at
 
 
 async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadStatusChange) -> None:

@@ -64,13 +64,15 @@ async def book_pickup(
         message = f"vehicle id={vehicle.id} already has pickup id={vehicle.current_pickup.id}"
         raise ConflictError(ErrorCode.PICKUP_ALREADY_BOOKED, message)
 
+    is_rebooking = bool(vehicle.pickups)
     pickup = Pickup(id=pickup_create.id, status=PickupStatus.SCHEDULED, created_at=now)
     await apply_pickup_fields(session, pickup, pickup_create, settings=settings, now=now)
     vehicle.pickups.append(pickup)
     # The task's foreign key requires the pickup's row.
     await session.flush()
     await add_task(session, build_pickup_task(pickup, vehicle, creator=user))
-    await complete_tasks(session, build_rebooking_task_filter(vehicle.id), now)
+    if is_rebooking:
+        await complete_tasks(session, build_rebooking_task_filter(vehicle.id), now)
     await session.execute(
         update(Customer)
         .where(Customer.id == vehicle.lead.customer_id, Customer.lat.is_(None))
@@ -102,7 +104,7 @@ async def update_pickup(
     is_rescheduled = pickup.scheduled_at != previous_scheduled_at
     if is_reassigned or is_rescheduled:
         pickup.reset_to_scheduled()
-    await sync_pickup_task(session, pickup)
+    await sync_pickup_task(session, pickup, previous_agent_id=previous_agent_id)
     if is_reassigned:
         await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
     elif is_rescheduled or has_new_address:

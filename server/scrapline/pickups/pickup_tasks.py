@@ -1,6 +1,8 @@
 """The agent's task for a pickup."""
 
-from sqlalchemy import select
+from uuid import UUID
+
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import (
@@ -13,7 +15,7 @@ from scrapline.models import (
     Vehicle,
 )
 from scrapline.pickups.slots import SLOT_DURATION
-from scrapline.tasks.events import publish_task_change
+from scrapline.tasks.automatic_tasks import update_tasks
 
 TASK_STATUS_BY_PICKUP_STATUS = {
     PickupStatus.SCHEDULED: TaskStatus.OPEN,
@@ -37,11 +39,18 @@ def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
     )
 
 
-async def sync_pickup_task(session: AsyncSession, pickup: Pickup) -> None:
+async def sync_pickup_task(
+    session: AsyncSession, pickup: Pickup, *, previous_agent_id: UUID | None = None
+) -> None:
     """The caller holds the vehicle's row lock, and no other code changes a pickup task."""
-    task = (await session.scalars(select(Task).where(Task.pickup_id == pickup.id))).one()
-    previous_assignee_id, task.assignee_id = task.assignee_id, pickup.agent_id
-    task.due_at = pickup.scheduled_at + SLOT_DURATION
-    task.status = TASK_STATUS_BY_PICKUP_STATUS[pickup.status]
-    task.done_at = pickup.finished_at if pickup.status == PickupStatus.COLLECTED else None
-    await publish_task_change(session, task, previous_user_ids=[previous_assignee_id])
+    statement = (
+        update(Task)
+        .where(Task.pickup_id == pickup.id)
+        .values(
+            assignee_id=pickup.agent_id,
+            due_at=pickup.scheduled_at + SLOT_DURATION,
+            status=TASK_STATUS_BY_PICKUP_STATUS[pickup.status],
+            done_at=pickup.finished_at if pickup.status == PickupStatus.COLLECTED else None,
+        )
+    )
+    await update_tasks(session, statement, [previous_agent_id] if previous_agent_id else [])

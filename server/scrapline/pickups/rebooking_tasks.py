@@ -1,9 +1,10 @@
 """The task to book a vehicle's pickup again after a failure."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
@@ -28,28 +29,34 @@ def build_rebooking_task_filter(vehicle_id: UUID) -> ColumnElement[bool]:
     return and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id == vehicle_id)
 
 
-async def choose_rebooking_assignee(session: AsyncSession, vehicle_id: UUID) -> User:
-    """Of the active users who may book, prefer the lead's owner, then the last booker, then a manager.
-
-    One exists, since the last admin cannot be removed. The shared row lock waits for a concurrent role change
-    or deactivation, after which PostgreSQL evaluates the filter again.
-    """
-    owner_id = select(Lead.owner_id).join(Vehicle).where(Vehicle.id == vehicle_id).scalar_subquery()
+@cache
+def build_assignee_statement() -> Select[User]:
+    owner_id = (
+        select(Lead.owner_id).join(Vehicle).where(Vehicle.id == bindparam("vehicle_id")).scalar_subquery()
+    )
     booker_id = (
         select(Task.creator_id)
-        .where(Task.kind == TaskKind.PICKUP, Task.vehicle_id == vehicle_id)
+        .where(Task.kind == TaskKind.PICKUP, Task.vehicle_id == bindparam("vehicle_id"))
         .order_by(Task.created_at.desc())
         .limit(1)
         .scalar_subquery()
     )
-    assignees = await session.scalars(
+    return (
         select(User)
         .where(User.active, User.role.in_(SALES_ROLES))
         .order_by(User.id != owner_id, User.id != booker_id, User.role != Role.MANAGER, User.name)
         .limit(1)
         .with_for_update(read=True, of=User)
     )
-    return assignees.one()
+
+
+async def choose_rebooking_assignee(session: AsyncSession, vehicle_id: UUID) -> User:
+    """Of the active users who may book, prefer the lead's owner, then the last booker, then a manager.
+
+    One exists, since the last admin cannot be removed. The shared row lock waits for a concurrent role change
+    or deactivation, after which PostgreSQL evaluates the filter again.
+    """
+    return (await session.scalars(build_assignee_statement(), {"vehicle_id": vehicle_id})).one()
 
 
 async def add_rebooking_task(

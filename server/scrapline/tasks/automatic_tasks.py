@@ -1,26 +1,45 @@
 """Changes that other features make to the tasks they generate."""
 
+from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, Update, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
-from scrapline.models import UNFINISHED_TASK_FILTER, Task, TaskKind, TaskStatus, User
-from scrapline.tasks.events import notify_assignee, publish_task_change
+from scrapline.models import UNFINISHED_TASK_FILTER, Comment, Task, TaskKind, TaskStatus, User
+from scrapline.tasks.events import MENTIONED_USERS, notify_assignee, publish_task_change, publish_task_event
+
+MENTIONED_USER_IDS = func.array(
+    MENTIONED_USERS.where(Comment.task_id == Task.id).correlate(Task).scalar_subquery()
+)
 
 
 async def add_task(session: AsyncSession, task: Task) -> None:
+    """`task` must be new, so that it has no mentioned users."""
     session.add(task)
-    await publish_task_change(session, task)
+    await session.flush()
+    await publish_task_event(session, task)
+
+
+async def update_tasks(
+    session: AsyncSession, statement: Update, previous_user_ids: Sequence[UUID] = ()
+) -> None:
+    """Execute an UPDATE of tasks, and publish each change like `publish_task_change`."""
+    rows = await session.execute(
+        statement.returning(Task, MENTIONED_USER_IDS),
+        execution_options={"synchronize_session": False, "populate_existing": True},
+    )
+    for task, mentioned_user_ids in rows:
+        await publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
 
 async def finish_tasks(
     session: AsyncSession, task_filter: ColumnElement[bool], status: TaskStatus, done_at: datetime | None
 ) -> None:
     statement = update(Task).where(task_filter, UNFINISHED_TASK_FILTER).values(status=status, done_at=done_at)
-    for task in await session.scalars(statement.returning(Task)):
-        await publish_task_change(session, task)
+    await update_tasks(session, statement)
 
 
 async def complete_tasks(session: AsyncSession, task_filter: ColumnElement[bool], done_at: datetime) -> None:

@@ -10,6 +10,7 @@ from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, InvalidIn
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Task, TaskKind, TaskStatus, User
 from scrapline.tasks.access import build_visible_task_filter, can_manage_task
+from scrapline.tasks.automatic_tasks import add_task
 from scrapline.tasks.events import notify_assignee, publish_task_change
 from scrapline.tasks.related import link_related_item
 from scrapline.tasks.schemas import TaskCreate, TaskFields, TaskTransition
@@ -83,8 +84,7 @@ async def create_task(session: AsyncSession, task_create: TaskCreate, *, user: U
     )
     apply_task_fields(task, task_create, task.created_at)
     await link_related_item(session, task, task_create, user)
-    session.add(task)
-    await publish_task_change(session, task)
+    await add_task(session, task)
     await notify_assignee(session, task, assigner=user, now=now)
 
 

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -16,6 +16,10 @@ from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.models import Role, User
 from scrapline.users.schemas import UserPermissions, UserProfile
+
+ASSIGNABLE_USER_STATEMENT = (
+    select(User).where(User.id == bindparam("user_id"), User.active).with_for_update(read=True)
+)
 
 
 def build_user_profile(user: User, settings: Settings) -> UserProfile:
@@ -43,9 +47,7 @@ async def list_users(session: AsyncSession) -> Sequence[User]:
 
 async def get_assignable_user(session: AsyncSession, user_id: UUID) -> User:
     """Return an active user. The shared row lock delays a concurrent deactivation until the commit."""
-    user = await session.scalar(
-        select(User).where(User.id == user_id, User.active).with_for_update(read=True)
-    )
+    user = await session.scalar(ASSIGNABLE_USER_STATEMENT, {"user_id": user_id})
     if user is None:
         raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"user id={user_id} is unknown or inactive")
     return user

@@ -8,7 +8,7 @@ from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Stage, StageRecord, StageRecordKind, User, Vehicle
-from scrapline.pickups.locks import get_vehicle_for_update, require_no_hold, require_uncancelled_vehicle
+from scrapline.pickups.locks import lock_vehicle, require_no_hold, require_uncancelled_vehicle
 from scrapline.pickups.progress import complete_current_pickup, reopen_current_pickup
 from scrapline.vehicles.access import ROLLBACK_ROLES, require_stage_access
 from scrapline.vehicles.detail import load_vehicle
@@ -20,7 +20,7 @@ from scrapline.vehicles.stages import NEXT_STAGES, PREVIOUS_STAGES
 
 
 async def load_vehicle_for_update(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
-    await get_vehicle_for_update(session, vehicle_id)
+    await lock_vehicle(session, vehicle_id)
     return await load_vehicle(session, vehicle_id)
 
 

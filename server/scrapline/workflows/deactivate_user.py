@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.accounts.service import deactivate_account, lock_account
+from scrapline.accounts.service import deactivate_account
 from scrapline.config import Settings
 from scrapline.models import User
 from scrapline.pickups.rebooking_tasks import reassign_rebooking_tasks
@@ -20,7 +20,6 @@ async def deactivate_user(
     now: datetime,
 ) -> None:
     """Reassignment is optional: access must be revocable even when nobody can take over the work yet."""
-    await reassign_work(session, user_id, reassignment, admin=admin, settings=settings, now=now)
-    user = await lock_account(session, user_id)
+    user = await reassign_work(session, user_id, reassignment, admin=admin, settings=settings, now=now)
     await deactivate_account(session, user)
     await reassign_rebooking_tasks(session, user, assigner=admin, now=now)

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.accounts.service import lock_account
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
-from scrapline.leads.service import change_lead_owner
+from scrapline.leads.service import transfer_leads
 from scrapline.models import (
     OPEN_LEAD_STATUSES,
     OPEN_PICKUP_STATUSES,
@@ -94,10 +94,8 @@ async def reassign_leads_and_tasks(
     session: AsyncSession, user_id: UUID, successor_id: UUID, *, admin: User, now: datetime
 ) -> None:
     successor = await get_assignable_user(session, successor_id)
-    for lead_id in await session.scalars(
-        select(Lead.id).where(build_open_lead_filter(user_id)).with_for_update()
-    ):
-        await change_lead_owner(session, lead_id=lead_id, owner_id=successor_id, user=admin, now=now)
+    leads = await session.scalars(select(Lead).where(build_open_lead_filter(user_id)).with_for_update())
+    await transfer_leads(session, leads.all(), successor, assigner=admin, now=now)
     await reassign_tasks(
         session, build_open_task_filter(user_id), assignee=successor, assigner=admin, now=now
     )
@@ -111,16 +109,18 @@ async def reassign_work(
     admin: User,
     settings: Settings,
     now: datetime,
-) -> None:
+) -> User:
+    """Return the user, whose account stays locked."""
     if user_id in (reassignment.successor_id, reassignment.pickup_agent_id):
         raise InvalidInputError(
             ErrorCode.USER_UNAVAILABLE, f"user id={user_id} cannot receive their own work"
         )
     # The lock waits for assignments in progress and blocks new ones, so no work is missed.
-    await lock_account(session, user_id)
+    user = await lock_account(session, user_id)
     if reassignment.pickup_agent_id:
         await reassign_pickups(
             session, user_id, reassignment.pickup_agent_id, admin=admin, settings=settings, now=now
         )
     if reassignment.successor_id:
         await reassign_leads_and_tasks(session, user_id, reassignment.successor_id, admin=admin, now=now)
+    return user

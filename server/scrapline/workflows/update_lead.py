@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
@@ -12,19 +12,20 @@ from scrapline.leads.search import build_registration_key
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, Stage, User, Vehicle
 from scrapline.vehicles.detail import load_vehicle
 
+VEHICLE_LOCK_STATEMENT = (
+    select(Vehicle.id, Lead.registration_key)
+    .join(Vehicle.lead)
+    .where(Lead.id == bindparam("lead_id"), UNCANCELLED_VEHICLE_FILTER, Vehicle.stage != Stage.CLOSED)
+    .with_for_update(of=Vehicle, key_share=True)
+)
+
 
 async def update_lead(
     session: AsyncSession, *, lead_id: UUID, fields: LeadFields, user: User, settings: Settings, now: datetime
 ) -> None:
     """Edit a lead. If its registration changes, its vehicle inherits a hold on the new registration."""
     # Cancellation locks a vehicle before its lead. The same order here prevents a deadlock.
-    result = await session.execute(
-        select(Vehicle.id, Lead.registration_key)
-        .join(Vehicle.lead)
-        .where(Lead.id == lead_id, UNCANCELLED_VEHICLE_FILTER, Vehicle.stage != Stage.CLOSED)
-        .with_for_update(of=Vehicle, key_share=True)
-    )
-    vehicle_row = result.one_or_none()
+    vehicle_row = (await session.execute(VEHICLE_LOCK_STATEMENT, {"lead_id": lead_id})).one_or_none()
     await lead_service.update_lead(
         session, lead_id=lead_id, fields=fields, user=user, settings=settings, now=now
     )

@@ -1,10 +1,10 @@
 import pytest
 
-from scrapline.models import Task
+from scrapline.models import Role, Task
 from tests.factories.interactions import build_interaction_create
 from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity
-from tests.factories.pickups import build_pickup_start, create_pickup
+from tests.factories.pickups import build_pickup_fields, build_pickup_start, create_pickup
 from tests.factories.tasks import (
     build_task_create,
     build_task_fields,
@@ -13,6 +13,7 @@ from tests.factories.tasks import (
     create_task,
     post_comment,
 )
+from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
 from tests.sockets import receive_committed_event_types, receive_event
 
@@ -75,5 +76,31 @@ async def test_pickup_start_publishes_the_pickup_task(connect_user, session, age
     socket = await connect_user(manager)
 
     await agent_client.post(f"/pickups/{pickup.id}/start", json=build_pickup_start())
+
+    assert await receive_task_id(socket) == str((await load_entity(session, Task)).id)
+
+
+@pytest.mark.parametrize("is_mentioned", [True, False])
+async def test_automatic_completion_reaches_only_the_users_mentioned_in_that_task(
+    connect_user, session, agent, yard_operator, manager_client, is_mentioned
+):
+    task = await create_follow_up_task(session, await create_lead(session, owner=agent))
+    commented_task = task if is_mentioned else await create_task(session, assignee=agent)
+    await post_comment(manager_client, commented_task, "@Suresh please check")
+    socket = await connect_user(yard_operator)
+
+    await manager_client.post(f"/leads/{task.lead_id}/interactions", json=build_interaction_create())
+
+    assert ("task.changed" in await receive_committed_event_types(socket, session)) == is_mentioned
+
+
+async def test_pickup_reassignment_publishes_the_task_to_the_previous_agent(
+    connect_user, session, agent, manager_client, locality
+):
+    pickup = await create_pickup(session, await create_vehicle(session), agent=agent)
+    new_agent = await create_user(session, role=Role.AGENT)
+    socket = await connect_user(agent)
+
+    await manager_client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(new_agent, locality))
 
     assert await receive_task_id(socket) == str((await load_entity(session, Task)).id)

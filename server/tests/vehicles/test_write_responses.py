@@ -1,4 +1,5 @@
 from scrapline.models import Stage
+from tests.factories.orders import post_cancellation, post_hold, post_release, put_deposit_certificate
 from tests.factories.stages import build_rollback, create_stage_move
 from tests.factories.vehicles import create_vehicle
 
@@ -19,3 +20,35 @@ async def test_rollback_responds_with_the_stored_vehicle(session, agent, manager
     response = await manager_client.post(f"{path}/rollback", json=build_rollback(expected_stage="collected"))
 
     assert response.json() == (await manager_client.get(path)).json()
+
+
+async def test_hold_responds_with_the_stored_vehicle(session, manager_client):
+    vehicle = await create_vehicle(session)
+
+    response = await post_hold(manager_client, vehicle)
+
+    assert response.json() == (await manager_client.get(f"/vehicles/{vehicle.id}")).json()
+
+
+async def test_release_responds_with_the_stored_vehicle(session, manager_client):
+    vehicle = await create_vehicle(session)
+
+    response = await post_release(manager_client, (await post_hold(manager_client, vehicle)).json())
+
+    assert response.json() == (await manager_client.get(f"/vehicles/{vehicle.id}")).json()
+
+
+async def test_cancellation_responds_with_the_stored_vehicle(session, agent, manager_client):
+    vehicle = await create_vehicle(session, agent=agent)
+
+    response = await post_cancellation(manager_client, vehicle)
+
+    assert response.json() == (await manager_client.get(f"/vehicles/{vehicle.id}")).json()
+
+
+async def test_deposit_certificate_responds_with_the_stored_vehicle(session, compliance_client):
+    vehicle = await create_vehicle(session, stage=Stage.COLLECTED)
+
+    response = await put_deposit_certificate(compliance_client, vehicle, "COD-77")
+
+    assert response.json() == (await compliance_client.get(f"/vehicles/{vehicle.id}")).json()
