@@ -1,5 +1,4 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { GradientFill } from '../components/ui/GradientFill';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
+import { useTabBarInset } from '../hooks/useBottomInset';
 import { createStylesHook, radii, shadows, sizes, spacing } from '../theme';
 import type { TabParamList } from '../types/navigation';
 
@@ -54,15 +54,11 @@ function TabItem({ name, isSelected, onPress }: TabItemProps) {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const height = useTabBarInset();
   return (
-    <View
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom }]}
-    >
+    <View style={[styles.container, { height }]}>
       <View style={styles.contentMask} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
@@ -90,6 +86,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.background,
   },
   bar: {
+    height: sizes.tabBar,
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
@@ -98,7 +95,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   indicator: {
     width: sizes.touchTarget,
     height: 30,
