@@ -1,22 +1,26 @@
 """Keyset pagination over a timestamp column, with the id as tie-breaker."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import DateTime, Integer, Row, Select, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.models import Entity
 from scrapline.schemas import ApiModel, RequestModel, Timestamp
+from scrapline.statements import cache_statement
 
 ItemT = TypeVar("ItemT")
-EntityT = TypeVar("EntityT", bound=Entity)
+ColumnTs = TypeVarTuple("ColumnTs")
+
+CURSOR_KEY = tuple_(
+    bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid())
+)
 
 cursor_adapter = TypeAdapter(tuple[Timestamp, UUID])
 
@@ -42,24 +46,49 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, f"cursor={cursor!r} is malformed") from error
 
 
+@cache_statement
+def build_page_statement(
+    statement: Select[*ColumnTs],
+    sort_column: InstrumentedAttribute[datetime],
+    *,
+    descending: bool,
+    has_cursor: bool,
+) -> Select[*ColumnTs]:
+    key_columns = (sort_column, sort_column.class_.id)
+    if has_cursor:
+        row_key = tuple_(*key_columns)
+        statement = statement.where(row_key < CURSOR_KEY if descending else row_key > CURSOR_KEY)
+    statement = statement.order_by(*(column.desc() if descending else column for column in key_columns))
+    return statement.limit(bindparam("row_limit", type_=Integer))
+
+
 async def fetch_page(
     session: AsyncSession,
-    statement: Select[EntityT],
+    statement: Select[*ColumnTs],
+    parameters: Mapping[str, object] | None = None,
     *,
     sort_column: InstrumentedAttribute[datetime],
     page_query: PageQuery,
     descending: bool = True,
-) -> tuple[Sequence[EntityT], str | None]:
-    """Return the rows after `page_query.cursor`, and the cursor of the next page if there is one."""
-    key_columns = (sort_column, sort_column.class_.id)
-    if page_query.cursor:
-        row_key, cursor_key = tuple_(*key_columns), decode_cursor(page_query.cursor)
-        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
-    statement = statement.order_by(*(column.desc() if descending else column for column in key_columns))
+) -> tuple[Sequence[Row[*ColumnTs]], str | None]:
+    """Return the rows after `page_query.cursor`, and the cursor of the next page if there is one.
 
-    # The additional row shows whether a next page exists.
-    rows = (await session.scalars(statement.limit(page_query.limit + 1))).all()
+    The first column of `statement` is an entity or a `SchemaBundle` that has `id` and `sort_column`.
+    """
+    cursor_time, cursor_id = decode_cursor(page_query.cursor) if page_query.cursor else (None, None)
+    result = await session.execute(
+        build_page_statement(statement, sort_column, descending=descending, has_cursor=cursor_id is not None),
+        {
+            **(parameters or {}),
+            "cursor_time": cursor_time,
+            "cursor_id": cursor_id,
+            # The additional row shows whether a next page exists.
+            "row_limit": page_query.limit + 1,
+        },
+    )
+    rows = result.all()
     if len(rows) <= page_query.limit:
         return rows, None
-    last_row = rows[page_query.limit - 1]
-    return rows[: page_query.limit], encode_cursor(getattr(last_row, sort_column.key), last_row.id)
+    last_row: Sequence[Any] = rows[page_query.limit - 1]
+    last_item = last_row[0]
+    return rows[: page_query.limit], encode_cursor(getattr(last_item, sort_column.key), last_item.id)

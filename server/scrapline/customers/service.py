@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.customers.phones import require_phone
-from scrapline.customers.schemas import CustomerDetail, CustomerPage, CustomerUpdate
+from scrapline.customers.schemas import CustomerPage, CustomerUpdate
 from scrapline.database import violates_constraint
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import Customer, Lead, Task, Vehicle
@@ -31,6 +31,7 @@ DELETE_UNUSED_STATEMENT = (
     )
     .execution_options(synchronize_session=False)
 )
+CUSTOMER_LIST_STATEMENT = select(Customer)
 
 
 async def get_or_create_customer_id(
@@ -55,11 +56,10 @@ async def has_vehicle(session: AsyncSession, phone: str) -> bool:
 
 
 async def list_customers(session: AsyncSession, page_query: PageQuery) -> CustomerPage:
-    customers, next_cursor = await fetch_page(
-        session, select(Customer), sort_column=Customer.created_at, page_query=page_query
+    rows, next_cursor = await fetch_page(
+        session, CUSTOMER_LIST_STATEMENT, sort_column=Customer.created_at, page_query=page_query
     )
-    items = [CustomerDetail.model_validate(customer) for customer in customers]
-    return CustomerPage(items=items, next_cursor=next_cursor)
+    return CustomerPage(items=[customer for (customer,) in rows], next_cursor=next_cursor)
 
 
 async def get_customer(session: AsyncSession, customer_id: UUID) -> Customer:

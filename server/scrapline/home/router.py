@@ -1,16 +1,25 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.home import sections, service
 from scrapline.home.schemas import AssignedPickupPage, DueFollowUpPage, Home, UnreadMentionPage
+from scrapline.home.section import SectionContext
 from scrapline.pagination import PageQuery
 from scrapline.vehicles.schemas import VehiclePage
 
 router = APIRouter(prefix="/home", tags=["home"])
 
+
+async def get_section_context(
+    session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
+) -> SectionContext:
+    return SectionContext(session, user, now, settings.business_timezone)
+
+
+CurrentSectionContext = Annotated[SectionContext, Depends(get_section_context, scope="function")]
 PageParameters = Annotated[PageQuery, Query()]
 
 
@@ -22,36 +31,22 @@ async def get_home(
 
 
 @router.get("/pickups")
-async def list_assigned_pickups(
-    query: PageParameters, session: DatabaseSession, user: CurrentUser
-) -> AssignedPickupPage:
-    section = sections.build_pickup_section(user)
-    return AssignedPickupPage.from_entity(await section.fetch_page(session, query))
+async def list_assigned_pickups(query: PageParameters, context: CurrentSectionContext) -> AssignedPickupPage:
+    section = sections.build_pickup_section(context.user.role)
+    return AssignedPickupPage.from_entity(await section.fetch_page(context, query))
 
 
 @router.get("/follow-ups")
-async def list_due_follow_ups(
-    query: PageParameters,
-    session: DatabaseSession,
-    user: CurrentUser,
-    settings: AppSettings,
-    now: CurrentTime,
-) -> DueFollowUpPage:
-    section = sections.build_follow_up_section(user, sections.get_day_end(now, settings.business_timezone))
-    return DueFollowUpPage.from_entity(await section.fetch_page(session, query))
+async def list_due_follow_ups(query: PageParameters, context: CurrentSectionContext) -> DueFollowUpPage:
+    return DueFollowUpPage.from_entity(await sections.build_follow_up_section().fetch_page(context, query))
 
 
 @router.get("/vehicles")
-async def list_queued_vehicles(
-    query: PageParameters, session: DatabaseSession, user: CurrentUser, now: CurrentTime
-) -> VehiclePage:
-    section = sections.build_vehicle_section(user, now)
-    return VehiclePage.from_entity(await section.fetch_page(session, query))
+async def list_queued_vehicles(query: PageParameters, context: CurrentSectionContext) -> VehiclePage:
+    section = sections.build_vehicle_section(context.user.role)
+    return VehiclePage.from_entity(await section.fetch_page(context, query))
 
 
 @router.get("/mentions")
-async def list_unread_mentions(
-    query: PageParameters, session: DatabaseSession, user: CurrentUser
-) -> UnreadMentionPage:
-    section = sections.build_mention_section(user)
-    return UnreadMentionPage.from_entity(await section.fetch_page(session, query))
+async def list_unread_mentions(query: PageParameters, context: CurrentSectionContext) -> UnreadMentionPage:
+    return UnreadMentionPage.from_entity(await sections.build_mention_section().fetch_page(context, query))

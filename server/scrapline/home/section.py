@@ -1,45 +1,73 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, time, timedelta
+from functools import cached_property
 from typing import Generic
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
+from sqlalchemy import ColumnElement, Row, ScalarSelect, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from scrapline.pagination import EntityT, ItemT, Page, PageQuery, fetch_page
+from scrapline.models import User
+from scrapline.pagination import ColumnTs, ItemT, Page, PageQuery, fetch_page
 
 
 @dataclass(frozen=True)
-class Section(Generic[EntityT, ItemT]):
+class SectionContext:
+    """The values of one request."""
+
+    session: AsyncSession
+    user: User
+    now: datetime
+    timezone: ZoneInfo
+
+    @cached_property
+    def parameters(self) -> dict[str, object]:
+        tomorrow = self.now.astimezone(self.timezone).date() + timedelta(days=1)
+        day_end = datetime.combine(tomorrow, time(), self.timezone)
+        return {"user_id": self.user.id, "now": self.now, "day_end": day_end}
+
+
+@dataclass(frozen=True)
+class Section(Generic[ItemT, *ColumnTs]):
     """One definition serves a section's count, its preview on Home and its full list."""
 
-    statement: Select[EntityT]
+    statement: Select[*ColumnTs]
     filters: Sequence[ColumnElement[bool]]
     sort_column: InstrumentedAttribute[datetime]
-    build_item: Callable[[EntityT], ItemT]
+    build_item: Callable[[Row[*ColumnTs], SectionContext], ItemT]
     preview_limit: int = 3
     # Takes precedence over `sort_column` in the preview.
     preview_order: Sequence[ColumnElement[bool]] = ()
     descending: bool = False
+
+    @cached_property
+    def list_statement(self) -> Select[*ColumnTs]:
+        return self.statement.where(*self.filters)
+
+    @cached_property
+    def preview_statement(self) -> Select[*ColumnTs]:
+        return self.list_statement.order_by(*self.preview_order)
 
     def build_count_subquery(self) -> ScalarSelect[int]:
         return (
             select(func.count()).select_from(self.sort_column.class_).where(*self.filters).scalar_subquery()
         )
 
-    async def fetch_preview(self, session: AsyncSession) -> list[ItemT]:
-        page = await self.fetch_page(session, PageQuery(limit=self.preview_limit), self.preview_order)
+    async def fetch_preview(self, context: SectionContext) -> list[ItemT]:
+        page = await self.fetch_page(context, PageQuery(limit=self.preview_limit), is_preview=True)
         return page.items
 
     async def fetch_page(
-        self, session: AsyncSession, page_query: PageQuery, leading_order: Sequence[ColumnElement[bool]] = ()
+        self, context: SectionContext, page_query: PageQuery, *, is_preview: bool = False
     ) -> Page[ItemT]:
-        entities, next_cursor = await fetch_page(
-            session,
-            self.statement.where(*self.filters).order_by(*leading_order),
+        rows, next_cursor = await fetch_page(
+            context.session,
+            self.preview_statement if is_preview else self.list_statement,
+            context.parameters,
             sort_column=self.sort_column,
             page_query=page_query,
             descending=self.descending,
         )
-        return Page(items=[self.build_item(entity) for entity in entities], next_cursor=next_cursor)
+        return Page(items=[self.build_item(row, context) for row in rows], next_cursor=next_cursor)

@@ -1,15 +1,15 @@
-"""The rows that belong to each section of Home."""
+"""The rows that belong to each section of Home. `SectionContext.parameters` supplies the bound values."""
 
-from datetime import datetime, time, timedelta
+from datetime import datetime
 from typing import cast
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, false, or_, select
-from sqlalchemy.orm import InstrumentedAttribute, joinedload, selectinload
+from sqlalchemy import ColumnElement, DateTime, and_, bindparam, false, or_, select
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from scrapline.auth.access import MANAGEMENT_ROLES
 from scrapline.home.schemas import AssignedPickup, DueFollowUp, UnreadMention, VehicleQueue
 from scrapline.home.section import Section
+from scrapline.leads.schemas import LeadSubject
 from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
@@ -22,25 +22,27 @@ from scrapline.models import (
     Task,
     TaskKind,
     TaskStatus,
-    User,
     Vehicle,
+    build_enum_filter,
 )
+from scrapline.pickups.schemas import PickupTime
+from scrapline.statements import NOW, USER_ID, SchemaBundle, cache_statement
 from scrapline.tasks.mention_parser import split_segments
 from scrapline.tasks.queries import build_task_summary, select_task_summaries
-from scrapline.tasks.schemas import TaskSummary
-from scrapline.vehicles.listing import build_vehicle_summary
+from scrapline.tasks.schemas import TaskSubject, TaskSummary
+from scrapline.users.schemas import UserReference
+from scrapline.vehicles.listing import VEHICLE_SUMMARY_STATEMENT, build_vehicle_summary
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import VehicleSummary
 from scrapline.vehicles.stages import NEXT_STAGES, STAGE_DEFINITIONS
 
+DAY_END = bindparam("day_end", type_=DateTime(timezone=True))
+DUE_FOLLOW_UP_FILTER = and_(Lead.owner_id == USER_ID, Lead.next_follow_up_at < DAY_END)
 
-def get_day_end(now: datetime, timezone: ZoneInfo) -> datetime:
-    return datetime.combine(now.astimezone(timezone).date() + timedelta(days=1), time(), timezone)
 
-
-def build_pickup_task_filter(user: User) -> ColumnElement[bool]:
+def build_pickup_task_filter(role: Role) -> ColumnElement[bool]:
     # A former agent may no longer see the customer's phone and address.
-    return Task.pickup_id.is_not(None) if user.role == Role.AGENT else false()
+    return Task.pickup_id.is_not(None) if role == Role.AGENT else false()
 
 
 def build_assigned_pickup(task: Task) -> AssignedPickup:
@@ -51,92 +53,94 @@ def build_assigned_pickup(task: Task) -> AssignedPickup:
     )
 
 
-def build_pickup_section(user: User) -> Section[Task, AssignedPickup]:
+@cache_statement
+def build_pickup_section(role: Role) -> Section[AssignedPickup, Task]:
     """Open pickups are read through their tasks, whose partial index excludes the agent's history."""
     return Section(
         statement=select(Task).options(
             joinedload(Task.pickup).joinedload(Pickup.locality),
             joinedload(Task.vehicle).joinedload(Vehicle.lead, innerjoin=False),
         ),
-        filters=[Task.assignee_id == user.id, UNFINISHED_TASK_FILTER, build_pickup_task_filter(user)],
+        filters=[Task.assignee_id == USER_ID, UNFINISHED_TASK_FILTER, build_pickup_task_filter(role)],
         sort_column=Task.due_at,
-        build_item=build_assigned_pickup,
+        build_item=lambda row, _: build_assigned_pickup(*row),
         preview_order=[Task.status != TaskStatus.IN_PROGRESS],
     )
 
 
-def build_follow_up_filter(user: User, day_end: datetime) -> ColumnElement[bool]:
-    return and_(Lead.owner_id == user.id, Lead.next_follow_up_at < day_end)
-
-
-def build_follow_up_section(user: User, day_end: datetime) -> Section[Lead, DueFollowUp]:
+@cache_statement
+def build_follow_up_section() -> Section[DueFollowUp, DueFollowUp]:
     return Section(
-        statement=select(Lead),
-        filters=[build_follow_up_filter(user, day_end)],
+        statement=select(SchemaBundle(DueFollowUp, Lead)),
+        filters=[DUE_FOLLOW_UP_FILTER],
         # The filter excludes NULL.
         sort_column=cast(InstrumentedAttribute[datetime], Lead.next_follow_up_at),
-        build_item=DueFollowUp.model_validate,
+        build_item=lambda row, _: row[0],
         preview_limit=4,
     )
 
 
-def get_vehicle_queue(user: User) -> VehicleQueue:
-    if user.role in MANAGEMENT_ROLES:
+def get_vehicle_queue(role: Role) -> VehicleQueue:
+    if role in MANAGEMENT_ROLES:
         return VehicleQueue.OVERDUE
-    return VehicleQueue.UNBOOKED if user.role == Role.TELECALLER else VehicleQueue.WAITING
+    return VehicleQueue.UNBOOKED if role == Role.TELECALLER else VehicleQueue.WAITING
 
 
-def build_vehicle_filter(user: User, now: datetime) -> ColumnElement[bool]:
+def build_vehicle_filter(role: Role) -> ColumnElement[bool]:
     can_advance = and_(UNCANCELLED_VEHICLE_FILTER, Vehicle.hold_reason.is_(None))
-    match get_vehicle_queue(user):
+    match get_vehicle_queue(role):
         case VehicleQueue.OVERDUE:
-            return build_overdue_filter(now)
+            return build_overdue_filter(NOW)
         case VehicleQueue.UNBOOKED:
-            is_responsible = or_(Vehicle.creator_id == user.id, Vehicle.lead.has(Lead.owner_id == user.id))
+            is_responsible = or_(Vehicle.creator_id == USER_ID, Vehicle.lead.has(Lead.owner_id == USER_ID))
             # A vehicle whose pickup failed appears as a rebooking task instead.
             return and_(
                 Vehicle.stage == Stage.PICKUP_SCHEDULED, can_advance, is_responsible, ~Vehicle.pickups.any()
             )
         case VehicleQueue.WAITING:
-            return can_advance & Vehicle.stage.in_(
+            stages = [
                 stage
                 for stage, next_stage in NEXT_STAGES.items()
-                if user.role in STAGE_DEFINITIONS[next_stage].roles
-            )
+                if role in STAGE_DEFINITIONS[next_stage].roles
+            ]
+            return can_advance & build_enum_filter(Vehicle.stage, stages)
 
 
-def build_vehicle_section(user: User, now: datetime) -> Section[Vehicle, VehicleSummary]:
+@cache_statement
+def build_vehicle_section(role: Role) -> Section[VehicleSummary, Vehicle, LeadSubject, PickupTime]:
     return Section(
-        statement=select(Vehicle).options(joinedload(Vehicle.lead), selectinload(Vehicle.pickups)),
-        filters=[build_vehicle_filter(user, now)],
+        statement=VEHICLE_SUMMARY_STATEMENT,
+        filters=[build_vehicle_filter(role)],
         sort_column=Vehicle.stage_entered_at,
-        build_item=lambda vehicle: build_vehicle_summary(vehicle, user, now),
+        build_item=lambda row, context: build_vehicle_summary(*row, user=context.user, now=context.now),
     )
 
 
-def build_task_section(user: User, day_end: datetime) -> Section[Task, TaskSummary]:
+@cache_statement
+def build_task_section(role: Role) -> Section[TaskSummary, Task, UserReference, TaskSubject]:
     """Omits the tasks that the pickup and follow-up sections already represent."""
     return Section(
-        statement=select_task_summaries(),
+        statement=select_task_summaries(role),
         filters=[
-            Task.assignee_id == user.id,
+            Task.assignee_id == USER_ID,
             UNFINISHED_TASK_FILTER,
-            Task.due_at < day_end,
-            ~build_pickup_task_filter(user),
-            ~Task.lead.has(and_(Task.kind == TaskKind.FOLLOW_UP, build_follow_up_filter(user, day_end))),
+            Task.due_at < DAY_END,
+            ~build_pickup_task_filter(role),
+            ~Task.lead.has(and_(Task.kind == TaskKind.FOLLOW_UP, DUE_FOLLOW_UP_FILTER)),
         ],
         sort_column=Task.due_at,
-        build_item=lambda task: build_task_summary(task, user),
+        build_item=lambda row, context: build_task_summary(*row, context.user),
         preview_limit=5,
     )
 
 
-def build_team_task_section(user: User, now: datetime) -> Section[Task, TaskSummary]:
+@cache_statement
+def build_team_task_section(role: Role) -> Section[TaskSummary, Task, UserReference, TaskSubject]:
     return Section(
-        statement=select_task_summaries(),
-        filters=[Task.assignee_id != user.id, UNFINISHED_TASK_FILTER, Task.due_at < now],
+        statement=select_task_summaries(role),
+        filters=[Task.assignee_id != USER_ID, UNFINISHED_TASK_FILTER, Task.due_at < NOW],
         sort_column=Task.due_at,
-        build_item=lambda task: build_task_summary(task, user),
+        build_item=lambda row, context: build_task_summary(*row, context.user),
     )
 
 
@@ -145,13 +149,14 @@ def build_unread_mention(mention: Mention) -> UnreadMention:
     return UnreadMention.from_entity(comment, segments=split_segments(comment), task_title=comment.task.title)
 
 
-def build_mention_section(user: User) -> Section[Mention, UnreadMention]:
+@cache_statement
+def build_mention_section() -> Section[UnreadMention, Mention]:
     return Section(
         statement=select(Mention).options(
             joinedload(Mention.comment).options(joinedload(Comment.user), joinedload(Comment.task))
         ),
-        filters=[Mention.user_id == user.id, Mention.read_at.is_(None)],
+        filters=[Mention.user_id == USER_ID, Mention.read_at.is_(None)],
         sort_column=Mention.created_at,
-        build_item=build_unread_mention,
+        build_item=lambda row, _: build_unread_mention(*row),
         descending=True,
     )

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -14,22 +15,24 @@ from scrapline.errors import NotFoundError
 from scrapline.leads.access import build_visible_lead_filter, can_open_lead
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadDetail, LeadListQuery, LeadPage, LeadSummary
-from scrapline.leads.search import build_name_or_registration_filter, build_phone_filter
+from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, PHONE_FILTER, build_search_parameters
 from scrapline.models import (
-    OPEN_LEAD_STATUSES,
+    OPEN_LEAD_FILTER,
     Interaction,
     Lead,
+    LeadSource,
     LeadStatus,
     LeadStatusChange,
     Role,
     User,
     Vehicle,
+    build_enum_filter,
 )
 from scrapline.pagination import fetch_page
+from scrapline.statements import SchemaBundle, cache_statement
 
 MAX_OTHER_LEADS = 20
 
-# Built once, so that no request constructs the loader options and their cache key.
 LEAD_STATEMENT = (
     select(Lead, Vehicle.id, Vehicle.cancelled_at, Vehicle.hold_reason)
     .outerjoin(Vehicle)
@@ -40,25 +43,62 @@ LEAD_STATEMENT = (
         joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
     )
 )
+INTERACTION_STATEMENT = (
+    select(Interaction)
+    .where(Interaction.id == bindparam("interaction_id"))
+    .options(joinedload(Interaction.user))
+)
+
+
+@cache_statement
+def build_list_statement(
+    visible_filter: ColumnElement[bool],
+    *,
+    status: LeadStatus | Literal["open"] | None,
+    source: LeadSource | None,
+    has_owner: bool,
+    has_search: bool,
+) -> Select[LeadSummary]:
+    statement = select(SchemaBundle(LeadSummary, Lead)).where(visible_filter)
+    if has_search:
+        statement = statement.where(NAME_OR_REGISTRATION_FILTER | PHONE_FILTER)
+    if status:
+        statement = statement.where(
+            OPEN_LEAD_FILTER if status == "open" else build_enum_filter(Lead.status, [status])
+        )
+    if source:
+        statement = statement.where(Lead.source == source)
+    if has_owner:
+        statement = statement.where(Lead.owner_id == bindparam("owner_id"))
+    return statement
+
+
+@cache_statement
+def build_other_leads_statement(visible_filter: ColumnElement[bool]) -> Select[LeadSummary]:
+    return (
+        select(SchemaBundle(LeadSummary, Lead))
+        .where(Lead.phone == bindparam("phone"), Lead.id != bindparam("lead_id"), visible_filter)
+        .where(Lead.erased_at.is_(None))
+        .order_by(Lead.created_at.desc())
+        .limit(MAX_OTHER_LEADS)
+    )
 
 
 async def list_leads(session: AsyncSession, query: LeadListQuery, user: User) -> LeadPage:
-    statement = select(Lead).where(build_visible_lead_filter(user))
+    statement = build_list_statement(
+        build_visible_lead_filter(user),
+        status=query.status,
+        source=query.source,
+        has_owner=query.owner_id is not None,
+        has_search=bool(query.search),
+    )
     if query.search:
         await force_custom_plans(session)
-        statement = statement.where(
-            or_(build_name_or_registration_filter(query.search), build_phone_filter(query.search))
-        )
-    if query.status == "open":
-        statement = statement.where(Lead.status.in_(OPEN_LEAD_STATUSES))
-    elif query.status:
-        statement = statement.where(Lead.status == query.status)
-    if query.source:
-        statement = statement.where(Lead.source == query.source)
-    if query.owner_id:
-        statement = statement.where(Lead.owner_id == query.owner_id)
-    leads, next_cursor = await fetch_page(session, statement, sort_column=Lead.created_at, page_query=query)
-    return LeadPage(items=[LeadSummary.model_validate(lead) for lead in leads], next_cursor=next_cursor)
+    parameters = {"owner_id": query.owner_id, **build_search_parameters(query.search)}
+    rows, next_cursor = await fetch_page(
+        session, statement, parameters, sort_column=Lead.created_at, page_query=query
+    )
+    return LeadPage(items=[lead for (lead,) in rows], next_cursor=next_cursor)
 
 
 def build_interaction_detail(interaction: Interaction, user: User, now: datetime) -> InteractionDetail:
@@ -69,9 +109,7 @@ def build_interaction_detail(interaction: Interaction, user: User, now: datetime
 async def get_interaction_detail(
     session: AsyncSession, interaction_id: UUID, *, user: User, now: datetime
 ) -> InteractionDetail:
-    interaction = await session.scalar(
-        select(Interaction).where(Interaction.id == interaction_id).options(joinedload(Interaction.user))
-    )
+    interaction = await session.scalar(INTERACTION_STATEMENT, {"interaction_id": interaction_id})
     if interaction is None:
         raise NotFoundError("interaction", interaction_id)
     return build_interaction_detail(interaction, user, now)
@@ -89,11 +127,8 @@ async def get_lead_detail(
     cancelled_vehicles = sorted((row for row in rows if row.cancelled_at), key=lambda row: row.cancelled_at)
 
     other_leads = await session.scalars(
-        select(Lead)
-        .where(Lead.phone == lead.phone, Lead.id != lead.id, build_visible_lead_filter(user))
-        .where(Lead.erased_at.is_(None))
-        .order_by(Lead.created_at.desc())
-        .limit(MAX_OTHER_LEADS)
+        build_other_leads_statement(build_visible_lead_filter(user)),
+        {"phone": lead.phone, "lead_id": lead.id},
     )
     is_editable = can_edit(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     is_erased = lead.erased_at is not None

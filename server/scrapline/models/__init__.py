@@ -1,19 +1,34 @@
 from scrapline.models.account_code import AccountCode
 from scrapline.models.applied_write import AppliedWrite
-from scrapline.models.base import Base, Entity
+from scrapline.models.base import Base, Entity, build_enum_filter
 from scrapline.models.comment import Comment, Mention, MentionSpan
 from scrapline.models.customer import Customer
 from scrapline.models.erasure import ERASED_TEXT, Erasure
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
 from scrapline.models.interaction import Interaction, InteractionType, Outcome
-from scrapline.models.lead import OPEN_LEAD_STATUSES, Fuel, Lead, LeadSource, LeadStatus, LeadStatusChange
+from scrapline.models.lead import (
+    OPEN_LEAD_FILTER,
+    OPEN_LEAD_STATUSES,
+    Fuel,
+    Lead,
+    LeadSource,
+    LeadStatus,
+    LeadStatusChange,
+)
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.order_record import HOLD_KINDS, OrderRecord, OrderRecordKind
 from scrapline.models.payment import Payment, PaymentMethod
-from scrapline.models.pickup import OPEN_PICKUP_STATUSES, Pickup, PickupSlot, PickupStatus
+from scrapline.models.pickup import (
+    CURRENT_PICKUP_STATUSES,
+    OPEN_PICKUP_FILTER,
+    OPEN_PICKUP_STATUSES,
+    Pickup,
+    PickupSlot,
+    PickupStatus,
+)
 from scrapline.models.rate_limit_counter import RateLimitCounter
 from scrapline.models.saved_report import Grouping, SavedReport
 from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord, StageRecordKind
@@ -26,13 +41,17 @@ from scrapline.models.task import (
     TaskStatus,
 )
 from scrapline.models.user import Department, DeviceSession, Role, User
-from scrapline.models.vehicle import UNCANCELLED_VEHICLE_FILTER, Vehicle
+from scrapline.models.vehicle import IN_PROCESS_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, Vehicle
 
 __all__ = [
+    "CURRENT_PICKUP_STATUSES",
     "ERASED_TEXT",
     "HOLD_KINDS",
     "IN_PROCESS_STAGES",
+    "IN_PROCESS_VEHICLE_FILTER",
+    "OPEN_LEAD_FILTER",
     "OPEN_LEAD_STATUSES",
+    "OPEN_PICKUP_FILTER",
     "OPEN_PICKUP_STATUSES",
     "UNCANCELLED_VEHICLE_FILTER",
     "UNFINISHED_TASK_FILTER",
@@ -86,4 +105,5 @@ __all__ = [
     "TaskStatus",
     "User",
     "Vehicle",
+    "build_enum_filter",
 ]

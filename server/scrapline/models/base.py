@@ -1,9 +1,19 @@
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, Index, MetaData, Text
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    Index,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    literal_column,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 
@@ -46,3 +56,10 @@ def build_trigram_index(index_name: str, column_name: str) -> Index:
         # Every search scans GIN's pending list, so it is disabled at a small cost to inserts.
         postgresql_with={"fastupdate": "off"},
     )
+
+
+def build_enum_filter(
+    column: SQLColumnExpression[StrEnum], members: Iterable[StrEnum]
+) -> ColumnElement[bool]:
+    """Render `members` as literals, because a generic plan cannot match parameters to a partial index."""
+    return column.in_([literal_column(f"'{member.value}'") for member in members])

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_trigram_index
+from scrapline.models.base import Entity, build_enum_filter, build_trigram_index
 from scrapline.models.interaction import Interaction
 from scrapline.models.user import User
 
@@ -122,3 +122,6 @@ class Lead(Entity):
     @property
     def is_open(self) -> bool:
         return self.status in OPEN_LEAD_STATUSES
+
+
+OPEN_LEAD_FILTER = build_enum_filter(Lead.status, OPEN_LEAD_STATUSES)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity
+from scrapline.models.base import Entity, build_enum_filter
 from scrapline.models.locality import Locality
 from scrapline.models.user import User
 
@@ -25,6 +25,8 @@ class PickupStatus(StrEnum):
 
 
 OPEN_PICKUP_STATUSES = (PickupStatus.SCHEDULED, PickupStatus.EN_ROUTE)
+# `uq_pickups_current_attempt` allows a vehicle one pickup with any of these.
+CURRENT_PICKUP_STATUSES = (*OPEN_PICKUP_STATUSES, PickupStatus.COLLECTED)
 
 
 class Pickup(Entity):
@@ -73,3 +75,6 @@ class Pickup(Entity):
         self.status = PickupStatus.SCHEDULED
         self.started_at = self.finished_at = None
         self.start_lat = self.start_lng = self.start_accuracy_meters = None
+
+
+OPEN_PICKUP_FILTER = build_enum_filter(Pickup.status, OPEN_PICKUP_STATUSES)

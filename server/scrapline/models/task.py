@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, bindparam
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity
+from scrapline.models.base import Entity, build_enum_filter
 from scrapline.models.lead import Lead
 from scrapline.models.pickup import Pickup
 from scrapline.models.user import User
@@ -98,7 +98,4 @@ class Task(Entity):
         return self.status in UNFINISHED_TASK_STATUSES
 
 
-# The statuses are rendered as literals: a generic plan cannot match parameters to a partial index.
-UNFINISHED_TASK_FILTER = Task.status.in_(
-    bindparam("unfinished_statuses", UNFINISHED_TASK_STATUSES, literal_execute=True)
-)
+UNFINISHED_TASK_FILTER = build_enum_filter(Task.status, UNFINISHED_TASK_STATUSES)

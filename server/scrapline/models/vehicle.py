@@ -4,14 +4,14 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity
+from scrapline.models.base import Entity, build_enum_filter
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.lead import Lead
 from scrapline.models.media import Media
 from scrapline.models.order_record import HOLD_KINDS, OrderRecord
 from scrapline.models.payment import Payment
-from scrapline.models.pickup import Pickup, PickupStatus
-from scrapline.models.stage_record import Stage, StageRecord
+from scrapline.models.pickup import CURRENT_PICKUP_STATUSES, Pickup
+from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord
 from scrapline.models.user import User
 
 UNPAID_PREDICATE = (
@@ -84,8 +84,7 @@ class Vehicle(Entity):
 
     @property
     def current_pickup(self) -> Pickup | None:
-        abandoned_statuses = (PickupStatus.FAILED, PickupStatus.CANCELLED)
-        return next((pickup for pickup in self.pickups if pickup.status not in abandoned_statuses), None)
+        return next((pickup for pickup in self.pickups if pickup.status in CURRENT_PICKUP_STATUSES), None)
 
     @property
     def is_held(self) -> bool:
@@ -102,3 +101,4 @@ class Vehicle(Entity):
 
 
 UNCANCELLED_VEHICLE_FILTER = Vehicle.cancelled_at.is_(None)
+IN_PROCESS_VEHICLE_FILTER = UNCANCELLED_VEHICLE_FILTER & build_enum_filter(Vehicle.stage, IN_PROCESS_STAGES)

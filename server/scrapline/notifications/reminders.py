@@ -2,75 +2,83 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Executable, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
-from scrapline.models import Lead, NotificationKind, Pickup, PickupStatus, User, Vehicle
-from scrapline.notifications.preferences import get_muted_kinds
+from scrapline.models import (
+    Lead,
+    Locality,
+    MutedNotificationKind,
+    NotificationKind,
+    Pickup,
+    PickupStatus,
+    User,
+    Vehicle,
+    build_enum_filter,
+)
 from scrapline.notifications.schemas import Reminder, ReminderKind
+from scrapline.statements import NOW, USER_ID
 
 # Android allows an app 50 scheduled notifications, and iOS 64.
 MAX_REMINDERS = 40
-PICKUP_REMINDER_NOTICE = timedelta(hours=1)
+NOTICE_PERIODS = {ReminderKind.FOLLOW_UP: timedelta(), ReminderKind.PICKUP: timedelta(hours=1)}
 
 
-async def list_follow_up_reminders(session: AsyncSession, user: User, now: datetime) -> list[Reminder]:
-    rows = await session.execute(
-        select(Lead.id, Lead.customer_name, Lead.next_follow_up_at)
-        .where(
-            Lead.owner_id == user.id,
-            Lead.next_follow_up_at > now,
-            Lead.next_follow_up_at.is_distinct_from(Lead.notified_follow_up_at),
-        )
-        .order_by(Lead.next_follow_up_at)
-        .limit(MAX_REMINDERS)
+def build_unmuted_filter(kind: NotificationKind) -> ColumnElement[bool]:
+    return ~exists().where(MutedNotificationKind.user_id == USER_ID, MutedNotificationKind.kind == kind)
+
+
+FOLLOW_UPS_STATEMENT = (
+    select(
+        literal(ReminderKind.FOLLOW_UP.value),
+        Lead.id,
+        Lead.customer_name,
+        literal(""),
+        Lead.next_follow_up_at,
     )
-    return [
-        Reminder(
-            kind=ReminderKind.FOLLOW_UP,
-            item_id=lead_id,
-            subject=customer_name,
-            detail="",
-            scheduled_at=follow_up_at,
-            remind_at=follow_up_at,
-        )
-        for lead_id, customer_name, follow_up_at in rows
-    ]
-
-
-async def list_pickup_reminders(session: AsyncSession, user: User, now: datetime) -> list[Reminder]:
-    rows = await session.execute(
-        select(Pickup, Lead.registration_number)
-        .join(Vehicle, Vehicle.id == Pickup.vehicle_id)
-        .join(Vehicle.lead)
-        .where(
-            Pickup.agent_id == user.id,
-            Pickup.status == PickupStatus.SCHEDULED,
-            Pickup.scheduled_at > now,
-        )
-        .options(joinedload(Pickup.locality))
-        .order_by(Pickup.scheduled_at)
-        .limit(MAX_REMINDERS)
+    .where(
+        Lead.owner_id == USER_ID,
+        Lead.next_follow_up_at > NOW,
+        Lead.next_follow_up_at.is_distinct_from(Lead.notified_follow_up_at),
+        build_unmuted_filter(NotificationKind.FOLLOW_UP_DUE),
     )
-    return [
-        Reminder(
-            kind=ReminderKind.PICKUP,
-            item_id=pickup.id,
-            subject=registration_number,
-            detail=pickup.locality.label,
-            scheduled_at=pickup.scheduled_at,
-            remind_at=pickup.scheduled_at - PICKUP_REMINDER_NOTICE,
-        )
-        for pickup, registration_number in rows
-    ]
+    .order_by(Lead.next_follow_up_at, Lead.id)
+    .limit(MAX_REMINDERS)
+)
+PICKUPS_STATEMENT = (
+    select(
+        literal(ReminderKind.PICKUP.value),
+        Pickup.id,
+        Lead.registration_number,
+        Locality.label,
+        Pickup.scheduled_at,
+    )
+    .join_from(Pickup, Vehicle)
+    .join(Vehicle.lead)
+    .join(Pickup.locality)
+    .where(
+        Pickup.agent_id == USER_ID,
+        build_enum_filter(Pickup.status, [PickupStatus.SCHEDULED]),
+        Pickup.scheduled_at > NOW,
+        build_unmuted_filter(NotificationKind.PICKUP_BOOKED),
+    )
+    .order_by(Pickup.scheduled_at)
+    .limit(MAX_REMINDERS)
+)
+REMINDERS_STATEMENT: Executable = FOLLOW_UPS_STATEMENT.union_all(PICKUPS_STATEMENT)
 
 
 async def list_reminders(session: AsyncSession, user: User, now: datetime) -> list[Reminder]:
-    muted_kinds = await get_muted_kinds(session, user.id)
-    reminders = []
-    if NotificationKind.FOLLOW_UP_DUE not in muted_kinds:
-        reminders += await list_follow_up_reminders(session, user, now)
-    if NotificationKind.PICKUP_BOOKED not in muted_kinds:
-        reminders += await list_pickup_reminders(session, user, now)
+    rows = await session.execute(REMINDERS_STATEMENT, {"user_id": user.id, "now": now})
+    reminders = [
+        Reminder(
+            kind=kind,
+            item_id=item_id,
+            subject=subject,
+            detail=detail,
+            scheduled_at=scheduled_at,
+            remind_at=scheduled_at - NOTICE_PERIODS[kind],
+        )
+        for kind, item_id, subject, detail, scheduled_at in rows
+    ]
     return sorted(reminders, key=lambda reminder: reminder.remind_at)[:MAX_REMINDERS]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -11,28 +11,46 @@ from scrapline.customers.phones import format_phone
 from scrapline.errors import NotFoundError
 from scrapline.leads.access import can_open_lead
 from scrapline.leads.queries import build_interaction_detail
-from scrapline.models import OPEN_PICKUP_STATUSES, Interaction, Pickup, Role, User, Vehicle
+from scrapline.models import OPEN_PICKUP_FILTER, Interaction, Pickup, Role, User, Vehicle
 from scrapline.pickups.access import can_open_pickup, can_perform_pickup, is_assigned_agent
 from scrapline.pickups.schemas import AgentAvailability, PickupDetail, PickupSummary, SlotSelection
 from scrapline.pickups.slots import get_slot_start
+from scrapline.statements import SchemaBundle
+
+IS_OPEN_IN_SLOT = and_(
+    Pickup.agent_id == User.id, Pickup.scheduled_at == bindparam("slot_start"), OPEN_PICKUP_FILTER
+)
+AGENT_AVAILABILITY_STATEMENT = (
+    select(SchemaBundle(AgentAvailability, User, pickup_count=func.count(Pickup.id)))
+    .outerjoin_from(User, Pickup, IS_OPEN_IN_SLOT)
+    .where(User.role == Role.AGENT, User.active)
+    .group_by(User.id)
+    .order_by(User.name)
+)
+PICKUP_STATEMENT = (
+    select(Pickup, Vehicle)
+    .join(Vehicle)
+    .where(Pickup.id == bindparam("pickup_id"))
+    .options(
+        joinedload(Pickup.agent),
+        joinedload(Pickup.locality),
+        joinedload(Vehicle.lead),
+        joinedload(Vehicle.pickups).joinedload(Pickup.agent),
+    )
+)
+INTERACTIONS_STATEMENT = (
+    select(Interaction)
+    .where(Interaction.lead_id == bindparam("lead_id"), Interaction.occurred_at >= bindparam("booked_at"))
+    .options(joinedload(Interaction.user))
+    .order_by(Interaction.occurred_at.desc())
+)
 
 
 async def list_agent_availability(
     session: AsyncSession, selection: SlotSelection, settings: Settings
 ) -> list[AgentAvailability]:
-    is_open_in_slot = and_(
-        Pickup.agent_id == User.id,
-        Pickup.scheduled_at == get_slot_start(selection.date, selection.slot, settings.business_timezone),
-        Pickup.status.in_(OPEN_PICKUP_STATUSES),
-    )
-    rows = await session.execute(
-        select(User.id, User.name, func.count(Pickup.id).label("pickup_count"))
-        .outerjoin(Pickup, is_open_in_slot)
-        .where(User.role == Role.AGENT, User.active)
-        .group_by(User.id)
-        .order_by(User.name)
-    )
-    return [AgentAvailability.model_validate(row) for row in rows]
+    slot_start = get_slot_start(selection.date, selection.slot, settings.business_timezone)
+    return list(await session.scalars(AGENT_AVAILABILITY_STATEMENT, {"slot_start": slot_start}))
 
 
 def build_pickup_summary(pickup: Pickup, user: User) -> PickupSummary:
@@ -45,17 +63,7 @@ def build_pickup_summary(pickup: Pickup, user: User) -> PickupSummary:
 async def get_pickup_detail(
     session: AsyncSession, pickup_id: UUID, *, user: User, settings: Settings, now: datetime
 ) -> PickupDetail:
-    result = await session.execute(
-        select(Pickup, Vehicle)
-        .join(Vehicle)
-        .where(Pickup.id == pickup_id)
-        .options(
-            joinedload(Pickup.agent),
-            joinedload(Pickup.locality),
-            joinedload(Vehicle.lead),
-            joinedload(Vehicle.pickups).joinedload(Pickup.agent),
-        )
-    )
+    result = await session.execute(PICKUP_STATEMENT, {"pickup_id": pickup_id})
     row = result.unique().one_or_none()
     if row is None or not can_open_pickup(user, row.Pickup):
         raise NotFoundError("pickup", pickup_id)
@@ -63,10 +71,7 @@ async def get_pickup_detail(
     lead = vehicle.lead
 
     interactions = await session.scalars(
-        select(Interaction)
-        .where(Interaction.lead_id == lead.id, Interaction.occurred_at >= pickup.created_at)
-        .options(joinedload(Interaction.user))
-        .order_by(Interaction.occurred_at.desc())
+        INTERACTIONS_STATEMENT, {"lead_id": lead.id, "booked_at": pickup.created_at}
     )
     return PickupDetail.from_entity(
         pickup,

@@ -13,24 +13,26 @@ from scrapline.pagination import PageQuery, fetch_page
 from scrapline.reports.options import validate_definition
 from scrapline.reports.schemas import NamedReport, SavedReportCreate, SavedReportDetail, SavedReportPage
 from scrapline.reports.service import get_filter_name
+from scrapline.statements import cache_statement
 
 
-def select_own_reports(user: User) -> Select[SavedReport]:
-    return select(SavedReport).where(SavedReport.owner_id == user.id)
+@cache_statement
+def select_own_reports(user_id: UUID) -> Select[SavedReport]:
+    return select(SavedReport).where(SavedReport.owner_id == user_id)
 
 
 async def list_saved_reports(session: AsyncSession, query: PageQuery, user: User) -> SavedReportPage:
-    reports, next_cursor = await fetch_page(
-        session, select_own_reports(user), sort_column=SavedReport.created_at, page_query=query
+    rows, next_cursor = await fetch_page(
+        session, select_own_reports(user.id), sort_column=SavedReport.created_at, page_query=query
     )
-    items = [SavedReportDetail.model_validate(report) for report in reports]
+    items = [SavedReportDetail.model_validate(report) for (report,) in rows]
     return SavedReportPage(items=items, next_cursor=next_cursor)
 
 
 async def get_saved_report(
     session: AsyncSession, report_id: UUID, user: User, *, for_update: bool = False
 ) -> SavedReport:
-    statement = select_own_reports(user).where(SavedReport.id == report_id)
+    statement = select_own_reports(user.id).where(SavedReport.id == report_id)
     report = await session.scalar(statement.with_for_update() if for_update else statement)
     if report is None:
         raise NotFoundError("saved report", report_id)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select, true
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,39 +12,56 @@ from scrapline.models import (
     Comment,
     Lead,
     Mention,
+    Role,
     Task,
     TaskKind,
     TaskStatus,
     User,
-    Vehicle,
+    build_enum_filter,
 )
 from scrapline.pagination import fetch_page
+from scrapline.statements import USER_ID, SchemaBundle, cache_statement
 from scrapline.tasks.access import build_visible_task_filter, can_manage_task
 from scrapline.tasks.comment_schemas import CommentDetail
 from scrapline.tasks.mention_parser import split_segments
 from scrapline.tasks.related import (
+    build_visible_subject_filter,
     can_open_task_pickup,
     get_related_type,
     get_visible_description,
-    get_visible_subject,
 )
-from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSummary, TaskView
+from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSubject, TaskSummary, TaskView
+from scrapline.users.schemas import UserReference
+
+TaskSummarySelect = Select[Task, UserReference, TaskSubject]
+
+UNREAD_MENTION_EXISTS = exists().where(
+    Mention.comment_id == Comment.id, Mention.user_id == USER_ID, Mention.read_at.is_(None)
+)
+COMMENTS_STATEMENT = (
+    select(Comment, UNREAD_MENTION_EXISTS)
+    .where(Comment.task_id == bindparam("task_id"))
+    .options(joinedload(Comment.user))
+    .order_by(Comment.created_at, Comment.id)
+)
 
 
-def select_task_summaries() -> Select[Task]:
-    subject_columns = (Lead.customer_name, Lead.registration_number, Lead.owner_id)
-    return select(Task).options(
-        joinedload(Task.assignee).load_only(User.name),
-        joinedload(Task.lead).load_only(*subject_columns),
-        joinedload(Task.vehicle).joinedload(Vehicle.lead, innerjoin=False).load_only(*subject_columns),
+def select_task_summaries(role: Role) -> TaskSummarySelect:
+    """Select the arguments of `build_task_summary`, for the user with `role` and `USER_ID`."""
+    return (
+        select(Task, SchemaBundle(UserReference, User), SchemaBundle(TaskSubject, Lead))
+        .join(Task.assignee)
+        .outerjoin(Lead, build_visible_subject_filter(role))
     )
 
 
-def build_task_summary(task: Task, user: User) -> TaskSummary:
-    subject = get_visible_subject(task, user)
+def build_task_summary(
+    task: Task, assignee: UserReference, subject: TaskSubject | None, user: User
+) -> TaskSummary:
     is_assignee = task.assignee_id == user.id
     return TaskSummary.from_entity(
         task,
+        assignee=assignee,
         related_type=get_related_type(task),
         related_id=task.lead_id or task.vehicle_id,
         subject=subject,
@@ -54,44 +71,55 @@ def build_task_summary(task: Task, user: User) -> TaskSummary:
     )
 
 
-def build_view_filter(view: TaskView, user: User) -> ColumnElement[bool]:
+def build_view_filter(view: TaskView) -> ColumnElement[bool]:
     if view == TaskView.MINE:
-        return Task.assignee_id == user.id
+        return Task.assignee_id == USER_ID
     if view == TaskView.DELEGATED:
-        return and_(Task.creator_id == user.id, Task.creator_id != Task.assignee_id)
-    require_role(user, MANAGEMENT_ROLES)
+        return and_(Task.creator_id == USER_ID, Task.creator_id != Task.assignee_id)
     return true()
 
 
-async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) -> TaskPage:
-    statement = select_task_summaries().where(
-        build_view_filter(query.view, user),
-        Task.status == query.status if query.status else UNFINISHED_TASK_FILTER,
+@cache_statement
+def build_list_statement(
+    role: Role, view: TaskView, status: TaskStatus | None, *, has_assignee: bool
+) -> TaskSummarySelect:
+    return select_task_summaries(role).where(
+        build_view_filter(view),
+        build_enum_filter(Task.status, [status]) if status else UNFINISHED_TASK_FILTER,
+        Task.assignee_id == bindparam("assignee_id") if has_assignee else true(),
     )
-    if query.assignee_id:
-        statement = statement.where(Task.assignee_id == query.assignee_id)
-    tasks, next_cursor = await fetch_page(
+
+
+@cache_statement
+def build_detail_statement(role: Role, visible_filter: ColumnElement[bool]) -> TaskSummarySelect:
+    return (
+        select_task_summaries(role)
+        .where(Task.id == bindparam("task_id"), visible_filter)
+        .options(joinedload(Task.creator), joinedload(Task.pickup))
+    )
+
+
+async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) -> TaskPage:
+    if query.view == TaskView.TEAM:
+        require_role(user, MANAGEMENT_ROLES)
+    statement = build_list_statement(
+        user.role, query.view, query.status, has_assignee=query.assignee_id is not None
+    )
+    rows, next_cursor = await fetch_page(
         session,
         statement,
+        {"user_id": user.id, "assignee_id": query.assignee_id},
         sort_column=Task.due_at,
         page_query=query,
         descending=query.status in (TaskStatus.DONE, TaskStatus.CANCELLED),
     )
-    return TaskPage(items=[build_task_summary(task, user) for task in tasks], next_cursor=next_cursor)
+    return TaskPage(items=[build_task_summary(*row, user) for row in rows], next_cursor=next_cursor)
 
 
 async def list_comments(
     session: AsyncSession, task_id: UUID, *, user: User, now: datetime
 ) -> list[CommentDetail]:
-    unread_mention_exists = exists().where(
-        Mention.comment_id == Comment.id, Mention.user_id == user.id, Mention.read_at.is_(None)
-    )
-    rows = await session.execute(
-        select(Comment, unread_mention_exists)
-        .where(Comment.task_id == task_id)
-        .options(joinedload(Comment.user))
-        .order_by(Comment.created_at, Comment.id)
-    )
+    rows = await session.execute(COMMENTS_STATEMENT, {"task_id": task_id, "user_id": user.id})
     return [
         CommentDetail.from_entity(
             comment,
@@ -105,16 +133,14 @@ async def list_comments(
 
 
 async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, now: datetime) -> TaskDetail:
-    task = await session.scalar(
-        select_task_summaries()
-        .where(Task.id == task_id, build_visible_task_filter(user))
-        .options(joinedload(Task.creator), joinedload(Task.pickup))
-    )
-    if task is None:
+    statement = build_detail_statement(user.role, build_visible_task_filter(user))
+    row = (await session.execute(statement, {"task_id": task_id, "user_id": user.id})).one_or_none()
+    if row is None:
         raise NotFoundError("task", task_id)
+    task, assignee, subject = row
     return TaskDetail.from_entity(
         task,
-        **dict(build_task_summary(task, user)),
+        **dict(build_task_summary(task, assignee, subject, user)),
         description=get_visible_description(task, user),
         comments=await list_comments(session, task.id, user=user, now=now),
         can_open_pickup=can_open_task_pickup(user, task),

@@ -1,12 +1,13 @@
 """A task's link to its lead, vehicle or pickup. Access to a task grants no access to these."""
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.errors import NotFoundError
-from scrapline.leads.access import build_visible_lead_filter, can_open_lead
-from scrapline.models import Lead, Task, TaskKind, User, Vehicle
+from scrapline.leads.access import build_lead_access_filter, build_visible_lead_filter
+from scrapline.models import Lead, Role, Task, TaskKind, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, can_open_pickup
+from scrapline.statements import USER_ID
 from scrapline.tasks.schemas import RelatedType, TaskCreate
 
 
@@ -16,10 +17,13 @@ def get_related_type(task: Task) -> RelatedType:
     return RelatedType.VEHICLE if task.vehicle_id else RelatedType.NONE
 
 
-def get_visible_subject(task: Task, user: User) -> Lead | None:
-    if task.vehicle:
-        return task.vehicle.lead
-    return task.lead if task.lead and can_open_lead(user, task.lead) else None
+def build_visible_subject_filter(role: Role) -> ColumnElement[bool]:
+    """Join a task to its vehicle's lead, or to its own lead if the user with `USER_ID` may open that."""
+    vehicle_lead_id = select(Vehicle.lead_id).where(Vehicle.id == Task.vehicle_id).correlate(Task)
+    return and_(
+        Lead.id == func.coalesce(Task.lead_id, vehicle_lead_id.scalar_subquery()),
+        or_(build_lead_access_filter(role, USER_ID), Task.vehicle_id.is_not(None)),
+    )
 
 
 def get_visible_description(task: Task, user: User) -> str:

@@ -1,11 +1,11 @@
-from sqlalchemy import text
+from sqlalchemy import Boolean, literal_column
 
 from scrapline.models import Stage, Vehicle
 from scrapline.models.vehicle import UNPAID_PREDICATE
 from scrapline.vehicles.schemas import Balance
 
 # The predicate has no parameters: a generic plan cannot match them to a partial index.
-UNPAID_FILTER = text(UNPAID_PREDICATE)
+UNPAID_FILTER = literal_column(f"({UNPAID_PREDICATE})", Boolean)
 
 
 def get_due_paise(vehicle: Vehicle) -> int | None:

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.database import force_custom_plans
-from scrapline.leads.search import build_name_or_registration_filter
+from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Stage, User, Vehicle
 from scrapline.vehicles.balance import UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
@@ -19,9 +19,7 @@ from scrapline.vehicles.schemas import (
 
 def build_count_statement(search: str) -> Select[int]:
     statement = select(func.count()).select_from(Vehicle)
-    return (
-        statement.join(Vehicle.lead).where(build_name_or_registration_filter(search)) if search else statement
-    )
+    return statement.join(Vehicle.lead).where(NAME_OR_REGISTRATION_FILTER) if search else statement
 
 
 async def count_by_stage(
@@ -37,7 +35,7 @@ async def count_by_stage(
     statement = count_statement.with_only_columns(
         Vehicle.stage, func.count().label("vehicle_count"), overdue_count
     )
-    rows = (await session.execute(statement.group_by(Vehicle.stage))).all()
+    rows = (await session.execute(statement.group_by(Vehicle.stage), build_search_parameters(search))).all()
     counts_by_stage = {row.stage: row.vehicle_count for row in rows}
     return StageCounts(
         total_count=sum(counts_by_stage.values()),
@@ -55,7 +53,8 @@ async def count_vehicles(session: AsyncSession, search: str, user: User, now: da
             count_statement.where(~UNCANCELLED_VEHICLE_FILTER).scalar_subquery(),
             count_statement.where(Vehicle.hold_reason.is_not(None)).scalar_subquery(),
             count_statement.where(UNPAID_FILTER).scalar_subquery(),
-        )
+        ),
+        build_search_parameters(search),
     )
     cancelled_count, held_count, unpaid_count = result.one()
     return VehicleCounts.from_entity(

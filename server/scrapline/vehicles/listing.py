@@ -1,69 +1,96 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, selectinload
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
 from scrapline.database import force_custom_plans
-from scrapline.leads.search import build_name_or_registration_filter
-from scrapline.models import IN_PROCESS_STAGES, UNCANCELLED_VEHICLE_FILTER, Stage, User, Vehicle
+from scrapline.leads.schemas import LeadSubject
+from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
+from scrapline.models import (
+    CURRENT_PICKUP_STATUSES,
+    IN_PROCESS_VEHICLE_FILTER,
+    UNCANCELLED_VEHICLE_FILTER,
+    Lead,
+    Pickup,
+    Stage,
+    User,
+    Vehicle,
+    build_enum_filter,
+)
 from scrapline.pagination import fetch_page
+from scrapline.pickups.schemas import PickupTime
+from scrapline.statements import NOW, SchemaBundle, cache_statement
 from scrapline.vehicles.balance import UNPAID_FILTER, build_balance
 from scrapline.vehicles.overdue import build_overdue_filter, is_overdue
-from scrapline.vehicles.schemas import (
-    VehicleListQuery,
-    VehiclePage,
-    VehicleSummary,
+from scrapline.vehicles.schemas import VehicleListQuery, VehiclePage, VehicleSummary
+
+IS_CURRENT_PICKUP = and_(
+    Pickup.vehicle_id == Vehicle.id, build_enum_filter(Pickup.status, CURRENT_PICKUP_STATUSES)
 )
+# Selects the arguments of `build_vehicle_summary`.
+VEHICLE_SUMMARY_STATEMENT = (
+    select(Vehicle, SchemaBundle(LeadSubject, Lead), SchemaBundle(PickupTime, Pickup))
+    .join(Vehicle.lead)
+    .outerjoin_from(Vehicle, Pickup, IS_CURRENT_PICKUP)
+)
+FILTERS_BY_QUERY_FIELD = {
+    # Phones are not searched, because some roles may not see them.
+    "search": NAME_OR_REGISTRATION_FILTER,
+    "in_process": IN_PROCESS_VEHICLE_FILTER,
+    "overdue": build_overdue_filter(NOW),
+    "unpaid": UNPAID_FILTER,
+    "held": Vehicle.hold_reason.is_not(None),
+    "cancelled": ~UNCANCELLED_VEHICLE_FILTER,
+}
 
 
-def build_vehicle_summary(vehicle: Vehicle, user: User, now: datetime) -> VehicleSummary:
+def build_vehicle_summary(
+    vehicle: Vehicle,
+    subject: Lead | LeadSubject,
+    pickup_time: Pickup | PickupTime | None,
+    *,
+    user: User,
+    now: datetime,
+) -> VehicleSummary:
     return VehicleSummary.from_entity(
         vehicle,
-        subject=vehicle.lead,
+        subject=subject,
         is_overdue=is_overdue(vehicle, now),
-        pickup_time=vehicle.current_pickup,
+        pickup_time=pickup_time,
         balance=build_balance(vehicle) if user.role in PAYMENT_VIEWER_ROLES else None,
     )
+
+
+@cache_statement
+def build_list_statement(
+    stage: Stage | None, *filters: ColumnElement[bool]
+) -> Select[Vehicle, LeadSubject, PickupTime]:
+    statement = VEHICLE_SUMMARY_STATEMENT.where(*filters)
+    if stage:
+        statement = statement.where(build_enum_filter(Vehicle.stage, [stage]), UNCANCELLED_VEHICLE_FILTER)
+    return statement
 
 
 async def list_vehicles(
     session: AsyncSession, query: VehicleListQuery, user: User, now: datetime
 ) -> VehiclePage:
-    statement = (
-        select(Vehicle)
-        .join(Vehicle.lead)
-        .options(contains_eager(Vehicle.lead), selectinload(Vehicle.pickups))
-    )
-    if query.search:
-        await force_custom_plans(session)
-        # Phones are not searched, because some roles may not see them.
-        statement = statement.where(build_name_or_registration_filter(query.search))
-    if query.stage:
-        statement = statement.where(Vehicle.stage == query.stage)
-    if query.in_process:
-        statement = statement.where(Vehicle.stage.in_(IN_PROCESS_STAGES))
-    if query.overdue:
-        statement = statement.where(build_overdue_filter(now))
-    if query.stage or query.in_process:
-        statement = statement.where(UNCANCELLED_VEHICLE_FILTER)
     if query.unpaid:
         require_role(user, PAYMENT_VIEWER_ROLES)
-        statement = statement.where(UNPAID_FILTER)
-    if query.held:
-        statement = statement.where(Vehicle.hold_reason.is_not(None))
-    if query.cancelled:
-        statement = statement.where(~UNCANCELLED_VEHICLE_FILTER)
-
+    if query.search:
+        await force_custom_plans(session)
+    filters = [
+        condition for field_name, condition in FILTERS_BY_QUERY_FIELD.items() if getattr(query, field_name)
+    ]
     # A work queue starts with the vehicle that has waited longest; other lists with the latest move.
     is_work_queue = query.overdue or query.unpaid or query.stage not in (None, Stage.CLOSED)
-    vehicles, next_cursor = await fetch_page(
+    rows, next_cursor = await fetch_page(
         session,
-        statement,
+        build_list_statement(query.stage, *filters),
+        {"now": now, **build_search_parameters(query.search)},
         sort_column=Vehicle.stage_entered_at,
         page_query=query,
         descending=not is_work_queue,
     )
-    items = [build_vehicle_summary(vehicle, user, now) for vehicle in vehicles]
+    items = [build_vehicle_summary(*row, user=user, now=now) for row in rows]
     return VehiclePage(items=items, next_cursor=next_cursor)

@@ -1,8 +1,8 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import BindParameter, ColumnElement, and_
 
-from scrapline.models import IN_PROCESS_STAGES, UNCANCELLED_VEHICLE_FILTER, Stage, Vehicle
+from scrapline.models import IN_PROCESS_VEHICLE_FILTER, Stage, Vehicle
 
 MAX_TIME_IN_STAGE = timedelta(hours=72)
 
@@ -12,10 +12,6 @@ def is_overdue(vehicle: Vehicle, now: datetime) -> bool:
     return is_in_process and vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE
 
 
-def build_overdue_filter(now: datetime) -> ColumnElement[bool]:
-    """SQL form of `is_overdue`. Listing the open stages, not excluding `closed`, lets it use the index."""
-    return and_(
-        UNCANCELLED_VEHICLE_FILTER,
-        Vehicle.stage.in_(IN_PROCESS_STAGES),
-        Vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE,
-    )
+def build_overdue_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+    """SQL form of `is_overdue`."""
+    return and_(IN_PROCESS_VEHICLE_FILTER, now - Vehicle.stage_entered_at > MAX_TIME_IN_STAGE)
