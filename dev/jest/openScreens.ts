@@ -11,11 +11,12 @@ import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
 import type { StageDefinition } from '../../src/services/generated/api';
 import { getPreviousStage } from '../../src/utils/stages';
+import { translateTextCodes } from '../../src/utils/translateTextCodes';
 
 export async function openLead(lead = buildLead(), backend = new FakeBackend()) {
   backend.setResponse(`GET /leads/${lead.id}`, lead);
   const testContext = await renderApp({ path: `leads/${lead.id}`, backend });
-  await screen.findByRole('heading', { name: lead.customerName });
+  await screen.findByRole('heading', { name: translateTextCodes(lead.customerName) });
   return { ...testContext, lead };
 }
 

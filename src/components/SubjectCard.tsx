@@ -6,6 +6,7 @@ import { Card } from './ui/Card';
 import { Column, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
 import type { LeadSubject } from '../services/generated/api';
+import { translateTextCodes } from '../utils/translateTextCodes';
 
 interface PlateRowProps {
   title: string;
@@ -34,7 +35,7 @@ export function SubjectCard({ subject }: { subject: LeadSubject }) {
   return (
     <Card>
       <PlateRow
-        title={subject.customerName}
+        title={translateTextCodes(subject.customerName)}
         subtitle={formatVehicleDescription(subject)}
         registrationNumber={subject.registrationNumber}
       />

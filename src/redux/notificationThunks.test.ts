@@ -213,6 +213,17 @@ describe('in Hindi', () => {
     ]);
   });
 
+  test('translates the title of an automatic task', async () => {
+    const { pushGateway, sendPush } = await connectStore();
+    await i18n.changeLanguage('hi');
+
+    await sendPush(buildNotification({ kind: 'task_assigned', subject: '[rebooking_task] DL3CAB4821' }));
+
+    expect(pushGateway.displayedPushes).toMatchObject([
+      { body: 'DL3CAB4821 का पिकअप दोबारा बुक करें · आज, दोपहर 2:00 तक' },
+    ]);
+  });
+
   test('a language change reschedules the reminders', async () => {
     const { reminderScheduler } = await connectStore({ reminders: [buildReminder()] });
 

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ParseKeys } from 'i18next';
 
 import type {
   CodePurpose,
@@ -74,7 +75,10 @@ export type RootStackParamList = {
   VehicleRegister: undefined;
   StageForm: { vehicleId: string; stage: Stage; mode: StageFormMode };
 
-  HomeSection: { section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>; title: string };
+  HomeSection: {
+    section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>;
+    titleKey: Extract<ParseKeys, `home.titles.${string}`>;
+  };
   NewTask: TaskRelation | undefined;
   EditTask: { taskId: string };
   TaskDetail: { taskId: string };

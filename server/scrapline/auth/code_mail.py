@@ -6,6 +6,7 @@ from scrapline.models import User
 
 logger = logging.getLogger(__name__)
 
+# The language is a setting of the phone, so each mail holds both.
 INVITATION_BODY = """\
 Hello {name},
 
@@ -15,6 +16,17 @@ You have been invited to Scrapline. Open the app, tap "Enter your invite code" a
 
 The code works once and is valid for 7 days.
 After that, sign in with {email} and the password that you chose.
+
+---
+
+नमस्ते {name},
+
+आपको Scrapline पर इनवाइट किया गया है। ऐप खोलें, "इनवाइट कोड डालें" दबाएँ और यह कोड डालें:
+
+{code}
+
+यह कोड 7 दिन तक, सिर्फ़ एक बार चलेगा।
+इसके बाद {email} और अपने बनाए पासवर्ड से साइन इन करें।
 """
 
 PASSWORD_RESET_BODY = """\
@@ -26,11 +38,22 @@ To choose a new password, open Scrapline, tap "Forgot password?", then "I have a
 
 The code works once and is valid for 1 hour.
 If you did not ask for it, ignore this message. Your password has not changed.
+
+---
+
+नमस्ते {name},
+
+नया पासवर्ड बनाने के लिए Scrapline खोलें। "पासवर्ड याद नहीं?", फिर "मेरे पास कोड है" दबाएँ और यह कोड डालें:
+
+{code}
+
+यह कोड 1 घंटे तक, सिर्फ़ एक बार चलेगा।
+अगर आपने कोड नहीं माँगा, तो इस मेल पर ध्यान न दें। आपका पासवर्ड नहीं बदला है।
 """
 
 TEMPLATES = {
-    CodePurpose.INVITATION: ("Your Scrapline invite code", INVITATION_BODY),
-    CodePurpose.PASSWORD_RESET: ("Your Scrapline reset code", PASSWORD_RESET_BODY),
+    CodePurpose.INVITATION: ("Your Scrapline invite code / आपका इनवाइट कोड", INVITATION_BODY),
+    CodePurpose.PASSWORD_RESET: ("Your Scrapline reset code / आपका रीसेट कोड", PASSWORD_RESET_BODY),
 }
 
 

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.leads.events import publish_lead_changed
 from scrapline.models import (
-    ERASED_TEXT,
     Comment,
     Interaction,
     Lead,
@@ -18,13 +17,16 @@ from scrapline.models import (
     Notification,
     Task,
     TaskKind,
+    TextCode,
 )
 from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 from scrapline.tasks.events import publish_task_change
 
-ERASED_CUSTOMER_NAME = "Erased customer"
-ERASED_TASK_TITLE = "Task about an erased customer"
+ERASED_CUSTOMER_NAME = TextCode.ERASED_CUSTOMER.build_text()
+ERASED_TASK_TITLE = TextCode.ERASED_TASK.build_text()
+# Replaces text in a column that must not be empty.
+ERASED_TEXT = TextCode.ERASED_TEXT.build_text()
 
 
 async def redact_leads(session: AsyncSession, leads: Sequence[Lead], now: datetime) -> None:

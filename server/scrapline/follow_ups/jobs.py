@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.config import Settings
 from scrapline.dependencies import AppContext
 from scrapline.follow_ups.service import build_follow_up_task_filter
-from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind
+from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind, TextCode
 from scrapline.notifications.service import notify_user
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import publish_task_change
@@ -20,7 +20,7 @@ async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Setti
         .where(build_follow_up_task_filter(lead.id), UNFINISHED_TASK_FILTER)
         .with_for_update(key_share=True)
     ) or Task(kind=TaskKind.FOLLOW_UP, lead_id=lead.id, created_at=now)
-    task.title = f"Follow up with {lead.customer_name}"
+    task.title = TextCode.FOLLOW_UP_TASK.build_text(lead.customer_name)
     task.assignee_id = lead.owner_id
     task.due_at = calculate_due_at(now, settings.business_timezone)
     session.add(task)

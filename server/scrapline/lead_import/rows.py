@@ -16,7 +16,7 @@ from scrapline.lead_import.schemas import (
     NewRow,
 )
 from scrapline.lead_import.tables import SheetRow
-from scrapline.models import LeadSource
+from scrapline.models import LeadSource, TextCode
 
 EMPTY_PLACEHOLDER = re.compile(
     r"[-.\u2013\u2014]+|#?n/a|n\.?a\.?|null|none|#(ref|value)!|#name\?", re.IGNORECASE
@@ -28,12 +28,12 @@ CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufe
 MAX_QUOTED_LENGTH = 40
 
 MULTILINE_FIELDS = (ImportField.PHONE, ImportField.ADDRESS, ImportField.NOTES)
-# A value that its parser does not recognize is kept in the notes, under this label.
+# A value that its parser does not recognize is kept in the notes, under this code.
 OPTIONAL_FIELD_PARSERS = (
-    (ImportField.REGISTRATION_NUMBER, "Registration", values.parse_registration),
-    (ImportField.YEAR, "Year", values.parse_year),
-    (ImportField.FUEL, "Fuel", values.parse_fuel),
-    (ImportField.SOURCE, "Source", values.parse_source),
+    (ImportField.REGISTRATION_NUMBER, TextCode.IMPORTED_REGISTRATION, values.parse_registration),
+    (ImportField.YEAR, TextCode.IMPORTED_YEAR, values.parse_year),
+    (ImportField.FUEL, TextCode.IMPORTED_FUEL, values.parse_fuel),
+    (ImportField.SOURCE, TextCode.IMPORTED_SOURCE, values.parse_source),
 )
 
 
@@ -53,12 +53,12 @@ def parse_cells(cells: dict[ImportField, str], phone_region: str) -> dict[str, o
     phone_cell = values.remove_number_format(cells.get(ImportField.PHONE, ""))
     parsed[ImportField.PHONE] = values.parse_first_phone(phone_cell, phone_region)
     if values.PHONE_SEPARATOR.search(phone_cell):
-        notes.append(f"Phone: {phone_cell}")
-    for field, label, parse_value in OPTIONAL_FIELD_PARSERS:
+        notes.append(TextCode.IMPORTED_PHONE.build_text(phone_cell))
+    for field, text_code, parse_value in OPTIONAL_FIELD_PARSERS:
         if field in cells:
             parsed[field] = parse_value(cells[field])
             if parsed[field] is None:
-                notes.append(f"{label}: {cells[field]}")
+                notes.append(text_code.build_text(cells[field]))
     parsed[ImportField.NOTES] = "\n".join(notes)
     return {field.value: value for field, value in parsed.items() if value is not None}
 

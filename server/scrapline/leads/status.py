@@ -10,7 +10,7 @@ from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
-from scrapline.models import ERASED_TEXT, OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
+from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, TextCode, User
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 
 LAST_LOSS_TIME = (
@@ -64,7 +64,7 @@ async def change_lead_status(
         lead_id=lead.id,
         user=user,
         status=status_update.status,
-        lost_reason=ERASED_TEXT if lead.erased_at else status_update.lost_reason,
+        lost_reason=TextCode.ERASED_TEXT.build_text() if lead.erased_at else status_update.lost_reason,
         occurred_at=max(status_update.get_occurred_at(now), lead.created_at),
         received_at=now,
     )

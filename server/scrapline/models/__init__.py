@@ -3,7 +3,7 @@ from scrapline.models.applied_write import AppliedWrite
 from scrapline.models.base import Base, Entity, build_enum_filter
 from scrapline.models.comment import Comment, Mention, MentionSpan
 from scrapline.models.customer import Customer
-from scrapline.models.erasure import ERASED_TEXT, Erasure
+from scrapline.models.erasure import Erasure
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
 from scrapline.models.interaction import Interaction, InteractionType, Outcome
@@ -40,12 +40,12 @@ from scrapline.models.task import (
     TaskPriority,
     TaskStatus,
 )
+from scrapline.models.text_code import TextCode
 from scrapline.models.user import Department, DeviceSession, Role, User
 from scrapline.models.vehicle import IN_PROCESS_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, Vehicle
 
 __all__ = [
     "CURRENT_PICKUP_STATUSES",
-    "ERASED_TEXT",
     "HOLD_KINDS",
     "IN_PROCESS_STAGES",
     "IN_PROCESS_VEHICLE_FILTER",
@@ -103,6 +103,7 @@ __all__ = [
     "TaskKind",
     "TaskPriority",
     "TaskStatus",
+    "TextCode",
     "User",
     "Vehicle",
     "build_enum_filter",

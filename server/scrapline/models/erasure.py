@@ -7,9 +7,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from scrapline.models.base import Entity
 
-# Replaces text in a column that must not be empty.
-ERASED_TEXT = "Text erased"
-
 
 class Erasure(Entity):
     """Records who erased a customer and when. It holds no personal data of that customer."""

@@ -11,6 +11,7 @@ from scrapline.models import (
     Task,
     TaskKind,
     TaskStatus,
+    TextCode,
     User,
     Vehicle,
 )
@@ -29,7 +30,7 @@ TASK_STATUS_BY_PICKUP_STATUS = {
 def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
     return Task(
         kind=TaskKind.PICKUP,
-        title=f"Pick up {vehicle.lead.registration_number}",
+        title=TextCode.PICKUP_TASK.build_text(vehicle.lead.registration_number),
         assignee_id=pickup.agent_id,
         creator_id=creator.id,
         vehicle_id=vehicle.id,

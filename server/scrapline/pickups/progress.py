@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, ForbiddenError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import NotificationKind, Pickup, PickupStatus, User, Vehicle
+from scrapline.models import NotificationKind, Pickup, PickupStatus, TextCode, User, Vehicle
 from scrapline.pickups.access import can_perform_pickup
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.pickups.locks import get_open_pickup_for_update, lock_active_agent
@@ -16,8 +16,6 @@ from scrapline.pickups.pickup_tasks import sync_pickup_task
 from scrapline.pickups.rebooking_tasks import add_rebooking_task, build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupFailure, PickupStart
 from scrapline.tasks.automatic_tasks import cancel_tasks
-
-AGENT_UNAVAILABLE_REASON = "The vehicle was moved back, and its agent no longer does pickups."
 
 
 def require_performer(user: User, pickup: Pickup) -> None:
@@ -84,7 +82,7 @@ async def reopen_current_pickup(
         if await lock_active_agent(session, pickup.agent_id):
             pickup.reset_to_scheduled()
         else:
-            pickup.mark_failed(AGENT_UNAVAILABLE_REASON, now)
+            pickup.mark_failed(TextCode.AGENT_UNAVAILABLE.build_text(), now)
         await sync_pickup_task(session, pickup)
         await publish_pickup_changed(session, pickup)
 

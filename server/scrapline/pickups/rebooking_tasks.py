@@ -17,6 +17,7 @@ from scrapline.models import (
     Task,
     TaskKind,
     TaskPriority,
+    TextCode,
     User,
     Vehicle,
 )
@@ -71,7 +72,7 @@ async def add_rebooking_task(
     assignee = await choose_rebooking_assignee(session, vehicle.id)
     task = Task(
         kind=TaskKind.REBOOKING,
-        title=f"Rebook pickup for {vehicle.lead.registration_number}",
+        title=TextCode.REBOOKING_TASK.build_text(vehicle.lead.registration_number),
         description=failed_pickup.failure_reason,
         assignee_id=assignee.id,
         vehicle_id=vehicle.id,

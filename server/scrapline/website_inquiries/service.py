@@ -23,6 +23,7 @@ from scrapline.models import (
     LeadStatus,
     NotificationKind,
     Role,
+    TextCode,
     User,
 )
 from scrapline.notifications.service import notify_user
@@ -79,7 +80,7 @@ async def add_lead(session: AsyncSession, inquiry: WebsiteInquiry, settings: Set
 def add_repeat_note(session: AsyncSession, lead: Lead, inquiry: WebsiteInquiry, now: datetime) -> None:
     vehicle_details = [inquiry.registration_number, inquiry.make, inquiry.model, inquiry.year, inquiry.fuel]
     lines = [
-        f"Website inquiry from {inquiry.customer_name}",
+        TextCode.WEBSITE_INQUIRY.build_text(inquiry.customer_name),
         " · ".join(str(detail) for detail in vehicle_details if detail),
         inquiry.address,
         inquiry.notes,

@@ -15,7 +15,7 @@ async def request_reset(client, email):
 async def test_mailed_code_sets_a_new_password(anonymous_client, agent, configure_mail, smtp_handler):
     configure_mail()
     await request_reset(anonymous_client, agent.email.upper())
-    [code] = re.findall(r"[A-Z]{4}-[A-Z]{4}-[A-Z]{4}", smtp_handler.messages[0].get_content())
+    [code] = set(re.findall(r"[A-Z]{4}-[A-Z]{4}-[A-Z]{4}", smtp_handler.messages[0].get_content()))
 
     await redeem_code(anonymous_client, code)
 
@@ -84,3 +84,13 @@ async def test_email_change_revokes_the_codes(anonymous_client, admin_client, ag
     await update_account(admin_client, agent, email="corrected@example.com")
 
     assert get_error(await redeem_code(anonymous_client, code)) == (422, "invalid_code")
+
+
+async def test_the_mail_is_in_english_and_hindi(anonymous_client, agent, configure_mail, smtp_handler):
+    configure_mail()
+
+    await request_reset(anonymous_client, agent.email)
+
+    body = smtp_handler.messages[0].get_content()
+    assert f"Hello {agent.name}," in body
+    assert f"नमस्ते {agent.name}," in body

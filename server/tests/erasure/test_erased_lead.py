@@ -20,7 +20,7 @@ async def test_an_erased_lead_has_no_contact_and_no_sales_action(session, lead, 
 
     detail = (await admin_client.get(f"/leads/{lead.id}")).json()
 
-    assert (detail["customerName"], detail["formattedPhone"]) == ("Erased customer", "")
+    assert (detail["customerName"], detail["formattedPhone"]) == ("[erased_customer]", "")
     assert {name for name, value in detail.items() if value is True} == {"canDelete", "canChangeOwner"}
     assert detail["interactions"][0]["canEdit"] is False
 

@@ -4,6 +4,7 @@ import { FollowUpLabel } from './FollowUpLabel';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadSummary } from '../../services/generated/api';
 import { formatVehicleDescription } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { NumberPlate } from '../NumberPlate';
 import { LEAD_STATUS_TONES, LeadStatusPill } from './LeadStatusPill';
 import { Avatar } from '../ui/Avatar';
@@ -17,10 +18,10 @@ export function LeadCard({ lead }: { lead: LeadSummary }) {
   return (
     <Card onPress={() => navigation.push('LeadDetail', { leadId: lead.id })}>
       <Row gap="md">
-        <Avatar name={lead.customerName} tone={LEAD_STATUS_TONES[lead.status]} />
+        <Avatar name={translateTextCodes(lead.customerName)} tone={LEAD_STATUS_TONES[lead.status]} />
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={1}>
-            {lead.customerName}
+            {translateTextCodes(lead.customerName)}
           </Text>
           <Text variant="small" color="neutral" numberOfLines={1}>
             {formatVehicleDescription(lead) || t('leads.noVehicleDetails')}

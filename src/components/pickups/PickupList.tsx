@@ -3,6 +3,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupSummary } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -18,7 +19,10 @@ export function PickupList({ vehicleId, pickups }: { vehicleId: string; pickups:
         <ListRow
           key={pickup.id}
           title={dates.formatPickupTime(pickup)}
-          subtitle={joinDetails(pickup.agent.name, pickup.failureReason)}
+          subtitle={joinDetails(
+            pickup.agent.name,
+            pickup.failureReason && translateTextCodes(pickup.failureReason),
+          )}
           trailing={
             <Row gap="xs">
               <PickupStatusPill pickup={{ ...pickup, vehicleId }} />

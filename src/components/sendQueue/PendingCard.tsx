@@ -2,6 +2,7 @@ import { PendingPill } from './PendingPill';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { QueueItem } from '../../redux/writes/types';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { NumberPlate } from '../NumberPlate';
 import { Card, Divider } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
@@ -18,7 +19,7 @@ export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueI
         <IconCircle icon="add" tone="warning" />
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={2}>
-            {subject.name}
+            {translateTextCodes(subject.name)}
           </Text>
           <Text variant="small" color="neutral">
             {dates.formatDayAndTime(new Date(submittedAtMs))}

@@ -1,4 +1,5 @@
 import type { CommentSegment } from '../../services/generated/api';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { Text } from '../ui/Text';
 
 interface CommentTextProps {
@@ -15,7 +16,7 @@ export function CommentText({ segments, numberOfLines }: CommentTextProps) {
             {text}
           </Text>
         ) : (
-          text
+          translateTextCodes(text)
         ),
       )}
     </Text>

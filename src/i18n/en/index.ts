@@ -19,6 +19,7 @@ import records from './records.json';
 import reports from './reports.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
+import textCodes from './textCodes.json';
 import vehicles from './vehicles.json';
 
 export const en = {
@@ -43,5 +44,6 @@ export const en = {
   queue,
   stages,
   tasks,
+  textCodes,
   vehicles,
 };

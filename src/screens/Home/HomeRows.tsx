@@ -21,6 +21,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { DueFollowUp, TaskSummary, UnreadMention } from '../../services/generated/api';
 import { spacing } from '../../theme';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function FollowUpRow({ lead, onCall }: { lead: DueFollowUp; onCall: CallCustomer }) {
   const { t } = useTranslation();
@@ -106,7 +107,7 @@ export function MentionRow({ mention }: { mention: UnreadMention }) {
         </Text>
         <CommentText segments={mention.segments} numberOfLines={2} />
         <Text variant="caption" color="neutral" numberOfLines={1} style={styles.caption}>
-          {joinDetails(dates.formatDay(mention.createdAt), mention.taskTitle)}
+          {joinDetails(dates.formatDay(mention.createdAt), translateTextCodes(mention.taskTitle))}
         </Text>
       </Column>
     </Touchable>

@@ -86,7 +86,7 @@ export function HomeSectionScreen({ route }: StackScreenProps<'HomeSection'>) {
   const { t } = useTranslation();
   const SectionList = SECTION_LISTS[route.params.section];
   return (
-    <Screen title={route.params.title}>
+    <Screen title={t(route.params.titleKey)}>
       <SectionList
         errorTitle={t('home.sectionErrorTitle')}
         emptyState={{

@@ -8,15 +8,15 @@ import type { HomeSectionName, TabScreenProps } from '../../types/navigation';
 export function useSectionLink(home: Home, section: HomeSectionName) {
   const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
-  const title = t(`home.titles.${section === 'vehicles' ? home.vehicleQueue : section}`);
+  const titleKey = `home.titles.${section === 'vehicles' ? home.vehicleQueue : section}` as const;
 
   function openSection(): void {
     if (section === 'tasks' || section === 'teamTasks') {
       navigation.navigate('Tasks', { view: section === 'tasks' ? 'mine' : 'team' });
     } else {
-      navigation.navigate('HomeSection', { section, title });
+      navigation.navigate('HomeSection', { section, titleKey });
     }
   }
 
-  return { title, openSection };
+  return { title: t(titleKey), openSection };
 }

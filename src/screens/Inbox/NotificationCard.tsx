@@ -10,6 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { NotificationDetail } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 interface NotificationCardProps {
   notification: NotificationDetail;
@@ -47,7 +48,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           </Row>
         ) : (
           <Text variant="bodyStrong" numberOfLines={2}>
-            {subject}
+            {translateTextCodes(subject)}
           </Text>
         )}
         {details ? (

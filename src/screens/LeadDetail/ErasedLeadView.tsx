@@ -13,6 +13,7 @@ import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import type { LeadDetail } from '../../services/generated/api';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function MarkAsLostButton({ leadId }: { leadId: string }) {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function ErasedLeadView({ lead, query }: { lead: LeadDetail; query: Query
   const isOpen = lead.resolvedAt === null && !hasPendingStatus;
   return (
     <Screen
-      title={lead.customerName}
+      title={translateTextCodes(lead.customerName)}
       headerActions={<LeadStatusPill status={lead.status} />}
       footer={isOpen ? <MarkAsLostButton leadId={lead.id} /> : undefined}
     >

@@ -8,6 +8,7 @@ import { SplitRow } from '../../components/ui/Stack';
 import type { LeadDetail } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
         />
       )}
       {lead.address ? <IconLabel icon="location-outline" label={lead.address} /> : null}
-      {lead.notes ? <IconLabel icon="document-text-outline" label={lead.notes} /> : null}
+      {lead.notes ? <IconLabel icon="document-text-outline" label={translateTextCodes(lead.notes)} /> : null}
       <Divider />
       <SplitRow>
         <FollowUpLabel withPrefix lead={lead} />

@@ -11,6 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
 import type { LeadDetail, LeadStatusChangeDetail } from '../../services/generated/api';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPending?: boolean } }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPe
       isPending={change.isPending}
       isLast={false}
     >
-      {change.lostReason ? <Text variant="small">{change.lostReason}</Text> : null}
+      {change.lostReason ? <Text variant="small">{translateTextCodes(change.lostReason)}</Text> : null}
     </TimelineEvent>
   );
 }

@@ -4,7 +4,11 @@ import { buildLead } from '../../../dev/jest/factories/leads';
 import { openLead } from '../../../dev/jest/openScreens';
 import { pressButton } from '../../../dev/jest/userActions';
 
-const ERASED_FIELDS = { customerId: null, customerName: 'Erased customer', erasedAt: '2026-06-15T04:30:00Z' };
+const ERASED_FIELDS = {
+  customerId: null,
+  customerName: '[erased_customer]',
+  erasedAt: '2026-06-15T04:30:00Z',
+};
 
 async function openConfirmation() {
   const testContext = await openLead(buildLead({ canEraseCustomer: true }));
@@ -39,6 +43,12 @@ test('explains that a customer with a vehicle is kept', async () => {
   await pressButton('Erase permanently');
 
   expect(await screen.findByText(/has a vehicle on record/)).toBeOnTheScreen();
+});
+
+test('shows a label in place of the name of an erased customer', async () => {
+  await openLead(buildLead(ERASED_FIELDS));
+
+  expect(screen.getByRole('heading', { name: 'Erased customer' })).toBeOnTheScreen();
 });
 
 test('offers no contact or sales action on an erased lead', async () => {

@@ -4,6 +4,7 @@ import type { LeadDetail } from '../../services/generated/api';
 import { zLeadFields } from '../../services/generated/zod.gen';
 import { formatAmount, moneySchema } from '../../utils/money';
 import { toAsciiDigits } from '../../utils/numbers';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { phoneSchema, requireText, withMessage } from '../../utils/validation';
 
 function isValidYear(year: number | null): boolean {
@@ -37,6 +38,6 @@ export function buildLeadFormValues(lead?: LeadDetail): LeadFormValues {
     fuel: lead?.fuel ?? null,
     quotedPricePaise: formatAmount(lead?.quotedPricePaise ?? null),
     address: lead?.address ?? '',
-    notes: lead?.notes ?? '',
+    notes: translateTextCodes(lead?.notes ?? ''),
   };
 }

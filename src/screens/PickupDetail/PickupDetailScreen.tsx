@@ -26,6 +26,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: QueryStatus }) {
   const { t } = useTranslation();
@@ -74,7 +75,7 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
             tone="danger"
             icon="alert-circle"
             title={t('pickups.failure.action')}
-            message={pickup.failureReason}
+            message={pickup.failureReason && translateTextCodes(pickup.failureReason)}
           />
         )}
         <ScheduleCard pickup={pickup} />

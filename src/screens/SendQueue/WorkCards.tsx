@@ -14,6 +14,7 @@ import { getAttachments, getWriteStage } from '../../redux/writes/writePropertie
 import { zMediaKind } from '../../services/generated/zod.gen';
 import type { Attachment } from '../../services/mediaUpload';
 import { joinDetails } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 interface WorkCardProps {
   icon: ReactNode;
@@ -32,7 +33,7 @@ function WorkCard({ icon, title, subject, attachments, savedAt, children }: Work
     return count > 0 && t(`queue.${kind}Count`, { count });
   });
   const subtitle = joinDetails(
-    attachments.length === 0 && subject.name,
+    attachments.length === 0 && translateTextCodes(subject.name),
     ...fileCounts,
     dates.formatRecentTime(savedAt),
   );

@@ -5,6 +5,7 @@ import { MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { TaskDetail } from '../../services/generated/api';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function RelatedLinks({ task }: { task: TaskDetail }) {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function RelatedLinks({ task }: { task: TaskDetail }) {
         <MenuRow
           icon="person-outline"
           title={t('tasks.detail.openLead')}
-          subtitle={subject?.customerName}
+          subtitle={subject ? translateTextCodes(subject.customerName) : undefined}
           onPress={() => navigation.push('LeadDetail', { leadId: relatedId })}
         />
       ) : (

@@ -16,6 +16,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingTaskState } from '../../hooks/usePendingStatus';
 import type { TaskDetail } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 interface TaskSummaryCardProps {
   task: TaskDetail;
@@ -73,7 +74,7 @@ export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
         </Text>
         {task.description ? (
           <Text selectable variant="small" color="neutral">
-            {task.description}
+            {translateTextCodes(task.description)}
           </Text>
         ) : null}
       </Column>

@@ -5,6 +5,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useGetTaskQuery, useUpdateTaskMutation } from '../../services/tasksApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
   const { t } = useTranslation();
@@ -20,7 +21,13 @@ export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
         <TaskForm
           title={screenTitle}
           submitLabel={t('common.saveChanges')}
-          defaultValues={{ title, description, assignee, dueAt: new Date(dueAt), priority }}
+          defaultValues={{
+            title: translateTextCodes(title),
+            description: translateTextCodes(description),
+            assignee,
+            dueAt: new Date(dueAt),
+            priority,
+          }}
           onSave={taskFields => awaitMutation(updateTask({ taskId, taskFields }), t('tasks.form.updated'))}
         />
       )}

@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import type { PushContent } from '../../platform/notifications';
 import type { DateFormatter } from '../../utils/DateFormatter';
 import { formatRegistration } from '../../utils/formatting';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import type { NotificationDetail, Reminder } from '../generated/api';
 
 const INBOX_URL = 'scrapline://inbox';
@@ -29,7 +30,12 @@ export function buildPushContent(
   const registration = formatRegistration(subject);
   return {
     title: i18n.t(`notifications.titles.${kind}`, { actorName }),
-    body: i18n.t(`notifications.bodies.${kind}`, { subject, registration, detail, time }),
+    body: i18n.t(`notifications.bodies.${kind}`, {
+      subject: translateTextCodes(subject),
+      registration,
+      detail,
+      time,
+    }),
     data: {
       // A due follow-up shares its reminder's id, so that only one of the two is displayed.
       id:
