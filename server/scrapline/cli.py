@@ -18,7 +18,7 @@ from scrapline.auth.password_changes import replace_password
 from scrapline.auth.passwords import hash_password
 from scrapline.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword
 from scrapline.config import DatabaseSettings, Settings, load_settings
-from scrapline.database import create_engine, create_session_factory
+from scrapline.database import DatabaseConnectionError, create_engine, create_session_factory
 from scrapline.errors import ApiError
 from scrapline.migrations import is_schema_current, upgrade_database
 from scrapline.models import Role, User
@@ -40,7 +40,7 @@ def exit_on_error() -> Iterator[None]:
         sys.exit("; ".join(f"Invalid {issue['loc'][0]}: {issue['msg']}" for issue in error.errors()))
     except ApiError as error:
         sys.exit(f"Error: {error}")
-    except (OSError, PostgresError, DBAPIError) as error:
+    except (OSError, PostgresError, DBAPIError, DatabaseConnectionError) as error:
         cause = str(error).partition("\n")[0]
         sys.exit(f"Cannot use the database at DATABASE_URL: {cause}")
 

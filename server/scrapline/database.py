@@ -1,8 +1,42 @@
-from sqlalchemy import AdaptedConnection, event, func, make_url, select, text
-from sqlalchemy.exc import DisconnectionError, IntegrityError
+from typing import Any
+
+from sqlalchemy import AdaptedConnection, Dialect, event, func, make_url, select, text
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DBAPIError, DisconnectionError, IntegrityError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+# Shorter than the app's request timeout of 15 s, so that the app receives the error.
+CONNECT_TIMEOUT_SECONDS = 10
+# Connection exception, read-only transaction, insufficient resources, operator intervention and system error.
+UNAVAILABLE_SQLSTATE_PREFIXES = ("08", "25006", "53", "57", "58")
+
+
+class DatabaseConnectionError(Exception):
+    """No connection could be opened. Not an `OSError`, so that it is never taken for a file error."""
+
+
+def open_connection(
+    dialect: Dialect, _record: object, arguments: list[Any], keyword_arguments: dict[str, Any]
+) -> DBAPIConnection:
+    """Give every failure one type. asyncpg raises a plain `OSError` when PostgreSQL is stopped."""
+    try:
+        return dialect.connect(*arguments, **keyword_arguments)
+    except (OSError, dialect.loaded_dbapi.Error) as error:
+        raise DatabaseConnectionError(str(error) or type(error).__name__) from error
+
+
+def describe_database_outage(error: BaseException) -> str | None:
+    """Return the cause without user data, or None unless `error` means that the database is unavailable."""
+    if isinstance(error, DatabaseConnectionError | PoolTimeoutError):
+        return str(error)
+    if isinstance(error, DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        if error.connection_invalidated or sqlstate.startswith(UNAVAILABLE_SQLSTATE_PREFIXES):
+            return f"sqlstate={sqlstate} connection_invalidated={error.connection_invalidated}"
+    return None
 
 
 def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
@@ -22,15 +56,18 @@ def create_engine(database_url: str) -> AsyncEngine:
         # Overflow connections close on return, so each burst would connect and prepare statements again.
         pool_size=15,
         max_overflow=0,
+        pool_timeout=CONNECT_TIMEOUT_SECONDS,
         # The most recently used connection has the most statements prepared.
         pool_use_lifo=True,
         connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
             # JIT compilation takes longer than any query that it could accelerate here.
             "server_settings": {"jit": "off"},
             # The API has more distinct statements than the default of 100.
             "prepared_statement_cache_size": 300,
         },
     )
+    event.listen(engine.sync_engine, "do_connect", open_connection)
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine
 

@@ -1,14 +1,21 @@
 """Converts every exception to an `ErrorResponse`."""
 
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from scrapline.errors import ApiError, ErrorCode, ErrorResponse
+from scrapline.database import DatabaseConnectionError, describe_database_outage
+from scrapline.errors import ApiError, ErrorCode, ErrorResponse, ServiceUnavailableError
 
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
+
+logger = logging.getLogger(__name__)
 
 
 def build_json_response(status_code: int, error: ErrorResponse) -> JSONResponse:
@@ -40,6 +47,28 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return build_json_response(error.status_code, error.response)
+
+    @app.exception_handler(ServiceUnavailableError)
+    async def handle_unavailable_service(request: Request, error: ServiceUnavailableError) -> JSONResponse:
+        logger.error("request failed with code=%s: %s", error.response.code, error.__cause__)
+        return await handle_api_error(request, error)
+
+    @app.exception_handler(DatabaseConnectionError)
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        outage = describe_database_outage(error)
+        if outage is None:
+            raise error
+        logger.error("request failed with code=%s: %s", ErrorCode.DATABASE_UNAVAILABLE, outage)
+        message = "database is unavailable; the server log has the cause"
+        return build_json_response(503, ErrorResponse(code=ErrorCode.DATABASE_UNAVAILABLE, message=message))
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        """A phone that loses its signal during an upload is no server error to log."""
+        message = "client disconnected before the end of the body"
+        # The app retries a 408, should a proxy still deliver it.
+        return build_json_response(408, ErrorResponse(code=ErrorCode.VALIDATION_FAILED, message=message))
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:

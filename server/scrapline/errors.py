@@ -9,6 +9,7 @@ from scrapline.schemas import ApiModel
 
 class ErrorCode(StrEnum):
     # Any route
+    DATABASE_UNAVAILABLE = auto()
     FORBIDDEN = auto()
     ID_CONFLICT = auto()
     INTERNAL_ERROR = auto()
@@ -87,6 +88,8 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_COMBINATION = auto()
 
     # Media
+    MEDIA_STORAGE_FULL = auto()
+    MEDIA_STORAGE_UNAVAILABLE = auto()
     MEDIA_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()
     VIDEO_TOO_LONG = auto()
@@ -137,3 +140,9 @@ class InvalidInputError(ApiError):
 
 class RateLimitError(ApiError):
     status_code = 429
+
+
+class ServiceUnavailableError(ApiError):
+    """A dependency of the server failed, so the same request can succeed later."""
+
+    status_code = 503

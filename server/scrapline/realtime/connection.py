@@ -8,6 +8,7 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from scrapline.auth.service import authenticate_access_token
+from scrapline.database import describe_database_outage
 from scrapline.dependencies import AppContext
 from scrapline.errors import UnauthorizedError
 from scrapline.models import User
@@ -55,10 +56,15 @@ async def stream_events(
 
     async def authenticate_user() -> User:
         # A socket outlives its access token, but not the token's device session.
-        async with context.session_factory() as session:
-            return await authenticate_access_token(
-                session, access_token, settings=context.settings, now=connected_at
-            )
+        try:
+            async with context.session_factory() as session:
+                return await authenticate_access_token(
+                    session, access_token, settings=context.settings, now=connected_at
+                )
+        except Exception as error:
+            if describe_database_outage(error):
+                raise EventsLostError from error
+            raise
 
     async def forward_events(user: User) -> NoReturn:
         while True:

@@ -1455,6 +1455,7 @@ export type AccountDetail = {
   invitationExpiresAt: string | null;
 };
 export type ErrorCode =
+  | "database_unavailable"
   | "forbidden"
   | "id_conflict"
   | "internal_error"
@@ -1515,6 +1516,8 @@ export type ErrorCode =
   | "too_many_groups"
   | "unknown_filter_value"
   | "unsupported_combination"
+  | "media_storage_full"
+  | "media_storage_unavailable"
   | "media_too_large"
   | "unsupported_media"
   | "video_too_long";
