@@ -8,8 +8,10 @@ from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from scrapline.database import describe_database_outage
 from scrapline.dependencies import AppContext
 from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.media.jobs import delete_abandoned_uploads
 from scrapline.notifications.jobs import deliver_due_pushes
 from scrapline.realtime.events import EventEnvelope, InboxChangedEvent
 from scrapline.realtime.listener import listen_for_events
@@ -25,19 +27,23 @@ async def run_job_on_trigger(
         trigger.clear()
         try:
             await job(context)
-        except Exception:
-            logger.exception("job %s failed and runs again at its next trigger", job.__name__)
+        except Exception as error:
+            if outage := describe_database_outage(error):
+                logger.warning("job %s runs again at its next trigger after: %s", job.__name__, outage)
+            else:
+                logger.exception("job %s failed and runs again at its next trigger", job.__name__)
         await trigger.wait()
 
 
 @asynccontextmanager
 async def run_background_tasks(context: AppContext) -> AsyncIterator[None]:
-    follow_up_trigger, push_trigger = asyncio.Event(), asyncio.Event()
+    follow_up_trigger, push_trigger, cleanup_trigger = asyncio.Event(), asyncio.Event(), asyncio.Event()
 
     # APScheduler would run a synchronous function in a thread, where asyncio.Event is unsafe.
     async def trigger_jobs() -> None:
         follow_up_trigger.set()
         push_trigger.set()
+        cleanup_trigger.set()
 
     def trigger_push_delivery(envelope: EventEnvelope) -> None:
         if isinstance(envelope.event, InboxChangedEvent):
@@ -53,6 +59,7 @@ async def run_background_tasks(context: AppContext) -> AsyncIterator[None]:
         context.event_hub.emit_dashboard_ticks(),
         run_job_on_trigger(assign_due_follow_ups, follow_up_trigger, context),
         run_job_on_trigger(deliver_due_pushes, push_trigger, context),
+        run_job_on_trigger(delete_abandoned_uploads, cleanup_trigger, context),
     )
     tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
     try:

@@ -1,5 +1,6 @@
 """Validates an upload by its bytes and derives what is stored. CPU-bound, so callers use a thread."""
 
+import errno
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
@@ -106,6 +107,12 @@ def open_photo(file: BinaryIO) -> Image.Image | None:
         return None
 
 
+def is_storage_error(error: Exception) -> bool:
+    """Decoders raise `OSError` too: without an errno, or with EINVAL for a seek to a corrupt offset."""
+    is_system_error = isinstance(error, OSError) and error.errno not in (None, errno.EINVAL)
+    return is_system_error and not isinstance(error, av.FFmpegError)
+
+
 def process_upload(file: BinaryIO) -> ProcessedMedia:
     try:
         photo = open_photo(file)
@@ -113,5 +120,7 @@ def process_upload(file: BinaryIO) -> ProcessedMedia:
     except Image.DecompressionBombError as error:
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, str(error)) from error
     except (av.FFmpegError, OSError, SyntaxError, ValueError) as error:
+        if is_storage_error(error):
+            raise
         message = f"file is not a complete JPEG, PNG, WebP, MP4 or QuickTime file: {error}"
         raise InvalidInputError(ErrorCode.UNSUPPORTED_MEDIA, message) from error

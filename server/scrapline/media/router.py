@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import FileResponse
 from pydantic import ValidationError
@@ -10,13 +11,13 @@ from starlette.datastructures import FormData, UploadFile
 
 from scrapline.auth.access import require_role
 from scrapline.auth.dependencies import CurrentUser, DetachedUser
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.media import service
 from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
 from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import MediaDetail, MediaUpload
-from scrapline.media.storage import get_content_path, get_thumbnail_path
+from scrapline.media.storage import get_content_path, get_thumbnail_path, translate_storage_errors
 from scrapline.models import Media, User
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -41,27 +42,28 @@ def parse_upload_form(form: FormData) -> tuple[MediaUpload, UploadFile]:
         raise RequestValidationError(issues) from error
 
 
-def build_file_response(path: Path, media: Media) -> FileResponse:
+async def build_file_response(path: Path, media: Media) -> FileResponse:
+    with translate_storage_errors():
+        stat_result = await run_in_threadpool(path.stat)
     # Identity documents must not remain in the HTTP cache of a shared phone.
     is_document = media.category in DOCUMENT_CATEGORIES
     cache_control = "no-store" if is_document else "private, max-age=31536000, immutable"
-    return FileResponse(path, headers={"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"})
+    headers = {"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"}
+    return FileResponse(path, headers=headers, stat_result=stat_result)
 
 
 @router.post("", status_code=201, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
 async def upload_media(
-    request: Request,
-    user: Annotated[User, Depends(get_uploader)],
-    session: DatabaseSession,
-    settings: AppSettings,
-    now: CurrentTime,
+    request: Request, user: Annotated[User, Depends(get_uploader)], context: Context, now: CurrentTime
 ) -> MediaDetail:
     """Takes multipart/form-data with the parts `id`, `vehicleId`, `category`, `ageMs` and `file`."""
-    # A declared `UploadFile` parameter would be read in full before authentication.
-    async with request.form(max_files=1, max_fields=len(MediaUpload.model_fields)) as form:
-        upload, file = parse_upload_form(form)
-        await service.create_media(session, upload, file.file, user=user, settings=settings, now=now)
-    return service.build_media_detail(await service.get_viewable_media(session, upload.id, user), user)
+    # The form parser writes a large file to TMPDIR, which can be full too.
+    with translate_storage_errors():
+        # A declared `UploadFile` parameter would be read in full before authentication.
+        async with request.form(max_files=1, max_fields=len(MediaUpload.model_fields)) as form:
+            upload, file = parse_upload_form(form)
+            media = await service.create_media(context, upload, file.file, user=user, now=now)
+    return service.build_media_detail(media, user)
 
 
 @router.get("/{media_id}", response_class=FileResponse)
@@ -69,7 +71,8 @@ async def download_media(
     media_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings
 ) -> FileResponse:
     media = await service.get_viewable_media(session, media_id, user)
-    return build_file_response(get_content_path(settings.media_directory, media.sha256, media.kind), media)
+    content_path = get_content_path(settings.media_directory, media.sha256, media.kind)
+    return await build_file_response(content_path, media)
 
 
 @router.get("/{media_id}/thumbnail", response_class=FileResponse)
@@ -77,4 +80,4 @@ async def download_thumbnail(
     media_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings
 ) -> FileResponse:
     media = await service.get_viewable_media(session, media_id, user)
-    return build_file_response(get_thumbnail_path(settings.media_directory, media.sha256), media)
+    return await build_file_response(get_thumbnail_path(settings.media_directory, media.sha256), media)

@@ -1,31 +1,64 @@
 import os
 from datetime import datetime
+from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.config import Settings
+from scrapline.database import acquire_advisory_lock
+from scrapline.dependencies import AppContext
 from scrapline.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.idempotency import claim_write_id
 from scrapline.media.access import can_view_media
 from scrapline.media.limits import MAX_FILE_BYTES
-from scrapline.media.processing import process_upload
+from scrapline.media.processing import ProcessedMedia, process_upload
 from scrapline.media.schemas import MediaDetail, MediaUpload
-from scrapline.media.storage import store_media
+from scrapline.media.storage import calculate_sha256, confirm_media, store_media
 from scrapline.models import Media, User, Vehicle
 
 
-async def create_media(
+async def lock_content(session: AsyncSession, sha256: str) -> None:
+    """Serialize the uploads and the cleanup of one content across workers, until the transaction ends."""
+    await acquire_advisory_lock(session, f"media:{sha256}")
+
+
+async def add_media(
     session: AsyncSession,
     upload: MediaUpload,
-    file: BinaryIO,
+    processed: ProcessedMedia,
     *,
     user: User,
-    settings: Settings,
+    media_directory: Path,
     now: datetime,
-) -> None:
+) -> Media:
+    if not await claim_write_id(session, upload, target_id=upload.vehicle_id, user=user):
+        return await get_viewable_media(session, upload.id, user)
+    if await session.get(Vehicle, upload.vehicle_id) is None:
+        raise NotFoundError("vehicle", upload.vehicle_id)
+    sha256 = await run_in_threadpool(calculate_sha256, processed.content)
+    await lock_content(session, sha256)
+    # The file is on disk before its row commits, so no row refers to a missing file.
+    stored_file = await store_media(media_directory, processed, sha256)
+    media = Media(
+        id=upload.id,
+        vehicle_id=upload.vehicle_id,
+        uploader_id=user.id,
+        category=upload.category,
+        kind=stored_file.kind,
+        size_bytes=stored_file.size_bytes,
+        sha256=sha256,
+        created_at=upload.get_occurred_at(now),
+    )
+    session.add(media)
+    return media
+
+
+async def create_media(
+    context: AppContext, upload: MediaUpload, file: BinaryIO, *, user: User, now: datetime
+) -> Media:
+    """Commits its own transaction, because the file is confirmed between the commit and the response."""
     size_bytes = file.seek(0, os.SEEK_END)
     if size_bytes > MAX_FILE_BYTES:
         message = f"size_bytes={size_bytes} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
@@ -33,24 +66,13 @@ async def create_media(
     # Processing precedes the first query, so it holds no database connection.
     processed = await run_in_threadpool(process_upload, file)
 
-    if not await claim_write_id(session, upload, target_id=upload.vehicle_id, user=user):
-        return
-    if await session.get(Vehicle, upload.vehicle_id) is None:
-        raise NotFoundError("vehicle", upload.vehicle_id)
-    # The file is on disk before its row commits, so no row refers to a missing file.
-    stored_file = await store_media(settings.media_directory, processed)
-    session.add(
-        Media(
-            id=upload.id,
-            vehicle_id=upload.vehicle_id,
-            uploader_id=user.id,
-            category=upload.category,
-            kind=stored_file.kind,
-            size_bytes=stored_file.size_bytes,
-            sha256=stored_file.sha256,
-            created_at=upload.get_occurred_at(now),
+    media_directory = context.settings.media_directory
+    async with context.session_factory.begin() as session:
+        media = await add_media(
+            session, upload, processed, user=user, media_directory=media_directory, now=now
         )
-    )
+    await run_in_threadpool(confirm_media, media_directory, media.sha256)
+    return media
 
 
 async def get_viewable_media(session: AsyncSession, media_id: UUID, user: User) -> Media:

@@ -1,8 +1,16 @@
-"""Content-addressed files under MEDIA_DIRECTORY. A path never changes its content."""
+"""Content-addressed files under MEDIA_DIRECTORY. A path never changes its content.
 
+The directory `pending` holds the state of unfinished uploads: a `.partial` file while content is written, and
+an `.unconfirmed` marker for as long as no client has been told that the content is stored.
+"""
+
+import errno
 import hashlib
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
+from datetime import datetime
 from pathlib import Path
 from typing import BinaryIO
 from uuid import uuid4
@@ -11,11 +19,14 @@ import aiofiles
 import aiofiles.os
 from fastapi.concurrency import run_in_threadpool
 
+from scrapline.errors import ErrorCode, ServiceUnavailableError
 from scrapline.media.processing import ProcessedMedia
 from scrapline.models import MediaKind
 
 FILE_SUFFIXES = {MediaKind.PHOTO: ".jpg", MediaKind.VIDEO: ".mp4"}
+PENDING_DIRECTORY_NAME = "pending"
 CHUNK_BYTES = 1024 * 1024
+NO_SPACE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 
 
 @dataclass(frozen=True)
@@ -23,6 +34,17 @@ class StoredFile:
     kind: MediaKind
     sha256: str
     size_bytes: int
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        is_full = error.errno in NO_SPACE_ERRNOS
+        code = ErrorCode.MEDIA_STORAGE_FULL if is_full else ErrorCode.MEDIA_STORAGE_UNAVAILABLE
+        message = f"file operation in MEDIA_DIRECTORY or TMPDIR failed: {error.strerror}"
+        raise ServiceUnavailableError(code, message) from error
 
 
 def get_content_path(media_directory: Path, sha256: str, kind: MediaKind) -> Path:
@@ -33,6 +55,10 @@ def get_thumbnail_path(media_directory: Path, sha256: str) -> Path:
     return media_directory / sha256[:2] / f"{sha256}.thumbnail.jpg"
 
 
+def get_marker_path(media_directory: Path, sha256: str) -> Path:
+    return media_directory / PENDING_DIRECTORY_NAME / f"{sha256}.unconfirmed"
+
+
 def calculate_sha256(source: BinaryIO) -> str:
     source.seek(0)
     digest = hashlib.sha256()
@@ -41,9 +67,17 @@ def calculate_sha256(source: BinaryIO) -> str:
     return digest.hexdigest()
 
 
-async def write_file_atomically(path: Path, source: BinaryIO) -> None:
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    partial_path = path.with_name(f"{uuid4()}.partial")
+def sync_directory(directory: Path) -> None:
+    """Make the entries of `directory` survive a power failure. `fsync` of a file does not cover its name."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+async def write_file_atomically(path: Path, source: BinaryIO, *, pending_directory: Path) -> None:
+    partial_path = pending_directory / f"{path.name}.{uuid4()}.partial"
     source.seek(0)
     try:
         async with aiofiles.open(partial_path, "wb") as output:
@@ -56,9 +90,54 @@ async def write_file_atomically(path: Path, source: BinaryIO) -> None:
         await run_in_threadpool(partial_path.unlink, missing_ok=True)
 
 
-async def store_media(media_directory: Path, processed: ProcessedMedia) -> StoredFile:
-    sha256 = await run_in_threadpool(calculate_sha256, processed.content)
+def prepare_upload(content_path: Path, marker_path: Path) -> None:
+    marker_path.parent.mkdir(parents=True, exist_ok=True)
+    content_path.parent.mkdir(exist_ok=True)
+    if content_path.exists():
+        # Content that an earlier upload confirmed may be evidence, so this must not create a marker.
+        with suppress(FileNotFoundError):
+            os.utime(marker_path)
+    else:
+        marker_path.touch()
+
+
+async def store_media(media_directory: Path, processed: ProcessedMedia, sha256: str) -> StoredFile:
+    """Write the content and thumbnail durably. New content stays unconfirmed until `confirm_media`."""
     content_path = get_content_path(media_directory, sha256, processed.kind)
-    await write_file_atomically(content_path, processed.content)
-    await write_file_atomically(get_thumbnail_path(media_directory, sha256), processed.thumbnail)
+    thumbnail_path = get_thumbnail_path(media_directory, sha256)
+    marker_path = get_marker_path(media_directory, sha256)
+    await run_in_threadpool(prepare_upload, content_path, marker_path)
+    await write_file_atomically(content_path, processed.content, pending_directory=marker_path.parent)
+    await write_file_atomically(thumbnail_path, processed.thumbnail, pending_directory=marker_path.parent)
+    for directory in (content_path.parent, media_directory):
+        await run_in_threadpool(sync_directory, directory)
     return StoredFile(processed.kind, sha256, await aiofiles.os.path.getsize(content_path))
+
+
+def confirm_media(media_directory: Path, sha256: str) -> None:
+    """Exempt the content from `delete_unconfirmed_files` permanently."""
+    marker_path = get_marker_path(media_directory, sha256)
+    with suppress(FileNotFoundError):
+        marker_path.unlink()
+        sync_directory(marker_path.parent)
+
+
+def find_abandoned_digests(media_directory: Path, modified_before: datetime) -> set[str]:
+    """Return the SHA-256 of each upload whose pending files all precede `modified_before`."""
+    old_digests, recent_digests = set[str](), set[str]()
+    for path in (media_directory / PENDING_DIRECTORY_NAME).glob(f"{'[0-9a-f]' * 64}.*"):
+        # Another worker may remove the file after the listing.
+        with suppress(FileNotFoundError):
+            is_old = path.stat().st_mtime < modified_before.timestamp()
+            (old_digests if is_old else recent_digests).add(path.name.partition(".")[0])
+    return old_digests - recent_digests
+
+
+def delete_unconfirmed_files(media_directory: Path, sha256: str) -> None:
+    marker_path = get_marker_path(media_directory, sha256)
+    if marker_path.exists():
+        get_thumbnail_path(media_directory, sha256).unlink(missing_ok=True)
+        for kind in MediaKind:
+            get_content_path(media_directory, sha256, kind).unlink(missing_ok=True)
+    for pending_path in marker_path.parent.glob(f"{sha256}.*"):
+        pending_path.unlink(missing_ok=True)
