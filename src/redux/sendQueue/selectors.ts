@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { type AttemptState, selectAttempts, selectAwaitedItemIds } from './attemptsSlice';
+import type { ApiError } from '../../services/apiError';
 import { isConnectionFailure } from '../reachability';
 import type { RootState } from '../rootReducer';
 import { selectQueueItems } from '../unsentWork/unsentWorkSlice';
@@ -25,16 +26,20 @@ export function selectIsBlocked(state: RootState, item: QueueItem): boolean {
   );
 }
 
-/** A missing connection is expected, and says nothing about the item. */
-export function isFailingRepeatedly(attempt?: AttemptState): boolean {
-  return (
-    attempt?.lastError !== undefined &&
-    attempt.failureCount >= MIN_REPORTED_FAILURE_COUNT &&
-    !isConnectionFailure(attempt.lastError)
-  );
+/** Such a failure lasts until someone repairs the server. */
+export function isMediaStorageFailure({ code }: ApiError): boolean {
+  return code === 'media_storage_full' || code === 'media_storage_unavailable';
 }
 
-/** Items that were refused, or that are still being retried after many failures. */
+function needsAttention(attempt?: AttemptState): boolean {
+  // A missing connection is expected, and says nothing about the item.
+  if (!attempt?.lastError || isConnectionFailure(attempt.lastError)) {
+    return false;
+  }
+  return isMediaStorageFailure(attempt.lastError) || attempt.failureCount >= MIN_REPORTED_FAILURE_COUNT;
+}
+
+/** Items that were refused, or that are still being retried although their failure persists. */
 export const selectFailedItems = createSelector([selectVisibleItems, selectAttempts], (items, attempts) =>
-  items.filter(item => item.rejection || isFailingRepeatedly(attempts[item.id])),
+  items.filter(item => item.rejection || needsAttention(attempts[item.id])),
 );

@@ -57,6 +57,7 @@ test('keeps an item after a 500 and an HTML body, and removes it after valid JSO
 
 test.each([
   ['a 429', buildErrorResponse(429, { code: 'rate_limited' })],
+  ['a database outage', buildErrorResponse(503, { code: 'database_unavailable' })],
   ['an HTML 403', { status: 403, body: '<html>' }],
   ['no response', null],
 ])('sends by the retry timer after 60 s of %s', async (_description, response) => {
@@ -93,6 +94,35 @@ test('reports an item that keeps failing on the server', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(selectFailedItems(store.getState())).toMatchObject([{ id, rejection: null }]);
+});
+
+test.each(['media_storage_full', 'media_storage_unavailable'])(
+  'keeps an item and its file through an hour of %s, then sends it',
+  async code => {
+    const { backend, platform, submitWrite, importPhoto, getItems } = await startQueue();
+    backend.setError('POST /media', 503, { code });
+    const photo = await importPhoto();
+    await submitWrite(buildMoveWrite(VEHICLE.id, [photo]));
+    await jest.advanceTimersByTimeAsync(3_600_000);
+    expect(getItems()).toMatchObject([{ rejection: null }]);
+    expect([...platform.fileStore.fileNames]).toEqual([photo.fileName]);
+
+    backend.setResponse('POST /media', buildMedia());
+    await jest.advanceTimersByTimeAsync(900_000);
+
+    expect(backend.getRequests(MOVE_ROUTE)).toMatchObject([{ body: { mediaIds: [photo.id] } }]);
+    expect(getItems()).toEqual([]);
+  },
+);
+
+test('uploads a file fewer than 15 times in an hour while the server’s storage is full', async () => {
+  const { backend, submitWrite, importPhoto } = await startQueue();
+  backend.setError('POST /media', 503, { code: 'media_storage_full' });
+
+  await submitWrite(buildMoveWrite(VEHICLE.id, [await importPhoto()]));
+  await jest.advanceTimersByTimeAsync(3_600_000);
+
+  expect(backend.getRequests('POST /media').length).toBeLessThan(15);
 });
 
 test('does not report an item while a proxy answers for a stopped server', async () => {

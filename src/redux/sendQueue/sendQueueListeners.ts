@@ -1,6 +1,7 @@
 import { attemptItem } from './attemptItem';
 import { attemptFailed, attemptStarted, backoffEnded, selectAttempts } from './attemptsSlice';
-import { selectIsBlocked, selectPendingItems } from './selectors';
+import { isMediaStorageFailure, selectIsBlocked, selectPendingItems } from './selectors';
+import type { ApiError } from '../../services/apiError';
 import { selectIsOnline } from '../deviceListeners';
 import type { RootState, StartListening } from '../rootReducer';
 import { loadUnsentWork } from '../unsentWork/commitChanges';
@@ -10,12 +11,15 @@ import { getAttachments } from '../writes/writeProperties';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
+// The server receives the whole file before it reports a storage failure, which costs mobile data.
+const MAX_STORAGE_RETRY_DELAY_MS = 15 * 60_000;
 const LOAD_RETRY_DELAY_MS = 10_000;
 // Android runs five requests per host at once, and screens and forms need some of them.
 const MAX_BACKGROUND_UPLOAD_COUNT = 2;
 
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+function getRetryDelayMs(failureCount: number, error: ApiError): number {
+  const maxDelayMs = isMediaStorageFailure(error) ? MAX_STORAGE_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), maxDelayMs);
   // Jitter spreads the retries of all phones after an outage.
   return delayMs * (1 - Math.random() / 4);
 }
@@ -54,8 +58,8 @@ export function addSendQueueListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: attemptFailed,
-    effect: async ({ payload: { itemId } }, { condition, dispatch, getState }) => {
-      const delayMs = getRetryDelayMs(selectAttempts(getState())[itemId]?.failureCount ?? 1);
+    effect: async ({ payload: { itemId, error } }, { condition, dispatch, getState }) => {
+      const delayMs = getRetryDelayMs(selectAttempts(getState())[itemId]?.failureCount ?? 1, error);
       const wasRetriedEarlier = await condition(
         action => attemptStarted.match(action) && action.payload === itemId,
         delayMs,

@@ -42,6 +42,19 @@ test('sends a refused item again on Retry', async () => {
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
 });
 
+test.each([
+  ['media_storage_full', /^The server has no space left .* Your photos are still on this phone/],
+  ['media_storage_unavailable', /^The server can’t store photos .* Your photos are still on this phone/],
+])('explains %s after the first failed upload', async (code, expectedText) => {
+  const { backend, setOnline } = await queueMove();
+  backend.setError('POST /media', 503, { code });
+
+  await setOnline(true);
+  await pressButton(/1 not sent/);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('sends the other photos when one file is missing', async () => {
   const { backend, moveRoute, platform, user, setOnline } = await queueMove();
   await platform.fileStore.deleteFile([...platform.fileStore.fileNames][0]);
