@@ -64,17 +64,26 @@ async def session(app):
 
 
 @pytest.fixture
-async def create_client(app, session, settings, clock):
+def create_tokens(session, settings, clock):
+    async def create_tokens(user):
+        tokens = await create_device_session(
+            session, user=user, device_id=str(uuid4()), settings=settings, now=clock.now()
+        )
+        await session.commit()
+        return tokens
+
+    return create_tokens
+
+
+@pytest.fixture
+async def create_client(app, create_tokens):
     """Return a function that creates an HTTP client, signed in as `user` unless that is None."""
     async with AsyncExitStack() as exit_stack:
 
         async def create_client(user):
             client = AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
             if user:
-                tokens = await create_device_session(
-                    session, user=user, device_id=str(uuid4()), settings=settings, now=clock.now()
-                )
-                await session.commit()
+                tokens = await create_tokens(user)
                 client.headers["Authorization"] = f"Bearer {tokens.access_token}"
             return await exit_stack.enter_async_context(client)
 

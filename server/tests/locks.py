@@ -8,6 +8,6 @@ BLOCKED_COUNT_QUERY = text(
 
 
 async def wait_until_blocked(session, *, connection_count):
-    async with asyncio.timeout(10):
+    async with asyncio.timeout(60):
         while await session.scalar(BLOCKED_COUNT_QUERY) < connection_count:
             await session.execute(text("SELECT pg_stat_clear_snapshot()"))

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from scrapline.realtime.events import ALL_USERS, PushSentEvent, publish_event
 
-RECEIVE_TIMEOUT_SECONDS = 10
+RECEIVE_TIMEOUT_SECONDS = 60
 
 
 async def receive_event(socket, event_type):

@@ -4,13 +4,11 @@ import asyncio
 import json
 import socket
 from contextlib import AsyncExitStack
-from uuid import uuid4
 
 import pytest
 import uvicorn
 from websockets.asyncio.client import connect
 
-from scrapline.auth.service import create_device_session
 from scrapline.main import create_app
 from scrapline.notifications.gateway import WebSocketPushGateway
 from tests.sockets import receive_event
@@ -43,18 +41,6 @@ async def open_socket(worker_url):
             return client_socket
 
         yield open_socket
-
-
-@pytest.fixture
-def create_tokens(session, settings, clock):
-    async def create_tokens(user):
-        tokens = await create_device_session(
-            session, user=user, device_id=str(uuid4()), settings=settings, now=clock.now()
-        )
-        await session.commit()
-        return tokens
-
-    return create_tokens
 
 
 @pytest.fixture

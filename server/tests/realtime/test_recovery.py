@@ -1,24 +1,12 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
 
 from scrapline.models import Task
+from tests.connections import drop_database_connections
 from tests.factories.leads import build_lead_create, create_lead
 from tests.factories.persistence import count_rows
 from tests.sockets import receive_event, wait_for_close_code
-
-
-async def drop_database_connections(session):
-    """End every other connection to the test database."""
-    await session.execute(
-        text(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-            "WHERE datname = current_database() AND backend_type = 'client backend' "
-            "AND pid <> pg_backend_pid()"
-        )
-    )
-    await session.commit()
 
 
 async def test_first_request_after_dropped_connections_succeeds(session, agent_client):

@@ -1,0 +1,99 @@
+"""Neither fault relies on file permissions, which do not restrict root."""
+
+import resource
+from contextlib import contextmanager
+from uuid import uuid4
+
+import pytest
+
+from scrapline.models import Media
+from tests.factories.media import create_media, upload_media
+from tests.factories.media_files import build_image, build_video, pad_video
+from tests.factories.persistence import count_rows
+from tests.responses import get_error
+
+# Larger than one test's log and `LARGE_PHOTO`, and smaller than the JPEG that is stored for it.
+MAX_WRITABLE_BYTES = 16 * 1024
+LARGE_PHOTO = build_image(size=(1600, 1600), image_format="WEBP")
+
+
+@contextmanager
+def break_media_directory(server):
+    """Replace the directory with a regular file."""
+    server.media_directory.rmdir()
+    server.media_directory.touch()
+    try:
+        yield
+    finally:
+        server.media_directory.unlink()
+        server.media_directory.mkdir()
+
+
+@contextmanager
+def limit_file_size(server):
+    """Make the kernel fail the server's writes partway through a file, as it does on a full disk."""
+    if not hasattr(resource, "prlimit"):
+        pytest.skip("resource.prlimit exists only on Linux")
+    limits = resource.prlimit(server.process.pid, resource.RLIMIT_FSIZE)
+    resource.prlimit(server.process.pid, resource.RLIMIT_FSIZE, (MAX_WRITABLE_BYTES, limits[1]))
+    try:
+        yield
+    finally:
+        resource.prlimit(server.process.pid, resource.RLIMIT_FSIZE, limits)
+
+
+@pytest.mark.parametrize(
+    ("inject_fault", "expected_code"),
+    [(break_media_directory, "media_storage_unavailable"), (limit_file_size, "media_storage_full")],
+)
+async def test_storage_failure_is_named_in_the_response_and_the_log(
+    server, manager_client, vehicle, inject_fault, expected_code
+):
+    with inject_fault(server):
+        response = await upload_media(manager_client, vehicle, LARGE_PHOTO)
+
+    assert get_error(response) == (503, expected_code)
+    assert f"code={expected_code}: [Errno" in server.read_log()
+
+
+@pytest.mark.parametrize("inject_fault", [break_media_directory, limit_file_size])
+async def test_upload_resent_after_the_repair_is_stored_once(
+    server, session, manager_client, vehicle, inject_fault
+):
+    media_id = str(uuid4())
+    with inject_fault(server):
+        await upload_media(manager_client, vehicle, LARGE_PHOTO, id=media_id)
+    assert await count_rows(session, Media) == 0
+
+    await upload_media(manager_client, vehicle, LARGE_PHOTO, id=media_id)
+
+    assert await count_rows(session, Media) == 1
+    assert (await manager_client.get(f"/media/{media_id}")).status_code == 200
+
+
+async def test_full_disk_leaves_no_partial_file(server, manager_client, vehicle):
+    with limit_file_size(server):
+        await upload_media(manager_client, vehicle, LARGE_PHOTO)
+
+    assert list(server.media_directory.rglob("*.partial")) == []
+
+
+@pytest.mark.parametrize(
+    "content",
+    [build_image(size=(1600, 1600)), pad_video(build_video(), size_bytes=2 * 1024 * 1024)],
+    ids=["while decoding", "while receiving"],
+)
+async def test_full_temporary_directory_is_reported_as_full_storage(server, manager_client, vehicle, content):
+    with limit_file_size(server):
+        response = await upload_media(manager_client, vehicle, content)
+
+    assert get_error(response) == (503, "media_storage_full")
+
+
+@pytest.mark.parametrize("path", ["", "/thumbnail"])
+async def test_download_of_a_missing_file_names_the_storage(session, manager_client, vehicle, path):
+    media = await create_media(session, vehicle)
+
+    response = await manager_client.get(f"/media/{media.id}{path}")
+
+    assert get_error(response) == (503, "media_storage_unavailable")
