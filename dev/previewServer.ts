@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import type { PreviewConfig } from './preview/previewConfig';
 
-const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web';
+const PREVIEW_BUNDLE_PATH = '/dev/preview/index.bundle?platform=web';
 const SAMPLES_DIRECTORY = path.join(__dirname, 'samples');
 const PUBLIC_DIRECTORY = path.join(__dirname, 'preview/public');
 const FONTS_DIRECTORY = path.join(__dirname, '../node_modules/@react-native-vector-icons/ionicons/fonts');
@@ -28,8 +28,12 @@ function createStaticApp(apiPort: number): express.Express {
   );
 }
 
-/** Resolves to the preview's address once its bundle has been built. */
-export async function startPreviewServer(port: number, apiPort: number): Promise<string> {
+/** Resolves to the preview's address once the bundle at `bundlePath` has been built. */
+export async function startPreviewServer(
+  port: number,
+  apiPort: number,
+  bundlePath = PREVIEW_BUNDLE_PATH,
+): Promise<string> {
   const config = await loadConfig({ config: path.join(__dirname, 'metro.config.js'), port });
   await runServer(
     { ...config, reporter: { update: () => undefined } },
@@ -37,7 +41,7 @@ export async function startPreviewServer(port: number, apiPort: number): Promise
   );
 
   const previewUrl = `http://127.0.0.1:${port}`;
-  const response = await fetch(`${previewUrl}${BUNDLE_PATH}`);
+  const response = await fetch(`${previewUrl}${bundlePath}`);
   const body = await response.text();
   if (!response.ok) {
     throw new Error(`Building the preview bundle failed: ${JSON.parse(body).message}`);

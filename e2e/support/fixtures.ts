@@ -3,6 +3,7 @@ import { test as baseTest, type BrowserContext, expect } from '@playwright/test'
 import { AppDriver } from './AppDriver';
 import { type AccountSelector, parseLocalTime, TestServer } from './TestServer';
 import { PREVIEW_URL } from './addresses';
+import { recordConsoleProblems } from './consoleProblems';
 import type { LocationState } from '../../dev/preview/deviceState';
 import { DEVICE_STATE_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
 
@@ -44,13 +45,7 @@ export const test = baseTest.extend<Fixtures>({
         storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
       });
       contexts.push(context);
-      context.on('weberror', webError => consoleProblems.push(String(webError.error())));
-      context.on('console', message => {
-        // A message without arguments is the browser's own report of a failed request.
-        if (['warning', 'error'].includes(message.type()) && message.args().length > 0) {
-          consoleProblems.push(message.text());
-        }
-      });
+      recordConsoleProblems(context, consoleProblems);
       await context.clock.setSystemTime(server.currentTime);
       server.addTimeListener(time => context.clock.setSystemTime(time));
 

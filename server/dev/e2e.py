@@ -19,6 +19,7 @@ from dev.push_gateway import RecordedPush, RecordingPushGateway
 from dev.seed import seed_demo_data
 from dev.settings import build_dev_settings
 from scrapline.clock import SystemClock
+from scrapline.config import Settings
 from scrapline.dependencies import AppContext
 from scrapline.follow_ups.jobs import assign_due_follow_ups
 from scrapline.notifications.jobs import deliver_due_pushes
@@ -59,19 +60,21 @@ async def create_control_router(
     return router
 
 
+async def run_test_server(settings: Settings, now: datetime) -> None:
+    clock = AdjustableClock(now)
+    push_gateway = RecordingPushGateway()
+    app = create_preview_app(
+        settings.model_copy(update={"job_interval_seconds": JOB_INTERVAL_SECONDS}), clock, push_gateway
+    )
+    app.include_router(await create_control_router(app.state.context, clock, push_gateway))
+    await uvicorn.Server(uvicorn.Config(app, port=int(os.environ["API_PORT"]), log_level="warning")).serve()
+
+
 async def main() -> None:
     with TemporaryDirectory() as media_directory:
-        settings = build_dev_settings("_e2e").model_copy(
-            update={"media_directory": Path(media_directory), "job_interval_seconds": JOB_INTERVAL_SECONDS}
-        )
+        settings = build_dev_settings("_e2e").model_copy(update={"media_directory": Path(media_directory)})
         await prepare_database(settings.database_url, drop_existing=True)
-        clock = AdjustableClock(SystemClock().now())
-        push_gateway = RecordingPushGateway()
-        app = create_preview_app(settings, clock, push_gateway)
-        app.include_router(await create_control_router(app.state.context, clock, push_gateway))
-        await uvicorn.Server(
-            uvicorn.Config(app, port=int(os.environ["API_PORT"]), log_level="warning")
-        ).serve()
+        await run_test_server(settings, SystemClock().now())
 
 
 if __name__ == "__main__":

@@ -2,6 +2,7 @@
 
 import asyncio
 import sys
+from datetime import datetime
 
 import asyncpg
 from sqlalchemy import func, make_url, select
@@ -16,12 +17,12 @@ from scrapline.database import create_engine, create_session_factory
 from scrapline.models import User
 
 
-async def seed_empty_database(settings: Settings) -> None:
+async def seed_empty_database(settings: Settings, now: datetime) -> None:
     engine = create_engine(settings.database_url)
     async with create_session_factory(engine).begin() as session:
         if not await session.scalar(select(func.count(User.id))):
             print("Seeding demo data...", flush=True)
-            await seed_demo_data(session, settings=settings, now=SystemClock().now())
+            await seed_demo_data(session, settings=settings, now=now)
     await engine.dispose()
 
 
@@ -35,7 +36,7 @@ def main() -> None:
             f"Cannot use {make_url(settings.database_url)} ({cause}). "
             "Start PostgreSQL, or set DATABASE_URL to a server and a role that can create databases."
         )
-    asyncio.run(seed_empty_database(settings))
+    asyncio.run(seed_empty_database(settings, SystemClock().now()))
 
 
 if __name__ == "__main__":

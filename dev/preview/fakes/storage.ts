@@ -12,11 +12,15 @@ export const fakeKeyValueStorage: KeyValueStorage = {
   removeItem: async key => localStorage.removeItem(key),
 };
 
-export const fakeTokenStorage: TokenStorage = {
-  readTokens: () => fakeKeyValueStorage.getItem(TOKENS_KEY),
-  writeTokens: serializedTokens => fakeKeyValueStorage.setItem(TOKENS_KEY, serializedTokens),
-  deleteTokens: () => fakeKeyValueStorage.removeItem(TOKENS_KEY),
-};
+export function createFakeTokenStorage(storage: KeyValueStorage): TokenStorage {
+  return {
+    readTokens: () => storage.getItem(TOKENS_KEY),
+    writeTokens: serializedTokens => storage.setItem(TOKENS_KEY, serializedTokens),
+    deleteTokens: () => storage.removeItem(TOKENS_KEY),
+  };
+}
+
+export const fakeTokenStorage = createFakeTokenStorage(fakeKeyValueStorage);
 
 export const fakeDeviceInfo: DeviceInfo = {
   getDeviceId: async () => {

@@ -1,0 +1,50 @@
+import type { FeatureScenes, Scene, ScreenName } from './scene';
+import { account } from './scenes/account';
+import { admin } from './scenes/admin';
+import { auth } from './scenes/auth';
+import { home } from './scenes/home';
+import { leadImport } from './scenes/leadImport';
+import { leads } from './scenes/leads';
+import { notifications } from './scenes/notifications';
+import { payments } from './scenes/payments';
+import { pickups } from './scenes/pickups';
+import { queue } from './scenes/queue';
+import { reports } from './scenes/reports';
+import { stages } from './scenes/stages';
+import { tasks } from './scenes/tasks';
+import { vehicles } from './scenes/vehicles';
+
+const FEATURES = {
+  account,
+  admin,
+  auth,
+  home,
+  leadImport,
+  leads,
+  notifications,
+  payments,
+  pickups,
+  queue,
+  reports,
+  stages,
+  tasks,
+  vehicles,
+};
+
+type Features = typeof FEATURES;
+type CoveredScreenName = { [Name in keyof Features]: keyof Features[Name] }[keyof Features];
+
+// Fails to compile, and names the screen, when a screen has no scene.
+({}) satisfies Record<Exclude<ScreenName, CoveredScreenName>, Scene>;
+
+/** An id has the form "feature/Screen.state", and is also the scene's path in the output directory. */
+export function listScenes(): { id: string; scene: Scene }[] {
+  return Object.entries<FeatureScenes>(FEATURES).flatMap(([featureName, screens]) =>
+    Object.entries(screens).flatMap(([screenName, states]) =>
+      Object.entries(states).map(([stateName, scene]) => ({
+        id: `${featureName}/${screenName}.${stateName}`,
+        scene,
+      })),
+    ),
+  );
+}

@@ -1,0 +1,56 @@
+import type { Home, Role } from '../../../src/services/generated/api';
+import {
+  addSteps,
+  buildErrorScene,
+  buildLoadingScene,
+  buildQueryScenes,
+  EMPTY_PAGE,
+  type FeatureScenes,
+  overrideResponse,
+  type Scene,
+} from '../scene';
+import { goOffline } from '../steps';
+
+const NO_WORK: Partial<Home> = {
+  counts: { pickups: 0, followUps: 0, vehicles: 0, tasks: 0, teamTasks: 0, mentions: 0 },
+  pickups: [],
+  followUps: [],
+  vehicles: [],
+  tasks: [],
+  teamTasks: [],
+  mentions: [],
+};
+
+function openHome(role: Role): Scene {
+  return { role, path: '/home' };
+}
+
+function openSection(role: Role, section: 'followUps' | 'mentions' | 'pickups' | 'waiting'): Scene {
+  return addSteps(openHome(role), (app, t) =>
+    app.pressButton(t('home.seeAllLabel', { title: t(`home.titles.${section}`) })),
+  );
+}
+
+const followUps = openSection('telecaller', 'followUps');
+
+export const home = {
+  Home: {
+    telecaller: openHome('telecaller'),
+    agent: openHome('agent'),
+    yard: openHome('yard'),
+    compliance: openHome('compliance'),
+    manager: openHome('manager'),
+    admin: openHome('admin'),
+    loading: buildLoadingScene(openHome('agent'), '/home'),
+    empty: overrideResponse(openHome('agent'), '/home', { patch: NO_WORK }),
+    error: buildErrorScene(openHome('agent'), '/home'),
+    offline: addSteps(openHome('agent'), goOffline),
+  },
+  HomeSection: {
+    ...buildQueryScenes(followUps, '/home/follow-ups'),
+    empty: overrideResponse(followUps, '/home/follow-ups', EMPTY_PAGE),
+    pickups: openSection('agent', 'pickups'),
+    vehicles: openSection('yard', 'waiting'),
+    mentions: openSection('compliance', 'mentions'),
+  },
+} satisfies FeatureScenes;

@@ -1,0 +1,55 @@
+import {
+  addSteps,
+  buildErrorScene,
+  buildLoadingScene,
+  buildQueryScenes,
+  EMPTY_ARRAY,
+  type FeatureScenes,
+  overrideResponse,
+  type Scene,
+} from '../scene';
+import { awaitRequest, fillSearch, goOffline, pressButton } from '../steps';
+
+const pickup: Scene = { role: 'agent', path: data => `/pickups/${data.orders.booked.pickupId}` };
+const longPickup: Scene = { role: 'agent', path: data => `/pickups/${data.orders.long.pickupId}` };
+const failureSheet = addSteps(pickup, pressButton('pickups.failure.action'));
+const startAttempt = addSteps(pickup, pressButton('pickups.detail.start'));
+const booking: Scene = {
+  role: 'telecaller',
+  path: data => `/vehicles/${data.orders.unbooked.id}`,
+  steps: [pressButton('pickups.book')],
+};
+const localitySheet = addSteps(booking, pressButton('pickups.form.locality'));
+
+export const pickups = {
+  PickupDetail: {
+    ...buildQueryScenes(pickup, '/pickups/*'),
+    long: longPickup,
+    started: { role: 'agent', path: data => `/pickups/${data.orders.started.pickupId}` },
+    failed: { role: 'telecaller', path: data => `/pickups/${data.orders.failed.pickupId}` },
+    cancelled: { role: 'agent', path: data => `/pickups/${data.orders.cancelled.pickupId}` },
+    interactionSheet: addSteps(pickup, pressButton('interactions.log')),
+    failureSheet,
+    failureSheetInvalid: addSteps(failureSheet, pressButton('pickups.failure.confirm')),
+    locationDeniedSheet: { ...startAttempt, device: { locationState: 'permissionDenied' } },
+    locationOffSheet: { ...startAttempt, device: { locationState: 'servicesDisabled' } },
+    locationTimeoutSheet: { ...startAttempt, device: { locationState: 'timeout' } },
+  },
+  BookPickup: {
+    blank: booking,
+    invalid: addSteps(booking, pressButton('pickups.book')),
+    offline: addSteps(booking, goOffline),
+    agentsLoading: buildLoadingScene(booking, '/pickups/agents'),
+    agentsError: buildErrorScene(booking, '/pickups/agents'),
+    noAgents: overrideResponse(booking, '/pickups/agents', EMPTY_ARRAY),
+    dateSheet: addSteps(booking, pressButton('pickups.form.date')),
+    localitySheet,
+    localitySheetLoading: buildLoadingScene(localitySheet, '/localities'),
+    localitySheetError: buildErrorScene(localitySheet, '/localities'),
+    localitySheetNoMatch: addSteps(localitySheet, awaitRequest(fillSearch('Zzyzx'))),
+  },
+  EditPickup: {
+    content: addSteps({ ...pickup, role: 'telecaller' }, pressButton('pickups.form.editTitle')),
+    long: addSteps({ ...longPickup, role: 'telecaller' }, pressButton('pickups.form.editTitle')),
+  },
+} satisfies FeatureScenes;

@@ -1,0 +1,78 @@
+import { openChecklist } from './stages';
+import { LONG_NAME } from '../longText';
+import type { ResponseOverride } from '../page/types';
+import { addSteps, buildErrorResponse, type FeatureScenes, overrideResponse, type Scene } from '../scene';
+import { addMedia, expectText, fillField, goOffline, goOnline, pressButton, type Step } from '../steps';
+
+const STAGE_CONFLICT = buildErrorResponse(409, {
+  code: 'stage_conflict',
+  currentStage: 'received_at_yard',
+  movedByName: 'Manoj Tiwari',
+});
+
+const dismissToast: Step = (app, t) => app.getByText(t('common.queued')).tap();
+
+const draft = addSteps(
+  openChecklist('yard', 'collected'),
+  fillField('stages.fields.weightKg', '1,040'),
+  addMedia('media.categories.other', ['weighbridge-slip.jpg']),
+);
+const leftDraft = addSteps(draft, expectText('queue.drafts.saved'), pressButton('common.back'));
+const pendingMove = addSteps(draft, goOffline, pressButton('stages.actions.received_at_yard'), dismissToast);
+const pendingLead: Scene = {
+  role: 'telecaller',
+  path: '/leads',
+  steps: [
+    pressButton('leads.list.add'),
+    goOffline,
+    fillField('leads.form.phone', '9711300001'),
+    fillField('leads.form.name', LONG_NAME),
+    pressButton('leads.form.save'),
+    dismissToast,
+  ],
+};
+
+function refuseItem(scene: Scene, requestPath: string, response: ResponseOverride): Scene {
+  return addSteps(overrideResponse(scene, requestPath, response), goOnline, pressButton('queue.failedCount'));
+}
+
+const refusedMove = refuseItem(pendingMove, '/vehicles/*/stage', STAGE_CONFLICT);
+const refusedFile = refuseItem(pendingMove, '/media', buildErrorResponse(422, { code: 'unsupported_media' }));
+
+export const queue = {
+  SendQueue: {
+    empty: { role: 'yard', path: '/more', steps: [pressButton('queue.title')] },
+    draft: addSteps(
+      leftDraft,
+      pressButton('common.back'),
+      (app, t) => app.openTab(t('common.tabs.More')),
+      pressButton('queue.title'),
+    ),
+    pendingMove: addSteps(pendingMove, pressButton('common.offline')),
+    pendingLead: addSteps(pendingLead, pressButton('common.offline')),
+    refusedMove,
+    refusedFile,
+    discardSheet: addSteps(refusedMove, pressButton('queue.discard.action')),
+    skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),
+  },
+  Leads: { pendingLead },
+  VehicleDetail: { pendingMove, draft: leftDraft },
+  PickupDetail: {
+    pendingStart: {
+      role: 'agent',
+      path: data => `/pickups/${data.orders.booked.pickupId}`,
+      steps: [goOffline, pressButton('pickups.detail.start'), dismissToast],
+    },
+  },
+  TaskDetail: {
+    pendingComment: {
+      role: 'compliance',
+      path: data => `/tasks/${data.longTaskId}`,
+      steps: [
+        goOffline,
+        fillField('tasks.comments.label', 'The bank will send it on Friday.'),
+        pressButton('tasks.comments.send'),
+      ],
+    },
+  },
+} satisfies FeatureScenes;

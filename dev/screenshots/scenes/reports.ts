@@ -1,0 +1,79 @@
+import {
+  addSteps,
+  buildQueryScenes,
+  EMPTY_ARRAY,
+  EMPTY_PAGE,
+  type FeatureScenes,
+  overrideResponse,
+  type Scene,
+} from '../scene';
+import { expectText, fillField, pressButton, selectOption, type Step, toggleCheckbox } from '../steps';
+
+const dashboard: Scene = { role: 'manager', path: '/dashboard' };
+// The charts under a covered dashboard would be rendered again for each variant.
+const coveredDashboard = overrideResponse(dashboard, '/dashboard', 'pending');
+const staff = addSteps(coveredDashboard, pressButton('dashboard.staff.title'));
+const list = addSteps(coveredDashboard, pressButton('reports.list.title'));
+const longList: Scene = { ...list, role: 'admin' };
+const menuSheet = addSteps(list, pressButton('reports.list.actions'));
+const builder = addSteps(list, pressButton('reports.list.add'));
+const unsaved = addSteps(builder, pressButton('reports.builder.submit'));
+const saveSheet = addSteps(unsaved, pressButton('reports.save.title'));
+
+function openReport(name: RegExp): Step {
+  return app => app.getByText(name).tap();
+}
+
+const result = addSteps(list, openReport(/^Leads by source/));
+
+const NO_COMPARISON = { value: null, previousValue: null };
+
+export const reports = {
+  Dashboard: {
+    ...buildQueryScenes(dashboard, '/dashboard'),
+    noActivity: overrideResponse(dashboard, '/dashboard', {
+      patch: {
+        addedLeadCount: 0,
+        overdueVehicleCount: 0,
+        conversionRate: NO_COMPARISON,
+        daysToCertificate: NO_COMPARISON,
+        overdueTasks: [],
+      },
+    }),
+    rangeSheet: addSteps(dashboard, selectOption('reports.range.custom')),
+  },
+  StaffPerformance: {
+    ...buildQueryScenes(staff, '/staff-performance'),
+    empty: overrideResponse(staff, '/staff-performance', EMPTY_ARRAY),
+  },
+  SavedReports: {
+    ...buildQueryScenes(list, '/saved-reports'),
+    empty: overrideResponse(list, '/saved-reports', EMPTY_PAGE),
+    long: longList,
+    menuSheet,
+    renameSheet: addSteps(menuSheet, pressButton('reports.list.rename')),
+    deleteSheet: addSteps(menuSheet, pressButton('common.delete')),
+  },
+  ReportBuilder: {
+    ...buildQueryScenes(builder, '/reports/options'),
+    invalid: addSteps(
+      builder,
+      toggleCheckbox('reports.metrics.leads_added'),
+      pressButton('reports.builder.submit'),
+      expectText('reports.builder.metricRequired'),
+    ),
+    savedReport: addSteps(menuSheet, pressButton('common.edit')),
+    ownerSheet: addSteps(builder, pressButton('reports.groupings.owner')),
+    departmentSheet: addSteps(builder, pressButton('reports.groupings.department')),
+    stageSheet: addSteps(builder, pressButton('reports.groupings.stage')),
+  },
+  ReportResult: {
+    ...buildQueryScenes(result, '/reports/run'),
+    empty: overrideResponse(result, '/reports/run', { patch: { isEmpty: true } }),
+    timeSeries: addSteps(list, openReport(/^Weekly yard output/)),
+    long: addSteps(longList, openReport(/^Every metric/)),
+    unsaved,
+    saveSheet,
+    saveSheetInvalid: addSteps(saveSheet, fillField('reports.save.name', ''), pressButton('common.save')),
+  },
+} satisfies FeatureScenes;

@@ -1,0 +1,87 @@
+import { VEHICLE_PHOTOS } from '../../../e2e/support/factories';
+import type { Role, Stage } from '../../../src/services/generated/api';
+import { addSteps, buildErrorScene, buildLoadingScene, type FeatureScenes, type Scene } from '../scene';
+import { addMedia, expectText, goOffline, pressButton } from '../steps';
+
+/** Opens the checklist of the stage after `currentStage`. */
+export function openChecklist(role: Role, currentStage: Stage): Scene {
+  return {
+    role,
+    path: data => `/vehicles/${data.vehicleIdsByStage[currentStage]}`,
+    steps: [pressButton('vehicles.detail.advance')],
+  };
+}
+
+const collected: Scene = {
+  role: 'agent',
+  path: data => `/vehicles/${data.orders.started.id}`,
+  steps: [pressButton('vehicles.detail.advance')],
+};
+const received = openChecklist('yard', 'collected');
+const verified = openChecklist('compliance', 'received_at_yard');
+const depolluted = openChecklist('yard', 'documents_verified');
+const dismantled = openChecklist('yard', 'depolluted');
+const certified = openChecklist('compliance', 'dismantled');
+const deregistered = openChecklist('compliance', 'certificate_issued');
+
+const collectedComplete = addSteps(
+  collected,
+  addMedia('media.categories.vehicle', [...VEHICLE_PHOTOS, 'walkaround.mp4']),
+  addMedia('media.categories.registration_document', ['registration-document.jpg']),
+);
+const draft = addSteps(
+  received,
+  addMedia('media.categories.other', ['walkaround.mp4', 'weighbridge-slip.jpg']),
+  expectText('queue.drafts.saved'),
+);
+const correction: Scene = {
+  role: 'yard',
+  path: data => `/vehicles/${data.vehicleIdsByStage.received_at_yard}`,
+  steps: [pressButton('common.moreActions'), pressButton('vehicles.correction.action')],
+};
+
+export const stages = {
+  StageForm: {
+    loading: buildLoadingScene(received, '/stages'),
+    error: buildErrorScene(received, '/stages'),
+    offline: addSteps(received, goOffline),
+    collected,
+    collectedInvalid: addSteps(collected, pressButton('stages.actions.collected')),
+    collectedComplete,
+    received,
+    receivedInvalid: addSteps(received, pressButton('stages.actions.received_at_yard')),
+    verified,
+    verifiedInvalid: addSteps(verified, pressButton('stages.actions.documents_verified')),
+    depolluted,
+    depollutedInvalid: addSteps(depolluted, pressButton('stages.actions.depolluted')),
+    dismantled,
+    dismantledInvalid: addSteps(dismantled, pressButton('stages.actions.dismantled')),
+    certified,
+    certifiedInvalid: addSteps(certified, pressButton('stages.actions.certificate_issued')),
+    deregistered,
+    deregisteredInvalid: addSteps(deregistered, pressButton('stages.actions.registration_cancelled')),
+    closed: openChecklist('compliance', 'registration_cancelled'),
+    correction,
+    correctionInvalid: addSteps(correction, pressButton('vehicles.correction.save')),
+    draft,
+    videoViewer: addSteps(draft, (app, t) =>
+      app.pressButton(
+        t('media.itemLabel', {
+          kind: t('media.kinds.video'),
+          number: 1,
+          category: t('media.categories.other'),
+        }),
+      ),
+    ),
+    discardDraftSheet: addSteps(draft, pressButton('queue.drafts.discard')),
+    removePhotoSheet: addSteps(draft, pressButton('media.removeItem')),
+    cameraDeniedSheet: addSteps(
+      { ...received, device: { isCameraDenied: true } },
+      pressButton('media.takePhoto'),
+    ),
+    locationDeniedSheet: addSteps(
+      { ...collectedComplete, device: { locationState: 'permissionDenied' } },
+      pressButton('stages.actions.collected'),
+    ),
+  },
+} satisfies FeatureScenes;

@@ -1,0 +1,67 @@
+import {
+  addSteps,
+  buildQueryScenes,
+  EMPTY_PAGE,
+  type FeatureScenes,
+  overrideResponse,
+  type Scene,
+} from '../scene';
+import { awaitRequest, fillSearch, goOffline, pressButton, selectOption } from '../steps';
+
+const list: Scene = { role: 'manager', path: '/vehicles' };
+const vehicle: Scene = {
+  role: 'manager',
+  path: data => `/vehicles/${data.vehicleIdsByStage.documents_verified}`,
+};
+const booked: Scene = { role: 'telecaller', path: data => `/vehicles/${data.orders.booked.id}` };
+const closed: Scene = { role: 'compliance', path: data => `/vehicles/${data.vehicleIdsByStage.closed}` };
+const held: Scene = { role: 'compliance', path: data => `/vehicles/${data.heldVehicleId}` };
+const long: Scene = { role: 'manager', path: data => `/vehicles/${data.orders.long.id}` };
+const register: Scene = { role: 'compliance', path: '/more', steps: [pressButton('records.register.title')] };
+
+const openMenu = pressButton('common.moreActions');
+const holdSheet = addSteps(vehicle, openMenu, pressButton('orders.hold.action'));
+const certificateSheet = addSteps(
+  { ...vehicle, role: 'compliance' },
+  pressButton('orders.certificate.title'),
+);
+
+export const vehicles = {
+  Vehicles: {
+    ...buildQueryScenes(list, '/vehicles'),
+    empty: overrideResponse(list, '/vehicles', EMPTY_PAGE),
+    noMatch: addSteps(list, awaitRequest(fillSearch('Zzyzx'))),
+    long: addSteps(list, awaitRequest(fillSearch('CAW 880'))),
+    unpaid: addSteps(list, selectOption('payments.unpaid')),
+    filterSheet: addSteps(list, pressButton('vehicles.list.stageMenu')),
+  },
+  VehicleDetail: {
+    ...buildQueryScenes({ ...vehicle, role: 'yard' }, '/vehicles/*'),
+    long,
+    devanagari: { role: 'agent', path: data => `/vehicles/${data.orders.started.id}` },
+    unbooked: { role: 'telecaller', path: data => `/vehicles/${data.orders.unbooked.id}` },
+    booked,
+    overdue: { role: 'manager', path: data => `/vehicles/${data.overdueVehicleId}` },
+    held,
+    cancelled: { role: 'telecaller', path: data => `/vehicles/${data.orders.cancelled.id}` },
+    closed,
+    photoViewer: addSteps(vehicle, pressButton('media.kinds.photo')),
+    menuSheet: addSteps(vehicle, openMenu),
+    holdSheet,
+    holdSheetInvalid: addSteps(holdSheet, pressButton('orders.hold.confirm')),
+    releaseSheet: addSteps(held, pressButton('orders.release.action')),
+    rollbackSheet: addSteps(vehicle, openMenu, pressButton('vehicles.rollback.action')),
+    cancelSheet: addSteps(booked, openMenu, pressButton('orders.cancel.action')),
+    cancelSheetPaid: addSteps(long, openMenu, pressButton('orders.cancel.action')),
+    certificateSheet,
+    certificateSheetInvalid: addSteps(certificateSheet, pressButton('orders.certificate.save')),
+  },
+  VehicleHistory: {
+    content: addSteps(closed, openMenu, pressButton('vehicles.history.title')),
+    long: addSteps(long, openMenu, pressButton('vehicles.history.title')),
+  },
+  VehicleRegister: {
+    content: register,
+    offline: addSteps(register, goOffline, pressButton('records.register.action')),
+  },
+} satisfies FeatureScenes;
