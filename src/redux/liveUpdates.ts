@@ -12,7 +12,7 @@ import { EventSocket, type ServerEvent } from '../services/realtime/EventSocket'
 import { getEventTags, LIVE_TAGS } from '../services/realtime/eventTags';
 import { coalesceCalls } from '../utils/coalesceCalls';
 
-const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['lead.changed', 'pickup.changed', 'inbox.changed'];
+const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['schedule.changed', 'inbox.changed'];
 
 /** Keeps the cache, the pushes and the reminders of the signed-in user in step with the server. */
 export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThunk<Unsubscribe> {

@@ -136,7 +136,7 @@ describe('reminders', () => {
     const { backend, reminderScheduler, emitEvent } = await connectStore({ reminders: [buildReminder()] });
     backend.setResponse('GET /reminders', []);
 
-    await emitEvent({ type: 'lead.changed', leadId: itemId });
+    await emitEvent({ type: 'schedule.changed' });
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(reminderScheduler.scheduledReminders).toEqual([]);

@@ -55,6 +55,8 @@ export const baseApi = createApi({
     'Vehicle',
     'VehicleList',
   ],
+  // By default, one slow request would delay the refetch of every other query.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

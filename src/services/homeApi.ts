@@ -2,6 +2,7 @@ import {
   type AssignedPickupPage,
   type DueFollowUpPage,
   generatedApi,
+  type Home,
   type UnreadMentionPage,
   type VehiclePage,
 } from './generated/api';
@@ -22,8 +23,17 @@ function buildSectionEndpoint(url: string) {
   };
 }
 
+/** A task shows the name of its lead, which a colleague may own. */
+function getHomeTags(home?: Home) {
+  const tasks = home ? [...home.tasks, ...home.teamTasks] : [];
+  const leadIds = tasks.flatMap(({ relatedType, relatedId }) =>
+    relatedType === 'lead' && relatedId ? [relatedId] : [],
+  );
+  return ['Home' as const, ...leadIds.map(id => ({ type: 'Lead', id }) as const)];
+}
+
 export const homeApi = generatedApi
-  .enhanceEndpoints({ endpoints: { getHome: { responseSchema: zHome, providesTags: ['Home'] } } })
+  .enhanceEndpoints({ endpoints: { getHome: { responseSchema: zHome, providesTags: getHomeTags } } })
   .injectEndpoints({
     endpoints: build => ({
       listAssignedPickupPages: build.infiniteQuery<AssignedPickupPage, void, Cursor>({

@@ -8,7 +8,7 @@ import {
   zListFollowUpRulesResponse,
   zVehicleDetail,
 } from './generated/zod.gen';
-import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
+import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
 
 export type LeadFilters = PageFilters<ListLeadsApiArg>;
 
@@ -62,7 +62,7 @@ export const leadsApi = generatedApi
         query: ({ queryArg, pageParam }) => ({ url: '/leads', params: { ...queryArg, cursor: pageParam } }),
         infiniteQueryOptions: cursorPaginationOptions,
         responseSchema: zLeadPage,
-        providesTags: ['LeadList'],
+        providesTags: list => getListTags('LeadList', list),
       }),
     }),
   });

@@ -1,6 +1,6 @@
 import { generatedApi, type ListTasksApiArg, type TaskPage } from './generated/api';
 import { zTaskDetail, zTaskPage, zWriteReceipt } from './generated/zod.gen';
-import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
+import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
 
 function getTaskTags(_result: unknown, _error: unknown, { taskId }: { taskId: string }) {
   return [{ type: 'Task', id: taskId }, 'TaskList', 'Home'] as const;
@@ -34,7 +34,7 @@ export const tasksApi = generatedApi
         query: ({ queryArg, pageParam }) => ({ url: '/tasks', params: { ...queryArg, cursor: pageParam } }),
         infiniteQueryOptions: cursorPaginationOptions,
         responseSchema: zTaskPage,
-        providesTags: ['TaskList'],
+        providesTags: list => getListTags('TaskList', list),
       }),
     }),
   });

@@ -1,7 +1,7 @@
 import { TASK_AND_HOME_TAGS } from './baseApi';
 import { generatedApi, type ListVehiclesApiArg, type VehiclePage } from './generated/api';
 import { zStageCatalog, zVehicleCounts, zVehicleDetail, zVehiclePage } from './generated/zod.gen';
-import { type Cursor, cursorPaginationOptions, type PageFilters } from './pagination';
+import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
 
 export type VehicleFilters = PageFilters<ListVehiclesApiArg>;
 
@@ -49,7 +49,7 @@ export const vehiclesApi = generatedApi
         }),
         infiniteQueryOptions: cursorPaginationOptions,
         responseSchema: zVehiclePage,
-        providesTags: ['VehicleList'],
+        providesTags: list => getListTags('VehicleList', list),
       }),
     }),
   });

@@ -18,7 +18,7 @@ from scrapline.lead_import.scheduling import load_follow_up_times
 from scrapline.lead_import.schemas import ImportResult, NewRow
 from scrapline.leads.service import set_registration
 from scrapline.models import Customer, Lead, LeadStatus
-from scrapline.realtime.events import Audience, LeadChangedEvent, publish_event
+from scrapline.realtime.events import Audience, LeadChangedEvent, ScheduleChangedEvent, publish_event
 from scrapline.users.service import get_assignable_user
 
 # SQLAlchemy binds a statement's parameters on the event loop, so the batch size bounds that delay.
@@ -112,9 +112,10 @@ async def import_leads(
     await insert_leads(session, assignments, now)
 
     if candidates:
-        # An event for any one lead makes the apps reload their lead lists, Home and reminders.
+        # An event for any one lead makes the apps reload their lead lists.
         event = LeadChangedEvent(lead_id=candidates[0].lead_id)
         await publish_event(session, event, Audience(user_ids=owner_ids, roles=SALES_ROLES))
+        await publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
     scheduled_times = [assignment.follow_up_at for assignment in assignments if assignment.follow_up_at]
     return ImportResult(
         imported_count=len(candidates),

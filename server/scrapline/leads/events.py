@@ -5,7 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.models import Lead, LeadStatus, Vehicle
-from scrapline.realtime.events import ALL_USERS, Audience, LeadChangedEvent, VehicleStageEvent, publish_event
+from scrapline.realtime.events import (
+    ALL_USERS,
+    Audience,
+    LeadChangedEvent,
+    ScheduleChangedEvent,
+    VehicleStageEvent,
+    publish_event,
+)
 
 
 async def publish_lead_changed(
@@ -14,6 +21,7 @@ async def publish_lead_changed(
     owner_ids = [lead.owner_id, previous_owner_id] if previous_owner_id else [lead.owner_id]
     audience = Audience(user_ids=owner_ids, roles=SALES_ROLES)
     await publish_event(session, LeadChangedEvent(lead_id=lead.id), audience)
+    await publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
     if lead.status == LeadStatus.CONVERTED:
         # A vehicle and its pickups show details of the lead to users who cannot open it.
         for vehicle_id in await session.scalars(select(Vehicle.id).where(Vehicle.lead_id == lead.id)):

@@ -12,6 +12,7 @@ from scrapline.realtime.events import (
     ALL_USERS,
     Audience,
     PickupChangedEvent,
+    ScheduleChangedEvent,
     VehicleStageEvent,
     publish_event,
 )
@@ -23,6 +24,7 @@ async def publish_pickup_changed(
     agent_ids = [pickup.agent_id, previous_agent_id] if previous_agent_id else [pickup.agent_id]
     audience = Audience(user_ids=agent_ids, roles=CUSTOMER_CONTACT_ROLES)
     await publish_event(session, PickupChangedEvent(pickup_id=pickup.id), audience)
+    await publish_event(session, ScheduleChangedEvent(), Audience(user_ids=agent_ids))
     # A vehicle shows its pickup's time and status to users who cannot open the pickup.
     await publish_event(session, VehicleStageEvent(vehicle_id=pickup.vehicle_id), ALL_USERS)
 

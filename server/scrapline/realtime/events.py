@@ -61,6 +61,12 @@ class DashboardTickEvent(BaseEvent):
     type: Literal["dashboard.tick"] = "dashboard.tick"
 
 
+class ScheduleChangedEvent(BaseEvent):
+    """A lead or pickup of the recipient changed, which affects their Home and reminders."""
+
+    type: Literal["schedule.changed"] = "schedule.changed"
+
+
 class InboxChangedEvent(BaseEvent):
     type: Literal["inbox.changed"] = "inbox.changed"
 
@@ -77,7 +83,14 @@ class PushSentEvent(BaseEvent):
 BusinessEvent = (
     VehicleStageEvent | TaskChangedEvent | LeadChangedEvent | PickupChangedEvent | UserChangedEvent
 )
-Event = BusinessEvent | CustomerErasedEvent | DashboardTickEvent | InboxChangedEvent | PushSentEvent
+Event = (
+    BusinessEvent
+    | CustomerErasedEvent
+    | DashboardTickEvent
+    | InboxChangedEvent
+    | PushSentEvent
+    | ScheduleChangedEvent
+)
 
 
 class Audience(BaseModel):

@@ -72,6 +72,18 @@ async def test_owner_change_reaches_both_owners(connect_user, session, agent, ya
         assert (await receive_event(socket, "lead.changed"))["leadId"] == str(lead.id)
 
 
+async def test_lead_change_alters_only_its_owners_schedule(
+    connect_user, session, agent, telecaller, manager_client
+):
+    lead = await create_lead(session, owner=agent)
+    owner_socket, colleague_socket = await connect_user(agent), await connect_user(telecaller)
+
+    await manager_client.delete(f"/leads/{lead.id}")
+
+    assert await receive_event(owner_socket, "schedule.changed")
+    assert await receive_committed_event_types(colleague_socket, session) == {"lead.changed"}
+
+
 async def test_booking_reaches_the_yard_only_as_a_vehicle_event(
     connect_user, session, yard_operator, telecaller_client, pickup_create
 ):
@@ -102,7 +114,7 @@ async def test_dashboard_tick_reaches_only_managers_and_admins(
 
     assert await receive_event(manager_socket, "dashboard.tick")
     assert await receive_event(admin_socket, "dashboard.tick")
-    assert await receive_committed_event_types(socket, session) == {"lead.changed"}
+    assert await receive_committed_event_types(socket, session) == {"lead.changed", "schedule.changed"}
 
 
 async def test_rollback_discards_the_event(connect_user, session, agent):

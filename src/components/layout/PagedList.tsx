@@ -9,16 +9,19 @@ import { ScrollBody } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { QueueItem } from '../../redux/writes/types';
-import type { Page } from '../../services/pagination';
+import { MAX_SHORT_LIST_PAGES, type Page } from '../../services/pagination';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PendingCard } from '../sendQueue/PendingCard';
 import { Button } from '../ui/Button';
 import { StateMessage, type StateMessageProps } from '../ui/StateMessage';
 
+const PRELOAD_SCREEN_COUNT = 2;
+
 interface PagedQuery<Item> extends QueryStatus {
   currentData?: { pages: Page<Item>[] };
   hasNextPage: boolean;
   fetchNextPage(): unknown;
+  refetch(options?: { refetchCachedPages: boolean }): unknown;
 }
 
 interface PagedListProps<Item> {
@@ -54,7 +57,9 @@ export function PagedList<Item extends { id: string }>({
   errorTitle,
 }: PagedListProps<Item>) {
   const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
-  const refreshControl = useRefreshControl(query.refetch);
+  const isLongList = (query.currentData?.pages.length ?? 0) > MAX_SHORT_LIST_PAGES;
+  const reloadFirstPage = () => query.refetch({ refetchCachedPages: false });
+  const refreshControl = useRefreshControl(reloadFirstPage);
   const paddingBottom = useBottomInset() + sizes.floatingButton + spacing.xxxl;
   const pendingCards = pendingItems
     .filter(({ id }) => !items?.some(item => item.id === id))
@@ -80,6 +85,9 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      onStartReached={() => isLongList && reloadFirstPage()}
+      onStartReachedThreshold={PRELOAD_SCREEN_COUNT}
+      onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       // An item added at the top must scroll into view.
       maintainVisibleContentPosition={{ disabled: true }}

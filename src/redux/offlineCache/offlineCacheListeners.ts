@@ -5,10 +5,9 @@ import { isCachedEndpoint, isValidEntry, selectCachedResponses } from './cachedR
 import { entryRemoved, responseReceived, roleChanged, selectCacheEntries } from './offlineCacheSlice';
 import { toApiError } from '../../services/apiError';
 import { generatedApi } from '../../services/generated/api';
+import { MAX_SHORT_LIST_PAGES } from '../../services/pagination';
 import type { RootState, StartListening } from '../rootReducer';
 
-// RTK Query refetches every page that a list holds, one after another.
-const MAX_PAGE_COUNT = 3;
 const BYTES_PER_CODE_UNIT = 2;
 
 const { endpoints, util } = generatedApi;
@@ -58,7 +57,10 @@ function replaceQueryData(query: { endpointName: string; originalArgs?: unknown 
 function limitPages(data: unknown): unknown {
   const list = pagesSchema.safeParse(data).data;
   return list
-    ? { pages: list.pages.slice(0, MAX_PAGE_COUNT), pageParams: list.pageParams.slice(0, MAX_PAGE_COUNT) }
+    ? {
+        pages: list.pages.slice(0, MAX_SHORT_LIST_PAGES),
+        pageParams: list.pageParams.slice(0, MAX_SHORT_LIST_PAGES),
+      }
     : data;
 }
 

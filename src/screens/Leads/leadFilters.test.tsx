@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildPage } from '../../../dev/jest/factories/pages';
 import { buildProfile } from '../../../dev/jest/factories/users';
@@ -25,6 +26,30 @@ test('shows the leads that match the search', async () => {
 
   expect(await screen.findByText('Sita Devi')).toBeOnTheScreen();
   expect(backend.getRequests('GET /leads').at(-1).params).toMatchObject({ search: '4821' });
+});
+
+test('sends one request for a term that is typed without a pause', async () => {
+  const backend = await openLeads();
+
+  await userEvent.type(screen.getByLabelText('Name, phone or registration'), '4821');
+  await screen.findByText('Sita Devi');
+
+  expect(backend.getRequests('GET /leads').map(({ params }) => params.search)).toEqual(['', '4821']);
+});
+
+test('ignores a late answer to an earlier search', async () => {
+  const backend = await openLeads();
+  const lateResponse = createDeferred();
+  backend.setHandler('GET /leads', () => lateResponse.promise);
+  await fillField('Name, phone or registration', 'Ra');
+  await waitFor(() => expect(backend.getRequests('GET /leads')).toHaveLength(2));
+  backend.setResponse('GET /leads', buildPage([buildLead({ customerName: 'Sita Devi' })]));
+  await fillField('Name, phone or registration', 'Sita');
+  await screen.findByText('Sita Devi');
+
+  await act(async () => lateResponse.resolve({ status: 200, body: buildPage([buildLead()]) }));
+
+  expect(screen.queryByText('Rakesh Sharma')).not.toBeOnTheScreen();
 });
 
 test('combines the status, source and owner filters', async () => {

@@ -21,8 +21,7 @@ export function LocalitySearchSheet({ onSelect, onClose }: LocalitySearchSheetPr
   const { t } = useTranslation();
   const { searchText, setSearchText, searchTerm } = useSearch();
   const localitiesQuery = useSearchLocalitiesQuery({ search: searchTerm });
-  // The previous results stay while the next ones load, so that a row does not vanish under a finger.
-  const localities = localitiesQuery.isFetching ? localitiesQuery.data : localitiesQuery.currentData;
+  const localities = localitiesQuery.currentData;
 
   return (
     <Sheet

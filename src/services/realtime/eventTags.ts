@@ -1,5 +1,6 @@
 import type { ServerEvent } from './EventSocket';
 import type { baseApi } from '../baseApi';
+import { getChangedItemTags } from '../pagination';
 
 export type CacheTag = Parameters<typeof baseApi.util.invalidateTags>[0][number];
 
@@ -22,13 +23,19 @@ export const LIVE_TAGS: CacheTag[] = [
 export function getEventTags(event: ServerEvent, signedInUserId: string): CacheTag[] {
   switch (event.type) {
     case 'vehicle.stage':
-      return [{ type: 'Vehicle', id: event.vehicleId }, 'VehicleList', 'Home'];
+      return [
+        { type: 'Vehicle', id: event.vehicleId },
+        ...getChangedItemTags('VehicleList', event.vehicleId),
+        'Home',
+      ];
     case 'lead.changed':
-      return [{ type: 'Lead', id: event.leadId }, 'LeadList', 'Home'];
+      return [{ type: 'Lead', id: event.leadId }, ...getChangedItemTags('LeadList', event.leadId)];
     case 'pickup.changed':
-      return [{ type: 'Pickup', id: event.pickupId }, 'Home'];
+      return [{ type: 'Pickup', id: event.pickupId }];
     case 'task.changed':
-      return [{ type: 'Task', id: event.taskId }, 'TaskList', 'Home'];
+      return [{ type: 'Task', id: event.taskId }, ...getChangedItemTags('TaskList', event.taskId), 'Home'];
+    case 'schedule.changed':
+      return ['Home'];
     case 'user.changed':
       // A new role changes what every response contains.
       return event.userId === signedInUserId ? LIVE_TAGS : ['User'];
