@@ -26,3 +26,24 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])('passes only a tap from %s
 
   expect(listener.mock.calls).toEqual([['scrapline://tasks/1']]);
 });
+
+async function tapBeforeSubscription() {
+  notifee.getInitialNotification.mockResolvedValue(null);
+  const deepLinks = addNotificationLinks(systemLinks);
+  const [emitEvent] = notifee.onForegroundEvent.mock.lastCall;
+  await emitEvent({ type: EventType.PRESS, detail: { notification } });
+  return deepLinks;
+}
+
+test('starts at a notification that was tapped before any subscription', async () => {
+  const deepLinks = await tapBeforeSubscription();
+
+  expect(await deepLinks.getInitialUrl()).toBe('scrapline://tasks/1');
+});
+
+test('delivers an early tap only once', async () => {
+  const deepLinks = await tapBeforeSubscription();
+  await deepLinks.getInitialUrl();
+
+  expect(await deepLinks.getInitialUrl()).toBe('scrapline://leads');
+});

@@ -10,10 +10,13 @@ function readUrl(notification: Notification | undefined): string | null {
 /** Adds the URLs of tapped notifications to `deepLinks`. Notifee requires this call before the first render. */
 export function addNotificationLinks(deepLinks: DeepLinks): DeepLinks {
   const listeners = new Set<(url: string) => void>();
+  // On a cold start the press event can precede the navigator, and iOS may report no initial notification.
+  let undeliveredUrl: string | null = null;
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const url = readUrl(detail.notification);
     if (type === EventType.PRESS && url) {
+      undeliveredUrl = listeners.size === 0 ? url : null;
       listeners.forEach(listener => listener(url));
     }
   }
@@ -23,7 +26,9 @@ export function addNotificationLinks(deepLinks: DeepLinks): DeepLinks {
   return {
     async getInitialUrl() {
       const launch = await notifee.getInitialNotification();
-      return readUrl(launch?.notification) ?? deepLinks.getInitialUrl();
+      const url = undeliveredUrl ?? readUrl(launch?.notification);
+      undeliveredUrl = null;
+      return url ?? deepLinks.getInitialUrl();
     },
     subscribe(listener) {
       const unsubscribe = deepLinks.subscribe(listener);
