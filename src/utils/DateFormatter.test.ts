@@ -59,3 +59,14 @@ describe('in Hindi', () => {
     expect(createFormatter().formatLongDay('2026-06-15T10:00:00+05:30')).toBe('सोमवार, 15 जून');
   });
 });
+
+test('converts to India’s time when Intl rejects its zone name', () => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockImplementation(() => {
+    throw new RangeError('Incorrect timeZone information provided');
+  });
+
+  const time = new DateFormatter(new Date(), 'Asia/Kolkata', i18n.t).formatTime('2026-06-15T08:30:00Z');
+  formatToParts.mockRestore();
+
+  expect(time).toBe('2:00 pm');
+});

@@ -8,6 +8,11 @@ import type { PickupTime } from '../services/generated/api';
 /** A `Date`, or an ISO string with an offset. */
 export type Instant = Date | string;
 
+// Hermes on iOS can reject "Asia/Kolkata". India's offset is constant, and date-fns-tz applies it without Intl.
+function resolveTimeZone(timeZone: string): string {
+  return timeZone === 'Asia/Kolkata' ? '+05:30' : timeZone;
+}
+
 const RELATIVE_DAY_KEYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' } as const;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -30,11 +35,11 @@ export class DateFormatter {
 
   /** Returns a `Date` whose device-local fields show the business's wall-clock time. */
   toWallClock(instant: Instant): Date {
-    return toZonedTime(instant, this.timeZone);
+    return toZonedTime(instant, resolveTimeZone(this.timeZone));
   }
 
   fromWallClock(wallClock: Date): Date {
-    return fromZonedTime(wallClock, this.timeZone);
+    return fromZonedTime(wallClock, resolveTimeZone(this.timeZone));
   }
 
   isPast(instant: Instant): boolean {
