@@ -1,4 +1,4 @@
-import { createVehicle } from './support/factories';
+import { createVehicle, VEHICLE_CARD_NAME } from './support/factories';
 import { expect, test } from './support/fixtures';
 
 test('a vehicle is unpaid until its price is paid, and the yard sees no money', async ({
@@ -24,7 +24,7 @@ test('a vehicle is unpaid until its price is paid, and the yard sees no money', 
   await expect(managerApp.getByText('₹18,500 due')).toBeVisible();
 
   const yardApp = await openApp('yard', { path: '/vehicles' });
-  await yardApp.pressButton(/^DL 3C AB 4821/);
+  await yardApp.pressButton(VEHICLE_CARD_NAME);
   await expect(yardApp.getByRole('button', 'Advance stage')).toBeVisible();
   await expect(yardApp.page.getByText(/₹|price|paid/i)).toHaveCount(0);
 });

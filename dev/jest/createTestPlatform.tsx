@@ -101,6 +101,7 @@ export function createTestPlatform() {
     },
     pushGateway: new FakePushGateway(),
     reminderScheduler: new FakeReminderScheduler(),
+    screenReader: { announceText: jest.fn<void, [string]>(), focusView: jest.fn() },
     shareSheet: { shareFile: jest.fn(async () => {}) },
     textSharing: { shareText: jest.fn(async () => {}) },
     tokenStorage: createTokenStorage(),

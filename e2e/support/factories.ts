@@ -23,6 +23,10 @@ import type {
 } from '../../src/services/generated/api';
 import { getNextStage } from '../../src/utils/stages';
 
+/** The accessible name of the number plate DL 3C AB 4821. */
+export const PLATE_LABEL = 'D L, 3 C, A B, 4 8 2 1';
+export const VEHICLE_CARD_NAME = new RegExp(`^${PLATE_LABEL}`);
+
 export const VEHICLE_PHOTOS = ['side', 'front', 'rear', 'other-side'].map(
   angle => `vehicle-red-${angle}.jpg`,
 );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createStylesHook, spacing } from '../theme';
-import { formatRegistration } from '../utils/formatting';
+import { formatRegistration, spellRegistration } from '../utils/formatting';
 import { Text } from './ui/Text';
 
 interface NumberPlateProps {
@@ -17,7 +17,13 @@ export function NumberPlate({ registrationNumber, large }: NumberPlateProps) {
   return (
     <View style={[styles.plate, large && styles.largePlate]}>
       <View style={[styles.stripe, large && styles.largeStripe]} />
-      <Text variant={large ? 'heading' : 'caption'} color="plateText" numberOfLines={1} style={styles.text}>
+      <Text
+        aria-label={spellRegistration(registrationNumber)}
+        variant={large ? 'heading' : 'caption'}
+        color="plateText"
+        numberOfLines={1}
+        style={styles.text}
+      >
         {formatRegistration(registrationNumber)}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ConnectionAnnouncer } from '../components/layout/ConnectionAnnouncer';
 import { DateFormatterProvider } from '../components/layout/DateFormatterProvider';
 import { ProfileContext } from '../hooks/useProfile';
 import { LaunchFailureScreen } from '../screens/Launch/LaunchFailureScreen';
@@ -14,6 +15,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   }
   return (
     <ProfileContext value={profileQuery.data}>
+      <ConnectionAnnouncer />
       <DateFormatterProvider>{children}</DateFormatterProvider>
     </ProfileContext>
   );

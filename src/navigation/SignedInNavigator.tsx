@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { renderItemScreenLayout } from './ItemScreenLayout';
 import { TabNavigator } from './TabNavigator';
-import { Stack, useNavigationTheme } from './stack';
+import { Stack, useNavigationTheme, useStackScreenOptions } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
@@ -41,7 +41,7 @@ export function SignedInNavigator() {
   useLiveUpdates();
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={useStackScreenOptions()}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         <Stack.Screen name="Inbox" component={InboxScreen} />

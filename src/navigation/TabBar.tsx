@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { GradientFill } from '../components/ui/GradientFill';
 import { Icon, type IconName } from '../components/ui/Icon';
@@ -20,6 +20,10 @@ const TAB_ICONS = {
   Dashboard: 'stats-chart',
   More: 'grid',
 } as const satisfies Record<TabName, IconName>;
+
+// iOS has no trait for the "tab" role. VoiceOver reads the children of a "tabbar" as tabs.
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 interface TabItemProps {
   name: TabName;
@@ -60,7 +64,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View style={[styles.container, { height }]}>
       <View style={styles.contentMask} />
-      <View role="tablist" style={styles.bar}>
+      <View {...TAB_LIST_ROLE} collapsable={false} style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabItem
             key={route.key}
@@ -95,7 +99,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   indicator: {
     width: sizes.touchTarget,
     height: 30,

@@ -4,6 +4,7 @@ import type { DocumentPicker } from './documentPicker';
 import type { LocationProvider } from './location';
 import type { MediaPicker } from './mediaPicker';
 import type { PushGateway, ReminderScheduler } from './notifications';
+import type { ScreenReader } from './screenReader';
 import type { ShareSheet } from './shareSheet';
 import type { FileStore, KeyValueStorage, TokenStorage } from './storage';
 import type {
@@ -37,6 +38,7 @@ export interface DevicePlatform {
   permissions: Permissions;
   pushGateway: PushGateway;
   reminderScheduler: ReminderScheduler;
+  screenReader: ScreenReader;
   shareSheet: ShareSheet;
   textSharing: TextSharing;
   tokenStorage: TokenStorage;

@@ -21,6 +21,14 @@ export function formatRegistration(registrationNumber: string): string {
   return match ? match.slice(1).filter(Boolean).join(' ') : registrationNumber;
 }
 
+/** "D L, 3 C, A B, 4 8 2 1". A screen reader would otherwise read the groups as words and quantities. */
+export function spellRegistration(registrationNumber: string): string {
+  return formatRegistration(registrationNumber)
+    .split(' ')
+    .map(group => [...group].join(' '))
+    .join(', ');
+}
+
 /** "Maruti 800" */
 export function formatMakeAndModel({ make, model }: LeadSubject): string {
   return `${make} ${model}`.trim();

@@ -32,6 +32,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     permissions: fakePermissions,
     pushGateway: fakePushGateway,
     reminderScheduler: createFakeReminderScheduler(),
+    screenReader: { announceText: () => undefined, focusView: () => undefined },
     shareSheet: fakeShareSheet,
     textSharing: fakeTextSharing,
     tokenStorage: fakeTokenStorage,

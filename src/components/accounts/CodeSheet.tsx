@@ -39,6 +39,7 @@ export function CodeSheet({ delivery, onClose }: CodeSheetProps) {
 
   return (
     <Sheet
+      opensShareSheet
       title={t(`admin.code.titles.${purpose}`, { name })}
       onClose={onClose}
       footer={

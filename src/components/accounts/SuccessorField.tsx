@@ -48,6 +48,7 @@ export function SuccessorField<Values extends FieldValues, Output>({
   return (
     <>
       <PickerButton
+        focusRef={field.ref}
         label={label}
         icon="chevron-down"
         valueText={candidates?.find(({ id }) => id === field.value)?.name}

@@ -18,7 +18,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field focusRef={field.ref} label={label} errorMessage={fieldState.error?.message}>
       <ChipGroup<string>
         label={label}
         value={field.value}

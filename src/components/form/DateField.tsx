@@ -48,6 +48,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <>
       <PickerButton
+        focusRef={field.ref}
         label={label}
         valueText={value ? formatValue(value) : undefined}
         placeholder={placeholder}

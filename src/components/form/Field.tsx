@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { type FocusRef, useErrorFocus } from './useErrorFocus';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { IconLabel } from '../ui/IconLabel';
 import { Column } from '../ui/Stack';
@@ -14,28 +16,39 @@ export interface ControlledFieldProps<Values extends FieldValues, Output> {
   label: string;
 }
 
-export function FieldError({ message }: { message?: string }) {
+export function FieldError({ message, ref }: { message?: string; ref?: Ref<View> }) {
+  useAnnouncement(message);
   return message ? (
-    <View aria-live="polite">
+    <View ref={ref} accessible>
       <IconLabel icon="alert-circle" label={message} color="danger" />
     </View>
   ) : null;
 }
 
-interface FieldProps {
+interface FieldContent {
   label: string;
   errorMessage?: string;
   children: ReactNode;
 }
 
-export function Field({ label, errorMessage, children }: FieldProps) {
+interface FieldLayoutProps extends FieldContent {
+  containerRef: Ref<View>;
+  errorRef?: Ref<View>;
+}
+
+export function FieldLayout({ label, errorMessage, containerRef, errorRef, children }: FieldLayoutProps) {
   return (
-    <Column gap="sm">
+    <Column ref={containerRef} gap="sm">
       <Text variant="smallStrong">{label}</Text>
       {children}
-      <FieldError message={errorMessage} />
+      <FieldError ref={errorRef} message={errorMessage} />
     </Column>
   );
+}
+
+/** A field without a text input. */
+export function Field({ focusRef, ...content }: FieldContent & { focusRef?: FocusRef }) {
+  return <FieldLayout {...useErrorFocus(focusRef)} {...content} />;
 }
 
 /** The outlined box that text inputs and pickers share. */

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Field, useInputBoxStyles } from './Field';
+import type { FocusRef } from './useErrorFocus';
 import { spacing } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -12,6 +13,7 @@ interface PickerButtonProps {
   placeholder?: string;
   icon: IconName;
   errorMessage?: string;
+  focusRef?: FocusRef;
   onPress(): void;
 }
 
@@ -22,14 +24,16 @@ export function PickerButton({
   placeholder,
   icon,
   errorMessage,
+  focusRef,
   onPress,
 }: PickerButtonProps) {
   const boxStyles = useInputBoxStyles();
   const displayedText = valueText ?? placeholder ?? '';
   return (
-    <Field label={label} errorMessage={errorMessage}>
+    <Field focusRef={focusRef} label={label} errorMessage={errorMessage}>
       <Touchable
         aria-label={`${label}: ${displayedText}`}
+        accessibilityHint={errorMessage}
         onPress={onPress}
         style={[boxStyles.box, Boolean(errorMessage) && boxStyles.invalid, styles.button]}
       >

@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps, View } from 'react-native';
 
-import { type ControlledFieldProps, Field, useInputBoxStyles } from './Field';
+import { type ControlledFieldProps, FieldLayout, useInputBoxStyles } from './Field';
 import { Input } from './Input';
+import { FieldScrollerContext } from '../ui/FieldScrollView';
 
 export interface TextFieldProps<Values extends FieldValues, Output>
   extends ControlledFieldProps<Values, Output>, TextInputProps {
@@ -23,12 +24,33 @@ export function TextField<Values extends FieldValues, Output>({
   const styles = useInputBoxStyles();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const scroller = useContext(FieldScrollerContext);
+  const containerRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      inputRef.current?.focus();
+      // An input that already has the focus emits no event, and may have been scrolled out of view.
+      scroller?.scrollToField(containerRef.current);
+    },
+  }));
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    scroller?.setFocusedField(containerRef.current);
+    return () => scroller?.setFocusedField(null);
+  }, [isFocused, scroller]);
+
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <FieldLayout containerRef={containerRef} label={label} errorMessage={fieldState.error?.message}>
       <View style={[styles.box, isFocused && styles.focused, fieldState.invalid && styles.invalid]}>
         <Input
-          ref={field.ref}
+          ref={inputRef}
           aria-label={label}
+          accessibilityHint={fieldState.error?.message}
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
@@ -38,6 +60,6 @@ export function TextField<Values extends FieldValues, Output>({
         />
         {trailing}
       </View>
-    </Field>
+    </FieldLayout>
   );
 }

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { createStylesHook, spacing } from '../../theme';
+import { KeyboardInsetView } from '../ui/KeyboardInsetView';
 
 interface ScreenProps {
   title?: string;
@@ -24,19 +25,14 @@ export function Screen({ title, headerActions, headerContent, footer, children }
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // An open keyboard covers the footer's safe area padding.
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
-      style={styles.screen}
-    >
+    <KeyboardInsetView coverableHeight={footer ? insets.bottom : 0} style={styles.screen}>
       <Header title={title} actions={headerActions} onBack={isTab ? undefined : navigation.goBack}>
         {headerContent}
       </Header>
       <OfflineBanner />
       <View style={styles.body}>{children}</View>
       {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

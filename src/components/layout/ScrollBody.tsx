@@ -1,15 +1,16 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
 import { useRefreshControl } from './useRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../theme';
+import { FieldScrollView, type FieldScrollViewHandle } from '../ui/FieldScrollView';
 
 interface ScrollBodyProps {
   /** The query whose data is shown. It enables pull to refresh. */
   query?: QueryStatus;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<FieldScrollViewHandle>;
   onContentSizeChange?(): void;
   children: ReactNode;
 }
@@ -18,15 +19,14 @@ export function ScrollBody({ query, children, ...scrollViewProps }: ScrollBodyPr
   const paddingBottom = useBottomInset() + spacing.lg;
   const refreshControl = useRefreshControl(query?.refetch);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       {...scrollViewProps}
     >
       {query && <RefreshFailureNotice query={query} />}
       {children}
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

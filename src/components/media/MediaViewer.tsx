@@ -7,6 +7,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { MediaPage } from './MediaPage';
 import type { MediaItem } from './types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
@@ -27,10 +28,14 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const activeItem = items[activeIndex];
+  const positionText = t('media.viewer.position', { number: activeIndex + 1, total: items.length });
+  useAnnouncement(activeItem && `${t(`media.kinds.${activeItem.kind}`)}, ${positionText}`);
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={onClose}
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row gap="md" style={styles.bar}>
@@ -80,8 +85,8 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
               />
             )}
           </View>
-          <Text variant="smallStrong" color="onGradient" aria-live="polite">
-            {t('media.viewer.position', { number: activeIndex + 1, total: items.length })}
+          <Text variant="smallStrong" color="onGradient">
+            {positionText}
           </Text>
           <View style={styles.pagerButton}>
             {activeIndex < items.length - 1 && (

@@ -1,10 +1,11 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Touchable } from './Touchable';
 import { createStylesHook, radii, shadows, spacing } from '../../theme';
 
 interface CardProps extends Pick<ViewProps, 'role' | 'aria-label' | 'style'> {
+  ref?: Ref<View>;
   children: ReactNode;
   onPress?(): void;
   hasError?: boolean;

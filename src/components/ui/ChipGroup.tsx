@@ -54,6 +54,8 @@ export function ChipGroup<Value>({
         <Chip
           key={String(option.value)}
           label={option.label}
+          // Screen readers on a phone do not read the label of a group.
+          accessibilityHint={label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           style={layout === 'grid' && styles.gridChip}

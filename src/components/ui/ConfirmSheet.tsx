@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { StateMessage, type StateMessageProps } from './StateMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface ConfirmSheetProps extends Pick<StateMessageProps, 'icon' | 'title' | 'message'> {
   confirmLabel: string;
@@ -24,6 +25,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   const tone = isDestructive ? 'danger' : 'primary';
+  useAnnouncement(messageProps.title);
   return (
     <Sheet onClose={onClose}>
       <StateMessage compact tone={tone} {...messageProps} />

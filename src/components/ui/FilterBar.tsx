@@ -1,18 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, type ChipGroupProps } from './ChipGroup';
 import { sizes, spacing } from '../../theme';
 
 /** One scrolling row of chips that keeps the selected chip in view. */
 export function FilterBar<Value>({ label, options, value, onChange }: Omit<ChipGroupProps<Value>, 'layout'>) {
+  const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
   const selectedOffset = chipOffsets[String(value)] ?? 0;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * sizes.touchTarget) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * sizes.touchTarget), animated });
+  }, [animated, selectedOffset]);
 
   return (
     <View role="radiogroup" aria-label={label}>

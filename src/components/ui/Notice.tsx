@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, type Tone, useTheme } from '../../theme';
 
 interface NoticeProps {
@@ -13,15 +14,18 @@ interface NoticeProps {
   message?: string | null;
   /** Makes the whole notice pressable. */
   link?: { label: string; onPress(): void };
+  /** For a notice that appears in response to the user's input. */
+  isAnnounced?: boolean;
 }
 
-export function Notice({ tone, icon, title, message, link }: NoticeProps) {
+export function Notice({ tone, icon, title, message, link, isAnnounced }: NoticeProps) {
   const { tints } = useTheme();
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   const style = [styles.notice, { backgroundColor: tints[tone] }];
   const content = (
     <>
       <Icon name={icon} size={22} color={tone} />
-      <Column fill aria-live="polite">
+      <Column fill>
         <Text variant="smallStrong" color={tone}>
           {title}
         </Text>

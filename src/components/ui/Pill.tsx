@@ -17,7 +17,7 @@ export function Pill({ label, tone, icon = tone === 'danger' ? 'alert-circle' : 
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: tints[tone] }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="captionStrong" color={tone}>
+      <Text variant="captionStrong" color={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -25,5 +25,6 @@ export function Pill({ label, tone, icon = tone === 'danger' ? 'alert-circle' : 
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.round },
+  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.round },
+  label: { flexShrink: 1 },
 });

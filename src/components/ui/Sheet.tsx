@@ -1,17 +1,21 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldScrollView } from './FieldScrollView';
+import { KeyboardInsetView } from './KeyboardInsetView';
+import { SheetWindow, type SheetWindowProps } from './SheetWindow';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 180;
 
-export interface SheetProps {
+export interface SheetProps extends SheetWindowProps {
   title?: string;
   /** Stays above the scrolling content. */
   header?: ReactNode;
@@ -19,12 +23,10 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Takes the full height, for content whose length changes while the user types. */
   fullHeight?: boolean;
-  onClose(): void;
-  children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, header, footer, fullHeight, onClose, children }: SheetProps) {
+export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,15 +34,11 @@ export function Sheet({ title, header, footer, fullHeight, onClose, children }: 
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
 
   useEffect(() => translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [translateY]);
+  useAnnouncement(title);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // An open keyboard covers the sheet's safe area padding.
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.backdrop}
-      >
+    <SheetWindow opensShareSheet={opensShareSheet} onClose={onClose}>
+      <KeyboardInsetView coverableHeight={insets.bottom} style={styles.backdrop}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -48,7 +46,6 @@ export function Sheet({ title, header, footer, fullHeight, onClose, children }: 
           style={[!fullHeight && styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
         />
         <Animated.View
-          onAccessibilityEscape={onClose}
           style={[styles.sheet, fullHeight && styles.fill, { paddingBottom: insets.bottom }, entryStyle]}
         >
           <View style={styles.header}>
@@ -60,18 +57,14 @@ export function Sheet({ title, header, footer, fullHeight, onClose, children }: 
             ) : null}
             {header}
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.section}
-          >
+          <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer && <View style={styles.section}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
       <ToastHost />
-    </Modal>
+    </SheetWindow>
   );
 }
 

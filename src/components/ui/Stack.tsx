@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../../theme';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof spacing;
   /** Takes the remaining space in its parent. */
   fill?: boolean;

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, useTheme } from '../../theme';
 import { TypographyContext } from '../../theme/typography';
@@ -9,8 +9,22 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
+/** Gives enlarged text more lines, so that it truncates no earlier. Text with a capped scale keeps its limit. */
+function scaleLineLimit({ numberOfLines, maxFontSizeMultiplier }: NativeTextProps): number | undefined {
+  if (!numberOfLines || maxFontSizeMultiplier) {
+    return numberOfLines;
+  }
+  return Math.ceil(numberOfLines * Math.max(1, PixelRatio.getFontScale()));
+}
+
 export function Text({ variant = 'body', color = 'text', style, ...textProps }: TextProps) {
   const { colors } = useTheme();
   const typography = useContext(TypographyContext);
-  return <NativeText style={[typography[variant], { color: colors[color] }, style]} {...textProps} />;
+  return (
+    <NativeText
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...textProps}
+      numberOfLines={scaleLineLimit(textProps)}
+    />
+  );
 }

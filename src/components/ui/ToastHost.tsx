@@ -1,3 +1,4 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -5,7 +6,11 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { createStylesHook, radii, shadows, spacing, type Tone } from '../../theme';
+import { createStylesHook, radii, shadows, sizes, spacing, type Tone } from '../../theme';
+
+/** Below the header's title row, which holds Back and the screen's actions. */
+const TOP_OFFSET = spacing.md + sizes.touchTarget + spacing.xs;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastCardProps {
   tone: Tone;
@@ -16,7 +21,7 @@ interface ToastCardProps {
 function ToastCard({ tone, icon, text }: ToastCardProps) {
   const styles = useStyles();
   return (
-    <Row accessible role="alert" aria-live="assertive" gap="md" style={styles.card}>
+    <Row accessible role="alert" gap="md" style={styles.card}>
       <IconCircle icon={icon} tone={tone} size={32} />
       <Text variant="smallStrong" style={styles.text}>
         {text}
@@ -32,13 +37,20 @@ const toastConfig: ToastConfig = {
   error: ({ isVisible, text1 }) => isVisible && <ToastCard tone="danger" icon="alert" text={text1} />,
 };
 
-/** Displays toasts. A `Modal` covers the root's host, so each modal renders its own. */
+/** Displays toasts. A sheet covers the root's host, so each sheet renders its own. */
 export function ToastHost() {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={useSafeAreaInsets().top + TOP_OFFSET}
+      animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {
+    pointerEvents: 'none',
     marginHorizontal: spacing.lg,
     padding: spacing.sm,
     paddingRight: spacing.lg,

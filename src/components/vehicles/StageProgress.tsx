@@ -11,6 +11,8 @@ export function StageProgress({ stage }: { stage: Stage }) {
   const stageIndex = STAGES.indexOf(stage);
   return (
     <View
+      // A flattened view would drop its label from that of the card.
+      collapsable={false}
       role="img"
       aria-label={t('vehicles.list.progress', { number: stageIndex + 1, total: STAGES.length })}
       style={styles.track}

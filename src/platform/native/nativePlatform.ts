@@ -16,6 +16,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { createLocationProvider } from './locationProvider';
 import { mediaPicker } from './mediaPicker';
 import { permissions } from './permissions';
+import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 import { textSharing } from './textSharing';
 import { createTokenStorage } from './tokenStorage';
@@ -48,6 +49,7 @@ export function createNativePlatform({
     permissions,
     pushGateway,
     reminderScheduler,
+    screenReader,
     shareSheet,
     textSharing,
     tokenStorage: createTokenStorage(keyValueStorage),

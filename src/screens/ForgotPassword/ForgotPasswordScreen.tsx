@@ -57,6 +57,7 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'Fo
         />
         {receipt?.isMailConfigured === false && (
           <Notice
+            isAnnounced
             tone="warning"
             icon="information-circle"
             title={t('account.forgot.noMailTitle')}

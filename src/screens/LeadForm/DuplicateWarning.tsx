@@ -38,6 +38,7 @@ export function DuplicateWarning({ field, value = '', editedLeadId }: DuplicateW
   };
   return (
     <Notice
+      isAnnounced
       tone="warning"
       icon="warning"
       title={t(`leads.duplicate.${vehicleId ? 'vehicle' : field}`)}

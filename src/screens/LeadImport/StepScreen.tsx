@@ -7,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button, type ButtonProps } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radii } from '../../theme';
 
 interface StepScreenProps {
@@ -19,17 +20,19 @@ export function StepScreen({ step, action, children }: StepScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const stepIndex = IMPORT_STEPS.indexOf(step);
+  const progressText = t('leadImport.progress', {
+    stepNumber: stepIndex + 1,
+    stepCount: IMPORT_STEPS.length,
+    name: t(`leadImport.steps.${step}`),
+  });
+  useAnnouncement(progressText);
   return (
     <Screen
       title={t('leadImport.title')}
       headerContent={
         <Column gap="sm">
           <Text variant="smallStrong" color="onGradient">
-            {t('leadImport.progress', {
-              stepNumber: stepIndex + 1,
-              stepCount: IMPORT_STEPS.length,
-              name: t(`leadImport.steps.${step}`),
-            })}
+            {progressText}
           </Text>
           <Row gap="xs">
             {IMPORT_STEPS.map((name, index) => (

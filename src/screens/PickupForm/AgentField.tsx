@@ -23,7 +23,7 @@ export function AgentField({ control, date, slot }: AgentFieldProps) {
   const agents = agentsQuery.isFetching ? agentsQuery.data : agentsQuery.currentData;
 
   return (
-    <Field label={t('pickups.form.agent')} errorMessage={fieldState.error?.message}>
+    <Field focusRef={field.ref} label={t('pickups.form.agent')} errorMessage={fieldState.error?.message}>
       {!agents && <QueryFallback compact query={agentsQuery} errorTitle={t('pickups.form.agentsError')} />}
       {agents?.length === 0 && <Notice tone="warning" icon="warning" title={t('pickups.form.noAgents')} />}
       {agents && agents.length > 0 && (

@@ -13,6 +13,7 @@ export function LocalityField({ control }: { control: PickupFormControl }) {
   return (
     <>
       <PickerButton
+        focusRef={field.ref}
         label={t('pickups.form.locality')}
         valueText={field.value?.label}
         placeholder={t('pickups.form.localityPlaceholder')}

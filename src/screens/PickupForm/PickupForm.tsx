@@ -47,7 +47,7 @@ export function PickupForm({ title, submitLabel, subject, defaultValues, onSave,
       discardGuard.allowLeaving();
       onSaved();
     } else if (result.error.code === 'slot_in_past') {
-      setError('slot', { message: t('errors.slot_in_past') });
+      setError('slot', { message: t('errors.slot_in_past') }, { shouldFocus: true });
     }
   });
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguageButton } from './LanguageButton';
@@ -9,7 +9,9 @@ import { Brand } from '../../components/Brand';
 import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
 import { Button } from '../../components/ui/Button';
+import { FieldScrollView } from '../../components/ui/FieldScrollView';
 import { GradientFill } from '../../components/ui/GradientFill';
+import { KeyboardInsetView } from '../../components/ui/KeyboardInsetView';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -17,6 +19,9 @@ import { selectWasSessionRevoked } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
 import type { StackScreenProps } from '../../types/navigation';
+
+/** From the bottom of the email field to below the submit button. */
+const SUBMIT_BUTTON_DISTANCE = 220;
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -27,11 +32,11 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const { isSubmitted, isSubmitting } = form.formState;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardInsetView style={styles.screen}>
       <GradientFill />
-      <ScrollView
+      <FieldScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+        marginBelowField={SUBMIT_BUTTON_DISTANCE}
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
       >
@@ -42,7 +47,12 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
             {t('account.signIn.title')}
           </Text>
           {wasSessionRevoked && !isSubmitted && (
-            <Notice tone="info" icon="information-circle" title={t('account.signIn.sessionEnded')} />
+            <Notice
+              isAnnounced
+              tone="info"
+              icon="information-circle"
+              title={t('account.signIn.sessionEnded')}
+            />
           )}
           <TextField
             control={form.control}
@@ -70,7 +80,9 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
               {t('account.signIn.forgotPassword')}
             </Text>
           </Touchable>
-          {errorMessage ? <Notice tone="danger" icon="alert-circle" title={errorMessage} /> : null}
+          {errorMessage ? (
+            <Notice isAnnounced tone="danger" icon="alert-circle" title={errorMessage} />
+          ) : null}
           <Button label={t('account.signIn.title')} isBusy={isSubmitting} onPress={submitForm} />
           <Touchable
             style={styles.inviteLink}
@@ -84,7 +96,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
             </Text>
           </Touchable>
         </View>
-      </ScrollView>
-    </KeyboardAvoidingView>
+      </FieldScrollView>
+    </KeyboardInsetView>
   );
 }

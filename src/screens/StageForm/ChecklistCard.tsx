@@ -66,6 +66,7 @@ export function ChecklistCard({
 
   return (
     <RequirementCard
+      focusRef={field.ref}
       title={t(onlyAnswer ? 'stages.checklist.recyclingTitle' : 'stages.checklist.removalTitle')}
       completedCount={countedItems.filter(item => item in field.value).length}
       requiredCount={Math.max(1, requiredItems.length)}

@@ -66,6 +66,7 @@ export function MediaCard({
   const cameraTile = (
     <Touchable
       aria-label={t('media.takePhoto')}
+      accessibilityHint={t(`media.categories.${category}`)}
       onPress={() => addMedia('photoCamera')}
       style={styles.cameraTile}
     >
@@ -75,6 +76,7 @@ export function MediaCard({
 
   return (
     <RequirementCard
+      focusRef={field.ref}
       title={t(`media.categories.${category}`)}
       completedCount={countPhotos(items)}
       requiredCount={minPhotoCount}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '../../components/form/Field';
+import { type FocusRef, useErrorFocus } from '../../components/form/useErrorFocus';
 import { Card } from '../../components/ui/Card';
 import { Pill } from '../../components/ui/Pill';
 import { SplitRow } from '../../components/ui/Stack';
@@ -12,6 +13,7 @@ interface RequirementCardProps {
   completedCount: number;
   requiredCount: number;
   errorMessage?: string;
+  focusRef: FocusRef;
   children: ReactNode;
 }
 
@@ -19,7 +21,7 @@ function ProgressPill({
   completedCount,
   requiredCount,
   errorMessage,
-}: Omit<RequirementCardProps, 'title' | 'children'>) {
+}: Omit<RequirementCardProps, 'title' | 'focusRef' | 'children'>) {
   const { t } = useTranslation();
   if (completedCount < requiredCount) {
     return (
@@ -36,14 +38,17 @@ function ProgressPill({
   );
 }
 
-export function RequirementCard({ title, children, ...progress }: RequirementCardProps) {
+export function RequirementCard({ title, focusRef, children, ...progress }: RequirementCardProps) {
+  const { containerRef, errorRef } = useErrorFocus(focusRef);
   return (
-    <Card role="group" aria-label={title} hasError={Boolean(progress.errorMessage)}>
+    <Card ref={containerRef} role="group" aria-label={title} hasError={Boolean(progress.errorMessage)}>
       <SplitRow>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
         <ProgressPill {...progress} />
       </SplitRow>
-      <FieldError message={progress.errorMessage} />
+      <FieldError ref={errorRef} message={progress.errorMessage} />
       {children}
     </Card>
   );

@@ -58,6 +58,7 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
       <SubjectCard subject={vehicle.subject} />
       {hasSaveFailed && (
         <Notice
+          isAnnounced
           tone="danger"
           icon="alert-circle"
           title={t('queue.drafts.notSaved')}
@@ -67,6 +68,7 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
       )}
       {addEvidence && (
         <Notice
+          isAnnounced
           tone="warning"
           icon="images"
           title={t('queue.evidence.offerTitle')}
@@ -84,19 +86,23 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
           message={t('stages.confirmation.message')}
         />
       )}
-      {definition.fields.map(({ field, required }) => (
-        <TextField
-          key={field}
-          control={control}
-          name={`fields.${field}`}
-          label={t(`stages.fields.${field}`)}
-          placeholder={required ? undefined : t('common.optional')}
-          inputMode={field === 'weightKg' ? 'decimal' : 'text'}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-      ))}
+      {definition.fields.map(({ field, required }, index) => {
+        const nextField = definition.fields[index + 1]?.field;
+        return (
+          <TextField
+            key={field}
+            control={control}
+            name={`fields.${field}`}
+            label={t(`stages.fields.${field}`)}
+            placeholder={required ? undefined : t('common.optional')}
+            inputMode={field === 'weightKg' ? 'decimal' : 'text'}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType={nextField ? 'next' : 'done'}
+            onNext={nextField && (() => form.setFocus(`fields.${nextField}`))}
+          />
+        );
+      })}
       {definition.checklist && <ChecklistCard control={control} requirement={definition.checklist} />}
       {definition.media.map(requirement => (
         <MediaCard

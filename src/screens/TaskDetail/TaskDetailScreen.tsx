@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
@@ -14,6 +13,7 @@ import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
+import type { FieldScrollViewHandle } from '../../components/ui/FieldScrollView';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { TaskDetail } from '../../services/generated/api';
 import { useGetTaskQuery } from '../../services/tasksApi';
@@ -23,7 +23,7 @@ function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus 
   const { t } = useTranslation();
   const { interactionSheet, ...taskActions } = useTaskActions();
   const comments = useListedComments(task);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<FieldScrollViewHandle>(null);
   // An unread mention or a sent comment can scroll into view only after it has been laid out.
   const isScrollPending = useRef(task.comments.some(comment => comment.hasUnreadMention));
   useMarkMentionsRead(task.comments);

@@ -40,7 +40,7 @@ export function TaskForm({ title, submitLabel, subject, defaultValues, onSave }:
   const submitForm = handleSubmit(async ({ assignee, dueAt, ...fields }) => {
     // A queued task would be refused only after the form has closed.
     if (isDueTimeChanged && dueAt <= new Date()) {
-      setError('dueAt', { message: t('errors.due_time_in_past') });
+      setError('dueAt', { message: t('errors.due_time_in_past') }, { shouldFocus: true });
       return;
     }
     const result = await onSave({ ...fields, assigneeId: assignee.id, dueAt: dueAt.toISOString() });

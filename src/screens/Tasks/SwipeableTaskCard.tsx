@@ -105,7 +105,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   cardBackdrop: { borderRadius: radii.card, backgroundColor: colors.background },
   actions: { flexDirection: 'row', gap: spacing.sm, padding: 1, paddingLeft: spacing.sm },
   action: {
-    width: 76,
+    minWidth: 76,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

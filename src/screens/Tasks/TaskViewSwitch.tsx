@@ -40,6 +40,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   track: { borderRadius: radii.control, backgroundColor: colors.gradientOverlay },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,7 @@ import { SuccessorField } from '../../components/accounts/SuccessorField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountOpenWorkQuery, useListDepartmentsQuery } from '../../services/accountsApi';
 import type { AccountDetail } from '../../services/generated/api';
 import { zRole } from '../../services/generated/zod.gen';
@@ -22,6 +23,8 @@ export function JobFields({ control, account }: JobFieldsProps) {
   const departmentsQuery = useListDepartmentsQuery();
   const isLeavingAgentRole = account?.role === 'agent' && role !== 'agent';
   const { data: openWork } = useCountOpenWorkQuery(isLeavingAgentRole ? { userId: account.id } : skipToken);
+  const roleDescription = role ? t(`admin.roleDescriptions.${role}`) : undefined;
+  useAnnouncement(roleDescription);
 
   return (
     <>
@@ -33,8 +36,8 @@ export function JobFields({ control, account }: JobFieldsProps) {
         options={zRole.options.map(value => ({ value, label: t(`account.roles.${value}`) }))}
       />
       {role && (
-        <Text variant="small" color="neutral" aria-live="polite">
-          {t(`admin.roleDescriptions.${role}`)}
+        <Text variant="small" color="neutral">
+          {roleDescription}
         </Text>
       )}
       {isLeavingAgentRole && openWork && openWork.pickupCount > 0 && (

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStyles } from './styles';
@@ -8,24 +9,26 @@ import { Text } from '../../components/ui/Text';
 export type StepState = 'complete' | 'current' | 'upcoming';
 
 export function StageMarker({ state, stageNumber }: { state: StepState; stageNumber: number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  if (state === 'complete') {
-    return (
-      <View style={[styles.marker, styles.completeMarker]}>
-        <Icon name="checkmark" size={18} color="onGradient" />
-      </View>
-    );
-  }
   return (
-    <View style={styles.marker}>
+    <View
+      accessible
+      aria-label={t(`vehicles.detail.steps.${state}`, { number: stageNumber })}
+      style={[styles.marker, state === 'complete' && styles.completeMarker]}
+    >
       {state === 'current' && <GradientFill />}
-      <Text
-        variant="captionStrong"
-        color={state === 'current' ? 'onGradient' : 'neutral'}
-        allowFontScaling={false}
-      >
-        {stageNumber}
-      </Text>
+      {state === 'complete' ? (
+        <Icon name="checkmark" size={18} color="onGradient" />
+      ) : (
+        <Text
+          variant="captionStrong"
+          color={state === 'current' ? 'onGradient' : 'neutral'}
+          allowFontScaling={false}
+        >
+          {stageNumber}
+        </Text>
+      )}
     </View>
   );
 }
