@@ -9,7 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from scrapline.database import SessionFactory, create_engine
 from scrapline.migrations import upgrade_database
-from scrapline.models import Base, EvidenceAddition, FollowUpRule, Locality, OrderRecord, Payment, StageRecord
+from scrapline.models import (
+    Base,
+    EvidenceAddition,
+    FollowUpRule,
+    Locality,
+    OrderRecord,
+    Payment,
+    StageRecord,
+    VehicleTotals,
+)
 
 
 @asynccontextmanager
@@ -24,6 +33,8 @@ async def connect_to_maintenance_database(database_url: str) -> AsyncIterator[As
 
 
 UNDELETABLE_TABLES = [model.__table__ for model in (EvidenceAddition, OrderRecord, Payment, StageRecord)]
+# Deleting the vehicles returns their totals to zero.
+RETAINED_TABLES = [Locality.__table__, VehicleTotals.__table__]
 
 
 async def prepare_database(database_url: str, *, drop_existing: bool = False) -> None:
@@ -43,8 +54,8 @@ async def prepare_database(database_url: str, *, drop_existing: bool = False) ->
 
 
 def build_delete_statement() -> TextClause:
-    """Empty every table but `localities`. DELETE is faster on small tables, as TRUNCATE replaces files."""
-    tables = [table for table in reversed(Base.metadata.sorted_tables) if table is not Locality.__table__]
+    """Empty all but `RETAINED_TABLES`. DELETE is faster on small tables, as TRUNCATE replaces files."""
+    tables = [table for table in reversed(Base.metadata.sorted_tables) if table not in RETAINED_TABLES]
     # The lock keeps a concurrent request from inserting a child row between two statements.
     statements = [f"LOCK {', '.join(table.name for table in tables)} IN EXCLUSIVE MODE"]
     for table in tables:

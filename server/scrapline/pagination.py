@@ -3,11 +3,12 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Mapping, Sequence
 from datetime import datetime
-from typing import Any, Generic, TypeVar, TypeVarTuple
+from operator import attrgetter
+from typing import Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import DateTime, Integer, Row, Select, Uuid, bindparam, tuple_
+from sqlalchemy import DateTime, Integer, Select, Uuid, bindparam, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -16,7 +17,7 @@ from scrapline.schemas import ApiModel, RequestModel, Timestamp
 from scrapline.statements import cache_statement
 
 ItemT = TypeVar("ItemT")
-ColumnTs = TypeVarTuple("ColumnTs")
+RowT = TypeVar("RowT")
 
 CURSOR_KEY = tuple_(
     bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid())
@@ -48,47 +49,51 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
 
 @cache_statement
 def build_page_statement(
-    statement: Select[*ColumnTs],
+    statement: Select[RowT],
     sort_column: InstrumentedAttribute[datetime],
     *,
     descending: bool,
     has_cursor: bool,
-) -> Select[*ColumnTs]:
+    row_limit: int,
+    reuse_plan: bool,
+) -> Select[RowT]:
     key_columns = (sort_column, sort_column.class_.id)
     if has_cursor:
         row_key = tuple_(*key_columns)
         statement = statement.where(row_key < CURSOR_KEY if descending else row_key > CURSOR_KEY)
     statement = statement.order_by(*(column.desc() if descending else column for column in key_columns))
-    return statement.limit(bindparam("row_limit", type_=Integer))
+    # A generic plan costs a bound limit as a tenth of the rows, so PostgreSQL keeps planning each request.
+    return statement.limit(literal_column(str(row_limit), Integer) if reuse_plan else row_limit)
 
 
 async def fetch_page(
     session: AsyncSession,
-    statement: Select[*ColumnTs],
+    statement: Select[RowT],
     parameters: Mapping[str, object] | None = None,
     *,
     sort_column: InstrumentedAttribute[datetime],
     page_query: PageQuery,
     descending: bool = True,
-) -> tuple[Sequence[Row[*ColumnTs]], str | None]:
+    reuse_plan: bool = False,
+) -> tuple[Sequence[RowT], str | None]:
     """Return the rows after `page_query.cursor`, and the cursor of the next page if there is one.
 
-    The first column of `statement` is an entity or a `SchemaBundle` that has `id` and `sort_column`.
+    `statement` selects one entity or `SchemaBundle` that has `id` and `sort_column`. Set `reuse_plan` only
+    if one plan suits all parameter values, unlike an owner id that matches either no row or thousands.
     """
     cursor_time, cursor_id = decode_cursor(page_query.cursor) if page_query.cursor else (None, None)
-    result = await session.execute(
-        build_page_statement(statement, sort_column, descending=descending, has_cursor=cursor_id is not None),
-        {
-            **(parameters or {}),
-            "cursor_time": cursor_time,
-            "cursor_id": cursor_id,
-            # The additional row shows whether a next page exists.
-            "row_limit": page_query.limit + 1,
-        },
+    page_statement = build_page_statement(
+        statement,
+        sort_column,
+        descending=descending,
+        has_cursor=cursor_id is not None,
+        # The additional row shows whether a next page exists.
+        row_limit=page_query.limit + 1,
+        reuse_plan=reuse_plan,
     )
-    rows = result.all()
+    page_parameters = {**(parameters or {}), "cursor_time": cursor_time, "cursor_id": cursor_id}
+    rows = (await session.scalars(page_statement, page_parameters)).all()
     if len(rows) <= page_query.limit:
         return rows, None
-    last_row: Sequence[Any] = rows[page_query.limit - 1]
-    last_item = last_row[0]
-    return rows[: page_query.limit], encode_cursor(getattr(last_item, sort_column.key), last_item.id)
+    last_key = attrgetter(sort_column.key, "id")(rows[page_query.limit - 1])
+    return rows[: page_query.limit], encode_cursor(*last_key)

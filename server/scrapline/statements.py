@@ -5,7 +5,7 @@ from functools import lru_cache
 from typing import Any, ParamSpec, TypeVar, cast
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnExpressionArgument, DateTime, Uuid, bindparam
+from sqlalchemy import ColumnElement, DateTime, Uuid, bindparam
 from sqlalchemy.orm import Bundle
 
 from scrapline.models import Base
@@ -32,7 +32,7 @@ class SchemaBundle(Bundle[SchemaT]):
     """
 
     def __init__(
-        self, schema: type[SchemaT], model: type[Base], **computed_columns: ColumnExpressionArgument[Any]
+        self, schema: type[SchemaT], model: type[Base], **computed_columns: ColumnElement[Any] | Bundle[Any]
     ) -> None:
         columns = [
             computed_columns[name] if name in computed_columns else getattr(model, name)

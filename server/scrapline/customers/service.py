@@ -56,10 +56,10 @@ async def has_vehicle(session: AsyncSession, phone: str) -> bool:
 
 
 async def list_customers(session: AsyncSession, page_query: PageQuery) -> CustomerPage:
-    rows, next_cursor = await fetch_page(
+    customers, next_cursor = await fetch_page(
         session, CUSTOMER_LIST_STATEMENT, sort_column=Customer.created_at, page_query=page_query
     )
-    return CustomerPage(items=[customer for (customer,) in rows], next_cursor=next_cursor)
+    return CustomerPage(items=customers, next_cursor=next_cursor)
 
 
 async def get_customer(session: AsyncSession, customer_id: UUID) -> Customer:

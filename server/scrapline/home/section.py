@@ -5,12 +5,12 @@ from functools import cached_property
 from typing import Generic
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Row, ScalarSelect, Select, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from scrapline.models import User
-from scrapline.pagination import ColumnTs, ItemT, Page, PageQuery, fetch_page
+from scrapline.pagination import ItemT, Page, PageQuery, RowT, fetch_page
 
 
 @dataclass(frozen=True)
@@ -30,24 +30,25 @@ class SectionContext:
 
 
 @dataclass(frozen=True)
-class Section(Generic[ItemT, *ColumnTs]):
+class Section(Generic[RowT, ItemT]):
     """One definition serves a section's count, its preview on Home and its full list."""
 
-    statement: Select[*ColumnTs]
+    statement: Select[RowT]
     filters: Sequence[ColumnElement[bool]]
     sort_column: InstrumentedAttribute[datetime]
-    build_item: Callable[[Row[*ColumnTs], SectionContext], ItemT]
+    build_item: Callable[[RowT], ItemT]
     preview_limit: int = 3
     # Takes precedence over `sort_column` in the preview.
     preview_order: Sequence[ColumnElement[bool]] = ()
     descending: bool = False
+    reuse_plan: bool = False
 
     @cached_property
-    def list_statement(self) -> Select[*ColumnTs]:
+    def list_statement(self) -> Select[RowT]:
         return self.statement.where(*self.filters)
 
     @cached_property
-    def preview_statement(self) -> Select[*ColumnTs]:
+    def preview_statement(self) -> Select[RowT]:
         return self.list_statement.order_by(*self.preview_order)
 
     def build_count_subquery(self) -> ScalarSelect[int]:
@@ -69,5 +70,6 @@ class Section(Generic[ItemT, *ColumnTs]):
             sort_column=self.sort_column,
             page_query=page_query,
             descending=self.descending,
+            reuse_plan=self.reuse_plan,
         )
-        return Page(items=[self.build_item(row, context) for row in rows], next_cursor=next_cursor)
+        return Page(items=[self.build_item(row) for row in rows], next_cursor=next_cursor)

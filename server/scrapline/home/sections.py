@@ -9,7 +9,6 @@ from sqlalchemy.orm import InstrumentedAttribute, joinedload
 from scrapline.auth.access import MANAGEMENT_ROLES
 from scrapline.home.schemas import AssignedPickup, DueFollowUp, UnreadMention, VehicleQueue
 from scrapline.home.section import Section
-from scrapline.leads.schemas import LeadSubject
 from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
@@ -25,13 +24,11 @@ from scrapline.models import (
     Vehicle,
     build_enum_filter,
 )
-from scrapline.pickups.schemas import PickupTime
 from scrapline.statements import NOW, USER_ID, SchemaBundle, cache_statement
 from scrapline.tasks.mention_parser import split_segments
-from scrapline.tasks.queries import build_task_summary, select_task_summaries
-from scrapline.tasks.schemas import TaskSubject, TaskSummary
-from scrapline.users.schemas import UserReference
-from scrapline.vehicles.listing import VEHICLE_SUMMARY_STATEMENT, build_vehicle_summary
+from scrapline.tasks.queries import select_task_summaries
+from scrapline.tasks.schemas import TaskSummary
+from scrapline.vehicles.listing import select_vehicle_summaries
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import VehicleSummary
 from scrapline.vehicles.stages import NEXT_STAGES, STAGE_DEFINITIONS
@@ -54,7 +51,7 @@ def build_assigned_pickup(task: Task) -> AssignedPickup:
 
 
 @cache_statement
-def build_pickup_section(role: Role) -> Section[AssignedPickup, Task]:
+def build_pickup_section(role: Role) -> Section[Task, AssignedPickup]:
     """Open pickups are read through their tasks, whose partial index excludes the agent's history."""
     return Section(
         statement=select(Task).options(
@@ -63,7 +60,7 @@ def build_pickup_section(role: Role) -> Section[AssignedPickup, Task]:
         ),
         filters=[Task.assignee_id == USER_ID, UNFINISHED_TASK_FILTER, build_pickup_task_filter(role)],
         sort_column=Task.due_at,
-        build_item=lambda row, _: build_assigned_pickup(*row),
+        build_item=build_assigned_pickup,
         preview_order=[Task.status != TaskStatus.IN_PROGRESS],
     )
 
@@ -75,7 +72,7 @@ def build_follow_up_section() -> Section[DueFollowUp, DueFollowUp]:
         filters=[DUE_FOLLOW_UP_FILTER],
         # The filter excludes NULL.
         sort_column=cast(InstrumentedAttribute[datetime], Lead.next_follow_up_at),
-        build_item=lambda row, _: row[0],
+        build_item=DueFollowUp.model_validate,
         preview_limit=4,
     )
 
@@ -107,17 +104,18 @@ def build_vehicle_filter(role: Role) -> ColumnElement[bool]:
 
 
 @cache_statement
-def build_vehicle_section(role: Role) -> Section[VehicleSummary, Vehicle, LeadSubject, PickupTime]:
+def build_vehicle_section(role: Role) -> Section[VehicleSummary, VehicleSummary]:
     return Section(
-        statement=VEHICLE_SUMMARY_STATEMENT,
+        statement=select_vehicle_summaries(role),
         filters=[build_vehicle_filter(role)],
         sort_column=Vehicle.stage_entered_at,
-        build_item=lambda row, context: build_vehicle_summary(*row, user=context.user, now=context.now),
+        build_item=VehicleSummary.model_validate,
+        reuse_plan=True,
     )
 
 
 @cache_statement
-def build_task_section(role: Role) -> Section[TaskSummary, Task, UserReference, TaskSubject]:
+def build_task_section(role: Role) -> Section[TaskSummary, TaskSummary]:
     """Omits the tasks that the pickup and follow-up sections already represent."""
     return Section(
         statement=select_task_summaries(role),
@@ -129,18 +127,18 @@ def build_task_section(role: Role) -> Section[TaskSummary, Task, UserReference, 
             ~Task.lead.has(and_(Task.kind == TaskKind.FOLLOW_UP, DUE_FOLLOW_UP_FILTER)),
         ],
         sort_column=Task.due_at,
-        build_item=lambda row, context: build_task_summary(*row, context.user),
+        build_item=TaskSummary.model_validate,
         preview_limit=5,
     )
 
 
 @cache_statement
-def build_team_task_section(role: Role) -> Section[TaskSummary, Task, UserReference, TaskSubject]:
+def build_team_task_section(role: Role) -> Section[TaskSummary, TaskSummary]:
     return Section(
         statement=select_task_summaries(role),
         filters=[Task.assignee_id != USER_ID, UNFINISHED_TASK_FILTER, Task.due_at < NOW],
         sort_column=Task.due_at,
-        build_item=lambda row, context: build_task_summary(*row, context.user),
+        build_item=TaskSummary.model_validate,
     )
 
 
@@ -150,13 +148,13 @@ def build_unread_mention(mention: Mention) -> UnreadMention:
 
 
 @cache_statement
-def build_mention_section() -> Section[UnreadMention, Mention]:
+def build_mention_section() -> Section[Mention, UnreadMention]:
     return Section(
         statement=select(Mention).options(
             joinedload(Mention.comment).options(joinedload(Comment.user), joinedload(Comment.task))
         ),
         filters=[Mention.user_id == USER_ID, Mention.read_at.is_(None)],
         sort_column=Mention.created_at,
-        build_item=lambda row, _: build_unread_mention(*row),
+        build_item=build_unread_mention,
         descending=True,
     )

@@ -28,7 +28,7 @@ HOLD_REASONS_SUBQUERY = (
 )
 
 
-def build_section(name: SectionName, role: Role) -> Section[Any, *tuple[Any, ...]]:
+def build_section(name: SectionName, role: Role) -> Section[Any, Any]:
     match name:
         case "pickups":
             return sections.build_pickup_section(role)

@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from scrapline.auth.access import MANAGEMENT_ROLES, QUOTE_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
@@ -33,8 +33,12 @@ from scrapline.statements import SchemaBundle, cache_statement
 
 MAX_OTHER_LEADS = 20
 
+OtherLead = aliased(Lead)
+HAS_OTHER_LEADS = exists().where(OtherLead.phone == Lead.phone, OtherLead.id != Lead.id)
 LEAD_STATEMENT = (
-    select(Lead, Vehicle.id, Vehicle.cancelled_at, Vehicle.hold_reason)
+    select(
+        Lead, HAS_OTHER_LEADS.label("has_other_leads"), Vehicle.id, Vehicle.cancelled_at, Vehicle.hold_reason
+    )
     .outerjoin(Vehicle)
     .where(Lead.id == bindparam("lead_id"))
     .options(
@@ -67,7 +71,7 @@ def build_list_statement(
             OPEN_LEAD_FILTER if status == "open" else build_enum_filter(Lead.status, [status])
         )
     if source:
-        statement = statement.where(Lead.source == source)
+        statement = statement.where(build_enum_filter(Lead.source, [source]))
     if has_owner:
         statement = statement.where(Lead.owner_id == bindparam("owner_id"))
     return statement
@@ -94,11 +98,20 @@ async def list_leads(session: AsyncSession, query: LeadListQuery, user: User) ->
     )
     if query.search:
         await force_custom_plans(session)
-    parameters = {"owner_id": query.owner_id, **build_search_parameters(query.search)}
-    rows, next_cursor = await fetch_page(
-        session, statement, parameters, sort_column=Lead.created_at, page_query=query
+    leads, next_cursor = await fetch_page(
+        session,
+        statement,
+        {"owner_id": query.owner_id, **build_search_parameters(query.search)},
+        sort_column=Lead.created_at,
+        page_query=query,
+        reuse_plan=user.role in SALES_ROLES and query.owner_id is None,
     )
-    return LeadPage(items=[lead for (lead,) in rows], next_cursor=next_cursor)
+    return LeadPage(items=leads, next_cursor=next_cursor)
+
+
+async def list_other_leads(session: AsyncSession, lead: Lead, user: User) -> list[LeadSummary]:
+    statement = build_other_leads_statement(build_visible_lead_filter(user))
+    return list(await session.scalars(statement, {"phone": lead.phone, "lead_id": lead.id}))
 
 
 def build_interaction_detail(interaction: Interaction, user: User, now: datetime) -> InteractionDetail:
@@ -126,10 +139,6 @@ async def get_lead_detail(
     vehicle_id = next((row.id for row in rows if row.cancelled_at is None), None)
     cancelled_vehicles = sorted((row for row in rows if row.cancelled_at), key=lambda row: row.cancelled_at)
 
-    other_leads = await session.scalars(
-        build_other_leads_statement(build_visible_lead_filter(user)),
-        {"phone": lead.phone, "lead_id": lead.id},
-    )
     is_editable = can_edit(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     is_erased = lead.erased_at is not None
     interactions = [
@@ -146,7 +155,7 @@ async def get_lead_detail(
         vehicle_id=vehicle_id,
         cancelled_vehicles=cancelled_vehicles,
         interactions=interactions,
-        other_leads=other_leads.all(),
+        other_leads=await list_other_leads(session, lead, user) if rows[0].has_other_leads else [],
         can_erase_customer=can_erase,
         can_edit=is_editable and not is_erased,
         can_delete=is_editable and vehicle_id is None and not cancelled_vehicles,

@@ -43,6 +43,7 @@ from scrapline.models.task import (
 from scrapline.models.text_code import TextCode
 from scrapline.models.user import Department, DeviceSession, Role, User
 from scrapline.models.vehicle import IN_PROCESS_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, Vehicle
+from scrapline.models.vehicle_totals import VehicleTotals
 
 __all__ = [
     "CURRENT_PICKUP_STATUSES",
@@ -106,5 +107,6 @@ __all__ = [
     "TextCode",
     "User",
     "Vehicle",
+    "VehicleTotals",
     "build_enum_filter",
 ]

@@ -47,11 +47,12 @@ class Entity(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
 
 
-def build_trigram_index(index_name: str, column_name: str) -> Index:
+def build_trigram_index(index_name: str, column_name: str, *, predicate: str | None = None) -> Index:
     return Index(
         index_name,
         column_name,
         postgresql_using="gin",
+        postgresql_where=predicate,
         postgresql_ops={column_name: "gin_trgm_ops"},
         # Every search scans GIN's pending list, so it is disabled at a small cost to inserts.
         postgresql_with={"fastupdate": "off"},

@@ -28,7 +28,12 @@ class Interaction(Entity):
     __table_args__ = (
         CheckConstraint("(type = 'note') = (outcome IS NULL)", name="only_note_lacks_outcome"),
         Index(None, "lead_id", "occurred_at"),
-        Index(None, "occurred_at", postgresql_include=["user_id", "lead_id"]),
+        Index(
+            None,
+            "occurred_at",
+            postgresql_include=["user_id", "lead_id"],
+            postgresql_where="user_id IS NOT NULL",
+        ),
     )
 
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))

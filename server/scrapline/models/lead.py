@@ -27,6 +27,7 @@ class LeadStatus(StrEnum):
 
 
 OPEN_LEAD_STATUSES = (LeadStatus.NEW, LeadStatus.CONTACTED, LeadStatus.INTERESTED)
+OPEN_PREDICATE = "status IN ('new', 'contacted', 'interested')"
 
 
 class Fuel(StrEnum):
@@ -74,6 +75,8 @@ class Lead(Entity):
         Index(None, "owner_id", "next_follow_up_at", "id", postgresql_where="next_follow_up_at IS NOT NULL"),
         Index(None, "status", "created_at", "id"),
         Index(None, "owner_id", "created_at", "id"),
+        Index("ix_leads_open", "created_at", "id", postgresql_where=OPEN_PREDICATE),
+        Index("ix_leads_open_by_owner", "owner_id", "created_at", "id", postgresql_where=OPEN_PREDICATE),
         Index(
             "ix_leads_unnotified_follow_up",
             "next_follow_up_at",
@@ -82,6 +85,7 @@ class Lead(Entity):
         Index(None, "created_at", postgresql_include=["source", "owner_id"]),
         Index(None, "resolved_at", postgresql_include=["status", "source", "owner_id"]),
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
+        build_trigram_index("ix_leads_converted_trigram", "search_text", predicate="status = 'converted'"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
     )
 

@@ -37,6 +37,12 @@ class Pickup(Entity):
         CheckConstraint("(status = 'failed') = (failure_reason IS NOT NULL)", name="failed_has_reason"),
         Index("uq_pickups_current_attempt", "vehicle_id", unique=True, postgresql_where="status <> 'failed'"),
         Index(None, "agent_id", "scheduled_at"),
+        Index(
+            "ix_pickups_open",
+            "agent_id",
+            "scheduled_at",
+            postgresql_where="status IN ('scheduled', 'en_route')",
+        ),
         Index(None, "finished_at", postgresql_include=["status", "agent_id", "vehicle_id"]),
     )
 

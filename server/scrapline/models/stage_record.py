@@ -40,7 +40,12 @@ class StageRecord(Entity):
     __table_args__ = (
         CheckConstraint("kind = 'advance' OR note <> ''", name="amendment_has_reason"),
         Index(None, "vehicle_id", "sequence_number"),
-        Index(None, "kind", "stage", "occurred_at", postgresql_include=["vehicle_id", "user_id"]),
+        Index(
+            "ix_stage_records_advances",
+            "occurred_at",
+            postgresql_include=["stage", "vehicle_id", "user_id"],
+            postgresql_where="kind = 'advance'",
+        ),
     )
 
     # Orders a vehicle's records. `occurred_at` cannot, because queued records arrive late.

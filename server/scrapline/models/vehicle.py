@@ -34,9 +34,20 @@ class Vehicle(Entity):
         Index("ix_vehicles_unpaid", "stage_entered_at", "id", postgresql_where=UNPAID_PREDICATE),
         Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
-        Index(None, "stage", postgresql_where="cancelled_at IS NULL"),
+        # Closed vehicles accumulate without bound, so the work queues and their counts read this index.
+        Index(
+            "ix_vehicles_in_process",
+            "stage_entered_at",
+            "id",
+            postgresql_where="cancelled_at IS NULL AND stage <> 'closed'",
+        ),
         Index(None, "stage", "stage_entered_at", "id", postgresql_where="cancelled_at IS NULL"),
-        Index(None, "yard_received_at", postgresql_include=["yard_receiver_id", "lead_id", "weight_kg"]),
+        Index(
+            None,
+            "yard_received_at",
+            postgresql_include=["yard_receiver_id", "lead_id", "weight_kg"],
+            postgresql_where="cancelled_at IS NULL",
+        ),
         Index(None, "certified_at", postgresql_include=["certifier_id", "lead_id", "collected_at"]),
         Index(None, "closed_at", postgresql_include=["closer_id", "lead_id"]),
     )

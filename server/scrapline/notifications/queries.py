@@ -28,14 +28,14 @@ PENDING_PUSHES_STATEMENT = (
 
 
 async def list_notifications(session: AsyncSession, page_query: PageQuery, user: User) -> NotificationPage:
-    rows, next_cursor = await fetch_page(
+    notifications, next_cursor = await fetch_page(
         session,
         INBOX_STATEMENT,
         {"user_id": user.id},
         sort_column=Notification.created_at,
         page_query=page_query,
     )
-    return NotificationPage(items=[notification for (notification,) in rows], next_cursor=next_cursor)
+    return NotificationPage(items=notifications, next_cursor=next_cursor)
 
 
 async def get_unread_summary(session: AsyncSession, user: User) -> UnreadSummary:

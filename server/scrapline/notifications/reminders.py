@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, Executable, exists, literal, select
+from sqlalchemy import ColumnElement, Executable, Integer, exists, literal, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import (
@@ -21,6 +21,8 @@ from scrapline.statements import NOW, USER_ID
 
 # Android allows an app 50 scheduled notifications, and iOS 64.
 MAX_REMINDERS = 40
+# With a bound limit, PostgreSQL would plan the joins again for each request.
+ROW_LIMIT = literal_column(str(MAX_REMINDERS), Integer)
 NOTICE_PERIODS = {ReminderKind.FOLLOW_UP: timedelta(), ReminderKind.PICKUP: timedelta(hours=1)}
 
 
@@ -43,7 +45,7 @@ FOLLOW_UPS_STATEMENT = (
         build_unmuted_filter(NotificationKind.FOLLOW_UP_DUE),
     )
     .order_by(Lead.next_follow_up_at, Lead.id)
-    .limit(MAX_REMINDERS)
+    .limit(ROW_LIMIT)
 )
 PICKUPS_STATEMENT = (
     select(
@@ -63,7 +65,7 @@ PICKUPS_STATEMENT = (
         build_unmuted_filter(NotificationKind.PICKUP_BOOKED),
     )
     .order_by(Pickup.scheduled_at)
-    .limit(MAX_REMINDERS)
+    .limit(ROW_LIMIT)
 )
 REMINDERS_STATEMENT: Executable = FOLLOW_UPS_STATEMENT.union_all(PICKUPS_STATEMENT)
 

@@ -62,6 +62,7 @@ async def aggregate_metrics(
         {
             "start_time": boundaries[0],
             "end_time": boundaries[-1],
+            "period_start_times": boundaries[:-1],
             "period_end_times": boundaries[1:],
             "now": now,
             **{f"{name}_filter": value for name, value in filter_values.items()},

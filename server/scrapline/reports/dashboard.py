@@ -5,11 +5,9 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import (
-    IN_PROCESS_STAGES,
-    OPEN_LEAD_STATUSES,
+    OPEN_LEAD_FILTER,
     UNFINISHED_TASK_FILTER,
     Grouping,
-    Lead,
     Task,
     User,
 )
@@ -29,12 +27,24 @@ from scrapline.reports.periods import (
     split_range,
     validate_range_length,
 )
+from scrapline.statements import NOW
 from scrapline.users.schemas import UserReference
-from scrapline.vehicles.counts import count_by_stage
+from scrapline.vehicles.counts import count_vehicles_in_process
 
 MIN_CHART_WEEKS = 8
 COMPARED_METRICS = (Metric.LEADS_ADDED, Metric.CONVERSION_RATE, Metric.DAYS_TO_CERTIFICATE)
 PREVIOUS_PERIOD_KEY, CURRENT_PERIOD_KEY = "0", "1"
+
+OPEN_LEAD_COUNT_STATEMENT = select(func.count()).where(OPEN_LEAD_FILTER)
+OVERDUE_TASK_COUNT = func.count().filter(Task.due_at < NOW).label("overdue_count")
+OVERDUE_TASKS_STATEMENT = (
+    select(User.id, User.name, OVERDUE_TASK_COUNT, func.count().label("unfinished_count"))
+    .join(Task, Task.assignee_id == User.id)
+    .where(UNFINISHED_TASK_FILTER)
+    .group_by(User.id)
+    .having(OVERDUE_TASK_COUNT > 0)
+    .order_by(OVERDUE_TASK_COUNT.desc(), User.name, User.id)
+)
 
 
 def list_chart_weeks(date_range: DateRange, today: date) -> list[DateRange]:
@@ -54,15 +64,7 @@ def build_comparison(series: MetricSeries) -> MetricComparison:
 
 
 async def count_overdue_tasks(session: AsyncSession, now: datetime) -> list[OverdueTaskCount]:
-    overdue_count = func.count().filter(Task.due_at < now).label("overdue_count")
-    rows = await session.execute(
-        select(User.id, User.name, overdue_count, func.count().label("unfinished_count"))
-        .join(Task, Task.assignee_id == User.id)
-        .where(UNFINISHED_TASK_FILTER)
-        .group_by(User.id)
-        .having(overdue_count > 0)
-        .order_by(overdue_count.desc(), User.name, User.id)
-    )
+    rows = await session.execute(OVERDUE_TASKS_STATEMENT, {"now": now})
     return [OverdueTaskCount.from_entity(row, assignee=UserReference.model_validate(row)) for row in rows]
 
 
@@ -87,8 +89,8 @@ async def get_dashboard(
     [closed_vehicles] = await aggregate_metrics(
         session, [METRIC_DEFINITIONS[Metric.VEHICLES_CLOSED]], periods=weeks, timezone=timezone, now=now
     )
-    open_leads = await session.scalars(select(func.count()).where(Lead.status.in_(OPEN_LEAD_STATUSES)))
-    vehicle_counts = await count_by_stage(session, "", now, stages=IN_PROCESS_STAGES)
+    open_leads = await session.scalars(OPEN_LEAD_COUNT_STATEMENT)
+    vehicle_counts = await count_vehicles_in_process(session, now)
 
     return Dashboard(
         range=date_range,

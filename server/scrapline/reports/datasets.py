@@ -12,11 +12,11 @@ from scrapline.models import (
     Lead,
     Payment,
     Pickup,
-    Stage,
     StageRecord,
     StageRecordKind,
     Task,
     Vehicle,
+    build_enum_filter,
 )
 
 SECONDS_PER_DAY = 86_400
@@ -65,8 +65,7 @@ ADVANCES = (
     select(StageRecord.occurred_at, StageRecord.user_id, Lead.source, StageRecord.stage)
     .outerjoin_from(StageRecord, Vehicle)
     .outerjoin(Vehicle.lead)
-    # Listing every stage lets the range use the index on (kind, stage, occurred_at).
-    .where(StageRecord.kind == StageRecordKind.ADVANCE, StageRecord.stage.in_(list(Stage)))
+    .where(build_enum_filter(StageRecord.kind, [StageRecordKind.ADVANCE]))
     .subquery()
 )
 

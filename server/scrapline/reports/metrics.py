@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
-from sqlalchemy import ColumnElement, DateTime, Subquery, and_, bindparam, func, or_
+from sqlalchemy import ColumnElement, Subquery, and_, func, or_
 
 from scrapline.models import UNFINISHED_TASK_STATUSES, Grouping, LeadStatus, PickupStatus, TaskStatus
 from scrapline.reports import datasets
+from scrapline.statements import NOW
 
 
 class Metric(StrEnum):
@@ -53,7 +54,7 @@ IS_TASK_DONE_OR_OVERDUE = or_(
     datasets.DUE_TASKS.c.status == TaskStatus.DONE,
     and_(
         datasets.DUE_TASKS.c.status.in_(UNFINISHED_TASK_STATUSES),
-        datasets.DUE_TASKS.c.occurred_at < bindparam("now", type_=DateTime(timezone=True)),
+        datasets.DUE_TASKS.c.occurred_at < NOW,
     ),
 )
 

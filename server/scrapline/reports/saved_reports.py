@@ -22,10 +22,10 @@ def select_own_reports(user_id: UUID) -> Select[SavedReport]:
 
 
 async def list_saved_reports(session: AsyncSession, query: PageQuery, user: User) -> SavedReportPage:
-    rows, next_cursor = await fetch_page(
+    reports, next_cursor = await fetch_page(
         session, select_own_reports(user.id), sort_column=SavedReport.created_at, page_query=query
     )
-    items = [SavedReportDetail.model_validate(report) for (report,) in rows]
+    items = [SavedReportDetail.model_validate(report) for report in reports]
     return SavedReportPage(items=items, next_cursor=next_cursor)
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, select, true
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -25,16 +25,26 @@ from scrapline.tasks.access import build_visible_task_filter, can_manage_task
 from scrapline.tasks.comment_schemas import CommentDetail
 from scrapline.tasks.mention_parser import split_segments
 from scrapline.tasks.related import (
+    RELATED_TYPE,
     build_visible_subject_filter,
     can_open_task_pickup,
-    get_related_type,
     get_visible_description,
 )
 from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSubject, TaskSummary, TaskView
 from scrapline.users.schemas import UserReference
 
-TaskSummarySelect = Select[Task, UserReference, TaskSubject]
-
+IS_ASSIGNEE = Task.assignee_id == USER_ID
+TASK_SUMMARY = SchemaBundle(
+    TaskSummary,
+    Task,
+    assignee=SchemaBundle(UserReference, User),
+    related_type=RELATED_TYPE,
+    related_id=func.coalesce(Task.lead_id, Task.vehicle_id),
+    subject=SchemaBundle(TaskSubject, Lead),
+    can_open_related=Lead.id.is_not(None),
+    can_start=IS_ASSIGNEE & (Task.status == TaskStatus.OPEN),
+    can_complete=IS_ASSIGNEE & UNFINISHED_TASK_FILTER,
+)
 UNREAD_MENTION_EXISTS = exists().where(
     Mention.comment_id == Comment.id, Mention.user_id == USER_ID, Mention.read_at.is_(None)
 )
@@ -46,34 +56,18 @@ COMMENTS_STATEMENT = (
 )
 
 
-def select_task_summaries(role: Role) -> TaskSummarySelect:
-    """Select the arguments of `build_task_summary`, for the user with `role` and `USER_ID`."""
+def select_task_summaries(role: Role) -> Select[TaskSummary]:
+    """Select each task as it appears to the user with `role` and `USER_ID`."""
     return (
-        select(Task, SchemaBundle(UserReference, User), SchemaBundle(TaskSubject, Lead))
-        .join(Task.assignee)
-        .outerjoin(Lead, build_visible_subject_filter(role))
-    )
-
-
-def build_task_summary(
-    task: Task, assignee: UserReference, subject: TaskSubject | None, user: User
-) -> TaskSummary:
-    is_assignee = task.assignee_id == user.id
-    return TaskSummary.from_entity(
-        task,
-        assignee=assignee,
-        related_type=get_related_type(task),
-        related_id=task.lead_id or task.vehicle_id,
-        subject=subject,
-        can_open_related=subject is not None,
-        can_start=is_assignee and task.status == TaskStatus.OPEN,
-        can_complete=is_assignee and task.is_unfinished,
+        select(TASK_SUMMARY)
+        .join_from(Task, Task.assignee)
+        .outerjoin_from(Task, Lead, build_visible_subject_filter(role))
     )
 
 
 def build_view_filter(view: TaskView) -> ColumnElement[bool]:
     if view == TaskView.MINE:
-        return Task.assignee_id == USER_ID
+        return IS_ASSIGNEE
     if view == TaskView.DELEGATED:
         return and_(Task.creator_id == USER_ID, Task.creator_id != Task.assignee_id)
     return true()
@@ -82,7 +76,7 @@ def build_view_filter(view: TaskView) -> ColumnElement[bool]:
 @cache_statement
 def build_list_statement(
     role: Role, view: TaskView, status: TaskStatus | None, *, has_assignee: bool
-) -> TaskSummarySelect:
+) -> Select[TaskSummary]:
     return select_task_summaries(role).where(
         build_view_filter(view),
         build_enum_filter(Task.status, [status]) if status else UNFINISHED_TASK_FILTER,
@@ -91,9 +85,10 @@ def build_list_statement(
 
 
 @cache_statement
-def build_detail_statement(role: Role, visible_filter: ColumnElement[bool]) -> TaskSummarySelect:
+def build_detail_statement(role: Role, visible_filter: ColumnElement[bool]) -> Select[TaskSummary, Task]:
     return (
         select_task_summaries(role)
+        .add_columns(Task)
         .where(Task.id == bindparam("task_id"), visible_filter)
         .options(joinedload(Task.creator), joinedload(Task.pickup))
     )
@@ -105,15 +100,16 @@ async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) ->
     statement = build_list_statement(
         user.role, query.view, query.status, has_assignee=query.assignee_id is not None
     )
-    rows, next_cursor = await fetch_page(
+    tasks, next_cursor = await fetch_page(
         session,
         statement,
         {"user_id": user.id, "assignee_id": query.assignee_id},
         sort_column=Task.due_at,
         page_query=query,
         descending=query.status in (TaskStatus.DONE, TaskStatus.CANCELLED),
+        reuse_plan=query.view == TaskView.TEAM and query.assignee_id is None,
     )
-    return TaskPage(items=[build_task_summary(*row, user) for row in rows], next_cursor=next_cursor)
+    return TaskPage(items=tasks, next_cursor=next_cursor)
 
 
 async def list_comments(
@@ -137,10 +133,10 @@ async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, n
     row = (await session.execute(statement, {"task_id": task_id, "user_id": user.id})).one_or_none()
     if row is None:
         raise NotFoundError("task", task_id)
-    task, assignee, subject = row
+    summary, task = row
     return TaskDetail.from_entity(
         task,
-        **dict(build_task_summary(task, assignee, subject, user)),
+        **dict(summary),
         description=get_visible_description(task, user),
         comments=await list_comments(session, task.id, user=user, now=now),
         can_open_pickup=can_open_task_pickup(user, task),

@@ -1,6 +1,6 @@
 """A task's link to its lead, vehicle or pickup. Access to a task grants no access to these."""
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.errors import NotFoundError
@@ -10,11 +10,11 @@ from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, can_open_pickup
 from scrapline.statements import USER_ID
 from scrapline.tasks.schemas import RelatedType, TaskCreate
 
-
-def get_related_type(task: Task) -> RelatedType:
-    if task.lead_id:
-        return RelatedType.LEAD
-    return RelatedType.VEHICLE if task.vehicle_id else RelatedType.NONE
+RELATED_TYPE = case(
+    (Task.lead_id.is_not(None), RelatedType.LEAD.value),
+    (Task.vehicle_id.is_not(None), RelatedType.VEHICLE.value),
+    else_=RelatedType.NONE.value,
+)
 
 
 def build_visible_subject_filter(role: Role) -> ColumnElement[bool]:
@@ -47,5 +47,5 @@ async def link_related_item(session: AsyncSession, task: Task, task_create: Task
         )
     elif task_create.related_type == RelatedType.VEHICLE:
         task.vehicle_id = await session.scalar(select(Vehicle.id).where(Vehicle.id == related_id))
-    if get_related_type(task) != task_create.related_type:
+    if related_id and not (task.lead_id or task.vehicle_id):
         raise NotFoundError(task_create.related_type, related_id)

@@ -36,13 +36,14 @@ from scrapline.vehicles.access import (
     can_view_price,
     get_allowed_stages,
 )
+from scrapline.vehicles.balance import build_balance
 from scrapline.vehicles.evidence import (
     Evidence,
     get_effective_evidence,
     get_effective_values,
     read_field_values,
 )
-from scrapline.vehicles.listing import build_vehicle_summary
+from scrapline.vehicles.overdue import is_overdue
 from scrapline.vehicles.schemas import (
     ChecklistEntry,
     CustomerContact,
@@ -145,7 +146,10 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
     can_view_contact = can_view_customer_contact(user, vehicle)
     return VehicleDetail.from_entity(
         vehicle,
-        **dict(build_vehicle_summary(vehicle, vehicle.lead, pickup, user=user, now=now)),
+        subject=vehicle.lead,
+        is_overdue=is_overdue(vehicle, now),
+        balance=build_balance(vehicle) if user.role in PAYMENT_VIEWER_ROLES else None,
+        pickup_time=pickup,
         pickup_id=pickup.id if pickup else None,
         chassis_no=values.get(StageField.CHASSIS_NO),
         engine_no=values.get(StageField.ENGINE_NO),

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, Select, and_, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
@@ -13,6 +13,7 @@ from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
     Lead,
     Pickup,
+    Role,
     Stage,
     User,
     Vehicle,
@@ -21,18 +22,12 @@ from scrapline.models import (
 from scrapline.pagination import fetch_page
 from scrapline.pickups.schemas import PickupTime
 from scrapline.statements import NOW, SchemaBundle, cache_statement
-from scrapline.vehicles.balance import UNPAID_FILTER, build_balance
-from scrapline.vehicles.overdue import build_overdue_filter, is_overdue
+from scrapline.vehicles.balance import BALANCE, UNPAID_FILTER
+from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import VehicleListQuery, VehiclePage, VehicleSummary
 
 IS_CURRENT_PICKUP = and_(
     Pickup.vehicle_id == Vehicle.id, build_enum_filter(Pickup.status, CURRENT_PICKUP_STATUSES)
-)
-# Selects the arguments of `build_vehicle_summary`.
-VEHICLE_SUMMARY_STATEMENT = (
-    select(Vehicle, SchemaBundle(LeadSubject, Lead), SchemaBundle(PickupTime, Pickup))
-    .join(Vehicle.lead)
-    .outerjoin_from(Vehicle, Pickup, IS_CURRENT_PICKUP)
 )
 FILTERS_BY_QUERY_FIELD = {
     # Phones are not searched, because some roles may not see them.
@@ -45,28 +40,23 @@ FILTERS_BY_QUERY_FIELD = {
 }
 
 
-def build_vehicle_summary(
-    vehicle: Vehicle,
-    subject: Lead | LeadSubject,
-    pickup_time: Pickup | PickupTime | None,
-    *,
-    user: User,
-    now: datetime,
-) -> VehicleSummary:
-    return VehicleSummary.from_entity(
-        vehicle,
-        subject=subject,
-        is_overdue=is_overdue(vehicle, now),
-        pickup_time=pickup_time,
-        balance=build_balance(vehicle) if user.role in PAYMENT_VIEWER_ROLES else None,
+def select_vehicle_summaries(role: Role) -> Select[VehicleSummary]:
+    summary = SchemaBundle(
+        VehicleSummary,
+        Vehicle,
+        subject=SchemaBundle(LeadSubject, Lead),
+        is_overdue=build_overdue_filter(NOW),
+        balance=BALANCE if role in PAYMENT_VIEWER_ROLES else null(),
+        pickup_time=SchemaBundle(PickupTime, Pickup),
     )
+    return select(summary).join_from(Vehicle, Lead).outerjoin_from(Vehicle, Pickup, IS_CURRENT_PICKUP)
 
 
 @cache_statement
 def build_list_statement(
-    stage: Stage | None, *filters: ColumnElement[bool]
-) -> Select[Vehicle, LeadSubject, PickupTime]:
-    statement = VEHICLE_SUMMARY_STATEMENT.where(*filters)
+    role: Role, stage: Stage | None, *filters: ColumnElement[bool]
+) -> Select[VehicleSummary]:
+    statement = select_vehicle_summaries(role).where(*filters)
     if stage:
         statement = statement.where(build_enum_filter(Vehicle.stage, [stage]), UNCANCELLED_VEHICLE_FILTER)
     return statement
@@ -84,13 +74,13 @@ async def list_vehicles(
     ]
     # A work queue starts with the vehicle that has waited longest; other lists with the latest move.
     is_work_queue = query.overdue or query.unpaid or query.stage not in (None, Stage.CLOSED)
-    rows, next_cursor = await fetch_page(
+    vehicles, next_cursor = await fetch_page(
         session,
-        build_list_statement(query.stage, *filters),
+        build_list_statement(user.role, query.stage, *filters),
         {"now": now, **build_search_parameters(query.search)},
         sort_column=Vehicle.stage_entered_at,
         page_query=query,
         descending=not is_work_queue,
+        reuse_plan=True,
     )
-    items = [build_vehicle_summary(*row, user=user, now=now) for row in rows]
-    return VehiclePage(items=items, next_cursor=next_cursor)
+    return VehiclePage(items=vehicles, next_cursor=next_cursor)

@@ -1,10 +1,12 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import BindParameter, ColumnElement, and_
+from sqlalchemy import BindParameter, ColumnElement, Interval, and_, literal_column
 
 from scrapline.models import IN_PROCESS_VEHICLE_FILTER, Stage, Vehicle
 
 MAX_TIME_IN_STAGE = timedelta(hours=72)
+# A bound timedelta would be sent as days, whose length in SQL varies with daylight saving time.
+MAX_INTERVAL_IN_STAGE = literal_column(f"interval '{MAX_TIME_IN_STAGE.total_seconds()} seconds'", Interval)
 
 
 def is_overdue(vehicle: Vehicle, now: datetime) -> bool:
@@ -14,4 +16,4 @@ def is_overdue(vehicle: Vehicle, now: datetime) -> bool:
 
 def build_overdue_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """SQL form of `is_overdue`."""
-    return and_(IN_PROCESS_VEHICLE_FILTER, now - Vehicle.stage_entered_at > MAX_TIME_IN_STAGE)
+    return and_(IN_PROCESS_VEHICLE_FILTER, Vehicle.stage_entered_at < now - MAX_INTERVAL_IN_STAGE)

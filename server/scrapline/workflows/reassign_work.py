@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Executable, and_, any_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.accounts.service import lock_account
@@ -12,8 +12,8 @@ from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
 from scrapline.leads.service import transfer_leads
 from scrapline.models import (
-    OPEN_LEAD_STATUSES,
-    OPEN_PICKUP_STATUSES,
+    OPEN_LEAD_FILTER,
+    OPEN_PICKUP_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
     Lead,
@@ -23,11 +23,13 @@ from scrapline.models import (
     TaskKind,
     User,
     Vehicle,
+    build_enum_filter,
 )
 from scrapline.pickups.booking import update_pickup
 from scrapline.pickups.locks import get_vehicle_for_update
 from scrapline.pickups.schemas import PickupFields
 from scrapline.schemas import ApiModel, RequestModel
+from scrapline.statements import cache_statement
 from scrapline.tasks.automatic_tasks import reassign_tasks
 from scrapline.users.service import get_assignable_user
 
@@ -45,10 +47,12 @@ class WorkReassignment(RequestModel):
 
 def build_open_lead_filter(user_id: UUID) -> ColumnElement[bool]:
     # Until collection, a failed pickup gives the owner of the converted lead a rebooking task.
-    awaits_collection = exists().where(
-        Vehicle.lead_id == Lead.id, Vehicle.stage == Stage.PICKUP_SCHEDULED, UNCANCELLED_VEHICLE_FILTER
+    uncollected_lead_ids = select(Vehicle.lead_id).where(
+        build_enum_filter(Vehicle.stage, [Stage.PICKUP_SCHEDULED]), UNCANCELLED_VEHICLE_FILTER
     )
-    return and_(Lead.owner_id == user_id, or_(Lead.status.in_(OPEN_LEAD_STATUSES), awaits_collection))
+    # Unlike EXISTS, an array lets each side of the OR use an index.
+    awaits_collection = Lead.id == any_(func.array(uncollected_lead_ids.scalar_subquery()))
+    return and_(Lead.owner_id == user_id, or_(OPEN_LEAD_FILTER, awaits_collection))
 
 
 def build_open_task_filter(user_id: UUID) -> ColumnElement[bool]:
@@ -57,18 +61,20 @@ def build_open_task_filter(user_id: UUID) -> ColumnElement[bool]:
 
 
 def build_open_pickup_filter(user_id: UUID) -> ColumnElement[bool]:
-    return and_(Pickup.agent_id == user_id, Pickup.status.in_(OPEN_PICKUP_STATUSES))
+    return and_(Pickup.agent_id == user_id, OPEN_PICKUP_FILTER)
+
+
+@cache_statement
+def build_open_work_statement(user_id: UUID) -> Executable:
+    return select(
+        select(func.count()).where(build_open_lead_filter(user_id)).label("lead_count"),
+        select(func.count()).where(build_open_task_filter(user_id)).label("task_count"),
+        select(func.count()).where(build_open_pickup_filter(user_id)).label("pickup_count"),
+    ).where(User.id == user_id)
 
 
 async def count_open_work(session: AsyncSession, user_id: UUID) -> OpenWork:
-    result = await session.execute(
-        select(
-            select(func.count(Lead.id)).where(build_open_lead_filter(user_id)).label("lead_count"),
-            select(func.count(Task.id)).where(build_open_task_filter(user_id)).label("task_count"),
-            select(func.count(Pickup.id)).where(build_open_pickup_filter(user_id)).label("pickup_count"),
-        ).where(User.id == user_id)
-    )
-    counts = result.one_or_none()
+    counts = (await session.execute(build_open_work_statement(user_id))).one_or_none()
     if counts is None:
         raise NotFoundError("user", user_id)
     return OpenWork.model_validate(counts)
