@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.clock import Clock
 from scrapline.config import Settings
 from scrapline.database import SessionFactory
+from scrapline.executors import Executor
 from scrapline.mail.mailer import Mailer
 from scrapline.notifications.gateway import PushGateway
 from scrapline.realtime.hub import EventHub
@@ -25,6 +26,7 @@ class AppContext:
     mailer: Mailer | None
     event_hub: EventHub
     push_gateway: PushGateway
+    executor: Executor
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:

@@ -112,6 +112,10 @@ class ApiError(Exception):
         super().__init__(message)
         self.response = ErrorResponse(code=code, message=message)
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """Unpickle without `__init__`, whose parameters differ from `args`."""
+        return Exception.__new__, (type(self), *self.args), vars(self)
+
 
 class UnauthorizedError(ApiError):
     status_code = 401

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -21,6 +22,7 @@ from scrapline.dependencies import AppContext
 from scrapline.erasure.router import router as erasure_router
 from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from scrapline.errors import ErrorResponse
+from scrapline.executors import Executor, ProcessExecutor, ThreadExecutor
 from scrapline.follow_ups.router import router as follow_ups_router
 from scrapline.health.router import router as health_router
 from scrapline.holds.router import router as holds_router
@@ -78,7 +80,11 @@ ROUTERS = (
 
 
 def create_app(
-    settings: Settings, clock: Clock, push_gateway: PushGateway, mailer: Mailer | None = None
+    settings: Settings,
+    clock: Clock,
+    push_gateway: PushGateway,
+    mailer: Mailer | None = None,
+    executor: Executor | None = None,
 ) -> FastAPI:
     engine = create_engine(settings.database_url)
 
@@ -96,7 +102,13 @@ def create_app(
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.state.context = AppContext(
-        settings, clock, create_session_factory(engine), mailer, EventHub(), push_gateway
+        settings,
+        clock,
+        create_session_factory(engine),
+        mailer,
+        EventHub(),
+        push_gateway,
+        executor or ThreadExecutor(),
     )
     register_error_handlers(app)
     # FastAPI(max_body_size=...) would apply the limit outside BodyLimitErrorMiddleware.
@@ -113,4 +125,8 @@ def create_production_app() -> FastAPI:
     configure_logging()
     settings, clock = load_settings(Settings), SystemClock()
     mailer = SmtpMailer(settings, clock) if settings.smtp_host else None
-    return create_app(settings, clock, WebSocketPushGateway(), mailer)
+    app = create_app(settings, clock, WebSocketPushGateway(), mailer, ProcessExecutor())
+    # A full garbage collection blocks the event loop, mostly to traverse the imported modules.
+    gc.collect()
+    gc.freeze()
+    return app

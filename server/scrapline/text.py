@@ -4,8 +4,9 @@ import unicodedata
 def normalize_text(text: str) -> str:
     """Fold case, compatibility characters, digit scripts and whitespace, for comparison and search."""
     folded_text = unicodedata.normalize("NFKC", text).casefold()
-    with_ascii_digits = "".join(str(unicodedata.decimal(character, character)) for character in folded_text)
-    return " ".join(with_ascii_digits.split())
+    if not folded_text.isascii():
+        folded_text = "".join(str(unicodedata.decimal(character, character)) for character in folded_text)
+    return " ".join(folded_text.split())
 
 
 def compact_identifier(identifier: str) -> str:

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from scrapline.audit.document import Document
-from scrapline.audit.formatting import format_time, join_details
+from scrapline.audit.formatting import format_registration, format_time, join_details
 from scrapline.audit.history import write_evidence_additions, write_stage_records
 from scrapline.audit.orders import write_order_records, write_payments
 from scrapline.audit.photos import PhotoWriter
@@ -12,7 +12,7 @@ from scrapline.models import User, Vehicle
 
 
 def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: datetime) -> ExportedFile:
-    """Blocks on the CPU and on media files, so call it in a thread. It does not query the database."""
+    """Blocks on the CPU and on media files, so it needs an `Executor`. It does not query the database."""
     timezone = settings.business_timezone
     registration_number = vehicle.lead.registration_number or ""
     document = Document()
@@ -29,7 +29,9 @@ def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: d
     write_payments(document, vehicle, timezone)
     origin = f"Exported {format_time(now, timezone)} by {user.name}"
     document.write_footers(
-        join_details(registration_number, origin, f"Times in {now.astimezone(timezone):%Z}")
+        join_details(
+            format_registration(registration_number), origin, f"Times in {now.astimezone(timezone):%Z}"
+        )
     )
 
     return ExportedFile.from_content(

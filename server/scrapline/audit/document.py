@@ -7,7 +7,7 @@ from fpdf import FPDF
 
 from scrapline.audit import styles
 from scrapline.audit.styles import TextStyle, Tone
-from scrapline.audit.typefaces import escape_missing_glyphs, get_font_path, list_families
+from scrapline.audit.typefaces import escape_missing_glyphs, get_font_path, list_families, needs_shaping
 
 PAGE_MARGIN = 16
 BOTTOM_MARGIN = 20
@@ -32,7 +32,6 @@ class Document(FPDF):
         self.set_margins(PAGE_MARGIN, PAGE_MARGIN)
         self.set_auto_page_break(True, BOTTOM_MARGIN)
         self.c_margin = 0
-        self.set_text_shaping(True)
         # The default alias would replace "{nb}" in users' text with the page count.
         self.alias_nb_pages("")
         self.add_page()
@@ -47,11 +46,18 @@ class Document(FPDF):
                 self.add_font(family, font_style, get_font_path(family, is_bold=style.is_bold))
         self.set_font(families[0], font_style, style.size)
         self.set_fallback_fonts(families[1:])
+        # fpdf2 shapes a line again for each character that it adds, which dominates the layout time.
+        self.set_text_shaping(needs_shaping(escaped_text))
         self.set_text_color(style.color)
         return escaped_text
 
+    def fits_on_one_line(self, escaped_text: str, width: float) -> bool:
+        return "\n" not in escaped_text and self.get_string_width(escaped_text) < width
+
     def measure_height(self, text: str, style: TextStyle, width: float) -> float:
         escaped_text = self.prepare_text(text, style)
+        if self.fits_on_one_line(escaped_text, width):
+            return style.line_height
         lines = self.multi_cell(
             width, style.line_height, escaped_text, align="L", dry_run=True, output="LINES"
         )
@@ -63,7 +69,11 @@ class Document(FPDF):
         """A `width` of 0 extends to the right margin."""
         escaped_text = self.prepare_text(text, style)
         self.set_x(x)
-        self.multi_cell(width, style.line_height, escaped_text, align=align, new_x="LMARGIN")
+        # `cell` skips the line breaking, which most texts do not need.
+        if self.fits_on_one_line(escaped_text, width or self.w - self.r_margin - x):
+            self.cell(width, style.line_height, escaped_text, align=align, new_x="LMARGIN", new_y="NEXT")
+        else:
+            self.multi_cell(width, style.line_height, escaped_text, align=align, new_x="LMARGIN")
 
     def fill_rectangle(self, color: str, x: float, y: float, width: float, height: float) -> None:
         self.set_fill_color(color)

@@ -11,6 +11,9 @@ from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, Sta
 
 # Indian grouping: the last three digits, then pairs.
 DIGIT_GROUP_BOUNDARY = re.compile(r"(?<=\d)(?=(?:\d\d)*\d{3}\.)")
+# In Delhi, the first letter after the district number is the vehicle class and belongs to that group.
+DELHI_REGISTRATION = re.compile(r"(DL)(\d{1,2}[A-Z])([A-Z]{0,2})(\d{4})", re.ASCII)
+STANDARD_REGISTRATION = re.compile(r"([A-Z]{2})(\d{1,2})([A-Z]{0,3})(\d{4})", re.ASCII)
 
 IRREGULAR_TERMS: dict[str, str] = {
     ChecklistAnswer.RECYCLED: "For recycling",
@@ -40,6 +43,14 @@ def format_number(value: float) -> str:
 
 def format_rupees(amount_paise: int) -> str:
     return f"₹{format_number(amount_paise / PAISE_PER_RUPEE)}"
+
+
+def format_registration(registration_number: str) -> str:
+    """Space "DL3CAB4821" into groups. Any other form is printed as it was typed."""
+    match = DELHI_REGISTRATION.fullmatch(registration_number) or STANDARD_REGISTRATION.fullmatch(
+        registration_number
+    )
+    return " ".join(filter(None, match.groups())) if match else registration_number
 
 
 def format_time(instant: datetime, timezone: ZoneInfo) -> str:

@@ -10,6 +10,7 @@ from PIL import Image
 from scrapline.audit import styles
 from scrapline.audit.document import COLUMN_GAP, Document
 from scrapline.audit.formatting import format_term, join_details
+from scrapline.media.images import request_reduced_decoding
 from scrapline.media.storage import calculate_sha256, get_content_path, get_thumbnail_path
 from scrapline.models import Media, MediaCategory, MediaKind, Vehicle
 
@@ -35,6 +36,7 @@ def load_preview(media: Media, media_directory: Path, edge_pixels: int) -> Bytes
     is_photo = media.kind == MediaKind.PHOTO
     preview = BytesIO()
     with Image.open(content_path if is_photo else get_thumbnail_path(media_directory, media.sha256)) as image:
+        request_reduced_decoding(image, edge_pixels)
         image.thumbnail((edge_pixels, edge_pixels))
         image.save(preview, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return preview

@@ -1,23 +1,44 @@
 """Selects the vehicles of the register, one row each."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import date
+from typing import cast
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from scrapline.audit.formatting import format_status, format_term
 from scrapline.audit.schemas import RegisterDate, RegisterQuery
-from scrapline.models import Vehicle
+from scrapline.models import Lead, StageRecord, Vehicle
 from scrapline.reports.export import PAISE_PER_RUPEE
 from scrapline.reports.periods import get_period_boundaries, validate_range_length
-from scrapline.vehicles.evidence import get_effective_evidence, get_effective_values
+from scrapline.vehicles.evidence import get_effective_evidence, merge_field_values
 from scrapline.vehicles.stage_schemas import StageField
 from scrapline.vehicles.stages import PREVIOUS_STAGES
 
 # Bounds the memory in use, and the time for which one batch blocks the event loop.
-BATCH_SIZE = 200
+BATCH_SIZE = 50
+
+LEAD_COLUMNS = (Lead.registration_number, Lead.customer_name, Lead.make, Lead.model, Lead.year, Lead.fuel)
+# The columns that `get_effective_evidence` reads.
+STAGE_RECORDS_STATEMENT = (
+    select(
+        StageRecord.vehicle_id,
+        StageRecord.kind,
+        StageRecord.stage,
+        StageRecord.occurred_at,
+        StageRecord.checklist,
+        StageRecord.media_ids,
+        StageRecord.superseded_media_ids,
+        *(getattr(StageRecord, field.attribute_name) for field in StageField),
+    )
+    .where(StageRecord.vehicle_id == any_(bindparam("vehicle_ids", type_=ARRAY(Uuid))))
+    .order_by(StageRecord.sequence_number)
+)
 
 TIME_COLUMNS = {
     RegisterDate.ORDER_CREATED: Vehicle.created_at,
@@ -49,12 +70,12 @@ HEADINGS = [
 RegisterRow = list[str | float | date | None]
 
 
-def build_row(vehicle: Vehicle, timezone: ZoneInfo) -> RegisterRow:
+def build_row(vehicle: Vehicle, records: list[StageRecord], timezone: ZoneInfo) -> RegisterRow:
     """The cells are in the order of HEADINGS."""
-    lead, values = vehicle.lead, get_effective_values(vehicle)
+    evidence_by_stage = get_effective_evidence(records)
+    lead, values = vehicle.lead, merge_field_values(vehicle, evidence_by_stage)
     stage_times = {
-        stage: evidence.advance_record.occurred_at
-        for stage, evidence in get_effective_evidence(vehicle.stage_records).items()
+        stage: evidence.advance_record.occurred_at for stage, evidence in evidence_by_stage.items()
     }
     times = [vehicle.created_at, *map(stage_times.get, PREVIOUS_STAGES), vehicle.cancelled_at]
     amounts_paise = [vehicle.agreed_price_paise, vehicle.paid_paise]
@@ -73,6 +94,19 @@ def build_row(vehicle: Vehicle, timezone: ZoneInfo) -> RegisterRow:
     ]
 
 
+async def load_stage_records(
+    session: AsyncSession, vehicles: Sequence[Vehicle]
+) -> dict[UUID, list[StageRecord]]:
+    """Return rows in place of entities, which take several times as long to load."""
+    rows = await session.execute(
+        STAGE_RECORDS_STATEMENT, {"vehicle_ids": [vehicle.id for vehicle in vehicles]}
+    )
+    records_by_vehicle_id = defaultdict(list)
+    for row in rows:
+        records_by_vehicle_id[row.vehicle_id].append(cast(StageRecord, row))
+    return records_by_vehicle_id
+
+
 async def list_register_rows(
     session: AsyncSession, query: RegisterQuery, timezone: ZoneInfo
 ) -> list[RegisterRow]:
@@ -82,8 +116,12 @@ async def list_register_rows(
     vehicles = await session.stream_scalars(
         select(Vehicle)
         .where(time_column >= start_time, time_column < end_time)
-        .options(joinedload(Vehicle.lead), selectinload(Vehicle.stage_records))
+        .options(joinedload(Vehicle.lead).load_only(*LEAD_COLUMNS))
         .order_by(time_column, Vehicle.id)
         .execution_options(yield_per=BATCH_SIZE)
     )
-    return [build_row(vehicle, timezone) async for vehicle in vehicles]
+    rows = []
+    async for batch in vehicles.partitions():
+        records_by_vehicle_id = await load_stage_records(session, batch)
+        rows += [build_row(vehicle, records_by_vehicle_id[vehicle.id], timezone) for vehicle in batch]
+    return rows

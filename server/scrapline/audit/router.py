@@ -3,12 +3,11 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from fastapi.concurrency import run_in_threadpool
 
-from scrapline.audit.audit_file import build_audit_file
 from scrapline.audit.queries import load_vehicle_record
 from scrapline.audit.register_file import build_register_file
 from scrapline.audit.register_rows import list_register_rows
+from scrapline.audit.rendering import render_audit_file
 from scrapline.audit.schemas import RegisterQuery
 from scrapline.auth.access import AUDIT_ROLES, require_role
 from scrapline.auth.dependencies import DetachedUser
@@ -25,7 +24,7 @@ async def export_audit_file(
     require_role(user, AUDIT_ROLES)
     async with context.session_factory() as session:
         vehicle = await load_vehicle_record(session, vehicle_id)
-    return await run_in_threadpool(build_audit_file, vehicle, user=user, settings=context.settings, now=now)
+    return await context.executor.run(render_audit_file, vehicle, user, context.settings, now)
 
 
 @router.post("/vehicle-register")
@@ -33,4 +32,4 @@ async def export_vehicle_register(query: RegisterQuery, context: Context, user: 
     require_role(user, AUDIT_ROLES)
     async with context.session_factory() as session:
         rows = await list_register_rows(session, query, context.settings.business_timezone)
-    return await run_in_threadpool(build_register_file, query, rows, context.settings.business_name)
+    return await context.executor.run(build_register_file, query, rows, context.settings.business_name)

@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 from scrapline.audit import styles
 from scrapline.audit.document import PAGE_MARGIN, Document
 from scrapline.audit.formatting import (
+    format_registration,
     format_rupees,
     format_status,
     format_term,
@@ -75,7 +76,7 @@ def write_stage_table(document: Document, vehicle: Vehicle, timezone: ZoneInfo) 
 def write_summary(document: Document, vehicle: Vehicle, settings: Settings) -> None:
     lead, price_paise = vehicle.lead, vehicle.agreed_price_paise
     write_title(document, settings.business_name)
-    draw_number_plate(document, lead.registration_number or "No registration")
+    draw_number_plate(document, format_registration(lead.registration_number or "No registration"))
     document.write_text(DISCLAIMER, styles.FOOTNOTE)
     if vehicle.is_held:
         document.write_banner("On hold: do not dismantle", styles.DANGER)

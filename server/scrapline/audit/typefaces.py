@@ -1,5 +1,6 @@
 """Chooses the bundled fonts for a text. No system font is used."""
 
+import re
 import unicodedata
 from functools import cache
 from pathlib import Path
@@ -21,6 +22,8 @@ SCRIPTS = (
 )
 FAMILIES = (DEFAULT_FAMILY, *(f"{DEFAULT_FAMILY}{script}" for script in SCRIPTS))
 FAMILIES_WITH_BOLD = (DEFAULT_FAMILY, "NotoSansDevanagari")
+# Each of these characters is one glyph of the default family, whatever its neighbours.
+SIMPLE_TEXT = re.compile("[ -~\n·₹]*")
 
 
 def get_font_path(family: str, *, is_bold: bool = False) -> Path:
@@ -47,6 +50,10 @@ def escape_missing_glyphs(text: str) -> str:
         character if character in families_by_character else f"[U+{ord(character):04X}]"
         for character in normalized_text
     )
+
+
+def needs_shaping(escaped_text: str) -> bool:
+    return SIMPLE_TEXT.fullmatch(escaped_text) is None
 
 
 def list_families(escaped_text: str) -> list[str]:

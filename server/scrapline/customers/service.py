@@ -14,7 +14,7 @@ from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import Customer, Lead, Task, Vehicle
 from scrapline.pagination import PageQuery, fetch_page
 
-UPSERT_STATEMENT = (
+CUSTOMER_UPSERT_STATEMENT = (
     insert(Customer)
     # DO NOTHING would return no row for an existing customer.
     .on_conflict_do_update(index_elements=["phone"], set_={"name": Customer.name})
@@ -40,7 +40,7 @@ async def get_or_create_customer_id(
     """`name` and `address` are stored only for a new customer."""
     values = {"phone": phone, "name": name, "address": address, "created_at": now}
     connection = await session.connection()
-    return (await connection.execute(UPSERT_STATEMENT, values)).scalar_one()
+    return (await connection.execute(CUSTOMER_UPSERT_STATEMENT, values)).scalar_one()
 
 
 async def delete_customer_without_leads(session: AsyncSession, customer_id: UUID) -> None:

@@ -4,12 +4,19 @@ from collections import Counter
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.lead_import.parsing import Candidate
 from scrapline.lead_import.schemas import DuplicateReason, DuplicateRow
 from scrapline.models import Lead
+
+LEAD_KEYS = select(Lead.id, Lead.registration_key, Lead.phone)
+MATCHING_LEADS_STATEMENT = union(
+    LEAD_KEYS.where(Lead.id == any_(bindparam("ids", type_=ARRAY(Uuid)))),
+    LEAD_KEYS.where(Lead.registration_key == any_(bindparam("keys", type_=ARRAY(Text)))),
+    LEAD_KEYS.where(Lead.phone == any_(bindparam("phones", type_=ARRAY(Text)))),
+)
 
 
 @dataclass(frozen=True)
@@ -21,7 +28,7 @@ class ExistingLeads:
     unmatched_counts: Counter[str]
 
     def match_candidate(self, candidate: Candidate) -> DuplicateReason | None:
-        phone = candidate.row.phone
+        phone = candidate.phone
         if candidate.lead_id in self.ids:
             return DuplicateReason.ALREADY_IMPORTED
         if candidate.registration_key is None:
@@ -36,17 +43,18 @@ class ExistingLeads:
 
 
 async def load_existing_leads(session: AsyncSession, candidates: list[Candidate]) -> ExistingLeads:
-    ids = literal([candidate.lead_id for candidate in candidates], ARRAY(Uuid))
-    keys = literal([candidate.registration_key for candidate in candidates], ARRAY(Text))
-    phones = literal([candidate.row.phone for candidate in candidates], ARRAY(Text))
-    matching_phones = select(Lead.phone).where(Lead.phone == any_(phones))
-    matching_keys = select(Lead.registration_key).where(Lead.registration_key == any_(keys))
-    lead_counts = Counter(await session.scalars(matching_phones.where(Lead.registration_key.is_(None))))
-    row_counts = Counter(candidate.row.phone for candidate in candidates if not candidate.registration_key)
+    parameters = {
+        "ids": [candidate.lead_id for candidate in candidates],
+        "keys": [candidate.registration_key for candidate in candidates],
+        "phones": [candidate.phone for candidate in candidates],
+    }
+    leads = (await session.execute(MATCHING_LEADS_STATEMENT, parameters)).all()
+    lead_counts = Counter(lead.phone for lead in leads if lead.registration_key is None)
+    row_counts = Counter(candidate.phone for candidate in candidates if not candidate.registration_key)
     return ExistingLeads(
-        ids=set(await session.scalars(select(Lead.id).where(Lead.id == any_(ids)))),
-        registration_keys=set(await session.scalars(matching_keys)),
-        phones=set(await session.scalars(matching_phones)),
+        ids={lead.id for lead in leads},
+        registration_keys={lead.registration_key for lead in leads},
+        phones={lead.phone for lead in leads},
         unmatched_counts=lead_counts - row_counts,
     )
 
@@ -56,14 +64,13 @@ def find_repeated_rows(candidates: list[Candidate]) -> dict[int, int]:
     first_row_numbers: dict[str | tuple[str, str], int] = {}
     repeated_rows = {}
     for candidate in candidates:
-        row = candidate.row
-        identity = candidate.registration_key or (row.phone, candidate.vehicle_key)
+        identity = candidate.registration_key or (candidate.phone, candidate.vehicle_key)
         if identity in first_row_numbers:
-            repeated_rows[row.row_number] = first_row_numbers[identity]
+            repeated_rows[candidate.row_number] = first_row_numbers[identity]
         else:
-            first_row_numbers[identity] = row.row_number
+            first_row_numbers[identity] = candidate.row_number
             # A later row with this phone and no vehicle details describes no further vehicle.
-            first_row_numbers.setdefault((row.phone, ""), row.row_number)
+            first_row_numbers.setdefault((candidate.phone, ""), candidate.row_number)
     return repeated_rows
 
 
@@ -72,17 +79,17 @@ async def separate_duplicates(
 ) -> tuple[list[Candidate], list[DuplicateRow]]:
     repeated_rows = find_repeated_rows(candidates)
     existing_leads = await load_existing_leads(
-        session, [candidate for candidate in candidates if candidate.row.row_number not in repeated_rows]
+        session, [candidate for candidate in candidates if candidate.row_number not in repeated_rows]
     )
     new_candidates, duplicate_rows = [], []
     for candidate in candidates:
-        earlier_row_number = repeated_rows.get(candidate.row.row_number)
+        earlier_row_number = repeated_rows.get(candidate.row_number)
         reason = (
             DuplicateReason.EARLIER_ROW if earlier_row_number else existing_leads.match_candidate(candidate)
         )
         if reason:
             duplicate_rows.append(
-                DuplicateRow.from_entity(candidate.row, reason=reason, earlier_row_number=earlier_row_number)
+                DuplicateRow.from_entity(candidate, reason=reason, earlier_row_number=earlier_row_number)
             )
         else:
             new_candidates.append(candidate)

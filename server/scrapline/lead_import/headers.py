@@ -71,12 +71,14 @@ KNOWN_HEADER_KEYS = {key for keys in HEADER_KEYS.values() for key in keys}
 
 def build_header_key(header: str) -> str | None:
     """A header may list alternatives, as "Name / नाम" does. The first known one decides."""
-    keys = map(build_term_key, (header, *header[:MAX_TERM_LENGTH].split("/")))
+    keys = map(build_term_key, dict.fromkeys([header, *header[:MAX_TERM_LENGTH].split("/")]))
     return next((key for key in keys if key in KNOWN_HEADER_KEYS), None)
 
 
 def match_headers(headers: Sequence[str]) -> list[ColumnMatch]:
     column_keys = [build_header_key(header) for header in headers]
+    if not any(column_keys):
+        return []
     return [
         ColumnMatch(field=field, column_index=column_keys.index(matched_key))
         for field, keys in HEADER_KEYS.items()

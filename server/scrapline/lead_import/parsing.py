@@ -1,14 +1,14 @@
-"""Converts a file to lead candidates. It is CPU-bound, so callers run it in a thread."""
+"""Converts a file to lead candidates. It is CPU-bound, so callers use an `Executor`."""
 
 import hashlib
 from dataclasses import dataclass
 from itertools import zip_longest
+from typing import NamedTuple
 from uuid import UUID, uuid5
 
-from openpyxl.utils import get_column_letter
+from xlsxwriter.utility import xl_col_to_name
 
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.lead_import.csv_reader import read_csv
 from scrapline.lead_import.headers import match_headers
 from scrapline.lead_import.limits import MAX_FILE_BYTES
 from scrapline.lead_import.rows import MAX_QUOTED_LENGTH, parse_row, read_cells
@@ -18,11 +18,9 @@ from scrapline.lead_import.schemas import (
     ImportColumn,
     ImportField,
     InvalidRow,
-    NewRow,
     PreviewOptions,
 )
 from scrapline.lead_import.tables import Sheet, Table, build_table
-from scrapline.lead_import.xlsx_reader import read_xlsx
 from scrapline.leads.search import build_registration_key
 from scrapline.text import normalize_text
 
@@ -33,19 +31,26 @@ ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 VEHICLE_FIELDS = (ImportField.REGISTRATION_NUMBER, ImportField.MAKE, ImportField.MODEL, ImportField.YEAR)
 
 
-@dataclass(frozen=True)
-class Candidate:
+class Candidate(NamedTuple):
+    """Holds plain values, because a worker unpickles up to MAX_ROW_COUNT candidates on its event loop."""
+
     # Derived from the file's content and the row number, so it identifies the lead after any edit.
     lead_id: UUID
-    row: NewRow
+    row_number: int
+    phone: str
+    customer_name: str
+    registration_number: str
     registration_key: str | None
     # Distinguishes a customer's vehicles that have no registration.
     vehicle_key: str
+    # The values of `LeadFields`.
+    fields: dict[str, object]
 
 
 @dataclass(frozen=True)
 class ParsedFile:
-    sheet: Sheet
+    sheet_names: list[str]
+    sheet_index: int
     columns: list[ImportColumn]
     matches: list[ColumnMatch]
     row_count: int
@@ -54,6 +59,10 @@ class ParsedFile:
 
 
 def read_sheet(content: bytes, sheet_index: int | None) -> Sheet:
+    # Only the executor imports the libraries of the readers.
+    from scrapline.lead_import.csv_reader import read_csv
+    from scrapline.lead_import.xlsx_reader import read_xlsx
+
     if len(content) > MAX_FILE_BYTES:
         message = f"size_bytes={len(content)} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
         raise InvalidInputError(ErrorCode.REQUEST_TOO_LARGE, message)
@@ -68,7 +77,7 @@ def list_columns(table: Table) -> list[ImportColumn]:
     columns = (
         ImportColumn(
             index=index,
-            letter=get_column_letter(index + 1),
+            letter=xl_col_to_name(index),
             header=table.header.get_cell(index)[:MAX_QUOTED_LENGTH],
             sample_value=next(filter(None, cells), "")[:MAX_QUOTED_LENGTH],
         )
@@ -86,7 +95,9 @@ def parse_file(content: bytes, options: PreviewOptions, phone_region: str) -> Pa
     if not table.rows and len(sheet.workbook_sheet_names) <= 1:
         raise InvalidInputError(ErrorCode.IMPORT_EMPTY, "file has no data rows")
     matches = match_headers(table.header.cells) if options.matches is None else options.matches
-    parsed_file = ParsedFile(sheet, list_columns(table), matches, len(table.rows), [], [])
+    parsed_file = ParsedFile(
+        sheet.workbook_sheet_names, sheet.index, list_columns(table), matches, len(table.rows), [], []
+    )
     if not has_required_fields(matches):
         return parsed_file
 
@@ -99,9 +110,13 @@ def parse_file(content: bytes, options: PreviewOptions, phone_region: str) -> Pa
             continue
         candidate = Candidate(
             lead_id=uuid5(file_id, f"{sheet.index}:{row.row_number}"),
-            row=row,
+            row_number=row.row_number,
+            phone=row.phone,
+            customer_name=row.customer_name,
+            registration_number=row.registration_number,
             registration_key=build_registration_key(row.registration_number),
             vehicle_key=normalize_text(" ".join(read_cells(sheet_row, vehicle_matches).values())),
+            fields={name: value for name, value in row if name != "row_number"},
         )
         parsed_file.candidates.append(candidate)
     return parsed_file

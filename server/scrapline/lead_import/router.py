@@ -1,14 +1,13 @@
 from typing import TypeVar
 
 from fastapi import APIRouter, Depends, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from starlette.datastructures import UploadFile
 
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import DetachedUser
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.lead_import import service
 from scrapline.lead_import.limits import MAX_FILE_BYTES
@@ -44,21 +43,21 @@ async def read_upload(request: Request, options_class: type[OptionsT]) -> tuple[
 
 @router.post("/preview", max_body_size=MAX_BODY_BYTES)
 async def preview_lead_import(
-    request: Request, session: DatabaseSession, settings: AppSettings
+    request: Request, session: DatabaseSession, context: Context, settings: AppSettings
 ) -> ImportPreview:
     """Takes multipart/form-data: `file`, and optionally `options`, JSON with `sheetIndex` and `matches`."""
     content, options = await read_upload(request, PreviewOptions)
-    parsed_file = await run_in_threadpool(parse_file, content, options, settings.phone_region)
+    parsed_file = await context.executor.run(parse_file, content, options, settings.phone_region)
     return await build_preview(session, parsed_file, settings.phone_region)
 
 
 @router.post("", max_body_size=MAX_BODY_BYTES)
 async def import_leads(
-    request: Request, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+    request: Request, session: DatabaseSession, context: Context, settings: AppSettings, now: CurrentTime
 ) -> ImportResult:
     """Takes the same parts as the preview. `options` also requires `ownerIds`."""
     content, options = await read_upload(request, ImportOptions)
-    parsed_file = await run_in_threadpool(parse_file, content, options, settings.phone_region)
+    parsed_file = await context.executor.run(parse_file, content, options, settings.phone_region)
     return await service.import_leads(
         session, parsed_file, owner_ids=options.owner_ids, settings=settings, now=now
     )

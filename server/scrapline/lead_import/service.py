@@ -4,26 +4,25 @@ from itertools import cycle
 from typing import NamedTuple
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
+from scrapline.customers.service import CUSTOMER_UPSERT_STATEMENT
 from scrapline.database import acquire_advisory_lock, force_custom_plans
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.lead_import.duplicates import separate_duplicates
 from scrapline.lead_import.parsing import Candidate, ParsedFile, has_required_fields
 from scrapline.lead_import.scheduling import load_follow_up_times
-from scrapline.lead_import.schemas import ImportResult, NewRow
-from scrapline.leads.service import set_registration
-from scrapline.models import Customer, Lead, LeadStatus
+from scrapline.lead_import.schemas import ImportResult
+from scrapline.leads.service import build_registration_columns
+from scrapline.models import Lead, LeadStatus
 from scrapline.realtime.events import Audience, LeadChangedEvent, ScheduleChangedEvent, publish_event
 from scrapline.users.service import get_assignable_user
 
 # SQLAlchemy binds a statement's parameters on the event loop, so the batch size bounds that delay.
-BATCH_SIZE = 1000
-LEAD_COLUMN_NAMES = frozenset(Lead.__table__.columns.keys())
+BATCH_SIZE = 500
 
 
 class Assignment(NamedTuple):
@@ -33,53 +32,52 @@ class Assignment(NamedTuple):
 
 
 async def get_or_create_customer_ids(
-    session: AsyncSession, rows: list[NewRow], now: datetime
+    session: AsyncSession, candidates: list[Candidate], now: datetime
 ) -> dict[str, UUID]:
     """Bulk form of `get_or_create_customer_id`. A new customer takes the details of its first row."""
     customers = {
-        row.phone: {"phone": row.phone, "name": row.customer_name, "address": row.address, "created_at": now}
-        for row in reversed(rows)
+        candidate.phone: {
+            "phone": candidate.phone,
+            "name": candidate.customer_name,
+            "address": candidate.fields["address"],
+            "created_at": now,
+        }
+        for candidate in reversed(candidates)
     }
-    result = await session.execute(
-        insert(Customer)
-        .on_conflict_do_update(index_elements=["phone"], set_={"name": Customer.name})
-        .returning(Customer.phone, Customer.id),
-        list(customers.values()),
-    )
+    connection = await session.connection()
+    result = await connection.execute(CUSTOMER_UPSERT_STATEMENT, list(customers.values()))
     return {customer.phone: customer.id for customer in result}
 
 
 def build_lead_values(
-    assignments: list[Assignment], customer_ids: dict[str, UUID], now: datetime
-) -> list[dict[str, object]]:
-    lead_values = []
-    for candidate, owner_id, follow_up_at in assignments:
-        lead = Lead(
-            **candidate.row.model_dump(exclude={"row_number"}, by_alias=False),
-            id=candidate.lead_id,
-            customer_id=customer_ids[candidate.row.phone],
-            status=LeadStatus.NEW,
-            owner_id=owner_id,
-            next_follow_up_at=follow_up_at,
-            created_at=now,
-            received_at=now,
-            updated_at=now,
-        )
-        set_registration(lead, candidate.row.registration_number)
-        lead_values.append({name: value for name, value in vars(lead).items() if name in LEAD_COLUMN_NAMES})
-    return lead_values
+    assignment: Assignment, customer_ids: dict[str, UUID], now: datetime
+) -> dict[str, object]:
+    candidate = assignment.candidate
+    return {
+        **candidate.fields,
+        **build_registration_columns(candidate.customer_name, candidate.registration_number),
+        "id": candidate.lead_id,
+        "customer_id": customer_ids[candidate.phone],
+        "status": LeadStatus.NEW,
+        "owner_id": assignment.owner_id,
+        "next_follow_up_at": assignment.follow_up_at,
+        "created_at": now,
+        "received_at": now,
+        "updated_at": now,
+    }
 
 
 async def insert_leads(session: AsyncSession, assignments: list[Assignment], now: datetime) -> None:
     # A foreign key check that was planned while `customers` was small would scan it once per lead.
     await force_custom_plans(session)
+    connection = await session.connection()
     for start_index in range(0, len(assignments), BATCH_SIZE):
         batch = assignments[start_index : start_index + BATCH_SIZE]
-        rows = [assignment.candidate.row for assignment in batch]
-        customer_ids = await get_or_create_customer_ids(session, rows, now)
-        lead_values = await run_in_threadpool(build_lead_values, batch, customer_ids, now)
-        # Without render_nulls, each change in the set of NULL columns starts a new statement.
-        await session.execute(insert(Lead).execution_options(render_nulls=True), lead_values)
+        customer_ids = await get_or_create_customer_ids(
+            session, [assignment.candidate for assignment in batch], now
+        )
+        lead_values = [build_lead_values(assignment, customer_ids, now) for assignment in batch]
+        await connection.execute(insert(Lead), lead_values)
 
 
 async def import_leads(
@@ -103,11 +101,11 @@ async def import_leads(
 
     candidates, duplicate_rows = await separate_duplicates(session, parsed_file.candidates)
     # All vehicles of one customer go to one owner.
-    phones = dict.fromkeys(candidate.row.phone for candidate in candidates)
+    phones = dict.fromkeys(candidate.phone for candidate in candidates)
     owner_ids_by_phone = dict(zip(phones, cycle(follow_up_times)))
     assignments = []
     for candidate in candidates:
-        owner_id = owner_ids_by_phone[candidate.row.phone]
+        owner_id = owner_ids_by_phone[candidate.phone]
         assignments.append(Assignment(candidate, owner_id, next(follow_up_times[owner_id])))
     await insert_leads(session, assignments, now)
 

@@ -68,12 +68,19 @@ def apply_quoted_price(lead: Lead, fields: LeadFields, user: User) -> None:
         lead.quoted_price_paise = fields.quoted_price_paise
 
 
+def build_registration_columns(customer_name: str, registration_number: str) -> dict[str, str | None]:
+    key = build_registration_key(registration_number)
+    stored_number = " ".join(registration_number.upper().split()) if key else None
+    return {
+        "registration_key": key,
+        "registration_number": stored_number,
+        "search_text": build_search_text(customer_name, stored_number),
+    }
+
+
 def set_registration(lead: Lead, registration_number: str) -> None:
-    lead.registration_key = build_registration_key(registration_number)
-    lead.registration_number = (
-        " ".join(registration_number.upper().split()) if lead.registration_key else None
-    )
-    lead.search_text = build_search_text(lead.customer_name, lead.registration_number)
+    for column_name, value in build_registration_columns(lead.customer_name, registration_number).items():
+        setattr(lead, column_name, value)
 
 
 async def apply_lead_fields(

@@ -49,11 +49,15 @@ def get_effective_evidence(records: Iterable[StageRecord]) -> dict[Stage, Eviden
     return evidence_by_stage
 
 
-def get_effective_values(vehicle: Vehicle) -> FieldValues:
+def merge_field_values(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> FieldValues:
     """The Certificate of Deposit can be recorded before its stage, whose value then takes precedence."""
     values: FieldValues = {}
     if vehicle.deposit_certificate_no:
         values[StageField.CERTIFICATE_NO] = vehicle.deposit_certificate_no
-    for evidence in get_effective_evidence(vehicle.stage_records).values():
+    for evidence in evidence_by_stage.values():
         values |= evidence.values
     return values
+
+
+def get_effective_values(vehicle: Vehicle) -> FieldValues:
+    return merge_field_values(vehicle, get_effective_evidence(vehicle.stage_records))

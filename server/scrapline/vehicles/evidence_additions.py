@@ -17,12 +17,12 @@ async def add_evidence(
     """Require only that `user` uploaded the media, because a reassignment removes their stage access."""
     if not await claim_write_id(session, addition, target_id=vehicle_id, user=user):
         return
-    if await session.get(Vehicle, vehicle_id) is None:
-        raise NotFoundError("vehicle", vehicle_id)
     uploaded_ids = await session.scalars(
         select(Media.id).where(Media.vehicle_id == vehicle_id, Media.uploader_id == user.id)
     )
     if unknown_ids := set(addition.media_ids) - set(uploaded_ids):
+        if await session.get(Vehicle, vehicle_id) is None:
+            raise NotFoundError("vehicle", vehicle_id)
         message = f"media id={unknown_ids.pop()} is not this user's upload for vehicle id={vehicle_id}"
         raise InvalidInputError(ErrorCode.INVALID_MEDIA_REFERENCE, message)
 

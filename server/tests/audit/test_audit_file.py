@@ -37,7 +37,7 @@ async def test_the_file_name_keeps_only_the_words_of_the_registration(session, a
 async def test_the_file_is_titled_as_the_record_of_the_business(session, export_text):
     text = await export_text(await create_vehicle(session))
 
-    assert text.startswith("Mayapuri Auto Recyclers Vehicle audit file AB12CD3456")
+    assert text.startswith("Mayapuri Auto Recyclers Vehicle audit file AB 12 CD 3456")
     assert "It is not a government certificate." in text
 
 

@@ -1,0 +1,12 @@
+from datetime import datetime
+
+from scrapline.config import Settings
+from scrapline.files import ExportedFile
+from scrapline.models import User, Vehicle
+
+
+def render_audit_file(vehicle: Vehicle, user: User, settings: Settings, now: datetime) -> ExportedFile:
+    """Entry point for an `Executor`, which alone imports fpdf2."""
+    from scrapline.audit.audit_file import build_audit_file
+
+    return build_audit_file(vehicle, user=user, settings=settings, now=now)
