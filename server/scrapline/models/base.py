@@ -9,6 +9,7 @@ from sqlalchemy import (
     DateTime,
     Enum,
     Index,
+    Label,
     MetaData,
     SQLColumnExpression,
     Text,
@@ -47,16 +48,28 @@ class Entity(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
 
 
-def build_trigram_index(index_name: str, column_name: str, *, predicate: str | None = None) -> Index:
+def build_trigram_index(index_name: str, column: str | Label[str], *, predicate: str | None = None) -> Index:
+    column_name = column if isinstance(column, str) else column.name
     return Index(
         index_name,
-        column_name,
+        column,
         postgresql_using="gin",
         postgresql_where=predicate,
         postgresql_ops={column_name: "gin_trgm_ops"},
         # Every search scans GIN's pending list, so it is disabled at a small cost to inserts.
         postgresql_with={"fastupdate": "off"},
     )
+
+
+def extract_digits(*column_names: str) -> ColumnElement[str]:
+    """The digits of the columns, in order. It has no parameters, which an index expression cannot match."""
+    return literal_column(f"regexp_replace({' || '.join(column_names)}, '[^0-9]+', '', 'g')", Text)
+
+
+def build_digits_index(index_name: str, *column_names: str) -> Index:
+    """Lets an erasure find the free text that quotes a phone, with any separators."""
+    digits = extract_digits(*column_names)
+    return build_trigram_index(index_name, digits.label("digits"), predicate=f"{digits} <> ''")
 
 
 def build_enum_filter(

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_enum_filter, build_trigram_index
+from scrapline.models.base import Entity, build_digits_index, build_enum_filter, build_trigram_index
 from scrapline.models.interaction import Interaction
 from scrapline.models.user import User
 
@@ -87,6 +87,7 @@ class Lead(Entity):
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_converted_trigram", "search_text", predicate="status = 'converted'"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
+        build_digits_index("ix_leads_digits", "notes"),
     )
 
     customer_id: Mapped[UUID | None]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Base, Entity
+from scrapline.models.base import Base, Entity, build_digits_index
 from scrapline.models.user import User
 
 
@@ -37,6 +37,7 @@ class Notification(Entity):
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where="read_at IS NULL"),
         Index("ix_notifications_pending", "next_push_at", postgresql_where="next_push_at IS NOT NULL"),
+        build_digits_index("ix_notifications_digits", "subject", "detail"),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -47,7 +48,7 @@ class Notification(Entity):
     scheduled_at: Mapped[datetime | None]
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"), index=True)
     pickup_id: Mapped[UUID | None] = mapped_column(ForeignKey("pickups.id"))
-    task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"), index=True)
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"), index=True)
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_enum_filter
+from scrapline.models.base import Entity, build_digits_index, build_enum_filter
 from scrapline.models.lead import Lead
 from scrapline.models.pickup import Pickup
 from scrapline.models.user import User
@@ -68,6 +68,7 @@ class Task(Entity):
             "id",
             postgresql_where="creator_id <> assignee_id",
         ),
+        build_digits_index("ix_tasks_digits", "title", "description"),
     )
 
     kind: Mapped[TaskKind]

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import text
 
+from scrapline.erasure.quotations import FREE_TEXT_COLUMNS, select_quotations
 from scrapline.models import Task
 from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity
@@ -43,3 +45,22 @@ async def test_the_notes_of_another_customer_are_masked(session, lead, manager_c
 
     response = await manager_client.get(f"/leads/{other_lead.id}")
     assert response.json()["notes"] == "Referred by **************, **********"
+
+
+async def test_a_phone_between_other_numbers_is_masked(session, lead, agent, erase_customer):
+    await create_task(session, assignee=agent, title="Gate 4", description="98111.22233, after 5 pm")
+
+    await erase_customer(lead)
+
+    assert (await load_entity(session, Task)).description == "***********, after 5 pm"
+
+
+@pytest.mark.parametrize("model", FREE_TEXT_COLUMNS)
+async def test_the_search_for_quotations_can_use_the_digits_index(session, model):
+    statement = select_quotations(model, "+919811122233")
+    sql = statement.compile(session.bind, compile_kwargs={"literal_binds": True})
+    await session.execute(text("SET LOCAL enable_seqscan = off"))
+
+    plan_lines = await session.scalars(text(f"EXPLAIN {sql}"))
+
+    assert f"ix_{model.__tablename__}_digits" in "".join(plan_lines)
