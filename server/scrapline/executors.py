@@ -5,9 +5,13 @@ only in the helper processes.
 """
 
 from collections.abc import Callable
+from functools import partial
+from traceback import format_tb
 from typing import Protocol, TypeVar, TypeVarTuple
 
 from anyio import CapacityLimiter, to_process, to_thread
+
+from scrapline.errors import ApiError
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
 ResultT = TypeVar("ResultT")
@@ -18,7 +22,19 @@ MAX_PROCESS_COUNT = 2
 
 class Executor(Protocol):
     async def run(self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
-        """`function`, its arguments, its result and its exceptions must be picklable."""
+        """`function`, its arguments and its result must be picklable."""
+
+
+def call_with_traceback(function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
+    """Pickling drops the traceback of an unexpected error, so this puts it in the message."""
+    try:
+        return function(*arguments)
+    except (ApiError, OSError):
+        raise
+    except Exception as error:
+        # The original message may quote personal data, which must not reach the log.
+        stack = "".join(format_tb(error.__traceback__))
+        raise RuntimeError(f"{type(error).__name__} in a helper process:\n{stack}") from None
 
 
 class ProcessExecutor:
@@ -28,7 +44,9 @@ class ProcessExecutor:
         self.limiter = CapacityLimiter(MAX_PROCESS_COUNT)
 
     async def run(self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
-        return await to_process.run_sync(function, *arguments, limiter=self.limiter)
+        return await to_process.run_sync(
+            partial(call_with_traceback, function, *arguments), limiter=self.limiter
+        )
 
 
 class ThreadExecutor:

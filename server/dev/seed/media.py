@@ -6,8 +6,9 @@ from uuid import UUID
 
 from dev.seed.context import SeedContext
 from dev.settings import APP_DEV_DIRECTORY
-from scrapline.media.processing import process_upload
+from scrapline.executors import ThreadExecutor
 from scrapline.media.storage import StoredFile, calculate_sha256, confirm_media, store_media
+from scrapline.media.uploads import open_processed_media
 from scrapline.models import Media, MediaCategory, User
 
 SAMPLES_DIRECTORY = APP_DEV_DIRECTORY / "samples"
@@ -15,8 +16,8 @@ SAMPLES_DIRECTORY = APP_DEV_DIRECTORY / "samples"
 
 async def store_sample_file(media_directory: Path, path: Path) -> StoredFile:
     content = await asyncio.to_thread(path.read_bytes)
-    processed = await asyncio.to_thread(process_upload, BytesIO(content))
-    stored_file = await store_media(media_directory, processed, calculate_sha256(processed.content))
+    async with open_processed_media(ThreadExecutor(), BytesIO(content), media_directory) as processed:
+        stored_file = await store_media(media_directory, processed, calculate_sha256(processed.content))
     await asyncio.to_thread(confirm_media, media_directory, stored_file.sha256)
     return stored_file
 

@@ -1,7 +1,6 @@
-"""Validates an upload by its bytes and derives what is stored. CPU-bound, so callers use a thread."""
+"""Validates an upload by its bytes and derives what is stored. CPU-bound, so it needs an `Executor`."""
 
 import errno
-from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
@@ -10,6 +9,7 @@ from av.container import InputContainer
 from PIL import Image, ImageOps, UnidentifiedImageError
 
 from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.media.images import request_reduced_decoding
 from scrapline.media.limits import (
     MAX_DECODED_PIXELS,
     MAX_PHOTO_EDGE_PIXELS,
@@ -22,19 +22,17 @@ PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
 
 
-@dataclass(frozen=True)
-class ProcessedMedia:
-    kind: MediaKind
-    content: BinaryIO
-    thumbnail: BinaryIO
-
-
-def encode_jpeg(image: Image.Image, max_edge_pixels: int) -> BytesIO:
-    resized_image = image.convert("RGB")
-    resized_image.thumbnail((max_edge_pixels, max_edge_pixels))
+def encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
-    resized_image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def encode_thumbnail(image: Image.Image) -> bytes:
+    """Reduces `image` in place."""
+    # The smallest gap leaves most of the reduction to the fast box filter.
+    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS), reducing_gap=1)
+    return encode_jpeg(image)
 
 
 def require_decodable_size(width: int, height: int) -> None:
@@ -43,14 +41,16 @@ def require_decodable_size(width: int, height: int) -> None:
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
 
 
-def process_photo(image: Image.Image) -> ProcessedMedia:
+def process_photo(image: Image.Image, output: BinaryIO) -> bytes:
     """Re-encode upright and without EXIF data, whose GPS position would reveal the customer's address."""
-    image.draft("RGB", (MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS))
+    request_reduced_decoding(image, MAX_PHOTO_EDGE_PIXELS)
     require_decodable_size(image.width, image.height)
     ImageOps.exif_transpose(image, in_place=True)
-    return ProcessedMedia(
-        MediaKind.PHOTO, encode_jpeg(image, MAX_PHOTO_EDGE_PIXELS), encode_jpeg(image, THUMBNAIL_EDGE_PIXELS)
-    )
+    if image.mode != "RGB":
+        image = image.convert("RGB")
+    image.thumbnail((MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS))
+    output.write(encode_jpeg(image))
+    return encode_thumbnail(image)
 
 
 def open_video(file: BinaryIO) -> InputContainer:
@@ -59,9 +59,8 @@ def open_video(file: BinaryIO) -> InputContainer:
     return av.open(file, "r", format="mp4")
 
 
-def remove_video_metadata(file: BinaryIO) -> BytesIO:
+def remove_video_metadata(file: BinaryIO, output: BinaryIO) -> None:
     """Copy the packets to a new container, without the GPS position that a phone's camera records."""
-    output = BytesIO()
     with open_video(file) as source, av.open(output, "w", format="mp4") as target:
         source_streams: list[av.VideoStream | av.AudioStream] = [
             source.streams.video[0],
@@ -77,10 +76,9 @@ def remove_video_metadata(file: BinaryIO) -> BytesIO:
             if packet.size:
                 packet.stream = target_streams[packet.stream_index]
                 target.mux(packet)
-    return output
 
 
-def process_video(file: BinaryIO) -> ProcessedMedia:
+def process_video(file: BinaryIO, output: BinaryIO) -> bytes:
     with open_video(file) as container:
         if not container.streams.video or not container.duration:
             raise ValueError("container has no video stream with a duration")
@@ -95,9 +93,8 @@ def process_video(file: BinaryIO) -> ProcessedMedia:
         if first_frame is None:
             raise ValueError("video stream has no frame")
         poster = first_frame.to_image().rotate(first_frame.rotation, expand=True)
-    return ProcessedMedia(
-        MediaKind.VIDEO, remove_video_metadata(file), encode_jpeg(poster, THUMBNAIL_EDGE_PIXELS)
-    )
+    remove_video_metadata(file, output)
+    return encode_thumbnail(poster)
 
 
 def open_photo(file: BinaryIO) -> Image.Image | None:
@@ -113,10 +110,13 @@ def is_storage_error(error: Exception) -> bool:
     return is_system_error and not isinstance(error, av.FFmpegError)
 
 
-def process_upload(file: BinaryIO) -> ProcessedMedia:
+def process_upload(file: BinaryIO, output: BinaryIO) -> tuple[MediaKind, bytes]:
+    """Write the content to store to `output`, and return its kind and its thumbnail."""
     try:
         photo = open_photo(file)
-        return process_video(file) if photo is None else process_photo(photo)
+        if photo is None:
+            return MediaKind.VIDEO, process_video(file, output)
+        return MediaKind.PHOTO, process_photo(photo, output)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, str(error)) from error
     except (av.FFmpegError, OSError, SyntaxError, ValueError) as error:

@@ -13,9 +13,9 @@ from scrapline.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFo
 from scrapline.idempotency import claim_write_id
 from scrapline.media.access import can_view_media
 from scrapline.media.limits import MAX_FILE_BYTES
-from scrapline.media.processing import ProcessedMedia, process_upload
 from scrapline.media.schemas import MediaDetail, MediaUpload
-from scrapline.media.storage import calculate_sha256, confirm_media, store_media
+from scrapline.media.storage import ProcessedMedia, calculate_sha256, confirm_media, store_media
+from scrapline.media.uploads import open_processed_media
 from scrapline.models import Media, User, Vehicle
 
 
@@ -63,11 +63,12 @@ async def create_media(
     if size_bytes > MAX_FILE_BYTES:
         message = f"size_bytes={size_bytes} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
-    # Processing precedes the first query, so it holds no database connection.
-    processed = await run_in_threadpool(process_upload, file)
-
     media_directory = context.settings.media_directory
-    async with context.session_factory.begin() as session:
+    async with (
+        # Processing precedes the transaction, so it holds no database connection.
+        open_processed_media(context.executor, file, media_directory) as processed,
+        context.session_factory.begin() as session,
+    ):
         media = await add_media(
             session, upload, processed, user=user, media_directory=media_directory, now=now
         )

@@ -7,8 +7,9 @@ an `.unconfirmed` marker for as long as no client has been told that the content
 import errno
 import hashlib
 import os
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+import secrets
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
@@ -20,13 +21,19 @@ import aiofiles.os
 from fastapi.concurrency import run_in_threadpool
 
 from scrapline.errors import ErrorCode, ServiceUnavailableError
-from scrapline.media.processing import ProcessedMedia
 from scrapline.models import MediaKind
 
 FILE_SUFFIXES = {MediaKind.PHOTO: ".jpg", MediaKind.VIDEO: ".mp4"}
 PENDING_DIRECTORY_NAME = "pending"
 CHUNK_BYTES = 1024 * 1024
 NO_SPACE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
+
+
+@dataclass(frozen=True)
+class ProcessedMedia:
+    kind: MediaKind
+    content: BinaryIO
+    thumbnail: BinaryIO
 
 
 @dataclass(frozen=True)
@@ -57,6 +64,16 @@ def get_thumbnail_path(media_directory: Path, sha256: str) -> Path:
 
 def get_marker_path(media_directory: Path, sha256: str) -> Path:
     return media_directory / PENDING_DIRECTORY_NAME / f"{sha256}.unconfirmed"
+
+
+@asynccontextmanager
+async def reserve_partial_path(media_directory: Path) -> AsyncIterator[Path]:
+    """The name has the form of a SHA-256, so that `find_abandoned_digests` finds the file after a crash."""
+    path = media_directory / PENDING_DIRECTORY_NAME / f"{secrets.token_hex(32)}.partial"
+    try:
+        yield path
+    finally:
+        await run_in_threadpool(path.unlink, missing_ok=True)
 
 
 def calculate_sha256(source: BinaryIO) -> str:

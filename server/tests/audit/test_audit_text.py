@@ -5,6 +5,7 @@ from pypdf import PdfReader
 
 from scrapline.audit import styles
 from scrapline.audit.document import Document
+from scrapline.audit.formatting import format_registration
 from tests.factories.vehicles import create_vehicle
 
 
@@ -49,3 +50,21 @@ def test_long_text_wraps_without_loss(note):
     assert "".join(lines).count("x") == note.count("x")
     assert max(map(len, lines)) < 100
     assert lines[-1] == "Reason Last field"
+
+
+def test_a_conjunct_is_one_glyph_after_unshaped_text():
+    document = Document()
+
+    document.write_fields([("Status", "Closed"), ("Customer", "ज्ञानेश")])
+    document.output()
+
+    glyphs = [glyph for glyph, _ in document.fonts["notosansdevanagari"].subset.items() if glyph]
+    assert tuple(map(ord, "ज्ञ")) in [glyph.unicode for glyph in glyphs]
+
+
+@pytest.mark.parametrize(
+    ("registration_number", "expected_text"),
+    [("DL3CAB4821", "DL 3C AB 4821"), ("HR261234", "HR 26 1234"), ("21BH0001AA", "21BH0001AA")],
+)
+def test_a_registration_is_spaced_as_in_the_app(registration_number, expected_text):
+    assert format_registration(registration_number) == expected_text

@@ -61,3 +61,11 @@ async def test_image_with_too_many_pixels_is_refused(manager_client, vehicle):
     response = await upload_media(manager_client, vehicle, build_image(size=(4001, 4000), image_format="PNG"))
 
     assert get_error(response) == (422, "media_too_large")
+
+
+async def test_photo_decoded_at_half_scale_is_served_upright_at_full_size(manager_client, vehicle):
+    content = build_image(size=(4000, 3000), exif_tags={ExifTags.Base.Orientation: 6})
+
+    response = await upload_media(manager_client, vehicle, content)
+
+    assert (await download_image(manager_client, response)).size == (1200, 1600)

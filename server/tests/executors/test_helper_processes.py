@@ -1,0 +1,119 @@
+"""The other tests use `ThreadExecutor`. These send each kind of work through a real helper process."""
+
+import os
+import sys
+from base64 import b64decode
+from contextlib import suppress
+from dataclasses import replace
+from io import BytesIO
+
+import psutil
+import pytest
+from anyio import BrokenWorkerProcess, run_process, to_process
+from openpyxl import load_workbook
+from pypdf import PdfReader
+
+from scrapline.executors import ProcessExecutor
+from scrapline.models import Stage
+from scrapline.text import normalize_text
+from tests.factories.lead_imports import HEADER, ROW, build_xlsx, post_import, post_preview
+from tests.factories.media import upload_media
+from tests.factories.media_files import build_image, build_video
+from tests.factories.orders import post_hold, post_payment
+from tests.factories.vehicles import create_vehicle
+from tests.faults.server_process import wait_until
+from tests.responses import get_error
+
+KILLED_WORKER_SCRIPT = """
+import asyncio, os, signal
+from scrapline.executors import ProcessExecutor
+
+async def start_helper_and_die():
+    print(await ProcessExecutor().run(os.getpid), flush=True)
+    os.kill(os.getpid(), signal.SIGKILL)
+
+asyncio.run(start_helper_and_die())
+"""
+
+
+@pytest.fixture(scope="module", autouse=True)
+async def executor(app):
+    executor, original_context = ProcessExecutor(), app.state.context
+    # AnyIO kills its processes when the task that first used one ends, which would race with the second test.
+    with suppress(BrokenWorkerProcess):
+        await to_process.run_sync(os._exit, 0)
+    app.state.context = replace(original_context, executor=executor)
+    yield executor
+    app.state.context = original_context
+
+
+def has_exited(pid):
+    with suppress(psutil.NoSuchProcess):
+        return psutil.Process(pid).status() == psutil.STATUS_ZOMBIE
+    return True
+
+
+async def test_audit_file_has_the_records_of_the_vehicle(session, agent, manager_client):
+    vehicle = await create_vehicle(session, stage=Stage.COLLECTED, agent=agent)
+    await post_hold(manager_client, vehicle)
+    await post_payment(manager_client, vehicle, 50_000)
+
+    response = await manager_client.post(f"/vehicles/{vehicle.id}/audit-file")
+
+    pages = PdfReader(BytesIO(b64decode(response.json()["contentBase64"]))).pages
+    text = " ".join(page.extract_text() for page in pages)
+    assert all(part in text for part in ("45 Station Road", "1. Collected", "Open loan", "₹500"))
+
+
+async def test_register_lists_the_vehicle(session, manager_client):
+    await create_vehicle(session, registration_number="DL3CAB4821")
+    query = {"dateField": "order_created", "startDate": "2026-01-01", "endDate": "2026-12-31"}
+
+    response = await manager_client.post("/vehicle-register", json=query)
+
+    sheet = load_workbook(BytesIO(b64decode(response.json()["contentBase64"]))).active
+    assert sheet.cell(sheet.max_row, 1).value == "DL3CAB4821"
+
+
+async def test_workbook_is_imported(manager_client, telecaller):
+    response = await post_import(manager_client, build_xlsx([HEADER, ROW]), telecaller)
+
+    assert response.json()["importedCount"] == 1
+
+
+@pytest.mark.parametrize(("build_content", "expected_kind"), [(build_image, "photo"), (build_video, "video")])
+async def test_upload_is_stored(session, manager_client, build_content, expected_kind):
+    response = await upload_media(manager_client, await create_vehicle(session), build_content())
+
+    assert response.json()["kind"] == expected_kind
+
+
+async def test_refused_upload_leaves_no_partial_file(session, settings, manager_client):
+    response = await upload_media(manager_client, await create_vehicle(session), b"plain text")
+
+    assert get_error(response) == (422, "unsupported_media")
+    assert list(settings.media_directory.rglob("*.partial")) == []
+
+
+async def test_input_error_keeps_its_details(manager_client):
+    response = await post_preview(manager_client, b'Name,Phone\n"Ramesh,9876543210\n')
+
+    assert get_error(response) == (422, "import_malformed_row")
+    assert response.json()["rowNumber"] == 2
+
+
+async def test_unexpected_error_names_its_origin(executor):
+    with pytest.raises(RuntimeError, match=r"(?s)TypeError.*in normalize_text"):
+        await executor.run(normalize_text, None)
+
+
+async def test_helper_exits_when_its_worker_is_killed():
+    worker = await run_process([sys.executable, "-c", KILLED_WORKER_SCRIPT], check=False)
+
+    await wait_until(lambda: has_exited(int(worker.stdout)))
+
+
+async def test_worker_imports_no_library_of_the_helpers():
+    worker = await run_process([sys.executable, "-c", "import sys, scrapline.main; print(*sys.modules)"])
+
+    assert {"av", "bs4", "fpdf", "openpyxl", "PIL"} & set(worker.stdout.decode().split()) == set()
