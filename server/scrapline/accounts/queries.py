@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -10,6 +10,17 @@ from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
 from scrapline.errors import NotFoundError
 from scrapline.models import AccountCode, User
+from scrapline.statements import USER_ID
+
+CODE_EXPIRY = select(func.max(AccountCode.expires_at)).where(AccountCode.user_id == User.id).scalar_subquery()
+ACCOUNTS_STATEMENT = (
+    select(User, CODE_EXPIRY)
+    .options(joinedload(User.department))
+    .order_by(func.lower(User.name), User.id)
+    # The session may hold the user with the department that it had before this request's write.
+    .execution_options(populate_existing=True)
+)
+ACCOUNT_STATEMENT = ACCOUNTS_STATEMENT.where(User.id == USER_ID)
 
 
 def get_account_status(user: User) -> AccountStatus:
@@ -28,23 +39,12 @@ def build_account_detail(user: User, code_expires_at: datetime | None, settings:
     )
 
 
-async def list_accounts(
-    session: AsyncSession, settings: Settings, *filters: ColumnElement[bool]
-) -> list[AccountDetail]:
-    code_expiry = select(func.max(AccountCode.expires_at)).where(AccountCode.user_id == User.id)
-    rows = await session.execute(
-        select(User, code_expiry.scalar_subquery())
-        .where(*filters)
-        .options(joinedload(User.department))
-        .order_by(func.lower(User.name), User.id)
-        # The session may hold the user with the department that it had before this request's write.
-        .execution_options(populate_existing=True)
-    )
-    return [build_account_detail(user, code_expires_at, settings) for user, code_expires_at in rows]
+async def list_accounts(session: AsyncSession, settings: Settings) -> list[AccountDetail]:
+    return [build_account_detail(*row, settings) for row in await session.execute(ACCOUNTS_STATEMENT)]
 
 
 async def get_account_detail(session: AsyncSession, user_id: UUID, settings: Settings) -> AccountDetail:
-    accounts = await list_accounts(session, settings, User.id == user_id)
-    if not accounts:
+    row = (await session.execute(ACCOUNT_STATEMENT, {"user_id": user_id})).one_or_none()
+    if row is None:
         raise NotFoundError("user", user_id)
-    return accounts[0]
+    return build_account_detail(*row, settings)

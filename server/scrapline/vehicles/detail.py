@@ -52,8 +52,10 @@ from scrapline.vehicles.schemas import (
     StageRecordDetail,
     VehicleDetail,
 )
-from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
+from scrapline.vehicles.stage_schemas import ChecklistItem, StageField
 from scrapline.vehicles.stages import PREVIOUS_STAGES
+
+CHECKLIST_ORDER: list[str] = list(ChecklistItem)
 
 VEHICLE_STATEMENT = (
     select(Vehicle)
@@ -89,11 +91,8 @@ async def load_vehicle(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
 
 def build_checklist_entries(checklist: dict[str, str]) -> list[ChecklistEntry]:
     # JSONB does not keep key order, so the enum supplies it.
-    return [
-        ChecklistEntry(item=item, answer=ChecklistAnswer(checklist[item]))
-        for item in ChecklistItem
-        if item in checklist
-    ]
+    items = sorted(checklist, key=CHECKLIST_ORDER.index)
+    return [ChecklistEntry(item=item, answer=checklist[item]) for item in items]
 
 
 def build_stage_evidence(
