@@ -75,6 +75,8 @@ class Lead(Entity):
         Index(None, "owner_id", "next_follow_up_at", "id", postgresql_where="next_follow_up_at IS NOT NULL"),
         Index(None, "status", "created_at", "id"),
         Index(None, "owner_id", "created_at", "id"),
+        # Most leads are lost, so PostgreSQL would otherwise filter by date and read every open lead first.
+        Index("ix_leads_lost", "created_at", "id", postgresql_where="status = 'lost'"),
         Index("ix_leads_open", "created_at", "id", postgresql_where=OPEN_PREDICATE),
         Index("ix_leads_open_by_owner", "owner_id", "created_at", "id", postgresql_where=OPEN_PREDICATE),
         Index(

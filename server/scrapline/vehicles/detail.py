@@ -40,7 +40,7 @@ from scrapline.vehicles.balance import build_balance
 from scrapline.vehicles.evidence import (
     Evidence,
     get_effective_evidence,
-    get_effective_values,
+    merge_field_values,
     read_field_values,
 )
 from scrapline.vehicles.overdue import is_overdue
@@ -140,8 +140,8 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
     """`vehicle` must come from `load_vehicle`."""
     pickup = vehicle.current_pickup
     media_by_id = {media.id: build_media_detail(media, user) for media in vehicle.media}
-    all_evidence = get_effective_evidence(vehicle.stage_records).values()
-    values = get_effective_values(vehicle)
+    evidence_by_stage = get_effective_evidence(vehicle.stage_records)
+    values = merge_field_values(vehicle, evidence_by_stage)
     can_view_contact = can_view_customer_contact(user, vehicle)
     return VehicleDetail.from_entity(
         vehicle,
@@ -159,7 +159,7 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         # The location of a collection is the customer's address.
         evidence=[
             build_stage_evidence(evidence, media_by_id, include_location=can_view_contact)
-            for evidence in all_evidence
+            for evidence in evidence_by_stage.values()
         ],
         stage_records=[build_record_detail(record, media_by_id) for record in vehicle.stage_records],
         order_records=[

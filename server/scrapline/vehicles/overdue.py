@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import BindParameter, ColumnElement, Interval, and_, literal_column
+from sqlalchemy import BindParameter, ColumnElement, DateTime, Interval, and_, cast, literal_column
 
 from scrapline.models import IN_PROCESS_VEHICLE_FILTER, Stage, Vehicle
 
@@ -16,4 +16,5 @@ def is_overdue(vehicle: Vehicle, now: datetime) -> bool:
 
 def build_overdue_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """SQL form of `is_overdue`."""
-    return and_(IN_PROCESS_VEHICLE_FILTER, Vehicle.stage_entered_at < now - MAX_INTERVAL_IN_STAGE)
+    cutoff_time = cast(now, DateTime(timezone=True)) - MAX_INTERVAL_IN_STAGE
+    return and_(IN_PROCESS_VEHICLE_FILTER, Vehicle.stage_entered_at < cutoff_time)
