@@ -1,6 +1,17 @@
+import struct
 from math import ceil
 
-from PIL import Image
+from PIL import ExifTags, Image
+
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def request_reduced_decoding(image: Image.Image, max_edge_pixels: int) -> None:
@@ -8,3 +19,11 @@ def request_reduced_decoding(image: Image.Image, max_edge_pixels: int) -> None:
     # `draft` keeps both edges at or above the requested size, so that size needs the image's aspect ratio.
     scale = max_edge_pixels / max(image.size)
     image.draft("RGB", (ceil(image.width * scale), ceil(image.height * scale)))
+
+
+def get_upright_transposition(image: Image.Image) -> Image.Transpose | None:
+    """`ImageOps.exif_transpose` also rewrites the other EXIF tags, and fails if any of them is corrupt."""
+    try:
+        return TRANSPOSITIONS_BY_ORIENTATION[image.getexif()[ExifTags.Base.Orientation]]
+    except (LookupError, SyntaxError, struct.error):
+        return None

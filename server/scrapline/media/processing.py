@@ -6,11 +6,12 @@ from typing import BinaryIO
 
 import av
 from av.container import InputContainer
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, UnidentifiedImageError
 
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.media.images import request_reduced_decoding
+from scrapline.media.images import get_upright_transposition, request_reduced_decoding
 from scrapline.media.limits import (
+    MAX_DECODED_EDGE_PIXELS,
     MAX_DECODED_PIXELS,
     MAX_PHOTO_EDGE_PIXELS,
     MAX_VIDEO_SECONDS,
@@ -39,16 +40,24 @@ def require_decodable_size(width: int, height: int) -> None:
     if width * height > MAX_DECODED_PIXELS:
         message = f"size={width}x{height} exceeds MAX_DECODED_PIXELS={MAX_DECODED_PIXELS}"
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
+    if max(width, height) > MAX_DECODED_EDGE_PIXELS:
+        message = f"size={width}x{height} exceeds MAX_DECODED_EDGE_PIXELS={MAX_DECODED_EDGE_PIXELS}"
+        raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
 
 
 def process_photo(image: Image.Image, output: BinaryIO) -> bytes:
     """Re-encode upright and without EXIF data, whose GPS position would reveal the customer's address."""
+    # The decoder buffers a progressive JPEG at its full size, whatever the scale of its output.
+    if image.info.get("progressive"):
+        require_decodable_size(image.width, image.height)
     request_reduced_decoding(image, MAX_PHOTO_EDGE_PIXELS)
     require_decodable_size(image.width, image.height)
-    ImageOps.exif_transpose(image, in_place=True)
+    transposition = get_upright_transposition(image)
     if image.mode != "RGB":
         image = image.convert("RGB")
     image.thumbnail((MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS))
+    if transposition is not None:
+        image = image.transpose(transposition)
     output.write(encode_jpeg(image))
     return encode_thumbnail(image)
 
@@ -88,6 +97,8 @@ def process_video(file: BinaryIO, output: BinaryIO) -> bytes:
             message = f"duration_seconds={duration_seconds} exceeds MAX_VIDEO_SECONDS={MAX_VIDEO_SECONDS}"
             raise InvalidInputError(ErrorCode.VIDEO_TOO_LONG, message)
         stream = container.streams.video[0]
+        if any(kept_stream.cctx is None for kept_stream in (stream, *container.streams.audio[:1])):
+            raise ValueError("a stream has an unknown codec")
         require_decodable_size(stream.cctx.width, stream.cctx.height)
         first_frame = next(container.decode(stream), None)
         if first_frame is None:

@@ -1,8 +1,9 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
+from scrapline.media.images import get_upright_transposition
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image, build_video
 from tests.responses import get_error
@@ -20,6 +21,16 @@ async def test_photo_with_exif_orientation_6_is_served_upright(manager_client, v
     response = await upload_media(manager_client, vehicle, content)
 
     assert (await download_image(manager_client, response, path)).size == (60, 80)
+
+
+@pytest.mark.parametrize("orientation", range(2, 9))
+def test_every_exif_orientation_is_undone_as_pillow_does(orientation):
+    image = Image.frombytes("L", (3, 2), bytes(range(6)))
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+
+    upright_image = image.transpose(get_upright_transposition(image))
+
+    assert upright_image.tobytes() == ImageOps.exif_transpose(image).tobytes()
 
 
 @pytest.mark.parametrize(("path", "expected_size"), [("", (1600, 800)), ("/thumbnail", (320, 160))])
