@@ -12,7 +12,7 @@ JOB_INTERVAL_SECONDS = 0.2
 
 # Importing the application takes seconds. The fork server does it once for all processes.
 process_context = multiprocessing.get_context("forkserver")
-process_context.set_forkserver_preload(["scrapline.main"])
+process_context.set_forkserver_preload(["scrapline.main", "scrapline.media.processing"])
 
 
 async def wait_until(predicate):

@@ -2,19 +2,25 @@
 
 import resource
 from contextlib import contextmanager
+from io import BytesIO
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
+from scrapline.media.processing import process_upload
 from scrapline.models import Media
 from tests.factories.media import create_media, upload_media
 from tests.factories.media_files import build_image, build_video, pad_video
 from tests.factories.persistence import count_rows
+from tests.faults.raw_requests import open_request
+from tests.faults.server_process import wait_until
 from tests.responses import get_error
 
 # Larger than one test's log and `LARGE_PHOTO`, and smaller than the JPEG that is stored for it.
 MAX_WRITABLE_BYTES = 16 * 1024
 LARGE_PHOTO = build_image(size=(1600, 1600), image_format="WEBP")
+FULL_DEVICE_PATH = Path("/dev/full")
 
 
 @contextmanager
@@ -81,13 +87,32 @@ async def test_full_disk_leaves_no_partial_file(server, manager_client, vehicle)
 @pytest.mark.parametrize(
     "content",
     [build_image(size=(1600, 1600)), pad_video(build_video(), size_bytes=2 * 1024 * 1024)],
-    ids=["while decoding", "while receiving"],
+    ids=["copy for decoding", "form parser"],
 )
-async def test_full_temporary_directory_is_reported_as_full_storage(server, manager_client, vehicle, content):
+async def test_failed_temporary_file_is_reported_as_full_storage(server, manager_client, vehicle, content):
     with limit_file_size(server):
         response = await upload_media(manager_client, vehicle, content)
 
     assert get_error(response) == (503, "media_storage_full")
+
+
+@pytest.mark.skipif(not FULL_DEVICE_PATH.exists(), reason="/dev/full exists only on Linux")
+@pytest.mark.parametrize("build_content", [build_image, build_video])
+def test_full_disk_during_conversion_is_not_taken_for_an_unsupported_file(build_content):
+    with FULL_DEVICE_PATH.open("wb", buffering=0) as output, pytest.raises(OSError, match="No space left"):
+        process_upload(BytesIO(build_content()), output)
+
+
+async def test_client_that_disconnects_during_an_upload_causes_no_logged_error(server, manager_client):
+    request = manager_client.build_request("POST", "/media", files={"file": build_image()})
+    async with open_request(request) as (_reader, writer):
+        writer.write(request.read()[:100])
+
+    # A graceful shutdown waits for the handler of that request.
+    server.process.terminate()
+    await wait_until(lambda: not server.is_running)
+
+    assert "ERROR" not in server.read_log()
 
 
 @pytest.mark.parametrize("path", ["", "/thumbnail"])

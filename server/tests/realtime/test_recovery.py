@@ -1,7 +1,10 @@
+import json
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
+from scrapline.database import DatabaseConnectionError
 from scrapline.models import Task
 from tests.connections import drop_database_connections
 from tests.factories.leads import build_lead_create, create_lead
@@ -47,3 +50,12 @@ async def test_scheduled_jobs_resume_after_dropped_connections(session, connect_
 
     await receive_event(socket, "push.sent")
     assert await count_rows(session, Task) == 1
+
+
+async def test_outage_during_authentication_tells_the_client_to_reconnect(open_socket):
+    error = DatabaseConnectionError("too many clients already")
+
+    with patch("scrapline.realtime.connection.authenticate_access_token", side_effect=error):
+        socket = await open_socket(json.dumps({"accessToken": "token"}))
+
+        assert await wait_for_close_code(socket) == 1013
