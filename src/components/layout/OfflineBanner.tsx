@@ -55,7 +55,7 @@ export function OfflineBanner() {
     </Row>
   );
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View style={styles.banner}>
       {hasItems ? <Touchable onPress={() => navigation.navigate('SendQueue')}>{content}</Touchable> : content}
     </View>
   );
