@@ -16,7 +16,11 @@ const previewConfig = {
       ),
   },
   serializer: { getModulesRunBeforeMainModule: () => [] },
-  transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    // React Native's default is an absolute path, which would give each checkout its own transform cache.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
 };
 
 module.exports = mergeConfig(phoneConfig, previewConfig);

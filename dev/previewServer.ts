@@ -1,3 +1,4 @@
+import axios from 'axios';
 import express from 'express';
 import { loadConfig, runServer } from 'metro';
 import { readdir } from 'node:fs/promises';
@@ -41,10 +42,14 @@ export async function startPreviewServer(
   );
 
   const previewUrl = `http://127.0.0.1:${port}`;
-  const response = await fetch(`${previewUrl}${bundlePath}`);
-  const body = await response.text();
-  if (!response.ok) {
-    throw new Error(`Building the preview bundle failed: ${JSON.parse(body).message}`);
+  // Node's `fetch` times out after five minutes, which a first build can exceed on a busy machine.
+  const response = await axios.get<string>(`${previewUrl}${bundlePath}`, {
+    proxy: false,
+    responseType: 'text',
+    validateStatus: null,
+  });
+  if (response.status !== 200) {
+    throw new Error(`Building the preview bundle failed: ${JSON.parse(response.data).message}`);
   }
   return previewUrl;
 }
