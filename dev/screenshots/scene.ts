@@ -1,6 +1,6 @@
 import type { DeviceOptions, ResponseOverride, ResponseOverrides } from './page/types';
 import type { SceneData } from './sceneData';
-import { expectSkeleton, expectText, goOffline, type Step } from './steps';
+import { expectSkeleton, expectText, goOffline, goOnline, type Step } from './steps';
 import type { ErrorResponse, Role } from '../../src/services/generated/api';
 import type { RootStackParamList, TabParamList } from '../../src/types/navigation';
 
@@ -37,6 +37,16 @@ export function addSteps(scene: Scene, ...steps: Step[]): Scene {
 
 export function overrideResponse(scene: Scene, requestPath: string, override: ResponseOverride): Scene {
   return { ...scene, responses: { ...scene.responses, [requestPath]: override } };
+}
+
+/** Overrides a response after the scene's steps, then reconnects so that the app requests it again. */
+export function overrideRefetch(scene: Scene, requestPath: string, override: ResponseOverride): Scene {
+  const setResponse: Step = app =>
+    app.page.evaluate(options => window.harness.setResponse(options.requestPath, options.override), {
+      requestPath,
+      override,
+    });
+  return addSteps(scene, setResponse, goOffline, goOnline);
 }
 
 export function buildLoadingScene(scene: Scene, requestPath: string): Scene {

@@ -4,11 +4,11 @@ import { createRoot } from 'react-dom/client';
 
 import { setFontScale } from './fontScale';
 import { waitUntilIdle } from './idle';
-import { launchApp, stopApp } from './launchApp';
+import { launchApp, setResponse, stopApp } from './launchApp';
 import { scrollTo } from './scrolling';
 import { CameraDialog, FilesDialog } from '../../preview/shell/DeviceApps';
 
-window.harness = { launchApp, stopApp, setFontScale, scrollTo, waitUntilIdle };
+window.harness = { launchApp, stopApp, setResponse, setFontScale, scrollTo, waitUntilIdle };
 
 createRoot(document.documentElement.appendChild(document.createElement('div'))).render(
   <>

@@ -1,7 +1,7 @@
 import { createRoot, type Root } from 'react-dom/client';
 
 import { createHttpAdapter } from './httpAdapter';
-import type { LaunchOptions } from './types';
+import type { LaunchOptions, ResponseOverride, ResponseOverrides } from './types';
 import { App } from '../../../src/App';
 import type { DevicePlatform } from '../../../src/platform/PlatformContext';
 import { useDeviceState } from '../../preview/deviceState';
@@ -10,7 +10,7 @@ import { createFakeTokenStorage } from '../../preview/fakes/storage';
 import { createOfflineAwareSocket } from '../../preview/fakes/system';
 import { TOKENS_KEY } from '../../preview/storageKeys';
 
-let runningApp: { root: Root; abortController: AbortController } | null = null;
+let runningApp: { root: Root; abortController: AbortController; responses: ResponseOverrides } | null = null;
 
 function BrokenMapView(): never {
   throw new Error('MapView failed because isMapBroken=true');
@@ -63,7 +63,13 @@ export async function launchApp(options: LaunchOptions): Promise<void> {
       createWebSocket={createOfflineAwareSocket}
     />,
   );
-  runningApp = { root, abortController };
+  runningApp = { root, abortController, responses: options.responses };
+}
+
+export function setResponse(requestPath: string, override: ResponseOverride): void {
+  if (runningApp) {
+    runningApp.responses[requestPath] = override;
+  }
 }
 
 export function stopApp(): void {

@@ -29,6 +29,7 @@ declare global {
     harness: {
       launchApp(options: LaunchOptions): Promise<void>;
       stopApp(): void;
+      setResponse(requestPath: string, override: ResponseOverride): void;
       setFontScale(fontScale: number): void;
       /** Resolves to whether anything scrolled. */
       scrollTo(edge: 'start' | 'end'): Promise<boolean>;

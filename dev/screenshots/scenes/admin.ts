@@ -1,3 +1,4 @@
+import type { AccountDetail } from '../../../src/services/generated/api';
 import { DEVANAGARI_NAME, LONG_STAFF_NAME } from '../longText';
 import {
   addSteps,
@@ -9,6 +10,19 @@ import {
 } from '../scene';
 import { expectText, fillField, fillSearch, pressButton, selectOption } from '../steps';
 
+const FIRST_ACCOUNT: AccountDetail = {
+  id: '7d1f3c52-9a64-4b0e-8c27-5e9b1a40d6f3',
+  name: 'Anita Menon',
+  role: 'admin',
+  department: null,
+  active: true,
+  email: 'anita@example.com',
+  phone: null,
+  formattedPhone: null,
+  status: 'active',
+  invitationExpiresAt: null,
+};
+
 const more: Scene = { role: 'admin', path: '/more' };
 const users = addSteps(more, pressButton('account.more.users'));
 const invitation = addSteps(users, pressButton('admin.users.invite'));
@@ -16,6 +30,7 @@ const user = addSteps(users, pressButton(/Imran Khan/));
 const invited = addSteps(users, pressButton(new RegExp(LONG_STAFF_NAME)));
 const deactivated = addSteps(users, pressButton(new RegExp(DEVANAGARI_NAME)));
 const reassignSheet = addSteps(user, pressButton('admin.work.reassign'));
+const successorSheet = addSteps(reassignSheet, pressButton('admin.work.giveTo'));
 const departments = addSteps(more, pressButton('account.more.departments'));
 const addSheet = addSteps(departments, pressButton('admin.departments.add'));
 const editSheet = addSteps(departments, pressButton(/^Depollution/));
@@ -25,6 +40,10 @@ const ruleSheet = addSteps(rules, pressButton('admin.rules.firstFollowUp'));
 export const admin = {
   Users: {
     ...buildQueryScenes(users, '/accounts'),
+    noColleagues: addSteps(
+      overrideResponse(users, '/accounts', { status: 200, body: [FIRST_ACCOUNT] }),
+      expectText('admin.users.aloneTitle'),
+    ),
     noMatch: addSteps(users, fillSearch('Zzyzx'), expectText('admin.users.noMatchMessage')),
   },
   InviteUser: {
@@ -46,7 +65,8 @@ export const admin = {
     deactivateSheet: addSteps(user, pressButton('admin.user.deactivate')),
     reassignSheet,
     reassignSheetInvalid: addSteps(reassignSheet, pressButton('admin.work.reassign')),
-    successorSheet: addSteps(reassignSheet, pressButton('admin.work.giveTo')),
+    successorSheet,
+    successorSheetEmpty: overrideResponse(successorSheet, '/users', EMPTY_ARRAY),
   },
   Departments: {
     ...buildQueryScenes(departments, '/departments'),

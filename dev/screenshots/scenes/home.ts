@@ -1,4 +1,5 @@
 import type { Home, Role } from '../../../src/services/generated/api';
+import { LONG_STAFF_NAME } from '../longText';
 import {
   addSteps,
   buildErrorScene,
@@ -41,6 +42,7 @@ export const home = {
     compliance: openHome('compliance'),
     manager: openHome('manager'),
     admin: openHome('admin'),
+    long: overrideResponse(openHome('admin'), '/me', { patch: { name: LONG_STAFF_NAME } }),
     loading: buildLoadingScene(openHome('agent'), '/home'),
     empty: overrideResponse(openHome('agent'), '/home', { patch: NO_WORK }),
     error: buildErrorScene(openHome('agent'), '/home'),

@@ -6,10 +6,20 @@ import {
   EMPTY_PAGE,
   type FeatureScenes,
   NOT_FOUND,
+  overrideRefetch,
   overrideResponse,
   type Scene,
+  SERVER_ERROR,
 } from '../scene';
-import { awaitRequest, fillField, fillSearch, goOffline, pressButton, selectOption } from '../steps';
+import {
+  awaitRequest,
+  expectText,
+  fillField,
+  fillSearch,
+  goOffline,
+  pressButton,
+  selectOption,
+} from '../steps';
 
 const list: Scene = { role: 'telecaller', path: '/leads' };
 const filterSheet = addSteps(list, pressButton('leads.filters.title'));
@@ -30,6 +40,10 @@ export const leads = {
     empty: overrideResponse(list, '/leads', EMPTY_PAGE),
     noMatch: addSteps(list, awaitRequest(fillSearch('Zzyzx'))),
     long: addSteps(list, awaitRequest(fillSearch('97111000'))),
+    refreshFailed: addSteps(
+      overrideRefetch(list, '/leads', SERVER_ERROR),
+      expectText('common.refreshFailed'),
+    ),
     offlineUncached: addSteps(list, goOffline, selectOption('leads.statuses.lost')),
     filterSheet,
     filterOwnerSheet: addSteps(filterSheet, pressButton('leads.filters.owner')),

@@ -1,7 +1,14 @@
 import { openChecklist } from './stages';
 import { LONG_NAME } from '../longText';
 import type { ResponseOverride } from '../page/types';
-import { addSteps, buildErrorResponse, type FeatureScenes, overrideResponse, type Scene } from '../scene';
+import {
+  addSteps,
+  buildErrorResponse,
+  type FeatureScenes,
+  overrideRefetch,
+  overrideResponse,
+  type Scene,
+} from '../scene';
 import { addMedia, expectText, fillField, goOffline, goOnline, pressButton, type Step } from '../steps';
 
 const STAGE_CONFLICT = buildErrorResponse(409, {
@@ -10,7 +17,12 @@ const STAGE_CONFLICT = buildErrorResponse(409, {
   movedByName: 'Manoj Tiwari',
 });
 
-const dismissToast: Step = (app, t) => app.getByText(t('common.queued')).tap();
+/** Also waits for the confirmation toast to expire, because it covers the header. */
+const waitUntilQueued: Step = async (app, t) => {
+  await expectText('queue.pendingCount')(app, t);
+  await app.getByText(t('common.queued')).waitFor({ state: 'hidden' });
+};
+const openMoreTab: Step = (app, t) => app.openTab(t('common.tabs.More'));
 
 const draft = addSteps(
   openChecklist('yard', 'collected'),
@@ -18,7 +30,12 @@ const draft = addSteps(
   addMedia('media.categories.other', ['weighbridge-slip.jpg']),
 );
 const leftDraft = addSteps(draft, expectText('queue.drafts.saved'), pressButton('common.back'));
-const pendingMove = addSteps(draft, goOffline, pressButton('stages.actions.received_at_yard'), dismissToast);
+const pendingMove = addSteps(
+  draft,
+  goOffline,
+  pressButton('stages.actions.received_at_yard'),
+  waitUntilQueued,
+);
 const pendingLead: Scene = {
   role: 'telecaller',
   path: '/leads',
@@ -28,7 +45,7 @@ const pendingLead: Scene = {
     fillField('leads.form.phone', '9711300001'),
     fillField('leads.form.name', LONG_NAME),
     pressButton('leads.form.save'),
-    dismissToast,
+    waitUntilQueued,
   ],
 };
 
@@ -42,12 +59,7 @@ const refusedFile = refuseItem(pendingMove, '/media', buildErrorResponse(422, { 
 export const queue = {
   SendQueue: {
     empty: { role: 'yard', path: '/more', steps: [pressButton('queue.title')] },
-    draft: addSteps(
-      leftDraft,
-      pressButton('common.back'),
-      (app, t) => app.openTab(t('common.tabs.More')),
-      pressButton('queue.title'),
-    ),
+    draft: addSteps(leftDraft, pressButton('common.back'), openMoreTab, pressButton('queue.title')),
     pendingMove: addSteps(pendingMove, pressButton('common.offline')),
     pendingLead: addSteps(pendingLead, pressButton('common.offline')),
     refusedMove,
@@ -56,12 +68,19 @@ export const queue = {
     skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),
   },
   Leads: { pendingLead },
+  More: { signOutSheet: addSteps(pendingLead, openMoreTab, pressButton('account.more.signOut')) },
+  StageForm: {
+    outdatedDraft: addSteps(
+      overrideRefetch(draft, '/vehicles/*', { patch: { stage: 'received_at_yard' } }),
+      expectText('queue.evidence.offerTitle'),
+    ),
+  },
   VehicleDetail: { pendingMove, draft: leftDraft },
   PickupDetail: {
     pendingStart: {
       role: 'agent',
       path: data => `/pickups/${data.orders.booked.pickupId}`,
-      steps: [goOffline, pressButton('pickups.detail.start'), dismissToast],
+      steps: [goOffline, pressButton('pickups.detail.start'), waitUntilQueued],
     },
   },
   TaskDetail: {
@@ -72,6 +91,7 @@ export const queue = {
         goOffline,
         fillField('tasks.comments.label', 'The bank will send it on Friday.'),
         pressButton('tasks.comments.send'),
+        waitUntilQueued,
       ],
     },
   },

@@ -65,7 +65,7 @@ export const reports = {
     savedReport: addSteps(menuSheet, pressButton('common.edit')),
     ownerSheet: addSteps(builder, pressButton('reports.groupings.owner')),
     departmentSheet: addSteps(builder, pressButton('reports.groupings.department')),
-    stageSheet: addSteps(builder, pressButton('reports.groupings.stage')),
+    sourceSheet: addSteps(builder, pressButton('reports.groupings.source')),
   },
   ReportResult: {
     ...buildQueryScenes(result, '/reports/run'),
