@@ -9,7 +9,7 @@ from scrapline.media.service import lock_content
 from scrapline.media.storage import confirm_media, delete_unconfirmed_files, find_abandoned_digests
 from scrapline.models import Media
 
-# `lock_content` excludes only uploads to the same database. The age protects the others.
+# Protects the uploads that `lock_content` does not: those still being processed, or using another database.
 MIN_ABANDONED_AGE = timedelta(hours=1)
 
 logger = logging.getLogger(__name__)
@@ -21,8 +21,7 @@ async def delete_abandoned_uploads(context: AppContext) -> None:
     A missing row alone never causes a deletion, because the database may be empty or an older backup.
     """
     media_directory = context.settings.media_directory
-    modified_before = context.clock.now() - MIN_ABANDONED_AGE
-    for sha256 in await run_in_threadpool(find_abandoned_digests, media_directory, modified_before):
+    for sha256 in await run_in_threadpool(find_abandoned_digests, media_directory, MIN_ABANDONED_AGE):
         async with context.session_factory.begin() as session:
             await lock_content(session, sha256)
             has_row = await session.scalar(select(exists().where(Media.sha256 == sha256)))

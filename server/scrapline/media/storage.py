@@ -11,7 +11,7 @@ import secrets
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import timedelta
 from pathlib import Path
 from typing import BinaryIO
 from uuid import uuid4
@@ -139,13 +139,20 @@ def confirm_media(media_directory: Path, sha256: str) -> None:
         sync_directory(marker_path.parent)
 
 
-def find_abandoned_digests(media_directory: Path, modified_before: datetime) -> set[str]:
-    """Return the SHA-256 of each upload whose pending files all precede `modified_before`."""
+def find_abandoned_digests(media_directory: Path, min_age: timedelta) -> set[str]:
+    """Return the SHA-256 of each upload whose pending files are all older than `min_age`."""
+    pending_directory = media_directory / PENDING_DIRECTORY_NAME
+    paths = list(pending_directory.glob(f"{'[0-9a-f]' * 64}.*"))
+    if not paths:
+        return set()
+    # The file system's own clock dates the files, and this host's clock may be ahead of it.
+    os.utime(pending_directory)
+    modified_before = pending_directory.stat().st_mtime - min_age.total_seconds()
     old_digests, recent_digests = set[str](), set[str]()
-    for path in (media_directory / PENDING_DIRECTORY_NAME).glob(f"{'[0-9a-f]' * 64}.*"):
+    for path in paths:
         # Another worker may remove the file after the listing.
         with suppress(FileNotFoundError):
-            is_old = path.stat().st_mtime < modified_before.timestamp()
+            is_old = path.stat().st_mtime < modified_before
             (old_digests if is_old else recent_digests).add(path.name.partition(".")[0])
     return old_digests - recent_digests
 

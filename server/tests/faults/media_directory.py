@@ -1,9 +1,9 @@
 import os
+import time
 
 from scrapline.media.jobs import MIN_ABANDONED_AGE
 from scrapline.media.storage import PENDING_DIRECTORY_NAME
 from tests.faults.server_process import wait_until
-from tests.times import NOW
 
 
 def list_file_names(directory):
@@ -11,7 +11,7 @@ def list_file_names(directory):
 
 
 def backdate_files(media_directory):
-    timestamp = (NOW - 2 * MIN_ABANDONED_AGE).timestamp()
+    timestamp = time.time() - 2 * MIN_ABANDONED_AGE.total_seconds()
     # The pending files come last, because a running server starts to delete once they are all old.
     paths = sorted(media_directory.glob("*/*"), key=lambda path: path.parent.name == PENDING_DIRECTORY_NAME)
     for path in paths:

@@ -3,6 +3,7 @@
 import asyncio
 import os
 from contextlib import contextmanager
+from datetime import timedelta
 from unittest.mock import patch
 from uuid import uuid4
 
@@ -102,9 +103,12 @@ async def test_committed_but_unacknowledged_file_is_confirmed(
     assert list_suffixes(media_directory) == CONFIRMED_SUFFIXES
 
 
-async def test_recent_file_without_a_row_is_kept(manager_client, vehicle, job_context, media_directory):
+async def test_recent_file_without_a_row_is_kept_by_a_host_whose_clock_is_ahead(
+    manager_client, vehicle, job_context, media_directory, clock
+):
     with crash_at(BEFORE_COMMIT):
         await upload_media(manager_client, vehicle, build_image())
+    clock.advance_by(timedelta(days=36_500))
 
     await delete_abandoned_uploads(job_context)
 
