@@ -28,7 +28,7 @@ async def seed_converted_lead(
     lead = await seed_lead(context, customer, scenario)
     conversion = LeadConversion(registration_number=lead.car.registration_number)
     async with context.simulate_request(age_hours) as now:
-        vehicle_id = await convert_lead(
+        vehicle = await convert_lead(
             context.session, lead_id=lead.id, conversion=conversion, user=lead.owner, now=now
         )
-    return SeededVehicle(vehicle_id, lead)
+    return SeededVehicle(vehicle.id, lead)

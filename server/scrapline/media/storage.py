@@ -25,7 +25,8 @@ from scrapline.models import MediaKind
 
 FILE_SUFFIXES = {MediaKind.PHOTO: ".jpg", MediaKind.VIDEO: ".mp4"}
 PENDING_DIRECTORY_NAME = "pending"
-CHUNK_BYTES = 1024 * 1024
+# Each thread's allocator keeps the chunks that it has freed, so larger ones raise a worker's memory use.
+CHUNK_BYTES = 256 * 1024
 NO_SPACE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 
 

@@ -1,10 +1,10 @@
 """Changes that other features make to the tasks they generate."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Update, func, select, update
+from sqlalchemy import ColumnElement, Executable, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
@@ -13,6 +13,11 @@ from scrapline.tasks.events import MENTIONED_USERS, notify_assignee, publish_tas
 
 MENTIONED_USER_IDS = func.array(
     MENTIONED_USERS.where(Comment.task_id == Task.id).correlate(Task).scalar_subquery()
+)
+TASK_UPDATE = (
+    update(Task)
+    .returning(Task, MENTIONED_USER_IDS)
+    .execution_options(synchronize_session=False, populate_existing=True)
 )
 
 
@@ -24,21 +29,21 @@ async def add_task(session: AsyncSession, task: Task) -> None:
 
 
 async def update_tasks(
-    session: AsyncSession, statement: Update, previous_user_ids: Sequence[UUID] = ()
+    session: AsyncSession,
+    statement: Executable,
+    parameters: Mapping[str, object] | None = None,
+    *,
+    previous_user_ids: Sequence[UUID] = (),
 ) -> None:
-    """Execute an UPDATE of tasks, and publish each change like `publish_task_change`."""
-    rows = await session.execute(
-        statement.returning(Task, MENTIONED_USER_IDS),
-        execution_options={"synchronize_session": False, "populate_existing": True},
-    )
-    for task, mentioned_user_ids in rows:
+    """Execute a `statement` built from TASK_UPDATE, and publish each change like `publish_task_change`."""
+    for task, mentioned_user_ids in await session.execute(statement, parameters):
         await publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
 
 async def finish_tasks(
     session: AsyncSession, task_filter: ColumnElement[bool], status: TaskStatus, done_at: datetime | None
 ) -> None:
-    statement = update(Task).where(task_filter, UNFINISHED_TASK_FILTER).values(status=status, done_at=done_at)
+    statement = TASK_UPDATE.where(task_filter, UNFINISHED_TASK_FILTER).values(status=status, done_at=done_at)
     await update_tasks(session, statement)
 
 

@@ -8,7 +8,7 @@ from scrapline.auth.dependencies import CurrentAdmin, CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.leads.queries import get_lead_detail
 from scrapline.leads.schemas import LeadDetail, LeadFields
-from scrapline.vehicles.detail import get_vehicle_detail
+from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail
 from scrapline.workflows import convert_lead as conversion_workflow
 from scrapline.workflows import deactivate_user as deactivation_workflow
@@ -46,10 +46,10 @@ async def convert_lead(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    vehicle_id = await conversion_workflow.convert_lead(
+    vehicle = await conversion_workflow.convert_lead(
         session, lead_id=lead_id, conversion=conversion, user=user, now=now
     )
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
 @router.put("/accounts/{user_id}", tags=["accounts"])

@@ -1,5 +1,12 @@
 from scrapline.models import Stage
-from tests.factories.orders import post_cancellation, post_hold, post_release, put_deposit_certificate
+from tests.factories.leads import create_lead
+from tests.factories.orders import (
+    post_cancellation,
+    post_hold,
+    post_release,
+    put_deposit_certificate,
+    reopen_and_convert,
+)
 from tests.factories.stages import build_rollback, create_stage_move
 from tests.factories.vehicles import create_vehicle
 
@@ -52,3 +59,22 @@ async def test_deposit_certificate_responds_with_the_stored_vehicle(session, com
     response = await put_deposit_certificate(compliance_client, vehicle, "COD-77")
 
     assert response.json() == (await compliance_client.get(f"/vehicles/{vehicle.id}")).json()
+
+
+async def test_conversion_responds_with_the_stored_vehicle(session, manager_client):
+    lead = await create_lead(session)
+    conversion = {"registrationNumber": "dl3cab4821", "agreedPricePaise": 1_850_000}
+
+    vehicle = (await manager_client.post(f"/leads/{lead.id}/convert", json=conversion)).json()
+
+    assert vehicle == (await manager_client.get(f"/vehicles/{vehicle['id']}")).json()
+
+
+async def test_conversion_that_inherits_a_hold_responds_with_the_stored_vehicle(session, manager_client):
+    held_vehicle = await create_vehicle(session)
+    await post_hold(manager_client, held_vehicle)
+    await post_cancellation(manager_client, held_vehicle)
+
+    vehicle = (await reopen_and_convert(manager_client, held_vehicle.lead_id)).json()
+
+    assert vehicle == (await manager_client.get(f"/vehicles/{vehicle['id']}")).json()
