@@ -2,13 +2,14 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.lead_import.parsing import Candidate
-from scrapline.lead_import.schemas import DuplicateReason, DuplicateRow
+from scrapline.lead_import.schemas import DuplicateReason
 from scrapline.models import Lead
 
 LEAD_KEYS = select(Lead.id, Lead.registration_key, Lead.phone)
@@ -17,6 +18,12 @@ MATCHING_LEADS_STATEMENT = union(
     LEAD_KEYS.where(Lead.registration_key == any_(bindparam("keys", type_=ARRAY(Text)))),
     LEAD_KEYS.where(Lead.phone == any_(bindparam("phones", type_=ARRAY(Text)))),
 )
+
+
+class Duplicate(NamedTuple):
+    candidate: Candidate
+    reason: DuplicateReason
+    earlier_row_number: int | None
 
 
 @dataclass(frozen=True)
@@ -76,21 +83,19 @@ def find_repeated_rows(candidates: list[Candidate]) -> dict[int, int]:
 
 async def separate_duplicates(
     session: AsyncSession, candidates: list[Candidate]
-) -> tuple[list[Candidate], list[DuplicateRow]]:
+) -> tuple[list[Candidate], list[Duplicate]]:
     repeated_rows = find_repeated_rows(candidates)
     existing_leads = await load_existing_leads(
         session, [candidate for candidate in candidates if candidate.row_number not in repeated_rows]
     )
-    new_candidates, duplicate_rows = [], []
+    new_candidates, duplicates = [], []
     for candidate in candidates:
         earlier_row_number = repeated_rows.get(candidate.row_number)
         reason = (
             DuplicateReason.EARLIER_ROW if earlier_row_number else existing_leads.match_candidate(candidate)
         )
         if reason:
-            duplicate_rows.append(
-                DuplicateRow.from_entity(candidate, reason=reason, earlier_row_number=earlier_row_number)
-            )
+            duplicates.append(Duplicate(candidate, reason, earlier_row_number))
         else:
             new_candidates.append(candidate)
-    return new_candidates, duplicate_rows
+    return new_candidates, duplicates

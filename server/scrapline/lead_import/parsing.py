@@ -18,6 +18,7 @@ from scrapline.lead_import.schemas import (
     ImportColumn,
     ImportField,
     InvalidRow,
+    NewRow,
     PreviewOptions,
 )
 from scrapline.lead_import.tables import Sheet, Table, build_table
@@ -32,19 +33,19 @@ VEHICLE_FIELDS = (ImportField.REGISTRATION_NUMBER, ImportField.MAKE, ImportField
 
 
 class Candidate(NamedTuple):
-    """Holds plain values, because a worker unpickles up to MAX_ROW_COUNT candidates on its event loop."""
+    """Holds plain values, because a worker unpickles and keeps up to MAX_ROW_COUNT candidates."""
 
     # Derived from the file's content and the row number, so it identifies the lead after any edit.
     lead_id: UUID
     row_number: int
     phone: str
-    customer_name: str
-    registration_number: str
     registration_key: str | None
     # Distinguishes a customer's vehicles that have no registration.
     vehicle_key: str
-    # The values of `LeadFields`.
-    fields: dict[str, object]
+    row_json: bytes
+
+    def load_row(self) -> NewRow:
+        return NewRow.model_validate_json(self.row_json)
 
 
 @dataclass(frozen=True)
@@ -112,11 +113,9 @@ def parse_file(content: bytes, options: PreviewOptions, phone_region: str) -> Pa
             lead_id=uuid5(file_id, f"{sheet.index}:{row.row_number}"),
             row_number=row.row_number,
             phone=row.phone,
-            customer_name=row.customer_name,
-            registration_number=row.registration_number,
             registration_key=build_registration_key(row.registration_number),
             vehicle_key=normalize_text(" ".join(read_cells(sheet_row, vehicle_matches).values())),
-            fields={name: value for name, value in row if name != "row_number"},
+            row_json=row.model_dump_json(exclude_defaults=True).encode(),
         )
         parsed_file.candidates.append(candidate)
     return parsed_file

@@ -15,7 +15,7 @@ from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.lead_import.duplicates import separate_duplicates
 from scrapline.lead_import.parsing import Candidate, ParsedFile, has_required_fields
 from scrapline.lead_import.scheduling import load_follow_up_times
-from scrapline.lead_import.schemas import ImportResult
+from scrapline.lead_import.schemas import ImportResult, NewRow
 from scrapline.leads.service import build_registration_columns
 from scrapline.models import Lead, LeadStatus
 from scrapline.realtime.events import Audience, LeadChangedEvent, ScheduleChangedEvent, publish_event
@@ -32,17 +32,12 @@ class Assignment(NamedTuple):
 
 
 async def get_or_create_customer_ids(
-    session: AsyncSession, candidates: list[Candidate], now: datetime
+    session: AsyncSession, rows: list[NewRow], now: datetime
 ) -> dict[str, UUID]:
     """Bulk form of `get_or_create_customer_id`. A new customer takes the details of its first row."""
     customers = {
-        candidate.phone: {
-            "phone": candidate.phone,
-            "name": candidate.customer_name,
-            "address": candidate.fields["address"],
-            "created_at": now,
-        }
-        for candidate in reversed(candidates)
+        row.phone: {"phone": row.phone, "name": row.customer_name, "address": row.address, "created_at": now}
+        for row in reversed(rows)
     }
     connection = await session.connection()
     result = await connection.execute(CUSTOMER_UPSERT_STATEMENT, list(customers.values()))
@@ -50,14 +45,13 @@ async def get_or_create_customer_ids(
 
 
 def build_lead_values(
-    assignment: Assignment, customer_ids: dict[str, UUID], now: datetime
+    assignment: Assignment, row: NewRow, customer_id: UUID, now: datetime
 ) -> dict[str, object]:
-    candidate = assignment.candidate
     return {
-        **candidate.fields,
-        **build_registration_columns(candidate.customer_name, candidate.registration_number),
-        "id": candidate.lead_id,
-        "customer_id": customer_ids[candidate.phone],
+        **row.model_dump(exclude={"row_number"}, by_alias=False),
+        **build_registration_columns(row.customer_name, row.registration_number),
+        "id": assignment.candidate.lead_id,
+        "customer_id": customer_id,
         "status": LeadStatus.NEW,
         "owner_id": assignment.owner_id,
         "next_follow_up_at": assignment.follow_up_at,
@@ -73,10 +67,12 @@ async def insert_leads(session: AsyncSession, assignments: list[Assignment], now
     connection = await session.connection()
     for start_index in range(0, len(assignments), BATCH_SIZE):
         batch = assignments[start_index : start_index + BATCH_SIZE]
-        customer_ids = await get_or_create_customer_ids(
-            session, [assignment.candidate for assignment in batch], now
-        )
-        lead_values = [build_lead_values(assignment, customer_ids, now) for assignment in batch]
+        rows = [assignment.candidate.load_row() for assignment in batch]
+        customer_ids = await get_or_create_customer_ids(session, rows, now)
+        lead_values = [
+            build_lead_values(assignment, row, customer_ids[row.phone], now)
+            for assignment, row in zip(batch, rows, strict=True)
+        ]
         await connection.execute(insert(Lead), lead_values)
 
 
