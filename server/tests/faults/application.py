@@ -10,6 +10,7 @@ import uvicorn
 from sqlalchemy import Engine, event
 
 from dev.clock import AdjustableClock
+from scrapline.auth.passwords import password_context
 from scrapline.logs import configure_logging
 from scrapline.main import create_app
 from scrapline.notifications.gateway import WebSocketPushGateway
@@ -35,6 +36,8 @@ def run_server(settings, server_socket, log_path, *, kill_at_fsync=False, discar
         os.fsync = kill_own_process
     if discard_writes:
         event.listen(Engine, "commit", lambda connection: connection.connection.rollback())
+    # At the production cost, bcrypt would dominate the duration of the fuzzing tests.
+    password_context.update(bcrypt_sha256__rounds=4)
     configure_logging()
     app = create_app(settings, AdjustableClock(NOW), WebSocketPushGateway())
     # A client fails on a connection that the server closes at the moment of its reuse.
