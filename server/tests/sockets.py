@@ -18,7 +18,7 @@ async def receive_event(socket, event_type):
 async def receive_committed_event_types(socket, session):
     """Events arrive in commit order, so a sentinel event marks the end of those committed so far."""
     sentinel = PushSentEvent(notification_id=uuid4())
-    await publish_event(session, sentinel, ALL_USERS)
+    publish_event(session, sentinel, ALL_USERS)
     await session.commit()
     event_types = set()
     async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):

@@ -23,7 +23,7 @@ async def get_own_account(
 async def update_own_account(
     fields: ProfileFields, session: DatabaseSession, user: CurrentUser, settings: AppSettings
 ) -> AccountDetail:
-    await service.update_profile(session, user, fields, settings)
+    service.update_profile(session, user, fields, settings)
     return await queries.get_account_detail(session, user.id, settings)
 
 

@@ -61,15 +61,13 @@ async def save_account_fields(
 async def create_account(session: AsyncSession, fields: AccountFields, settings: Settings) -> User:
     user = User(active=True, password_hash=None)
     await save_account_fields(session, user, fields, settings)
-    await publish_user_changed(session, user.id)
+    publish_user_changed(session, user.id)
     return user
 
 
-async def update_profile(
-    session: AsyncSession, user: User, fields: ProfileFields, settings: Settings
-) -> None:
+def update_profile(session: AsyncSession, user: User, fields: ProfileFields, settings: Settings) -> None:
     apply_profile_fields(user, fields, settings)
-    await publish_user_changed(session, user.id)
+    publish_user_changed(session, user.id)
 
 
 async def update_account(
@@ -82,7 +80,7 @@ async def update_account(
         # The codes were mailed to the previous address, which may be someone else's.
         await revoke_codes(session, user.id)
     await save_account_fields(session, user, fields, settings)
-    await publish_user_changed(session, user.id)
+    publish_user_changed(session, user.id)
 
 
 async def deactivate_account(session: AsyncSession, user: User) -> None:
@@ -96,7 +94,7 @@ async def deactivate_account(session: AsyncSession, user: User) -> None:
 async def activate_account(session: AsyncSession, user_id: UUID) -> None:
     user = await lock_account(session, user_id)
     user.active = True
-    await publish_user_changed(session, user.id)
+    publish_user_changed(session, user.id)
 
 
 async def replace_code(session: AsyncSession, user: User, *, settings: Settings, now: datetime) -> IssuedCode:

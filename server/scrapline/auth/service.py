@@ -135,7 +135,7 @@ async def revoke_device_session(session: AsyncSession, refresh_token: str) -> No
         .returning(DeviceSession.user_id)
     )
     if user_id:
-        await publish_user_changed(session, user_id)
+        publish_user_changed(session, user_id)
 
 
 async def revoke_user_sessions(
@@ -146,4 +146,4 @@ async def revoke_user_sessions(
             DeviceSession.user_id == user_id, DeviceSession.id.is_distinct_from(retained_session_id)
         )
     )
-    await publish_user_changed(session, user_id)
+    publish_user_changed(session, user_id)

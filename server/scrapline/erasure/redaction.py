@@ -86,4 +86,4 @@ async def delete_notifications(session: AsyncSession, *, lead_ids: list[UUID], t
         .returning(Notification.user_id)
     )
     for user_id in set(user_ids):
-        await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
+        publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))

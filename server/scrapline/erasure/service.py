@@ -40,7 +40,7 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
     await delete_notifications(session, lead_ids=lead_ids, task_ids=task_ids)
     await session.delete(customer)
     session.add(Erasure(id=customer_id, user_id=user.id, item_ids=[*lead_ids, *task_ids], created_at=now))
-    await publish_event(session, CustomerErasedEvent(), ALL_USERS)
+    publish_event(session, CustomerErasedEvent(), ALL_USERS)
 
 
 async def list_recent_erasures(session: AsyncSession) -> Sequence[Erasure]:

@@ -43,7 +43,7 @@ async def append_hold_record(session: AsyncSession, vehicle: Vehicle, record: Or
     vehicle.order_records.append(record)
     vehicle.hold_reason = record.reason if record.kind in HOLD_KINDS else None
     await session.flush()
-    await publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
+    publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
 
 
 async def hold_vehicle(
@@ -88,7 +88,7 @@ async def inherit_hold(session: AsyncSession, vehicle: Vehicle, lead: Lead, now:
         .where(Vehicle.id == active_hold.vehicle_id, ~UNCANCELLED_VEHICLE_FILTER)
         .values(hold_reason=None)
     )
-    await publish_event(session, VehicleStageEvent(vehicle_id=active_hold.vehicle_id), ALL_USERS)
+    publish_event(session, VehicleStageEvent(vehicle_id=active_hold.vehicle_id), ALL_USERS)
     record = OrderRecord(
         kind=OrderRecordKind.INHERITED_HOLD, user=active_hold.user, reason=active_hold.reason, occurred_at=now
     )

@@ -108,8 +108,8 @@ async def import_leads(
     if candidates:
         # An event for any one lead makes the apps reload their lead lists.
         event = LeadChangedEvent(lead_id=candidates[0].lead_id)
-        await publish_event(session, event, Audience(user_ids=owner_ids, roles=SALES_ROLES))
-        await publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
+        publish_event(session, event, Audience(user_ids=owner_ids, roles=SALES_ROLES))
+        publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
     scheduled_times = [assignment.follow_up_at for assignment in assignments if assignment.follow_up_at]
     return ImportResult(
         imported_count=len(candidates),

@@ -20,9 +20,9 @@ async def publish_lead_changed(
 ) -> None:
     owner_ids = [lead.owner_id, previous_owner_id] if previous_owner_id else [lead.owner_id]
     audience = Audience(user_ids=owner_ids, roles=SALES_ROLES)
-    await publish_event(session, LeadChangedEvent(lead_id=lead.id), audience)
-    await publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
+    publish_event(session, LeadChangedEvent(lead_id=lead.id), audience)
+    publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
     if lead.status == LeadStatus.CONVERTED:
         # A vehicle and its pickups show details of the lead to users who cannot open it.
         for vehicle_id in await session.scalars(select(Vehicle.id).where(Vehicle.lead_id == lead.id)):
-            await publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)
+            publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)

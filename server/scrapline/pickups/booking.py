@@ -79,7 +79,7 @@ async def book_pickup(
         .values(lat=pickup.locality.lat, lng=pickup.locality.lng)
     )
     await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
-    await publish_pickup_changed(session, pickup)
+    publish_pickup_changed(session, pickup)
 
 
 async def update_pickup(
@@ -109,4 +109,4 @@ async def update_pickup(
         await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
     elif is_rescheduled or has_new_address:
         await notify_agent(session, NotificationKind.PICKUP_RESCHEDULED, pickup, vehicle, actor=user, now=now)
-    await publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)
+    publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)

@@ -18,15 +18,15 @@ from scrapline.realtime.events import (
 )
 
 
-async def publish_pickup_changed(
+def publish_pickup_changed(
     session: AsyncSession, pickup: Pickup, *, previous_agent_id: UUID | None = None
 ) -> None:
     agent_ids = [pickup.agent_id, previous_agent_id] if previous_agent_id else [pickup.agent_id]
     audience = Audience(user_ids=agent_ids, roles=CUSTOMER_CONTACT_ROLES)
-    await publish_event(session, PickupChangedEvent(pickup_id=pickup.id), audience)
-    await publish_event(session, ScheduleChangedEvent(), Audience(user_ids=agent_ids))
+    publish_event(session, PickupChangedEvent(pickup_id=pickup.id), audience)
+    publish_event(session, ScheduleChangedEvent(), Audience(user_ids=agent_ids))
     # A vehicle shows its pickup's time and status to users who cannot open the pickup.
-    await publish_event(session, VehicleStageEvent(vehicle_id=pickup.vehicle_id), ALL_USERS)
+    publish_event(session, VehicleStageEvent(vehicle_id=pickup.vehicle_id), ALL_USERS)
 
 
 async def notify_agent(

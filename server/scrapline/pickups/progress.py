@@ -39,7 +39,7 @@ async def start_pickup(
     pickup.start_lng = pickup_start.location.lng
     pickup.start_accuracy_meters = pickup_start.location.accuracy_meters
     await sync_pickup_task(session, pickup)
-    await publish_pickup_changed(session, pickup)
+    publish_pickup_changed(session, pickup)
 
 
 async def fail_pickup(
@@ -57,7 +57,7 @@ async def fail_pickup(
     require_performer(user, pickup)
     pickup.mark_failed(failure.reason, max(failure.get_occurred_at(now), pickup.created_at))
     await sync_pickup_task(session, pickup)
-    await publish_pickup_changed(session, pickup)
+    publish_pickup_changed(session, pickup)
     await add_rebooking_task(session, pickup, vehicle, user=user, settings=settings, now=now)
 
 
@@ -68,7 +68,7 @@ async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, colle
         pickup.status = PickupStatus.COLLECTED
         pickup.finished_at = collected_at
         await sync_pickup_task(session, pickup)
-        await publish_pickup_changed(session, pickup)
+        publish_pickup_changed(session, pickup)
 
 
 async def reopen_current_pickup(
@@ -84,7 +84,7 @@ async def reopen_current_pickup(
         else:
             pickup.mark_failed(TextCode.AGENT_UNAVAILABLE.build_text(), now)
         await sync_pickup_task(session, pickup)
-        await publish_pickup_changed(session, pickup)
+        publish_pickup_changed(session, pickup)
 
     if pickup.is_open:
         await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)

@@ -122,12 +122,12 @@ def send_pending_events(session: Session) -> None:
         session.connection().execute(NOTIFY_STATEMENT, {"payloads": payloads})
 
 
-async def publish_event(session: AsyncSession, event: Event, audience: Audience) -> None:
+def publish_event(session: AsyncSession, event: Event, audience: Audience) -> None:
     """Send `event` to every worker when the transaction commits. A rollback discards it."""
     payload = EventEnvelope(event=event, audience=audience).model_dump_json()
     pending_payloads.setdefault(get_innermost_transaction(session.sync_session), []).append(payload)
 
 
-async def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
+def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
     """Every user lists colleagues in the pickers, so all receive this event."""
-    await publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)
+    publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)

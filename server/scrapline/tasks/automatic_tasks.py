@@ -25,7 +25,7 @@ async def add_task(session: AsyncSession, task: Task) -> None:
     """`task` must be new, so that it has no mentioned users."""
     session.add(task)
     await session.flush()
-    await publish_task_event(session, task)
+    publish_task_event(session, task)
 
 
 async def update_tasks(
@@ -37,7 +37,7 @@ async def update_tasks(
 ) -> None:
     """Execute a `statement` built from TASK_UPDATE, and publish each change like `publish_task_change`."""
     for task, mentioned_user_ids in await session.execute(statement, parameters):
-        await publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
+        publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
 
 async def finish_tasks(

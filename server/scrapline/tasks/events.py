@@ -16,11 +16,11 @@ MENTIONED_USERS = select(Mention.user_id).join(Comment)
 MENTIONED_USERS_STATEMENT = MENTIONED_USERS.where(Comment.task_id == bindparam("task_id"))
 
 
-async def publish_task_event(session: AsyncSession, task: Task, other_user_ids: Iterable[UUID] = ()) -> None:
+def publish_task_event(session: AsyncSession, task: Task, other_user_ids: Iterable[UUID] = ()) -> None:
     """Publish to the assignee, the creator, management and `other_user_ids`."""
     user_ids = {task.assignee_id, task.creator_id, *other_user_ids}
     audience = Audience(user_ids=[user_id for user_id in user_ids if user_id], roles=MANAGEMENT_ROLES)
-    await publish_event(session, TaskChangedEvent(task_id=task.id), audience)
+    publish_event(session, TaskChangedEvent(task_id=task.id), audience)
 
 
 async def publish_task_change(
@@ -29,7 +29,7 @@ async def publish_task_change(
     """Publish to the users who can see `task`, and to `previous_user_ids`, who could before the change."""
     await session.flush()
     mentioned_user_ids = await session.scalars(MENTIONED_USERS_STATEMENT, {"task_id": task.id})
-    await publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
+    publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
 
 async def notify_assignee(session: AsyncSession, task: Task, *, assigner: User | None, now: datetime) -> None:

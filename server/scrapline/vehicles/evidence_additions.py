@@ -38,4 +38,4 @@ async def add_evidence(
             received_at=now,
         )
     )
-    await publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)
+    publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)

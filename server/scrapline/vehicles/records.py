@@ -64,4 +64,4 @@ async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: S
     vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
     update_metric_columns(vehicle, evidence_by_stage)
     await flush_certificate_keys(session, vehicle, evidence_by_stage.get(Stage.CERTIFICATE_ISSUED))
-    await publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
+    publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)

@@ -6,11 +6,11 @@ from tests.sockets import receive_committed_event_types
 
 async def test_savepoint_rollback_discards_only_its_own_events(connect_user, session, agent):
     socket = await connect_user(agent)
-    await publish_event(session, InboxChangedEvent(), ALL_USERS)
+    publish_event(session, InboxChangedEvent(), ALL_USERS)
 
     with suppress(TimeoutError):
         async with session.begin_nested():
-            await publish_event(session, CustomerErasedEvent(), ALL_USERS)
+            publish_event(session, CustomerErasedEvent(), ALL_USERS)
             raise TimeoutError
 
     assert await receive_committed_event_types(socket, session) == {"inbox.changed"}
@@ -19,7 +19,7 @@ async def test_savepoint_rollback_discards_only_its_own_events(connect_user, ses
 async def test_rollback_discards_the_events_of_a_released_savepoint(connect_user, session, agent):
     socket = await connect_user(agent)
     async with session.begin_nested():
-        await publish_event(session, InboxChangedEvent(), ALL_USERS)
+        publish_event(session, InboxChangedEvent(), ALL_USERS)
 
     await session.rollback()
 
