@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useExternalApps } from '../hooks/useExternalApps';
 import { Button, type ButtonProps } from './ui/Button';
-import { Column, Row } from './ui/Stack';
+import { Column, Row, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
+
+// The header does not scroll, so a longer name gets a smaller font.
+const MAX_TITLE_LENGTH = 20;
 
 interface CustomerHeaderProps {
   name: string;
@@ -25,19 +28,20 @@ export function CustomerHeader({
 }: CustomerHeaderProps) {
   const { t } = useTranslation();
   const { openDialer, openWhatsApp } = useExternalApps();
+  const nameVariant = name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title';
   return (
     <>
-      <Row gap="md">
-        <Column fill>
-          <Text role="heading" variant="title" color="onGradient" numberOfLines={3}>
-            {name}
-          </Text>
+      <Column>
+        <Text role="heading" variant={nameVariant} color="onGradient" numberOfLines={2}>
+          {name}
+        </Text>
+        <SplitRow>
           <Text variant="small" color="onGradientMuted" selectable>
             {contact.formattedPhone}
           </Text>
-        </Column>
-        {statusPill}
-      </Row>
+          {statusPill}
+        </SplitRow>
+      </Column>
       <Row gap="sm">
         <Button
           compact

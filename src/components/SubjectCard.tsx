@@ -6,6 +6,7 @@ import { Card } from './ui/Card';
 import { Column, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
 import type { LeadSubject } from '../services/generated/api';
+import { spacing } from '../theme';
 import { translateTextCodes } from '../utils/translateTextCodes';
 
 interface PlateRowProps {
@@ -14,9 +15,10 @@ interface PlateRowProps {
   registrationNumber: string | null;
 }
 
+/** The plate wraps below the text when both do not fit on one line. */
 export function PlateRow({ title, subtitle, registrationNumber }: PlateRowProps) {
   return (
-    <SplitRow>
+    <SplitRow style={styles.row}>
       <Column style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
@@ -44,5 +46,6 @@ export function SubjectCard({ subject }: { subject: LeadSubject }) {
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  row: { rowGap: spacing.sm },
+  text: { flexShrink: 1 },
 });
