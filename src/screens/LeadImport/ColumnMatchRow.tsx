@@ -30,14 +30,14 @@ interface ColumnMatchRowProps {
 
 export function ColumnMatchRow({ field, columns, columnIndex, isRequired, onChange }: ColumnMatchRowProps) {
   const { t } = useTranslation();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const fieldName = t(`leadImport.fields.${field}`);
   const pickerTitle = t('leadImport.columns.pickerTitle', { field: fieldName });
   const matchedColumn = columns.find(column => column.index === columnIndex);
   const unmatchedStatus = isRequired ? 'chooseColumn' : 'notImported';
 
   function selectColumn(index: number | null): void {
-    setIsChoosing(false);
+    setIsPickerOpen(false);
     onChange(index);
   }
 
@@ -52,10 +52,10 @@ export function ColumnMatchRow({ field, columns, columnIndex, isRequired, onChan
             : t(`leadImport.columns.${unmatchedStatus}`)
         }
         trailing={<Icon name="chevron-down" size={18} />}
-        onPress={() => setIsChoosing(true)}
+        onPress={() => setIsPickerOpen(true)}
       />
-      {isChoosing && (
-        <Sheet title={pickerTitle} onClose={() => setIsChoosing(false)}>
+      {isPickerOpen && (
+        <Sheet title={pickerTitle} onClose={() => setIsPickerOpen(false)}>
           <View role="radiogroup" aria-label={pickerTitle}>
             {!isRequired && (
               <SelectableRow

@@ -11,7 +11,6 @@ import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { StateMessage } from '../../components/ui/StateMessage';
 import { useToast } from '../../hooks/useToast';
 import type { ColumnMatch, ImportField, ImportPreview } from '../../services/generated/api';
 import { zImportField } from '../../services/generated/zod.gen';
@@ -76,8 +75,9 @@ export function ColumnsStep({ fileName, preview, isBusy, onSelectSheet, onConfir
           </Field>
         )}
         {rowCount === 0 ? (
-          <StateMessage
-            icon="grid-outline"
+          <Notice
+            tone="warning"
+            icon="warning"
             title={t('leadImport.columns.emptyTitle')}
             message={t('leadImport.columns.emptyMessage')}
           />

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from './StepScreen';
+import type { FileError } from './useLeadImport';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import type { ButtonProps } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow } from '../../components/ui/ListRow';
@@ -13,46 +15,64 @@ const HINTS = [
   { name: 'duplicates', icon: 'copy-outline' },
 ] as const;
 
-interface FileStepProps {
-  errorMessage?: string;
-  isBusy: boolean;
-  onPick(): void;
+function ImportHints() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <StateMessage
+        compact
+        icon="document-attach-outline"
+        title={t('leadImport.file.title')}
+        message={t('leadImport.file.message')}
+      />
+      <ListCard>
+        {HINTS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            leading={<IconCircle icon={icon} size={36} />}
+            title={t(`leadImport.file.${name}Title`)}
+            subtitle={t(`leadImport.file.${name}Hint`)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
 }
 
-export function FileStep({ errorMessage, isBusy, onPick }: FileStepProps) {
+function FileErrorMessage({ error: { message, isRetryable } }: { error: FileError }) {
   const { t } = useTranslation();
-  const label = t(errorMessage ? 'leadImport.file.chooseAnother' : 'leadImport.file.choose');
+  return isRetryable ? (
+    <StateMessage
+      icon="cloud-offline-outline"
+      title={t('leadImport.file.uploadErrorTitle')}
+      message={message}
+    />
+  ) : (
+    <StateMessage
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('leadImport.file.errorTitle')}
+      message={message}
+    />
+  );
+}
+
+interface FileStepProps {
+  error?: FileError;
+  isBusy: boolean;
+  onPick(): void;
+  onRetry(): void;
+}
+
+export function FileStep({ error, isBusy, onPick, onRetry }: FileStepProps) {
+  const { t } = useTranslation();
+  const pickLabel = t(error ? 'leadImport.file.chooseAnother' : 'leadImport.file.choose');
+  const action: ButtonProps = error?.isRetryable
+    ? { label: t('common.tryAgain'), icon: 'refresh', isBusy, onPress: onRetry }
+    : { label: pickLabel, icon: 'folder-open-outline', isBusy, onPress: onPick };
   return (
-    <StepScreen step="file" action={{ label, icon: 'folder-open-outline', isBusy, onPress: onPick }}>
-      <ScrollBody>
-        {errorMessage ? (
-          <StateMessage
-            icon="alert-circle-outline"
-            tone="danger"
-            title={t('leadImport.file.errorTitle')}
-            message={errorMessage}
-          />
-        ) : (
-          <>
-            <StateMessage
-              compact
-              icon="document-attach-outline"
-              title={t('leadImport.file.title')}
-              message={t('leadImport.file.message')}
-            />
-            <ListCard>
-              {HINTS.map(({ name, icon }) => (
-                <ListRow
-                  key={name}
-                  leading={<IconCircle icon={icon} size={36} />}
-                  title={t(`leadImport.file.${name}Title`)}
-                  subtitle={t(`leadImport.file.${name}Hint`)}
-                />
-              ))}
-            </ListCard>
-          </>
-        )}
-      </ScrollBody>
+    <StepScreen step="file" action={action}>
+      <ScrollBody>{error ? <FileErrorMessage error={error} /> : <ImportHints />}</ScrollBody>
     </StepScreen>
   );
 }

@@ -32,7 +32,14 @@ export function LeadImportScreen({ navigation }: StackScreenProps<'LeadImport'>)
     );
   }
   if (step === 'file' || !preview) {
-    return <FileStep errorMessage={leadImport.fileError} isBusy={isBusy} onPick={leadImport.pickFile} />;
+    return (
+      <FileStep
+        error={leadImport.fileError}
+        isBusy={isBusy}
+        onPick={leadImport.pickFile}
+        onRetry={leadImport.retryUpload}
+      />
+    );
   }
   switch (step) {
     case 'columns':
@@ -48,7 +55,7 @@ export function LeadImportScreen({ navigation }: StackScreenProps<'LeadImport'>)
       );
     case 'rows':
       return (
-        <RowsStep preview={preview} onConfirm={() => setStep('owners')} onRestart={() => setStep('file')} />
+        <RowsStep preview={preview} onConfirm={() => setStep('owners')} onPickFile={leadImport.pickFile} />
       );
     case 'owners':
       return <OwnersStep leadCount={preview.newCount} isBusy={isBusy} onImport={leadImport.importLeads} />;

@@ -28,6 +28,7 @@ export function ResultStep({ result, onViewLeads }: ResultStepProps) {
     >
       <ScrollBody>
         <StateMessage
+          compact
           icon="checkmark-done"
           tone="success"
           title={t('leadImport.result.title', {

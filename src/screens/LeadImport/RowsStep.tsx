@@ -19,10 +19,10 @@ type GroupName = (typeof GROUP_NAMES)[number];
 interface RowsStepProps {
   preview: ImportPreview;
   onConfirm(): void;
-  onRestart(): void;
+  onPickFile(): void;
 }
 
-export function RowsStep({ preview, onConfirm, onRestart }: RowsStepProps) {
+export function RowsStep({ preview, onConfirm, onPickFile }: RowsStepProps) {
   const { t } = useTranslation();
   const groups: Record<GroupName, { rows: PreviewRow[]; rowCount: number }> = {
     new: { rows: preview.newRows, rowCount: preview.newCount },
@@ -34,7 +34,7 @@ export function RowsStep({ preview, onConfirm, onRestart }: RowsStepProps) {
   const action =
     preview.newCount > 0
       ? { label: t('leadImport.continue'), onPress: onConfirm }
-      : { label: t('leadImport.file.chooseAnother'), onPress: onRestart };
+      : { label: t('leadImport.file.chooseAnother'), onPress: onPickFile };
 
   return (
     <StepScreen step="rows" action={action}>
@@ -50,7 +50,7 @@ export function RowsStep({ preview, onConfirm, onRestart }: RowsStepProps) {
       {rowCount === 0 ? (
         <ScrollBody>
           <StateMessage
-            icon="checkmark-done-outline"
+            icon={groupName === 'new' ? 'file-tray-outline' : 'checkmark-done-outline'}
             title={t(`leadImport.rows.empty.${groupName}.title`)}
             message={t(`leadImport.rows.empty.${groupName}.message`)}
           />

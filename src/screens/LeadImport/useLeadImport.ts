@@ -17,6 +17,12 @@ import {
 export const IMPORT_STEPS = ['file', 'columns', 'rows', 'owners'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
 
+export interface FileError {
+  message: string;
+  /** The network or the server failed, so the same file can be uploaded again. */
+  isRetryable?: boolean;
+}
+
 export function useLeadImport() {
   const { t } = useTranslation();
   const { crashReporter, documentPicker } = usePlatform();
@@ -28,7 +34,7 @@ export function useLeadImport() {
   const [isPicking, setIsPicking] = useState(false);
   const [document, setDocument] = useState<PickedDocument>();
   const [preview, setPreview] = useState<ImportPreview>();
-  const [fileError, setFileError] = useState<string>();
+  const [fileError, setFileError] = useState<FileError>();
 
   useEffect(
     () => () => {
@@ -37,23 +43,26 @@ export function useLeadImport() {
     [crashReporter, document],
   );
 
-  function describeFileError(error: unknown): string {
-    const { code, rowNumber } = toApiError(error);
+  function describeFileError(error: unknown): FileError {
+    const { code, rowNumber, httpStatus } = toApiError(error);
     if (code === 'request_too_large') {
-      return t('leadImport.file.tooLarge');
+      return { message: t('leadImport.file.tooLarge') };
     }
-    return rowNumber ? t('leadImport.file.malformedRow', { rowNumber }) : getErrorMessage(error);
+    if (rowNumber) {
+      return { message: t('leadImport.file.malformedRow', { rowNumber }) };
+    }
+    return { message: getErrorMessage(error), isRetryable: httpStatus === null || httpStatus >= 500 };
   }
 
   async function openDocument(pickedDocument: PickedDocument): Promise<void> {
     setDocument(pickedDocument);
     if ((pickedDocument.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
-      setFileError(t('leadImport.file.tooLarge'));
+      setFileError({ message: t('leadImport.file.tooLarge') });
       return;
     }
-    setFileError(undefined);
     try {
       setPreview(await previewFile({ document: pickedDocument, options: {} }).unwrap());
+      setFileError(undefined);
       setStep('columns');
     } catch (error) {
       setFileError(describeFileError(error));
@@ -61,10 +70,11 @@ export function useLeadImport() {
   }
 
   async function pickFile(): Promise<void> {
+    setStep('file');
     setIsPicking(true);
     const pickedDocument = await documentPicker
       .pickSpreadsheet()
-      .catch(() => setFileError(t('leadImport.file.pickFailed')));
+      .catch(() => setFileError({ message: t('leadImport.file.pickFailed') }));
     if (pickedDocument) {
       await openDocument(pickedDocument);
     }
@@ -103,6 +113,7 @@ export function useLeadImport() {
     result: importMutation.data,
     isBusy: isPicking || previewMutation.isLoading || importMutation.isLoading,
     pickFile,
+    retryUpload: () => document && openDocument(document),
     selectSheet: (sheetIndex: number) => reloadPreview({ sheetIndex }, 'columns'),
     confirmMatches,
     importLeads,
