@@ -10,9 +10,9 @@ interface Search {
   searchTerm: string;
 }
 
-export function useSearch(): Search {
-  const [searchText, setSearchText] = useState('');
-  const [searchTerm, setSearchTerm] = useState('');
+export function useSearch(initialText = ''): Search {
+  const [searchText, setSearchText] = useState(initialText);
+  const [searchTerm, setSearchTerm] = useState(initialText);
   const scheduleSearchTerm = useDebouncedCallback(setSearchTerm, SEARCH_DEBOUNCE_MS);
 
   function changeSearchText(text: string): void {

@@ -19,7 +19,7 @@ export function AgentField({ control, date, slot }: AgentFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'agentId' });
   const agentsQuery = useListAgentAvailabilityQuery({ date, slot });
-  // The previous slot's list stays while the next one loads, so that the form does not jump.
+  // The previous slot's list stays while the next one loads, which prevents a layout shift.
   const agents = agentsQuery.isFetching ? agentsQuery.data : agentsQuery.currentData;
 
   return (

@@ -82,3 +82,23 @@ test('starts a rebooking from the address of the failed attempt', async () => {
   expect(screen.getByLabelText('House and street')).toHaveDisplayValue('7 Ring Road');
   expect(screen.getByText(LOCALITY.label)).toBeOnTheScreen();
 });
+
+test('searches the areas for the PIN code in the street', async () => {
+  const { backend } = await openBookingForm();
+  await fillField('House and street', '12 Mall Road, Delhi 110018');
+
+  await pressButton(/^Area or PIN code/);
+
+  await screen.findByText(LOCALITY.label);
+  expect(backend.getRequests('GET /localities')).toMatchObject([{ params: { search: '110018' } }]);
+});
+
+test('removes the selected area from the street', async () => {
+  await openBookingForm();
+  await fillField('House and street', `12 Mall Road, ${LOCALITY.label}`);
+
+  await pressButton(/^Area or PIN code/);
+  await pressButton(LOCALITY.label);
+
+  expect(screen.getByLabelText('House and street')).toHaveDisplayValue('12 Mall Road');
+});

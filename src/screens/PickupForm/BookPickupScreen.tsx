@@ -24,7 +24,7 @@ function BookingForm({ vehicle, previousPickup }: BookingFormProps) {
   const navigation = useStackNavigation();
   const [bookPickup] = useBookPickupMutation();
   const awaitMutation = useAwaitMutation();
-  // One id for every attempt, so that retrying after a lost response opens the booking that it made.
+  // Every submission sends the same id, so a retry after a lost response is idempotent.
   const [pickupId] = useState(() => generateUuid());
 
   return (

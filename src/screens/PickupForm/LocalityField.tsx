@@ -4,12 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { LocalitySearchSheet } from './LocalitySearchSheet';
 import type { PickupFormControl } from './pickupSchema';
+import { findPinCode, removeLocalitySuffix } from './streetAddress';
 import { PickerButton } from '../../components/form/PickerButton';
+import type { LocalitySummary } from '../../services/generated/api';
 
-export function LocalityField({ control }: { control: PickupFormControl }) {
+interface LocalityFieldProps {
+  control: PickupFormControl;
+  street: string;
+  onChangeStreet(street: string): void;
+}
+
+export function LocalityField({ control, street, onChangeStreet }: LocalityFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'locality' });
   const [isSearching, setIsSearching] = useState(false);
+
+  function selectLocality(locality: LocalitySummary): void {
+    field.onChange(locality);
+    onChangeStreet(removeLocalitySuffix(street, locality.label));
+  }
+
   return (
     <>
       <PickerButton
@@ -21,7 +35,13 @@ export function LocalityField({ control }: { control: PickupFormControl }) {
         errorMessage={fieldState.error?.message}
         onPress={() => setIsSearching(true)}
       />
-      {isSearching && <LocalitySearchSheet onSelect={field.onChange} onClose={() => setIsSearching(false)} />}
+      {isSearching && (
+        <LocalitySearchSheet
+          initialSearchText={findPinCode(street)}
+          onSelect={selectLocality}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
     </>
   );
 }

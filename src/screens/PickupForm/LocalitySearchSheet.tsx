@@ -13,13 +13,14 @@ import type { LocalitySummary } from '../../services/generated/api';
 import { useSearchLocalitiesQuery } from '../../services/pickupsApi';
 
 interface LocalitySearchSheetProps {
+  initialSearchText: string;
   onSelect(locality: LocalitySummary): void;
   onClose(): void;
 }
 
-export function LocalitySearchSheet({ onSelect, onClose }: LocalitySearchSheetProps) {
+export function LocalitySearchSheet({ initialSearchText, onSelect, onClose }: LocalitySearchSheetProps) {
   const { t } = useTranslation();
-  const { searchText, setSearchText, searchTerm } = useSearch();
+  const { searchText, setSearchText, searchTerm } = useSearch(initialSearchText);
   const localitiesQuery = useSearchLocalitiesQuery({ search: searchTerm });
   const localities = localitiesQuery.currentData;
 
@@ -61,9 +62,11 @@ export function LocalitySearchSheet({ onSelect, onClose }: LocalitySearchSheetPr
           />
         ))}
       </View>
-      <Text variant="caption" color="neutral">
-        {t('pickups.localities.attribution')}
-      </Text>
+      {localities && localities.length > 0 && (
+        <Text variant="caption" color="neutral">
+          {t('pickups.localities.attribution')}
+        </Text>
+      )}
     </Sheet>
   );
 }

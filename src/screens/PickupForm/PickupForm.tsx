@@ -10,6 +10,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { LocalityMap } from '../../components/pickups/LocalityMap';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -30,7 +31,7 @@ interface PickupFormProps {
 export function PickupForm({ title, submitLabel, subject, defaultValues, onSave, onSaved }: PickupFormProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { clearErrors, control, formState, handleSubmit, setError, watch } = useZodForm(
+  const { clearErrors, control, formState, handleSubmit, setError, setValue, watch } = useZodForm(
     pickupSchema,
     defaultValues,
   );
@@ -46,8 +47,8 @@ export function PickupForm({ title, submitLabel, subject, defaultValues, onSave,
     if (result.status === 'sent') {
       discardGuard.allowLeaving();
       onSaved();
-    } else if (result.error.code === 'slot_in_past') {
-      setError('slot', { message: t('errors.slot_in_past') }, { shouldFocus: true });
+    } else {
+      setFieldError(setError, result.error, { slot_in_past: 'slot' });
     }
   });
 
@@ -74,14 +75,20 @@ export function PickupForm({ title, submitLabel, subject, defaultValues, onSave,
         options={zPickupSlot.options.map(value => ({ value, label: t(`pickups.slots.${value}`) }))}
       />
       <AgentField control={control} date={date} slot={watch('slot')} />
-      <LocalityField control={control} />
+      <LocalityField
+        control={control}
+        street={watch('street')}
+        onChangeStreet={street => setValue('street', street)}
+      />
       <TextField
         control={control}
         name="street"
         label={t('pickups.form.street')}
         autoCapitalize="words"
         autoComplete="off"
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       {selectedLocality && <LocalityMap locality={selectedLocality} />}
     </FormScreen>
