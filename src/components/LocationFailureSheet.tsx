@@ -10,7 +10,7 @@ interface LocationFailureSheetProps {
   onRetry(): void;
 }
 
-/** Explains why `request` has no location, and offers the remedy. */
+/** Explains why `request` has no location, and offers the recovery action for that failure. */
 export function LocationFailureSheet({
   request: { failure, clearFailure },
   hasPhotos,
@@ -21,7 +21,7 @@ export function LocationFailureSheet({
   if (!failure) {
     return null;
   }
-  const remedies = {
+  const recoveryActions = {
     permissionDenied: () => permissions.openAppSettings(),
     servicesDisabled: () => permissions.openLocationSettings(),
     timeout: onRetry,
@@ -36,7 +36,7 @@ export function LocationFailureSheet({
       cancelLabel={t('common.notNow')}
       onConfirm={() => {
         clearFailure();
-        remedies[failure]();
+        recoveryActions[failure]();
       }}
       onClose={clearFailure}
     />

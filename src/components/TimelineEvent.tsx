@@ -24,7 +24,7 @@ interface TimelineEventProps {
   children?: ReactNode;
 }
 
-/** Something that happened: what, when and by whom, then its details. */
+/** A timeline row with the event's title, time and user, followed by `children`. */
 export function TimelineEvent({
   icon,
   tone,

@@ -55,7 +55,7 @@ export type RootStackParamList = {
   NotificationSettings: undefined;
   SendQueue: undefined;
 
-  NewLead: undefined;
+  NewLead: { phone?: string } | undefined;
   EditLead: { leadId: string };
   LeadDetail: { leadId: string };
   LeadImport: undefined;

@@ -39,6 +39,7 @@ export const leads = {
     ...buildQueryScenes(list, '/leads'),
     empty: overrideResponse(list, '/leads', EMPTY_PAGE),
     noMatch: addSteps(list, awaitRequest(fillSearch('Zzyzx'))),
+    noFilterMatch: addSteps(list, selectOption('leads.filters.open'), awaitRequest(fillSearch('Zzyzx'))),
     long: addSteps(list, awaitRequest(fillSearch('97111000'))),
     refreshFailed: addSteps(
       overrideRefetch(list, '/leads', SERVER_ERROR),
@@ -46,7 +47,7 @@ export const leads = {
     ),
     offlineUncached: addSteps(list, goOffline, selectOption('leads.statuses.lost')),
     filterSheet,
-    filterOwnerSheet: addSteps(filterSheet, pressButton('leads.filters.owner')),
+    filterOwnerSheet: addSteps(filterSheet, selectOption('leads.filters.colleague')),
   },
   NewLead: {
     blank: newLead,

@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InteractionFormSheet } from './InteractionFormSheet';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
 import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
 import { useDeleteInteractionMutation, useUpdateInteractionMutation } from '../../services/leadsApi';
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { DeleteButton } from '../DeleteButton';
 
 interface EditInteractionSheetProps {
   interaction: InteractionDetail;
@@ -18,7 +16,6 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
   const awaitMutation = useAwaitMutation();
   const [updateInteraction] = useUpdateInteractionMutation();
   const [deleteInteraction, { isLoading: isDeleting }] = useDeleteInteractionMutation();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const interactionId = interaction.id;
 
   function closeIfSent({ status }: MutationResult): void {
@@ -37,33 +34,17 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
     closeIfSent(await awaitMutation(deleteInteraction({ interactionId }), t('interactions.delete.deleted')));
   }
 
-  const deleteAction = (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('common.delete')}
-        onPress={() => setIsConfirmingDelete(true)}
-      />
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          isDestructive
-          icon="trash-outline"
-          title={t('interactions.delete.title')}
-          message={t('interactions.delete.message')}
-          confirmLabel={t('common.delete')}
-          isBusy={isDeleting}
-          onConfirm={handleDelete}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
-    </>
-  );
-
   return (
     <InteractionFormSheet
       interaction={interaction}
-      secondaryAction={deleteAction}
+      secondaryAction={
+        <DeleteButton
+          confirmationTitle={t('interactions.delete.title')}
+          confirmationMessage={t('interactions.delete.message')}
+          isDeleting={isDeleting}
+          onDelete={handleDelete}
+        />
+      }
       onSubmit={handleSave}
       onClose={onClose}
     />

@@ -6,15 +6,21 @@ import { IconLabel } from '../ui/IconLabel';
 
 interface FollowUpLabelProps {
   lead: LeadSummary;
+  /** Names the event before its time, as in "Follow-up: Today, 2:00 pm". */
   withPrefix?: boolean;
 }
 
 /** The next follow-up of an open lead, or the day on which the lead was converted or lost. */
-export function FollowUpLabel({ lead: { nextFollowUpAt, resolvedAt }, withPrefix }: FollowUpLabelProps) {
+export function FollowUpLabel({ lead, withPrefix }: FollowUpLabelProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
+  const { nextFollowUpAt, resolvedAt } = lead;
   if (resolvedAt) {
-    return <IconLabel icon="flag-outline" label={dates.formatDay(resolvedAt)} />;
+    const day = dates.formatDay(resolvedAt);
+    const status = t(`leads.statuses.${lead.status}`);
+    return (
+      <IconLabel icon="flag-outline" label={withPrefix ? t('leads.detail.resolved', { status, day }) : day} />
+    );
   }
   if (!nextFollowUpAt) {
     return <IconLabel icon="alarm-outline" label={t('leads.noFollowUp')} />;

@@ -15,16 +15,18 @@ import { Text } from '../ui/Text';
 export function LeadCard({ lead }: { lead: LeadSummary }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const customerName = translateTextCodes(lead.customerName);
   return (
     <Card onPress={() => navigation.push('LeadDetail', { leadId: lead.id })}>
       <Row gap="md">
-        <Avatar name={translateTextCodes(lead.customerName)} tone={LEAD_STATUS_TONES[lead.status]} />
+        <Avatar name={customerName} tone={LEAD_STATUS_TONES[lead.status]} />
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={1}>
-            {translateTextCodes(lead.customerName)}
+            {customerName}
           </Text>
           <Text variant="small" color="neutral" numberOfLines={1}>
-            {formatVehicleDescription(lead) || t('leads.noVehicleDetails')}
+            {formatVehicleDescription(lead) ||
+              t('leads.source', { source: t(`leads.sources.${lead.source}`) })}
           </Text>
         </Column>
         <LeadStatusPill status={lead.status} />

@@ -4,19 +4,26 @@ import { DEVICE_LOCATION } from '../../../dev/jest/createTestPlatform';
 import { openPickup } from '../../../dev/jest/openScreens';
 import { pressButton } from '../../../dev/jest/userActions';
 
-test('starts the pickup with the device location, then offers collection', async () => {
+async function startPickup() {
   const { backend, pickup } = await openPickup();
+  const startRoute = `POST /pickups/${pickup.id}/start` as const;
   const startedPickup = { ...pickup, status: 'en_route' };
-  backend
-    .setResponse(`POST /pickups/${pickup.id}/start`, startedPickup)
-    .setResponse(`GET /pickups/${pickup.id}`, startedPickup);
-
+  backend.setResponse(startRoute, startedPickup).setResponse(`GET /pickups/${pickup.id}`, startedPickup);
   await pressButton('Start pickup');
+  await screen.findByText('On the way');
+  return { backend, startRoute };
+}
 
-  expect(await screen.findByText('Mark as collected')).toBeOnTheScreen();
-  expect(backend.getRequests(`POST /pickups/${pickup.id}/start`)).toMatchObject([
-    { body: { location: DEVICE_LOCATION } },
-  ]);
+test('sends the device location with the start', async () => {
+  const { backend, startRoute } = await startPickup();
+
+  expect(backend.getRequests(startRoute)).toMatchObject([{ body: { location: DEVICE_LOCATION } }]);
+});
+
+test('offers collection after the start', async () => {
+  await startPickup();
+
+  expect(screen.getByRole('button', { name: 'Mark as collected' })).toBeOnTheScreen();
 });
 
 test('links to the app settings when the location permission is denied', async () => {

@@ -19,7 +19,7 @@ const STATUS_TONES: Record<TaskStatus, Tone> = {
 
 interface TaskPillsProps {
   task: TaskSummary;
-  /** Shows only the most important pill, and none for an ordinary task. */
+  /** Shows only the most important pill, and none for an open task of normal priority. */
   compact?: boolean;
 }
 
@@ -41,12 +41,16 @@ export function TaskPills({ task, compact }: TaskPillsProps) {
   );
 
   if (compact) {
-    return (!isPending && overduePill) || (status === 'open' ? priorityPill : statusPill);
+    if (isOverdue && !isPending) {
+      return overduePill;
+    }
+    return status === 'open' ? priorityPill : statusPill;
   }
   return (
     <Row gap="sm" style={styles.row}>
       {overduePill}
-      {statusPill}
+      {/* "Overdue" replaces "Not started", so that the row fits beside a number plate. */}
+      {(!isOverdue || status !== 'open') && statusPill}
       {priorityPill}
     </Row>
   );

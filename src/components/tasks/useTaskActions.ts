@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInteractionSheet } from './useInteractionSheet';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import type { TaskSummary } from '../../services/generated/api';
+import { useInteractionSheet } from '../interactions/useInteractionSheet';
 
 export interface TaskActions {
   startTask(task: TaskSummary): Promise<void>;

@@ -1,4 +1,7 @@
-import { type InteractionTarget, useInteractionSheet } from '../../components/tasks/useInteractionSheet';
+import {
+  type InteractionTarget,
+  useInteractionSheet,
+} from '../../components/interactions/useInteractionSheet';
 import { useExternalApps } from '../../hooks/useExternalApps';
 
 export type CallCustomer = (phone: string, target: InteractionTarget) => void;

@@ -12,7 +12,7 @@ export function DeleteLeadSheet({ lead, onClose }: LeadSheetProps) {
   const awaitMutation = useAwaitMutation();
   const [deleteLead, { isLoading }] = useDeleteLeadMutation();
 
-  async function handleConfirm(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const result = await awaitMutation(deleteLead({ leadId: lead.id }), t('leads.delete.deleted'));
     if (result.status === 'sent') {
       onClose();
@@ -28,7 +28,7 @@ export function DeleteLeadSheet({ lead, onClose }: LeadSheetProps) {
       message={t('leads.delete.message')}
       confirmLabel={t('leads.delete.action')}
       isBusy={isLoading}
-      onConfirm={handleConfirm}
+      onConfirm={confirmDeletion}
       onClose={onClose}
     />
   );

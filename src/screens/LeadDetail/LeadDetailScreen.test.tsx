@@ -22,6 +22,12 @@ test('hides the actions that the server does not allow', async () => {
   ).toEqual([]);
 });
 
+test('labels the day on which the lead was lost', async () => {
+  await openLead(buildLead({ status: 'lost', resolvedAt: '2026-06-14T06:00:00Z' }));
+
+  expect(screen.getByText('Lost: Yesterday')).toBeOnTheScreen();
+});
+
 test('leaves the screen after deleting the lead', async () => {
   const { backend, lead } = await openLead();
   backend.setHandler(`DELETE /leads/${lead.id}`, () => ({ status: 204, body: '' }));

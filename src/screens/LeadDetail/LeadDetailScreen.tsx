@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { CancelledOrders } from './CancelledOrders';
 import { ErasedLeadView } from './ErasedLeadView';
@@ -8,6 +9,7 @@ import { LeadSummaryCard } from './LeadSummaryCard';
 import { LeadTimeline } from './LeadTimeline';
 import type { LeadSheetName } from './types';
 import { CustomerHeader } from '../../components/CustomerHeader';
+import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -29,8 +31,12 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [openSheet, setOpenSheet] = useState<LeadSheetName | null>(null);
+  const { interactionSheet, openInteractionSheet } = useInteractionSheet();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const { vehicleId } = lead;
   const pendingStatus = usePendingItems(['changeLeadStatus'], lead.id).at(-1)?.write.body.status;
+  const logInteraction = () =>
+    openInteractionSheet({ leadId: lead.id, isLeadOpen: lead.resolvedAt === null });
 
   const headerActions = (
     <>
@@ -68,7 +74,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
             }
           : undefined
       }
-      onReturnFromCall={() => setOpenSheet('interaction')}
+      onReturnFromCall={logInteraction}
     />
   );
   const footer = (
@@ -76,9 +82,9 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
       <Button
         fill
         variant="secondary"
-        icon="add"
+        icon={hasLargeText ? undefined : 'add'}
         label={t('interactions.log')}
-        onPress={() => setOpenSheet('interaction')}
+        onPress={logInteraction}
       />
       {lead.canConvert && (
         <Button fill icon="car" label={t('leads.convert.action')} onPress={() => setOpenSheet('convert')} />
@@ -125,6 +131,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
         openSheet={openSheet}
         setOpenSheet={setOpenSheet}
       />
+      {interactionSheet}
     </Screen>
   );
 }

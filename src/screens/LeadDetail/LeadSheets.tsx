@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ConvertSheet } from './ConvertSheet';
 import { DeleteLeadSheet } from './DeleteLeadSheet';
 import { EraseCustomerSheet } from './EraseCustomerSheet';
-import { StatusSheet } from './StatusSheets';
+import { StatusSheet } from './StatusSheet';
 import type { LeadSheetName } from './types';
 import { UserPickerSheet } from '../../components/UserPickerSheet';
-import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
 import { LostReasonSheet } from '../../components/leads/LostReasonSheet';
 import { MenuSheet } from '../../components/ui/MenuSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
@@ -27,7 +26,6 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
   const awaitMutation = useAwaitMutation();
   const [changeLeadOwner] = useChangeLeadOwnerMutation();
   const closeSheet = () => setOpenSheet(null);
-  const isLeadOpen = lead.resolvedAt === null;
 
   function assignOwner({ id: ownerId, name }: UserSummary): void {
     awaitMutation(
@@ -71,15 +69,6 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
               onPress: () => setOpenSheet('erase'),
             },
           ]}
-          onClose={closeSheet}
-        />
-      );
-    case 'interaction':
-      return (
-        <LogInteractionSheet
-          leadId={lead.id}
-          isLeadOpen={isLeadOpen}
-          onLogged={({ outcome }) => isLeadOpen && outcome === 'not_interested' && setOpenSheet('lost')}
           onClose={closeSheet}
         />
       );

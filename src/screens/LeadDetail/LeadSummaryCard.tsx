@@ -15,21 +15,23 @@ export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
   return (
     <Card>
       <PlateRow
-        title={formatMakeAndModel(lead) || t('leads.noVehicleDetails')}
-        subtitle={joinDetails(
-          lead.year,
-          lead.fuel && t(`leads.fuels.${lead.fuel}`),
-          t(`leads.sources.${lead.source}`),
-        )}
+        title={formatMakeAndModel(lead) || t('leads.noMakeOrModel')}
+        subtitle={joinDetails(lead.year, lead.fuel && t(`leads.fuels.${lead.fuel}`))}
         registrationNumber={lead.registrationNumber}
       />
-      {lead.quotedPricePaise !== null && (
+      <SplitRow>
+        {lead.quotedPricePaise !== null && (
+          <IconLabel
+            icon="wallet-outline"
+            color="text"
+            label={t('payments.quoted', { amount: formatMoney(lead.quotedPricePaise) })}
+          />
+        )}
         <IconLabel
-          icon="wallet-outline"
-          color="text"
-          label={t('payments.quoted', { amount: formatMoney(lead.quotedPricePaise) })}
+          icon="enter-outline"
+          label={t('leads.source', { source: t(`leads.sources.${lead.source}`) })}
         />
-      )}
+      </SplitRow>
       {lead.address ? <IconLabel icon="location-outline" label={lead.address} /> : null}
       {lead.notes ? <IconLabel icon="document-text-outline" label={translateTextCodes(lead.notes)} /> : null}
       <Divider />

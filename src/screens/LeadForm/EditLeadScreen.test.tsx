@@ -24,6 +24,17 @@ test('saves the edit and shows it on the detail screen', async () => {
   ]);
 });
 
+test('searches for duplicates of changed values only', async () => {
+  const { backend } = await openEditForm();
+  const duplicate = { matchedField: 'phone', ownerName: 'Neha Kapoor', lead: null, vehicleId: null };
+  backend.setResponse('GET /leads/duplicates', [duplicate]);
+
+  await fillField('Phone', '9811122334');
+
+  await screen.findByText('This phone has an open lead');
+  expect(backend.getRequests('GET /leads/duplicates')).toMatchObject([{ params: { phone: '9811122334' } }]);
+});
+
 test('refuses a year in the future', async () => {
   await openEditForm();
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { LeadForm } from './LeadForm';
+import { buildLeadFormValues } from './leadSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useGetLeadQuery, useUpdateLeadMutation } from '../../services/leadsApi';
@@ -18,7 +19,8 @@ export function EditLeadScreen({ route }: StackScreenProps<'EditLead'>) {
       {lead => (
         <LeadForm
           title={title}
-          lead={lead}
+          defaultValues={buildLeadFormValues(lead)}
+          editedLeadId={leadId}
           onSave={leadFields => awaitMutation(updateLead({ leadId, leadFields }), t('leads.form.saved'))}
         />
       )}

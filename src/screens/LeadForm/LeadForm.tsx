@@ -1,38 +1,47 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DuplicateWarning } from './DuplicateWarning';
-import { buildLeadFormValues, leadSchema } from './leadSchema';
-import { styles } from './styles';
+import { type LeadFormValues, leadSchema } from './leadSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column, Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { WriteResult } from '../../redux/writes/types';
-import type { LeadDetail, LeadFields } from '../../services/generated/api';
+import type { LeadFields } from '../../services/generated/api';
 import { zFuel, zLeadSource } from '../../services/generated/zod.gen';
 
 interface LeadFormProps {
   title: string;
-  lead?: LeadDetail;
+  defaultValues: LeadFormValues;
+  editedLeadId?: string;
   onSave(fields: LeadFields): Promise<WriteResult | MutationResult>;
 }
 
-export function LeadForm({ title, lead, onSave }: LeadFormProps) {
+export function LeadForm({ title, defaultValues, editedLeadId, onSave }: LeadFormProps) {
   const { t } = useTranslation();
   const { permissions } = useProfile();
   const navigation = useStackNavigation();
   const { control, formState, handleSubmit, setError, setFocus, watch } = useZodForm(
     leadSchema,
-    buildLeadFormValues(lead),
+    defaultValues,
   );
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
+  const { dirtyFields } = formState;
+  const isNewLead = editedLeadId === undefined;
+  const optionalLabel = (
+    <Text variant="small" color="neutral">
+      {t('common.optional')}
+    </Text>
+  );
 
   const submitForm = handleSubmit(async fields => {
     const result = await onSave(fields);
@@ -63,10 +72,12 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         label={t('leads.form.phone')}
         inputMode="tel"
         autoComplete="off"
-        autoFocus={!lead}
+        autoFocus={isNewLead && defaultValues.phone === ''}
         onNext={() => setFocus('customerName')}
       />
-      <DuplicateWarning field="phone" value={watch('phone')} editedLeadId={lead?.id} />
+      {(isNewLead || dirtyFields.phone) && (
+        <DuplicateWarning field="phone" value={watch('phone')} editedLeadId={editedLeadId} />
+      )}
       <TextField
         control={control}
         name="customerName"
@@ -74,6 +85,7 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus={isNewLead && defaultValues.phone !== ''}
         onNext={() => setFocus('registrationNumber')}
       />
       <ChoiceField
@@ -83,7 +95,7 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         options={zLeadSource.options.map(value => ({ value, label: t(`leads.sources.${value}`) }))}
       />
 
-      <SectionTitle title={t('leads.form.vehicleSection')} />
+      <SectionTitle title={t('leads.form.vehicleSection')} action={optionalLabel} />
       <TextField
         control={control}
         name="registrationNumber"
@@ -92,11 +104,13 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         autoCorrect={false}
         onNext={() => setFocus('make')}
       />
-      <DuplicateWarning
-        field="registrationNumber"
-        value={watch('registrationNumber')}
-        editedLeadId={lead?.id}
-      />
+      {(isNewLead || dirtyFields.registrationNumber) && (
+        <DuplicateWarning
+          field="registrationNumber"
+          value={watch('registrationNumber')}
+          editedLeadId={editedLeadId}
+        />
+      )}
       <Row gap="md" style={styles.fieldPair}>
         <Column fill>
           <TextField
@@ -143,7 +157,7 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
         />
       )}
 
-      <SectionTitle title={t('leads.form.otherSection')} />
+      <SectionTitle title={t('leads.form.otherSection')} action={optionalLabel} />
       <TextField
         control={control}
         name="address"
@@ -156,3 +170,7 @@ export function LeadForm({ title, lead, onSave }: LeadFormProps) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fieldPair: { alignItems: 'flex-start' },
+});

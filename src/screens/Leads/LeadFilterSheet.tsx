@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserPickerSheet } from '../../components/UserPickerSheet';
+import { OwnerFilter } from './OwnerFilter';
 import { Field } from '../../components/form/Field';
-import { PickerButton } from '../../components/form/PickerButton';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup, type ChipOption } from '../../components/ui/ChipGroup';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
 import { useProfile } from '../../hooks/useProfile';
 import { zLeadSource } from '../../services/generated/zod.gen';
-import { useListUsersQuery } from '../../services/usersApi';
 import type { LeadListFilters } from '../../types/navigation';
 
 interface LeadFilterSheetProps {
@@ -30,8 +27,6 @@ export function LeadFilterSheet({
 }: LeadFilterSheetProps) {
   const { t } = useTranslation();
   const { canViewAllLeads } = useProfile().permissions;
-  const { data: users } = useListUsersQuery();
-  const [isPickingOwner, setIsPickingOwner] = useState(false);
   const sourceOptions = [
     { value: undefined, label: t('common.all') },
     ...zLeadSource.options.map(value => ({ value, label: t(`leads.sources.${value}`) })),
@@ -65,22 +60,7 @@ export function LeadFilterSheet({
         />
       </Field>
       {canViewAllLeads && (
-        <PickerButton
-          label={t('leads.filters.owner')}
-          valueText={users?.find(user => user.id === filters.ownerId)?.name}
-          placeholder={t('leads.filters.anyone')}
-          icon="person-outline"
-          onPress={() => setIsPickingOwner(true)}
-        />
-      )}
-      {isPickingOwner && (
-        <UserPickerSheet
-          includeInactive
-          title={t('leads.filters.owner')}
-          selectedUserId={filters.ownerId}
-          onSelect={user => onChange({ ownerId: user.id === filters.ownerId ? undefined : user.id })}
-          onClose={() => setIsPickingOwner(false)}
-        />
+        <OwnerFilter ownerId={filters.ownerId} onChange={ownerId => onChange({ ownerId })} />
       )}
     </Sheet>
   );

@@ -28,6 +28,14 @@ test('shows the empty state when there are no leads', async () => {
   expect(await screen.findByText('No leads yet, add your first inquiry')).toBeOnTheScreen();
 });
 
+test('shows the source of a lead without vehicle details', async () => {
+  const lead = buildLead({ make: '', model: '', year: null, source: 'website' });
+
+  await openLeads(() => ({ status: 200, body: buildPage([lead]) }));
+
+  expect(await screen.findByText('Source: Website')).toBeOnTheScreen();
+});
+
 test('loads the leads on a retry after an error', async () => {
   const { backend } = await openLeads(() => buildErrorResponse(500, { code: 'internal_error' }));
   await screen.findByText('Couldn’t load leads');

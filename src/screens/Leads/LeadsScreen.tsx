@@ -15,6 +15,7 @@ import { useSearch } from '../../hooks/useSearch';
 import { zLeadStatus } from '../../services/generated/zod.gen';
 import { useListLeadPagesInfiniteQuery } from '../../services/leadsApi';
 import type { TabScreenProps } from '../../types/navigation';
+import { phoneSchema } from '../../utils/validation';
 
 export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const { t } = useTranslation();
@@ -26,36 +27,52 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
 
   const filterCount = Object.values(filters).filter(Boolean).length;
   const isFiltered = filterCount > 0 || searchTerm !== '';
-  const hasNoLeads =
-    !isFiltered && pendingLeads.length === 0 && leadsQuery.currentData?.pages[0]?.items.length === 0;
+  const listedPendingLeads = isFiltered ? [] : pendingLeads;
+  const isListEmpty = listedPendingLeads.length === 0 && leadsQuery.currentData?.pages[0]?.items.length === 0;
   const statusOptions = [
     { value: undefined, label: t('common.all') },
     { value: 'open' as const, label: t('leads.filters.open') },
     ...zLeadStatus.options.map(value => ({ value, label: t(`leads.statuses.${value}`) })),
   ];
 
-  const openNewLead = () => navigation.navigate('NewLead');
   const resetFilters = () => navigation.replaceParams({});
 
-  const emptyState: StateMessageProps = {
-    icon: 'people-outline',
-    title: t('leads.list.emptyTitle'),
-    message: t('leads.list.emptyMessage'),
-    action: { label: t('leads.list.add'), icon: 'add', onPress: openNewLead },
-  };
-  const noMatchState: StateMessageProps = {
-    icon: 'search-outline',
-    title: t('leads.list.noMatchTitle'),
-    message: t('leads.list.noMatchMessage'),
-    action: {
-      label: t('common.clearFilters'),
-      variant: 'secondary',
-      onPress: () => {
-        setSearchText('');
-        resetFilters();
-      },
-    },
-  };
+  function openNewLead(): void {
+    navigation.navigate('NewLead', { phone: phoneSchema.safeParse(searchText).data });
+    // The search could hide the saved lead.
+    setSearchText('');
+  }
+
+  function clearSearchAndFilters(): void {
+    setSearchText('');
+    resetFilters();
+  }
+
+  function getEmptyState(): StateMessageProps {
+    const addAction = { label: t('leads.list.add'), icon: 'add', onPress: openNewLead } as const;
+    if (filterCount > 0) {
+      return {
+        icon: 'options-outline',
+        title: t('leads.list.noMatchTitle'),
+        message: t('leads.list.noFilterMatchMessage'),
+        action: { label: t('common.clearFilters'), variant: 'secondary', onPress: clearSearchAndFilters },
+      };
+    }
+    if (searchTerm !== '') {
+      return {
+        icon: 'search-outline',
+        title: t('leads.list.noMatchTitle'),
+        message: t('leads.list.noMatchMessage'),
+        action: addAction,
+      };
+    }
+    return {
+      icon: 'people-outline',
+      title: t('leads.list.emptyTitle'),
+      message: t('leads.list.emptyMessage'),
+      action: addAction,
+    };
+  }
 
   return (
     <Screen
@@ -76,7 +93,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
         />
       }
     >
-      {!hasNoLeads && (
+      {(isFiltered || !isListEmpty) && (
         <FilterBar
           label={t('leads.filters.status')}
           options={statusOptions}
@@ -87,11 +104,11 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
       <PagedList
         query={leadsQuery}
         renderItem={lead => <LeadCard lead={lead} />}
-        pendingItems={isFiltered ? [] : pendingLeads}
-        emptyState={isFiltered ? noMatchState : emptyState}
+        pendingItems={listedPendingLeads}
+        emptyState={getEmptyState()}
         errorTitle={t('leads.list.errorTitle')}
       />
-      {!hasNoLeads && <FloatingAddButton label={t('leads.list.add')} onPress={openNewLead} />}
+      {!isListEmpty && <FloatingAddButton label={t('leads.list.add')} onPress={openNewLead} />}
       {isFilterSheetOpen && (
         <LeadFilterSheet
           filters={filters}

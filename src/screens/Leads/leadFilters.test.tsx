@@ -8,13 +8,14 @@ import { buildProfile } from '../../../dev/jest/factories/users';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 
+const PROFILE = buildProfile();
 const OWNER = buildProfile({ name: 'Neha Kapoor' });
 
 async function openLeads() {
   const backend = new FakeBackend()
     .setResponse('GET /leads', buildPage([buildLead()]))
     .setResponse('GET /users', [OWNER]);
-  await renderApp({ path: 'leads', backend });
+  await renderApp({ path: 'leads', backend, profile: PROFILE });
   await screen.findByText('Rakesh Sharma');
   return backend.setResponse('GET /leads', buildPage([buildLead({ customerName: 'Sita Devi' })]));
 }
@@ -37,17 +38,17 @@ test('sends one request for a term that is typed without a pause', async () => {
   expect(backend.getRequests('GET /leads').map(({ params }) => params.search)).toEqual(['', '4821']);
 });
 
-test('ignores a late answer to an earlier search', async () => {
+test('ignores the stale response of an earlier search', async () => {
   const backend = await openLeads();
-  const lateResponse = createDeferred();
-  backend.setHandler('GET /leads', () => lateResponse.promise);
+  const staleResponse = createDeferred();
+  backend.setHandler('GET /leads', () => staleResponse.promise);
   await fillField('Name, phone or registration', 'Ra');
   await waitFor(() => expect(backend.getRequests('GET /leads')).toHaveLength(2));
   backend.setResponse('GET /leads', buildPage([buildLead({ customerName: 'Sita Devi' })]));
   await fillField('Name, phone or registration', 'Sita');
   await screen.findByText('Sita Devi');
 
-  await act(async () => lateResponse.resolve({ status: 200, body: buildPage([buildLead()]) }));
+  await act(async () => staleResponse.resolve({ status: 200, body: buildPage([buildLead()]) }));
 
   expect(screen.queryByText('Rakesh Sharma')).not.toBeOnTheScreen();
 });
@@ -58,7 +59,7 @@ test('combines the status, source and owner filters', async () => {
   await selectOption('Interested');
   await pressButton('Filters (1)');
   await selectOption('Website');
-  await pressButton('Owner: Anyone');
+  await selectOption('Someone else');
   await selectOption(/Neha Kapoor/);
   await pressButton('Show leads');
 
@@ -68,6 +69,31 @@ test('combines the status, source and owner filters', async () => {
     source: 'website',
     ownerId: OWNER.id,
   });
+});
+
+test('filters by the signed-in user without the user picker', async () => {
+  const backend = await openLeads();
+
+  await pressButton('Filters');
+  await selectOption('Me');
+  await pressButton('Show leads');
+
+  await screen.findByText('Sita Devi');
+  expect(backend.getRequests('GET /leads').at(-1).params).toMatchObject({ ownerId: PROFILE.id });
+});
+
+test.each([
+  ['98111 22334', '98111 22334'],
+  ['4821', ''],
+])('adding a lead after searching for "%s" prefills the phone with "%s"', async (search, expectedPhone) => {
+  const backend = await openLeads();
+  backend.setResponse('GET /leads', buildPage([]));
+  await fillField('Name, phone or registration', search);
+  await screen.findByText('No leads match');
+
+  await pressButton('Add lead');
+
+  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue(expectedPhone);
 });
 
 test('clears the search and filters from the no-match state', async () => {

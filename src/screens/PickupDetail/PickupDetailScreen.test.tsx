@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { buildPickup } from '../../../dev/jest/factories/pickups';
+import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openPickup } from '../../../dev/jest/openScreens';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 
@@ -10,6 +12,24 @@ test('opens the maps app with the full address', async () => {
   await pressButton('Navigate');
 
   expect(platform.externalApps.openMaps).toHaveBeenCalledWith(pickup.address);
+});
+
+test('hides Navigate on a cancelled pickup', async () => {
+  await openPickup(buildPickup({ status: 'cancelled', canPerform: false }));
+
+  expect(screen.queryByRole('button', { name: 'Navigate' })).not.toBeOnTheScreen();
+});
+
+test('opens the booking form from a failed pickup', async () => {
+  const vehicle = buildVehicle({ stage: 'pickup_scheduled', canBookPickup: true });
+  await openPickup(
+    buildPickup({ vehicleId: vehicle.id, status: 'failed', canPerform: false }),
+    new FakeBackend().setResponse(`GET /vehicles/${vehicle.id}`, vehicle),
+  );
+
+  await pressButton('Book pickup');
+
+  expect(await screen.findByText('Time slot')).toBeOnTheScreen();
 });
 
 test('sends the reason of a failed pickup', async () => {
@@ -26,7 +46,7 @@ test('sends the reason of a failed pickup', async () => {
   ]);
 });
 
-test('keeps the reason when the pickup is already over', async () => {
+test('keeps the reason when the pickup is already finished', async () => {
   const { backend, pickup } = await openPickup();
   backend.setError(`POST /pickups/${pickup.id}/failure`, 409, { code: 'pickup_finished' });
 

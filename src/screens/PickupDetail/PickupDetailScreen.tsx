@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddressCard } from './AddressCard';
 import { FailureSheet } from './FailureSheet';
-import { AddressCard, ScheduleCard } from './PickupCards';
+import { ScheduleCard } from './ScheduleCard';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
-import { LogInteractionSheet } from '../../components/interactions/LogInteractionSheet';
+import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
 import { useTimelineInteractions } from '../../components/interactions/useTimelineInteractions';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
@@ -25,41 +26,56 @@ import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
+import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: QueryStatus }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [openSheet, setOpenSheet] = useState<'interaction' | 'failure' | null>(null);
+  const [isFailureSheetOpen, setIsFailureSheetOpen] = useState(false);
+  const { interactionSheet, openInteractionSheet } = useInteractionSheet();
   const { otherAttempts, vehicleId } = pickup;
   const interactions = useTimelineInteractions(pickup.leadId, pickup.interactions);
   const pendingStatus = usePendingPickupStatus(pickup);
   const canPerform = pickup.canPerform && (!pendingStatus || pendingStatus === 'en_route');
-  const closeSheet = () => setOpenSheet(null);
+  const { currentData: vehicle } = useGetVehicleQuery({ vehicleId }, { skip: pickup.status !== 'failed' });
+  const logInteraction = () => openInteractionSheet({ leadId: pickup.leadId, isLeadOpen: false });
 
   const headerContent = (
     <CustomerHeader
       name={pickup.subject.customerName}
       contact={pickup}
       statusPill={<PickupStatusPill pickup={pickup} />}
-      onReturnFromCall={pickup.canLogInteraction ? () => setOpenSheet('interaction') : undefined}
+      onReturnFromCall={pickup.canLogInteraction ? logInteraction : undefined}
     />
   );
-  const footer = canPerform && (
+  const agentButtons = canPerform && (
     <>
       <Button
         fill
         variant="neutral"
         label={t('pickups.failure.action')}
-        onPress={() => setOpenSheet('failure')}
+        onPress={() => setIsFailureSheetOpen(true)}
       />
       <PickupActionButton pickup={pickup} />
     </>
   );
+  const rebookButton = vehicle?.canBookPickup && (
+    <Button
+      fill
+      icon="calendar-outline"
+      label={t('pickups.book')}
+      onPress={() => navigation.navigate('BookPickup', { vehicleId })}
+    />
+  );
 
   return (
-    <Screen title={t('pickups.detail.title')} headerContent={headerContent} footer={footer}>
+    <Screen
+      title={t('pickups.detail.title')}
+      headerContent={headerContent}
+      footer={agentButtons || rebookButton}
+    >
       <ScrollBody query={query}>
         <HoldNotice vehicleId={vehicleId} holdReason={pickup.holdReason} />
         {pickup.status === 'cancelled' && (
@@ -89,11 +105,7 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
             />
           )}
           {pickup.canLogInteraction && (
-            <MenuRow
-              icon="chatbubble-outline"
-              title={t('interactions.log')}
-              onPress={() => setOpenSheet('interaction')}
-            />
+            <MenuRow icon="chatbubble-outline" title={t('interactions.log')} onPress={logInteraction} />
           )}
           <MenuRow
             icon="car-outline"
@@ -124,10 +136,8 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
           </>
         )}
       </ScrollBody>
-      {openSheet === 'interaction' && (
-        <LogInteractionSheet leadId={pickup.leadId} isLeadOpen={false} onClose={closeSheet} />
-      )}
-      {openSheet === 'failure' && <FailureSheet pickup={pickup} onClose={closeSheet} />}
+      {interactionSheet}
+      {isFailureSheetOpen && <FailureSheet pickup={pickup} onClose={() => setIsFailureSheetOpen(false)} />}
     </Screen>
   );
 }

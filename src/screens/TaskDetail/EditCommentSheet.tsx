@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CommentInput } from './CommentInput';
 import { useCommentDraft } from './useCommentDraft';
+import { DeleteButton } from '../../components/DeleteButton';
 import { FormSheet } from '../../components/form/FormSheet';
-import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
 import type { CommentDetail } from '../../services/generated/api';
 import { useDeleteCommentMutation, useUpdateCommentMutation } from '../../services/tasksApi';
@@ -21,7 +19,6 @@ export function EditCommentSheet({ comment, onClose }: EditCommentSheetProps) {
   const awaitMutation = useAwaitMutation();
   const [updateComment] = useUpdateCommentMutation();
   const [deleteComment, { isLoading: isDeleting }] = useDeleteCommentMutation();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { isDirty, isSubmitting } = draft.form.formState;
   const commentId = comment.id;
 
@@ -45,29 +42,17 @@ export function EditCommentSheet({ comment, onClose }: EditCommentSheetProps) {
       submitLabel={t('common.save')}
       formState={{ isDirty, isSubmitting }}
       secondaryAction={
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label={t('common.delete')}
-          onPress={() => setIsConfirmingDelete(true)}
+        <DeleteButton
+          confirmationTitle={t('tasks.comments.deleteTitle')}
+          confirmationMessage={t('tasks.comments.deleteMessage')}
+          isDeleting={isDeleting}
+          onDelete={handleDelete}
         />
       }
       onSubmit={handleSave}
       onClose={onClose}
     >
       <CommentInput draft={draft} />
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          isDestructive
-          icon="trash-outline"
-          title={t('tasks.comments.deleteTitle')}
-          message={t('tasks.comments.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isBusy={isDeleting}
-          onConfirm={handleDelete}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -26,6 +26,13 @@ export function RelatedLinks({ task }: { task: TaskDetail }) {
   }
   return (
     <ListCard>
+      {task.canOpenPickup && pickupId !== null && (
+        <MenuRow
+          icon="location-outline"
+          title={t('tasks.detail.openPickup')}
+          onPress={() => navigation.push('PickupDetail', { pickupId })}
+        />
+      )}
       {task.relatedType === 'lead' ? (
         <MenuRow
           icon="person-outline"
@@ -39,13 +46,6 @@ export function RelatedLinks({ task }: { task: TaskDetail }) {
           title={t('tasks.detail.openVehicle')}
           subtitle={subject?.customerName}
           onPress={() => navigation.push('VehicleDetail', { vehicleId: relatedId })}
-        />
-      )}
-      {task.canOpenPickup && pickupId !== null && (
-        <MenuRow
-          icon="location-outline"
-          title={t('tasks.detail.openPickup')}
-          onPress={() => navigation.push('PickupDetail', { pickupId })}
         />
       )}
     </ListCard>

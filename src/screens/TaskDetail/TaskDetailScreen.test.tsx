@@ -8,13 +8,13 @@ import { openTask } from '../../../dev/jest/openScreens';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
 test.each([
-  ['follow_up', 'How did the call go?'],
-  ['pickup', 'Mark as collected'],
-  ['rebooking', 'Book pickup'],
-])('Done on a %s task opens %s', async (kind, expectedHeading) => {
+  ['Done', 'follow_up', 'How did the call go?'],
+  ['Done', 'pickup', 'Mark as collected'],
+  ['Book pickup', 'rebooking', 'Book pickup'],
+])('%s on a %s task opens %s', async (buttonLabel, kind, expectedHeading) => {
   await openTask(buildTask({ kind, relatedId: generateUuid() }));
 
-  await pressButton('Done');
+  await pressButton(buttonLabel);
 
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
@@ -57,14 +57,11 @@ test('marks the unread mentions as read', async () => {
   );
 });
 
-test('mentions the namesake whose department was selected', async () => {
-  const namesakes = ['Sales', 'Stores'].map(name =>
+test('mentions the selected one of two users with the same name', async () => {
+  const users = ['Sales', 'Stores'].map(name =>
     buildProfile({ name: 'Suresh Pal', department: { id: generateUuid(), name } }),
   );
-  const { backend, task } = await openTask(
-    buildTask(),
-    new FakeBackend().setResponse('GET /users', namesakes),
-  );
+  const { backend, task } = await openTask(buildTask(), new FakeBackend().setResponse('GET /users', users));
   backend.setResponse(`POST /tasks/${task.id}/comments`, { id: task.id });
 
   await fillField('Comment', 'Ask @su');
@@ -73,7 +70,7 @@ test('mentions the namesake whose department was selected', async () => {
 
   await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
   expect(backend.getRequests(`POST /tasks/${task.id}/comments`)).toMatchObject([
-    { body: { text: 'Ask @Suresh Pal', mentions: [namesakes[1].id] } },
+    { body: { text: 'Ask @Suresh Pal', mentions: [users[1].id] } },
   ]);
 });
 

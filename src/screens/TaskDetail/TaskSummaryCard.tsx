@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TaskButtons } from './TaskButtons';
 import { NumberPlate } from '../../components/NumberPlate';
-import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { TaskPills } from '../../components/tasks/TaskPills';
 import { formatDueTime, getDueGroup } from '../../components/tasks/dueTimes';
 import { formatTaskTitle } from '../../components/tasks/formatTaskTitle';
 import type { TaskActions } from '../../components/tasks/useTaskActions';
-import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
-import { Column, Row, SplitRow } from '../../components/ui/Stack';
+import { Column, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingTaskState } from '../../hooks/usePendingStatus';
@@ -21,43 +19,6 @@ import { translateTextCodes } from '../../utils/translateTextCodes';
 interface TaskSummaryCardProps {
   task: TaskDetail;
   taskActions: TaskActions;
-}
-
-function TaskButtons({ task, taskActions }: TaskSummaryCardProps) {
-  const { t } = useTranslation();
-  const [runningAction, setRunningAction] = useState<keyof TaskActions | null>(null);
-  const { canStart, pickupId, relatedId } = task;
-  const pickup = pickupId && relatedId ? { id: pickupId, vehicleId: relatedId } : null;
-
-  async function runAction(actionName: keyof TaskActions): Promise<void> {
-    setRunningAction(actionName);
-    await taskActions[actionName](task);
-    setRunningAction(null);
-  }
-
-  return (
-    <Row gap="md">
-      {canStart && pickup && <PickupActionButton pickup={{ ...pickup, status: 'scheduled' }} />}
-      {canStart && !pickup && (
-        <Button
-          fill
-          variant="secondary"
-          icon="play"
-          label={t('tasks.start')}
-          isBusy={runningAction === 'startTask'}
-          onPress={() => runAction('startTask')}
-        />
-      )}
-      <Button
-        fill
-        variant={canStart && pickup ? 'secondary' : 'primary'}
-        icon="checkmark"
-        label={t('tasks.done')}
-        isBusy={runningAction === 'completeTask'}
-        onPress={() => runAction('completeTask')}
-      />
-    </Row>
-  );
 }
 
 export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
@@ -92,8 +53,8 @@ export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
         label={joinDetails(
           task.assignee.name,
           task.creator
-            ? t('tasks.detail.assignedBy', { name: task.creator.name })
-            : t('tasks.detail.assignedAutomatically'),
+            ? t('tasks.detail.addedBy', { name: task.creator.name })
+            : t('tasks.detail.addedAutomatically'),
         )}
       />
       {task.doneAt ? (

@@ -30,7 +30,7 @@ export function useCommentDraft(comment?: CommentDetail) {
     if (!mentionQuery) {
       return;
     }
-    // A selection whose name was deleted must not decide between namesakes.
+    // `mentions` disambiguates users with the same name, so it must drop the ids of deleted mentions.
     const otherText = field.value.slice(0, mentionQuery.start) + field.value.slice(mentionQuery.end);
     const namedUserIds = users.filter(user => otherText.includes(`@${user.name}`)).map(user => user.id);
     const selectedUserIds = form.getValues('mentions') ?? [];

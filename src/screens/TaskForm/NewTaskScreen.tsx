@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TaskForm } from './TaskForm';
-import { getDefaultDueAt } from './taskSchema';
+import { getDefaultDueAt } from './getDefaultDueAt';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useProfile } from '../../hooks/useProfile';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';

@@ -33,7 +33,7 @@ export function TaskForm({ title, submitLabel, subject, defaultValues, onSave }:
   const navigation = useStackNavigation();
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(taskSchema, defaultValues);
   const { field: assigneeField } = useController({ control, name: 'assignee' });
-  const discardGuard = useDiscardGuard(formState.isDirty);
+  const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   const [isPickingAssignee, setIsPickingAssignee] = useState(false);
   const isDueTimeChanged = Boolean(formState.dirtyFields.dueAt);
 
@@ -66,6 +66,7 @@ export function TaskForm({ title, submitLabel, subject, defaultValues, onSave }:
         placeholder={t('tasks.form.titlePlaceholder')}
         autoCapitalize="sentences"
         autoComplete="off"
+        autoFocus={defaultValues.title === ''}
         onNext={() => setFocus('description')}
       />
       <TextField

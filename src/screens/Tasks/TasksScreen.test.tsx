@@ -29,6 +29,12 @@ test('groups tasks as overdue, today and upcoming in the business time zone', as
   ]);
 });
 
+test('omits Not started on an overdue task', async () => {
+  await openTasks([buildTask({ dueAt: '2026-06-14T17:00:00+05:30' })]);
+
+  expect(screen.getByRole('button', { name: /Overdue/ })).not.toHaveTextContent(/Not started/);
+});
+
 test('hides the Team view without the permission', async () => {
   await openTasks();
 

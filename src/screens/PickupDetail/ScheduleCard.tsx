@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { PlateRow } from '../../components/SubjectCard';
-import { LocalityMap } from '../../components/pickups/LocalityMap';
-import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { SplitRow } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useExternalApps } from '../../hooks/useExternalApps';
 import type { PickupDetail } from '../../services/generated/api';
 import { formatVehicleDescription } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
@@ -47,26 +43,6 @@ export function ScheduleCard({ pickup }: { pickup: PickupDetail }) {
           />
         ) : null}
       </SplitRow>
-    </Card>
-  );
-}
-
-export function AddressCard({ pickup }: { pickup: PickupDetail }) {
-  const { t } = useTranslation();
-  const { openMaps } = useExternalApps();
-  return (
-    <Card>
-      <Text variant="bodyStrong" selectable>
-        {pickup.address}
-      </Text>
-      <LocalityMap locality={pickup.locality} />
-      <Button
-        compact
-        variant="secondary"
-        icon="navigate"
-        label={t('pickups.detail.navigate')}
-        onPress={() => openMaps(pickup.address)}
-      />
     </Card>
   );
 }

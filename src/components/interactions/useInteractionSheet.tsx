@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { LogInteractionSheet } from '../interactions/LogInteractionSheet';
+import { LogInteractionSheet } from './LogInteractionSheet';
 import { LostReasonSheet } from '../leads/LostReasonSheet';
 
 export interface InteractionTarget {
@@ -8,7 +8,10 @@ export interface InteractionTarget {
   isLeadOpen: boolean;
 }
 
-/** Log interaction, outside the lead's screen. A screen renders the sheet, since saving can remove the row. */
+/**
+ * Log interaction, followed by Mark as lost when an open lead's outcome is `not_interested`.
+ * The screen renders `interactionSheet`, since saving can unmount the row that opened it.
+ */
 export function useInteractionSheet() {
   const [target, setTarget] = useState<InteractionTarget | null>(null);
   const [uninterestedLeadId, setUninterestedLeadId] = useState<string | null>(null);
