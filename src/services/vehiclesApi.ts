@@ -13,7 +13,7 @@ export const vehiclesApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getStageCatalog: { responseSchema: zStageCatalog },
-      countVehicles: { responseSchema: zVehicleCounts, providesTags: ['VehicleList'] },
+      countVehicles: { responseSchema: zVehicleCounts, providesTags: getListTags('VehicleList') },
       getVehicle: {
         responseSchema: zVehicleDetail,
         providesTags: (vehicle, _error, { vehicleId }) => [

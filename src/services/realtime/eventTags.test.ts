@@ -9,6 +9,7 @@ import { startLiveStore } from '../../../dev/jest/startLiveStore';
 import { homeApi } from '../homeApi';
 import { leadsApi } from '../leadsApi';
 import { MAX_SHORT_LIST_PAGES } from '../pagination';
+import { vehiclesApi } from '../vehiclesApi';
 
 const LONG_LIST_PAGES = MAX_SHORT_LIST_PAGES + 1;
 const LEADS = Array.from({ length: LONG_LIST_PAGES }, () => buildLead({ id: generateUuid() }));
@@ -60,6 +61,14 @@ test('refetches a long list for a lead on its last page', async () => {
   const { countRefetches } = await subscribeToScreens(LONG_LIST_PAGES);
 
   expect(await countRefetches('GET /leads', buildLeadEvent(LEADS.at(-1).id))).toBe(LONG_LIST_PAGES);
+});
+
+test('refetches the vehicle counts after a change to any vehicle', async () => {
+  const { store, countRefetches } = await subscribeToScreens();
+  await store.dispatch(vehiclesApi.endpoints.countVehicles.initiate({ search: '' }));
+  const event = { type: 'vehicle.stage', vehicleId: generateUuid() };
+
+  expect(await countRefetches('GET /vehicles/counts', event)).toBe(1);
 });
 
 test('does not refetch Home for the lead of a colleague', async () => {
