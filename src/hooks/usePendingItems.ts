@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../redux/hooks';
+import { selectAcceptedItems } from '../redux/sendQueue/acceptedItems';
 import { selectPendingItems } from '../redux/sendQueue/selectors';
 import type { QueueableWrite, QueueItem } from '../redux/writes/types';
 import { getTargetId } from '../redux/writes/writeProperties';
@@ -12,8 +13,8 @@ export type PendingItem<Type extends WriteType> = QueueItem & {
 };
 
 /**
- * The unsent writes of `types` in queue order, for one vehicle, lead or task if `targetId` is given. After a
- * lost response a write is both queued and among `serverRows`, and is then left out.
+ * The writes of `types` that are unsent or not yet refetched, in queue order, for one vehicle, lead or task if
+ * `targetId` is given. Omits a write that is already among `serverRows`, as after a lost response.
  */
 export function usePendingItems<Type extends WriteType>(
   types: Type[],
@@ -22,7 +23,7 @@ export function usePendingItems<Type extends WriteType>(
 ): PendingItem<Type>[] {
   return useAppSelector(
     state =>
-      selectPendingItems(state).filter(
+      [...selectAcceptedItems(state), ...selectPendingItems(state)].filter(
         (item): item is PendingItem<Type> =>
           types.some(type => type === item.write.type) &&
           (targetId === undefined || getTargetId(item) === targetId) &&

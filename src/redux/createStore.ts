@@ -12,6 +12,7 @@ import { type AppDispatch, createRootReducer, type RootState } from './rootReduc
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
 import { type AppServices, baseApi } from '../services/baseApi';
+import { addAcceptedItemListener } from './sendQueue/acceptedItems';
 import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
 import { NotificationPresenter } from '../services/notifications/NotificationPresenter';
 import type { CreateWebSocket } from '../services/realtime/EventSocket';
@@ -58,6 +59,7 @@ export function createStore({
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
+  addAcceptedItemListener(listeners.startListening);
   addOfflineCacheListeners(listeners.startListening);
   addPrefetchListeners(listeners.startListening);
   addReachabilityListener(listeners.startListening);

@@ -13,6 +13,7 @@ import type { KeyValueStorage } from '../platform/storage';
 import { type AppServices, baseApi } from '../services/baseApi';
 import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
 import { reachabilitySlice } from './reachability';
+import { acceptedItemsSlice } from './sendQueue/acceptedItems';
 import { attemptsSlice } from './sendQueue/attemptsSlice';
 import { unsentWorkSlice } from './unsentWork/unsentWorkSlice';
 
@@ -23,6 +24,7 @@ export function createRootReducer(storage: KeyValueStorage) {
   const cacheConfig = { key: 'offlineCache.v1', storage, throttle: CACHE_WRITE_THROTTLE_MS, timeout: 0 };
   return combineSlices(
     baseApi,
+    acceptedItemsSlice,
     authSlice,
     attemptsSlice,
     connectionSlice,

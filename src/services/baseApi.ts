@@ -67,3 +67,5 @@ export const baseApi = createApi({
   }),
   endpoints: () => ({}),
 });
+
+export type CacheTag = Parameters<typeof baseApi.util.invalidateTags>[0][number];

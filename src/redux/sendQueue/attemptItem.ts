@@ -1,3 +1,4 @@
+import { itemAccepted } from './acceptedItems';
 import { attemptFailed, attemptFinished, attemptStarted } from './attemptsSlice';
 import { type ApiError, toApiError } from '../../services/apiError';
 import type { AppThunk } from '../rootReducer';
@@ -38,6 +39,10 @@ export function attemptItem(item: QueueItem): AppThunk<Promise<WriteResult>> {
       return scheduleRetry(STORAGE_ERROR);
     }
     dispatch(attemptFinished(id));
-    return error ? { status: 'rejected', error } : { status: 'sent', id };
+    if (error) {
+      return { status: 'rejected', error };
+    }
+    dispatch(itemAccepted(item));
+    return { status: 'sent', id };
   };
 }

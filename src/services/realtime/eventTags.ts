@@ -1,8 +1,6 @@
 import type { ServerEvent } from './EventSocket';
-import type { baseApi } from '../baseApi';
+import type { CacheTag } from '../baseApi';
 import { getChangedItemTags } from '../pagination';
-
-export type CacheTag = Parameters<typeof baseApi.util.invalidateTags>[0][number];
 
 /** Every tag type that `getEventTags` can return. */
 export const LIVE_TAGS: CacheTag[] = [
