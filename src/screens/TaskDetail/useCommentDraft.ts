@@ -7,6 +7,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { CommentDetail, UserSummary } from '../../services/generated/api';
 import { zCommentFields } from '../../services/generated/zod.gen';
 import { useListUsersQuery } from '../../services/usersApi';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { requireText } from '../../utils/validation';
 
 const commentSchema = zCommentFields.extend({
@@ -17,7 +18,10 @@ const commentSchema = zCommentFields.extend({
 export function useCommentDraft(comment?: CommentDetail) {
   const profile = useProfile();
   const { data: users = [] } = useListUsersQuery();
-  const form = useZodForm(commentSchema, { text: comment?.text ?? '', mentions: comment?.mentions ?? [] });
+  const form = useZodForm(commentSchema, {
+    text: translateTextCodes(comment?.text ?? ''),
+    mentions: comment?.mentions ?? [],
+  });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
   const [mentionQuery, setMentionQuery] = useState<MentionQuery | null>(null);
 
