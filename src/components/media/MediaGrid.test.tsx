@@ -1,5 +1,4 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildEvidence } from '../../../dev/jest/factories/stages';
@@ -9,7 +8,15 @@ import { TEST_TOKENS } from '../../../dev/jest/renderApp';
 import { pressButton } from '../../../dev/jest/userActions';
 
 // react-native-zoom-toolkit passes web-only dependency arrays, which Reanimated ignores with a warning.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+const ZOOM_TOOLKIT_WARNING = '[Reanimated] Dependencies should only be used on the web';
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
+afterEach(() => {
+  const messages = console.warn.mock.calls.map(([message]) => String(message));
+  console.warn.mockRestore();
+  expect(messages.filter(message => !message.startsWith(ZOOM_TOOLKIT_WARNING))).toEqual([]);
+});
 
 function openEvidence(media) {
   return openVehicle(buildVehicle({ evidence: [buildEvidence('collected', { media })] }));
