@@ -14,7 +14,7 @@ async function postInquiry(fields: object): Promise<void> {
   );
 }
 
-test('a manager imports a spreadsheet, and importing it again adds nothing', async ({ openApp }) => {
+test('a spreadsheet’s valid rows become leads only on its first import', async ({ openApp }) => {
   const telecallerApp = await openApp('telecaller', { path: '/leads' });
   const app = await openApp('manager', { path: '/more' });
   const pickSample = async () => {
@@ -47,7 +47,7 @@ test('a manager imports a spreadsheet, and importing it again adds nothing', asy
   await expect(app.getByRole('radio', 'New · 0')).toBeVisible();
 });
 
-test('a website inquiry notifies a telecaller, and a repeat becomes a note', async ({ server, openApp }) => {
+test('a repeated website inquiry becomes a note on the first one’s lead', async ({ server, openApp }) => {
   await postInquiry({ make: 'Tata', model: 'Indica' });
   const client = await server.createClient('manager');
   const [{ id: leadId }] = (await client.get('/leads', { params: { source: 'website' } })).data.items;

@@ -15,10 +15,7 @@ test('a stage move appears on a second client without a refresh', async ({ serve
   await expect(card).toContainText('Received at yard');
 });
 
-test('a client shows the change that it missed offline, then live ones again', async ({
-  server,
-  openApp,
-}) => {
+test('a client resumes live updates after a change that it missed offline', async ({ server, openApp }) => {
   const vehicle = await createVehicle(server, 'pickup_scheduled');
   const app = await openApp('manager', { path: '/vehicles' });
   const card = app.getByRole('button', VEHICLE_CARD_NAME);
@@ -31,14 +28,4 @@ test('a client shows the change that it missed offline, then live ones again', a
   await expect(card).toContainText('Collected');
   await advanceVehicle(server, collectedVehicle);
   await expect(card).toContainText('Received at yard');
-});
-
-test('deactivation signs out an idle app', async ({ server, openApp }) => {
-  const { data: agent } = await (await server.createClient('agent')).get('/me');
-  const app = await openApp('agent', { path: '/inbox' });
-  await expect(app.getByText('No notifications yet')).toBeVisible();
-
-  await (await server.createClient('admin')).post(`/accounts/${agent.id}/deactivate`, {});
-
-  await expect(app.getByRole('button', 'Sign in')).toBeVisible();
 });

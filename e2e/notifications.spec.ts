@@ -62,7 +62,7 @@ test('a push missed by a closed app appears at its start, and a tap opens the it
   await expect(app.getByRole('button', 'Notifications')).toBeVisible();
 });
 
-test('a kind that is switched off reaches the inbox without a push', async ({ server, openApp }) => {
+test('a disabled notification kind reaches the inbox without a push', async ({ server, openApp }) => {
   const app = await openApp('agent', { path: '/inbox' });
   await app.pressButton('Notification settings');
   await Promise.all([

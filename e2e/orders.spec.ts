@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AppDriver } from './support/AppDriver';
 import { createVehicle } from './support/factories';
 import { expect, test } from './support/fixtures';
+
+async function cancelOrder(app: AppDriver): Promise<void> {
+  await app.pressButton('More actions');
+  await app.pressButton('Cancel order');
+  await app.selectOption('Sold elsewhere');
+  await app.pressButton('Cancel the order');
+  await expect(app.getByText('Order cancelled by Priya Nair')).toBeVisible();
+}
 
 test('a hold reaches an open checklist and blocks it until the release', async ({ server, openApp }) => {
   const vehicle = await createVehicle(server, 'collected');
@@ -41,23 +50,27 @@ test('a vehicle cached before its hold shows the hold offline', async ({ server,
   await expect(app.getByRole('button', 'Advance stage')).toBeHidden();
 });
 
-test('a cancelled order frees the agent, and its lead converts again', async ({ server, openApp }) => {
+test('a cancellation appears on the agent’s open pickup', async ({ server, openApp }) => {
   const vehicle = await createVehicle(server, 'pickup_scheduled');
   const agentApp = await openApp('agent', { path: `/pickups/${vehicle.pickupId}` });
   const app = await openApp('telecaller', { path: `/vehicles/${vehicle.id}` });
 
-  await app.pressButton('More actions');
-  await app.pressButton('Cancel order');
-  await app.selectOption('Sold elsewhere');
-  await app.pressButton('Cancel the order');
-  await expect(app.getByText('Order cancelled by Priya Nair')).toBeVisible();
+  await cancelOrder(app);
+
   await expect(agentApp.getByText('Don’t collect this vehicle.')).toBeVisible();
+});
+
+test('the lead of a cancelled order converts again', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'pickup_scheduled');
+  const app = await openApp('telecaller', { path: `/vehicles/${vehicle.id}` });
+  await cancelOrder(app);
 
   await app.pressButton('Open lead');
   await app.pressButton('Status');
   await app.selectOption('Interested');
   await app.pressButton('Convert');
   await app.pressButton('Convert and book pickup');
+
   await expect(app.getByRole('heading', 'Book pickup')).toBeVisible();
 });
 

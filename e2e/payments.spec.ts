@@ -1,10 +1,7 @@
 import { createVehicle, VEHICLE_CARD_NAME } from './support/factories';
 import { expect, test } from './support/fixtures';
 
-test('a vehicle is unpaid until its price is paid, and the yard sees no money', async ({
-  server,
-  openApp,
-}) => {
+test('a vehicle is unpaid unless a valid payment covers its price', async ({ server, openApp }) => {
   const vehicle = await createVehicle(server, 'collected', { quotedPricePaise: 1_850_000 });
   const managerApp = await openApp('manager', { path: '/vehicles' });
   await managerApp.selectOption('Unpaid 1');
@@ -22,9 +19,14 @@ test('a vehicle is unpaid until its price is paid, and the yard sees no money', 
   await app.pressButton('Void payment');
   await expect(app.getByText('Voided by Kavita Rao: Payment failed')).toBeVisible();
   await expect(managerApp.getByText('₹18,500 due')).toBeVisible();
+});
 
+test('yard staff see no price or payment', async ({ server, openApp }) => {
+  await createVehicle(server, 'collected', { quotedPricePaise: 1_850_000 });
   const yardApp = await openApp('yard', { path: '/vehicles' });
+
   await yardApp.pressButton(VEHICLE_CARD_NAME);
+
   await expect(yardApp.getByRole('button', 'Advance stage')).toBeVisible();
   await expect(yardApp.page.getByText(/₹|price|paid/i)).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-/** Creates test data through the real API, as the staff member whose job it is. */
+/** Creates test data through the real API, each step as a user whose role allows it. */
 
 import type { AxiosInstance } from 'axios';
 import { addDays } from 'date-fns';
@@ -31,13 +31,13 @@ export const VEHICLE_PHOTOS = ['side', 'front', 'rear', 'other-side'].map(
   angle => `vehicle-red-${angle}.jpg`,
 );
 
-interface StageRecipe {
+interface StageInput {
   role: Role;
   media?: Partial<Record<MediaCategory, string[]>>;
   values?: Partial<StageMove>;
 }
 
-const STAGE_RECIPES: Partial<Record<Stage, StageRecipe>> = {
+const STAGE_INPUTS: Partial<Record<Stage, StageInput>> = {
   collected: {
     role: 'agent',
     media: { vehicle: VEHICLE_PHOTOS, registration_document: ['registration-document.jpg'] },
@@ -139,19 +139,19 @@ export async function advanceVehicle(
   { id: vehicleId, stage }: VehicleDetail,
 ): Promise<VehicleDetail> {
   const nextStage = getNextStage(stage);
-  const recipe = nextStage && STAGE_RECIPES[nextStage];
-  if (!recipe) {
+  const stageInput = nextStage && STAGE_INPUTS[nextStage];
+  if (!stageInput) {
     throw new Error(`stage=${stage} has no next stage`);
   }
-  const client = await server.createClient(recipe.role);
-  const uploads = Object.entries(recipe.media ?? {}).flatMap(([category, fileNames]) =>
+  const client = await server.createClient(stageInput.role);
+  const uploads = Object.entries(stageInput.media ?? {}).flatMap(([category, fileNames]) =>
     fileNames.map(fileName => uploadSample(client, vehicleId, category, fileName)),
   );
   const stageMove: StageMove = {
     id: randomUUID(),
     expectedStage: stage,
     mediaIds: await Promise.all(uploads),
-    ...recipe.values,
+    ...stageInput.values,
   };
   return (await client.post(`/vehicles/${vehicleId}/stage`, stageMove)).data;
 }
