@@ -22,7 +22,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
-  // A file's first test also pays for transforming React Native's lazily loaded modules.
+  // A file's first test also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };

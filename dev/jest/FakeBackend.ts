@@ -5,7 +5,7 @@ import type { ErrorResponse } from '../../src/services/generated/api';
 /** A method and a path, such as "GET /leads". */
 export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface FakeRequest {
+interface FakeRequest {
   params: Record<string, unknown>;
   body: unknown;
   authorization: unknown;
@@ -24,7 +24,7 @@ export function buildErrorResponse(status: number, error: Omit<ErrorResponse, 'm
   return { status, body: { message: `code=${error.code}`, ...error } };
 }
 
-/** An axios adapter that answers with what the test has set. It repeats no business rule. */
+/** An axios adapter that returns the responses that the test has set. It implements no business rule. */
 export class FakeBackend {
   private readonly handlers = new Map<string, Handler>();
   private readonly requests: { route: string; request: FakeRequest }[] = [];

@@ -38,7 +38,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
     return this.scheduledReminders.map(({ data }) => data.id);
   }
 
-  /** The system forgets a reminder once it has displayed it. */
+  /** Simulates the display of every reminder, which removes it from the schedule. */
   fireReminders(): void {
     this.scheduledReminders = [];
   }

@@ -1,7 +1,7 @@
 import type { CreateWebSocket, ServerEvent } from '../../src/services/realtime/EventSocket';
 
 /** The server's end of one socket. */
-export class FakeSocket {
+class FakeSocket {
   readonly receivedFrames: unknown[] = [];
   readonly createdAtMs = Date.now();
   isClosed = false;

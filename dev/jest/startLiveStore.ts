@@ -2,15 +2,11 @@ import { FakeBackend } from './FakeBackend';
 import { FakeSocketServer } from './FakeSocketServer';
 import { createTestPlatform } from './createTestPlatform';
 import { buildProfile } from './factories/users';
+import { flushPromises } from './flushPromises';
 import { restoreSession } from '../../src/redux/authThunks';
 import { createStore } from '../../src/redux/createStore';
 import { subscribeToLiveUpdates } from '../../src/redux/liveUpdates';
 import type { ServerEvent } from '../../src/services/realtime/EventSocket';
-
-/** Settles promises without letting a delayed timer run. */
-export async function flushPromises(): Promise<void> {
-  await jest.advanceTimersByTimeAsync(0);
-}
 
 /** Starts live updates on a signed-in store, without rendering. The socket is still connecting. */
 export async function startLiveStore({ backend = new FakeBackend(), platform = createTestPlatform() } = {}) {

@@ -3,6 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import { FakeBackend } from './FakeBackend';
 import { createTestPlatform } from './createTestPlatform';
 import { TEST_USER_ID } from './factories/users';
+import { flushPromises } from './flushPromises';
 import { createStore } from '../../src/redux/createStore';
 import { getFileNamePrefix } from '../../src/redux/unsentWork/commitChanges';
 import type { StoredDraft } from '../../src/redux/unsentWork/draftsSlice';
@@ -20,7 +21,7 @@ export async function startStore({
   isOnline = true,
 } = {}) {
   let isKilled = false;
-  // A killed process starts no operation and sees no result.
+  // After `killProcess`, a new operation never starts and a running one never settles.
   function guardOperation<Args extends unknown[], Result>(operation: (...args: Args) => Promise<Result>) {
     const suspendIfKilled = () => (isKilled ? new Promise(() => {}) : undefined);
     return async (...args: Args) => {
@@ -48,7 +49,7 @@ export async function startStore({
 
   async function setOnline(isNowOnline: boolean): Promise<void> {
     store.dispatch(isNowOnline ? baseApi.internalActions.onOnline() : baseApi.internalActions.onOffline());
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
   }
 
   async function importPhoto(): Promise<Attachment> {
@@ -68,7 +69,7 @@ export async function startStore({
     submitWrite: (write: QueueableWrite, draft?: StoredDraft) =>
       store.dispatch(submitWrite(userId, write, draft)),
     getItems: () => selectQueueItems(store.getState()),
-    /** Returns what outlives the process, for the next `startStore`. */
+    /** Returns the backend and the device's storage, for the next `startStore`. */
     killProcess: () => {
       isKilled = true;
       return { backend, platform };

@@ -9,7 +9,7 @@ export interface DiscardGuard {
   allowLeaving(): void;
 }
 
-/** Intercepts every way of leaving a screen while it has unsaved input. `FormScreen` shows the question. */
+/** Intercepts every way of leaving a screen while it has unsaved input. `FormScreen` shows the confirmation. */
 export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);

@@ -28,7 +28,7 @@ export function useExternalApps() {
   }
 
   return {
-    /** `onReturn` runs when the user comes back from the dialler. */
+    /** `onReturn` runs when the user returns from the dialer. */
     openDialer: (phone: string, onReturn?: () => void) => {
       returnCallback.current = onReturn;
       return externalApps.openDialer(phone).catch(handleMissingApp);

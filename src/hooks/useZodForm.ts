@@ -13,7 +13,7 @@ export function useZodForm<Input extends FieldValues, Output>(
   const form = useForm({ resolver: zodResolver(schema, { error: translateIssue }), defaultValues });
   const { trigger } = form;
   const { isSubmitted } = form.formState;
-  // The form holds translated messages, which only another validation replaces.
+  // Error messages are translated during validation, so a language change must validate again.
   useEffect(
     () => (isSubmitted ? subscribeToLanguageChange(() => trigger()) : undefined),
     [isSubmitted, trigger],

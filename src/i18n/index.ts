@@ -25,7 +25,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Returns the function that unsubscribes. A component re-renders through `useTranslation` without this. */
+/** For text that is translated outside a render. Returns the function that unsubscribes. */
 export function subscribeToLanguageChange(listener: () => void): () => void {
   i18n.on('languageChanged', listener);
   return () => i18n.off('languageChanged', listener);

@@ -52,7 +52,7 @@ export function createStore({
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // These development checks walk the whole query cache on every action.
+        // These development checks traverse the whole query cache on every action.
         immutableCheck: false,
         serializableCheck: false,
       })

@@ -66,7 +66,7 @@ test('refetches once when a connection succeeds after several failures', async (
   expect(countRefetches()).toBe(1);
 });
 
-test('keeps handling events after a frame that it does not know', async () => {
+test('keeps handling events after an unknown event type', async () => {
   const { socketServer, emitEvent, countRefetches } = await subscribeToVehicle();
 
   socketServer.getLastSocket().emitFrame('{"type":"invoice.changed"}');

@@ -14,7 +14,7 @@ import { coalesceCalls } from '../utils/coalesceCalls';
 
 const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['schedule.changed', 'inbox.changed'];
 
-/** Keeps the cache, the pushes and the reminders of the signed-in user in step with the server. */
+/** Synchronizes the cache, the pushes and the reminders of `userId` with the server. */
 export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { apiClient, createWebSocket, platform }) => {
     const abortController = new AbortController();
@@ -56,7 +56,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
     socket.connect();
     syncNotifications();
 
-    // A health check can find the server without a connectivity event.
+    // A successful health check dispatches `onOnline` without a `connectivity` event.
     const reconnectListener = {
       actionCreator: baseApi.internalActions.onOnline,
       effect: () => socket.connect(),

@@ -3,7 +3,8 @@ import { v4 as generateUuid } from 'uuid';
 import { signOut } from './authThunks';
 import { FakeBackend, type FakeResponse } from '../../dev/jest/FakeBackend';
 import { buildNotification, buildReminder, FOLLOW_UP_TIME } from '../../dev/jest/factories/notifications';
-import { flushPromises, startLiveStore } from '../../dev/jest/startLiveStore';
+import { flushPromises } from '../../dev/jest/flushPromises';
+import { startLiveStore } from '../../dev/jest/startLiveStore';
 import { i18n } from '../i18n';
 import type { NotificationDetail, Reminder } from '../services/generated/api';
 
@@ -54,13 +55,20 @@ describe('pushes', () => {
     ]);
   });
 
-  test('displays and acknowledges a missed push at start', async () => {
-    const notification = buildNotification();
-    const backend = new FakeBackend().setResponse('GET /pushes/pending', [notification]);
+  test('displays a missed push at start', async () => {
+    const backend = new FakeBackend().setResponse('GET /pushes/pending', [buildNotification()]);
 
     const { platform } = await startLiveStore({ backend });
 
     expect(platform.pushGateway.displayedPushes).toMatchObject([{ body: 'Rakesh Sharma · Today, 2:00 pm' }]);
+  });
+
+  test('acknowledges a displayed push', async () => {
+    const notification = buildNotification();
+    const { backend, sendPush } = await connectStore();
+
+    await sendPush(notification);
+
     expect(backend.getRequests('POST /pushes/acknowledge')).toMatchObject([
       { body: { notificationIds: [notification.id] } },
     ]);
@@ -94,7 +102,7 @@ describe('pushes', () => {
     expect(platform.pushGateway.displayedPushes).toHaveLength(1);
   });
 
-  test('does not display a push whose response arrives after the session', async () => {
+  test('does not display a push whose response arrives after unsubscribing', async () => {
     const { backend, pushGateway, emitEvent, unsubscribe } = await connectStore();
     let sendResponse = (_response: FakeResponse) => {};
     backend.setHandler('GET /pushes/pending', () => new Promise(resolve => (sendResponse = resolve)));
@@ -109,7 +117,7 @@ describe('pushes', () => {
 });
 
 describe('reminders', () => {
-  test('words a reminder for the day on which it appears', async () => {
+  test('formats a reminder’s time relative to the day of its display', async () => {
     const remindAt = '2026-06-16T08:00:00+05:30';
     const scheduledAt = '2026-06-16T09:00:00+05:30';
     const reminder = buildReminder({
@@ -224,7 +232,7 @@ describe('in Hindi', () => {
     ]);
   });
 
-  test('a language change reschedules the reminders', async () => {
+  test('reschedules the reminders after a language change', async () => {
     const { reminderScheduler } = await connectStore({ reminders: [buildReminder()] });
 
     await i18n.changeLanguage('hi');

@@ -1,14 +1,14 @@
 import type { AppThunk } from './rootReducer';
 import { i18n } from '../i18n';
+import { FORCE_FETCH_OPTIONS } from '../services/baseApi';
 import { buildPushContent, buildReminderContent } from '../services/notifications/notificationContent';
 import { notificationsApi } from '../services/notificationsApi';
 import { DateFormatter } from '../utils/DateFormatter';
 
 const { endpoints } = notificationsApi;
-const UNCACHED = { subscribe: false, forceRefetch: true };
-const UNTRACKED = { track: false };
+const UNTRACKED_OPTIONS = { track: false };
 
-export interface Recipient {
+interface Recipient {
   userId: string;
   timeZone: string;
   /** Aborted at sign-out, after which a late response must display nothing. */
@@ -19,14 +19,16 @@ export interface Recipient {
 export function registerForPushes(): AppThunk {
   return async (dispatch, _getState, { platform }) => {
     const token = await platform.deviceInfo.getDeviceId();
-    dispatch(endpoints.registerPushToken.initiate({ pushRegistration: { token } }, UNTRACKED));
+    dispatch(endpoints.registerPushToken.initiate({ pushRegistration: { token } }, UNTRACKED_OPTIONS));
     await platform.pushGateway.register(token);
   };
 }
 
 export function displayPendingPushes({ userId, timeZone, signal }: Recipient): AppThunk {
   return async (dispatch, _getState, { notificationPresenter }) => {
-    const { data, isSuccess } = await dispatch(endpoints.listPendingPushes.initiate(undefined, UNCACHED));
+    const { data, isSuccess } = await dispatch(
+      endpoints.listPendingPushes.initiate(undefined, FORCE_FETCH_OPTIONS),
+    );
     if (!isSuccess || data.length === 0 || signal.aborted) {
       return;
     }
@@ -34,13 +36,15 @@ export function displayPendingPushes({ userId, timeZone, signal }: Recipient): A
     const pushes = data.map(notification => buildPushContent(notification, dateFormatter));
     await notificationPresenter.displayPushes(userId, pushes);
     const pushAcknowledgement = { notificationIds: data.map(({ id }) => id) };
-    await dispatch(endpoints.acknowledgePushes.initiate({ pushAcknowledgement }, UNTRACKED));
+    await dispatch(endpoints.acknowledgePushes.initiate({ pushAcknowledgement }, UNTRACKED_OPTIONS));
   };
 }
 
 export function scheduleReminders({ timeZone, signal }: Recipient): AppThunk {
   return async (dispatch, _getState, { notificationPresenter }) => {
-    const { data, isSuccess } = await dispatch(endpoints.listReminders.initiate(undefined, UNCACHED));
+    const { data, isSuccess } = await dispatch(
+      endpoints.listReminders.initiate(undefined, FORCE_FETCH_OPTIONS),
+    );
     if (!isSuccess || signal.aborted) {
       return;
     }
@@ -53,12 +57,14 @@ export function scheduleReminders({ timeZone, signal }: Recipient): AppThunk {
   };
 }
 
-/** `itemId` is a lead, a pickup or a task. */
+/** `itemId` is the id of a lead, a pickup or a task. */
 export function markItemRead(itemId: string): AppThunk {
   return async dispatch => {
     const { data } = await dispatch(endpoints.getUnreadSummary.initiate(undefined, { subscribe: false }));
     if (data?.itemIds.includes(itemId)) {
-      await dispatch(endpoints.markNotificationsRead.initiate({ readSelection: { itemId } }, UNTRACKED));
+      await dispatch(
+        endpoints.markNotificationsRead.initiate({ readSelection: { itemId } }, UNTRACKED_OPTIONS),
+      );
     }
   };
 }

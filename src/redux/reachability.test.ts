@@ -3,7 +3,8 @@ import { FakeBackend } from '../../dev/jest/FakeBackend';
 import { buildHome } from '../../dev/jest/factories/tasks';
 import { buildVehicle } from '../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../dev/jest/factories/writes';
-import { flushPromises, startLiveStore } from '../../dev/jest/startLiveStore';
+import { flushPromises } from '../../dev/jest/flushPromises';
+import { startLiveStore } from '../../dev/jest/startLiveStore';
 import { startStore } from '../../dev/jest/startStore';
 import { homeApi } from '../services/homeApi';
 

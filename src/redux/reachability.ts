@@ -3,6 +3,7 @@ import { createSlice, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit'
 import { selectIsConnected } from './deviceListeners';
 import type { StartListening } from './rootReducer';
 import { type ApiError, toApiError } from '../services/apiError';
+import { FORCE_FETCH_OPTIONS } from '../services/baseApi';
 import { generatedApi } from '../services/generated/api';
 
 const HEALTH_CHECK_INTERVAL_MS = 10_000;
@@ -27,7 +28,7 @@ export const reachabilitySlice = createSlice({
 });
 
 /**
- * Polls the server while there is no connection, and treats its answer as a reconnect. It also polls while
+ * Polls the server while there is no connection, and treats a response as a reconnect. It also polls while
  * the phone reports no network, because NetInfo can miss a change that happens in the background.
  */
 export function addReachabilityListener(startListening: StartListening): void {
@@ -36,10 +37,7 @@ export function addReachabilityListener(startListening: StartListening): void {
       selectIsConnected(previousState) && !selectIsConnected(state),
     effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
-      const checkHealth = generatedApi.endpoints.checkHealth.initiate(undefined, {
-        subscribe: false,
-        forceRefetch: true,
-      });
+      const checkHealth = generatedApi.endpoints.checkHealth.initiate(undefined, FORCE_FETCH_OPTIONS);
       while (!selectIsConnected(getState())) {
         await delay(HEALTH_CHECK_INTERVAL_MS);
         if (!selectIsConnected(getState()) && (await dispatch(checkHealth)).isSuccess) {

@@ -81,14 +81,22 @@ test('discards tokens that arrive after sign-out', async () => {
   expect(await tokenStorage.readTokens()).toBeNull();
 });
 
-test('sets a 15 s timeout and reports its expiry', async () => {
+test('sets a 15 s timeout', async () => {
+  const adapter = jest.fn(new FakeBackend().adapter);
+  const { client } = await createClient(adapter);
+
+  await requestUsers(client);
+
+  expect(adapter.mock.calls).toMatchObject([
+    [{ timeout: 15_000, transitional: { clarifyTimeoutError: true } }],
+  ]);
+});
+
+test('reports an expired timeout with the code "timeout"', async () => {
   const adapter = jest.fn().mockRejectedValue(new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT));
   const { client } = await createClient(adapter);
 
   expect(await requestUsers(client)).toMatchObject({ code: 'timeout' });
-  expect(adapter.mock.calls).toMatchObject([
-    [{ timeout: 15_000, transitional: { clarifyTimeoutError: true } }],
-  ]);
 });
 
 test('rejects HTML with status 200', async () => {

@@ -14,12 +14,12 @@ import { zAuthTokens } from './generated/zod.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   tokenStorage: TokenStorage;
   /** Called when the server has refused the refresh token. */
   onUnauthorized(): void;
-  /** Called with the user's current role, which the server names in its responses. */
+  /** Called with the user's current role, from the `x-user-role` header of each response. */
   onRoleReceived?(role: string): void;
   adapter?: AxiosAdapter;
 }
@@ -135,8 +135,8 @@ export class ApiClient {
 
   private async fetchBody(config: AxiosRequestConfig): Promise<unknown> {
     const { data, status } = await this.authorizedHttp.request(config);
-    // A captive portal answers 200 with HTML, and a request with no response schema would accept it.
-    if (!config.responseType && typeof data === 'string' && data !== '') {
+    // A captive portal responds with status 200 and HTML, and a request with no response schema would accept it.
+    if (typeof data === 'string' && data !== '') {
       const message = `response body of url=${config.url} is not JSON`;
       const error: ApiError = { code: 'invalid_response', message, httpStatus: status };
       throw error;

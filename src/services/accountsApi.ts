@@ -24,7 +24,7 @@ const WORK_TAGS = [
 ] as const;
 const REASSIGNMENT_TAGS = [...USER_TAGS, ...WORK_TAGS];
 
-export const accountsApi = generatedApi.enhanceEndpoints({
+const accountsApi = generatedApi.enhanceEndpoints({
   endpoints: {
     requestPasswordReset: { responseSchema: zPasswordResetReceipt },
     redeemCode: { responseSchema: zRedeemedAccount },

@@ -37,7 +37,7 @@ export function toApiError(error: unknown): ApiError {
   if (body.success) {
     return { ...body.data, httpStatus: response.status };
   }
-  // The body size limit and reverse proxies answer in plain text or HTML.
+  // The body size limit and reverse proxies respond in plain text or HTML.
   const code = response.status === 413 ? 'request_too_large' : 'invalid_response';
   return { code, message, httpStatus: response.status };
 }

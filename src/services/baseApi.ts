@@ -33,6 +33,9 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body
 /** Lead, pickup and stage writes also change the automatic tasks and Home. */
 export const TASK_AND_HOME_TAGS = ['Task', 'TaskList', 'Home'] as const;
 
+/** The `initiate` options of a query that no component subscribes to, and that must not use cached data. */
+export const FORCE_FETCH_OPTIONS = { subscribe: false, forceRefetch: true };
+
 /** The one API slice. `generated/api.ts` adds the endpoints; each `<feature>Api.ts` adds schemas and tags. */
 export const baseApi = createApi({
   baseQuery: sendApiRequest,

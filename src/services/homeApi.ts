@@ -23,7 +23,7 @@ function buildSectionEndpoint(url: string) {
   };
 }
 
-/** A task shows the name of its lead, which a colleague may own. */
+/** A task displays its lead's name, and a change to a colleague's lead does not invalidate `Home`. */
 function getHomeTags(home?: Home) {
   const tasks = home ? [...home.tasks, ...home.teamTasks] : [];
   const leadIds = tasks.flatMap(({ relatedType, relatedId }) =>

@@ -32,7 +32,7 @@ function buildUploadRequest(url: string, { document, options }: Upload<PreviewOp
 }
 
 // The generated endpoints of these routes have no multipart body.
-export const leadImportApi = generatedApi.injectEndpoints({
+const leadImportApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     previewLeadFile: build.mutation<ImportPreview, Upload<PreviewOptions>>({
       query: upload => buildUploadRequest('/lead-imports/preview', upload),

@@ -10,7 +10,7 @@ import {
 } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
 
-export type LeadFilters = PageFilters<ListLeadsApiArg>;
+type LeadFilters = PageFilters<ListLeadsApiArg>;
 
 function getLeadTags(_result: unknown, _error: unknown, { leadId }: { leadId: string }) {
   return [{ type: 'Lead', id: leadId }, 'LeadList', ...TASK_AND_HOME_TAGS] as const;

@@ -19,7 +19,7 @@ export const notificationsApi = generatedApi
       },
       updateNotificationSetting: {
         invalidatesTags: ['NotificationSetting'],
-        // The switch moves at once, and moves back if the request fails.
+        // An optimistic update, so that the switch does not wait for the response.
         async onQueryStarted({ kind, notificationSettingUpdate }, { dispatch, queryFulfilled }) {
           const patch = dispatch(
             generatedApi.util.updateQueryData('listNotificationSettings', undefined, settings =>

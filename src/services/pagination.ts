@@ -13,7 +13,7 @@ export const cursorPaginationOptions = {
   getNextPageParam: (lastPage: Page<unknown>): Cursor | null => lastPage.nextCursor,
 };
 
-/** A refetch requests every page that a list holds, one after another, so a longer list is refetched sparingly. */
+/** A refetch requests every cached page in sequence, so a list with more pages is refetched less often. */
 export const MAX_SHORT_LIST_PAGES = 3;
 
 type ListTagType = 'LeadList' | 'TaskList' | 'VehicleList';
@@ -21,8 +21,8 @@ type ListTagType = 'LeadList' | 'TaskList' | 'VehicleList';
 const ANY_ITEM_ID = 'any';
 
 /**
- * A short list is refetched after a change to any item. A long one is refetched only for an item that it holds
- * after its first page; `PagedList` reloads that page when the user returns to it.
+ * A short list, or a query without `list`, is refetched after a change to any item. A long list is refetched only
+ * for an item on its second or a later page; `PagedList` reloads the first page when the user scrolls back to it.
  */
 export function getListTags(type: ListTagType, list?: { pages: Page<{ id: string }>[] }) {
   if (!list || list.pages.length <= MAX_SHORT_LIST_PAGES) {

@@ -2,7 +2,7 @@ import { generatedApi } from './generated/api';
 import { zVehiclePayments } from './generated/zod.gen';
 import { getVehicleTags } from './vehiclesApi';
 
-export const paymentsApi = generatedApi.enhanceEndpoints({
+const paymentsApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getVehiclePayments: {
       responseSchema: zVehiclePayments,

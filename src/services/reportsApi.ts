@@ -15,7 +15,7 @@ import {
 } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions } from './pagination';
 
-export const reportsApi = generatedApi
+const reportsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getDashboard: { responseSchema: zDashboard, providesTags: ['Dashboard'] },

@@ -24,7 +24,7 @@ export const tasksApi = generatedApi
       },
       updateComment: { responseSchema: zWriteReceipt, invalidatesTags: ['Task'] },
       deleteComment: { invalidatesTags: ['Task'] },
-      // The task is not refetched, so its "New" labels stay while the user reads.
+      // The task is not refetched, so that its comments keep their "New" labels while it is open.
       markMentionsRead: { invalidatesTags: ['Home'] },
     },
   })

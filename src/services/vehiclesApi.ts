@@ -3,7 +3,7 @@ import { generatedApi, type ListVehiclesApiArg, type VehiclePage } from './gener
 import { zStageCatalog, zVehicleCounts, zVehicleDetail, zVehiclePage } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
 
-export type VehicleFilters = PageFilters<ListVehiclesApiArg>;
+type VehicleFilters = PageFilters<ListVehiclesApiArg>;
 
 export function getVehicleTags(_result: unknown, _error: unknown, { vehicleId }: { vehicleId: string }) {
   return [{ type: 'Vehicle', id: vehicleId }, 'VehicleList', ...TASK_AND_HOME_TAGS] as const;

@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Colors, darkColors, darkTints, lightColors, lightTints, type Tone } from './colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   tints: Record<Tone, string>;

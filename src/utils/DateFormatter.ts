@@ -6,7 +6,7 @@ import { formatDate } from './formatDate';
 import type { PickupTime } from '../services/generated/api';
 
 /** A `Date`, or an ISO string with an offset. */
-export type Instant = Date | string;
+type Instant = Date | string;
 
 // Hermes on iOS can reject "Asia/Kolkata". India's offset is constant, and date-fns-tz applies it without Intl.
 function resolveTimeZone(timeZone: string): string {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { phoneSchema, withMessage } from './validation';
+import { hasLetterOrDigit, phoneSchema, withMessage } from './validation';
 import { zCredentials, zPasswordChange, zProfileFields } from '../services/generated/zod.gen';
 
 export const loginEmailSchema = z
@@ -20,7 +20,7 @@ export const newPasswordSchema = z
 export const displayNameSchema = z
   .string()
   .trim()
-  .regex(/[\p{L}\p{N}]/u, withMessage('account.profile.nameRequired'))
+  .refine(hasLetterOrDigit, withMessage('account.profile.nameRequired'))
   .pipe(zProfileFields.shape.name);
 
 export const profileSchema = z.object({

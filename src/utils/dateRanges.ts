@@ -51,7 +51,7 @@ export const RANGE_PRESETS = [
   'lastFinancialYear',
 ] as const;
 
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 const RANGE_BUILDERS: Record<RangePreset, (today: Date) => DateRange> = {
   thisWeek: getWeek,

@@ -23,7 +23,9 @@ test('formatNumber groups digits in lakhs', () => {
   expect(formatNumber(1234567.5)).toBe('12,34,567.5');
 });
 
-test('formatVehicleDescription omits missing parts', () => {
-  expect(formatVehicleDescription(buildLeadSubject())).toBe('Maruti 800 · 2004');
-  expect(formatVehicleDescription(buildLeadSubject({ model: '', year: null }))).toBe('Maruti');
+test.each([
+  [{ model: '800', year: 2004 }, 'Maruti 800 · 2004'],
+  [{ model: '', year: null }, 'Maruti'],
+])('formatVehicleDescription formats %j as %p', (overrides, expectedText) => {
+  expect(formatVehicleDescription(buildLeadSubject(overrides))).toBe(expectedText);
 });

@@ -14,7 +14,7 @@ export function requireText<Output>(apiSchema: z.ZodType<Output, string>, messag
   return z.string().trim().min(1, withMessage(messageKey)).pipe(apiSchema);
 }
 
-/** The message of an issue for which the schema names none. */
+/** The default message of an `issue` whose schema defines none. */
 export function translateIssue(issue: z.core.$ZodRawIssue): string {
   return issue.code === 'too_big' && issue.origin === 'string'
     ? i18n.t('common.validation.tooLong', { maximum: issue.maximum })

@@ -9,13 +9,13 @@ beforeEach(() => {
   Linking.openURL.mockReset().mockResolvedValue(undefined);
 });
 
-test('opens the dialler with the phone number', async () => {
+test('opens the dialer with the phone number', async () => {
   await externalApps.openDialer(PHONE);
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+919876543210');
 });
 
-test('rejects when the device has no dialler', async () => {
+test('rejects when the device has no dialer', async () => {
   Linking.canOpenURL.mockResolvedValue(false);
 
   await expect(externalApps.openDialer(PHONE)).rejects.toThrow('"tel" scheme');

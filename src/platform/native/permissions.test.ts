@@ -47,7 +47,7 @@ test('opens the system location settings on Android', async () => {
   expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
 });
 
-test("opens the app's settings in place of the location settings on iOS", async () => {
+test("opens the app's settings instead of the location settings on iOS", async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
   await permissions.openLocationSettings();

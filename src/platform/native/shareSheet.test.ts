@@ -16,7 +16,7 @@ test('writes the decoded content to the cache directory', async () => {
   expect(writeFile).toHaveBeenCalledWith('/cache/Leads.xlsx', 'UEsDBA==', 'base64');
 });
 
-test('opens the sheet with the file, and does not treat dismissal as a failure', async () => {
+test('opens the sheet with the file and failOnCancel=false', async () => {
   await shareSheet.shareFile(FILE);
 
   expect(Share.open).toHaveBeenCalledWith({

@@ -2,7 +2,7 @@ import { Share } from 'react-native';
 
 import { textSharing } from './textSharing';
 
-test('opens the share sheet with the text, and resolves when it is dismissed', async () => {
+test('opens the share sheet with the text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
 
   await textSharing.shareText('KQWD-HTBN-XRFM');

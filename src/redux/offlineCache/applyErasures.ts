@@ -1,12 +1,13 @@
 import { erasuresReceived, selectAppliedErasureIds } from './offlineCacheSlice';
+import { FORCE_FETCH_OPTIONS } from '../../services/baseApi';
 import { ERASURE_TAGS, recordsApi } from '../../services/recordsApi';
 import type { AppThunk } from '../rootReducer';
 
-/** Deletes the cached responses that hold an erased customer's details. */
+/** Deletes the cached responses that contain an erased customer's details. */
 export function applyErasures(signal: AbortSignal): AppThunk {
   return async (dispatch, getState) => {
     const { data, isSuccess } = await dispatch(
-      recordsApi.endpoints.listRecentErasures.initiate(undefined, { subscribe: false, forceRefetch: true }),
+      recordsApi.endpoints.listRecentErasures.initiate(undefined, FORCE_FETCH_OPTIONS),
     );
     const appliedIds = selectAppliedErasureIds(getState());
     if (isSuccess && !signal.aborted && data.some(({ id }) => !appliedIds.includes(id))) {

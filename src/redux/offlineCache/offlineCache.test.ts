@@ -5,6 +5,7 @@ import { buildPage } from '../../../dev/jest/factories/pages';
 import { buildProfile, buildUserReference, TEST_USER_ID } from '../../../dev/jest/factories/users';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
+import { flushPromises } from '../../../dev/jest/flushPromises';
 import { startStore } from '../../../dev/jest/startStore';
 import { notificationsApi } from '../../services/notificationsApi';
 import { usersApi } from '../../services/usersApi';
@@ -103,7 +104,7 @@ test('drops a response that the server now refuses', async () => {
   expect(await fetchVehicle(await restartStore(app))).toBeUndefined();
 });
 
-test('does not serve a refused response when the next request gets no answer', async () => {
+test('does not serve a refused response when the next request gets no response', async () => {
   const app = await startWithCachedVehicle();
   app.backend.setError(VEHICLE_ROUTE, 404, { code: 'not_found' });
   await fetchVehicle(app);
@@ -164,14 +165,14 @@ test('discards a response that arrives after another user has signed in', async 
     .setResponse('POST /auth/login', { userId, accessToken: userId, refreshToken: userId });
   const app = await startStore({ backend });
   fetchVehicle(app);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   await app.store.dispatch(signOut('requested'));
   await app.store.dispatch(signIn({ email: 'user@example.com', password: 'password' }));
   backend.setHandler(VEHICLE_ROUTE, () => null);
   await fetchVehicle(app);
 
   response.resolve({ status: 200, body: VEHICLE });
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(await fetchVehicle(app)).toBeUndefined();
 });

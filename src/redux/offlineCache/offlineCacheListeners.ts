@@ -64,7 +64,8 @@ function limitPages(data: unknown): unknown {
     : data;
 }
 
-export function addOfflineCacheListeners(startListening: StartListening): void {
+/** Gives a starting query that has no data its cached response. */
+function addCacheReadListener(startListening: StartListening): void {
   startListening({
     predicate: action => isPending(action),
     effect: (action, { dispatch, getState }) => {
@@ -82,13 +83,15 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       dispatch(replaceQueryData(query, entry.data));
     },
   });
+}
 
+function addCacheWriteListener(startListening: StartListening): void {
   startListening({
     predicate: action => isFulfilled(action),
     effect: (action, { dispatch, getOriginalState, getState }) => {
-      // An invalidation that waited for this request has already deleted an unsubscribed entry.
+      // The new state lacks an unsubscribed query that was invalidated during this request.
       const query = findQuery(action, getOriginalState());
-      // The payload of any other request is an upsert, or an answer to the previous user.
+      // The payload of any other request is an upsert, or a response for the previous user.
       const response = query?.isCurrentRequest ? action.payload : findQuery(action, getState())?.data;
       if (query && response !== undefined) {
         const { queryCacheKey, endpointName } = query;
@@ -103,7 +106,10 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       }
     },
   });
+}
 
+/** Deletes the data of a query that fails with `not_found` or `forbidden`. */
+function addAccessErrorListener(startListening: StartListening): void {
   startListening({
     predicate: action =>
       isRejectedWithValue(action) && ['not_found', 'forbidden'].includes(toApiError(action.payload).code),
@@ -118,7 +124,9 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       }
     },
   });
+}
 
+function addRoleChangeListener(startListening: StartListening): void {
   startListening({
     matcher: endpoints.getProfile.matchFulfilled,
     effect: ({ payload: { id, role } }, { dispatch, getOriginalState }) => {
@@ -130,8 +138,10 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       }
     },
   });
+}
 
-  // The signal can be lost before the refetch, and the screen would then offer the accepted action again.
+/** Caches the vehicle or pickup that a write returns, because the refetch after the write can fail. */
+function addWriteResponseListener(startListening: StartListening): void {
   startListening({
     // A mutation of the previous user is no longer in the state.
     predicate: (action, state) => isFulfilled(action) && action.meta.requestId in state.api.mutations,
@@ -143,4 +153,12 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       }
     },
   });
+}
+
+export function addOfflineCacheListeners(startListening: StartListening): void {
+  addCacheReadListener(startListening);
+  addCacheWriteListener(startListening);
+  addAccessErrorListener(startListening);
+  addRoleChangeListener(startListening);
+  addWriteResponseListener(startListening);
 }

@@ -34,7 +34,7 @@ function isPinned(entry: CacheEntry): boolean {
   return PINNED_ENDPOINTS.includes(entry.endpointName);
 }
 
-/** `entries` are ordered from the most recently fetched. */
+/** Returns the entries that fit within the limits. `entries` is sorted by fetch time, newest first. */
 function evictEntries(entries: CacheEntry[]): CacheEntry[] {
   let totalBytes = 0;
   return [...entries.filter(isPinned), ...entries.filter(entry => !isPinned(entry))]

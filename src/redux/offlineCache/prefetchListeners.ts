@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { erasuresReceived, roleChanged } from './offlineCacheSlice';
+import { FORCE_FETCH_OPTIONS } from '../../services/baseApi';
 import type { Home } from '../../services/generated/api';
 import { homeApi } from '../../services/homeApi';
 import { leadsApi } from '../../services/leadsApi';
@@ -13,7 +14,6 @@ import { selectIsConnected } from '../deviceListeners';
 import type { AppThunk, StartListening } from '../rootReducer';
 
 const MAX_PREFETCH_AGE_MS = 15 * 60 * 1000;
-const OPTIONS = { subscribe: false, forceRefetch: true };
 
 const { getLead, listFollowUpRules, listLeadPages } = leadsApi.endpoints;
 const { getPickup } = pickupsApi.endpoints;
@@ -21,33 +21,36 @@ const { getTask, listTaskPages } = tasksApi.endpoints;
 const { listUsers } = usersApi.endpoints;
 const { countVehicles, getStageCatalog, getVehicle, listVehiclePages } = vehiclesApi.endpoints;
 
-/** A detail's `key` contains its row on Home, so a changed row is fetched again at once. */
+/** The `key` of a detail query contains its row on Home, so a changed row bypasses `MAX_PREFETCH_AGE_MS`. */
 type Prefetch = [key: unknown, request: AppThunk<Promise<{ isSuccess: boolean }>>];
 
-/** In order of importance, because the connection may not last. */
+/** In priority order, because prefetching stops when the connection is lost. */
 function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentions }: Home): Prefetch[] {
   return [
-    ['stages', getStageCatalog.initiate(undefined, OPTIONS)],
+    ['stages', getStageCatalog.initiate(undefined, FORCE_FETCH_OPTIONS)],
     ...pickups.flatMap((pickup): Prefetch[] => [
-      [pickup, getPickup.initiate({ pickupId: pickup.id }, OPTIONS)],
-      [['vehicle', pickup], getVehicle.initiate({ vehicleId: pickup.vehicleId }, OPTIONS)],
+      [pickup, getPickup.initiate({ pickupId: pickup.id }, FORCE_FETCH_OPTIONS)],
+      [['vehicle', pickup], getVehicle.initiate({ vehicleId: pickup.vehicleId }, FORCE_FETCH_OPTIONS)],
     ]),
     ...vehicles.map((vehicle): Prefetch => [
       vehicle,
-      getVehicle.initiate({ vehicleId: vehicle.id }, OPTIONS),
+      getVehicle.initiate({ vehicleId: vehicle.id }, FORCE_FETCH_OPTIONS),
     ]),
-    ...followUps.map((lead): Prefetch => [lead, getLead.initiate({ leadId: lead.id }, OPTIONS)]),
+    ...followUps.map((lead): Prefetch => [lead, getLead.initiate({ leadId: lead.id }, FORCE_FETCH_OPTIONS)]),
     ...[...tasks, ...teamTasks].map((task): Prefetch => [
       task,
-      getTask.initiate({ taskId: task.id }, OPTIONS),
+      getTask.initiate({ taskId: task.id }, FORCE_FETCH_OPTIONS),
     ]),
-    ...mentions.map((mention): Prefetch => [mention, getTask.initiate({ taskId: mention.taskId }, OPTIONS)]),
-    ['followUpRules', listFollowUpRules.initiate(undefined, OPTIONS)],
-    ['users', listUsers.initiate(undefined, OPTIONS)],
-    ['vehicles', listVehiclePages.initiate({ search: '' }, OPTIONS)],
-    ['vehicleCounts', countVehicles.initiate({ search: '' }, OPTIONS)],
-    ['leads', listLeadPages.initiate({ search: '' }, OPTIONS)],
-    ['tasks', listTaskPages.initiate({ view: 'mine' }, OPTIONS)],
+    ...mentions.map((mention): Prefetch => [
+      mention,
+      getTask.initiate({ taskId: mention.taskId }, FORCE_FETCH_OPTIONS),
+    ]),
+    ['followUpRules', listFollowUpRules.initiate(undefined, FORCE_FETCH_OPTIONS)],
+    ['users', listUsers.initiate(undefined, FORCE_FETCH_OPTIONS)],
+    ['vehicles', listVehiclePages.initiate({ search: '' }, FORCE_FETCH_OPTIONS)],
+    ['vehicleCounts', countVehicles.initiate({ search: '' }, FORCE_FETCH_OPTIONS)],
+    ['leads', listLeadPages.initiate({ search: '' }, FORCE_FETCH_OPTIONS)],
+    ['tasks', listTaskPages.initiate({ view: 'mine' }, FORCE_FETCH_OPTIONS)],
   ];
 }
 
@@ -70,7 +73,7 @@ export function addPrefetchListeners(startListening: StartListening): void {
         selectUserId(getState()) === userId &&
         selectIsConnected(getState());
 
-      // One request at a time leaves a weak connection to the screen in use.
+      // Sequential requests leave most of the bandwidth to the queries of the open screen.
       for (const [key, request] of listPrefetches(home)) {
         const serializedKey = JSON.stringify([userId, key]);
         const isStale = Date.now() - (fetchTimesMs.get(serializedKey) ?? 0) > MAX_PREFETCH_AGE_MS;

@@ -9,14 +9,13 @@ import type { QueueItem, WriteResult } from '../writes/types';
 
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
 
-/** Whether repeating the same request cannot succeed. */
-function isRefusal({ code, httpStatus }: ApiError): boolean {
+function isPermanentFailure({ code, httpStatus }: ApiError): boolean {
   if (code === 'file_missing') {
     return true;
   }
   // An `invalid_response` comes from a proxy or a captive portal, whatever its status.
-  const isServerAnswer = httpStatus !== null && code !== 'invalid_response';
-  return isServerAnswer && httpStatus < 500 && !RETRIED_CLIENT_STATUSES.includes(httpStatus);
+  const isServerResponse = httpStatus !== null && code !== 'invalid_response';
+  return isServerResponse && httpStatus < 500 && !RETRIED_CLIENT_STATUSES.includes(httpStatus);
 }
 
 /** Sends `item` once and stores the result. Never rejects. */
@@ -31,7 +30,7 @@ export function attemptItem(item: QueueItem): AppThunk<Promise<WriteResult>> {
 
     dispatch(attemptStarted(id));
     const error = await dispatch(sendWrite(item)).then(() => null, toApiError);
-    if (error && !isRefusal(error)) {
+    if (error && !isPermanentFailure(error)) {
       return scheduleRetry(error);
     }
     const change = error ? itemUpdated({ id, changes: { rejection: error } }) : itemRemoved(id);

@@ -6,7 +6,7 @@ import { signedIn } from '../authSlice';
 
 export interface AttemptState {
   status: 'sending' | 'backingOff' | 'due';
-  /** The uploaded share of the item's attachments, from 0 to 1. */
+  /** The uploaded fraction of the item's attachments, from 0 to 1. */
   progress: number;
   failureCount: number;
   lastError?: ApiError;

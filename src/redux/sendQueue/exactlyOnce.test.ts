@@ -34,7 +34,7 @@ function createServer() {
   const uploadedIds = new Set();
   const missingMediaIds = [];
 
-  const withFault =
+  const createFaultyHandler =
     (applyRequest, responseBody) =>
     ({ body }) => {
       const fault = faults.shift();
@@ -50,14 +50,14 @@ function createServer() {
 
   const backend = new FakeBackend().setHandler(
     'POST /media',
-    withFault(form => uploadedIds.add(form.getAll('id')[0]), buildMedia()),
+    createFaultyHandler(form => uploadedIds.add(form.getAll('id')[0]), buildMedia()),
   );
   VEHICLES.forEach((vehicle, vehicleIndex) => {
     function applyMove({ id, mediaIds }) {
       appliedIds[vehicleIndex].add(id);
       missingMediaIds.push(...mediaIds.filter(mediaId => !uploadedIds.has(mediaId)));
     }
-    backend.setHandler(`POST /vehicles/${vehicle.id}/stage`, withFault(applyMove, vehicle));
+    backend.setHandler(`POST /vehicles/${vehicle.id}/stage`, createFaultyHandler(applyMove, vehicle));
   });
   return { backend, faults, appliedIds, missingMediaIds };
 }

@@ -26,20 +26,20 @@ export function selectIsBlocked(state: RootState, item: QueueItem): boolean {
   );
 }
 
-/** Such a failure lasts until someone repairs the server. */
+/** These failures persist until an operator repairs the server's media storage. */
 export function isMediaStorageFailure({ code }: ApiError): boolean {
   return code === 'media_storage_full' || code === 'media_storage_unavailable';
 }
 
-function needsAttention(attempt?: AttemptState): boolean {
-  // A missing connection is expected, and says nothing about the item.
+function hasPersistentFailure(attempt?: AttemptState): boolean {
+  // A connection failure is normal while offline, and is not specific to the item.
   if (!attempt?.lastError || isConnectionFailure(attempt.lastError)) {
     return false;
   }
   return isMediaStorageFailure(attempt.lastError) || attempt.failureCount >= MIN_REPORTED_FAILURE_COUNT;
 }
 
-/** Items that were refused, or that are still being retried although their failure persists. */
+/** Items that the server rejected, or that are still being retried after a persistent failure. */
 export const selectFailedItems = createSelector([selectVisibleItems, selectAttempts], (items, attempts) =>
-  items.filter(item => item.rejection || needsAttention(attempts[item.id])),
+  items.filter(item => item.rejection || hasPersistentFailure(attempts[item.id])),
 );

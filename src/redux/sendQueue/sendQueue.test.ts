@@ -5,6 +5,7 @@ import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildUserReference, TEST_USER_ID } from '../../../dev/jest/factories/users';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
+import { flushPromises } from '../../../dev/jest/flushPromises';
 import { startStore } from '../../../dev/jest/startStore';
 import { baseApi } from '../../services/baseApi';
 import { signIn, signOut } from '../authThunks';
@@ -81,7 +82,7 @@ test('retries at once when the app returns to the foreground', async () => {
   backend.setResponse(MOVE_ROUTE, VEHICLE);
 
   store.dispatch(baseApi.internalActions.onFocus());
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(getItems()).toEqual([]);
 });
@@ -125,7 +126,7 @@ test('uploads a file fewer than 15 times in an hour while the server’s storage
   expect(backend.getRequests('POST /media').length).toBeLessThan(15);
 });
 
-test('does not report an item while a proxy answers for a stopped server', async () => {
+test('does not report an item while a proxy responds with 502', async () => {
   const { backend, store, submitWrite } = await startQueue();
   backend.setHandler(MOVE_ROUTE, () => ({ status: 502, body: '<html>' }));
 
@@ -135,7 +136,7 @@ test('does not report an item while a proxy answers for a stopped server', async
   expect(selectFailedItems(store.getState())).toEqual([]);
 });
 
-test('holds back only the later items of a refused vehicle', async () => {
+test('blocks only the later items for the vehicle of a rejected item', async () => {
   const { backend, submitWrite, setOnline, getItems } = await startQueue({ isOnline: false });
   backend.setError(MOVE_ROUTE, 403, { code: 'forbidden' });
   await submitWrite(buildMoveWrite(VEHICLE.id));
@@ -171,7 +172,7 @@ test('keeps an item that is refused after the form’s timeout', async () => {
   const result = submitWrite(buildMoveWrite(VEHICLE.id));
   await jest.advanceTimersByTimeAsync(FORM_TIMEOUT_MS);
   response.resolve(buildErrorResponse(409, { code: 'stage_conflict' }));
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(await result).toMatchObject({ status: 'queued' });
   expect(getItems()).toMatchObject([{ rejection: { code: 'stage_conflict' } }]);
@@ -234,6 +235,6 @@ test('sends an item only as its own user, also when the user changes during its 
   expect(backend.getRequests('POST /media')).toHaveLength(1);
 
   await switchUser(TEST_USER_ID);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   expect(backend.getRequests(MOVE_ROUTE)).toMatchObject([{ authorization: `Bearer ${TEST_USER_ID}` }]);
 });

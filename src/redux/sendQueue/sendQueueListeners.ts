@@ -14,7 +14,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 // The server receives the whole file before it reports a storage failure, which costs mobile data.
 const MAX_STORAGE_RETRY_DELAY_MS = 15 * 60_000;
 const LOAD_RETRY_DELAY_MS = 10_000;
-// Android runs five requests per host at once, and screens and forms need some of them.
+// Android allows five concurrent requests per host, and screens and forms need some of them.
 const MAX_BACKGROUND_UPLOAD_COUNT = 2;
 
 function getRetryDelayMs(failureCount: number, error: ApiError): number {

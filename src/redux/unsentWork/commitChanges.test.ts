@@ -20,7 +20,7 @@ function buildDraft(photo) {
   };
 }
 
-async function queuePhotoAndKill() {
+async function queuePhotoAndKillProcess() {
   const { submitWrite, importPhoto, killProcess } = await startStore({ isOnline: false });
   const photo = await importPhoto();
   const { id } = await submitWrite(buildMoveWrite(VEHICLE.id, [photo]));
@@ -39,7 +39,7 @@ test('refuses a write that cannot be stored, and never sends it', async () => {
 });
 
 test('keeps the stored queue and its files while reads fail', async () => {
-  const { platform, id, photo } = await queuePhotoAndKill();
+  const { platform, id, photo } = await queuePhotoAndKillProcess();
   const getItem = jest.spyOn(platform.keyValueStorage, 'getItem').mockRejectedValue(new Error('SQLITE_BUSY'));
   const { submitWrite, getItems } = await startStore({ platform, isOnline: false });
 
@@ -53,7 +53,7 @@ test('keeps the stored queue and its files while reads fail', async () => {
 });
 
 test('appends to the stored queue when the first read takes 6 s', async () => {
-  const { platform, id } = await queuePhotoAndKill();
+  const { platform, id } = await queuePhotoAndKillProcess();
   const { getItem } = platform.keyValueStorage;
   platform.keyValueStorage.getItem = key =>
     key === STORAGE_KEY ? new Promise(resolve => setTimeout(resolve, 6000, getItem(key))) : getItem(key);
@@ -66,7 +66,7 @@ test('appends to the stored queue when the first read takes 6 s', async () => {
 });
 
 test('does not overwrite work stored in an unknown version', async () => {
-  const { platform } = await queuePhotoAndKill();
+  const { platform } = await queuePhotoAndKillProcess();
   await platform.keyValueStorage.setItem(STORAGE_KEY, '{"version":"2"}');
   const { submitWrite } = await startStore({ platform, isOnline: false });
 
@@ -77,7 +77,7 @@ test('does not overwrite work stored in an unknown version', async () => {
 });
 
 test('uploads the file by its name after the documents directory has moved', async () => {
-  const { backend, platform, photo } = await queuePhotoAndKill();
+  const { backend, platform, photo } = await queuePhotoAndKillProcess();
   platform.fileStore.appendFileToForm = async (form, fileName) => form.append('file', `/moved/${fileName}`);
 
   await startStore({ backend, platform });
@@ -86,7 +86,7 @@ test('uploads the file by its name after the documents directory has moved', asy
 });
 
 test('deletes an uploaded file only once the server has accepted its record', async () => {
-  const { backend, platform } = await queuePhotoAndKill();
+  const { backend, platform } = await queuePhotoAndKillProcess();
   const { setOnline } = await startStore({
     backend: backend.setResponse('POST /media', buildMedia()),
     platform,
@@ -115,13 +115,19 @@ test('stores the photo in exactly one of draft and queue throughout a refused su
   expect(selectDrafts(store.getState())).toEqual([buildDraft(photo)]);
 });
 
-test('deletes a user’s orphan files at start, and no file of another user', async () => {
-  const { platform, photo } = await queuePhotoAndKill();
-  const { id: userId } = buildUserReference();
-  const { importPhoto, killProcess } = await startStore({ platform, userId });
+test('deletes the user’s orphan files at start', async () => {
+  const { platform, importPhoto, killProcess } = await startStore();
   await importPhoto();
 
-  await startStore({ ...killProcess(), userId });
+  await startStore(killProcess());
+
+  expect(platform.fileStore.fileNames.size).toBe(0);
+});
+
+test('keeps the files of another user at start', async () => {
+  const { platform, photo } = await queuePhotoAndKillProcess();
+
+  await startStore({ platform, userId: buildUserReference().id });
 
   expect([...platform.fileStore.fileNames]).toEqual([photo.fileName]);
 });

@@ -24,7 +24,7 @@ export const STORAGE_ERROR: ApiError = {
   httpStatus: null,
 };
 
-/** Users share one directory. The prefix keeps one user's cleanup away from another's files. */
+/** Users share one directory. The prefix limits the deletion of orphan files to those of `userId`. */
 export function getFileNamePrefix(userId: string): string {
   return `${userId}_`;
 }
@@ -61,7 +61,7 @@ export function loadUnsentWork(): AppThunk {
         return null;
       });
       if (work) {
-        // A checklist opens only after loading, so no imported file is still on its way into a draft.
+        // A checklist opens only after loading, so no unreferenced file is about to be added to a draft.
         const fileNames = await fileStore.listFileNames().catch(() => []);
         await deleteUnusedFiles(
           fileStore,

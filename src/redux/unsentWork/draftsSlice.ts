@@ -23,7 +23,7 @@ export interface StageDraft {
   note: string;
 }
 
-export interface DraftKey {
+interface DraftKey {
   vehicleId: string;
   stage: Stage;
   mode: StageFormMode;

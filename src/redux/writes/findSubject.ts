@@ -10,7 +10,7 @@ export function toWriteSubject(
   return { name: lead.customerName, registrationNumber: lead.registrationNumber || null };
 }
 
-/** Describes the write's target from the cache, which may have dropped it by the time the item is shown. */
+/** Reads the write's target from the cache at submission, because it may be evicted before it is displayed. */
 export function findSubject(state: RootState, id: string, write: QueueableWrite): WriteSubject {
   if (write.type === 'createLead') {
     return toWriteSubject(write.body);

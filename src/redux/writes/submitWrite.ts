@@ -28,8 +28,8 @@ function waitForFirstAttempt(item: QueueItem, draft?: StoredDraft): AppThunk<Pro
     if (result.status !== 'rejected') {
       return result;
     }
-    const withdrawal = [itemRemoved(item.id), ...(draft ? [draftSaved(draft)] : [])];
-    return (await dispatch(commitChanges(item.userId, withdrawal))) ? result : queuedResult;
+    const rollbackActions = [itemRemoved(item.id), ...(draft ? [draftSaved(draft)] : [])];
+    return (await dispatch(commitChanges(item.userId, rollbackActions))) ? result : queuedResult;
   };
 }
 

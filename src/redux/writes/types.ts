@@ -17,7 +17,7 @@ import type { Attachment } from '../../services/mediaUpload';
 type WriteBody<RequestBody> = Omit<RequestBody, 'id' | 'ageMs' | 'mediaIds'>;
 
 /**
- * A user action that does not depend on the server's answer, and so can be sent later. A new member needs a
+ * A user action that does not depend on the server's response, and so can be sent later. A new member needs a
  * case in `sendWrite` and a title in `queue.json`. Members are stored, so changing one needs a migration.
  */
 export type QueueableWrite =

@@ -18,19 +18,19 @@ export function getAttachments(write: QueueableWrite): Attachment[] {
   return 'attachments' in write ? write.attachments : [];
 }
 
-const TYPED_TEXT_FIELDS = ['phone', 'text', 'description', 'note', 'notes', 'reason', 'lostReason'];
+const FREE_TEXT_FIELDS = ['phone', 'text', 'description', 'note', 'notes', 'reason', 'lostReason'];
 
 /** The free text of the write, which the user may want to copy before discarding it. */
-export function getTypedText(write: QueueableWrite): string {
+export function getFreeText(write: QueueableWrite): string {
   return Object.entries('body' in write ? write.body : {})
-    .filter(([field, value]) => TYPED_TEXT_FIELDS.includes(field) && value)
+    .filter(([field, value]) => FREE_TEXT_FIELDS.includes(field) && value)
     .map(([, value]) => value)
     .join('\n');
 }
 
 export type StageWrite = Extract<QueueableWrite, { attachments: Attachment[] }>;
 
-/** The stage whose evidence the write holds. */
+/** The stage whose evidence the write contains. */
 export function getWriteStage({ body }: StageWrite): Stage {
   return 'stage' in body ? body.stage : (getNextStage(body.expectedStage) ?? body.expectedStage);
 }

@@ -7,7 +7,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import type { QueueItem } from '../../redux/writes/types';
-import { getAttachments, getTypedText } from '../../redux/writes/writeProperties';
+import { getAttachments, getFreeText } from '../../redux/writes/writeProperties';
 
 /** Says why an item was not sent, and shows what discarding it would lose. */
 export function FailureDetails({ item: { id, write, rejection } }: { item: QueueItem }) {
@@ -16,7 +16,7 @@ export function FailureDetails({ item: { id, write, rejection } }: { item: Queue
   const lastError = useAppSelector(state => selectAttempts(state)[id]?.lastError);
   const attachments = getAttachments(write);
   const refusedFile = attachments.find(attachment => attachment.id === rejection?.attachmentId);
-  const typedText = getTypedText(write);
+  const freeText = getFreeText(write);
 
   if (refusedFile) {
     return (
@@ -34,9 +34,9 @@ export function FailureDetails({ item: { id, write, rejection } }: { item: Queue
         {getErrorMessage(rejection ?? lastError)}
         {attachments.length > 0 && ` ${t('queue.photosKept')}`}
       </Text>
-      {typedText ? (
+      {freeText ? (
         <Text selectable variant="small" color="neutral">
-          {typedText}
+          {freeText}
         </Text>
       ) : null}
       {attachments.length > 0 && <MediaGrid items={attachments} columnCount={EVIDENCE_COLUMN_COUNT} />}

@@ -7,7 +7,7 @@ const PRESENTED_IDS_KEY = 'presentedNotificationIds';
 const MAX_PRESENTED_IDS = 500;
 const MAX_SEPARATE_PUSHES = 4;
 
-export interface TimedReminder {
+interface TimedReminder {
   content: PushContent;
   time: Date;
 }

@@ -1,7 +1,8 @@
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import type { FakeSocketServer } from '../../../dev/jest/FakeSocketServer';
 import { TEST_USER_ID } from '../../../dev/jest/factories/users';
-import { flushPromises, startLiveStore } from '../../../dev/jest/startLiveStore';
+import { flushPromises } from '../../../dev/jest/flushPromises';
+import { startLiveStore } from '../../../dev/jest/startLiveStore';
 import { selectWasSessionRevoked } from '../../redux/authSlice';
 
 afterEach(() => jest.restoreAllMocks());
@@ -89,8 +90,8 @@ test('replaces a stable socket whose token expires in the background, where time
   await acceptConnection();
   await emitEvent({ type: 'heartbeat' });
 
-  // The second closure must wait for the backoff.
-  for (let closureCount = 0; closureCount < 2; closureCount++) {
+  // Only the first close event, which ends a stable connection, skips the backoff.
+  for (let closeCount = 0; closeCount < 2; closeCount++) {
     socketServer.getLastSocket().closeConnection(4401);
     await flushPromises();
   }

@@ -75,12 +75,8 @@ export class EventSocket {
       const wasStable = isAuthenticated && this.failureCount === 0;
       this.scheduleReconnect();
       if (code === UNAUTHORIZED_CLOSE_CODE) {
-        // A refused refresh signs the user out. After any other failure, the next closure retries it.
-        apiClient
-          .refreshAccessToken()
-          // Android suspends timers in the background, where the reconnect delay would never end.
-          .then(() => wasStable && this.timer !== undefined && this.connect())
-          .catch(() => undefined);
+        // A 401 signs the user out. After any other failure, the next close event retries the refresh.
+        this.refreshAccessToken(wasStable).catch(() => undefined);
       }
     };
   }
@@ -93,6 +89,15 @@ export class EventSocket {
       this.socket.close();
       this.socket = null;
       this.options.onDisconnect();
+    }
+  }
+
+  private async refreshAccessToken(shouldSkipBackoff: boolean): Promise<void> {
+    await this.options.apiClient.refreshAccessToken();
+    const wasDisconnected = this.timer === undefined;
+    // Android suspends timers in the background, where the reconnect delay would never end.
+    if (shouldSkipBackoff && !wasDisconnected) {
+      this.connect();
     }
   }
 

@@ -51,7 +51,7 @@ test('refetches a short list after a change to any lead', async () => {
   expect(await countRefetches('GET /leads', buildLeadEvent())).toBe(MAX_SHORT_LIST_PAGES);
 });
 
-test('does not refetch a long list for a lead that it does not hold', async () => {
+test('does not refetch a long list for a lead that it does not contain', async () => {
   const { countRefetches } = await subscribeToScreens(LONG_LIST_PAGES);
 
   expect(await countRefetches('GET /leads', buildLeadEvent())).toBe(0);
