@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,20 @@ interface PagedListProps<Item> {
   errorTitle: string;
 }
 
+/** `fetchNextPage` is ignored during a refetch, so the returned function defers it until the query is idle. */
+function useNextPageRequest({ hasNextPage, isFetching, fetchNextPage }: PagedQuery<unknown>): () => void {
+  const [isRequested, setIsRequested] = useState(false);
+  useEffect(() => {
+    if (isRequested && !isFetching) {
+      setIsRequested(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [fetchNextPage, hasNextPage, isFetching, isRequested]);
+  return () => setIsRequested(true);
+}
+
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -44,7 +58,6 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
       <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
     );
   }
-  // `fetchNextPage` is ignored during a refetch, and `onEndReached` does not fire a second time.
   return <Button label={t('common.loadMore')} variant="plain" onPress={query.fetchNextPage} />;
 }
 
@@ -57,6 +70,7 @@ export function PagedList<Item extends { id: string }>({
   errorTitle,
 }: PagedListProps<Item>) {
   const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
+  const requestNextPage = useNextPageRequest(query);
   const isLongList = (query.currentData?.pages.length ?? 0) > MAX_SHORT_LIST_PAGES;
   const reloadFirstPage = () => query.refetch({ refetchCachedPages: false });
   const refreshControl = useRefreshControl(reloadFirstPage);
@@ -88,7 +102,7 @@ export function PagedList<Item extends { id: string }>({
       onStartReached={() => isLongList && reloadFirstPage()}
       onStartReachedThreshold={PRELOAD_SCREEN_COUNT}
       onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onEndReached={requestNextPage}
       // An item added at the top must scroll into view.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
