@@ -6,6 +6,7 @@ import { type ApiError, toApiError } from './apiError';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import type { NotificationPresenter } from './notifications/NotificationPresenter';
 import type { CreateWebSocket } from './realtime/EventSocket';
+import { type FormUpload, uploadForm } from './uploadForm';
 import type { Mutex } from '../utils/Mutex';
 
 /** The `extraArgument` of every thunk and query. */
@@ -18,13 +19,21 @@ export interface AppServices {
   storageMutex: Mutex;
 }
 
-interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {
+interface JsonRequest extends Omit<AxiosRequestConfig, 'data'> {
   body?: unknown;
 }
 
-const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body, ...config }, { extra }) => {
+const sendApiRequest: BaseQueryFn<JsonRequest | FormUpload, unknown, ApiError> = async (
+  request,
+  { extra },
+) => {
+  const { apiClient } = extra as AppServices;
   try {
-    return { data: await (extra as AppServices).apiClient.sendRequest({ ...config, data: body }) };
+    if ('form' in request) {
+      return { data: await uploadForm(apiClient, request) };
+    }
+    const { body, ...config } = request;
+    return { data: await apiClient.sendRequest({ ...config, data: body }) };
   } catch (error) {
     return { error: toApiError(error) };
   }

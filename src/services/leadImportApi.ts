@@ -3,9 +3,6 @@ import { zImportPreview, zImportResult } from './generated/zod.gen';
 import type { PickedDocument } from '../platform/documentPicker';
 
 export const MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024;
-const PROCESSING_TIMEOUT_MS = 60_000;
-// 64 kbit/s
-const MIN_UPLOAD_BYTES_PER_MS = 8;
 
 export interface PreviewOptions {
   sheetIndex?: number;
@@ -13,22 +10,15 @@ export interface PreviewOptions {
 }
 
 interface Upload<Options> {
-  document: PickedDocument;
+  pickedDocument: PickedDocument;
   options: Options;
 }
 
-function buildUploadRequest(url: string, { document, options }: Upload<PreviewOptions>) {
-  const body = new FormData();
-  body.append('options', JSON.stringify(options));
-  document.appendToForm(body);
-  const uploadTimeoutMs = Math.ceil((document.sizeBytes ?? MAX_IMPORT_FILE_BYTES) / MIN_UPLOAD_BYTES_PER_MS);
-  return {
-    url,
-    method: 'POST',
-    body,
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: uploadTimeoutMs + PROCESSING_TIMEOUT_MS,
-  };
+function buildUploadRequest(url: string, { pickedDocument, options }: Upload<PreviewOptions>) {
+  const form = new FormData();
+  form.append('options', JSON.stringify(options));
+  pickedDocument.appendToForm(form);
+  return { url, form };
 }
 
 // The generated endpoints of these routes have no multipart body.

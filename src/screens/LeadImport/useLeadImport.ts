@@ -32,15 +32,15 @@ export function useLeadImport() {
   const [importFile, importMutation] = useImportLeadFileMutation();
   const [step, setStep] = useState<ImportStep>('file');
   const [isPicking, setIsPicking] = useState(false);
-  const [document, setDocument] = useState<PickedDocument>();
+  const [pickedDocument, setPickedDocument] = useState<PickedDocument>();
   const [preview, setPreview] = useState<ImportPreview>();
   const [fileError, setFileError] = useState<FileError>();
 
   useEffect(
     () => () => {
-      document?.deleteCopy().catch(error => crashReporter.recordError(error));
+      pickedDocument?.deleteCopy().catch(error => crashReporter.recordError(error));
     },
-    [crashReporter, document],
+    [crashReporter, pickedDocument],
   );
 
   function describeFileError(error: unknown): FileError {
@@ -54,14 +54,14 @@ export function useLeadImport() {
     return { message: getErrorMessage(error), isRetryable: httpStatus === null || httpStatus >= 500 };
   }
 
-  async function openDocument(pickedDocument: PickedDocument): Promise<void> {
-    setDocument(pickedDocument);
-    if ((pickedDocument.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
+  async function openDocument(newDocument: PickedDocument): Promise<void> {
+    setPickedDocument(newDocument);
+    if ((newDocument.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
       setFileError({ message: t('leadImport.file.tooLarge') });
       return;
     }
     try {
-      setPreview(await previewFile({ document: pickedDocument, options: {} }).unwrap());
+      setPreview(await previewFile({ pickedDocument: newDocument, options: {} }).unwrap());
       setFileError(undefined);
       setStep('columns');
     } catch (error) {
@@ -72,17 +72,17 @@ export function useLeadImport() {
   async function pickFile(): Promise<void> {
     setStep('file');
     setIsPicking(true);
-    const pickedDocument = await documentPicker
+    const newDocument = await documentPicker
       .pickSpreadsheet()
       .catch(() => setFileError({ message: t('leadImport.file.pickFailed') }));
-    if (pickedDocument) {
-      await openDocument(pickedDocument);
+    if (newDocument) {
+      await openDocument(newDocument);
     }
     setIsPicking(false);
   }
 
   async function reloadPreview(options: PreviewOptions, nextStep: ImportStep): Promise<void> {
-    const result = document && (await awaitMutation(previewFile({ document, options })));
+    const result = pickedDocument && (await awaitMutation(previewFile({ pickedDocument, options })));
     if (result?.status === 'sent') {
       setPreview(result.data);
       setStep(nextStep);
@@ -98,22 +98,22 @@ export function useLeadImport() {
   }
 
   async function importLeads(ownerIds: string[]): Promise<void> {
-    if (document && preview) {
+    if (pickedDocument && preview) {
       const { sheetIndex, matches } = preview;
-      await awaitMutation(importFile({ document, options: { sheetIndex, matches, ownerIds } }));
+      await awaitMutation(importFile({ pickedDocument, options: { sheetIndex, matches, ownerIds } }));
     }
   }
 
   return {
     step,
     setStep,
-    fileName: document?.fileName ?? '',
+    fileName: pickedDocument?.fileName ?? '',
     fileError,
     preview,
     result: importMutation.data,
     isBusy: isPicking || previewMutation.isLoading || importMutation.isLoading,
     pickFile,
-    retryUpload: () => document && openDocument(document),
+    retryUpload: () => pickedDocument && openDocument(pickedDocument),
     selectSheet: (sheetIndex: number) => reloadPreview({ sheetIndex }, 'columns'),
     confirmMatches,
     importLeads,
