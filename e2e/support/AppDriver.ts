@@ -5,6 +5,8 @@ import type { PushContent } from '../../src/platform/notifications';
 
 type AriaRole = Parameters<Page['getByRole']>[0];
 
+const SCROLL_DISTANCE = 1_000_000;
+
 /** Operates the preview as a user would. Locators match only what is on the active screen. */
 export class AppDriver {
   private readonly activeElements: Locator;
@@ -39,6 +41,11 @@ export class AppDriver {
     for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.getByRole('textbox', label).fill(value);
     }
+  }
+
+  async scrollList(edge: 'start' | 'end'): Promise<void> {
+    await this.page.locator('body').hover();
+    await this.page.mouse.wheel(0, edge === 'start' ? -SCROLL_DISTANCE : SCROLL_DISTANCE);
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

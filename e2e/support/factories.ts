@@ -89,6 +89,19 @@ export async function createLead(
   return (await client.post('/leads', { id: randomUUID(), ...fields })).data;
 }
 
+/** Imports the leads "Customer <number>", numbered from `firstNumber`, for the first telecaller. */
+export async function importLeads(server: TestServer, leadCount: number, firstNumber = 1): Promise<void> {
+  const { data: owner } = await (await server.createClient('telecaller')).get<UserProfile>('/me');
+  const rows = Array.from({ length: leadCount }, (_value, index) => firstNumber + index).map(
+    number => `Customer ${number},${9_810_000_000 + number}`,
+  );
+  const client = await server.createClient('manager');
+  const form = new FormData();
+  form.append('options', JSON.stringify({ ownerIds: [owner.id] }));
+  form.append('file', new File([['Name,Phone', ...rows].join('\n')], 'leads.csv'));
+  await client.post('/lead-imports', form);
+}
+
 export async function convertLead(server: TestServer, leadId: string): Promise<VehicleDetail> {
   const client = await server.createClient('telecaller');
   return (await client.post(`/leads/${leadId}/convert`, {})).data;
