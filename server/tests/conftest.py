@@ -21,9 +21,11 @@ from tests.times import NOW
 
 
 @pytest.fixture(scope="session")
-def settings(tmp_path_factory):
+def settings(tmp_path_factory, worker_id):
+    """Each pytest-xdist worker has its own database. `worker_id` is "master" in a serial run."""
+    database_suffix = "_test" if worker_id == "master" else f"_test_{worker_id}"
     media_directory = tmp_path_factory.mktemp("media")
-    return build_dev_settings("_test").model_copy(update={"media_directory": media_directory})
+    return build_dev_settings(database_suffix).model_copy(update={"media_directory": media_directory})
 
 
 @pytest.fixture(scope="session")
