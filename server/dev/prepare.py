@@ -4,7 +4,6 @@ import asyncio
 import sys
 from datetime import datetime
 
-import asyncpg
 from sqlalchemy import func, make_url, select
 from sqlalchemy.exc import DBAPIError
 
@@ -13,7 +12,7 @@ from dev.seed import seed_demo_data
 from dev.settings import build_dev_settings
 from scrapline.clock import SystemClock
 from scrapline.config import Settings
-from scrapline.database import create_engine, create_session_factory
+from scrapline.database import DatabaseConnectionError, create_engine, create_session_factory
 from scrapline.models import User
 
 
@@ -30,7 +29,7 @@ def main() -> None:
     settings = build_dev_settings()
     try:
         asyncio.run(prepare_database(settings.database_url))
-    except (OSError, asyncpg.PostgresError, DBAPIError) as error:
+    except (DatabaseConnectionError, DBAPIError) as error:
         cause = str(error).partition("\n")[0]
         sys.exit(
             f"Cannot use {make_url(settings.database_url)} ({cause}). "
