@@ -13,7 +13,8 @@ from fastapi import APIRouter, Body
 
 from dev.accounts import create_accounts
 from dev.clock import AdjustableClock
-from dev.database import create_data_resetter, prepare_database
+from dev.data_reset import create_data_resetter
+from dev.database import prepare_database
 from dev.main import create_preview_app
 from dev.push_gateway import RecordedPush, RecordingPushGateway
 from dev.seed import seed_demo_data

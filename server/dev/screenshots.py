@@ -8,7 +8,7 @@ from datetime import UTC, datetime
 
 from sqlalchemy import make_url, text
 
-from dev.database import connect_to_maintenance_database, prepare_database
+from dev.database import connect_to_maintenance_database, create_database, prepare_database
 from dev.e2e import run_test_server
 from dev.prepare import seed_empty_database
 from dev.settings import APP_DEV_DIRECTORY, SERVER_DIRECTORY, build_dev_settings
@@ -41,11 +41,7 @@ async def copy_seeded_database(settings: Settings, template_url: str, seed_time:
             await prepare_database(template_url, drop_existing=True)
             await seed_empty_database(settings.model_copy(update={"database_url": template_url}), seed_time)
             await connection.execute(text(f"COMMENT ON DATABASE {quoted_template} IS '{seed_hash}'"))
-
-        database_name = str(make_url(settings.database_url).database)
-        quoted_name = connection.dialect.identifier_preparer.quote(database_name)
-        await connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
-        await connection.execute(text(f"CREATE DATABASE {quoted_name} TEMPLATE {quoted_template}"))
+    await create_database(settings.database_url, drop_existing=True, template_name=template_name)
 
 
 async def main() -> None:

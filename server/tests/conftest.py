@@ -1,4 +1,5 @@
 import asyncio
+import socket
 from contextlib import AsyncExitStack
 from dataclasses import replace
 from uuid import uuid4
@@ -8,7 +9,8 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 
 from dev.clock import AdjustableClock
-from dev.database import create_data_resetter, prepare_database
+from dev.data_reset import create_data_resetter
+from dev.database import prepare_database
 from dev.push_gateway import RecordingPushGateway
 from dev.settings import build_dev_settings
 from scrapline.auth.service import create_device_session
@@ -51,6 +53,14 @@ async def reset_data(app):
 async def isolate_test(reset_data, clock):
     clock.current_time = NOW
     await reset_data()
+
+
+@pytest.fixture
+def unreachable_database_url():
+    """A bound port without a listener refuses connections, as a stopped PostgreSQL does."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/scrapline"
 
 
 @pytest.fixture
