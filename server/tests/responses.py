@@ -1,4 +1,6 @@
+from base64 import b64decode
 from datetime import datetime
+from io import BytesIO
 
 
 def get_error(response):
@@ -11,3 +13,7 @@ def get_item_ids(response):
 
 def get_time(response, field_name):
     return datetime.fromisoformat(response.json()[field_name])
+
+
+def decode_file(response):
+    return BytesIO(b64decode(response.raise_for_status().json()["contentBase64"]))

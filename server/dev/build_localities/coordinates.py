@@ -1,4 +1,4 @@
-"""Rejects implausible coordinates and fills the gaps with medians."""
+"""Rejects implausible coordinates and replaces missing ones with medians."""
 
 from collections import defaultdict
 from statistics import median

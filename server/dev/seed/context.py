@@ -35,6 +35,11 @@ class SeedContext:
     def get_time(self, age_hours: float) -> datetime:
         return subtract_working_hours(self.now, age_hours, self.settings.business_timezone)
 
+    def get_rounded_time(self, age_hours: float) -> datetime:
+        """Round down to the half hour, for a time that a user enters."""
+        exact_time = self.get_time(age_hours)
+        return exact_time.replace(minute=exact_time.minute // 30 * 30, second=0, microsecond=0)
+
     @asynccontextmanager
     async def simulate_request(self, age_hours: float) -> AsyncIterator[datetime]:
         """Yield the request's time, then expunge its entities: services expect a session per request."""

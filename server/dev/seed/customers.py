@@ -54,7 +54,7 @@ def generate_names(random: Random) -> list[str]:
         for given_name, family_name in product(given_names.split(), family_names.split())
     ]
     random.shuffle(names)
-    # Quadratic spacing includes some in the open leads, which are seeded first and lead the list.
+    # Quadratic spacing includes some in the open leads, which are seeded first and listed first.
     for index, name in enumerate(LAYOUT_TEST_NAMES):
         names.insert(3 * index**2 + 1, name)
     return names

@@ -11,7 +11,7 @@ from scrapline.vehicles.stages import STAGE_DEFINITIONS
 
 # The first photo becomes the vehicle's cover.
 PHOTO_ANGLES = ("side", "front", "rear", "other-side")
-VIDEO_CAR_COLOUR = "silver"
+VIDEO_CAR_COLOR = "silver"
 VIDEO_SHARE = 0.4
 NOTE_SHARE = 0.35
 STAGE_NOTES = {
@@ -28,8 +28,8 @@ STAGE_NOTES = {
 def choose_samples(random: Random, stage: Stage, car: Car) -> dict[str, MediaCategory]:
     match stage:
         case Stage.COLLECTED:
-            samples = {f"vehicle-{car.colour}-{angle}": MediaCategory.VEHICLE for angle in PHOTO_ANGLES}
-            if car.colour == VIDEO_CAR_COLOUR and random.random() < VIDEO_SHARE:
+            samples = {f"vehicle-{car.color}-{angle}": MediaCategory.VEHICLE for angle in PHOTO_ANGLES}
+            if car.color == VIDEO_CAR_COLOR and random.random() < VIDEO_SHARE:
                 samples["walkaround"] = MediaCategory.VEHICLE
             return samples | {"registration-document": MediaCategory.REGISTRATION_DOCUMENT}
         case Stage.RECEIVED_AT_YARD:

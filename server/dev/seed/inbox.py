@@ -1,4 +1,4 @@
-"""Puts follow-ups and notifications in the state that running jobs and attentive staff would leave."""
+"""Assigns the due follow-ups, and marks the notifications as pushed and read."""
 
 from sqlalchemy import func, select, update
 

@@ -1,7 +1,6 @@
 """Creates one lead and replays its script."""
 
 from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID
 
 from dev.seed.cars import Car, generate_car
@@ -72,12 +71,6 @@ def build_lead_create(context: SeedContext, lead: SeededLead) -> LeadCreate:
     )
 
 
-def get_callback_time(context: SeedContext, age_hours: float) -> datetime:
-    """Round down to the half hour, as a customer would state the time."""
-    exact_time = context.get_time(age_hours)
-    return exact_time.replace(minute=exact_time.minute // 30 * 30, second=0, microsecond=0)
-
-
 async def seed_interaction(
     context: SeedContext,
     lead: SeededLead,
@@ -90,7 +83,7 @@ async def seed_interaction(
         type=step.type,
         outcome=step.outcome,
         note=step.note.format(quote=f"₹{round(lead.car.weight_kg * RUPEES_PER_KG, -2):,}"),
-        callback_at=None if callback_age_hours is None else get_callback_time(context, callback_age_hours),
+        callback_at=None if callback_age_hours is None else context.get_rounded_time(callback_age_hours),
     )
     async with context.simulate_request(age_hours) as now:
         await log_interaction(

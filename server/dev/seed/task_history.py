@@ -1,7 +1,6 @@
 """Twelve weeks of finished routine tasks, inserted in bulk."""
 
 from collections.abc import Iterator
-from datetime import timedelta
 from itertools import cycle
 
 from sqlalchemy import insert
@@ -47,10 +46,7 @@ def generate_task_rows(context: SeedContext, user: User, on_time_share: float) -
     random = context.random
     for _ in range(TASKS_PER_USER):
         due_age_hours = random.uniform(WORKDAY_HOURS, HISTORY_HOURS - 3 * WORKDAY_HOURS)
-        due_at = context.get_time(due_age_hours)
-        due_at -= timedelta(
-            minutes=due_at.minute % 30, seconds=due_at.second, microseconds=due_at.microsecond
-        )
+        due_at = context.get_rounded_time(due_age_hours)
         is_on_time = random.random() < on_time_share
         done_at = context.get_time(due_age_hours + random.uniform(0.5, 6) * (1 if is_on_time else -1))
         is_cancelled = random.random() < CANCELLED_SHARE

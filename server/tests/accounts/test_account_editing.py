@@ -1,11 +1,9 @@
-import re
-from uuid import uuid4
-
 import pytest
 
 from scrapline.models import Role, User
 from tests.factories.accounts import deactivate_user, invite_user, update_account
 from tests.factories.users import create_user
+from tests.openapi import list_operations
 from tests.responses import get_error
 
 
@@ -70,11 +68,9 @@ async def test_one_admin_remains_when_two_remove_each_other(
 @pytest.mark.parametrize("role", [role for role in Role if role != Role.ADMIN])
 async def test_administration_routes_refuse_other_roles(app, role_client):
     status_codes = set()
-    for path, operations in app.openapi()["paths"].items():
-        for method in operations:
-            is_settings_write = path.startswith(("/departments", "/follow-up-rules")) and method != "get"
-            if path.startswith("/accounts") or is_settings_write:
-                response = await role_client.request(method, re.sub(r"\{\w+\}", str(uuid4()), path))
-                status_codes.add(response.status_code)
+    for method, path, _tags in list_operations(app):
+        is_settings_write = path.startswith(("/departments", "/follow-up-rules")) and method != "get"
+        if path.startswith("/accounts") or is_settings_write:
+            status_codes.add((await role_client.request(method, path)).status_code)
 
     assert status_codes == {403}

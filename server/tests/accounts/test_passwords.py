@@ -1,14 +1,8 @@
 import pytest
 
 from scrapline.auth import passwords
-from tests.factories.accounts import NEW_PASSWORD, issue_code, log_in, redeem_code
-from tests.factories.users import DEFAULT_PASSWORD
+from tests.factories.accounts import NEW_PASSWORD, change_password, issue_code, log_in, redeem_code
 from tests.responses import get_error
-
-
-async def change_password(client, new_password=NEW_PASSWORD, current_password=DEFAULT_PASSWORD):
-    body = {"currentPassword": current_password, "newPassword": new_password}
-    return await client.post("/auth/change-password", json=body)
 
 
 async def test_password_change_signs_out_only_the_other_devices(create_client, agent, agent_client):

@@ -48,6 +48,6 @@ async def test_overdue_list_uses_the_current_time(manager_client, session, clock
     vehicle = await create_vehicle(session, stage_entered_at=NOW - timedelta(hours=72))
     assert get_item_ids(await manager_client.get(path)) == []
 
-    clock.current_time += timedelta(seconds=1)
+    clock.advance_by(timedelta(seconds=1))
 
     assert get_item_ids(await manager_client.get(path)) == [str(vehicle.id)]

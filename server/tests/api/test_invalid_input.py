@@ -7,10 +7,7 @@ import pytest
 
 from tests.factories.interactions import build_interaction_create
 from tests.factories.leads import build_lead_create
-from tests.factories.pickups import (
-    build_location,
-    build_pickup_start,
-)
+from tests.factories.pickups import build_location, build_pickup_start
 from tests.factories.users import build_credentials
 from tests.responses import get_error, get_time
 from tests.times import NOW

@@ -1,15 +1,14 @@
-from base64 import b64decode
-from io import BytesIO
-
 import pytest
 from pypdf import PdfReader
+
+from tests.responses import decode_file
 
 
 @pytest.fixture
 def export_pdf(compliance_client):
     async def export_pdf(vehicle):
         response = await compliance_client.post(f"/vehicles/{vehicle.id}/audit-file")
-        return PdfReader(BytesIO(b64decode(response.raise_for_status().json()["contentBase64"])))
+        return PdfReader(decode_file(response))
 
     return export_pdf
 

@@ -10,16 +10,23 @@ from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error
 from tests.times import NOW
 
+EXPORT_ROLES = (Role.COMPLIANCE, Role.MANAGER, Role.ADMIN)
+
 
 @pytest.mark.parametrize("role", Role)
 async def test_only_compliance_and_management_can_export(session, role_client, role):
     vehicle = await create_vehicle(session)
-    is_allowed = role in ("compliance", "manager", "admin")
 
     response = await role_client.post(f"/vehicles/{vehicle.id}/audit-file")
 
-    assert response.status_code == (200 if is_allowed else 403)
-    assert (await role_client.get("/me")).json()["permissions"]["canExportRecords"] is is_allowed
+    assert response.status_code == (200 if role in EXPORT_ROLES else 403)
+
+
+@pytest.mark.parametrize("role", Role)
+async def test_the_profile_states_the_export_permission(role_client, role):
+    permissions = (await role_client.get("/me")).json()["permissions"]
+
+    assert permissions["canExportRecords"] is (role in EXPORT_ROLES)
 
 
 async def test_an_unknown_vehicle_returns_404(admin_client):

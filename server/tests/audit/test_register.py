@@ -1,6 +1,4 @@
-from base64 import b64decode
 from datetime import date
-from io import BytesIO
 
 import pytest
 from openpyxl import load_workbook
@@ -9,7 +7,7 @@ from scrapline.models import Role, Stage
 from tests.factories.reports import JUNE
 from tests.factories.stages import build_correction, build_rollback
 from tests.factories.vehicles import create_vehicle
-from tests.responses import get_error
+from tests.responses import decode_file, get_error
 from tests.times import NOW, parse_local_time
 
 QUERY = JUNE | {"dateField": "order_created"}
@@ -17,7 +15,7 @@ QUERY = JUNE | {"dateField": "order_created"}
 
 async def export_rows(client, **overrides):
     response = await client.post("/vehicle-register", json=QUERY | overrides)
-    sheet = load_workbook(BytesIO(b64decode(response.raise_for_status().json()["contentBase64"]))).active
+    sheet = load_workbook(decode_file(response)).active
     headings, *rows = sheet.iter_rows(min_row=6)
     return [{heading.value: cell for heading, cell in zip(headings, row, strict=True)} for row in rows]
 
@@ -39,7 +37,7 @@ async def test_a_row_has_the_weight_dates_and_certificate_number(session, compli
 
 
 @pytest.mark.parametrize("date_field", ["order_created", "received_at_yard"])
-async def test_the_range_is_cut_in_the_business_time_zone(session, admin_client, date_field):
+async def test_the_range_uses_the_business_time_zone(session, admin_client, date_field):
     for time in ["2026-07-01 00:10", "2026-06-30 23:50", "2026-06-01 00:10", "2026-05-31 23:50"]:
         await create_vehicle(session, stage=Stage.RECEIVED_AT_YARD, stage_entered_at=parse_local_time(time))
 

@@ -1,14 +1,12 @@
-import re
-from uuid import uuid4
+from tests.openapi import list_operations
 
 
 async def test_only_the_sign_in_routes_work_without_a_token(anonymous_client, app):
-    public_paths = set()
-    for path, operations in app.openapi()["paths"].items():
-        for method in operations:
-            response = await anonymous_client.request(method, re.sub(r"\{\w+\}", str(uuid4()), path))
-            if response.status_code != 401:
-                public_paths.add(path)
+    public_paths = {
+        path
+        for method, path, _tags in list_operations(app)
+        if (await anonymous_client.request(method, path)).status_code != 401
+    }
 
     assert public_paths == {
         "/auth/login",

@@ -3,13 +3,13 @@ from datetime import timedelta
 import pytest
 
 from scrapline.models import Role
-from tests.factories.users import build_credentials
+from tests.factories.accounts import log_in
 from tests.responses import get_error
 
 
 @pytest.fixture
 async def tokens(anonymous_client, agent):
-    return (await anonymous_client.post("/auth/login", json=build_credentials(agent))).json()
+    return (await log_in(anonymous_client, agent)).json()
 
 
 async def get_profile(client, tokens):

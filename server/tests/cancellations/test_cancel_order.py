@@ -5,9 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from scrapline.models import Role, Stage, Task, Vehicle
-from tests.factories.orders import (
-    post_cancellation,
-)
+from tests.factories.orders import post_cancellation
 from tests.factories.pickups import build_pickup_create, build_pickup_start
 from tests.factories.stages import build_correction, build_rollback, build_stage_move, create_stage_move
 from tests.factories.tasks import create_task

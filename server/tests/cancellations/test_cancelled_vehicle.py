@@ -6,10 +6,7 @@ from sqlalchemy.exc import IntegrityError
 
 from scrapline.models import Role, Stage, Vehicle
 from tests.factories.leads import build_lead_fields
-from tests.factories.orders import (
-    post_cancellation,
-    reopen_and_convert,
-)
+from tests.factories.orders import post_cancellation, reopen_and_convert
 from tests.factories.reports import build_report_definition
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error, get_item_ids
@@ -51,10 +48,15 @@ async def test_vehicle_is_not_on_home(role_client):
     assert (await role_client.get("/home")).json()["counts"]["vehicles"] == 0
 
 
-async def test_vehicle_keeps_its_evidence_and_offers_no_move(manager_client, vehicle):
+async def test_vehicle_keeps_its_evidence(manager_client, vehicle):
     detail = (await manager_client.get(f"/vehicles/{vehicle.id}")).json()
 
     assert len(detail["evidence"][0]["media"]) == 5
+
+
+async def test_vehicle_awaits_no_move(manager_client, vehicle):
+    detail = (await manager_client.get(f"/vehicles/{vehicle.id}")).json()
+
     assert (detail["isOverdue"], detail["allowedStages"], detail["canMoveBack"]) == (False, [], False)
 
 

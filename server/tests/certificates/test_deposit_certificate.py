@@ -2,14 +2,9 @@ import pytest
 
 from scrapline.models import Stage
 from tests.factories.orders import put_deposit_certificate
-from tests.factories.stages import build_stage_move, create_stage_move
+from tests.factories.stages import create_stage_move, issue_certificate
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error
-
-
-async def issue_certificate(client, vehicle, certificate_no, **overrides):
-    stage_move = build_stage_move(expected_stage="dismantled", certificateNo=certificate_no, **overrides)
-    return await client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
 
 
 @pytest.fixture

@@ -152,7 +152,7 @@ async def test_no_due_follow_up_is_left_for_the_job(session):
     assert {lead.notified_follow_up_at == lead.next_follow_up_at for lead in leads} == {True}
 
 
-async def test_a_minority_has_overdue_tasks_in_differing_numbers(session):
+async def test_under_half_of_the_users_have_one_to_three_overdue_tasks(session):
     overdue_counts = Counter(
         await session.scalars(select(Task.assignee_id).where(UNFINISHED_TASK_FILTER, Task.due_at < SEED_TIME))
     )

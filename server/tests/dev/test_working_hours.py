@@ -5,7 +5,7 @@ from tests.times import BUSINESS_TIMEZONE, parse_local_time
 
 
 @pytest.mark.parametrize(
-    ("now", "hours", "expected"),
+    ("now", "hours", "expected_time"),
     [
         ("2026-06-15 14:00", 2, "2026-06-15 12:00"),
         ("2026-06-15 10:00", 2, "2026-06-14 17:00"),
@@ -15,7 +15,7 @@ from tests.times import BUSINESS_TIMEZONE, parse_local_time
         ("2026-06-15 10:00", 27, "2026-06-12 10:00"),
     ],
 )
-def test_subtract_working_hours_skips_non_working_hours(now, hours, expected):
+def test_subtract_working_hours_skips_non_working_hours(now, hours, expected_time):
     result = subtract_working_hours(parse_local_time(now), hours, BUSINESS_TIMEZONE)
 
-    assert result == parse_local_time(expected)
+    assert result == parse_local_time(expected_time)

@@ -25,9 +25,9 @@ async def test_only_an_admin_can_erase(role_client, lead):
     assert get_error(response) == (403, "forbidden")
 
 
-@pytest.mark.parametrize(("role", "expected"), [(Role.ADMIN, True), (Role.MANAGER, False)])
-async def test_a_lead_offers_erasure_to_admins(role_client, lead, expected):
-    assert (await role_client.get(f"/leads/{lead.id}")).json()["canEraseCustomer"] is expected
+@pytest.mark.parametrize(("role", "can_erase"), [(Role.ADMIN, True), (Role.MANAGER, False)])
+async def test_a_lead_offers_erasure_to_admins(role_client, lead, can_erase):
+    assert (await role_client.get(f"/leads/{lead.id}")).json()["canEraseCustomer"] is can_erase
 
 
 @pytest.mark.parametrize("cancelled_at", [None, NOW])

@@ -8,19 +8,26 @@ from tests.factories.interactions import (
 )
 from tests.factories.lead_imports import HEADER, ROW, build_csv, post_import
 from tests.factories.leads import build_lead_create, build_lead_fields, build_status_update, create_lead
-from tests.factories.orders import build_write
 from tests.factories.persistence import load_entity
 from tests.factories.tasks import build_task_create, create_follow_up_task
+from tests.factories.writes import build_write
 from tests.responses import get_error
 
 
-async def test_an_erased_lead_has_no_contact_and_no_sales_action(session, lead, admin_client, erase_customer):
-    await create_interaction(session, lead)
+async def test_an_erased_lead_has_no_contact(lead, admin_client, erase_customer):
     await erase_customer(lead)
 
     detail = (await admin_client.get(f"/leads/{lead.id}")).json()
 
     assert (detail["customerName"], detail["formattedPhone"]) == ("[erased_customer]", "")
+
+
+async def test_an_erased_lead_offers_no_sales_action(session, lead, admin_client, erase_customer):
+    await create_interaction(session, lead)
+    await erase_customer(lead)
+
+    detail = (await admin_client.get(f"/leads/{lead.id}")).json()
+
     assert {name for name, value in detail.items() if value is True} == {"canDelete", "canChangeOwner"}
     assert detail["interactions"][0]["canEdit"] is False
 

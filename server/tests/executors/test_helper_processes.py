@@ -2,10 +2,8 @@
 
 import os
 import sys
-from base64 import b64decode
 from contextlib import suppress
 from dataclasses import replace
-from io import BytesIO
 
 import psutil
 import pytest
@@ -21,18 +19,18 @@ from tests.factories.media import upload_media
 from tests.factories.media_files import build_image, build_video
 from tests.factories.orders import post_hold, post_payment
 from tests.factories.vehicles import create_vehicle
-from tests.faults.server_process import wait_until
-from tests.responses import get_error
+from tests.polling import wait_until
+from tests.responses import decode_file, get_error
 
 KILLED_WORKER_SCRIPT = """
 import asyncio, os, signal
 from scrapline.executors import ProcessExecutor
 
-async def start_helper_and_die():
+async def kill_worker_after_helper_starts():
     print(await ProcessExecutor().run(os.getpid), flush=True)
     os.kill(os.getpid(), signal.SIGKILL)
 
-asyncio.run(start_helper_and_die())
+asyncio.run(kill_worker_after_helper_starts())
 """
 
 
@@ -60,7 +58,7 @@ async def test_audit_file_has_the_records_of_the_vehicle(session, agent, manager
 
     response = await manager_client.post(f"/vehicles/{vehicle.id}/audit-file")
 
-    pages = PdfReader(BytesIO(b64decode(response.json()["contentBase64"]))).pages
+    pages = PdfReader(decode_file(response)).pages
     text = " ".join(page.extract_text() for page in pages)
     assert all(part in text for part in ("45 Station Road", "1. Collected", "Open loan", "₹500"))
 
@@ -71,7 +69,7 @@ async def test_register_lists_the_vehicle(session, manager_client):
 
     response = await manager_client.post("/vehicle-register", json=query)
 
-    sheet = load_workbook(BytesIO(b64decode(response.json()["contentBase64"]))).active
+    sheet = load_workbook(decode_file(response)).active
     assert sheet.cell(sheet.max_row, 1).value == "DL3CAB4821"
 
 

@@ -1,4 +1,4 @@
-from tests.factories.users import build_credentials
+from tests.factories.users import DEFAULT_PASSWORD, build_credentials
 
 NEW_PASSWORD = "a new password"
 
@@ -31,3 +31,12 @@ async def redeem_code(client, code, password=NEW_PASSWORD):
 
 async def log_in(client, user, **overrides):
     return await client.post("/auth/login", json=build_credentials(user, **overrides))
+
+
+async def change_password(client, new_password=NEW_PASSWORD, current_password=DEFAULT_PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": new_password}
+    return await client.post("/auth/change-password", json=body)
+
+
+async def get_open_work(admin_client, user):
+    return (await admin_client.get(f"/accounts/{user.id}/open-work")).json()

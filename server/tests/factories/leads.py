@@ -4,11 +4,7 @@ from uuid import uuid4
 
 from scrapline.customers.service import get_or_create_customer_id
 from scrapline.leads.service import set_registration
-from scrapline.models import (
-    Lead,
-    LeadSource,
-    LeadStatus,
-)
+from scrapline.models import Lead, LeadSource, LeadStatus
 from tests.factories.persistence import save_entity
 from tests.factories.users import create_user
 from tests.times import NOW

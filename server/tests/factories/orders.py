@@ -1,10 +1,6 @@
 """Requests that change a vehicle without a stage record."""
 
-from uuid import uuid4
-
-
-def build_write(**fields):
-    return {"id": str(uuid4())} | fields
+from tests.factories.writes import build_write
 
 
 async def put_price(client, vehicle, price_paise):

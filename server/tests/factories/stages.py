@@ -43,3 +43,8 @@ def build_rollback(*, expected_stage, **overrides):
 
 def build_correction(*, stage, **overrides):
     return {"id": str(uuid4()), "stage": stage, "reason": "Typing mistake"} | overrides
+
+
+async def issue_certificate(client, vehicle, certificate_no, **overrides):
+    stage_move = build_stage_move(expected_stage="dismantled", certificateNo=certificate_no, **overrides)
+    return await client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)

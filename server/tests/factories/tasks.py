@@ -44,10 +44,6 @@ def build_task_create(assignee, **overrides):
     return build_task_fields(assignee, id=str(uuid4())) | overrides
 
 
-def build_transition(**overrides):
-    return {"id": str(uuid4())} | overrides
-
-
 async def post_comment(client, task, text, **overrides):
     return await client.post(
         f"/tasks/{task.id}/comments", json={"id": str(uuid4()), "text": text} | overrides

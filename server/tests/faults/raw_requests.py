@@ -1,7 +1,7 @@
 import asyncio
 from contextlib import asynccontextmanager, closing
 
-from tests.faults.server_process import TIMEOUT_SECONDS
+from tests.polling import TIMEOUT_SECONDS
 
 
 @asynccontextmanager

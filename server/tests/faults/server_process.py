@@ -1,26 +1,16 @@
-import asyncio
 import multiprocessing
 import socket
 
 from httpx import AsyncClient
 
 from tests.faults.application import run_server
+from tests.polling import TIMEOUT_SECONDS, wait_until
 
-TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.01
 JOB_INTERVAL_SECONDS = 0.2
 
 # Importing the application takes seconds. The fork server does it once for all processes.
 process_context = multiprocessing.get_context("forkserver")
 process_context.set_forkserver_preload(["scrapline.main", "scrapline.media.processing"])
-
-
-async def wait_until(predicate):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            if predicate():
-                return
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 class ServerProcess:

@@ -1,6 +1,4 @@
 import asyncio
-import json
-import socket
 from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import timedelta
 from uuid import uuid4
@@ -15,16 +13,16 @@ from dev.push_gateway import RecordingPushGateway
 from scrapline.main import create_app
 from scrapline.models import Lead, Notification, PushStatus, Task
 from tests.connections import drop_database_connections
+from tests.factories.accounts import log_in
 from tests.factories.leads import build_lead_create, create_lead
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image
 from tests.factories.persistence import count_rows
-from tests.factories.users import build_credentials
 from tests.faults.raw_requests import open_request
-from tests.faults.server_process import TIMEOUT_SECONDS
 from tests.locks import wait_until_blocked
+from tests.polling import wait_until
 from tests.responses import get_error
-from tests.sockets import receive_event, wait_for_close_code
+from tests.sockets import authenticate_socket, receive_event, wait_for_close_code
 from tests.times import NOW
 
 UNAVAILABLE = (503, "database_unavailable")
@@ -51,8 +49,7 @@ async def connect_user(server, create_tokens):
         async def connect_user(user):
             socket_url = f"{server.url.replace('http', 'ws')}/events"
             client_socket = await exit_stack.enter_async_context(connect(socket_url, proxy=None))
-            await client_socket.send(json.dumps({"accessToken": (await create_tokens(user)).access_token}))
-            await receive_event(client_socket, "heartbeat")
+            await authenticate_socket(client_socket, await create_tokens(user))
             return client_socket
 
         yield connect_user
@@ -100,7 +97,7 @@ async def test_requests_return_503_while_the_database_refuses_connections(
         responses = [
             await agent_client.get("/me"),
             await agent_client.post("/leads", json=build_lead_create()),
-            await agent_client.post("/auth/login", json=build_credentials(agent)),
+            await log_in(agent_client, agent),
             await agent_client.post("/auth/refresh", json={"refreshToken": "token"}),
             await upload_media(agent_client, vehicle, build_image()),
         ]
@@ -128,16 +125,12 @@ async def test_first_request_after_an_outage_succeeds(session, settings, agent_c
     assert (await agent_client.get("/me")).status_code == 200
 
 
-async def test_request_returns_503_while_postgresql_is_stopped(settings, clock):
-    # A bound port without a listener refuses connections.
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        database_url = f"postgresql://127.0.0.1:{closed_socket.getsockname()[1]}/scrapline"
-        app = create_app(
-            settings.model_copy(update={"database_url": database_url}), clock, RecordingPushGateway()
-        )
-        async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
-            response = await client.post("/auth/refresh", json={"refreshToken": "token"})
+async def test_request_returns_503_while_postgresql_is_stopped(settings, clock, unreachable_database_url):
+    app_settings = settings.model_copy(update={"database_url": unreachable_database_url})
+    app = create_app(app_settings, clock, RecordingPushGateway())
+
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
+        response = await client.post("/auth/refresh", json={"refreshToken": "token"})
 
     assert get_error(response) == UNAVAILABLE
 
@@ -167,8 +160,6 @@ async def test_follow_up_that_falls_due_during_an_outage_is_assigned_and_pushed_
         for job_name in ("assign_due_follow_ups", "deliver_due_pushes"):
             await server.wait_for_log(f"job {job_name}")
 
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while await session.scalar(select(Notification.push_status)) != PushStatus.SENT:
-            await session.commit()
+    await wait_until(lambda: session.scalar(select(Notification.push_status == PushStatus.SENT)))
 
     assert (await count_rows(session, Task), await count_rows(session, Notification)) == (1, 1)

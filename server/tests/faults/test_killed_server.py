@@ -14,9 +14,9 @@ from tests.factories.media_files import build_image
 from tests.factories.persistence import count_rows
 from tests.factories.stages import create_stage_move
 from tests.factories.vehicles import create_vehicle
-from tests.faults.media_directory import list_file_names, wait_for_cleanup
-from tests.faults.server_process import wait_until
 from tests.locks import wait_until_blocked
+from tests.media_directory import list_file_names, wait_for_cleanup
+from tests.polling import wait_until
 
 
 async def kill_before_commit(server, session, request, *, locked_model):

@@ -14,7 +14,7 @@ from tests.factories.media import create_media, upload_media
 from tests.factories.media_files import build_image, build_video, pad_video
 from tests.factories.persistence import count_rows
 from tests.faults.raw_requests import open_request
-from tests.faults.server_process import wait_until
+from tests.polling import wait_until
 from tests.responses import get_error
 
 # Larger than one test's log and `LARGE_PHOTO`, and smaller than the JPEG that is stored for it.
@@ -24,8 +24,7 @@ FULL_DEVICE_PATH = Path("/dev/full")
 
 
 @contextmanager
-def break_media_directory(server):
-    """Replace the directory with a regular file."""
+def replace_directory_with_file(server):
     server.media_directory.rmdir()
     server.media_directory.touch()
     try:
@@ -50,7 +49,7 @@ def limit_file_size(server):
 
 @pytest.mark.parametrize(
     ("inject_fault", "expected_code"),
-    [(break_media_directory, "media_storage_unavailable"), (limit_file_size, "media_storage_full")],
+    [(replace_directory_with_file, "media_storage_unavailable"), (limit_file_size, "media_storage_full")],
 )
 async def test_storage_failure_is_named_in_the_response_and_the_log(
     server, manager_client, vehicle, inject_fault, expected_code
@@ -62,8 +61,8 @@ async def test_storage_failure_is_named_in_the_response_and_the_log(
     assert f"code={expected_code}: [Errno" in server.read_log()
 
 
-@pytest.mark.parametrize("inject_fault", [break_media_directory, limit_file_size])
-async def test_upload_resent_after_the_repair_is_stored_once(
+@pytest.mark.parametrize("inject_fault", [replace_directory_with_file, limit_file_size])
+async def test_upload_resent_after_a_storage_failure_is_stored_once(
     server, session, manager_client, vehicle, inject_fault
 ):
     media_id = str(uuid4())
@@ -98,7 +97,7 @@ async def test_failed_temporary_file_is_reported_as_full_storage(server, manager
 
 @pytest.mark.skipif(not FULL_DEVICE_PATH.exists(), reason="/dev/full exists only on Linux")
 @pytest.mark.parametrize("build_content", [build_image, build_video])
-def test_full_disk_during_conversion_is_not_taken_for_an_unsupported_file(build_content):
+def test_full_disk_during_conversion_is_not_reported_as_an_unsupported_file(build_content):
     with FULL_DEVICE_PATH.open("wb", buffering=0) as output, pytest.raises(OSError, match="No space left"):
         process_upload(BytesIO(build_content()), output)
 

@@ -5,15 +5,8 @@ import pytest
 from scrapline.models import Role, Stage
 from tests.factories.leads import create_lead
 from tests.factories.persistence import save_entity
-from tests.factories.pickups import (
-    build_pickup_create,
-    build_pickup_start,
-)
-from tests.factories.tasks import (
-    create_follow_up_task,
-    create_task,
-    post_comment,
-)
+from tests.factories.pickups import build_pickup_create, build_pickup_start
+from tests.factories.tasks import create_follow_up_task, create_task, post_comment
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_item_ids
 from tests.times import NOW, parse_local_time
@@ -144,14 +137,21 @@ async def test_mention_is_listed_until_it_is_read(agent_client, yard_client, ses
     assert await get_section_ids(yard_client, "mentions") == []
 
 
-async def test_preview_is_bounded_and_the_paged_list_is_complete(telecaller_client, session, telecaller):
-    leads = [await create_lead(session, owner=telecaller) for _ in range(7)]
+async def test_section_previews_four_items_of_its_count(telecaller_client, session, telecaller):
+    for _ in range(7):
+        await create_lead(session, owner=telecaller)
 
     home = await get_home(telecaller_client)
+
+    assert (len(home["followUps"]), home["counts"]["followUps"]) == (4, 7)
+
+
+async def test_pages_of_a_section_hold_every_item(telecaller_client, session, telecaller):
+    leads = [await create_lead(session, owner=telecaller) for _ in range(7)]
+
     first_page = await telecaller_client.get("/home/follow-ups?limit=5")
     second_page = await telecaller_client.get(
         "/home/follow-ups", params={"cursor": first_page.json()["nextCursor"]}
     )
 
-    assert (len(home["followUps"]), home["counts"]["followUps"]) == (4, 7)
     assert get_item_ids(first_page) + get_item_ids(second_page) == sorted(get_ids(*leads))

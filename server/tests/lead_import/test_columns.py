@@ -16,7 +16,7 @@ NAME_AND_PHONE = [{"field": "customer_name", "columnIndex": 0}, {"field": "phone
         ["Name / नाम", "Mobile/WhatsApp No", "Vehicle No / गाड़ी नंबर"],
     ],
 )
-async def test_headers_match_as_yards_write_them(manager_client, header):
+async def test_common_header_variants_match(manager_client, header):
     preview = await get_preview(manager_client, [header, ROW])
 
     assert preview["matches"] == [*NAME_AND_PHONE, {"field": "registration_number", "columnIndex": 2}]

@@ -24,14 +24,20 @@ def executed_statements(session):
     event.remove(session.bind.sync_engine, "before_cursor_execute", record_statement)
 
 
-async def test_imported_lead_is_searchable_and_has_its_details(manager_client, telecaller):
-    content = build_csv([[*HEADER, "Make", "Year", "Remarks"], [*ROW, "Tata", "2008", "=1+1"], ["No phone"]])
-
-    result = (await post_import(manager_client, content, telecaller)).json()
+async def test_invalid_row_does_not_prevent_the_import_of_the_others(manager_client, telecaller):
+    result = (await post_import(manager_client, build_csv([HEADER, ROW, ["No phone"]]), telecaller)).json()
 
     assert (result["importedCount"], result["invalidCount"]) == (1, 1)
-    [lead_id] = get_item_ids(await manager_client.get("/leads", params={"search": "dl01caa"}))
-    lead = (await manager_client.get(f"/leads/{lead_id}")).json()
+
+
+async def test_imported_lead_is_searchable(manager_client, telecaller):
+    await post_import(manager_client, CONTENT, telecaller)
+
+    assert len(get_item_ids(await manager_client.get("/leads", params={"search": "dl01caa"}))) == 1
+
+
+async def test_imported_lead_has_the_values_of_its_row(manager_client, telecaller):
+    content = build_csv([[*HEADER, "Make", "Year", "Remarks"], [*ROW, "Tata", "2008", "=1+1"]])
     expected_values = {
         "status": "new",
         "phone": "+919876543210",
@@ -39,6 +45,11 @@ async def test_imported_lead_is_searchable_and_has_its_details(manager_client, t
         "year": 2008,
         "notes": "=1+1",
     }
+
+    await post_import(manager_client, content, telecaller)
+
+    [lead_id] = get_item_ids(await manager_client.get("/leads"))
+    lead = (await manager_client.get(f"/leads/{lead_id}")).json()
     assert {name: lead[name] for name in expected_values} == expected_values
 
 

@@ -14,8 +14,8 @@ from scrapline.media.jobs import delete_abandoned_uploads
 from scrapline.models import Media
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image
-from tests.faults.media_directory import backdate_files, list_file_names
 from tests.locks import wait_until_blocked
+from tests.media_directory import backdate_files, list_file_names
 
 BEFORE_COMMIT = "scrapline.media.storage.sync_directory"
 AFTER_COMMIT = "scrapline.media.service.confirm_media"

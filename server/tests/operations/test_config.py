@@ -6,14 +6,19 @@ from scrapline.config import Settings, load_settings
 EXAMPLE_TEXT = (SERVER_DIRECTORY / ".env.example").read_text()
 
 
-def test_example_file_is_refused_until_its_secret_is_replaced(monkeypatch, tmp_path, capsys):
+def test_example_file_is_valid_with_another_secret_key(tmp_path):
     (tmp_path / ".env").write_text(EXAMPLE_TEXT)
+
     assert load_settings(Settings).smtp_host is None
 
+
+def test_secret_key_of_the_example_file_is_refused(monkeypatch, tmp_path, capsys):
+    (tmp_path / ".env").write_text(EXAMPLE_TEXT)
     monkeypatch.delenv("SECRET_KEY")
 
     with pytest.raises(SystemExit):
         load_settings(Settings)
+
     assert "SECRET_KEY: is the placeholder" in capsys.readouterr().err
 
 

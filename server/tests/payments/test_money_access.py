@@ -29,8 +29,12 @@ async def test_yard_responses_contain_no_amount(yard_client, vehicle):
 
 
 @pytest.mark.parametrize("role", [Role.YARD, Role.AGENT])
-async def test_payments_and_the_unpaid_filter_are_restricted(role_client, vehicle):
+async def test_payments_are_restricted(role_client, vehicle):
     assert get_error(await role_client.get(f"/vehicles/{vehicle.id}/payments")) == (403, "forbidden")
+
+
+@pytest.mark.parametrize("role", [Role.YARD, Role.AGENT])
+async def test_unpaid_vehicles_are_neither_listed_nor_counted(role_client):
     assert get_error(await role_client.get("/vehicles?unpaid=true")) == (403, "forbidden")
     assert (await role_client.get("/vehicles/counts")).json()["unpaidCount"] is None
 

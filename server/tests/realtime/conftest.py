@@ -1,7 +1,6 @@
 """Sockets connect to their own worker and HTTP clients to `app`, so every event crosses two instances."""
 
 import asyncio
-import json
 import socket
 from contextlib import AsyncExitStack
 
@@ -11,7 +10,7 @@ from websockets.asyncio.client import connect
 
 from scrapline.main import create_app
 from scrapline.notifications.gateway import WebSocketPushGateway
-from tests.sockets import receive_event
+from tests.sockets import authenticate_socket
 
 
 @pytest.fixture
@@ -35,9 +34,10 @@ async def worker_url(app, settings, clock, job_interval_seconds):
 async def open_socket(worker_url):
     async with AsyncExitStack() as exit_stack:
 
-        async def open_socket(first_frame):
+        async def open_socket(first_frame=None):
             client_socket = await exit_stack.enter_async_context(connect(worker_url, proxy=None))
-            await client_socket.send(first_frame)
+            if first_frame is not None:
+                await client_socket.send(first_frame)
             return client_socket
 
         yield open_socket
@@ -48,9 +48,8 @@ def connect_user(open_socket, create_tokens):
     """Return a function that opens a socket and waits for the server to accept its token."""
 
     async def connect_user(user, tokens=None):
-        tokens = tokens or await create_tokens(user)
-        client_socket = await open_socket(json.dumps({"accessToken": tokens.access_token}))
-        await receive_event(client_socket, "heartbeat")
+        client_socket = await open_socket()
+        await authenticate_socket(client_socket, tokens or await create_tokens(user))
         return client_socket
 
     return connect_user

@@ -1,5 +1,10 @@
-from tests.factories.accounts import NEW_PASSWORD, deactivate_user, issue_code, redeem_code, update_account
-from tests.factories.users import DEFAULT_PASSWORD
+from tests.factories.accounts import (
+    change_password,
+    deactivate_user,
+    issue_code,
+    redeem_code,
+    update_account,
+)
 from tests.sockets import receive_event, wait_for_close_code
 
 
@@ -30,8 +35,6 @@ async def test_password_reset_closes_the_socket(connect_user, admin_client, anon
 async def test_password_change_closes_the_socket_of_another_device(connect_user, agent_client, agent):
     socket = await connect_user(agent)
 
-    await agent_client.post(
-        "/auth/change-password", json={"currentPassword": DEFAULT_PASSWORD, "newPassword": NEW_PASSWORD}
-    )
+    await change_password(agent_client)
 
     assert await wait_for_close_code(socket) == 4401

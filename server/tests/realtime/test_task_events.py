@@ -8,13 +8,13 @@ from tests.factories.pickups import build_pickup_fields, build_pickup_start, cre
 from tests.factories.tasks import (
     build_task_create,
     build_task_fields,
-    build_transition,
     create_follow_up_task,
     create_task,
     post_comment,
 )
 from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
+from tests.factories.writes import build_write
 from tests.sockets import receive_committed_event_types, receive_event
 
 
@@ -35,7 +35,7 @@ async def test_status_change_reaches_a_manager(connect_user, session, agent, age
     task = await create_task(session, assignee=agent)
     socket = await connect_user(manager)
 
-    await agent_client.post(f"/tasks/{task.id}/{action}", json=build_transition())
+    await agent_client.post(f"/tasks/{task.id}/{action}", json=build_write())
 
     assert await receive_task_id(socket) == str(task.id)
 

@@ -1,6 +1,4 @@
-from base64 import b64decode
 from datetime import date
-from io import BytesIO
 
 import pytest
 from openpyxl import load_workbook
@@ -8,16 +6,15 @@ from openpyxl import load_workbook
 from tests.factories.leads import create_lead
 from tests.factories.reports import build_named_report, create_resolved_leads
 from tests.factories.users import create_user
+from tests.responses import decode_file
 
 
 async def export_report(client, **overrides):
-    response = await client.post("/reports/export", json=build_named_report(**overrides))
-    return response.raise_for_status().json()
+    return await client.post("/reports/export", json=build_named_report(**overrides))
 
 
 async def export_sheet(client, **overrides):
-    report_file = await export_report(client, **overrides)
-    return load_workbook(BytesIO(b64decode(report_file["contentBase64"]))).active
+    return load_workbook(decode_file(await export_report(client, **overrides))).active
 
 
 async def test_the_sheet_holds_the_table_and_its_totals_as_numbers(session, manager_client):
@@ -69,6 +66,6 @@ async def test_periods_are_exported_as_dates(manager_client):
     ],
 )
 async def test_the_file_name_keeps_only_the_words_of_the_report_name(manager_client, name, expected_stem):
-    report_file = await export_report(manager_client, name=name)
+    response = await export_report(manager_client, name=name)
 
-    assert report_file["fileName"] == f"{expected_stem}_2026-06-01_2026-06-30.xlsx"
+    assert response.json()["fileName"] == f"{expected_stem}_2026-06-01_2026-06-30.xlsx"

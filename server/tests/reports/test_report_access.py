@@ -1,18 +1,15 @@
-import re
-from uuid import uuid4
-
 import pytest
 
 from scrapline.models import Role
+from tests.openapi import list_operations
 
 
 @pytest.mark.parametrize("role", [Role.TELECALLER, Role.AGENT, Role.YARD, Role.COMPLIANCE])
 async def test_every_report_route_refuses_a_role_outside_management(role_client, app):
     status_codes = {
-        (await role_client.request(method, re.sub(r"\{\w+\}", str(uuid4()), path))).status_code
-        for path, operations in app.openapi()["paths"].items()
-        for method, operation in operations.items()
-        if "reports" in operation.get("tags", [])
+        (await role_client.request(method, path)).status_code
+        for method, path, tags in list_operations(app)
+        if "reports" in tags
     }
 
     assert status_codes == {403}

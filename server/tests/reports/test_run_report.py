@@ -21,7 +21,7 @@ async def test_several_metrics_form_columns_in_the_requested_order(session, fetc
     assert rows[:3] == [("call", 3, 0, 0.75), ("walk_in", 0, 0, None), ("website", 0, 1, None)]
 
 
-async def test_days_are_cut_at_local_midnight(session, fetch_rows):
+async def test_days_start_at_local_midnight(session, fetch_rows):
     await create_lead(session, created_at=parse_local_time("2026-06-01 23:59"))
     await create_lead(session, created_at=parse_local_time("2026-06-03 00:00"))
 
@@ -119,7 +119,7 @@ async def test_totals_are_equal_under_every_grouping(
         assert totals == [expected_totals[metric] for metric in option["metrics"]]
 
 
-async def test_a_filter_without_meaning_for_one_metric_is_refused_with_the_reason(post_report):
+async def test_a_filter_unsupported_by_one_metric_is_refused_with_the_reason(post_report):
     response = await post_report(
         metrics=["leads_added", "on_time_share"], groupBy="owner", filters={"source": "call"}
     )

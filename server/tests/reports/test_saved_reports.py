@@ -26,7 +26,7 @@ async def test_a_reopened_report_has_the_saved_definition(manager_client, teleca
 
 async def test_reports_are_listed_newest_first(manager_client, clock):
     first_id = await save_report(manager_client)
-    clock.current_time += timedelta(minutes=1)
+    clock.advance_by(timedelta(minutes=1))
     second_id = await save_report(manager_client)
 
     assert get_item_ids(await manager_client.get("/saved-reports")) == [second_id, first_id]

@@ -2,9 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from scrapline.models import Notification
-from tests.factories.tasks import (
-    create_task,
-)
+from tests.factories.tasks import create_task
 
 
 @pytest.fixture

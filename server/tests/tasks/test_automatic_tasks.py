@@ -4,17 +4,10 @@ from scrapline.models import Lead, Task, User
 from tests.factories.interactions import build_interaction_create
 from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity, save_entity
-from tests.factories.pickups import (
-    build_pickup_failure,
-    create_pickup,
-)
-from tests.factories.tasks import (
-    build_task_fields,
-    build_transition,
-    create_follow_up_task,
-    post_comment,
-)
+from tests.factories.pickups import build_pickup_failure, create_pickup
+from tests.factories.tasks import build_task_fields, create_follow_up_task, post_comment
 from tests.factories.vehicles import create_vehicle
+from tests.factories.writes import build_write
 from tests.responses import get_error
 
 
@@ -38,7 +31,7 @@ async def fail_pickup(client, session, pickup):
 async def test_pickup_task_progresses_only_through_its_pickup(agent_client, session, pickup, action):
     task = await load_entity(session, Task, pickup_id=pickup.id)
 
-    response = await agent_client.post(f"/tasks/{task.id}/{action}", json=build_transition())
+    response = await agent_client.post(f"/tasks/{task.id}/{action}", json=build_write())
 
     assert get_error(response) == (409, "task_automatic")
 
@@ -55,14 +48,14 @@ async def test_automatic_task_cannot_be_edited_or_reassigned(manager_client, ses
 async def test_follow_up_task_cannot_be_finished_directly(manager_client, session, manager, action):
     task = await create_follow_up_task(session, await create_lead(session, owner=manager))
 
-    response = await manager_client.post(f"/tasks/{task.id}/{action}", json=build_transition())
+    response = await manager_client.post(f"/tasks/{task.id}/{action}", json=build_write())
 
     assert get_error(response) == (409, "task_automatic")
 
 
 async def test_outcome_completes_a_started_follow_up_task(telecaller_client, session, telecaller):
     task = await create_follow_up_task(session, await create_lead(session, owner=telecaller))
-    (await telecaller_client.post(f"/tasks/{task.id}/start", json=build_transition())).raise_for_status()
+    (await telecaller_client.post(f"/tasks/{task.id}/start", json=build_write())).raise_for_status()
 
     await telecaller_client.post(f"/leads/{task.lead_id}/interactions", json=build_interaction_create())
 

@@ -4,39 +4,36 @@ import pytest
 
 from scrapline.models import Task
 from tests.factories.persistence import load_entity
-from tests.factories.tasks import (
-    build_task_fields,
-    build_transition,
-    create_task,
-)
+from tests.factories.tasks import build_task_fields, create_task
+from tests.factories.writes import build_write
 from tests.responses import get_error
 from tests.times import NOW
 
 
 async def test_start_sets_in_progress(agent_client, session, task):
-    await agent_client.post(f"/tasks/{task.id}/start", json=build_transition())
+    await agent_client.post(f"/tasks/{task.id}/start", json=build_write())
 
     assert (await load_entity(session, Task)).status == "in_progress"
 
 
 async def test_queued_done_keeps_the_time_of_the_action(agent_client, session, task):
-    await agent_client.post(f"/tasks/{task.id}/done", json=build_transition(ageMs=3_600_000))
+    await agent_client.post(f"/tasks/{task.id}/done", json=build_write(ageMs=3_600_000))
 
     await session.refresh(task)
     assert (task.status, task.done_at) == ("done", NOW - timedelta(hours=1))
 
 
 async def test_late_start_does_not_reopen_a_done_task(agent_client, session, task):
-    await agent_client.post(f"/tasks/{task.id}/done", json=build_transition())
+    await agent_client.post(f"/tasks/{task.id}/done", json=build_write())
 
-    response = await agent_client.post(f"/tasks/{task.id}/start", json=build_transition())
+    response = await agent_client.post(f"/tasks/{task.id}/start", json=build_write())
 
     assert (response.status_code, (await load_entity(session, Task)).status) == (200, "done")
 
 
 @pytest.mark.parametrize("action", ["start", "done"])
 async def test_only_the_assignee_starts_and_completes(manager_client, task, action):
-    response = await manager_client.post(f"/tasks/{task.id}/{action}", json=build_transition())
+    response = await manager_client.post(f"/tasks/{task.id}/{action}", json=build_write())
 
     assert get_error(response) == (403, "forbidden")
 
@@ -45,13 +42,13 @@ async def test_only_the_assignee_starts_and_completes(manager_client, task, acti
 async def test_cancelled_task_cannot_progress(telecaller_client, agent_client, task, action):
     await telecaller_client.post(f"/tasks/{task.id}/cancel")
 
-    response = await agent_client.post(f"/tasks/{task.id}/{action}", json=build_transition())
+    response = await agent_client.post(f"/tasks/{task.id}/{action}", json=build_write())
 
     assert get_error(response) == (409, "task_finished")
 
 
 async def test_replayed_start_succeeds_after_reassignment(agent_client, manager_client, task, yard_operator):
-    transition = build_transition()
+    transition = build_write()
     await agent_client.post(f"/tasks/{task.id}/start", json=transition)
     await manager_client.put(f"/tasks/{task.id}", json=build_task_fields(yard_operator))
 
@@ -87,7 +84,7 @@ async def test_concurrent_done_and_cancel_apply_only_one(
     agent_client, telecaller_client, task, send_concurrently
 ):
     requests = [
-        agent_client.post(f"/tasks/{task.id}/done", json=build_transition()),
+        agent_client.post(f"/tasks/{task.id}/done", json=build_write()),
         telecaller_client.post(f"/tasks/{task.id}/cancel"),
     ]
 

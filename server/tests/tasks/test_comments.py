@@ -4,9 +4,7 @@ import pytest
 
 from scrapline.models import Mention, Notification
 from tests.factories.persistence import load_entity, save_entity
-from tests.factories.tasks import (
-    post_comment,
-)
+from tests.factories.tasks import post_comment
 from tests.factories.users import create_user
 from tests.responses import get_error
 from tests.times import NOW

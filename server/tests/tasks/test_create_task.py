@@ -6,9 +6,7 @@ import pytest
 from scrapline.models import Task
 from tests.factories.leads import create_lead
 from tests.factories.persistence import count_rows
-from tests.factories.tasks import (
-    build_task_create,
-)
+from tests.factories.tasks import build_task_create
 from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error, get_item_ids

@@ -31,7 +31,7 @@ def test_typed_name_resolves_only_when_one_user_matches(text, expected_names):
     assert [NAMES_BY_USER_ID[UUID(span["user_id"])] for span in spans] == expected_names
 
 
-def test_selections_decide_between_namesakes_in_order():
+def test_selections_resolve_duplicate_names_in_order():
     first_id, second_id = uuid4(), uuid4()
     name_index = build_name_index({first_id: "Ravi", second_id: "Ravi"})
 

@@ -2,10 +2,7 @@ import pytest
 
 from scrapline.models import Role
 from tests.factories.leads import create_lead
-from tests.factories.tasks import (
-    create_task,
-    post_comment,
-)
+from tests.factories.tasks import create_task, post_comment
 from tests.responses import get_error, get_item_ids
 from tests.times import NOW
 

@@ -1,8 +1,9 @@
 import pytest
 
 from scrapline.models import Stage, VehicleTotals
-from tests.factories.orders import build_write, post_cancellation, post_hold, reopen_and_convert
+from tests.factories.orders import post_cancellation, post_hold, reopen_and_convert
 from tests.factories.vehicles import create_vehicle
+from tests.factories.writes import build_write
 
 
 async def fetch_counts(client, search=""):

@@ -38,11 +38,11 @@ async def test_agent_without_the_pickup_adds_own_photos(agent_client, agent, veh
 
 
 async def test_addition_changes_nothing_else_on_the_vehicle(agent_client, vehicle, photo):
-    original = (await agent_client.get(f"/vehicles/{vehicle.id}")).json()
+    original_detail = (await agent_client.get(f"/vehicles/{vehicle.id}")).json()
 
     response = await add_evidence(agent_client, vehicle, [photo])
 
-    assert response.json() | {"evidenceAdditions": []} == original
+    assert response.json() | {"evidenceAdditions": []} == original_detail
 
 
 async def test_replayed_addition_is_stored_once(agent_client, vehicle, photo):

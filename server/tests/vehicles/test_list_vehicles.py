@@ -29,12 +29,16 @@ async def test_open_vehicle_is_overdue_after_72_hours(yard_client, session, stag
 @pytest.mark.parametrize("query", [{"stage": "collected"}, {"overdue": True}], ids=str)
 async def test_filtered_list_starts_with_the_longest_wait(yard_client, session, query):
     await create_vehicle(session)
-    newer = await create_vehicle(session, stage=Stage.COLLECTED, stage_entered_at=NOW - timedelta(days=4))
-    older = await create_vehicle(session, stage=Stage.COLLECTED, stage_entered_at=NOW - timedelta(days=5))
+    newer_vehicle = await create_vehicle(
+        session, stage=Stage.COLLECTED, stage_entered_at=NOW - timedelta(days=4)
+    )
+    older_vehicle = await create_vehicle(
+        session, stage=Stage.COLLECTED, stage_entered_at=NOW - timedelta(days=5)
+    )
 
     response = await yard_client.get("/vehicles", params=query)
 
-    assert get_item_ids(response) == [str(older.id), str(newer.id)]
+    assert get_item_ids(response) == [str(older_vehicle.id), str(newer_vehicle.id)]
 
 
 async def test_counts_group_the_search_results_by_stage(yard_client, session):

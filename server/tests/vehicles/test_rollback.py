@@ -2,9 +2,7 @@ import pytest
 
 from scrapline.models import Pickup, Stage, Task
 from tests.factories.persistence import load_entity
-from tests.factories.stages import (
-    build_rollback,
-)
+from tests.factories.stages import build_rollback
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error
 

@@ -1,9 +1,7 @@
 import pytest
 
 from scrapline.models import Stage
-from tests.factories.pickups import (
-    build_location,
-)
+from tests.factories.pickups import build_location
 from tests.factories.stages import build_stage_move, create_stage_move
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error

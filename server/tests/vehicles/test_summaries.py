@@ -5,9 +5,10 @@ from datetime import timedelta
 import pytest
 
 from scrapline.models import Role, Stage
-from tests.factories.orders import build_write, post_cancellation, post_payment, put_price
+from tests.factories.orders import post_cancellation, post_payment, put_price
 from tests.factories.pickups import build_pickup_create
 from tests.factories.vehicles import create_vehicle
+from tests.factories.writes import build_write
 from tests.times import NOW
 
 

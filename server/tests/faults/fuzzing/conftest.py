@@ -1,4 +1,4 @@
-"""The rows are seeded once. The server rolls back every write, so each request meets the same rows."""
+"""The rows are seeded once. The server rolls back every write, so each request reads the same rows."""
 
 from contextlib import AsyncExitStack
 from functools import cache

@@ -10,7 +10,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from tests.faults.fuzzing.multipart_forms import get_multipart_form
-from tests.faults.server_process import TIMEOUT_SECONDS
+from tests.polling import TIMEOUT_SECONDS
 
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
 PARAMETER_LOCATIONS = {"path_parameters": "path", "query": "query"}

@@ -1,14 +1,9 @@
 import pytest
 
 from scrapline.models import Stage
-from tests.factories.stages import build_rollback, build_stage_move
+from tests.factories.stages import build_rollback, issue_certificate
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error
-
-
-async def issue_certificate(client, vehicle, certificate_no):
-    stage_move = build_stage_move(expected_stage="dismantled", certificateNo=certificate_no)
-    return await client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
 
 
 @pytest.fixture

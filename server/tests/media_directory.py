@@ -3,7 +3,7 @@ import time
 
 from scrapline.media.jobs import MIN_ABANDONED_AGE
 from scrapline.media.storage import PENDING_DIRECTORY_NAME
-from tests.faults.server_process import wait_until
+from tests.polling import wait_until
 
 
 def list_file_names(directory):
