@@ -1,11 +1,11 @@
 """Layout parts of the audit file. All text passes through `prepare_text`."""
 
 from collections.abc import Iterable, Sequence
-from typing import cast
 
 from fpdf import FPDF
 
 from scrapline.audit import styles
+from scrapline.audit.line_breaking import break_lines
 from scrapline.audit.styles import TextStyle, Tone
 from scrapline.audit.typefaces import escape_missing_glyphs, get_font_path, list_families, needs_shaping
 
@@ -46,34 +46,24 @@ class Document(FPDF):
                 self.add_font(family, font_style, get_font_path(family, is_bold=style.is_bold))
         self.set_font(families[0], font_style, style.size)
         self.set_fallback_fonts(families[1:])
-        # fpdf2 shapes a line again for each character that it adds, which dominates the layout time.
+        # Shaping dominates the layout time, so text that does not need it skips it.
         self.set_text_shaping(needs_shaping(escaped_text))
         self.set_text_color(style.color)
         return escaped_text
 
-    def fits_on_one_line(self, escaped_text: str, width: float) -> bool:
-        return "\n" not in escaped_text and self.get_string_width(escaped_text) < width
+    def prepare_lines(self, text: str, style: TextStyle, width: float) -> list[str]:
+        return break_lines(self.prepare_text(text, style), width, self.get_string_width)
 
     def measure_height(self, text: str, style: TextStyle, width: float) -> float:
-        escaped_text = self.prepare_text(text, style)
-        if self.fits_on_one_line(escaped_text, width):
-            return style.line_height
-        lines = self.multi_cell(
-            width, style.line_height, escaped_text, align="L", dry_run=True, output="LINES"
-        )
-        return len(cast(list[str], lines)) * style.line_height
+        return len(self.prepare_lines(text, style, width)) * style.line_height
 
     def write_text(
         self, text: str, style: TextStyle, *, x: float = PAGE_MARGIN, width: float = 0, align: str = "L"
     ) -> None:
         """A `width` of 0 extends to the right margin."""
-        escaped_text = self.prepare_text(text, style)
-        self.set_x(x)
-        # `cell` skips the line breaking, which most texts do not need.
-        if self.fits_on_one_line(escaped_text, width or self.w - self.r_margin - x):
-            self.cell(width, style.line_height, escaped_text, align=align, new_x="LMARGIN", new_y="NEXT")
-        else:
-            self.multi_cell(width, style.line_height, escaped_text, align=align, new_x="LMARGIN")
+        for line in self.prepare_lines(text, style, width or self.w - self.r_margin - x):
+            self.set_x(x)
+            self.cell(width, style.line_height, line, align=align, new_x="LMARGIN", new_y="NEXT")
 
     def fill_rectangle(self, color: str, x: float, y: float, width: float, height: float) -> None:
         self.set_fill_color(color)
