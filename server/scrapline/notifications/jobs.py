@@ -7,25 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from scrapline.dependencies import AppContext
-from scrapline.models import Notification, NotificationKind, PushStatus
+from scrapline.models import Notification, PushStatus
 from scrapline.notifications.gateway import PushGateway
 from scrapline.notifications.preferences import get_muted_kinds
+from scrapline.notifications.push_text import PUSH_TITLES, format_push_body
 from scrapline.notifications.schemas import NotificationDetail
 
 RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1), timedelta(minutes=5))
 SEND_TIMEOUT_SECONDS = 10
 
-# For a gateway whose pushes the operating system displays without running the app.
-PUSH_TITLES = {
-    NotificationKind.PICKUP_BOOKED: "New pickup",
-    NotificationKind.PICKUP_RESCHEDULED: "Pickup changed",
-    NotificationKind.PICKUP_UNASSIGNED: "Pickup removed",
-    NotificationKind.PICKUP_CANCELLED: "Pickup cancelled",
-    NotificationKind.FOLLOW_UP_DUE: "Follow-up due",
-    NotificationKind.MENTION: "You were mentioned",
-    NotificationKind.TASK_ASSIGNED: "New task",
-    NotificationKind.WEBSITE_INQUIRY: "Website inquiry",
-}
 
 logger = logging.getLogger(__name__)
 
@@ -41,7 +31,7 @@ async def send_push(session: AsyncSession, notification: Notification, gateway: 
                 session,
                 user_id=notification.user_id,
                 title=PUSH_TITLES[notification.kind],
-                body=notification.subject,
+                body=format_push_body(notification.subject),
                 data=NotificationDetail.model_validate(notification),
             )
     except Exception:
