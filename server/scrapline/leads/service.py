@@ -125,18 +125,20 @@ async def create_lead(
 
 async def update_lead(
     session: AsyncSession, *, lead_id: UUID, fields: LeadFields, user: User, settings: Settings, now: datetime
-) -> None:
+) -> bool:
+    """Return True if `registration_key` changed."""
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
     require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
     if lead.status == LeadStatus.CONVERTED:
         require_registration(fields.registration_number)
     await require_unlocked_registration(session, lead, fields.registration_number)
     apply_quoted_price(lead, fields, user)
-    previous_customer_id = lead.customer_id
+    previous_customer_id, previous_registration_key = lead.customer_id, lead.registration_key
     await apply_lead_fields(session, lead, fields, settings=settings, now=now)
     if previous_customer_id and lead.customer_id != previous_customer_id:
         await delete_customer_without_leads(session, previous_customer_id)
     await publish_lead_changed(session, lead)
+    return lead.registration_key != previous_registration_key
 
 
 async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: datetime) -> None:
