@@ -1,5 +1,7 @@
 from datetime import datetime
 
+from scrapline.audit.register_rows import RegisterRow
+from scrapline.audit.schemas import RegisterQuery
 from scrapline.config import Settings
 from scrapline.files import ExportedFile
 from scrapline.models import User, Vehicle
@@ -10,3 +12,10 @@ def render_audit_file(vehicle: Vehicle, user: User, settings: Settings, now: dat
     from scrapline.audit.audit_file import build_audit_file
 
     return build_audit_file(vehicle, user=user, settings=settings, now=now)
+
+
+def render_register_file(query: RegisterQuery, rows: list[RegisterRow], business_name: str) -> ExportedFile:
+    """Entry point for an `Executor`, which alone imports XlsxWriter."""
+    from scrapline.audit.register_file import build_register_file
+
+    return build_register_file(query, rows, business_name)

@@ -5,9 +5,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from scrapline.audit.queries import load_vehicle_record
-from scrapline.audit.register_file import build_register_file
 from scrapline.audit.register_rows import list_register_rows
-from scrapline.audit.rendering import render_audit_file
+from scrapline.audit.rendering import render_audit_file, render_register_file
 from scrapline.audit.schemas import RegisterQuery
 from scrapline.auth.access import AUDIT_ROLES, require_role
 from scrapline.auth.dependencies import DetachedUser
@@ -24,7 +23,7 @@ async def export_audit_file(
     require_role(user, AUDIT_ROLES)
     async with context.session_factory() as session:
         vehicle = await load_vehicle_record(session, vehicle_id)
-    return await context.executor.run(render_audit_file, vehicle, user, context.settings, now)
+    return await context.executor.run_bulk_job(render_audit_file, vehicle, user, context.settings, now)
 
 
 @router.post("/vehicle-register")
@@ -32,4 +31,6 @@ async def export_vehicle_register(query: RegisterQuery, context: Context, user: 
     require_role(user, AUDIT_ROLES)
     async with context.session_factory() as session:
         rows = await list_register_rows(session, query, context.settings.business_timezone)
-    return await context.executor.run(build_register_file, query, rows, context.settings.business_name)
+    return await context.executor.run_bulk_job(
+        render_register_file, query, rows, context.settings.business_name
+    )

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.lead_import.parsing import Candidate
+from scrapline.lead_import.parsed_file import Candidate
 from scrapline.lead_import.schemas import DuplicateReason
 from scrapline.models import Lead
 

@@ -1,27 +1,25 @@
-"""Converts a file to lead candidates. It is CPU-bound, so callers use an `Executor`."""
+"""Converts a file to lead candidates. It is CPU-bound, so it needs an `Executor`."""
 
 import hashlib
-from dataclasses import dataclass
 from itertools import zip_longest
-from typing import NamedTuple
 from uuid import UUID, uuid5
 
 from xlsxwriter.utility import xl_col_to_name
 
 from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.lead_import.csv_reader import read_csv
 from scrapline.lead_import.headers import match_headers
 from scrapline.lead_import.limits import MAX_FILE_BYTES
+from scrapline.lead_import.parsed_file import Candidate, ParsedFile, has_required_fields
 from scrapline.lead_import.rows import MAX_QUOTED_LENGTH, parse_row, read_cells
 from scrapline.lead_import.schemas import (
-    REQUIRED_FIELDS,
-    ColumnMatch,
     ImportColumn,
     ImportField,
     InvalidRow,
-    NewRow,
     PreviewOptions,
 )
 from scrapline.lead_import.tables import Sheet, Table, build_table
+from scrapline.lead_import.xlsx_reader import read_xlsx
 from scrapline.leads.search import build_registration_key
 from scrapline.text import normalize_text
 
@@ -32,38 +30,7 @@ ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 VEHICLE_FIELDS = (ImportField.REGISTRATION_NUMBER, ImportField.MAKE, ImportField.MODEL, ImportField.YEAR)
 
 
-class Candidate(NamedTuple):
-    """Holds plain values, because a worker unpickles and keeps up to MAX_ROW_COUNT candidates."""
-
-    # Derived from the file's content and the row number, so it identifies the lead after any edit.
-    lead_id: UUID
-    row_number: int
-    phone: str
-    registration_key: str | None
-    # Distinguishes a customer's vehicles that have no registration.
-    vehicle_key: str
-    row_json: bytes
-
-    def load_row(self) -> NewRow:
-        return NewRow.model_validate_json(self.row_json)
-
-
-@dataclass(frozen=True)
-class ParsedFile:
-    sheet_names: list[str]
-    sheet_index: int
-    columns: list[ImportColumn]
-    matches: list[ColumnMatch]
-    row_count: int
-    candidates: list[Candidate]
-    invalid_rows: list[InvalidRow]
-
-
 def read_sheet(content: bytes, sheet_index: int | None) -> Sheet:
-    # Only the executor imports the libraries of the readers.
-    from scrapline.lead_import.csv_reader import read_csv
-    from scrapline.lead_import.xlsx_reader import read_xlsx
-
     if len(content) > MAX_FILE_BYTES:
         message = f"size_bytes={len(content)} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
         raise InvalidInputError(ErrorCode.REQUEST_TOO_LARGE, message)
@@ -119,7 +86,3 @@ def parse_file(content: bytes, options: PreviewOptions, phone_region: str) -> Pa
         )
         parsed_file.candidates.append(candidate)
     return parsed_file
-
-
-def has_required_fields(matches: list[ColumnMatch]) -> bool:
-    return {match.field for match in matches}.issuperset(REQUIRED_FIELDS)

@@ -2,7 +2,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.customers.phones import format_phone
 from scrapline.lead_import.duplicates import Duplicate, separate_duplicates
-from scrapline.lead_import.parsing import Candidate, ParsedFile
+from scrapline.lead_import.parsed_file import Candidate, ParsedFile
 from scrapline.lead_import.schemas import REQUIRED_FIELDS, DuplicateRow, ImportPreview, NewRow
 
 MAX_LISTED_ROW_COUNT = 100

@@ -11,9 +11,9 @@ from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSe
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.lead_import import service
 from scrapline.lead_import.limits import MAX_FILE_BYTES
-from scrapline.lead_import.parsing import parse_file
 from scrapline.lead_import.preview import build_preview
 from scrapline.lead_import.schemas import ImportOptions, ImportPreview, ImportResult, PreviewOptions
+from scrapline.lead_import.uploads import parse_upload
 
 # Includes the options and the multipart framing.
 MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
@@ -47,7 +47,7 @@ async def preview_lead_import(
 ) -> ImportPreview:
     """Takes multipart/form-data: `file`, and optionally `options`, JSON with `sheetIndex` and `matches`."""
     content, options = await read_upload(request, PreviewOptions)
-    parsed_file = await context.executor.run(parse_file, content, options, settings.phone_region)
+    parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, settings.phone_region)
     return await build_preview(session, parsed_file, settings.phone_region)
 
 
@@ -57,7 +57,7 @@ async def import_leads(
 ) -> ImportResult:
     """Takes the same parts as the preview. `options` also requires `ownerIds`."""
     content, options = await read_upload(request, ImportOptions)
-    parsed_file = await context.executor.run(parse_file, content, options, settings.phone_region)
+    parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, settings.phone_region)
     return await service.import_leads(
         session, parsed_file, owner_ids=options.owner_ids, settings=settings, now=now
     )

@@ -13,7 +13,7 @@ from scrapline.customers.service import CUSTOMER_UPSERT_STATEMENT
 from scrapline.database import acquire_advisory_lock, force_custom_plans
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.lead_import.duplicates import separate_duplicates
-from scrapline.lead_import.parsing import Candidate, ParsedFile, has_required_fields
+from scrapline.lead_import.parsed_file import Candidate, ParsedFile, has_required_fields
 from scrapline.lead_import.scheduling import load_follow_up_times
 from scrapline.lead_import.schemas import ImportResult, NewRow
 from scrapline.leads.service import build_registration_columns

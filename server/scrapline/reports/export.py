@@ -6,14 +6,14 @@ from io import BytesIO
 from xlsxwriter import Workbook
 
 from scrapline.files import ExportedFile, build_file_stem
-from scrapline.models import Grouping, LeadSource
-from scrapline.reports.metrics import Metric, MetricUnit
+from scrapline.reports.labels import format_label
+from scrapline.reports.metrics import MetricUnit
 from scrapline.reports.schemas import NamedReport, ReportGroup, ReportResult
+from scrapline.schemas import PAISE_PER_RUPEE
 from scrapline.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
 
 COLUMN_WIDTH = 22
 EMPTY_VALUE_TEXT = "—"
-PAISE_PER_RUPEE = 100
 
 NUMBER_FORMATS = {
     MetricUnit.ITEMS: "#,##0",
@@ -22,18 +22,6 @@ NUMBER_FORMATS = {
     MetricUnit.DAYS: "0.0",
     MetricUnit.PAISE: "#,##0.00",
 }
-IRREGULAR_LABELS: dict[str, str] = {
-    Grouping.WEEK: "Week from",
-    Grouping.MONTH: "Month from",
-    LeadSource.WALK_IN: "Walk-in",
-    Metric.AMOUNT_PAID: "Amount paid (₹)",
-    Metric.ON_TIME_SHARE: "Tasks on time",
-    Metric.WEIGHT_RECEIVED: "Weight received (kg)",
-}
-
-
-def format_label(enum_value: str) -> str:
-    return IRREGULAR_LABELS.get(enum_value, enum_value.replace("_", " ").capitalize())
 
 
 def get_group_label(group: ReportGroup) -> str | date:

@@ -2,15 +2,15 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
-from fastapi.concurrency import run_in_threadpool
 
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.files import ExportedFile
 from scrapline.pagination import PageQuery
-from scrapline.reports import dashboard, export, options, saved_reports, service, staff
+from scrapline.reports import dashboard, options, saved_reports, service, staff
 from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
+from scrapline.reports.rendering import render_report_file
 from scrapline.reports.schemas import (
     NamedReport,
     ReportDefinition,
@@ -64,10 +64,10 @@ async def run_report(
 
 @router.post("/reports/export")
 async def export_report(
-    report: NamedReport, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+    report: NamedReport, session: DatabaseSession, context: Context, now: CurrentTime
 ) -> ExportedFile:
-    result = await service.run_report(session, report, timezone=settings.business_timezone, now=now)
-    return await run_in_threadpool(export.build_report_file, report, result)
+    result = await service.run_report(session, report, timezone=context.settings.business_timezone, now=now)
+    return await context.executor.run(render_report_file, report, result)
 
 
 @router.get("/saved-reports")

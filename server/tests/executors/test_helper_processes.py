@@ -1,17 +1,25 @@
 """The other tests use `ThreadExecutor`. These send each kind of work through a real helper process."""
 
 import os
+import signal
 import sys
 from contextlib import suppress
 from dataclasses import replace
 
 import psutil
 import pytest
-from anyio import BrokenWorkerProcess, run_process, to_process
+from anyio import (
+    BrokenWorkerProcess,
+    create_task_group,
+    fail_after,
+    run_process,
+    to_process,
+    wait_all_tasks_blocked,
+)
 from openpyxl import load_workbook
 from pypdf import PdfReader
 
-from scrapline.executors import ProcessExecutor
+from scrapline.executors import MAX_PROCESS_COUNT, ProcessExecutor
 from scrapline.models import Stage
 from scrapline.text import normalize_text
 from tests.factories.lead_imports import HEADER, ROW, build_xlsx, post_import, post_preview
@@ -73,6 +81,16 @@ async def test_register_lists_the_vehicle(session, manager_client):
     assert sheet.cell(sheet.max_row, 1).value == "DL3CAB4821"
 
 
+async def test_report_is_exported(manager_client):
+    dates = {"startDate": "2026-01-01", "endDate": "2026-01-31"}
+    report = {"name": "January", "metrics": ["leads_added"], "groupBy": "source", **dates}
+
+    response = await manager_client.post("/reports/export", json=report)
+
+    sheet = load_workbook(BytesIO(b64decode(response.json()["contentBase64"]))).active
+    assert sheet["B1"].value == "January"
+
+
 async def test_workbook_is_imported(manager_client, telecaller):
     response = await post_import(manager_client, build_xlsx([HEADER, ROW]), telecaller)
 
@@ -105,6 +123,36 @@ async def test_unexpected_error_names_its_origin(executor):
         await executor.run(normalize_text, None)
 
 
+async def test_call_succeeds_after_a_helper_has_exited(executor):
+    with pytest.raises(BrokenWorkerProcess):
+        await executor.run(os._exit, 1)
+
+    assert await executor.run(normalize_text, "Ravi") == "ravi"
+
+
+async def test_helper_is_killed_at_the_timeout(executor):
+    # All executors share AnyIO's pool, which reuses its most recent process.
+    helper_pid = await executor.run(os.getpid)
+
+    with pytest.raises(BrokenWorkerProcess, match="timeout_seconds"):
+        await ProcessExecutor(timeout_seconds=1).run(signal.pause)
+
+    await wait_until(lambda: has_exited(helper_pid))
+
+
+async def test_call_does_not_wait_for_bulk_jobs(executor):
+    async with create_task_group() as task_group:
+        for _ in range(MAX_PROCESS_COUNT):
+            task_group.start_soon(executor.run_bulk_job, signal.pause)
+        await wait_all_tasks_blocked()
+
+        with fail_after(60):
+            result = await executor.run(normalize_text, "Ravi")
+        task_group.cancel_scope.cancel()
+
+    assert result == "ravi"
+
+
 async def test_helper_exits_when_its_worker_is_killed():
     worker = await run_process([sys.executable, "-c", KILLED_WORKER_SCRIPT], check=False)
 
@@ -114,4 +162,6 @@ async def test_helper_exits_when_its_worker_is_killed():
 async def test_worker_imports_no_library_of_the_helpers():
     worker = await run_process([sys.executable, "-c", "import sys, scrapline.main; print(*sys.modules)"])
 
-    assert {"av", "bs4", "fpdf", "openpyxl", "PIL"} & set(worker.stdout.decode().split()) == set()
+    assert {"av", "bs4", "fpdf", "openpyxl", "PIL", "xlsxwriter"} & set(
+        worker.stdout.decode().split()
+    ) == set()
