@@ -1,30 +1,24 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import Toast from 'react-native-toast-message';
+import { type ReactNode, useCallback } from 'react';
 
 import { ToastContext, type ToastMessage } from '../../hooks/useToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import { ToastHost } from '../ui/ToastHost';
+import { routeToast } from '../ui/toastRouting';
 
 const VISIBILITY_MS = { success: 2500, info: 4000, error: 6000 };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { screenReader } = usePlatform();
-  const [message, setMessage] = useState<ToastMessage | null>(null);
-
-  // Shown after the render, when a sheet that closed in the same event has unmounted its own host.
-  useEffect(() => {
-    if (message) {
-      Toast.show({
-        type: message.type,
-        text1: message.text,
-        visibilityTime: VISIBILITY_MS[message.type],
-      });
-      screenReader.announceText(message.text);
-    }
-  }, [message, screenReader]);
+  const showToast = useCallback(
+    ({ type, text }: ToastMessage) => {
+      routeToast({ type, text1: text, visibilityTime: VISIBILITY_MS[type] });
+      screenReader.announceText(text);
+    },
+    [screenReader],
+  );
 
   return (
-    <ToastContext value={setMessage}>
+    <ToastContext value={showToast}>
       {children}
       <ToastHost />
     </ToastContext>

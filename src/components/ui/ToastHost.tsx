@@ -1,11 +1,13 @@
+import { useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { registerToastHost } from './toastRouting';
 import { createStylesHook, radii, shadows, sizes, spacing, type Tone } from '../../theme';
 
 /** Below the header's title row, which holds Back and the screen's actions. */
@@ -39,6 +41,17 @@ const toastConfig: ToastConfig = {
 
 /** Displays toasts. A sheet covers the root's host, so each sheet renders its own. */
 export function ToastHost() {
+  const [params, setParams] = useState<ToastShowParams>();
+
+  useLayoutEffect(() => registerToastHost(setParams), []);
+
+  // `Toast.show` uses the `Toast` that rendered last, which after a change of `params` is this one.
+  useLayoutEffect(() => {
+    if (params) {
+      Toast.show(params);
+    }
+  }, [params]);
+
   return (
     <Toast
       config={toastConfig}

@@ -1,0 +1,32 @@
+/** Sends each toast to the topmost `ToastHost`, so that no sheet covers it. */
+
+import type { ToastShowParams } from 'react-native-toast-message';
+
+type ToastHandler = (params: ToastShowParams) => void;
+
+let handlerStack: ToastHandler[] = [];
+let visibleToast: { params: ToastShowParams; handler: ToastHandler } | undefined;
+
+export function routeToast(params: ToastShowParams): void {
+  const handler = handlerStack.at(-1);
+  visibleToast = handler && { params, handler };
+  handler?.({
+    ...params,
+    onHide() {
+      if (visibleToast?.params === params) {
+        visibleToast = undefined;
+      }
+    },
+  });
+}
+
+/** Returns a function that unregisters the host, and passes its visible toast to the next one. */
+export function registerToastHost(handler: ToastHandler): () => void {
+  handlerStack.push(handler);
+  return () => {
+    handlerStack = handlerStack.filter(otherHandler => otherHandler !== handler);
+    if (visibleToast?.handler === handler) {
+      routeToast(visibleToast.params);
+    }
+  };
+}
