@@ -5,6 +5,7 @@ import { TabNavigator } from './TabNavigator';
 import { Stack, useNavigationTheme, useStackScreenOptions } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useProfile } from '../hooks/useProfile';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { DepartmentsScreen } from '../screens/Departments/DepartmentsScreen';
 import { FollowUpRulesScreen } from '../screens/FollowUpRules/FollowUpRulesScreen';
@@ -39,6 +40,8 @@ import { VehicleRegisterScreen } from '../screens/VehicleRegister/VehicleRegiste
 
 export function SignedInNavigator() {
   useLiveUpdates();
+  // The navigator closes an open screen when a role change removes its route.
+  const { canAdminister, canViewReports } = useProfile().permissions;
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
       <Stack.Navigator screenOptions={useStackScreenOptions()}>
@@ -48,12 +51,16 @@ export function SignedInNavigator() {
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="Users" component={UsersScreen} />
-        <Stack.Screen name="InviteUser" component={InviteUserScreen} />
-        <Stack.Screen name="EditUser" component={EditUserScreen} />
-        <Stack.Screen name="UserDetail" component={UserDetailScreen} />
-        <Stack.Screen name="Departments" component={DepartmentsScreen} />
-        <Stack.Screen name="FollowUpRules" component={FollowUpRulesScreen} />
+        {canAdminister && (
+          <>
+            <Stack.Screen name="Users" component={UsersScreen} />
+            <Stack.Screen name="InviteUser" component={InviteUserScreen} />
+            <Stack.Screen name="EditUser" component={EditUserScreen} />
+            <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+            <Stack.Screen name="Departments" component={DepartmentsScreen} />
+            <Stack.Screen name="FollowUpRules" component={FollowUpRulesScreen} />
+          </>
+        )}
         <Stack.Screen name="SendQueue" component={SendQueueScreen} />
 
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
@@ -61,10 +68,14 @@ export function SignedInNavigator() {
         <Stack.Screen name="LeadImport" component={LeadImportScreen} />
         <Stack.Screen name="LeadDetail" component={LeadDetailScreen} layout={renderItemScreenLayout} />
 
-        <Stack.Screen name="StaffPerformance" component={StaffPerformanceScreen} />
-        <Stack.Screen name="SavedReports" component={SavedReportsScreen} />
-        <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
-        <Stack.Screen name="ReportResult" component={ReportResultScreen} />
+        {canViewReports && (
+          <>
+            <Stack.Screen name="StaffPerformance" component={StaffPerformanceScreen} />
+            <Stack.Screen name="SavedReports" component={SavedReportsScreen} />
+            <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
+            <Stack.Screen name="ReportResult" component={ReportResultScreen} />
+          </>
+        )}
 
         <Stack.Screen name="BookPickup" component={BookPickupScreen} />
         <Stack.Screen name="EditPickup" component={EditPickupScreen} />

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildSavedReport, MAY } from '../../../dev/jest/factories/reports';
+import { buildProfile } from '../../../dev/jest/factories/users';
 import { createReportsBackend, renderSavedReports } from '../../../dev/jest/renderReports';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
@@ -44,4 +45,15 @@ test('deleting the last report shows the empty state', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No saved reports yet')).toBeOnTheScreen();
+});
+
+test('closes when a role change removes the permission to view reports', async () => {
+  const { backend, platform } = await renderSavedReports();
+  await screen.findByText('Leads by source');
+  backend.setResponse('GET /me', buildProfile());
+
+  await act(async () => platform.appLifecycle.emit(true));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.queryByText('Leads by source')).toBeNull();
 });
