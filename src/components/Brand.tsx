@@ -6,17 +6,19 @@ import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
 
 /** The logo, name and tagline, for use on the gradient. */
-export function Brand() {
+export function Brand({ compact }: { compact?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.brand}>
-      <View style={styles.logo}>
-        <Icon name="car-sport" size={48} color="onGold" />
+    <View style={[styles.brand, compact && styles.compactBrand]}>
+      <View style={[styles.logoAndName, compact && styles.compactLogoAndName]}>
+        <View style={[styles.logo, compact && styles.compactLogo]}>
+          <Icon name="car-sport" size={compact ? 26 : 48} color="onGold" />
+        </View>
+        <Text variant={compact ? 'title' : 'display'} color="onGradient">
+          {t('common.appName')}
+        </Text>
       </View>
-      <Text variant="display" color="onGradient">
-        {t('common.appName')}
-      </Text>
       <Text color="onGradientMuted">{t('account.signIn.tagline')}</Text>
     </View>
   );
@@ -28,8 +30,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
   },
+  logoAndName: { alignItems: 'center', gap: spacing.sm },
   logo: {
     width: 84,
     height: 84,
@@ -38,4 +42,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.header,
     backgroundColor: colors.gold,
   },
+  compactBrand: { alignItems: 'flex-start', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  compactLogoAndName: { flexDirection: 'row', gap: spacing.md },
+  compactLogo: { width: 44, height: 44, borderRadius: radii.tile },
 }));

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import type { UserSummary } from '../services/generated/api';
 import { useListUsersQuery } from '../services/usersApi';
-import { joinDetails } from '../utils/formatting';
+import { formatJob } from '../utils/formatJob';
 import { SearchInput } from './form/SearchInput';
 import { QueryFallback } from './layout/QueryFallback';
 import { Avatar } from './ui/Avatar';
+import { IconCircle } from './ui/IconCircle';
 import { SelectableRow } from './ui/ListRow';
 import { Sheet } from './ui/Sheet';
 import { StateMessage } from './ui/StateMessage';
@@ -18,6 +19,8 @@ interface UserPickerSheetProps {
   /** Filters need former staff too; assignments do not. */
   includeInactive?: boolean;
   onSelect(user: UserSummary): void;
+  /** Adds an "Anyone" option, which removes a filter. */
+  onClear?(): void;
   onClose(): void;
 }
 
@@ -26,6 +29,7 @@ export function UserPickerSheet({
   selectedUserId,
   includeInactive,
   onSelect,
+  onClear,
   onClose,
 }: UserPickerSheetProps) {
   const { t } = useTranslation();
@@ -59,12 +63,23 @@ export function UserPickerSheet({
         />
       )}
       <View role="radiogroup" aria-label={title}>
+        {onClear && users && !searchTerm && (
+          <SelectableRow
+            leading={<IconCircle icon="people-outline" />}
+            title={t('account.picker.anyone')}
+            isSelected={!selectedUserId}
+            onPress={() => {
+              onClose();
+              onClear();
+            }}
+          />
+        )}
         {users?.map(user => (
           <SelectableRow
             key={user.id}
-            leading={<Avatar name={user.name} />}
+            leading={<Avatar name={user.name} tone={user.active ? undefined : 'neutral'} />}
             title={user.name}
-            subtitle={joinDetails(t(`account.roles.${user.role}`), user.department?.name)}
+            subtitle={formatJob(user, t)}
             isSelected={user.id === selectedUserId}
             onPress={() => {
               onClose();

@@ -80,9 +80,9 @@ export function countRangeDays({ startDate, endDate }: DateRange): number {
 }
 
 /** "6 Jan 2027", "1–31 Dec 2026", "1 Apr – 30 Jun 2026" or "1 Apr 2026 – 31 Mar 2027" */
-export function formatDateRange({ startDate, endDate }: DateRange): string {
+export function formatDateRange({ startDate, endDate }: DateRange, { includeYear = true } = {}): string {
   const [start, end] = [parseISO(startDate), parseISO(endDate)];
-  const endText = formatDate(end, 'dayMonthYear');
+  const endText = formatDate(end, includeYear ? 'dayMonthYear' : 'dayMonth');
   if (startDate === endDate) {
     return endText;
   }
@@ -93,7 +93,9 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
 }
 
 /** Like `formatDateRange`, but "Dec 2026" for a whole month. */
-export function formatPeriod(period: DateRange): string {
+export function formatPeriod(period: DateRange, { includeYear = true } = {}): string {
   const start = parseISO(period.startDate);
-  return isSameRange(period, getMonth(start)) ? formatDate(start, 'monthYear') : formatDateRange(period);
+  return isSameRange(period, getMonth(start))
+    ? formatDate(start, 'monthYear')
+    : formatDateRange(period, { includeYear });
 }

@@ -5,6 +5,7 @@ import {
   buildQueryScenes,
   EMPTY_ARRAY,
   type FeatureScenes,
+  overrideRefetch,
   overrideResponse,
   type Scene,
 } from '../scene';
@@ -66,7 +67,10 @@ export const admin = {
     reassignSheet,
     reassignSheetInvalid: addSteps(reassignSheet, pressButton('admin.work.reassign')),
     successorSheet,
-    successorSheetEmpty: overrideResponse(successorSheet, '/users', EMPTY_ARRAY),
+    successorSheetEmpty: addSteps(
+      overrideRefetch(successorSheet, '/accounts', EMPTY_ARRAY),
+      expectText('admin.work.noCandidatesTitle'),
+    ),
   },
   Departments: {
     ...buildQueryScenes(departments, '/departments'),
@@ -79,6 +83,7 @@ export const admin = {
   FollowUpRules: {
     ...buildQueryScenes(rules, '/follow-up-rules'),
     ruleSheet,
+    ruleSheetOff: addSteps(rules, pressButton('interactions.outcomes.not_interested')),
     ruleSheetInvalid: addSteps(ruleSheet, fillField('admin.rules.delay', '0'), pressButton('common.save')),
   },
 } satisfies FeatureScenes;

@@ -27,6 +27,11 @@ function openReport(name: RegExp): Step {
 const result = addSteps(list, openReport(/^Leads by source/));
 
 const NO_COMPARISON = { value: null, previousValue: null };
+const EMPTY_WEEKS = [
+  { week: { startDate: '2026-06-01', endDate: '2026-06-07' }, vehicleCount: 0 },
+  { week: { startDate: '2026-06-08', endDate: '2026-06-14' }, vehicleCount: 0 },
+  { week: { startDate: '2026-06-15', endDate: '2026-06-21' }, vehicleCount: 0 },
+];
 
 export const reports = {
   Dashboard: {
@@ -38,6 +43,7 @@ export const reports = {
         conversionRate: NO_COMPARISON,
         daysToCertificate: NO_COMPARISON,
         overdueTasks: [],
+        closedPerWeek: EMPTY_WEEKS,
       },
     }),
     rangeSheet: addSteps(dashboard, selectOption('reports.range.custom')),

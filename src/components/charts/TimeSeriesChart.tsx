@@ -48,6 +48,8 @@ function Plot({ points, unit, width, maxValue }: TimeSeriesChartProps & { width:
       endSpacing={0}
       maxValue={maxValue}
       noOfSections={AXIS_SECTION_COUNT}
+      // Extends the canvas below the axis, so that a marker at zero is drawn whole.
+      noOfSectionsBelowXAxis={1}
       disableScroll
       hideYAxisText
       yAxisLabelWidth={0}

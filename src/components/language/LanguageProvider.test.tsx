@@ -14,9 +14,11 @@ function openSignIn(deviceLanguageTag = 'en-IN') {
   return renderApp({ profile: null, platform });
 }
 
-async function chooseHindiAtSignIn() {
-  await pressButton('हिन्दी');
+async function selectHindiInMore() {
+  const testContext = await renderApp({ path: 'more' });
+  await pressButton(/^Language/);
   await selectOption('हिन्दी');
+  return testContext;
 }
 
 test.each([
@@ -39,7 +41,7 @@ test('follows a device language that changed in the background', async () => {
 
 test('a chosen language overrides the device language on return to the foreground', async () => {
   const { platform } = await openSignIn();
-  await chooseHindiAtSignIn();
+  await pressButton('हिन्दी');
 
   await act(async () => platform.appLifecycle.emit(true));
 
@@ -47,28 +49,22 @@ test('a chosen language overrides the device language on return to the foregroun
 });
 
 test('returns to the device language', async () => {
-  await openSignIn();
-  await chooseHindiAtSignIn();
+  await selectHindiInMore();
 
-  await pressButton('English');
+  await pressButton(/^भाषा/);
   await selectOption('फ़ोन की भाषा');
 
-  expect(screen.getByText(ENGLISH_TAGLINE)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Vehicles' })).toBeOnTheScreen();
 });
 
 test('a choice in More translates the mounted tabs', async () => {
-  await renderApp({ path: 'more' });
-
-  await pressButton(/^Language/);
-  await selectOption('हिन्दी');
+  await selectHindiInMore();
 
   expect(screen.getByRole('tab', { name: 'गाड़ियाँ' })).toBeOnTheScreen();
 });
 
 test('a choice survives a sign-out and a restart', async () => {
-  const { user, platform } = await renderApp({ path: 'more' });
-  await pressButton(/^Language/);
-  await selectOption('हिन्दी');
+  const { user, platform } = await selectHindiInMore();
   await pressButton('साइन आउट करें');
   await user.press(screen.getAllByRole('button', { name: 'साइन आउट करें' }).at(-1)!);
   await screen.findByLabelText('ईमेल');
@@ -90,14 +86,13 @@ test('shows no text until the stored choice is read', async () => {
 
 test('reports a choice that could not be stored', async () => {
   const { platform } = await openSignIn();
-  await pressButton('हिन्दी');
   jest.spyOn(platform.keyValueStorage, 'setItem').mockImplementation(async key => {
     if (key === 'languagePreference') {
       throw new Error('disk full');
     }
   });
 
-  await selectOption('हिन्दी');
+  await pressButton('हिन्दी');
 
   expect(await screen.findByText(/स्टोरेज काम नहीं कर रही/)).toBeOnTheScreen();
 });
@@ -106,7 +101,7 @@ test('translates a validation message that is on screen', async () => {
   await openSignIn();
   await pressButton('Sign in');
 
-  await chooseHindiAtSignIn();
+  await pressButton('हिन्दी');
 
   expect(await screen.findByText('अपना ईमेल डालें')).toBeOnTheScreen();
 });
@@ -118,7 +113,7 @@ test('translates a server error that is on screen', async () => {
   await fillField('Password', 'wrong-password');
   await pressButton('Sign in');
 
-  await chooseHindiAtSignIn();
+  await pressButton('हिन्दी');
 
   expect(await screen.findByText('ईमेल या पासवर्ड गलत है')).toBeOnTheScreen();
 });

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSelectLanguage } from './useSelectLanguage';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useToast } from '../../hooks/useToast';
 import { LANGUAGE_NAMES, LANGUAGE_PREFERENCES, type LanguagePreference } from '../../i18n/languages';
 import { SelectableRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 
 export function LanguageSheet({ onClose }: { onClose(): void }) {
-  const { t, i18n } = useTranslation();
-  const { preference, changePreference } = useLanguage();
-  const showToast = useToast();
+  const { t } = useTranslation();
+  const { preference } = useLanguage();
+  const selectLanguage = useSelectLanguage();
 
   function selectOption(option: LanguagePreference): void {
     onClose();
-    // `t` is bound to the previous language.
-    changePreference(option).catch(() => showToast({ type: 'error', text: i18n.t('errors.storage_failed') }));
+    selectLanguage(option);
   }
 
   return (

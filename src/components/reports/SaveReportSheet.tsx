@@ -24,6 +24,7 @@ interface SaveReportSheetProps {
   /** The saved report to overwrite. Without it, a report is created. */
   reportId?: string;
   canSaveCopy?: boolean;
+  autoFocus?: boolean;
   onSaved?(report: SavedReportDetail): void;
   onClose(): void;
 }
@@ -34,6 +35,7 @@ export function SaveReportSheet({
   definition,
   reportId,
   canSaveCopy,
+  autoFocus,
   onSaved,
   onClose,
 }: SaveReportSheetProps) {
@@ -84,6 +86,7 @@ export function SaveReportSheet({
         name="name"
         label={t('reports.save.name')}
         autoCapitalize="sentences"
+        autoFocus={autoFocus}
         returnKeyType="done"
         selectTextOnFocus
       />

@@ -4,6 +4,7 @@ import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { type ColorName, createStylesHook, radii, shadows, sizes, spacing, useTheme } from '../../theme';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'plain' | 'onGradient';
@@ -23,7 +24,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   compact?: boolean;
-  /** Shares the width of a row with its siblings. */
+  /** Shares the width of a row with its siblings. Large text then takes the icon's space. */
   fill?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -42,7 +43,9 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const color = LABEL_COLORS[variant];
+  const isIconHidden = isBusy || (fill && hasLargeText);
   return (
     <Touchable
       aria-label={label}
@@ -53,7 +56,7 @@ export function Button({
     >
       {variant === 'primary' && <GradientFill />}
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />}
+      {icon && !isIconHidden && <Icon name={icon} size={compact ? 18 : 20} color={color} />}
       <Text variant={compact ? 'smallStrong' : 'bodyStrong'} color={color} style={styles.label}>
         {label}
       </Text>

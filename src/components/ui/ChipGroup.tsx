@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -30,6 +30,10 @@ export function Chip({ label, isSelected, style, ...touchableProps }: ChipProps)
   );
 }
 
+export function ChipRow(viewProps: Omit<ViewProps, 'style'>) {
+  return <View style={useStyles().row} {...viewProps} />;
+}
+
 export interface ChipGroupProps<Value> {
   /** Accessible name of the group. */
   label: string;
@@ -49,7 +53,7 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <ChipRow role="radiogroup" aria-label={label}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -61,17 +65,19 @@ export function ChipGroup<Value>({
           style={layout === 'grid' && styles.gridChip}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     minWidth: sizes.control,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,

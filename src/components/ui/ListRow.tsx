@@ -14,10 +14,20 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   titleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown below the subtitle, where it takes no width from the title. */
+  badge?: ReactNode;
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, titleColor, leading, trailing, ...touchableProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  badge,
+  ...touchableProps
+}: ListRowProps) {
   const Container = touchableProps.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...touchableProps}>
@@ -31,10 +41,20 @@ export function ListRow({ title, subtitle, titleColor, leading, trailing, ...tou
             {subtitle}
           </Text>
         ) : null}
+        {badge && <View style={styles.badge}>{badge}</View>}
       </Column>
       {trailing}
     </Container>
   );
+}
+
+interface IconRowProps extends Omit<ListRowProps, 'leading'> {
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function IconRow({ icon, tone, ...rowProps }: IconRowProps) {
+  return <ListRow leading={<IconCircle icon={icon} tone={tone} size={36} />} {...rowProps} />;
 }
 
 export interface MenuRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'trailing'> {
@@ -45,9 +65,10 @@ export interface MenuRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 
 
 export function MenuRow({ icon, tone = 'primary', trailing, ...rowProps }: MenuRowProps) {
   return (
-    <ListRow
+    <IconRow
+      icon={icon}
+      tone={tone}
       titleColor={tone === 'danger' ? 'danger' : 'text'}
-      leading={<IconCircle icon={icon} tone={tone} size={36} />}
       trailing={
         <>
           {trailing}
@@ -90,4 +111,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
+  badge: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

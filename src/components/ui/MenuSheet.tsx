@@ -4,14 +4,15 @@ import { MenuRow, type MenuRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 
 interface MenuSheetProps {
+  title?: string;
   /** `false` entries are skipped, so that an item can be written as `condition && item`. */
   items: (MenuRowProps | false)[];
   onClose(): void;
 }
 
-export function MenuSheet({ items, onClose }: MenuSheetProps) {
+export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
   return (
-    <Sheet onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <View>
         {items
           .filter(item => item !== false)

@@ -57,10 +57,13 @@ export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onCl
             ) : null}
             {header}
           </View>
-          <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
+          <FieldScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.section, Boolean(footer) && styles.aboveFooter]}
+          >
             {children}
           </FieldScrollView>
-          {footer && <View style={styles.section}>{footer}</View>}
+          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardInsetView>
       <ToastHost />
@@ -86,4 +89,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.inputBorder,
   },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  aboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
 }));

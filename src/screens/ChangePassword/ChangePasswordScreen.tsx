@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { NewPasswordField } from '../../components/accounts/NewPasswordField';
+import { NewPasswordField } from '../../components/accounts/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
 import { setFieldError } from '../../components/form/setFieldError';

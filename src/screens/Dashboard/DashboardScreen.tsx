@@ -20,7 +20,7 @@ import { formatPeriod } from '../../utils/dateRanges';
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { t } = useTranslation();
-  const isLive = useAppSelector(selectIsSocketConnected);
+  const isSocketConnected = useAppSelector(selectIsSocketConnected);
   const period = usePeriod();
   const dashboardQuery = useGetDashboardQuery(period.range);
   const dashboard = dashboardQuery.currentData;
@@ -45,7 +45,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
       <ScrollBody query={dashboard && dashboardQuery}>
         <SplitRow>
           <PeriodSwitch period={period} />
-          {isLive ? (
+          {isSocketConnected && !dashboardQuery.isError ? (
             <Pill tone="success" icon="radio-button-on" label={t('dashboard.live')} />
           ) : (
             <Pill tone="neutral" icon="radio-button-off" label={t('dashboard.notLive')} />

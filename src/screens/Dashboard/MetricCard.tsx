@@ -5,6 +5,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { Pill } from '../../components/ui/Pill';
 import { SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing, type Tone } from '../../theme';
 
 export interface MetricBadge {
@@ -23,10 +24,11 @@ interface MetricCardProps {
 }
 
 export function MetricCard({ label, valueText, badge, onPress }: MetricCardProps) {
+  const hasLargeText = useHasLargeText();
   const badgeText = badge ? `, ${badge.accessibleLabel ?? badge.label}` : '';
   return (
     <Card aria-label={`${label}: ${valueText}${badgeText}`} onPress={onPress} style={styles.card}>
-      <SplitRow style={styles.valueRow}>
+      <SplitRow style={hasLargeText ? styles.valueColumn : styles.valueRow}>
         <Text variant="title" color="primary">
           {valueText}
         </Text>
@@ -42,4 +44,6 @@ export function MetricCard({ label, valueText, badge, onPress }: MetricCardProps
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.xs, justifyContent: 'space-between', padding: spacing.md },
   valueRow: { columnGap: spacing.xs },
+  // With large text only some badges fit beside their value, which would misalign the cards.
+  valueColumn: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
 });

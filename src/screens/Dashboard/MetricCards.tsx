@@ -7,8 +7,12 @@ import { useOpenList } from './useOpenList';
 import { Row } from '../../components/ui/Stack';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Dashboard, Grouping, Metric } from '../../services/generated/api';
+import { countRangeDays } from '../../utils/dateRanges';
 import { formatNumber } from '../../utils/formatting';
 import { formatMetricValue } from '../../utils/metrics';
+
+/** A shorter range has too few weeks to show a trend. */
+const MIN_WEEKLY_RANGE_DAYS = 15;
 
 export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
@@ -17,6 +21,7 @@ export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
   const { addedLeadCount, conversionRate, daysToCertificate, overdueVehicleCount } = dashboard;
   const addedLeadsText = t('dashboard.addedLeads', { value: formatNumber(addedLeadCount) });
   const overdueText = t('dashboard.overdueVehicles', { value: formatNumber(overdueVehicleCount) });
+  const timeGrouping = countRangeDays(dashboard.range) < MIN_WEEKLY_RANGE_DAYS ? 'day' : 'week';
 
   function openReport(metrics: Metric[], groupBy: Grouping): void {
     navigation.navigate('ReportResult', { definition: { ...dashboard.range, metrics, groupBy } });
@@ -43,7 +48,7 @@ export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
           label={t('reports.metrics.days_to_certificate')}
           valueText={formatMetricValue(daysToCertificate.value, 'days')}
           badge={buildTrendBadge(daysToCertificate, 'days', 'down')}
-          onPress={() => openReport(['days_to_certificate'], 'week')}
+          onPress={() => openReport(['days_to_certificate'], timeGrouping)}
         />
         <MetricCard
           label={t('dashboard.vehiclesInProcess')}

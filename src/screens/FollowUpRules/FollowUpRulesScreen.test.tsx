@@ -1,37 +1,68 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { buildAdminProfile } from '../../../dev/jest/factories/accounts';
 import { renderApp } from '../../../dev/jest/renderApp';
+import { fillField, pressButton } from '../../../dev/jest/userActions';
 
-async function saveRule(title, delayText) {
+async function openRule(title) {
   const rule = { id: '7b0e4d5c-3f0a-4c57-9a55-0d6a1c2b3e4f', onOutcome: null, delayHours: 1, active: true };
   const backend = new FakeBackend()
     .setResponse('GET /follow-up-rules', [rule])
     .setResponse('PUT /follow-up-rules', rule);
   const { user } = await renderApp({ path: 'more', profile: buildAdminProfile(), backend });
-  await user.press(await screen.findByRole('button', { name: 'Follow-up rules' }));
+  await pressButton('Follow-up rules');
   await user.press(await screen.findByText(title));
-  await user.press(screen.getByRole('radio', { name: 'On' }));
-  await user.paste(screen.getByLabelText('Delay in hours'), delayText);
-  await user.press(screen.getByRole('button', { name: 'Save' }));
   return backend;
 }
 
-test.each([
-  ['First follow-up', null],
-  ['Not interested', 'not_interested'],
-])('saves "%s" with a delay in Devanagari digits', async (title, onOutcome) => {
-  const backend = await saveRule(title, '७२०');
+function toggleRule() {
+  return userEvent.press(screen.getByRole('switch', { name: 'Automatic follow-up' }));
+}
 
+async function saveRule(backend) {
+  await pressButton('Save');
   await screen.findByText('Rule saved');
-  expect(backend.getRequests('PUT /follow-up-rules')).toMatchObject([
-    { body: { onOutcome, delayHours: 720, active: true } },
-  ]);
+  return backend.getRequests('PUT /follow-up-rules').map(request => request.body);
+}
+
+test('saves a delay in Devanagari digits', async () => {
+  const backend = await openRule('First follow-up');
+
+  await fillField('Delay in hours', '७२०');
+
+  expect(await saveRule(backend)).toEqual([{ onOutcome: null, delayHours: 720, active: true }]);
+});
+
+test('activates an outcome that has no stored rule with the default delay', async () => {
+  const backend = await openRule('Not interested');
+
+  await toggleRule();
+
+  expect(await saveRule(backend)).toEqual([{ onOutcome: 'not_interested', delayHours: 24, active: true }]);
+});
+
+test('hides the delay of an inactive rule', async () => {
+  await openRule('Not interested');
+
+  expect(screen.getByRole('switch', { name: 'Automatic follow-up' })).not.toBeChecked();
+  expect(screen.queryByLabelText('Delay in hours')).toBeNull();
+});
+
+test('deactivating a rule discards an invalid delay', async () => {
+  const backend = await openRule('First follow-up');
+  await fillField('Delay in hours', '0');
+
+  await toggleRule();
+
+  expect(await saveRule(backend)).toEqual([{ onOutcome: null, delayHours: 1, active: false }]);
 });
 
 test.each(['0', '721', '1.5'])('refuses a delay of %s hours', async delayText => {
-  await saveRule('First follow-up', delayText);
+  await openRule('First follow-up');
+
+  await fillField('Delay in hours', delayText);
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter whole hours from 1 to 720')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RuleSheet } from './RuleSheet';
-import { formatDelay, getRuleTitle } from './ruleText';
+import { describeRule, getRuleTitle } from './ruleText';
 import type { IconName } from '../../components/ui/Icon';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
@@ -23,11 +23,7 @@ export function RuleRow({ rule }: { rule: FollowUpRuleFields }) {
       <MenuRow
         icon={rule.onOutcome ? OUTCOME_ICONS[rule.onOutcome] : 'person-add-outline'}
         title={getRuleTitle(rule, t)}
-        subtitle={
-          rule.active
-            ? t('admin.rules.after', { duration: formatDelay(rule.delayHours, t) })
-            : t('admin.rules.none')
-        }
+        subtitle={describeRule(rule, t)}
         trailing={
           rule.active ? (
             <Pill tone="success" label={t('admin.rules.on')} />

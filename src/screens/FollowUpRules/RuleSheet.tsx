@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { formatDelay, getRuleTitle } from './ruleText';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { ChipGroup } from '../../components/ui/ChipGroup';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useSaveFollowUpRuleMutation } from '../../services/accountsApi';
@@ -17,7 +17,7 @@ import { withMessage } from '../../utils/validation';
 const COMMON_DELAYS_HOURS = [1, 4, 24, 72];
 
 const ruleSchema = z.object({
-  state: z.enum(['on', 'off']),
+  active: z.boolean(),
   delayHours: z
     .string()
     .transform(text => Number(toAsciiDigits(text)))
@@ -31,13 +31,19 @@ export function RuleSheet({ rule, onClose }: { rule: FollowUpRuleFields; onClose
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [saveFollowUpRule] = useSaveFollowUpRuleMutation();
-  const { control, formState, handleSubmit, setValue, watch } = useZodForm(ruleSchema, {
-    state: rule.active ? 'on' : 'off',
+  const { control, formState, handleSubmit, resetField, setValue, watch } = useZodForm(ruleSchema, {
+    active: rule.active,
     delayHours: String(rule.delayHours),
   });
 
-  const submitForm = handleSubmit(async ({ state, delayHours }) => {
-    const followUpRuleFields = { onOutcome: rule.onOutcome, delayHours, active: state === 'on' };
+  function setActive(isActive: boolean): void {
+    setValue('active', isActive, { shouldDirty: true });
+    // An invalid delay would block saving while its field is hidden.
+    resetField('delayHours');
+  }
+
+  const submitForm = handleSubmit(async ({ active, delayHours }) => {
+    const followUpRuleFields = { onOutcome: rule.onOutcome, delayHours, active };
     const result = await awaitMutation(saveFollowUpRule({ followUpRuleFields }), t('admin.rules.saved'));
     if (result.status === 'sent') {
       onClose();
@@ -52,26 +58,27 @@ export function RuleSheet({ rule, onClose }: { rule: FollowUpRuleFields; onClose
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <ChoiceField
-        control={control}
-        name="state"
-        label={t('admin.rules.automatic')}
-        layout="grid"
-        options={ruleSchema.shape.state.options.map(value => ({ value, label: t(`admin.rules.${value}`) }))}
-      />
-      <TextField
-        control={control}
-        name="delayHours"
-        label={t('admin.rules.delay')}
-        inputMode="numeric"
-        returnKeyType="done"
-      />
-      <ChipGroup
-        label={t('admin.rules.commonDelays')}
-        options={COMMON_DELAYS_HOURS.map(hours => ({ value: String(hours), label: formatDelay(hours, t) }))}
-        value={watch('delayHours')}
-        onChange={value => setValue('delayHours', value, { shouldDirty: true, shouldValidate: true })}
-      />
+      <SwitchRow title={t('admin.rules.automatic')} value={watch('active')} onChange={setActive} />
+      {watch('active') && (
+        <>
+          <TextField
+            control={control}
+            name="delayHours"
+            label={t('admin.rules.delay')}
+            inputMode="numeric"
+            returnKeyType="done"
+          />
+          <ChipGroup
+            label={t('admin.rules.commonDelays')}
+            options={COMMON_DELAYS_HOURS.map(hours => ({
+              value: String(hours),
+              label: formatDelay(hours, t),
+            }))}
+            value={watch('delayHours')}
+            onChange={value => setValue('delayHours', value, { shouldDirty: true, shouldValidate: true })}
+          />
+        </>
+      )}
     </FormSheet>
   );
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { TextField } from '../../components/form/TextField';
+import { EmailField } from '../../components/accounts/AccountFields';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useRequestPasswordResetMutation } from '../../services/accountsApi';
@@ -20,6 +20,10 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'Fo
   const awaitMutation = useAwaitMutation();
   const [requestPasswordReset, { data: receipt }] = useRequestPasswordResetMutation();
   const { control, formState, handleSubmit } = useZodForm(resetRequestSchema, route.params);
+  const isMailUnavailable = receipt?.isMailConfigured === false;
+  useAnnouncement(isMailUnavailable ? t('account.forgot.noMailTitle') : undefined);
+
+  const openCodeForm = () => navigation.navigate('RedeemCode', { purpose: 'password_reset' });
 
   const submitForm = handleSubmit(async passwordResetRequest => {
     const result = await awaitMutation(requestPasswordReset({ passwordResetRequest }));
@@ -28,17 +32,28 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'Fo
     }
   });
 
+  if (isMailUnavailable) {
+    return (
+      <Screen
+        title={t('account.forgot.title')}
+        footer={<Button fill label={t('account.forgot.haveCode')} onPress={openCodeForm} />}
+      >
+        <ScrollBody>
+          <StateMessage
+            icon="people-outline"
+            title={t('account.forgot.noMailTitle')}
+            message={t('account.forgot.noMailMessage')}
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('account.forgot.title')}
       footer={
         <>
-          <Button
-            fill
-            variant="secondary"
-            label={t('account.forgot.haveCode')}
-            onPress={() => navigation.navigate('RedeemCode', { purpose: 'password_reset' })}
-          />
+          <Button fill variant="secondary" label={t('account.forgot.haveCode')} onPress={openCodeForm} />
           <Button
             fill
             label={t('account.forgot.send')}
@@ -55,23 +70,10 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'Fo
           title={t('account.forgot.heading')}
           message={t('account.forgot.message')}
         />
-        {receipt?.isMailConfigured === false && (
-          <Notice
-            isAnnounced
-            tone="warning"
-            icon="information-circle"
-            title={t('account.forgot.noMailTitle')}
-            message={t('account.forgot.noMailMessage')}
-          />
-        )}
-        <TextField
+        <EmailField
           control={control}
           name="email"
-          label={t('account.signIn.email')}
-          inputMode="email"
           autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="send"
           onSubmitEditing={() => submitForm()}
         />

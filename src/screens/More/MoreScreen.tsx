@@ -36,18 +36,8 @@ export function MoreScreen() {
           <LanguageRow />
           <SendQueueRow />
         </ListCard>
-        {permissions.canImportLeads && (
-          <ListCard>
-            <MenuRow
-              icon="document-attach-outline"
-              title={t('leadImport.title')}
-              subtitle={t('leadImport.menuSubtitle')}
-              onPress={() => navigation.navigate('LeadImport')}
-            />
-          </ListCard>
-        )}
-        {permissions.canExportRecords && <RecordsSection />}
         {permissions.canAdminister && <AdminSection />}
+        <RecordsSection />
         <SignOutCard />
       </ScrollBody>
     </Screen>

@@ -1,31 +1,37 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStyles } from './styles';
+import { AccountHeading } from '../../components/accounts/AccountHeading';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useProfile } from '../../hooks/useProfile';
-import { getInitials, joinDetails } from '../../utils/formatting';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { getInitials } from '../../utils/formatting';
 
 export function ProfileHeader() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const profile = useProfile();
   return (
-    <Row gap="md" style={styles.identity}>
+    <Row gap="md" style={styles.row}>
       <View aria-hidden style={styles.avatar}>
         <Text variant="heading" color="onGold" allowFontScaling={false}>
           {getInitials(profile.name)}
         </Text>
       </View>
       <Column fill>
-        <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
-          {profile.name}
-        </Text>
-        <Text variant="small" color="onGradientMuted">
-          {joinDetails(t(`account.roles.${profile.role}`), profile.department?.name)}
-        </Text>
+        <AccountHeading user={profile} />
       </Column>
     </Row>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+  avatar: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.gold,
+  },
+}));

@@ -3,20 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 
 export function RecordsSection() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { canImportLeads, canExportRecords } = useProfile().permissions;
+  if (!canImportLeads && !canExportRecords) {
+    return null;
+  }
   return (
     <>
       <SectionTitle title={t('records.title')} />
       <ListCard>
-        <MenuRow
-          icon="grid-outline"
-          title={t('records.register.title')}
-          onPress={() => navigation.navigate('VehicleRegister')}
-        />
+        {canImportLeads && (
+          <MenuRow
+            icon="document-attach-outline"
+            title={t('leadImport.title')}
+            subtitle={t('leadImport.menuSubtitle')}
+            onPress={() => navigation.navigate('LeadImport')}
+          />
+        )}
+        {canExportRecords && (
+          <MenuRow
+            icon="book-outline"
+            title={t('records.register.title')}
+            subtitle={t('records.register.description')}
+            onPress={() => navigation.navigate('VehicleRegister')}
+          />
+        )}
       </ListCard>
     </>
   );

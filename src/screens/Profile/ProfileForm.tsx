@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { NameField, PhoneField } from '../../components/accounts/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
-import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { ListCard } from '../../components/ui/Card';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListRow, MenuRow } from '../../components/ui/ListRow';
+import { IconRow, MenuRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
@@ -15,7 +14,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { useUpdateOwnAccountMutation } from '../../services/accountsApi';
 import type { AccountDetail } from '../../services/generated/api';
 import { profileSchema } from '../../utils/accountSchemas';
-import { joinDetails } from '../../utils/formatting';
+import { formatJob } from '../../utils/formatJob';
 
 export function ProfileForm({ account }: { account: AccountDetail }) {
   const { t } = useTranslation();
@@ -47,36 +46,16 @@ export function ProfileForm({ account }: { account: AccountDetail }) {
       discardGuard={discardGuard}
     >
       <SectionTitle title={t('account.profile.details')} />
-      <TextField
-        control={control}
-        name="name"
-        label={t('account.profile.name')}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        onNext={() => setFocus('phone')}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        label={t('account.profile.phone')}
-        placeholder={t('common.optional')}
-        inputMode="tel"
-        autoComplete="tel"
-        returnKeyType="done"
-      />
+      <NameField control={control} name="name" autoComplete="name" onNext={() => setFocus('phone')} />
+      <PhoneField control={control} name="phone" autoComplete="tel" />
 
       <SectionTitle title={t('account.more.account')} />
       <ListCard>
-        <ListRow
-          leading={<IconCircle icon="mail-outline" size={36} />}
-          title={t('account.signIn.email')}
-          subtitle={account.email}
-        />
-        <ListRow
-          leading={<IconCircle icon="briefcase-outline" size={36} />}
+        <IconRow icon="mail-outline" title={t('account.signIn.email')} subtitle={account.email} />
+        <IconRow
+          icon="briefcase-outline"
           title={t('account.profile.role')}
-          subtitle={joinDetails(t(`account.roles.${account.role}`), account.department?.name)}
+          subtitle={formatJob(account, t)}
         />
         <MenuRow
           icon="key-outline"

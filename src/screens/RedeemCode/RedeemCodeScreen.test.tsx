@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { renderApp } from '../../../dev/jest/renderApp';
+import { fillField, pressButton } from '../../../dev/jest/userActions';
 
 async function submitCode(backend, password = 'a new password') {
-  const { user } = await renderApp({ profile: null, backend });
-  await user.press(await screen.findByRole('button', { name: /Enter your invite code/ }));
-  await user.paste(screen.getByLabelText('Invite code'), 'kqwd htbn xrfm');
-  await user.paste(screen.getByLabelText('New password'), password);
-  await user.press(screen.getByRole('button', { name: 'Join' }));
+  await renderApp({ profile: null, backend });
+  await pressButton(/Enter your invite code/);
+  await fillField('Invite code', 'kqwd htbn xrfm');
+  await fillField('New password', password);
+  await pressButton('Join');
 }
 
 test('refuses a password of 7 characters', async () => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRedeemCodeForm } from './useRedeemCodeForm';
-import { NewPasswordField } from '../../components/accounts/NewPasswordField';
+import { NewPasswordField } from '../../components/accounts/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { StateMessage } from '../../components/ui/StateMessage';

@@ -43,8 +43,8 @@ export function FiltersSection({ definition, options, onChange }: SectionProps) 
       <PickerButton
         label={t('reports.groupings.owner')}
         valueText={users?.find(user => user.id === filters.ownerId)?.name}
-        placeholder={filters.ownerId ? t('common.loading') : t('reports.builder.anyone')}
-        icon="person-outline"
+        placeholder={filters.ownerId ? t('common.loading') : t('account.picker.anyone')}
+        icon="chevron-down"
         onPress={() => setIsPickingOwner(true)}
       />
       <FilterPicker
@@ -76,7 +76,8 @@ export function FiltersSection({ definition, options, onChange }: SectionProps) 
           includeInactive
           title={t('reports.groupings.owner')}
           selectedUserId={filters.ownerId ?? undefined}
-          onSelect={user => changeFilters({ ownerId: user.id === filters.ownerId ? null : user.id })}
+          onSelect={user => changeFilters({ ownerId: user.id })}
+          onClear={() => changeFilters({ ownerId: null })}
           onClose={() => setIsPickingOwner(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { OptionChip } from './OptionChip';
 import { describeGroupingConflict } from './combinations';
 import type { SectionProps } from './types';
 import { FieldError } from '../../components/form/Field';
-import { ChipRow } from '../../components/reports/ChipRow';
+import { ChipRow } from '../../components/ui/ChipGroup';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 

@@ -4,9 +4,10 @@ import { OptionChip } from './OptionChip';
 import { findConflictingGrouping } from './combinations';
 import type { SectionProps } from './types';
 import { FieldError } from '../../components/form/Field';
-import { ChipRow } from '../../components/reports/ChipRow';
+import { ChipRow } from '../../components/ui/ChipGroup';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Text } from '../../components/ui/Text';
 import type { Metric } from '../../services/generated/api';
 import { zMetric } from '../../services/generated/zod.gen';
 
@@ -24,7 +25,14 @@ export function MetricsSection({ definition, options, onChange }: SectionProps) 
 
   return (
     <>
-      <SectionTitle title={t('reports.builder.metrics')} />
+      <SectionTitle
+        title={t('reports.builder.metrics')}
+        action={
+          <Text variant="small" color="neutral">
+            {t('reports.builder.metricsHint')}
+          </Text>
+        }
+      />
       <ChipRow role="group" aria-label={t('reports.builder.metrics')}>
         {zMetric.options.map((metric, index) => (
           <OptionChip

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildAccount } from '../../../dev/jest/factories/accounts';
 import { MAY } from '../../../dev/jest/factories/reports';
-import { renderSavedReports } from '../../../dev/jest/renderReports';
+import { createReportsBackend, renderSavedReports } from '../../../dev/jest/renderReports';
 import { pressButton, selectOption } from '../../../dev/jest/userActions';
 
 async function openBuilder() {
-  const testContext = await renderSavedReports();
+  const testContext = await renderSavedReports(
+    createReportsBackend().setResponse('GET /users', [buildAccount({ name: 'Imran Khan' })]),
+  );
   await testContext.user.press(await screen.findByLabelText('New report'));
   await screen.findByText('Metrics');
   return testContext;
@@ -31,6 +34,19 @@ test('runs the selected metrics, preset, grouping and filter', async () => {
     groupBy: 'day',
     filters: { source: 'website' },
   });
+});
+
+test('Anyone removes only the owner filter', async () => {
+  await openBuilder();
+  await selectWebsiteFilter();
+  await pressButton('Owner: Anyone');
+  await selectOption(/Imran Khan/);
+
+  await pressButton('Owner: Imran Khan');
+  await selectOption('Anyone');
+
+  expect(screen.getByLabelText('Owner: Anyone')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Source: Website')).toBeOnTheScreen();
 });
 
 test('disables the grouping and the filter that a selected metric does not support', async () => {

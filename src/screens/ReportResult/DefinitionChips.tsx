@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow } from '../../components/reports/ChipRow';
-import { Chip } from '../../components/ui/ChipGroup';
+import { Chip, ChipRow } from '../../components/ui/ChipGroup';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { Grouping, ReportDefinition, ReportResult } from '../../services/generated/api';
 import { findRangePreset, formatPeriod } from '../../utils/dateRanges';

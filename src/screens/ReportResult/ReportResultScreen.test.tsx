@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildReportResult, buildSavedReport, JUNE, MAY } from '../../../dev/jest/factories/reports';
 import { createReportsBackend, renderSavedReports } from '../../../dev/jest/renderReports';
@@ -49,6 +49,22 @@ test('draws a line over time that keeps an empty month and omits a future one', 
   expect(await screen.findByRole('img', { name: 'May 2026: 0, Jun 2026: 4' })).toBeOnTheScreen();
 });
 
+test.each([
+  { contentWidth: 200, expectedHintCount: 0 },
+  { contentWidth: 260, expectedHintCount: 1 },
+])(
+  'shows $expectedHintCount swipe hints for contentWidth=$contentWidth in a viewport of 200',
+  async ({ contentWidth, expectedHintCount }) => {
+    await openReport();
+    const cell = await screen.findByLabelText('Total, Leads added: 1,427');
+
+    fireEvent(cell, 'layout', { nativeEvent: { layout: { width: 200 } } });
+    fireEvent(cell, 'contentSizeChange', contentWidth, 300);
+
+    expect(screen.queryAllByText('Swipe for more columns')).toHaveLength(expectedHintCount);
+  },
+);
+
 test('explains an empty result', async () => {
   await openReport(buildReportResult({ isEmpty: true }));
 
@@ -58,7 +74,7 @@ test('explains an empty result', async () => {
 test('passes the exported file to the share sheet', async () => {
   const { user, platform } = await openReport();
 
-  await user.press(screen.getByLabelText('Export as a spreadsheet'));
+  await user.press(screen.getByLabelText('Export'));
 
   expect(platform.shareSheet.shareFile).toHaveBeenCalledWith(FILE);
 });
@@ -67,7 +83,7 @@ test('reports a file that cannot be shared', async () => {
   const { user, platform } = await openReport();
   platform.shareSheet.shareFile.mockRejectedValue(new Error('ENOSPC'));
 
-  await user.press(screen.getByLabelText('Export as a spreadsheet'));
+  await user.press(screen.getByLabelText('Export'));
 
   expect(await screen.findByText(/^Couldn’t share the file/)).toBeOnTheScreen();
 });

@@ -28,24 +28,26 @@ export function ReportResultScreen({ navigation, route }: StackScreenProps<'Repo
   const { exportReport, isExporting } = useReportExport({ ...definition, name });
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const hasUnsavedChanges = savedReport !== undefined && !isSameDefinition(savedReport, definition);
+  const isSaved = savedReport !== undefined && !hasUnsavedChanges;
   const discardGuard = useDiscardGuard(hasUnsavedChanges);
 
   const openBuilder = () => navigation.navigate('ReportBuilder', route.params);
 
+  const exportAction = isExporting ? (
+    <ActivityIndicator
+      aria-label={t('reports.result.exporting')}
+      color={colors.onGradient}
+      style={styles.spinner}
+    />
+  ) : (
+    <IconButton icon="share-outline" label={t('reports.result.export')} onPress={exportReport} />
+  );
+
   return (
     <Screen
       title={name}
-      headerActions={
-        isExporting ? (
-          <ActivityIndicator
-            aria-label={t('reports.result.exporting')}
-            color={colors.onGradient}
-            style={styles.spinner}
-          />
-        ) : (
-          <IconButton icon="share-outline" label={t('reports.result.export')} onPress={exportReport} />
-        )
-      }
+      // A saved report has Export in the footer.
+      headerActions={!isSaved && exportAction}
       footer={
         <>
           <Button
@@ -55,7 +57,7 @@ export function ReportResultScreen({ navigation, route }: StackScreenProps<'Repo
             label={t('common.edit')}
             onPress={openBuilder}
           />
-          {savedReport && !hasUnsavedChanges ? (
+          {isSaved ? (
             <Button
               fill
               icon="share-outline"

@@ -1,10 +1,15 @@
+import { getYear, parseISO } from 'date-fns';
+
 import { i18n } from '../../i18n';
 import type { ReportGroup } from '../../services/generated/api';
 import { formatPeriod } from '../../utils/dateRanges';
 
-export function formatGroupLabel({ period, source, stage, name }: ReportGroup): string {
+export function formatGroupLabel(
+  { period, source, stage, name }: ReportGroup,
+  { includeYear = true } = {},
+): string {
   if (period) {
-    return formatPeriod(period);
+    return formatPeriod(period, { includeYear });
   }
   if (source) {
     return i18n.t(`leads.sources.${source}`);
@@ -13,4 +18,11 @@ export function formatGroupLabel({ period, source, stage, name }: ReportGroup): 
     return i18n.t(`stages.names.${stage}`);
   }
   return name ?? i18n.t('reports.result.noDepartment');
+}
+
+/** Omits the year from days and weeks when every period is in the same year. */
+export function formatGroupLabels(groups: ReportGroup[]): string[] {
+  const dates = groups.flatMap(({ period }) => (period ? [period.startDate, period.endDate] : []));
+  const years = new Set(dates.map(date => getYear(parseISO(date))));
+  return groups.map(group => formatGroupLabel(group, { includeYear: years.size > 1 }));
 }

@@ -49,6 +49,7 @@ export function SavedReportsScreen({ navigation }: StackScreenProps<'SavedReport
       {!hasNoReports && <FloatingAddButton label={t('reports.list.add')} onPress={openNewReport} />}
       {menuReport && (
         <MenuSheet
+          title={menuReport.name}
           items={[
             {
               icon: 'options-outline',
@@ -72,6 +73,7 @@ export function SavedReportsScreen({ navigation }: StackScreenProps<'SavedReport
       )}
       {reportToRename && (
         <SaveReportSheet
+          autoFocus
           title={t('reports.list.renameTitle')}
           initialName={reportToRename.name}
           definition={normalizeDefinition(reportToRename)}

@@ -11,16 +11,25 @@ async function submitCredentials() {
   await pressButton('Sign in');
 }
 
-test('sends the device id with the credentials and stores the tokens', async () => {
-  const { backend, platform } = await renderApp({ profile: null });
-  backend.setResponse('POST /auth/login', TEST_TOKENS).setResponse('GET /me', buildProfile());
-
+async function signIn() {
+  const testContext = await renderApp({ profile: null });
+  testContext.backend.setResponse('POST /auth/login', TEST_TOKENS).setResponse('GET /me', buildProfile());
   await submitCredentials();
-
   await screen.findByRole('tab', { name: 'Leads' });
+  return testContext;
+}
+
+test('sends the device id with the credentials', async () => {
+  const { backend } = await signIn();
+
   expect(backend.getRequests('POST /auth/login')).toMatchObject([
     { body: { email: 'priya@example.com', password: 'correct-horse', deviceId: 'test-device' } },
   ]);
+});
+
+test('stores the tokens', async () => {
+  const { platform } = await signIn();
+
   expect(JSON.parse(await platform.tokenStorage.readTokens())).toMatchObject(TEST_TOKENS);
 });
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LanguageButton } from './LanguageButton';
+import { LanguageButtons } from './LanguageButtons';
 import { useStyles } from './styles';
 import { useSignInForm } from './useSignInForm';
 import { Brand } from '../../components/Brand';
+import { EmailField } from '../../components/accounts/AccountFields';
 import { PasswordField } from '../../components/form/PasswordField';
-import { TextField } from '../../components/form/TextField';
 import { Button } from '../../components/ui/Button';
 import { FieldScrollView } from '../../components/ui/FieldScrollView';
 import { GradientFill } from '../../components/ui/GradientFill';
@@ -22,11 +22,14 @@ import type { StackScreenProps } from '../../types/navigation';
 
 /** From the bottom of the email field to below the submit button. */
 const SUBMIT_BUTTON_DISTANCE = 220;
+/** In a shorter window, the full-size brand would push the submit button out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const wasSessionRevoked = useAppSelector(selectWasSessionRevoked);
   const { form, submitForm, errorMessage } = useSignInForm();
   const { isSubmitted, isSubmitting } = form.formState;
@@ -40,8 +43,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
       >
-        <Brand />
-        <LanguageButton />
+        <Brand compact={isShortWindow} />
+        <LanguageButtons />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="title">
             {t('account.signIn.title')}
@@ -54,14 +57,10 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
               title={t('account.signIn.sessionEnded')}
             />
           )}
-          <TextField
+          <EmailField
             control={form.control}
             name="email"
-            label={t('account.signIn.email')}
-            inputMode="email"
             autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
             onNext={() => form.setFocus('password')}
           />
           <PasswordField

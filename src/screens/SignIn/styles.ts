@@ -3,7 +3,8 @@ import { createStylesHook, radii, sizes, spacing } from '../../theme';
 export const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.gradientStart },
   content: { flexGrow: 1 },
-  languageButton: { position: 'absolute', top: spacing.sm, right: spacing.lg, paddingHorizontal: spacing.md },
+  languageButtons: { position: 'absolute', top: spacing.sm, right: spacing.lg },
+  languageButton: { paddingHorizontal: spacing.md },
   sheet: {
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,

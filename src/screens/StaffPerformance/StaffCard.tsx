@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '../../components/ui/Avatar';
-import { Card, Divider } from '../../components/ui/Card';
-import { Column, Row } from '../../components/ui/Stack';
+import { Card } from '../../components/ui/Card';
+import { CountRow } from '../../components/ui/CountRow';
+import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import type { StaffPerformance } from '../../services/generated/api';
 import { createStylesHook, radii } from '../../theme';
-import { formatNumber, joinDetails } from '../../utils/formatting';
+import { formatJob } from '../../utils/formatJob';
+import { formatNumber } from '../../utils/formatting';
 import { formatMetricValue } from '../../utils/metrics';
 
 export function StaffCard({ performance }: { performance: StaffPerformance }) {
@@ -31,44 +33,29 @@ export function StaffCard({ performance }: { performance: StaffPerformance }) {
         <Column fill>
           <Text variant="bodyStrong">{user.name}</Text>
           <Text variant="small" color="neutral">
-            {joinDetails(t(`account.roles.${user.role}`), user.department?.name)}
+            {formatJob(user, t)}
           </Text>
         </Column>
-        <Column accessible style={styles.share}>
-          <Text variant="heading" color="primary">
-            {formatMetricValue(onTimeShare, 'ratio')}
-          </Text>
-          <Text variant="caption" color="neutral">
+      </Row>
+      <Column accessible gap="xs">
+        <SplitRow>
+          <Text variant="small" color="neutral">
             {onTimeShare === null ? t('dashboard.staff.noTasks') : onTimeText}
           </Text>
-        </Column>
-      </Row>
-      {onTimeShare === null ? (
-        <Divider />
-      ) : (
+          <Text variant="subheading" color="primary">
+            {formatMetricValue(onTimeShare, 'ratio')}
+          </Text>
+        </SplitRow>
         <View style={styles.track}>
-          <View style={[styles.progress, { width: `${onTimeShare * 100}%` }]} />
+          <View style={[styles.progress, { width: `${(onTimeShare ?? 0) * 100}%` }]} />
         </View>
-      )}
-      <Row>
-        {counts.map(({ label, value }) => (
-          <Column key={label} fill accessible style={styles.count}>
-            <Text variant="subheading" color={value > 0 ? 'text' : 'neutral'}>
-              {formatNumber(value)}
-            </Text>
-            <Text variant="caption" color="neutral">
-              {label}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      </Column>
+      <CountRow counts={counts} />
     </Card>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  share: { alignItems: 'flex-end' },
   track: { borderRadius: radii.round, backgroundColor: colors.muted },
   progress: { height: 6, borderRadius: radii.round, backgroundColor: colors.progress },
-  count: { alignItems: 'center' },
 }));

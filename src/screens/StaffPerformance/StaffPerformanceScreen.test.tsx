@@ -20,7 +20,7 @@ async function openStaffPerformance(performance = buildStaffPerformance()) {
 test('shows the on-time share with its counts', async () => {
   await openStaffPerformance();
 
-  expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/90%18 of 20 on time/);
+  expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/Tasks on time: 18 of 20\s*90%/);
 });
 
 test('shows a dash for a person without due tasks', async () => {
@@ -28,7 +28,7 @@ test('shows a dash for a person without due tasks', async () => {
     buildStaffPerformance({ onTimeShare: null, onTimeTaskCount: 0, dueTaskCount: 0 }),
   );
 
-  expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/—No tasks due/);
+  expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/No tasks due\s*—/);
 });
 
 test('requests the selected department', async () => {

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ReassignWorkSheet } from './ReassignWorkSheet';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { CountRow } from '../../components/ui/CountRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { Column, Row } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
 import { useCountOpenWorkQuery } from '../../services/accountsApi';
 import type { AccountDetail } from '../../services/generated/api';
-import { formatNumber } from '../../utils/formatting';
 
 const COUNT_NAMES = ['leadCount', 'taskCount', 'pickupCount'] as const;
 
@@ -25,18 +22,12 @@ export function OpenWorkSection({ account }: { account: AccountDetail }) {
       <SectionTitle title={t('admin.work.title')} />
       {openWork ? (
         <Card>
-          <Row>
-            {COUNT_NAMES.map(countName => (
-              <Column fill accessible key={countName} style={styles.count}>
-                <Text variant="title" color="primary">
-                  {formatNumber(openWork[countName])}
-                </Text>
-                <Text variant="small" color="neutral">
-                  {t(`admin.work.${countName}`, { count: openWork[countName] })}
-                </Text>
-              </Column>
-            ))}
-          </Row>
+          <CountRow
+            counts={COUNT_NAMES.map(countName => ({
+              label: t(`admin.work.${countName}`, { count: openWork[countName] }),
+              value: openWork[countName],
+            }))}
+          />
           {COUNT_NAMES.some(countName => openWork[countName] > 0) && (
             <Button
               compact
@@ -54,7 +45,3 @@ export function OpenWorkSection({ account }: { account: AccountDetail }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { alignItems: 'center' },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessSection } from './AccessSection';
 import { InvitationNotice } from './InvitationNotice';
 import { OpenWorkSection } from './OpenWorkSection';
+import { AccountHeading } from '../../components/accounts/AccountHeading';
 import { AccountStatusPill } from '../../components/accounts/AccountStatusPill';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
@@ -10,16 +11,12 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListRow, MenuRow } from '../../components/ui/ListRow';
-import { Column, Row } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
+import { IconRow, MenuRow } from '../../components/ui/ListRow';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useGetAccountQuery } from '../../services/accountsApi';
 import type { AccountDetail } from '../../services/generated/api';
 import type { StackScreenProps } from '../../types/navigation';
-import { joinDetails } from '../../utils/formatting';
 
 function UserDetail({ account, query }: { account: AccountDetail; query: QueryStatus }) {
   const { t } = useTranslation();
@@ -29,19 +26,8 @@ function UserDetail({ account, query }: { account: AccountDetail; query: QuerySt
   return (
     <Screen
       title={t('admin.user.title')}
-      headerContent={
-        <Row gap="md">
-          <Column fill>
-            <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
-              {account.name}
-            </Text>
-            <Text variant="small" color="onGradientMuted">
-              {joinDetails(t(`account.roles.${account.role}`), account.department?.name)}
-            </Text>
-          </Column>
-          <AccountStatusPill status={account.status} />
-        </Row>
-      }
+      headerActions={<AccountStatusPill status={account.status} />}
+      headerContent={<AccountHeading user={account} />}
       footer={
         <Button
           fill
@@ -54,11 +40,7 @@ function UserDetail({ account, query }: { account: AccountDetail; query: QuerySt
       <ScrollBody query={query}>
         {account.status === 'invited' && <InvitationNotice expiresAt={account.invitationExpiresAt} />}
         <ListCard>
-          <ListRow
-            leading={<IconCircle icon="mail-outline" size={36} />}
-            title={t('account.signIn.email')}
-            subtitle={account.email}
-          />
+          <IconRow icon="mail-outline" title={t('account.signIn.email')} subtitle={account.email} />
           {phone && formattedPhone ? (
             <MenuRow
               icon="call-outline"

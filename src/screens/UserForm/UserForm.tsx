@@ -3,13 +3,12 @@ import { Keyboard } from 'react-native';
 
 import { JobFields } from './JobFields';
 import { buildUserFormValues, type UserFormOutput, userSchema } from './userSchema';
+import { EmailField, NameField, PhoneField } from '../../components/accounts/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
-import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { AccountDetail } from '../../services/generated/api';
 
@@ -23,14 +22,13 @@ interface UserFormProps<Data> {
 
 export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }: UserFormProps<Data>) {
   const { t } = useTranslation();
-  const showToast = useToast();
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(
     userSchema,
     buildUserFormValues(account),
   );
   const discardGuard = useDiscardGuard(formState.isDirty);
 
-  async function saveFields(fields: UserFormOutput): Promise<void> {
+  const submitForm = handleSubmit(async fields => {
     const result = await onSave(fields);
     if (result.status === 'sent') {
       Keyboard.dismiss();
@@ -46,13 +44,6 @@ export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }:
         user_unavailable: 'pickupAgentId',
       });
     }
-  }
-
-  // The role chips cannot take focus, so on a small screen their error can be out of view.
-  const submitForm = handleSubmit(saveFields, ({ role }) => {
-    if (role?.message) {
-      showToast({ type: 'error', text: role.message });
-    }
   });
 
   return (
@@ -65,35 +56,15 @@ export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }:
     >
       <SectionTitle title={t('admin.form.personSection')} />
       {/* Autofill is off in this form, because it would offer the admin's own details. */}
-      <TextField
+      <NameField
         control={control}
         name="name"
-        label={t('account.profile.name')}
-        autoCapitalize="words"
         autoComplete="off"
-        autoCorrect={false}
         autoFocus={!account}
         onNext={() => setFocus('email')}
       />
-      <TextField
-        control={control}
-        name="email"
-        label={t('account.signIn.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        onNext={() => setFocus('phone')}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        label={t('account.profile.phone')}
-        placeholder={t('common.optional')}
-        inputMode="tel"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <EmailField control={control} name="email" autoComplete="off" onNext={() => setFocus('phone')} />
+      <PhoneField control={control} name="phone" autoComplete="off" />
 
       <SectionTitle title={t('admin.form.jobSection')} />
       <JobFields control={control} account={account} />

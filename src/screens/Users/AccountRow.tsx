@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { AccountDetail } from '../../services/generated/api';
-import { joinDetails } from '../../utils/formatting';
+import { formatJob } from '../../utils/formatJob';
 
 export function AccountRow({ account }: { account: AccountDetail }) {
   const { t } = useTranslation();
@@ -17,14 +17,9 @@ export function AccountRow({ account }: { account: AccountDetail }) {
     <ListRow
       leading={<Avatar name={account.name} tone={account.active ? undefined : 'neutral'} />}
       title={isOwnAccount ? t('admin.users.you', { name: account.name }) : account.name}
-      subtitle={joinDetails(t(`account.roles.${account.role}`), account.department?.name)}
-      trailing={
-        account.status === 'active' ? (
-          <Icon name="chevron-forward" size={18} />
-        ) : (
-          <AccountStatusPill status={account.status} />
-        )
-      }
+      subtitle={formatJob(account, t)}
+      badge={account.status !== 'active' && <AccountStatusPill status={account.status} />}
+      trailing={<Icon name="chevron-forward" size={18} />}
       onPress={() => navigation.navigate('UserDetail', { userId: account.id })}
     />
   );

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { buildAccount, buildAdminProfile } from '../../../dev/jest/factories/accounts';
 import { renderApp } from '../../../dev/jest/renderApp';
+import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 
 const agent = buildAccount({ name: 'Imran Khan', phone: '+919876543210' });
 const otherAgent = buildAccount({ name: 'Deepak Verma' });
@@ -16,17 +17,17 @@ async function openUsers(backend = new FakeBackend()) {
     .setResponse(`GET /accounts/${agent.id}/open-work`, { leadCount: 0, taskCount: 0, pickupCount: 2 })
     .setResponse('GET /departments', []);
   const testContext = await renderApp({ path: 'more', profile: buildAdminProfile(), backend });
-  await testContext.user.press(await screen.findByRole('button', { name: 'Users' }));
+  await pressButton('Users');
   await screen.findByText('Imran Khan');
   return testContext;
 }
 
-async function submitInvitation(user) {
-  await user.press(screen.getByRole('button', { name: 'Invite user' }));
-  await user.paste(screen.getByLabelText('Name'), 'Ravi Kumar');
-  await user.paste(screen.getByLabelText('Email'), 'ravi@example.com');
-  await user.press(screen.getByRole('radio', { name: 'Manager' }));
-  await user.press(screen.getByRole('button', { name: 'Create invite' }));
+async function submitInvitation() {
+  await pressButton('Invite user');
+  await fillField('Name', 'Ravi Kumar');
+  await fillField('Email', 'ravi@example.com');
+  await selectOption('Manager');
+  await pressButton('Create invite');
 }
 
 test.each([
@@ -51,21 +52,19 @@ test('the admin can share a code whose mail failed', async () => {
     mailStatus: 'failed',
     account: buildAccount(),
   };
-  const { user, platform } = await openUsers(new FakeBackend().setResponse('POST /accounts', delivery));
-  await submitInvitation(user);
+  const { platform } = await openUsers(new FakeBackend().setResponse('POST /accounts', delivery));
+  await submitInvitation();
 
-  await user.press(await screen.findByRole('button', { name: 'Share code' }));
+  await pressButton('Share code');
 
   expect(screen.getByText(/The email couldn’t be sent/)).toBeOnTheScreen();
   expect(platform.textSharing.shareText).toHaveBeenCalledWith(expect.stringContaining('KQWD-HTBN-XRFM'));
 });
 
 test('an email that is in use keeps the invitation form', async () => {
-  const { user } = await openUsers(
-    new FakeBackend().setError('POST /accounts', 409, { code: 'email_in_use' }),
-  );
+  await openUsers(new FakeBackend().setError('POST /accounts', 409, { code: 'email_in_use' }));
 
-  await submitInvitation(user);
+  await submitInvitation();
 
   expect(await screen.findByRole('alert', { name: /already has this email/ })).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ravi Kumar');
@@ -74,9 +73,9 @@ test('an email that is in use keeps the invitation form', async () => {
 test('only other active agents are offered the pickups', async () => {
   const { user } = await openUsers();
   await user.press(screen.getByText('Imran Khan'));
-  await user.press(await screen.findByRole('button', { name: 'Deactivate' }));
+  await pressButton('Deactivate');
 
-  await user.press(await screen.findByRole('button', { name: /^Give 2 pickups to/ }));
+  await pressButton(/^Give 2 pickups to/);
 
   expect(screen.getByRole('radio')).toHaveTextContent(/Deepak Verma/);
 });
@@ -86,12 +85,12 @@ test('changing the role of an agent sends who takes the pickups', async () => {
     new FakeBackend().setResponse(`PUT /accounts/${agent.id}`, agent),
   );
   await user.press(screen.getByText('Imran Khan'));
-  await user.press(await screen.findByRole('button', { name: 'Edit user' }));
+  await pressButton('Edit user');
 
-  await user.press(await screen.findByRole('radio', { name: 'Manager' }));
-  await user.press(await screen.findByRole('button', { name: /^Give 2 pickups to/ }));
-  await user.press(screen.getByRole('radio', { name: /Deepak Verma/ }));
-  await user.press(screen.getByRole('button', { name: 'Save changes' }));
+  await selectOption('Manager');
+  await pressButton(/^Give 2 pickups to/);
+  await selectOption(/Deepak Verma/);
+  await pressButton('Save changes');
 
   await screen.findByText('User saved');
   expect(backend.getRequests(`PUT /accounts/${agent.id}`)).toMatchObject([
