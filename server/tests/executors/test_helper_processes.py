@@ -87,7 +87,7 @@ async def test_report_is_exported(manager_client):
 
     response = await manager_client.post("/reports/export", json=report)
 
-    sheet = load_workbook(BytesIO(b64decode(response.json()["contentBase64"]))).active
+    sheet = load_workbook(decode_file(response)).active
     assert sheet["B1"].value == "January"
 
 
