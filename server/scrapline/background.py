@@ -16,6 +16,8 @@ from scrapline.notifications.jobs import deliver_due_pushes
 from scrapline.realtime.events import EventEnvelope, InboxChangedEvent
 from scrapline.realtime.listener import listen_for_events
 
+CANCEL_RETRY_SECONDS = 5
+
 logger = logging.getLogger(__name__)
 
 
@@ -33,6 +35,14 @@ async def run_job_on_trigger(
             else:
                 logger.exception("job %s failed and runs again at its next trigger", job.__name__)
         await trigger.wait()
+
+
+async def cancel_tasks(tasks: set[asyncio.Task[None]]) -> None:
+    """Repeat until all have ended. A failed rollback replaces `CancelledError`, so a task may continue."""
+    while tasks:
+        for task in tasks:
+            task.cancel()
+        _ended_tasks, tasks = await asyncio.wait(tasks, timeout=CANCEL_RETRY_SECONDS)
 
 
 @asynccontextmanager
@@ -61,11 +71,9 @@ async def run_background_tasks(context: AppContext) -> AsyncIterator[None]:
         run_job_on_trigger(deliver_due_pushes, push_trigger, context),
         run_job_on_trigger(delete_abandoned_uploads, cleanup_trigger, context),
     )
-    tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
+    tasks = {asyncio.create_task(coroutine) for coroutine in coroutines}
     try:
         yield
     finally:
         scheduler.shutdown()
-        for task in tasks:
-            task.cancel()
-        await asyncio.wait(tasks)
+        await cancel_tasks(tasks)
