@@ -3,15 +3,9 @@ import { renderAsync, userEvent } from '@testing-library/react-native';
 import { FakeBackend } from './FakeBackend';
 import { FakeSocketServer } from './FakeSocketServer';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
-import { buildProfile, TEST_USER_ID } from './factories/users';
+import { buildProfile, TEST_TOKENS } from './factories/users';
 import { App } from '../../src/App';
-import type { AuthTokens, UserProfile } from '../../src/services/generated/api';
-
-export const TEST_TOKENS: AuthTokens = {
-  userId: TEST_USER_ID,
-  accessToken: 'access-token',
-  refreshToken: 'refresh-token',
-};
+import type { UserProfile } from '../../src/services/generated/api';
 
 interface RenderOptions {
   /** A deep link path, such as "leads". */

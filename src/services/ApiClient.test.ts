@@ -4,7 +4,7 @@ import { ApiClient } from './ApiClient';
 import { toApiError } from './apiError';
 import { buildErrorResponse, FakeBackend } from '../../dev/jest/FakeBackend';
 import { createTestPlatform } from '../../dev/jest/createTestPlatform';
-import { TEST_TOKENS } from '../../dev/jest/renderApp';
+import { TEST_TOKENS } from '../../dev/jest/factories/users';
 
 const REFRESHED_TOKENS = { ...TEST_TOKENS, accessToken: 'refreshed-token' };
 

@@ -4,7 +4,7 @@ import { uploadAttachment } from './mediaUpload';
 import { createDeferred } from '../../dev/jest/createDeferred';
 import { createTestPlatform } from '../../dev/jest/createTestPlatform';
 import { buildMedia } from '../../dev/jest/factories/media';
-import { TEST_TOKENS } from '../../dev/jest/renderApp';
+import { TEST_TOKENS } from '../../dev/jest/factories/users';
 
 const ATTACHMENT = { id: 'media-id', category: 'vehicle', kind: 'photo', fileName: 'photo.jpg' };
 

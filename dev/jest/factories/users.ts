@@ -1,8 +1,14 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { UserProfile, UserReference } from '../../../src/services/generated/api';
+import type { AuthTokens, UserProfile, UserReference } from '../../../src/services/generated/api';
 
 export const TEST_USER_ID = generateUuid();
+
+export const TEST_TOKENS: AuthTokens = {
+  userId: TEST_USER_ID,
+  accessToken: 'access-token',
+  refreshToken: 'refresh-token',
+};
 
 export function buildUserReference(name = 'Priya Nair'): UserReference {
   return { id: generateUuid(), name };

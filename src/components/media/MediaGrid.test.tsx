@@ -2,9 +2,9 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildEvidence } from '../../../dev/jest/factories/stages';
+import { TEST_TOKENS } from '../../../dev/jest/factories/users';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openVehicle } from '../../../dev/jest/openScreens';
-import { TEST_TOKENS } from '../../../dev/jest/renderApp';
 import { pressButton } from '../../../dev/jest/userActions';
 
 // react-native-zoom-toolkit passes web-only dependency arrays, which Reanimated ignores with a warning.

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestPlatform } from '../../../dev/jest/createTestPlatform';
-import { buildProfile } from '../../../dev/jest/factories/users';
-import { renderApp, TEST_TOKENS } from '../../../dev/jest/renderApp';
+import { buildProfile, TEST_TOKENS } from '../../../dev/jest/factories/users';
+import { renderApp } from '../../../dev/jest/renderApp';
 import { pressButton } from '../../../dev/jest/userActions';
 
 async function launchWithoutProfile() {

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../dev/jest/factories/users';
+import { buildProfile, TEST_TOKENS } from '../../../dev/jest/factories/users';
 import { openLead } from '../../../dev/jest/openScreens';
-import { renderApp, TEST_TOKENS } from '../../../dev/jest/renderApp';
+import { renderApp } from '../../../dev/jest/renderApp';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
 async function submitCredentials() {
