@@ -30,9 +30,9 @@ export class TestServer {
 
   constructor(public currentTime: Date) {}
 
-  async resetData({ demo = false } = {}): Promise<void> {
+  async resetData(): Promise<void> {
     await this.setTime(this.currentTime);
-    await this.http.post('/e2e/reset', null, { params: { demo } });
+    await this.http.post('/e2e/reset');
   }
 
   /** Sets the clock of the server and of every open app. */

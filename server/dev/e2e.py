@@ -17,7 +17,6 @@ from dev.data_reset import create_data_resetter
 from dev.database import prepare_database
 from dev.main import create_preview_app
 from dev.push_gateway import RecordedPush, RecordingPushGateway
-from dev.seed import seed_demo_data
 from dev.settings import build_dev_settings
 from scrapline.clock import SystemClock
 from scrapline.config import Settings
@@ -36,14 +35,11 @@ async def create_control_router(
     reset_data = await create_data_resetter(context.session_factory)
 
     @router.post("/reset", status_code=204)
-    async def reset_database(demo: bool = False) -> None:
+    async def reset_database() -> None:
         await reset_data()
         push_gateway.pushes.clear()
         async with context.session_factory.begin() as session:
-            if demo:
-                await seed_demo_data(session, settings=context.settings, now=clock.now())
-            else:
-                await create_accounts(session)
+            await create_accounts(session)
 
     @router.put("/time", status_code=204)
     async def set_time(time: Annotated[datetime, Body(embed=True)]) -> None:
