@@ -18,7 +18,8 @@ export const notificationsApi = generatedApi
         providesTags: ['NotificationSetting'],
       },
       updateNotificationSetting: {
-        invalidatesTags: ['NotificationSetting'],
+        // A refetch after a success would revert another switch whose update is still in flight.
+        invalidatesTags: (_result, error) => (error ? ['NotificationSetting'] : []),
         // An optimistic update, so that the switch does not wait for the response.
         async onQueryStarted({ kind, notificationSettingUpdate }, { dispatch, queryFulfilled }) {
           const patch = dispatch(

@@ -11,6 +11,7 @@ function renderSettings({ isPermissionGranted = true } = {}) {
   platform.pushGateway.isPermissionGranted = isPermissionGranted;
   const backend = new FakeBackend().setResponse('GET /notification-settings', [
     { kind: 'mention', isEnabled: true },
+    { kind: 'task_assigned', isEnabled: true },
   ]);
   return renderApp({ path: 'notification-settings', backend, platform });
 }
@@ -25,6 +26,19 @@ test('switches a kind off before the server answers', async () => {
     expect(backend.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { isEnabled: false } }]),
   );
   expect(screen.getByRole('switch', { name: /^Mentions/ })).not.toBeChecked();
+});
+
+test('keeps a pending change when another one succeeds', async () => {
+  const { user, backend } = await renderSettings();
+  backend.setHandler(UPDATE_ROUTE, () => new Promise(() => {}));
+  backend.setResponse('PUT /notification-settings/task_assigned', null);
+  const [mentionSwitch, taskSwitch] = await screen.findAllByRole('switch');
+  await user.press(mentionSwitch);
+
+  await user.press(taskSwitch);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(mentionSwitch).not.toBeChecked();
 });
 
 test('restores the switch when the server is unreachable', async () => {
