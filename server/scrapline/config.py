@@ -43,7 +43,7 @@ class Settings(DatabaseSettings):
     business_name: str = Field(default="Vehicle scrapping facility", max_length=100)
     business_timezone: ZoneInfo = ZoneInfo("Asia/Kolkata")
     phone_region: str = "IN"
-    # How often each worker looks for due follow-ups and push retries.
+    # The polling interval for due follow-ups, push retries and abandoned uploads.
     job_interval_seconds: float = Field(default=10, gt=0)
     # Place search ranks localities by distance from these coordinates. The default is Mayapuri, Delhi.
     yard_latitude: float = Field(default=28.6289, ge=-90, le=90)

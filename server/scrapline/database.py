@@ -15,7 +15,7 @@ UNAVAILABLE_SQLSTATE_PREFIXES = ("08", "25006", "53", "57", "58")
 
 
 class DatabaseConnectionError(Exception):
-    """No connection could be opened. Not an `OSError`, so that it is never taken for a file error."""
+    """No connection could be opened. Not an `OSError`, so that it is never handled as a file error."""
 
 
 def open_connection(

@@ -65,7 +65,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(ClientDisconnect)
     async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
-        """A phone that loses its signal during an upload is no server error to log."""
+        """A disconnect during an upload is expected on a mobile network, so it is not logged."""
         message = "client disconnected before the end of the body"
         # The app retries a 408, should a proxy still deliver it.
         return build_json_response(408, ErrorResponse(code=ErrorCode.VALIDATION_FAILED, message=message))

@@ -1,12 +1,12 @@
 """Generated files that the app passes to the phone's share sheet."""
 
-import unicodedata
 from base64 import b64encode
 from typing import Self
 
 from pydantic import Field
 
 from scrapline.schemas import ApiModel
+from scrapline.text import is_word_character
 
 # At 4 bytes a character, a stem and its suffix stay under the file systems' limit of 255 bytes.
 MAX_FILE_STEM_LENGTH = 50
@@ -23,6 +23,5 @@ class ExportedFile(ApiModel):
 
 
 def build_file_stem(text: str, *, default: str) -> str:
-    # Combining marks (M) are the vowel signs of Indian scripts.
-    characters = (character if unicodedata.category(character)[0] in "LMN" else " " for character in text)
+    characters = (character if is_word_character(character) else " " for character in text)
     return "-".join("".join(characters)[:MAX_FILE_STEM_LENGTH].split()) or default

@@ -12,3 +12,8 @@ def normalize_text(text: str) -> str:
 def compact_identifier(identifier: str) -> str:
     """Keep only the letters and digits of a normalized registration or certificate number."""
     return "".join(character for character in normalize_text(identifier) if character.isalnum())
+
+
+def is_word_character(character: str) -> bool:
+    """Unlike `str.isalnum`, this includes combining marks, which are the vowel signs of Indian scripts."""
+    return unicodedata.category(character)[0] in "LMN"

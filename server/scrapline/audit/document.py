@@ -89,13 +89,13 @@ class Document(FPDF):
         self.ln(1.5)
 
     def write_banner(self, text: str, tone: Tone) -> None:
-        style = TextStyle(10.5, tone.color, is_bold=True)
+        style = TextStyle(10.5, tone.text_color, is_bold=True)
         text_width = self.epw - 2 * COLUMN_GAP
         height = self.measure_height(text, style, text_width) + 3
         self.current_banner = None
         self.ln(4)
         self.reserve_height(height + MIN_FOLLOWING_HEIGHT)
-        self.fill_rectangle(tone.tint, PAGE_MARGIN, self.y, self.epw, height)
+        self.fill_rectangle(tone.background_color, PAGE_MARGIN, self.y, self.epw, height)
         self.ln(1.5)
         self.write_text(text, style, x=PAGE_MARGIN + COLUMN_GAP, width=text_width)
         self.ln(2)

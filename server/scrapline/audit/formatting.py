@@ -1,4 +1,4 @@
-"""The words and number formats of the audit file and the register. They match the app's."""
+"""The labels and number formats of the audit file and the register. They match the app's."""
 
 import re
 from datetime import datetime

@@ -1,4 +1,4 @@
-"""The commercial part of the audit file: holds, cancellation, prices and payments."""
+"""The order records and payments in the audit file."""
 
 from zoneinfo import ZoneInfo
 

@@ -51,11 +51,15 @@ class PhotoWriter:
         self.media_by_id = {media.id: media for media in vehicle.media}
         media_ids = [media_id for record in vehicle.stage_records for media_id in record.media_ids]
         media_ids += [media_id for addition in vehicle.evidence_additions for media_id in addition.media_ids]
-        self.numbers = {media_id: number for number, media_id in enumerate(dict.fromkeys(media_ids), start=1)}
-        self.edge_pixels = min(MAX_EDGE_PIXELS, int((MAX_TOTAL_PIXELS / max(len(self.numbers), 1)) ** 0.5))
+        self.numbers_by_media_id = {
+            media_id: number for number, media_id in enumerate(dict.fromkeys(media_ids), start=1)
+        }
+        self.edge_pixels = min(
+            MAX_EDGE_PIXELS, int((MAX_TOTAL_PIXELS / max(len(self.numbers_by_media_id), 1)) ** 0.5)
+        )
 
     def format_name(self, media_id: UUID) -> str:
-        return f"{format_term(self.media_by_id[media_id].kind)} {self.numbers[media_id]}"
+        return f"{format_term(self.media_by_id[media_id].kind)} {self.numbers_by_media_id[media_id]}"
 
     def write_grid(self, media_ids: list[UUID]) -> None:
         document = self.document
@@ -77,7 +81,7 @@ class PhotoWriter:
             preview = load_preview(media, self.media_directory, self.edge_pixels)
         except (FileNotFoundError, DigestMismatchError) as error:
             problem = "is missing" if isinstance(error, FileNotFoundError) else "has changed"
-            style = replace(styles.CAPTION, color=styles.DANGER.color)
+            style = replace(styles.CAPTION, color=styles.DANGER.text_color)
             document.set_y(y + (IMAGE_HEIGHT - style.line_height) / 2)
             document.write_text(f"The stored file {problem}", style, x=x, width=width, align="C")
         else:

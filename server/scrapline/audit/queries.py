@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from scrapline.models import Payment, Vehicle
-from scrapline.vehicles.detail import load_vehicle
+from scrapline.vehicles.loading import load_vehicle
 
 
 async def load_vehicle_record(session: AsyncSession, vehicle_id: UUID) -> Vehicle:

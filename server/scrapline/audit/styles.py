@@ -1,4 +1,4 @@
-"""Colours and type of the audit file. Lengths are in millimetres, and type sizes in points."""
+"""Colours and text styles of the audit file. Lengths are in millimetres, and font sizes in points."""
 
 from dataclasses import dataclass
 
@@ -16,8 +16,8 @@ LINE_HEIGHT_PER_POINT = 0.52
 
 @dataclass(frozen=True)
 class Tone:
-    color: str
-    tint: str
+    text_color: str
+    background_color: str
 
 
 NEUTRAL = Tone(PRIMARY, "#E9EFF9")

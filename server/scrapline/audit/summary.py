@@ -91,7 +91,7 @@ def write_summary(document: Document, vehicle: Vehicle, settings: Settings) -> N
             ("Status", format_status(vehicle)),
             ("Customer", lead.customer_name),
             ("Phone", format_phone(lead.phone, settings.phone_region)),
-            ("Address", vehicle.current_pickup.address if vehicle.current_pickup else lead.address),
+            ("Address", vehicle.customer_address),
             *format_values(get_effective_values(vehicle)),
             ("Agreed price", None if price_paise is None else format_rupees(price_paise)),
             ("Paid", format_rupees(vehicle.paid_paise) if price_paise or vehicle.paid_paise else None),

@@ -106,7 +106,7 @@ async def create_device_session(
 async def refresh_device_session(
     session: AsyncSession, refresh_token: str, *, settings: Settings, now: datetime
 ) -> AuthTokens:
-    """Issue an access token. The refresh token is not rotated, so a lost response signs nobody out."""
+    """Issue an access token. The refresh token is not rotated, so a lost response ends no session."""
     device_session = await session.scalar(
         select(DeviceSession)
         .join(DeviceSession.user)

@@ -26,8 +26,7 @@ from scrapline.pickups.pickup_tasks import sync_pickup_task
 from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
 from scrapline.tasks.automatic_tasks import cancel_tasks
 from scrapline.vehicles.access import can_cancel_order, get_cancellation_cutoff
-from scrapline.vehicles.detail import load_vehicle
-from scrapline.vehicles.service import load_vehicle_for_update
+from scrapline.vehicles.loading import load_vehicle, load_vehicle_for_update
 
 
 def require_cancellable_order(user: User, vehicle: Vehicle) -> None:

@@ -12,8 +12,7 @@ from scrapline.pickups.locks import require_uncancelled_vehicle
 from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
 from scrapline.vehicles.access import CERTIFICATE_ROLES, can_record_certificate
 from scrapline.vehicles.certificate_keys import flush_certificate_keys
-from scrapline.vehicles.detail import load_vehicle
-from scrapline.vehicles.service import load_vehicle_for_update
+from scrapline.vehicles.loading import load_vehicle, load_vehicle_for_update
 
 
 async def record_deposit_certificate(

@@ -8,20 +8,9 @@ from sqlalchemy import and_, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.leads.events import publish_lead_changed
-from scrapline.models import (
-    Comment,
-    Interaction,
-    Lead,
-    LeadStatusChange,
-    Mention,
-    Notification,
-    Task,
-    TaskKind,
-    TextCode,
-)
-from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
+from scrapline.models import Comment, Interaction, Lead, LeadStatusChange, Mention, Task, TaskKind, TextCode
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
-from scrapline.tasks.events import publish_task_change
+from scrapline.tasks.events import publish_task_changed
 
 ERASED_CUSTOMER_NAME = TextCode.ERASED_CUSTOMER.build_text()
 ERASED_TASK_TITLE = TextCode.ERASED_TASK.build_text()
@@ -68,7 +57,7 @@ async def redact_tasks(session: AsyncSession, *, customer_id: UUID, lead_ids: li
     tasks = result.all()
     # The audience includes the mentioned users, so the events precede the deletion of the mentions.
     for task in tasks:
-        await publish_task_change(session, task)
+        await publish_task_changed(session, task)
 
     task_ids = [task.id for task in tasks]
     is_task_comment = Comment.task_id.in_(task_ids)
@@ -77,13 +66,3 @@ async def redact_tasks(session: AsyncSession, *, customer_id: UUID, lead_ids: li
         delete(Mention).where(Mention.comment_id.in_(select(Comment.id).where(is_task_comment)))
     )
     return task_ids
-
-
-async def delete_notifications(session: AsyncSession, *, lead_ids: list[UUID], task_ids: list[UUID]) -> None:
-    user_ids = await session.scalars(
-        delete(Notification)
-        .where(or_(Notification.lead_id.in_(lead_ids), Notification.task_id.in_(task_ids)))
-        .returning(Notification.user_id)
-    )
-    for user_id in set(user_ids):
-        publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))

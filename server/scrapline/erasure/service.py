@@ -7,14 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.customers.service import has_vehicle, lock_customer, lock_leads
 from scrapline.erasure.quotations import mask_quotations
-from scrapline.erasure.redaction import (
-    delete_notifications,
-    finish_follow_up_tasks,
-    redact_leads,
-    redact_tasks,
-)
+from scrapline.erasure.redaction import finish_follow_up_tasks, redact_leads, redact_tasks
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.models import Erasure, User
+from scrapline.models import Erasure, Notification, User
+from scrapline.notifications.service import delete_notifications
 from scrapline.realtime.events import ALL_USERS, CustomerErasedEvent, publish_event
 
 MAX_RECENT_ERASURES = 100
@@ -37,7 +33,9 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
     await redact_leads(session, leads, now)
     await finish_follow_up_tasks(session, lead_ids, now)
     task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids)
-    await delete_notifications(session, lead_ids=lead_ids, task_ids=task_ids)
+    await delete_notifications(
+        session, Notification.lead_id.in_(lead_ids) | Notification.task_id.in_(task_ids)
+    )
     await session.delete(customer)
     session.add(Erasure(id=customer_id, user_id=user.id, item_ids=[*lead_ids, *task_ids], created_at=now))
     publish_event(session, CustomerErasedEvent(), ALL_USERS)

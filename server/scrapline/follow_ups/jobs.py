@@ -9,7 +9,7 @@ from scrapline.follow_ups.service import build_follow_up_task_filter
 from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind, TextCode
 from scrapline.notifications.service import notify_user
 from scrapline.tasks.due_times import calculate_due_at
-from scrapline.tasks.events import publish_task_change
+from scrapline.tasks.events import publish_task_changed
 
 
 async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Settings, now: datetime) -> None:
@@ -24,7 +24,7 @@ async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Setti
     task.assignee_id = lead.owner_id
     task.due_at = calculate_due_at(now, settings.business_timezone)
     session.add(task)
-    await publish_task_change(session, task)
+    await publish_task_changed(session, task)
     lead.notified_follow_up_at = lead.next_follow_up_at
     await notify_user(
         session,

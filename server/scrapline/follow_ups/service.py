@@ -16,11 +16,13 @@ async def list_follow_up_rules(session: AsyncSession) -> Sequence[FollowUpRule]:
     return (await session.scalars(select(FollowUpRule).order_by(FollowUpRule.delay_hours))).all()
 
 
-async def add_rule_delay(session: AsyncSession, outcome: Outcome | None, start: datetime) -> datetime | None:
+async def add_rule_delay(
+    session: AsyncSession, outcome: Outcome | None, start_time: datetime
+) -> datetime | None:
     delay_hours = await session.scalar(
         select(FollowUpRule.delay_hours).where(FollowUpRule.on_outcome == outcome, FollowUpRule.active)
     )
-    return None if delay_hours is None else start + timedelta(hours=delay_hours)
+    return None if delay_hours is None else start_time + timedelta(hours=delay_hours)
 
 
 async def calculate_first_follow_up(session: AsyncSession, opened_at: datetime) -> datetime | None:

@@ -10,6 +10,7 @@ from scrapline.errors import ConflictError, ErrorCode
 from scrapline.holds.schemas import HoldCreate, HoldRelease
 from scrapline.idempotency import claim_write_id
 from scrapline.models import (
+    HELD_VEHICLE_FILTER,
     HOLD_KINDS,
     UNCANCELLED_VEHICLE_FILTER,
     Lead,
@@ -21,8 +22,7 @@ from scrapline.models import (
 from scrapline.pickups.locks import require_uncancelled_vehicle
 from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
 from scrapline.vehicles.access import HOLD_ROLES, can_hold_vehicle
-from scrapline.vehicles.detail import load_vehicle
-from scrapline.vehicles.service import load_vehicle_for_update
+from scrapline.vehicles.loading import load_vehicle, load_vehicle_for_update
 
 ACTIVE_HOLD_STATEMENT = (
     select(OrderRecord)
@@ -30,7 +30,7 @@ ACTIVE_HOLD_STATEMENT = (
     .join(Vehicle.lead)
     .where(
         Lead.registration_key == bindparam("registration_key"),
-        Vehicle.hold_reason.is_not(None),
+        HELD_VEHICLE_FILTER,
         OrderRecord.kind.in_(HOLD_KINDS),
     )
     .options(joinedload(OrderRecord.user))

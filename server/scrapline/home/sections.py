@@ -10,6 +10,7 @@ from scrapline.auth.access import MANAGEMENT_ROLES
 from scrapline.home.schemas import AssignedPickup, DueFollowUp, UnreadMention, VehicleQueue
 from scrapline.home.section import Section
 from scrapline.models import (
+    HELD_VEHICLE_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
     Comment,
@@ -84,7 +85,7 @@ def get_vehicle_queue(role: Role) -> VehicleQueue:
 
 
 def build_vehicle_filter(role: Role) -> ColumnElement[bool]:
-    can_advance = and_(UNCANCELLED_VEHICLE_FILTER, Vehicle.hold_reason.is_(None))
+    can_advance = and_(UNCANCELLED_VEHICLE_FILTER, ~HELD_VEHICLE_FILTER)
     match get_vehicle_queue(role):
         case VehicleQueue.OVERDUE:
             return build_overdue_filter(NOW)

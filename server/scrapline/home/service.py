@@ -9,7 +9,7 @@ from scrapline.config import Settings
 from scrapline.home import sections
 from scrapline.home.schemas import Home, SectionName
 from scrapline.home.section import Section, SectionContext
-from scrapline.models import Role, User, Vehicle
+from scrapline.models import HELD_VEHICLE_FILTER, Role, User, Vehicle
 from scrapline.statements import cache_statement
 
 SECTION_ORDERS: dict[Role, list[SectionName]] = {
@@ -23,7 +23,7 @@ SECTION_ORDERS: dict[Role, list[SectionName]] = {
 
 HOLD_REASONS_SUBQUERY = (
     select(func.jsonb_object_agg(Vehicle.id, Vehicle.hold_reason, type_=JSONB))
-    .where(Vehicle.hold_reason.is_not(None))
+    .where(HELD_VEHICLE_FILTER)
     .scalar_subquery()
 )
 

@@ -1,11 +1,10 @@
-"""Matches the headers that yards write to lead fields."""
+"""Matches a sheet's column headers to lead fields."""
 
 import re
-import unicodedata
 from collections.abc import Sequence
 
 from scrapline.lead_import.schemas import ColumnMatch, ImportField
-from scrapline.text import normalize_text
+from scrapline.text import is_word_character, normalize_text
 
 PARENTHESIZED_TEXT = re.compile(r"\([^()]*\)")
 MAX_TERM_LENGTH = 100
@@ -15,14 +14,14 @@ NUMBER_SUFFIXES = ("no", "number", "num", "nos", "no 1", "number 1", "नंब�
 def build_term_key(term: str) -> str:
     """Keep letters, digits and combining marks. Without its vowel signs, पिता would equal पता."""
     text = normalize_text(PARENTHESIZED_TEXT.sub("", term[:MAX_TERM_LENGTH]))
-    return "".join(character for character in text if unicodedata.category(character)[0] in "LMN")
+    return "".join(character for character in text if is_word_character(character))
 
 
 def build_term_keys(comma_separated_terms: str, suffixes: Sequence[str] = ("",)) -> list[str]:
     return [build_term_key(term + suffix) for term in comma_separated_terms.split(",") for suffix in suffixes]
 
 
-# When several columns match one field, the earlier term wins.
+# When several columns match one field, the earlier term takes precedence.
 HEADER_KEYS = {
     ImportField.CUSTOMER_NAME: build_term_keys(
         "customer name, customer's name, party name, client name, cust name, name of customer, name of party,"
@@ -70,7 +69,7 @@ KNOWN_HEADER_KEYS = {key for keys in HEADER_KEYS.values() for key in keys}
 
 
 def build_header_key(header: str) -> str | None:
-    """A header may list alternatives, as "Name / नाम" does. The first known one decides."""
+    """A header may list alternatives, as "Name / नाम" does. The first known one is used."""
     keys = map(build_term_key, dict.fromkeys([header, *header[:MAX_TERM_LENGTH].split("/")]))
     return next((key for key in keys if key in KNOWN_HEADER_KEYS), None)
 

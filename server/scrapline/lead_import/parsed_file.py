@@ -4,13 +4,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from scrapline.lead_import.schemas import (
-    REQUIRED_FIELDS,
-    ColumnMatch,
-    ImportColumn,
-    InvalidRow,
-    NewRow,
-)
+from scrapline.lead_import.schemas import REQUIRED_FIELDS, ColumnMatch, ImportColumn, InvalidRow, NewRow
 
 
 class Candidate(NamedTuple):

@@ -12,12 +12,7 @@ from scrapline.lead_import.headers import match_headers
 from scrapline.lead_import.limits import MAX_FILE_BYTES
 from scrapline.lead_import.parsed_file import Candidate, ParsedFile, has_required_fields
 from scrapline.lead_import.rows import MAX_QUOTED_LENGTH, parse_row, read_cells
-from scrapline.lead_import.schemas import (
-    ImportColumn,
-    ImportField,
-    InvalidRow,
-    PreviewOptions,
-)
+from scrapline.lead_import.schemas import ImportColumn, ImportField, InvalidRow, PreviewOptions
 from scrapline.lead_import.tables import Sheet, Table, build_table
 from scrapline.lead_import.xlsx_reader import read_xlsx
 from scrapline.leads.search import build_registration_key

@@ -95,7 +95,7 @@ async def import_leads(
             session, owner_id, timezone=settings.business_timezone, now=now
         )
 
-    candidates, duplicate_rows = await separate_duplicates(session, parsed_file.candidates)
+    candidates, duplicates = await separate_duplicates(session, parsed_file.candidates)
     # All vehicles of one customer go to one owner.
     phones = dict.fromkeys(candidate.phone for candidate in candidates)
     owner_ids_by_phone = dict(zip(phones, cycle(follow_up_times)))
@@ -113,7 +113,7 @@ async def import_leads(
     scheduled_times = [assignment.follow_up_at for assignment in assignments if assignment.follow_up_at]
     return ImportResult(
         imported_count=len(candidates),
-        duplicate_count=len(duplicate_rows),
+        duplicate_count=len(duplicates),
         invalid_count=len(parsed_file.invalid_rows),
         first_follow_up_at=min(scheduled_times, default=None),
         last_follow_up_at=max(scheduled_times, default=None),

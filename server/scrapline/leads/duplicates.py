@@ -9,7 +9,7 @@ from scrapline.customers.phones import parse_phone
 from scrapline.leads.access import can_open_lead
 from scrapline.leads.schemas import DuplicateMatch, DuplicateQuery, LeadSummary
 from scrapline.leads.search import build_registration_key
-from scrapline.models import OPEN_LEAD_STATUSES, UNCANCELLED_VEHICLE_FILTER, Lead, LeadStatus, User, Vehicle
+from scrapline.models import OPEN_LEAD_FILTER, UNCANCELLED_VEHICLE_FILTER, Lead, LeadStatus, User, Vehicle
 
 
 async def find_duplicates(
@@ -18,7 +18,7 @@ async def find_duplicates(
     """Return the newest match per field. Incomplete input matches nothing, since the user is typing."""
     filters: dict[Literal["phone", "registrationNumber"], ColumnElement[bool]] = {}
     if phone := parse_phone(query.phone, settings.phone_region):
-        filters["phone"] = and_(Lead.phone == phone, Lead.status.in_(OPEN_LEAD_STATUSES))
+        filters["phone"] = and_(Lead.phone == phone, OPEN_LEAD_FILTER)
     if registration_key := build_registration_key(query.registration_number):
         filters["registrationNumber"] = and_(
             Lead.registration_key == registration_key, Lead.status != LeadStatus.LOST

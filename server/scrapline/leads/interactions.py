@@ -48,8 +48,8 @@ async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -
 
 async def is_newest_activity(session: AsyncSession, lead: Lead, occurred_at: datetime) -> bool:
     """Return False if an outcome or a reopening is newer than `occurred_at`."""
-    newest = await get_newest_outcome_interaction(session, lead.id)
-    if newest and newest.occurred_at > occurred_at:
+    newest_interaction = await get_newest_outcome_interaction(session, lead.id)
+    if newest_interaction and newest_interaction.occurred_at > occurred_at:
         return False
     return occurred_at >= await get_opened_at(session, lead)
 
@@ -59,15 +59,17 @@ async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_intera
     opened_at = await get_opened_at(session, lead)
     if not lead.is_open or changed_interaction.occurred_at < opened_at:
         return
-    newest = await get_newest_outcome_interaction(session, lead.id)
-    if newest is None or newest.occurred_at < opened_at:
+    newest_interaction = await get_newest_outcome_interaction(session, lead.id)
+    if newest_interaction is None or newest_interaction.occurred_at < opened_at:
         lead.next_follow_up_at = await calculate_first_follow_up(session, opened_at)
-    elif newest.occurred_at <= changed_interaction.occurred_at:
-        if newest is changed_interaction:
+    elif newest_interaction.occurred_at <= changed_interaction.occurred_at:
+        if newest_interaction is changed_interaction:
             # A note that is edited into an outcome completes the task that was open at its time.
-            was_open = and_(build_follow_up_task_filter(lead.id), Task.created_at <= newest.occurred_at)
-            await complete_tasks(session, was_open, newest.occurred_at)
-        lead.next_follow_up_at = await calculate_next_follow_up(session, newest)
+            was_open = and_(
+                build_follow_up_task_filter(lead.id), Task.created_at <= newest_interaction.occurred_at
+            )
+            await complete_tasks(session, was_open, newest_interaction.occurred_at)
+        lead.next_follow_up_at = await calculate_next_follow_up(session, newest_interaction)
 
 
 async def log_interaction(

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.leads import duplicates, interactions, queries, service, status
+from scrapline.leads import duplicates, interactions, ownership, queries, service, status
 from scrapline.leads.interaction_schemas import InteractionCreate, InteractionDetail, InteractionFields
 from scrapline.leads.schemas import (
     DuplicateMatch,
@@ -84,7 +84,7 @@ async def change_lead_owner(
     settings: AppSettings,
     now: CurrentTime,
 ) -> LeadDetail:
-    await service.change_lead_owner(
+    await ownership.change_lead_owner(
         session, lead_id=lead_id, owner_id=owner_update.owner_id, user=user, now=now
     )
     return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)

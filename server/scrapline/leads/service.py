@@ -1,17 +1,10 @@
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, exists, literal, select, update
+from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.auth.access import (
-    MANAGEMENT_ROLES,
-    QUOTE_ROLES,
-    SALES_ROLES,
-    require_edit_access,
-    require_role,
-)
+from scrapline.auth.access import QUOTE_ROLES, require_edit_access
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.customers.service import delete_customer_without_leads, get_or_create_customer_id
@@ -22,9 +15,16 @@ from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
-from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, LeadStatus, Task, TaskKind, User, Vehicle
-from scrapline.tasks.automatic_tasks import cancel_tasks, reassign_tasks
-from scrapline.users.service import get_assignable_user
+from scrapline.models import (
+    HELD_VEHICLE_FILTER,
+    UNCANCELLED_VEHICLE_FILTER,
+    Lead,
+    LeadStatus,
+    Task,
+    User,
+    Vehicle,
+)
+from scrapline.tasks.automatic_tasks import cancel_tasks
 
 
 def require_unerased_lead(lead: Lead) -> None:
@@ -57,7 +57,7 @@ async def require_unlocked_registration(session: AsyncSession, lead: Lead, regis
     """A change would rewrite a cancelled vehicle's record, or detach a hold from its registration."""
     if build_registration_key(registration_number) == lead.registration_key:
         return
-    is_cancelled_or_held = ~UNCANCELLED_VEHICLE_FILTER | Vehicle.hold_reason.is_not(None)
+    is_cancelled_or_held = ~UNCANCELLED_VEHICLE_FILTER | HELD_VEHICLE_FILTER
     if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id, is_cancelled_or_held))):
         message = f"registrationNumber is locked: lead id={lead.id} has a cancelled or held vehicle"
         raise ConflictError(ErrorCode.REGISTRATION_LOCKED, message)
@@ -155,32 +155,3 @@ async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: 
     await session.delete(lead)
     if lead.customer_id:
         await delete_customer_without_leads(session, lead.customer_id)
-
-
-async def transfer_leads(
-    session: AsyncSession, leads: Sequence[Lead], new_owner: User, *, assigner: User, now: datetime
-) -> None:
-    """Move the locked `leads`, with their follow-up and rebooking tasks."""
-    if not leads:
-        return
-    for lead in leads:
-        previous_owner_id, lead.owner_id = lead.owner_id, new_owner.id
-        lead.updated_at = now
-        await publish_lead_changed(session, lead, previous_owner_id=previous_owner_id)
-    # An IN list is limited to 32,767 parameters.
-    lead_ids = literal([lead.id for lead in leads], ARRAY(Uuid))
-    is_follow_up_task = and_(Task.kind == TaskKind.FOLLOW_UP, Task.lead_id == any_(lead_ids))
-    await reassign_tasks(session, is_follow_up_task, assignee=new_owner, assigner=assigner, now=now)
-    if new_owner.role in SALES_ROLES:
-        vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == any_(lead_ids))
-        is_rebooking_task = and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
-        await reassign_tasks(session, is_rebooking_task, assignee=new_owner, assigner=assigner, now=now)
-
-
-async def change_lead_owner(
-    session: AsyncSession, *, lead_id: UUID, owner_id: UUID, user: User, now: datetime
-) -> None:
-    require_role(user, MANAGEMENT_ROLES)
-    new_owner = await get_assignable_user(session, owner_id)
-    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=True)
-    await transfer_leads(session, [lead], new_owner, assigner=user, now=now)

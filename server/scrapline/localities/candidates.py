@@ -76,7 +76,7 @@ def build_literal_filters(term: LocalityTerm) -> list[ColumnElement[bool]]:
     return filters
 
 
-async def find_nearest(session: AsyncSession, yard: Point) -> list[Candidate]:
+async def find_nearest_localities(session: AsyncSession, yard: Point) -> list[Candidate]:
     distance = func.point(Locality.lng, Locality.lat).op("<->")(func.point(yard.lng, yard.lat))
     query = select(*COLUMNS).order_by(distance).limit(CANDIDATE_LIMIT)
     return await fetch_candidates(session, query)

@@ -27,8 +27,12 @@ def compute_score(candidate: Candidate, term: LocalityTerm, yard: Point) -> floa
 
 def rank_candidates(candidates: Iterable[Candidate], term: LocalityTerm, yard: Point) -> list[Candidate]:
     """Sort by score, then move the best exact name match up to MAX_EXACT_MATCH_INDEX if it ranks lower."""
-    ranked = sorted(candidates, key=lambda candidate: (-compute_score(candidate, term, yard), candidate.id))
-    exact_index = next((index for index, candidate in enumerate(ranked) if candidate.name_key == term.key), 0)
+    ranked_candidates = sorted(
+        candidates, key=lambda candidate: (-compute_score(candidate, term, yard), candidate.id)
+    )
+    exact_index = next(
+        (index for index, candidate in enumerate(ranked_candidates) if candidate.name_key == term.key), 0
+    )
     if exact_index > MAX_EXACT_MATCH_INDEX:
-        ranked.insert(MAX_EXACT_MATCH_INDEX, ranked.pop(exact_index))
-    return ranked
+        ranked_candidates.insert(MAX_EXACT_MATCH_INDEX, ranked_candidates.pop(exact_index))
+    return ranked_candidates

@@ -4,7 +4,7 @@ from scrapline.localities.candidates import (
     Candidate,
     configure_search,
     find_literal_matches,
-    find_nearest,
+    find_nearest_localities,
     find_similar_names,
 )
 from scrapline.localities.distance import Point, compute_distance_km
@@ -29,7 +29,7 @@ def has_sufficient_matches(candidates: list[Candidate], term: LocalityTerm, yard
 
 async def find_candidates(session: AsyncSession, term: LocalityTerm, yard: Point) -> list[Candidate]:
     if not term.words and not term.pin_prefix:
-        return await find_nearest(session, yard)
+        return await find_nearest_localities(session, yard)
     await configure_search(session)
     candidates = await find_literal_matches(session, term, yard)
     if not has_sufficient_matches(candidates, term, yard):
@@ -41,5 +41,5 @@ async def find_candidates(session: AsyncSession, term: LocalityTerm, yard: Point
 
 async def search_localities(session: AsyncSession, *, search: str, yard: Point) -> list[LocalitySummary]:
     term = parse_term(search)
-    ranked = rank_candidates(await find_candidates(session, term, yard), term, yard)
-    return [LocalitySummary.model_validate(candidate) for candidate in ranked[:MAX_RESULT_COUNT]]
+    ranked_candidates = rank_candidates(await find_candidates(session, term, yard), term, yard)
+    return [LocalitySummary.model_validate(candidate) for candidate in ranked_candidates[:MAX_RESULT_COUNT]]

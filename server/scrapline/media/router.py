@@ -4,21 +4,19 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from fastapi.exceptions import RequestValidationError
 from fastapi.responses import FileResponse
-from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
 
 from scrapline.auth.access import require_role
 from scrapline.auth.dependencies import CurrentUser, DetachedUser
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
-from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.media import service
 from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
 from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import MediaDetail, MediaUpload
 from scrapline.media.storage import get_content_path, get_thumbnail_path, translate_storage_errors
 from scrapline.models import Media, User
+from scrapline.multipart import require_file_part, translate_validation_errors
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -31,15 +29,10 @@ async def get_uploader(user: DetachedUser) -> User:
 
 
 def parse_upload_form(form: FormData) -> tuple[MediaUpload, UploadFile]:
-    fields = dict(form)
-    file = fields.pop("file", None)
-    if not isinstance(file, UploadFile):
-        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "multipart body has no file part named file")
-    try:
+    file = require_file_part(form)
+    fields = {name: value for name, value in form.items() if value is not file}
+    with translate_validation_errors():
         return MediaUpload.model_validate(fields), file
-    except ValidationError as error:
-        issues = [{**issue, "loc": ("body", *issue["loc"])} for issue in error.errors()]
-        raise RequestValidationError(issues) from error
 
 
 async def build_file_response(path: Path, media: Media) -> FileResponse:
@@ -59,7 +52,6 @@ async def upload_media(
     """Takes multipart/form-data with the parts `id`, `vehicleId`, `category`, `ageMs` and `file`."""
     # The form parser writes a large file to TMPDIR, which can be full too.
     with translate_storage_errors():
-        # A declared `UploadFile` parameter would be read in full before authentication.
         async with request.form(max_files=1, max_fields=len(MediaUpload.model_fields)) as form:
             upload, file = parse_upload_form(form)
             media = await service.create_media(context, upload, file.file, user=user, now=now)

@@ -146,7 +146,7 @@ def find_abandoned_digests(media_directory: Path, min_age: timedelta) -> set[str
     paths = list(pending_directory.glob(f"{'[0-9a-f]' * 64}.*"))
     if not paths:
         return set()
-    # The file system's own clock dates the files, and this host's clock may be ahead of it.
+    # The file system's clock sets `st_mtime`, and this host's clock may be ahead of it.
     os.utime(pending_directory)
     modified_before = pending_directory.stat().st_mtime - min_age.total_seconds()
     old_digests, recent_digests = set[str](), set[str]()

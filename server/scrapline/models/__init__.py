@@ -42,11 +42,17 @@ from scrapline.models.task import (
 )
 from scrapline.models.text_code import TextCode
 from scrapline.models.user import Department, DeviceSession, Role, User
-from scrapline.models.vehicle import IN_PROCESS_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, Vehicle
+from scrapline.models.vehicle import (
+    HELD_VEHICLE_FILTER,
+    IN_PROCESS_VEHICLE_FILTER,
+    UNCANCELLED_VEHICLE_FILTER,
+    Vehicle,
+)
 from scrapline.models.vehicle_totals import VehicleTotals
 
 __all__ = [
     "CURRENT_PICKUP_STATUSES",
+    "HELD_VEHICLE_FILTER",
     "HOLD_KINDS",
     "IN_PROCESS_STAGES",
     "IN_PROCESS_VEHICLE_FILTER",

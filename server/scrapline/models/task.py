@@ -46,7 +46,7 @@ class Task(Entity):
             "uq_tasks_unfinished_follow_up",
             "lead_id",
             unique=True,
-            postgresql_where="kind = 'follow_up' AND status IN ('open', 'in_progress')",
+            postgresql_where=f"kind = 'follow_up' AND {UNFINISHED_PREDICATE}",
         ),
         Index(None, "due_at", postgresql_include=["status", "done_at", "assignee_id"]),
         Index(None, "assignee_id", "due_at", "id"),

@@ -110,6 +110,15 @@ class Vehicle(Entity):
     def is_cancelled(self) -> bool:
         return self.cancelled_at is not None
 
+    @property
+    def is_in_process(self) -> bool:
+        return self.stage in IN_PROCESS_STAGES and not self.is_cancelled
 
+    @property
+    def customer_address(self) -> str:
+        return self.current_pickup.address if self.current_pickup else self.lead.address
+
+
+HELD_VEHICLE_FILTER = Vehicle.hold_reason.is_not(None)
 UNCANCELLED_VEHICLE_FILTER = Vehicle.cancelled_at.is_(None)
 IN_PROCESS_VEHICLE_FILTER = UNCANCELLED_VEHICLE_FILTER & build_enum_filter(Vehicle.stage, IN_PROCESS_STAGES)

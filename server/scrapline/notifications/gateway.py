@@ -19,7 +19,7 @@ class PushGateway(Protocol):
 
 
 class WebSocketPushGateway:
-    """Tells the user's running apps to fetch the notification, which they word in their own language."""
+    """Tells the user's running apps to fetch the notification, which they localize."""
 
     async def register(self, session: AsyncSession, *, device_session_id: UUID, token: str) -> None:
         await session.execute(

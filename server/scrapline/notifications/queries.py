@@ -44,5 +44,5 @@ async def get_unread_summary(session: AsyncSession, user: User) -> UnreadSummary
 
 
 async def list_pending_pushes(session: AsyncSession, user: User) -> list[NotificationDetail]:
-    """Return the unread notifications that the gateway has finished with and no device has displayed."""
+    """Return the unread notifications with push_status sent or failed, which no device has acknowledged."""
     return list(await session.scalars(PENDING_PUSHES_STATEMENT, {"user_id": user.id}))

@@ -68,13 +68,13 @@ async def update_notification_details(
     session: AsyncSession, notification_filter: ColumnElement[bool], detail: str
 ) -> None:
     statement = update(Notification).where(notification_filter).values(detail=truncate_detail(detail))
-    for user_id in await session.scalars(statement.returning(Notification.user_id)):
+    for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
         publish_inbox_changed(session, user_id)
 
 
 async def delete_notifications(session: AsyncSession, notification_filter: ColumnElement[bool]) -> None:
     statement = delete(Notification).where(notification_filter)
-    for user_id in await session.scalars(statement.returning(Notification.user_id)):
+    for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
         publish_inbox_changed(session, user_id)
 
 

@@ -18,7 +18,7 @@ from scrapline.vehicles.access import PAYER_ROLES, can_set_price
 from scrapline.vehicles.balance import get_due_paise
 
 
-def publish_money_changed(session: AsyncSession, vehicle: Vehicle) -> None:
+def publish_balance_changed(session: AsyncSession, vehicle: Vehicle) -> None:
     agent_ids = [vehicle.current_pickup.agent_id] if vehicle.current_pickup else []
     audience = Audience(user_ids=agent_ids, roles=PAYMENT_VIEWER_ROLES)
     publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), audience)
@@ -52,7 +52,7 @@ async def set_agreed_price(
             occurred_at=now,
         )
     )
-    publish_money_changed(session, vehicle)
+    publish_balance_changed(session, vehicle)
 
 
 async def require_unused_reference(session: AsyncSession, vehicle_id: UUID, reference: str) -> None:
@@ -90,7 +90,7 @@ async def record_payment(
 
     vehicle.paid_paise += payment_create.amount_paise
     session.add(Payment(**dict(payment_create), vehicle_id=vehicle_id, recorder_id=user.id, created_at=now))
-    publish_money_changed(session, vehicle)
+    publish_balance_changed(session, vehicle)
 
 
 async def void_payment(
@@ -114,4 +114,4 @@ async def void_payment(
 
     payment.voided_at, payment.voider_id, payment.void_reason = now, user.id, payment_void.reason
     vehicle.paid_paise -= payment.amount_paise
-    publish_money_changed(session, vehicle)
+    publish_balance_changed(session, vehicle)

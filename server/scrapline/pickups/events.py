@@ -46,7 +46,7 @@ async def notify_agent(
         subject=str(vehicle.lead.registration_number),
         detail=(await session.get_one(Locality, pickup.locality_id)).label,
         scheduled_at=pickup.scheduled_at,
-        # An agent cannot open a pickup after losing it.
+        # An unassigned agent can no longer open the pickup.
         pickup_id=None if kind == NotificationKind.PICKUP_UNASSIGNED else pickup.id,
         now=now,
     )

@@ -9,11 +9,10 @@ from sqlalchemy.orm import joinedload
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import Pickup, Role, User, Vehicle
 from scrapline.pickups.access import can_open_pickup
+from scrapline.statements import USER_ID
 
 AGENT_LOCK_STATEMENT = (
-    select(User)
-    .where(User.id == bindparam("user_id"), User.active, User.role == Role.AGENT)
-    .with_for_update(read=True)
+    select(User).where(User.id == USER_ID, User.active, User.role == Role.AGENT).with_for_update(read=True)
 )
 VEHICLE_LOCK = select(Vehicle.id).with_for_update(of=Vehicle, key_share=True)
 VEHICLE_LOCK_STATEMENT = VEHICLE_LOCK.where(Vehicle.id == bindparam("vehicle_id"))

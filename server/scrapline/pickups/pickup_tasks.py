@@ -5,16 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import (
-    Pickup,
-    PickupStatus,
-    Task,
-    TaskKind,
-    TaskStatus,
-    TextCode,
-    User,
-    Vehicle,
-)
+from scrapline.models import Pickup, PickupStatus, Task, TaskKind, TaskStatus, TextCode, User, Vehicle
 from scrapline.pickups.slots import SLOT_DURATION
 from scrapline.tasks.automatic_tasks import TASK_UPDATE, update_tasks
 

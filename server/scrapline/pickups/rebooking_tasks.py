@@ -1,7 +1,6 @@
 """The task to book a vehicle's pickup again after a failure."""
 
 from datetime import datetime
-from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, bindparam, select
@@ -21,6 +20,7 @@ from scrapline.models import (
     User,
     Vehicle,
 )
+from scrapline.statements import cache_statement
 from scrapline.tasks.automatic_tasks import add_task, reassign_tasks
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import notify_assignee
@@ -30,7 +30,7 @@ def build_rebooking_task_filter(vehicle_id: UUID) -> ColumnElement[bool]:
     return and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id == vehicle_id)
 
 
-@cache
+@cache_statement
 def build_assignee_statement() -> Select[User]:
     owner_id = (
         select(Lead.owner_id).join(Vehicle).where(Vehicle.id == bindparam("vehicle_id")).scalar_subquery()

@@ -129,5 +129,5 @@ def publish_event(session: AsyncSession, event: Event, audience: Audience) -> No
 
 
 def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
-    """Every user lists colleagues in the pickers, so all receive this event."""
+    """Every app caches the user list, so all users receive this event."""
     publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)

@@ -34,7 +34,7 @@ class EventHub:
             self._subscriptions.remove(subscription)
 
     def dispatch_event(self, envelope: EventEnvelope) -> None:
-        """Never waits, so a slow client delays no other."""
+        """Does not block, so a slow client does not delay the others."""
         if isinstance(envelope.event, BusinessEvent | DashboardTickEvent):
             self._is_dashboard_stale.set()
         if not isinstance(envelope.event, DashboardTickEvent):

@@ -38,7 +38,7 @@ async def listen_until_failure(connection: AsyncConnection, hub: EventHub, on_ev
             with suppress(TimeoutError):
                 async with asyncio.timeout(PING_INTERVAL_SECONDS):
                     await is_terminated.wait()
-            # Raises on a terminated connection, and on one that the network dropped without notice.
+            # Raises on a terminated connection, and on one that the network dropped without closing it.
             await driver_connection.execute("SELECT 1", timeout=PING_TIMEOUT_SECONDS)
     finally:
         hub.interrupt_subscriptions()

@@ -9,7 +9,7 @@ from scrapline.models import Grouping
 from scrapline.reports.metrics import MetricDefinition
 from scrapline.reports.periods import DateRange, get_period_boundaries
 from scrapline.reports.schemas import ReportFilters
-from scrapline.reports.statements import build_statement
+from scrapline.reports.statements import build_metrics_statement
 
 # An enum value, an id, or the index of a period. None groups the users without a department.
 GroupKey = str | None
@@ -58,7 +58,9 @@ async def aggregate_metrics(
     filter_values = filters.get_values() if filters else {}
     boundaries = get_period_boundaries(periods, timezone)
     rows = await session.execute(
-        build_statement(tuple(series.definition for series in series_list), dimension, tuple(filter_values)),
+        build_metrics_statement(
+            tuple(series.definition for series in series_list), dimension, tuple(filter_values)
+        ),
         {
             "start_time": boundaries[0],
             "end_time": boundaries[-1],

@@ -4,13 +4,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import (
-    OPEN_LEAD_FILTER,
-    UNFINISHED_TASK_FILTER,
-    Grouping,
-    Task,
-    User,
-)
+from scrapline.models import OPEN_LEAD_FILTER, UNFINISHED_TASK_FILTER, Grouping, Task, User
 from scrapline.reports.aggregation import MetricSeries, aggregate_metrics
 from scrapline.reports.dashboard_schemas import (
     Dashboard,

@@ -2,7 +2,7 @@ from typing import Self
 
 from pydantic import Field, model_validator
 
-from scrapline.reports.periods import DateRange
+from scrapline.reports.periods import DateRange, require_ordered_dates
 from scrapline.schemas import ApiModel, CalendarDate, RequestModel
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.schemas import StageCount
@@ -18,8 +18,8 @@ class DashboardQuery(RequestModel):
     def validate_dates(self) -> Self:
         if (self.start_date is None) != (self.end_date is None):
             raise ValueError("start_date and end_date must be given together")
-        if self.start_date and self.end_date and self.end_date < self.start_date:
-            raise ValueError(f"end_date={self.end_date} precedes start_date={self.start_date}")
+        if self.start_date and self.end_date:
+            require_ordered_dates(self.start_date, self.end_date)
         return self
 
 

@@ -27,14 +27,18 @@ class DateRange(ApiModel):
         return (self.end_date - self.start_date).days + 1
 
 
+def require_ordered_dates(start_date: date, end_date: date) -> None:
+    if end_date < start_date:
+        raise ValueError(f"end_date={end_date} precedes start_date={start_date}")
+
+
 class RequestedRange(DateRange, RequestModel):
     start_date: CalendarDate
     end_date: CalendarDate
 
     @model_validator(mode="after")
     def validate_date_order(self) -> Self:
-        if self.end_date < self.start_date:
-            raise ValueError(f"end_date={self.end_date} precedes start_date={self.start_date}")
+        require_ordered_dates(self.start_date, self.end_date)
         return self
 
 

@@ -40,7 +40,7 @@ class StaffPerformance(ApiModel):
 async def list_staff_performance(
     session: AsyncSession, query: StaffPerformanceQuery, *, timezone: ZoneInfo, now: datetime
 ) -> list[StaffPerformance]:
-    """Return the active users, and the inactive users who have a figure in the range, best share first."""
+    """Return the users who are active or have a value in the range, by descending `on_time_share`."""
     validate_range_length(query)
     await get_filter_name(session, Department, query.department_id)
     series_list = await aggregate_metrics(

@@ -88,7 +88,7 @@ def build_grouped_statement(
 
 
 @cache_statement
-def build_statement(
+def build_metrics_statement(
     definitions: tuple[MetricDefinition, ...],
     dimension: Grouping | None,
     filtered_dimensions: tuple[Grouping, ...],

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.models import UNFINISHED_TASK_FILTER, Comment, Task, TaskKind, TaskStatus, User
-from scrapline.tasks.events import MENTIONED_USERS, notify_assignee, publish_task_change, publish_task_event
+from scrapline.tasks.events import MENTIONED_USERS, notify_assignee, publish_task_changed, publish_task_event
 
 MENTIONED_USER_IDS = func.array(
     MENTIONED_USERS.where(Comment.task_id == Task.id).correlate(Task).scalar_subquery()
@@ -35,7 +35,7 @@ async def update_tasks(
     *,
     previous_user_ids: Sequence[UUID] = (),
 ) -> None:
-    """Execute a `statement` built from TASK_UPDATE, and publish each change like `publish_task_change`."""
+    """Execute a `statement` built from TASK_UPDATE, and publish each change like `publish_task_changed`."""
     for task, mentioned_user_ids in await session.execute(statement, parameters):
         publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
@@ -68,5 +68,5 @@ async def reassign_tasks(
         previous_assignee_id = task.assignee_id
         can_perform_task = task.kind != TaskKind.REBOOKING or assignee.role in SALES_ROLES
         task.assignee_id = assignee.id if can_perform_task else assigner.id
-        await publish_task_change(session, task, previous_user_ids=[previous_assignee_id])
+        await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])
         await notify_assignee(session, task, assigner=assigner, now=now)

@@ -11,7 +11,7 @@ from scrapline.models import Comment, Erasure, Notification, Task, User
 from scrapline.notifications.service import update_notification_details
 from scrapline.tasks.access import build_visible_task_filter
 from scrapline.tasks.comment_schemas import CommentCreate, CommentFields
-from scrapline.tasks.events import publish_task_change
+from scrapline.tasks.events import publish_task_changed
 from scrapline.tasks.mention_parser import build_name_index, find_mention_spans, index_existing_mentions
 from scrapline.tasks.mentions import add_mention, delete_mentions
 from scrapline.tasks.service import get_task_for_update
@@ -34,7 +34,7 @@ async def save_comment(
         await delete_mentions(session, comment.id, removed_user_ids)
     for user_id in set(comment.mentioned_user_ids) - {*previous_user_ids, user.id}:
         await add_mention(session, comment, task, user_id=user_id, author=user, now=now)
-    await publish_task_change(session, task, previous_user_ids=removed_user_ids)
+    await publish_task_changed(session, task, previous_user_ids=removed_user_ids)
 
 
 async def require_no_later_erasure(session: AsyncSession, task: Task, occurred_at: datetime) -> None:
@@ -95,4 +95,4 @@ async def delete_comment(session: AsyncSession, *, comment_id: UUID, user: User,
     comment, task = await get_comment_for_edit(session, comment_id, user=user, now=now)
     await delete_mentions(session, comment.id, comment.mentioned_user_ids)
     await session.delete(comment)
-    await publish_task_change(session, task, previous_user_ids=comment.mentioned_user_ids)
+    await publish_task_changed(session, task, previous_user_ids=comment.mentioned_user_ids)

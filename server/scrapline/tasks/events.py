@@ -23,7 +23,7 @@ def publish_task_event(session: AsyncSession, task: Task, other_user_ids: Iterab
     publish_event(session, TaskChangedEvent(task_id=task.id), audience)
 
 
-async def publish_task_change(
+async def publish_task_changed(
     session: AsyncSession, task: Task, previous_user_ids: Iterable[UUID] = ()
 ) -> None:
     """Publish to the users who can see `task`, and to `previous_user_ids`, who could before the change."""

@@ -1,14 +1,13 @@
 """Finds the users that a comment's text mentions."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from scrapline.models import Comment, MentionSpan
 from scrapline.tasks.comment_schemas import CommentSegment
-from scrapline.text import normalize_text
+from scrapline.text import is_word_character, normalize_text
 
 NameIndex = dict[str, list[UUID]]
 
@@ -36,9 +35,8 @@ def index_existing_mentions(comment: Comment) -> NameIndex:
     return name_index
 
 
-def is_word_character(text: str, index: int) -> bool:
-    # Unlike \w, the categories include combining marks, which end many Devanagari names.
-    return 0 <= index < len(text) and unicodedata.category(text[index])[0] in "LMN"
+def has_word_character_at(text: str, index: int) -> bool:
+    return 0 <= index < len(text) and is_word_character(text[index])
 
 
 def match_longest_name(text: str, start: int, name_index: NameIndex, max_length: int) -> str | None:
@@ -46,7 +44,7 @@ def match_longest_name(text: str, start: int, name_index: NameIndex, max_length:
     line = text[start : start + max_length].partition("\n")[0]
     for length in range(len(line), 0, -1):
         typed_name = line[:length]
-        is_word_end = not typed_name[-1].isspace() and not is_word_character(text, start + length)
+        is_word_end = not typed_name[-1].isspace() and not has_word_character_at(text, start + length)
         if is_word_end and normalize_text(typed_name) in name_index:
             return typed_name
     return None
@@ -60,7 +58,7 @@ def find_mention_spans(
     unused_selections = list(selected_user_ids)
     spans = []
     for at_sign in re.finditer(r"@(?=[^\s@])", text):
-        if is_word_character(text, at_sign.start() - 1):
+        if has_word_character_at(text, at_sign.start() - 1):
             continue
         typed_name = match_longest_name(text, at_sign.end(), name_index, max_length)
         if typed_name is None:

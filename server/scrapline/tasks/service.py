@@ -11,7 +11,7 @@ from scrapline.idempotency import claim_write_id
 from scrapline.models import Task, TaskKind, TaskStatus, User
 from scrapline.tasks.access import build_visible_task_filter, can_manage_task
 from scrapline.tasks.automatic_tasks import add_task
-from scrapline.tasks.events import notify_assignee, publish_task_change
+from scrapline.tasks.events import notify_assignee, publish_task_changed
 from scrapline.tasks.related import link_related_item
 from scrapline.tasks.schemas import TaskCreate, TaskFields, TaskTransition
 from scrapline.users.service import get_assignable_user
@@ -96,7 +96,7 @@ async def update_task(
     task = await get_editable_task(session, task_id, user)
     previous_assignee_id = task.assignee_id
     apply_task_fields(task, fields, now)
-    await publish_task_change(session, task, previous_user_ids=[previous_assignee_id])
+    await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])
     if task.assignee_id != previous_assignee_id:
         await notify_assignee(session, task, assigner=user, now=now)
 
@@ -104,7 +104,7 @@ async def update_task(
 async def cancel_task(session: AsyncSession, *, task_id: UUID, user: User) -> None:
     task = await get_editable_task(session, task_id, user)
     task.status = TaskStatus.CANCELLED
-    await publish_task_change(session, task)
+    await publish_task_changed(session, task)
 
 
 async def start_task(session: AsyncSession, *, task_id: UUID, transition: TaskTransition, user: User) -> None:
@@ -118,7 +118,7 @@ async def start_task(session: AsyncSession, *, task_id: UUID, transition: TaskTr
         return
     require_unfinished_task(task)
     task.status = TaskStatus.IN_PROGRESS
-    await publish_task_change(session, task)
+    await publish_task_changed(session, task)
 
 
 async def complete_task(
@@ -134,4 +134,4 @@ async def complete_task(
     require_unfinished_task(task)
     task.status = TaskStatus.DONE
     task.done_at = max(transition.get_occurred_at(now), task.created_at)
-    await publish_task_change(session, task)
+    await publish_task_changed(session, task)

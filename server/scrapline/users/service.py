@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,11 +15,10 @@ from scrapline.auth.access import (
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.models import Role, User
+from scrapline.statements import USER_ID
 from scrapline.users.schemas import UserPermissions, UserProfile
 
-ASSIGNABLE_USER_STATEMENT = (
-    select(User).where(User.id == bindparam("user_id"), User.active).with_for_update(read=True)
-)
+ASSIGNABLE_USER_STATEMENT = select(User).where(User.id == USER_ID, User.active).with_for_update(read=True)
 
 
 def build_user_profile(user: User, settings: Settings) -> UserProfile:

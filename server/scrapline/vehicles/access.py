@@ -2,7 +2,7 @@ from scrapline.auth.access import PAYMENT_VIEWER_ROLES, SALES_ROLES
 from scrapline.errors import ErrorCode, ForbiddenError
 from scrapline.models import Role, Stage, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, is_assigned_agent
-from scrapline.vehicles.stages import STAGE_DEFINITIONS, is_before_stage
+from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_before_stage
 
 ROLLBACK_ROLES = (Role.MANAGER,)
 HOLD_ROLES = (Role.COMPLIANCE, Role.MANAGER)
@@ -31,6 +31,10 @@ def require_stage_access(user: User, vehicle: Vehicle, stage: Stage) -> None:
         raise ForbiddenError(ErrorCode.FORBIDDEN, message)
 
 
+def can_roll_back_stage(user: User, vehicle: Vehicle) -> bool:
+    return user.role in ROLLBACK_ROLES and vehicle.stage in PREVIOUS_STAGES and not vehicle.is_cancelled
+
+
 def can_book_pickup(user: User, vehicle: Vehicle) -> bool:
     is_unbooked = vehicle.stage == Stage.PICKUP_SCHEDULED and vehicle.current_pickup is None
     return user.role in SALES_ROLES and is_unbooked and not (vehicle.is_held or vehicle.is_cancelled)
@@ -47,8 +51,7 @@ def can_set_price(user: User, vehicle: Vehicle) -> bool:
 
 
 def can_hold_vehicle(user: User, vehicle: Vehicle) -> bool:
-    is_in_process = vehicle.stage != Stage.CLOSED and not vehicle.is_cancelled
-    return user.role in HOLD_ROLES and is_in_process and not vehicle.is_held
+    return user.role in HOLD_ROLES and vehicle.is_in_process and not vehicle.is_held
 
 
 def get_cancellation_cutoff(user: User, vehicle: Vehicle) -> Stage | None:

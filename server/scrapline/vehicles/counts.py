@@ -8,6 +8,7 @@ from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.database import force_custom_plans
 from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
 from scrapline.models import (
+    HELD_VEHICLE_FILTER,
     IN_PROCESS_STAGES,
     IN_PROCESS_VEHICLE_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
@@ -40,7 +41,7 @@ def build_count_statement(condition: ColumnElement[bool]) -> Select[int]:
 
 # Each count is a separate subquery, so that it reads only its partial index.
 CANCELLED_COUNT = build_count_statement(~UNCANCELLED_VEHICLE_FILTER)
-HELD_COUNT = build_count_statement(Vehicle.hold_reason.is_not(None))
+HELD_COUNT = build_count_statement(HELD_VEHICLE_FILTER)
 UNPAID_COUNT = build_count_statement(UNPAID_FILTER)
 COUNTS_STATEMENT = IN_PROCESS_COUNTS_STATEMENT.add_columns(
     select(VehicleTotals.closed_count).label(Stage.CLOSED),

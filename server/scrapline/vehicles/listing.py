@@ -9,6 +9,7 @@ from scrapline.leads.schemas import LeadSubject
 from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
 from scrapline.models import (
     CURRENT_PICKUP_STATUSES,
+    HELD_VEHICLE_FILTER,
     IN_PROCESS_VEHICLE_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
     Lead,
@@ -35,7 +36,7 @@ FILTERS_BY_QUERY_FIELD = {
     "in_process": IN_PROCESS_VEHICLE_FILTER,
     "overdue": build_overdue_filter(NOW),
     "unpaid": UNPAID_FILTER,
-    "held": Vehicle.hold_reason.is_not(None),
+    "held": HELD_VEHICLE_FILTER,
     "cancelled": ~UNCANCELLED_VEHICLE_FILTER,
 }
 

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import BindParameter, ColumnElement, DateTime, Interval, and_, cast, literal_column
 
-from scrapline.models import IN_PROCESS_VEHICLE_FILTER, Stage, Vehicle
+from scrapline.models import IN_PROCESS_VEHICLE_FILTER, Vehicle
 
 MAX_TIME_IN_STAGE = timedelta(hours=72)
 # A bound timedelta would be sent as days, whose length in SQL varies with daylight saving time.
@@ -10,8 +10,7 @@ MAX_INTERVAL_IN_STAGE = literal_column(f"interval '{MAX_TIME_IN_STAGE.total_seco
 
 
 def is_overdue(vehicle: Vehicle, now: datetime) -> bool:
-    is_in_process = vehicle.stage != Stage.CLOSED and not vehicle.is_cancelled
-    return is_in_process and vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE
+    return vehicle.is_in_process and vehicle.stage_entered_at < now - MAX_TIME_IN_STAGE
 
 
 def build_overdue_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:

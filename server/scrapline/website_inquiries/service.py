@@ -15,7 +15,7 @@ from scrapline.leads.schemas import LeadFields
 from scrapline.leads.search import build_registration_key
 from scrapline.leads.service import apply_lead_fields
 from scrapline.models import (
-    OPEN_LEAD_STATUSES,
+    OPEN_LEAD_FILTER,
     Interaction,
     InteractionType,
     Lead,
@@ -32,11 +32,7 @@ from scrapline.website_inquiries.schemas import WebsiteInquiry
 
 async def choose_owner(session: AsyncSession) -> User:
     """Return the active telecaller with the fewest open leads; without one a manager, then an admin."""
-    open_lead_count = (
-        select(func.count())
-        .where(Lead.owner_id == User.id, Lead.status.in_(OPEN_LEAD_STATUSES))
-        .scalar_subquery()
-    )
+    open_lead_count = select(func.count()).where(Lead.owner_id == User.id, OPEN_LEAD_FILTER).scalar_subquery()
     owner = await session.scalar(
         select(User)
         .where(User.active, User.role.in_(SALES_ROLES))
@@ -54,7 +50,7 @@ async def lock_open_lead(session: AsyncSession, phone: str, registration_number:
     is_other_vehicle = Lead.registration_key.is_distinct_from(build_registration_key(registration_number))
     leads = await session.scalars(
         select(Lead)
-        .where(Lead.phone == phone, Lead.status.in_(OPEN_LEAD_STATUSES))
+        .where(Lead.phone == phone, OPEN_LEAD_FILTER)
         .order_by(is_other_vehicle, Lead.created_at.desc())
         .limit(1)
         .with_for_update()

@@ -29,7 +29,7 @@ from scrapline.models import (
     Vehicle,
 )
 from scrapline.schemas import Paise, RequestModel
-from scrapline.vehicles.detail import load_vehicle
+from scrapline.vehicles.loading import load_vehicle
 
 
 class LeadConversion(RequestModel):

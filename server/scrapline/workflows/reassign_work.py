@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.accounts.service import lock_account
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
-from scrapline.leads.service import transfer_leads
+from scrapline.leads.ownership import transfer_leads
 from scrapline.models import (
     OPEN_LEAD_FILTER,
     OPEN_PICKUP_FILTER,

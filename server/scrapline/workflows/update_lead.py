@@ -9,7 +9,7 @@ from scrapline.holds.service import inherit_hold
 from scrapline.leads import service as lead_service
 from scrapline.leads.schemas import LeadFields
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Stage, User, Vehicle
-from scrapline.vehicles.detail import load_vehicle
+from scrapline.vehicles.loading import load_vehicle
 
 VEHICLE_LOCK_STATEMENT = (
     select(Vehicle.id)
