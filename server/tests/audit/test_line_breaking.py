@@ -42,5 +42,8 @@ def test_shaped_lines_do_not_reach_the_next_column():
     document = Document()
 
     lines = document.prepare_lines(MIXED_SCRIPT_NOTE[:300], styles.BODY, 100)
+    line_widths = [document.get_string_width(line) for line in lines]
+    # Closes the font files.
+    document.output()
 
-    assert max(map(document.get_string_width, lines)) < 100 + COLUMN_GAP
+    assert max(line_widths) < 100 + COLUMN_GAP
