@@ -28,7 +28,7 @@ test('compliance shares the audit file of a closed vehicle with all its photos',
 test('compliance shares the vehicle register of the financial year', async ({ server, openApp }) => {
   await createVehicle(server, 'received_at_yard');
   const app = await openApp('compliance', { path: '/more' });
-  await app.pressButton('Vehicle register');
+  await app.pressButton(/^Vehicle register/);
   await app.selectOption('This financial year');
 
   const { fileName, content } = await downloadFile(app, 'Share spreadsheet');
