@@ -1,8 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { selectCachedResponses } from './cachedResponses';
 import { erasuresReceived, roleChanged } from './offlineCacheSlice';
 import { FORCE_FETCH_OPTIONS } from '../../services/baseApi';
-import type { Home } from '../../services/generated/api';
+import type { AssignedPickup, Home, VehicleSummary } from '../../services/generated/api';
 import { homeApi } from '../../services/homeApi';
 import { leadsApi } from '../../services/leadsApi';
 import { pickupsApi } from '../../services/pickupsApi';
@@ -11,10 +12,11 @@ import { usersApi } from '../../services/usersApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
 import { selectUserId, signedOut } from '../authSlice';
 import { selectIsConnected } from '../deviceListeners';
-import type { AppThunk, StartListening } from '../rootReducer';
+import type { AppThunk, RootState, StartListening } from '../rootReducer';
 
 const MAX_PREFETCH_AGE_MS = 15 * 60 * 1000;
 
+const { listAssignedPickupPages, listQueuedVehiclePages } = homeApi.endpoints;
 const { getLead, listFollowUpRules, listLeadPages } = leadsApi.endpoints;
 const { getPickup } = pickupsApi.endpoints;
 const { getTask, listTaskPages } = tasksApi.endpoints;
@@ -24,10 +26,8 @@ const { countVehicles, getStageCatalog, getVehicle, listVehiclePages } = vehicle
 /** The `key` of a detail query contains its row on Home, so a changed row bypasses `MAX_PREFETCH_AGE_MS`. */
 type Prefetch = [key: unknown, request: AppThunk<Promise<{ isSuccess: boolean }>>];
 
-/** In priority order, because prefetching stops when the connection is lost. */
-function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentions }: Home): Prefetch[] {
+function listPickupAndVehiclePrefetches(pickups: AssignedPickup[], vehicles: VehicleSummary[]): Prefetch[] {
   return [
-    ['stages', getStageCatalog.initiate(undefined, FORCE_FETCH_OPTIONS)],
     ...pickups.flatMap((pickup): Prefetch[] => [
       [pickup, getPickup.initiate({ pickupId: pickup.id }, FORCE_FETCH_OPTIONS)],
       [['vehicle', pickup], getVehicle.initiate({ vehicleId: pickup.vehicleId }, FORCE_FETCH_OPTIONS)],
@@ -36,6 +36,14 @@ function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentio
       vehicle,
       getVehicle.initiate({ vehicleId: vehicle.id }, FORCE_FETCH_OPTIONS),
     ]),
+  ];
+}
+
+/** In priority order, because prefetching stops when the connection is lost. */
+function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentions }: Home): Prefetch[] {
+  return [
+    ['stages', getStageCatalog.initiate(undefined, FORCE_FETCH_OPTIONS)],
+    ...listPickupAndVehiclePrefetches(pickups, vehicles),
     ...followUps.map((lead): Prefetch => [lead, getLead.initiate({ leadId: lead.id }, FORCE_FETCH_OPTIONS)]),
     ...[...tasks, ...teamTasks].map((task): Prefetch => [
       task,
@@ -52,6 +60,43 @@ function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentio
     ['leads', listLeadPages.initiate({ search: '' }, FORCE_FETCH_OPTIONS)],
     ['tasks', listTaskPages.initiate({ view: 'mine' }, FORCE_FETCH_OPTIONS)],
   ];
+}
+
+function hasMorePickups({ counts, pickups }: Home): boolean {
+  return counts.pickups > pickups.length;
+}
+
+function hasMoreWaitingVehicles({ counts, vehicles, vehicleQueue }: Home): boolean {
+  return vehicleQueue === 'waiting' && counts.vehicles > vehicles.length;
+}
+
+/** The "See all" lists of the sections that are used offline. */
+function listSectionPrefetches(home: Home): Prefetch[] {
+  const { counts, pickups, vehicles } = home;
+  const prefetches: Prefetch[] = [];
+  if (hasMorePickups(home)) {
+    prefetches.push([
+      [counts.pickups, pickups],
+      listAssignedPickupPages.initiate(undefined, FORCE_FETCH_OPTIONS),
+    ]);
+  }
+  if (hasMoreWaitingVehicles(home)) {
+    prefetches.push([
+      [counts.vehicles, vehicles],
+      listQueuedVehiclePages.initiate(undefined, FORCE_FETCH_OPTIONS),
+    ]);
+  }
+  return prefetches;
+}
+
+/** The details of the rows on the cached first pages of those lists. */
+function listSectionRowPrefetches(home: Home, state: RootState): Prefetch[] {
+  const pickups = selectCachedResponses(state, 'listAssignedPickupPages')[0]?.pages[0]?.items ?? [];
+  const vehicles = selectCachedResponses(state, 'listQueuedVehiclePages')[0]?.pages[0]?.items ?? [];
+  return listPickupAndVehiclePrefetches(
+    hasMorePickups(home) ? pickups : [],
+    hasMoreWaitingVehicles(home) ? vehicles : [],
+  );
 }
 
 export function addPrefetchListeners(startListening: StartListening): void {
@@ -74,13 +119,19 @@ export function addPrefetchListeners(startListening: StartListening): void {
         selectIsConnected(getState());
 
       // Sequential requests leave most of the bandwidth to the queries of the open screen.
-      for (const [key, request] of listPrefetches(home)) {
-        const serializedKey = JSON.stringify([userId, key]);
-        const isStale = Date.now() - (fetchTimesMs.get(serializedKey) ?? 0) > MAX_PREFETCH_AGE_MS;
-        if (isStale && canContinue() && (await dispatch(request)).isSuccess) {
-          fetchTimesMs.set(serializedKey, Date.now());
+      async function runPrefetches(prefetches: Prefetch[]): Promise<void> {
+        for (const [key, request] of prefetches) {
+          const serializedKey = JSON.stringify([userId, key]);
+          const isStale = Date.now() - (fetchTimesMs.get(serializedKey) ?? 0) > MAX_PREFETCH_AGE_MS;
+          if (isStale && canContinue() && (await dispatch(request)).isSuccess) {
+            fetchTimesMs.set(serializedKey, Date.now());
+          }
         }
       }
+
+      await runPrefetches(listPrefetches(home));
+      await runPrefetches(listSectionPrefetches(home));
+      await runPrefetches(listSectionRowPrefetches(home, getState()));
     },
   });
 }
