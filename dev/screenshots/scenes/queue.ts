@@ -54,6 +54,11 @@ function refuseItem(scene: Scene, requestPath: string, response: ResponseOverrid
 }
 
 const refusedMove = refuseItem(pendingMove, '/vehicles/*/stage', STAGE_CONFLICT);
+const releasedMove = refuseItem(
+  pendingMove,
+  '/vehicles/*/stage',
+  buildErrorResponse(409, { code: 'vehicle_held' }),
+);
 const refusedFile = refuseItem(pendingMove, '/media', buildErrorResponse(422, { code: 'unsupported_media' }));
 
 export const queue = {
@@ -64,6 +69,8 @@ export const queue = {
     pendingLead: addSteps(pendingLead, pressButton('common.offline')),
     refusedMove,
     refusedFile,
+    heldMove: overrideRefetch(releasedMove, '/vehicles/*', { patch: { holdReason: 'Theft flag' } }),
+    releasedMove,
     discardSheet: addSteps(refusedMove, pressButton('queue.discard.action')),
     skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),
   },

@@ -16,7 +16,7 @@ export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueI
   return (
     <Card onPress={() => navigation.navigate('SendQueue')}>
       <Row gap="md">
-        <IconCircle icon="add" tone="warning" />
+        <IconCircle icon="cloud-upload-outline" tone="warning" />
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={2}>
             {translateTextCodes(subject.name)}
@@ -28,8 +28,8 @@ export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueI
       </Row>
       <Divider />
       <SplitRow>
-        <PendingPill />
         <NumberPlate registrationNumber={subject.registrationNumber} />
+        <PendingPill />
       </SplitRow>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { HoldStatus } from './HoldStatus';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { Text } from '../../components/ui/Text';
 import { EVIDENCE_COLUMN_COUNT } from '../../components/vehicles/StageEntryDetails';
@@ -9,7 +10,7 @@ import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import type { QueueItem } from '../../redux/writes/types';
 import { getAttachments, getFreeText } from '../../redux/writes/writeProperties';
 
-/** Says why an item was not sent, and shows what discarding it would lose. */
+/** The item's error, and the text and attachments that discarding it would delete. */
 export function FailureDetails({ item: { id, write, rejection } }: { item: QueueItem }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -30,10 +31,14 @@ export function FailureDetails({ item: { id, write, rejection } }: { item: Queue
   }
   return (
     <>
-      <Text variant="small">
-        {getErrorMessage(rejection ?? lastError)}
-        {attachments.length > 0 && ` ${t('queue.photosKept')}`}
-      </Text>
+      {rejection?.code === 'vehicle_held' && 'vehicleId' in write ? (
+        <HoldStatus vehicleId={write.vehicleId} />
+      ) : (
+        <Text variant="small">
+          {getErrorMessage(rejection ?? lastError)}
+          {attachments.length > 0 && ` ${t('queue.photosKept')}`}
+        </Text>
+      )}
       {freeText ? (
         <Text selectable variant="small" color="neutral">
           {freeText}

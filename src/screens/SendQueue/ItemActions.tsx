@@ -18,7 +18,13 @@ import {
 } from '../../redux/sendQueue/itemThunks';
 import type { QueueItem } from '../../redux/writes/types';
 
-export function ItemActions({ item }: { item: QueueItem }) {
+interface ItemActionsProps {
+  item: QueueItem;
+  /** Renders text buttons, for an item that needs no decision. */
+  inline?: boolean;
+}
+
+export function ItemActions({ item, inline }: ItemActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -47,40 +53,34 @@ export function ItemActions({ item }: { item: QueueItem }) {
 
   // The server may be applying a request that is in flight, so its item cannot be discarded.
   const isSending = status === 'sending';
+  const buttonProps = { compact: true, fill: !inline, variant: inline ? 'plain' : 'secondary' } as const;
   return (
     <>
       {!isSending && (
-        <Row gap="sm" style={styles.actions}>
+        <Row gap="sm" style={inline ? styles.inlineActions : styles.actions}>
           <Button
-            fill
-            compact
-            variant="neutral"
+            {...buttonProps}
+            variant={inline ? 'plain' : 'neutral'}
             label={t('queue.discard.action')}
             onPress={() => setOpenSheet('discard')}
           />
           {canRetry && (
             <Button
-              fill
-              compact
-              variant="secondary"
+              {...buttonProps}
               label={t('queue.retry')}
               onPress={() => applyDecision(retryItem(item))}
             />
           )}
           {canSkipFile && (
             <Button
-              fill
-              compact
-              variant="secondary"
+              {...buttonProps}
               label={t('queue.skipFile.action')}
               onPress={() => setOpenSheet('skipFile')}
             />
           )}
           {canAddEvidence && (
             <Button
-              fill
-              compact
-              variant="secondary"
+              {...buttonProps}
               label={t('queue.evidence.action')}
               onPress={() => applyDecision(retryAsEvidence(item, write))}
             />

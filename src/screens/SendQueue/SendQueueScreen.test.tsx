@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { buildStageDefinition } from '../../../dev/jest/factories/stages';
 import { openStageForm } from '../../../dev/jest/openScreens';
@@ -16,6 +16,14 @@ async function queueMove() {
   await pressButton('Take photo');
   await pressButton('Mark as depolluted');
   return { ...testContext, setOnline };
+}
+
+async function rejectMoveWithHold(currentHoldReason) {
+  const { backend, moveRoute, vehicle, setOnline } = await queueMove();
+  backend
+    .setError(moveRoute, 409, { code: 'vehicle_held' })
+    .setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, holdReason: currentHoldReason });
+  await setOnline(true);
 }
 
 test('deletes the item and its files only after the discard is confirmed', async () => {
@@ -76,4 +84,28 @@ test('warns with the count before signing out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText(/^1 item has not been sent/)).toBeOnTheScreen();
+});
+
+test('shows the reason of the hold that rejected a move', async () => {
+  await rejectMoveWithHold('Theft flag');
+
+  await pressButton(/1 not sent/);
+
+  const card = await screen.findByLabelText('Depolluted');
+  expect(await within(card).findByText('On hold: Theft flag')).toBeOnTheScreen();
+});
+
+test('prompts for a retry once the hold is released', async () => {
+  await rejectMoveWithHold(null);
+
+  await pressButton(/1 not sent/);
+
+  expect(await screen.findByText('The hold is released')).toBeOnTheScreen();
+});
+
+test('a vehicle with a rejected move links to the queue instead of a second checklist', async () => {
+  await rejectMoveWithHold(null);
+
+  expect(await screen.findByRole('button', { name: 'See what wasn’t sent' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Advance stage' })).not.toBeOnTheScreen();
 });

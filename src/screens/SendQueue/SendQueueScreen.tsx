@@ -4,10 +4,12 @@ import { FailureDetails } from './FailureDetails';
 import { ItemActions } from './ItemActions';
 import { ItemStatus } from './ItemStatus';
 import { DraftCard, ItemCard } from './WorkCards';
+import { useStyles } from './styles';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Column, SplitRow } from '../../components/ui/Stack';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useUnsentWorkQuery } from '../../hooks/useUnsentWorkQuery';
 import { useAppSelector } from '../../redux/hooks';
@@ -16,6 +18,7 @@ import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
 
 function SendQueueView() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const items = useAppSelector(selectVisibleItems);
   const failedItems = useAppSelector(selectFailedItems);
   const drafts = useAppSelector(selectDrafts);
@@ -32,18 +35,22 @@ function SendQueueView() {
             message={t('queue.emptyMessage')}
           />
         )}
-        {pendingItems.length > 0 && <SectionTitle title={t('queue.pending')} />}
-        {pendingItems.map(item => (
-          <ItemCard key={item.id} item={item}>
-            <ItemStatus item={item} />
-            <ItemActions item={item} />
-          </ItemCard>
-        ))}
         {failedItems.length > 0 && <SectionTitle title={t('queue.needsAttention')} />}
         {failedItems.map(item => (
           <ItemCard key={item.id} item={item} hasFailed>
             <FailureDetails item={item} />
             <ItemActions item={item} />
+          </ItemCard>
+        ))}
+        {pendingItems.length > 0 && <SectionTitle title={t('queue.pending')} />}
+        {pendingItems.map(item => (
+          <ItemCard key={item.id} item={item}>
+            <SplitRow>
+              <Column gap="md" style={styles.status}>
+                <ItemStatus item={item} />
+              </Column>
+              <ItemActions inline item={item} />
+            </SplitRow>
           </ItemCard>
         ))}
         {drafts.length > 0 && <SectionTitle title={t('queue.drafts.title')} />}

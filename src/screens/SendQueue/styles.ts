@@ -1,7 +1,9 @@
-import { createStylesHook, radii } from '../../theme';
+import { createStylesHook, radii, spacing } from '../../theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   actions: { flexWrap: 'wrap' },
+  inlineActions: { margin: -spacing.sm },
+  status: { flexGrow: 1, flexShrink: 1 },
   progressTrack: { height: 6, borderRadius: radii.round, backgroundColor: colors.border, overflow: 'hidden' },
   progressFill: { flex: 1, backgroundColor: colors.progress },
 }));
