@@ -10,7 +10,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   pickup_cancelled: { icon: 'close-circle-outline', tone: 'danger' },
   follow_up_due: { icon: 'alarm-outline', tone: 'warning' },
   mention: { icon: 'at-outline', tone: 'violet' },
-  task_assigned: { icon: 'checkbox-outline', tone: 'success' },
+  task_assigned: { icon: 'clipboard-outline', tone: 'primary' },
   website_inquiry: { icon: 'globe-outline', tone: 'info' },
 };
 

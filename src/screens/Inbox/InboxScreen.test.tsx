@@ -24,7 +24,7 @@ function getReadSelections(backend: FakeBackend) {
   return backend.getRequests('POST /notifications/read').map(({ body }) => body);
 }
 
-test('explains an empty inbox', async () => {
+test('shows the empty state', async () => {
   await renderApp({ path: 'inbox', backend: createBackend([]) });
 
   expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
@@ -73,6 +73,16 @@ test('marks the whole inbox as read', async () => {
 
   expect(await screen.findByText('All marked as read')).toBeOnTheScreen();
   expect(getReadSelections(backend)).toEqual([{}]);
+});
+
+test('does not offer to mark a list that failed to load', async () => {
+  const backend = createBackend([buildNotification()]);
+  backend.setError('GET /notifications', 500, { code: 'internal_error' });
+
+  await renderApp({ path: 'inbox', backend });
+
+  await screen.findByText('Couldn’t load notifications');
+  expect(screen.queryByRole('button', { name: 'Mark all as read' })).not.toBeOnTheScreen();
 });
 
 test('a new notification appears without a refresh', async () => {

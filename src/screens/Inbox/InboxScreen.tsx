@@ -19,6 +19,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
   const notificationsQuery = useListNotificationPagesInfiniteQuery();
   const { data: unreadSummary } = useGetUnreadSummaryQuery();
   const [markRead] = useMarkNotificationsReadMutation();
+  const canMarkAllRead = Boolean(notificationsQuery.currentData && unreadSummary?.unreadCount);
 
   function openNotification({ id, readAt, leadId, pickupId, taskId }: NotificationDetail) {
     if (taskId) {
@@ -38,7 +39,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
       title={t('notifications.inbox.title')}
       headerActions={
         <>
-          {Boolean(unreadSummary?.unreadCount) && (
+          {canMarkAllRead && (
             <IconButton
               icon="checkmark-done-outline"
               label={t('notifications.inbox.markAllRead')}

@@ -5,7 +5,7 @@ import { useStyles } from './styles';
 import { NumberPlate } from '../../components/NumberPlate';
 import { NotificationKindIcon } from '../../components/notifications/NotificationKindIcon';
 import { Card } from '../../components/ui/Card';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { NotificationDetail } from '../../services/generated/api';
@@ -20,28 +20,19 @@ interface NotificationCardProps {
 export function NotificationCard({ notification, onPress }: NotificationCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dateFormatter = useDateFormatter();
+  const dates = useDateFormatter();
   const { kind, actorName, subject, detail, scheduledAt, createdAt, readAt } = notification;
   const isPickup = kind.startsWith('pickup_');
-  const time = scheduledAt && dateFormatter.formatDayAndTime(scheduledAt);
+  const time = scheduledAt && dates.formatDayAndTime(scheduledAt);
   const details = joinDetails(time && (isPickup ? time : t('notifications.inbox.due', { time })), detail);
 
   return (
     <Card onPress={onPress} style={[styles.card, !readAt && styles.unreadCard]}>
       <NotificationKindIcon kind={kind} />
       <Column fill gap="xs">
-        <Row gap="sm">
-          <Text variant="smallStrong" color={readAt ? 'neutral' : 'primary'} style={styles.title}>
-            {t(`notifications.titles.${kind}`, { actorName })}
-          </Text>
-          {!readAt && (
-            <View style={styles.unreadBadge}>
-              <Text variant="captionStrong" color="onGold">
-                {t('notifications.inbox.unread')}
-              </Text>
-            </View>
-          )}
-        </Row>
+        <Text variant="smallStrong" color={readAt ? 'neutral' : 'primary'}>
+          {t(`notifications.titles.${kind}`, { actorName })}
+        </Text>
         {isPickup ? (
           <Row>
             <NumberPlate registrationNumber={subject} />
@@ -56,9 +47,18 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
             {details}
           </Text>
         ) : null}
-        <Text variant="caption" color="neutral">
-          {t('notifications.inbox.age', { duration: dateFormatter.formatElapsed(createdAt) })}
-        </Text>
+        <SplitRow>
+          <Text variant="caption" color="neutral">
+            {t('notifications.inbox.age', { duration: dates.formatElapsed(createdAt) })}
+          </Text>
+          {!readAt && (
+            <View style={styles.unreadBadge}>
+              <Text variant="captionStrong" color="onGold">
+                {t('notifications.inbox.unread')}
+              </Text>
+            </View>
+          )}
+        </SplitRow>
       </Column>
     </Card>
   );

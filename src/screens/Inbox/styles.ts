@@ -3,9 +3,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 export const useStyles = createStylesHook(({ colors }) => ({
   card: { flexDirection: 'row' },
   unreadCard: { borderColor: colors.gold },
-  title: { flex: 1 },
   unreadBadge: {
-    alignSelf: 'flex-start',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.round,

@@ -16,7 +16,7 @@ function renderSettings({ isPermissionGranted = true } = {}) {
   return renderApp({ path: 'notification-settings', backend, platform });
 }
 
-test('switches a kind off before the server answers', async () => {
+test('switches a kind off before the server responds', async () => {
   const { user, backend } = await renderSettings();
   backend.setHandler(UPDATE_ROUTE, () => new Promise(() => {}));
 

@@ -27,7 +27,7 @@ export function PermissionNotice() {
       icon="notifications-off"
       title={t('notifications.settings.blocked')}
       message={t('notifications.settings.blockedMessage')}
-      link={{ label: t('notifications.settings.openSettings'), onPress: permissions.openAppSettings }}
+      link={{ label: t('common.openSettings'), onPress: permissions.openAppSettings }}
     />
   );
 }
