@@ -97,7 +97,7 @@ test('staff take a vehicle from inquiry to closed', async ({ openApp }) => {
 
     await complianceApp.pressButton('Advance stage');
     await complianceApp.fillFields({ 'Reference number': 'RTO-4471' });
-    await submitStage(complianceApp, 'Record cancellation', 'Registration cancelled');
+    await submitStage(complianceApp, 'Record RC cancellation', 'Registration cancelled');
 
     await complianceApp.pressButton('Advance stage');
     await submitStage(complianceApp, 'Close vehicle', 'Closed');

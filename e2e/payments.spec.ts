@@ -10,7 +10,7 @@ test('a vehicle is unpaid unless a valid payment covers its price', async ({ ser
   await app.pressButton(/Agreed price/);
 
   await app.pressButton('Record payment');
-  await app.fillFields({ 'Amount (₹)': 'Rs 18,500/-', Reference: 'UTR 4471' });
+  await app.fillFields({ 'Amount (₹)': 'Rs 18,500/-', 'UTR or cheque number': 'UTR 4471' });
   await app.pressButton('Save payment');
   await expect(managerApp.getByRole('radio', 'Unpaid 0')).toBeVisible();
 

@@ -9,7 +9,7 @@ import { buildTask } from './factories/tasks';
 import { buildVehicle } from './factories/vehicles';
 import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
-import type { StageDefinition } from '../../src/services/generated/api';
+import type { StageDefinition, VehicleDetail } from '../../src/services/generated/api';
 import { getPreviousStage } from '../../src/utils/stages';
 import { translateTextCodes } from '../../src/utils/translateTextCodes';
 
@@ -35,10 +35,14 @@ export async function openVehicle(vehicle = buildVehicle(), backend = new FakeBa
 }
 
 /** Opens the checklist of `definition` on a backend that accepts the uploads and the move. */
-export async function openStageForm(definition: StageDefinition) {
+export async function openStageForm(
+  definition: StageDefinition,
+  vehicleOverrides: Partial<VehicleDetail> = {},
+) {
   const vehicle = buildVehicle({
     stage: getPreviousStage(definition.stage),
     allowedStages: [definition.stage],
+    ...vehicleOverrides,
   });
   const moveRoute = `POST /vehicles/${vehicle.id}/stage` as const;
   const backend = new FakeBackend()

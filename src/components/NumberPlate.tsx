@@ -40,7 +40,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.plateBackground,
     overflow: 'hidden',
   },
-  largePlate: { borderWidth: 0 },
+  // The light border separates the stripe from the header's gradient.
+  largePlate: { borderColor: colors.plateBackground },
   stripe: { width: 6, backgroundColor: colors.plateStripe },
   largeStripe: { width: 10 },
   text: {

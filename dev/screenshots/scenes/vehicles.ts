@@ -33,7 +33,7 @@ export const vehicles = {
     noMatch: addSteps(list, awaitRequest(fillSearch('Zzyzx'))),
     long: addSteps(list, awaitRequest(fillSearch('CAW 880'))),
     unpaid: addSteps(list, selectOption('payments.unpaid')),
-    filterSheet: addSteps(list, pressButton('vehicles.list.stageMenu')),
+    filterSheet: addSteps(list, pressButton('vehicles.list.filterTitle')),
   },
   VehicleDetail: {
     ...buildQueryScenes({ ...vehicle, role: 'yard' }, '/vehicles/*'),

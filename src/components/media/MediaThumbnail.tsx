@@ -35,7 +35,7 @@ export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
   // Only the server can extract a frame from a video.
   const hasImage = media && media.canView !== false && !(isVideo && media.fileName);
   return (
-    <View aria-hidden style={[styles.thumbnail, style]}>
+    <View aria-hidden style={[styles.thumbnail, isVideo && styles.video, style]}>
       {!isVideo && <Icon name={getPlaceholderIcon(media)} size={24} />}
       {hasImage && <ThumbnailImage key={media.id} media={media} />}
       {isVideo && (
@@ -56,6 +56,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.muted,
     overflow: 'hidden',
   },
+  video: { backgroundColor: colors.neutral },
   videoOverlay: {
     position: 'absolute',
     inset: 0,

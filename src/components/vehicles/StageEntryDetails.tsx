@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LabelledValue } from './LabelledValue';
 import type { StageEvidence } from '../../services/generated/api';
 import { zChecklistAnswer, zStageField } from '../../services/generated/zod.gen';
 import { formatNumber } from '../../utils/formatting';
@@ -8,17 +9,6 @@ import type { MediaItem } from '../media/types';
 import { Text } from '../ui/Text';
 
 export const EVIDENCE_COLUMN_COUNT = 5;
-
-function LabelledValue({ label, value }: { label: string; value?: string | null }) {
-  return value ? (
-    <Text variant="small" color="neutral">
-      {label}:{' '}
-      <Text variant="smallStrong" selectable>
-        {value}
-      </Text>
-    </Text>
-  ) : null;
-}
 
 interface StageEntryDetailsProps {
   entry: Pick<StageEvidence, 'values' | 'checklist' | 'note'> & { media: MediaItem[] };

@@ -14,7 +14,7 @@ import type { HomeSectionName } from '../../types/navigation';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 
-const MAX_TILES = 3;
+const MAX_TILE_COUNT = 3;
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;
 
@@ -67,7 +67,7 @@ export function HomeHeader({ home }: { home?: Home }) {
       </Row>
       {home && (
         <View style={styles.tiles}>
-          {home.sectionOrder.slice(0, MAX_TILES).map(section => (
+          {home.sectionOrder.slice(0, MAX_TILE_COUNT).map(section => (
             <CountTile key={section} home={home} section={section} />
           ))}
         </View>
@@ -76,13 +76,14 @@ export function HomeHeader({ home }: { home?: Home }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tints, isDark }) => ({
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
-    backgroundColor: colors.gradientOverlay,
+    // The dark theme's gradient is lighter, and the overlay would leave gold text too little contrast.
+    backgroundColor: isDark ? tints.primary : colors.gradientOverlay,
   },
 }));

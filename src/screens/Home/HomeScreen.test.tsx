@@ -6,6 +6,7 @@ import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildPage } from '../../../dev/jest/factories/pages';
 import { buildPickup } from '../../../dev/jest/factories/pickups';
 import { buildHome, buildTask } from '../../../dev/jest/factories/tasks';
+import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { pressButton, selectOption } from '../../../dev/jest/userActions';
 
@@ -61,6 +62,12 @@ test('navigates to the address of the next pickup', async () => {
   await pressButton('Navigate');
 
   expect(platform.externalApps.openMaps).toHaveBeenCalledWith(pickup.address);
+});
+
+test('names the next action of a waiting vehicle', async () => {
+  await openHome(buildHome({ vehicleQueue: 'waiting', vehicles: [buildVehicle({ stage: 'depolluted' })] }));
+
+  expect(await screen.findByText('Next: Mark as dismantled')).toBeOnTheScreen();
 });
 
 test('See all lists the items beyond the preview', async () => {

@@ -57,7 +57,13 @@ function FollowUpList(listProps: SectionListProps) {
 
 function VehicleList(listProps: SectionListProps) {
   const query = useListQueuedVehiclePagesInfiniteQuery();
-  return <PagedList query={query} renderItem={vehicle => <VehicleCard vehicle={vehicle} />} {...listProps} />;
+  return (
+    <PagedList
+      query={query}
+      renderItem={vehicle => <VehicleCard vehicle={vehicle} showsNextAction />}
+      {...listProps}
+    />
+  );
 }
 
 function MentionList(listProps: SectionListProps) {

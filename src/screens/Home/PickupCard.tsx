@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CallCustomer } from './useCustomerCall';
-import { NumberPlate } from '../../components/NumberPlate';
 import { PlateRow } from '../../components/SubjectCard';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
@@ -11,7 +10,6 @@ import { Card, Divider } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { IconLabel } from '../../components/ui/IconLabel';
-import { ListRow } from '../../components/ui/ListRow';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
@@ -20,6 +18,7 @@ import { useExternalApps } from '../../hooks/useExternalApps';
 import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { AssignedPickup } from '../../services/generated/api';
+import { spacing } from '../../theme';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 
 interface PickupCardProps {
@@ -62,7 +61,7 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
           </Column>
         </Column>
       </Touchable>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.actions}>
         <IconButton
           variant="secondary"
           icon="call"
@@ -89,20 +88,25 @@ export function PickupRow({ pickup }: { pickup: AssignedPickup }) {
   const navigation = useStackNavigation();
   const isPending = usePendingPickupStatus(pickup) !== undefined;
   return (
-    <ListRow
-      title={pickup.subject.customerName}
-      subtitle={joinDetails(dates.formatPickupTime(pickup), pickup.holdReason && t('orders.hold.filter'))}
-      trailing={
-        <Column gap="xs" style={styles.trailing}>
-          <NumberPlate registrationNumber={pickup.subject.registrationNumber} />
-          {isPending && <PickupStatusPill pickup={pickup} />}
-        </Column>
-      }
+    <Touchable
       onPress={() => navigation.navigate('PickupDetail', { pickupId: pickup.id })}
-    />
+      style={styles.row}
+    >
+      <PlateRow
+        title={pickup.subject.customerName}
+        subtitle={joinDetails(dates.formatPickupTime(pickup), pickup.holdReason && t('orders.hold.filter'))}
+        registrationNumber={pickup.subject.registrationNumber}
+      />
+      {isPending && (
+        <Row>
+          <PickupStatusPill pickup={pickup} />
+        </Row>
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
+  actions: { flexWrap: 'wrap' },
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
 });

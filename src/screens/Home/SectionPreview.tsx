@@ -46,7 +46,7 @@ function SectionItems({ home, section, onCall }: SectionPreviewProps) {
         </ListCard>
       );
     case 'vehicles':
-      return home.vehicles.map(vehicle => <VehicleCard key={vehicle.id} vehicle={vehicle} />);
+      return home.vehicles.map(vehicle => <VehicleCard key={vehicle.id} vehicle={vehicle} showsNextAction />);
     case 'tasks':
       return (
         <ListCard>

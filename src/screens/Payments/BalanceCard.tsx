@@ -10,15 +10,13 @@ import type { VehiclePayments } from '../../services/generated/api';
 import type { ColorName } from '../../theme';
 import { formatMoney } from '../../utils/money';
 
-function LabelledAmount({
-  label,
-  amountPaise,
-  color,
-}: {
+interface LabelledAmountProps {
   label: string;
   amountPaise: number;
   color: ColorName;
-}) {
+}
+
+function LabelledAmount({ label, amountPaise, color }: LabelledAmountProps) {
   return (
     <Column fill>
       <Text variant="small" color="neutral">
@@ -57,7 +55,7 @@ export function BalanceCard({ vehiclePayments, onSetPrice }: BalanceCardProps) {
             variant="secondary"
             label={t(hasPrice ? 'payments.price.change' : 'payments.price.set')}
             onPress={onSetPrice}
-            style={styles.inlineButton}
+            style={styles.priceButton}
           />
         )}
         {cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.saved')} /> : null}

@@ -9,9 +9,9 @@ import { IconLabel } from '../../components/ui/IconLabel';
 import { Pill } from '../../components/ui/Pill';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { LabelledValue } from '../../components/vehicles/LabelledValue';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { PaymentDetail, PaymentMethod } from '../../services/generated/api';
-import { joinDetails } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
 
 const METHOD_ICONS: Record<PaymentMethod, IconName> = {
@@ -36,21 +36,23 @@ export function PaymentCard({ payment, onVoid }: { payment: PaymentDetail; onVoi
           >
             {formatMoney(payment.amountPaise)}
           </Text>
-          <Text variant="small" color="neutral" selectable>
-            {joinDetails(t(`payments.methods.${payment.method}`), payment.reference)}
+          <Text variant="small" color="neutral">
+            {t(`payments.methods.${payment.method}`)}
           </Text>
         </Column>
         {voider && <Pill tone="neutral" label={t('payments.void.status')} />}
         {payment.canVoid && (
           <Button
             compact
-            variant="neutral"
+            variant="plain"
+            icon="close-circle-outline"
             label={t('payments.void.action')}
             onPress={onVoid}
-            style={styles.inlineButton}
+            style={styles.voidButton}
           />
         )}
       </Row>
+      <LabelledValue label={t('payments.list.reference')} value={payment.reference} />
       <Divider />
       <SplitRow>
         <IconLabel icon="time-outline" label={dates.formatDayAndTime(payment.createdAt)} />

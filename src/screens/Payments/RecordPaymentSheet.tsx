@@ -76,7 +76,7 @@ export function RecordPaymentSheet({ vehicleId, duePaise, onClose }: RecordPayme
         control={control}
         name="reference"
         label={t('payments.record.reference')}
-        placeholder={t('payments.record.referencePlaceholder')}
+        placeholder={t('common.optional')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  inlineButton: { paddingHorizontal: spacing.lg },
+  voidButton: { marginRight: -spacing.sm },
+  priceButton: { paddingHorizontal: spacing.lg },
   voidedAmount: { textDecorationLine: 'line-through' },
 });

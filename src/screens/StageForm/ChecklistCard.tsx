@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RequirementCard } from './RequirementCard';
 import type { StageDraftControl } from './stageDraft';
 import { useStyles } from './styles';
+import { Divider } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { SelectableRow } from '../../components/ui/ListRow';
 import { Column, SplitRow } from '../../components/ui/Stack';
@@ -72,6 +73,7 @@ export function ChecklistCard({
       requiredCount={Math.max(1, requiredItems.length)}
       errorMessage={fieldState.error?.message}
     >
+      <Divider />
       <Column gap={onlyAnswer ? undefined : 'sm'}>
         {[...requiredItems, ...optionalItems].map(renderItem)}
       </Column>

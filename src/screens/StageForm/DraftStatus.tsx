@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStyles } from './styles';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconLabel } from '../../components/ui/IconLabel';
@@ -8,6 +9,7 @@ import { SplitRow } from '../../components/ui/Stack';
 
 export function DraftStatus({ onDiscard }: { onDiscard(): void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <SplitRow>
@@ -17,6 +19,7 @@ export function DraftStatus({ onDiscard }: { onDiscard(): void }) {
         variant="plain"
         label={t('queue.drafts.discard')}
         onPress={() => setIsConfirming(true)}
+        style={styles.discardButton}
       />
       {isConfirming && (
         <ConfirmSheet

@@ -45,6 +45,14 @@ test('does not count a video as a photo', async () => {
   expect(await screen.findByText('At least 1 photo needed')).toBeOnTheScreen();
 });
 
+test('offers no video recording for a document', async () => {
+  await openStageForm(
+    buildStageDefinition('documents_verified', { media: [{ category: 'owner_id', minPhotoCount: 1 }] }),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Record video' })).not.toBeOnTheScreen();
+});
+
 test('keeps a photo that is taken while a video is being imported', async () => {
   const { platform } = await openStageForm(DEPOLLUTION);
   const videoImport = createDeferred();

@@ -15,7 +15,9 @@ import { Touchable } from '../../components/ui/Touchable';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource } from '../../platform/mediaPicker';
 import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/unsentWork/draftsSlice';
-import type { MediaLimits, MediaRequirement } from '../../services/generated/api';
+import type { MediaCategory, MediaLimits, MediaRequirement } from '../../services/generated/api';
+
+const DOCUMENT_CATEGORIES: MediaCategory[] = ['registration_document', 'owner_id', 'ownership_proof'];
 
 interface MediaCardProps {
   form: UseFormReturn<StageDraft, unknown, StageDraft>;
@@ -96,13 +98,15 @@ export function MediaCard({
           label={t('media.gallery')}
           onPress={() => addMedia('gallery')}
         />
-        <Button
-          compact
-          variant="plain"
-          icon="videocam-outline"
-          label={t('media.recordVideo')}
-          onPress={() => addMedia('videoCamera')}
-        />
+        {!DOCUMENT_CATEGORIES.includes(category) && (
+          <Button
+            compact
+            variant="plain"
+            icon="videocam-outline"
+            label={t('media.recordVideo')}
+            onPress={() => addMedia('videoCamera')}
+          />
+        )}
       </Row>
       {itemToRemove && (
         <ConfirmSheet

@@ -5,31 +5,29 @@ import { FieldError } from '../../components/form/Field';
 import { type FocusRef, useErrorFocus } from '../../components/form/useErrorFocus';
 import { Card } from '../../components/ui/Card';
 import { Pill } from '../../components/ui/Pill';
-import { SplitRow } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 
-interface RequirementCardProps {
-  title: string;
+interface RequirementProgress {
   completedCount: number;
   requiredCount: number;
   errorMessage?: string;
+}
+
+interface RequirementCardProps extends RequirementProgress {
+  title: string;
   focusRef: FocusRef;
   children: ReactNode;
 }
 
-function ProgressPill({
-  completedCount,
-  requiredCount,
-  errorMessage,
-}: Omit<RequirementCardProps, 'title' | 'focusRef' | 'children'>) {
+function ProgressPill({ completedCount, requiredCount, errorMessage }: RequirementProgress) {
   const { t } = useTranslation();
   if (completedCount < requiredCount) {
-    return (
-      <Pill
-        tone={errorMessage ? 'danger' : 'neutral'}
-        label={t('stages.progress', { done: completedCount, total: requiredCount })}
-      />
-    );
+    const label =
+      requiredCount === 1
+        ? t('stages.required')
+        : t('stages.progress', { done: completedCount, total: requiredCount });
+    return <Pill tone={errorMessage ? 'danger' : 'neutral'} label={label} />;
   }
   return completedCount > 0 ? (
     <Pill tone="success" icon="checkmark" label={t('common.done')} />
@@ -42,12 +40,14 @@ export function RequirementCard({ title, focusRef, children, ...progress }: Requ
   const { containerRef, errorRef } = useErrorFocus(focusRef);
   return (
     <Card ref={containerRef} role="group" aria-label={title} hasError={Boolean(progress.errorMessage)}>
-      <SplitRow>
-        <Text role="heading" variant="bodyStrong">
-          {title}
-        </Text>
+      <Row gap="sm">
+        <Column fill>
+          <Text role="heading" variant="bodyStrong">
+            {title}
+          </Text>
+        </Column>
         <ProgressPill {...progress} />
-      </SplitRow>
+      </Row>
       <FieldError ref={errorRef} message={progress.errorMessage} />
       {children}
     </Card>

@@ -4,6 +4,7 @@ import { ChecklistCard } from './ChecklistCard';
 import { DraftStatus } from './DraftStatus';
 import { LocationCard } from './LocationCard';
 import { MediaCard } from './MediaCard';
+import { StageIntroduction } from './StageIntroduction';
 import type { StageFormOptions } from './useDraftForm';
 import { useStageForm } from './useStageForm';
 import { LocationFailureSheet } from '../../components/LocationFailureSheet';
@@ -19,7 +20,8 @@ interface StageFormProps extends StageFormOptions {
   mediaLimits: MediaLimits;
 }
 
-export function StageForm({ title, mediaLimits, vehicle, definition, mode }: StageFormProps) {
+export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
+  const { vehicle, definition, mode } = options;
   const { t } = useTranslation();
   const {
     draftForm,
@@ -33,11 +35,7 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
     isLocationDenied,
     openAppSettings,
     locationRequest,
-  } = useStageForm({
-    vehicle,
-    definition,
-    mode,
-  });
+  } = useStageForm(options);
   const { form, hasSaveFailed } = draftForm;
   const { control } = form;
   const isCorrection = mode === 'correction';
@@ -75,17 +73,7 @@ export function StageForm({ title, mediaLimits, vehicle, definition, mode }: Sta
           message={t('queue.evidence.offerMessage')}
         />
       )}
-      {isCorrection && (
-        <Notice tone="info" icon="information-circle" title={t('vehicles.correction.notice')} />
-      )}
-      {!isCorrection && definition.stage === 'closed' && (
-        <Notice
-          tone="success"
-          icon="checkmark-circle"
-          title={t('stages.confirmation.title')}
-          message={t('stages.confirmation.message')}
-        />
-      )}
+      <StageIntroduction {...options} />
       {definition.fields.map(({ field, required }, index) => {
         const nextField = definition.fields[index + 1]?.field;
         return (

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildStageDefinition } from '../../../dev/jest/factories/stages';
+import { buildMedia } from '../../../dev/jest/factories/media';
+import { buildEvidence, buildStageDefinition } from '../../../dev/jest/factories/stages';
 import { openStageForm } from '../../../dev/jest/openScreens';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
@@ -40,6 +41,34 @@ test.each(['', ' - '])('treats the certificate number %p as missing', async text
   await pressButton('Record certificate');
 
   expect(await screen.findByText('Certificate of Deposit number needed')).toBeOnTheScreen();
+});
+
+test('shows a duplicate certificate number as a field error as well as a toast', async () => {
+  const { backend, moveRoute } = await openStageForm(CERTIFICATION);
+  backend.setError(moveRoute, 409, { code: 'certificate_in_use' });
+
+  await fillField('Certificate of Deposit number', 'COD-17');
+  await pressButton('Record certificate');
+
+  await waitFor(() => expect(screen.getAllByText(/^Another vehicle already has/)).toHaveLength(2));
+});
+
+test('shows the collected registration document during verification', async () => {
+  const media = [buildMedia({ category: 'vehicle' }), buildMedia({ category: 'registration_document' })];
+
+  await openStageForm(buildStageDefinition('documents_verified'), {
+    evidence: [buildEvidence('collected', { media })],
+  });
+
+  expect(screen.getByRole('button', { name: 'Photo 1, Registration document' })).toBeOnTheScreen();
+});
+
+test('warns of the amount due before closing', async () => {
+  await openStageForm(buildStageDefinition('closed'), {
+    balance: { paidPaise: 0, duePaise: 500_000, isUnpaid: true },
+  });
+
+  expect(screen.getByText('The customer is still owed ₹5,000')).toBeOnTheScreen();
 });
 
 test('closes a vehicle with only a confirmation', async () => {

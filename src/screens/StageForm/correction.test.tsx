@@ -30,7 +30,7 @@ async function openCorrectionForm() {
     .setResponse(correctionRoute, vehicle);
   await openVehicle(vehicle, backend);
   await pressButton('More actions');
-  await pressButton('Correct: Documents verified');
+  await pressButton('Correct “Documents verified”');
   return { backend, correctionRoute };
 }
 
@@ -77,12 +77,19 @@ test('supersedes a removed photo and adds its replacement', async () => {
   ]);
 });
 
-test('requires a reason and the minimum photo count', async () => {
+test('requires a reason', async () => {
+  await openCorrectionForm();
+
+  await pressButton('Save correction');
+
+  expect(await screen.findByText('Give a reason')).toBeOnTheScreen();
+});
+
+test('requires the minimum photo count', async () => {
   await openCorrectionForm();
 
   await removeSavedPhoto();
   await pressButton('Save correction');
 
-  expect(await screen.findByText('Give a reason')).toBeOnTheScreen();
-  expect(screen.getByText('At least 1 photo needed')).toBeOnTheScreen();
+  expect(await screen.findByText('At least 1 photo needed')).toBeOnTheScreen();
 });

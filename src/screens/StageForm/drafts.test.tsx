@@ -40,7 +40,7 @@ test('restores the draft after the user leaves the checklist', async () => {
   expect(await screen.findByRole('button', { name: PHOTO_LABEL })).toBeOnTheScreen();
 });
 
-test('keeps the form and says so when the storage is full', async () => {
+test('keeps the form and shows an error when the storage is full', async () => {
   const { backend, moveRoute, platform } = await openStageForm(DEPOLLUTION);
   const { setItem } = platform.keyValueStorage;
   platform.keyValueStorage.setItem = (key, value) =>

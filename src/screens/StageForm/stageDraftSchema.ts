@@ -37,7 +37,8 @@ function validateMedia({ category, minPhotoCount }: MediaRequirement, draft: Sta
 function validateField({ field, required }: FieldRequirement, draft: StageDraft): ErrorMessage {
   const text = draft.fields[field]?.trim() ?? '';
   if (!hasLetterOrDigit(text)) {
-    return required ? i18n.t('stages.fieldRequired', { field: i18n.t(`stages.fields.${field}`) }) : undefined;
+    const label = i18n.t(field === 'weightKg' ? 'stages.weightLabel' : `stages.fields.${field}`);
+    return required ? i18n.t('stages.fieldRequired', { field: label }) : undefined;
   }
   if (field !== 'weightKg') {
     return validateValue(zStageValues.shape[field], text);

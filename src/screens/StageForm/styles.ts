@@ -11,7 +11,8 @@ export const useStyles = createStylesHook(({ colors, tints }) => ({
     borderColor: colors.primary,
     backgroundColor: tints.primary,
   },
-  // Aligns the buttons' labels, not their touch targets, with the card's content.
+  // Negative margins align the buttons' labels, not their touch targets, with the content.
   mediaSources: { margin: -spacing.sm },
+  discardButton: { marginHorizontal: -spacing.sm },
   checklistItemName: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
 }));

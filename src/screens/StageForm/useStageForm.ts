@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildAdvanceWrite, buildCorrectionWrite } from './stageWrites';
 import { type StageFormOptions, useDraftForm } from './useDraftForm';
+import { setFieldError } from '../../components/form/setFieldError';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHoldReason } from '../../hooks/useHoldReason';
@@ -41,9 +42,9 @@ export function useStageForm(options: StageFormOptions) {
   const draftForm = useDraftForm(options);
   const { form } = draftForm;
   const isSubmitting = form.formState.isSubmitting || isInQueue;
-  const discardGuard = useDiscardGuard(draftForm.hasSaveFailed || isSubmitting || importCount > 0);
   // A file that is still being copied would be in neither the write nor the draft.
   const isBusy = isSubmitting || importCount > 0;
+  const discardGuard = useDiscardGuard(draftForm.hasSaveFailed || isBusy);
   const hasAttachments = getDraftAttachments(form.getValues()).length > 0;
   const canAddEvidence = hasAttachments && !isBusy && (hasFinalRefusal || isStageUnavailable(options));
 
@@ -58,6 +59,10 @@ export function useStageForm(options: StageFormOptions) {
     }
     setIsInQueue(false);
     setHasFinalRefusal(wasRefused => wasRefused || FINAL_ERROR_CODES.includes(result.error.code));
+    setFieldError(form.setError, result.error, {
+      certificate_in_use: 'fields.certificateNo',
+      scrapping_certificate_in_use: 'fields.scrappingCertificateNo',
+    });
     draftForm.setAutosavePaused(false);
     await draftForm.saveDraft();
   }

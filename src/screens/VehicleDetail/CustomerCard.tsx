@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useStyles } from './styles';
 import { Avatar } from '../../components/ui/Avatar';
 import { ListCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
+import { IconLabel } from '../../components/ui/IconLabel';
 import { ListRow, MenuRow } from '../../components/ui/ListRow';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -10,6 +13,7 @@ import type { VehicleDetail } from '../../services/generated/api';
 
 export function CustomerCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useStackNavigation();
   const { openDialer } = useExternalApps();
   const { subject, customerContact, leadId } = vehicle;
@@ -18,9 +22,7 @@ export function CustomerCard({ vehicle }: { vehicle: VehicleDetail }) {
       <ListRow
         leading={<Avatar name={subject.customerName} size={36} />}
         title={subject.customerName}
-        subtitle={
-          customerContact ? `${customerContact.formattedPhone}\n${customerContact.address}`.trim() : undefined
-        }
+        subtitle={customerContact?.formattedPhone}
         trailing={
           customerContact && (
             <IconButton
@@ -32,6 +34,11 @@ export function CustomerCard({ vehicle }: { vehicle: VehicleDetail }) {
           )
         }
       />
+      {customerContact?.address ? (
+        <View style={styles.address}>
+          <IconLabel icon="location-outline" label={customerContact.address} />
+        </View>
+      ) : null}
       {vehicle.canOpenLead && (
         <MenuRow
           icon="people-outline"

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CertificateSheet } from './CertificateSheet';
 import { ListCard } from '../../components/ui/Card';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListRow, MenuRow, type MenuRowProps } from '../../components/ui/ListRow';
+import { IconRow, MenuRow, type MenuRowProps } from '../../components/ui/ListRow';
 import { BalancePill } from '../../components/vehicles/BalancePill';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
@@ -12,11 +11,7 @@ import { formatMoney } from '../../utils/money';
 
 function OrderRow({ canOpen, ...rowProps }: MenuRowProps & { canOpen: boolean }) {
   const { icon, title, subtitle } = rowProps;
-  return canOpen ? (
-    <MenuRow {...rowProps} />
-  ) : (
-    <ListRow leading={<IconCircle icon={icon} size={36} />} title={title} subtitle={subtitle} />
-  );
+  return canOpen ? <MenuRow {...rowProps} /> : <IconRow icon={icon} title={title} subtitle={subtitle} />;
 }
 
 /** The price and the Certificate of Deposit, as far as the user may see them. */

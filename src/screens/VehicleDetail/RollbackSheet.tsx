@@ -2,18 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import type { VehicleSheetProps } from './types';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
-import type { VehicleDetail } from '../../services/generated/api';
 import { useRollBackStageMutation } from '../../services/vehiclesApi';
 import { getPreviousStage } from '../../utils/stages';
 
-interface RollbackSheetProps {
-  vehicle: VehicleDetail;
-  onClose(): void;
-}
-
-export function RollbackSheet({ vehicle, onClose }: RollbackSheetProps) {
+export function RollbackSheet({ vehicle, onClose }: VehicleSheetProps) {
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [rollBackStage] = useRollBackStageMutation();

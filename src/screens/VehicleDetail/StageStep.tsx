@@ -14,7 +14,6 @@ import { useExternalApps } from '../../hooks/useExternalApps';
 import type { PendingItem } from '../../hooks/usePendingItems';
 import type { DeviceLocation, Stage, VehicleDetail } from '../../services/generated/api';
 import { zChecklistItem } from '../../services/generated/zod.gen';
-import { useGetStageCatalogQuery } from '../../services/vehiclesApi';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 import { getNextStage, STAGES } from '../../utils/stages';
 
@@ -38,20 +37,6 @@ function LocationButton({ location: { lat, lng, accuracyMeters } }: { location: 
       onPress={() => openMaps(`${lat},${lng}`)}
       style={styles.locationButton}
     />
-  );
-}
-
-function ResponsibleRoles({ stage }: { stage: Stage }) {
-  const { t } = useTranslation();
-  const roles = useGetStageCatalogQuery().data?.stages.find(definition => definition.stage === stage)?.roles;
-  return (
-    roles && (
-      <Text variant="caption" color="neutral">
-        {t('vehicles.detail.waitingFor', {
-          roles: roles.map(role => t(`account.roles.${role}`)).join(' / '),
-        })}
-      </Text>
-    )
   );
 }
 
@@ -104,14 +89,13 @@ export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProp
         {isNext && <Pill tone="primary" label={t('vehicles.detail.next')} />}
         {evidence?.isCorrected && <Pill tone="warning" label={t('vehicles.detail.corrected')} />}
       </SplitRow>
-      {isNext && <ResponsibleRoles stage={stage} />}
       {isPending && <PendingMoveDetails move={pendingMove} />}
       {entry && (
         <Text variant="caption" color="neutral">
           {joinDetails(
             dates.formatDayAndTime(entry.occurredAt),
             entry.user.name,
-            evidence?.hasLocation && t('vehicles.detail.locationSaved'),
+            evidence?.hasLocation && !evidence.location && t('vehicles.detail.locationSaved'),
           )}
         </Text>
       )}

@@ -26,7 +26,13 @@ test('opens the location of a stage in the maps app', async () => {
   expect(platform.externalApps.openMaps).toHaveBeenCalledWith('28.63,77.12');
 });
 
-test('names the responsible role in place of an action that the user may not take', async () => {
+test('names the next action to a user who may take it', async () => {
+  await openVehicle(buildVehicle({ stage: 'depolluted', allowedStages: ['dismantled'] }));
+
+  expect(screen.getByText('Next: Mark as dismantled')).toBeOnTheScreen();
+});
+
+test('names the responsible role instead of an action that the user may not take', async () => {
   const catalog = buildStageCatalog([buildStageDefinition('certificate_issued', { roles: ['compliance'] })]);
 
   await openVehicle(

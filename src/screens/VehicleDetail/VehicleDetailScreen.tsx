@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CurrentStageCard } from './CurrentStageCard';
 import { CustomerCard } from './CustomerCard';
 import { EvidenceAdditions } from './EvidenceAdditions';
 import { ReleaseSheet } from './HoldSheets';
@@ -9,6 +10,7 @@ import { StageStep } from './StageStep';
 import { VehicleHeader } from './VehicleHeader';
 import { VehicleMenu } from './VehicleMenu';
 import { VehicleNotices } from './VehicleNotices';
+import { useStageMoves } from './useStageMoves';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -18,11 +20,8 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
-import { useHoldReason } from '../../hooks/useHoldReason';
-import { usePendingItems } from '../../hooks/usePendingItems';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { getWriteStage } from '../../redux/writes/writeProperties';
-import type { Stage, VehicleDetail } from '../../services/generated/api';
+import type { VehicleDetail } from '../../services/generated/api';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { STAGES } from '../../utils/stages';
@@ -32,14 +31,11 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
   const navigation = useStackNavigation();
   const { id: vehicleId, canBookPickup, canRelease, pickups } = vehicle;
   const [holdIdToRelease, setHoldIdToRelease] = useState<string | null>(null);
-  const isBlocked = useHoldReason(vehicleId, vehicle.holdReason) !== null || vehicle.cancelledAt !== null;
-  const pendingMoves = usePendingItems(['advanceStage'], vehicleId);
-  const findPendingMove = (stage: Stage) => pendingMoves.find(move => getWriteStage(move.write) === stage);
-  const nextStage = STAGES.slice(STAGES.indexOf(vehicle.stage) + 1).find(stage => !findPendingMove(stage));
-  const canAdvance = !isBlocked && nextStage !== undefined && vehicle.allowedStages.includes(nextStage);
+  const { nextStage, findPendingMove, hasRejectedWrite } = useStageMoves(vehicle);
+  const canAdvance = nextStage !== undefined && vehicle.allowedStages.includes(nextStage);
   const awaitsPickup = vehicle.stage === 'pickup_scheduled';
 
-  const footer = (canAdvance || canBookPickup || canRelease) && (
+  const footer = (canAdvance || canBookPickup || canRelease || hasRejectedWrite) && (
     <>
       {canRelease && (
         <Button
@@ -49,6 +45,9 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
           label={t('orders.release.action')}
           onPress={() => setHoldIdToRelease(vehicle.activeHoldId)}
         />
+      )}
+      {hasRejectedWrite && (
+        <Button fill label={t('queue.review')} onPress={() => navigation.navigate('SendQueue')} />
       )}
       {canAdvance && (
         <Button
@@ -79,6 +78,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
       <ScrollBody query={query}>
         <VehicleNotices vehicle={vehicle} />
         {awaitsPickup && pickups.length > 0 && <PickupList vehicleId={vehicleId} pickups={pickups} />}
+        <CurrentStageCard vehicle={vehicle} nextStage={nextStage} />
         <OrderCard vehicle={vehicle} />
         <Card>
           <Column>
@@ -87,7 +87,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
                 key={stage}
                 vehicle={vehicle}
                 stage={stage}
-                isNext={!isBlocked && stage === nextStage}
+                isNext={stage === nextStage}
                 pendingMove={findPendingMove(stage)}
               />
             ))}

@@ -12,5 +12,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
     overflow: 'hidden',
   },
   completeMarker: { backgroundColor: colors.progress },
+  address: { paddingVertical: spacing.md },
   locationButton: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
 }));

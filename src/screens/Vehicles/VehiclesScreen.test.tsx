@@ -57,6 +57,15 @@ test('shows the badge and the time in stage of an overdue vehicle', async () => 
   expect(await screen.findByRole('button', { name: /DL 3C AB 4821/ })).toHaveTextContent(/Overdue.*4 days/);
 });
 
+test('does not describe an unbooked pickup as scheduled', async () => {
+  const vehicle = buildVehicle({ stage: 'pickup_scheduled', pickupTime: null });
+
+  await openVehicles(() => ({ status: 200, body: buildPage([vehicle]) }));
+
+  expect(await screen.findByText('Pickup not booked')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /DL 3C AB 4821/ })).not.toHaveTextContent(/Pickup scheduled/);
+});
+
 test.each([
   ['Collected 3', { stage: 'collected' }],
   ['Overdue 2', { overdue: true }],

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterSheet } from './FilterSheet';
 import { useFilterOptions } from './useFilterOptions';
 import { SearchInput } from '../../components/form/SearchInput';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { ChipGroup } from '../../components/ui/ChipGroup';
 import { FilterBar } from '../../components/ui/FilterBar';
 import { IconButton } from '../../components/ui/IconButton';
-import { Sheet } from '../../components/ui/Sheet';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import { useSearch } from '../../hooks/useSearch';
@@ -34,12 +33,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
     navigation.setParams({ filter: selectedFilter });
     setIsFilterSheetOpen(false);
   }
-  const filterProps = {
-    label: t('vehicles.list.stageFilter'),
-    options: filterOptions,
-    value: filter,
-    onChange: selectFilter,
-  };
+  const filterProps = { options: filterOptions, value: filter, onChange: selectFilter };
 
   const emptyState: StateMessageProps = {
     icon: 'car-outline',
@@ -71,7 +65,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
       headerActions={
         <IconButton
           icon="options-outline"
-          label={t('vehicles.list.stageMenu')}
+          label={t('vehicles.list.filterTitle')}
           onPress={() => setIsFilterSheetOpen(true)}
         />
       }
@@ -83,18 +77,14 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
         />
       }
     >
-      {!hasNoVehicles && <FilterBar {...filterProps} />}
+      {!hasNoVehicles && <FilterBar label={t('vehicles.list.stageFilter')} {...filterProps} />}
       <PagedList
         query={{ ...vehiclesQuery, refetch: () => Promise.all([vehiclesQuery.refetch(), refetchCounts()]) }}
         renderItem={vehicle => <VehicleCard vehicle={vehicle} showsBalance={filter === 'unpaid'} />}
         emptyState={isFiltered ? noMatchState : emptyState}
         errorTitle={t('vehicles.list.errorTitle')}
       />
-      {isFilterSheetOpen && (
-        <Sheet title={t('vehicles.list.stageMenu')} onClose={() => setIsFilterSheetOpen(false)}>
-          <ChipGroup {...filterProps} />
-        </Sheet>
-      )}
+      {isFilterSheetOpen && <FilterSheet {...filterProps} onClose={() => setIsFilterSheetOpen(false)} />}
     </Screen>
   );
 }

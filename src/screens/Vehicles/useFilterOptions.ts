@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChipOption } from '../../components/ui/ChipGroup';
 import { useProfile } from '../../hooks/useProfile';
+import type { Stage } from '../../services/generated/api';
 import { useCountVehiclesQuery } from '../../services/vehiclesApi';
 import type { VehicleListFilter } from '../../types/navigation';
 import { formatNumber } from '../../utils/formatting';
@@ -16,26 +17,17 @@ export function useFilterOptions(searchTerm: string) {
   const { t } = useTranslation();
   const { permissions } = useProfile();
   const { data: counts, refetch: refetchCounts } = useCountVehiclesQuery({ search: searchTerm });
-  const closedCount = counts?.stages.find(count => count.stage === 'closed')?.vehicleCount ?? 0;
+  const getStageCount = (stage: Stage) => counts?.stages.find(count => count.stage === stage)?.vehicleCount;
+  const inProcessCount = counts && counts.totalCount - (getStageCount('closed') ?? 0) - counts.cancelledCount;
   const filterOptions = [
     buildOption(undefined, t('common.all'), counts?.totalCount),
-    buildOption(
-      'inProcess',
-      t('vehicles.inProcess'),
-      counts && counts.totalCount - closedCount - counts.cancelledCount,
-    ),
+    buildOption('inProcess', t('vehicles.inProcess'), inProcessCount),
     buildOption('overdue', t('vehicles.overdue'), counts?.overdueCount),
     ...(permissions.canViewPayments
       ? [buildOption('unpaid', t('payments.unpaid'), counts?.unpaidCount ?? undefined)]
       : []),
     buildOption('held', t('orders.hold.filter'), counts?.heldCount),
-    ...STAGES.map(stage =>
-      buildOption(
-        stage,
-        t(`stages.names.${stage}`),
-        counts?.stages.find(count => count.stage === stage)?.vehicleCount,
-      ),
-    ),
+    ...STAGES.map(stage => buildOption(stage, t(`stages.names.${stage}`), getStageCount(stage))),
     buildOption('cancelled', t('orders.cancel.status'), counts?.cancelledCount),
   ];
   return { filterOptions, refetchCounts };

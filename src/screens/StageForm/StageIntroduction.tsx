@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import type { StageFormOptions } from './useDraftForm';
+import { MediaGrid } from '../../components/media/MediaGrid';
+import { Card } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { EVIDENCE_COLUMN_COUNT } from '../../components/vehicles/StageEntryDetails';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { VehicleDetail } from '../../services/generated/api';
+import { formatMoney } from '../../utils/money';
+
+/** The owner's name and the chassis and engine numbers are verified against these photos. */
+function RegistrationDocumentCard({ vehicle }: { vehicle: VehicleDetail }) {
+  const { t } = useTranslation();
+  const photos = vehicle.evidence
+    .flatMap(({ media }) => media)
+    .filter(({ category }) => category === 'registration_document');
+  return (
+    photos.length > 0 && (
+      <Card>
+        <Text role="heading" variant="bodyStrong">
+          {t('stages.collectedDocument')}
+        </Text>
+        <MediaGrid items={photos} columnCount={EVIDENCE_COLUMN_COUNT} />
+      </Card>
+    )
+  );
+}
+
+function ClosingNotices({ vehicle: { id: vehicleId, balance } }: { vehicle: VehicleDetail }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <>
+      <Notice
+        tone="success"
+        icon="checkmark-circle"
+        title={t('stages.confirmation.title')}
+        message={t('stages.confirmation.message')}
+      />
+      {balance?.duePaise ? (
+        <Notice
+          tone="warning"
+          icon="wallet"
+          title={t('stages.confirmation.amountDue', { amount: formatMoney(balance.duePaise) })}
+          link={{ label: t('payments.title'), onPress: () => navigation.navigate('Payments', { vehicleId }) }}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function StageIntroduction({ vehicle, definition, mode }: StageFormOptions) {
+  const { t } = useTranslation();
+  if (mode === 'correction') {
+    return <Notice tone="info" icon="information-circle" title={t('vehicles.correction.notice')} />;
+  }
+  if (definition.stage === 'documents_verified') {
+    return <RegistrationDocumentCard vehicle={vehicle} />;
+  }
+  return definition.stage === 'closed' ? <ClosingNotices vehicle={vehicle} /> : null;
+}
