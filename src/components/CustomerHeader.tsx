@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExternalApps } from '../hooks/useExternalApps';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Button, type ButtonProps } from './ui/Button';
 import { Column, Row, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
@@ -29,10 +30,12 @@ export function CustomerHeader({
   const { t } = useTranslation();
   const { openDialer, openWhatsApp } = useExternalApps();
   const nameVariant = name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title';
+  // `Text` rounds a limit of 1 up to 2 for large text.
+  const nameLineLimit = useHasLargeText() ? 1 : 2;
   return (
     <>
       <Column>
-        <Text role="heading" variant={nameVariant} color="onGradient" numberOfLines={2}>
+        <Text role="heading" variant={nameVariant} color="onGradient" numberOfLines={nameLineLimit}>
           {name}
         </Text>
         <SplitRow>

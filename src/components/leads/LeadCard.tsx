@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FollowUpLabel } from './FollowUpLabel';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadSummary } from '../../services/generated/api';
+import { spacing } from '../../theme';
 import { formatVehicleDescription } from '../../utils/formatting';
 import { translateTextCodes } from '../../utils/translateTextCodes';
 import { NumberPlate } from '../NumberPlate';
@@ -15,6 +18,8 @@ import { Text } from '../ui/Text';
 export function LeadCard({ lead }: { lead: LeadSummary }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const hasLargeText = useHasLargeText();
+  const statusPill = <LeadStatusPill status={lead.status} />;
   const customerName = translateTextCodes(lead.customerName);
   return (
     <Card onPress={() => navigation.push('LeadDetail', { leadId: lead.id })}>
@@ -28,8 +33,9 @@ export function LeadCard({ lead }: { lead: LeadSummary }) {
             {formatVehicleDescription(lead) ||
               t('leads.source', { source: t(`leads.sources.${lead.source}`) })}
           </Text>
+          {hasLargeText && <Row style={styles.statusRow}>{statusPill}</Row>}
         </Column>
-        <LeadStatusPill status={lead.status} />
+        {!hasLargeText && statusPill}
       </Row>
       <Divider />
       <SplitRow>
@@ -45,3 +51,7 @@ export function LeadCard({ lead }: { lead: LeadSummary }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  statusRow: { marginTop: spacing.xs },
+});

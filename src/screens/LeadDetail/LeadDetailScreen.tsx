@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { CancelledOrders } from './CancelledOrders';
 import { ErasedLeadView } from './ErasedLeadView';
@@ -32,7 +31,6 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
   const navigation = useStackNavigation();
   const [openSheet, setOpenSheet] = useState<LeadSheetName | null>(null);
   const { interactionSheet, openInteractionSheet } = useInteractionSheet();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
   const { vehicleId } = lead;
   const pendingStatus = usePendingItems(['changeLeadStatus'], lead.id).at(-1)?.write.body.status;
   const logInteraction = () =>
@@ -79,13 +77,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
   );
   const footer = (
     <>
-      <Button
-        fill
-        variant="secondary"
-        icon={hasLargeText ? undefined : 'add'}
-        label={t('interactions.log')}
-        onPress={logInteraction}
-      />
+      <Button fill variant="secondary" icon="add" label={t('interactions.log')} onPress={logInteraction} />
       {lead.canConvert && (
         <Button fill icon="car" label={t('leads.convert.action')} onPress={() => setOpenSheet('convert')} />
       )}

@@ -5,8 +5,7 @@ import type { FileError } from './useLeadImport';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import type { ButtonProps } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListRow } from '../../components/ui/ListRow';
+import { IconRow } from '../../components/ui/ListRow';
 import { StateMessage } from '../../components/ui/StateMessage';
 
 const HINTS = [
@@ -27,9 +26,9 @@ function ImportHints() {
       />
       <ListCard>
         {HINTS.map(({ name, icon }) => (
-          <ListRow
+          <IconRow
             key={name}
-            leading={<IconCircle icon={icon} size={36} />}
+            icon={icon}
             title={t(`leadImport.file.${name}Title`)}
             subtitle={t(`leadImport.file.${name}Hint`)}
           />

@@ -4,8 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListRow } from '../../components/ui/ListRow';
+import { IconRow } from '../../components/ui/ListRow';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -39,30 +38,28 @@ export function ResultStep({ result, onViewLeads }: ResultStepProps) {
         />
         <ListCard>
           {firstFollowUpAt && (
-            <ListRow
-              leading={<IconCircle icon="alarm-outline" size={36} />}
+            <IconRow
+              icon="alarm-outline"
               title={t('leadImport.result.firstFollowUp')}
               subtitle={dates.formatDayAndTime(firstFollowUpAt)}
             />
           )}
           {lastFollowUpAt && lastFollowUpAt !== firstFollowUpAt && (
-            <ListRow
-              leading={<IconCircle icon="calendar-outline" size={36} />}
+            <IconRow
+              icon="calendar-outline"
               title={t('leadImport.result.lastFollowUp')}
               subtitle={dates.formatDayAndTime(lastFollowUpAt)}
             />
           )}
-          <ListRow
-            leading={
-              <IconCircle icon="copy-outline" tone={duplicateCount ? 'warning' : 'neutral'} size={36} />
-            }
+          <IconRow
+            icon="copy-outline"
+            tone={duplicateCount ? 'warning' : 'neutral'}
             title={t('leadImport.result.duplicates')}
             trailing={<Text variant="subheading">{formatNumber(duplicateCount)}</Text>}
           />
-          <ListRow
-            leading={
-              <IconCircle icon="alert-circle-outline" tone={invalidCount ? 'danger' : 'neutral'} size={36} />
-            }
+          <IconRow
+            icon="alert-circle-outline"
+            tone={invalidCount ? 'danger' : 'neutral'}
             title={t('leadImport.result.invalid')}
             trailing={<Text variant="subheading">{formatNumber(invalidCount)}</Text>}
           />
