@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { AppDriver } from './support/AppDriver';
 import { advanceVehicle, createVehicle, PLATE_LABEL, VEHICLE_CARD_NAME } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -78,4 +80,27 @@ test('two stages queued in a row arrive in order', async ({ server, openApp }) =
 
   const client = await server.createClient('manager');
   await expect.poll(async () => (await client.get(`/vehicles/${vehicle.id}`)).data.stage).toBe('dismantled');
+});
+
+test('a queued move that a hold rejected is sent on Retry after the release', async ({ server, openApp }) => {
+  const vehicle = await createVehicle(server, 'documents_verified');
+  const path = `/vehicles/${vehicle.id}`;
+  const client = await server.createClient('compliance');
+  const app = await openApp('yard', { path });
+  await restartOfflineAfterPrefetch(app);
+  await submitDepollution(app);
+  const { data: heldVehicle } = await client.post(`${path}/hold`, { id: randomUUID(), reason: 'Theft flag' });
+  await app.setOnline(true);
+  await app.pressButton('See what wasn’t sent');
+  await expect(app.getByText('On hold: Theft flag')).toBeVisible();
+
+  await client.post(`${path}/release`, {
+    id: randomUUID(),
+    holdId: heldVehicle.activeHoldId,
+    reason: 'Cleared by police',
+  });
+  await expect(app.getByText('The hold is released')).toBeVisible();
+  await app.pressButton('Retry');
+
+  await expect.poll(async () => (await client.get(path)).data.stage).toBe('depolluted');
 });
