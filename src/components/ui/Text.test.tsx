@@ -1,5 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
-import { PixelRatio } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { Text } from './Text';
 
@@ -10,13 +10,13 @@ test.each([
 ])(
   'allows $expectedLineCount lines at font scale $fontScale with cap $maxFontSizeMultiplier',
   ({ fontScale, maxFontSizeMultiplier, expectedLineCount }) => {
-    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
-
     render(
       <Text numberOfLines={1} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         Meena Iyer
       </Text>,
     );
+
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
 
     expect(screen.getByText('Meena Iyer')).toHaveProp('numberOfLines', expectedLineCount);
   },

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, useWindowDimensions } from 'react-native';
 
 import { type ColorName, type TextVariant, useTheme } from '../../theme';
 import { TypographyContext } from '../../theme/typography';
@@ -10,21 +10,25 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Gives enlarged text more lines, so that it truncates no earlier. Text with a capped scale keeps its limit. */
-function scaleLineLimit({ numberOfLines, maxFontSizeMultiplier }: NativeTextProps): number | undefined {
+function scaleLineLimit(
+  { numberOfLines, maxFontSizeMultiplier }: NativeTextProps,
+  fontScale: number,
+): number | undefined {
   if (!numberOfLines || maxFontSizeMultiplier) {
     return numberOfLines;
   }
-  return Math.ceil(numberOfLines * Math.max(1, PixelRatio.getFontScale()));
+  return Math.ceil(numberOfLines * Math.max(1, fontScale));
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...textProps }: TextProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const typography = useContext(TypographyContext);
   return (
     <NativeText
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
-      numberOfLines={scaleLineLimit(textProps)}
+      numberOfLines={scaleLineLimit(textProps, fontScale)}
     />
   );
 }
