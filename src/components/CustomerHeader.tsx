@@ -6,9 +6,7 @@ import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Button, type ButtonProps } from './ui/Button';
 import { Column, Row, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
-
-// The header does not scroll, so a longer name gets a smaller font.
-const MAX_TITLE_LENGTH = 20;
+import { getHeaderNameVariant } from '../theme/typography';
 
 interface CustomerHeaderProps {
   name: string;
@@ -29,13 +27,17 @@ export function CustomerHeader({
 }: CustomerHeaderProps) {
   const { t } = useTranslation();
   const { openDialer, openWhatsApp } = useExternalApps();
-  const nameVariant = name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title';
   // `Text` rounds a limit of 1 up to 2 for large text.
   const nameLineLimit = useHasLargeText() ? 1 : 2;
   return (
     <>
       <Column>
-        <Text role="heading" variant={nameVariant} color="onGradient" numberOfLines={nameLineLimit}>
+        <Text
+          role="heading"
+          variant={getHeaderNameVariant(name)}
+          color="onGradient"
+          numberOfLines={nameLineLimit}
+        >
           {name}
         </Text>
         <SplitRow>

@@ -19,6 +19,13 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 type Typography = Record<TextVariant, TextStyle>;
 
+const MAX_SHORT_NAME_LENGTH = 20;
+
+/** A header does not scroll, so a longer name gets a smaller font. */
+export function getHeaderNameVariant(name: string): TextVariant {
+  return name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title';
+}
+
 // Devanagari has marks above and below its letters, which a phone clips in a shorter line.
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 

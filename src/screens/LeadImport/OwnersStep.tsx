@@ -11,7 +11,8 @@ import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useToast } from '../../hooks/useToast';
 import { useListUsersQuery } from '../../services/usersApi';
-import { formatNumber, joinDetails } from '../../utils/formatting';
+import { formatJob } from '../../utils/formatJob';
+import { formatNumber } from '../../utils/formatting';
 
 interface OwnersStepProps {
   leadCount: number;
@@ -59,7 +60,7 @@ export function OwnersStep({ leadCount, isBusy, onImport }: OwnersStepProps) {
                 role="checkbox"
                 leading={<Avatar name={user.name} />}
                 title={user.name}
-                subtitle={joinDetails(t(`account.roles.${user.role}`), user.department?.name)}
+                subtitle={formatJob(user, t)}
                 isSelected={ownerIds.includes(user.id)}
                 onPress={() => toggleOwner(user.id)}
               />
