@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { DeleteButton } from '../../components/DeleteButton';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useDeleteDepartmentMutation } from '../../services/accountsApi';
 import type { DepartmentSummary } from '../../services/generated/api';
@@ -16,9 +14,8 @@ export function DeleteDepartmentButton({ department, onDeleted }: DeleteDepartme
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [deleteDepartment, { isLoading }] = useDeleteDepartmentMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
-  async function handleConfirm(): Promise<void> {
+  async function handleDelete(): Promise<void> {
     const result = await awaitMutation(
       deleteDepartment({ departmentId: department.id }),
       t('admin.departments.deleted'),
@@ -29,25 +26,11 @@ export function DeleteDepartmentButton({ department, onDeleted }: DeleteDepartme
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('common.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon="trash-outline"
-          title={t('admin.departments.deleteTitle', { name: department.name })}
-          message={t('admin.departments.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isBusy={isLoading}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      confirmationTitle={t('admin.departments.deleteTitle', { name: department.name })}
+      confirmationMessage={t('admin.departments.deleteMessage')}
+      isDeleting={isLoading}
+      onDelete={handleDelete}
+    />
   );
 }
