@@ -3,6 +3,8 @@ import { zImportPreview, zImportResult } from './generated/zod.gen';
 import type { PickedDocument } from '../platform/documentPicker';
 
 export const MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024;
+// A busy server can take over a minute to import the largest file.
+const STALL_TIMEOUT_MS = 180_000;
 
 export interface PreviewOptions {
   sheetIndex?: number;
@@ -18,7 +20,7 @@ function buildUploadRequest(url: string, { pickedDocument, options }: Upload<Pre
   const form = new FormData();
   form.append('options', JSON.stringify(options));
   pickedDocument.appendToForm(form);
-  return { url, form };
+  return { url, form, stallTimeoutMs: STALL_TIMEOUT_MS };
 }
 
 // The generated endpoints of these routes have no multipart body.

@@ -1,11 +1,13 @@
 import type { ApiClient } from './ApiClient';
 import type { ApiError } from './apiError';
 
-const STALL_TIMEOUT_MS = 60_000;
+const DEFAULT_STALL_TIMEOUT_MS = 60_000;
 
 export interface FormUpload {
   url: string;
   form: FormData;
+  /** Also limits the wait for the response. */
+  stallTimeoutMs?: number;
   /** `fraction` is from 0 to 1. */
   onProgress?(fraction: number): void;
 }
@@ -13,10 +15,10 @@ export interface FormUpload {
 /** Has no overall timeout, so a large file can finish on a slow connection. Only a stall aborts it. */
 export async function uploadForm(
   apiClient: ApiClient,
-  { url, form, onProgress }: FormUpload,
+  { url, form, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS, onProgress }: FormUpload,
 ): Promise<unknown> {
   const abortController = new AbortController();
-  const startStallTimer = () => setTimeout(() => abortController.abort(), STALL_TIMEOUT_MS);
+  const startStallTimer = () => setTimeout(() => abortController.abort(), stallTimeoutMs);
   let stallTimer = startStallTimer();
   try {
     return await apiClient.sendRequest({
@@ -33,7 +35,7 @@ export async function uploadForm(
       },
     });
   } catch (error) {
-    const message = `upload made no progress for STALL_TIMEOUT_MS=${STALL_TIMEOUT_MS}`;
+    const message = `upload made no progress for stallTimeoutMs=${stallTimeoutMs}`;
     const stallError: ApiError = { code: 'timeout', message, httpStatus: null };
     throw abortController.signal.aborted ? stallError : error;
   } finally {
