@@ -16,6 +16,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { usePendingFollowUpStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { DueFollowUp, TaskSummary, UnreadMention } from '../../services/generated/api';
@@ -28,13 +29,14 @@ export function FollowUpRow({ lead, onCall }: { lead: DueFollowUp; onCall: CallC
   const navigation = useStackNavigation();
   const { id: leadId, customerName } = lead;
   const pendingStatus = usePendingFollowUpStatus(leadId);
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
       <Touchable
         onPress={() => navigation.navigate('LeadDetail', { leadId })}
         style={[styles.row, styles.fill]}
       >
-        <Avatar name={customerName} tone={LEAD_STATUS_TONES[lead.status]} />
+        {!hasLargeText && <Avatar name={customerName} tone={LEAD_STATUS_TONES[lead.status]} />}
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={1}>
             {customerName}
