@@ -20,6 +20,7 @@ const PRELOAD_SCREEN_COUNT = 2;
 interface PagedQuery<Item> extends QueryStatus {
   currentData?: { pages: Page<Item>[] };
   hasNextPage: boolean;
+  requestId?: string;
   fetchNextPage(): unknown;
   refetch(options?: { refetchCachedPages: boolean }): unknown;
 }
@@ -33,18 +34,19 @@ interface PagedListProps<Item> {
   errorTitle: string;
 }
 
-/** `fetchNextPage` is ignored during a refetch, so the returned function defers it until the query is idle. */
-function useNextPageRequest({ hasNextPage, isFetching, fetchNextPage }: PagedQuery<unknown>): () => void {
-  const [isRequested, setIsRequested] = useState(false);
+/** `fetchNextPage` is ignored during a refetch, so a request stands until the list grows or the query fails. */
+function useNextPageRequest(query: PagedQuery<unknown>, lastItemId: string | undefined): () => void {
+  const { error, fetchNextPage, hasNextPage, isFetching, requestId } = query;
+  const [reachedItemId, setReachedItemId] = useState<string>();
+  const isRequested = lastItemId !== undefined && lastItemId === reachedItemId;
+  const shouldFetch = isRequested && hasNextPage && !isFetching && !error;
   useEffect(() => {
-    if (isRequested && !isFetching) {
-      setIsRequested(false);
-      if (hasNextPage) {
-        fetchNextPage();
-      }
+    if (shouldFetch) {
+      fetchNextPage();
     }
-  }, [fetchNextPage, hasNextPage, isFetching, isRequested]);
-  return () => setIsRequested(true);
+    // Only `requestId` reveals a refetch that starts and ends between two renders.
+  }, [fetchNextPage, requestId, shouldFetch]);
+  return () => setReachedItemId(lastItemId);
 }
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
@@ -70,7 +72,7 @@ export function PagedList<Item extends { id: string }>({
   errorTitle,
 }: PagedListProps<Item>) {
   const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
-  const requestNextPage = useNextPageRequest(query);
+  const requestNextPage = useNextPageRequest(query, items?.at(-1)?.id);
   const isLongList = (query.currentData?.pages.length ?? 0) > MAX_SHORT_LIST_PAGES;
   const reloadFirstPage = () => query.refetch({ refetchCachedPages: false });
   const refreshControl = useRefreshControl(reloadFirstPage);
