@@ -25,4 +25,6 @@ module.exports = {
   // A file's first test also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  // A worker otherwise grows past 1.5 GB, and then takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
 };
