@@ -74,6 +74,6 @@ test('a disabled notification kind reaches the inbox without a push', async ({ s
   await createVehicle(server, 'pickup_scheduled');
   await server.runJobs();
 
-  await expect(app.getByRole('button', /^New pickup Unread/)).toBeVisible();
+  await expect(app.getByRole('button', /^New pickup .* Unread$/)).toBeVisible();
   expect(await server.listPushes()).toEqual([]);
 });
