@@ -64,7 +64,11 @@ async def run_test_server(settings: Settings, now: datetime) -> None:
         settings.model_copy(update={"job_interval_seconds": JOB_INTERVAL_SECONDS}), clock, push_gateway
     )
     app.include_router(await create_control_router(app.state.context, clock, push_gateway))
-    await uvicorn.Server(uvicorn.Config(app, port=int(os.environ["API_PORT"]), log_level="warning")).serve()
+    # Node and uvicorn both keep an idle connection for 5 s by default, so a request could race its closing.
+    config = uvicorn.Config(
+        app, port=int(os.environ["API_PORT"]), log_level="warning", timeout_keep_alive=3600
+    )
+    await uvicorn.Server(config).serve()
 
 
 async def main() -> None:
