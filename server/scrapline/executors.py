@@ -28,7 +28,9 @@ class Executor(ABC):
         self.bulk_limiter = CapacityLimiter(MAX_PROCESS_COUNT - 1)
 
     @abstractmethod
-    async def run(self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
+    async def run_function(
+        self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
+    ) -> ResultT:
         """`function`, its arguments and its result must be picklable."""
 
     async def run_bulk_job(
@@ -36,7 +38,7 @@ class Executor(ABC):
     ) -> ResultT:
         """Run an import or export that can take seconds. Such jobs leave one process free for uploads."""
         async with self.bulk_limiter:
-            return await self.run(function, *arguments)
+            return await self.run_function(function, *arguments)
 
 
 def call_with_traceback(function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
@@ -59,7 +61,9 @@ class ProcessExecutor(Executor):
         self.timeout_seconds = timeout_seconds
         self.process_limiter = CapacityLimiter(MAX_PROCESS_COUNT)
 
-    async def run(self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
+    async def run_function(
+        self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
+    ) -> ResultT:
         call = partial(call_with_traceback, function, *arguments)
         # The limiter is acquired outside `run_sync`, so that the timeout excludes the wait for a process.
         async with self.process_limiter:
@@ -72,5 +76,7 @@ class ProcessExecutor(Executor):
 class ThreadExecutor(Executor):
     """Has no start-up delay, but competes with the event loop for the GIL."""
 
-    async def run(self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
+    async def run_function(
+        self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
+    ) -> ResultT:
         return await to_thread.run_sync(function, *arguments)

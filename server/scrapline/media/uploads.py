@@ -38,6 +38,6 @@ async def open_processed_media(
         reserve_partial_path(media_directory) as output_path,
     ):
         await run_in_threadpool(copy_upload, file, source_path)
-        kind, thumbnail = await executor.run(convert_file, source_path, output_path)
+        kind, thumbnail = await executor.run_function(convert_file, source_path, output_path)
         with output_path.open("rb") as content:
             yield ProcessedMedia(kind, content, BytesIO(thumbnail))

@@ -67,7 +67,7 @@ async def export_report(
     report: NamedReport, session: DatabaseSession, context: Context, now: CurrentTime
 ) -> ExportedFile:
     result = await service.run_report(session, report, timezone=context.settings.business_timezone, now=now)
-    return await context.executor.run(render_report_file, report, result)
+    return await context.executor.run_function(render_report_file, report, result)
 
 
 @router.get("/saved-reports")

@@ -35,7 +35,7 @@ import asyncio, os, signal
 from scrapline.executors import ProcessExecutor
 
 async def kill_worker_after_helper_starts():
-    print(await ProcessExecutor().run(os.getpid), flush=True)
+    print(await ProcessExecutor().run_function(os.getpid), flush=True)
     os.kill(os.getpid(), signal.SIGKILL)
 
 asyncio.run(kill_worker_after_helper_starts())
@@ -120,22 +120,22 @@ async def test_input_error_keeps_its_details(manager_client):
 
 async def test_unexpected_error_names_its_origin(executor):
     with pytest.raises(RuntimeError, match=r"(?s)TypeError.*in normalize_text"):
-        await executor.run(normalize_text, None)
+        await executor.run_function(normalize_text, None)
 
 
 async def test_call_succeeds_after_a_helper_has_exited(executor):
     with pytest.raises(BrokenWorkerProcess):
-        await executor.run(os._exit, 1)
+        await executor.run_function(os._exit, 1)
 
-    assert await executor.run(normalize_text, "Ravi") == "ravi"
+    assert await executor.run_function(normalize_text, "Ravi") == "ravi"
 
 
 async def test_helper_is_killed_at_the_timeout(executor):
     # All executors share AnyIO's pool, which reuses its most recent process.
-    helper_pid = await executor.run(os.getpid)
+    helper_pid = await executor.run_function(os.getpid)
 
     with pytest.raises(BrokenWorkerProcess, match="timeout_seconds"):
-        await ProcessExecutor(timeout_seconds=1).run(signal.pause)
+        await ProcessExecutor(timeout_seconds=1).run_function(signal.pause)
 
     await wait_until(lambda: has_exited(helper_pid))
 
@@ -147,7 +147,7 @@ async def test_call_does_not_wait_for_bulk_jobs(executor):
         await wait_all_tasks_blocked()
 
         with fail_after(60):
-            result = await executor.run(normalize_text, "Ravi")
+            result = await executor.run_function(normalize_text, "Ravi")
         task_group.cancel_scope.cancel()
 
     assert result == "ravi"
