@@ -5,6 +5,8 @@ from random import Random
 
 from scrapline.models import Fuel
 
+RUPEES_PER_KG = 26
+
 # Each color's sample photos show one body style.
 HATCHBACK_COLORS = ("red", "yellow")
 TALL_HATCHBACK_COLORS = ("green",)
@@ -43,6 +45,10 @@ class Car:
     color: str
     weight_kg: int
     registration_number: str
+
+    @property
+    def price_rupees(self) -> int:
+        return round(self.weight_kg * RUPEES_PER_KG, -2)
 
 
 CAR_MODELS = [

@@ -14,7 +14,6 @@ from scrapline.leads.service import create_lead
 from scrapline.leads.status import change_lead_status
 from scrapline.models import LeadSource, User
 
-RUPEES_PER_KG = 26
 MISSING_REGISTRATION_SHARE = 0.07
 SOURCE_WEIGHTS = {
     LeadSource.CALL: 38,
@@ -54,7 +53,7 @@ class SeededLead:
     car: Car
 
 
-def build_lead_create(context: SeedContext, lead: SeededLead) -> LeadCreate:
+def build_lead_create(context: SeedContext, lead: SeededLead, script: LeadScript) -> LeadCreate:
     has_registration = context.random.random() > MISSING_REGISTRATION_SHARE
     return LeadCreate(
         id=lead.id,
@@ -68,6 +67,7 @@ def build_lead_create(context: SeedContext, lead: SeededLead) -> LeadCreate:
         fuel=lead.car.fuel,
         address=f"{lead.customer.street}, {lead.customer.locality.label}",
         notes=context.random.choice(LEAD_NOTES),
+        quoted_price_paise=lead.car.price_rupees * 100 if script.has_quote else None,
     )
 
 
@@ -82,7 +82,7 @@ async def seed_interaction(
         id=context.generate_id(),
         type=step.type,
         outcome=step.outcome,
-        note=step.note.format(quote=f"₹{round(lead.car.weight_kg * RUPEES_PER_KG, -2):,}"),
+        note=step.note.format(quote=f"₹{lead.car.price_rupees:,}"),
         callback_at=None if callback_age_hours is None else context.get_rounded_time(callback_age_hours),
     )
     async with context.simulate_request(age_hours) as now:
@@ -108,7 +108,7 @@ def generate_step_ages(context: SeedContext, scenario: LeadScenario) -> list[flo
 
 async def seed_lead(context: SeedContext, customer: CustomerProfile, scenario: LeadScenario) -> SeededLead:
     lead = SeededLead(context.generate_id(), scenario.owner, customer, generate_car(context.random))
-    lead_create = build_lead_create(context, lead)
+    lead_create = build_lead_create(context, lead, scenario.script)
     async with context.simulate_request(scenario.created_age_hours) as now:
         await create_lead(context.session, lead_create, user=lead.owner, settings=context.settings, now=now)
 

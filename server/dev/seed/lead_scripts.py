@@ -18,6 +18,10 @@ class LeadScript:
     final_status: LeadStatus | None = None
     lost_reason: str | None = None
 
+    @property
+    def has_quote(self) -> bool:
+        return any("{quote}" in step.note for step in self.steps)
+
 
 NO_ANSWER = ScriptStep(Outcome.NO_ANSWER, "")
 PHONE_OFF = ScriptStep(Outcome.NO_ANSWER, "Phone switched off.")

@@ -1,10 +1,9 @@
-"""Prices, payments, holds, a cancellation and early certificate numbers for the seeded vehicles."""
+"""Payments, holds, a cancellation and early certificate numbers for the seeded vehicles."""
 
 from collections.abc import Iterator
 from datetime import timedelta
 
-from sqlalchemy import select, update
-from sqlalchemy.orm import joinedload
+from sqlalchemy import select
 
 from dev.seed.context import SeedContext
 from dev.seed.conversions import seed_converted_lead
@@ -16,20 +15,8 @@ from scrapline.certificates.schemas import DepositCertificateUpdate
 from scrapline.certificates.service import record_deposit_certificate
 from scrapline.holds.schemas import HoldCreate
 from scrapline.holds.service import hold_vehicle
-from scrapline.models import (
-    Lead,
-    LeadStatus,
-    OrderRecord,
-    OrderRecordKind,
-    Payment,
-    PaymentMethod,
-    Role,
-    Stage,
-    Vehicle,
-)
+from scrapline.models import Payment, PaymentMethod, Role, Stage, Vehicle
 
-PRICE_RANGE_PAISE = range(1_400_000, 4_200_000, 50_000)
-QUOTED_PRICE_PAISE = 2_200_000
 UNPAID_STAGES = (Stage.PICKUP_SCHEDULED, Stage.COLLECTED, Stage.RECEIVED_AT_YARD)
 MAX_PAYMENT_DELAY = timedelta(days=5)
 
@@ -48,33 +35,16 @@ def build_payment(context: SeedContext, vehicle: Vehicle) -> Payment:
     )
 
 
-async def seed_prices_and_payments(context: SeedContext) -> None:
+async def seed_payments(context: SeedContext) -> None:
     """Write the rows in one flush, because a service call per vehicle would slow the seed."""
-    session = context.session
     async with context.simulate_request(age_hours=0):
-        await session.execute(
-            update(Lead)
-            .where(Lead.status == LeadStatus.INTERESTED)
-            .values(quoted_price_paise=QUOTED_PRICE_PAISE)
-        )
-        for vehicle in await session.scalars(
-            select(Vehicle).options(joinedload(Vehicle.lead)).order_by(Vehicle.created_at)
+        for vehicle in await context.session.scalars(
+            select(Vehicle).where(Vehicle.stage.not_in(UNPAID_STAGES)).order_by(Vehicle.created_at)
         ):
-            price_paise = context.random.choice(PRICE_RANGE_PAISE)
-            vehicle.lead.quoted_price_paise = vehicle.agreed_price_paise = price_paise
-            session.add(
-                OrderRecord(
-                    vehicle_id=vehicle.id,
-                    kind=OrderRecordKind.AGREED_PRICE,
-                    user_id=vehicle.creator_id,
-                    price_paise=price_paise,
-                    occurred_at=vehicle.created_at,
-                )
-            )
-            if vehicle.stage not in UNPAID_STAGES:
+            if price_paise := vehicle.agreed_price_paise:
                 is_part_paid = vehicle.stage == Stage.DOCUMENTS_VERIFIED
                 vehicle.paid_paise = price_paise // 2 if is_part_paid else price_paise
-                session.add(build_payment(context, vehicle))
+                context.session.add(build_payment(context, vehicle))
 
 
 async def seed_hold_and_certificate(context: SeedContext) -> None:
@@ -98,7 +68,7 @@ async def seed_orders(context: SeedContext, customers: Iterator[CustomerProfile]
         context.choose_user(Role.AGENT), get_nearest_slot(context, context.now), booked_age_hours=15.9
     )
     await seed_pickup(context, vehicle, attempt)
-    await seed_prices_and_payments(context)
+    await seed_payments(context)
     await seed_hold_and_certificate(context)
     cancellation = OrderCancellation(id=context.generate_id(), reason="Customer changed their mind")
     async with context.simulate_request(age_hours=6) as now:

@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import func, select, union_all
 
 from dev.seed import seed_demo_data
+from dev.seed.lead_scripts import QUOTE
 from scrapline.home.service import get_home
 from scrapline.media.storage import get_content_path
 from scrapline.models import (
@@ -86,6 +87,16 @@ async def test_every_stage_has_several_vehicles(session):
     vehicle_counts = Counter(await session.scalars(select(Vehicle.stage)))
 
     assert min(vehicle_counts[stage] for stage in Stage) >= 3
+
+
+async def test_quote_in_a_note_equals_the_quoted_price_of_its_lead(session):
+    rows = await session.execute(
+        select(Interaction.note, Lead.quoted_price_paise)
+        .join(Lead, Lead.id == Interaction.lead_id)
+        .where(Interaction.note.like(QUOTE.note.format(quote="%")), Lead.quoted_price_paise.is_not(None))
+    )
+
+    assert {note == QUOTE.note.format(quote=f"₹{paise // 100:,}") for note, paise in rows} == {True}
 
 
 async def test_few_vehicles_are_overdue(session):
