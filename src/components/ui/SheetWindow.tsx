@@ -12,7 +12,13 @@ export interface SheetWindowProps {
 function IosOverlay({ children }: { children: ReactNode }) {
   // Unlike a modal, an overlay leaves the covered screen's input focused.
   useLayoutEffect(() => Keyboard.dismiss(), []);
-  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>;
+  return (
+    // Stops a touch from reaching the sheet's React ancestors, as `Modal` does. It is outside the overlay
+    // because a `ScrollView` does not scroll while one of its native ancestors is the responder.
+    <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.responder}>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+    </View>
+  );
 }
 
 /**
@@ -21,13 +27,7 @@ function IosOverlay({ children }: { children: ReactNode }) {
  */
 export function SheetWindow({ opensShareSheet, onClose, children }: SheetWindowProps) {
   const content = (
-    <View
-      collapsable={false}
-      onAccessibilityEscape={onClose}
-      // Stops a touch from reaching the sheet's React ancestors.
-      onStartShouldSetResponder={() => true}
-      style={styles.content}
-    >
+    <View collapsable={false} onAccessibilityEscape={onClose} style={styles.content}>
       {children}
     </View>
   );
@@ -40,4 +40,4 @@ export function SheetWindow({ opensShareSheet, onClose, children }: SheetWindowP
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ responder: { position: 'absolute' }, content: { flex: 1 } });
