@@ -56,3 +56,22 @@ test('pads for a keyboard that is open when it mounts', () => {
 
   expect(screen.getByTestId('view')).toHaveStyle({ paddingBottom: 260 });
 });
+
+test('removes the padding for an iOS keyboard that is closing when it mounts', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce(KEYBOARD_METRICS);
+  renderView();
+
+  emitKeyboardEvent('keyboardDidHide');
+
+  expect(screen.getByTestId('view')).toHaveStyle({ paddingBottom: 0 });
+});
+
+test('pads for an iOS keyboard that is opening when it mounts', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(false);
+  renderView();
+
+  emitKeyboardEvent('keyboardDidShow');
+
+  expect(screen.getByTestId('view')).toHaveStyle({ paddingBottom: 300 });
+});

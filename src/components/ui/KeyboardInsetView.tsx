@@ -10,16 +10,18 @@ function useKeyboardInset(): number {
   const [height, setHeight] = useState(() => (Keyboard.isVisible() ? Keyboard.metrics()?.height : undefined));
 
   useEffect(() => {
-    function updateHeight(event: KeyboardEvent, newHeight: number | undefined): void {
+    function animateHeight(event: KeyboardEvent, newHeight: number | undefined): void {
       if (!isMotionReduced) {
         Keyboard.scheduleLayoutAnimation(event);
       }
       setHeight(newHeight);
     }
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
+    // Android emits no "will" events, and on iOS a view that mounts during the animation has missed one.
     const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, event => updateHeight(event, event.endCoordinates.height)),
-      Keyboard.addListener(`keyboard${phase}Hide`, event => updateHeight(event, undefined)),
+      Keyboard.addListener('keyboardWillShow', event => animateHeight(event, event.endCoordinates.height)),
+      Keyboard.addListener('keyboardWillHide', event => animateHeight(event, undefined)),
+      Keyboard.addListener('keyboardDidShow', event => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(undefined)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, [isMotionReduced]);
