@@ -13,7 +13,7 @@ from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.database import acquire_advisory_lock, violates_constraint
 from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
-from scrapline.models import Role, User
+from scrapline.models import CAN_LOG_IN_FILTER, Role, User
 from scrapline.realtime.events import publish_user_changed
 
 
@@ -26,9 +26,8 @@ async def lock_account(session: AsyncSession, user_id: UUID) -> User:
 async def require_remaining_admin(session: AsyncSession, removed_user: User) -> None:
     if removed_user.role != Role.ADMIN:
         return
-    # An invited admin does not count, since the invitation may never be accepted.
     other_admin_exists = exists().where(
-        User.role == Role.ADMIN, User.active, User.password_hash.is_not(None), User.id != removed_user.id
+        User.role == Role.ADMIN, CAN_LOG_IN_FILTER, User.id != removed_user.id
     )
     if not await session.scalar(select(other_admin_exists)):
         raise ConflictError(ErrorCode.LAST_ADMIN, f"user id={removed_user.id} is the last active admin")

@@ -15,7 +15,7 @@ from scrapline.auth.service import get_user_for_update, revoke_user_sessions
 from scrapline.config import Settings
 from scrapline.dependencies import AppContext
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.models import User
+from scrapline.models import CAN_LOG_IN_FILTER, User
 
 
 async def replace_password(
@@ -79,9 +79,7 @@ async def mail_reset_code(context: AppContext, email: str) -> None:
     """Anyone can request this, so it neither revokes an earlier code nor renews an invitation."""
     async with context.session_factory.begin() as session:
         user = await session.scalar(
-            select(User)
-            .where(User.email == email, User.active, User.password_hash.is_not(None))
-            .with_for_update(read=True)
+            select(User).where(User.email == email, CAN_LOG_IN_FILTER).with_for_update(read=True)
         )
         if user is None:
             return

@@ -41,7 +41,7 @@ from scrapline.models.task import (
     TaskStatus,
 )
 from scrapline.models.text_code import TextCode
-from scrapline.models.user import Department, DeviceSession, Role, User
+from scrapline.models.user import CAN_LOG_IN_FILTER, Department, DeviceSession, Role, User
 from scrapline.models.vehicle import (
     HELD_VEHICLE_FILTER,
     IN_PROCESS_VEHICLE_FILTER,
@@ -51,6 +51,7 @@ from scrapline.models.vehicle import (
 from scrapline.models.vehicle_totals import VehicleTotals
 
 __all__ = [
+    "CAN_LOG_IN_FILTER",
     "CURRENT_PICKUP_STATUSES",
     "HELD_VEHICLE_FILTER",
     "HOLD_KINDS",

@@ -40,6 +40,10 @@ class User(Entity):
     department: Mapped[Department | None] = relationship(lazy="raise")
 
 
+# Excludes an invited user, who is active but may never accept the invitation.
+CAN_LOG_IN_FILTER = User.active & User.password_hash.is_not(None)
+
+
 class DeviceSession(Entity):
     """One user's sign-in on one device. Deleting the row revokes its access and refresh tokens."""
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
 from scrapline.models import (
+    CAN_LOG_IN_FILTER,
     UNFINISHED_TASK_FILTER,
     Lead,
     Pickup,
@@ -44,7 +45,7 @@ def build_assignee_statement() -> Select[User]:
     )
     return (
         select(User)
-        .where(User.active, User.role.in_(SALES_ROLES))
+        .where(CAN_LOG_IN_FILTER, User.role.in_(SALES_ROLES))
         .order_by(User.id != owner_id, User.id != booker_id, User.role != Role.MANAGER, User.name)
         .limit(1)
         .with_for_update(read=True, of=User)

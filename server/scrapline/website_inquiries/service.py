@@ -15,6 +15,7 @@ from scrapline.leads.schemas import LeadFields
 from scrapline.leads.search import build_registration_key
 from scrapline.leads.service import apply_lead_fields
 from scrapline.models import (
+    CAN_LOG_IN_FILTER,
     OPEN_LEAD_FILTER,
     Interaction,
     InteractionType,
@@ -35,7 +36,7 @@ async def choose_owner(session: AsyncSession) -> User:
     open_lead_count = select(func.count()).where(Lead.owner_id == User.id, OPEN_LEAD_FILTER).scalar_subquery()
     owner = await session.scalar(
         select(User)
-        .where(User.active, User.role.in_(SALES_ROLES))
+        .where(CAN_LOG_IN_FILTER, User.role.in_(SALES_ROLES))
         .order_by(User.role != Role.TELECALLER, User.role != Role.MANAGER, open_lead_count, User.id)
         .limit(1)
         .with_for_update(read=True)

@@ -6,6 +6,7 @@ from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity, save_entity
 from tests.factories.pickups import build_pickup_failure, create_pickup
 from tests.factories.tasks import build_task_fields, create_follow_up_task, post_comment
+from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
 from tests.factories.writes import build_write
 from tests.responses import get_error
@@ -79,6 +80,15 @@ async def test_manager_rebooks_when_the_booker_is_inactive(agent_client, session
     task = await fail_pickup(agent_client, session, pickup)
 
     assert task.assignee_id == manager.id
+
+
+async def test_invited_manager_gets_no_rebooking_task(agent_client, session, pickup, booker, telecaller):
+    booker.active = False
+    await create_user(session, role="manager", password_hash=None)
+
+    task = await fail_pickup(agent_client, session, pickup)
+
+    assert task.assignee_id == telecaller.id
 
 
 async def test_rebooking_task_stays_when_the_new_lead_owner_may_not_book(

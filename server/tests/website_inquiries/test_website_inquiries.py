@@ -46,6 +46,15 @@ async def test_owner_is_the_active_telecaller_with_the_fewest_open_leads(
     assert (await load_entity(session, Lead, phone=PHONE)).owner_id == telecaller.id
 
 
+async def test_invited_telecaller_is_not_the_owner(post_inquiry, session, telecaller):
+    await create_user(session, password_hash=None)
+    await create_lead(session, owner=telecaller)
+
+    await post_inquiry()
+
+    assert (await load_entity(session, Lead, phone=PHONE)).owner_id == telecaller.id
+
+
 @pytest.mark.parametrize("roles", [(Role.AGENT, Role.ADMIN, Role.MANAGER), (Role.AGENT, Role.ADMIN)])
 async def test_without_an_active_telecaller_a_manager_or_else_an_admin_is_the_owner(
     post_inquiry, session, roles
