@@ -27,3 +27,16 @@ def get_upright_transposition(image: Image.Image) -> Image.Transpose | None:
         return TRANSPOSITIONS_BY_ORIENTATION[image.getexif()[ExifTags.Base.Orientation]]
     except (LookupError, SyntaxError, struct.error):
         return None
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    """`Image.convert` alone clips 16-bit gray to white, and usually makes transparent pixels black."""
+    if image.mode == "I;16":
+        return image.point(lambda value: value / 256).convert("RGB")
+    if not image.has_transparency_data:
+        return image if image.mode == "RGB" else image.convert("RGB")
+    if image.mode != "RGBA":
+        image = image.convert("RGBA")
+    opaque_image = Image.new("RGB", image.size, "white")
+    opaque_image.paste(image, mask=image)
+    return opaque_image

@@ -9,7 +9,7 @@ from av.container import InputContainer
 from PIL import Image, UnidentifiedImageError
 
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.media.images import get_upright_transposition, request_reduced_decoding
+from scrapline.media.images import convert_to_rgb, get_upright_transposition, request_reduced_decoding
 from scrapline.media.limits import (
     MAX_DECODED_EDGE_PIXELS,
     MAX_DECODED_PIXELS,
@@ -25,7 +25,8 @@ JPEG_QUALITY = 85
 
 def encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    # Pillow omits the source's EXIF and XMP data by default, but copies its comment.
+    image.save(output, "JPEG", quality=JPEG_QUALITY, comment=b"")
     return output.getvalue()
 
 
@@ -53,8 +54,7 @@ def process_photo(image: Image.Image, output: BinaryIO) -> bytes:
     request_reduced_decoding(image, MAX_PHOTO_EDGE_PIXELS)
     require_decodable_size(image.width, image.height)
     transposition = get_upright_transposition(image)
-    if image.mode != "RGB":
-        image = image.convert("RGB")
+    image = convert_to_rgb(image)
     image.thumbnail((MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS))
     if transposition is not None:
         image = image.transpose(transposition)

@@ -9,6 +9,12 @@ from tests.factories.media_files import build_image, build_video
 from tests.responses import get_error
 
 
+def encode_image(image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
 async def download_image(client, upload_response, path=""):
     response = await client.get(f"/media/{upload_response.json()['id']}{path}")
     return Image.open(BytesIO(response.content))
@@ -46,6 +52,32 @@ async def test_photo_is_served_without_its_gps_position(manager_client, vehicle)
     response = await upload_media(manager_client, vehicle, content)
 
     assert dict((await download_image(manager_client, response)).getexif()) == {}
+
+
+@pytest.mark.parametrize("path", ["", "/thumbnail"])
+async def test_photo_is_served_without_its_jpeg_comment(manager_client, vehicle, path):
+    content = encode_image(Image.new("RGB", (80, 60)), "JPEG", comment="Lat 28.64 Long 77.12")
+
+    response = await upload_media(manager_client, vehicle, content)
+
+    assert "comment" not in (await download_image(manager_client, response, path)).info
+
+
+@pytest.mark.parametrize(("mode", "options"), [("RGBA", {}), ("LA", {}), ("P", {"transparency": 0})])
+async def test_transparent_background_becomes_white(manager_client, vehicle, mode, options):
+    content = encode_image(Image.new(mode, (80, 60)), "PNG", **options)
+
+    response = await upload_media(manager_client, vehicle, content)
+
+    assert (await download_image(manager_client, response)).getpixel((0, 0)) == (255, 255, 255)
+
+
+async def test_16_bit_grayscale_scan_keeps_its_brightness(manager_client, vehicle):
+    content = encode_image(Image.new("I;16", (80, 60), 64 * 256), "PNG")
+
+    response = await upload_media(manager_client, vehicle, content)
+
+    assert (await download_image(manager_client, response)).getpixel((0, 0)) == (64, 64, 64)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
