@@ -18,3 +18,5 @@ async def drop_database_connections(session):
     await wait_until(lambda: session.scalar(NO_STARTING_BACKEND_QUERY))
     await session.execute(text("SELECT pg_stat_clear_snapshot()"))
     await session.execute(TERMINATE_QUERY)
+    # During this round trip, the event loop reads the EOF of each connection that this process lost.
+    await session.execute(text("SELECT 1"))

@@ -7,6 +7,7 @@ from aiosmtpd.smtp import SMTP
 
 from scrapline.auth import passwords
 from scrapline.mail.smtp import SmtpMailer
+from tests.polling import TIMEOUT_SECONDS
 
 
 class RecordingSmtpHandler:
@@ -50,7 +51,7 @@ def configure_mail(app, settings, clock, smtp_server):
     defaults = {"smtp_host": host, "smtp_port": port, "smtp_security": "none", "mail_from": "app@example.com"}
 
     def configure_mail(**overrides):
-        mailer = SmtpMailer(settings.model_copy(update=defaults | overrides), clock)
+        mailer = SmtpMailer(settings.model_copy(update=defaults | overrides), clock, TIMEOUT_SECONDS)
         app.state.context = replace(original_context, mailer=mailer)
         return mailer
 

@@ -65,6 +65,8 @@ async def test_write_that_loses_its_connection_returns_503_and_is_applied_once_w
 
     await drop_database_connections(session)
     await session.commit()
+    # During this request, the server reads the EOF of each idle connection that it lost.
+    await agent_client.get("/health")
 
     assert get_error(await request_task) == UNAVAILABLE
     assert (await agent_client.post("/leads", json=lead_create)).status_code == 201

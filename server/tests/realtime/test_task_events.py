@@ -88,6 +88,8 @@ async def test_automatic_completion_reaches_only_the_users_mentioned_in_that_tas
     commented_task = task if is_mentioned else await create_task(session, assignee=agent)
     await post_comment(manager_client, commented_task, "@Suresh please check")
     socket = await connect_user(yard_operator)
+    # Discards the comment's own event, which a slow listener delivers after the socket has connected.
+    await receive_committed_event_types(socket, session)
 
     await manager_client.post(f"/leads/{task.lead_id}/interactions", json=build_interaction_create())
 
