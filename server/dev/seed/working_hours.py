@@ -19,7 +19,7 @@ def subtract_working_hours(now: datetime, hours: float, timezone: ZoneInfo) -> d
     return (opened_at + timedelta(days=day_offset) + time_since_opening).astimezone(UTC)
 
 
-def generate_growth_ages(random: Random, count: int, max_age_hours: float) -> list[float]:
-    """Return `count` ages whose spacing shrinks from `GROWTH_FACTOR` above its mean to as much below."""
-    quantiles = [(index + random.uniform(0.1, 1)) / count for index in range(count)]
+def generate_growth_ages(random: Random, age_count: int, max_age_hours: float) -> list[float]:
+    """Return `age_count` ages whose spacing shrinks from `GROWTH_FACTOR` above its mean to as much below."""
+    quantiles = [(index + random.uniform(0.1, 1)) / age_count for index in range(age_count)]
     return [max_age_hours * quantile * (1 - GROWTH_FACTOR * (1 - quantile)) for quantile in quantiles]

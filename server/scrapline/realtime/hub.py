@@ -35,10 +35,9 @@ class EventHub:
 
     def dispatch_event(self, envelope: EventEnvelope) -> None:
         """Does not block, so a slow client does not delay the others."""
-        if isinstance(envelope.event, BusinessEvent | DashboardTickEvent):
+        if isinstance(envelope.event, BusinessEvent):
             self._is_dashboard_stale.set()
-        if not isinstance(envelope.event, DashboardTickEvent):
-            self._enqueue_event(envelope)
+        self._enqueue_event(envelope)
 
     def interrupt_subscriptions(self) -> None:
         self.is_listening.clear()

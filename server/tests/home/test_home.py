@@ -114,14 +114,17 @@ async def test_manager_sees_only_overdue_vehicles(manager_client, session):
     assert await get_section_ids(manager_client, "vehicles") == get_ids(overdue_vehicle)
 
 
-async def test_team_tasks_are_the_overdue_tasks_of_others(
-    manager_client, yard_client, session, manager, agent
-):
+async def test_team_tasks_are_the_overdue_tasks_of_others(manager_client, session, manager, agent):
     await create_task(session, assignee=agent)
     await create_task(session, assignee=manager, due_at=NOW - timedelta(hours=1))
     overdue_task = await create_task(session, assignee=agent, due_at=NOW - timedelta(hours=1))
 
     assert await get_section_ids(manager_client, "teamTasks") == get_ids(overdue_task)
+
+
+async def test_yard_operator_has_no_team_tasks(yard_client, session, agent):
+    await create_task(session, assignee=agent, due_at=NOW - timedelta(hours=1))
+
     assert await get_section_ids(yard_client, "teamTasks") == []
 
 

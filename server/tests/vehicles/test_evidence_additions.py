@@ -28,12 +28,18 @@ async def add_evidence(client, vehicle, media_rows, **overrides):
 
 
 async def test_agent_without_the_pickup_adds_own_photos(agent_client, agent, vehicle, photo):
-    response = await add_evidence(agent_client, vehicle, [photo], ageMs=3_600_000)
+    response = await add_evidence(agent_client, vehicle, [photo])
 
     [addition] = response.json()["evidenceAdditions"]
     assert response.json()["allowedStages"] == []
     assert [media["id"] for media in addition["media"]] == [str(photo.id)]
     assert addition["user"]["id"] == str(agent.id)
+
+
+async def test_queued_addition_is_dated_by_its_age(agent_client, vehicle, photo):
+    response = await add_evidence(agent_client, vehicle, [photo], ageMs=3_600_000)
+
+    [addition] = response.json()["evidenceAdditions"]
     assert datetime.fromisoformat(addition["occurredAt"]) == NOW - timedelta(hours=1)
 
 
