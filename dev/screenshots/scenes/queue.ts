@@ -59,6 +59,7 @@ const releasedMove = refuseItem(
   '/vehicles/*/stage',
   buildErrorResponse(409, { code: 'vehicle_held' }),
 );
+const heldMove = overrideRefetch(releasedMove, '/vehicles/*', { patch: { holdReason: 'Theft flag' } });
 const refusedFile = refuseItem(pendingMove, '/media', buildErrorResponse(422, { code: 'unsupported_media' }));
 
 export const queue = {
@@ -69,7 +70,8 @@ export const queue = {
     pendingLead: addSteps(pendingLead, pressButton('common.offline')),
     refusedMove,
     refusedFile,
-    heldMove: overrideRefetch(releasedMove, '/vehicles/*', { patch: { holdReason: 'Theft flag' } }),
+    heldMove,
+    heldMoveRetried: addSteps(heldMove, pressButton('queue.retry'), expectText('queue.rejectedAgain')),
     releasedMove,
     discardSheet: addSteps(refusedMove, pressButton('queue.discard.action')),
     skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),

@@ -95,6 +95,16 @@ test('shows the reason of the hold that rejected a move', async () => {
   expect(await within(card).findByText('On hold: Theft flag')).toBeOnTheScreen();
 });
 
+test('reports a Retry that the hold rejects again', async () => {
+  await rejectMoveWithHold('Theft flag');
+  await pressButton(/1 not sent/);
+  expect(screen.queryByText(/^Still not sent/)).not.toBeOnTheScreen();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/^Still not sent\. This vehicle is on hold/)).toBeOnTheScreen();
+});
+
 test('prompts for a retry once the hold is released', async () => {
   await rejectMoveWithHold(null);
 

@@ -5,6 +5,7 @@ import { ItemActions } from './ItemActions';
 import { ItemStatus } from './ItemStatus';
 import { DraftCard, ItemCard } from './WorkCards';
 import { useStyles } from './styles';
+import { useRepeatedRejectionToast } from './useRepeatedRejectionToast';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -23,6 +24,7 @@ function SendQueueView() {
   const failedItems = useAppSelector(selectFailedItems);
   const drafts = useAppSelector(selectDrafts);
   const pendingItems = items.filter(item => !failedItems.includes(item));
+  useRepeatedRejectionToast(items);
 
   return (
     <Screen title={t('queue.title')}>
