@@ -74,6 +74,7 @@ export const queue = {
     heldMoveRetried: addSteps(heldMove, pressButton('queue.retry'), expectText('queue.rejectedAgain')),
     releasedMove,
     discardSheet: addSteps(refusedMove, pressButton('queue.discard.action')),
+    evidenceSheet: addSteps(releasedMove, pressButton('queue.evidence.action')),
     skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),
   },
   Leads: { pendingLead },

@@ -31,7 +31,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const showToast = useToast();
   const isOnline = useAppSelector(selectIsOnline);
   const status = useAppSelector(state => selectAttempts(state)[item.id]?.status);
-  const [openSheet, setOpenSheet] = useState<'discard' | 'skipFile' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'discard' | 'skipFile' | 'evidence' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const { write, rejection } = item;
@@ -82,7 +82,10 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
             <Button
               {...buttonProps}
               label={t('queue.evidence.action')}
-              onPress={() => applyDecision(retryAsEvidence(item, write))}
+              // Evidence omits the checklist's answers, which a retry could still send.
+              onPress={() =>
+                canRetry ? setOpenSheet('evidence') : applyDecision(retryAsEvidence(item, write))
+              }
             />
           )}
         </Row>
@@ -107,6 +110,16 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
           message={t('queue.skipFile.message')}
           confirmLabel={t('queue.skipFile.action')}
           onConfirm={() => applyDecision(retryWithoutRefusedFile(item, write))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'evidence' && canAddEvidence && (
+        <ConfirmSheet
+          icon="images-outline"
+          title={t('queue.evidence.confirmTitle')}
+          message={t('queue.evidence.confirmMessage')}
+          confirmLabel={t('queue.evidence.action')}
+          onConfirm={() => applyDecision(retryAsEvidence(item, write))}
           onClose={closeSheet}
         />
       )}

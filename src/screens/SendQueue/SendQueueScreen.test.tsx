@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildStageDefinition } from '../../../dev/jest/factories/stages';
 import { openStageForm } from '../../../dev/jest/openScreens';
@@ -24,6 +24,7 @@ async function rejectMoveWithHold(currentHoldReason) {
     .setError(moveRoute, 409, { code: 'vehicle_held' })
     .setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, holdReason: currentHoldReason });
   await setOnline(true);
+  return { backend, vehicle };
 }
 
 test('deletes the item and its files only after the discard is confirmed', async () => {
@@ -111,6 +112,20 @@ test('prompts for a retry once the hold is released', async () => {
   await pressButton(/1 not sent/);
 
   expect(await screen.findByText('The hold is released')).toBeOnTheScreen();
+});
+
+test('adds a move that can be retried as evidence only after a confirmation', async () => {
+  const { backend, vehicle } = await rejectMoveWithHold(null);
+  const evidenceRoute = `POST /vehicles/${vehicle.id}/evidence`;
+  backend.setResponse(evidenceRoute, vehicle);
+  await pressButton(/1 not sent/);
+
+  await pressButton('Add as evidence');
+  expect(backend.getRequests(evidenceRoute)).toEqual([]);
+  await userEvent.press(screen.getAllByRole('button', { name: 'Add as evidence' }).at(-1));
+
+  await screen.findByText('Everything is sent');
+  expect(backend.getRequests(evidenceRoute)).toHaveLength(1);
 });
 
 test('a vehicle with a rejected move links to the queue instead of a second checklist', async () => {
