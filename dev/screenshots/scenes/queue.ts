@@ -82,7 +82,7 @@ export const queue = {
   StageForm: {
     outdatedDraft: addSteps(
       overrideRefetch(draft, '/vehicles/*', { patch: { stage: 'received_at_yard' } }),
-      expectText('queue.evidence.offerTitle'),
+      expectText('queue.drafts.outdatedTitle'),
     ),
   },
   VehicleDetail: { pendingMove, draft: leftDraft },

@@ -28,6 +28,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
     isSubmitting,
     isBusy,
     trackImport,
+    isOutdated,
     addEvidence,
     submitForm,
     discardGuard,
@@ -64,13 +65,13 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
           link={{ label: t('common.tryAgain'), onPress: draftForm.saveDraft }}
         />
       )}
-      {addEvidence && (
+      {isOutdated && (
         <Notice
           isAnnounced
           tone="warning"
-          icon="images"
-          title={t('queue.evidence.offerTitle')}
-          message={t('queue.evidence.offerMessage')}
+          icon="warning"
+          title={t('queue.drafts.outdatedTitle')}
+          message={t(addEvidence ? 'queue.evidence.offerMessage' : 'queue.drafts.outdatedMessage')}
         />
       )}
       <StageIntroduction {...options} />

@@ -81,3 +81,12 @@ test('adds the photos as evidence when the open form is refused with 409', async
   expect(backend.getRequests(evidenceRoute)).toMatchObject([{ body: { stage: 'depolluted', mediaIds } }]);
   expect(backend.getRequests('POST /media')).toHaveLength(1);
 });
+
+test('warns that a checklist without photos is outdated when another user moves the vehicle', async () => {
+  const { backend, platform, vehicle } = await openStageForm(DEPOLLUTION);
+  backend.setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, stage: 'depolluted' });
+
+  await act(async () => platform.appLifecycle.emit(true));
+
+  expect(await screen.findByText('This checklist can no longer be submitted')).toBeOnTheScreen();
+});

@@ -46,7 +46,7 @@ export function useStageForm(options: StageFormOptions) {
   const isBusy = isSubmitting || importCount > 0;
   const discardGuard = useDiscardGuard(draftForm.hasSaveFailed || isBusy);
   const hasAttachments = getDraftAttachments(form.getValues()).length > 0;
-  const canAddEvidence = hasAttachments && !isBusy && (hasFinalRefusal || isStageUnavailable(options));
+  const isOutdated = !isBusy && (hasFinalRefusal || isStageUnavailable(options));
 
   async function submitAndLeave(write: QueueableWrite, successText: string): Promise<void> {
     setIsInQueue(true);
@@ -119,7 +119,8 @@ export function useStageForm(options: StageFormOptions) {
     isSubmitting,
     isBusy,
     trackImport,
-    addEvidence: canAddEvidence ? addEvidence : undefined,
+    isOutdated,
+    addEvidence: isOutdated && hasAttachments ? addEvidence : undefined,
     submitForm: form.handleSubmit(handleValidDraft, handleInvalidDraft),
     discardGuard,
     needsLocation,
