@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { MediaItem } from './types';
+import type { MediaItem, PageSize } from './types';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { usePlatform } from '../../platform/PlatformContext';
 import { spacing, useTheme } from '../../theme';
@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 interface MediaPageProps {
   media: MediaItem;
-  size: { width: number; height: number };
+  size: PageSize;
 }
 
 export function MediaPage({ media, size }: MediaPageProps) {

@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { MediaPage } from './MediaPage';
+import { ZoomablePager } from './ZoomablePager';
 import type { MediaItem } from './types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, sizes, spacing } from '../../theme';
@@ -24,12 +24,20 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const activeItem = items[activeIndex];
   const positionText = t('media.viewer.position', { number: activeIndex + 1, total: items.length });
   useAnnouncement(activeItem && `${t(`media.kinds.${activeItem.kind}`)}, ${positionText}`);
+
+  // Only the active photo and its neighbours are loaded, to limit memory and mobile data.
+  const pages = items.map((media, index) => (
+    <View key={media.id} aria-hidden={index !== activeIndex} style={pageSize}>
+      {media.kind === 'photo' && Math.abs(index - activeIndex) <= 1 && (
+        <MediaPage media={media} size={pageSize} />
+      )}
+    </View>
+  ));
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
@@ -45,30 +53,19 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
           </Text>
         </Row>
         <View
+          testID="gallery"
           style={styles.gallery}
           onLayout={({ nativeEvent: { layout } }) =>
             setPageSize({ width: layout.width, height: layout.height })
           }
         >
-          <View collapsable={false} style={styles.gallery}>
-            <Gallery
-              ref={galleryRef}
-              data={items}
-              initialIndex={initialIndex}
-              keyExtractor={media => media.id}
-              renderItem={media =>
-                media.kind === 'photo' ? (
-                  <MediaPage media={media} size={pageSize} />
-                ) : (
-                  <View style={pageSize} />
-                )
-              }
-              onIndexChange={setActiveIndex}
-              tapOnEdgeToItem={false}
-              windowSize={3}
-            />
-          </View>
-          {/* The gallery's gesture layer covers its pages, so a video and its controls are drawn above it. */}
+          <ZoomablePager
+            pages={pages}
+            pageSize={pageSize}
+            activeIndex={activeIndex}
+            onIndexChange={setActiveIndex}
+          />
+          {/* A video is drawn above the pager, whose gestures would capture a drag of its seek bar. */}
           {activeItem?.kind === 'video' && (
             <View style={StyleSheet.absoluteFill}>
               <MediaPage key={activeItem.id} media={activeItem} size={pageSize} />
@@ -81,7 +78,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
               <IconButton
                 icon="chevron-back"
                 label={t('media.viewer.previous')}
-                onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
+                onPress={() => setActiveIndex(activeIndex - 1)}
               />
             )}
           </View>
@@ -93,7 +90,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
               <IconButton
                 icon="chevron-forward"
                 label={t('media.viewer.next')}
-                onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
+                onPress={() => setActiveIndex(activeIndex + 1)}
               />
             )}
           </View>
@@ -106,7 +103,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
 const useStyles = createStylesHook(({ colors }) => ({
   viewer: { flex: 1, backgroundColor: colors.viewerBackground },
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  gallery: { flex: 1, overflow: 'hidden' },
+  gallery: { flex: 1 },
   pager: { justifyContent: 'space-between' },
   pagerButton: { width: sizes.touchTarget, height: sizes.touchTarget },
 }));

@@ -5,3 +5,8 @@ import type { MediaDetail } from '../../services/generated/api';
 export interface MediaItem extends MediaReference, Pick<MediaDetail, 'kind' | 'category'> {
   canView?: boolean;
 }
+
+export interface PageSize {
+  width: number;
+  height: number;
+}
