@@ -1,17 +1,37 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CertificateSheet } from './CertificateSheet';
 import { ListCard } from '../../components/ui/Card';
-import { IconRow, MenuRow, type MenuRowProps } from '../../components/ui/ListRow';
+import { Icon } from '../../components/ui/Icon';
+import { IconRow, type MenuRowProps } from '../../components/ui/ListRow';
 import { BalancePill } from '../../components/vehicles/BalancePill';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
 import { formatMoney } from '../../utils/money';
 
-function OrderRow({ canOpen, ...rowProps }: MenuRowProps & { canOpen: boolean }) {
-  const { icon, title, subtitle } = rowProps;
-  return canOpen ? <MenuRow {...rowProps} /> : <IconRow icon={icon} title={title} subtitle={subtitle} />;
+interface OrderRowProps extends Omit<MenuRowProps, 'trailing'> {
+  pill?: ReactNode;
+  canOpen: boolean;
+}
+
+function OrderRow({ pill, canOpen, onPress, ...rowProps }: OrderRowProps) {
+  // Beside large text, the pill would leave too little width for a price.
+  const hasLargeText = useHasLargeText();
+  return (
+    <IconRow
+      {...rowProps}
+      badge={hasLargeText && pill}
+      trailing={
+        <>
+          {!hasLargeText && pill}
+          {canOpen && <Icon name="chevron-forward" size={18} />}
+        </>
+      }
+      onPress={canOpen ? onPress : undefined}
+    />
+  );
 }
 
 /** The price and the Certificate of Deposit, as far as the user may see them. */
@@ -34,7 +54,7 @@ export function OrderCard({ vehicle }: { vehicle: VehicleDetail }) {
               icon="wallet-outline"
               title={hasPrice ? formatMoney(agreedPricePaise) : t('payments.noPrice')}
               subtitle={hasPrice ? t('payments.agreedPrice') : undefined}
-              trailing={balance && <BalancePill balance={balance} />}
+              pill={balance && <BalancePill balance={balance} />}
               canOpen={balance !== null}
               onPress={() => navigation.navigate('Payments', { vehicleId: vehicle.id })}
             />
