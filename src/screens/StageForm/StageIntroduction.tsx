@@ -33,12 +33,6 @@ function ClosingNotices({ vehicle: { id: vehicleId, balance } }: { vehicle: Vehi
   const navigation = useStackNavigation();
   return (
     <>
-      <Notice
-        tone="success"
-        icon="checkmark-circle"
-        title={t('stages.confirmation.title')}
-        message={t('stages.confirmation.message')}
-      />
       {balance?.duePaise ? (
         <Notice
           tone="warning"
@@ -47,6 +41,12 @@ function ClosingNotices({ vehicle: { id: vehicleId, balance } }: { vehicle: Vehi
           link={{ label: t('payments.title'), onPress: () => navigation.navigate('Payments', { vehicleId }) }}
         />
       ) : null}
+      <Notice
+        tone="success"
+        icon="checkmark-circle"
+        title={t('stages.confirmation.title')}
+        message={t('stages.confirmation.message')}
+      />
     </>
   );
 }
