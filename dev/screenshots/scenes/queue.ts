@@ -85,7 +85,17 @@ export const queue = {
       expectText('queue.drafts.outdatedTitle'),
     ),
   },
-  VehicleDetail: { pendingMove, draft: leftDraft },
+  VehicleDetail: {
+    pendingMove,
+    refusedMove: addSteps(refusedMove, pressButton('common.back')),
+    pendingEvidence: addSteps(
+      refusedMove,
+      goOffline,
+      pressButton('queue.evidence.action'),
+      pressButton('common.back'),
+    ),
+    draft: leftDraft,
+  },
   PickupDetail: {
     pendingStart: {
       role: 'agent',

@@ -1,7 +1,17 @@
 import { VEHICLE_PHOTOS } from '../../../e2e/support/factories';
 import type { Role, Stage } from '../../../src/services/generated/api';
-import { addSteps, buildErrorScene, buildLoadingScene, type FeatureScenes, type Scene } from '../scene';
-import { addMedia, expectText, goOffline, pressButton } from '../steps';
+import {
+  addSteps,
+  buildErrorResponse,
+  buildErrorScene,
+  buildLoadingScene,
+  type FeatureScenes,
+  overrideResponse,
+  type Scene,
+} from '../scene';
+import { addMedia, expectText, fillField, goOffline, pressButton } from '../steps';
+
+export const CERTIFICATE_IN_USE = buildErrorResponse(409, { code: 'certificate_in_use' });
 
 /** Opens the checklist of the stage after `currentStage`. */
 export function openChecklist(role: Role, currentStage: Stage): Scene {
@@ -23,6 +33,7 @@ const depolluted = openChecklist('yard', 'documents_verified');
 const dismantled = openChecklist('yard', 'depolluted');
 const certified = openChecklist('compliance', 'dismantled');
 const deregistered = openChecklist('compliance', 'certificate_issued');
+const closed = openChecklist('compliance', 'registration_cancelled');
 
 const collectedComplete = addSteps(
   collected,
@@ -58,9 +69,18 @@ export const stages = {
     dismantledInvalid: addSteps(dismantled, pressButton('stages.actions.dismantled')),
     certified,
     certifiedInvalid: addSteps(certified, pressButton('stages.actions.certificate_issued')),
+    certifiedDuplicate: addSteps(
+      overrideResponse(certified, '/vehicles/*/stage', CERTIFICATE_IN_USE),
+      fillField('stages.fields.certificateNo', 'COD2026DL004417'),
+      pressButton('stages.actions.certificate_issued'),
+      expectText('errors.certificate_in_use'),
+    ),
     deregistered,
     deregisteredInvalid: addSteps(deregistered, pressButton('stages.actions.registration_cancelled')),
-    closed: openChecklist('compliance', 'registration_cancelled'),
+    closed,
+    closedWithAmountDue: overrideResponse(closed, '/vehicles/*', {
+      patch: { balance: { isUnpaid: true, paidPaise: 1_000_000, duePaise: 850_000 } },
+    }),
     correction,
     correctionInvalid: addSteps(correction, pressButton('vehicles.correction.save')),
     draft,

@@ -1,3 +1,4 @@
+import { CERTIFICATE_IN_USE } from './stages';
 import {
   addSteps,
   buildQueryScenes,
@@ -6,7 +7,15 @@ import {
   overrideResponse,
   type Scene,
 } from '../scene';
-import { awaitRequest, fillSearch, goOffline, pressButton, selectOption } from '../steps';
+import {
+  awaitRequest,
+  expectText,
+  fillField,
+  fillSearch,
+  goOffline,
+  pressButton,
+  selectOption,
+} from '../steps';
 
 const list: Scene = { role: 'manager', path: '/vehicles' };
 const vehicle: Scene = {
@@ -55,6 +64,12 @@ export const vehicles = {
     cancelSheetPaid: addSteps(long, openMenu, pressButton('orders.cancel.action')),
     certificateSheet,
     certificateSheetInvalid: addSteps(certificateSheet, pressButton('orders.certificate.save')),
+    certificateSheetDuplicate: addSteps(
+      overrideResponse(certificateSheet, '/vehicles/*/deposit-certificate', CERTIFICATE_IN_USE),
+      fillField('stages.fields.certificateNo', 'COD2026DL004417'),
+      pressButton('orders.certificate.save'),
+      expectText('errors.certificate_in_use'),
+    ),
   },
   VehicleHistory: {
     content: addSteps(closed, openMenu, pressButton('vehicles.history.title')),
