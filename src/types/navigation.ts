@@ -5,6 +5,7 @@ import type { ParseKeys } from 'i18next';
 
 import type {
   CodePurpose,
+  DateRange,
   Home,
   LeadSource,
   LeadStatus,
@@ -23,6 +24,8 @@ export type StageFormMode = 'advance' | 'correction';
 export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
 export type TaskRelation = { relatedType: RelatedType; relatedId: string; subject: LeadSubject };
 export type HomeSectionName = Home['sectionOrder'][number];
+export type PeriodPreset = 'thisWeek' | 'thisMonth';
+export type PeriodSelection = PeriodPreset | DateRange;
 /** `savedReport` is the stored version of `definition`, which may have been edited since. */
 type ReportParams = { definition: ReportDefinition; savedReport?: SavedReportDetail };
 
@@ -60,7 +63,7 @@ export type RootStackParamList = {
   LeadDetail: { leadId: string };
   LeadImport: undefined;
 
-  StaffPerformance: undefined;
+  StaffPerformance: { periodSelection: PeriodSelection };
   SavedReports: undefined;
   ReportBuilder: ReportParams | undefined;
   ReportResult: ReportParams;

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { CustomRangeSheet } from './CustomRangeSheet';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { DateRange } from '../../services/generated/api';
+import type { PeriodPreset, PeriodSelection } from '../../types/navigation';
 import { getPresetRange } from '../../utils/dateRanges';
 import { ChipGroup } from '../ui/ChipGroup';
-
-type PeriodPreset = 'thisWeek' | 'thisMonth';
-type PeriodSelection = PeriodPreset | DateRange;
 
 interface Period {
   selection: PeriodSelection;
@@ -17,9 +15,9 @@ interface Period {
 }
 
 /** Stores the preset and not its dates, so that an open screen follows the calendar into a new month. */
-export function usePeriod(): Period {
+export function usePeriod(initialSelection: PeriodSelection): Period {
   const dates = useDateFormatter();
-  const [selection, setSelection] = useState<PeriodSelection>('thisMonth');
+  const [selection, setSelection] = useState(initialSelection);
   const range =
     typeof selection === 'string' ? getPresetRange(selection, dates.toWallClock(dates.now)) : selection;
   return { selection, range, setSelection };

@@ -21,11 +21,12 @@ import { formatPeriod } from '../../utils/dateRanges';
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { t } = useTranslation();
   const isSocketConnected = useAppSelector(selectIsSocketConnected);
-  const period = usePeriod();
+  const period = usePeriod('thisMonth');
   const dashboardQuery = useGetDashboardQuery(period.range);
   const dashboard = dashboardQuery.currentData;
 
-  const openStaffPerformance = () => navigation.navigate('StaffPerformance');
+  const openStaffPerformance = () =>
+    navigation.navigate('StaffPerformance', { periodSelection: period.selection });
   const openReports = () => navigation.navigate('SavedReports');
 
   return (

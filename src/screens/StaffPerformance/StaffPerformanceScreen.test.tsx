@@ -31,6 +31,20 @@ test('shows a dash for a person without due tasks', async () => {
   expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/No tasks due\s*—/);
 });
 
+test('opens on the period selected on the dashboard', async () => {
+  const { user, backend } = await renderDashboard(
+    createReportsBackend().setResponse('GET /staff-performance', [buildStaffPerformance()]),
+  );
+  await selectOption('Week');
+
+  await user.press(screen.getByLabelText('Staff performance'));
+
+  await screen.findByLabelText('Priya Nair');
+  expect(backend.getRequests('GET /staff-performance')).toMatchObject([
+    { params: { startDate: '2026-06-15', endDate: '2026-06-21' } },
+  ]);
+});
+
 test('requests the selected department', async () => {
   const { backend } = await openStaffPerformance();
 

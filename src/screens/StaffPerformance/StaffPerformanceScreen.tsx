@@ -12,11 +12,12 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { Text } from '../../components/ui/Text';
 import { useListDepartmentsQuery } from '../../services/accountsApi';
 import { useListStaffPerformanceQuery } from '../../services/reportsApi';
+import type { StackScreenProps } from '../../types/navigation';
 import { formatPeriod } from '../../utils/dateRanges';
 
-export function StaffPerformanceScreen() {
+export function StaffPerformanceScreen({ route }: StackScreenProps<'StaffPerformance'>) {
   const { t } = useTranslation();
-  const period = usePeriod();
+  const period = usePeriod(route.params.periodSelection);
   const [departmentId, setDepartmentId] = useState<string>();
   const departments = useListDepartmentsQuery().data ?? [];
   const staffQuery = useListStaffPerformanceQuery({ ...period.range, departmentId });
