@@ -14,14 +14,18 @@ const PREVIEW_ROUTE = 'POST /lead-imports/preview';
 const IMPORT_ROUTE = 'POST /lead-imports';
 const TELECALLER = buildProfile();
 
-async function openImport(preview = buildImportPreview()) {
+function renderMore(preview = buildImportPreview()) {
   const profile = buildProfile({ name: 'Vikram Sethi', role: 'manager' });
   profile.permissions.canImportLeads = true;
   const backend = new FakeBackend()
     .setResponse('GET /users', [TELECALLER, buildProfile({ name: 'Former Colleague', active: false })])
     .setResponse(PREVIEW_ROUTE, preview)
     .setResponse(IMPORT_ROUTE, buildImportResult());
-  const testContext = await renderApp({ path: 'more', profile, backend });
+  return renderApp({ path: 'more', profile, backend });
+}
+
+async function openImport(preview = buildImportPreview()) {
+  const testContext = await renderMore(preview);
   await pressButton(/Import leads/);
   return testContext;
 }
@@ -32,11 +36,15 @@ async function pressUploadButton(name: string): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-async function openOwnersStep() {
-  const testContext = await openImport();
+async function advanceToOwnersStep() {
   await pressUploadButton('Choose file');
   await pressButton('Continue');
   await pressButton('Continue');
+}
+
+async function openOwnersStep() {
+  const testContext = await openImport();
+  await advanceToOwnersStep();
   return testContext;
 }
 
@@ -92,6 +100,31 @@ test('Back returns to the previous step', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Step 3 of 4 · Check the rows')).toBeOnTheScreen();
+});
+
+test('keeps the owners after a return to the rows step', async () => {
+  const { user } = await openOwnersStep();
+  await user.press(await screen.findByRole('checkbox'));
+
+  await pressButton('Back');
+  await pressButton('Continue');
+
+  expect(await screen.findByRole('checkbox')).toBeChecked();
+});
+
+test('View leads opens the list without the earlier search text', async () => {
+  const { user } = await renderMore();
+  await user.press(await screen.findByRole('tab', { name: 'Leads' }));
+  await user.paste(screen.getByRole('searchbox'), 'Rakesh');
+  await user.press(screen.getByRole('tab', { name: 'More' }));
+  await pressButton(/Import leads/);
+  await advanceToOwnersStep();
+  await user.press(await screen.findByRole('checkbox'));
+  await pressUploadButton('Import 1 lead');
+
+  await pressButton('View leads');
+
+  expect(await screen.findByRole('searchbox')).toHaveDisplayValue('');
 });
 
 test('previews again with a corrected match', async () => {

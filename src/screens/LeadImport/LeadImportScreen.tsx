@@ -23,13 +23,13 @@ export function LeadImportScreen({ navigation }: StackScreenProps<'LeadImport'>)
     }
   });
 
+  function openLeads(): void {
+    // Remounting the tabs clears the search text and filters, which could hide the imported leads.
+    navigation.reset({ routes: [{ name: 'Tabs', state: { routes: [{ name: 'Leads' }] } }] });
+  }
+
   if (result) {
-    return (
-      <ResultStep
-        result={result}
-        onViewLeads={() => navigation.popTo('Tabs', { screen: 'Leads', params: {} })}
-      />
-    );
+    return <ResultStep result={result} onViewLeads={openLeads} />;
   }
   if (step === 'file' || !preview) {
     return (
@@ -58,6 +58,14 @@ export function LeadImportScreen({ navigation }: StackScreenProps<'LeadImport'>)
         <RowsStep preview={preview} onConfirm={() => setStep('owners')} onPickFile={leadImport.pickFile} />
       );
     case 'owners':
-      return <OwnersStep leadCount={preview.newCount} isBusy={isBusy} onImport={leadImport.importLeads} />;
+      return (
+        <OwnersStep
+          leadCount={preview.newCount}
+          ownerIds={leadImport.ownerIds}
+          isBusy={isBusy}
+          onChange={leadImport.setOwnerIds}
+          onImport={leadImport.importLeads}
+        />
+      );
   }
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from './StepScreen';
@@ -16,27 +15,28 @@ import { formatNumber } from '../../utils/formatting';
 
 interface OwnersStepProps {
   leadCount: number;
+  ownerIds: string[];
   isBusy: boolean;
-  onImport(ownerIds: string[]): void;
+  onChange(ownerIds: string[]): void;
+  onImport(): void;
 }
 
-export function OwnersStep({ leadCount, isBusy, onImport }: OwnersStepProps) {
+export function OwnersStep({ leadCount, ownerIds, isBusy, onChange, onImport }: OwnersStepProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const usersQuery = useListUsersQuery();
-  const [ownerIds, setOwnerIds] = useState<string[]>([]);
   const users = usersQuery.data
     ?.filter(user => user.active)
     .sort((first, second) => Number(second.role === 'telecaller') - Number(first.role === 'telecaller'));
   const label = t('leadImport.owners.submit', { count: leadCount, formattedCount: formatNumber(leadCount) });
 
   function toggleOwner(userId: string): void {
-    setOwnerIds(ownerIds.includes(userId) ? ownerIds.filter(id => id !== userId) : [...ownerIds, userId]);
+    onChange(ownerIds.includes(userId) ? ownerIds.filter(id => id !== userId) : [...ownerIds, userId]);
   }
 
   function submitOwners(): void {
     if (ownerIds.length > 0) {
-      onImport(ownerIds);
+      onImport();
     } else {
       showToast({ type: 'error', text: t('leadImport.owners.required') });
     }

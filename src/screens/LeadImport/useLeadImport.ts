@@ -35,6 +35,7 @@ export function useLeadImport() {
   const [pickedDocument, setPickedDocument] = useState<PickedDocument>();
   const [preview, setPreview] = useState<ImportPreview>();
   const [fileError, setFileError] = useState<FileError>();
+  const [ownerIds, setOwnerIds] = useState<string[]>([]);
 
   useEffect(
     () => () => {
@@ -97,7 +98,7 @@ export function useLeadImport() {
     }
   }
 
-  async function importLeads(ownerIds: string[]): Promise<void> {
+  async function importLeads(): Promise<void> {
     if (pickedDocument && preview) {
       const { sheetIndex, matches } = preview;
       await awaitMutation(importFile({ pickedDocument, options: { sheetIndex, matches, ownerIds } }));
@@ -110,6 +111,8 @@ export function useLeadImport() {
     fileName: pickedDocument?.fileName ?? '',
     fileError,
     preview,
+    ownerIds,
+    setOwnerIds,
     result: importMutation.data,
     isBusy: isPicking || previewMutation.isLoading || importMutation.isLoading,
     pickFile,
