@@ -42,6 +42,11 @@ export function ReportContent({
         chartMetric={chartColumn.metric}
         onSelectMetric={setSelectedMetric}
       />
+      {result.columns.some(column => column.metric === 'conversion_rate') && (
+        <Text variant="caption" color="neutral">
+          {t('reports.result.rateHint')}
+        </Text>
+      )}
       {(groupBy === 'owner' || Boolean(filters?.ownerId)) && (
         <Text variant="caption" color="neutral">
           {t('reports.result.ownerHint')}

@@ -30,6 +30,12 @@ test('shows totals, and a dash for an empty rate', async () => {
   expect(screen.getByLabelText('Walk-in, Conversion rate: —')).toBeOnTheScreen();
 });
 
+test('explains how the conversion rate is computed', async () => {
+  await openReport();
+
+  expect(await screen.findByText(/^Rate is converted ÷/)).toBeOnTheScreen();
+});
+
 test('charts the metric whose heading is pressed', async () => {
   await openReport();
 
