@@ -11,7 +11,7 @@ export function AccountHeading({ user }: { user: Pick<UserSummary, 'name' | 'rol
   const { t } = useTranslation();
   return (
     <Column>
-      <Text role="heading" variant={getHeaderNameVariant(user.name)} color="onGradient" numberOfLines={2}>
+      <Text role="heading" variant={getHeaderNameVariant(user.name)} color="onGradient" numberOfLines={3}>
         {user.name}
       </Text>
       <Text variant="small" color="onGradientMuted">

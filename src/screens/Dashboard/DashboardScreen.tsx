@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DashboardCharts } from './DashboardCharts';
 import { MetricCards } from './MetricCards';
@@ -15,6 +16,7 @@ import { Text } from '../../components/ui/Text';
 import { selectIsSocketConnected } from '../../redux/connectionSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetDashboardQuery } from '../../services/reportsApi';
+import { spacing } from '../../theme';
 import type { TabScreenProps } from '../../types/navigation';
 import { formatPeriod } from '../../utils/dateRanges';
 
@@ -44,12 +46,12 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
       }
     >
       <ScrollBody query={dashboard && dashboardQuery}>
-        <SplitRow>
+        <SplitRow style={styles.periodRow}>
           <PeriodSwitch period={period} />
           {isSocketConnected && !dashboardQuery.isError ? (
             <Pill tone="success" icon="radio-button-on" label={t('dashboard.live')} />
           ) : (
-            <Pill tone="neutral" icon="radio-button-off" label={t('dashboard.notLive')} />
+            <Pill tone="neutral" label={t('dashboard.notLive')} />
           )}
         </SplitRow>
         {dashboard ? (
@@ -84,3 +86,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  periodRow: { columnGap: spacing.xs },
+});

@@ -52,15 +52,7 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'Fo
     <Screen
       title={t('account.forgot.title')}
       footer={
-        <>
-          <Button fill variant="secondary" label={t('account.forgot.haveCode')} onPress={openCodeForm} />
-          <Button
-            fill
-            label={t('account.forgot.send')}
-            isBusy={formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <Button fill label={t('account.forgot.send')} isBusy={formState.isSubmitting} onPress={submitForm} />
       }
     >
       <ScrollBody>
@@ -77,6 +69,7 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'Fo
           returnKeyType="send"
           onSubmitEditing={() => submitForm()}
         />
+        <Button variant="plain" label={t('account.forgot.haveCode')} onPress={openCodeForm} />
       </ScrollBody>
     </Screen>
   );

@@ -82,6 +82,7 @@ export function UsersScreen({ navigation }: StackScreenProps<'Users'>) {
         )}
         {accounts?.length === 1 && matchingAccounts.length === 1 && (
           <StateMessage
+            compact
             icon="people-outline"
             title={t('admin.users.aloneTitle')}
             message={t('admin.users.aloneMessage')}
