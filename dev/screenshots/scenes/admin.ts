@@ -2,6 +2,7 @@ import type { AccountDetail } from '../../../src/services/generated/api';
 import { DEVANAGARI_NAME, LONG_STAFF_NAME } from '../longText';
 import {
   addSteps,
+  buildErrorScene,
   buildQueryScenes,
   EMPTY_ARRAY,
   type FeatureScenes,
@@ -59,6 +60,11 @@ export const admin = {
   UserDetail: {
     ...buildQueryScenes(user, '/accounts/*'),
     invited,
+    invitationExpired: addSteps(
+      overrideResponse(invited, '/accounts/*', { patch: { invitationExpiresAt: null } }),
+      expectText('admin.user.inviteExpired'),
+    ),
+    openWorkError: buildErrorScene(user, '/accounts/*/open-work'),
     deactivated,
     issueCodeSheet: addSteps(user, pressButton('admin.user.resetCode')),
     codeSheet: addSteps(invited, pressButton('admin.user.newInviteCode'), pressButton('admin.user.issue')),

@@ -46,6 +46,14 @@ export const reports = {
         closedPerWeek: EMPTY_WEEKS,
       },
     }),
+    long: overrideResponse(dashboard, '/dashboard', {
+      patch: {
+        openLeadCount: 1284,
+        addedLeadCount: 1240,
+        inProcessVehicleCount: 312,
+        overdueVehicleCount: 48,
+      },
+    }),
     rangeSheet: addSteps(dashboard, selectOption('reports.range.custom')),
   },
   StaffPerformance: {
@@ -77,9 +85,17 @@ export const reports = {
     ...buildQueryScenes(result, '/reports/run'),
     empty: overrideResponse(result, '/reports/run', { patch: { isEmpty: true } }),
     timeSeries: addSteps(list, openReport(/^Weekly yard output/)),
+    byOwner: addSteps(list, openReport(/^Pickups by agent/)),
     long: addSteps(longList, openReport(/^Every metric/)),
     unsaved,
     saveSheet,
+    saveChangesSheet: addSteps(
+      result,
+      pressButton('common.edit'),
+      selectOption('reports.range.presets.thisMonth'),
+      pressButton('reports.builder.submit'),
+      pressButton('common.saveChanges'),
+    ),
     saveSheetInvalid: addSteps(saveSheet, fillField('reports.save.name', ''), pressButton('common.save')),
   },
 } satisfies FeatureScenes;
