@@ -80,6 +80,22 @@ test('only other active agents are offered the pickups', async () => {
   expect(screen.getByRole('radio')).toHaveTextContent(/Deepak Verma/);
 });
 
+test('Reassign work sends who takes the pickups', async () => {
+  const route = `POST /accounts/${agent.id}/reassign-work` as const;
+  const { user, backend } = await openUsers(new FakeBackend().setResponse(route, ''));
+  await user.press(screen.getByText('Imran Khan'));
+  await pressButton('Reassign work');
+
+  await pressButton(/^Give 2 pickups to/);
+  await selectOption(/Deepak Verma/);
+  await user.press(screen.getAllByRole('button', { name: 'Reassign work' }).at(-1)!);
+
+  await screen.findByText('Work reassigned');
+  expect(backend.getRequests(route)).toMatchObject([
+    { body: { successorId: null, pickupAgentId: otherAgent.id } },
+  ]);
+});
+
 test('changing the role of an agent sends who takes the pickups', async () => {
   const { user, backend } = await openUsers(
     new FakeBackend().setResponse(`PUT /accounts/${agent.id}`, agent),
