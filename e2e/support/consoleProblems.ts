@@ -1,11 +1,13 @@
 import type { BrowserContext } from '@playwright/test';
 
+// Chromium logs every failed request, also one that the app expects and handles.
+const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
 /** Appends each uncaught error, console warning and console error of `context` to `consoleProblems`. */
 export function recordConsoleProblems(context: BrowserContext, consoleProblems: string[]): void {
   context.on('weberror', webError => consoleProblems.push(String(webError.error())));
   context.on('console', message => {
-    // A message without arguments is the browser's own report of a failed request.
-    if (['warning', 'error'].includes(message.type()) && message.args().length > 0) {
+    if (['warning', 'error'].includes(message.type()) && !FAILED_REQUEST_PATTERN.test(message.text())) {
       consoleProblems.push(message.text());
     }
   });
