@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStylesHook, spacing, typography, useTheme } from '../../theme';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing, type Tone } from '../../theme';
 
 export interface StateMessageProps {
@@ -18,9 +19,10 @@ export interface StateMessageProps {
 
 /** Explains an empty, failed or blocked state, and offers the next step. */
 export function StateMessage({ icon, title, message, tone, action, compact }: StateMessageProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.container, !compact && styles.fullSize]}>
-      <IconCircle icon={icon} tone={tone} size={compact ? 72 : 104} />
+      <IconCircle icon={icon} tone={tone} size={compact || hasLargeText ? 72 : 104} />
       <Text role="heading" variant={compact ? 'heading' : 'subheading'} style={[styles.text, styles.title]}>
         {title}
       </Text>

@@ -80,7 +80,8 @@ const useStyles = createStylesHook(({ colors, tints, isDark }) => ({
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     // The dark theme's gradient is lighter, and the overlay would leave gold text too little contrast.
