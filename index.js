@@ -5,7 +5,7 @@ import { API_BASE_URL } from '@env';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
-import { App } from './src/App';
+import { createApp } from './src/App';
 import { createNativePlatform } from './src/platform/native/nativePlatform';
 
 if (!__DEV__ && !API_BASE_URL.startsWith('https://')) {
@@ -18,8 +18,6 @@ const platform = createNativePlatform({
   hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY),
 });
 
-function Root() {
-  return <App platform={platform} apiBaseUrl={API_BASE_URL} />;
-}
+const App = createApp({ platform, apiBaseUrl: API_BASE_URL });
 
-AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.registerComponent(appName, () => App);

@@ -1,6 +1,6 @@
 import './i18n';
 
-import { useEffect, useState } from 'react';
+import { type ComponentType, useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,14 +10,13 @@ import { LanguageProvider } from './components/language/LanguageProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ToastProvider } from './components/layout/ToastProvider';
 import { RootNavigator } from './navigation/RootNavigator';
-import { PlatformContext } from './platform/PlatformContext';
+import { type DevicePlatform, PlatformContext } from './platform/PlatformContext';
 import { type AppDependencies, createStore } from './redux/createStore';
 import { subscribeToDeviceState } from './redux/deviceListeners';
 
-export function App(dependencies: AppDependencies) {
-  const { platform } = dependencies;
-  const [store] = useState(() => createStore(dependencies));
+type AppStore = ReturnType<typeof createStore>;
 
+function App({ platform, store }: { platform: DevicePlatform; store: AppStore }) {
   useEffect(() => store.dispatch(subscribeToDeviceState()), [store]);
 
   return (
@@ -38,4 +37,17 @@ export function App(dependencies: AppDependencies) {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+/**
+ * Returns the root component. Android remounts it whenever it recreates the activity, so all mounts share one
+ * store: two stores would overwrite each other's send queue.
+ */
+export function createApp(dependencies: AppDependencies): ComponentType {
+  let store: AppStore | undefined;
+  return function Root() {
+    // Android also loads the bundle without a screen, for a notification event, which must not start a session.
+    store ??= createStore(dependencies);
+    return <App platform={dependencies.platform} store={store} />;
+  };
 }

@@ -4,7 +4,7 @@ import { FakeBackend } from './FakeBackend';
 import { FakeSocketServer } from './FakeSocketServer';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 import { buildProfile, TEST_TOKENS } from './factories/users';
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import type { UserProfile } from '../../src/services/generated/api';
 
 interface RenderOptions {
@@ -31,13 +31,12 @@ export async function renderApp({
     platform.deepLinks.getInitialUrl.mockResolvedValue(`scrapline://${path}`);
   }
   const socketServer = new FakeSocketServer();
-  await renderAsync(
-    <App
-      platform={platform}
-      apiBaseUrl="https://api.example.com"
-      httpAdapter={backend.adapter}
-      createWebSocket={socketServer.createWebSocket}
-    />,
-  );
-  return { user: userEvent.setup(), backend, platform, socketServer };
+  const App = createApp({
+    platform,
+    apiBaseUrl: 'https://api.example.com',
+    httpAdapter: backend.adapter,
+    createWebSocket: socketServer.createWebSocket,
+  });
+  await renderAsync(<App />);
+  return { App, user: userEvent.setup(), backend, platform, socketServer };
 }

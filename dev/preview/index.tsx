@@ -7,20 +7,18 @@ import type { PreviewConfig } from './previewConfig';
 import { Controls } from './shell/Controls';
 import { CameraDialog, ExternalAppDialog, FilesDialog } from './shell/DeviceApps';
 import { PushBanners } from './shell/PushBanners';
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 
 async function main(): Promise<void> {
   const { apiBaseUrl, sampleFileNames }: PreviewConfig = await (await fetch('/config.json')).json();
-  const platform = await createPreviewPlatform();
+  const App = createApp({
+    platform: await createPreviewPlatform(),
+    apiBaseUrl,
+    httpAdapter: offlineAwareAdapter,
+    createWebSocket: createOfflineAwareSocket,
+  });
 
-  createRoot(document.getElementById('app')!).render(
-    <App
-      platform={platform}
-      apiBaseUrl={apiBaseUrl}
-      httpAdapter={offlineAwareAdapter}
-      createWebSocket={createOfflineAwareSocket}
-    />,
-  );
+  createRoot(document.getElementById('app')!).render(<App />);
 
   // The body is the phone's frame, so the shell is mounted beside it.
   createRoot(document.documentElement.appendChild(document.createElement('div'))).render(

@@ -8,6 +8,10 @@ import { baseApi } from '../services/baseApi';
 export function subscribeToDeviceState(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { platform }) =>
     setupListeners(dispatch, (_dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
+      // A recreated Android activity enters the foreground before this subscription exists.
+      if (!getState()[baseApi.reducerPath].config.focused) {
+        dispatch(onFocus());
+      }
       const unsubscribers = [
         platform.connectivity.subscribe(isOnline => {
           if (!isOnline) {

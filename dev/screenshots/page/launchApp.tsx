@@ -2,7 +2,7 @@ import { createRoot, type Root } from 'react-dom/client';
 
 import { createHttpAdapter } from './httpAdapter';
 import type { LaunchOptions, ResponseOverride, ResponseOverrides } from './types';
-import { App } from '../../../src/App';
+import { createApp } from '../../../src/App';
 import type { DevicePlatform } from '../../../src/platform/PlatformContext';
 import { useDeviceState } from '../../preview/deviceState';
 import { createPreviewPlatform } from '../../preview/fakes/createPreviewPlatform';
@@ -55,14 +55,13 @@ export async function launchApp(options: LaunchOptions): Promise<void> {
     document.getElementById('app')!,
     isMapBroken ? { onCaughtError: () => undefined } : {},
   );
-  root.render(
-    <App
-      platform={await createPlatform(options)}
-      apiBaseUrl={options.apiBaseUrl}
-      httpAdapter={createHttpAdapter(options.responses, abortController.signal)}
-      createWebSocket={createOfflineAwareSocket}
-    />,
-  );
+  const App = createApp({
+    platform: await createPlatform(options),
+    apiBaseUrl: options.apiBaseUrl,
+    httpAdapter: createHttpAdapter(options.responses, abortController.signal),
+    createWebSocket: createOfflineAwareSocket,
+  });
+  root.render(<App />);
   runningApp = { root, abortController, responses: options.responses };
 }
 

@@ -1,0 +1,56 @@
+import { act, renderAsync, screen } from '@testing-library/react-native';
+
+import { readUnsentWork } from './redux/unsentWork/storage';
+import { FakeBackend } from '../dev/jest/FakeBackend';
+import { buildLead } from '../dev/jest/factories/leads';
+import { buildPage } from '../dev/jest/factories/pages';
+import { buildHome } from '../dev/jest/factories/tasks';
+import { buildProfile } from '../dev/jest/factories/users';
+import { renderApp } from '../dev/jest/renderApp';
+import { fillField, pressButton } from '../dev/jest/userActions';
+
+const MINUTE_MS = 60_000;
+
+/** Android remounts the root component in the same JavaScript runtime. */
+async function recreateActivity({ App, platform }) {
+  await act(async () => platform.appLifecycle.emit(false));
+  await screen.unmountAsync();
+  platform.appLifecycle.emit(true);
+  await renderAsync(<App />);
+}
+
+async function queueLead(customerName) {
+  await pressButton('Add lead');
+  await fillField('Phone', '9876543210');
+  await fillField('Name', customerName);
+  await pressButton('Save lead');
+  await screen.findByRole('button', { name: new RegExp(customerName) });
+}
+
+test('keeps a write queued after an activity recreation when an earlier write is sent', async () => {
+  const backend = new FakeBackend().setResponse('GET /leads', buildPage([]));
+  const profile = buildProfile();
+  const app = await renderApp({ path: 'leads', profile, backend });
+  await queueLead('Meena Iyer');
+  await recreateActivity(app);
+  await queueLead('Ravi Kumar');
+
+  backend.setHandler('POST /leads', ({ body }) =>
+    body.customerName === 'Meena Iyer' ? { status: 201, body: buildLead() } : null,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+  const { sendQueue } = await readUnsentWork(app.platform.keyValueStorage, profile.id);
+  expect(sendQueue.items).toMatchObject([{ write: { body: { customerName: 'Ravi Kumar' } } }]);
+});
+
+test('resumes polling Home after an activity recreation', async () => {
+  const backend = new FakeBackend().setResponse('GET /home', buildHome());
+  await recreateActivity(await renderApp({ backend }));
+  await screen.findByText('You’re all caught up');
+  const requestCount = backend.getRequests('GET /home').length;
+
+  await act(() => jest.advanceTimersByTimeAsync(6 * MINUTE_MS));
+
+  expect(backend.getRequests('GET /home')).toHaveLength(requestCount + 1);
+});
