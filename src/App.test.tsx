@@ -2,6 +2,7 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 
 import { readUnsentWork } from './redux/unsentWork/storage';
 import { FakeBackend } from '../dev/jest/FakeBackend';
+import { createDeferred } from '../dev/jest/createDeferred';
 import { buildLead } from '../dev/jest/factories/leads';
 import { buildPage } from '../dev/jest/factories/pages';
 import { buildHome } from '../dev/jest/factories/tasks';
@@ -27,18 +28,18 @@ async function queueLead(customerName) {
   await screen.findByRole('button', { name: new RegExp(customerName) });
 }
 
-test('keeps a write queued after an activity recreation when an earlier write is sent', async () => {
+test('keeps a write queued after an activity recreation when an earlier request finishes', async () => {
   const backend = new FakeBackend().setResponse('GET /leads', buildPage([]));
   const profile = buildProfile();
   const app = await renderApp({ path: 'leads', profile, backend });
   await queueLead('Meena Iyer');
+  const slowResponse = createDeferred();
+  backend.setHandler('POST /leads', jest.fn().mockReturnValueOnce(slowResponse.promise));
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
   await recreateActivity(app);
   await queueLead('Ravi Kumar');
 
-  backend.setHandler('POST /leads', ({ body }) =>
-    body.customerName === 'Meena Iyer' ? { status: 201, body: buildLead() } : null,
-  );
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await act(async () => slowResponse.resolve({ status: 201, body: buildLead() }));
 
   const { sendQueue } = await readUnsentWork(app.platform.keyValueStorage, profile.id);
   expect(sendQueue.items).toMatchObject([{ write: { body: { customerName: 'Ravi Kumar' } } }]);
