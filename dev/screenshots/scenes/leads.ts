@@ -89,6 +89,12 @@ export const leads = {
       pressButton('leads.convert.action'),
       pressButton('leads.convert.confirm'),
     ),
+    convertSheetDuplicate: addSteps(
+      lead,
+      pressButton('leads.convert.action'),
+      fillField('leads.form.registration', 'DL 12 CAW 8801'),
+      expectText('leads.duplicate.vehicle'),
+    ),
     interactionSheet,
     interactionSheetInvalid: addSteps(interactionSheet, pressButton('common.save')),
     interactionSheetCallback: addSteps(interactionSheet, selectOption('interactions.outcomes.callback')),

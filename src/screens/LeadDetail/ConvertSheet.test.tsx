@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openLead } from '../../../dev/jest/openScreens';
-import { pressButton } from '../../../dev/jest/userActions';
+import { fillField, pressButton } from '../../../dev/jest/userActions';
 
 async function convertLead(vehicle) {
   const { backend, lead } = await openLead();
@@ -34,4 +34,33 @@ test('requires a registration', async () => {
   await pressButton('Convert and book pickup');
 
   expect(await screen.findByText('Enter the registration number')).toBeOnTheScreen();
+});
+
+test('warns that the typed registration already has a scrap order', async () => {
+  const { backend } = await openLead(buildLead({ registrationNumber: null }));
+  backend.setResponse('GET /leads/duplicates', [
+    {
+      matchedField: 'registrationNumber',
+      ownerName: 'Neha Kapoor',
+      lead: null,
+      vehicleId: buildVehicle().id,
+    },
+  ]);
+
+  await pressButton('Convert');
+  await fillField('Registration', 'DL3CAB4821');
+
+  expect(await screen.findByText('This vehicle already has a scrap order')).toBeOnTheScreen();
+});
+
+test('checks the stored registration against the other leads', async () => {
+  const { backend, lead } = await openLead();
+
+  await pressButton('Convert');
+
+  await waitFor(() =>
+    expect(backend.getRequests('GET /leads/duplicates')).toMatchObject([
+      { params: { registrationNumber: lead.registrationNumber, excludeLeadId: lead.id } },
+    ]),
+  );
 });

@@ -5,6 +5,7 @@ import type { LeadSheetProps } from './types';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
+import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -28,7 +29,7 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
   const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
   const [convertLead] = useConvertLeadMutation();
-  const { control, formState, handleSubmit, setError, setFocus } = useZodForm(conversionSchema, {
+  const { control, formState, handleSubmit, setError, setFocus, watch } = useZodForm(conversionSchema, {
     registrationNumber: lead.registrationNumber ?? '',
     agreedPricePaise: formatAmount(lead.quotedPricePaise),
   });
@@ -62,6 +63,12 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         autoCapitalize="characters"
         autoCorrect={false}
         onNext={() => setFocus('agreedPricePaise')}
+      />
+      <DuplicateWarning
+        hidesLink
+        field="registrationNumber"
+        value={watch('registrationNumber')}
+        editedLeadId={lead.id}
       />
       <TextField
         control={control}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DuplicateWarning } from './DuplicateWarning';
 import { type LeadFormValues, leadSchema } from './leadSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
+import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
-import { Notice } from '../../components/ui/Notice';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/useSearch';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { DuplicateMatch } from '../../services/generated/api';
 import { useFindDuplicateLeadsQuery } from '../../services/leadsApi';
 import { joinDetails } from '../../utils/formatting';
+import { Notice } from '../ui/Notice';
 
 interface DuplicateWarningProps {
   field: DuplicateMatch['matchedField'];
   value?: string;
   editedLeadId?: string;
+  /** For use in a sheet, which would cover the linked screen. */
+  hidesLink?: boolean;
 }
 
 /** Appears while the user types. It never blocks saving, so a failed lookup shows nothing. */
-export function DuplicateWarning({ field, value = '', editedLeadId }: DuplicateWarningProps) {
+export function DuplicateWarning({ field, value = '', editedLeadId, hidesLink }: DuplicateWarningProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [debouncedValue] = useDebounce(value.trim(), SEARCH_DEBOUNCE_MS);
@@ -47,7 +49,7 @@ export function DuplicateWarning({ field, value = '', editedLeadId }: DuplicateW
           ? joinDetails(lead.customerName, t(`leads.statuses.${lead.status}`))
           : t('leads.duplicate.ownedBy', { name: ownerName })
       }
-      link={vehicleLink || leadLink || undefined}
+      link={hidesLink ? undefined : vehicleLink || leadLink || undefined}
     />
   );
 }
