@@ -79,7 +79,7 @@ export function UserPickerSheet({
             key={user.id}
             leading={<Avatar name={user.name} tone={user.active ? undefined : 'neutral'} />}
             title={user.name}
-            subtitle={formatJob(user, t)}
+            subtitle={user.active ? formatJob(user, t) : t('admin.statuses.inactive')}
             isSelected={user.id === selectedUserId}
             onPress={() => {
               onClose();

@@ -29,6 +29,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const isFiltered = filterCount > 0 || searchTerm !== '';
   const listedPendingLeads = isFiltered ? [] : pendingLeads;
   const isListEmpty = listedPendingLeads.length === 0 && leadsQuery.currentData?.pages[0]?.items.length === 0;
+  const hasAddActionInEmptyState = isListEmpty && filterCount === 0;
   const statusOptions = [
     { value: undefined, label: t('common.all') },
     { value: 'open' as const, label: t('leads.filters.open') },
@@ -43,11 +44,6 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
     setSearchText('');
   }
 
-  function clearSearchAndFilters(): void {
-    setSearchText('');
-    resetFilters();
-  }
-
   function getEmptyState(): StateMessageProps {
     const addAction = { label: t('leads.list.add'), icon: 'add', onPress: openNewLead } as const;
     if (filterCount > 0) {
@@ -55,7 +51,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
         icon: 'options-outline',
         title: t('leads.list.noMatchTitle'),
         message: t('leads.list.noFilterMatchMessage'),
-        action: { label: t('common.clearFilters'), variant: 'secondary', onPress: clearSearchAndFilters },
+        action: { label: t('leads.list.clearFilters'), variant: 'secondary', onPress: resetFilters },
       };
     }
     if (searchTerm !== '') {
@@ -108,7 +104,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
         emptyState={getEmptyState()}
         errorTitle={t('leads.list.errorTitle')}
       />
-      {!isListEmpty && <FloatingAddButton label={t('leads.list.add')} onPress={openNewLead} />}
+      {!hasAddActionInEmptyState && <FloatingAddButton label={t('leads.list.add')} onPress={openNewLead} />}
       {isFilterSheetOpen && (
         <LeadFilterSheet
           filters={filters}

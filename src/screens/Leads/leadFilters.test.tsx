@@ -71,6 +71,16 @@ test('combines the status, source and owner filters', async () => {
   });
 });
 
+test('labels a deactivated user in the owner picker', async () => {
+  const backend = await openLeads();
+  backend.setResponse('GET /users', [{ ...OWNER, active: false }]);
+
+  await pressButton('Filters');
+  await selectOption('Someone else');
+
+  expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
+});
+
 test('filters by the signed-in user without the user picker', async () => {
   const backend = await openLeads();
 
@@ -96,19 +106,30 @@ test.each([
   expect(await screen.findByLabelText('Phone')).toHaveDisplayValue(expectedPhone);
 });
 
-test('clears the search and filters from the no-match state', async () => {
+async function searchWithoutMatchInLostLeads() {
   const backend = await openLeads();
-  backend.setResponse('GET /leads', buildPage([]));
-  await fillField('Name, phone or registration', 'Nobody');
-  await selectOption('Lost');
-  await screen.findByText('No leads match');
   backend.setHandler('GET /leads', ({ params }) => ({
     status: 200,
-    body: buildPage(params.search || params.status ? [] : [buildLead()]),
+    body: buildPage(params.search && params.status ? [] : [buildLead()]),
   }));
+  await selectOption('Lost');
+  await fillField('Name, phone or registration', '98765 43210');
+  await screen.findByText('No leads match');
+}
 
-  await pressButton('Clear search and filters');
+test('keeps the search when the filters are cleared from the no-match state', async () => {
+  await searchWithoutMatchInLostLeads();
+
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('Rakesh Sharma')).toBeOnTheScreen();
-  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('98765 43210');
+});
+
+test('offers Add lead when no lead matches the filters', async () => {
+  await searchWithoutMatchInLostLeads();
+
+  await pressButton('Add lead');
+
+  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('98765 43210');
 });
