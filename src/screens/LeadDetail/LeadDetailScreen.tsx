@@ -100,7 +100,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
       footer={footer}
     >
       <ScrollBody query={query}>
-        {lead.status === 'lost' && (
+        {lead.status === 'lost' && !pendingStatus && (
           <Notice
             tone="neutral"
             icon="flag"

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildLead } from '../../../dev/jest/factories/leads';
 import { openLead } from '../../../dev/jest/openScreens';
 import { pressButton, selectOption } from '../../../dev/jest/userActions';
 
@@ -50,4 +51,15 @@ test('explains a refused status change', async () => {
   await selectOption('Contacted');
 
   expect(await screen.findByText('This lead has already been converted.')).toBeOnTheScreen();
+});
+
+test('hides Reopen while the reopening is queued', async () => {
+  const { platform, user } = await openLead(buildLead({ status: 'lost', lostReason: 'Price too low' }));
+  await act(async () => platform.connectivity.emit(false));
+
+  await user.press(screen.getByText('Reopen'));
+  await selectOption('Interested');
+
+  await screen.findByText('Interested · Pending');
+  expect(screen.queryByText('Reopen')).not.toBeOnTheScreen();
 });
