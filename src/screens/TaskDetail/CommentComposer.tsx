@@ -24,6 +24,7 @@ export function CommentComposer({ taskId, onSent }: { taskId: string; onSent(): 
     const result = await submitWrite({ type: 'addComment', taskId, body }, t('tasks.comments.sent'));
     if (result.status !== 'rejected') {
       draft.removeSentText(body.text);
+      discardGuard.cancelDiscard();
       onSent();
     }
   });
@@ -48,7 +49,8 @@ export function CommentComposer({ taskId, onSent }: { taskId: string; onSent(): 
   return (
     <Column fill>
       <CommentInput draft={draft} trailing={sendButton} />
-      {discardGuard.isConfirming && (
+      {/* A submitted comment cannot be discarded, so the confirmation waits for its result. */}
+      {discardGuard.isConfirming && !isSubmitting && (
         <DiscardSheet onDiscard={discardGuard.confirmDiscard} onKeepEditing={discardGuard.cancelDiscard} />
       )}
     </Column>

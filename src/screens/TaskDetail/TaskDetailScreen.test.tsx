@@ -2,10 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildComment, buildTask } from '../../../dev/jest/factories/tasks';
 import { buildProfile } from '../../../dev/jest/factories/users';
 import { openTask } from '../../../dev/jest/openScreens';
-import { fillField, pressButton } from '../../../dev/jest/userActions';
+import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 
 test.each([
   ['Done', 'follow_up', 'How did the call go?'],
@@ -31,6 +32,24 @@ test('hides the actions that the server does not allow', async () => {
   );
 
   expect(screen.queryAllByRole('button', { name: /Start|Done|More actions|Open lead/ })).toEqual([]);
+});
+
+test('reassigns the task without changing its other fields', async () => {
+  const assignee = buildProfile({ name: 'Neha Kapoor' });
+  const { backend, task } = await openTask(
+    buildTask({ priority: 'high' }),
+    new FakeBackend().setResponse('GET /users', [assignee]),
+  );
+  backend.setResponse(`PUT /tasks/${task.id}`, task);
+
+  await pressButton('More actions');
+  await pressButton('Reassign');
+  await selectOption(/Neha Kapoor/);
+
+  await screen.findByText('Task given to Neha Kapoor');
+  expect(backend.getRequests(`PUT /tasks/${task.id}`)).toMatchObject([
+    { body: { assigneeId: assignee.id, title: task.title, dueAt: task.dueAt, priority: 'high' } },
+  ]);
 });
 
 test('cancels the task only after a confirmation', async () => {
@@ -101,4 +120,19 @@ test('asks before discarding an unsent comment', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('does not offer to discard a comment that has been submitted', async () => {
+  const { backend, task } = await openTask();
+  const response = createDeferred();
+  backend.setHandler(`POST /tasks/${task.id}/comments`, () => response.promise);
+  await fillField('Comment', 'On my way');
+  await pressButton('Send comment');
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  response.resolve({ status: 200, body: { id: task.id } });
+  await screen.findByText('Comment added');
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
 });
