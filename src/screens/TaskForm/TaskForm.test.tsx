@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '../../../dev/jest/FakeBackend';
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildTask } from '../../../dev/jest/factories/tasks';
 import { openLead, openTask, openVehicle } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
@@ -11,6 +13,23 @@ async function submitNewTask() {
   await fillField('Title', 'Send the quote');
   await pressButton('Save task');
   await screen.findByText('Task added');
+}
+
+async function openEditForm() {
+  const testContext = await openTask();
+  await pressButton('More actions');
+  await pressButton('Edit task');
+  return testContext;
+}
+
+async function pressBackDuringSave() {
+  const { backend, task } = await openEditForm();
+  const response = createDeferred();
+  backend.setHandler(`PUT /tasks/${task.id}`, () => response.promise);
+  await fillField('Title', 'Send the quote');
+  await pressButton('Save changes');
+  await pressButton('Back');
+  return { response, task };
 }
 
 test('links a task that is added from a lead', async () => {
@@ -59,4 +78,42 @@ test('saves an overdue task with its due time unchanged', async () => {
   expect(backend.getRequests(`PUT /tasks/${task.id}`)).toMatchObject([
     { body: { priority: 'high', dueAt: task.dueAt } },
   ]);
+});
+
+test('focuses the title of a new task', async () => {
+  await renderApp({ path: 'tasks' });
+
+  await pressButton('Add task');
+
+  expect(await screen.findByLabelText('Title')).toHaveProp('autoFocus', true);
+});
+
+test('does not focus the title of an existing task', async () => {
+  await openEditForm();
+
+  expect(await screen.findByLabelText('Title')).toHaveProp('autoFocus', false);
+});
+
+test('stays on the form without a discard confirmation while the save is pending', async () => {
+  const { response, task } = await pressBackDuringSave();
+
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeBusy();
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  await act(async () => response.resolve({ status: 200, body: task }));
+});
+
+test('goes back only one screen when Back was pressed during a successful save', async () => {
+  const { response, task } = await pressBackDuringSave();
+
+  await act(async () => response.resolve({ status: 200, body: task }));
+
+  expect(await screen.findByRole('heading', { name: 'Comments' })).toBeOnTheScreen();
+});
+
+test('asks before discarding when Back was pressed during a refused save', async () => {
+  const { response } = await pressBackDuringSave();
+
+  await act(async () => response.resolve(buildErrorResponse(422, { code: 'validation_failed' })));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
