@@ -70,6 +70,12 @@ export function CommentInput({ draft, trailing }: CommentInputProps) {
 const styles = StyleSheet.create({
   // A partly visible row shows that the list scrolls, and the list fits above a small phone's keyboard.
   suggestions: { maxHeight: 2.6 * sizes.control },
-  suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.control },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.xs,
+  },
   input: { alignSelf: 'center', minHeight: sizes.touchTarget, maxHeight: 112 },
 });
