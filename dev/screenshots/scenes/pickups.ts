@@ -12,6 +12,7 @@ import { awaitRequest, fillSearch, goOffline, pressButton } from '../steps';
 
 const pickup: Scene = { role: 'agent', path: data => `/pickups/${data.orders.booked.pickupId}` };
 const longPickup: Scene = { role: 'agent', path: data => `/pickups/${data.orders.long.pickupId}` };
+const failedPickup: Scene = { role: 'telecaller', path: data => `/pickups/${data.orders.failed.pickupId}` };
 const failureSheet = addSteps(pickup, pressButton('pickups.failure.action'));
 const startAttempt = addSteps(pickup, pressButton('pickups.detail.start'));
 const booking: Scene = {
@@ -24,9 +25,10 @@ const localitySheet = addSteps(booking, pressButton('pickups.form.locality'));
 export const pickups = {
   PickupDetail: {
     ...buildQueryScenes(pickup, '/pickups/*'),
+    telecaller: { ...pickup, role: 'telecaller' },
     long: longPickup,
     started: { role: 'agent', path: data => `/pickups/${data.orders.started.pickupId}` },
-    failed: { role: 'telecaller', path: data => `/pickups/${data.orders.failed.pickupId}` },
+    failed: failedPickup,
     cancelled: { role: 'agent', path: data => `/pickups/${data.orders.cancelled.pickupId}` },
     interactionSheet: addSteps(pickup, pressButton('interactions.log')),
     failureSheet,
@@ -37,6 +39,7 @@ export const pickups = {
   },
   BookPickup: {
     blank: booking,
+    rebooking: addSteps(failedPickup, pressButton('pickups.book')),
     invalid: addSteps(booking, pressButton('pickups.book')),
     offline: addSteps(booking, goOffline),
     agentsLoading: buildLoadingScene(booking, '/pickups/agents'),

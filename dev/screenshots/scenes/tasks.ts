@@ -48,6 +48,15 @@ export const tasks = {
     ...buildQueryScenes(task, '/tasks/*'),
     long: { ...longTask, role: 'compliance' },
     automatic: { role: 'manager', path: data => `/tasks/${data.automaticTaskId}` },
+    pickup: addSteps(
+      { ...list, role: 'agent' },
+      selectOption('tasks.statuses.open'),
+      pressButton(/Rakesh Sharma/),
+    ),
+    rebooking: addSteps(list, pressButton(/Asha Verma/)),
+    restrictedLead: overrideResponse(longTask, '/tasks/*', {
+      patch: { relatedType: 'lead', canOpenRelated: false, subject: null },
+    }),
     done: { role: 'manager', path: data => `/tasks/${data.doneTaskId}` },
     mentionSuggestions: addSteps(task, fillField('tasks.comments.label', '@')),
     menuSheet: addSteps(task, openMenu),
