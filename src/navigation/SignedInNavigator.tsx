@@ -41,7 +41,7 @@ import { VehicleRegisterScreen } from '../screens/VehicleRegister/VehicleRegiste
 export function SignedInNavigator() {
   useLiveUpdates();
   // The navigator closes an open screen when a role change removes its route.
-  const { canAdminister, canViewReports } = useProfile().permissions;
+  const { canAdminister, canExportRecords, canImportLeads, canViewReports } = useProfile().permissions;
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
       <Stack.Navigator screenOptions={useStackScreenOptions()}>
@@ -65,7 +65,7 @@ export function SignedInNavigator() {
 
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />
-        <Stack.Screen name="LeadImport" component={LeadImportScreen} />
+        {canImportLeads && <Stack.Screen name="LeadImport" component={LeadImportScreen} />}
         <Stack.Screen name="LeadDetail" component={LeadDetailScreen} layout={renderItemScreenLayout} />
 
         {canViewReports && (
@@ -84,7 +84,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
         <Stack.Screen name="Payments" component={PaymentsScreen} />
-        <Stack.Screen name="VehicleRegister" component={VehicleRegisterScreen} />
+        {canExportRecords && <Stack.Screen name="VehicleRegister" component={VehicleRegisterScreen} />}
         <Stack.Screen name="StageForm" component={StageFormScreen} />
 
         <Stack.Screen name="HomeSection" component={HomeSectionScreen} />

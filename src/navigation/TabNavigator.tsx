@@ -13,14 +13,17 @@ import type { TabParamList } from '../types/navigation';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
-  const { canViewReports } = useProfile().permissions;
+  const { role, permissions } = useProfile();
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Leads" component={LeadsScreen} />
-      <Tab.Screen name="Vehicles" component={VehiclesScreen} />
-      <Tab.Screen name="Tasks" component={TasksScreen} />
-      {canViewReports && <Tab.Screen name="Dashboard" component={DashboardScreen} />}
+      {/* A role change resets these tabs, because the new role may not be allowed to use their filters. */}
+      <Tab.Group navigationKey={role}>
+        <Tab.Screen name="Leads" component={LeadsScreen} />
+        <Tab.Screen name="Vehicles" component={VehiclesScreen} />
+        <Tab.Screen name="Tasks" component={TasksScreen} />
+      </Tab.Group>
+      {permissions.canViewReports && <Tab.Screen name="Dashboard" component={DashboardScreen} />}
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
