@@ -17,6 +17,7 @@ module.exports = {
   // Metro resolves these sources too. In the CommonJS build, Babel cannot workletize the gesture callbacks.
   moduleNameMapper: {
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
   },
   roots: ['<rootDir>/src', '<rootDir>/dev'],

@@ -1,7 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-// `jest-utils` resolves to the CommonJS build, whose gesture registry differs from that of the mapped sources.
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildEvidence } from '../../../dev/jest/factories/stages';

@@ -18,6 +18,7 @@ interface ZoomablePagerProps {
   onIndexChange(index: number): void;
 }
 
+/** The published zoom libraries pass dependency arrays to Reanimated, which warns about them on a phone. */
 export function ZoomablePager({ pages, pageSize, activeIndex, onIndexChange }: ZoomablePagerProps) {
   const { pinch, pan, doubleTap, isZoomed, zoomStyle } = useZoom(pageSize, activeIndex);
   const { width } = pageSize;
