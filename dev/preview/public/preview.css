@@ -35,7 +35,7 @@ body :is(input, textarea, [tabindex]):focus {
 }
 
 /* Unlike a phone, the web renderer ignores thumbColor while a switch is on. */
-#app div:has(+ input[role='switch']) {
+div:has(+ input[role='switch']) {
   background: white !important;
 }
 

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,16 +25,17 @@ function LastUpdated({ updatedAt }: { updatedAt: Date }) {
   );
 }
 
-/** Shown without a connection to the server, and whenever there is unsent work. */
+/** Shown without a connection to the server, and as a link to any unsent work. */
 export function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const isOffline = !useAppSelector(selectIsConnected);
   const updatedAtMs = useAppSelector(state => (isOffline ? selectCacheUpdatedAtMs(state) : null));
-  const hasItems = useAppSelector(state => selectVisibleItems(state).length > 0);
+  const isQueueScreen = useRoute().name === 'SendQueue';
+  const hasQueueLink = useAppSelector(state => !isQueueScreen && selectVisibleItems(state).length > 0);
   const hasFailedItems = useAppSelector(state => selectFailedItems(state).length > 0);
-  if (!isOffline && !hasItems) {
+  if (!isOffline && !hasQueueLink) {
     return null;
   }
 
@@ -56,7 +58,11 @@ export function OfflineBanner() {
   );
   return (
     <View style={styles.banner}>
-      {hasItems ? <Touchable onPress={() => navigation.navigate('SendQueue')}>{content}</Touchable> : content}
+      {hasQueueLink ? (
+        <Touchable onPress={() => navigation.navigate('SendQueue')}>{content}</Touchable>
+      ) : (
+        content
+      )}
     </View>
   );
 }

@@ -76,7 +76,7 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
     borderWidth: 1,
