@@ -27,6 +27,7 @@ const newLead = addSteps(list, pressButton('leads.list.add'));
 const lead: Scene = { role: 'admin', path: data => `/leads/${data.interestedLeadId}` };
 const longLead: Scene = { role: 'admin', path: data => `/leads/${data.longLeadId}` };
 const devanagariLead: Scene = { role: 'admin', path: data => `/leads/${data.devanagariLeadId}` };
+const convertedLead: Scene = { role: 'manager', path: data => `/leads/${data.convertedLeadId}` };
 const menuSheet = addSteps(longLead, pressButton('common.moreActions'));
 const ownerSheet = addSteps(menuSheet, pressButton('leads.owner.title'));
 const statusSheet = addSteps(lead, pressButton('leads.detail.status'));
@@ -65,7 +66,12 @@ export const leads = {
     notFound: overrideResponse(lead, '/leads/*', NOT_FOUND),
     long: longLead,
     devanagari: devanagariLead,
-    converted: { role: 'manager', path: data => `/leads/${data.convertedLeadId}` },
+    converted: convertedLead,
+    convertedCallbackSheet: addSteps(
+      convertedLead,
+      pressButton('interactions.log'),
+      selectOption('interactions.outcomes.callback'),
+    ),
     lost: { role: 'manager', path: data => `/leads/${data.lostLeadId}` },
     cancelledOrder: { role: 'telecaller', path: data => `/leads/${data.orders.cancelled.leadId}` },
     erased: { role: 'admin', path: data => `/leads/${data.erasedLeadId}` },

@@ -12,11 +12,13 @@ import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
+import { Notice } from '../ui/Notice';
 
 interface InteractionFormSheetProps {
   /** The interaction being edited. */
   interaction?: InteractionDetail;
-  showsFollowUp?: boolean;
+  /** Given for a new interaction, to show its effect on the follow-up. */
+  isLeadOpen?: boolean;
   secondaryAction?: ReactNode;
   onSubmit(fields: InteractionFields): Promise<void>;
   onClose(): void;
@@ -24,7 +26,7 @@ interface InteractionFormSheetProps {
 
 export function InteractionFormSheet({
   interaction,
-  showsFollowUp,
+  isLeadOpen,
   onSubmit,
   ...sheetProps
 }: InteractionFormSheetProps) {
@@ -39,6 +41,7 @@ export function InteractionFormSheet({
   });
   const [type, outcome, callbackAt] = watch(['type', 'outcome', 'callbackAt']);
   const hasOutcome = type !== 'note';
+  const isCallback = hasOutcome && outcome === 'callback';
 
   return (
     <FormSheet
@@ -63,7 +66,7 @@ export function InteractionFormSheet({
           options={zOutcome.options.map(value => ({ value, label: t(`interactions.outcomes.${value}`) }))}
         />
       )}
-      {hasOutcome && outcome === 'callback' && (
+      {isCallback && (
         <DateField
           isClearable
           control={control}
@@ -81,7 +84,15 @@ export function InteractionFormSheet({
         placeholder={hasOutcome ? t('common.optional') : undefined}
         multiline
       />
-      {hasOutcome && showsFollowUp && <FollowUpPreview outcome={outcome} callbackAt={callbackAt} />}
+      {hasOutcome && isLeadOpen && <FollowUpPreview outcome={outcome} callbackAt={callbackAt} />}
+      {isCallback && isLeadOpen === false && (
+        <Notice
+          tone="warning"
+          icon="notifications-off-outline"
+          title={t('interactions.noReminderTitle')}
+          message={t('interactions.noReminderMessage')}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { buildInteraction } from '../../../dev/jest/factories/interactions';
+import { buildLead } from '../../../dev/jest/factories/leads';
 import { openLead } from '../../../dev/jest/openScreens';
 import { fillField, pickDate, pressButton, selectOption } from '../../../dev/jest/userActions';
 
@@ -63,6 +64,15 @@ test('sends the callback time as picked in the business time zone', async () => 
 
   await screen.findByText('Interaction saved');
   expect(backend.getRequests(logRoute)).toMatchObject([{ body: { callbackAt: '2026-06-16T06:00:00.000Z' } }]);
+});
+
+test('warns that a callback on a converted lead sets no reminder', async () => {
+  await openLead(buildLead({ status: 'converted', resolvedAt: new Date().toISOString() }));
+  await pressButton('Log interaction');
+
+  await selectOption('Callback');
+
+  expect(screen.getByText('You won’t get a reminder')).toBeOnTheScreen();
 });
 
 test('refuses a callback time in the past without sending it', async () => {

@@ -27,5 +27,5 @@ export function LogInteractionSheet({ leadId, isLeadOpen, onLogged, onClose }: L
     }
   }
 
-  return <InteractionFormSheet showsFollowUp={isLeadOpen} onSubmit={logInteraction} onClose={onClose} />;
+  return <InteractionFormSheet isLeadOpen={isLeadOpen} onSubmit={logInteraction} onClose={onClose} />;
 }
