@@ -1,4 +1,5 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
+import { Platform, StatusBar } from 'react-native';
 
 import { readUnsentWork } from './redux/unsentWork/storage';
 import { FakeBackend } from '../dev/jest/FakeBackend';
@@ -54,4 +55,24 @@ test('resumes polling Home after an activity recreation', async () => {
   await act(() => jest.advanceTimersByTimeAsync(6 * MINUTE_MS));
 
   expect(backend.getRequests('GET /home')).toHaveLength(requestCount + 1);
+});
+
+describe('status bar', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('has light content on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await renderApp();
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  });
+
+  test('is not set from JavaScript on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    await renderApp();
+
+    expect(screen.UNSAFE_queryByType(StatusBar)).toBeNull();
+  });
 });

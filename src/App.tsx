@@ -1,7 +1,7 @@
 import './i18n';
 
 import { type ComponentType, useEffect } from 'react';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -24,7 +24,8 @@ function App({ platform, store }: { platform: DevicePlatform; store: AppStore })
       <SafeAreaProvider>
         <PlatformContext value={platform}>
           <StoreProvider store={store}>
-            <StatusBar barStyle="light-content" />
+            {/* On iOS, RootViewController in AppDelegate.swift sets the style, and StatusBar logs an error. */}
+            {Platform.OS === 'android' && <StatusBar barStyle="light-content" />}
             <LanguageProvider>
               <ErrorBoundary crashReporter={platform.crashReporter}>
                 <ToastProvider>
