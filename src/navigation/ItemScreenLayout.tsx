@@ -19,7 +19,7 @@ function ItemScreenLayout({ route: { params }, children }: ItemScreenLayoutProps
     }
   }, [dispatch, itemId, params]);
 
-  // A link to another item reuses the route, and must not inherit the state of its screen.
+  // Navigating with `pop` can reuse the route for another item, which must not inherit the screen's state.
   return <Fragment key={itemId}>{children}</Fragment>;
 }
 

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { renderItemScreenLayout } from './ItemScreenLayout';
 import { TabNavigator } from './TabNavigator';
+import { createItemRouter } from './itemRouter';
 import { Stack, useNavigationTheme, useStackScreenOptions } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
@@ -44,7 +45,7 @@ export function SignedInNavigator() {
   const { canAdminister, canExportRecords, canImportLeads, canViewReports } = useProfile().permissions;
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
-      <Stack.Navigator screenOptions={useStackScreenOptions()}>
+      <Stack.Navigator UNSTABLE_router={createItemRouter} screenOptions={useStackScreenOptions()}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         <Stack.Screen name="Inbox" component={InboxScreen} />
@@ -90,12 +91,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="HomeSection" component={HomeSectionScreen} />
         <Stack.Screen name="NewTask" component={NewTaskScreen} />
         <Stack.Screen name="EditTask" component={EditTaskScreen} />
-        <Stack.Screen
-          name="TaskDetail"
-          component={TaskDetailScreen}
-          layout={renderItemScreenLayout}
-          getId={({ params }) => params.taskId}
-        />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} layout={renderItemScreenLayout} />
       </Stack.Navigator>
     </NavigationContainer>
   );
