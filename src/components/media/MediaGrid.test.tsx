@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildEvidence } from '../../../dev/jest/factories/stages';
@@ -64,4 +65,15 @@ test('explains that a photo cannot be loaded', async () => {
   await fireEventAsync(await screen.findByTestId('image'), 'error');
 
   expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+});
+
+test('keeps a row of five cells below 100% width, so that a rounding error cannot wrap it', async () => {
+  await openEvidence([buildMedia()]);
+
+  let cell = screen.getByRole('button', { name: 'Photo 1, Vehicle photos' }).parent;
+  while (cell.type !== 'View') {
+    cell = cell.parent;
+  }
+
+  expect(5 * parseFloat(StyleSheet.flatten(cell.props.style).width)).toBeLessThan(100);
 });

@@ -10,6 +10,8 @@ import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+// Yoga sums the cells' widths as floats. At 100, a rounding error wraps the last cell on some screen widths.
+const ROW_WIDTH_PERCENT = 99.99;
 const CELL_PADDING = 3;
 const REMOVE_BUTTON_SIZE = 28;
 const REMOVE_HIT_SLOP = (sizes.touchTarget - REMOVE_BUTTON_SIZE) / 2;
@@ -34,7 +36,7 @@ export function MediaGrid<Item extends MediaItem>({
   const showToast = useToast();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const viewableItems = items.filter(item => item.canView !== false);
-  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` as const }];
+  const cellStyle = [styles.cell, { width: `${ROW_WIDTH_PERCENT / columnCount}%` as const }];
 
   function openItem(item: Item): void {
     if (viewableItems.includes(item)) {
