@@ -8,6 +8,7 @@ import { MediaPage } from './MediaPage';
 import { ZoomablePager } from './ZoomablePager';
 import type { MediaItem } from './types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasScreenLostFocus } from '../../hooks/useHasScreenLostFocus';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
@@ -24,6 +25,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasScreenLostFocus = useHasScreenLostFocus();
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const activeItem = items[activeIndex];
@@ -40,7 +42,12 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
   ));
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={!hasScreenLostFocus}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView
         collapsable={false}
         onAccessibilityEscape={onClose}

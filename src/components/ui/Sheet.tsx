@@ -10,6 +10,7 @@ import { SheetWindow, type SheetWindowProps } from './SheetWindow';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasScreenLostFocus } from '../../hooks/useHasScreenLostFocus';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const ENTRY_OFFSET = 120;
@@ -25,17 +26,21 @@ export interface SheetProps extends SheetWindowProps {
   fullHeight?: boolean;
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/** A bottom sheet that is open while it is mounted, and hidden while another screen covers its own. */
 export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasScreenLostFocus = useHasScreenLostFocus();
   const translateY = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
 
   useEffect(() => translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [translateY]);
   useAnnouncement(title);
 
+  if (hasScreenLostFocus) {
+    return null;
+  }
   return (
     <SheetWindow opensShareSheet={opensShareSheet} onClose={onClose}>
       <KeyboardInsetView coverableHeight={insets.bottom} style={styles.backdrop}>
