@@ -1,14 +1,14 @@
 import { useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
-import type { IconName } from './Icon';
-import { IconCircle } from './IconCircle';
+import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { registerToastHost } from './toastRouting';
-import { createStylesHook, radii, shadows, sizes, spacing, type Tone } from '../../theme';
+import { radii, shadows, sizes, spacing, type Tone, useTheme } from '../../theme';
 
 /** Below the header's title row, which holds Back and the screen's actions. */
 const TOP_OFFSET = spacing.md + sizes.touchTarget + spacing.xs;
@@ -21,10 +21,11 @@ interface ToastCardProps {
 }
 
 function ToastCard({ tone, icon, text }: ToastCardProps) {
-  const styles = useStyles();
+  const { colors, tints } = useTheme();
+  const toneStyle = { borderColor: colors[tone], backgroundColor: tints[tone] };
   return (
-    <Row accessible role="alert" gap="md" style={styles.card}>
-      <IconCircle icon={icon} tone={tone} size={32} />
+    <Row accessible role="alert" gap="md" style={[styles.card, toneStyle]}>
+      <Icon name={icon} color={tone} size={24} />
       <Text variant="smallStrong" style={styles.text}>
         {text}
       </Text>
@@ -34,9 +35,11 @@ function ToastCard({ tone, icon, text }: ToastCardProps) {
 
 // A hidden toast renders nothing, so that screen readers cannot reach it.
 const toastConfig: ToastConfig = {
-  success: ({ isVisible, text1 }) => isVisible && <ToastCard tone="success" icon="checkmark" text={text1} />,
-  info: ({ isVisible, text1 }) => isVisible && <ToastCard tone="info" icon="information" text={text1} />,
-  error: ({ isVisible, text1 }) => isVisible && <ToastCard tone="danger" icon="alert" text={text1} />,
+  success: ({ isVisible, text1 }) =>
+    isVisible && <ToastCard tone="success" icon="checkmark-circle" text={text1} />,
+  info: ({ isVisible, text1 }) =>
+    isVisible && <ToastCard tone="info" icon="information-circle" text={text1} />,
+  error: ({ isVisible, text1 }) => isVisible && <ToastCard tone="danger" icon="alert-circle" text={text1} />,
 };
 
 /** Displays toasts. A sheet covers the root's host, so each sheet renders its own. */
@@ -61,17 +64,15 @@ export function ToastHost() {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   card: {
     pointerEvents: 'none',
     marginHorizontal: spacing.lg,
-    padding: spacing.sm,
+    padding: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radii.header,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   text: { flexShrink: 1 },
-}));
+});
