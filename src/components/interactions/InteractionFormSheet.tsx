@@ -66,6 +66,14 @@ export function InteractionFormSheet({
           options={zOutcome.options.map(value => ({ value, label: t(`interactions.outcomes.${value}`) }))}
         />
       )}
+      {isCallback && isLeadOpen === false && (
+        <Notice
+          tone="warning"
+          icon="notifications-off-outline"
+          title={t('interactions.noReminderTitle')}
+          message={t('interactions.noReminderMessage')}
+        />
+      )}
       {isCallback && (
         <DateField
           isClearable
@@ -85,14 +93,6 @@ export function InteractionFormSheet({
         multiline
       />
       {hasOutcome && isLeadOpen && <FollowUpPreview outcome={outcome} callbackAt={callbackAt} />}
-      {isCallback && isLeadOpen === false && (
-        <Notice
-          tone="warning"
-          icon="notifications-off-outline"
-          title={t('interactions.noReminderTitle')}
-          message={t('interactions.noReminderMessage')}
-        />
-      )}
     </FormSheet>
   );
 }

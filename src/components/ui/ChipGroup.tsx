@@ -62,7 +62,7 @@ export function ChipGroup<Value>({
           accessibilityHint={label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={layout === 'grid' && styles.gridChip}
+          style={layout === 'grid' ? styles.gridChip : styles.wrapChip}
         />
       ))}
     </ChipRow>
@@ -76,13 +76,14 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wrapChip: { paddingHorizontal: 10 },
   gridChip: { flexBasis: '40%', flexGrow: 1, borderRadius: radii.control },
   selectedChip: { borderColor: colors.primary, backgroundColor: tints.primary },
   label: { textAlign: 'center' },
