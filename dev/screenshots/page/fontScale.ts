@@ -1,5 +1,6 @@
 /** Emulates a phone's font scale, which react-native-web lacks: text grows, while boxes and icons do not. */
 
+import { flushSync } from 'react-dom';
 import { Dimensions, type TextProps } from 'react-native';
 
 type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>;
@@ -65,7 +66,8 @@ Dimensions.addEventListener('change', dimensions => {
 export function setFontScale(newFontScale: number): void {
   if (newFontScale !== fontScale) {
     fontScale = newFontScale;
+    // A component can change a font size with the scale, so React must render before the sizes are read.
+    flushSync(() => window.visualViewport?.dispatchEvent(new Event('resize')));
     scaleText();
-    window.visualViewport?.dispatchEvent(new Event('resize'));
   }
 }
