@@ -28,7 +28,9 @@ def build_delete_statement() -> TextClause:
     statements = [f"LOCK {', '.join(table.name for table in tables)} IN EXCLUSIVE MODE"]
     for table in tables:
         if table in APPEND_ONLY_TABLES:
-            statements.append(f"IF EXISTS (SELECT FROM {table.name}) THEN TRUNCATE {table.name}; END IF")
+            statements.append(
+                f"IF EXISTS (SELECT FROM {table.name}) THEN TRUNCATE {table.name} CASCADE; END IF"
+            )
         else:
             statements.append(f"DELETE FROM {table.name}")
     return text(f"DO $$ BEGIN {'; '.join(statements)}; END $$")

@@ -21,8 +21,9 @@ from dev.settings import build_dev_settings
 from scrapline.clock import SystemClock
 from scrapline.config import Settings
 from scrapline.dependencies import AppContext
-from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.leads.follow_up_jobs import assign_due_follow_ups
 from scrapline.notifications.jobs import deliver_due_pushes
+from scrapline.reports.jobs import check_overdue_work
 
 # Longer than any test run, so that only POST /e2e/jobs scans the follow-ups.
 JOB_INTERVAL_SECONDS = 24 * 60 * 60
@@ -49,6 +50,7 @@ async def create_control_router(
     async def run_jobs() -> None:
         await assign_due_follow_ups(context)
         await deliver_due_pushes(context)
+        await check_overdue_work(context)
 
     @router.get("/pushes")
     async def list_recorded_pushes() -> list[RecordedPush]:

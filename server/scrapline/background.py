@@ -10,11 +10,12 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from scrapline.database import describe_database_outage
 from scrapline.dependencies import AppContext
-from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.leads.follow_up_jobs import assign_due_follow_ups
 from scrapline.media.jobs import delete_abandoned_uploads
 from scrapline.notifications.jobs import deliver_due_pushes
 from scrapline.realtime.events import EventEnvelope, InboxChangedEvent
 from scrapline.realtime.listener import listen_for_events
+from scrapline.reports.jobs import check_overdue_work
 
 CANCEL_RETRY_SECONDS = 5
 
@@ -37,7 +38,7 @@ async def run_job_on_trigger(
         await trigger.wait()
 
 
-async def cancel_tasks(tasks: set[asyncio.Task[None]]) -> None:
+async def cancel_asyncio_tasks(tasks: set[asyncio.Task[None]]) -> None:
     """Repeat until all have ended. A failed rollback replaces `CancelledError`, so a task may continue."""
     while tasks:
         for task in tasks:
@@ -47,17 +48,17 @@ async def cancel_tasks(tasks: set[asyncio.Task[None]]) -> None:
 
 @asynccontextmanager
 async def run_background_tasks(context: AppContext) -> AsyncIterator[None]:
-    follow_up_trigger, push_trigger, cleanup_trigger = asyncio.Event(), asyncio.Event(), asyncio.Event()
+    jobs = (assign_due_follow_ups, deliver_due_pushes, delete_abandoned_uploads, check_overdue_work)
+    triggers = {job: asyncio.Event() for job in jobs}
 
     # APScheduler would run a synchronous function in a thread, where asyncio.Event is unsafe.
     async def trigger_jobs() -> None:
-        follow_up_trigger.set()
-        push_trigger.set()
-        cleanup_trigger.set()
+        for trigger in triggers.values():
+            trigger.set()
 
     def trigger_push_delivery(envelope: EventEnvelope) -> None:
         if isinstance(envelope.event, InboxChangedEvent):
-            push_trigger.set()
+            triggers[deliver_due_pushes].set()
 
     scheduler = AsyncIOScheduler(timezone=UTC)
     scheduler.add_job(
@@ -67,13 +68,11 @@ async def run_background_tasks(context: AppContext) -> AsyncIterator[None]:
     coroutines = (
         listen_for_events(context.settings.database_url, context.event_hub, trigger_push_delivery),
         context.event_hub.emit_dashboard_ticks(),
-        run_job_on_trigger(assign_due_follow_ups, follow_up_trigger, context),
-        run_job_on_trigger(deliver_due_pushes, push_trigger, context),
-        run_job_on_trigger(delete_abandoned_uploads, cleanup_trigger, context),
+        *(run_job_on_trigger(job, trigger, context) for job, trigger in triggers.items()),
     )
     tasks = {asyncio.create_task(coroutine) for coroutine in coroutines}
     try:
         yield
     finally:
         scheduler.shutdown()
-        await cancel_tasks(tasks)
+        await cancel_asyncio_tasks(tasks)

@@ -2,8 +2,11 @@
 
 from enum import StrEnum, auto
 from typing import ClassVar
+from uuid import UUID
 
-from scrapline.models import Stage
+from pydantic import Field
+
+from scrapline.models import LeadStatus, Stage
 from scrapline.schemas import ApiModel
 
 
@@ -37,11 +40,15 @@ class ErrorCode(StrEnum):
     CUSTOMER_ERASED = auto()
     CUSTOMER_HAS_VEHICLE = auto()
     EDIT_WINDOW_EXPIRED = auto()
+    IDENTITY_LOCKED = auto()
     INVALID_PHONE = auto()
     LEAD_CONVERTED = auto()
     LEAD_HAS_VEHICLE = auto()
     LEAD_LOST = auto()
+    LEAD_STATUS_CONFLICT = auto()
     PHONE_IN_USE = auto()
+    REGISTRATION_CLOSED = auto()
+    REGISTRATION_IN_PROCESS = auto()
     REGISTRATION_LOCKED = auto()
     REGISTRATION_REQUIRED = auto()
 
@@ -56,11 +63,17 @@ class ErrorCode(StrEnum):
 
     # Pickups
     PICKUP_ALREADY_BOOKED = auto()
+    PICKUP_CHANGED = auto()
     PICKUP_FINISHED = auto()
+    PICKUP_REASSIGNED = auto()
     SLOT_IN_PAST = auto()
 
     # Vehicles
     CERTIFICATE_IN_USE = auto()
+    CORRECTION_CONFLICT = auto()
+    DOCUMENTS_LOCKED = auto()
+    EVIDENCE_STRUCK_OUT = auto()
+    GAS_CYLINDER_UNANSWERED = auto()
     HOLD_CONFLICT = auto()
     INVALID_MEDIA_REFERENCE = auto()
     REQUIREMENTS_NOT_MET = auto()
@@ -68,6 +81,7 @@ class ErrorCode(StrEnum):
     STAGE_CONFLICT = auto()
     TOO_LATE_TO_CANCEL = auto()
     VEHICLE_CANCELLED = auto()
+    VEHICLE_CLOSED = auto()
     VEHICLE_HELD = auto()
 
     # Payments
@@ -80,6 +94,8 @@ class ErrorCode(StrEnum):
     DUE_TIME_IN_PAST = auto()
     TASK_AUTOMATIC = auto()
     TASK_FINISHED = auto()
+    TASK_REASSIGNED = auto()
+    TASK_REOPENED = auto()
 
     # Reports
     RANGE_TOO_LONG = auto()
@@ -103,14 +119,19 @@ class ErrorResponse(ApiModel):
     unmet_requirements: list[str] | None = None
     current_stage: Stage | None = None
     moved_by_name: str | None = None
+    current_lead_status: LeadStatus | None = None
+    changed_by_name: str | None = Field(default=None, description="Who made the newer decision.")
+    assignee_name: str | None = Field(default=None, description="Who has the pickup or task now.")
+    vehicle_id: UUID | None = Field(default=None, description="The order that conflicts with the request.")
 
 
 class ApiError(Exception):
     status_code: ClassVar[int]
 
-    def __init__(self, code: ErrorCode, message: str) -> None:
+    def __init__(self, code: ErrorCode, message: str, **details: object) -> None:
+        """`details` are further fields of `ErrorResponse`."""
         super().__init__(message)
-        self.response = ErrorResponse(code=code, message=message)
+        self.response = ErrorResponse(code=code, message=message, **details)
 
     def __reduce__(self) -> tuple[object, ...]:
         """Unpickle without `__init__`, whose parameters differ from `args`."""

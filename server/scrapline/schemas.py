@@ -1,7 +1,7 @@
 """Base model and field types shared by the features' request and response schemas."""
 
 from datetime import date
-from typing import Annotated, Self, TypeVar
+from typing import Annotated, Any, Self, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
@@ -51,6 +51,10 @@ class RequestModel(ApiModel):
         if isinstance(value, str) and "\x00" in value:
             raise ValueError("text must not contain U+0000, which PostgreSQL cannot store")
         return value
+
+    def get_sent_values(self) -> dict[str, Any]:
+        """Return the fields that the request contained, by attribute name."""
+        return self.model_dump(exclude_unset=True, by_alias=False)
 
 
 class DeviceLocation(RequestModel):

@@ -29,6 +29,11 @@ async def seed_converted_lead(
     conversion = LeadConversion(registration_number=lead.car.registration_number)
     async with context.simulate_request(age_hours) as now:
         vehicle = await convert_lead(
-            context.session, lead_id=lead.id, conversion=conversion, user=lead.owner, now=now
+            context.session,
+            lead_id=lead.id,
+            conversion=conversion,
+            user=lead.owner,
+            settings=context.settings,
+            now=now,
         )
     return SeededVehicle(vehicle.id, lead)

@@ -3,7 +3,7 @@
 from sqlalchemy import func, select, update
 
 from dev.seed.context import SeedContext
-from scrapline.follow_ups.jobs import assign_follow_up
+from scrapline.leads.follow_up_jobs import assign_follow_up
 from scrapline.models import Lead, Notification, NotificationKind, PushStatus
 
 UNREAD_COUNT_PER_USER = 2

@@ -13,9 +13,9 @@ from scrapline.cancellations.schemas import OrderCancellation
 from scrapline.cancellations.service import cancel_order
 from scrapline.certificates.schemas import DepositCertificateUpdate
 from scrapline.certificates.service import record_deposit_certificate
-from scrapline.holds.schemas import HoldCreate
-from scrapline.holds.service import hold_vehicle
 from scrapline.models import Payment, PaymentMethod, Role, Stage, Vehicle
+from scrapline.vehicles.holds import hold_vehicle
+from scrapline.vehicles.schemas import HoldCreate
 
 UNPAID_STAGES = (Stage.PICKUP_SCHEDULED, Stage.COLLECTED, Stage.RECEIVED_AT_YARD)
 MAX_PAYMENT_DELAY = timedelta(days=5)

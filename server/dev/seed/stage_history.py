@@ -5,8 +5,9 @@ from dev.seed.conversions import SeededVehicle
 from dev.seed.evidence import build_checklist, choose_samples, generate_stage_fields, generate_stage_note
 from dev.seed.media import add_media_rows
 from scrapline.models import Role, Stage, User
+from scrapline.vehicles.corrections import correct_stage
+from scrapline.vehicles.moves import advance_stage, roll_back_stage
 from scrapline.vehicles.schemas import StageCorrection, StageMove, StageRollback
-from scrapline.vehicles.service import advance_stage, correct_stage, roll_back_stage
 from scrapline.vehicles.stages import PREVIOUS_STAGES
 
 ROLLBACK_REASONS = {

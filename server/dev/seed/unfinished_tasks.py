@@ -77,7 +77,7 @@ async def seed_task(context: SeedContext, script: TaskScript) -> None:
         await create_task(context.session, task, user=get_user(context, script.creator_name), now=now)
         if script.is_started:
             transition = TaskTransition(id=context.generate_id())
-            await start_task(context.session, task_id=task.id, transition=transition, user=assignee)
+            await start_task(context.session, task_id=task.id, transition=transition, user=assignee, now=now)
     await seed_comments(context, task.id, script)
 
 

@@ -3,11 +3,19 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from scrapline.accounts import queries, service
-from scrapline.accounts.schemas import AccountDetail, AccountFields, CodeDelivery, ProfileFields
+from scrapline.accounts.schemas import (
+    AccountDetail,
+    AccountStatus,
+    CodeDelivery,
+    Invitation,
+    ProfileChanges,
+)
 from scrapline.auth.code_mail import send_code_mail
+from scrapline.auth.codes import issue_code
 from scrapline.auth.dependencies import CurrentAdmin, CurrentUser, DetachedAdmin
 from scrapline.auth.service import get_user_for_update
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
+from scrapline.idempotency import WriteReceipt
 
 router = APIRouter(tags=["accounts"])
 
@@ -19,11 +27,11 @@ async def get_own_account(
     return await queries.get_account_detail(session, user.id, settings)
 
 
-@router.put("/me/account")
+@router.patch("/me/account")
 async def update_own_account(
-    fields: ProfileFields, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+    changes: ProfileChanges, session: DatabaseSession, user: CurrentUser, settings: AppSettings
 ) -> AccountDetail:
-    service.update_profile(session, user, fields, settings)
+    await service.save_account_fields(session, user, changes, settings)
     return await queries.get_account_detail(session, user.id, settings)
 
 
@@ -43,12 +51,17 @@ async def get_account(
 
 @router.post("/accounts", status_code=201)
 async def invite_user(
-    fields: AccountFields, _admin: DetachedAdmin, context: Context, now: CurrentTime
-) -> CodeDelivery:
-    """The invitation is committed before it is mailed, and is returned whatever `mailStatus` is."""
+    invitation: Invitation, admin: DetachedAdmin, context: Context, now: CurrentTime
+) -> CodeDelivery | WriteReceipt:
+    """Return the invitation's code, whatever `mailStatus` is.
+
+    A retry returns an additional code, or only a receipt once the user has joined or been deactivated.
+    """
     async with context.session_factory.begin() as session:
-        user = await service.create_account(session, fields, context.settings)
-        issued_code = await service.replace_code(session, user, settings=context.settings, now=now)
+        user = await service.invite_user(session, invitation, admin=admin, settings=context.settings)
+        if queries.get_account_status(user) != AccountStatus.INVITED:
+            return WriteReceipt(id=invitation.id)
+        issued_code = issue_code(session, user, settings=context.settings, now=now)
         account = await queries.get_account_detail(session, user.id, context.settings)
     mail_status = await send_code_mail(context.mailer, user, issued_code)
     return CodeDelivery.from_entity(issued_code, account=account, mail_status=mail_status)

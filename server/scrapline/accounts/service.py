@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy import exists, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.accounts.schemas import AccountFields, ProfileFields
+from scrapline.accounts.schemas import AccountChanges, AccountFields, Invitation, ProfileChanges
 from scrapline.auth.codes import issue_code, revoke_codes
 from scrapline.auth.schemas import IssuedCode
 from scrapline.auth.service import get_user_for_update, revoke_user_sessions
@@ -13,6 +14,7 @@ from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.database import acquire_advisory_lock, violates_constraint
 from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.idempotency import claim_write_id
 from scrapline.models import CAN_LOG_IN_FILTER, Role, User
 from scrapline.realtime.events import publish_user_changed
 
@@ -33,18 +35,13 @@ async def require_remaining_admin(session: AsyncSession, removed_user: User) -> 
         raise ConflictError(ErrorCode.LAST_ADMIN, f"user id={removed_user.id} is the last active admin")
 
 
-def apply_profile_fields(user: User, fields: ProfileFields, settings: Settings) -> None:
-    user.name = fields.name
-    user.phone = require_phone(fields.phone, settings.phone_region) if fields.phone else None
-
-
 async def save_account_fields(
-    session: AsyncSession, user: User, fields: AccountFields, settings: Settings
+    session: AsyncSession, user: User, fields: AccountFields | ProfileChanges, settings: Settings
 ) -> None:
-    apply_profile_fields(user, fields, settings)
-    user.email = fields.email
-    user.role = fields.role
-    user.department_id = fields.department_id
+    values = fields.model_dump(include=set(AccountFields.model_fields), by_alias=False)
+    if "phone" in values:
+        values["phone"] = require_phone(values["phone"], settings.phone_region) if values["phone"] else None
+    user.set_values(values)
     session.add(user)
     try:
         await session.flush()
@@ -52,34 +49,41 @@ async def save_account_fields(
         if violates_constraint(error, "uq_users_email"):
             raise ConflictError(ErrorCode.EMAIL_IN_USE, "email belongs to another user") from error
         if violates_constraint(error, "fk_users_department_id"):
-            message = f"departmentId={fields.department_id} is unknown"
+            message = f"departmentId={values['department_id']} is unknown"
             raise InvalidInputError(ErrorCode.UNKNOWN_DEPARTMENT, message) from error
         raise
+    publish_user_changed(session, user.id)
 
 
 async def create_account(session: AsyncSession, fields: AccountFields, settings: Settings) -> User:
     user = User(active=True, password_hash=None)
     await save_account_fields(session, user, fields, settings)
-    publish_user_changed(session, user.id)
     return user
 
 
-def update_profile(session: AsyncSession, user: User, fields: ProfileFields, settings: Settings) -> None:
-    apply_profile_fields(user, fields, settings)
-    publish_user_changed(session, user.id)
+async def invite_user(
+    session: AsyncSession, invitation: Invitation, *, admin: User, settings: Settings
+) -> User:
+    """Return the invited user, whom only the first request with `invitation.id` creates."""
+    if not await claim_write_id(session, invitation, "invite_user", target_id=invitation.id, user=admin):
+        return await get_user_for_update(session, invitation.id)
+    if await session.get(User, invitation.id):
+        raise ConflictError(ErrorCode.ID_CONFLICT, f"id={invitation.id} belongs to a different user")
+    user = User(id=invitation.id, active=True, password_hash=None)
+    await save_account_fields(session, user, invitation, settings)
+    return user
 
 
 async def update_account(
-    session: AsyncSession, user: User, fields: AccountFields, settings: Settings
+    session: AsyncSession, user: User, changes: AccountChanges, settings: Settings
 ) -> None:
-    """`user` must come from `lock_account`."""
-    if fields.role != Role.ADMIN:
+    """Apply `changes` to `user`, which must come from `lock_account`."""
+    if changes.role not in (MISSING, Role.ADMIN):
         await require_remaining_admin(session, user)
-    if fields.email != user.email:
+    if changes.email not in (MISSING, user.email):
         # The codes were mailed to the previous address, which may be someone else's.
         await revoke_codes(session, user.id)
-    await save_account_fields(session, user, fields, settings)
-    publish_user_changed(session, user.id)
+    await save_account_fields(session, user, changes, settings)
 
 
 async def deactivate_account(session: AsyncSession, user: User) -> None:

@@ -25,7 +25,7 @@ def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: d
     write_summary(document, vehicle, settings)
     write_stage_records(document, vehicle, photos, timezone)
     write_evidence_additions(document, vehicle, photos, timezone)
-    write_order_records(document, vehicle, timezone)
+    write_order_records(document, vehicle, settings)
     write_payments(document, vehicle, timezone)
     origin = f"Exported {format_time(now, timezone)} by {user.name}"
     document.write_footers(

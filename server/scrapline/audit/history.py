@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 
 from scrapline.audit import styles
 from scrapline.audit.document import Document, Fields
-from scrapline.audit.formatting import format_term, format_time, format_values
+from scrapline.audit.formatting import format_term, format_time, format_values, join_details
 from scrapline.audit.photos import PhotoWriter
 from scrapline.models import EvidenceAddition, StageRecord, StageRecordKind, Vehicle
 from scrapline.vehicles.evidence import get_effective_evidence, read_field_values
@@ -82,6 +82,22 @@ def write_evidence_additions(
     if vehicle.evidence_additions:
         document.write_heading("Additional evidence")
     for addition in vehicle.evidence_additions:
-        document.write_banner(f"Taken for {format_term(addition.stage)}", styles.NEUTRAL)
-        document.write_fields([*list_author_fields(addition, timezone), ("Note", addition.note)])
-        photos.write_grid(addition.media_ids)
+        title = f"Taken for {format_term(addition.stage)}"
+        fields = [*list_author_fields(addition, timezone), ("Note", addition.note)]
+        if strike := vehicle.find_strike(addition):
+            document.write_banner(f"{title} (struck out)", styles.MUTED)
+            document.write_fields(
+                [
+                    *fields,
+                    ("Withdrawn", ", ".join(map(photos.format_name, addition.media_ids))),
+                    (
+                        "Struck out by",
+                        join_details(strike.user.name, format_time(strike.occurred_at, timezone)),
+                    ),
+                    ("Reason", strike.reason),
+                ]
+            )
+        else:
+            document.write_banner(title, styles.NEUTRAL)
+            document.write_fields(fields)
+            photos.write_grid(addition.media_ids)

@@ -4,22 +4,60 @@ from zoneinfo import ZoneInfo
 
 from scrapline.audit import styles
 from scrapline.audit.document import Document, Fields
-from scrapline.audit.formatting import format_rupees, format_term, format_time, join_details
-from scrapline.models import OrderRecord, OrderRecordKind, Payment, Vehicle
+from scrapline.audit.formatting import (
+    format_registration,
+    format_rupees,
+    format_term,
+    format_time,
+    join_details,
+)
+from scrapline.config import Settings
+from scrapline.customers.phones import format_phone
+from scrapline.models import OrderRecord, OrderRecordKind, Payment, RecordedField, Vehicle
 
 ORDER_RECORD_BANNERS = {
     OrderRecordKind.HOLD: ("Put on hold", styles.DANGER),
-    OrderRecordKind.INHERITED_HOLD: ("Hold carried over from an earlier order", styles.DANGER),
+    OrderRecordKind.INHERITED_HOLD: ("Hold carried over from another order", styles.DANGER),
+    OrderRecordKind.HOLD_TRANSFER: ("Hold moved to a new order", styles.NEUTRAL),
     OrderRecordKind.RELEASE: ("Hold released", styles.NEUTRAL),
     OrderRecordKind.CANCELLATION: ("Order cancelled", styles.DANGER),
     OrderRecordKind.DEPOSIT_CERTIFICATE: ("Certificate of Deposit", styles.NEUTRAL),
     OrderRecordKind.AGREED_PRICE: ("Agreed price", styles.NEUTRAL),
+    OrderRecordKind.DETAILS_CHANGE: ("Details changed", styles.NEUTRAL),
+    OrderRecordKind.IDENTITY_CORRECTION: ("Vehicle details corrected", styles.WARNING),
+    OrderRecordKind.EVIDENCE_STRIKE: ("Additional evidence struck out", styles.WARNING),
+    OrderRecordKind.REPORTED_COLLECTION: ("Collection reported by an earlier agent", styles.WARNING),
+}
+FIELD_LABELS = {
+    RecordedField.REGISTRATION_NUMBER: "Registration",
+    RecordedField.IS_UNREGISTERED: "Never registered",
+    RecordedField.CUSTOMER_NAME: "Customer",
 }
 
 
-def list_order_record_fields(record: OrderRecord, timezone: ZoneInfo) -> Fields:
-    yield "Recorded by", record.user.name
-    yield "Time", format_time(record.occurred_at, timezone)
+def format_field_value(field: RecordedField, value: str | int | bool | None, phone_region: str) -> str:
+    if isinstance(value, bool):
+        return "Yes" if value else "No"
+    if not value:
+        return "(empty)"
+    if field == RecordedField.PHONE:
+        return format_phone(str(value), phone_region)
+    if field == RecordedField.REGISTRATION_NUMBER:
+        return format_registration(str(value))
+    return format_term(str(value)) if field == RecordedField.FUEL else str(value)
+
+
+def list_order_record_fields(record: OrderRecord, settings: Settings) -> Fields:
+    yield (
+        "Hold placed by" if record.kind == OrderRecordKind.HOLD_TRANSFER else "Recorded by",
+        record.user.name,
+    )
+    yield "Time", format_time(record.occurred_at, settings.business_timezone)
+    for change in record.changes:
+        field = change["field"]
+        label = FIELD_LABELS.get(field) or format_term(field)
+        yield f"{label} before", format_field_value(field, change["old_value"], settings.phone_region)
+        yield f"{label} after", format_field_value(field, change["new_value"], settings.phone_region)
     if record.kind == OrderRecordKind.DEPOSIT_CERTIFICATE:
         yield "Number", record.certificate_no or "Cleared"
     if record.kind == OrderRecordKind.AGREED_PRICE:
@@ -36,12 +74,12 @@ def list_payment_fields(payment: Payment, timezone: ZoneInfo) -> Fields:
         yield "Reason", payment.void_reason
 
 
-def write_order_records(document: Document, vehicle: Vehicle, timezone: ZoneInfo) -> None:
+def write_order_records(document: Document, vehicle: Vehicle, settings: Settings) -> None:
     if vehicle.order_records:
         document.write_heading("Holds and order changes")
     for record in vehicle.order_records:
         document.write_banner(*ORDER_RECORD_BANNERS[record.kind])
-        document.write_fields(list_order_record_fields(record, timezone))
+        document.write_fields(list_order_record_fields(record, settings))
 
 
 def write_payments(document: Document, vehicle: Vehicle, timezone: ZoneInfo) -> None:

@@ -48,6 +48,7 @@ class PhotoWriter:
     def __init__(self, document: Document, vehicle: Vehicle, media_directory: Path) -> None:
         self.document = document
         self.media_directory = media_directory
+        self.is_unregistered = vehicle.lead.is_unregistered
         self.media_by_id = {media.id: media for media in vehicle.media}
         media_ids = [media_id for record in vehicle.stage_records for media_id in record.media_ids]
         media_ids += [media_id for addition in vehicle.evidence_additions for media_id in addition.media_ids]
@@ -89,6 +90,8 @@ class PhotoWriter:
 
     def write_caption(self, media: Media, x: float, width: float) -> None:
         category = None if media.category == MediaCategory.OTHER else format_term(media.category)
+        if self.is_unregistered and media.category == MediaCategory.REGISTRATION_DOCUMENT:
+            category = "Invoice or sale order"
         caption = join_details(self.format_name(media.id), category)
         self.document.write_text(caption, styles.CAPTION, x=x, width=width)
         digest = f"{media.sha256[:DIGEST_LINE_LENGTH]}\n{media.sha256[DIGEST_LINE_LENGTH:]}"

@@ -23,7 +23,15 @@ from scrapline.vehicles.stages import PREVIOUS_STAGES
 # Bounds the memory in use, and the time for which one batch blocks the event loop.
 BATCH_SIZE = 50
 
-LEAD_COLUMNS = (Lead.registration_number, Lead.customer_name, Lead.make, Lead.model, Lead.year, Lead.fuel)
+LEAD_COLUMNS = (
+    Lead.registration_number,
+    Lead.is_unregistered,
+    Lead.customer_name,
+    Lead.make,
+    Lead.model,
+    Lead.year,
+    Lead.fuel,
+)
 # The columns that `get_effective_evidence` reads.
 STAGE_RECORDS_STATEMENT = (
     select(
@@ -80,7 +88,9 @@ def build_row(vehicle: Vehicle, records: list[StageRecord], timezone: ZoneInfo) 
     times = [vehicle.created_at, *map(stage_times.get, PREVIOUS_STAGES), vehicle.cancelled_at]
     amounts_paise = [vehicle.agreed_price_paise, vehicle.paid_paise]
     return [
-        lead.registration_number,
+        f"Never registered (chassis {lead.registration_number})"
+        if lead.is_unregistered
+        else lead.registration_number,
         lead.customer_name,
         lead.make,
         lead.model,

@@ -15,7 +15,7 @@ from scrapline.audit.formatting import (
 )
 from scrapline.config import Settings
 from scrapline.customers.phones import format_phone
-from scrapline.models import Vehicle
+from scrapline.models import OrderRecordKind, Vehicle
 from scrapline.vehicles.evidence import get_effective_evidence, get_effective_values
 from scrapline.vehicles.stages import PREVIOUS_STAGES
 
@@ -82,16 +82,23 @@ def write_summary(document: Document, vehicle: Vehicle, settings: Settings) -> N
         document.write_banner("On hold: do not dismantle", styles.DANGER)
     if vehicle.is_cancelled:
         document.write_banner("This order was cancelled", styles.DANGER)
+    if vehicle.find_last_order_record(OrderRecordKind.IDENTITY_CORRECTION):
+        document.write_banner("Details were corrected: see Holds and order changes", styles.WARNING)
 
     make_and_model = f"{lead.make} {lead.model}".strip()
     document.write_heading("Summary")
     document.write_fields(
         [
             ("Vehicle", join_details(make_and_model, lead.year, lead.fuel and format_term(lead.fuel))),
+            (
+                "Registration",
+                "Never registered. The number above is the chassis number." if lead.is_unregistered else None,
+            ),
             ("Status", format_status(vehicle)),
             ("Customer", lead.customer_name),
             ("Phone", format_phone(lead.phone, settings.phone_region)),
-            ("Address", vehicle.customer_address),
+            ("Address", lead.address),
+            ("Pickup address", vehicle.current_pickup.address if vehicle.current_pickup else None),
             *format_values(get_effective_values(vehicle)),
             ("Agreed price", None if price_paise is None else format_rupees(price_paise)),
             ("Paid", format_rupees(vehicle.paid_paise) if price_paise or vehicle.paid_paise else None),

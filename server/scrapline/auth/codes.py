@@ -41,16 +41,30 @@ def issue_code(session: AsyncSession, user: User, *, settings: Settings, now: da
     return IssuedCode(code=code, purpose=purpose, expires_at=expires_at)
 
 
-async def get_code_user_id(session: AsyncSession, code: str, *, settings: Settings, now: datetime) -> UUID:
-    user_id = await session.scalar(
-        select(User.id)
-        .join(AccountCode)
+class InvalidCodeError(InvalidInputError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_CODE, "code is unknown, used, revoked or expired")
+
+
+async def get_account_code(
+    session: AsyncSession, code: str, *, settings: Settings, now: datetime
+) -> AccountCode:
+    """Return the unexpired code of an active user, whether or not it is used."""
+    account_code = await session.scalar(
+        select(AccountCode)
+        .join(User)
         .where(AccountCode.code_hash == hash_code(code, settings), AccountCode.expires_at > now, User.active)
     )
-    if user_id is None:
-        raise InvalidInputError(ErrorCode.INVALID_CODE, "code is unknown, used, revoked or expired")
-    return user_id
+    if account_code is None:
+        raise InvalidCodeError
+    return account_code
 
 
-async def revoke_codes(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(AccountCode).where(AccountCode.user_id == user_id))
+async def revoke_codes(
+    session: AsyncSession, user_id: UUID, *, retained_code_hash: str | None = None
+) -> None:
+    await session.execute(
+        delete(AccountCode).where(
+            AccountCode.user_id == user_id, AccountCode.code_hash.is_distinct_from(retained_code_hash)
+        )
+    )

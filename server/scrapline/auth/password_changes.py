@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth import rate_limits
 from scrapline.auth.code_mail import send_code_mail
-from scrapline.auth.codes import get_code_user_id, issue_code, revoke_codes
+from scrapline.auth.codes import InvalidCodeError, get_account_code, issue_code, revoke_codes
 from scrapline.auth.passwords import hash_password, verify_password
 from scrapline.auth.rate_limits import RateLimitKey, clear_attempts, count_attempt, uncount_attempt
 from scrapline.auth.schemas import CodeRedemption, PasswordChange
@@ -25,10 +25,11 @@ async def replace_password(
     *,
     settings: Settings,
     retained_session_id: UUID | None = None,
+    retained_code_hash: str | None = None,
 ) -> None:
     """Set the password, revoke the user's codes and other device sessions, and end a login lockout."""
     user.password_hash = password_hash
-    await revoke_codes(session, user.id)
+    await revoke_codes(session, user.id, retained_code_hash=retained_code_hash)
     await revoke_user_sessions(session, user.id, retained_session_id=retained_session_id)
     await clear_attempts(session, RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email), settings)
 
@@ -37,7 +38,11 @@ async def change_password(
     context: AppContext, password_change: PasswordChange, *, user: User, device_session_id: UUID
 ) -> None:
     await count_attempt(context, [RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)])
-    if not await verify_password(password_change.current_password, user.password_hash):
+    # In a retry after a lost response, new_password is already the current one.
+    if not (
+        await verify_password(password_change.current_password, user.password_hash)
+        or await verify_password(password_change.new_password, user.password_hash)
+    ):
         raise InvalidInputError(ErrorCode.WRONG_PASSWORD, "currentPassword is incorrect")
     password_hash = await hash_password(password_change.new_password)
     async with context.session_factory.begin() as session:
@@ -58,15 +63,26 @@ async def redeem_code(context: AppContext, redemption: CodeRedemption, client_ad
     rate_limit_keys = [RateLimitKey(rate_limits.CODES_PER_ADDRESS, client_address)]
     await count_attempt(context, rate_limit_keys)
     async with context.session_factory() as session:
-        user_id = await get_code_user_id(session, redemption.code, settings=settings, now=now)
-    await uncount_attempt(context, rate_limit_keys)
+        account_code = await get_account_code(session, redemption.code, settings=settings, now=now)
 
     password_hash = await hash_password(redemption.password)
     async with context.session_factory.begin() as session:
-        user = await get_user_for_update(session, user_id)
+        user = await get_user_for_update(session, account_code.user_id)
         # A concurrent request may have used or revoked the code while bcrypt ran.
-        await get_code_user_id(session, redemption.code, settings=settings, now=now)
-        await replace_password(session, user, password_hash, settings=settings)
+        account_code = await get_account_code(session, redemption.code, settings=settings, now=now)
+        is_retry, account_code.is_used = account_code.is_used, True
+        if not is_retry:
+            await replace_password(
+                session, user, password_hash, settings=settings, retained_code_hash=account_code.code_hash
+            )
+    if is_retry:
+        # A used code confirms a guess of the password, so the limit of a login applies too.
+        password_key = RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)
+        await count_attempt(context, [password_key])
+        if not await verify_password(redemption.password, user.password_hash):
+            raise InvalidCodeError
+        rate_limit_keys.append(password_key)
+    await uncount_attempt(context, rate_limit_keys)
     return user
 
 

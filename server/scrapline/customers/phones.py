@@ -19,11 +19,13 @@ def parse_phone(text: str, region: str) -> str | None:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException:
         return None
-    if not phonenumbers.is_possible_number(number):
-        return None
     # A country code or trunk prefix must not make up for missing digits, as in "+91 98765 4321".
     national_digit_count = len(phonenumbers.national_significant_number(number))
-    if national_digit_count < MIN_PHONE_DIGITS and not phonenumbers.is_valid_number(number):
+    # The length alone suffices for a mobile or landline, because the library may not know a new series.
+    has_subscriber_length = national_digit_count >= MIN_PHONE_DIGITS and (
+        phonenumbers.is_possible_number_for_type(number, PhoneNumberType.FIXED_LINE_OR_MOBILE)
+    )
+    if not has_subscriber_length and not phonenumbers.is_valid_number(number):
         return None
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)
 

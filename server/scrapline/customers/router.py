@@ -6,8 +6,8 @@ from fastapi import APIRouter, Depends, Query
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.customers import service
-from scrapline.customers.schemas import CustomerDetail, CustomerPage, CustomerUpdate
-from scrapline.dependencies import AppSettings, DatabaseSession
+from scrapline.customers.schemas import CustomerDetail, CustomerPage
+from scrapline.dependencies import DatabaseSession
 from scrapline.pagination import PageQuery
 
 
@@ -25,14 +25,4 @@ async def list_customers(page_query: Annotated[PageQuery, Query()], session: Dat
 
 @router.get("/{customer_id}")
 async def get_customer(customer_id: UUID, session: DatabaseSession) -> CustomerDetail:
-    return CustomerDetail.model_validate(await service.get_customer(session, customer_id))
-
-
-@router.put("/{customer_id}")
-async def update_customer(
-    customer_id: UUID, customer_update: CustomerUpdate, session: DatabaseSession, settings: AppSettings
-) -> CustomerDetail:
-    await service.update_customer(
-        session, customer_id=customer_id, customer_update=customer_update, phone_region=settings.phone_region
-    )
     return CustomerDetail.model_validate(await service.get_customer(session, customer_id))

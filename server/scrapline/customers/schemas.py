@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
 from scrapline.pagination import Page
 from scrapline.schemas import ApiModel, RequestModel
@@ -11,10 +11,10 @@ PhoneInput = Annotated[str, Field(min_length=1, max_length=30)]
 Address = Annotated[str, Field(max_length=300)]
 
 
-class CustomerUpdate(RequestModel):
-    name: CustomerName
-    phone: PhoneInput
-    address: Address
+class CustomerChanges(RequestModel):
+    name: CustomerName | MISSING = MISSING
+    phone: PhoneInput | MISSING = MISSING
+    address: Address | MISSING = MISSING
 
 
 class CustomerDetail(ApiModel):

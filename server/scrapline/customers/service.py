@@ -2,13 +2,14 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.customers.phones import require_phone
-from scrapline.customers.schemas import CustomerPage, CustomerUpdate
+from scrapline.customers.schemas import CustomerChanges, CustomerPage
 from scrapline.database import violates_constraint
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import Customer, Lead, Task, Vehicle
@@ -81,14 +82,12 @@ async def lock_customer(session: AsyncSession, customer_id: UUID) -> Customer | 
 
 
 async def update_customer(
-    session: AsyncSession, *, customer_id: UUID, customer_update: CustomerUpdate, phone_region: str
+    session: AsyncSession, customer: Customer, changes: CustomerChanges, phone_region: str
 ) -> None:
-    customer = await lock_customer(session, customer_id)
-    if customer is None:
-        raise NotFoundError("customer", customer_id)
-    customer.name = customer_update.name
-    customer.address = customer_update.address
-    customer.phone = require_phone(customer_update.phone, phone_region)
+    """Apply `changes` to `customer`, which must come from `lock_customer`."""
+    customer.set_values(changes.get_sent_values())
+    if changes.phone is not MISSING:
+        customer.phone = require_phone(changes.phone, phone_region)
     try:
         await session.flush()
     except IntegrityError as error:

@@ -2,14 +2,14 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.customers.service import has_vehicle, lock_customer, lock_leads
 from scrapline.erasure.quotations import mask_quotations
 from scrapline.erasure.redaction import finish_follow_up_tasks, redact_leads, redact_tasks
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.models import Erasure, Notification, User
+from scrapline.models import AppliedWrite, Erasure, Notification, User
 from scrapline.notifications.service import delete_notifications
 from scrapline.realtime.events import ALL_USERS, CustomerErasedEvent, publish_event
 
@@ -35,6 +35,10 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
     task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids)
     await delete_notifications(
         session, Notification.lead_id.in_(lead_ids) | Notification.task_id.in_(task_ids)
+    )
+    # A digest of a request body could confirm a guess of the erased values.
+    await session.execute(
+        update(AppliedWrite).where(AppliedWrite.target_id.in_([*lead_ids, *task_ids])).values(digest=None)
     )
     await session.delete(customer)
     session.add(Erasure(id=customer_id, user_id=user.id, item_ids=[*lead_ids, *task_ids], created_at=now))

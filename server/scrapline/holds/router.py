@@ -4,10 +4,9 @@ from fastapi import APIRouter
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.holds import service
-from scrapline.holds.schemas import HoldCreate, HoldRelease
+from scrapline.vehicles import holds
 from scrapline.vehicles.detail import build_vehicle_detail
-from scrapline.vehicles.schemas import VehicleDetail
+from scrapline.vehicles.schemas import HoldCreate, HoldRelease, VehicleDetail
 
 router = APIRouter(prefix="/vehicles/{vehicle_id}", tags=["holds"])
 
@@ -21,7 +20,7 @@ async def hold_vehicle(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    vehicle = await service.hold_vehicle(session, vehicle_id=vehicle_id, hold=hold, user=user, now=now)
+    vehicle = await holds.hold_vehicle(session, vehicle_id=vehicle_id, hold=hold, user=user, now=now)
     return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
@@ -34,5 +33,5 @@ async def release_hold(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    vehicle = await service.release_hold(session, vehicle_id=vehicle_id, release=release, user=user, now=now)
+    vehicle = await holds.release_hold(session, vehicle_id=vehicle_id, release=release, user=user, now=now)
     return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)

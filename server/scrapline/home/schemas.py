@@ -19,7 +19,8 @@ SectionName = Literal["pickups", "followUps", "vehicles", "tasks", "teamTasks", 
 class VehicleQueue(StrEnum):
     WAITING = auto()
     UNBOOKED = auto()
-    OVERDUE = auto()
+    # Overdue vehicles, and those that the user must book.
+    ATTENTION = auto()
 
 
 class AssignedPickup(PickupTime):
@@ -30,7 +31,9 @@ class AssignedPickup(PickupTime):
     status: PickupStatus
     phone: str
     address: str
+    revision: int
     hold_reason: str | None
+    reported_collector_name: str | None
 
 
 class DueFollowUp(LeadSummary):
@@ -72,7 +75,9 @@ class Home(ApiModel):
     follow_ups: list[DueFollowUp]
     vehicles: list[VehicleSummary]
     tasks: list[TaskSummary]
-    team_tasks: list[TaskSummary] = Field(description="Other users' overdue tasks.")
+    team_tasks: list[TaskSummary] = Field(
+        description="Other users' overdue tasks, and those of inactive users."
+    )
     mentions: list[UnreadMention]
     hold_reasons: dict[UUID, str] = Field(
         description="Every active hold by vehicle id, for an offline app to mark vehicles cached earlier."

@@ -6,11 +6,13 @@ from typing import cast
 from sqlalchemy import ColumnElement, DateTime, and_, bindparam, false, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
-from scrapline.auth.access import MANAGEMENT_ROLES
+from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES
 from scrapline.home.schemas import AssignedPickup, DueFollowUp, UnreadMention, VehicleQueue
 from scrapline.home.section import Section
 from scrapline.models import (
+    CAN_LOG_IN_FILTER,
     HELD_VEHICLE_FILTER,
+    IN_PROCESS_VEHICLE_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
     Comment,
@@ -22,6 +24,7 @@ from scrapline.models import (
     Task,
     TaskKind,
     TaskStatus,
+    User,
     Vehicle,
     build_enum_filter,
 )
@@ -47,7 +50,12 @@ def build_assigned_pickup(task: Task) -> AssignedPickup:
     assert task.vehicle, f"pickup task id={task.id} has no vehicle"
     lead = task.vehicle.lead
     return AssignedPickup.from_entity(
-        task.pickup, lead_id=lead.id, subject=lead, phone=lead.phone, hold_reason=task.vehicle.hold_reason
+        task.pickup,
+        lead_id=lead.id,
+        subject=lead,
+        phone=lead.phone,
+        hold_reason=task.vehicle.hold_reason,
+        reported_collector_name=task.vehicle.reported_collector_name,
     )
 
 
@@ -80,21 +88,22 @@ def build_follow_up_section() -> Section[DueFollowUp, DueFollowUp]:
 
 def get_vehicle_queue(role: Role) -> VehicleQueue:
     if role in MANAGEMENT_ROLES:
-        return VehicleQueue.OVERDUE
+        return VehicleQueue.ATTENTION
     return VehicleQueue.UNBOOKED if role == Role.TELECALLER else VehicleQueue.WAITING
 
 
 def build_vehicle_filter(role: Role) -> ColumnElement[bool]:
     can_advance = and_(UNCANCELLED_VEHICLE_FILTER, ~HELD_VEHICLE_FILTER)
+    # A vehicle whose pickup failed appears as a rebooking task instead.
+    is_unbooked = and_(Vehicle.stage == Stage.PICKUP_SCHEDULED, can_advance, ~Vehicle.pickups.any())
+    is_responsible = or_(Vehicle.creator_id == USER_ID, Vehicle.lead.has(Lead.owner_id == USER_ID))
     match get_vehicle_queue(role):
-        case VehicleQueue.OVERDUE:
-            return build_overdue_filter(NOW)
+        case VehicleQueue.ATTENTION:
+            can_owner_book = Vehicle.lead.has(Lead.owner.has(CAN_LOG_IN_FILTER & User.role.in_(SALES_ROLES)))
+            must_book = is_unbooked & (is_responsible | ~can_owner_book)
+            return IN_PROCESS_VEHICLE_FILTER & (build_overdue_filter(NOW) | must_book)
         case VehicleQueue.UNBOOKED:
-            is_responsible = or_(Vehicle.creator_id == USER_ID, Vehicle.lead.has(Lead.owner_id == USER_ID))
-            # A vehicle whose pickup failed appears as a rebooking task instead.
-            return and_(
-                Vehicle.stage == Stage.PICKUP_SCHEDULED, can_advance, is_responsible, ~Vehicle.pickups.any()
-            )
+            return is_unbooked & is_responsible
         case VehicleQueue.WAITING:
             stages = [
                 stage
@@ -137,7 +146,11 @@ def build_task_section(role: Role) -> Section[TaskSummary, TaskSummary]:
 def build_team_task_section(role: Role) -> Section[TaskSummary, TaskSummary]:
     return Section(
         statement=select_task_summaries(role),
-        filters=[Task.assignee_id != USER_ID, UNFINISHED_TASK_FILTER, Task.due_at < NOW],
+        filters=[
+            Task.assignee_id != USER_ID,
+            UNFINISHED_TASK_FILTER,
+            or_(Task.due_at < NOW, Task.assignee_id.in_(select(User.id).where(~User.active).correlate(None))),
+        ],
         sort_column=Task.due_at,
         build_item=TaskSummary.model_validate,
     )

@@ -23,7 +23,12 @@ def build_visible_lead_filter(user: User) -> ColumnElement[bool]:
 
 def build_loggable_lead_filter(user: User) -> ColumnElement[bool]:
     """An agent also logs interactions onto the lead of their pickup, without being able to open it."""
+    if user.role != Role.AGENT:
+        return build_visible_lead_filter(user)
     has_pickup = exists().where(
-        Vehicle.lead_id == Lead.id, Pickup.vehicle_id == Vehicle.id, Pickup.agent_id == user.id
+        Vehicle.lead_id == Lead.id,
+        Pickup.vehicle_id == Vehicle.id,
+        Pickup.agent_id == user.id,
+        ~Pickup.is_superseded,
     )
     return or_(build_visible_lead_filter(user), has_pickup)

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import MISSING, Field, model_validator
 
 from scrapline.idempotency import QueueableWrite
 from scrapline.models import InteractionType, Outcome
@@ -30,6 +30,15 @@ class InteractionFields(RequestModel):
 
 class InteractionCreate(InteractionFields, QueueableWrite):
     pass
+
+
+class InteractionChanges(RequestModel):
+    """An omitted field keeps its value. The result must be a valid `InteractionFields`."""
+
+    type: InteractionType | MISSING = MISSING
+    outcome: Outcome | MISSING | None = MISSING
+    note: Note | MISSING = MISSING
+    callback_at: Timestamp | MISSING | None = MISSING
 
 
 class InteractionDetail(ApiModel):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
@@ -14,11 +14,13 @@ from scrapline.follow_ups.service import (
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_loggable_lead_filter
 from scrapline.leads.events import publish_lead_changed
-from scrapline.leads.interaction_schemas import InteractionCreate, InteractionFields
+from scrapline.leads.interaction_schemas import InteractionChanges, InteractionCreate, InteractionFields
 from scrapline.leads.service import get_lead_for_update, require_unerased_lead
 from scrapline.leads.status import get_opened_at
-from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, User
-from scrapline.tasks.automatic_tasks import complete_tasks
+from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, TaskStatus, User
+from scrapline.multipart import translate_validation_errors
+from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
+from scrapline.tasks.events import publish_task_changed
 
 CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
 NEWEST_OUTCOME_STATEMENT = (
@@ -72,10 +74,44 @@ async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_intera
         lead.next_follow_up_at = await calculate_next_follow_up(session, newest_interaction)
 
 
+async def restore_follow_up_task(session: AsyncSession, lead: Lead, outcome_time: datetime) -> None:
+    """Undo the completion of the follow-up task by an outcome at `outcome_time` that has been removed."""
+    task = await session.scalar(
+        select(Task)
+        .where(build_follow_up_task_filter(lead.id), Task.done_at == outcome_time)
+        .with_for_update(key_share=True)
+    )
+    if task is None:
+        return
+    next_outcome_time = await session.scalar(
+        select(func.min(Interaction.occurred_at)).where(
+            Interaction.lead_id == lead.id,
+            Interaction.outcome.is_not(None),
+            Interaction.occurred_at >= outcome_time,
+        )
+    )
+    if next_outcome_time:
+        task.done_at = next_outcome_time
+    elif (
+        lead.is_open
+        and task.assignee_id == lead.owner_id
+        and outcome_time >= await get_opened_at(session, lead)
+    ):
+        # An unfinished task exists only if the removed outcome scheduled it.
+        await cancel_tasks(session, build_follow_up_task_filter(lead.id))
+        task.status, task.done_at = TaskStatus.OPEN, None
+        # Otherwise the job would give the task a new due time.
+        lead.notified_follow_up_at = lead.next_follow_up_at
+    elif lead.is_open and task.assignee_id != lead.owner_id:
+        # The job gives the new owner a task of their own.
+        lead.notified_follow_up_at = None
+    await publish_task_changed(session, task)
+
+
 async def log_interaction(
     session: AsyncSession, *, lead_id: UUID, interaction_create: InteractionCreate, user: User, now: datetime
 ) -> None:
-    if not await claim_write_id(session, interaction_create, target_id=lead_id, user=user):
+    if not await claim_write_id(session, interaction_create, "log_interaction", target_id=lead_id, user=user):
         return
     lead = await get_lead_for_update(session, lead_id, build_loggable_lead_filter(user))
     occurred_at = max(interaction_create.get_occurred_at(now), lead.created_at)
@@ -113,14 +149,19 @@ async def get_interaction_for_edit(
 
 
 async def update_interaction(
-    session: AsyncSession, *, interaction_id: UUID, fields: InteractionFields, user: User, now: datetime
+    session: AsyncSession, *, interaction_id: UUID, changes: InteractionChanges, user: User, now: datetime
 ) -> None:
     interaction, lead = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
+    with translate_validation_errors():
+        fields = InteractionFields.from_entity(interaction, **changes.get_sent_values())
+    removes_outcome = interaction.outcome is not None and fields.outcome is None
     affects_follow_up = (interaction.outcome, interaction.callback_at) != (fields.outcome, fields.callback_at)
     apply_interaction_fields(interaction, lead, fields)
     lead.updated_at = now
     if affects_follow_up:
         await reschedule_follow_up(session, lead, interaction)
+    if removes_outcome:
+        await restore_follow_up_task(session, lead, interaction.occurred_at)
     await publish_lead_changed(session, lead)
 
 
@@ -132,4 +173,5 @@ async def delete_interaction(
     lead.updated_at = now
     if interaction.outcome:
         await reschedule_follow_up(session, lead, interaction)
+        await restore_follow_up_task(session, lead, interaction.occurred_at)
     await publish_lead_changed(session, lead)

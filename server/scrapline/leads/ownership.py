@@ -2,36 +2,103 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, require_role
+from scrapline.errors import ConflictError, ErrorCode
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.service import get_lead_for_update
-from scrapline.models import Lead, Task, TaskKind, User, Vehicle
+from scrapline.models import (
+    CAN_LOG_IN_FILTER,
+    OPEN_LEAD_FILTER,
+    Lead,
+    LeadOwnerChange,
+    NotificationKind,
+    Role,
+    Task,
+    TaskKind,
+    User,
+    Vehicle,
+)
+from scrapline.notifications.service import notify_user
 from scrapline.tasks.automatic_tasks import reassign_tasks
 from scrapline.users.service import get_assignable_user
 
 
+async def choose_lead_owner(session: AsyncSession) -> User:
+    """Return the active telecaller with the fewest open leads; without one a manager, then an admin."""
+    open_lead_count = select(func.count()).where(Lead.owner_id == User.id, OPEN_LEAD_FILTER).scalar_subquery()
+    owner = await session.scalar(
+        select(User)
+        .where(CAN_LOG_IN_FILTER, User.role.in_(SALES_ROLES))
+        .order_by(User.role != Role.TELECALLER, User.role != Role.MANAGER, open_lead_count, User.id)
+        .limit(1)
+        .with_for_update(read=True)
+    )
+    if owner is None:
+        raise ConflictError(ErrorCode.USER_UNAVAILABLE, "no active user has a role in SALES_ROLES")
+    return owner
+
+
 async def transfer_leads(
-    session: AsyncSession, leads: Sequence[Lead], new_owner: User, *, assigner: User, now: datetime
+    session: AsyncSession, leads: Sequence[Lead], new_owner: User, *, assigner: User | None, now: datetime
 ) -> None:
-    """Move the locked `leads`, with their follow-up and rebooking tasks."""
-    if not leads:
-        return
+    """Give the locked `leads` to `new_owner`, with their follow-up and rebooking tasks."""
     for lead in leads:
         previous_owner_id, lead.owner_id = lead.owner_id, new_owner.id
         lead.updated_at = now
+        if not lead.is_open and lead.resolving_owner_id is None:
+            lead.resolving_owner_id = previous_owner_id
+        session.add(
+            LeadOwnerChange(
+                lead_id=lead.id,
+                user_id=assigner.id if assigner else None,
+                previous_owner_id=previous_owner_id,
+                owner_id=new_owner.id,
+                occurred_at=now,
+            )
+        )
         await publish_lead_changed(session, lead, previous_owner_id=previous_owner_id)
-    # An IN list is limited to 32,767 parameters.
+    # The ids are bound as one array, because an IN list is limited to 32,767 parameters.
     lead_ids = literal([lead.id for lead in leads], ARRAY(Uuid))
-    is_follow_up_task = and_(Task.kind == TaskKind.FOLLOW_UP, Task.lead_id == any_(lead_ids))
-    await reassign_tasks(session, is_follow_up_task, assignee=new_owner, assigner=assigner, now=now)
+    is_lead_task = and_(Task.kind == TaskKind.FOLLOW_UP, Task.lead_id == any_(lead_ids))
     if new_owner.role in SALES_ROLES:
         vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == any_(lead_ids))
-        is_rebooking_task = and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
-        await reassign_tasks(session, is_rebooking_task, assignee=new_owner, assigner=assigner, now=now)
+        is_lead_task |= and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
+    await reassign_tasks(session, is_lead_task, assignee=new_owner, assigner=assigner, now=now)
+
+
+async def transfer_lead(
+    session: AsyncSession, lead: Lead, new_owner: User, *, assigner: User | None, now: datetime
+) -> None:
+    """Give the locked `lead` to `new_owner`, and notify both owners."""
+    kinds_by_user_id = {
+        lead.owner_id: NotificationKind.LEAD_UNASSIGNED,
+        new_owner.id: NotificationKind.LEAD_ASSIGNED,
+    }
+    await transfer_leads(session, [lead], new_owner, assigner=assigner, now=now)
+    for user_id, kind in kinds_by_user_id.items():
+        await notify_user(
+            session,
+            user_id=user_id,
+            kind=kind,
+            actor=assigner,
+            subject=lead.customer_name,
+            detail=new_owner.name,
+            lead_id=lead.id,
+            now=now,
+        )
+
+
+async def replace_inactive_owner(
+    session: AsyncSession, lead: Lead, *, user: User | None, now: datetime
+) -> None:
+    """If the owner of the locked `lead` is deactivated, give it to `user` or else to `choose_lead_owner`."""
+    owner = await session.get_one(User, lead.owner_id)
+    if not owner.active:
+        await transfer_lead(session, lead, user or await choose_lead_owner(session), assigner=user, now=now)
 
 
 async def change_lead_owner(
@@ -40,4 +107,5 @@ async def change_lead_owner(
     require_role(user, MANAGEMENT_ROLES)
     new_owner = await get_assignable_user(session, owner_id)
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=True)
-    await transfer_leads(session, [lead], new_owner, assigner=user, now=now)
+    if lead.owner_id != new_owner.id:
+        await transfer_lead(session, lead, new_owner, assigner=user, now=now)

@@ -12,18 +12,21 @@ from scrapline.customers.phones import format_phone
 from scrapline.customers.service import has_vehicle
 from scrapline.database import force_custom_plans
 from scrapline.errors import NotFoundError
-from scrapline.leads.access import build_visible_lead_filter, can_open_lead
+from scrapline.leads.access import build_loggable_lead_filter, build_visible_lead_filter, can_open_lead
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadDetail, LeadListQuery, LeadPage, LeadSummary
 from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, PHONE_FILTER, build_search_parameters
+from scrapline.leads.status import count_colleague_changes
 from scrapline.models import (
     OPEN_LEAD_FILTER,
     Interaction,
     Lead,
+    LeadOwnerChange,
     LeadSource,
     LeadStatus,
     LeadStatusChange,
     Role,
+    Stage,
     User,
     Vehicle,
     build_enum_filter,
@@ -37,7 +40,12 @@ OtherLead = aliased(Lead)
 HAS_OTHER_LEADS = exists().where(OtherLead.phone == Lead.phone, OtherLead.id != Lead.id)
 LEAD_STATEMENT = (
     select(
-        Lead, HAS_OTHER_LEADS.label("has_other_leads"), Vehicle.id, Vehicle.cancelled_at, Vehicle.hold_reason
+        Lead,
+        HAS_OTHER_LEADS.label("has_other_leads"),
+        Vehicle.id,
+        Vehicle.stage,
+        Vehicle.cancelled_at,
+        Vehicle.hold_reason,
     )
     .outerjoin(Vehicle)
     .where(Lead.id == bindparam("lead_id"))
@@ -45,12 +53,12 @@ LEAD_STATEMENT = (
         joinedload(Lead.owner),
         joinedload(Lead.interactions).joinedload(Interaction.user),
         joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
+        joinedload(Lead.owner_changes).options(
+            joinedload(LeadOwnerChange.user),
+            joinedload(LeadOwnerChange.previous_owner),
+            joinedload(LeadOwnerChange.owner),
+        ),
     )
-)
-INTERACTION_STATEMENT = (
-    select(Interaction)
-    .where(Interaction.id == bindparam("interaction_id"))
-    .options(joinedload(Interaction.user))
 )
 
 
@@ -122,7 +130,14 @@ def build_interaction_detail(interaction: Interaction, user: User, now: datetime
 async def get_interaction_detail(
     session: AsyncSession, interaction_id: UUID, *, user: User, now: datetime
 ) -> InteractionDetail:
-    interaction = await session.scalar(INTERACTION_STATEMENT, {"interaction_id": interaction_id})
+    interaction = await session.scalar(
+        select(Interaction)
+        .join(Lead)
+        .where(Interaction.id == interaction_id, build_loggable_lead_filter(user))
+        # An agent who cannot open the lead sees only their own interactions.
+        .where(build_visible_lead_filter(user) | (Interaction.user_id == user.id))
+        .options(joinedload(Interaction.user))
+    )
     if interaction is None:
         raise NotFoundError("interaction", interaction_id)
     return build_interaction_detail(interaction, user, now)
@@ -156,6 +171,8 @@ async def get_lead_detail(
         cancelled_vehicles=cancelled_vehicles,
         interactions=interactions,
         other_leads=await list_other_leads(session, lead, user) if rows[0].has_other_leads else [],
+        revision=count_colleague_changes(lead.status_changes, user),
+        is_identity_locked=any(row.stage not in (None, Stage.PICKUP_SCHEDULED) for row in rows),
         can_erase_customer=can_erase,
         can_edit=is_editable and not is_erased,
         can_delete=is_editable and vehicle_id is None and not cancelled_vehicles,

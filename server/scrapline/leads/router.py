@@ -5,8 +5,13 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.leads import duplicates, interactions, ownership, queries, service, status
-from scrapline.leads.interaction_schemas import InteractionCreate, InteractionDetail, InteractionFields
+from scrapline.leads.interaction_schemas import (
+    InteractionChanges,
+    InteractionCreate,
+    InteractionDetail,
+)
 from scrapline.leads.schemas import (
     DuplicateMatch,
     DuplicateQuery,
@@ -45,9 +50,11 @@ async def create_lead(
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
-) -> LeadDetail:
+) -> LeadDetail | WriteReceipt:
     await service.create_lead(session, lead_create, user=user, settings=settings, now=now)
-    return await queries.get_lead_detail(session, lead_create.id, user=user, settings=settings, now=now)
+    return await get_detail_or_receipt(
+        lead_create, queries.get_lead_detail(session, lead_create.id, user=user, settings=settings, now=now)
+    )
 
 
 @router.get("/leads/{lead_id}")
@@ -70,9 +77,11 @@ async def change_lead_status(
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
-) -> LeadDetail:
+) -> LeadDetail | WriteReceipt:
     await status.change_lead_status(session, lead_id=lead_id, status_update=status_update, user=user, now=now)
-    return await queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
+    return await get_detail_or_receipt(
+        status_update, queries.get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
+    )
 
 
 @router.put("/leads/{lead_id}/owner")
@@ -97,23 +106,32 @@ async def log_interaction(
     session: DatabaseSession,
     user: CurrentUser,
     now: CurrentTime,
-) -> InteractionDetail:
+) -> InteractionDetail | WriteReceipt:
     await interactions.log_interaction(
         session, lead_id=lead_id, interaction_create=interaction_create, user=user, now=now
     )
-    return await queries.get_interaction_detail(session, interaction_create.id, user=user, now=now)
+    return await get_detail_or_receipt(
+        interaction_create, queries.get_interaction_detail(session, interaction_create.id, user=user, now=now)
+    )
 
 
-@router.put("/interactions/{interaction_id}")
+@router.get("/interactions/{interaction_id}")
+async def get_interaction(
+    interaction_id: UUID, session: DatabaseSession, user: CurrentUser, now: CurrentTime
+) -> InteractionDetail:
+    return await queries.get_interaction_detail(session, interaction_id, user=user, now=now)
+
+
+@router.patch("/interactions/{interaction_id}")
 async def update_interaction(
     interaction_id: UUID,
-    fields: InteractionFields,
+    changes: InteractionChanges,
     session: DatabaseSession,
     user: CurrentUser,
     now: CurrentTime,
 ) -> InteractionDetail:
     await interactions.update_interaction(
-        session, interaction_id=interaction_id, fields=fields, user=user, now=now
+        session, interaction_id=interaction_id, changes=changes, user=user, now=now
     )
     return await queries.get_interaction_detail(session, interaction_id, user=user, now=now)
 

@@ -2,10 +2,10 @@ from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import MISSING, Field, model_validator
 
 from scrapline.customers.schemas import Address, CustomerName, PhoneInput
-from scrapline.idempotency import QueueableWrite
+from scrapline.idempotency import ConditionalWrite, QueueableWrite
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.models import Fuel, LeadSource, LeadStatus
 from scrapline.pagination import Page, PageQuery
@@ -37,7 +37,32 @@ class LeadCreate(LeadFields, QueueableWrite):
     pass
 
 
-class LeadStatusUpdate(QueueableWrite):
+class IdentityChanges(RequestModel):
+    """The details that identify a vehicle and its seller. An omitted field keeps its value."""
+
+    registration_number: RegistrationNumber | MISSING = MISSING
+    is_unregistered: bool | MISSING = MISSING
+    customer_name: CustomerName | MISSING = MISSING
+    make: MakeOrModel | MISSING = MISSING
+    model: MakeOrModel | MISSING = MISSING
+    year: ModelYear | MISSING | None = MISSING
+    fuel: Fuel | MISSING | None = MISSING
+    confirms_closed_order: bool = Field(
+        default=False, description="Accepts a new registration although a closed order has it."
+    )
+
+
+class LeadChanges(IdentityChanges):
+    phone: PhoneInput | MISSING = MISSING
+    source: LeadSource | MISSING = MISSING
+    address: Address | MISSING = MISSING
+    notes: Note | MISSING = MISSING
+    quoted_price_paise: Paise | MISSING | None = Field(
+        default=MISSING, description="Ignored for a user who may not see it."
+    )
+
+
+class LeadStatusUpdate(ConditionalWrite):
     status: Literal[LeadStatus.NEW, LeadStatus.CONTACTED, LeadStatus.INTERESTED, LeadStatus.LOST]
     lost_reason: Reason | None = None
 
@@ -69,7 +94,8 @@ class LeadSubject(ApiModel):
     """The customer and vehicle that a lead is about. It holds no contact details."""
 
     customer_name: str
-    registration_number: str | None
+    registration_number: str | None = Field(description="The chassis number if `isUnregistered`.")
+    is_unregistered: bool
     make: str
     model: str
     year: int | None
@@ -97,6 +123,14 @@ class LeadStatusChangeDetail(ApiModel):
     occurred_at: datetime
 
 
+class LeadOwnerChangeDetail(ApiModel):
+    id: UUID
+    user: UserReference | None = Field(description="null when the server moved the lead.")
+    previous_owner: UserReference
+    owner: UserReference
+    occurred_at: datetime
+
+
 class CancelledVehicle(ApiModel):
     id: UUID
     cancelled_at: datetime
@@ -118,7 +152,10 @@ class LeadDetail(LeadSummary):
     cancelled_vehicles: list[CancelledVehicle]
     interactions: list[InteractionDetail]
     status_changes: list[LeadStatusChangeDetail]
+    owner_changes: list[LeadOwnerChangeDetail]
+    revision: int = Field(description="The number of status changes that other users have made.")
     other_leads: list[LeadSummary]
+    is_identity_locked: bool = Field(description="If true, only a correction changes the identity.")
     can_edit: bool
     can_delete: bool
     can_change_status: bool

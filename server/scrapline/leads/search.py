@@ -9,6 +9,7 @@ from scrapline.models import Lead
 from scrapline.text import compact_identifier, normalize_text
 
 LEADING_ZEROS = re.compile(r"(?<=[a-z])0+(?=\d)")
+NONZERO_DIGIT = re.compile(r"[1-9]")
 # Characters typed between the groups of a phone or registration, including Unicode dashes.
 SEPARATORS = re.compile(r"[\s()./+\-\u2010-\u2015]")
 LIKE_METACHARACTERS = re.compile(r"[\\%_]")
@@ -20,8 +21,12 @@ PHONE_FILTER = Lead.phone.like(bindparam("phone_pattern"))
 
 
 def build_registration_key(registration_number: str | None) -> str | None:
-    """Return the same key for "DL 1C AA 1111" and "dl-01-caa-1111", and None for an empty value."""
-    return LEADING_ZEROS.sub("", compact_identifier(registration_number or "")) or None
+    """Return the same key for "DL 1C AA 1111" and "dl-01-caa-1111".
+
+    Return None for a placeholder such as "NA" or "0000": every real number has a digit other than zero.
+    """
+    key = LEADING_ZEROS.sub("", compact_identifier(registration_number or ""))
+    return key if NONZERO_DIGIT.search(key) else None
 
 
 def build_search_text(customer_name: str, registration_number: str | None) -> str:

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select, update
@@ -8,7 +9,7 @@ from scrapline.auth.access import QUOTE_ROLES, require_edit_access
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.customers.service import delete_customer_without_leads, get_or_create_customer_id
-from scrapline.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
+from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
@@ -16,15 +17,15 @@ from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
 from scrapline.models import (
-    HELD_VEHICLE_FILTER,
-    UNCANCELLED_VEHICLE_FILTER,
     Lead,
     LeadStatus,
     Task,
     User,
     Vehicle,
 )
+from scrapline.schemas import RequestModel
 from scrapline.tasks.automatic_tasks import cancel_tasks
+from scrapline.text import compact_identifier
 
 
 def require_unerased_lead(lead: Lead) -> None:
@@ -48,65 +49,58 @@ def require_unconverted_lead(lead: Lead) -> None:
         raise ConflictError(ErrorCode.LEAD_CONVERTED, f"lead id={lead.id} has status=converted")
 
 
-def require_registration(registration_number: str | None) -> None:
-    if build_registration_key(registration_number) is None:
-        raise InvalidInputError(ErrorCode.REGISTRATION_REQUIRED, "a vehicle requires registrationNumber")
-
-
-async def require_unlocked_registration(session: AsyncSession, lead: Lead, registration_number: str) -> None:
-    """A change would rewrite a cancelled vehicle's record, or detach a hold from its registration."""
-    if build_registration_key(registration_number) == lead.registration_key:
-        return
-    is_cancelled_or_held = ~UNCANCELLED_VEHICLE_FILTER | HELD_VEHICLE_FILTER
-    if await session.scalar(select(exists().where(Vehicle.lead_id == lead.id, is_cancelled_or_held))):
-        message = f"registrationNumber is locked: lead id={lead.id} has a cancelled or held vehicle"
-        raise ConflictError(ErrorCode.REGISTRATION_LOCKED, message)
-
-
-def apply_quoted_price(lead: Lead, fields: LeadFields, user: User) -> None:
-    if user.role in QUOTE_ROLES:
-        lead.quoted_price_paise = fields.quoted_price_paise
+def normalize_registration(registration_number: str) -> str | None:
+    """Return the form that is stored, or None if `registration_number` has no letter or digit."""
+    return " ".join(registration_number.upper().split()) if compact_identifier(registration_number) else None
 
 
 def build_registration_columns(customer_name: str, registration_number: str) -> dict[str, str | None]:
-    key = build_registration_key(registration_number)
-    stored_number = " ".join(registration_number.upper().split()) if key else None
+    stored_number = normalize_registration(registration_number)
     return {
-        "registration_key": key,
+        "registration_key": build_registration_key(registration_number),
         "registration_number": stored_number,
         "search_text": build_search_text(customer_name, stored_number),
     }
 
 
 def set_registration(lead: Lead, registration_number: str) -> None:
-    for column_name, value in build_registration_columns(lead.customer_name, registration_number).items():
-        setattr(lead, column_name, value)
+    lead.set_values(build_registration_columns(lead.customer_name, registration_number))
 
 
-async def apply_lead_fields(
-    session: AsyncSession, lead: Lead, fields: LeadFields, *, settings: Settings, now: datetime
-) -> None:
-    phone = require_phone(fields.phone, settings.phone_region)
-    lead.customer_id = await get_or_create_customer_id(
-        session, phone=phone, name=fields.customer_name, address=fields.address, now=now
-    )
-    lead.phone = phone
-    lead.customer_name = fields.customer_name
-    lead.address = fields.address
-    lead.source = fields.source
-    lead.make = fields.make
-    lead.model = fields.model
-    lead.year = fields.year
-    lead.fuel = fields.fuel
-    lead.notes = fields.notes
+def read_lead_values(body: RequestModel, user: User, settings: Settings) -> dict[str, Any]:
+    """Return the `Lead` columns that `body` sets and `user` may change, in their stored form."""
+    values = body.model_dump(include={*LeadFields.model_fields, "is_unregistered"}, by_alias=False)
+    if "phone" in values:
+        values["phone"] = require_phone(values["phone"], settings.phone_region)
+    if "registration_number" in values:
+        values["registration_number"] = normalize_registration(values["registration_number"])
+    if user.role not in QUOTE_ROLES:
+        values.pop("quoted_price_paise", None)
+    return values
+
+
+async def apply_lead_values(session: AsyncSession, lead: Lead, values: dict[str, Any], now: datetime) -> None:
+    """Set `values` on `lead`, with its search keys and the customer who has its phone."""
+    previous_customer_id = lead.customer_id
+    if "phone" in values:
+        lead.customer_id = await get_or_create_customer_id(
+            session,
+            phone=values["phone"],
+            name=values.get("customer_name", lead.customer_name),
+            address=values.get("address", lead.address),
+            now=now,
+        )
+    lead.set_values(values)
     lead.updated_at = now
-    set_registration(lead, fields.registration_number)
+    set_registration(lead, lead.registration_number or "")
+    if previous_customer_id and lead.customer_id != previous_customer_id:
+        await delete_customer_without_leads(session, previous_customer_id)
 
 
 async def create_lead(
     session: AsyncSession, lead_create: LeadCreate, *, user: User, settings: Settings, now: datetime
 ) -> None:
-    if not await claim_write_id(session, lead_create, target_id=lead_create.id, user=user):
+    if not await claim_write_id(session, lead_create, "create_lead", target_id=lead_create.id, user=user):
         return
     created_at = lead_create.get_occurred_at(now)
     lead = Lead(
@@ -117,28 +111,9 @@ async def create_lead(
         created_at=created_at,
         received_at=now,
     )
-    await apply_lead_fields(session, lead, lead_create, settings=settings, now=now)
-    apply_quoted_price(lead, lead_create, user)
+    await apply_lead_values(session, lead, read_lead_values(lead_create, user, settings), now)
     session.add(lead)
     await publish_lead_changed(session, lead)
-
-
-async def update_lead(
-    session: AsyncSession, *, lead_id: UUID, fields: LeadFields, user: User, settings: Settings, now: datetime
-) -> bool:
-    """Return True if `registration_key` changed."""
-    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
-    require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
-    if lead.status == LeadStatus.CONVERTED:
-        require_registration(fields.registration_number)
-    await require_unlocked_registration(session, lead, fields.registration_number)
-    apply_quoted_price(lead, fields, user)
-    previous_customer_id, previous_registration_key = lead.customer_id, lead.registration_key
-    await apply_lead_fields(session, lead, fields, settings=settings, now=now)
-    if previous_customer_id and lead.customer_id != previous_customer_id:
-        await delete_customer_without_leads(session, previous_customer_id)
-    await publish_lead_changed(session, lead)
-    return lead.registration_key != previous_registration_key
 
 
 async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: datetime) -> None:

@@ -1,13 +1,17 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
+from scrapline.errors import ConflictError, ErrorCode
 from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
+from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
 from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, TextCode, User
@@ -45,20 +49,54 @@ async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadSta
     elif not will_be_open and change.status != lead.status:
         lead.next_follow_up_at = None
         lead.resolved_at = change.occurred_at
+    if change.status != lead.status:
+        lead.resolving_owner_id = None
     lead.status = change.status
     lead.lost_reason = change.lost_reason
     lead.updated_at = change.received_at
 
 
+def count_colleague_changes(changes: Sequence[LeadStatusChange], user: User) -> int:
+    """Return the lead's revision. It omits the changes of `user`, so that they can queue several."""
+    return sum(change.user_id != user.id for change in changes)
+
+
+async def require_no_newer_status(
+    session: AsyncSession, lead: Lead, status_update: LeadStatusUpdate, *, user: User, now: datetime
+) -> None:
+    """Raise ConflictError if a status change is newer than `status_update`, or `user` had not seen it."""
+    result = await session.scalars(
+        select(LeadStatusChange)
+        .where(LeadStatusChange.lead_id == lead.id)
+        .options(joinedload(LeadStatusChange.user))
+        .order_by(LeadStatusChange.occurred_at)
+    )
+    changes = result.all()
+    if not changes:
+        return
+    revision, changed_at = count_colleague_changes(changes, user), changes[-1].occurred_at
+    if (
+        status_update.predates_revision(revision, changed_at, now)
+        or status_update.get_occurred_at(now) < changed_at
+    ):
+        raise ConflictError(
+            ErrorCode.LEAD_STATUS_CONFLICT,
+            f"lead id={lead.id} has revision={revision} and status={lead.status}",
+            current_lead_status=lead.status,
+            changed_by_name=changes[-1].user.name,
+        )
+
+
 async def change_lead_status(
     session: AsyncSession, *, lead_id: UUID, status_update: LeadStatusUpdate, user: User, now: datetime
 ) -> None:
-    if not await claim_write_id(session, status_update, target_id=lead_id, user=user):
+    if not await claim_write_id(session, status_update, "change_lead_status", target_id=lead_id, user=user):
         return
     # An erased lead keeps its status, and leaves the open leads when it is marked as lost.
     is_loss = status_update.status == LeadStatus.LOST
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=is_loss)
     require_unconverted_lead(lead)
+    await require_no_newer_status(session, lead, status_update, user=user, now=now)
     change = LeadStatusChange(
         id=status_update.id,
         lead_id=lead.id,
@@ -69,11 +107,7 @@ async def change_lead_status(
         received_at=now,
     )
     session.add(change)
-
-    # A change that was queued offline joins the timeline but does not override a newer one.
-    has_newer_change = exists().where(
-        LeadStatusChange.lead_id == lead.id, LeadStatusChange.occurred_at > change.occurred_at
-    )
-    if not await session.scalar(select(has_newer_change)):
-        await apply_status_change(session, lead, change)
+    await apply_status_change(session, lead, change)
+    if lead.is_open:
+        await replace_inactive_owner(session, lead, user=user, now=now)
     await publish_lead_changed(session, lead)

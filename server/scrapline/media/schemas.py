@@ -11,6 +11,12 @@ class MediaUpload(QueueableWrite):
     category: MediaCategory
 
 
+class HashedMediaUpload(MediaUpload):
+    """Makes the file part of the content that `claim_write_id` compares."""
+
+    file_sha256: str
+
+
 class MediaDetail(ApiModel):
     id: UUID
     category: MediaCategory

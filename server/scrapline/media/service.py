@@ -13,7 +13,7 @@ from scrapline.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFo
 from scrapline.idempotency import claim_write_id
 from scrapline.media.access import can_view_media
 from scrapline.media.limits import MAX_FILE_BYTES
-from scrapline.media.schemas import MediaDetail, MediaUpload
+from scrapline.media.schemas import HashedMediaUpload, MediaDetail, MediaUpload
 from scrapline.media.storage import ProcessedMedia, calculate_sha256, confirm_media, store_media
 from scrapline.media.uploads import open_processed_media
 from scrapline.models import Media, User, Vehicle
@@ -26,17 +26,19 @@ async def lock_content(session: AsyncSession, sha256: str) -> None:
 
 async def add_media(
     session: AsyncSession,
-    upload: MediaUpload,
+    upload: HashedMediaUpload,
     processed: ProcessedMedia,
     *,
     user: User,
     media_directory: Path,
     now: datetime,
 ) -> Media:
-    if not await claim_write_id(session, upload, target_id=upload.vehicle_id, user=user):
+    if not await claim_write_id(session, upload, "upload_media", target_id=upload.vehicle_id, user=user):
         return await get_viewable_media(session, upload.id, user)
-    if await session.get(Vehicle, upload.vehicle_id) is None:
+    vehicle = await session.get(Vehicle, upload.vehicle_id)
+    if vehicle is None:
         raise NotFoundError("vehicle", upload.vehicle_id)
+
     sha256 = await run_in_threadpool(calculate_sha256, processed.content)
     await lock_content(session, sha256)
     # The file is on disk before its row commits, so no row refers to a missing file.
@@ -49,7 +51,7 @@ async def add_media(
         kind=stored_file.kind,
         size_bytes=stored_file.size_bytes,
         sha256=sha256,
-        created_at=upload.get_occurred_at(now),
+        created_at=max(upload.get_occurred_at(now), vehicle.created_at),
     )
     session.add(media)
     return media
@@ -64,13 +66,16 @@ async def create_media(
         message = f"size_bytes={size_bytes} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
     media_directory = context.settings.media_directory
+    hashed_upload = HashedMediaUpload.from_entity(
+        upload, file_sha256=await run_in_threadpool(calculate_sha256, file)
+    )
     async with (
         # Processing precedes the transaction, so it holds no database connection.
         open_processed_media(context.executor, file, media_directory) as processed,
         context.session_factory.begin() as session,
     ):
         media = await add_media(
-            session, upload, processed, user=user, media_directory=media_directory, now=now
+            session, hashed_upload, processed, user=user, media_directory=media_directory, now=now
         )
     await run_in_threadpool(confirm_media, media_directory, media.sha256)
     return media

@@ -12,6 +12,7 @@ from scrapline.models.lead import (
     OPEN_LEAD_STATUSES,
     Fuel,
     Lead,
+    LeadOwnerChange,
     LeadSource,
     LeadStatus,
     LeadStatusChange,
@@ -19,7 +20,14 @@ from scrapline.models.lead import (
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
-from scrapline.models.order_record import HOLD_KINDS, OrderRecord, OrderRecordKind
+from scrapline.models.order_record import (
+    CONTACT_FIELDS,
+    IDENTITY_FIELDS,
+    FieldChange,
+    OrderRecord,
+    OrderRecordKind,
+    RecordedField,
+)
 from scrapline.models.payment import Payment, PaymentMethod
 from scrapline.models.pickup import (
     CURRENT_PICKUP_STATUSES,
@@ -40,6 +48,7 @@ from scrapline.models.task import (
     TaskPriority,
     TaskStatus,
 )
+from scrapline.models.task_change import TaskChange, TaskChangeKind
 from scrapline.models.text_code import TextCode
 from scrapline.models.user import CAN_LOG_IN_FILTER, Department, DeviceSession, Role, User
 from scrapline.models.vehicle import (
@@ -52,9 +61,10 @@ from scrapline.models.vehicle_totals import VehicleTotals
 
 __all__ = [
     "CAN_LOG_IN_FILTER",
+    "CONTACT_FIELDS",
     "CURRENT_PICKUP_STATUSES",
     "HELD_VEHICLE_FILTER",
-    "HOLD_KINDS",
+    "IDENTITY_FIELDS",
     "IN_PROCESS_STAGES",
     "IN_PROCESS_VEHICLE_FILTER",
     "OPEN_LEAD_FILTER",
@@ -74,12 +84,14 @@ __all__ = [
     "Entity",
     "Erasure",
     "EvidenceAddition",
+    "FieldChange",
     "FollowUpRule",
     "Fuel",
     "Grouping",
     "Interaction",
     "InteractionType",
     "Lead",
+    "LeadOwnerChange",
     "LeadSource",
     "LeadStatus",
     "LeadStatusChange",
@@ -102,12 +114,15 @@ __all__ = [
     "PickupStatus",
     "PushStatus",
     "RateLimitCounter",
+    "RecordedField",
     "Role",
     "SavedReport",
     "Stage",
     "StageRecord",
     "StageRecordKind",
     "Task",
+    "TaskChange",
+    "TaskChangeKind",
     "TaskKind",
     "TaskPriority",
     "TaskStatus",

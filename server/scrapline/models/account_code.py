@@ -15,3 +15,5 @@ class AccountCode(Base):
     code_hash: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     expires_at: Mapped[datetime]
+    # A used code sets no password. It is kept to recognize a retry after a lost response.
+    is_used: Mapped[bool] = mapped_column(default=False, server_default="false")

@@ -11,5 +11,7 @@ class AppliedWrite(Entity):
 
     __tablename__ = "applied_writes"
 
-    target_id: Mapped[UUID]
+    target_id: Mapped[UUID] = mapped_column(index=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # SHA-256 of the route and the body. NULL after an erasure, and in rows older than revision 0022.
+    digest: Mapped[str | None]

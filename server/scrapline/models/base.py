@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
@@ -46,6 +46,10 @@ class Entity(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+    def set_values(self, values: Mapping[str, object]) -> None:
+        for attribute_name, value in values.items():
+            setattr(self, attribute_name, value)
 
 
 def build_trigram_index(index_name: str, column: str | Label[str], *, predicate: str | None = None) -> Index:

@@ -52,6 +52,21 @@ class LeadStatusChange(Entity):
     user: Mapped[User] = relationship(lazy="raise")
 
 
+class LeadOwnerChange(Entity):
+    __tablename__ = "lead_owner_changes"
+
+    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"), index=True)
+    # NULL when the server moved the lead of a deactivated owner.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    previous_owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    occurred_at: Mapped[datetime]
+
+    user: Mapped[User | None] = relationship(lazy="raise", foreign_keys=user_id)
+    previous_owner: Mapped[User] = relationship(lazy="raise", foreign_keys=previous_owner_id)
+    owner: Mapped[User] = relationship(lazy="raise", foreign_keys=owner_id)
+
+
 class Lead(Entity):
     __tablename__ = "leads"
     __table_args__ = (
@@ -85,7 +100,7 @@ class Lead(Entity):
             postgresql_where="next_follow_up_at IS DISTINCT FROM notified_follow_up_at",
         ),
         Index(None, "created_at", postgresql_include=["source", "owner_id"]),
-        Index(None, "resolved_at", postgresql_include=["status", "source", "owner_id"]),
+        Index(None, "resolved_at", postgresql_include=["status", "source", "owner_id", "resolving_owner_id"]),
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_converted_trigram", "search_text", predicate="status = 'converted'"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
@@ -99,7 +114,11 @@ class Lead(Entity):
     source: Mapped[LeadSource]
     status: Mapped[LeadStatus]
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The owner at `resolved_at`, who keeps the win or loss in reports. NULL while that is still `owner_id`.
+    resolving_owner_id: Mapped[UUID | None]
+    # Holds the chassis number if `is_unregistered`.
     registration_number: Mapped[str | None]
+    is_unregistered: Mapped[bool] = mapped_column(default=False, server_default="false")
     registration_key: Mapped[str | None] = mapped_column(index=True)
     make: Mapped[str]
     model: Mapped[str]
@@ -124,6 +143,9 @@ class Lead(Entity):
     )
     status_changes: Mapped[list[LeadStatusChange]] = relationship(
         lazy="raise", viewonly=True, order_by=LeadStatusChange.occurred_at.desc()
+    )
+    owner_changes: Mapped[list[LeadOwnerChange]] = relationship(
+        lazy="raise", viewonly=True, order_by=LeadOwnerChange.occurred_at.desc()
     )
 
     @property

@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
@@ -11,15 +13,48 @@ from scrapline.models.user import User
 
 class OrderRecordKind(StrEnum):
     HOLD = auto()
-    # Copies the reason and the user of an unreleased hold on an earlier order for the same registration.
+    # Copies the reason and the user of an unreleased hold on another order for the same registration.
     INHERITED_HOLD = auto()
+    # Ends the hold of a cancelled order, once a new order has inherited it.
+    HOLD_TRANSFER = auto()
     RELEASE = auto()
     CANCELLATION = auto()
     DEPOSIT_CERTIFICATE = auto()
     AGREED_PRICE = auto()
+    DETAILS_CHANGE = auto()
+    IDENTITY_CORRECTION = auto()
+    EVIDENCE_STRIKE = auto()
+    # An agent sent a collection after their pickup had been given to another agent or marked as failed.
+    REPORTED_COLLECTION = auto()
 
 
 HOLD_KINDS = (OrderRecordKind.HOLD, OrderRecordKind.INHERITED_HOLD)
+HOLD_END_KINDS = (OrderRecordKind.RELEASE, OrderRecordKind.HOLD_TRANSFER)
+
+
+class RecordedField(StrEnum):
+    """A detail whose changes are in a vehicle's history. All but `pickup_address` are columns of `Lead`."""
+
+    REGISTRATION_NUMBER = auto()
+    IS_UNREGISTERED = auto()
+    CUSTOMER_NAME = auto()
+    MAKE = auto()
+    MODEL = auto()
+    YEAR = auto()
+    FUEL = auto()
+    PHONE = auto()
+    ADDRESS = auto()
+    PICKUP_ADDRESS = auto()
+
+
+CONTACT_FIELDS = (RecordedField.PHONE, RecordedField.ADDRESS, RecordedField.PICKUP_ADDRESS)
+IDENTITY_FIELDS = tuple(field for field in RecordedField if field not in CONTACT_FIELDS)
+
+
+class FieldChange(TypedDict):
+    field: RecordedField
+    old_value: str | int | bool | None
+    new_value: str | int | bool | None
 
 
 class OrderRecord(Entity):
@@ -28,7 +63,9 @@ class OrderRecord(Entity):
     __tablename__ = "order_records"
     __table_args__ = (
         CheckConstraint(
-            "kind IN ('deposit_certificate', 'agreed_price') OR reason <> ''", name="decision_has_reason"
+            "kind NOT IN ('hold', 'inherited_hold', 'release', 'cancellation', 'identity_correction',"
+            " 'evidence_strike') OR reason <> ''",
+            name="decision_has_reason",
         ),
     )
 
@@ -40,6 +77,8 @@ class OrderRecord(Entity):
     # In a record of the matching kind, NULL removes the value.
     certificate_no: Mapped[str | None]
     price_paise: Mapped[int | None] = mapped_column(BigInteger)
+    changes: Mapped[list[FieldChange]] = mapped_column(JSONB, default=list, server_default="[]")
+    evidence_addition_id: Mapped[UUID | None] = mapped_column(ForeignKey("evidence_additions.id"))
     occurred_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise")

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_enum_filter
@@ -60,6 +61,12 @@ class Pickup(Entity):
     failure_reason: Mapped[str | None]
     finished_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # Counts the changes of agent, time and address, and the reopenings.
+    revision: Mapped[int] = mapped_column(default=0, server_default="0")
+    revised_at: Mapped[datetime | None]
+    former_agent_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    # True once a later booking or collection of the same lead has replaced this failed or cancelled attempt.
+    is_superseded: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     agent: Mapped[User] = relationship(lazy="raise")
     locality: Mapped[Locality] = relationship(lazy="raise")
@@ -71,6 +78,13 @@ class Pickup(Entity):
     @property
     def address(self) -> str:
         return f"{self.street}, {self.locality.label}"
+
+    def was_assigned_to(self, user: User) -> bool:
+        return user.id in (self.agent_id, *self.former_agent_ids)
+
+    def mark_revised(self, now: datetime) -> None:
+        self.revision += 1
+        self.revised_at = now
 
     def mark_failed(self, reason: str, failed_at: datetime) -> None:
         self.status = PickupStatus.FAILED

@@ -48,7 +48,7 @@ class Task(Entity):
             unique=True,
             postgresql_where=f"kind = 'follow_up' AND {UNFINISHED_PREDICATE}",
         ),
-        Index(None, "due_at", postgresql_include=["status", "done_at", "assignee_id"]),
+        Index(None, "due_at", postgresql_include=["status", "done_at", "assignee_id", "reassigned_at"]),
         Index(None, "assignee_id", "due_at", "id"),
         Index(None, "status", "due_at", "id"),
         # Finished tasks accumulate without bound, so Home and the default lists read partial indexes.
@@ -87,6 +87,11 @@ class Task(Entity):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
     done_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # The assignee is not accountable for a `due_at` that had passed when they received the task.
+    reassigned_at: Mapped[datetime | None]
+    # Counts the reopenings. A pickup task copies the revision of its pickup.
+    revision: Mapped[int] = mapped_column(default=0, server_default="0")
+    reopened_at: Mapped[datetime | None]
 
     assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)
     creator: Mapped[User | None] = relationship(lazy="raise", viewonly=True, foreign_keys=creator_id)

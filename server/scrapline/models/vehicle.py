@@ -6,17 +6,17 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_enum_filter
 from scrapline.models.evidence_addition import EvidenceAddition
-from scrapline.models.lead import Lead
+from scrapline.models.lead import Fuel, Lead
 from scrapline.models.media import Media
-from scrapline.models.order_record import HOLD_KINDS, OrderRecord
+from scrapline.models.order_record import HOLD_END_KINDS, HOLD_KINDS, OrderRecord, OrderRecordKind
 from scrapline.models.payment import Payment
 from scrapline.models.pickup import CURRENT_PICKUP_STATUSES, Pickup
-from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord
+from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord, StageRecordKind
 from scrapline.models.user import User
 
 UNPAID_PREDICATE = (
     "cancelled_at IS NULL AND stage <> 'pickup_scheduled' AND (paid_paise < agreed_price_paise"
-    " OR agreed_price_paise IS NULL AND paid_paise = 0 AND stage <> 'closed')"
+    " OR agreed_price_paise IS NULL AND stage <> 'closed')"
 )
 
 
@@ -58,7 +58,7 @@ class Vehicle(Entity):
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
 
-    # Derived from the stage records in effect, for the unique constraint, lists and metrics.
+    # `update_derived_columns` computes these and the stage from the records, for constraints and lists.
     certificate_key: Mapped[str | None] = mapped_column(unique=True)
     scrapping_certificate_key: Mapped[str | None] = mapped_column(unique=True)
     cover_media_id: Mapped[UUID | None]
@@ -71,17 +71,18 @@ class Vehicle(Entity):
     closed_at: Mapped[datetime | None]
     closer_id: Mapped[UUID | None]
 
-    # Derived from the order records and the payments that are not voided.
     hold_reason: Mapped[str | None]
     cancelled_at: Mapped[datetime | None]
     deposit_certificate_no: Mapped[str | None]
     agreed_price_paise: Mapped[int | None] = mapped_column(BigInteger)
+    reported_collector_name: Mapped[str | None]
+    # The sum of the payments that are not voided.
     paid_paise: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
 
     lead: Mapped[Lead] = relationship(lazy="raise", innerjoin=True)
     creator: Mapped[User] = relationship(lazy="raise", innerjoin=True)
     evidence_additions: Mapped[list[EvidenceAddition]] = relationship(
-        lazy="raise", viewonly=True, order_by=EvidenceAddition.occurred_at
+        lazy="raise", order_by=EvidenceAddition.received_at
     )
     media: Mapped[list[Media]] = relationship(lazy="raise", viewonly=True)
     order_records: Mapped[list[OrderRecord]] = relationship(
@@ -101,10 +102,33 @@ class Vehicle(Entity):
     def is_held(self) -> bool:
         return self.hold_reason is not None
 
+    def find_last_order_record(self, *kinds: OrderRecordKind) -> OrderRecord | None:
+        return next((record for record in reversed(self.order_records) if record.kind in kinds), None)
+
+    @property
+    def active_hold(self) -> OrderRecord | None:
+        record = self.find_last_order_record(*HOLD_KINDS, *HOLD_END_KINDS)
+        return record if record and record.kind in HOLD_KINDS else None
+
     @property
     def active_hold_id(self) -> UUID | None:
-        hold_ids = [record.id for record in self.order_records if record.kind in HOLD_KINDS]
-        return hold_ids[-1] if self.is_held else None
+        return self.active_hold.id if self.active_hold else None
+
+    @property
+    def rollbacks(self) -> list[StageRecord]:
+        return [record for record in self.stage_records if record.kind == StageRecordKind.ROLLBACK]
+
+    @property
+    def revision(self) -> int:
+        return len(self.rollbacks)
+
+    @property
+    def has_gas_cylinder(self) -> bool:
+        return self.lead.fuel in (Fuel.CNG, Fuel.LPG)
+
+    def find_strike(self, addition: EvidenceAddition) -> OrderRecord | None:
+        strikes = (record for record in self.order_records if record.evidence_addition_id == addition.id)
+        return next(strikes, None)
 
     @property
     def is_cancelled(self) -> bool:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 from scrapline.dependencies import AppContext
 from scrapline.models import Notification, PushStatus
 from scrapline.notifications.gateway import PushGateway
-from scrapline.notifications.preferences import get_muted_kinds
+from scrapline.notifications.preferences import is_muted
 from scrapline.notifications.push_text import PUSH_TITLES, format_push_body
 from scrapline.notifications.schemas import NotificationDetail
 
@@ -21,7 +21,7 @@ logger = logging.getLogger(__name__)
 
 
 async def send_push(session: AsyncSession, notification: Notification, gateway: PushGateway) -> PushStatus:
-    if notification.kind in await get_muted_kinds(session, notification.user_id):
+    if await is_muted(session, notification.user_id, notification.kind):
         return PushStatus.MUTED
     notification.push_attempt_count += 1
     try:

@@ -1,3 +1,4 @@
+from typing import get_args
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -6,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.models import MutedNotificationKind, NotificationKind, Role, User
-from scrapline.notifications.schemas import NotificationSetting
+from scrapline.notifications.schemas import NotificationSetting, SettingKind
 from scrapline.notifications.service import publish_inbox_changed
 
 AGENT_ONLY_KINDS = (
@@ -15,10 +16,25 @@ AGENT_ONLY_KINDS = (
     NotificationKind.PICKUP_UNASSIGNED,
     NotificationKind.PICKUP_CANCELLED,
 )
+SETTING_KINDS = get_args(SettingKind)
+# Each key follows the setting of its value. A kind with no setting, such as a hold, cannot be muted.
+SHARED_SETTINGS = {
+    NotificationKind.LEAD_UNASSIGNED: NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.LEADS_TRANSFERRED: NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.TASK_UNASSIGNED: NotificationKind.TASK_ASSIGNED,
+    NotificationKind.TASK_RESCHEDULED: NotificationKind.TASK_ASSIGNED,
+    NotificationKind.TASK_CANCELLED: NotificationKind.TASK_ASSIGNED,
+    NotificationKind.TASK_REOPENED: NotificationKind.TASK_ASSIGNED,
+}
 
 
 async def get_muted_kinds(session: AsyncSession, user_id: UUID) -> set[NotificationKind]:
     return set(await session.scalars(select(MutedNotificationKind.kind).filter_by(user_id=user_id)))
+
+
+async def is_muted(session: AsyncSession, user_id: UUID, kind: NotificationKind) -> bool:
+    setting_kind = SHARED_SETTINGS.get(kind, kind)
+    return setting_kind in SETTING_KINDS and setting_kind in await get_muted_kinds(session, user_id)
 
 
 async def list_notification_settings(session: AsyncSession, user: User) -> list[NotificationSetting]:
@@ -26,7 +42,7 @@ async def list_notification_settings(session: AsyncSession, user: User) -> list[
     muted_kinds = await get_muted_kinds(session, user.id)
     return [
         NotificationSetting(kind=kind, is_enabled=kind not in muted_kinds)
-        for kind in NotificationKind
+        for kind in SETTING_KINDS
         if user.role == Role.AGENT or kind not in AGENT_ONLY_KINDS
         if user.role in SALES_ROLES or kind != NotificationKind.WEBSITE_INQUIRY
     ]

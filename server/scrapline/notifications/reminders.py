@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Executable, Integer, exists, literal, lite
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import (
+    HELD_VEHICLE_FILTER,
     Lead,
     Locality,
     MutedNotificationKind,
@@ -62,6 +63,7 @@ PICKUPS_STATEMENT = (
         Pickup.agent_id == USER_ID,
         build_enum_filter(Pickup.status, [PickupStatus.SCHEDULED]),
         Pickup.scheduled_at > NOW,
+        ~HELD_VEHICLE_FILTER,
         build_unmuted_filter(NotificationKind.PICKUP_BOOKED),
     )
     .order_by(Pickup.scheduled_at)

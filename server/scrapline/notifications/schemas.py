@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -16,7 +17,9 @@ class NotificationDetail(ApiModel):
     kind: NotificationKind
     actor_name: str | None
     subject: str = Field(description="A task's title, a customer's name or a registration.")
-    detail: str = Field(description="A comment's text or a pickup's locality.")
+    detail: str = Field(
+        description="A comment's text, a pickup's locality, a hold's reason or a user's name."
+    )
     scheduled_at: datetime | None
     lead_id: UUID | None
     pickup_id: UUID | None
@@ -49,8 +52,21 @@ class PushRegistration(RequestModel):
     token: str = Field(min_length=1, max_length=1000)
 
 
+SettingKind = Literal[
+    NotificationKind.PICKUP_BOOKED,
+    NotificationKind.PICKUP_RESCHEDULED,
+    NotificationKind.PICKUP_UNASSIGNED,
+    NotificationKind.PICKUP_CANCELLED,
+    NotificationKind.FOLLOW_UP_DUE,
+    NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.MENTION,
+    NotificationKind.TASK_ASSIGNED,
+    NotificationKind.WEBSITE_INQUIRY,
+]
+
+
 class NotificationSetting(ApiModel):
-    kind: NotificationKind
+    kind: SettingKind
     is_enabled: bool
 
 

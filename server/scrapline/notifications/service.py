@@ -37,9 +37,8 @@ async def notify_user(
 ) -> None:
     """Add an inbox item, which is pushed after the commit. Do nothing if `actor` is the recipient.
 
-    `subject` names the item: a task's title, a customer's name or a registration. `detail` is a comment's
-    text or a pickup's locality. `scheduled_at` is a task's due time, or the time of a follow-up or pickup.
-    A tap opens whichever of `lead_id`, `pickup_id` and `task_id` is set.
+    `NotificationDetail` describes `subject` and `detail`. `scheduled_at` is a task's due time, or the time of
+    a follow-up or pickup. A tap opens whichever of `lead_id`, `pickup_id` and `task_id` is set.
     """
     if actor and actor.id == user_id:
         return

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import CurrentTime, DatabaseSession
+from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.payments import queries, service
 from scrapline.payments.schemas import PaymentCreate, PaymentVoid, PriceUpdate, VehiclePayments
 
@@ -13,11 +14,11 @@ router = APIRouter(prefix="/vehicles/{vehicle_id}", tags=["payments"])
 @router.put("/price")
 async def set_agreed_price(
     vehicle_id: UUID, price_update: PriceUpdate, session: DatabaseSession, user: CurrentUser, now: CurrentTime
-) -> VehiclePayments:
+) -> VehiclePayments | WriteReceipt:
     await service.set_agreed_price(
         session, vehicle_id=vehicle_id, price_update=price_update, user=user, now=now
     )
-    return await queries.get_vehicle_payments(session, vehicle_id, user)
+    return await get_detail_or_receipt(price_update, queries.get_vehicle_payments(session, vehicle_id, user))
 
 
 @router.get("/payments")
@@ -34,11 +35,13 @@ async def record_payment(
     session: DatabaseSession,
     user: CurrentUser,
     now: CurrentTime,
-) -> VehiclePayments:
+) -> VehiclePayments | WriteReceipt:
     await service.record_payment(
         session, vehicle_id=vehicle_id, payment_create=payment_create, user=user, now=now
     )
-    return await queries.get_vehicle_payments(session, vehicle_id, user)
+    return await get_detail_or_receipt(
+        payment_create, queries.get_vehicle_payments(session, vehicle_id, user)
+    )
 
 
 @router.post("/payments/{payment_id}/void")
@@ -49,8 +52,8 @@ async def void_payment(
     session: DatabaseSession,
     user: CurrentUser,
     now: CurrentTime,
-) -> VehiclePayments:
+) -> VehiclePayments | WriteReceipt:
     await service.void_payment(
         session, vehicle_id=vehicle_id, payment_id=payment_id, payment_void=payment_void, user=user, now=now
     )
-    return await queries.get_vehicle_payments(session, vehicle_id, user)
+    return await get_detail_or_receipt(payment_void, queries.get_vehicle_payments(session, vehicle_id, user))

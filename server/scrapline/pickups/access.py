@@ -10,7 +10,7 @@ def can_open_pickup(user: User, pickup: Pickup) -> bool:
 
 
 def is_assigned_agent(user: User, pickup: Pickup) -> bool:
-    return user.role == Role.AGENT and pickup.agent_id == user.id
+    return user.role == Role.AGENT and pickup.agent_id == user.id and not pickup.is_superseded
 
 
 def can_perform_pickup(user: User, pickup: Pickup) -> bool:

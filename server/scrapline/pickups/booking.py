@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,18 +9,32 @@ from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.config import Settings
 from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Customer, Locality, NotificationKind, Pickup, PickupStatus, Stage, User
+from scrapline.models import (
+    Customer,
+    FieldChange,
+    Locality,
+    NotificationKind,
+    OrderRecord,
+    OrderRecordKind,
+    Pickup,
+    PickupStatus,
+    RecordedField,
+    Stage,
+    User,
+)
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.pickups.locks import (
-    get_open_pickup_for_update,
+    get_pickup_for_update,
     get_vehicle_for_update,
     lock_active_agent,
     require_no_hold,
+    require_open_pickup,
     require_uncancelled_vehicle,
 )
-from scrapline.pickups.pickup_tasks import build_pickup_task, sync_pickup_task
+from scrapline.pickups.pickup_tasks import build_pickup_task, reassign_pickup_task, sync_pickup_task
+from scrapline.pickups.progress import supersede_pickups
 from scrapline.pickups.rebooking_tasks import build_rebooking_task_filter
-from scrapline.pickups.schemas import PickupCreate, PickupFields
+from scrapline.pickups.schemas import PickupChanges, PickupCreate, PickupFields
 from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
 from scrapline.tasks.automatic_tasks import add_task, complete_tasks
 
@@ -51,9 +66,11 @@ async def apply_pickup_fields(
 async def book_pickup(
     session: AsyncSession, pickup_create: PickupCreate, *, user: User, settings: Settings, now: datetime
 ) -> None:
-    require_role(user, SALES_ROLES)
-    if not await claim_write_id(session, pickup_create, target_id=pickup_create.vehicle_id, user=user):
+    if not await claim_write_id(
+        session, pickup_create, "book_pickup", target_id=pickup_create.vehicle_id, user=user
+    ):
         return
+    require_role(user, SALES_ROLES)
     await require_active_agent(session, pickup_create.agent_id)
     vehicle = await get_vehicle_for_update(session, pickup_create.vehicle_id)
     require_uncancelled_vehicle(vehicle)
@@ -65,6 +82,7 @@ async def book_pickup(
         raise ConflictError(ErrorCode.PICKUP_ALREADY_BOOKED, message)
 
     is_rebooking = bool(vehicle.pickups)
+    await supersede_pickups(session, vehicle.lead_id)
     pickup = Pickup(id=pickup_create.id, status=PickupStatus.SCHEDULED, created_at=now)
     await apply_pickup_fields(session, pickup, pickup_create, settings=settings, now=now)
     vehicle.pickups.append(pickup)
@@ -82,31 +100,60 @@ async def book_pickup(
     publish_pickup_changed(session, pickup)
 
 
+def record_address_change(
+    session: AsyncSession, pickup: Pickup, old_address: str, *, user: User, now: datetime
+) -> None:
+    change = FieldChange(field=RecordedField.PICKUP_ADDRESS, old_value=old_address, new_value=pickup.address)
+    session.add(
+        OrderRecord(
+            vehicle_id=pickup.vehicle_id,
+            kind=OrderRecordKind.DETAILS_CHANGE,
+            user=user,
+            changes=[change],
+            occurred_at=now,
+        )
+    )
+
+
 async def update_pickup(
     session: AsyncSession,
     *,
     pickup_id: UUID,
-    fields: PickupFields,
+    changes: PickupChanges,
     user: User,
     settings: Settings,
     now: datetime,
 ) -> None:
     require_role(user, SALES_ROLES)
-    await require_active_agent(session, fields.agent_id)
-    pickup, vehicle = await get_open_pickup_for_update(session, pickup_id, user)
-    previous_agent_id, previous_scheduled_at = pickup.agent_id, pickup.scheduled_at
+    if changes.agent_id is not MISSING:
+        await require_active_agent(session, changes.agent_id)
+    pickup, vehicle = await get_pickup_for_update(session, pickup_id)
+    require_open_pickup(pickup, vehicle)
+    previous_agent_id, previous_scheduled_at, previous_address = (
+        pickup.agent_id,
+        pickup.scheduled_at,
+        pickup.address,
+    )
+    stored_date = pickup.scheduled_at.astimezone(settings.business_timezone).date()
+    fields = PickupFields.from_entity(pickup, **{"date": stored_date} | changes.get_sent_values())
     is_reassigned = fields.agent_id != previous_agent_id
-    has_new_address = (fields.street, fields.locality_id) != (pickup.street, pickup.locality_id)
     if is_reassigned:
         await notify_agent(session, NotificationKind.PICKUP_UNASSIGNED, pickup, vehicle, actor=user, now=now)
 
     await apply_pickup_fields(session, pickup, fields, settings=settings, now=now)
     is_rescheduled = pickup.scheduled_at != previous_scheduled_at
+    has_new_address = pickup.address != previous_address
+    if not (is_reassigned or is_rescheduled or has_new_address):
+        return
+    pickup.mark_revised(now)
     if is_reassigned or is_rescheduled:
         pickup.reset_to_scheduled()
-    await sync_pickup_task(session, pickup, previous_agent_id=previous_agent_id)
     if is_reassigned:
-        await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
-    elif is_rescheduled or has_new_address:
-        await notify_agent(session, NotificationKind.PICKUP_RESCHEDULED, pickup, vehicle, actor=user, now=now)
+        pickup.former_agent_ids = [*pickup.former_agent_ids, previous_agent_id]
+        await reassign_pickup_task(session, pickup, user=user, now=now)
+    if has_new_address:
+        record_address_change(session, pickup, previous_address, user=user, now=now)
+    await sync_pickup_task(session, pickup)
+    kind = NotificationKind.PICKUP_BOOKED if is_reassigned else NotificationKind.PICKUP_RESCHEDULED
+    await notify_agent(session, kind, pickup, vehicle, actor=user, now=now)
     publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)

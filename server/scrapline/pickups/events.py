@@ -38,13 +38,14 @@ async def notify_agent(
     actor: User,
     now: datetime,
 ) -> None:
+    locality = await session.get_one(Locality, pickup.locality_id)
     await notify_user(
         session,
         user_id=pickup.agent_id,
         kind=kind,
         actor=actor,
         subject=str(vehicle.lead.registration_number),
-        detail=(await session.get_one(Locality, pickup.locality_id)).label,
+        detail=str(vehicle.hold_reason) if kind == NotificationKind.PICKUP_HELD else locality.label,
         scheduled_at=pickup.scheduled_at,
         # An unassigned agent can no longer open the pickup.
         pickup_id=None if kind == NotificationKind.PICKUP_UNASSIGNED else pickup.id,

@@ -2,13 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from scrapline.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import Pickup, Role, User, Vehicle
-from scrapline.pickups.access import can_open_pickup
 from scrapline.statements import USER_ID
 
 AGENT_LOCK_STATEMENT = (
@@ -20,7 +19,10 @@ PICKUP_VEHICLE_LOCK_STATEMENT = VEHICLE_LOCK.join(Pickup).where(Pickup.id == bin
 VEHICLE_WITH_PICKUPS_STATEMENT = (
     select(Vehicle)
     .where(Vehicle.id == bindparam("vehicle_id"))
-    .options(joinedload(Vehicle.lead), joinedload(Vehicle.pickups))
+    .options(
+        joinedload(Vehicle.lead),
+        joinedload(Vehicle.pickups).options(joinedload(Pickup.agent), joinedload(Pickup.locality)),
+    )
 )
 
 
@@ -33,6 +35,11 @@ async def lock_vehicle(session: AsyncSession, vehicle_id: UUID) -> None:
     """Load the vehicle afterwards: only a later statement sees the rows that the previous holder added."""
     if await session.scalar(VEHICLE_LOCK_STATEMENT, {"vehicle_id": vehicle_id}) is None:
         raise NotFoundError("vehicle", vehicle_id)
+
+
+async def lock_vehicles(session: AsyncSession, vehicle_filter: ColumnElement[bool]) -> None:
+    """Lock the matching vehicles in the order of their ids, so that two callers cannot deadlock."""
+    await session.execute(VEHICLE_LOCK.where(vehicle_filter).order_by(Vehicle.id))
 
 
 async def load_vehicle_with_pickups(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
@@ -54,17 +61,15 @@ def require_no_hold(vehicle: Vehicle) -> None:
         raise ConflictError(ErrorCode.VEHICLE_HELD, f"vehicle id={vehicle.id} has an active hold")
 
 
-async def get_open_pickup_for_update(
-    session: AsyncSession, pickup_id: UUID, user: User
-) -> tuple[Pickup, Vehicle]:
+async def get_pickup_for_update(session: AsyncSession, pickup_id: UUID) -> tuple[Pickup, Vehicle]:
     vehicle_id = await session.scalar(PICKUP_VEHICLE_LOCK_STATEMENT, {"pickup_id": pickup_id})
     if vehicle_id is None:
         raise NotFoundError("pickup", pickup_id)
     vehicle = await load_vehicle_with_pickups(session, vehicle_id)
-    pickup = next(pickup for pickup in vehicle.pickups if pickup.id == pickup_id)
-    if not can_open_pickup(user, pickup):
-        raise NotFoundError("pickup", pickup_id)
+    return next(pickup for pickup in vehicle.pickups if pickup.id == pickup_id), vehicle
+
+
+def require_open_pickup(pickup: Pickup, vehicle: Vehicle) -> None:
     require_uncancelled_vehicle(vehicle)
     if not pickup.is_open:
         raise ConflictError(ErrorCode.PICKUP_FINISHED, f"pickup id={pickup.id} has status={pickup.status}")
-    return pickup, vehicle

@@ -1,13 +1,14 @@
 """The agent's task for a pickup."""
 
-from uuid import UUID
+from datetime import datetime
 
-from sqlalchemy import bindparam
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import Pickup, PickupStatus, Task, TaskKind, TaskStatus, TextCode, User, Vehicle
 from scrapline.pickups.slots import SLOT_DURATION
-from scrapline.tasks.automatic_tasks import TASK_UPDATE, update_tasks
+from scrapline.tasks.events import publish_task_changed, publish_task_event
+from scrapline.tasks.timeline import change_assignee
 
 TASK_STATUS_BY_PICKUP_STATUS = {
     PickupStatus.SCHEDULED: TaskStatus.OPEN,
@@ -16,12 +17,6 @@ TASK_STATUS_BY_PICKUP_STATUS = {
     PickupStatus.FAILED: TaskStatus.CANCELLED,
     PickupStatus.CANCELLED: TaskStatus.CANCELLED,
 }
-SYNC_STATEMENT = TASK_UPDATE.where(Task.pickup_id == bindparam("synced_pickup_id")).values(
-    assignee_id=bindparam("new_assignee_id"),
-    due_at=bindparam("new_due_at"),
-    status=bindparam("new_status"),
-    done_at=bindparam("new_done_at"),
-)
 
 
 def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
@@ -37,16 +32,23 @@ def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
     )
 
 
-async def sync_pickup_task(
-    session: AsyncSession, pickup: Pickup, *, previous_agent_id: UUID | None = None
-) -> None:
-    """The caller holds the vehicle's row lock, and no other code changes a pickup task."""
-    parameters = {
-        "synced_pickup_id": pickup.id,
-        "new_assignee_id": pickup.agent_id,
-        "new_due_at": pickup.scheduled_at + SLOT_DURATION,
-        "new_status": TASK_STATUS_BY_PICKUP_STATUS[pickup.status],
-        "new_done_at": pickup.finished_at if pickup.status == PickupStatus.COLLECTED else None,
-    }
-    previous_user_ids = [previous_agent_id] if previous_agent_id else []
-    await update_tasks(session, SYNC_STATEMENT, parameters, previous_user_ids=previous_user_ids)
+async def get_pickup_task(session: AsyncSession, pickup: Pickup) -> Task:
+    """Return the pickup's task. It needs no lock, because it changes only under the vehicle's lock."""
+    return (await session.scalars(select(Task).where(Task.pickup_id == pickup.id))).one()
+
+
+async def reassign_pickup_task(session: AsyncSession, pickup: Pickup, *, user: User, now: datetime) -> None:
+    task = await get_pickup_task(session, pickup)
+    # The event reaches the previous assignee, whom `sync_pickup_task` then omits.
+    publish_task_event(session, task)
+    change_assignee(session, task, pickup.agent_id, user=user, now=now)
+
+
+async def sync_pickup_task(session: AsyncSession, pickup: Pickup) -> None:
+    """Copy the time and the status of `pickup` to its task."""
+    task = await get_pickup_task(session, pickup)
+    task.due_at = pickup.scheduled_at + SLOT_DURATION
+    task.status = TASK_STATUS_BY_PICKUP_STATUS[pickup.status]
+    task.done_at = pickup.finished_at if pickup.status == PickupStatus.COLLECTED else None
+    task.revision = pickup.revision
+    await publish_task_changed(session, task)

@@ -3,34 +3,70 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
-from scrapline.errors import ErrorCode, ForbiddenError
-from scrapline.idempotency import claim_write_id
+from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.idempotency import ConditionalWrite, claim_write_id
 from scrapline.models import NotificationKind, Pickup, PickupStatus, TextCode, User, Vehicle
-from scrapline.pickups.access import can_perform_pickup
+from scrapline.pickups.access import can_open_pickup, can_perform_pickup
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.locks import get_open_pickup_for_update, lock_active_agent
+from scrapline.pickups.locks import (
+    get_pickup_for_update,
+    lock_active_agent,
+    require_no_hold,
+    require_open_pickup,
+)
 from scrapline.pickups.pickup_tasks import sync_pickup_task
 from scrapline.pickups.rebooking_tasks import add_rebooking_task, build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupFailure, PickupStart
 from scrapline.tasks.automatic_tasks import cancel_tasks
 
 
-def require_performer(user: User, pickup: Pickup) -> None:
+class FormerAgentError(ConflictError):
+    """The user acted on a pickup that was theirs, but has since been reassigned or marked as failed."""
+
+    def __init__(self, user: User, vehicle: Vehicle) -> None:
+        message = f"user id={user.id} is no longer the agent of vehicle id={vehicle.id}"
+        pickup = vehicle.current_pickup
+        if pickup and pickup.agent_id != user.id:
+            super().__init__(ErrorCode.PICKUP_REASSIGNED, message, assignee_name=pickup.agent.name)
+        else:
+            super().__init__(ErrorCode.PICKUP_FINISHED, message)
+
+
+async def get_pickup_to_perform(
+    session: AsyncSession, pickup_id: UUID, write: ConditionalWrite, *, user: User, now: datetime
+) -> tuple[Pickup, Vehicle]:
+    """Return the open pickup and its locked vehicle, if `user` may perform the booking that they saw."""
+    pickup, vehicle = await get_pickup_for_update(session, pickup_id)
     if not can_perform_pickup(user, pickup):
+        if pickup.was_assigned_to(user):
+            raise FormerAgentError(user, vehicle)
+        if not can_open_pickup(user, pickup):
+            raise NotFoundError("pickup", pickup_id)
         message = f"user id={user.id} is neither a manager nor agent_id={pickup.agent_id}"
         raise ForbiddenError(ErrorCode.FORBIDDEN, message)
+    require_open_pickup(pickup, vehicle)
+    if write.predates_revision(pickup.revision, pickup.revised_at, now):
+        raise ConflictError(ErrorCode.PICKUP_CHANGED, f"pickup id={pickup.id} has revision={pickup.revision}")
+    return pickup, vehicle
+
+
+async def supersede_pickups(session: AsyncSession, lead_id: UUID) -> None:
+    """Mark the lead's existing pickups as superseded, which ends their agents' access to the customer."""
+    vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == lead_id)
+    await session.execute(update(Pickup).where(Pickup.vehicle_id.in_(vehicle_ids)).values(is_superseded=True))
 
 
 async def start_pickup(
     session: AsyncSession, *, pickup_id: UUID, pickup_start: PickupStart, user: User, now: datetime
 ) -> None:
-    if not await claim_write_id(session, pickup_start, target_id=pickup_id, user=user):
+    if not await claim_write_id(session, pickup_start, "start_pickup", target_id=pickup_id, user=user):
         return
-    pickup, _vehicle = await get_open_pickup_for_update(session, pickup_id, user)
-    require_performer(user, pickup)
+    pickup, vehicle = await get_pickup_to_perform(session, pickup_id, pickup_start, user=user, now=now)
+    require_no_hold(vehicle)
     if pickup.status == PickupStatus.EN_ROUTE:
         return
     pickup.status = PickupStatus.EN_ROUTE
@@ -51,10 +87,9 @@ async def fail_pickup(
     settings: Settings,
     now: datetime,
 ) -> None:
-    if not await claim_write_id(session, failure, target_id=pickup_id, user=user):
+    if not await claim_write_id(session, failure, "fail_pickup", target_id=pickup_id, user=user):
         return
-    pickup, vehicle = await get_open_pickup_for_update(session, pickup_id, user)
-    require_performer(user, pickup)
+    pickup, vehicle = await get_pickup_to_perform(session, pickup_id, failure, user=user, now=now)
     pickup.mark_failed(failure.reason, max(failure.get_occurred_at(now), pickup.created_at))
     await sync_pickup_task(session, pickup)
     publish_pickup_changed(session, pickup)
@@ -69,6 +104,8 @@ async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, colle
         pickup.finished_at = collected_at
         await sync_pickup_task(session, pickup)
         publish_pickup_changed(session, pickup)
+    else:
+        await supersede_pickups(session, vehicle.lead_id)
 
 
 async def reopen_current_pickup(
@@ -81,6 +118,7 @@ async def reopen_current_pickup(
     if pickup.status == PickupStatus.COLLECTED:
         if await lock_active_agent(session, pickup.agent_id):
             pickup.reset_to_scheduled()
+            pickup.mark_revised(now)
         else:
             pickup.mark_failed(TextCode.AGENT_UNAVAILABLE.build_text(), now)
         await sync_pickup_task(session, pickup)

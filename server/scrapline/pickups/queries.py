@@ -80,6 +80,7 @@ async def get_pickup_detail(
         phone=lead.phone,
         formatted_phone=format_phone(lead.phone, settings.phone_region),
         hold_reason=vehicle.hold_reason,
+        reported_collector_name=vehicle.reported_collector_name,
         agreed_price_paise=vehicle.agreed_price_paise if pickup is vehicle.current_pickup else None,
         other_attempts=[
             build_pickup_summary(other, user) for other in vehicle.pickups if other is not pickup

@@ -12,6 +12,7 @@ from scrapline.models import (
     CAN_LOG_IN_FILTER,
     UNFINISHED_TASK_FILTER,
     Lead,
+    NotificationKind,
     Pickup,
     Role,
     Task,
@@ -82,7 +83,7 @@ async def add_rebooking_task(
         created_at=now,
     )
     await add_task(session, task)
-    await notify_assignee(session, task, assigner=user, now=now)
+    await notify_assignee(session, NotificationKind.TASK_ASSIGNED, task, actor=user, now=now)
 
 
 async def reassign_rebooking_tasks(

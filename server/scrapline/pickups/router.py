@@ -6,13 +6,14 @@ from fastapi import APIRouter, Query
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.pickups import booking, progress, queries
 from scrapline.pickups.schemas import (
     AgentAvailability,
+    PickupChanges,
     PickupCreate,
     PickupDetail,
     PickupFailure,
-    PickupFields,
     PickupStart,
     SlotSelection,
 )
@@ -38,9 +39,12 @@ async def book_pickup(
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
-) -> PickupDetail:
+) -> PickupDetail | WriteReceipt:
     await booking.book_pickup(session, pickup_create, user=user, settings=settings, now=now)
-    return await queries.get_pickup_detail(session, pickup_create.id, user=user, settings=settings, now=now)
+    return await get_detail_or_receipt(
+        pickup_create,
+        queries.get_pickup_detail(session, pickup_create.id, user=user, settings=settings, now=now),
+    )
 
 
 @router.get("/{pickup_id}")
@@ -50,17 +54,17 @@ async def get_pickup(
     return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
 
 
-@router.put("/{pickup_id}")
+@router.patch("/{pickup_id}")
 async def update_pickup(
     pickup_id: UUID,
-    fields: PickupFields,
+    changes: PickupChanges,
     session: DatabaseSession,
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
 ) -> PickupDetail:
     await booking.update_pickup(
-        session, pickup_id=pickup_id, fields=fields, user=user, settings=settings, now=now
+        session, pickup_id=pickup_id, changes=changes, user=user, settings=settings, now=now
     )
     return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
 
@@ -73,9 +77,11 @@ async def start_pickup(
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
-) -> PickupDetail:
+) -> PickupDetail | WriteReceipt:
     await progress.start_pickup(session, pickup_id=pickup_id, pickup_start=pickup_start, user=user, now=now)
-    return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+    return await get_detail_or_receipt(
+        pickup_start, queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+    )
 
 
 @router.post("/{pickup_id}/failure")
@@ -86,8 +92,10 @@ async def fail_pickup(
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
-) -> PickupDetail:
+) -> PickupDetail | WriteReceipt:
     await progress.fail_pickup(
         session, pickup_id=pickup_id, failure=failure, user=user, settings=settings, now=now
     )
-    return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+    return await get_detail_or_receipt(
+        failure, queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
+    )

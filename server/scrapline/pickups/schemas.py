@@ -1,9 +1,10 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
-from scrapline.idempotency import IdempotentWrite, QueueableWrite
+from scrapline.idempotency import ConditionalWrite, IdempotentWrite
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadSubject
 from scrapline.localities.schemas import LocalitySummary
@@ -14,6 +15,10 @@ from scrapline.users.schemas import UserReference
 MAX_POSTGRES_INTEGER = 2**31 - 1
 
 
+LocalityId = Annotated[int, Field(ge=0, le=MAX_POSTGRES_INTEGER)]
+Street = Annotated[str, Field(min_length=1, max_length=300)]
+
+
 class SlotSelection(RequestModel):
     date: CalendarDate
     slot: PickupSlot
@@ -21,19 +26,29 @@ class SlotSelection(RequestModel):
 
 class PickupFields(SlotSelection):
     agent_id: UUID
-    locality_id: int = Field(ge=0, le=MAX_POSTGRES_INTEGER)
-    street: str = Field(min_length=1, max_length=300)
+    locality_id: LocalityId
+    street: Street
+
+
+class PickupChanges(RequestModel):
+    """An omitted field keeps its value."""
+
+    date: CalendarDate | MISSING = MISSING
+    slot: PickupSlot | MISSING = MISSING
+    agent_id: UUID | MISSING = MISSING
+    locality_id: LocalityId | MISSING = MISSING
+    street: Street | MISSING = MISSING
 
 
 class PickupCreate(PickupFields, IdempotentWrite):
     vehicle_id: UUID
 
 
-class PickupStart(QueueableWrite):
+class PickupStart(ConditionalWrite):
     location: DeviceLocation
 
 
-class PickupFailure(QueueableWrite):
+class PickupFailure(ConditionalWrite):
     reason: Reason
 
 
@@ -69,7 +84,9 @@ class PickupDetail(PickupTime):
     started_at: datetime | None
     finished_at: datetime | None
     failure_reason: str | None
+    revision: int = Field(description="The number of times that the booking was changed or reopened.")
     hold_reason: str | None
+    reported_collector_name: str | None = Field(description="A former agent who reported the collection.")
     agreed_price_paise: int | None = Field(description="Also null for a failed or cancelled pickup.")
     other_attempts: list[PickupSummary]
     interactions: list[InteractionDetail] = Field(description="Those logged since the booking.")

@@ -23,6 +23,7 @@ class EventHub:
         self.is_listening = asyncio.Event()
         self._subscriptions: set[Subscription] = set()
         self._is_dashboard_stale = asyncio.Event()
+        self._overdue_count = 0
 
     @contextmanager
     def subscribe_to_events(self) -> Iterator[Subscription]:
@@ -38,6 +39,12 @@ class EventHub:
         if isinstance(envelope.event, BusinessEvent):
             self._is_dashboard_stale.set()
         self._enqueue_event(envelope)
+
+    def set_overdue_count(self, overdue_count: int) -> None:
+        """Cause a dashboard tick if `overdue_count` differs from the previous value."""
+        if overdue_count != self._overdue_count:
+            self._overdue_count = overdue_count
+            self._is_dashboard_stale.set()
 
     def interrupt_subscriptions(self) -> None:
         self.is_listening.clear()

@@ -4,7 +4,7 @@ Every dataset has `occurred_at` and `user_id`, and has `source` and `stage` wher
 Related tables are outer-joined on a unique key, so PostgreSQL omits each join that a query does not read.
 """
 
-from sqlalchemy import Double, func, select
+from sqlalchemy import Double, func, or_, select, union_all
 
 from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
@@ -15,6 +15,7 @@ from scrapline.models import (
     StageRecord,
     StageRecordKind,
     Task,
+    TaskChange,
     Vehicle,
     build_enum_filter,
 )
@@ -27,7 +28,7 @@ ADDED_LEADS = select(
 
 RESOLVED_LEADS = select(
     Lead.resolved_at.label("occurred_at"),
-    Lead.owner_id.label("user_id"),
+    func.coalesce(Lead.resolving_owner_id, Lead.owner_id).label("user_id"),
     Lead.source,
     # A join would read `leads.id` even when omitted, which prevents an index-only scan.
     select(Vehicle.stage).where(Vehicle.lead_id == Lead.id, UNCANCELLED_VEHICLE_FILTER).label("stage"),
@@ -69,8 +70,14 @@ ADVANCES = (
     .subquery()
 )
 
-DUE_TASKS = select(
-    Task.due_at.label("occurred_at"), Task.assignee_id.label("user_id"), Task.status, Task.done_at
+# A due time counts for the user who had the task at that time, also after a later reassignment.
+DUE_TASKS = union_all(
+    select(
+        Task.due_at.label("occurred_at"), Task.assignee_id.label("user_id"), Task.status, Task.done_at
+    ).where(or_(Task.reassigned_at.is_(None), Task.reassigned_at <= Task.due_at)),
+    select(TaskChange.missed_due_at, TaskChange.previous_assignee_id, Task.status, Task.done_at)
+    .join_from(TaskChange, Task)
+    .where(TaskChange.missed_due_at.is_not(None)),
 ).subquery()
 
 YARD_RECEIPTS = (

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
-from scrapline.files import ExportedFile
+from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.pagination import PageQuery
 from scrapline.reports import dashboard, options, saved_reports, service, staff
 from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
@@ -14,6 +14,7 @@ from scrapline.reports.rendering import render_report_file
 from scrapline.reports.schemas import (
     NamedReport,
     ReportDefinition,
+    ReportExport,
     ReportOptions,
     ReportResult,
     SavedReportCreate,
@@ -65,9 +66,10 @@ async def run_report(
 @router.post("/reports/export")
 async def export_report(
     report: NamedReport, session: DatabaseSession, context: Context, now: CurrentTime
-) -> ExportedFile:
+) -> ReportExport:
     result = await service.run_report(session, report, timezone=context.settings.business_timezone, now=now)
-    return await context.executor.run_function(render_report_file, report, result)
+    file = await context.executor.run_function(render_report_file, report, result)
+    return ReportExport.from_entity(file, result=result)
 
 
 @router.get("/saved-reports")
@@ -80,9 +82,9 @@ async def list_saved_reports(
 @router.post("/saved-reports", status_code=201)
 async def create_saved_report(
     report_create: SavedReportCreate, session: DatabaseSession, user: CurrentUser, now: CurrentTime
-) -> SavedReportDetail:
+) -> SavedReportDetail | WriteReceipt:
     await saved_reports.create_saved_report(session, report_create, user=user, now=now)
-    return await get_saved_report(report_create.id, session, user)
+    return await get_detail_or_receipt(report_create, get_saved_report(report_create.id, session, user))
 
 
 @router.get("/saved-reports/{report_id}")

@@ -54,7 +54,9 @@ async def apply_report_fields(session: AsyncSession, report: SavedReport, fields
 async def create_saved_report(
     session: AsyncSession, report_create: SavedReportCreate, *, user: User, now: datetime
 ) -> None:
-    if not await claim_write_id(session, report_create, target_id=report_create.id, user=user):
+    if not await claim_write_id(
+        session, report_create, "create_saved_report", target_id=report_create.id, user=user
+    ):
         return
     report = SavedReport(id=report_create.id, owner_id=user.id, created_at=now)
     await apply_report_fields(session, report, report_create)

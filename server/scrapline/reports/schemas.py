@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
+from scrapline.files import ExportedFile
 from scrapline.idempotency import IdempotentWrite
 from scrapline.models import Grouping, LeadSource, Stage
 from scrapline.pagination import Page
@@ -84,6 +85,10 @@ class ReportResult(ApiModel):
     is_empty: bool = Field(description="No row matched the range and the filters.")
     owner_name: str | None = Field(description="Name of `filters.ownerId`.")
     department_name: str | None = Field(description="Name of `filters.departmentId`.")
+
+
+class ReportExport(ExportedFile):
+    result: ReportResult = Field(description="The figures in the file, for the app to display the same.")
 
 
 class GroupingOption(ApiModel):

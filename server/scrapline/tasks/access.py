@@ -23,3 +23,7 @@ def build_visible_task_filter(user: User) -> ColumnElement[bool]:
 
 def can_manage_task(user: User, task: Task) -> bool:
     return user.role in MANAGEMENT_ROLES or task.creator_id == user.id
+
+
+def can_reopen_task(user: User, task: Task) -> bool:
+    return can_manage_task(user, task) or task.assignee_id == user.id

@@ -1,24 +1,20 @@
 """Changes that other features make to the tasks they generate."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, func, select, update
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.auth.access import SALES_ROLES
-from scrapline.models import UNFINISHED_TASK_FILTER, Comment, Task, TaskKind, TaskStatus, User
-from scrapline.tasks.events import MENTIONED_USERS, notify_assignee, publish_task_changed, publish_task_event
-
-MENTIONED_USER_IDS = func.array(
-    MENTIONED_USERS.where(Comment.task_id == Task.id).correlate(Task).scalar_subquery()
+from scrapline.models import (
+    UNFINISHED_TASK_FILTER,
+    NotificationKind,
+    Task,
+    TaskStatus,
+    User,
 )
-TASK_UPDATE = (
-    update(Task)
-    .returning(Task, MENTIONED_USER_IDS)
-    .execution_options(synchronize_session=False, populate_existing=True)
-)
+from scrapline.tasks.events import notify_assignee, publish_task_changed, publish_task_event
+from scrapline.tasks.timeline import change_assignee
 
 
 async def add_task(session: AsyncSession, task: Task) -> None:
@@ -28,23 +24,17 @@ async def add_task(session: AsyncSession, task: Task) -> None:
     publish_task_event(session, task)
 
 
-async def update_tasks(
-    session: AsyncSession,
-    statement: Executable,
-    parameters: Mapping[str, object] | None = None,
-    *,
-    previous_user_ids: Sequence[UUID] = (),
-) -> None:
-    """Execute a `statement` built from TASK_UPDATE, and publish each change like `publish_task_changed`."""
-    for task, mentioned_user_ids in await session.execute(statement, parameters):
-        publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
+async def lock_unfinished_tasks(session: AsyncSession, task_filter: ColumnElement[bool]) -> Sequence[Task]:
+    statement = select(Task).where(task_filter, UNFINISHED_TASK_FILTER).with_for_update(key_share=True)
+    return (await session.scalars(statement)).all()
 
 
 async def finish_tasks(
     session: AsyncSession, task_filter: ColumnElement[bool], status: TaskStatus, done_at: datetime | None
 ) -> None:
-    statement = TASK_UPDATE.where(task_filter, UNFINISHED_TASK_FILTER).values(status=status, done_at=done_at)
-    await update_tasks(session, statement)
+    for task in await lock_unfinished_tasks(session, task_filter):
+        task.status, task.done_at = status, done_at
+        await publish_task_changed(session, task)
 
 
 async def complete_tasks(session: AsyncSession, task_filter: ColumnElement[bool], done_at: datetime) -> None:
@@ -56,17 +46,15 @@ async def cancel_tasks(session: AsyncSession, task_filter: ColumnElement[bool]) 
 
 
 async def reassign_tasks(
-    session: AsyncSession, task_filter: ColumnElement[bool], *, assignee: User, assigner: User, now: datetime
+    session: AsyncSession,
+    task_filter: ColumnElement[bool],
+    *,
+    assignee: User,
+    assigner: User | None,
+    now: datetime,
 ) -> None:
-    """A rebooking task goes to `assigner`, a manager or admin, if `assignee` may not book pickups."""
-    tasks = await session.scalars(
-        select(Task)
-        .where(task_filter, UNFINISHED_TASK_FILTER, Task.assignee_id != assignee.id)
-        .with_for_update(key_share=True)
-    )
-    for task in tasks:
+    for task in await lock_unfinished_tasks(session, task_filter & (Task.assignee_id != assignee.id)):
         previous_assignee_id = task.assignee_id
-        can_perform_task = task.kind != TaskKind.REBOOKING or assignee.role in SALES_ROLES
-        task.assignee_id = assignee.id if can_perform_task else assigner.id
+        change_assignee(session, task, assignee.id, user=assigner, now=now)
         await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])
-        await notify_assignee(session, task, assigner=assigner, now=now)
+        await notify_assignee(session, NotificationKind.TASK_ASSIGNED, task, actor=assigner, now=now)

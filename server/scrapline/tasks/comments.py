@@ -48,7 +48,7 @@ async def require_no_later_erasure(session: AsyncSession, task: Task, occurred_a
 async def add_comment(
     session: AsyncSession, *, task_id: UUID, comment_create: CommentCreate, user: User, now: datetime
 ) -> None:
-    if not await claim_write_id(session, comment_create, target_id=task_id, user=user):
+    if not await claim_write_id(session, comment_create, "add_comment", target_id=task_id, user=user):
         return
     task = await get_task_for_update(session, task_id, user)
     occurred_at = comment_create.get_occurred_at(now)

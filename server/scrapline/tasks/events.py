@@ -32,12 +32,14 @@ async def publish_task_changed(
     publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
 
-async def notify_assignee(session: AsyncSession, task: Task, *, assigner: User | None, now: datetime) -> None:
+async def notify_assignee(
+    session: AsyncSession, kind: NotificationKind, task: Task, *, actor: User | None, now: datetime
+) -> None:
     await notify_user(
         session,
         user_id=task.assignee_id,
-        kind=NotificationKind.TASK_ASSIGNED,
-        actor=assigner,
+        kind=kind,
+        actor=actor,
         subject=task.title,
         scheduled_at=task.due_at,
         task_id=task.id,

@@ -14,6 +14,7 @@ from scrapline.models import (
     Mention,
     Role,
     Task,
+    TaskChange,
     TaskKind,
     TaskStatus,
     User,
@@ -21,7 +22,7 @@ from scrapline.models import (
 )
 from scrapline.pagination import fetch_page
 from scrapline.statements import USER_ID, SchemaBundle, cache_statement
-from scrapline.tasks.access import build_visible_task_filter, can_manage_task
+from scrapline.tasks.access import build_visible_task_filter, can_manage_task, can_reopen_task
 from scrapline.tasks.comment_schemas import CommentDetail
 from scrapline.tasks.mention_parser import split_segments
 from scrapline.tasks.related import (
@@ -134,11 +135,19 @@ async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, n
     if row is None:
         raise NotFoundError("task", task_id)
     summary, task = row
+    changes = await session.scalars(
+        select(TaskChange)
+        .where(TaskChange.task_id == task.id)
+        .options(joinedload(TaskChange.user), joinedload(TaskChange.assignee))
+        .order_by(TaskChange.sequence_number.desc())
+    )
     return TaskDetail.from_entity(
         task,
         **dict(summary),
         description=get_visible_description(task, user),
         comments=await list_comments(session, task.id, user=user, now=now),
+        changes=changes.all(),
         can_open_pickup=can_open_task_pickup(user, task),
+        can_reopen=task.kind == TaskKind.MANUAL and not task.is_unfinished and can_reopen_task(user, task),
         can_edit=task.kind == TaskKind.MANUAL and task.is_unfinished and can_manage_task(user, task),
     )

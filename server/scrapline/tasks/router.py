@@ -5,16 +5,17 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import CurrentTime, DatabaseSession
+from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.tasks import comments, mentions, queries, service
 from scrapline.tasks.comment_schemas import CommentCreate, CommentFields, MentionsRead
 from scrapline.tasks.schemas import (
+    TaskChanges,
     TaskCreate,
     TaskDetail,
-    TaskFields,
     TaskListQuery,
     TaskPage,
+    TaskReopening,
     TaskTransition,
-    WriteReceipt,
 )
 
 router = APIRouter(tags=["tasks"])
@@ -30,9 +31,11 @@ async def list_tasks(
 @router.post("/tasks", status_code=201)
 async def create_task(
     task_create: TaskCreate, session: DatabaseSession, user: CurrentUser, now: CurrentTime
-) -> TaskDetail:
+) -> TaskDetail | WriteReceipt:
     await service.create_task(session, task_create, user=user, now=now)
-    return await queries.get_task_detail(session, task_create.id, user=user, now=now)
+    return await get_detail_or_receipt(
+        task_create, queries.get_task_detail(session, task_create.id, user=user, now=now)
+    )
 
 
 @router.get("/tasks/{task_id}")
@@ -42,11 +45,11 @@ async def get_task(
     return await queries.get_task_detail(session, task_id, user=user, now=now)
 
 
-@router.put("/tasks/{task_id}")
+@router.patch("/tasks/{task_id}")
 async def update_task(
-    task_id: UUID, fields: TaskFields, session: DatabaseSession, user: CurrentUser, now: CurrentTime
+    task_id: UUID, changes: TaskChanges, session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> TaskDetail:
-    await service.update_task(session, task_id=task_id, fields=fields, user=user, now=now)
+    await service.update_task(session, task_id=task_id, changes=changes, user=user, now=now)
     return await queries.get_task_detail(session, task_id, user=user, now=now)
 
 
@@ -54,15 +57,23 @@ async def update_task(
 async def cancel_task(
     task_id: UUID, session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> TaskDetail:
-    await service.cancel_task(session, task_id=task_id, user=user)
+    await service.cancel_task(session, task_id=task_id, user=user, now=now)
     return await queries.get_task_detail(session, task_id, user=user, now=now)
+
+
+@router.post("/tasks/{task_id}/reopen")
+async def reopen_task(
+    task_id: UUID, reopening: TaskReopening, session: DatabaseSession, user: CurrentUser, now: CurrentTime
+) -> WriteReceipt:
+    await service.reopen_task(session, task_id=task_id, reopening=reopening, user=user, now=now)
+    return WriteReceipt(id=reopening.id)
 
 
 @router.post("/tasks/{task_id}/start")
 async def start_task(
-    task_id: UUID, transition: TaskTransition, session: DatabaseSession, user: CurrentUser
+    task_id: UUID, transition: TaskTransition, session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> WriteReceipt:
-    await service.start_task(session, task_id=task_id, transition=transition, user=user)
+    await service.start_task(session, task_id=task_id, transition=transition, user=user, now=now)
     return WriteReceipt(id=transition.id)
 
 

@@ -1,12 +1,12 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import MISSING, Field, model_validator
 
-from scrapline.idempotency import QueueableWrite
-from scrapline.models import TaskKind, TaskPriority, TaskStatus
+from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWrite
+from scrapline.models import TaskChangeKind, TaskKind, TaskPriority, TaskStatus
 from scrapline.pagination import Page, PageQuery
 from scrapline.schemas import ApiModel, Note, RequestModel, Timestamp
 from scrapline.tasks.comment_schemas import CommentDetail
@@ -25,15 +25,25 @@ class TaskView(StrEnum):
     TEAM = auto()
 
 
-class TaskFields(RequestModel):
-    title: str = Field(min_length=1, max_length=150)
+TaskTitle = Annotated[str, Field(min_length=1, max_length=150)]
+
+
+class TaskChanges(RequestModel):
+    """An omitted field keeps its value."""
+
+    title: TaskTitle | MISSING = MISSING
+    description: Note | MISSING = MISSING
+    assignee_id: UUID | MISSING = MISSING
+    due_at: Timestamp | MISSING = MISSING
+    priority: TaskPriority | MISSING = MISSING
+
+
+class TaskCreate(QueueableWrite):
+    title: TaskTitle
     description: Note = ""
     assignee_id: UUID
     due_at: Timestamp
     priority: TaskPriority = TaskPriority.NORMAL
-
-
-class TaskCreate(TaskFields, QueueableWrite):
     related_type: RelatedType = RelatedType.NONE
     related_id: UUID | None = None
 
@@ -44,14 +54,12 @@ class TaskCreate(TaskFields, QueueableWrite):
         return self
 
 
-class TaskTransition(QueueableWrite):
+class TaskTransition(ConditionalWrite):
     pass
 
 
-class WriteReceipt(ApiModel):
-    """Holds no task data, so a replay succeeds even after the user has lost access to the task."""
-
-    id: UUID
+class TaskReopening(IdempotentWrite):
+    pass
 
 
 class TaskListQuery(PageQuery):
@@ -74,6 +82,7 @@ class TaskSummary(ApiModel):
     priority: TaskPriority
     status: TaskStatus
     done_at: datetime | None
+    revision: int = Field(description="The number of reopenings. A pickup task has its pickup's revision.")
     related_type: RelatedType
     related_id: UUID | None
     pickup_id: UUID | None
@@ -87,10 +96,21 @@ class TaskPage(Page[TaskSummary]):
     pass
 
 
+class TaskChangeDetail(ApiModel):
+    id: UUID
+    kind: TaskChangeKind
+    user: UserReference | None = Field(description="null when the server made the change.")
+    assignee: UserReference
+    due_at: datetime
+    occurred_at: datetime
+
+
 class TaskDetail(TaskSummary):
     description: str
     creator: UserReference | None
     created_at: datetime
     comments: list[CommentDetail]
+    changes: list[TaskChangeDetail] = Field(description="Newest first.")
     can_open_pickup: bool
+    can_reopen: bool
     can_edit: bool = Field(description="Covers editing, reassigning and cancelling.")

@@ -7,11 +7,18 @@ from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_bef
 ROLLBACK_ROLES = (Role.MANAGER,)
 HOLD_ROLES = (Role.COMPLIANCE, Role.MANAGER)
 CERTIFICATE_ROLES = (Role.COMPLIANCE,)
+# These correct a vehicle's identity, and any stage of a closed vehicle.
+FILE_CORRECTION_ROLES = (Role.COMPLIANCE, Role.MANAGER)
+EVIDENCE_STRIKE_ROLES = (Role.COMPLIANCE,)
 PAYER_ROLES = (Role.COMPLIANCE, Role.MANAGER)
 
 
 def is_current_agent(user: User, vehicle: Vehicle) -> bool:
     return vehicle.current_pickup is not None and is_assigned_agent(user, vehicle.current_pickup)
+
+
+def was_pickup_agent(user: User, vehicle: Vehicle) -> bool:
+    return any(pickup.was_assigned_to(user) for pickup in vehicle.pickups)
 
 
 def can_view_customer_contact(user: User, vehicle: Vehicle) -> bool:
@@ -20,15 +27,40 @@ def can_view_customer_contact(user: User, vehicle: Vehicle) -> bool:
 
 def get_allowed_stages(user: User, vehicle: Vehicle) -> list[Stage]:
     """Return the stages of `vehicle` that `user` may enter or correct."""
+    if vehicle.stage == Stage.CLOSED:
+        return list(PREVIOUS_STAGES) if user.role in FILE_CORRECTION_ROLES else []
     if vehicle.is_cancelled or (user.role == Role.AGENT and not is_current_agent(user, vehicle)):
         return []
-    return [stage for stage, definition in STAGE_DEFINITIONS.items() if user.role in definition.roles]
+    stages = [stage for stage, definition in STAGE_DEFINITIONS.items() if user.role in definition.roles]
+    # Collected holds the registration document, which only compliance replaces once it is verified.
+    return (
+        [Stage.COLLECTED, *stages]
+        if user.role == Role.COMPLIANCE and has_verified_documents(vehicle)
+        else stages
+    )
+
+
+def has_verified_documents(vehicle: Vehicle) -> bool:
+    return not is_before_stage(vehicle.stage, Stage.DOCUMENTS_VERIFIED)
+
+
+def can_replace_documents(user: User, vehicle: Vehicle) -> bool:
+    return user.role == Role.COMPLIANCE or not has_verified_documents(vehicle)
+
+
+def can_add_evidence(user: User, vehicle: Vehicle, stage: Stage) -> bool:
+    """Return whether `user` could have recorded `stage` at some time, since evidence can arrive late."""
+    if stage == Stage.COLLECTED and was_pickup_agent(user, vehicle):
+        return True
+    has_stage_role = user.role != Role.AGENT and user.role in STAGE_DEFINITIONS[stage].roles
+    return has_stage_role or stage in get_allowed_stages(user, vehicle)
 
 
 def require_stage_access(user: User, vehicle: Vehicle, stage: Stage) -> None:
     if stage not in get_allowed_stages(user, vehicle):
         message = f"user with role={user.role} may not record stage={stage} of vehicle id={vehicle.id}"
-        raise ForbiddenError(ErrorCode.FORBIDDEN, message)
+        code = ErrorCode.VEHICLE_CLOSED if vehicle.stage == Stage.CLOSED else ErrorCode.FORBIDDEN
+        raise ForbiddenError(code, message)
 
 
 def can_roll_back_stage(user: User, vehicle: Vehicle) -> bool:

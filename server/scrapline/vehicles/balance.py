@@ -27,7 +27,7 @@ def is_unpaid(vehicle: Vehicle) -> bool:
     if vehicle.is_cancelled or vehicle.stage == Stage.PICKUP_SCHEDULED:
         return False
     if vehicle.agreed_price_paise is None:
-        return vehicle.paid_paise == 0 and vehicle.stage != Stage.CLOSED
+        return vehicle.stage != Stage.CLOSED
     return vehicle.paid_paise < vehicle.agreed_price_paise
 
 

@@ -9,15 +9,18 @@ from scrapline.customers.phones import format_phone
 from scrapline.leads.access import can_open_lead
 from scrapline.media.schemas import MediaDetail
 from scrapline.media.service import build_media_detail
-from scrapline.models import EvidenceAddition, OrderRecordKind, StageRecord, User, Vehicle
+from scrapline.models import CONTACT_FIELDS, EvidenceAddition, OrderRecordKind, StageRecord, User, Vehicle
 from scrapline.pickups.queries import build_pickup_summary
 from scrapline.schemas import DeviceLocation
 from scrapline.vehicles.access import (
+    EVIDENCE_STRIKE_ROLES,
+    FILE_CORRECTION_ROLES,
     HOLD_ROLES,
     can_book_pickup,
     can_cancel_order,
     can_hold_vehicle,
     can_record_certificate,
+    can_replace_documents,
     can_roll_back_stage,
     can_view_customer_contact,
     can_view_price,
@@ -36,6 +39,7 @@ from scrapline.vehicles.schemas import (
     ChecklistEntry,
     CustomerContact,
     EvidenceAdditionDetail,
+    OrderRecordDetail,
     StageEvidence,
     StageRecordDetail,
     VehicleDetail,
@@ -78,10 +82,25 @@ def build_record_detail(record: StageRecord, media_by_id: dict[UUID, MediaDetail
 
 
 def build_addition_detail(
-    addition: EvidenceAddition, media_by_id: dict[UUID, MediaDetail]
+    addition: EvidenceAddition, vehicle: Vehicle, media_by_id: dict[UUID, MediaDetail]
 ) -> EvidenceAdditionDetail:
     media = [media_by_id[media_id] for media_id in addition.media_ids]
-    return EvidenceAdditionDetail.from_entity(addition, media=media)
+    return EvidenceAdditionDetail.from_entity(addition, media=media, strike=vehicle.find_strike(addition))
+
+
+def list_visible_order_records(vehicle: Vehicle, user: User) -> list[OrderRecordDetail]:
+    """Return the order records without the prices, phones and addresses that `user` may not see."""
+    hidden_fields = () if can_view_customer_contact(user, vehicle) else CONTACT_FIELDS
+    details = []
+    for record in vehicle.order_records:
+        changes = [change for change in record.changes if change["field"] not in hidden_fields]
+        is_hidden_price = (
+            record.kind == OrderRecordKind.AGREED_PRICE and user.role not in PAYMENT_VIEWER_ROLES
+        )
+        is_hidden_change = record.kind == OrderRecordKind.DETAILS_CHANGE and not changes
+        if not is_hidden_price and not is_hidden_change:
+            details.append(OrderRecordDetail.from_entity(record, changes=changes))
+    return details
 
 
 def build_customer_contact(vehicle: Vehicle, settings: Settings) -> CustomerContact:
@@ -118,13 +137,9 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
             for evidence in evidence_by_stage.values()
         ],
         stage_records=[build_record_detail(record, media_by_id) for record in vehicle.stage_records],
-        order_records=[
-            record
-            for record in vehicle.order_records
-            if record.kind != OrderRecordKind.AGREED_PRICE or user.role in PAYMENT_VIEWER_ROLES
-        ],
+        order_records=list_visible_order_records(vehicle, user),
         evidence_additions=[
-            build_addition_detail(addition, media_by_id) for addition in vehicle.evidence_additions
+            build_addition_detail(addition, vehicle, media_by_id) for addition in vehicle.evidence_additions
         ],
         allowed_stages=get_allowed_stages(user, vehicle),
         can_open_lead=can_open_lead(user, vehicle.lead),
@@ -134,6 +149,9 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         can_release=user.role in HOLD_ROLES and vehicle.is_held,
         can_cancel=can_cancel_order(user, vehicle),
         can_record_certificate=can_record_certificate(user, vehicle),
+        can_correct_identity=user.role in FILE_CORRECTION_ROLES,
+        can_replace_documents=can_replace_documents(user, vehicle),
+        can_strike_evidence=user.role in EVIDENCE_STRIKE_ROLES,
     )
 
 

@@ -1,14 +1,19 @@
-"""Appends a stage record and updates the vehicle columns that derive from the records."""
+"""Appends a record to a locked vehicle, and updates the columns that derive from its records."""
 
-from datetime import datetime
-from uuid import UUID
-
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import MediaCategory, MediaKind, Stage, StageRecord, StageRecordKind, Vehicle
+from scrapline.database import violates_constraint
+from scrapline.errors import ConflictError, ErrorCode
+from scrapline.models import (
+    OrderRecord,
+    StageRecord,
+    StageRecordKind,
+    Vehicle,
+)
 from scrapline.realtime.events import ALL_USERS, VehicleStageEvent, publish_event
-from scrapline.vehicles.certificate_keys import flush_certificate_keys
-from scrapline.vehicles.evidence import Evidence, get_effective_evidence
+from scrapline.vehicles.derived_columns import update_derived_columns
+from scrapline.vehicles.evidence import get_effective_evidence
 from scrapline.vehicles.requirements import validate_evidence
 from scrapline.vehicles.schemas import EvidenceInput
 from scrapline.vehicles.stage_schemas import StageField
@@ -18,50 +23,35 @@ def read_evidence_columns(evidence_input: EvidenceInput) -> dict[str, object]:
     """Return the `StageRecord` columns that advances and corrections fill in the same way."""
     return {
         "id": evidence_input.id,
-        "checklist": evidence_input.checklist,
         "media_ids": list(dict.fromkeys(evidence_input.media_ids)),
         **{field.attribute_name: getattr(evidence_input, field.attribute_name) for field in StageField},
     }
 
 
-def find_cover_media_id(vehicle: Vehicle, collection: Evidence) -> UUID:
-    vehicle_photo_ids = {
-        media.id
-        for media in vehicle.media
-        if media.category == MediaCategory.VEHICLE and media.kind == MediaKind.PHOTO
-    }
-    return next(media_id for media_id in collection.media_ids if media_id in vehicle_photo_ids)
-
-
-def get_advance_time_and_user_id(evidence: Evidence | None) -> tuple[datetime | None, UUID | None]:
-    if evidence is None:
-        return None, None
-    return evidence.advance_record.occurred_at, evidence.advance_record.user.id
-
-
-def update_metric_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:
-    collection = evidence_by_stage.get(Stage.COLLECTED)
-    receipt = evidence_by_stage.get(Stage.RECEIVED_AT_YARD)
-    certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
-    closure = evidence_by_stage.get(Stage.CLOSED)
-    vehicle.collected_at, _ = get_advance_time_and_user_id(collection)
-    vehicle.yard_received_at, vehicle.yard_receiver_id = get_advance_time_and_user_id(receipt)
-    vehicle.weight_kg = float(receipt.values[StageField.WEIGHT_KG]) if receipt else None
-    vehicle.certified_at, vehicle.certifier_id = get_advance_time_and_user_id(certification)
-    vehicle.closed_at, vehicle.closer_id = get_advance_time_and_user_id(closure)
+async def save_records(session: AsyncSession, vehicle: Vehicle) -> None:
+    """Store the vehicle's new records. Raise ConflictError if another vehicle has a certificate number."""
+    update_derived_columns(vehicle)
+    deposit_key, scrapping_key = vehicle.certificate_key, vehicle.scrapping_certificate_key
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if violates_constraint(error, "uq_vehicles_certificate_key"):
+            message = f"certificate_key={deposit_key} belongs to another vehicle"
+            raise ConflictError(ErrorCode.CERTIFICATE_IN_USE, message) from error
+        if violates_constraint(error, "uq_vehicles_scrapping_certificate_key"):
+            message = f"scrapping_certificate_key={scrapping_key} belongs to another vehicle"
+            raise ConflictError(ErrorCode.SCRAPPING_CERTIFICATE_IN_USE, message) from error
+        raise
+    publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
 
 
 async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: StageRecord) -> None:
-    evidence_by_stage = get_effective_evidence([*vehicle.stage_records, record])
     if record.kind != StageRecordKind.ROLLBACK:
-        validate_evidence(evidence_by_stage[record.stage], vehicle.media)
-
+        validate_evidence(get_effective_evidence([*vehicle.stage_records, record])[record.stage], vehicle)
     vehicle.stage_records.append(record)
-    if record.kind != StageRecordKind.CORRECTION:
-        vehicle.stage = record.stage
-        vehicle.stage_entered_at = record.occurred_at
-    collection = evidence_by_stage.get(Stage.COLLECTED)
-    vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
-    update_metric_columns(vehicle, evidence_by_stage)
-    await flush_certificate_keys(session, vehicle, evidence_by_stage.get(Stage.CERTIFICATE_ISSUED))
-    publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
+    await save_records(session, vehicle)
+
+
+async def append_order_record(session: AsyncSession, vehicle: Vehicle, record: OrderRecord) -> None:
+    vehicle.order_records.append(record)
+    await save_records(session, vehicle)

@@ -1,25 +1,26 @@
 """Checks a stage's evidence against its definition."""
 
 from collections.abc import Iterable
+from uuid import UUID
 
 from scrapline.errors import ErrorCode, InvalidInputError
-from scrapline.models import Media, MediaCategory, MediaKind
+from scrapline.models import Media, MediaCategory, MediaKind, Stage, Vehicle
 from scrapline.vehicles.errors import RequirementsNotMetError
 from scrapline.vehicles.evidence import Evidence
-from scrapline.vehicles.stage_schemas import StageDefinition
+from scrapline.vehicles.stage_schemas import ChecklistItem, StageDefinition
 from scrapline.vehicles.stages import STAGE_DEFINITIONS
 
 
 def resolve_media(
-    definition: StageDefinition, evidence: Evidence, vehicle_media: Iterable[Media]
+    definition: StageDefinition, media_ids: list[UUID], vehicle_media: Iterable[Media]
 ) -> list[Media]:
     categories = [requirement.category for requirement in definition.media]
     usable_media = {media.id: media for media in vehicle_media if media.category in categories}
-    for media_id in evidence.media_ids:
+    for media_id in media_ids:
         if media_id not in usable_media:
             message = f"media id={media_id} is not an upload of this vehicle for stage={definition.stage}"
             raise InvalidInputError(ErrorCode.INVALID_MEDIA_REFERENCE, message)
-    return [usable_media[media_id] for media_id in evidence.media_ids]
+    return [usable_media[media_id] for media_id in media_ids]
 
 
 def find_unexpected_input(definition: StageDefinition, evidence: Evidence) -> list[str]:
@@ -63,11 +64,18 @@ def find_unmet_requirements(
     return unmet_requirements
 
 
-def validate_evidence(evidence: Evidence, vehicle_media: Iterable[Media]) -> None:
+def lacks_gas_cylinder_answer(vehicle: Vehicle, depollution: Evidence) -> bool:
+    return vehicle.has_gas_cylinder and ChecklistItem.GAS_CYLINDER not in depollution.checklist
+
+
+def validate_evidence(evidence: Evidence, vehicle: Vehicle) -> None:
     definition = STAGE_DEFINITIONS[evidence.advance_record.stage]
     if unexpected_input := find_unexpected_input(definition, evidence):
         message = f"stage={definition.stage} does not take {', '.join(unexpected_input)}"
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message)
-    stage_media = resolve_media(definition, evidence, vehicle_media)
-    if unmet_requirements := find_unmet_requirements(definition, evidence, stage_media):
+    stage_media = resolve_media(definition, evidence.media_ids, vehicle.media)
+    unmet_requirements = find_unmet_requirements(definition, evidence, stage_media)
+    if definition.stage == Stage.DEPOLLUTED and lacks_gas_cylinder_answer(vehicle, evidence):
+        unmet_requirements.append(f"checklist.{ChecklistItem.GAS_CYLINDER}")
+    if unmet_requirements:
         raise RequirementsNotMetError(definition.stage, unmet_requirements)

@@ -4,11 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
-from scrapline.vehicles import counts, evidence_additions, listing, service
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
+from scrapline.pickups.progress import FormerAgentError
+from scrapline.vehicles import corrections, counts, evidence_additions, identity, listing, moves
 from scrapline.vehicles.detail import build_vehicle_detail, get_vehicle_detail
+from scrapline.vehicles.reported_collections import report_collection
 from scrapline.vehicles.schemas import (
     EvidenceAdditionCreate,
+    EvidenceStrike,
+    IdentityCorrection,
     StageCorrection,
     StageMove,
     StageRollback,
@@ -62,13 +66,21 @@ async def advance_stage(
     stage_move: StageMove,
     session: DatabaseSession,
     user: CurrentUser,
-    settings: AppSettings,
+    context: Context,
     now: CurrentTime,
 ) -> VehicleDetail:
-    vehicle = await service.advance_stage(
-        session, vehicle_id=vehicle_id, stage_move=stage_move, user=user, now=now
-    )
-    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
+    try:
+        vehicle = await moves.advance_stage(
+            session, vehicle_id=vehicle_id, stage_move=stage_move, user=user, now=now
+        )
+    except FormerAgentError:
+        # The report must outlive the rejected move, so it needs a transaction of its own.
+        agent_id = user.id
+        await session.rollback()
+        async with context.session_factory.begin() as report_session:
+            await report_collection(report_session, vehicle_id=vehicle_id, agent_id=agent_id, now=now)
+        raise
+    return build_vehicle_detail(vehicle, user=user, settings=context.settings, now=now)
 
 
 @router.post("/vehicles/{vehicle_id}/rollback")
@@ -80,7 +92,7 @@ async def roll_back_stage(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    vehicle = await service.roll_back_stage(
+    vehicle = await moves.roll_back_stage(
         session, vehicle_id=vehicle_id, rollback=rollback, user=user, settings=settings, now=now
     )
     return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
@@ -95,7 +107,7 @@ async def correct_stage(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    vehicle = await service.correct_stage(
+    vehicle = await corrections.correct_stage(
         session, vehicle_id=vehicle_id, correction=correction, user=user, now=now
     )
     return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
@@ -110,7 +122,38 @@ async def add_evidence(
     settings: AppSettings,
     now: CurrentTime,
 ) -> VehicleDetail:
-    await evidence_additions.add_evidence(
+    vehicle = await evidence_additions.add_evidence(
         session, vehicle_id=vehicle_id, addition=addition, user=user, now=now
     )
-    return await get_vehicle_detail(session, vehicle_id, user=user, settings=settings, now=now)
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
+
+
+@router.post("/vehicles/{vehicle_id}/evidence/{addition_id}/strike")
+async def strike_evidence(
+    vehicle_id: UUID,
+    addition_id: UUID,
+    strike: EvidenceStrike,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> VehicleDetail:
+    vehicle = await evidence_additions.strike_evidence(
+        session, vehicle_id=vehicle_id, addition_id=addition_id, strike=strike, user=user, now=now
+    )
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
+
+
+@router.post("/vehicles/{vehicle_id}/identity-corrections")
+async def correct_identity(
+    vehicle_id: UUID,
+    correction: IdentityCorrection,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> VehicleDetail:
+    vehicle = await identity.correct_identity(
+        session, vehicle_id=vehicle_id, correction=correction, user=user, settings=settings, now=now
+    )
+    return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from scrapline.idempotency import IdempotentWrite, QueueableWrite
-from scrapline.leads.schemas import LeadSubject
+from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWrite
+from scrapline.leads.schemas import IdentityChanges, LeadSubject
 from scrapline.media.schemas import MediaDetail
-from scrapline.models import OrderRecordKind, Stage, StageRecordKind
+from scrapline.models import OrderRecordKind, RecordedField, Stage, StageRecordKind
 from scrapline.pagination import Page, PageQuery
 from scrapline.pickups.schemas import PickupSummary, PickupTime
 from scrapline.schemas import ApiModel, DeviceLocation, Note, Reason, RequestModel, SearchTerm
@@ -34,7 +34,7 @@ class StageValues(RequestModel):
     reference_number: Identifier | None = None
 
 
-class EvidenceInput(StageValues, QueueableWrite):
+class EvidenceInput(StageValues, ConditionalWrite):
     checklist: dict[ChecklistItem, ChecklistAnswer] = {}
     media_ids: MediaIds = []
 
@@ -49,6 +49,9 @@ class StageCorrection(EvidenceInput):
     """`mediaIds` are added. A value or a checklist, when given, replaces the previous one."""
 
     stage: Stage
+    checklist_changes: dict[ChecklistItem, ChecklistAnswer | None] = Field(
+        default={}, description="Replaces single answers and keeps the others. null removes an answer."
+    )
     superseded_media_ids: MediaIds = []
     reason: Reason
 
@@ -59,8 +62,26 @@ class EvidenceAdditionCreate(QueueableWrite):
     note: Note = ""
 
 
+class EvidenceStrike(IdempotentWrite):
+    reason: Reason
+
+
+class IdentityCorrection(IdentityChanges, IdempotentWrite):
+    reason: Reason
+
+
 class StageRollback(IdempotentWrite):
     expected_stage: Stage
+    reason: Reason
+
+
+class HoldCreate(IdempotentWrite):
+    reason: Reason
+    replaced_hold_id: UUID | None = Field(default=None, description="The active hold, to change its reason.")
+
+
+class HoldRelease(IdempotentWrite):
+    hold_id: UUID = Field(description="The order record of the hold that the client believes to be active.")
     reason: Reason
 
 
@@ -156,13 +177,10 @@ class StageRecordDetail(StageEntry):
     superseded_media: list[MediaDetail]
 
 
-class EvidenceAdditionDetail(ApiModel):
-    id: UUID
-    stage: Stage
-    user: UserReference
-    occurred_at: datetime
-    note: str
-    media: list[MediaDetail]
+class FieldChangeDetail(ApiModel):
+    field: RecordedField
+    old_value: str | int | bool | None
+    new_value: str | int | bool | None
 
 
 class OrderRecordDetail(ApiModel):
@@ -173,6 +191,17 @@ class OrderRecordDetail(ApiModel):
     reason: str
     certificate_no: str | None
     price_paise: int | None
+    changes: list[FieldChangeDetail] = Field(description="Those that the user may see.")
+
+
+class EvidenceAdditionDetail(ApiModel):
+    id: UUID
+    stage: Stage
+    user: UserReference
+    occurred_at: datetime
+    note: str
+    media: list[MediaDetail]
+    strike: OrderRecordDetail | None = Field(description="The record that struck this evidence out.")
 
 
 class VehicleDetail(VehicleSummary):
@@ -183,6 +212,9 @@ class VehicleDetail(VehicleSummary):
     certificate_no: str | None
     agreed_price_paise: int | None = Field(description="Also null when the user may not see it.")
     active_hold_id: UUID | None
+    revision: int = Field(description="The number of moves back.")
+    has_gas_cylinder: bool = Field(description="If true, Depolluted requires the item `gas_cylinder`.")
+    reported_collector_name: str | None = Field(description="A former agent who reported the collection.")
     creator: UserReference
     created_at: datetime
     customer_contact: CustomerContact | None
@@ -199,3 +231,6 @@ class VehicleDetail(VehicleSummary):
     can_release: bool
     can_cancel: bool
     can_record_certificate: bool
+    can_correct_identity: bool
+    can_replace_documents: bool
+    can_strike_evidence: bool

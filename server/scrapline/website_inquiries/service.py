@@ -1,21 +1,18 @@
 from datetime import datetime
 from uuid import uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
 from scrapline.customers.phones import require_phone
 from scrapline.database import acquire_advisory_lock
-from scrapline.errors import ConflictError, ErrorCode
 from scrapline.follow_ups.service import calculate_first_follow_up
 from scrapline.leads.events import publish_lead_changed
-from scrapline.leads.schemas import LeadFields
+from scrapline.leads.ownership import choose_lead_owner, replace_inactive_owner
 from scrapline.leads.search import build_registration_key
-from scrapline.leads.service import apply_lead_fields
+from scrapline.leads.service import apply_lead_values
 from scrapline.models import (
-    CAN_LOG_IN_FILTER,
     OPEN_LEAD_FILTER,
     Interaction,
     InteractionType,
@@ -23,27 +20,10 @@ from scrapline.models import (
     LeadSource,
     LeadStatus,
     NotificationKind,
-    Role,
     TextCode,
-    User,
 )
 from scrapline.notifications.service import notify_user
 from scrapline.website_inquiries.schemas import WebsiteInquiry
-
-
-async def choose_owner(session: AsyncSession) -> User:
-    """Return the active telecaller with the fewest open leads; without one a manager, then an admin."""
-    open_lead_count = select(func.count()).where(Lead.owner_id == User.id, OPEN_LEAD_FILTER).scalar_subquery()
-    owner = await session.scalar(
-        select(User)
-        .where(CAN_LOG_IN_FILTER, User.role.in_(SALES_ROLES))
-        .order_by(User.role != Role.TELECALLER, User.role != Role.MANAGER, open_lead_count, User.id)
-        .limit(1)
-        .with_for_update(read=True)
-    )
-    if owner is None:
-        raise ConflictError(ErrorCode.USER_UNAVAILABLE, "no active user has a role in SALES_ROLES")
-    return owner
 
 
 async def lock_open_lead(session: AsyncSession, phone: str, registration_number: str) -> Lead | None:
@@ -59,17 +39,17 @@ async def lock_open_lead(session: AsyncSession, phone: str, registration_number:
     return leads.first()
 
 
-async def add_lead(session: AsyncSession, inquiry: WebsiteInquiry, settings: Settings, now: datetime) -> Lead:
+async def add_lead(session: AsyncSession, inquiry: WebsiteInquiry, phone: str, now: datetime) -> Lead:
     lead = Lead(
         id=uuid4(),
         status=LeadStatus.NEW,
-        owner_id=(await choose_owner(session)).id,
+        source=LeadSource.WEBSITE,
+        owner_id=(await choose_lead_owner(session)).id,
         next_follow_up_at=await calculate_first_follow_up(session, now),
         created_at=now,
         received_at=now,
     )
-    fields = LeadFields(source=LeadSource.WEBSITE, **inquiry.model_dump())
-    await apply_lead_fields(session, lead, fields, settings=settings, now=now)
+    await apply_lead_values(session, lead, inquiry.model_dump(by_alias=False) | {"phone": phone}, now)
     session.add(lead)
     return lead
 
@@ -102,14 +82,12 @@ async def record_inquiry(
     await acquire_advisory_lock(session, "scrapline.website_inquiries")
     if lead := await lock_open_lead(session, phone, inquiry.registration_number):
         add_repeat_note(session, lead, inquiry, now)
+        await replace_inactive_owner(session, lead, user=None, now=now)
     else:
-        lead = await add_lead(session, inquiry, settings, now)
-
-    owner = await session.get_one(User, lead.owner_id)
-    recipient = owner if owner.active else await choose_owner(session)
+        lead = await add_lead(session, inquiry, phone, now)
     await notify_user(
         session,
-        user_id=recipient.id,
+        user_id=lead.owner_id,
         kind=NotificationKind.WEBSITE_INQUIRY,
         actor=None,
         subject=lead.customer_name,

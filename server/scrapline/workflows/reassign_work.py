@@ -4,10 +4,11 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Executable, and_, any_, func, or_, select
+from sqlalchemy import ColumnElement, Executable, and_, any_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.accounts.service import lock_account
+from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
 from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
 from scrapline.leads.ownership import transfer_leads
@@ -17,6 +18,7 @@ from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
     UNFINISHED_TASK_FILTER,
     Lead,
+    NotificationKind,
     Pickup,
     Stage,
     Task,
@@ -25,9 +27,10 @@ from scrapline.models import (
     Vehicle,
     build_enum_filter,
 )
+from scrapline.notifications.service import notify_user
 from scrapline.pickups.booking import update_pickup
 from scrapline.pickups.locks import get_vehicle_for_update
-from scrapline.pickups.schemas import PickupFields
+from scrapline.pickups.schemas import PickupChanges
 from scrapline.schemas import ApiModel, RequestModel
 from scrapline.statements import cache_statement
 from scrapline.tasks.automatic_tasks import reassign_tasks
@@ -89,21 +92,43 @@ async def reassign_pickups(
         # The pickup may have been finished or reassigned before the lock was granted.
         if pickup is None or not pickup.is_open or pickup.agent_id != user_id:
             continue
-        pickup_date = pickup.scheduled_at.astimezone(settings.business_timezone).date()
-        fields = PickupFields.from_entity(pickup, agent_id=agent_id, date=pickup_date)
         await update_pickup(
-            session, pickup_id=pickup.id, fields=fields, user=admin, settings=settings, now=now
+            session,
+            pickup_id=pickup.id,
+            changes=PickupChanges(agent_id=agent_id),
+            user=admin,
+            settings=settings,
+            now=now,
         )
 
 
 async def reassign_leads_and_tasks(
-    session: AsyncSession, user_id: UUID, successor_id: UUID, *, admin: User, now: datetime
+    session: AsyncSession, user: User, successor_id: UUID, *, admin: User, now: datetime
 ) -> None:
     successor = await get_assignable_user(session, successor_id)
-    leads = await session.scalars(select(Lead).where(build_open_lead_filter(user_id)).with_for_update())
-    await transfer_leads(session, leads.all(), successor, assigner=admin, now=now)
+    result = await session.scalars(select(Lead).where(build_open_lead_filter(user.id)).with_for_update())
+    if leads := result.all():
+        await transfer_leads(session, leads, successor, assigner=admin, now=now)
+        for recipient in (user, successor):
+            await notify_user(
+                session,
+                user_id=recipient.id,
+                kind=NotificationKind.LEADS_TRANSFERRED,
+                actor=admin,
+                subject=user.name,
+                detail=successor.name,
+                now=now,
+            )
+    if successor.role not in SALES_ROLES:
+        is_rebooking_task = build_open_task_filter(user.id) & (Task.kind == TaskKind.REBOOKING)
+        await reassign_tasks(session, is_rebooking_task, assignee=admin, assigner=admin, now=now)
+    can_perform_task = true() if successor.role in SALES_ROLES else Task.kind != TaskKind.REBOOKING
     await reassign_tasks(
-        session, build_open_task_filter(user_id), assignee=successor, assigner=admin, now=now
+        session,
+        build_open_task_filter(user.id) & can_perform_task,
+        assignee=successor,
+        assigner=admin,
+        now=now,
     )
 
 
@@ -128,5 +153,5 @@ async def reassign_work(
             session, user_id, reassignment.pickup_agent_id, admin=admin, settings=settings, now=now
         )
     if reassignment.successor_id:
-        await reassign_leads_and_tasks(session, user_id, reassignment.successor_id, admin=admin, now=now)
+        await reassign_leads_and_tasks(session, user, reassignment.successor_id, admin=admin, now=now)
     return user

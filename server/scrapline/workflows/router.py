@@ -3,36 +3,54 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from scrapline.accounts.queries import get_account_detail
-from scrapline.accounts.schemas import AccountDetail
+from scrapline.accounts.schemas import AccountChanges, AccountDetail
+from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.auth.dependencies import CurrentAdmin, CurrentUser
+from scrapline.customers.schemas import CustomerChanges, CustomerDetail
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.leads.queries import get_lead_detail
-from scrapline.leads.schemas import LeadDetail, LeadFields
+from scrapline.leads.schemas import LeadChanges, LeadDetail
+from scrapline.vehicles import identity
 from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail
 from scrapline.workflows import convert_lead as conversion_workflow
 from scrapline.workflows import deactivate_user as deactivation_workflow
 from scrapline.workflows import reassign_work as reassignment_workflow
 from scrapline.workflows import update_account as account_update_workflow
-from scrapline.workflows import update_lead as lead_update_workflow
+from scrapline.workflows import update_customer as customer_update_workflow
 from scrapline.workflows.convert_lead import LeadConversion
 from scrapline.workflows.reassign_work import OpenWork, WorkReassignment
-from scrapline.workflows.update_account import AccountUpdate
 
 router = APIRouter()
 
 
-@router.put("/leads/{lead_id}", tags=["leads"])
+@router.patch("/customers/{customer_id}", tags=["customers"])
+async def update_customer(
+    customer_id: UUID,
+    changes: CustomerChanges,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> CustomerDetail:
+    require_role(user, SALES_ROLES)
+    customer = await customer_update_workflow.update_customer(
+        session, customer_id=customer_id, changes=changes, user=user, settings=settings, now=now
+    )
+    return CustomerDetail.model_validate(customer)
+
+
+@router.patch("/leads/{lead_id}", tags=["leads"])
 async def update_lead(
     lead_id: UUID,
-    fields: LeadFields,
+    changes: LeadChanges,
     session: DatabaseSession,
     user: CurrentUser,
     settings: AppSettings,
     now: CurrentTime,
 ) -> LeadDetail:
-    await lead_update_workflow.update_lead(
-        session, lead_id=lead_id, fields=fields, user=user, settings=settings, now=now
+    await identity.update_lead(
+        session, lead_id=lead_id, changes=changes, user=user, settings=settings, now=now
     )
     return await get_lead_detail(session, lead_id, user=user, settings=settings, now=now)
 
@@ -47,22 +65,22 @@ async def convert_lead(
     now: CurrentTime,
 ) -> VehicleDetail:
     vehicle = await conversion_workflow.convert_lead(
-        session, lead_id=lead_id, conversion=conversion, user=user, now=now
+        session, lead_id=lead_id, conversion=conversion, user=user, settings=settings, now=now
     )
     return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 
 
-@router.put("/accounts/{user_id}", tags=["accounts"])
+@router.patch("/accounts/{user_id}", tags=["accounts"])
 async def update_account(
     user_id: UUID,
-    account_update: AccountUpdate,
+    changes: AccountChanges,
     session: DatabaseSession,
     admin: CurrentAdmin,
     settings: AppSettings,
     now: CurrentTime,
 ) -> AccountDetail:
     await account_update_workflow.update_account(
-        session, user_id, account_update, admin=admin, settings=settings, now=now
+        session, user_id, changes, admin=admin, settings=settings, now=now
     )
     return await get_account_detail(session, user_id, settings)
 

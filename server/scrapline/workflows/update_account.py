@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.accounts import service as account_service
-from scrapline.accounts.schemas import AccountFields
+from scrapline.accounts.schemas import AccountChanges
 from scrapline.config import Settings
 from scrapline.errors import ConflictError, ErrorCode
 from scrapline.models import Role, User
@@ -13,28 +13,22 @@ from scrapline.pickups.rebooking_tasks import reassign_rebooking_tasks
 from scrapline.workflows.reassign_work import count_open_work, reassign_pickups
 
 
-class AccountUpdate(AccountFields):
-    pickup_agent_id: UUID | None = Field(
-        default=None, description="Required when an agent with open pickups gets another role."
-    )
-
-
 async def update_account(
     session: AsyncSession,
     user_id: UUID,
-    account_update: AccountUpdate,
+    changes: AccountChanges,
     *,
     admin: User,
     settings: Settings,
     now: datetime,
 ) -> None:
     user = await account_service.lock_account(session, user_id)
-    if user.role == Role.AGENT and account_update.role != Role.AGENT:
-        if agent_id := account_update.pickup_agent_id:
+    if user.role == Role.AGENT and changes.role not in (MISSING, Role.AGENT):
+        if agent_id := changes.pickup_agent_id:
             await reassign_pickups(session, user.id, agent_id, admin=admin, settings=settings, now=now)
         open_work = await count_open_work(session, user.id)
         if open_work.pickup_count:
             message = f"user id={user.id} has pickup_count={open_work.pickup_count}; set pickupAgentId"
             raise ConflictError(ErrorCode.OPEN_PICKUPS_REMAIN, message)
-    await account_service.update_account(session, user, account_update, settings)
+    await account_service.update_account(session, user, changes, settings)
     await reassign_rebooking_tasks(session, user, assigner=admin, now=now)

@@ -8,7 +8,7 @@ from tests.responses import get_error
 
 
 async def test_user_edits_their_own_name_and_phone(agent_client):
-    response = await agent_client.put("/me/account", json={"name": " इमरान  ख़ान ", "phone": "09876543210"})
+    response = await agent_client.patch("/me/account", json={"name": " इमरान  ख़ान ", "phone": "09876543210"})
 
     profile = (await agent_client.get("/me")).json()
     assert (profile["name"], profile["phone"]) == ("इमरान ख़ान", "+919876543210")
@@ -16,7 +16,7 @@ async def test_user_edits_their_own_name_and_phone(agent_client):
 
 
 async def test_user_cannot_edit_their_own_role(agent_client):
-    response = await agent_client.put("/me/account", json={"name": "Imran", "role": "admin"})
+    response = await agent_client.patch("/me/account", json={"name": "Imran", "role": "admin"})
 
     assert response.json()["invalidFields"] == ["role"]
 

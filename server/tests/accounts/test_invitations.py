@@ -8,6 +8,7 @@ from sqlalchemy import select
 from scrapline.models import AccountCode, User
 from tests.factories.accounts import NEW_PASSWORD, invite_user, issue_code, log_in, redeem_code
 from tests.factories.users import create_user
+from tests.factories.writes import build_write
 from tests.responses import get_error
 
 
@@ -51,11 +52,35 @@ async def test_invitation_is_valid_for_7_days(anonymous_client, invitation, cloc
 async def test_code_works_only_once(anonymous_client, invitation):
     await redeem_code(anonymous_client, invitation["code"])
 
-    assert get_error(await redeem_code(anonymous_client, invitation["code"])) == (422, "invalid_code")
+    response = await redeem_code(anonymous_client, invitation["code"], "another password")
+
+    assert get_error(response) == (422, "invalid_code")
+
+
+async def test_repeated_redemption_with_the_same_password_returns_the_email(anonymous_client, invitation):
+    await redeem_code(anonymous_client, invitation["code"])
+
+    assert (await redeem_code(anonymous_client, invitation["code"])).json() == {"email": "ravi@example.com"}
+
+
+async def test_repeated_invitation_returns_a_working_code(admin_client, anonymous_client):
+    write = build_write()
+    await invite_user(admin_client, **write)
+
+    code = (await invite_user(admin_client, **write)).json()["code"]
+
+    assert (await redeem_code(anonymous_client, code)).json() == {"email": "ravi@example.com"}
+
+
+async def test_repeated_invitation_issues_no_code_after_the_user_has_joined(admin_client, anonymous_client):
+    write = build_write()
+    await redeem_code(anonymous_client, (await invite_user(admin_client, **write)).json()["code"])
+
+    assert (await invite_user(admin_client, **write)).json() == write
 
 
 async def test_only_one_concurrent_redemption_succeeds(anonymous_client, invitation, send_concurrently):
-    requests = [redeem_code(anonymous_client, invitation["code"]) for _ in range(2)]
+    requests = [redeem_code(anonymous_client, invitation["code"], f"password {index}") for index in range(2)]
 
     responses = await send_concurrently(requests, locked_model=User)
 

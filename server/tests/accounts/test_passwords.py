@@ -77,3 +77,13 @@ async def test_login_fails_when_the_password_changes_during_verification(
     monkeypatch.setattr(passwords, "run_in_threadpool", run_after_password_change)
 
     assert get_error(await log_in(anonymous_client, agent)) == (401, "invalid_credentials")
+
+
+async def test_repeated_password_change_succeeds_and_keeps_the_new_password(
+    agent_client, anonymous_client, agent
+):
+    await change_password(agent_client)
+
+    (await change_password(agent_client)).raise_for_status()
+
+    assert (await log_in(anonymous_client, agent, password=NEW_PASSWORD)).json()["userId"] == str(agent.id)

@@ -105,7 +105,7 @@ async def test_a_rollback_marks_the_record_that_it_undid(session, manager_client
     ("values", "expected_title", "expected_field"),
     [
         ({"kind": "hold", "reason": "Open loan"}, "Put on hold", "Reason Open loan"),
-        ({"kind": "inherited_hold", "reason": "Theft flag"}, "from an earlier order", "Reason Theft flag"),
+        ({"kind": "inherited_hold", "reason": "Theft flag"}, "from another order", "Reason Theft flag"),
         ({"kind": "release", "reason": "Loan repaid"}, "Hold released", "Reason Loan repaid"),
         ({"kind": "cancellation", "reason": "Backed out"}, "Order cancelled", "Reason Backed out"),
         ({"kind": "deposit_certificate", "certificate_no": "C-7"}, "Certificate of Deposit", "Number C-7"),

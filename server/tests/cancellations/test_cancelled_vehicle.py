@@ -105,7 +105,7 @@ async def test_lead_edit_cannot_change_the_registration(
 ):
     fields = build_lead_fields(registrationNumber=registration_number)
 
-    assert get_error(await manager_client.put(f"/leads/{vehicle.lead_id}", json=fields)) == expected_result
+    assert get_error(await manager_client.patch(f"/leads/{vehicle.lead_id}", json=fields)) == expected_result
 
 
 async def test_conversion_cannot_change_the_registration(manager_client, vehicle):

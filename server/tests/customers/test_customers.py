@@ -27,7 +27,7 @@ async def test_only_roles_that_see_all_leads_access_customers(role_client, sessi
 
     assert (await role_client.get("/customers")).status_code == expected_status
     assert (await role_client.get(url)).status_code == expected_status
-    assert (await role_client.put(url, json=build_customer_update())).status_code == expected_status
+    assert (await role_client.patch(url, json=build_customer_update())).status_code == expected_status
 
 
 async def test_second_lead_neither_overwrites_nor_reveals_the_customer(yard_client, session):
@@ -45,7 +45,7 @@ async def test_second_lead_neither_overwrites_nor_reveals_the_customer(yard_clie
 async def test_new_customer_phone_applies_to_their_leads(telecaller_client, session):
     lead = await create_lead(session)
 
-    await telecaller_client.put(
+    await telecaller_client.patch(
         f"/customers/{lead.customer_id}", json=build_customer_update(phone="98111 22333")
     )
 
@@ -56,7 +56,7 @@ async def test_customer_cannot_take_the_phone_of_another_customer(telecaller_cli
     await create_lead(session, phone="+919876543210")
     lead = await create_lead(session)
 
-    response = await telecaller_client.put(
+    response = await telecaller_client.patch(
         f"/customers/{lead.customer_id}", json=build_customer_update(phone="9876543210")
     )
 
@@ -77,6 +77,6 @@ async def test_customer_is_deleted_with_their_last_lead(
 async def test_correcting_a_lead_phone_leaves_no_customer_with_the_old_phone(manager_client, session):
     lead = await create_lead(session)
 
-    await manager_client.put(f"/leads/{lead.id}", json=build_lead_fields(phone="9811122333"))
+    await manager_client.patch(f"/leads/{lead.id}", json=build_lead_fields(phone="9811122333"))
 
     assert (await load_entity(session, Customer)).phone == "+919811122333"

@@ -1,6 +1,8 @@
 import pytest
 
 from scrapline.customers.phones import format_phone, parse_phone
+from tests.factories.leads import build_lead_create
+from tests.responses import get_error
 
 
 @pytest.mark.parametrize(
@@ -51,3 +53,11 @@ def test_foreign_number_may_have_fewer_national_digits():
 )
 def test_phone_is_formatted_as_written_locally(phone, expected_text):
     assert format_phone(phone, "IN") == expected_text
+
+
+@pytest.mark.parametrize("phone", ["98765043211", "011-25551234-35"])
+async def test_lead_with_a_phone_that_has_extra_digits_is_rejected(telecaller_client, phone):
+    assert get_error(await telecaller_client.post("/leads", json=build_lead_create(phone=phone))) == (
+        422,
+        "invalid_phone",
+    )

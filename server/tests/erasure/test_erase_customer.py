@@ -116,7 +116,7 @@ async def test_a_concurrent_customer_edit_and_erasure_do_not_deadlock(
     erasure = asyncio.create_task(erase_customer(lead))
     await wait_until_blocked(session, connection_count=1)
     customer_update = {"name": "Zubin", "phone": "9811122244", "address": ""}
-    edit = asyncio.create_task(manager_client.put(f"/customers/{lead.customer_id}", json=customer_update))
+    edit = asyncio.create_task(manager_client.patch(f"/customers/{lead.customer_id}", json=customer_update))
     await wait_until_blocked(session, connection_count=2)
     await session.commit()
 

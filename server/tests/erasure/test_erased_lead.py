@@ -35,7 +35,7 @@ async def test_an_erased_lead_offers_no_sales_action(session, lead, admin_client
 @pytest.mark.parametrize(
     ("method", "path", "body"),
     [
-        ("PUT", "", build_lead_fields()),
+        ("PATCH", "", build_lead_fields()),
         ("POST", "/interactions", build_interaction_create()),
         ("POST", "/status", build_status_update()),
         ("POST", "/convert", {"registrationNumber": "AB12CD3456"}),
@@ -53,7 +53,7 @@ async def test_an_interaction_of_an_erased_lead_cannot_be_edited(session, lead, 
     interaction = await create_interaction(session, lead)
     await erase_customer(lead)
 
-    response = await admin_client.put(f"/interactions/{interaction.id}", json=build_interaction_fields())
+    response = await admin_client.patch(f"/interactions/{interaction.id}", json=build_interaction_fields())
 
     assert get_error(response) == (409, "customer_erased")
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import text
 
-from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.leads.follow_up_jobs import assign_due_follow_ups
 from scrapline.models import Task
 from tests.factories.interactions import create_interaction
 from tests.factories.leads import build_status_update, create_lead

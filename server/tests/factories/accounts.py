@@ -14,7 +14,7 @@ async def invite_user(admin_client, **overrides):
 
 
 async def update_account(admin_client, user, **overrides):
-    return await admin_client.put(f"/accounts/{user.id}", json=build_account_fields(user, **overrides))
+    return await admin_client.patch(f"/accounts/{user.id}", json=build_account_fields(user, **overrides))
 
 
 async def deactivate_user(admin_client, user, **reassignment):

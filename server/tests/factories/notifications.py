@@ -14,3 +14,7 @@ async def create_notification(session, user, *, push_status=PushStatus.PENDING, 
         "next_push_at": NOW if push_status == PushStatus.PENDING else None,
     }
     return await save_entity(session, Notification(**defaults | overrides))
+
+
+async def list_notification_kinds(client):
+    return sorted(item["kind"] for item in (await client.get("/notifications")).json()["items"])

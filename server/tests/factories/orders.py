@@ -42,3 +42,12 @@ async def put_deposit_certificate(client, vehicle, certificate_no):
 async def reopen_and_convert(client, lead_id, **conversion):
     (await client.post(f"/leads/{lead_id}/status", json=build_write(status="interested"))).raise_for_status()
     return await client.post(f"/leads/{lead_id}/convert", json=conversion)
+
+
+async def post_identity_correction(client, vehicle, **fields):
+    correction = build_write(reason="Checked against the RC") | fields
+    return await client.post(f"/vehicles/{vehicle.id}/identity-corrections", json=correction)
+
+
+async def post_conversion(client, lead, **fields):
+    return await client.post(f"/leads/{lead.id}/convert", json=build_write(**fields))

@@ -18,8 +18,8 @@ from scrapline.models import (
     TaskKind,
     TaskStatus,
 )
+from scrapline.vehicles.derived_columns import update_metric_columns
 from scrapline.vehicles.evidence import get_effective_evidence
-from scrapline.vehicles.records import update_metric_columns
 from tests.factories.leads import create_lead
 from tests.factories.persistence import save_entity
 from tests.factories.pickups import get_locality

@@ -4,6 +4,7 @@ from scrapline.models import Stage
 from scrapline.vehicles.stages import NEXT_STAGES
 from tests.factories.media import create_media_ids
 from tests.factories.pickups import build_location
+from tests.factories.writes import build_write
 
 REQUIRED_VALUES = {
     Stage.COLLECTED: {"location": build_location()},
@@ -48,3 +49,20 @@ def build_correction(*, stage, **overrides):
 async def issue_certificate(client, vehicle, certificate_no, **overrides):
     stage_move = build_stage_move(expected_stage="dismantled", certificateNo=certificate_no, **overrides)
     return await client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
+
+
+async def post_evidence(client, vehicle, media_ids, **overrides):
+    addition = build_write(stage="collected", mediaIds=media_ids) | overrides
+    return await client.post(f"/vehicles/{vehicle.id}/evidence", json=addition)
+
+
+async def post_rollback(client, vehicle, expected_stage):
+    return await client.post(
+        f"/vehicles/{vehicle.id}/rollback", json=build_rollback(expected_stage=expected_stage)
+    )
+
+
+async def post_correction(client, vehicle, stage, **overrides):
+    return await client.post(
+        f"/vehicles/{vehicle.id}/corrections", json=build_correction(stage=stage, **overrides)
+    )

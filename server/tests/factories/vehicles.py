@@ -1,8 +1,8 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import LeadStatus, Role, Stage, Vehicle
+from scrapline.vehicles.moves import advance_stage
 from scrapline.vehicles.schemas import StageMove
-from scrapline.vehicles.service import advance_stage
 from scrapline.vehicles.stages import NEXT_STAGES, STAGE_DEFINITIONS
 from tests.factories.leads import create_lead
 from tests.factories.persistence import save_entity

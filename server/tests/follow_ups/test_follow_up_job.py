@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from scrapline.follow_ups.jobs import assign_due_follow_ups
+from scrapline.leads.follow_up_jobs import assign_due_follow_ups
 from scrapline.models import Lead, LeadStatus, Notification, Task
 from tests.factories.interactions import build_interaction_create
 from tests.factories.leads import create_lead

@@ -12,7 +12,7 @@ async def test_editing_the_newest_outcome_recalculates_the_follow_up(
 ):
     interaction_id = await log_interaction(outcome="no_answer")
 
-    await telecaller_client.put(
+    await telecaller_client.patch(
         f"/interactions/{interaction_id}", json=build_interaction_fields(outcome="reached")
     )
 
@@ -25,7 +25,7 @@ async def test_editing_an_older_outcome_leaves_the_follow_up_unchanged(
     older_id = await log_interaction(outcome="callback", ageMs=60_000)
     await log_interaction(outcome="no_answer")
 
-    response = await telecaller_client.put(
+    response = await telecaller_client.patch(
         f"/interactions/{older_id}", json=build_interaction_fields(outcome="reached")
     )
 
@@ -39,7 +39,9 @@ async def test_editing_a_note_into_an_outcome_completes_the_task(
     await create_follow_up_task(session, lead)
     note_id = await log_interaction(type="note", outcome=None, note="Spoke to the owner")
 
-    await telecaller_client.put(f"/interactions/{note_id}", json=build_interaction_fields(outcome="reached"))
+    await telecaller_client.patch(
+        f"/interactions/{note_id}", json=build_interaction_fields(outcome="reached")
+    )
 
     assert (await load_entity(session, Task)).status == "done"
 

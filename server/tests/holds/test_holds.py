@@ -42,7 +42,7 @@ async def test_held_vehicle_is_not_waiting_work(compliance_client, yard_client, 
 
 
 async def test_held_filter_lists_the_reason(compliance_client, yard_client, session, vehicle):
-    await create_vehicle(session)
+    await create_vehicle(session, registration_number="HR26AK7310")
     await post_hold(compliance_client, vehicle)
 
     response = await yard_client.get("/vehicles?held=true")
@@ -88,6 +88,14 @@ async def test_registration_cannot_change_during_a_hold(manager_client, vehicle)
     await post_hold(manager_client, vehicle)
 
     fields = build_lead_fields(registrationNumber="XY99Z0001")
-    response = await manager_client.put(f"/leads/{vehicle.lead_id}", json=fields)
+    response = await manager_client.patch(f"/leads/{vehicle.lead_id}", json=fields)
 
     assert get_error(response) == (409, "registration_locked")
+
+
+async def test_hold_that_names_the_active_hold_replaces_its_reason(compliance_client, vehicle):
+    hold_id = (await post_hold(compliance_client, vehicle)).json()["activeHoldId"]
+
+    response = await post_hold(compliance_client, vehicle, reason="Theft flag", replacedHoldId=hold_id)
+
+    assert response.json()["holdReason"] == "Theft flag"

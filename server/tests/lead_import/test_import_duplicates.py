@@ -33,7 +33,7 @@ async def test_same_file_adds_nothing_after_the_phone_and_registration_were_edit
     await post_import(manager_client, build_csv([HEADER, ROW]), manager)
     lead = await load_entity(session, Lead)
     fields = build_lead_fields(phone="9000000000", registrationNumber="MPJ 123")
-    (await manager_client.put(f"/leads/{lead.id}", json=fields)).raise_for_status()
+    (await manager_client.patch(f"/leads/{lead.id}", json=fields)).raise_for_status()
 
     response = await post_import(manager_client, build_csv([HEADER, ROW]), manager)
 

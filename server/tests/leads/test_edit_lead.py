@@ -11,7 +11,7 @@ from tests.responses import get_error
 from tests.times import NOW
 
 
-@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_owner_edits_and_deletes_within_24_hours(telecaller_client, telecaller, session, method):
     lead = await create_lead(session, owner=telecaller, created_at=NOW - timedelta(hours=24))
 
@@ -20,7 +20,7 @@ async def test_owner_edits_and_deletes_within_24_hours(telecaller_client, teleca
     assert response.is_success
 
 
-@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_owner_cannot_edit_or_delete_after_24_hours(telecaller_client, telecaller, session, method):
     lead = await create_lead(session, owner=telecaller, created_at=NOW - timedelta(hours=24, seconds=1))
 
@@ -29,7 +29,7 @@ async def test_owner_cannot_edit_or_delete_after_24_hours(telecaller_client, tel
     assert get_error(response) == (403, "edit_window_expired")
 
 
-@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_telecaller_cannot_edit_or_delete_the_lead_of_another(telecaller_client, session, method):
     lead = await create_lead(session)
 
@@ -53,7 +53,7 @@ async def test_management_edits_any_lead_at_any_time(role_client, session):
         "notes": "No battery",
     }
 
-    response = await role_client.put(f"/leads/{lead.id}", json=build_lead_fields(**fields))
+    response = await role_client.patch(f"/leads/{lead.id}", json=build_lead_fields(**fields))
 
     assert {name: response.json()[name] for name in fields} == fields
 
@@ -67,7 +67,7 @@ async def test_lead_with_a_vehicle_cannot_be_deleted(manager_client, session):
 async def test_lead_with_a_vehicle_must_keep_a_registration(manager_client, session):
     vehicle = await create_vehicle(session)
 
-    response = await manager_client.put(
+    response = await manager_client.patch(
         f"/leads/{vehicle.lead_id}", json=build_lead_fields(registrationNumber="")
     )
 

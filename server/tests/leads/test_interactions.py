@@ -47,7 +47,7 @@ async def test_editing_the_text_of_an_interaction_leaves_the_status_unchanged(
 ):
     interaction = await create_interaction(session, lead, outcome="reached")
 
-    response = await telecaller_client.put(
+    response = await telecaller_client.patch(
         f"/interactions/{interaction.id}", json=build_interaction_fields(outcome="reached", note="Edited")
     )
 
@@ -83,7 +83,7 @@ async def test_replayed_interaction_is_stored_once(telecaller_client, session, l
     assert await count_rows(session, Interaction) == 1
 
 
-@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_author_cannot_edit_or_delete_after_24_hours(telecaller_client, session, lead, method):
     interaction = await create_interaction(session, lead, occurred_at=NOW - timedelta(hours=24, seconds=1))
 
@@ -105,3 +105,19 @@ async def test_only_management_deletes_the_interaction_of_another(
     response = await role_client.delete(f"/interactions/{interaction.id}")
 
     assert response.status_code == expected_status
+
+
+async def test_get_returns_the_interaction(telecaller_client, session, lead):
+    interaction = await create_interaction(session, lead, note="Asked for a quote")
+
+    response = await telecaller_client.get(f"/interactions/{interaction.id}")
+
+    assert response.json()["note"] == "Asked for a quote"
+
+
+async def test_get_hides_the_interaction_of_an_invisible_lead(yard_client, session, lead):
+    interaction = await create_interaction(session, lead)
+
+    response = await yard_client.get(f"/interactions/{interaction.id}")
+
+    assert get_error(response) == (404, "not_found")

@@ -32,7 +32,7 @@ async def test_other_roles_list_only_their_own_leads(create_client, session, rol
     ("method", "path", "body"),
     [
         ("GET", "", None),
-        ("PUT", "", build_lead_fields()),
+        ("PATCH", "", build_lead_fields()),
         ("DELETE", "", None),
         ("POST", "/status", build_status_update()),
         ("POST", "/interactions", build_interaction_create()),

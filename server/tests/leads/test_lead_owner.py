@@ -2,6 +2,7 @@ import pytest
 
 from scrapline.models import Task
 from tests.factories.leads import create_lead
+from tests.factories.notifications import list_notification_kinds
 from tests.factories.persistence import load_entity
 from tests.factories.tasks import create_follow_up_task
 from tests.factories.users import create_user
@@ -35,3 +36,28 @@ async def test_inactive_user_cannot_become_the_owner(manager_client, session):
     response = await change_owner(manager_client, await create_lead(session), inactive_user)
 
     assert get_error(response) == (422, "user_unavailable")
+
+
+async def test_owner_change_notifies_both_owners(
+    session, manager_client, telecaller_client, agent_client, telecaller, agent
+):
+    lead = await create_lead(session, owner=telecaller)
+
+    await manager_client.put(f"/leads/{lead.id}/owner", json={"ownerId": str(agent.id)})
+
+    assert await list_notification_kinds(telecaller_client) == ["lead_unassigned"]
+    assert await list_notification_kinds(agent_client) == ["lead_assigned"]
+
+
+async def test_repeated_owner_change_is_in_the_timeline_once(session, manager_client, telecaller, agent):
+    lead = await create_lead(session, owner=telecaller)
+    await manager_client.put(f"/leads/{lead.id}/owner", json={"ownerId": str(agent.id)})
+
+    response = await manager_client.put(f"/leads/{lead.id}/owner", json={"ownerId": str(agent.id)})
+
+    [change] = response.json()["ownerChanges"]
+    assert [change[key]["name"] for key in ("user", "previousOwner", "owner")] == [
+        "Vikram Sethi",
+        "Priya Nair",
+        "Imran Khan",
+    ]

@@ -58,10 +58,31 @@ async def test_converted_lead_keeps_its_status(telecaller_client, session):
     assert get_error(await change_status(telecaller_client, vehicle.lead)) == (409, "lead_converted")
 
 
-async def test_queued_change_does_not_override_a_newer_one(telecaller_client, lead):
+async def test_queued_change_is_rejected_with_a_newer_status(telecaller_client, lead):
     await change_status(telecaller_client, lead, status="interested")
 
     response = await change_status(telecaller_client, lead, status="contacted", ageMs=60_000)
+
+    assert (response.status_code, response.json()["currentLeadStatus"]) == (409, "interested")
+
+
+async def test_change_made_without_seeing_a_colleagues_change_is_rejected(
+    telecaller_client, manager_client, manager, lead
+):
+    await change_status(manager_client, lead, status="lost", lostReason="Sold elsewhere")
+
+    response = await change_status(telecaller_client, lead, expectedRevision=0)
+
+    assert (response.json()["code"], response.json()["changedByName"]) == (
+        "lead_status_conflict",
+        manager.name,
+    )
+
+
+async def test_two_queued_changes_of_one_user_both_apply(telecaller_client, lead):
+    await change_status(telecaller_client, lead, status="contacted", expectedRevision=0)
+
+    response = await change_status(telecaller_client, lead, status="interested", expectedRevision=0)
 
     assert response.json()["status"] == "interested"
 

@@ -32,6 +32,7 @@ async def test_settings_list_the_kinds_that_the_role_can_receive(yard_client):
 
     assert response.json() == [
         {"kind": "follow_up_due", "isEnabled": False},
+        {"kind": "lead_assigned", "isEnabled": True},
         {"kind": "mention", "isEnabled": True},
         {"kind": "task_assigned", "isEnabled": True},
     ]

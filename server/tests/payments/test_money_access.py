@@ -43,7 +43,7 @@ async def test_unpaid_vehicles_are_neither_listed_nor_counted(role_client):
 async def test_edit_by_yard_keeps_the_quote(yard_client, manager_client, session, yard_operator, fields):
     lead = await create_lead(session, owner=yard_operator, quoted_price_paise=QUOTE_PAISE)
 
-    (await yard_client.put(f"/leads/{lead.id}", json=build_lead_fields(**fields))).raise_for_status()
+    (await yard_client.patch(f"/leads/{lead.id}", json=build_lead_fields(**fields))).raise_for_status()
 
     assert (await manager_client.get(f"/leads/{lead.id}")).json()["quotedPricePaise"] == QUOTE_PAISE
 

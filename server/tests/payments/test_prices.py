@@ -59,7 +59,7 @@ async def test_price_changes_are_in_the_history(manager_client, session):
         (Stage.COLLECTED, 500, 500, False),
         (Stage.COLLECTED, 0, 0, False),
         (Stage.COLLECTED, None, 0, True),
-        (Stage.COLLECTED, None, 500, False),
+        (Stage.COLLECTED, None, 500, True),
         (Stage.CLOSED, 500, 0, True),
         (Stage.CLOSED, None, 0, False),
     ],

@@ -46,7 +46,7 @@ async def test_refused_booking_leaves_no_notification(telecaller_client, session
 async def test_refused_reassignment_leaves_no_notification(telecaller_client, session, pickup, locality):
     inactive_agent = await create_user(session, role=Role.AGENT, active=False)
 
-    response = await telecaller_client.put(
+    response = await telecaller_client.patch(
         f"/pickups/{pickup.id}", json=build_pickup_fields(inactive_agent, locality)
     )
 
@@ -57,13 +57,17 @@ async def test_refused_reassignment_leaves_no_notification(telecaller_client, se
 async def test_new_time_or_address_notifies_the_agent(
     telecaller_client, session, pickup, agent, locality, change
 ):
-    await telecaller_client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality, **change))
+    await telecaller_client.patch(
+        f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality, **change)
+    )
 
     assert await list_notifications(session) == {(agent.id, "pickup_rescheduled", pickup.id)}
 
 
 async def test_unchanged_pickup_notifies_nobody(telecaller_client, session, pickup, agent, locality):
-    response = await telecaller_client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality))
+    response = await telecaller_client.patch(
+        f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality)
+    )
 
     assert (response.status_code, await list_notifications(session)) == (200, set())
 
@@ -71,7 +75,7 @@ async def test_unchanged_pickup_notifies_nobody(telecaller_client, session, pick
 async def test_reassignment_notifies_both_agents(telecaller_client, session, pickup, agent, locality):
     new_agent = await create_user(session, role=Role.AGENT)
 
-    await telecaller_client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(new_agent, locality))
+    await telecaller_client.patch(f"/pickups/{pickup.id}", json=build_pickup_fields(new_agent, locality))
 
     assert await list_notifications(session) == {
         (agent.id, "pickup_unassigned", None),

@@ -9,7 +9,7 @@ from tests.times import parse_local_time
 
 
 async def test_rescheduling_moves_the_task_due_time(telecaller_client, session, pickup, agent, locality):
-    await telecaller_client.put(
+    await telecaller_client.patch(
         f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality, date="2026-06-17", slot="morning")
     )
 
@@ -22,7 +22,7 @@ async def test_reassignment_gives_the_new_agent_an_unstarted_pickup_and_task(
     new_agent = await create_user(session, role=Role.AGENT)
     await agent_client.post(f"/pickups/{pickup.id}/start", json=build_pickup_start())
 
-    response = await telecaller_client.put(
+    response = await telecaller_client.patch(
         f"/pickups/{pickup.id}", json=build_pickup_fields(new_agent, locality)
     )
 
@@ -36,7 +36,7 @@ async def test_address_correction_keeps_the_pickup_en_route(
 ):
     await agent_client.post(f"/pickups/{pickup.id}/start", json=build_pickup_start())
 
-    response = await telecaller_client.put(
+    response = await telecaller_client.patch(
         f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality, street="54 Station Road")
     )
 
@@ -47,12 +47,12 @@ async def test_late_pickup_can_keep_its_ended_slot(create_client, clock, telecal
     clock.advance_by(timedelta(hours=8))
     client = await create_client(telecaller)
 
-    response = await client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality))
+    response = await client.patch(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality))
 
     assert response.status_code == 200
 
 
 async def test_agent_cannot_reschedule(agent_client, pickup, agent, locality):
-    response = await agent_client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality))
+    response = await agent_client.patch(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality))
 
     assert get_error(response) == (403, "forbidden")

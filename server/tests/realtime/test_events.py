@@ -44,7 +44,7 @@ async def test_lead_event_reaches_only_the_roles_that_see_all_leads(connect_user
 @pytest.mark.parametrize(
     ("method", "path_suffix", "body"),
     [
-        ("PUT", "", build_lead_fields()),
+        ("PATCH", "", build_lead_fields()),
         ("DELETE", "", None),
         ("POST", "/status", build_status_update()),
         ("POST", "/interactions", build_interaction_create()),

@@ -46,7 +46,7 @@ async def test_reassignment_reaches_the_previous_assignee(
     task = await create_task(session, assignee=agent, creator=manager)
     socket = await connect_user(agent)
 
-    await manager_client.put(f"/tasks/{task.id}", json=build_task_fields(manager))
+    await manager_client.patch(f"/tasks/{task.id}", json=build_task_fields(manager))
 
     assert await receive_task_id(socket) == str(task.id)
 
@@ -103,6 +103,6 @@ async def test_pickup_reassignment_publishes_the_task_to_the_previous_agent(
     new_agent = await create_user(session, role=Role.AGENT)
     socket = await connect_user(agent)
 
-    await manager_client.put(f"/pickups/{pickup.id}", json=build_pickup_fields(new_agent, locality))
+    await manager_client.patch(f"/pickups/{pickup.id}", json=build_pickup_fields(new_agent, locality))
 
     assert await receive_task_id(socket) == str((await load_entity(session, Task)).id)

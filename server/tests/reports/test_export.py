@@ -69,3 +69,12 @@ async def test_the_file_name_keeps_only_the_words_of_the_report_name(manager_cli
     response = await export_report(manager_client, name=name)
 
     assert response.json()["fileName"] == f"{expected_stem}_2026-06-01_2026-06-30.xlsx"
+
+
+async def test_export_returns_the_figures_of_its_file(session, manager_client):
+    await create_lead(session)
+
+    response = await manager_client.post("/reports/export", json=build_named_report())
+
+    *_, total_row = load_workbook(decode_file(response)).active.values
+    assert (total_row[1], response.json()["result"]["columns"][0]["total"]) == (1, 1)

@@ -59,7 +59,7 @@ async def test_editing_a_lost_lead_in_july_leaves_it_in_the_rate_of_june(
     clock.current_time = parse_local_time("2026-07-03 10:00")
     client = await create_client(manager)
 
-    response = await client.put(f"/leads/{lost_lead.id}", json=build_lead_fields(notes="Sold to a dealer"))
+    response = await client.patch(f"/leads/{lost_lead.id}", json=build_lead_fields(notes="Sold to a dealer"))
 
     assert response.status_code == 200
     assert (await client.get("/dashboard", params=JUNE)).json()["conversionRate"]["value"] == 0.75

@@ -40,7 +40,7 @@ async def test_pickup_task_progresses_only_through_its_pickup(agent_client, sess
 async def test_automatic_task_cannot_be_edited_or_reassigned(manager_client, session, pickup, manager):
     task = await load_entity(session, Task, pickup_id=pickup.id)
 
-    response = await manager_client.put(f"/tasks/{task.id}", json=build_task_fields(manager))
+    response = await manager_client.patch(f"/tasks/{task.id}", json=build_task_fields(manager))
 
     assert get_error(response) == (409, "task_automatic")
 

@@ -50,7 +50,7 @@ async def test_cancelled_task_cannot_progress(telecaller_client, agent_client, t
 async def test_replayed_start_succeeds_after_reassignment(agent_client, manager_client, task, yard_operator):
     transition = build_write()
     await agent_client.post(f"/tasks/{task.id}/start", json=transition)
-    await manager_client.put(f"/tasks/{task.id}", json=build_task_fields(yard_operator))
+    await manager_client.patch(f"/tasks/{task.id}", json=build_task_fields(yard_operator))
 
     response = await agent_client.post(f"/tasks/{task.id}/start", json=transition)
 
@@ -60,7 +60,7 @@ async def test_replayed_start_succeeds_after_reassignment(agent_client, manager_
 async def test_reassignment_notifies_the_new_assignee(
     telecaller_client, task, yard_operator, list_notified_user_ids
 ):
-    await telecaller_client.put(f"/tasks/{task.id}", json=build_task_fields(yard_operator))
+    await telecaller_client.patch(f"/tasks/{task.id}", json=build_task_fields(yard_operator))
 
     assert await list_notified_user_ids("task_assigned") == [yard_operator.id]
 
@@ -68,7 +68,7 @@ async def test_reassignment_notifies_the_new_assignee(
 async def test_overdue_task_keeps_its_due_time_through_an_edit(agent_client, session, agent):
     task = await create_task(session, assignee=agent, due_at=NOW - timedelta(hours=1))
 
-    response = await agent_client.put(
+    response = await agent_client.patch(
         f"/tasks/{task.id}",
         json=build_task_fields(agent, title="Wash the truck", dueAt=task.due_at.isoformat()),
     )

@@ -70,7 +70,8 @@ async def test_removing_a_mention_revokes_access(agent_client, yard_client, task
     assert (await yard_client.get(f"/tasks/{task.id}")).status_code == 404
 
 
-async def test_replay_does_not_restore_a_deleted_comment(agent_client, task, comment_id):
+async def test_replay_does_not_restore_a_deleted_comment(agent_client, task):
+    comment_id = (await post_comment(agent_client, task, "Replayed")).json()["id"]
     await agent_client.delete(f"/comments/{comment_id}")
 
     response = await post_comment(agent_client, task, "Replayed", id=comment_id)

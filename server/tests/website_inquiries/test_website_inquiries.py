@@ -105,7 +105,7 @@ async def test_repeat_inquiry_for_an_inactive_owner_notifies_a_telecaller(post_i
 
     await post_inquiry()
 
-    assert (await load_entity(session, Notification)).user_id == telecaller.id
+    assert (await load_entity(session, Notification, kind="website_inquiry")).user_id == telecaller.id
 
 
 async def test_inquiry_after_a_lost_lead_creates_a_new_one(post_inquiry, session):

@@ -23,7 +23,7 @@ async def test_rescheduling_during_the_agents_deactivation_is_refused_without_a_
 
     async with job_context.session_factory.begin() as admin_session:
         await lock_account(admin_session, agent.id)
-        request = asyncio.create_task(telecaller_client.put(f"/pickups/{pickup.id}", json=fields))
+        request = asyncio.create_task(telecaller_client.patch(f"/pickups/{pickup.id}", json=fields))
         await wait_until_blocked(session, connection_count=1)
         await deactivate_user(admin_session, agent.id, reassignment, admin=admin, settings=settings, now=NOW)
 

@@ -18,13 +18,14 @@ from tests.factories.orders import post_hold, post_payment, put_price
 from tests.factories.persistence import load_entity, save_entity
 from tests.factories.pickups import build_location
 from tests.factories.reports import build_named_report, build_saved_report_create
+from tests.factories.stages import post_evidence
 from tests.factories.tasks import create_task, post_comment
 from tests.factories.users import DEFAULT_PASSWORD, create_user
 from tests.factories.vehicles import create_vehicle
 from tests.times import NOW
 
-COMMENT_ID, MEDIA_ID, PAYMENT_ID, REPORT_ID, UNUSED_ID = (
-    str(UUID(int=index, version=4)) for index in range(5)
+ADDITION_ID, COMMENT_ID, MEDIA_ID, PAYMENT_ID, REPORT_ID, UNUSED_ID = (
+    str(UUID(int=index, version=4)) for index in range(6)
 )
 
 
@@ -49,17 +50,21 @@ async def seed_valid_values(session, users, clients, refresh_token):
     vehicle = await create_vehicle(session, stage=Stage.COLLECTED, agent=agent)
     booked_vehicle = await create_vehicle(session, agent=agent)
     unbooked_vehicle = await create_vehicle(session)
-    held_vehicle = await create_vehicle(session, stage=Stage.DOCUMENTS_VERIFIED)
+    held_vehicle = await create_vehicle(
+        session, stage=Stage.DOCUMENTS_VERIFIED, registration_number="HR26AK7310"
+    )
     verified_vehicle = await create_vehicle(session, stage=Stage.DOCUMENTS_VERIFIED)
     await create_vehicle(session, stage=Stage.CLOSED)
     pickup = await load_entity(session, Pickup, vehicle_id=booked_vehicle.id)
     await upload_media(client, vehicle, build_image(), id=MEDIA_ID)
+    await post_evidence(client, vehicle, [MEDIA_ID], id=ADDITION_ID)
     await put_price(client, vehicle, 2_000_000)
     await post_payment(client, vehicle, 100, id=PAYMENT_ID)
     await post_comment(client, task, f"@{agent.name} see this", id=COMMENT_ID)
     await client.post("/saved-reports", json=build_saved_report_create(id=REPORT_ID))
 
     by_field_name = build_named_report() | {
+        "addition_id": ADDITION_ID,
         "comment_id": COMMENT_ID,
         "customer_id": lead.customer_id,
         "department_id": department.id,
@@ -99,12 +104,13 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "phone": "9876543210",
         "pickupAgentId": other_agent.id,
         "refreshToken": refresh_token,
+        "replacedHoldId": None,
         "successorId": manager.id,
         "vehicleId": unbooked_vehicle.id,
     }
     callback = {"type": "call", "outcome": "callback", "callbackAt": "2026-06-16T10:00:00Z"}
     overrides_by_operation_id = {
-        "add_evidence": {"mediaIds": [MEDIA_ID]},
+        "add_evidence": {"mediaIds": [MEDIA_ID], "stage": "collected"},
         "advance_stage": {"expectedStage": "collected", "weightKg": 740, "location": None},
         "cancel_order": {"vehicle_id": booked_vehicle.id},
         "correct_stage": {"vehicle_id": verified_vehicle.id, "stage": "documents_verified"},

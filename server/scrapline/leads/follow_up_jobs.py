@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.config import Settings
 from scrapline.dependencies import AppContext
 from scrapline.follow_ups.service import build_follow_up_task_filter
+from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind, TextCode
 from scrapline.notifications.service import notify_user
 from scrapline.tasks.due_times import calculate_due_at
@@ -14,6 +15,7 @@ from scrapline.tasks.events import publish_task_changed
 
 async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Settings, now: datetime) -> None:
     """Give the owner of the locked `lead` a task and a notification for its `next_follow_up_at`."""
+    await replace_inactive_owner(session, lead, user=None, now=now)
     # Editing an interaction moves the follow-up and may leave its task unfinished, which is then reused.
     task = await session.scalar(
         select(Task)

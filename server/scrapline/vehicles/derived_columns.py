@@ -1,0 +1,73 @@
+"""Computes the columns of a vehicle that repeat what its append-only records say."""
+
+from datetime import datetime
+from uuid import UUID
+
+from scrapline.models import MediaCategory, MediaKind, OrderRecordKind, Stage, StageRecordKind, Vehicle
+from scrapline.text import compact_identifier
+from scrapline.vehicles.evidence import Evidence, get_effective_evidence, merge_field_values
+from scrapline.vehicles.stage_schemas import StageField
+
+
+def build_certificate_key(certificate_no: str | float | None) -> str | None:
+    """Return the value that is unique among vehicles, without case, spaces and punctuation."""
+    return compact_identifier(str(certificate_no)) if certificate_no else None
+
+
+def find_cover_media_id(vehicle: Vehicle, collection: Evidence) -> UUID:
+    vehicle_photo_ids = {
+        media.id
+        for media in vehicle.media
+        if media.category == MediaCategory.VEHICLE and media.kind == MediaKind.PHOTO
+    }
+    return next(media_id for media_id in collection.media_ids if media_id in vehicle_photo_ids)
+
+
+def get_advance_time_and_user_id(evidence: Evidence | None) -> tuple[datetime | None, UUID | None]:
+    if evidence is None:
+        return None, None
+    return evidence.advance_record.occurred_at, evidence.advance_record.user.id
+
+
+def update_order_columns(vehicle: Vehicle) -> None:
+    cancellation = vehicle.find_last_order_record(OrderRecordKind.CANCELLATION)
+    deposit = vehicle.find_last_order_record(OrderRecordKind.DEPOSIT_CERTIFICATE)
+    price = vehicle.find_last_order_record(OrderRecordKind.AGREED_PRICE)
+    vehicle.hold_reason = vehicle.active_hold.reason if vehicle.active_hold else None
+    vehicle.cancelled_at = cancellation.occurred_at if cancellation else None
+    vehicle.deposit_certificate_no = deposit.certificate_no if deposit else None
+    vehicle.agreed_price_paise = price.price_paise if price else None
+
+    report = vehicle.find_last_order_record(OrderRecordKind.REPORTED_COLLECTION)
+    is_unsettled = report and all(record.received_at < report.occurred_at for record in vehicle.stage_records)
+    vehicle.reported_collector_name = report.user.name if report and is_unsettled else None
+
+
+def update_stage_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:
+    if moves := [record for record in vehicle.stage_records if record.kind != StageRecordKind.CORRECTION]:
+        vehicle.stage, vehicle.stage_entered_at = moves[-1].stage, moves[-1].occurred_at
+    collection = evidence_by_stage.get(Stage.COLLECTED)
+    vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
+
+
+def update_metric_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:
+    collection = evidence_by_stage.get(Stage.COLLECTED)
+    receipt = evidence_by_stage.get(Stage.RECEIVED_AT_YARD)
+    certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
+    closure = evidence_by_stage.get(Stage.CLOSED)
+    vehicle.collected_at, _ = get_advance_time_and_user_id(collection)
+    vehicle.yard_received_at, vehicle.yard_receiver_id = get_advance_time_and_user_id(receipt)
+    vehicle.weight_kg = float(receipt.values[StageField.WEIGHT_KG]) if receipt else None
+    vehicle.certified_at, vehicle.certifier_id = get_advance_time_and_user_id(certification)
+    vehicle.closed_at, vehicle.closer_id = get_advance_time_and_user_id(closure)
+
+
+def update_derived_columns(vehicle: Vehicle) -> None:
+    """Recompute every derived column of `vehicle`, which must come from `load_vehicle`."""
+    evidence_by_stage = get_effective_evidence(vehicle.stage_records)
+    update_order_columns(vehicle)
+    update_stage_columns(vehicle, evidence_by_stage)
+    update_metric_columns(vehicle, evidence_by_stage)
+    values = merge_field_values(vehicle, evidence_by_stage)
+    vehicle.certificate_key = build_certificate_key(values.get(StageField.CERTIFICATE_NO))
+    vehicle.scrapping_certificate_key = build_certificate_key(values.get(StageField.SCRAPPING_CERTIFICATE_NO))

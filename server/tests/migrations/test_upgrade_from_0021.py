@@ -1,0 +1,44 @@
+import pytest
+
+from tests.migrations.upgrade import build_row_id, upgrade_from_revision
+
+
+@pytest.fixture(scope="module")
+async def upgrade(settings):
+    return await upgrade_from_revision(settings, "0021")
+
+
+def test_every_row_and_column_is_kept(upgrade):
+    assert upgrade.old_values.keys() - upgrade.new_values.keys() == set()
+
+
+def test_only_derived_values_change(upgrade):
+    assert upgrade.list_changed_values() == {
+        "leads.registration_key": {None},
+        "vehicles.certificate_key": {"x1", None},
+        "vehicles.deposit_certificate_no": {"X-1", None},
+        "vehicles.hold_reason": {"Open loan"},
+    }
+
+
+@pytest.mark.parametrize(
+    ("table_name", "row_name", "column_name", "expected_value"),
+    [
+        ("vehicles", "twin", "hold_reason", "Open loan"),
+        ("vehicles", "placeholder", "hold_reason", None),
+        ("vehicles", "moved_back", "deposit_certificate_no", "X-1"),
+        ("vehicles", "number_taken", "deposit_certificate_no", None),
+        ("pickups", "failed_pickup", "is_superseded", True),
+        ("pickups", "reassigned_pickup", "is_superseded", False),
+        ("pickups", "reassigned_pickup", "former_agent_ids", [build_row_id("first_agent")]),
+    ],
+)
+def test_column_agrees_with_the_records(upgrade, table_name, row_name, column_name, expected_value):
+    assert upgrade.get_new_value(table_name, row_name, column_name) == expected_value
+
+
+def test_each_repair_of_a_vehicle_has_an_order_record(upgrade):
+    added_keys = upgrade.new_values.keys() - upgrade.old_values.keys()
+    kinds = [upgrade.new_values[key] for key in added_keys if (key[0], key[2]) == ("order_records", "kind")]
+
+    assert sorted(kinds) == ["deposit_certificate", "hold_transfer", "inherited_hold"]
