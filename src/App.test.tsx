@@ -36,7 +36,7 @@ test('keeps a write queued after an activity recreation when an earlier request 
   await queueLead('Meena Iyer');
   const slowResponse = createDeferred();
   backend.setHandler('POST /leads', jest.fn().mockReturnValueOnce(slowResponse.promise));
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await act(async () => app.platform.connectivity.emit(true));
   await recreateActivity(app);
   await queueLead('Ravi Kumar');
 

@@ -1,4 +1,4 @@
-import { type AxiosAdapter, AxiosError } from 'axios';
+import { type AxiosAdapter, AxiosError, CanceledError } from 'axios';
 
 import type { ErrorResponse } from '../../src/services/generated/api';
 
@@ -46,6 +46,10 @@ export class FakeBackend {
     return this.requests.filter(entry => entry.route === route).map(entry => entry.request);
   }
 
+  getBodies(route: Route): unknown[] {
+    return this.getRequests(route).map(request => request.body);
+  }
+
   /** A route without a handler is unreachable. */
   readonly adapter: AxiosAdapter = async config => {
     const route = `${config.method?.toUpperCase()} ${config.url}`;
@@ -56,7 +60,10 @@ export class FakeBackend {
     };
     this.requests.push({ route, request });
 
-    const result = await this.handlers.get(route)?.(request);
+    const abortPromise = new Promise<never>((_resolve, reject) =>
+      config.signal?.addEventListener?.('abort', () => reject(new CanceledError())),
+    );
+    const result = await Promise.race([this.handlers.get(route)?.(request), abortPromise]);
     if (!result) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }

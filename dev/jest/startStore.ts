@@ -67,7 +67,7 @@ export async function startStore({
     setOnline,
     importPhoto,
     submitWrite: (write: QueueableWrite, draft?: StoredDraft) =>
-      store.dispatch(submitWrite(userId, write, draft)),
+      store.dispatch(submitWrite(userId, write, { draft })),
     getItems: () => selectQueueItems(store.getState()),
     /** Returns the backend and the device's storage, for the next `startStore`. */
     killProcess: () => {

@@ -4,15 +4,14 @@ import { useErrorMessage } from './useErrorMessage';
 import { useProfile } from './useProfile';
 import { useToast } from './useToast';
 import { useAppDispatch } from '../redux/hooks';
-import type { StoredDraft } from '../redux/unsentWork/draftsSlice';
-import { submitWrite } from '../redux/writes/submitWrite';
+import { type SubmitOptions, submitWrite } from '../redux/writes/submitWrite';
 import type { QueueableWrite, WriteResult } from '../redux/writes/types';
 
 /** For writes that can be queued. Reports the result in a toast. */
 export function useSubmitWrite(): (
   write: QueueableWrite,
   successText: string,
-  draft?: StoredDraft,
+  options?: SubmitOptions,
 ) => Promise<WriteResult> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -20,12 +19,12 @@ export function useSubmitWrite(): (
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
 
-  return async (write, successText, draft) => {
-    const result = await dispatch(submitWrite(userId, write, draft));
+  return async (write, successText, options) => {
+    const result = await dispatch(submitWrite(userId, write, options));
     if (result.status === 'rejected') {
       showToast({ type: 'error', text: getErrorMessage(result.error) });
     } else if (result.status === 'queued') {
-      showToast({ type: 'info', text: t('common.queued') });
+      showToast({ type: 'info', text: t(`queue.causes.${result.cause}`) });
     } else {
       showToast({ type: 'success', text: successText });
     }

@@ -11,6 +11,7 @@ import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordSc
 import { DepartmentsScreen } from '../screens/Departments/DepartmentsScreen';
 import { FollowUpRulesScreen } from '../screens/FollowUpRules/FollowUpRulesScreen';
 import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
+import { IdentityCorrectionScreen } from '../screens/IdentityCorrection/IdentityCorrectionScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
 import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
@@ -83,6 +84,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="PickupDetail" component={PickupDetailScreen} layout={renderItemScreenLayout} />
 
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
+        <Stack.Screen name="IdentityCorrection" component={IdentityCorrectionScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
         <Stack.Screen name="Payments" component={PaymentsScreen} />
         {canExportRecords && <Stack.Screen name="VehicleRegister" component={VehicleRegisterScreen} />}

@@ -11,8 +11,7 @@ import type { TokenStorage } from '../platform/storage';
 import type { MediaUri } from '../platform/views';
 import type { AuthTokens, Credentials } from './generated/api';
 import { zAuthTokens } from './generated/zod.gen';
-
-const REQUEST_TIMEOUT_MS = 15_000;
+import { requestWithTimeout } from './requestWithTimeout';
 
 interface ApiClientOptions {
   baseUrl: string;
@@ -39,12 +38,7 @@ export class ApiClient {
   private pendingRefresh: Promise<void> | null = null;
 
   constructor(private readonly options: ApiClientOptions) {
-    const config = {
-      baseURL: options.baseUrl,
-      adapter: options.adapter,
-      timeout: REQUEST_TIMEOUT_MS,
-      transitional: { clarifyTimeoutError: true },
-    };
+    const config = { baseURL: options.baseUrl, adapter: options.adapter };
     this.publicHttp = axios.create(config);
     this.authorizedHttp = axios.create(config);
     this.authorizedHttp.interceptors.request.use(request => {
@@ -69,14 +63,16 @@ export class ApiClient {
   }
 
   async logIn(credentials: Credentials): Promise<void> {
-    const response = await this.publicHttp.post('/auth/login', credentials);
+    const response = await this.postWithoutToken('/auth/login', credentials);
     await this.saveTokens(zAuthTokens.parse(response.data));
   }
 
   async logOut(): Promise<void> {
     if (this.tokens) {
       // Not awaited: signing out must work offline, and an unrevoked token expires on the server.
-      this.publicHttp.post('/auth/logout', { refreshToken: this.tokens.refreshToken }).catch(() => undefined);
+      this.postWithoutToken('/auth/logout', { refreshToken: this.tokens.refreshToken }).catch(
+        () => undefined,
+      );
     }
     this.tokens = null;
     await this.options.tokenStorage.deleteTokens();
@@ -133,8 +129,12 @@ export class ApiClient {
     return this.tokens?.accessToken;
   }
 
+  private postWithoutToken(url: string, data: unknown): Promise<AxiosResponse> {
+    return requestWithTimeout(this.publicHttp, { method: 'POST', url, data });
+  }
+
   private async fetchBody(config: AxiosRequestConfig): Promise<unknown> {
-    const { data, status } = await this.authorizedHttp.request(config);
+    const { data, status } = await requestWithTimeout(this.authorizedHttp, config);
     // A captive portal responds with status 200 and HTML, and a request with no response schema would accept it.
     if (typeof data === 'string' && data !== '') {
       const message = `response body of url=${config.url} is not JSON`;
@@ -158,7 +158,7 @@ export class ApiClient {
   private async requestAccessToken(): Promise<void> {
     const usedTokens = this.tokens;
     try {
-      const response = await this.publicHttp.post('/auth/refresh', {
+      const response = await this.postWithoutToken('/auth/refresh', {
         refreshToken: usedTokens?.refreshToken,
       });
       if (this.tokens !== usedTokens) {

@@ -10,6 +10,7 @@ import {
   zPasswordResetReceipt,
   zRedeemedAccount,
 } from './generated/zod.gen';
+import { allowReceipt } from './writeReceipt';
 
 const USER_TAGS = ['User', 'Profile'] as const;
 const WORK_TAGS = [
@@ -34,7 +35,7 @@ const accountsApi = generatedApi.enhanceEndpoints({
     listAccounts: { responseSchema: zListAccountsResponse, providesTags: ['User'] },
     getAccount: { responseSchema: zAccountDetail, providesTags: ['User'] },
     countOpenWork: { responseSchema: zOpenWork, providesTags: ['User'] },
-    inviteUser: { responseSchema: zCodeDelivery, invalidatesTags: ['User'] },
+    inviteUser: { responseSchema: allowReceipt(zCodeDelivery), invalidatesTags: ['User'] },
     issueAccountCode: { responseSchema: zCodeDelivery, invalidatesTags: ['User'] },
     activateUser: { responseSchema: zAccountDetail, invalidatesTags: ['User'] },
     updateAccount: { responseSchema: zAccountDetail, invalidatesTags: REASSIGNMENT_TAGS },

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, isCancel } from 'axios';
 import { ZodError } from 'zod';
 
 import type { ErrorCode, ErrorResponse } from './generated/api';
@@ -26,12 +26,16 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ZodError) {
     return { code: 'invalid_response', message: error.message, httpStatus: null };
   }
+  // Only a timer aborts a request.
+  if (isCancel(error)) {
+    return { code: 'timeout', message: 'the request was aborted after its timeout', httpStatus: null };
+  }
   if (!isAxiosError(error)) {
     return { code: 'unexpected', message: String(error), httpStatus: null };
   }
   const { response, message } = error;
   if (!response) {
-    return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable', message, httpStatus: null };
+    return { code: 'unreachable', message, httpStatus: null };
   }
   const body = zErrorResponse.safeParse(response.data);
   if (body.success) {
@@ -40,4 +44,9 @@ export function toApiError(error: unknown): ApiError {
   // The body size limit and reverse proxies respond in plain text or HTML.
   const code = response.status === 413 ? 'request_too_large' : 'invalid_response';
   return { code, message, httpStatus: response.status };
+}
+
+/** Whether the server was reached but failed or did not answer, so the write may have been applied. */
+export function isServerFailure({ code, httpStatus }: ApiError): boolean {
+  return code === 'timeout' || httpStatus === 500;
 }

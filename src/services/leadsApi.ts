@@ -9,6 +9,7 @@ import {
   zVehicleDetail,
 } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
+import { allowReceipt } from './writeReceipt';
 
 type LeadFilters = PageFilters<ListLeadsApiArg>;
 
@@ -38,7 +39,7 @@ export const leadsApi = generatedApi
       },
       findDuplicateLeads: { responseSchema: zFindDuplicateLeadsResponse },
       listFollowUpRules: { responseSchema: zListFollowUpRulesResponse, providesTags: ['FollowUpRule'] },
-      createLead: { responseSchema: zLeadDetail, invalidatesTags: ['LeadList', 'Home'] },
+      createLead: { responseSchema: allowReceipt(zLeadDetail), invalidatesTags: ['LeadList', 'Home'] },
       updateLead: { responseSchema: zLeadDetail, invalidatesTags: getLeadAndVehicleListTags },
       // The `Lead` tag would also refetch the deleted lead, whose screen is still open.
       deleteLead: {
@@ -48,10 +49,11 @@ export const leadsApi = generatedApi
           ...TASK_AND_HOME_TAGS,
         ],
       },
-      changeLeadStatus: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
+      changeLeadStatus: { responseSchema: allowReceipt(zLeadDetail), invalidatesTags: getLeadTags },
       changeLeadOwner: { responseSchema: zLeadDetail, invalidatesTags: getLeadTags },
       convertLead: { responseSchema: zVehicleDetail, invalidatesTags: getLeadAndVehicleListTags },
-      logInteraction: { responseSchema: zInteractionDetail, invalidatesTags: getLeadTags },
+      logInteraction: { responseSchema: allowReceipt(zInteractionDetail), invalidatesTags: getLeadTags },
+      getInteraction: { responseSchema: zInteractionDetail },
       updateInteraction: { responseSchema: zInteractionDetail, invalidatesTags: getInteractionTags },
       deleteInteraction: { invalidatesTags: getInteractionTags },
     },
@@ -73,6 +75,7 @@ export const {
   useDeleteInteractionMutation,
   useDeleteLeadMutation,
   useFindDuplicateLeadsQuery,
+  useGetInteractionQuery,
   useGetLeadQuery,
   useListFollowUpRulesQuery,
   useListLeadPagesInfiniteQuery,

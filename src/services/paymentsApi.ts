@@ -1,6 +1,7 @@
 import { generatedApi } from './generated/api';
 import { zVehiclePayments } from './generated/zod.gen';
 import { getVehicleTags } from './vehiclesApi';
+import { allowReceipt } from './writeReceipt';
 
 const paymentsApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -8,9 +9,9 @@ const paymentsApi = generatedApi.enhanceEndpoints({
       responseSchema: zVehiclePayments,
       providesTags: (_result, _error, { vehicleId }) => [{ type: 'Vehicle', id: vehicleId }],
     },
-    setAgreedPrice: { responseSchema: zVehiclePayments, invalidatesTags: getVehicleTags },
-    recordPayment: { responseSchema: zVehiclePayments, invalidatesTags: getVehicleTags },
-    voidPayment: { responseSchema: zVehiclePayments, invalidatesTags: getVehicleTags },
+    setAgreedPrice: { responseSchema: allowReceipt(zVehiclePayments), invalidatesTags: getVehicleTags },
+    recordPayment: { responseSchema: allowReceipt(zVehiclePayments), invalidatesTags: getVehicleTags },
+    voidPayment: { responseSchema: allowReceipt(zVehiclePayments), invalidatesTags: getVehicleTags },
   },
 });
 

@@ -5,6 +5,7 @@ import {
   zPickupDetail,
   zSearchLocalitiesResponse,
 } from './generated/zod.gen';
+import { allowReceipt } from './writeReceipt';
 
 function getPickupTags(_result: unknown, _error: unknown, { pickupId }: { pickupId: string }) {
   return [{ type: 'Pickup', id: pickupId }, 'VehicleList', ...TASK_AND_HOME_TAGS] as const;
@@ -31,7 +32,7 @@ export const pickupsApi = generatedApi.enhanceEndpoints({
     listAgentAvailability: { responseSchema: zListAgentAvailabilityResponse },
     searchLocalities: { responseSchema: zSearchLocalitiesResponse },
     bookPickup: {
-      responseSchema: zPickupDetail,
+      responseSchema: allowReceipt(zPickupDetail),
       invalidatesTags: (_result, _error, { pickupCreate }) => [
         { type: 'Vehicle', id: pickupCreate.vehicleId },
         'VehicleList',
@@ -39,8 +40,8 @@ export const pickupsApi = generatedApi.enhanceEndpoints({
       ],
     },
     updatePickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },
-    startPickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },
-    failPickup: { responseSchema: zPickupDetail, invalidatesTags: getPickupTags },
+    startPickup: { responseSchema: allowReceipt(zPickupDetail), invalidatesTags: getPickupTags },
+    failPickup: { responseSchema: allowReceipt(zPickupDetail), invalidatesTags: getPickupTags },
   },
 });
 

@@ -6,23 +6,28 @@ import {
 } from './generated/api';
 import {
   zDashboard,
-  zExportedFile,
   zListStaffPerformanceResponse,
+  zReportExport,
   zReportOptions,
   zReportResult,
   zSavedReportDetail,
   zSavedReportPage,
 } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions } from './pagination';
+import { allowReceipt } from './writeReceipt';
 
-const reportsApi = generatedApi
+export const reportsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getDashboard: { responseSchema: zDashboard, providesTags: ['Dashboard'] },
       listStaffPerformance: { responseSchema: zListStaffPerformanceResponse, providesTags: ['Dashboard'] },
       getReportOptions: { responseSchema: zReportOptions },
-      exportReport: { responseSchema: zExportedFile },
-      createSavedReport: { responseSchema: zSavedReportDetail, invalidatesTags: ['SavedReportList'] },
+      exportReport: { responseSchema: zReportExport },
+      getSavedReport: { responseSchema: zSavedReportDetail },
+      createSavedReport: {
+        responseSchema: allowReceipt(zSavedReportDetail),
+        invalidatesTags: ['SavedReportList'],
+      },
       updateSavedReport: { responseSchema: zSavedReportDetail, invalidatesTags: ['SavedReportList'] },
       deleteSavedReport: { invalidatesTags: ['SavedReportList'] },
     },
@@ -50,6 +55,7 @@ export const {
   useGetDashboardQuery,
   useGetReportOptionsQuery,
   useGetReportResultQuery,
+  useGetSavedReportQuery,
   useListSavedReportPagesInfiniteQuery,
   useListStaffPerformanceQuery,
   useUpdateSavedReportMutation,

@@ -1,6 +1,7 @@
 import { generatedApi, type ListTasksApiArg, type TaskPage } from './generated/api';
 import { zTaskDetail, zTaskPage, zWriteReceipt } from './generated/zod.gen';
 import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } from './pagination';
+import { allowReceipt } from './writeReceipt';
 
 function getTaskTags(_result: unknown, _error: unknown, { taskId }: { taskId: string }) {
   return [{ type: 'Task', id: taskId }, 'TaskList', 'Home'] as const;
@@ -13,9 +14,10 @@ export const tasksApi = generatedApi
         responseSchema: zTaskDetail,
         providesTags: (_result, _error, { taskId }) => [{ type: 'Task', id: taskId }],
       },
-      createTask: { responseSchema: zTaskDetail, invalidatesTags: ['TaskList', 'Home'] },
+      createTask: { responseSchema: allowReceipt(zTaskDetail), invalidatesTags: ['TaskList', 'Home'] },
       updateTask: { responseSchema: zTaskDetail, invalidatesTags: getTaskTags },
       cancelTask: { responseSchema: zTaskDetail, invalidatesTags: getTaskTags },
+      reopenTask: { responseSchema: zWriteReceipt, invalidatesTags: getTaskTags },
       startTask: { responseSchema: zWriteReceipt, invalidatesTags: getTaskTags },
       completeTask: { responseSchema: zWriteReceipt, invalidatesTags: getTaskTags },
       addComment: {
@@ -45,6 +47,7 @@ export const {
   useGetTaskQuery,
   useListTaskPagesInfiniteQuery,
   useMarkMentionsReadMutation,
+  useReopenTaskMutation,
   useUpdateCommentMutation,
   useUpdateTaskMutation,
 } = tasksApi;

@@ -1,5 +1,4 @@
 import type { ApiClient } from './ApiClient';
-import type { ApiError } from './apiError';
 
 const DEFAULT_STALL_TIMEOUT_MS = 60_000;
 
@@ -34,10 +33,6 @@ export async function uploadForm(
         stallTimer = startStallTimer();
       },
     });
-  } catch (error) {
-    const message = `upload made no progress for stallTimeoutMs=${stallTimeoutMs}`;
-    const stallError: ApiError = { code: 'timeout', message, httpStatus: null };
-    throw abortController.signal.aborted ? stallError : error;
   } finally {
     clearTimeout(stallTimer);
   }

@@ -9,6 +9,10 @@ export function getVehicleTags(_result: unknown, _error: unknown, { vehicleId }:
   return [{ type: 'Vehicle', id: vehicleId }, 'VehicleList', ...TASK_AND_HOME_TAGS] as const;
 }
 
+function getVehicleAndLeadTags(...tagArguments: Parameters<typeof getVehicleTags>) {
+  return [...getVehicleTags(...tagArguments), 'Lead', 'LeadList', 'OtherLead'] as const;
+}
+
 export const vehiclesApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
@@ -28,15 +32,9 @@ export const vehiclesApi = generatedApi
       holdVehicle: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       releaseHold: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       recordDepositCertificate: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
-      cancelOrder: {
-        responseSchema: zVehicleDetail,
-        invalidatesTags: (result, error, request) => [
-          ...getVehicleTags(result, error, request),
-          'Lead',
-          'LeadList',
-          'OtherLead',
-        ],
-      },
+      cancelOrder: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleAndLeadTags },
+      correctIdentity: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleAndLeadTags },
+      strikeEvidence: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       addEvidence: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
     },
   })
@@ -56,6 +54,7 @@ export const vehiclesApi = generatedApi
 
 export const {
   useCancelOrderMutation,
+  useCorrectIdentityMutation,
   useCountVehiclesQuery,
   useGetStageCatalogQuery,
   useGetVehicleQuery,
@@ -64,4 +63,5 @@ export const {
   useRecordDepositCertificateMutation,
   useReleaseHoldMutation,
   useRollBackStageMutation,
+  useStrikeEvidenceMutation,
 } = vehiclesApi;

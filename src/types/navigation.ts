@@ -73,6 +73,7 @@ export type RootStackParamList = {
   PickupDetail: { pickupId: string };
 
   VehicleDetail: { vehicleId: string };
+  IdentityCorrection: { vehicleId: string };
   VehicleHistory: { vehicleId: string };
   Payments: { vehicleId: string };
   VehicleRegister: undefined;

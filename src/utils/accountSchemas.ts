@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { hasLetterOrDigit, phoneSchema, withMessage } from './validation';
-import { zCredentials, zPasswordChange, zProfileFields } from '../services/generated/zod.gen';
+import { zCredentials, zInvitation, zPasswordChange } from '../services/generated/zod.gen';
 
 export const loginEmailSchema = z
   .string()
@@ -21,7 +21,7 @@ export const displayNameSchema = z
   .string()
   .trim()
   .refine(hasLetterOrDigit, withMessage('account.profile.nameRequired'))
-  .pipe(zProfileFields.shape.name);
+  .pipe(zInvitation.shape.name);
 
 export const profileSchema = z.object({
   name: displayNameSchema,

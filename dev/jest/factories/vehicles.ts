@@ -19,6 +19,9 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     isOverdue: false,
     holdReason: null,
     activeHoldId: null,
+    revision: 0,
+    hasGasCylinder: false,
+    reportedCollectorName: null,
     cancelledAt: null,
     agreedPricePaise: null,
     balance: null,
@@ -44,6 +47,9 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     canRelease: false,
     canCancel: false,
     canRecordCertificate: false,
+    canCorrectIdentity: false,
+    canReplaceDocuments: true,
+    canStrikeEvidence: false,
     ...overrides,
   };
 }
@@ -57,6 +63,7 @@ export function buildOrderRecord(overrides: Partial<OrderRecordDetail> = {}): Or
     reason: 'Open loan',
     certificateNo: null,
     pricePaise: null,
+    changes: [],
     ...overrides,
   };
 }

@@ -1,36 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { DiscardSheet } from './DiscardSheet';
+import { FormActions, type FormActionsProps } from './FormActions';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
-import { Button } from '../ui/Button';
 
-interface FormScreenProps {
+interface FormScreenProps extends FormActionsProps {
   title: string;
-  submitLabel: string;
-  isSubmitting: boolean;
-  onSubmit(): void;
   discardGuard: DiscardGuard;
   children: ReactNode;
 }
 
-export function FormScreen({
-  title,
-  submitLabel,
-  isSubmitting,
-  onSubmit,
-  discardGuard,
-  children,
-}: FormScreenProps) {
+export function FormScreen({ title, discardGuard, children, ...actionsProps }: FormScreenProps) {
   return (
-    <Screen
-      title={title}
-      footer={<Button fill label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />}
-    >
+    <Screen title={title} footer={<FormActions {...actionsProps} />}>
       <ScrollBody>{children}</ScrollBody>
       {/* A submitted write cannot be discarded, so the question waits for its result. */}
-      {discardGuard.isConfirming && !isSubmitting && (
+      {discardGuard.isConfirming && !actionsProps.isSubmitting && (
         <DiscardSheet onDiscard={discardGuard.confirmDiscard} onKeepEditing={discardGuard.cancelDiscard} />
       )}
     </Screen>

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { FormActionsProps } from './FormActions';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { type SubmitResult, useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import { zStageRollback } from '../../services/generated/zod.gen';
 import { requireText } from '../../utils/validation';
@@ -12,14 +15,14 @@ import { Text } from '../ui/Text';
 // The server applies the same limits to every reason.
 const reasonSchema = z.object({ reason: requireText(zStageRollback.shape.reason, 'common.reason.required') });
 
-interface ReasonSheetProps {
+interface ReasonSheetProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   title: string;
   message?: string;
   /** Common reasons that fill the field in one tap. */
   suggestions?: string[];
   submitLabel: string;
   /** The sheet closes unless the result is rejected. */
-  onSubmit(reason: string): Promise<{ status: 'sent' | 'queued' | 'rejected' }>;
+  onSubmit(reason: string): Promise<SubmitResult>;
   onClose(): void;
 }
 
@@ -47,5 +50,26 @@ export function ReasonSheet({ message, suggestions, onSubmit, ...sheetProps }: R
       )}
       <TextField control={control} name="reason" label={t('common.reason.label')} multiline />
     </FormSheet>
+  );
+}
+
+interface DecisionSheetProps extends Omit<ReasonSheetProps, 'earlierAttempt' | 'sendLater' | 'onSubmit'> {
+  /** The decision's reason as the server has it, shown if an earlier attempt turns out to be saved. */
+  savedReason?: string | null;
+  successText: string;
+  sendDecision(body: { id: string; reason: string }): { unwrap(): Promise<unknown> };
+}
+
+/** A `ReasonSheet` for an append-only decision that needs the server's answer. */
+export function DecisionSheet({ savedReason, successText, sendDecision, ...sheetProps }: DecisionSheetProps) {
+  const awaitMutation = useAwaitMutation();
+  const { savedId, attemptWrite } = useWriteAttempts();
+
+  return (
+    <ReasonSheet
+      earlierAttempt={savedId ? { summary: savedReason, onClose: sheetProps.onClose } : undefined}
+      onSubmit={reason => attemptWrite(id => awaitMutation(sendDecision({ id, reason }), successText))}
+      {...sheetProps}
+    />
   );
 }

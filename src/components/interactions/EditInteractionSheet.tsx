@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InteractionFormSheet } from './InteractionFormSheet';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
-import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
+import type { InteractionDetail } from '../../services/generated/api';
 import { useDeleteInteractionMutation, useUpdateInteractionMutation } from '../../services/leadsApi';
 import { DeleteButton } from '../DeleteButton';
+import { getInteractionChanges, type InteractionFields } from './interactionSchema';
 
 interface EditInteractionSheetProps {
   interaction: InteractionDetail;
@@ -16,6 +18,7 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
   const awaitMutation = useAwaitMutation();
   const [updateInteraction] = useUpdateInteractionMutation();
   const [deleteInteraction, { isLoading: isDeleting }] = useDeleteInteractionMutation();
+  const [initialInteraction] = useState(interaction);
   const interactionId = interaction.id;
 
   function closeIfSent({ status }: MutationResult): void {
@@ -24,9 +27,10 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
     }
   }
 
-  async function handleSave(interactionFields: InteractionFields): Promise<void> {
+  async function handleSave(fields: InteractionFields): Promise<void> {
+    const interactionChanges = getInteractionChanges(fields, initialInteraction);
     closeIfSent(
-      await awaitMutation(updateInteraction({ interactionId, interactionFields }), t('interactions.saved')),
+      await awaitMutation(updateInteraction({ interactionId, interactionChanges }), t('interactions.saved')),
     );
   }
 

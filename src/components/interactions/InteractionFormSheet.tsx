@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FollowUpPreview } from './FollowUpPreview';
-import { buildInteractionSchema } from './interactionSchema';
+import { buildInteractionSchema, type InteractionFields } from './interactionSchema';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { InteractionDetail, InteractionFields } from '../../services/generated/api';
+import type { InteractionDetail } from '../../services/generated/api';
 import { zInteractionType, zOutcome } from '../../services/generated/zod.gen';
 import { translateTextCodes } from '../../utils/translateTextCodes';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
+import type { FormActionsProps } from '../form/FormActions';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 import { Notice } from '../ui/Notice';
 
-interface InteractionFormSheetProps {
+interface InteractionFormSheetProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   /** The interaction being edited. */
   interaction?: InteractionDetail;
   /** Given for a new interaction, to show its effect on the follow-up. */

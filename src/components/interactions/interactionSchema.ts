@@ -1,9 +1,23 @@
 import { isAfter } from 'date-fns';
 import { z } from 'zod';
 
-import type { InteractionFields } from '../../services/generated/api';
-import { zInteractionFields, zInteractionType, zOutcome } from '../../services/generated/zod.gen';
+import type { InteractionChanges, InteractionCreate, InteractionDetail } from '../../services/generated/api';
+import { zInteractionCreate, zInteractionType, zOutcome } from '../../services/generated/zod.gen';
+import { pickChanges } from '../../utils/pickChanges';
 import { withMessage } from '../../utils/validation';
+
+export type InteractionFields = Omit<InteractionCreate, 'id' | 'ageMs'>;
+
+/** Returns the fields that differ from `interaction`. A field that the form omits becomes null. */
+export function getInteractionChanges(
+  fields: InteractionFields,
+  interaction?: InteractionDetail,
+): InteractionChanges {
+  return pickChanges(
+    { ...fields, outcome: fields.outcome ?? null, callbackAt: fields.callbackAt ?? null },
+    { ...interaction, callbackAt: interaction?.callbackAt && new Date(interaction.callbackAt).toISOString() },
+  );
+}
 
 /** `occurredAt` is that of the interaction being edited. A new interaction occurs when it is submitted. */
 export function buildInteractionSchema(occurredAt?: string) {
@@ -12,7 +26,7 @@ export function buildInteractionSchema(occurredAt?: string) {
       .object({
         type: zInteractionType,
         outcome: zOutcome.nullable(),
-        note: zInteractionFields.shape.note,
+        note: zInteractionCreate.shape.note,
         callbackAt: z.date().nullable(),
       })
       .refine(({ type, outcome }) => type === 'note' || outcome !== null, {

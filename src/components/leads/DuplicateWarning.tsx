@@ -12,12 +12,10 @@ interface DuplicateWarningProps {
   field: DuplicateMatch['matchedField'];
   value?: string;
   editedLeadId?: string;
-  /** For use in a sheet, which would cover the linked screen. */
-  hidesLink?: boolean;
 }
 
 /** Appears while the user types. It never blocks saving, so a failed lookup shows nothing. */
-export function DuplicateWarning({ field, value = '', editedLeadId, hidesLink }: DuplicateWarningProps) {
+export function DuplicateWarning({ field, value = '', editedLeadId }: DuplicateWarningProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [debouncedValue] = useDebounce(value.trim(), SEARCH_DEBOUNCE_MS);
@@ -49,7 +47,7 @@ export function DuplicateWarning({ field, value = '', editedLeadId, hidesLink }:
           ? joinDetails(lead.customerName, t(`leads.statuses.${lead.status}`))
           : t('leads.duplicate.ownedBy', { name: ownerName })
       }
-      link={hidesLink ? undefined : vehicleLink || leadLink || undefined}
+      link={vehicleLink || leadLink || undefined}
     />
   );
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
-import type { LeadStatusUpdate } from '../../services/generated/api';
+import type { LeadDetail, LeadStatusUpdate } from '../../services/generated/api';
 
-export function useChangeLeadStatus(leadId: string) {
+export function useChangeLeadStatus({ id: leadId, revision }: LeadDetail) {
   const { t } = useTranslation();
   const submitWrite = useSubmitWrite();
   return (body: Pick<LeadStatusUpdate, 'status' | 'lostReason'>) =>
     submitWrite(
-      { type: 'changeLeadStatus', leadId, body },
+      { type: 'changeLeadStatus', leadId, body: { ...body, expectedRevision: revision } },
       t('leads.status.changed', { status: t(`leads.statuses.${body.status}`) }),
     );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useHoldReason } from '../../hooks/useHoldReason';
 import { type PickupReference, usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
@@ -9,7 +10,7 @@ import { LocationFailureSheet } from '../LocationFailureSheet';
 import { Button } from '../ui/Button';
 
 interface PickupActionButtonProps {
-  pickup: PickupReference;
+  pickup: PickupReference & { revision: number; holdReason: string | null };
   compact?: boolean;
 }
 
@@ -21,6 +22,7 @@ export function PickupActionButton({ pickup, compact }: PickupActionButtonProps)
   const locationRequest = useDeviceLocation();
   const [isStarting, setIsStarting] = useState(false);
   const { id: pickupId, vehicleId } = pickup;
+  const holdReason = useHoldReason(vehicleId, pickup.holdReason);
   const status = usePendingPickupStatus(pickup) ?? pickup.status;
 
   async function startPickup(): Promise<void> {
@@ -28,14 +30,14 @@ export function PickupActionButton({ pickup, compact }: PickupActionButtonProps)
     const location = await locationRequest.requestLocation();
     if (location) {
       await submitWrite(
-        { type: 'startPickup', pickupId, vehicleId, body: { location } },
+        { type: 'startPickup', pickupId, vehicleId, body: { location, expectedRevision: pickup.revision } },
         t('pickups.detail.startedMessage'),
       );
     }
     setIsStarting(false);
   }
 
-  if (status !== 'scheduled' && status !== 'en_route') {
+  if (holdReason !== null || (status !== 'scheduled' && status !== 'en_route')) {
     return null;
   }
   if (status === 'en_route') {

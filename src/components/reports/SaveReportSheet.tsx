@@ -1,13 +1,17 @@
-import { useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ReportDefinition, SavedReportDetail } from '../../services/generated/api';
 import { zNamedReport } from '../../services/generated/zod.gen';
-import { useCreateSavedReportMutation, useUpdateSavedReportMutation } from '../../services/reportsApi';
+import {
+  useCreateSavedReportMutation,
+  useGetSavedReportQuery,
+  useUpdateSavedReportMutation,
+} from '../../services/reportsApi';
 import { formatDateRange } from '../../utils/dateRanges';
 import { requireText } from '../../utils/validation';
 import { FormSheet } from '../form/FormSheet';
@@ -43,21 +47,26 @@ export function SaveReportSheet({
   const awaitMutation = useAwaitMutation();
   const [createReport] = useCreateSavedReportMutation();
   const [updateReport] = useUpdateSavedReportMutation();
-  const [newReportId] = useState(() => generateUuid());
+  const { savedId, attemptWrite } = useWriteAttempts();
+  const { currentData: savedReport } = useGetSavedReportQuery(savedId ? { reportId: savedId } : skipToken);
   const { control, formState, handleSubmit } = useZodForm(nameSchema, { name: initialName });
 
   function createSubmitHandler(overwrittenId?: string) {
     return handleSubmit(async ({ name }) => {
       const namedReport = { ...definition, name };
-      const result = await awaitMutation(
-        overwrittenId
-          ? updateReport({ reportId: overwrittenId, namedReport })
-          : createReport({ savedReportCreate: { ...namedReport, id: newReportId } }),
-        t('reports.save.saved'),
-      );
+      const result = overwrittenId
+        ? await awaitMutation(updateReport({ reportId: overwrittenId, namedReport }), t('reports.save.saved'))
+        : await attemptWrite(id =>
+            awaitMutation(
+              createReport({ savedReportCreate: { ...namedReport, id } }),
+              t('reports.save.saved'),
+            ),
+          );
       if (result.status === 'sent') {
         onClose();
-        onSaved?.(result.data);
+        if ('name' in result.data) {
+          onSaved?.(result.data);
+        }
       }
     });
   }
@@ -68,7 +77,8 @@ export function SaveReportSheet({
       submitLabel={t('common.save')}
       formState={formState}
       secondaryAction={
-        canSaveCopy && (
+        canSaveCopy &&
+        !savedId && (
           <Button
             fill
             variant="secondary"
@@ -78,7 +88,8 @@ export function SaveReportSheet({
           />
         )
       }
-      onSubmit={createSubmitHandler(reportId)}
+      earlierAttempt={savedId ? { summary: savedReport?.name } : undefined}
+      onSubmit={createSubmitHandler(savedId ?? reportId)}
       onClose={onClose}
     >
       <TextField

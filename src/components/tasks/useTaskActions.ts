@@ -18,14 +18,20 @@ export function useTaskActions(): TaskActions & { interactionSheet: ReactNode } 
   const submitWrite = useSubmitWrite();
   const { interactionSheet, openInteractionSheet } = useInteractionSheet();
 
-  async function startTask({ id: taskId }: TaskSummary): Promise<void> {
-    await submitWrite({ type: 'startTask', taskId }, t('tasks.started'));
+  async function startTask({ id: taskId, revision }: TaskSummary): Promise<void> {
+    await submitWrite(
+      { type: 'startTask', taskId, body: { expectedRevision: revision } },
+      t('tasks.started'),
+    );
   }
 
   /** For an automatic task, opens the work that completes it. */
-  async function completeTask({ id: taskId, kind, relatedId }: TaskSummary): Promise<void> {
+  async function completeTask({ id: taskId, kind, relatedId, revision }: TaskSummary): Promise<void> {
     if (kind === 'manual' || relatedId === null) {
-      await submitWrite({ type: 'completeTask', taskId }, t('tasks.completed'));
+      await submitWrite(
+        { type: 'completeTask', taskId, body: { expectedRevision: revision } },
+        t('tasks.completed'),
+      );
     } else if (kind === 'follow_up') {
       openInteractionSheet({ leadId: relatedId, isLeadOpen: true });
     } else if (kind === 'pickup') {

@@ -12,13 +12,14 @@ interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string | null;
+  maxMessageLines?: number;
   /** Makes the whole notice pressable. */
   link?: { label: string; onPress(): void };
   /** For a notice that appears in response to the user's input. */
   isAnnounced?: boolean;
 }
 
-export function Notice({ tone, icon, title, message, link, isAnnounced }: NoticeProps) {
+export function Notice({ tone, icon, title, message, maxMessageLines, link, isAnnounced }: NoticeProps) {
   const { tints } = useTheme();
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   const style = [styles.notice, { backgroundColor: tints[tone] }];
@@ -31,7 +32,7 @@ export function Notice({ tone, icon, title, message, link, isAnnounced }: Notice
         </Text>
         <View style={styles.details}>
           {message ? (
-            <Text variant="small" color={tone} style={styles.message}>
+            <Text variant="small" color={tone} numberOfLines={maxMessageLines} style={styles.message}>
               {message}
             </Text>
           ) : null}

@@ -34,7 +34,7 @@ export function VehicleCard({ vehicle, ...summaryProps }: StageSummaryProps) {
           </Text>
         </Column>
       </Row>
-      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} />
+      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
       <StageSummary vehicle={vehicle} {...summaryProps} />
     </Card>
   );

@@ -148,7 +148,7 @@ function addWriteResponseListener(startListening: StartListening): void {
     effect: (action, { dispatch }) => {
       if (isVehicleResponse(action)) {
         dispatch(util.upsertQueryData('getVehicle', { vehicleId: action.payload.id }, action.payload));
-      } else if (isPickupResponse(action)) {
+      } else if (isPickupResponse(action) && 'status' in action.payload) {
         dispatch(util.upsertQueryData('getPickup', { pickupId: action.payload.id }, action.payload));
       }
     },

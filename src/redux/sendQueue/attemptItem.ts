@@ -5,7 +5,7 @@ import type { AppThunk } from '../rootReducer';
 import { commitChanges, STORAGE_ERROR } from '../unsentWork/commitChanges';
 import { itemRemoved, itemUpdated } from '../unsentWork/sendQueueSlice';
 import { sendWrite } from '../writes/sendWrite';
-import type { QueueItem, WriteResult } from '../writes/types';
+import type { QueueItem } from '../writes/types';
 
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
 
@@ -18,14 +18,16 @@ function isPermanentFailure({ code, httpStatus }: ApiError): boolean {
   return isServerResponse && httpStatus < 500 && !RETRIED_CLIENT_STATUSES.includes(httpStatus);
 }
 
+export type AttemptResult = { status: 'sent' } | { status: 'failed' | 'rejected'; error: ApiError };
+
 /** Sends `item` once and stores the result. Never rejects. */
-export function attemptItem(item: QueueItem): AppThunk<Promise<WriteResult>> {
+export function attemptItem(item: QueueItem): AppThunk<Promise<AttemptResult>> {
   return async dispatch => {
     const { id, userId } = item;
 
-    function scheduleRetry(error: ApiError): WriteResult {
+    function scheduleRetry(error: ApiError): AttemptResult {
       dispatch(attemptFailed({ itemId: id, error }));
-      return { status: 'queued', id };
+      return { status: 'failed', error };
     }
 
     dispatch(attemptStarted(id));
@@ -42,6 +44,6 @@ export function attemptItem(item: QueueItem): AppThunk<Promise<WriteResult>> {
       return { status: 'rejected', error };
     }
     dispatch(itemAccepted(item));
-    return { status: 'sent', id };
+    return { status: 'sent' };
   };
 }

@@ -19,11 +19,15 @@ export const selectPendingItems = createSelector([selectVisibleItems], items =>
   items.filter(item => !item.rejection),
 );
 
-/** Whether an earlier item has the same target. */
+/**
+ * Whether an earlier item has the same target. A rejected pickup start does not count, because the server
+ * must learn of the collection that follows it.
+ */
 export function selectIsBlocked(state: RootState, item: QueueItem): boolean {
-  return (
-    selectQueueItems(state).find(candidate => getTargetId(candidate) === getTargetId(item))?.id !== item.id
+  const items = selectQueueItems(state).filter(
+    ({ write, rejection }) => !(rejection && write.type === 'startPickup'),
   );
+  return items.find(candidate => getTargetId(candidate) === getTargetId(item))?.id !== item.id;
 }
 
 /** These failures persist until an operator repairs the server's media storage. */

@@ -9,7 +9,7 @@ import { flushPromises } from '../../../dev/jest/flushPromises';
 import { startStore } from '../../../dev/jest/startStore';
 import { baseApi } from '../../services/baseApi';
 import { signIn, signOut } from '../authThunks';
-import { FORM_TIMEOUT_MS } from '../writes/submitWrite';
+import { UPLOAD_WAIT_MS } from '../writes/submitWrite';
 
 const VEHICLE = buildVehicle();
 const OTHER_VEHICLE = buildVehicle();
@@ -164,14 +164,16 @@ test('sends a form’s write while another vehicle’s upload is in flight', asy
   expect(result.status).toBe('sent');
 });
 
-test('keeps an item that is refused after the form’s timeout', async () => {
-  const { backend, submitWrite, getItems } = await startQueue();
-  const response = createDeferred();
-  backend.setHandler(MOVE_ROUTE, () => response.promise);
+test('keeps an item that is rejected after its form stopped waiting for the upload', async () => {
+  const { backend, submitWrite, importPhoto, getItems } = await startQueue();
+  const upload = createDeferred();
+  backend
+    .setHandler('POST /media', () => upload.promise)
+    .setError(MOVE_ROUTE, 409, { code: 'stage_conflict' });
 
-  const result = submitWrite(buildMoveWrite(VEHICLE.id));
-  await jest.advanceTimersByTimeAsync(FORM_TIMEOUT_MS);
-  response.resolve(buildErrorResponse(409, { code: 'stage_conflict' }));
+  const result = submitWrite(buildMoveWrite(VEHICLE.id, [await importPhoto()]));
+  await jest.advanceTimersByTimeAsync(UPLOAD_WAIT_MS);
+  upload.resolve({ status: 201, body: buildMedia() });
   await flushPromises();
 
   expect(await result).toMatchObject({ status: 'queued' });
@@ -226,7 +228,7 @@ test('sends an item only as its own user, also when the user changes during its 
     await store.dispatch(signIn({ email: 'user@example.com', password: 'password' }));
   }
   submitWrite(buildMoveWrite(VEHICLE.id, [await importPhoto(), await importPhoto()]));
-  await jest.advanceTimersByTimeAsync(FORM_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(UPLOAD_WAIT_MS);
 
   await switchUser(OTHER_USER_ID);
   upload.resolve({ status: 201, body: buildMedia() });
@@ -237,4 +239,15 @@ test('sends an item only as its own user, also when the user changes during its 
   await switchUser(TEST_USER_ID);
   await flushPromises();
   expect(backend.getRequests(MOVE_ROUTE)).toMatchObject([{ authorization: `Bearer ${TEST_USER_ID}` }]);
+});
+
+test('sends a collection although the start of its pickup was rejected', async () => {
+  const { backend, submitWrite, setOnline } = await startQueue({ isOnline: false });
+  backend.setError('POST /pickups/pickup-id/start', 409, { code: 'pickup_reassigned' });
+  await submitWrite({ type: 'startPickup', pickupId: 'pickup-id', vehicleId: VEHICLE.id, body: {} });
+  await submitWrite(buildMoveWrite(VEHICLE.id));
+
+  await setOnline(true);
+
+  expect(backend.getRequests(MOVE_ROUTE)).toHaveLength(1);
 });

@@ -18,6 +18,8 @@ export type DraftMedia = Attachment | MediaDetail;
 export interface StageDraft {
   media: Partial<Record<MediaCategory, DraftMedia[]>>;
   fields: Partial<Record<StageField, string>>;
+  /** The fields that the user has typed in. A correction sends them even if they equal the initial values. */
+  typedFields?: StageField[];
   checklist: Record<string, ChecklistAnswer>;
   /** The note of an advance, or the reason of a correction. */
   note: string;

@@ -7,7 +7,8 @@ export const sendQueueSlice = createSlice({
   initialState: { items: [] as QueueItem[], uploadedAttachmentIds: [] as string[] },
   reducers: {
     itemAdded: (state, { payload }: PayloadAction<QueueItem>) => {
-      state.items.push(payload);
+      // A double tap submits one id twice.
+      state.items = [...state.items.filter(item => item.id !== payload.id), payload];
     },
     /** The item keeps its index, and so its order among the items of its target. */
     itemUpdated: (state, { payload }: PayloadAction<{ id: string; changes: Partial<QueueItem> }>) => {

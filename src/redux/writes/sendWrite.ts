@@ -82,9 +82,13 @@ function startMutation(dispatch: AppDispatch, submittedWrite: SubmittedWrite) {
     case 'createTask':
       return dispatch(createTask.initiate({ taskCreate: { ...write.body, ...metadata } }));
     case 'startTask':
-      return dispatch(startTask.initiate({ taskId: write.taskId, taskTransition: metadata }));
+      return dispatch(
+        startTask.initiate({ taskId: write.taskId, taskTransition: { ...write.body, ...metadata } }),
+      );
     case 'completeTask':
-      return dispatch(completeTask.initiate({ taskId: write.taskId, taskTransition: metadata }));
+      return dispatch(
+        completeTask.initiate({ taskId: write.taskId, taskTransition: { ...write.body, ...metadata } }),
+      );
     case 'addComment':
       return dispatch(
         addComment.initiate({ taskId: write.taskId, commentCreate: { ...write.body, ...metadata } }),

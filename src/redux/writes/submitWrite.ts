@@ -1,35 +1,83 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { findSubject } from './findSubject';
-import type { QueueableWrite, QueueItem, WriteResult } from './types';
+import type { QueueableWrite, QueueCause, QueueItem, WriteResult } from './types';
+import { getAttachments } from './writeProperties';
+import { type ApiError, isServerFailure } from '../../services/apiError';
 import { selectIsOnline } from '../deviceListeners';
-import type { AppThunk } from '../rootReducer';
-import { attemptItem } from '../sendQueue/attemptItem';
-import { formWaitEnded, formWaitStarted } from '../sendQueue/attemptsSlice';
+import type { AppThunk, RootState } from '../rootReducer';
+import { attemptItem, type AttemptResult } from '../sendQueue/attemptItem';
+import { attemptFinished, formWaitEnded, formWaitStarted } from '../sendQueue/attemptsSlice';
 import { selectIsBlocked } from '../sendQueue/selectors';
 import { commitChanges, STORAGE_ERROR } from '../unsentWork/commitChanges';
 import { draftRemoved, draftSaved, type StoredDraft } from '../unsentWork/draftsSlice';
 import { itemAdded, itemRemoved } from '../unsentWork/sendQueueSlice';
+import { selectUploadedAttachmentIds } from '../unsentWork/unsentWorkSlice';
 
-export const FORM_TIMEOUT_MS = 8000;
+export const UPLOAD_WAIT_MS = 8000;
 
-function waitForFirstAttempt(item: QueueItem, draft?: StoredDraft): AppThunk<Promise<WriteResult>> {
+export interface SubmitOptions {
+  /** A form passes one id for all of its attempts. */
+  id?: string;
+  /** The stored draft that the write replaces. */
+  draft?: StoredDraft;
+  /**
+   * After a server error or a timeout, `form` returns the write to its form and `action` keeps it queued.
+   * `deferred` queues it without waiting for an attempt.
+   */
+  mode?: 'action' | 'form' | 'deferred';
+}
+
+function getQueueCause(error: ApiError): QueueCause {
+  if (isServerFailure(error)) {
+    return error.code === 'timeout' ? 'timeout' : 'serverError';
+  }
+  // A captive portal responds with status 200.
+  return error.httpStatus === null || error.httpStatus < 400 ? 'offline' : 'serverUnavailable';
+}
+
+function selectIsUploading(state: RootState, { write }: QueueItem): boolean {
+  return getAttachments(write).some(({ id }) => !selectUploadedAttachmentIds(state).includes(id));
+}
+
+function waitForFirstAttempt(
+  item: QueueItem,
+  { draft, mode }: SubmitOptions,
+): AppThunk<Promise<WriteResult>> {
   return async (dispatch, getState) => {
-    const queuedResult: WriteResult = { status: 'queued', id: item.id };
-    if (!selectIsOnline(getState()) || selectIsBlocked(getState(), item)) {
-      return queuedResult;
+    const { id } = item;
+    if (!selectIsOnline(getState())) {
+      return { status: 'queued', id, cause: 'offline' };
     }
-    const result = await new Promise<WriteResult>(resolve => {
-      const timer = setTimeout(() => resolve(queuedResult), FORM_TIMEOUT_MS);
+    if (mode === 'deferred' || selectIsBlocked(getState(), item)) {
+      return { status: 'queued', id, cause: mode === 'deferred' ? 'deferred' : 'blocked' };
+    }
+
+    const result = await new Promise<AttemptResult | { status: 'uploading' }>(resolve => {
+      const timer = setTimeout(() => {
+        if (selectIsUploading(getState(), item)) {
+          resolve({ status: 'uploading' });
+        }
+      }, UPLOAD_WAIT_MS);
       dispatch(attemptItem(item))
         .then(resolve)
         .finally(() => clearTimeout(timer));
     });
-    if (result.status !== 'rejected') {
-      return result;
+    if (result.status === 'sent') {
+      return { status: 'sent', id };
     }
-    const rollbackActions = [itemRemoved(item.id), ...(draft ? [draftSaved(draft)] : [])];
-    return (await dispatch(commitChanges(item.userId, rollbackActions))) ? result : queuedResult;
+    if (result.status === 'uploading') {
+      return { status: 'queued', id, cause: 'uploading' };
+    }
+
+    const { error } = result;
+    const returnsToCaller = result.status === 'rejected' || (mode === 'form' && isServerFailure(error));
+    const rollbackActions = [itemRemoved(id), ...(draft ? [draftSaved(draft)] : [])];
+    if (returnsToCaller && (await dispatch(commitChanges(item.userId, rollbackActions)))) {
+      dispatch(attemptFinished(id));
+      return { status: 'rejected', error };
+    }
+    return { status: 'queued', id, cause: getQueueCause(error) };
   };
 }
 
@@ -40,19 +88,20 @@ function waitForFirstAttempt(item: QueueItem, draft?: StoredDraft): AppThunk<Pro
 export function submitWrite(
   userId: string,
   write: QueueableWrite,
-  draft?: StoredDraft,
+  options: SubmitOptions = {},
 ): AppThunk<Promise<WriteResult>> {
   return async (dispatch, getState) => {
-    const id = generateUuid();
+    const { id = generateUuid(), draft } = options;
     const subject = findSubject(getState(), id, write);
     const item: QueueItem = { id, userId, submittedAtMs: Date.now(), write, subject, rejection: null };
+
     dispatch(formWaitStarted(id));
     try {
       const isStored = await dispatch(
         commitChanges(userId, [itemAdded(item), ...(draft ? [draftRemoved(draft)] : [])]),
       );
       return isStored
-        ? await dispatch(waitForFirstAttempt(item, draft))
+        ? await dispatch(waitForFirstAttempt(item, options))
         : { status: 'rejected', error: STORAGE_ERROR };
     } finally {
       dispatch(formWaitEnded(id));

@@ -10,6 +10,7 @@ import type {
   StageCorrection,
   StageMove,
   TaskCreate,
+  TaskTransition,
 } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 
@@ -35,8 +36,8 @@ export type QueueableWrite =
       body: WriteBody<EvidenceAdditionCreate>;
     }
   | { type: 'createTask'; body: WriteBody<TaskCreate> }
-  | { type: 'startTask'; taskId: string }
-  | { type: 'completeTask'; taskId: string }
+  | { type: 'startTask'; taskId: string; body?: WriteBody<TaskTransition> }
+  | { type: 'completeTask'; taskId: string; body?: WriteBody<TaskTransition> }
   | { type: 'addComment'; taskId: string; body: WriteBody<CommentCreate> };
 
 export interface SubmittedWrite {
@@ -64,5 +65,11 @@ export interface QueueItem extends SubmittedWrite {
   rejection: WriteError | null;
 }
 
+/** Why a write was stored on the phone without the server's answer. */
+export type QueueCause =
+  'offline' | 'blocked' | 'deferred' | 'uploading' | 'timeout' | 'serverError' | 'serverUnavailable';
+
 export type WriteResult =
-  { status: 'sent'; id: string } | { status: 'queued'; id: string } | { status: 'rejected'; error: ApiError };
+  | { status: 'sent'; id: string }
+  | { status: 'queued'; id: string; cause: QueueCause }
+  | { status: 'rejected'; error: ApiError };

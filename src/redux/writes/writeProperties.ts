@@ -22,7 +22,7 @@ const FREE_TEXT_FIELDS = ['phone', 'text', 'description', 'note', 'notes', 'reas
 
 /** The free text of the write, which the user may want to copy before discarding it. */
 export function getFreeText(write: QueueableWrite): string {
-  return Object.entries('body' in write ? write.body : {})
+  return Object.entries(write.body ?? {})
     .filter(([field, value]) => FREE_TEXT_FIELDS.includes(field) && value)
     .map(([, value]) => value)
     .join('\n');

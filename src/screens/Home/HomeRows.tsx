@@ -7,7 +7,7 @@ import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { CommentText } from '../../components/tasks/CommentText';
 import { TaskPills } from '../../components/tasks/TaskPills';
-import { formatDueTime } from '../../components/tasks/dueTimes';
+import { formatDueTime, getDueGroup } from '../../components/tasks/dueTimes';
 import { formatTaskTitle } from '../../components/tasks/formatTaskTitle';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconButton } from '../../components/ui/IconButton';
@@ -77,7 +77,7 @@ export function TaskRow({ task }: { task: TaskSummary }) {
   );
 }
 
-export function OverdueTeamTaskRow({ task }: { task: TaskSummary }) {
+export function TeamTaskRow({ task }: { task: TaskSummary }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
@@ -86,7 +86,10 @@ export function OverdueTeamTaskRow({ task }: { task: TaskSummary }) {
       title={formatTaskTitle(task, t)}
       subtitle={joinDetails(
         task.assignee.name,
-        t('dates.late', { duration: dates.formatElapsed(task.dueAt) }),
+        // A task that is not late is listed because its assignee is deactivated.
+        getDueGroup(task, dates) === 'overdue'
+          ? t('dates.late', { duration: dates.formatElapsed(task.dueAt) })
+          : t('home.assigneeInactive'),
       )}
       leading={<Avatar name={task.assignee.name} />}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}

@@ -5,6 +5,7 @@ import type { CallCustomer } from './useCustomerCall';
 import { PlateRow } from '../../components/SubjectCard';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
+import { ReportedCollectionNotice } from '../../components/pickups/ReportedCollectionNotice';
 import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
@@ -46,7 +47,8 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
               />
             </Column>
           </Row>
-          <HoldNotice vehicleId={pickup.vehicleId} holdReason={pickup.holdReason} />
+          <HoldNotice vehicleId={pickup.vehicleId} holdReason={pickup.holdReason} stage="pickup_scheduled" />
+          <ReportedCollectionNotice name={pickup.reportedCollectorName} />
           <Divider />
           <Column gap="sm">
             <SplitRow>

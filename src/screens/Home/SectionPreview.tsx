@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FollowUpRow, MentionRow, OverdueTeamTaskRow, TaskRow } from './HomeRows';
+import { FollowUpRow, MentionRow, TeamTaskRow, TaskRow } from './HomeRows';
 import { PickupCard, PickupRow } from './PickupCard';
 import type { CallCustomer } from './useCustomerCall';
 import { useSectionLink } from './useSectionLink';
@@ -59,7 +59,7 @@ function SectionItems({ home, section, onCall }: SectionPreviewProps) {
       return (
         <ListCard>
           {home.teamTasks.map(task => (
-            <OverdueTeamTaskRow key={task.id} task={task} />
+            <TeamTaskRow key={task.id} task={task} />
           ))}
         </ListCard>
       );

@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import type { NotificationDetail } from '../../services/generated/api';
+import { isUnassignment } from '../../services/notifications/notificationContent';
 import {
   useGetUnreadSummaryQuery,
   useListNotificationPagesInfiniteQuery,
@@ -21,7 +22,9 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
   const [markRead] = useMarkNotificationsReadMutation();
   const canMarkAllRead = Boolean(notificationsQuery.currentData && unreadSummary?.unreadCount);
 
-  function openNotification({ id, readAt, leadId, pickupId, taskId }: NotificationDetail) {
+  function openNotification(notification: NotificationDetail) {
+    const { id, readAt } = notification;
+    const { leadId, pickupId, taskId } = isUnassignment(notification) ? {} : notification;
     if (taskId) {
       navigation.navigate('TaskDetail', { taskId });
     } else if (pickupId) {

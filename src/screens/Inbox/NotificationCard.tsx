@@ -22,16 +22,21 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const styles = useStyles();
   const dates = useDateFormatter();
   const { kind, actorName, subject, detail, scheduledAt, createdAt, readAt } = notification;
-  const isPickup = kind.startsWith('pickup_');
+  const isPickup = kind.startsWith('pickup_') || kind === 'collection_reported';
+  // The title of a lead's new owner already contains `detail`.
+  const isOwnerChange = kind.startsWith('lead');
   const time = scheduledAt && dates.formatDayAndTime(scheduledAt);
-  const details = joinDetails(time && (isPickup ? time : t('notifications.inbox.due', { time })), detail);
+  const details = joinDetails(
+    time && (isPickup ? time : t('notifications.inbox.due', { time })),
+    !isOwnerChange && detail,
+  );
 
   return (
     <Card onPress={onPress} style={[styles.card, !readAt && styles.unreadCard]}>
       <NotificationKindIcon kind={kind} />
       <Column fill gap="xs">
         <Text variant="smallStrong" color={readAt ? 'neutral' : 'primary'}>
-          {t(`notifications.titles.${kind}`, { actorName })}
+          {t(`notifications.titles.${kind}`, { actorName, detail })}
         </Text>
         {isPickup ? (
           <Row>
@@ -39,7 +44,9 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           </Row>
         ) : (
           <Text variant="bodyStrong" numberOfLines={2}>
-            {translateTextCodes(subject)}
+            {kind === 'leads_transferred'
+              ? t('notifications.bodies.leads_transferred', { subject })
+              : translateTextCodes(subject)}
           </Text>
         )}
         {details ? (

@@ -1,41 +1,43 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { LeadSheetProps } from './types';
+import { conversionSchema, useConversion } from './useConversion';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
+import { RegistrationFields, type RegistrationRejection } from '../../components/leads/RegistrationFields';
 import { Text } from '../../components/ui/Text';
-import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
-import { zLeadConversion } from '../../services/generated/zod.gen';
-import { useConvertLeadMutation } from '../../services/leadsApi';
-import { formatAmount, moneySchema } from '../../utils/money';
-import { requireText } from '../../utils/validation';
+import type { VehicleDetail } from '../../services/generated/api';
+import { joinDetails } from '../../utils/formatting';
+import { formatAmount, formatMoney } from '../../utils/money';
 
-const conversionSchema = z.object({
-  registrationNumber: requireText(
-    zLeadConversion.shape.registrationNumber.nonoptional(),
-    'errors.registration_required',
-  ),
-  agreedPricePaise: moneySchema,
-});
+function describeOrder({ subject, agreedPricePaise }: VehicleDetail, t: TFunction): string {
+  return joinDetails(
+    subject.registrationNumber,
+    agreedPricePaise === null ? t('payments.noPrice') : formatMoney(agreedPricePaise),
+  );
+}
 
 /** Only a cancellation undoes a conversion, so the sheet also serves as its confirmation. */
 export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const awaitMutation = useAwaitMutation();
-  const [convertLead] = useConvertLeadMutation();
-  const { control, formState, handleSubmit, setError, setFocus, watch } = useZodForm(conversionSchema, {
+  const { saveConversion, savedVehicle } = useConversion(lead);
+  const [rejection, setRejection] = useState<RegistrationRejection>();
+  const form = useZodForm(conversionSchema, {
     registrationNumber: lead.registrationNumber ?? '',
+    isUnregistered: lead.isUnregistered,
     agreedPricePaise: formatAmount(lead.quotedPricePaise),
   });
 
-  const submitForm = handleSubmit(async leadConversion => {
-    const result = await awaitMutation(convertLead({ leadId: lead.id, leadConversion }));
+  const submitForm = form.handleSubmit(async conversion => {
+    const result = await saveConversion(conversion);
     if (result.status === 'sent') {
       onClose();
       // The vehicle may have inherited a hold, or a colleague may have booked its pickup in the meantime.
@@ -43,35 +45,37 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         vehicleId: result.data.id,
       });
     } else {
-      setFieldError(setError, result.error, { registration_locked: 'registrationNumber' });
+      setRejection({ error: result.error, registrationNumber: conversion.registrationNumber });
+      setFieldError(form.setError, result.error, { registration_locked: 'registrationNumber' });
     }
   });
 
   return (
     <FormSheet
       title={t('leads.convert.title')}
-      submitLabel={t('leads.convert.confirm')}
-      formState={formState}
+      submitLabel={t(savedVehicle ? 'common.saveChanges' : 'leads.convert.confirm')}
+      formState={form.formState}
+      earlierAttempt={savedVehicle && { summary: describeOrder(savedVehicle, t) }}
       onSubmit={submitForm}
       onClose={onClose}
     >
       <Text color="neutral">{t('leads.convert.message')}</Text>
+      <FormProvider {...form}>
+        <RegistrationFields
+          canBeUnregistered
+          rejection={rejection}
+          warning={
+            <DuplicateWarning
+              field="registrationNumber"
+              value={form.watch('registrationNumber')}
+              editedLeadId={lead.id}
+            />
+          }
+          onNext={() => form.setFocus('agreedPricePaise')}
+        />
+      </FormProvider>
       <TextField
-        control={control}
-        name="registrationNumber"
-        label={t('leads.form.registration')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onNext={() => setFocus('agreedPricePaise')}
-      />
-      <DuplicateWarning
-        hidesLink
-        field="registrationNumber"
-        value={watch('registrationNumber')}
-        editedLeadId={lead.id}
-      />
-      <TextField
-        control={control}
+        control={form.control}
         name="agreedPricePaise"
         label={t('payments.price.label')}
         placeholder={t('common.optional')}

@@ -15,9 +15,9 @@ import { usePendingItems } from '../../hooks/usePendingItems';
 import type { LeadDetail } from '../../services/generated/api';
 import { translateTextCodes } from '../../utils/translateTextCodes';
 
-function MarkAsLostButton({ leadId }: { leadId: string }) {
+function MarkAsLostButton({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
-  const changeStatus = useChangeLeadStatus(leadId);
+  const changeStatus = useChangeLeadStatus(lead);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   async function markAsLost(): Promise<void> {
@@ -46,7 +46,7 @@ export function ErasedLeadView({ lead, query }: { lead: LeadDetail; query: Query
     <Screen
       title={translateTextCodes(lead.customerName)}
       headerActions={<LeadStatusPill status={lead.status} />}
-      footer={isOpen ? <MarkAsLostButton leadId={lead.id} /> : undefined}
+      footer={isOpen ? <MarkAsLostButton lead={lead} /> : undefined}
     >
       <ScrollBody query={query}>
         <Notice

@@ -75,7 +75,7 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
     case 'status':
       return <StatusSheet lead={lead} onSelectLost={() => setOpenSheet('lost')} onClose={closeSheet} />;
     case 'lost':
-      return <LostReasonSheet leadId={lead.id} onClose={closeSheet} />;
+      return <LostReasonSheet leadId={lead.id} lead={lead} onClose={closeSheet} />;
     case 'owner':
       return (
         <UserPickerSheet

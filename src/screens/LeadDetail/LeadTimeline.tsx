@@ -10,7 +10,7 @@ import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
-import type { LeadDetail, LeadStatusChangeDetail } from '../../services/generated/api';
+import type { LeadDetail, LeadOwnerChangeDetail, LeadStatusChangeDetail } from '../../services/generated/api';
 import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPending?: boolean } }) {
@@ -30,6 +30,23 @@ function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPe
   );
 }
 
+function OwnerChangeEvent({ change }: { change: LeadOwnerChangeDetail }) {
+  const { t } = useTranslation();
+
+  return (
+    <TimelineEvent
+      icon="person"
+      tone="info"
+      title={t('leads.detail.ownerChanged', { name: change.owner.name })}
+      occurredAt={change.occurredAt}
+      userName={change.user?.name}
+      isLast={false}
+    >
+      <Text variant="small">{t('leads.detail.previousOwner', { name: change.previousOwner.name })}</Text>
+    </TimelineEvent>
+  );
+}
+
 export function LeadTimeline({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
   const user = useProfile();
@@ -44,19 +61,22 @@ export function LeadTimeline({ lead }: { lead: LeadDetail }) {
       isPending: true,
     }),
   );
-  const events = [...pendingChanges, ...lead.statusChanges, ...interactions].sort((first, second) =>
-    compareDesc(first.occurredAt, second.occurredAt),
+  const events = [...pendingChanges, ...lead.ownerChanges, ...lead.statusChanges, ...interactions].sort(
+    (first, second) => compareDesc(first.occurredAt, second.occurredAt),
   );
   return (
     <Card>
       <Column>
-        {events.map(event =>
-          'status' in event ? (
+        {events.map(event => {
+          if ('owner' in event) {
+            return <OwnerChangeEvent key={event.id} change={event} />;
+          }
+          return 'status' in event ? (
             <StatusChangeEvent key={event.id} change={event} />
           ) : (
             <InteractionEvent key={event.id} interaction={event} isLast={false} />
-          ),
-        )}
+          );
+        })}
         <TimelineEvent
           icon="add"
           tone="info"

@@ -12,7 +12,7 @@ import { zLeadStatusUpdate } from '../../services/generated/zod.gen';
 
 export function StatusSheet({ lead, onSelectLost, onClose }: LeadSheetProps & { onSelectLost(): void }) {
   const { t } = useTranslation();
-  const changeStatus = useChangeLeadStatus(lead.id);
+  const changeStatus = useChangeLeadStatus(lead);
 
   function selectStatus(status: LeadStatusUpdate['status']): void {
     onClose();

@@ -20,8 +20,10 @@ export function EditLeadScreen({ route }: StackScreenProps<'EditLead'>) {
         <LeadForm
           title={title}
           defaultValues={buildLeadFormValues(lead)}
-          editedLeadId={leadId}
-          onSave={leadFields => awaitMutation(updateLead({ leadId, leadFields }), t('leads.form.saved'))}
+          lead={lead}
+          onSave={(_fields, leadChanges) =>
+            awaitMutation(updateLead({ leadId, leadChanges }), t('leads.form.saved'))
+          }
         />
       )}
     </QueryScreen>

@@ -1,64 +1,93 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { type LeadFormValues, leadSchema } from './leadSchema';
+import { type LeadFields, type LeadFormValues, leadSchema, toLeadFields } from './leadSchema';
+import { SubjectCard } from '../../components/SubjectCard';
 import { ChoiceField } from '../../components/form/ChoiceField';
+import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
+import { ModelFields } from '../../components/leads/ModelFields';
+import { RegistrationFields, type RegistrationRejection } from '../../components/leads/RegistrationFields';
+import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { WriteResult } from '../../redux/writes/types';
-import type { LeadFields } from '../../services/generated/api';
-import { zFuel, zLeadSource } from '../../services/generated/zod.gen';
+import type { DuplicateMatch, LeadChanges, LeadDetail } from '../../services/generated/api';
+import { zLeadSource } from '../../services/generated/zod.gen';
+import { pickChanges } from '../../utils/pickChanges';
 
-interface LeadFormProps {
+interface LeadFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   title: string;
   defaultValues: LeadFormValues;
-  editedLeadId?: string;
-  onSave(fields: LeadFields): Promise<WriteResult | MutationResult>;
+  /** The lead being edited. */
+  lead?: LeadDetail;
+  onSave(fields: LeadFields, changes: LeadChanges): Promise<SubmitResult>;
 }
 
-export function LeadForm({ title, defaultValues, editedLeadId, onSave }: LeadFormProps) {
+function LockedIdentity({ lead }: { lead: LeadDetail }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SubjectCard subject={lead} />
+      <Notice
+        tone="neutral"
+        icon="lock-closed"
+        title={t('leads.form.identityLockedTitle')}
+        message={t('leads.form.identityLockedMessage')}
+      />
+    </>
+  );
+}
+
+export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFormProps) {
   const { t } = useTranslation();
   const { permissions } = useProfile();
   const navigation = useStackNavigation();
-  const { control, formState, handleSubmit, setError, setFocus, watch } = useZodForm(
-    leadSchema,
-    defaultValues,
-  );
+  const form = useZodForm(leadSchema, defaultValues);
+  const { control, formState, setFocus, watch } = form;
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
-  const { dirtyFields } = formState;
-  const isNewLead = editedLeadId === undefined;
+  // A live update must neither change what counts as edited nor hide a field that holds the user's input.
+  const [initialLead] = useState(lead);
+  const [rejection, setRejection] = useState<RegistrationRejection>();
+  const isIdentityLocked = lead && initialLead?.isIdentityLocked;
   const optionalLabel = (
     <Text variant="small" color="neutral">
       {t('common.optional')}
     </Text>
   );
 
-  const submitForm = handleSubmit(async fields => {
-    const result = await onSave(fields);
+  const renderDuplicateWarning = (field: DuplicateMatch['matchedField']) =>
+    (!lead || formState.dirtyFields[field]) && (
+      <DuplicateWarning field={field} value={watch(field)} editedLeadId={lead?.id} />
+    );
+
+  const submitForm = form.handleSubmit(async fields => {
+    const result = await onSave(fields, pickChanges(fields, initialLead ? toLeadFields(initialLead) : {}));
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();
     } else {
-      setFieldError(setError, result.error, {
+      setRejection({ error: result.error, registrationNumber: fields.registrationNumber });
+      setFieldError(form.setError, result.error, {
         invalid_phone: 'phone',
         registration_locked: 'registrationNumber',
+        registration_required: 'registrationNumber',
       });
     }
   });
 
   return (
     <FormScreen
-      title={title}
+      {...screenProps}
       submitLabel={t('leads.form.save')}
       isSubmitting={formState.isSubmitting}
       onSubmit={submitForm}
@@ -72,22 +101,22 @@ export function LeadForm({ title, defaultValues, editedLeadId, onSave }: LeadFor
         label={t('leads.form.phone')}
         inputMode="tel"
         autoComplete="off"
-        autoFocus={isNewLead && defaultValues.phone === ''}
-        onNext={() => setFocus('customerName')}
+        autoFocus={!lead && defaultValues.phone === ''}
+        onNext={() => setFocus(isIdentityLocked ? 'address' : 'customerName')}
       />
-      {(isNewLead || dirtyFields.phone) && (
-        <DuplicateWarning field="phone" value={watch('phone')} editedLeadId={editedLeadId} />
+      {renderDuplicateWarning('phone')}
+      {!isIdentityLocked && (
+        <TextField
+          control={control}
+          name="customerName"
+          label={t('leads.form.name')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          autoFocus={!lead && defaultValues.phone !== ''}
+          onNext={() => setFocus('registrationNumber')}
+        />
       )}
-      <TextField
-        control={control}
-        name="customerName"
-        label={t('leads.form.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus={isNewLead && defaultValues.phone !== ''}
-        onNext={() => setFocus('registrationNumber')}
-      />
       <ChoiceField
         control={control}
         name="source"
@@ -95,57 +124,20 @@ export function LeadForm({ title, defaultValues, editedLeadId, onSave }: LeadFor
         options={zLeadSource.options.map(value => ({ value, label: t(`leads.sources.${value}`) }))}
       />
 
-      <SectionTitle title={t('leads.form.vehicleSection')} action={optionalLabel} />
-      <TextField
-        control={control}
-        name="registrationNumber"
-        label={t('leads.form.registration')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onNext={() => setFocus('make')}
-      />
-      {(isNewLead || dirtyFields.registrationNumber) && (
-        <DuplicateWarning
-          field="registrationNumber"
-          value={watch('registrationNumber')}
-          editedLeadId={editedLeadId}
-        />
+      <SectionTitle title={t('leads.form.vehicleSection')} action={!isIdentityLocked && optionalLabel} />
+      {isIdentityLocked ? (
+        <LockedIdentity lead={lead} />
+      ) : (
+        <FormProvider {...form}>
+          <RegistrationFields
+            canBeUnregistered={Boolean(lead?.vehicleId)}
+            rejection={rejection}
+            warning={renderDuplicateWarning('registrationNumber')}
+            onNext={() => setFocus('make')}
+          />
+          <ModelFields onNext={() => setFocus(permissions.canViewQuotes ? 'quotedPricePaise' : 'address')} />
+        </FormProvider>
       )}
-      <Row gap="md" style={styles.fieldPair}>
-        <Column fill>
-          <TextField
-            control={control}
-            name="make"
-            label={t('leads.form.make')}
-            autoCapitalize="words"
-            onNext={() => setFocus('model')}
-          />
-        </Column>
-        <Column fill>
-          <TextField
-            control={control}
-            name="model"
-            label={t('leads.form.model')}
-            autoCapitalize="words"
-            onNext={() => setFocus('year')}
-          />
-        </Column>
-      </Row>
-      <TextField
-        control={control}
-        name="year"
-        label={t('leads.form.year')}
-        inputMode="numeric"
-        maxLength={4}
-        onNext={() => setFocus(permissions.canViewQuotes ? 'quotedPricePaise' : 'address')}
-      />
-      <ChoiceField
-        isClearable
-        control={control}
-        name="fuel"
-        label={t('leads.form.fuel')}
-        options={zFuel.options.map(value => ({ value, label: t(`leads.fuels.${value}`) }))}
-      />
       {permissions.canViewQuotes && (
         <TextField
           control={control}
@@ -170,7 +162,3 @@ export function LeadForm({ title, defaultValues, editedLeadId, onSave }: LeadFor
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldPair: { alignItems: 'flex-start' },
-});

@@ -1,18 +1,40 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import { LeadForm } from './LeadForm';
-import { buildLeadFormValues } from './leadSchema';
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import { EMPTY_LEAD_VALUES, type LeadFields, toLeadFields } from './leadSchema';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useFormWrite } from '../../hooks/useFormWrite';
+import type { SubmitResult } from '../../hooks/useWriteAttempts';
+import { useGetLeadQuery, useUpdateLeadMutation } from '../../services/leadsApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/formatting';
+import { pickChanges } from '../../utils/pickChanges';
 
 export function NewLeadScreen({ route }: StackScreenProps<'NewLead'>) {
   const { t } = useTranslation();
-  const submitWrite = useSubmitWrite();
+  const awaitMutation = useAwaitMutation();
+  const [updateLead] = useUpdateLeadMutation();
+  const { savedId, submitFormWrite, sendLater } = useFormWrite();
+  const { currentData: savedLead } = useGetLeadQuery(savedId ? { leadId: savedId } : skipToken);
+  const summary =
+    savedLead && joinDetails(savedLead.customerName, savedLead.formattedPhone, savedLead.registrationNumber);
+
+  function saveLead(fields: LeadFields): Promise<SubmitResult> {
+    if (!savedId) {
+      return submitFormWrite({ type: 'createLead', body: fields }, t('leads.form.added'));
+    }
+    const leadChanges = pickChanges(fields, savedLead ? toLeadFields(savedLead) : {});
+    return awaitMutation(updateLead({ leadId: savedId, leadChanges }), t('leads.form.saved'));
+  }
+
   return (
     <LeadForm
       title={t('leads.form.newTitle')}
-      defaultValues={{ ...buildLeadFormValues(), phone: route.params?.phone ?? '' }}
-      onSave={fields => submitWrite({ type: 'createLead', body: fields }, t('leads.form.added'))}
+      defaultValues={{ ...EMPTY_LEAD_VALUES, phone: route.params?.phone ?? '' }}
+      earlierAttempt={savedId ? { summary } : undefined}
+      sendLater={sendLater}
+      onSave={saveLead}
     />
   );
 }

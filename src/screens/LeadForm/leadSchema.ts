@@ -1,43 +1,56 @@
 import { z } from 'zod';
 
+import {
+  buildIdentityFormValues,
+  identitySchema,
+  toIdentityFields,
+} from '../../components/leads/identitySchema';
 import type { LeadDetail } from '../../services/generated/api';
-import { zLeadFields } from '../../services/generated/zod.gen';
+import { zLeadCreate } from '../../services/generated/zod.gen';
 import { formatAmount, moneySchema } from '../../utils/money';
-import { toAsciiDigits } from '../../utils/numbers';
 import { translateTextCodes } from '../../utils/translateTextCodes';
-import { phoneSchema, requireText, withMessage } from '../../utils/validation';
+import { phoneSchema } from '../../utils/validation';
 
-function isValidYear(year: number | null): boolean {
-  return (
-    year === null || (zLeadFields.shape.year.safeParse(year).success && year <= new Date().getFullYear())
-  );
-}
-
-export const leadSchema = zLeadFields.extend({
-  customerName: requireText(zLeadFields.shape.customerName, 'leads.form.nameRequired'),
-  phone: phoneSchema.pipe(zLeadFields.shape.phone),
+export const leadSchema = identitySchema.extend({
+  ...zLeadCreate.pick({ source: true, address: true, notes: true }).shape,
+  phone: phoneSchema.pipe(zLeadCreate.shape.phone),
   quotedPricePaise: moneySchema,
-  year: z
-    .string()
-    .trim()
-    .transform(text => (text ? Number(toAsciiDigits(text)) : null))
-    .refine(isValidYear, withMessage('leads.form.yearInvalid')),
 });
 
 export type LeadFormValues = z.input<typeof leadSchema>;
+export type LeadFields = z.output<typeof leadSchema>;
 
-export function buildLeadFormValues(lead?: LeadDetail): LeadFormValues {
+export const EMPTY_LEAD_VALUES: LeadFormValues = {
+  phone: '',
+  customerName: '',
+  source: 'call',
+  registrationNumber: '',
+  make: '',
+  model: '',
+  year: '',
+  fuel: null,
+  quotedPricePaise: '',
+  address: '',
+  notes: '',
+};
+
+/** Returns `lead` as `leadSchema` outputs it. */
+export function toLeadFields(lead: LeadDetail): LeadFields {
+  const { formattedPhone, source, quotedPricePaise, address, notes } = lead;
   return {
-    phone: lead?.formattedPhone ?? '',
-    customerName: lead?.customerName ?? '',
-    source: lead?.source ?? 'call',
-    registrationNumber: lead?.registrationNumber ?? '',
-    make: lead?.make ?? '',
-    model: lead?.model ?? '',
-    year: String(lead?.year ?? ''),
-    fuel: lead?.fuel ?? null,
-    quotedPricePaise: formatAmount(lead?.quotedPricePaise ?? null),
-    address: lead?.address ?? '',
-    notes: translateTextCodes(lead?.notes ?? ''),
+    ...toIdentityFields(lead),
+    phone: formattedPhone,
+    source,
+    quotedPricePaise,
+    address,
+    notes: translateTextCodes(notes),
+  };
+}
+
+export function buildLeadFormValues(lead: LeadDetail): LeadFormValues {
+  return {
+    ...toLeadFields(lead),
+    ...buildIdentityFormValues(lead),
+    quotedPricePaise: formatAmount(lead.quotedPricePaise),
   };
 }

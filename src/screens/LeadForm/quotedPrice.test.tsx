@@ -8,14 +8,14 @@ import { fillField, pressButton } from '../../../dev/jest/userActions';
 
 test('saves the typed quote in paise', async () => {
   const { backend, lead } = await openLead();
-  backend.setResponse(`PUT /leads/${lead.id}`, lead);
+  backend.setResponse(`PATCH /leads/${lead.id}`, lead);
   await pressButton('Edit lead');
 
   await fillField('Quoted price (₹)', '₹18500.50');
   await pressButton('Save lead');
 
   await screen.findByText('Lead saved');
-  expect(backend.getRequests(`PUT /leads/${lead.id}`)).toMatchObject([
+  expect(backend.getRequests(`PATCH /leads/${lead.id}`)).toMatchObject([
     { body: { quotedPricePaise: 1_850_050 } },
   ]);
 });

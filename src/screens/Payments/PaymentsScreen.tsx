@@ -15,7 +15,7 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
-import type { PaymentDetail, VehiclePayments } from '../../services/generated/api';
+import type { VehiclePayments } from '../../services/generated/api';
 import { useGetVehiclePaymentsQuery } from '../../services/paymentsApi';
 import type { StackScreenProps } from '../../types/navigation';
 
@@ -28,7 +28,8 @@ interface PaymentsViewProps {
 function PaymentsView({ vehicleId, vehiclePayments, query }: PaymentsViewProps) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'price' | 'payment' | null>(null);
-  const [paymentToVoid, setPaymentToVoid] = useState<PaymentDetail | null>(null);
+  const [paymentIdToVoid, setPaymentIdToVoid] = useState<string | null>(null);
+  const paymentToVoid = vehiclePayments.payments.find(payment => payment.id === paymentIdToVoid);
   const closeSheet = () => setOpenSheet(null);
 
   const { subject, holdReason, cancelledAt, agreedPricePaise, balance, payments, canRecordPayment } =
@@ -52,20 +53,25 @@ function PaymentsView({ vehicleId, vehiclePayments, query }: PaymentsViewProps) 
           />
         )}
         {payments.map(payment => (
-          <PaymentCard key={payment.id} payment={payment} onVoid={() => setPaymentToVoid(payment)} />
+          <PaymentCard key={payment.id} payment={payment} onVoid={() => setPaymentIdToVoid(payment.id)} />
         ))}
       </ScrollBody>
       {openSheet === 'price' && (
         <PriceSheet vehicleId={vehicleId} agreedPricePaise={agreedPricePaise} onClose={closeSheet} />
       )}
       {openSheet === 'payment' && (
-        <RecordPaymentSheet vehicleId={vehicleId} duePaise={balance.duePaise} onClose={closeSheet} />
+        <RecordPaymentSheet
+          vehicleId={vehicleId}
+          duePaise={balance.duePaise}
+          payments={payments}
+          onClose={closeSheet}
+        />
       )}
       {paymentToVoid && (
         <VoidPaymentSheet
           vehicleId={vehicleId}
           payment={paymentToVoid}
-          onClose={() => setPaymentToVoid(null)}
+          onClose={() => setPaymentIdToVoid(null)}
         />
       )}
     </Screen>

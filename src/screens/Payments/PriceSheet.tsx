@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import { FormSheet } from '../../components/form/FormSheet';
@@ -7,9 +6,10 @@ import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useSetAgreedPriceMutation } from '../../services/paymentsApi';
-import { formatAmount, moneySchema } from '../../utils/money';
+import { formatAmount, formatMoney, moneySchema } from '../../utils/money';
 
 const priceSchema = z.object({ agreedPricePaise: moneySchema });
 
@@ -23,14 +23,15 @@ export function PriceSheet({ vehicleId, agreedPricePaise, onClose }: PriceSheetP
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [setAgreedPrice] = useSetAgreedPriceMutation();
+  const { savedId, attemptWrite } = useWriteAttempts();
+  const summary = agreedPricePaise === null ? t('payments.noPrice') : formatMoney(agreedPricePaise);
   const { control, formState, handleSubmit, setError } = useZodForm(priceSchema, {
     agreedPricePaise: formatAmount(agreedPricePaise),
   });
 
   const submitForm = handleSubmit(async fields => {
-    const result = await awaitMutation(
-      setAgreedPrice({ vehicleId, priceUpdate: { ...fields, id: generateUuid() } }),
-      t('payments.price.saved'),
+    const result = await attemptWrite(id =>
+      awaitMutation(setAgreedPrice({ vehicleId, priceUpdate: { ...fields, id } }), t('payments.price.saved')),
     );
     if (result.status === 'sent') {
       onClose();
@@ -44,6 +45,7 @@ export function PriceSheet({ vehicleId, agreedPricePaise, onClose }: PriceSheetP
       title={t('payments.agreedPrice')}
       submitLabel={t('payments.price.save')}
       formState={formState}
+      earlierAttempt={savedId ? { summary } : undefined}
       onSubmit={submitForm}
       onClose={onClose}
     >

@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -8,9 +6,12 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
+import type { PaymentDetail } from '../../services/generated/api';
 import { zPaymentCreate, zPaymentMethod } from '../../services/generated/zod.gen';
 import { useRecordPaymentMutation } from '../../services/paymentsApi';
+import { joinDetails } from '../../utils/formatting';
 import { formatAmount, formatMoney, moneySchema } from '../../utils/money';
 import { withMessage } from '../../utils/validation';
 
@@ -23,15 +24,23 @@ const paymentSchema = z.object({
 interface RecordPaymentSheetProps {
   vehicleId: string;
   duePaise: number | null;
+  payments: PaymentDetail[];
   onClose(): void;
 }
 
-export function RecordPaymentSheet({ vehicleId, duePaise, onClose }: RecordPaymentSheetProps) {
+export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: RecordPaymentSheetProps) {
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [recordPayment] = useRecordPaymentMutation();
-  // One id for every attempt, so that a retry after a lost response records nothing more.
-  const [id] = useState(() => generateUuid());
+  const { savedId, attemptWrite } = useWriteAttempts();
+  const savedPayment = payments.find(payment => payment.id === savedId);
+  const summary =
+    savedPayment &&
+    joinDetails(
+      formatMoney(savedPayment.amountPaise),
+      t(`payments.methods.${savedPayment.method}`),
+      savedPayment.reference,
+    );
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(paymentSchema, {
     amountPaise: formatAmount(duePaise),
     method: 'bank_transfer',
@@ -39,9 +48,11 @@ export function RecordPaymentSheet({ vehicleId, duePaise, onClose }: RecordPayme
   });
 
   const submitForm = handleSubmit(async fields => {
-    const result = await awaitMutation(
-      recordPayment({ vehicleId, paymentCreate: { ...fields, id } }),
-      t('payments.record.saved', { amount: formatMoney(fields.amountPaise) }),
+    const result = await attemptWrite(id =>
+      awaitMutation(
+        recordPayment({ vehicleId, paymentCreate: { ...fields, id } }),
+        t('payments.record.saved', { amount: formatMoney(fields.amountPaise) }),
+      ),
     );
     if (result.status === 'sent') {
       onClose();
@@ -55,6 +66,9 @@ export function RecordPaymentSheet({ vehicleId, duePaise, onClose }: RecordPayme
       title={t('payments.record.action')}
       submitLabel={t('payments.record.save')}
       formState={formState}
+      earlierAttempt={
+        savedId ? { summary, hint: t('payments.record.earlierAttemptHint'), onClose } : undefined
+      }
       onSubmit={submitForm}
       onClose={onClose}
     >

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
-import { ReasonSheet } from '../../components/form/ReasonSheet';
-import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { DecisionSheet } from '../../components/form/ReasonSheet';
 import type { PaymentDetail } from '../../services/generated/api';
 import { useVoidPaymentMutation } from '../../services/paymentsApi';
 import { formatMoney } from '../../utils/money';
@@ -16,21 +13,16 @@ interface VoidPaymentSheetProps {
 
 export function VoidPaymentSheet({ vehicleId, payment, onClose }: VoidPaymentSheetProps) {
   const { t } = useTranslation();
-  const awaitMutation = useAwaitMutation();
   const [voidPayment] = useVoidPaymentMutation();
-  const [id] = useState(() => generateUuid());
   return (
-    <ReasonSheet
+    <DecisionSheet
       title={t('payments.void.title', { amount: formatMoney(payment.amountPaise) })}
       message={t('payments.void.message')}
       suggestions={Object.values(t('payments.void.reasons', { returnObjects: true }))}
       submitLabel={t('payments.void.confirm')}
-      onSubmit={reason =>
-        awaitMutation(
-          voidPayment({ vehicleId, paymentId: payment.id, paymentVoid: { id, reason } }),
-          t('payments.void.saved'),
-        )
-      }
+      savedReason={payment.voidReason}
+      successText={t('payments.void.saved')}
+      sendDecision={paymentVoid => voidPayment({ vehicleId, paymentId: payment.id, paymentVoid })}
       onClose={onClose}
     />
   );

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReasonSheet } from '../../components/form/ReasonSheet';
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import { useFormWrite } from '../../hooks/useFormWrite';
 import type { PickupDetail } from '../../services/generated/api';
 
 interface FailureSheetProps {
@@ -9,16 +10,26 @@ interface FailureSheetProps {
   onClose(): void;
 }
 
-export function FailureSheet({ pickup: { id: pickupId, vehicleId }, onClose }: FailureSheetProps) {
+export function FailureSheet({
+  pickup: { id: pickupId, vehicleId, revision, failureReason },
+  onClose,
+}: FailureSheetProps) {
   const { t } = useTranslation();
-  const submitWrite = useSubmitWrite();
+  const { savedId, submitFormWrite, sendLater } = useFormWrite();
+  // The sheet covers the booking, so the user does not see a change that arrives while it is open.
+  const [expectedRevision] = useState(revision);
   return (
     <ReasonSheet
       title={t('pickups.failure.title')}
       suggestions={Object.values(t('pickups.failure.reasons', { returnObjects: true }))}
       submitLabel={t('pickups.failure.confirm')}
+      earlierAttempt={savedId ? { summary: failureReason, onClose } : undefined}
+      sendLater={sendLater}
       onSubmit={reason =>
-        submitWrite({ type: 'failPickup', pickupId, vehicleId, body: { reason } }, t('pickups.failure.saved'))
+        submitFormWrite(
+          { type: 'failPickup', pickupId, vehicleId, body: { reason, expectedRevision } },
+          t('pickups.failure.saved'),
+        )
       }
       onClose={onClose}
     />

@@ -65,3 +65,10 @@ test('hides the actions that the server does not allow', async () => {
     screen.queryAllByRole('button', { name: /Start pickup|Could not collect|Reschedule|Log interaction/ }),
   ).toEqual([]);
 });
+
+test('a held pickup shows "Do not collect" and cannot be started', async () => {
+  await openPickup(buildPickup({ holdReason: 'Open loan' }));
+
+  expect(screen.getByText('Do not collect')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start pickup' })).not.toBeOnTheScreen();
+});

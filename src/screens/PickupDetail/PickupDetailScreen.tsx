@@ -15,6 +15,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupList } from '../../components/pickups/PickupList';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
+import { ReportedCollectionNotice } from '../../components/pickups/ReportedCollectionNotice';
 import { Button } from '../../components/ui/Button';
 import { Card, ListCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
@@ -77,7 +78,12 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
       footer={agentButtons || rebookButton}
     >
       <ScrollBody query={query}>
-        <HoldNotice vehicleId={vehicleId} holdReason={pickup.holdReason} />
+        <HoldNotice
+          vehicleId={vehicleId}
+          holdReason={pickup.holdReason}
+          stage={pickup.status === 'collected' ? 'collected' : 'pickup_scheduled'}
+        />
+        <ReportedCollectionNotice name={pickup.reportedCollectorName} />
         {pickup.status === 'cancelled' && (
           <Notice
             tone="danger"

@@ -102,3 +102,29 @@ test('removes the selected area from the street', async () => {
 
   expect(screen.getByLabelText('House and street')).toHaveDisplayValue('12 Mall Road');
 });
+
+test('reschedules the pickup that a lost response had booked', async () => {
+  const { backend } = await openBookingForm();
+  backend.setHandler('POST /pickups', () => null);
+  await submitBooking();
+  const [{ id, street }] = backend.getBodies('POST /pickups');
+  const savedPickup = buildPickup({
+    id,
+    street,
+    agent: AGENT,
+    slot: 'morning',
+    scheduledAt: '2026-06-16T03:30:00.000Z',
+  });
+  backend
+    .setError('POST /pickups', 409, { code: 'id_conflict' })
+    .setResponse(`GET /pickups/${id}`, savedPickup)
+    .setResponse(`PATCH /pickups/${id}`, savedPickup);
+  await selectOption('3–6 pm');
+  await pressButton('Book pickup');
+  await screen.findByText(/^Imran Khan.*9 am–12 pm/);
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Pickup updated');
+  expect(backend.getBodies(`PATCH /pickups/${id}`)).toEqual([{ slot: 'evening' }]);
+});

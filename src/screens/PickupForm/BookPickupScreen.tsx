@@ -1,17 +1,20 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { addDays } from 'date-fns';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
 import { PickupForm } from './PickupForm';
+import { type PickupFields, toPickupFields } from './pickupSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import type { PickupDetail, VehicleDetail } from '../../services/generated/api';
-import { useBookPickupMutation, useGetPickupQuery } from '../../services/pickupsApi';
+import { useBookPickupMutation, useGetPickupQuery, useUpdatePickupMutation } from '../../services/pickupsApi';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/formatting';
+import { pickChanges } from '../../utils/pickChanges';
 
 interface BookingFormProps {
   vehicle: VehicleDetail;
@@ -24,13 +27,31 @@ function BookingForm({ vehicle, previousPickup }: BookingFormProps) {
   const navigation = useStackNavigation();
   const [bookPickup] = useBookPickupMutation();
   const awaitMutation = useAwaitMutation();
-  // Every submission sends the same id, so a retry after a lost response is idempotent.
-  const [pickupId] = useState(() => generateUuid());
+  const dates = useDateFormatter();
+  const [updatePickup] = useUpdatePickupMutation();
+  const { savedId, attemptWrite } = useWriteAttempts();
+  const { currentData: savedPickup } = useGetPickupQuery(savedId ? { pickupId: savedId } : skipToken);
+  const summary =
+    savedPickup &&
+    joinDetails(savedPickup.agent.name, dates.formatPickupTime(savedPickup), savedPickup.address);
+
+  function savePickup(fields: PickupFields): Promise<MutationResult<{ id: string }>> {
+    if (!savedId) {
+      return attemptWrite(id =>
+        awaitMutation(
+          bookPickup({ pickupCreate: { ...fields, id, vehicleId: vehicle.id } }),
+          t('pickups.form.booked'),
+        ),
+      );
+    }
+    const pickupChanges = pickChanges(fields, savedPickup ? toPickupFields(savedPickup, dates) : {});
+    return awaitMutation(updatePickup({ pickupId: savedId, pickupChanges }), t('pickups.form.updated'));
+  }
 
   return (
     <PickupForm
       title={t('pickups.book')}
-      submitLabel={t('pickups.book')}
+      submitLabel={t(savedId ? 'common.saveChanges' : 'pickups.book')}
       subject={vehicle.subject}
       defaultValues={{
         day: addDays(new Date(), 1),
@@ -39,13 +60,9 @@ function BookingForm({ vehicle, previousPickup }: BookingFormProps) {
         locality: previousPickup?.locality ?? null,
         street: previousPickup?.street ?? vehicle.customerContact?.address ?? '',
       }}
-      onSave={fields =>
-        awaitMutation(
-          bookPickup({ pickupCreate: { ...fields, id: pickupId, vehicleId: vehicle.id } }),
-          t('pickups.form.booked'),
-        )
-      }
-      onSaved={() => navigation.replace('PickupDetail', { pickupId })}
+      earlierAttempt={savedId ? { summary } : undefined}
+      onSave={savePickup}
+      onSaved={pickupId => navigation.replace('PickupDetail', { pickupId })}
     />
   );
 }

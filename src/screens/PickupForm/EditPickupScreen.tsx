@@ -1,33 +1,54 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickupForm } from './PickupForm';
+import { toPickupFields } from './pickupSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery, useUpdatePickupMutation } from '../../services/pickupsApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { pickChanges } from '../../utils/pickChanges';
 
-export function EditPickupScreen({ navigation, route }: StackScreenProps<'EditPickup'>) {
+function EditPickupForm({ pickup }: { pickup: PickupDetail }) {
   const { t } = useTranslation();
-  const { pickupId } = route.params;
-  const pickupQuery = useGetPickupQuery({ pickupId });
-  const [updatePickup] = useUpdatePickupMutation();
+  const dates = useDateFormatter();
+  const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
-  const title = t('pickups.form.editTitle');
+  const [updatePickup] = useUpdatePickupMutation();
+  const [initialFields] = useState(() => toPickupFields(pickup, dates));
+  const { id: pickupId, subject, scheduledAt, slot, agent, locality, street } = pickup;
 
   return (
-    <QueryScreen title={title} errorTitle={t('pickups.detail.errorTitle')} query={pickupQuery}>
-      {({ subject, scheduledAt, slot, agent, locality, street }) => (
-        <PickupForm
-          title={title}
-          submitLabel={t('common.saveChanges')}
-          subject={subject}
-          defaultValues={{ day: new Date(scheduledAt), slot, agentId: agent.id, locality, street }}
-          onSave={pickupFields =>
-            awaitMutation(updatePickup({ pickupId, pickupFields }), t('pickups.form.updated'))
-          }
-          onSaved={navigation.goBack}
-        />
-      )}
+    <PickupForm
+      title={t('pickups.form.editTitle')}
+      submitLabel={t('common.saveChanges')}
+      subject={subject}
+      defaultValues={{ day: new Date(scheduledAt), slot, agentId: agent.id, locality, street }}
+      onSave={fields =>
+        awaitMutation(
+          updatePickup({ pickupId, pickupChanges: pickChanges(fields, initialFields) }),
+          t('pickups.form.updated'),
+        )
+      }
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
+
+export function EditPickupScreen({ route }: StackScreenProps<'EditPickup'>) {
+  const { t } = useTranslation();
+  const pickupQuery = useGetPickupQuery({ pickupId: route.params.pickupId });
+
+  return (
+    <QueryScreen
+      title={t('pickups.form.editTitle')}
+      errorTitle={t('pickups.detail.errorTitle')}
+      query={pickupQuery}
+    >
+      {pickup => <EditPickupForm pickup={pickup} />}
     </QueryScreen>
   );
 }

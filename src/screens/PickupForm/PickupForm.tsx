@@ -1,13 +1,13 @@
-import { format } from 'date-fns';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgentField } from './AgentField';
 import { LocalityField } from './LocalityField';
-import { type PickupFormValues, pickupSchema } from './pickupSchema';
+import { formatPickupDate, type PickupFields, type PickupFormValues, pickupSchema } from './pickupSchema';
 import { SubjectCard } from '../../components/SubjectCard';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
+import type { EarlierAttempt } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
@@ -16,7 +16,7 @@ import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { LeadSubject, PickupFields } from '../../services/generated/api';
+import type { LeadSubject } from '../../services/generated/api';
 import { zPickupSlot } from '../../services/generated/zod.gen';
 
 interface PickupFormProps {
@@ -24,11 +24,12 @@ interface PickupFormProps {
   submitLabel: string;
   subject: LeadSubject;
   defaultValues: PickupFormValues;
-  onSave(fields: PickupFields): Promise<MutationResult>;
-  onSaved(): void;
+  earlierAttempt?: EarlierAttempt;
+  onSave(fields: PickupFields): Promise<MutationResult<{ id: string }>>;
+  onSaved(pickupId: string): void;
 }
 
-export function PickupForm({ title, submitLabel, subject, defaultValues, onSave, onSaved }: PickupFormProps) {
+export function PickupForm({ subject, defaultValues, onSave, onSaved, ...screenProps }: PickupFormProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { clearErrors, control, formState, handleSubmit, setError, setValue, watch } = useZodForm(
@@ -36,7 +37,7 @@ export function PickupForm({ title, submitLabel, subject, defaultValues, onSave,
     defaultValues,
   );
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
-  const date = format(dates.toWallClock(watch('day')), 'yyyy-MM-dd');
+  const date = formatPickupDate(watch('day'), dates);
   const selectedLocality = watch('locality');
 
   // A `slot_in_past` error applies to one date.
@@ -46,7 +47,7 @@ export function PickupForm({ title, submitLabel, subject, defaultValues, onSave,
     const result = await onSave({ date, slot, agentId, localityId: locality.id, street });
     if (result.status === 'sent') {
       discardGuard.allowLeaving();
-      onSaved();
+      onSaved(result.data.id);
     } else {
       setFieldError(setError, result.error, { slot_in_past: 'slot' });
     }
@@ -54,8 +55,7 @@ export function PickupForm({ title, submitLabel, subject, defaultValues, onSave,
 
   return (
     <FormScreen
-      title={title}
-      submitLabel={submitLabel}
+      {...screenProps}
       isSubmitting={formState.isSubmitting}
       onSubmit={submitForm}
       discardGuard={discardGuard}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameField, PhoneField } from '../../components/accounts/AccountFields';
@@ -15,20 +16,20 @@ import { useUpdateOwnAccountMutation } from '../../services/accountsApi';
 import type { AccountDetail } from '../../services/generated/api';
 import { profileSchema } from '../../utils/accountSchemas';
 import { formatJob } from '../../utils/formatJob';
+import { pickChanges } from '../../utils/pickChanges';
 
 export function ProfileForm({ account }: { account: AccountDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
   const [updateOwnAccount] = useUpdateOwnAccountMutation();
-  const { control, formState, handleSubmit, setError, setFocus } = useZodForm(profileSchema, {
-    name: account.name,
-    phone: account.formattedPhone ?? '',
-  });
+  const [initialFields] = useState({ name: account.name, phone: account.formattedPhone ?? '' });
+  const { control, formState, handleSubmit, setError, setFocus } = useZodForm(profileSchema, initialFields);
   const discardGuard = useDiscardGuard(formState.isDirty);
 
-  const submitForm = handleSubmit(async profileFields => {
-    const result = await awaitMutation(updateOwnAccount({ profileFields }), t('account.profile.saved'));
+  const submitForm = handleSubmit(async fields => {
+    const profileChanges = pickChanges(fields, initialFields);
+    const result = await awaitMutation(updateOwnAccount({ profileChanges }), t('account.profile.saved'));
     if (result.status === 'sent') {
       discardGuard.allowLeaving();
       navigation.goBack();

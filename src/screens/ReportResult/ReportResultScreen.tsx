@@ -25,7 +25,7 @@ export function ReportResultScreen({ navigation, route }: StackScreenProps<'Repo
   const name = savedReport?.name ?? buildDefaultName(definition);
   const resultQuery = useGetReportResultQuery(definition);
   const result = resultQuery.currentData;
-  const { exportReport, isExporting } = useReportExport({ ...definition, name });
+  const { exportReport, isExporting } = useReportExport(definition, name);
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const hasUnsavedChanges = savedReport !== undefined && !isSameDefinition(savedReport, definition);
   const isSaved = savedReport !== undefined && !hasUnsavedChanges;

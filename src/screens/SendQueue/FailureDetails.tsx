@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CurrentState } from './CurrentState';
 import { HoldStatus } from './HoldStatus';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { Text } from '../../components/ui/Text';
@@ -11,7 +12,8 @@ import type { QueueItem } from '../../redux/writes/types';
 import { getAttachments, getFreeText } from '../../redux/writes/writeProperties';
 
 /** The item's error, and the text and attachments that discarding it would delete. */
-export function FailureDetails({ item: { id, write, rejection } }: { item: QueueItem }) {
+export function FailureDetails({ item }: { item: QueueItem }) {
+  const { id, write, rejection } = item;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const lastError = useAppSelector(state => selectAttempts(state)[id]?.lastError);
@@ -39,6 +41,7 @@ export function FailureDetails({ item: { id, write, rejection } }: { item: Queue
           {attachments.length > 0 && ` ${t('queue.photosKept')}`}
         </Text>
       )}
+      <CurrentState item={item} />
       {freeText ? (
         <Text selectable variant="small" color="neutral">
           {freeText}

@@ -23,7 +23,7 @@ export function HoldStatus({ vehicleId }: { vehicleId: string }) {
   }
   return (
     <>
-      <HoldNotice vehicleId={vehicleId} holdReason={vehicle?.holdReason ?? null} />
+      <HoldNotice vehicleId={vehicleId} holdReason={vehicle?.holdReason ?? null} stage={vehicle?.stage} />
       <Text variant="small">{t('queue.hold.retryLater')}</Text>
     </>
   );

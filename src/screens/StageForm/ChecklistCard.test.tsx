@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildStageDefinition } from '../../../dev/jest/factories/stages';
+import { buildLeadSubject } from '../../../dev/jest/factories/vehicles';
 import { openStageForm } from '../../../dev/jest/openScreens';
 import { pressButton } from '../../../dev/jest/userActions';
 
@@ -57,4 +58,17 @@ test('shows an error until one part is marked for recycling', async () => {
   await user.press(screen.getByRole('checkbox', { name: 'Glass' }));
 
   expect(screen.queryByText('Mark at least one kind of part')).not.toBeOnTheScreen();
+});
+
+test('a CNG vehicle shows a warning and requires Gas cylinder', async () => {
+  const checklist = { answers: ['removed'], requiredItems: [], optionalItems: ['gas_cylinder'] };
+  await openStageForm(buildStageDefinition('depolluted', { checklist }), {
+    hasGasCylinder: true,
+    subject: buildLeadSubject({ fuel: 'cng' }),
+  });
+
+  await pressButton('Mark as depolluted');
+
+  expect(await screen.findByText('Still to mark: Gas cylinder')).toBeOnTheScreen();
+  expect(screen.getByText('CNG: remove the cylinder first')).toBeOnTheScreen();
 });

@@ -8,19 +8,28 @@ import { useStyles } from './styles';
 import { useAttachmentPicker } from './useAttachmentPicker';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Icon } from '../../components/ui/Icon';
+import { IconLabel } from '../../components/ui/IconLabel';
 import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource } from '../../platform/mediaPicker';
 import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/unsentWork/draftsSlice';
-import type { MediaCategory, MediaLimits, MediaRequirement } from '../../services/generated/api';
+import type {
+  MediaCategory,
+  MediaLimits,
+  MediaRequirement,
+  VehicleDetail,
+} from '../../services/generated/api';
 
 const DOCUMENT_CATEGORIES: MediaCategory[] = ['registration_document', 'owner_id', 'ownership_proof'];
 
 interface MediaCardProps {
   form: UseFormReturn<StageDraft, unknown, StageDraft>;
+  vehicle: VehicleDetail;
   requirement: MediaRequirement;
   limits: MediaLimits;
   isSubmitting: boolean;
@@ -30,6 +39,7 @@ interface MediaCardProps {
 
 export function MediaCard({
   form,
+  vehicle,
   requirement: { category, minPhotoCount },
   limits,
   isSubmitting,
@@ -46,6 +56,9 @@ export function MediaCard({
   );
   const [itemToRemove, setItemToRemove] = useState<DraftMedia | null>(null);
   const items = field.value ?? [];
+  const isDocument = DOCUMENT_CATEGORIES.includes(category);
+  const isInvoice = category === 'registration_document' && vehicle.subject.isUnregistered;
+  const title = t(isInvoice ? 'media.invoice' : `media.categories.${category}`);
 
   function addMedia(source: MediaSource): void {
     // The submitted write already has its attachments, so a file added now would be lost.
@@ -65,10 +78,22 @@ export function MediaCard({
     setItemToRemove(null);
   }
 
+  if (isDocument && !vehicle.canReplaceDocuments) {
+    return (
+      <Card>
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+        <MediaGrid<DraftMedia> items={items} columnCount={4} />
+        <IconLabel icon="lock-closed-outline" label={t('media.documentLocked')} />
+      </Card>
+    );
+  }
+
   const cameraTile = (
     <Touchable
       aria-label={t('media.takePhoto')}
-      accessibilityHint={t(`media.categories.${category}`)}
+      accessibilityHint={title}
       onPress={() => addMedia('photoCamera')}
       style={styles.cameraTile}
     >
@@ -79,7 +104,7 @@ export function MediaCard({
   return (
     <RequirementCard
       focusRef={field.ref}
-      title={t(`media.categories.${category}`)}
+      title={title}
       completedCount={countPhotos(items)}
       requiredCount={minPhotoCount}
       errorMessage={fieldState.error?.message}
@@ -98,7 +123,7 @@ export function MediaCard({
           label={t('media.gallery')}
           onPress={() => addMedia('gallery')}
         />
-        {!DOCUMENT_CATEGORIES.includes(category) && (
+        {!isDocument && (
           <Button
             compact
             variant="plain"

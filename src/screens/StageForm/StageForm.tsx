@@ -5,6 +5,7 @@ import { DraftStatus } from './DraftStatus';
 import { LocationCard } from './LocationCard';
 import { MediaCard } from './MediaCard';
 import { StageIntroduction } from './StageIntroduction';
+import { WeightCheckSheet } from './WeightCheckSheet';
 import type { StageFormOptions } from './useDraftForm';
 import { useStageForm } from './useStageForm';
 import { LocationFailureSheet } from '../../components/LocationFailureSheet';
@@ -13,6 +14,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/ui/Notice';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
+import { describeStageEntry } from '../../components/vehicles/describeStageEntry';
 import type { MediaLimits } from '../../services/generated/api';
 
 interface StageFormProps extends StageFormOptions {
@@ -25,6 +27,10 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
   const { t } = useTranslation();
   const {
     draftForm,
+    sendLater,
+    savedRecord,
+    continueAsCorrection,
+    weightCheck,
     isSubmitting,
     isBusy,
     trackImport,
@@ -40,17 +46,34 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
   const { form, hasSaveFailed } = draftForm;
   const { control } = form;
   const isCorrection = mode === 'correction';
-  const submitLabel = isCorrection ? t('vehicles.correction.save') : title;
+  const earlierAttempt = savedRecord && {
+    summary: describeStageEntry(savedRecord, t),
+    hint: isCorrection ? undefined : t('vehicles.correction.earlierAttemptHint'),
+  };
+
+  function getMainAction() {
+    if (savedRecord && !isCorrection) {
+      return {
+        submitLabel: t('vehicles.correction.continue'),
+        onSubmit: () => continueAsCorrection(savedRecord),
+      };
+    }
+    if (addEvidence) {
+      return { submitLabel: t('queue.evidence.action'), onSubmit: addEvidence };
+    }
+    return { submitLabel: isCorrection ? t('vehicles.correction.save') : title, onSubmit: submitForm };
+  }
 
   return (
     <FormScreen
       title={title}
-      submitLabel={addEvidence ? t('queue.evidence.action') : submitLabel}
+      {...getMainAction()}
       isSubmitting={isBusy}
-      onSubmit={addEvidence ?? submitForm}
+      earlierAttempt={earlierAttempt}
+      sendLater={sendLater}
       discardGuard={discardGuard}
     >
-      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} />
+      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
       {vehicle.cancelledAt ? (
         <Notice tone="danger" icon="close-circle" title={t('errors.vehicle_cancelled')} />
       ) : null}
@@ -87,6 +110,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
             inputMode={field === 'weightKg' ? 'decimal' : 'text'}
             autoCapitalize="characters"
             autoCorrect={false}
+            onChange={() => draftForm.markFieldTyped(field)}
             returnKeyType={nextField ? 'next' : 'done'}
             onNext={nextField && (() => form.setFocus(`fields.${nextField}`))}
           />
@@ -97,6 +121,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
         <MediaCard
           key={requirement.category}
           form={form}
+          vehicle={vehicle}
           requirement={requirement}
           limits={mediaLimits}
           isSubmitting={isSubmitting}
@@ -114,6 +139,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
         multiline
       />
       {draftForm.isStored && !hasSaveFailed && !isBusy && <DraftStatus onDiscard={draftForm.discardDraft} />}
+      {weightCheck && <WeightCheckSheet {...weightCheck} />}
       <LocationFailureSheet hasPhotos request={locationRequest} onRetry={submitForm} />
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StageForm } from './StageForm';
+import { applyVehicleRequirements } from './stageDraft';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useUnsentWorkQuery } from '../../hooks/useUnsentWorkQuery';
 import { useGetStageCatalogQuery, useGetVehicleQuery } from '../../services/vehiclesApi';
@@ -36,7 +37,7 @@ export function StageFormScreen({ route }: StackScreenProps<'StageForm'>) {
                 <StageForm
                   title={title}
                   vehicle={vehicle}
-                  definition={definition}
+                  definition={applyVehicleRequirements(definition, vehicle)}
                   mediaLimits={mediaLimits}
                   mode={mode}
                 />

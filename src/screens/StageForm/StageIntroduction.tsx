@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { StageFormOptions } from './useDraftForm';
@@ -7,7 +8,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { EVIDENCE_COLUMN_COUNT } from '../../components/vehicles/StageEntryDetails';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { VehicleDetail } from '../../services/generated/api';
+import type { Balance, VehicleDetail } from '../../services/generated/api';
 import { formatMoney } from '../../utils/money';
 
 /** The owner's name and the chassis and engine numbers are verified against these photos. */
@@ -20,7 +21,7 @@ function RegistrationDocumentCard({ vehicle }: { vehicle: VehicleDetail }) {
     photos.length > 0 && (
       <Card>
         <Text role="heading" variant="bodyStrong">
-          {t('stages.collectedDocument')}
+          {t(vehicle.subject.isUnregistered ? 'media.invoice' : 'stages.collectedDocument')}
         </Text>
         <MediaGrid items={photos} columnCount={EVIDENCE_COLUMN_COUNT} />
       </Card>
@@ -28,16 +29,29 @@ function RegistrationDocumentCard({ vehicle }: { vehicle: VehicleDetail }) {
   );
 }
 
+function describeUnpaidBalance({ duePaise, paidPaise }: Balance, t: TFunction) {
+  if (duePaise !== null) {
+    return { title: t('stages.confirmation.amountDue', { amount: formatMoney(duePaise) }) };
+  }
+  return {
+    title:
+      paidPaise > 0
+        ? t('stages.confirmation.noPrice', { amount: formatMoney(paidPaise) })
+        : t('stages.confirmation.nothingPaid'),
+    message: t('stages.confirmation.leavesUnpaid'),
+  };
+}
+
 function ClosingNotices({ vehicle: { id: vehicleId, balance } }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <>
-      {balance?.duePaise ? (
+      {balance?.isUnpaid ? (
         <Notice
           tone="warning"
           icon="wallet"
-          title={t('stages.confirmation.amountDue', { amount: formatMoney(balance.duePaise) })}
+          {...describeUnpaidBalance(balance, t)}
           link={{ label: t('payments.title'), onPress: () => navigation.navigate('Payments', { vehicleId }) }}
         />
       ) : null}
@@ -55,6 +69,17 @@ export function StageIntroduction({ vehicle, definition, mode }: StageFormOption
   const { t } = useTranslation();
   if (mode === 'correction') {
     return <Notice tone="info" icon="information-circle" title={t('vehicles.correction.notice')} />;
+  }
+  const { fuel } = vehicle.subject;
+  if (definition.stage === 'depolluted' && vehicle.hasGasCylinder && fuel) {
+    return (
+      <Notice
+        tone="danger"
+        icon="flame"
+        title={t('stages.gas.title', { fuel: t(`leads.fuels.${fuel}`) })}
+        message={t('stages.gas.message')}
+      />
+    );
   }
   if (definition.stage === 'documents_verified') {
     return <RegistrationDocumentCard vehicle={vehicle} />;

@@ -1,7 +1,12 @@
 import type { Control } from 'react-hook-form';
 
 import type { DraftMedia, StageDraft } from '../../redux/unsentWork/draftsSlice';
-import type { StageDefinition, StageEvidence, StageValues } from '../../services/generated/api';
+import type {
+  StageDefinition,
+  StageEvidence,
+  StageValues,
+  VehicleDetail,
+} from '../../services/generated/api';
 
 export type StageDraftControl = Control<StageDraft, unknown, StageDraft>;
 
@@ -9,7 +14,7 @@ export type StageDraftControl = Control<StageDraft, unknown, StageDraft>;
 export function createStageDraft(
   definition: StageDefinition,
   prefilledValues: StageValues,
-  evidence?: StageEvidence,
+  evidence?: Pick<StageEvidence, 'values' | 'media' | 'checklist'>,
 ): StageDraft {
   const values = evidence?.values ?? prefilledValues;
   const existingMedia = evidence?.media ?? [];
@@ -32,4 +37,23 @@ export function getDraftMedia(draft: StageDraft): DraftMedia[] {
 
 export function countPhotos(mediaItems: DraftMedia[] = []): number {
   return mediaItems.filter(media => media.kind === 'photo').length;
+}
+
+/** Returns `definition` with the gas cylinder as a required item, if `vehicle` has one. */
+export function applyVehicleRequirements(
+  definition: StageDefinition,
+  vehicle: VehicleDetail,
+): StageDefinition {
+  const { checklist } = definition;
+  if (!vehicle.hasGasCylinder || !checklist?.optionalItems.includes('gas_cylinder')) {
+    return definition;
+  }
+  return {
+    ...definition,
+    checklist: {
+      ...checklist,
+      requiredItems: ['gas_cylinder', ...checklist.requiredItems],
+      optionalItems: checklist.optionalItems.filter(item => item !== 'gas_cylinder'),
+    },
+  };
 }

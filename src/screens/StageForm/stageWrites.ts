@@ -1,17 +1,15 @@
-import { shallowEqual } from 'react-redux';
-
-import { getDraftMedia } from './stageDraft';
+import { getDraftEdits } from './draftEdits';
 import type { LocationFix } from '../../platform/location';
 import { getDraftAttachments, type StageDraft } from '../../redux/unsentWork/draftsSlice';
 import type { QueueableWrite } from '../../redux/writes/types';
 import type { Stage, StageValues } from '../../services/generated/api';
-import { zStageField } from '../../services/generated/zod.gen';
 import { parseWeight } from '../../utils/numbers';
 import { getPreviousStage } from '../../utils/stages';
 
 interface StageSubmission {
   vehicleId: string;
   stage: Stage;
+  expectedRevision: number;
   draft: StageDraft;
 }
 
@@ -20,7 +18,7 @@ function parseFields({ weightKg, ...textFields }: StageDraft['fields']): StageVa
 }
 
 export function buildAdvanceWrite(
-  { vehicleId, stage, draft }: StageSubmission,
+  { vehicleId, stage, expectedRevision, draft }: StageSubmission,
   location: LocationFix | null,
 ): QueueableWrite {
   return {
@@ -30,6 +28,7 @@ export function buildAdvanceWrite(
     body: {
       ...parseFields(draft.fields),
       expectedStage: getPreviousStage(stage) ?? stage,
+      expectedRevision,
       checklist: draft.checklist,
       location,
       note: draft.note,
@@ -37,26 +36,22 @@ export function buildAdvanceWrite(
   };
 }
 
-/** Includes only what differs from `initialDraft`, so that it cannot undo a colleague's correction. */
+/** Includes only the user's edits of `initialDraft`, so that it cannot undo a colleague's correction. */
 export function buildCorrectionWrite(
-  { vehicleId, stage, draft }: StageSubmission,
+  { vehicleId, stage, expectedRevision, draft }: StageSubmission,
   initialDraft: StageDraft,
 ): QueueableWrite {
-  const changedFields = zStageField.options.filter(
-    field => draft.fields[field] !== initialDraft.fields[field],
-  );
-  const keptMediaIds = getDraftMedia(draft).map(media => media.id);
+  const { fields, checklistChanges, attachments, removedMediaIds } = getDraftEdits(draft, initialDraft);
   return {
     type: 'correctStage',
     vehicleId,
-    attachments: getDraftAttachments(draft),
+    attachments,
     body: {
-      ...parseFields(Object.fromEntries(changedFields.map(field => [field, draft.fields[field]]))),
+      ...parseFields(fields),
       stage,
-      checklist: shallowEqual(draft.checklist, initialDraft.checklist) ? {} : draft.checklist,
-      supersededMediaIds: getDraftMedia(initialDraft)
-        .map(media => media.id)
-        .filter(id => !keptMediaIds.includes(id)),
+      expectedRevision,
+      checklistChanges,
+      supersededMediaIds: removedMediaIds,
       reason: draft.note,
     },
   };

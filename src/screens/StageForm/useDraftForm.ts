@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { applyDraftEdits, getCorrectionEdits, rebaseDraft } from './draftEdits';
 import { createStageDraft } from './stageDraft';
 import { buildStageDraftSchema } from './stageDraftSchema';
+import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -16,7 +18,12 @@ import {
 } from '../../redux/unsentWork/draftsSlice';
 import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
 import { toWriteSubject } from '../../redux/writes/findSubject';
-import type { StageDefinition, VehicleDetail } from '../../services/generated/api';
+import type {
+  StageDefinition,
+  StageField,
+  StageRecordDetail,
+  VehicleDetail,
+} from '../../services/generated/api';
 import type { StageFormMode } from '../../types/navigation';
 
 export interface StageFormOptions {
@@ -24,6 +31,9 @@ export interface StageFormOptions {
   definition: StageDefinition;
   mode: StageFormMode;
 }
+
+// It is printed in the audit file, which is in English.
+const NEVER_REGISTERED_REFERENCE = 'Never registered';
 
 // The form mutates its values in place, and the store freezes what it receives.
 function cloneValues(values: StageDraft): StageDraft {
@@ -40,14 +50,23 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isAutosavePaused = useRef(false);
 
-  const correctedEvidence =
-    mode === 'correction' ? vehicle.evidence.find(entry => entry.stage === key.stage) : undefined;
-  const [initialValues] = useState(
-    () =>
-      storedDraft?.initialValues ??
-      createStageDraft(definition, { certificateNo: vehicle.certificateNo }, correctedEvidence),
-  );
-  const form = useZodForm(buildStageDraftSchema(definition, mode), storedDraft?.values ?? initialValues);
+  const pendingCorrections = usePendingItems(['correctStage'], vehicle.id, vehicle.stageRecords);
+
+  function buildInitialValues(): StageDraft {
+    if (mode === 'advance') {
+      const referenceNumber = vehicle.subject.isUnregistered ? NEVER_REGISTERED_REFERENCE : null;
+      return createStageDraft(definition, { certificateNo: vehicle.certificateNo, referenceNumber });
+    }
+    const evidence = vehicle.evidence.find(entry => entry.stage === key.stage);
+    return pendingCorrections
+      .filter(({ write }) => write.body.stage === key.stage)
+      .map(({ write }) => getCorrectionEdits(write))
+      .reduce(applyDraftEdits, createStageDraft(definition, {}, evidence));
+  }
+
+  const [initialValues] = useState(buildInitialValues);
+  const getStoredValues = () => (storedDraft ? rebaseDraft(storedDraft, initialValues) : initialValues);
+  const form = useZodForm(buildStageDraftSchema(definition, mode), getStoredValues());
 
   function getCurrentDraft(): StoredDraft {
     const values = cloneValues(form.getValues());
@@ -69,7 +88,7 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
 
   // A second screen for this checklist, opened above this one, may have changed or submitted the draft.
   const handleFocus = useEffectEvent(() => {
-    const values = storedDraft?.values ?? initialValues;
+    const values = getStoredValues();
     if (
       !hasSaveFailed &&
       !isAutosavePaused.current &&
@@ -88,6 +107,20 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
     getCurrentDraft,
     saveDraft,
     discardDraft: () => form.reset(initialValues),
+    markFieldTyped: (field: StageField) => {
+      if (mode === 'correction') {
+        form.setValue('typedFields', [...new Set([...(form.getValues('typedFields') ?? []), field])]);
+      }
+    },
+    /** Replaces this draft with a draft correction of `savedEntry`. Resolves to whether that was stored. */
+    convertToCorrection: (savedEntry: StageRecordDetail) => {
+      const correction: StoredDraft = {
+        ...getCurrentDraft(),
+        mode: 'correction',
+        initialValues: createStageDraft(definition, {}, savedEntry),
+      };
+      return dispatch(commitChanges(userId, [draftRemoved(key), draftSaved(correction)]));
+    },
     /** While the queue owns the attachments, a change must not store them as a draft again. */
     setAutosavePaused: (isPaused: boolean) => {
       isAutosavePaused.current = isPaused;

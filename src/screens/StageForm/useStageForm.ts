@@ -1,22 +1,26 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findUnusualWeight } from './WeightCheckSheet';
+import { getDraftEdits } from './draftEdits';
 import { buildAdvanceWrite, buildCorrectionWrite } from './stageWrites';
 import { type StageFormOptions, useDraftForm } from './useDraftForm';
 import { setFieldError } from '../../components/form/setFieldError';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormWrite } from '../../hooks/useFormWrite';
 import { useHoldReason } from '../../hooks/useHoldReason';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useToast } from '../../hooks/useToast';
 import { usePlatform } from '../../platform/PlatformContext';
+import type { LocationFix } from '../../platform/location';
 import { getDraftAttachments, type StageDraft } from '../../redux/unsentWork/draftsSlice';
 import type { QueueableWrite } from '../../redux/writes/types';
+import type { StageRecordDetail } from '../../services/generated/api';
 import { STAGES } from '../../utils/stages';
 
 /** Refusals that no change to the form can resolve. */
-const FINAL_ERROR_CODES = ['stage_conflict', 'forbidden', 'vehicle_cancelled'];
+const FINAL_ERROR_CODES = ['stage_conflict', 'forbidden', 'vehicle_cancelled', 'vehicle_closed'];
 
 function isStageUnavailable({ vehicle, definition: { stage }, mode }: StageFormOptions): boolean {
   const isReached = STAGES.indexOf(stage) <= STAGES.indexOf(vehicle.stage);
@@ -29,13 +33,16 @@ export function useStageForm(options: StageFormOptions) {
   const { permissions } = usePlatform();
   const navigation = useStackNavigation();
   const showToast = useToast();
-  const submitWrite = useSubmitWrite();
+  const { id: writeId, savedId, submitFormWrite, sendLater } = useFormWrite();
   const holdReason = useHoldReason(vehicle.id, vehicle.holdReason);
   const locationRequest = useDeviceLocation();
   const [isLocationDenied, setIsLocationDenied] = useState(false);
   const [isInQueue, setIsInQueue] = useState(false);
   const [importCount, setImportCount] = useState(0);
   const [hasFinalRefusal, setHasFinalRefusal] = useState(false);
+  const [weightToConfirm, setWeightToConfirm] = useState<number | null>(null);
+  const confirmedWeight = useRef<number | null>(null);
+  const submittedLocation = useRef<LocationFix | null>(null);
   const { stage, requiresLocation } = definition;
   const needsLocation = requiresLocation && mode === 'advance';
 
@@ -46,12 +53,14 @@ export function useStageForm(options: StageFormOptions) {
   const isBusy = isSubmitting || importCount > 0;
   const discardGuard = useDiscardGuard(draftForm.hasSaveFailed || isBusy);
   const hasAttachments = getDraftAttachments(form.getValues()).length > 0;
-  const isOutdated = !isBusy && (hasFinalRefusal || isStageUnavailable(options));
+  // After a lost response, the vehicle shows this form's own write.
+  const ownRecord = vehicle.stageRecords.find(record => record.id === (savedId ?? writeId));
+  const isOutdated = !isBusy && !ownRecord && (hasFinalRefusal || isStageUnavailable(options));
 
   async function submitAndLeave(write: QueueableWrite, successText: string): Promise<void> {
     setIsInQueue(true);
     draftForm.setAutosavePaused(true);
-    const result = await submitWrite(write, successText, draftForm.getCurrentDraft());
+    const result = await submitFormWrite(write, successText, draftForm.getCurrentDraft());
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();
@@ -74,15 +83,29 @@ export function useStageForm(options: StageFormOptions) {
 
   function addEvidence(): Promise<void> {
     const { values } = draftForm.getCurrentDraft();
-    const attachments = getDraftAttachments(values);
+    const { attachments } = getDraftEdits(values, draftForm.initialValues);
     return submitAndLeave(
       { type: 'addEvidence', vehicleId: vehicle.id, attachments, body: { stage, note: values.note } },
       t('queue.evidence.added'),
     );
   }
 
+  async function continueAsCorrection(savedRecord: StageRecordDetail): Promise<void> {
+    draftForm.setAutosavePaused(true);
+    if (await draftForm.convertToCorrection(savedRecord)) {
+      navigation.replace('StageForm', { vehicleId: vehicle.id, stage, mode: 'correction' });
+    } else {
+      draftForm.setAutosavePaused(false);
+      showToast({ type: 'error', text: t('errors.storage_failed') });
+    }
+  }
+
   async function handleValidDraft(draft: StageDraft): Promise<void> {
-    const submission = { vehicleId: vehicle.id, stage, draft };
+    const unusualWeight = findUnusualWeight(getDraftEdits(draft, draftForm.initialValues).fields);
+    if (unusualWeight !== null && unusualWeight !== confirmedWeight.current) {
+      return setWeightToConfirm(unusualWeight);
+    }
+    const submission = { vehicleId: vehicle.id, stage, expectedRevision: vehicle.revision, draft };
     if (mode === 'correction') {
       return submitAndLeave(
         buildCorrectionWrite(submission, draftForm.initialValues),
@@ -93,7 +116,11 @@ export function useStageForm(options: StageFormOptions) {
       return showToast({ type: 'error', text: t('errors.vehicle_held') });
     }
     setIsLocationDenied(false);
-    const location = needsLocation ? await locationRequest.requestLocation() : null;
+    // A retry after a server failure keeps its location, so that the server recognizes the same content.
+    if (needsLocation && !sendLater) {
+      submittedLocation.current = await locationRequest.requestLocation();
+    }
+    const location = submittedLocation.current;
     if (location || !needsLocation) {
       await submitAndLeave(
         buildAdvanceWrite(submission, location),
@@ -114,14 +141,30 @@ export function useStageForm(options: StageFormOptions) {
     permissions.openAppSettings();
   }
 
+  const submitForm = form.handleSubmit(handleValidDraft, handleInvalidDraft);
+
+  function confirmWeight(): void {
+    confirmedWeight.current = weightToConfirm;
+    setWeightToConfirm(null);
+    submitForm();
+  }
+
   return {
     draftForm,
+    sendLater,
+    savedRecord: savedId ? ownRecord : undefined,
+    continueAsCorrection,
+    weightCheck: weightToConfirm !== null && {
+      weightKg: weightToConfirm,
+      onConfirm: confirmWeight,
+      onClose: () => setWeightToConfirm(null),
+    },
     isSubmitting,
     isBusy,
     trackImport,
     isOutdated,
     addEvidence: isOutdated && hasAttachments ? addEvidence : undefined,
-    submitForm: form.handleSubmit(handleValidDraft, handleInvalidDraft),
+    submitForm,
     discardGuard,
     needsLocation,
     isLocationDenied,

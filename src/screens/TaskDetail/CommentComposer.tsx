@@ -4,25 +4,38 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CommentInput } from './CommentInput';
 import { useCommentDraft } from './useCommentDraft';
 import { DiscardSheet } from '../../components/form/DiscardSheet';
+import { EarlierAttemptNotice } from '../../components/form/FormActions';
+import { Button } from '../../components/ui/Button';
 import { GradientFill } from '../../components/ui/GradientFill';
 import { Icon } from '../../components/ui/Icon';
 import { Column } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import { useFormWrite } from '../../hooks/useFormWrite';
+import type { TaskDetail } from '../../services/generated/api';
+import { useUpdateCommentMutation } from '../../services/tasksApi';
 import { radii, sizes, useTheme } from '../../theme';
 
-export function CommentComposer({ taskId, onSent }: { taskId: string; onSent(): void }) {
+export function CommentComposer({ task, onSent }: { task: TaskDetail; onSent(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const submitWrite = useSubmitWrite();
+  const awaitMutation = useAwaitMutation();
+  const [updateComment] = useUpdateCommentMutation();
+  const { savedId, clearSavedId, submitFormWrite, sendLater } = useFormWrite();
   const draft = useCommentDraft();
   const discardGuard = useDiscardGuard(draft.inputProps.value.trim() !== '');
   const { isSubmitting } = draft.form.formState;
 
   const sendComment = draft.form.handleSubmit(async body => {
-    const result = await submitWrite({ type: 'addComment', taskId, body }, t('tasks.comments.sent'));
+    const result = savedId
+      ? await awaitMutation(
+          updateComment({ commentId: savedId, commentFields: body }),
+          t('tasks.comments.saved'),
+        )
+      : await submitFormWrite({ type: 'addComment', taskId: task.id, body }, t('tasks.comments.sent'));
     if (result.status !== 'rejected') {
+      clearSavedId();
       draft.removeSentText(body.text);
       discardGuard.cancelDiscard();
       onSent();
@@ -47,7 +60,18 @@ export function CommentComposer({ taskId, onSent }: { taskId: string; onSent(): 
   );
 
   return (
-    <Column fill>
+    <Column fill gap="sm">
+      {savedId ? (
+        <EarlierAttemptNotice summary={task.comments.find(({ id }) => id === savedId)?.text} />
+      ) : null}
+      {sendLater && !isSubmitting && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('queue.sendLater')}
+          onPress={() => sendLater(sendComment)}
+        />
+      )}
       <CommentInput draft={draft} trailing={sendButton} />
       {/* A submitted comment cannot be discarded, so the confirmation waits for its result. */}
       {discardGuard.isConfirming && !isSubmitting && (

@@ -6,6 +6,7 @@ import { CommentList } from './CommentList';
 import { RelatedLinks } from './RelatedLinks';
 import { TaskMenu } from './TaskMenu';
 import { TaskSummaryCard } from './TaskSummaryCard';
+import { TaskTimeline } from './TaskTimeline';
 import { useListedComments } from './useListedComments';
 import { useMarkMentionsRead } from './useMarkMentionsRead';
 import { QueryScreen } from '../../components/layout/QueryScreen';
@@ -43,12 +44,13 @@ function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus 
   return (
     <Screen
       title={t('tasks.detail.title')}
-      headerActions={task.canEdit && <TaskMenu task={task} />}
-      footer={<CommentComposer taskId={task.id} onSent={handleCommentSent} />}
+      headerActions={(task.canEdit || task.canReopen) && <TaskMenu task={task} />}
+      footer={<CommentComposer task={task} onSent={handleCommentSent} />}
     >
       <ScrollBody ref={scrollViewRef} query={query} onContentSizeChange={handleContentSizeChange}>
         <TaskSummaryCard task={task} taskActions={taskActions} />
         <RelatedLinks task={task} />
+        {task.changes.length > 0 && <TaskTimeline task={task} />}
         <SectionTitle title={t('tasks.comments.title')} />
         <CommentList comments={comments} />
       </ScrollBody>

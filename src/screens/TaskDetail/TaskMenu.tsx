@@ -7,8 +7,9 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MenuSheet } from '../../components/ui/MenuSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import type { TaskDetail, UserSummary } from '../../services/generated/api';
-import { useCancelTaskMutation, useUpdateTaskMutation } from '../../services/tasksApi';
+import { useCancelTaskMutation, useReopenTaskMutation, useUpdateTaskMutation } from '../../services/tasksApi';
 
 export function TaskMenu({ task }: { task: TaskDetail }) {
   const { t } = useTranslation();
@@ -16,13 +17,17 @@ export function TaskMenu({ task }: { task: TaskDetail }) {
   const awaitMutation = useAwaitMutation();
   const [updateTask] = useUpdateTaskMutation();
   const [cancelTask, { isLoading: isCancelling }] = useCancelTaskMutation();
+  const [reopenTask] = useReopenTaskMutation();
+  const { attemptWrite } = useWriteAttempts();
   const [openSheet, setOpenSheet] = useState<'menu' | 'reassign' | 'cancel' | null>(null);
-  const { id: taskId, title, description, dueAt, priority } = task;
+  const { id: taskId, canEdit, canReopen } = task;
   const closeSheet = () => setOpenSheet(null);
 
   function reassignTask({ id: assigneeId, name }: UserSummary): void {
-    const taskFields = { title, description, dueAt, priority, assigneeId };
-    awaitMutation(updateTask({ taskId, taskFields }), t('tasks.detail.reassigned', { name }));
+    awaitMutation(
+      updateTask({ taskId, taskChanges: { assigneeId } }),
+      t('tasks.detail.reassigned', { name }),
+    );
   }
 
   async function confirmCancellation(): Promise<void> {
@@ -40,21 +45,29 @@ export function TaskMenu({ task }: { task: TaskDetail }) {
       {openSheet === 'menu' && (
         <MenuSheet
           items={[
-            {
+            canEdit && {
               icon: 'create-outline',
               title: t('tasks.form.editTitle'),
               onPress: () => navigation.navigate('EditTask', { taskId }),
             },
-            {
+            canEdit && {
               icon: 'person-outline',
               title: t('tasks.detail.reassign'),
               onPress: () => setOpenSheet('reassign'),
             },
-            {
+            canEdit && {
               icon: 'close-circle-outline',
               tone: 'danger',
               title: t('tasks.cancel.action'),
               onPress: () => setOpenSheet('cancel'),
+            },
+            canReopen && {
+              icon: 'arrow-undo-outline',
+              title: t('tasks.reopen.action'),
+              onPress: () =>
+                attemptWrite(id =>
+                  awaitMutation(reopenTask({ taskId, taskReopening: { id } }), t('tasks.reopen.reopened')),
+                ),
             },
           ]}
           onClose={closeSheet}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { TaskForm } from './TaskForm';
+import { buildTaskFormValues } from './taskSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useGetTaskQuery, useUpdateTaskMutation } from '../../services/tasksApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
   const { t } = useTranslation();
@@ -17,18 +17,14 @@ export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
 
   return (
     <QueryScreen title={screenTitle} errorTitle={t('tasks.detail.errorTitle')} query={taskQuery}>
-      {({ title, description, assignee, dueAt, priority }) => (
+      {task => (
         <TaskForm
           title={screenTitle}
           submitLabel={t('common.saveChanges')}
-          defaultValues={{
-            title: translateTextCodes(title),
-            description: translateTextCodes(description),
-            assignee,
-            dueAt: new Date(dueAt),
-            priority,
-          }}
-          onSave={taskFields => awaitMutation(updateTask({ taskId, taskFields }), t('tasks.form.updated'))}
+          defaultValues={buildTaskFormValues(task)}
+          onSave={(_fields, taskChanges) =>
+            awaitMutation(updateTask({ taskId, taskChanges }), t('tasks.form.updated'))
+          }
         />
       )}
     </QueryScreen>

@@ -1,18 +1,42 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import { TaskForm } from './TaskForm';
 import { getDefaultDueAt } from './getDefaultDueAt';
+import { buildTaskFormValues, type TaskFields, toTaskFields } from './taskSchema';
+import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useFormWrite } from '../../hooks/useFormWrite';
 import { useProfile } from '../../hooks/useProfile';
-import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import type { SubmitResult } from '../../hooks/useWriteAttempts';
+import { useGetTaskQuery, useUpdateTaskMutation } from '../../services/tasksApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/formatting';
+import { pickChanges } from '../../utils/pickChanges';
 
 export function NewTaskScreen({ route }: StackScreenProps<'NewTask'>) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { id, name } = useProfile();
-  const submitWrite = useSubmitWrite();
+  const awaitMutation = useAwaitMutation();
+  const [updateTask] = useUpdateTaskMutation();
+  const { savedId, submitFormWrite, sendLater } = useFormWrite();
+  const { currentData: savedTask } = useGetTaskQuery(savedId ? { taskId: savedId } : skipToken);
+  const summary =
+    savedTask &&
+    joinDetails(savedTask.title, savedTask.assignee.name, dates.formatDayAndTime(savedTask.dueAt));
   const { relatedType, relatedId, subject } = route.params ?? {};
+
+  function saveTask(fields: TaskFields): Promise<SubmitResult> {
+    if (!savedId) {
+      return submitFormWrite(
+        { type: 'createTask', body: { ...fields, relatedType, relatedId } },
+        t('tasks.form.added'),
+      );
+    }
+    const taskChanges = pickChanges(fields, savedTask ? toTaskFields(buildTaskFormValues(savedTask)) : {});
+    return awaitMutation(updateTask({ taskId: savedId, taskChanges }), t('tasks.form.updated'));
+  }
   return (
     <TaskForm
       title={t('tasks.form.newTitle')}
@@ -25,12 +49,9 @@ export function NewTaskScreen({ route }: StackScreenProps<'NewTask'>) {
         dueAt: getDefaultDueAt(dates),
         priority: 'normal',
       }}
-      onSave={fields =>
-        submitWrite(
-          { type: 'createTask', body: { ...fields, relatedType, relatedId } },
-          t('tasks.form.added'),
-        )
-      }
+      earlierAttempt={savedId ? { summary } : undefined}
+      sendLater={sendLater}
+      onSave={saveTask}
     />
   );
 }

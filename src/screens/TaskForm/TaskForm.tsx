@@ -2,32 +2,33 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type TaskFormValues, taskSchema } from './taskSchema';
+import { type TaskFields, type TaskFormValues, taskSchema, toTaskFields } from './taskSchema';
 import { SubjectCard } from '../../components/SubjectCard';
 import { UserPickerSheet } from '../../components/UserPickerSheet';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
+import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PickerButton } from '../../components/form/PickerButton';
 import { TextField } from '../../components/form/TextField';
-import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { WriteResult } from '../../redux/writes/types';
-import type { LeadSubject, TaskFields } from '../../services/generated/api';
+import type { LeadSubject, TaskChanges } from '../../services/generated/api';
 import { zTaskPriority } from '../../services/generated/zod.gen';
+import { pickChanges } from '../../utils/pickChanges';
 
-interface TaskFormProps {
+interface TaskFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   title: string;
   submitLabel: string;
   subject?: LeadSubject;
   defaultValues: TaskFormValues;
-  onSave(fields: TaskFields): Promise<WriteResult | MutationResult>;
+  onSave(fields: TaskFields, changes: TaskChanges): Promise<SubmitResult>;
 }
 
-export function TaskForm({ title, submitLabel, subject, defaultValues, onSave }: TaskFormProps) {
+export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: TaskFormProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
@@ -35,15 +36,17 @@ export function TaskForm({ title, submitLabel, subject, defaultValues, onSave }:
   const { field: assigneeField } = useController({ control, name: 'assignee' });
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   const [isPickingAssignee, setIsPickingAssignee] = useState(false);
+  const [initialFields] = useState(() => toTaskFields(defaultValues));
   const isDueTimeChanged = Boolean(formState.dirtyFields.dueAt);
 
-  const submitForm = handleSubmit(async ({ assignee, dueAt, ...fields }) => {
+  const submitForm = handleSubmit(async values => {
     // A queued task would be refused only after the form has closed.
-    if (isDueTimeChanged && dueAt <= new Date()) {
+    if (isDueTimeChanged && values.dueAt <= new Date()) {
       setError('dueAt', { message: t('errors.due_time_in_past') }, { shouldFocus: true });
       return;
     }
-    const result = await onSave({ ...fields, assigneeId: assignee.id, dueAt: dueAt.toISOString() });
+    const fields = toTaskFields(values);
+    const result = await onSave(fields, pickChanges(fields, initialFields));
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();
@@ -52,8 +55,7 @@ export function TaskForm({ title, submitLabel, subject, defaultValues, onSave }:
 
   return (
     <FormScreen
-      title={title}
-      submitLabel={submitLabel}
+      {...screenProps}
       isSubmitting={formState.isSubmitting}
       onSubmit={submitForm}
       discardGuard={discardGuard}

@@ -1,12 +1,36 @@
 import { z } from 'zod';
 
-import { zTaskFields, zUserReference } from '../../services/generated/zod.gen';
+import type { TaskChanges, TaskCreate, TaskDetail } from '../../services/generated/api';
+import { zTaskCreate, zUserReference } from '../../services/generated/zod.gen';
+import { translateTextCodes } from '../../utils/translateTextCodes';
 import { requireText } from '../../utils/validation';
 
-export const taskSchema = zTaskFields.omit({ assigneeId: true }).extend({
-  title: requireText(zTaskFields.shape.title, 'tasks.form.titleRequired'),
+export const taskSchema = zTaskCreate.pick({ description: true, priority: true }).extend({
+  title: requireText(zTaskCreate.shape.title, 'tasks.form.titleRequired'),
   assignee: zUserReference,
   dueAt: z.date(),
 });
 
 export type TaskFormValues = z.input<typeof taskSchema>;
+
+export type TaskFields = Pick<TaskCreate, keyof TaskChanges>;
+
+export function toTaskFields({ assignee, dueAt, ...values }: TaskFormValues): TaskFields {
+  return { ...values, assigneeId: assignee.id, dueAt: dueAt.toISOString() };
+}
+
+export function buildTaskFormValues({
+  title,
+  description,
+  assignee,
+  dueAt,
+  priority,
+}: TaskDetail): TaskFormValues {
+  return {
+    title: translateTextCodes(title),
+    description: translateTextCodes(description),
+    assignee,
+    dueAt: new Date(dueAt),
+    priority,
+  };
+}

@@ -23,8 +23,8 @@ export function EditUserScreen({ navigation, route }: StackScreenProps<'EditUser
           title={t('admin.form.editTitle')}
           submitLabel={t('common.saveChanges')}
           account={account}
-          onSave={accountUpdate =>
-            awaitMutation(updateAccount({ userId, accountUpdate }), t('admin.form.saved'))
+          onSave={(_fields, accountChanges) =>
+            awaitMutation(updateAccount({ userId, accountChanges }), t('admin.form.saved'))
           }
           onSaved={() => navigation.goBack()}
         />

@@ -1,35 +1,40 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { JobFields } from './JobFields';
-import { buildUserFormValues, type UserFormOutput, userSchema } from './userSchema';
+import { buildUserFormValues, toUserFields, type UserFormOutput, userSchema } from './userSchema';
 import { EmailField, NameField, PhoneField } from '../../components/accounts/AccountFields';
+import type { EarlierAttempt } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { AccountDetail } from '../../services/generated/api';
+import type { AccountChanges, AccountDetail } from '../../services/generated/api';
+import { pickChanges } from '../../utils/pickChanges';
 
 interface UserFormProps<Data> {
   title: string;
   submitLabel: string;
   account?: AccountDetail;
-  onSave(fields: UserFormOutput): Promise<MutationResult<Data>>;
+  earlierAttempt?: EarlierAttempt;
+  onSave(fields: UserFormOutput, changes: AccountChanges): Promise<MutationResult<Data>>;
   onSaved(data: Data): void;
 }
 
-export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }: UserFormProps<Data>) {
+export function UserForm<Data>({ account, onSave, onSaved, ...screenProps }: UserFormProps<Data>) {
   const { t } = useTranslation();
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(
     userSchema,
     buildUserFormValues(account),
   );
+  const [initialFields] = useState(() => toUserFields(account));
   const discardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async fields => {
-    const result = await onSave(fields);
+    const result = await onSave(fields, pickChanges(fields, initialFields));
     if (result.status === 'sent') {
       Keyboard.dismiss();
       discardGuard.allowLeaving();
@@ -48,8 +53,7 @@ export function UserForm<Data>({ title, submitLabel, account, onSave, onSaved }:
 
   return (
     <FormScreen
-      title={title}
-      submitLabel={submitLabel}
+      {...screenProps}
       isSubmitting={formState.isSubmitting}
       onSubmit={submitForm}
       discardGuard={discardGuard}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { AccountDetail } from '../../services/generated/api';
-import { zAccountUpdate, zRole } from '../../services/generated/zod.gen';
+import { zAccountChanges, zRole } from '../../services/generated/zod.gen';
 import { profileSchema } from '../../utils/accountSchemas';
 import { withMessage } from '../../utils/validation';
 
@@ -10,13 +10,13 @@ export const userSchema = profileSchema.extend({
     .string()
     .trim()
     .refine(
-      text => zAccountUpdate.shape.email.safeParse(text).success,
+      text => zAccountChanges.shape.email.safeParse(text).success,
       withMessage('admin.form.emailInvalid'),
     ),
   role: z.enum(zRole.options, withMessage('admin.form.roleRequired')),
   // The empty string is the "None" option.
   departmentId: z.string().transform(id => id || null),
-  pickupAgentId: zAccountUpdate.shape.pickupAgentId,
+  pickupAgentId: zAccountChanges.shape.pickupAgentId,
 });
 
 export type UserFormValues = z.input<typeof userSchema>;
@@ -30,4 +30,8 @@ export function buildUserFormValues(account?: AccountDetail): Partial<UserFormVa
     role: account?.role,
     departmentId: account?.department?.id ?? '',
   };
+}
+
+export function toUserFields(account?: AccountDetail): Partial<UserFormOutput> {
+  return account ? { ...buildUserFormValues(account), departmentId: account.department?.id ?? null } : {};
 }

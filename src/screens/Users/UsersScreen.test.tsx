@@ -98,7 +98,7 @@ test('Reassign work sends who takes the pickups', async () => {
 
 test('changing the role of an agent sends who takes the pickups', async () => {
   const { user, backend } = await openUsers(
-    new FakeBackend().setResponse(`PUT /accounts/${agent.id}`, agent),
+    new FakeBackend().setResponse(`PATCH /accounts/${agent.id}`, agent),
   );
   await user.press(screen.getByText('Imran Khan'));
   await pressButton('Edit user');
@@ -109,7 +109,30 @@ test('changing the role of an agent sends who takes the pickups', async () => {
   await pressButton('Save changes');
 
   await screen.findByText('User saved');
-  expect(backend.getRequests(`PUT /accounts/${agent.id}`)).toMatchObject([
+  expect(backend.getRequests(`PATCH /accounts/${agent.id}`)).toMatchObject([
     { body: { role: 'manager', pickupAgentId: otherAgent.id } },
   ]);
+});
+
+test('editing a name does not send the role', async () => {
+  const { user, backend } = await openUsers(
+    new FakeBackend().setResponse(`PATCH /accounts/${agent.id}`, agent),
+  );
+  await user.press(screen.getByText('Imran Khan'));
+  await pressButton('Edit user');
+
+  await fillField('Name', 'Imran A. Khan');
+  await pressButton('Save changes');
+
+  expect(backend.getBodies(`PATCH /accounts/${agent.id}`)).toEqual([{ name: 'Imran A. Khan' }]);
+});
+
+test('an invitation is retried with the same id', async () => {
+  const { backend } = await openUsers();
+  await submitInvitation();
+
+  await pressButton('Create invite');
+
+  const [lostBody, retriedBody] = backend.getBodies('POST /accounts');
+  expect(retriedBody).toEqual({ ...lostBody, id: expect.stringMatching(lostBody.id) });
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import type { VehicleSheetProps } from './types';
@@ -8,6 +7,7 @@ import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import { zDepositCertificateUpdate } from '../../services/generated/zod.gen';
 import { useRecordDepositCertificateMutation } from '../../services/vehiclesApi';
@@ -26,18 +26,21 @@ export function CertificateSheet({ vehicle, onClose }: VehicleSheetProps) {
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [recordCertificate] = useRecordDepositCertificateMutation();
+  const { savedId, attemptWrite } = useWriteAttempts();
   const isRemovable = vehicle.certificateNo !== null;
   const { control, formState, handleSubmit, setError } = useZodForm(buildCertificateSchema(isRemovable), {
     certificateNo: vehicle.certificateNo ?? '',
   });
 
   const submitForm = handleSubmit(async ({ certificateNo }) => {
-    const result = await awaitMutation(
-      recordCertificate({
-        vehicleId: vehicle.id,
-        depositCertificateUpdate: { id: generateUuid(), certificateNo },
-      }),
-      t(hasLetterOrDigit(certificateNo) ? 'orders.certificate.saved' : 'orders.certificate.removed'),
+    const result = await attemptWrite(id =>
+      awaitMutation(
+        recordCertificate({
+          vehicleId: vehicle.id,
+          depositCertificateUpdate: { id, certificateNo },
+        }),
+        t(hasLetterOrDigit(certificateNo) ? 'orders.certificate.saved' : 'orders.certificate.removed'),
+      ),
     );
     if (result.status === 'sent') {
       onClose();
@@ -51,6 +54,7 @@ export function CertificateSheet({ vehicle, onClose }: VehicleSheetProps) {
       title={t('orders.certificate.title')}
       submitLabel={t('orders.certificate.save')}
       formState={formState}
+      earlierAttempt={savedId ? { summary: vehicle.certificateNo } : undefined}
       onSubmit={submitForm}
       onClose={onClose}
     >

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StrikeEvidenceSheet } from './StrikeEvidenceSheet';
 import { TimelineEvent } from '../../components/TimelineEvent';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import type { MediaItem } from '../../components/media/types';
 import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
@@ -13,11 +16,9 @@ import { useProfile } from '../../hooks/useProfile';
 import type { VehicleDetail } from '../../services/generated/api';
 
 /** The media of refused moves and corrections. */
-export function EvidenceAdditions({
-  vehicle: { id: vehicleId, evidenceAdditions },
-}: {
-  vehicle: VehicleDetail;
-}) {
+export function EvidenceAdditions({ vehicle }: { vehicle: VehicleDetail }) {
+  const { id: vehicleId, evidenceAdditions } = vehicle;
+  const [additionIdToStrike, setAdditionIdToStrike] = useState<string | null>(null);
   const { t } = useTranslation();
   const user = useProfile();
   const pendingAdditions = usePendingItems(['addEvidence'], vehicleId, evidenceAdditions).map(
@@ -27,6 +28,7 @@ export function EvidenceAdditions({
       user,
       occurredAt: new Date(submittedAtMs).toISOString(),
       media: write.attachments,
+      strike: null,
     }),
   );
   const additions = [...evidenceAdditions, ...pendingAdditions];
@@ -41,8 +43,20 @@ export function EvidenceAdditions({
           {additions.map((addition, index) => (
             <TimelineEvent
               key={addition.id}
-              icon="images"
-              tone="info"
+              icon={addition.strike ? 'close' : 'images'}
+              tone={addition.strike ? 'neutral' : 'info'}
+              action={
+                vehicle.canStrikeEvidence &&
+                !addition.strike &&
+                index < evidenceAdditions.length && (
+                  <IconButton
+                    variant="plain"
+                    icon="close-circle-outline"
+                    label={t('vehicles.strike.action')}
+                    onPress={() => setAdditionIdToStrike(addition.id)}
+                  />
+                )
+              }
               title={t(`stages.names.${addition.stage}`)}
               occurredAt={addition.occurredAt}
               userName={addition.user.name}
@@ -50,11 +64,27 @@ export function EvidenceAdditions({
               isLast={index === additions.length - 1}
             >
               {addition.note ? <Text variant="small">{addition.note}</Text> : null}
-              <MediaGrid<MediaItem> items={addition.media} columnCount={EVIDENCE_COLUMN_COUNT} />
+              {addition.strike ? (
+                <Text variant="smallStrong" color="danger">
+                  {t('vehicles.strike.detail', {
+                    name: addition.strike.user.name,
+                    reason: addition.strike.reason,
+                  })}
+                </Text>
+              ) : (
+                <MediaGrid<MediaItem> items={addition.media} columnCount={EVIDENCE_COLUMN_COUNT} />
+              )}
             </TimelineEvent>
           ))}
         </Column>
       </Card>
+      {additionIdToStrike ? (
+        <StrikeEvidenceSheet
+          vehicle={vehicle}
+          additionId={additionIdToStrike}
+          onClose={() => setAdditionIdToStrike(null)}
+        />
+      ) : null}
     </>
   );
 }

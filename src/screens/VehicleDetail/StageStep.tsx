@@ -5,7 +5,7 @@ import { useStyles } from './styles';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { Button } from '../../components/ui/Button';
 import { Pill } from '../../components/ui/Pill';
-import { SplitRow } from '../../components/ui/Stack';
+import { Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { TimelineRow } from '../../components/ui/Timeline';
 import { StageEntryDetails } from '../../components/vehicles/StageEntryDetails';
@@ -89,6 +89,15 @@ export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProp
         {isNext && <Pill tone="primary" label={t('vehicles.detail.next')} />}
         {evidence?.isCorrected && <Pill tone="warning" label={t('vehicles.detail.corrected')} />}
       </SplitRow>
+      {stage === 'depolluted' && isMuted && vehicle.hasGasCylinder && vehicle.subject.fuel && (
+        <Row>
+          <Pill
+            tone="danger"
+            icon="flame"
+            label={t('stages.gas.title', { fuel: t(`leads.fuels.${vehicle.subject.fuel}`) })}
+          />
+        </Row>
+      )}
       {isPending && <PendingMoveDetails move={pendingMove} />}
       {entry && (
         <Text variant="caption" color="neutral">

@@ -22,6 +22,7 @@ export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail }) {
       </SplitRow>
       <Text variant="small" color="onGradientMuted" numberOfLines={2}>
         {joinDetails(
+          subject.isUnregistered && t('leads.form.unregistered'),
           formatVehicleDescription(subject),
           subject.fuel && t(`leads.fuels.${subject.fuel}`),
           subject.customerName,

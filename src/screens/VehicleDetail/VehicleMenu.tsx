@@ -20,7 +20,7 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
   const closeSheet = () => setOpenSheet(null);
 
   const correctionItems = vehicle.evidence
-    .filter(({ stage }) => vehicle.allowedStages.includes(stage))
+    .filter(({ stage }) => stage !== 'closed' && vehicle.allowedStages.includes(stage))
     .map(({ stage }): MenuRowProps => ({
       icon: 'create-outline',
       title: t('vehicles.correction.action', { stage: t(`stages.names.${stage}`) }),
@@ -52,6 +52,11 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
                   relatedId: vehicleId,
                   subject: vehicle.subject,
                 }),
+            },
+            vehicle.canCorrectIdentity && {
+              icon: 'car-outline',
+              title: t('vehicles.identity.action'),
+              onPress: () => navigation.navigate('IdentityCorrection', { vehicleId }),
             },
             ...correctionItems,
             vehicle.canHold && {

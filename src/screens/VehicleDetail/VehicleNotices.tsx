@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ReportedCollectionNotice } from '../../components/pickups/ReportedCollectionNotice';
 import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import { Notice } from '../../components/ui/Notice';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
@@ -13,7 +14,8 @@ export function VehicleNotices({ vehicle }: { vehicle: VehicleDetail }) {
   const lastMove = vehicle.stageRecords.filter(record => record.kind !== 'correction').at(-1);
   return (
     <>
-      <HoldNotice vehicleId={vehicleId} holdReason={vehicle.holdReason} />
+      <HoldNotice vehicleId={vehicleId} holdReason={vehicle.holdReason} stage={vehicle.stage} />
+      {awaitsPickup && <ReportedCollectionNotice name={vehicle.reportedCollectorName} />}
       {cancellation && (
         <Notice
           tone="neutral"

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
-import { buildStageCatalog, buildStageDefinition } from '../../../dev/jest/factories/stages';
+import {
+  buildStageCatalog,
+  buildStageDefinition,
+  buildStageRecord,
+} from '../../../dev/jest/factories/stages';
 import { buildOrderRecord, buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openVehicle } from '../../../dev/jest/openScreens';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
@@ -69,4 +73,40 @@ test('an early certificate number prefills the checklist', async () => {
   await pressButton('Advance stage');
 
   expect(await screen.findByLabelText('Certificate of Deposit number')).toHaveDisplayValue('COD/17');
+});
+
+test('replaces the hold that a lost response had saved', async () => {
+  const { backend, vehicle } = await openVehicle(buildVehicle({ canHold: true }));
+  const route = `POST /vehicles/${vehicle.id}/hold`;
+  await pressButton('More actions');
+  await pressButton('Put on hold');
+  await fillField('Reason', 'Open loan');
+  await pressButton('Hold vehicle');
+  const [{ id }] = backend.getBodies(route);
+  backend
+    .setError(route, 409, { code: 'id_conflict' })
+    .setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, holdReason: 'Open loan', activeHoldId: id });
+  await fillField('Reason', 'Police inquiry');
+  await pressButton('Hold vehicle');
+  await screen.findByText(/^Open loan\sSave again/);
+
+  await pressButton('Hold vehicle');
+
+  expect(backend.getBodies(route).at(-1)).toMatchObject({ reason: 'Police inquiry', replacedHoldId: id });
+});
+
+test('compliance strikes out added evidence with a reason', async () => {
+  const addition = { ...buildStageRecord('collected'), strike: null };
+  const { backend, vehicle, user } = await openVehicle(
+    buildVehicle({ canStrikeEvidence: true, evidenceAdditions: [addition] }),
+  );
+  const route = `POST /vehicles/${vehicle.id}/evidence/${addition.id}/strike`;
+  backend.setResponse(route, vehicle);
+  await pressButton('Strike out');
+
+  await fillField('Reason', 'Another car');
+  await user.press(screen.getAllByRole('button', { name: 'Strike out' }).at(-1));
+
+  await screen.findByText('Evidence struck out');
+  expect(backend.getBodies(route)).toMatchObject([{ reason: 'Another car' }]);
 });

@@ -10,8 +10,8 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/me/account`,
-        method: "PUT",
-        body: queryArg.profileFields,
+        method: "PATCH",
+        body: queryArg.profileChanges,
       }),
     }),
     listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
@@ -21,7 +21,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/accounts`,
         method: "POST",
-        body: queryArg.accountFields,
+        body: queryArg.invitation,
       }),
     }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
@@ -35,8 +35,8 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/accounts/${encodeURIComponent(String(queryArg.userId))}`,
-        method: "PUT",
-        body: queryArg.accountUpdate,
+        method: "PATCH",
+        body: queryArg.accountChanges,
       }),
     }),
     issueAccountCode: build.mutation<
@@ -161,8 +161,8 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/customers/${encodeURIComponent(String(queryArg.customerId))}`,
-        method: "PUT",
-        body: queryArg.customerUpdate,
+        method: "PATCH",
+        body: queryArg.customerChanges,
       }),
     }),
     listDepartments: build.query<
@@ -355,8 +355,8 @@ const injectedRtkApi = api.injectEndpoints({
     updateLead: build.mutation<UpdateLeadApiResponse, UpdateLeadApiArg>({
       query: (queryArg) => ({
         url: `/leads/${encodeURIComponent(String(queryArg.leadId))}`,
-        method: "PUT",
-        body: queryArg.leadFields,
+        method: "PATCH",
+        body: queryArg.leadChanges,
       }),
     }),
     changeLeadStatus: build.mutation<
@@ -389,14 +389,22 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.interactionCreate,
       }),
     }),
+    getInteraction: build.query<
+      GetInteractionApiResponse,
+      GetInteractionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/interactions/${encodeURIComponent(String(queryArg.interactionId))}`,
+      }),
+    }),
     updateInteraction: build.mutation<
       UpdateInteractionApiResponse,
       UpdateInteractionApiArg
     >({
       query: (queryArg) => ({
         url: `/interactions/${encodeURIComponent(String(queryArg.interactionId))}`,
-        method: "PUT",
-        body: queryArg.interactionFields,
+        method: "PATCH",
+        body: queryArg.interactionChanges,
       }),
     }),
     deleteInteraction: build.mutation<
@@ -570,8 +578,8 @@ const injectedRtkApi = api.injectEndpoints({
     updatePickup: build.mutation<UpdatePickupApiResponse, UpdatePickupApiArg>({
       query: (queryArg) => ({
         url: `/pickups/${encodeURIComponent(String(queryArg.pickupId))}`,
-        method: "PUT",
-        body: queryArg.pickupFields,
+        method: "PATCH",
+        body: queryArg.pickupChanges,
       }),
     }),
     startPickup: build.mutation<StartPickupApiResponse, StartPickupApiArg>({
@@ -706,14 +714,21 @@ const injectedRtkApi = api.injectEndpoints({
     updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
       query: (queryArg) => ({
         url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
-        method: "PUT",
-        body: queryArg.taskFields,
+        method: "PATCH",
+        body: queryArg.taskChanges,
       }),
     }),
     cancelTask: build.mutation<CancelTaskApiResponse, CancelTaskApiArg>({
       query: (queryArg) => ({
         url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/cancel`,
         method: "POST",
+      }),
+    }),
+    reopenTask: build.mutation<ReopenTaskApiResponse, ReopenTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/reopen`,
+        method: "POST",
+        body: queryArg.taskReopening,
       }),
     }),
     startTask: build.mutation<StartTaskApiResponse, StartTaskApiArg>({
@@ -838,6 +853,26 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.evidenceAdditionCreate,
       }),
     }),
+    strikeEvidence: build.mutation<
+      StrikeEvidenceApiResponse,
+      StrikeEvidenceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/evidence/${encodeURIComponent(String(queryArg.additionId))}/strike`,
+        method: "POST",
+        body: queryArg.evidenceStrike,
+      }),
+    }),
+    correctIdentity: build.mutation<
+      CorrectIdentityApiResponse,
+      CorrectIdentityApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/identity-corrections`,
+        method: "POST",
+        body: queryArg.identityCorrection,
+      }),
+    }),
     createWebsiteInquiry: build.mutation<
       CreateWebsiteInquiryApiResponse,
       CreateWebsiteInquiryApiArg
@@ -887,15 +922,15 @@ export type GetOwnAccountApiArg = void;
 export type UpdateOwnAccountApiResponse =
   /** status 200 Successful Response */ AccountDetail;
 export type UpdateOwnAccountApiArg = {
-  profileFields: ProfileFields;
+  profileChanges: ProfileChanges;
 };
 export type ListAccountsApiResponse =
   /** status 200 Successful Response */ AccountDetail[];
 export type ListAccountsApiArg = void;
 export type InviteUserApiResponse =
-  /** status 201 Successful Response */ CodeDelivery;
+  /** status 201 Successful Response */ CodeDelivery | WriteReceipt;
 export type InviteUserApiArg = {
-  accountFields: AccountFields;
+  invitation: Invitation;
 };
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ AccountDetail;
@@ -906,7 +941,7 @@ export type UpdateAccountApiResponse =
   /** status 200 Successful Response */ AccountDetail;
 export type UpdateAccountApiArg = {
   userId: string;
-  accountUpdate: AccountUpdate;
+  accountChanges: AccountChanges;
 };
 export type IssueAccountCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
@@ -982,7 +1017,7 @@ export type UpdateCustomerApiResponse =
   /** status 200 Successful Response */ CustomerDetail;
 export type UpdateCustomerApiArg = {
   customerId: string;
-  customerUpdate: CustomerUpdate;
+  customerChanges: CustomerChanges;
 };
 export type ListDepartmentsApiResponse =
   /** status 200 Successful Response */ DepartmentDetail[];
@@ -1074,7 +1109,7 @@ export type ListLeadsApiArg = {
   ownerId?: string | null;
 };
 export type CreateLeadApiResponse =
-  /** status 201 Successful Response */ LeadDetail;
+  /** status 201 Successful Response */ LeadDetail | WriteReceipt;
 export type CreateLeadApiArg = {
   leadCreate: LeadCreate;
 };
@@ -1098,10 +1133,10 @@ export type UpdateLeadApiResponse =
   /** status 200 Successful Response */ LeadDetail;
 export type UpdateLeadApiArg = {
   leadId: string;
-  leadFields: LeadFields;
+  leadChanges: LeadChanges;
 };
 export type ChangeLeadStatusApiResponse =
-  /** status 200 Successful Response */ LeadDetail;
+  /** status 200 Successful Response */ LeadDetail | WriteReceipt;
 export type ChangeLeadStatusApiArg = {
   leadId: string;
   leadStatusUpdate: LeadStatusUpdate;
@@ -1113,16 +1148,21 @@ export type ChangeLeadOwnerApiArg = {
   leadOwnerUpdate: LeadOwnerUpdate;
 };
 export type LogInteractionApiResponse =
-  /** status 201 Successful Response */ InteractionDetail;
+  /** status 201 Successful Response */ InteractionDetail | WriteReceipt;
 export type LogInteractionApiArg = {
   leadId: string;
   interactionCreate: InteractionCreate;
+};
+export type GetInteractionApiResponse =
+  /** status 200 Successful Response */ InteractionDetail;
+export type GetInteractionApiArg = {
+  interactionId: string;
 };
 export type UpdateInteractionApiResponse =
   /** status 200 Successful Response */ InteractionDetail;
 export type UpdateInteractionApiArg = {
   interactionId: string;
-  interactionFields: InteractionFields;
+  interactionChanges: InteractionChanges;
 };
 export type DeleteInteractionApiResponse = unknown;
 export type DeleteInteractionApiArg = {
@@ -1180,7 +1220,7 @@ export type ListRemindersApiResponse =
   /** status 200 Successful Response */ Reminder[];
 export type ListRemindersApiArg = void;
 export type SetAgreedPriceApiResponse =
-  /** status 200 Successful Response */ VehiclePayments;
+  /** status 200 Successful Response */ VehiclePayments | WriteReceipt;
 export type SetAgreedPriceApiArg = {
   vehicleId: string;
   priceUpdate: PriceUpdate;
@@ -1191,13 +1231,13 @@ export type GetVehiclePaymentsApiArg = {
   vehicleId: string;
 };
 export type RecordPaymentApiResponse =
-  /** status 201 Successful Response */ VehiclePayments;
+  /** status 201 Successful Response */ VehiclePayments | WriteReceipt;
 export type RecordPaymentApiArg = {
   vehicleId: string;
   paymentCreate: PaymentCreate;
 };
 export type VoidPaymentApiResponse =
-  /** status 200 Successful Response */ VehiclePayments;
+  /** status 200 Successful Response */ VehiclePayments | WriteReceipt;
 export type VoidPaymentApiArg = {
   vehicleId: string;
   paymentId: string;
@@ -1210,7 +1250,7 @@ export type ListAgentAvailabilityApiArg = {
   slot: PickupSlot;
 };
 export type BookPickupApiResponse =
-  /** status 201 Successful Response */ PickupDetail;
+  /** status 201 Successful Response */ PickupDetail | WriteReceipt;
 export type BookPickupApiArg = {
   pickupCreate: PickupCreate;
 };
@@ -1223,16 +1263,16 @@ export type UpdatePickupApiResponse =
   /** status 200 Successful Response */ PickupDetail;
 export type UpdatePickupApiArg = {
   pickupId: string;
-  pickupFields: PickupFields;
+  pickupChanges: PickupChanges;
 };
 export type StartPickupApiResponse =
-  /** status 200 Successful Response */ PickupDetail;
+  /** status 200 Successful Response */ PickupDetail | WriteReceipt;
 export type StartPickupApiArg = {
   pickupId: string;
   pickupStart: PickupStart;
 };
 export type FailPickupApiResponse =
-  /** status 200 Successful Response */ PickupDetail;
+  /** status 200 Successful Response */ PickupDetail | WriteReceipt;
 export type FailPickupApiArg = {
   pickupId: string;
   pickupFailure: PickupFailure;
@@ -1259,7 +1299,7 @@ export type RunReportApiArg = {
   reportDefinition: ReportDefinition;
 };
 export type ExportReportApiResponse =
-  /** status 200 Successful Response */ ExportedFile;
+  /** status 200 Successful Response */ ReportExport;
 export type ExportReportApiArg = {
   namedReport: NamedReport;
 };
@@ -1270,7 +1310,7 @@ export type ListSavedReportsApiArg = {
   limit?: number;
 };
 export type CreateSavedReportApiResponse =
-  /** status 201 Successful Response */ SavedReportDetail;
+  /** status 201 Successful Response */ SavedReportDetail | WriteReceipt;
 export type CreateSavedReportApiArg = {
   savedReportCreate: SavedReportCreate;
 };
@@ -1300,7 +1340,7 @@ export type ListTasksApiArg = {
   assigneeId?: string | null;
 };
 export type CreateTaskApiResponse =
-  /** status 201 Successful Response */ TaskDetail;
+  /** status 201 Successful Response */ TaskDetail | WriteReceipt;
 export type CreateTaskApiArg = {
   taskCreate: TaskCreate;
 };
@@ -1313,12 +1353,18 @@ export type UpdateTaskApiResponse =
   /** status 200 Successful Response */ TaskDetail;
 export type UpdateTaskApiArg = {
   taskId: string;
-  taskFields: TaskFields;
+  taskChanges: TaskChanges;
 };
 export type CancelTaskApiResponse =
   /** status 200 Successful Response */ TaskDetail;
 export type CancelTaskApiArg = {
   taskId: string;
+};
+export type ReopenTaskApiResponse =
+  /** status 200 Successful Response */ WriteReceipt;
+export type ReopenTaskApiArg = {
+  taskId: string;
+  taskReopening: TaskReopening;
 };
 export type StartTaskApiResponse =
   /** status 200 Successful Response */ WriteReceipt;
@@ -1408,6 +1454,19 @@ export type AddEvidenceApiArg = {
   vehicleId: string;
   evidenceAdditionCreate: EvidenceAdditionCreate;
 };
+export type StrikeEvidenceApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type StrikeEvidenceApiArg = {
+  vehicleId: string;
+  additionId: string;
+  evidenceStrike: EvidenceStrike;
+};
+export type CorrectIdentityApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type CorrectIdentityApiArg = {
+  vehicleId: string;
+  identityCorrection: IdentityCorrection;
+};
 export type CreateWebsiteInquiryApiResponse = unknown;
 export type CreateWebsiteInquiryApiArg = {
   websiteInquiry: WebsiteInquiry;
@@ -1479,11 +1538,15 @@ export type ErrorCode =
   | "customer_erased"
   | "customer_has_vehicle"
   | "edit_window_expired"
+  | "identity_locked"
   | "invalid_phone"
   | "lead_converted"
   | "lead_has_vehicle"
   | "lead_lost"
+  | "lead_status_conflict"
   | "phone_in_use"
+  | "registration_closed"
+  | "registration_in_process"
   | "registration_locked"
   | "registration_required"
   | "import_empty"
@@ -1494,9 +1557,15 @@ export type ErrorCode =
   | "import_unreadable"
   | "import_workbook_too_large"
   | "pickup_already_booked"
+  | "pickup_changed"
   | "pickup_finished"
+  | "pickup_reassigned"
   | "slot_in_past"
   | "certificate_in_use"
+  | "correction_conflict"
+  | "documents_locked"
+  | "evidence_struck_out"
+  | "gas_cylinder_unanswered"
   | "hold_conflict"
   | "invalid_media_reference"
   | "requirements_not_met"
@@ -1504,6 +1573,7 @@ export type ErrorCode =
   | "stage_conflict"
   | "too_late_to_cancel"
   | "vehicle_cancelled"
+  | "vehicle_closed"
   | "vehicle_held"
   | "amount_exceeds_balance"
   | "payment_already_recorded"
@@ -1512,6 +1582,8 @@ export type ErrorCode =
   | "due_time_in_past"
   | "task_automatic"
   | "task_finished"
+  | "task_reassigned"
+  | "task_reopened"
   | "range_too_long"
   | "too_many_groups"
   | "unknown_filter_value"
@@ -1531,6 +1603,8 @@ export type Stage =
   | "certificate_issued"
   | "registration_cancelled"
   | "closed";
+export type LeadStatus =
+  "new" | "contacted" | "interested" | "converted" | "lost";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
@@ -1539,9 +1613,16 @@ export type ErrorResponse = {
   unmetRequirements?: string[] | null;
   currentStage?: Stage | null;
   movedByName?: string | null;
+  currentLeadStatus?: LeadStatus | null;
+  /** Who made the newer decision. */
+  changedByName?: string | null;
+  /** Who has the pickup or task now. */
+  assigneeName?: string | null;
+  /** The order that conflicts with the request. */
+  vehicleId?: string | null;
 };
-export type ProfileFields = {
-  name: string;
+export type ProfileChanges = {
+  name?: string;
   phone?: string;
 };
 export type CodePurpose = "invitation" | "password_reset";
@@ -1553,18 +1634,23 @@ export type CodeDelivery = {
   account: AccountDetail;
   mailStatus: MailStatus;
 };
-export type AccountFields = {
+export type WriteReceipt = {
+  id: string;
+};
+export type Invitation = {
+  /** Client-generated. It becomes the user's id. */
+  id?: string;
   name: string;
   phone?: string;
   email: string;
   role: Role;
   departmentId?: string | null;
 };
-export type AccountUpdate = {
-  name: string;
+export type AccountChanges = {
+  name?: string;
   phone?: string;
-  email: string;
-  role: Role;
+  email?: string;
+  role?: Role;
   departmentId?: string | null;
   /** Required when an agent with open pickups gets another role. */
   pickupAgentId?: string | null;
@@ -1619,7 +1705,9 @@ export type CodeRedemption = {
 export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
 export type LeadSubject = {
   customerName: string;
+  /** The chassis number if `isUnregistered`. */
   registrationNumber: string | null;
+  isUnregistered: boolean;
   make: string;
   model: string;
   year: number | null;
@@ -1737,10 +1825,31 @@ export type StageRecordDetail = {
 export type OrderRecordKind =
   | "hold"
   | "inherited_hold"
+  | "hold_transfer"
   | "release"
   | "cancellation"
   | "deposit_certificate"
-  | "agreed_price";
+  | "agreed_price"
+  | "details_change"
+  | "identity_correction"
+  | "evidence_strike"
+  | "reported_collection";
+export type RecordedField =
+  | "registration_number"
+  | "is_unregistered"
+  | "customer_name"
+  | "make"
+  | "model"
+  | "year"
+  | "fuel"
+  | "phone"
+  | "address"
+  | "pickup_address";
+export type FieldChangeDetail = {
+  field: RecordedField;
+  oldValue: string | number | boolean | null;
+  newValue: string | number | boolean | null;
+};
 export type OrderRecordDetail = {
   id: string;
   kind: OrderRecordKind;
@@ -1749,6 +1858,8 @@ export type OrderRecordDetail = {
   reason: string;
   certificateNo: string | null;
   pricePaise: number | null;
+  /** Those that the user may see. */
+  changes: FieldChangeDetail[];
 };
 export type EvidenceAdditionDetail = {
   id: string;
@@ -1757,6 +1868,8 @@ export type EvidenceAdditionDetail = {
   occurredAt: string;
   note: string;
   media: MediaDetail[];
+  /** The record that struck this evidence out. */
+  strike: OrderRecordDetail | null;
 };
 export type VehicleDetail = {
   id: string;
@@ -1779,6 +1892,12 @@ export type VehicleDetail = {
   /** Also null when the user may not see it. */
   agreedPricePaise: number | null;
   activeHoldId: string | null;
+  /** The number of moves back. */
+  revision: number;
+  /** If true, Depolluted requires the item `gas_cylinder`. */
+  hasGasCylinder: boolean;
+  /** A former agent who reported the collection. */
+  reportedCollectorName: string | null;
   creator: UserReference;
   createdAt: string;
   customerContact: CustomerContact | null;
@@ -1795,14 +1914,17 @@ export type VehicleDetail = {
   canRelease: boolean;
   canCancel: boolean;
   canRecordCertificate: boolean;
+  canCorrectIdentity: boolean;
+  canReplaceDocuments: boolean;
+  canStrikeEvidence: boolean;
 };
 export type OrderCancellation = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   reason: string;
 };
 export type DepositCertificateUpdate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** An empty string removes the number. */
   certificateNo: string;
@@ -1819,10 +1941,10 @@ export type CustomerPage = {
   items: CustomerDetail[];
   nextCursor: string | null;
 };
-export type CustomerUpdate = {
-  name: string;
-  phone: string;
-  address: string;
+export type CustomerChanges = {
+  name?: string;
+  phone?: string;
+  address?: string;
 };
 export type DepartmentDetail = {
   id: string;
@@ -1853,12 +1975,14 @@ export type FollowUpRuleFields = {
   active: boolean;
 };
 export type HoldCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   reason: string;
+  /** The active hold, to change its reason. */
+  replacedHoldId?: string | null;
 };
 export type HoldRelease = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** The order record of the hold that the client believes to be active. */
   holdId: string;
@@ -1872,7 +1996,7 @@ export type HomeCounts = {
   teamTasks: number;
   mentions: number;
 };
-export type VehicleQueue = "waiting" | "unbooked" | "overdue";
+export type VehicleQueue = "waiting" | "unbooked" | "attention";
 export type AssignedPickup = {
   scheduledAt: string;
   slot: PickupSlot;
@@ -1883,14 +2007,16 @@ export type AssignedPickup = {
   status: PickupStatus;
   phone: string;
   address: string;
+  revision: number;
   holdReason: string | null;
+  reportedCollectorName: string | null;
 };
 export type LeadSource = "call" | "walk_in" | "website" | "referral" | "other";
-export type LeadStatus =
-  "new" | "contacted" | "interested" | "converted" | "lost";
 export type DueFollowUp = {
   customerName: string;
+  /** The chassis number if `isUnregistered`. */
   registrationNumber: string | null;
+  isUnregistered: boolean;
   make: string;
   model: string;
   year: number | null;
@@ -1934,6 +2060,8 @@ export type TaskSummary = {
   priority: TaskPriority;
   status: TaskStatus;
   doneAt: string | null;
+  /** The number of reopenings. A pickup task has its pickup's revision. */
+  revision: number;
   relatedType: RelatedType;
   relatedId: string | null;
   pickupId: string | null;
@@ -1969,7 +2097,7 @@ export type Home = {
   followUps: DueFollowUp[];
   vehicles: VehicleSummary[];
   tasks: TaskSummary[];
-  /** Other users' overdue tasks. */
+  /** Other users' overdue tasks, and those of inactive users. */
   teamTasks: TaskSummary[];
   mentions: UnreadMention[];
   /** Every active hold by vehicle id, for an offline app to mark vehicles cached earlier. */
@@ -2081,7 +2209,9 @@ export type ImportResult = {
 };
 export type LeadSummary = {
   customerName: string;
+  /** The chassis number if `isUnregistered`. */
   registrationNumber: string | null;
+  isUnregistered: boolean;
   make: string;
   model: string;
   year: number | null;
@@ -2122,9 +2252,19 @@ export type LeadStatusChangeDetail = {
   lostReason: string | null;
   occurredAt: string;
 };
+export type LeadOwnerChangeDetail = {
+  id: string;
+  /** null when the server moved the lead. */
+  user: UserReference | null;
+  previousOwner: UserReference;
+  owner: UserReference;
+  occurredAt: string;
+};
 export type LeadDetail = {
   customerName: string;
+  /** The chassis number if `isUnregistered`. */
   registrationNumber: string | null;
+  isUnregistered: boolean;
   make: string;
   model: string;
   year: number | null;
@@ -2152,7 +2292,12 @@ export type LeadDetail = {
   cancelledVehicles: CancelledVehicle[];
   interactions: InteractionDetail[];
   statusChanges: LeadStatusChangeDetail[];
+  ownerChanges: LeadOwnerChangeDetail[];
+  /** The number of status changes that other users have made. */
+  revision: number;
   otherLeads: LeadSummary[];
+  /** If true, only a correction changes the identity. */
+  isIdentityLocked: boolean;
   canEdit: boolean;
   canDelete: boolean;
   canChangeStatus: boolean;
@@ -2161,7 +2306,7 @@ export type LeadDetail = {
   canEraseCustomer: boolean;
 };
 export type LeadCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
@@ -2185,25 +2330,30 @@ export type DuplicateMatch = {
   lead: LeadSummary | null;
   vehicleId: string | null;
 };
-export type LeadFields = {
-  customerName: string;
-  phone: string;
-  source: LeadSource;
+export type LeadChanges = {
   registrationNumber?: string;
+  isUnregistered?: boolean;
+  customerName?: string;
   make?: string;
   model?: string;
   year?: number | null;
   fuel?: Fuel | null;
+  /** Accepts a new registration although a closed order has it. */
+  confirmsClosedOrder?: boolean;
+  phone?: string;
+  source?: LeadSource;
   address?: string;
   notes?: string;
   /** Ignored for a user who may not see it. */
   quotedPricePaise?: number | null;
 };
 export type LeadStatusUpdate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
+  /** The target's `revision` as the user saw it. Default: that at the time of the action. */
+  expectedRevision?: number | null;
   status: "new" | "contacted" | "interested" | "lost";
   lostReason?: string | null;
 };
@@ -2211,7 +2361,7 @@ export type LeadOwnerUpdate = {
   ownerId: string;
 };
 export type InteractionCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
@@ -2221,11 +2371,10 @@ export type InteractionCreate = {
   /** Overrides the callback rule's delay. */
   callbackAt?: string | null;
 };
-export type InteractionFields = {
-  type: InteractionType;
+export type InteractionChanges = {
+  type?: InteractionType;
   outcome?: Outcome | null;
   note?: string;
-  /** Overrides the callback rule's delay. */
   callbackAt?: string | null;
 };
 export type LocalitySummary = {
@@ -2239,9 +2388,19 @@ export type NotificationKind =
   | "pickup_rescheduled"
   | "pickup_unassigned"
   | "pickup_cancelled"
+  | "pickup_held"
+  | "pickup_released"
+  | "collection_reported"
   | "follow_up_due"
+  | "lead_assigned"
+  | "lead_unassigned"
+  | "leads_transferred"
   | "mention"
   | "task_assigned"
+  | "task_unassigned"
+  | "task_rescheduled"
+  | "task_cancelled"
+  | "task_reopened"
   | "website_inquiry";
 export type NotificationDetail = {
   id: string;
@@ -2249,7 +2408,7 @@ export type NotificationDetail = {
   actorName: string | null;
   /** A task's title, a customer's name or a registration. */
   subject: string;
-  /** A comment's text or a pickup's locality. */
+  /** A comment's text, a pickup's locality, a hold's reason or a user's name. */
   detail: string;
   scheduledAt: string | null;
   leadId: string | null;
@@ -2273,7 +2432,16 @@ export type ReadSelection = {
   itemId?: string | null;
 };
 export type NotificationSetting = {
-  kind: NotificationKind;
+  kind:
+    | "pickup_booked"
+    | "pickup_rescheduled"
+    | "pickup_unassigned"
+    | "pickup_cancelled"
+    | "follow_up_due"
+    | "lead_assigned"
+    | "mention"
+    | "task_assigned"
+    | "website_inquiry";
   isEnabled: boolean;
 };
 export type NotificationSettingUpdate = {
@@ -2320,19 +2488,19 @@ export type VehiclePayments = {
   canRecordPayment: boolean;
 };
 export type PriceUpdate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   agreedPricePaise: number | null;
 };
 export type PaymentCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   amountPaise: number;
   method: PaymentMethod;
   reference?: string;
 };
 export type PaymentVoid = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   reason: string;
 };
@@ -2358,7 +2526,11 @@ export type PickupDetail = {
   startedAt: string | null;
   finishedAt: string | null;
   failureReason: string | null;
+  /** The number of times that the booking was changed or reopened. */
+  revision: number;
   holdReason: string | null;
+  /** A former agent who reported the collection. */
+  reportedCollectorName: string | null;
   /** Also null for a failed or cancelled pickup. */
   agreedPricePaise: number | null;
   otherAttempts: PickupSummary[];
@@ -2369,7 +2541,7 @@ export type PickupDetail = {
   canLogInteraction: boolean;
 };
 export type PickupCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   date: string;
   slot: PickupSlot;
@@ -2378,25 +2550,29 @@ export type PickupCreate = {
   street: string;
   vehicleId: string;
 };
-export type PickupFields = {
-  date: string;
-  slot: PickupSlot;
-  agentId: string;
-  localityId: number;
-  street: string;
+export type PickupChanges = {
+  date?: string;
+  slot?: PickupSlot;
+  agentId?: string;
+  localityId?: number;
+  street?: string;
 };
 export type PickupStart = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
+  /** The target's `revision` as the user saw it. Default: that at the time of the action. */
+  expectedRevision?: number | null;
   location: DeviceLocation;
 };
 export type PickupFailure = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
+  /** The target's `revision` as the user saw it. Default: that at the time of the action. */
+  expectedRevision?: number | null;
   reason: string;
 };
 export type DateRange = {
@@ -2515,6 +2691,14 @@ export type ReportDefinition = {
   filters?: ReportFilters;
   groupBy: Grouping;
 };
+export type ReportExport = {
+  fileName: string;
+  mediaType: string;
+  /** A phone's file API takes binary content in Base64. */
+  contentBase64: string;
+  /** The figures in the file, for the app to display the same. */
+  result: ReportResult;
+};
 export type NamedReport = {
   startDate: string;
   endDate: string;
@@ -2539,7 +2723,7 @@ export type SavedReportPage = {
   nextCursor: string | null;
 };
 export type SavedReportCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   startDate: string;
   endDate: string;
@@ -2565,6 +2749,17 @@ export type CommentDetail = {
   hasUnreadMention: boolean;
   canEdit: boolean;
 };
+export type TaskChangeKind =
+  "reassigned" | "rescheduled" | "cancelled" | "reopened";
+export type TaskChangeDetail = {
+  id: string;
+  kind: TaskChangeKind;
+  /** null when the server made the change. */
+  user: UserReference | null;
+  assignee: UserReference;
+  dueAt: string;
+  occurredAt: string;
+};
 export type TaskDetail = {
   id: string;
   kind: TaskKind;
@@ -2574,6 +2769,8 @@ export type TaskDetail = {
   priority: TaskPriority;
   status: TaskStatus;
   doneAt: string | null;
+  /** The number of reopenings. A pickup task has its pickup's revision. */
+  revision: number;
   relatedType: RelatedType;
   relatedId: string | null;
   pickupId: string | null;
@@ -2588,12 +2785,15 @@ export type TaskDetail = {
   creator: UserReference | null;
   createdAt: string;
   comments: CommentDetail[];
+  /** Newest first. */
+  changes: TaskChangeDetail[];
   canOpenPickup: boolean;
+  canReopen: boolean;
   /** Covers editing, reassigning and cancelling. */
   canEdit: boolean;
 };
 export type TaskCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
@@ -2605,24 +2805,27 @@ export type TaskCreate = {
   relatedType?: RelatedType;
   relatedId?: string | null;
 };
-export type TaskFields = {
-  title: string;
+export type TaskChanges = {
+  title?: string;
   description?: string;
-  assigneeId: string;
-  dueAt: string;
+  assigneeId?: string;
+  dueAt?: string;
   priority?: TaskPriority;
 };
-export type WriteReceipt = {
+export type TaskReopening = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
 };
 export type TaskTransition = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
+  /** The target's `revision` as the user saw it. Default: that at the time of the action. */
+  expectedRevision?: number | null;
 };
 export type CommentCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
@@ -2707,10 +2910,12 @@ export type VehicleCounts = {
   unpaidCount: number | null;
 };
 export type StageMove = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
+  /** The target's `revision` as the user saw it. Default: that at the time of the action. */
+  expectedRevision?: number | null;
   weightKg?: number | null;
   chassisNo?: string | null;
   engineNo?: string | null;
@@ -2727,16 +2932,18 @@ export type StageMove = {
   note?: string;
 };
 export type StageRollback = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   expectedStage: Stage;
   reason: string;
 };
 export type StageCorrection = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
+  /** The target's `revision` as the user saw it. Default: that at the time of the action. */
+  expectedRevision?: number | null;
   weightKg?: number | null;
   chassisNo?: string | null;
   engineNo?: string | null;
@@ -2748,11 +2955,15 @@ export type StageCorrection = {
   };
   mediaIds?: string[];
   stage: Stage;
+  /** Replaces single answers and keeps the others. null removes an answer. */
+  checklistChanges?: {
+    [key: string]: ChecklistAnswer | null;
+  };
   supersededMediaIds?: string[];
   reason: string;
 };
 export type EvidenceAdditionCreate = {
-  /** Client-generated. A repeated id applies nothing and returns success. */
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
@@ -2760,6 +2971,25 @@ export type EvidenceAdditionCreate = {
   stage: Stage;
   mediaIds: string[];
   note?: string;
+};
+export type EvidenceStrike = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  reason: string;
+};
+export type IdentityCorrection = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  registrationNumber?: string;
+  isUnregistered?: boolean;
+  customerName?: string;
+  make?: string;
+  model?: string;
+  year?: number | null;
+  fuel?: Fuel | null;
+  /** Accepts a new registration although a closed order has it. */
+  confirmsClosedOrder?: boolean;
+  reason: string;
 };
 export type WebsiteInquiry = {
   customerName: string;
@@ -2773,10 +3003,15 @@ export type WebsiteInquiry = {
   notes?: string;
 };
 export type LeadConversion = {
-  /** Required if the lead has none. */
+  /** Client-generated, so that a retry is recognized. */
+  id?: string;
+  /** Required if the lead has none. The chassis number if `isUnregistered`. */
   registrationNumber?: string;
-  /** The lead's quote, if omitted. */
+  isUnregistered?: boolean;
+  /** Default: the lead's quote. */
   agreedPricePaise?: number | null;
+  /** Converts although a closed order has the same registration. */
+  confirmsClosedOrder?: boolean;
 };
 export type OpenWork = {
   leadCount: number;

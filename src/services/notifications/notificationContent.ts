@@ -7,6 +7,11 @@ import type { NotificationDetail, Reminder } from '../generated/api';
 
 const INBOX_URL = 'scrapline://inbox';
 
+/** Whether the recipient has just lost the notification's item, and so may not be able to open it. */
+export function isUnassignment({ kind }: NotificationDetail): boolean {
+  return kind.endsWith('_unassigned');
+}
+
 function buildReminderId(itemId: string, scheduledAt: string): string {
   return `${itemId}@${Date.parse(scheduledAt)}`;
 }
@@ -29,7 +34,7 @@ export function buildPushContent(
   const time = scheduledAt && dateFormatter.formatDayAndTime(scheduledAt);
   const registration = formatRegistration(subject);
   return {
-    title: i18n.t(`notifications.titles.${kind}`, { actorName }),
+    title: i18n.t(`notifications.titles.${kind}`, { actorName, detail }),
     body: i18n.t(`notifications.bodies.${kind}`, {
       subject: translateTextCodes(subject),
       registration,
@@ -42,7 +47,7 @@ export function buildPushContent(
         kind === 'follow_up_due' && leadId && scheduledAt
           ? buildReminderId(leadId, scheduledAt)
           : notification.id,
-      url: buildItemUrl(notification),
+      url: isUnassignment(notification) ? INBOX_URL : buildItemUrl(notification),
     },
   };
 }

@@ -1,0 +1,65 @@
+import { getDraftMedia } from './stageDraft';
+import type { PendingItem } from '../../hooks/usePendingItems';
+import { getDraftAttachments, type StageDraft, type StoredDraft } from '../../redux/unsentWork/draftsSlice';
+import type { ChecklistAnswer } from '../../services/generated/api';
+import { zStageField } from '../../services/generated/zod.gen';
+import type { Attachment } from '../../services/mediaUpload';
+import { pickChanges } from '../../utils/pickChanges';
+
+/** What the user did to a checklist, independently of the values that they started from. */
+export interface DraftEdits {
+  fields: StageDraft['fields'];
+  /** null removes an answer. */
+  checklistChanges: Record<string, ChecklistAnswer | null>;
+  attachments: Attachment[];
+  removedMediaIds: string[];
+}
+
+export function getDraftEdits(draft: StageDraft, initialDraft: StageDraft): DraftEdits {
+  const typedFields = Object.fromEntries(
+    (draft.typedFields ?? []).map(field => [field, draft.fields[field]]),
+  );
+  const removedAnswers = Object.fromEntries(Object.keys(initialDraft.checklist).map(item => [item, null]));
+  const mediaIds = getDraftMedia(draft).map(({ id }) => id);
+  const initialMediaIds = getDraftMedia(initialDraft).map(({ id }) => id);
+  return {
+    fields: { ...pickChanges(draft.fields, initialDraft.fields), ...typedFields },
+    checklistChanges: Object.fromEntries(
+      Object.entries({ ...removedAnswers, ...draft.checklist }).filter(
+        ([item, answer]) => answer !== initialDraft.checklist[item],
+      ),
+    ),
+    attachments: getDraftAttachments(draft).filter(({ id }) => !initialMediaIds.includes(id)),
+    removedMediaIds: initialMediaIds.filter(id => !mediaIds.includes(id)),
+  };
+}
+
+export function getCorrectionEdits({ body, attachments }: PendingItem<'correctStage'>['write']): DraftEdits {
+  const sentFields = zStageField.options.filter(field => body[field] !== undefined && body[field] !== null);
+  return {
+    fields: Object.fromEntries(sentFields.map(field => [field, String(body[field])])),
+    checklistChanges: { ...body.checklist, ...body.checklistChanges },
+    attachments,
+    removedMediaIds: body.supersededMediaIds ?? [],
+  };
+}
+
+export function applyDraftEdits(draft: StageDraft, edits: DraftEdits): StageDraft {
+  const replacedIds = [...edits.removedMediaIds, ...edits.attachments.map(({ id }) => id)];
+  const media = [...getDraftMedia(draft).filter(({ id }) => !replacedIds.includes(id)), ...edits.attachments];
+  const answers = Object.entries({ ...draft.checklist, ...edits.checklistChanges });
+  return {
+    ...draft,
+    media: Object.fromEntries(
+      Object.keys(draft.media).map(category => [category, media.filter(item => item.category === category)]),
+    ),
+    fields: { ...draft.fields, ...edits.fields },
+    checklist: Object.fromEntries(answers.flatMap(([item, answer]) => (answer ? [[item, answer]] : []))),
+  };
+}
+
+/** Returns `currentValues` with the edits of `draft`, which may have started from older values. */
+export function rebaseDraft({ values, initialValues }: StoredDraft, currentValues: StageDraft): StageDraft {
+  const { note, typedFields } = values;
+  return { ...applyDraftEdits(currentValues, getDraftEdits(values, initialValues)), note, typedFields };
+}
