@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
 import type { AppDriver } from './support/AppDriver';
+import { downloadFile } from './support/downloadFile';
 import { createLead, createVehicle } from './support/factories';
 import { expect, test } from './support/fixtures';
 
-async function downloadFile(app: AppDriver, buttonName: string | RegExp) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressButton(buttonName)]);
+async function readSharedFile(app: AppDriver, buttonName: string | RegExp) {
+  const download = await downloadFile(app, buttonName);
   return { fileName: download.suggestedFilename(), content: await readFile(await download.path(), 'latin1') };
 }
 
@@ -17,7 +18,7 @@ test('compliance shares the audit file of a closed vehicle with all its photos',
   const app = await openApp('compliance', { path: `/vehicles/${vehicle.id}` });
   await app.pressButton('More actions');
 
-  const { fileName, content } = await downloadFile(app, /^Share audit file/);
+  const { fileName, content } = await readSharedFile(app, /^Share audit file/);
 
   expect(fileName).toBe('Audit-file_DL-3C-AB-4821.pdf');
   expect(content.startsWith('%PDF-')).toBe(true);
@@ -31,7 +32,7 @@ test('compliance shares the vehicle register of the financial year', async ({ se
   await app.pressButton(/^Vehicle register/);
   await app.selectOption('This financial year');
 
-  const { fileName, content } = await downloadFile(app, 'Share spreadsheet');
+  const { fileName, content } = await readSharedFile(app, 'Share spreadsheet');
 
   expect(fileName).toBe('Vehicle-register_2026-04-01_2027-03-31.xlsx');
   expect(content.includes('xl/worksheets/sheet1.xml')).toBe(true);

@@ -2,6 +2,7 @@ import type { FeatureScenes, Scene, ScreenName } from './scene';
 import { account } from './scenes/account';
 import { admin } from './scenes/admin';
 import { auth } from './scenes/auth';
+import { conflicts } from './scenes/conflicts';
 import { home } from './scenes/home';
 import { leadImport } from './scenes/leadImport';
 import { leads } from './scenes/leads';
@@ -18,6 +19,7 @@ const FEATURES = {
   account,
   admin,
   auth,
+  conflicts,
   home,
   leadImport,
   leads,

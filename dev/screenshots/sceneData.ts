@@ -7,14 +7,20 @@ import { randomUUID } from 'node:crypto';
 import { SCENE_TIME } from './constants';
 import { DEVANAGARI_NAME, LONG_ADDRESS, LONG_NAME, LONG_NOTE, LONG_STAFF_NAME, LONG_TITLE } from './longText';
 import { TestServer } from '../../e2e/support/TestServer';
-import { bookPickup, convertLead, createLead, createVehicle } from '../../e2e/support/factories';
-import type { LeadFields, TaskSummary, VehicleSummary } from '../../src/services/generated/api';
+import {
+  bookPickup,
+  convertLead,
+  createLead,
+  createVehicle,
+  uploadSample,
+} from '../../e2e/support/factories';
+import type { LeadCreate, TaskSummary, VehicleSummary } from '../../src/services/generated/api';
 import { zMetric, zRole } from '../../src/services/generated/zod.gen';
 import { STAGES } from '../../src/utils/stages';
 
 export type SceneData = Awaited<ReturnType<typeof createSceneData>>;
 
-const LONG_FIELDS: Partial<LeadFields> = {
+const LONG_FIELDS: Partial<LeadCreate> = {
   make: 'Mahindra and Mahindra',
   model: 'Scorpio Getaway SLE 2.6 CRDe 4WD',
   year: 2007,
@@ -25,7 +31,7 @@ const LONG_FIELDS: Partial<LeadFields> = {
 };
 
 /** Gives the customer a phone and a registration that are unique to `digit`. */
-function buildLeadFields(digit: number, customerName: string): Partial<LeadFields> {
+function buildLeadFields(digit: number, customerName: string): Partial<LeadCreate> {
   return { customerName, phone: `971110000${digit}`, registrationNumber: `DL 12 CAW 880${digit}` };
 }
 
@@ -107,6 +113,33 @@ async function createOrders(server: TestServer) {
   return { unbooked, booked, started, failed, cancelled, long };
 }
 
+/** A CNG vehicle with a corrected seller, a changed address, and added evidence of which one is struck out. */
+async function createCorrectedVehicle(server: TestServer) {
+  const vehicle = await createVehicle(server, 'documents_verified', {
+    ...buildLeadFields(9, 'Sunil Mehta'),
+    fuel: 'cng',
+  });
+  const manager = await server.createClient('manager');
+  const compliance = await server.createClient('compliance');
+  const url = `/vehicles/${vehicle.id}`;
+  const addEvidence = async () =>
+    postWrite(compliance, `${url}/evidence`, {
+      stage: 'documents_verified',
+      mediaIds: [await uploadSample(compliance, vehicle.id, 'owner_id', 'owner-id.jpg')],
+    });
+  await postWrite(compliance, `${url}/evidence/${await addEvidence()}/strike`, {
+    reason: 'Another owner’s ID',
+  });
+  await addEvidence();
+  await manager.patch(`/leads/${vehicle.leadId}`, { address: '14 Ring Road, Lajpat Nagar' });
+  await postWrite(compliance, `${url}/identity-corrections`, {
+    customerName: 'Sunil Kumar Mehta',
+    year: 2006,
+    reason: 'As printed on the RC',
+  });
+  return vehicle;
+}
+
 async function createLeads(server: TestServer) {
   const admin = await server.createClient('admin');
   const longLead = await createLead(server, {
@@ -146,7 +179,7 @@ async function createSceneData() {
 
   // Created the day before, so that the seed's items stay at the top of each list.
   await server.setTime(subHours(SCENE_TIME, 24));
-  const orders = await createOrders(server);
+  const orders = { ...(await createOrders(server)), corrected: await createCorrectedVehicle(server) };
   const leads = await createLeads(server);
 
   await server.setTime(SCENE_TIME);
@@ -157,11 +190,15 @@ async function createSceneData() {
   const longTaskId = await postWrite(admin, '/tasks', {
     title: LONG_TITLE,
     description: LONG_NOTE,
-    assigneeId: tokens.compliance.userId,
-    dueAt: addHours(SCENE_TIME, 1),
+    assigneeId: tokens.telecaller.userId,
+    dueAt: addHours(SCENE_TIME, 3),
     priority: 'high',
     relatedType: 'vehicle',
     relatedId: orders.long.id,
+  });
+  await admin.patch(`/tasks/${longTaskId}`, {
+    assigneeId: tokens.compliance.userId,
+    dueAt: addHours(SCENE_TIME, 1),
   });
   const mentions = [tokens.compliance.userId];
   await postWrite(admin, `/tasks/${longTaskId}/comments`, { text: `@Kavita Rao ${LONG_NOTE}`, mentions });

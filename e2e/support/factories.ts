@@ -9,8 +9,8 @@ import path from 'node:path';
 
 import type { TestServer } from './TestServer';
 import type {
+  LeadCreate,
   LeadDetail,
-  LeadFields,
   LocalitySummary,
   MediaCategory,
   PickupCreate,
@@ -74,10 +74,11 @@ const STAGE_INPUTS: Partial<Record<Stage, StageInput>> = {
 
 export async function createLead(
   server: TestServer,
-  overrides: Partial<LeadFields> = {},
+  overrides: Partial<LeadCreate> = {},
 ): Promise<LeadDetail> {
   const client = await server.createClient('telecaller');
-  const fields: LeadFields = {
+  const leadCreate: LeadCreate = {
+    id: randomUUID(),
     customerName: 'Rakesh Sharma',
     phone: '9876543210',
     source: 'call',
@@ -86,7 +87,7 @@ export async function createLead(
     model: '800',
     ...overrides,
   };
-  return (await client.post('/leads', { id: randomUUID(), ...fields })).data;
+  return (await client.post('/leads', leadCreate)).data;
 }
 
 /** Imports the leads "Customer <number>", numbered from `firstNumber`, for the first telecaller. */
@@ -131,7 +132,7 @@ export async function bookPickup(
   return (await client.post('/pickups', pickupCreate)).data;
 }
 
-async function uploadSample(
+export async function uploadSample(
   client: AxiosInstance,
   vehicleId: string,
   category: string,
@@ -173,7 +174,7 @@ export async function advanceVehicle(
 export async function createVehicle(
   server: TestServer,
   stage: Stage,
-  leadOverrides: Partial<LeadFields> = {},
+  leadOverrides: Partial<LeadCreate> = {},
 ): Promise<VehicleDetail> {
   const lead = await createLead(server, leadOverrides);
   const { id: vehicleId } = await convertLead(server, lead.id);

@@ -58,6 +58,11 @@ export const leads = {
     discardSheet: addSteps(newLead, fillField('leads.form.name', 'Asha'), pressButton('common.back')),
   },
   EditLead: {
+    locked: {
+      role: 'manager',
+      path: data => `/leads/${data.orders.corrected.leadId}`,
+      steps: [pressButton('leads.form.editTitle')],
+    },
     content: addSteps(lead, pressButton('leads.form.editTitle')),
     long: addSteps(longLead, pressButton('leads.form.editTitle')),
   },

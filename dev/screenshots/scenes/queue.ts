@@ -20,7 +20,7 @@ const STAGE_CONFLICT = buildErrorResponse(409, {
 /** Also waits for the confirmation toast to expire, because it covers the header. */
 const waitUntilQueued: Step = async (app, t) => {
   await expectText('queue.pendingCount')(app, t);
-  await app.getByText(t('common.queued')).waitFor({ state: 'hidden' });
+  await app.getByText(t('queue.causes.offline')).waitFor({ state: 'hidden' });
 };
 const openMoreTab: Step = (app, t) => app.openTab(t('common.tabs.More'));
 
@@ -62,6 +62,12 @@ const releasedMove = refuseItem(
 const heldMove = overrideRefetch(releasedMove, '/vehicles/*', { patch: { holdReason: 'Theft flag' } });
 const refusedFile = refuseItem(pendingMove, '/media', buildErrorResponse(422, { code: 'unsupported_media' }));
 
+const pendingStart: Scene = {
+  role: 'agent',
+  path: data => `/pickups/${data.orders.booked.pickupId}`,
+  steps: [goOffline, pressButton('pickups.detail.start'), waitUntilQueued],
+};
+
 export const queue = {
   SendQueue: {
     empty: { role: 'yard', path: '/more', steps: [pressButton('queue.title')] },
@@ -73,6 +79,11 @@ export const queue = {
     heldMove,
     heldMoveRetried: addSteps(heldMove, pressButton('queue.retry'), expectText('queue.rejectedAgain')),
     releasedMove,
+    changedPickup: refuseItem(
+      pendingStart,
+      '/pickups/*/start',
+      buildErrorResponse(409, { code: 'pickup_changed' }),
+    ),
     discardSheet: addSteps(refusedMove, pressButton('queue.discard.action')),
     evidenceSheet: addSteps(releasedMove, pressButton('queue.evidence.action')),
     skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),
@@ -96,13 +107,7 @@ export const queue = {
     ),
     draft: leftDraft,
   },
-  PickupDetail: {
-    pendingStart: {
-      role: 'agent',
-      path: data => `/pickups/${data.orders.booked.pickupId}`,
-      steps: [goOffline, pressButton('pickups.detail.start'), waitUntilQueued],
-    },
-  },
+  PickupDetail: { pendingStart },
   TaskDetail: {
     pendingComment: {
       role: 'compliance',

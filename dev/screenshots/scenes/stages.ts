@@ -53,6 +53,12 @@ const correction: Scene = {
 
 export const stages = {
   StageForm: {
+    gasCylinder: { ...depolluted, path: data => `/vehicles/${data.orders.corrected.id}` },
+    weightCheck: addSteps(
+      received,
+      fillField('stages.fields.weightKg', '9500'),
+      pressButton('stages.actions.received_at_yard'),
+    ),
     loading: buildLoadingScene(received, '/stages'),
     error: buildErrorScene(received, '/stages'),
     offline: addSteps(received, goOffline),

@@ -26,6 +26,7 @@ const booked: Scene = { role: 'telecaller', path: data => `/vehicles/${data.orde
 const closed: Scene = { role: 'compliance', path: data => `/vehicles/${data.vehicleIdsByStage.closed}` };
 const held: Scene = { role: 'compliance', path: data => `/vehicles/${data.heldVehicleId}` };
 const long: Scene = { role: 'manager', path: data => `/vehicles/${data.orders.long.id}` };
+const corrected: Scene = { role: 'compliance', path: data => `/vehicles/${data.orders.corrected.id}` };
 const register: Scene = { role: 'compliance', path: '/more', steps: [pressButton('records.register.title')] };
 
 const openMenu = pressButton('common.moreActions');
@@ -54,6 +55,8 @@ export const vehicles = {
     held,
     cancelled: { role: 'telecaller', path: data => `/vehicles/${data.orders.cancelled.id}` },
     closed,
+    corrected,
+    strikeSheet: addSteps(corrected, pressButton('vehicles.strike.action')),
     photoViewer: addSteps(vehicle, pressButton('media.kinds.photo')),
     menuSheet: addSteps(vehicle, openMenu),
     holdSheet,
@@ -71,7 +74,9 @@ export const vehicles = {
       expectText('errors.certificate_in_use'),
     ),
   },
+  IdentityCorrection: { content: addSteps(corrected, openMenu, pressButton('vehicles.identity.action')) },
   VehicleHistory: {
+    corrected: addSteps(corrected, openMenu, pressButton('vehicles.history.title')),
     content: addSteps(closed, openMenu, pressButton('vehicles.history.title')),
     long: addSteps(long, openMenu, pressButton('vehicles.history.title')),
   },
