@@ -4,7 +4,7 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy import TextClause, insert, select, text
 
-from scrapline.database import SessionFactory
+from scrapline.core.database import SessionFactory
 from scrapline.models import (
     Base,
     EvidenceAddition,

@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from scrapline.database import create_engine
+from scrapline.core.database import create_engine
 from scrapline.migrations import upgrade_database
 
 

@@ -18,8 +18,8 @@ from dev.database import prepare_database
 from dev.main import create_preview_app
 from dev.push_gateway import RecordedPush, RecordingPushGateway
 from dev.settings import build_dev_settings
-from scrapline.clock import SystemClock
 from scrapline.config import Settings
+from scrapline.core.clock import SystemClock
 from scrapline.dependencies import AppContext
 from scrapline.leads.follow_up_jobs import assign_due_follow_ups
 from scrapline.notifications.jobs import deliver_due_pushes

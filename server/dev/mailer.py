@@ -1,4 +1,4 @@
-from scrapline.mail.mailer import Mail
+from scrapline.core.mail import Mail
 
 
 class PrintingMailer:

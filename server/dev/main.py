@@ -5,8 +5,8 @@ from dev.mailer import PrintingMailer
 from dev.push_gateway import RecordingPushGateway
 from dev.settings import build_dev_settings
 from scrapline.auth.role_header import ROLE_HEADER
-from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings
+from scrapline.core.clock import Clock, SystemClock
 from scrapline.main import create_app
 
 

@@ -10,9 +10,9 @@ from sqlalchemy.exc import DBAPIError
 from dev.database import prepare_database
 from dev.seed import seed_demo_data
 from dev.settings import build_dev_settings
-from scrapline.clock import SystemClock
 from scrapline.config import Settings
-from scrapline.database import DatabaseConnectionError, create_engine, create_session_factory
+from scrapline.core.clock import SystemClock
+from scrapline.core.database import DatabaseConnectionError, create_engine, create_session_factory
 from scrapline.models import User
 
 

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.core.schemas import ApiModel
 from scrapline.notifications.gateway import WebSocketPushGateway
 from scrapline.notifications.schemas import NotificationDetail
-from scrapline.schemas import ApiModel
 
 MAX_RECORDED_PUSHES = 1000
 

@@ -8,7 +8,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from scrapline.database import describe_database_outage
+from scrapline.core.database import describe_database_outage
 from scrapline.dependencies import AppContext
 from scrapline.leads.follow_up_jobs import assign_due_follow_ups
 from scrapline.media.jobs import delete_abandoned_uploads

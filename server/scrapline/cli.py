@@ -12,16 +12,16 @@ from sqlalchemy import select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.accounts.schemas import AccountFields
-from scrapline.accounts.service import create_account
 from scrapline.auth.password_changes import replace_password
 from scrapline.auth.passwords import hash_password
 from scrapline.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword
 from scrapline.config import DatabaseSettings, Settings, load_settings
-from scrapline.database import DatabaseConnectionError, create_engine, create_session_factory
-from scrapline.errors import ApiError
+from scrapline.core.database import DatabaseConnectionError, create_engine, create_session_factory
+from scrapline.core.errors import ApiError
 from scrapline.migrations import is_schema_current, upgrade_database
 from scrapline.models import Role, User
+from scrapline.users.account_schemas import AccountFields
+from scrapline.users.accounts import create_account
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 

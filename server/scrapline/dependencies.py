@@ -9,11 +9,11 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.clock import Clock
 from scrapline.config import Settings
-from scrapline.database import SessionFactory
-from scrapline.executors import Executor
-from scrapline.mail.mailer import Mailer
+from scrapline.core.clock import Clock
+from scrapline.core.database import SessionFactory
+from scrapline.core.executors import Executor
+from scrapline.core.mail import Mailer
 from scrapline.notifications.gateway import PushGateway
 from scrapline.realtime.hub import EventHub
 

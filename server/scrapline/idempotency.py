@@ -11,9 +11,9 @@ from pydantic import Field
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.models import AppliedWrite, User
-from scrapline.schemas import ApiModel, RequestModel
 
 DetailT = TypeVar("DetailT")
 

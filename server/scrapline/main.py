@@ -6,33 +6,29 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from scrapline.accounts.router import router as accounts_router
 from scrapline.audit.router import router as audit_router
 from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
-from scrapline.cancellations.router import router as cancellations_router
-from scrapline.certificates.router import router as certificates_router
-from scrapline.clock import Clock, SystemClock
 from scrapline.config import Settings, load_settings
-from scrapline.customers.router import router as customers_router
-from scrapline.database import create_engine, create_session_factory
-from scrapline.departments.router import router as departments_router
+from scrapline.core.clock import Clock, SystemClock
+from scrapline.core.database import create_engine, create_session_factory
+from scrapline.core.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
+from scrapline.core.errors import ErrorResponse
+from scrapline.core.executors import Executor, ProcessExecutor, ThreadExecutor
+from scrapline.core.logs import configure_logging
+from scrapline.core.mail import Mailer
+from scrapline.core.router import router as health_router
+from scrapline.core.smtp import SmtpMailer
 from scrapline.dependencies import AppContext
 from scrapline.erasure.router import router as erasure_router
-from scrapline.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
-from scrapline.errors import ErrorResponse
-from scrapline.executors import Executor, ProcessExecutor, ThreadExecutor
-from scrapline.follow_ups.router import router as follow_ups_router
-from scrapline.health.router import router as health_router
-from scrapline.holds.router import router as holds_router
 from scrapline.home.router import router as home_router
-from scrapline.lead_import.router import router as lead_import_router
+from scrapline.intake.router import router as lead_import_router
+from scrapline.intake.website_router import router as website_inquiries_router
+from scrapline.leads.customer_router import router as customers_router
+from scrapline.leads.follow_up_router import router as follow_ups_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
-from scrapline.logs import configure_logging
-from scrapline.mail.mailer import Mailer
-from scrapline.mail.smtp import SmtpMailer
 from scrapline.media.router import router as media_router
 from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
 from scrapline.notifications.router import router as notifications_router
@@ -42,9 +38,11 @@ from scrapline.realtime.hub import EventHub
 from scrapline.realtime.router import router as realtime_router
 from scrapline.reports.router import router as reports_router
 from scrapline.tasks.router import router as tasks_router
+from scrapline.users.account_router import router as accounts_router
+from scrapline.users.department_router import router as departments_router
 from scrapline.users.router import router as users_router
+from scrapline.vehicles.order_router import router as orders_router
 from scrapline.vehicles.router import router as vehicles_router
-from scrapline.website_inquiries.router import router as website_inquiries_router
 from scrapline.workflows.router import router as workflows_router
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -53,20 +51,18 @@ ROUTERS = (
     accounts_router,
     audit_router,
     auth_router,
-    cancellations_router,
-    certificates_router,
     customers_router,
     departments_router,
     erasure_router,
     follow_ups_router,
     health_router,
-    holds_router,
     home_router,
     lead_import_router,
     leads_router,
     localities_router,
     media_router,
     notifications_router,
+    orders_router,
     payments_router,
     pickups_router,
     realtime_router,

@@ -4,8 +4,8 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
+from scrapline.core.schemas import DeviceLocation
 from scrapline.models import Locality
-from scrapline.schemas import DeviceLocation
 
 LOCALITY_COUNT = 200
 # Localities include offices, courts and barracks, which are implausible as home addresses.

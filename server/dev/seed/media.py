@@ -6,7 +6,7 @@ from uuid import UUID
 
 from dev.seed.context import SeedContext
 from dev.settings import APP_DEV_DIRECTORY
-from scrapline.executors import ThreadExecutor
+from scrapline.core.executors import ThreadExecutor
 from scrapline.media.storage import StoredFile, calculate_sha256, confirm_media, store_media
 from scrapline.media.uploads import open_processed_media
 from scrapline.models import Media, MediaCategory, User

@@ -9,13 +9,11 @@ from dev.seed.context import SeedContext
 from dev.seed.conversions import seed_converted_lead
 from dev.seed.customers import CustomerProfile
 from dev.seed.pickup_history import PickupAttempt, get_nearest_slot, seed_pickup
-from scrapline.cancellations.schemas import OrderCancellation
-from scrapline.cancellations.service import cancel_order
-from scrapline.certificates.schemas import DepositCertificateUpdate
-from scrapline.certificates.service import record_deposit_certificate
 from scrapline.models import Payment, PaymentMethod, Role, Stage, Vehicle
+from scrapline.vehicles.cancellations import cancel_order
+from scrapline.vehicles.certificates import record_deposit_certificate
 from scrapline.vehicles.holds import hold_vehicle
-from scrapline.vehicles.schemas import HoldCreate
+from scrapline.vehicles.schemas import DepositCertificateUpdate, HoldCreate, OrderCancellation
 
 UNPAID_STAGES = (Stage.PICKUP_SCHEDULED, Stage.COLLECTED, Stage.RECEIVED_AT_YARD)
 MAX_PAYMENT_DELAY = timedelta(days=5)

@@ -7,7 +7,7 @@ from scrapline.audit.orders import write_order_records, write_payments
 from scrapline.audit.photos import PhotoWriter
 from scrapline.audit.summary import write_summary
 from scrapline.config import Settings
-from scrapline.files import ExportedFile, build_file_stem
+from scrapline.core.files import ExportedFile, build_file_stem
 from scrapline.models import User, Vehicle
 
 

@@ -4,9 +4,9 @@ import re
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from scrapline.core.schemas import PAISE_PER_RUPEE
 from scrapline.models import Fuel, MediaCategory, PaymentMethod, Vehicle
 from scrapline.reports.labels import format_label
-from scrapline.schemas import PAISE_PER_RUPEE
 from scrapline.vehicles.evidence import FieldValues
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
 

@@ -12,7 +12,7 @@ from scrapline.audit.formatting import (
     join_details,
 )
 from scrapline.config import Settings
-from scrapline.customers.phones import format_phone
+from scrapline.core.phones import format_phone
 from scrapline.models import OrderRecord, OrderRecordKind, Payment, RecordedField, Vehicle
 
 ORDER_RECORD_BANNERS = {

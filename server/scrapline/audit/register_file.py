@@ -8,8 +8,8 @@ from scrapline.audit import styles
 from scrapline.audit.formatting import format_term
 from scrapline.audit.register_rows import HEADINGS, PAID_HEADING, PRICE_HEADING, WEIGHT_HEADING, RegisterRow
 from scrapline.audit.schemas import RegisterQuery
-from scrapline.files import ExportedFile
-from scrapline.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
+from scrapline.core.files import ExportedFile
+from scrapline.core.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
 
 COLUMN_WIDTH = 22
 HEADING_HEIGHT_POINTS = 32

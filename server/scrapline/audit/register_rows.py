@@ -13,9 +13,9 @@ from sqlalchemy.orm import joinedload
 
 from scrapline.audit.formatting import format_status, format_term
 from scrapline.audit.schemas import RegisterDate, RegisterQuery
+from scrapline.core.schemas import PAISE_PER_RUPEE
 from scrapline.models import Lead, StageRecord, Vehicle
 from scrapline.reports.periods import get_period_boundaries, validate_range_length
-from scrapline.schemas import PAISE_PER_RUPEE
 from scrapline.vehicles.evidence import get_effective_evidence, merge_field_values
 from scrapline.vehicles.stage_schemas import StageField
 from scrapline.vehicles.stages import PREVIOUS_STAGES

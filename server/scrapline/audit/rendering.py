@@ -3,7 +3,7 @@ from datetime import datetime
 from scrapline.audit.register_rows import RegisterRow
 from scrapline.audit.schemas import RegisterQuery
 from scrapline.config import Settings
-from scrapline.files import ExportedFile
+from scrapline.core.files import ExportedFile
 from scrapline.models import User, Vehicle
 
 

@@ -10,8 +10,8 @@ from scrapline.audit.rendering import render_audit_file, render_register_file
 from scrapline.audit.schemas import RegisterQuery
 from scrapline.auth.access import AUDIT_ROLES, require_role
 from scrapline.auth.dependencies import DetachedUser
+from scrapline.core.files import ExportedFile
 from scrapline.dependencies import Context, CurrentTime
-from scrapline.files import ExportedFile
 
 router = APIRouter(tags=["audit"])
 

@@ -14,7 +14,7 @@ from scrapline.audit.formatting import (
     join_details,
 )
 from scrapline.config import Settings
-from scrapline.customers.phones import format_phone
+from scrapline.core.phones import format_phone
 from scrapline.models import OrderRecordKind, Vehicle
 from scrapline.vehicles.evidence import get_effective_evidence, get_effective_values
 from scrapline.vehicles.stages import PREVIOUS_STAGES

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from scrapline.errors import ErrorCode, ForbiddenError
+from scrapline.core.errors import ErrorCode, ForbiddenError
 from scrapline.models import Role, User
 
 MANAGEMENT_ROLES = (Role.MANAGER, Role.ADMIN)

@@ -1,7 +1,7 @@
 import logging
 
 from scrapline.auth.schemas import CodePurpose, IssuedCode, MailStatus
-from scrapline.mail.mailer import Mail, MailDeliveryError, Mailer
+from scrapline.core.mail import Mail, MailDeliveryError, Mailer
 from scrapline.models import User
 
 logger = logging.getLogger(__name__)

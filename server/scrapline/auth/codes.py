@@ -11,9 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.schemas import CodePurpose, IssuedCode
 from scrapline.auth.tokens import hash_with_secret_key
 from scrapline.config import Settings
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
+from scrapline.core.text import compact_identifier
 from scrapline.models import AccountCode, User
-from scrapline.text import compact_identifier
 
 # Consonants need no keyboard switch on a phone, resemble no digit and spell no word. 12 of them are 51 bits.
 CODE_ALPHABET = "BCDFGHJKLMNPQRSTVWXZ"

@@ -5,8 +5,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from scrapline.auth.access import require_role
 from scrapline.auth.service import authenticate_access_token
+from scrapline.core.errors import ErrorCode, UnauthorizedError
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
-from scrapline.errors import ErrorCode, UnauthorizedError
 from scrapline.models import Role, User
 
 bearer_scheme = HTTPBearer(auto_error=False)

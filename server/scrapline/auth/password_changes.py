@@ -13,8 +13,8 @@ from scrapline.auth.rate_limits import RateLimitKey, clear_attempts, count_attem
 from scrapline.auth.schemas import CodeRedemption, PasswordChange
 from scrapline.auth.service import get_user_for_update, revoke_user_sessions
 from scrapline.config import Settings
+from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.dependencies import AppContext
-from scrapline.errors import ErrorCode, InvalidInputError
 from scrapline.models import CAN_LOG_IN_FILTER, User
 
 

@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.tokens import hash_with_secret_key
 from scrapline.config import Settings
+from scrapline.core.errors import ErrorCode, RateLimitError
 from scrapline.dependencies import AppContext
-from scrapline.errors import ErrorCode, RateLimitError
 from scrapline.models import RateLimitCounter
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from scrapline.auth.passwords import normalize_password
-from scrapline.schemas import ApiModel, RequestModel
+from scrapline.core.schemas import ApiModel, RequestModel
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256

@@ -13,8 +13,8 @@ from scrapline.auth.rate_limits import RateLimitKey, count_attempt, uncount_atte
 from scrapline.auth.schemas import AuthTokens, Credentials
 from scrapline.auth.tokens import create_access_token, hash_token, read_device_session_id
 from scrapline.config import Settings
+from scrapline.core.errors import ErrorCode, ForbiddenError, NotFoundError, UnauthorizedError
 from scrapline.dependencies import AppContext
-from scrapline.errors import ErrorCode, ForbiddenError, NotFoundError, UnauthorizedError
 from scrapline.models import DeviceSession, User
 from scrapline.realtime.events import publish_user_changed
 

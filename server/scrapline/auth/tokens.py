@@ -6,7 +6,7 @@ from uuid import UUID
 import jwt
 
 from scrapline.config import Settings
-from scrapline.errors import ErrorCode, UnauthorizedError
+from scrapline.core.errors import ErrorCode, UnauthorizedError
 from scrapline.models import User
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)

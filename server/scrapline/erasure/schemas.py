@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from scrapline.schemas import ApiModel
+from scrapline.core.schemas import ApiModel
 
 
 class ErasureSummary(ApiModel):

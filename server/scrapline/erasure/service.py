@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.customers.service import has_vehicle, lock_customer, lock_leads
-from scrapline.erasure.quotations import mask_quotations
+from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.erasure.masking import mask_quotations
 from scrapline.erasure.redaction import finish_follow_up_tasks, redact_leads, redact_tasks
-from scrapline.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.leads.customers import has_vehicle, lock_customer, lock_leads
 from scrapline.models import AppliedWrite, Erasure, Notification, User
 from scrapline.notifications.service import delete_notifications
 from scrapline.realtime.events import ALL_USERS, CustomerErasedEvent, publish_event

@@ -3,11 +3,11 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query
 
 from scrapline.auth.dependencies import CurrentUser
+from scrapline.core.pagination import PageQuery
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.home import sections, service
 from scrapline.home.schemas import AssignedPickupPage, DueFollowUpPage, Home, UnreadMentionPage
 from scrapline.home.section import SectionContext
-from scrapline.pagination import PageQuery
 from scrapline.vehicles.schemas import VehiclePage
 
 router = APIRouter(prefix="/home", tags=["home"])

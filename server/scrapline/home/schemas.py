@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import Field
 
+from scrapline.core.pagination import Page
+from scrapline.core.schemas import ApiModel
 from scrapline.leads.schemas import LeadSubject, LeadSummary
 from scrapline.models import PickupStatus
-from scrapline.pagination import Page
 from scrapline.pickups.schemas import PickupTime
-from scrapline.schemas import ApiModel
 from scrapline.tasks.comment_schemas import CommentSummary
 from scrapline.tasks.schemas import TaskSummary
 from scrapline.vehicles.schemas import VehicleSummary

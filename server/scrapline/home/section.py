@@ -9,8 +9,8 @@ from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from scrapline.core.pagination import ItemT, Page, PageQuery, RowT, fetch_page
 from scrapline.models import User
-from scrapline.pagination import ItemT, Page, PageQuery, RowT, fetch_page
 
 
 @dataclass(frozen=True)

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from scrapline.config import Settings
-from scrapline.customers.phones import parse_phone
+from scrapline.core.phones import parse_phone
 from scrapline.leads.access import can_open_lead
 from scrapline.leads.schemas import DuplicateMatch, DuplicateQuery, LeadSummary
 from scrapline.leads.search import build_registration_key

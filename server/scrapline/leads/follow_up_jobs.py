@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
 from scrapline.dependencies import AppContext
-from scrapline.follow_ups.service import build_follow_up_task_filter
+from scrapline.leads.follow_ups import build_follow_up_task_filter
 from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind, TextCode
 from scrapline.notifications.service import notify_user

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import MISSING, Field, model_validator
 
+from scrapline.core.schemas import ApiModel, Note, RequestModel, Timestamp
 from scrapline.idempotency import QueueableWrite
 from scrapline.models import InteractionType, Outcome
-from scrapline.schemas import ApiModel, Note, RequestModel, Timestamp
 from scrapline.users.schemas import UserReference
 
 

@@ -5,20 +5,20 @@ from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
-from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
-from scrapline.follow_ups.service import (
+from scrapline.core.errors import ErrorCode, InvalidInputError, NotFoundError
+from scrapline.core.multipart import translate_validation_errors
+from scrapline.idempotency import claim_write_id
+from scrapline.leads.access import build_loggable_lead_filter
+from scrapline.leads.events import publish_lead_changed
+from scrapline.leads.follow_ups import (
     build_follow_up_task_filter,
     calculate_first_follow_up,
     calculate_next_follow_up,
 )
-from scrapline.idempotency import claim_write_id
-from scrapline.leads.access import build_loggable_lead_filter
-from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.interaction_schemas import InteractionChanges, InteractionCreate, InteractionFields
 from scrapline.leads.service import get_lead_for_update, require_unerased_lead
 from scrapline.leads.status import get_opened_at
 from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, TaskStatus, User
-from scrapline.multipart import translate_validation_errors
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 from scrapline.tasks.events import publish_task_changed
 

@@ -6,7 +6,7 @@ from sqlalchemy import ARRAY, Uuid, and_, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, require_role
-from scrapline.errors import ConflictError, ErrorCode
+from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.service import get_lead_for_update

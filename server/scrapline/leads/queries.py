@@ -8,11 +8,12 @@ from sqlalchemy.orm import aliased, joinedload
 
 from scrapline.auth.access import MANAGEMENT_ROLES, QUOTE_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
-from scrapline.customers.phones import format_phone
-from scrapline.customers.service import has_vehicle
-from scrapline.database import force_custom_plans
-from scrapline.errors import NotFoundError
+from scrapline.core.database import force_custom_plans
+from scrapline.core.errors import NotFoundError
+from scrapline.core.pagination import fetch_page
+from scrapline.core.phones import format_phone
 from scrapline.leads.access import build_loggable_lead_filter, build_visible_lead_filter, can_open_lead
+from scrapline.leads.customers import has_vehicle
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadDetail, LeadListQuery, LeadPage, LeadSummary
 from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, PHONE_FILTER, build_search_parameters
@@ -31,7 +32,6 @@ from scrapline.models import (
     Vehicle,
     build_enum_filter,
 )
-from scrapline.pagination import fetch_page
 from scrapline.statements import SchemaBundle, cache_statement
 
 MAX_OTHER_LEADS = 20

@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import MISSING, Field, model_validator
 
-from scrapline.customers.schemas import Address, CustomerName, PhoneInput
+from scrapline.core.pagination import Page, PageQuery
+from scrapline.core.schemas import ApiModel, Note, Paise, Reason, RequestModel, SearchTerm
 from scrapline.idempotency import ConditionalWrite, QueueableWrite
+from scrapline.leads.customer_schemas import Address, CustomerName, PhoneInput
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.models import Fuel, LeadSource, LeadStatus
-from scrapline.pagination import Page, PageQuery
-from scrapline.schemas import ApiModel, Note, Paise, Reason, RequestModel, SearchTerm
 from scrapline.users.schemas import UserReference
 
 RegistrationNumber = Annotated[str, Field(max_length=20)]

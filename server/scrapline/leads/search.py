@@ -5,8 +5,8 @@ from itertools import zip_longest
 
 from sqlalchemy import bindparam, or_
 
+from scrapline.core.text import compact_identifier, normalize_text
 from scrapline.models import Lead
-from scrapline.text import compact_identifier, normalize_text
 
 LEADING_ZEROS = re.compile(r"(?<=[a-z])0+(?=\d)")
 NONZERO_DIGIT = re.compile(r"[1-9]")

@@ -7,13 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import QUOTE_ROLES, require_edit_access
 from scrapline.config import Settings
-from scrapline.customers.phones import require_phone
-from scrapline.customers.service import delete_customer_without_leads, get_or_create_customer_id
-from scrapline.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
+from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.core.phones import require_phone
+from scrapline.core.schemas import RequestModel
+from scrapline.core.text import compact_identifier
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.customers import delete_customer_without_leads, get_or_create_customer_id
 from scrapline.leads.events import publish_lead_changed
+from scrapline.leads.follow_ups import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
 from scrapline.models import (
@@ -23,9 +25,7 @@ from scrapline.models import (
     User,
     Vehicle,
 )
-from scrapline.schemas import RequestModel
 from scrapline.tasks.automatic_tasks import cancel_tasks
-from scrapline.text import compact_identifier
 
 
 def require_unerased_lead(lead: Lead) -> None:

@@ -6,11 +6,11 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from scrapline.errors import ConflictError, ErrorCode
-from scrapline.follow_ups.service import build_follow_up_task_filter, calculate_first_follow_up
+from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
+from scrapline.leads.follow_ups import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead

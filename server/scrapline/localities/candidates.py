@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import ColumnElement, Executable, and_, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.database import force_custom_plans
+from scrapline.core.database import force_custom_plans
 from scrapline.localities.distance import Point, compute_longitude_scale
 from scrapline.localities.terms import LocalityTerm
 from scrapline.models import Locality

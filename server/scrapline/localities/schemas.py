@@ -1,4 +1,4 @@
-from scrapline.schemas import ApiModel, RequestModel, SearchTerm
+from scrapline.core.schemas import ApiModel, RequestModel, SearchTerm
 
 
 class LocalityQuery(RequestModel):

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from scrapline.text import normalize_text
+from scrapline.core.text import normalize_text
 
 SEPARATORS = re.compile(r"[\s,.()/&@'\-\u2010-\u2019]+")
 # Long and partly typed forms reduce to the shortest form, which is a prefix of all of them.

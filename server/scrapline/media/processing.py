@@ -8,7 +8,7 @@ import av
 from av.container import InputContainer
 from PIL import Image, UnidentifiedImageError
 
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.media.images import convert_to_rgb, get_upright_transposition, request_reduced_decoding
 from scrapline.media.limits import (
     MAX_DECODED_EDGE_PIXELS,

@@ -9,6 +9,7 @@ from starlette.datastructures import FormData, UploadFile
 
 from scrapline.auth.access import require_role
 from scrapline.auth.dependencies import CurrentUser, DetachedUser
+from scrapline.core.multipart import require_file_part, translate_validation_errors
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.media import service
 from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
@@ -16,7 +17,6 @@ from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import MediaDetail, MediaUpload
 from scrapline.media.storage import get_content_path, get_thumbnail_path, translate_storage_errors
 from scrapline.models import Media, User
-from scrapline.multipart import require_file_part, translate_validation_errors
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 

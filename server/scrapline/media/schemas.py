@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
+from scrapline.core.schemas import ApiModel
 from scrapline.idempotency import QueueableWrite
 from scrapline.models import MediaCategory, MediaKind
-from scrapline.schemas import ApiModel
 
 
 class MediaUpload(QueueableWrite):

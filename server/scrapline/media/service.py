@@ -7,9 +7,9 @@ from uuid import UUID
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.database import acquire_advisory_lock
+from scrapline.core.database import acquire_advisory_lock
+from scrapline.core.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.dependencies import AppContext
-from scrapline.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.idempotency import claim_write_id
 from scrapline.media.access import can_view_media
 from scrapline.media.limits import MAX_FILE_BYTES

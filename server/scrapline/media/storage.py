@@ -20,7 +20,7 @@ import aiofiles
 import aiofiles.os
 from fastapi.concurrency import run_in_threadpool
 
-from scrapline.errors import ErrorCode, ServiceUnavailableError
+from scrapline.core.errors import ErrorCode, ServiceUnavailableError
 from scrapline.models import MediaKind
 
 FILE_SUFFIXES = {MediaKind.PHOTO: ".jpg", MediaKind.VIDEO: ".mp4"}

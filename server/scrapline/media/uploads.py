@@ -9,7 +9,7 @@ from typing import BinaryIO
 
 from fastapi.concurrency import run_in_threadpool
 
-from scrapline.executors import Executor
+from scrapline.core.executors import Executor
 from scrapline.media.storage import CHUNK_BYTES, ProcessedMedia, reserve_partial_path
 from scrapline.models import MediaKind
 

@@ -4,7 +4,7 @@ from alembic import context
 from sqlalchemy import Connection
 
 from scrapline.config import DatabaseSettings
-from scrapline.database import create_engine
+from scrapline.core.database import create_engine
 from scrapline.models import Base
 
 

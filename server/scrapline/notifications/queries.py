@@ -1,6 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.core.pagination import PageQuery, fetch_page
 from scrapline.models import Notification, PushStatus, User, build_enum_filter
 from scrapline.notifications.schemas import (
     MAX_PENDING_PUSHES,
@@ -9,7 +10,6 @@ from scrapline.notifications.schemas import (
     UnreadSummary,
 )
 from scrapline.notifications.service import NOTIFICATION_ITEM_ID
-from scrapline.pagination import PageQuery, fetch_page
 from scrapline.statements import USER_ID, SchemaBundle
 
 ACTOR_NAME = select(User.name).where(User.id == Notification.actor_id).label("actor_name")

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import AccessToken, CurrentUser
 from scrapline.auth.tokens import read_device_session_id
+from scrapline.core.pagination import PageQuery
 from scrapline.dependencies import Context, CurrentTime, DatabaseSession
 from scrapline.models import NotificationKind
 from scrapline.notifications import preferences, queries, reminders, service
@@ -18,7 +19,6 @@ from scrapline.notifications.schemas import (
     Reminder,
     UnreadSummary,
 )
-from scrapline.pagination import PageQuery
 
 router = APIRouter(tags=["notifications"])
 

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from scrapline.core.pagination import Page
+from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.models import NotificationKind
-from scrapline.pagination import Page
-from scrapline.schemas import ApiModel, RequestModel
 
 MAX_PENDING_PUSHES = 100
 

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
 from scrapline.models import Payment, User, Vehicle
 from scrapline.payments.schemas import PaymentDetail, VehiclePayments
 from scrapline.vehicles.access import PAYER_ROLES, can_set_price

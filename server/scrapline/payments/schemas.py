@@ -3,10 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from scrapline.core.schemas import MAX_AMOUNT_PAISE, ApiModel, Paise, Reason
 from scrapline.idempotency import IdempotentWrite
 from scrapline.leads.schemas import LeadSubject
 from scrapline.models import PaymentMethod
-from scrapline.schemas import MAX_AMOUNT_PAISE, ApiModel, Paise, Reason
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.schemas import Balance
 

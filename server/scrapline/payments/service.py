@@ -7,13 +7,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
-from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.text import compact_identifier
 from scrapline.idempotency import claim_write_id
 from scrapline.models import OrderRecord, OrderRecordKind, Payment, User, Vehicle
 from scrapline.payments.schemas import PaymentCreate, PaymentVoid, PriceUpdate
-from scrapline.pickups.locks import get_vehicle_for_update, require_uncancelled_vehicle
+from scrapline.pickups.loading import get_vehicle_for_update, require_uncancelled_vehicle
 from scrapline.realtime.events import Audience, VehicleStageEvent, publish_event
-from scrapline.text import compact_identifier
 from scrapline.vehicles.access import PAYER_ROLES, can_set_price
 from scrapline.vehicles.balance import get_due_paise
 from scrapline.vehicles.derived_columns import update_derived_columns

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.config import Settings
-from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import (
     Customer,
@@ -23,7 +23,7 @@ from scrapline.models import (
     User,
 )
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.locks import (
+from scrapline.pickups.loading import (
     get_pickup_for_update,
     get_vehicle_for_update,
     lock_active_agent,

@@ -7,12 +7,12 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
-from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from scrapline.idempotency import ConditionalWrite, claim_write_id
 from scrapline.models import NotificationKind, Pickup, PickupStatus, TextCode, User, Vehicle
 from scrapline.pickups.access import can_open_pickup, can_perform_pickup
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.locks import (
+from scrapline.pickups.loading import (
     get_pickup_for_update,
     lock_active_agent,
     require_no_hold,

@@ -7,8 +7,8 @@ from sqlalchemy.orm import joinedload
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
-from scrapline.customers.phones import format_phone
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
+from scrapline.core.phones import format_phone
 from scrapline.leads.access import can_open_lead
 from scrapline.leads.queries import build_interaction_detail
 from scrapline.models import OPEN_PICKUP_FILTER, Interaction, Pickup, Role, User, Vehicle

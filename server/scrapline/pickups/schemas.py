@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
+from scrapline.core.schemas import ApiModel, CalendarDate, DeviceLocation, Reason, RequestModel
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadSubject
 from scrapline.localities.schemas import LocalitySummary
 from scrapline.models import PickupSlot, PickupStatus
-from scrapline.schemas import ApiModel, CalendarDate, DeviceLocation, Reason, RequestModel
 from scrapline.users.schemas import UserReference
 
 MAX_POSTGRES_INTEGER = 2**31 - 1

@@ -8,9 +8,9 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from scrapline.auth.service import authenticate_access_token
-from scrapline.database import describe_database_outage
+from scrapline.core.database import describe_database_outage
+from scrapline.core.errors import UnauthorizedError
 from scrapline.dependencies import AppContext
-from scrapline.errors import UnauthorizedError
 from scrapline.models import User
 from scrapline.realtime.events import UserChangedEvent
 from scrapline.realtime.hub import Subscription

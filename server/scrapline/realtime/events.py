@@ -11,8 +11,8 @@ from sqlalchemy.event import listens_for
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session, SessionTransaction
 
+from scrapline.core.schemas import ApiModel
 from scrapline.models import Role
-from scrapline.schemas import ApiModel
 
 EVENT_CHANNEL = "scrapline_events"
 NOTIFY_STATEMENT = select(

@@ -9,7 +9,7 @@ from typing import cast
 import asyncpg
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from scrapline.database import create_engine
+from scrapline.core.database import create_engine
 from scrapline.realtime.events import EVENT_CHANNEL, EventEnvelope
 from scrapline.realtime.hub import EventHub
 

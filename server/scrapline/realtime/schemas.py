@@ -2,8 +2,8 @@ from typing import Annotated, Literal
 
 from pydantic import Field, RootModel
 
+from scrapline.core.schemas import RequestModel
 from scrapline.realtime.events import BaseEvent, Event
-from scrapline.schemas import RequestModel
 
 
 class SocketAuthentication(RequestModel):

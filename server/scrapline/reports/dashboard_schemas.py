@@ -2,8 +2,8 @@ from typing import Self
 
 from pydantic import Field, model_validator
 
+from scrapline.core.schemas import ApiModel, CalendarDate, RequestModel
 from scrapline.reports.periods import DateRange, require_ordered_dates
-from scrapline.schemas import ApiModel, CalendarDate, RequestModel
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.schemas import StageCount
 

@@ -5,12 +5,12 @@ from io import BytesIO
 
 from xlsxwriter import Workbook
 
-from scrapline.files import ExportedFile, build_file_stem
+from scrapline.core.files import ExportedFile, build_file_stem
+from scrapline.core.schemas import PAISE_PER_RUPEE
+from scrapline.core.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
 from scrapline.reports.labels import format_label
 from scrapline.reports.metrics import MetricUnit
 from scrapline.reports.schemas import NamedReport, ReportGroup, ReportResult
-from scrapline.schemas import PAISE_PER_RUPEE
-from scrapline.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
 
 COLUMN_WIDTH = 22
 EMPTY_VALUE_TEXT = "—"

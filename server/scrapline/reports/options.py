@@ -1,6 +1,6 @@
 """The valid combinations of metrics, filters, grouping and range."""
 
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.models import Grouping
 from scrapline.reports.metrics import METRIC_DEFINITIONS, Metric
 from scrapline.reports.periods import MAX_RANGE_DAYS, validate_range_length

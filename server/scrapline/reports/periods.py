@@ -6,9 +6,9 @@ from zoneinfo import ZoneInfo
 
 from pydantic import model_validator
 
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
+from scrapline.core.schemas import ApiModel, CalendarDate, RequestModel
 from scrapline.models import Grouping
-from scrapline.schemas import ApiModel, CalendarDate, RequestModel
 
 ONE_DAY = timedelta(days=1)
 TIME_GROUPINGS = (Grouping.DAY, Grouping.WEEK, Grouping.MONTH)

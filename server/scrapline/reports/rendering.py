@@ -1,4 +1,4 @@
-from scrapline.files import ExportedFile
+from scrapline.core.files import ExportedFile
 from scrapline.reports.schemas import NamedReport, ReportResult
 
 

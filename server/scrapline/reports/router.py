@@ -5,9 +5,9 @@ from fastapi import APIRouter, Depends, Query
 
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
+from scrapline.core.pagination import PageQuery
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
-from scrapline.pagination import PageQuery
 from scrapline.reports import dashboard, options, saved_reports, service, staff
 from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
 from scrapline.reports.rendering import render_report_file

@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
+from scrapline.core.pagination import PageQuery, fetch_page
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Department, SavedReport, User
-from scrapline.pagination import PageQuery, fetch_page
 from scrapline.reports.options import validate_definition
 from scrapline.reports.schemas import NamedReport, SavedReportCreate, SavedReportDetail, SavedReportPage
 from scrapline.reports.service import get_filter_name

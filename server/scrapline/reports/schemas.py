@@ -3,13 +3,13 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from scrapline.files import ExportedFile
+from scrapline.core.files import ExportedFile
+from scrapline.core.pagination import Page
+from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.idempotency import IdempotentWrite
 from scrapline.models import Grouping, LeadSource, Stage
-from scrapline.pagination import Page
 from scrapline.reports.metrics import Metric, MetricUnit
 from scrapline.reports.periods import DateRange, RequestedRange
-from scrapline.schemas import ApiModel, RequestModel
 
 
 class ReportFilters(RequestModel):

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.models import Department, Grouping, LeadSource, Stage, User
 from scrapline.reports.aggregation import GroupKey, MetricSeries, aggregate_metrics
 from scrapline.reports.metrics import METRIC_DEFINITIONS

@@ -5,13 +5,13 @@ from zoneinfo import ZoneInfo
 from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.core.schemas import ApiModel
 from scrapline.models import Department, Grouping
 from scrapline.reports.aggregation import aggregate_metrics
 from scrapline.reports.metrics import CONVERSIONS_MADE, METRIC_DEFINITIONS, Metric
 from scrapline.reports.periods import RequestedRange, validate_range_length
 from scrapline.reports.schemas import ReportFilters
 from scrapline.reports.service import get_filter_name
-from scrapline.schemas import ApiModel
 from scrapline.users.schemas import UserSummary
 from scrapline.users.service import list_users
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.idempotency import QueueableWrite
-from scrapline.schemas import ApiModel, RequestModel
 from scrapline.users.schemas import UserReference
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
-from scrapline.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Comment, Erasure, Notification, Task, User
 from scrapline.notifications.service import update_notification_details

@@ -5,9 +5,9 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
+from scrapline.core.text import is_word_character, normalize_text
 from scrapline.models import Comment, MentionSpan
 from scrapline.tasks.comment_schemas import CommentSegment
-from scrapline.text import is_word_character, normalize_text
 
 NameIndex = dict[str, list[UUID]]
 

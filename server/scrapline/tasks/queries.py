@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from scrapline.auth.access import MANAGEMENT_ROLES, can_edit, require_role
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
+from scrapline.core.pagination import fetch_page
 from scrapline.models import (
     UNFINISHED_TASK_FILTER,
     Comment,
@@ -20,7 +21,6 @@ from scrapline.models import (
     User,
     build_enum_filter,
 )
-from scrapline.pagination import fetch_page
 from scrapline.statements import USER_ID, SchemaBundle, cache_statement
 from scrapline.tasks.access import build_visible_task_filter, can_manage_task, can_reopen_task
 from scrapline.tasks.comment_schemas import CommentDetail

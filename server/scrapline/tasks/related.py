@@ -3,7 +3,7 @@
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
 from scrapline.leads.access import build_lead_access_filter, build_visible_lead_filter
 from scrapline.models import Lead, Role, Task, TaskKind, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, can_open_pickup

@@ -5,10 +5,10 @@ from uuid import UUID
 
 from pydantic import MISSING, Field, model_validator
 
+from scrapline.core.pagination import Page, PageQuery
+from scrapline.core.schemas import ApiModel, Note, RequestModel, Timestamp
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWrite
 from scrapline.models import TaskChangeKind, TaskKind, TaskPriority, TaskStatus
-from scrapline.pagination import Page, PageQuery
-from scrapline.schemas import ApiModel, Note, RequestModel, Timestamp
 from scrapline.tasks.comment_schemas import CommentDetail
 from scrapline.users.schemas import UserReference
 

@@ -7,7 +7,7 @@ from pydantic import MISSING
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import NotificationKind, Task, TaskChange, TaskChangeKind, TaskKind, TaskStatus, User
 from scrapline.tasks.access import build_visible_task_filter, can_manage_task, can_reopen_task

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.models import Role
-from scrapline.schemas import ApiModel
 
 
 def normalize_name(name: str) -> str:
@@ -52,3 +52,11 @@ class UserProfile(UserSummary):
     phone: str | None
     permissions: UserPermissions
     business_timezone: str
+
+
+class DepartmentFields(RequestModel):
+    name: DisplayName
+
+
+class DepartmentDetail(DepartmentSummary):
+    member_count: int = Field(description="Excludes deactivated users.")

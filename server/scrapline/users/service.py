@@ -13,7 +13,7 @@ from scrapline.auth.access import (
     SALES_ROLES,
 )
 from scrapline.config import Settings
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.models import Role, User
 from scrapline.statements import USER_ID
 from scrapline.users.schemas import UserPermissions, UserProfile

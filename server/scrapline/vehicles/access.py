@@ -1,5 +1,5 @@
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, SALES_ROLES
-from scrapline.errors import ErrorCode, ForbiddenError
+from scrapline.core.errors import ErrorCode, ForbiddenError
 from scrapline.models import Role, Stage, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, is_assigned_agent
 from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_before_stage

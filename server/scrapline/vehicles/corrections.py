@@ -3,11 +3,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.media.access import DOCUMENT_CATEGORIES
 from scrapline.models import StageRecord, StageRecordKind, User, Vehicle
-from scrapline.pickups.locks import require_uncancelled_vehicle
+from scrapline.pickups.loading import require_uncancelled_vehicle
 from scrapline.vehicles.access import can_replace_documents, require_stage_access
 from scrapline.vehicles.errors import RequirementsNotMetError, StageConflictError
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, read_field_values

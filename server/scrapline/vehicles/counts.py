@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, RowMapping, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
-from scrapline.database import force_custom_plans
+from scrapline.core.database import force_custom_plans
 from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
 from scrapline.models import (
     HELD_VEHICLE_FILTER,

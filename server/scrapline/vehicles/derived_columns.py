@@ -3,8 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from scrapline.core.text import compact_identifier
 from scrapline.models import MediaCategory, MediaKind, OrderRecordKind, Stage, StageRecordKind, Vehicle
-from scrapline.text import compact_identifier
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, merge_field_values
 from scrapline.vehicles.stage_schemas import StageField
 

@@ -5,13 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.config import Settings
-from scrapline.customers.phones import format_phone
+from scrapline.core.phones import format_phone
+from scrapline.core.schemas import DeviceLocation
 from scrapline.leads.access import can_open_lead
 from scrapline.media.schemas import MediaDetail
 from scrapline.media.service import build_media_detail
 from scrapline.models import CONTACT_FIELDS, EvidenceAddition, OrderRecordKind, StageRecord, User, Vehicle
 from scrapline.pickups.queries import build_pickup_summary
-from scrapline.schemas import DeviceLocation
 from scrapline.vehicles.access import (
     EVIDENCE_STRIKE_ROLES,
     FILE_CORRECTION_ROLES,

@@ -1,4 +1,4 @@
-from scrapline.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.models import Stage, StageRecordKind, Vehicle
 
 

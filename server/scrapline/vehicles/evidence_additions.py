@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
-from scrapline.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import EvidenceAddition, OrderRecord, OrderRecordKind, User, Vehicle
 from scrapline.vehicles.access import EVIDENCE_STRIKE_ROLES, can_add_evidence

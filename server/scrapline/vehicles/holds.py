@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
-from scrapline.errors import ConflictError, ErrorCode
+from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Lead, NotificationKind, OrderRecord, OrderRecordKind, User, Vehicle
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.locks import require_uncancelled_vehicle
+from scrapline.pickups.loading import require_uncancelled_vehicle
 from scrapline.vehicles.access import HOLD_ROLES
 from scrapline.vehicles.loading import load_vehicle
 from scrapline.vehicles.records import append_order_record

@@ -4,7 +4,8 @@ from sqlalchemy import ColumnElement, Select, and_, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
-from scrapline.database import force_custom_plans
+from scrapline.core.database import force_custom_plans
+from scrapline.core.pagination import fetch_page
 from scrapline.leads.schemas import LeadSubject
 from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
 from scrapline.models import (
@@ -20,7 +21,6 @@ from scrapline.models import (
     Vehicle,
     build_enum_filter,
 )
-from scrapline.pagination import fetch_page
 from scrapline.pickups.schemas import PickupTime
 from scrapline.statements import NOW, SchemaBundle, cache_statement
 from scrapline.vehicles.balance import BALANCE, UNPAID_FILTER

@@ -5,9 +5,9 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
 from scrapline.models import EvidenceAddition, OrderRecord, Pickup, StageRecord, Vehicle
-from scrapline.pickups.locks import lock_vehicle
+from scrapline.pickups.loading import lock_vehicle
 
 
 async def load_vehicles(session: AsyncSession, vehicle_filter: ColumnElement[bool]) -> Sequence[Vehicle]:

@@ -6,10 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
 from scrapline.config import Settings
-from scrapline.errors import ConflictError, ErrorCode
+from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.idempotency import claim_write_id
 from scrapline.models import OrderRecord, OrderRecordKind, Stage, StageRecord, StageRecordKind, User, Vehicle
-from scrapline.pickups.locks import require_no_hold, require_uncancelled_vehicle
+from scrapline.pickups.loading import require_no_hold, require_uncancelled_vehicle
 from scrapline.pickups.progress import FormerAgentError, complete_current_pickup, reopen_current_pickup
 from scrapline.vehicles.access import (
     ROLLBACK_ROLES,

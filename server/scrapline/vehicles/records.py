@@ -3,8 +3,8 @@
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.database import violates_constraint
-from scrapline.errors import ConflictError, ErrorCode
+from scrapline.core.database import violates_constraint
+from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.models import (
     OrderRecord,
     StageRecord,

@@ -10,10 +10,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.database import acquire_advisory_lock
-from scrapline.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.core.database import acquire_advisory_lock
+from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, Stage, Vehicle
-from scrapline.pickups.locks import lock_vehicles
+from scrapline.pickups.loading import lock_vehicles
 from scrapline.vehicles.loading import load_vehicles
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from scrapline.errors import ErrorCode, InvalidInputError
+from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.models import Media, MediaCategory, MediaKind, Stage, Vehicle
 from scrapline.vehicles.errors import RequirementsNotMetError
 from scrapline.vehicles.evidence import Evidence

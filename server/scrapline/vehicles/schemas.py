@@ -4,14 +4,14 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from scrapline.core.pagination import Page, PageQuery
+from scrapline.core.schemas import ApiModel, DeviceLocation, Note, Reason, RequestModel, SearchTerm
+from scrapline.core.text import compact_identifier
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWrite
 from scrapline.leads.schemas import IdentityChanges, LeadSubject
 from scrapline.media.schemas import MediaDetail
 from scrapline.models import OrderRecordKind, RecordedField, Stage, StageRecordKind
-from scrapline.pagination import Page, PageQuery
 from scrapline.pickups.schemas import PickupSummary, PickupTime
-from scrapline.schemas import ApiModel, DeviceLocation, Note, Reason, RequestModel, SearchTerm
-from scrapline.text import compact_identifier
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem
 
@@ -234,3 +234,11 @@ class VehicleDetail(VehicleSummary):
     can_correct_identity: bool
     can_replace_documents: bool
     can_strike_evidence: bool
+
+
+class OrderCancellation(IdempotentWrite):
+    reason: Reason
+
+
+class DepositCertificateUpdate(IdempotentWrite):
+    certificate_no: Identifier = Field(description="An empty string removes the number.")

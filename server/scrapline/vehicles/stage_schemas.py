@@ -5,9 +5,9 @@ from functools import cached_property
 
 from pydantic import ConfigDict, Field
 
+from scrapline.core.schemas import ApiModel
 from scrapline.media.schemas import MediaLimits
 from scrapline.models import MediaCategory, Role, Stage
-from scrapline.schemas import ApiModel
 
 
 class StageField(StrEnum):

@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.config import Settings
-from scrapline.errors import ConflictError, ErrorCode
+from scrapline.core.errors import ConflictError, ErrorCode
+from scrapline.core.schemas import Paise
 from scrapline.idempotency import IdempotentWrite, claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.schemas import RegistrationNumber
@@ -23,7 +24,6 @@ from scrapline.models import (
     User,
     Vehicle,
 )
-from scrapline.schemas import Paise
 from scrapline.vehicles.holds import propagate_hold
 from scrapline.vehicles.identity import change_lead_details, require_registration
 from scrapline.vehicles.loading import load_vehicles

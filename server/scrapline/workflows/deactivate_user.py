@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.accounts.service import deactivate_account
 from scrapline.config import Settings
 from scrapline.models import User
 from scrapline.pickups.rebooking_tasks import reassign_rebooking_tasks
+from scrapline.users.accounts import deactivate_account
 from scrapline.workflows.reassign_work import WorkReassignment, reassign_work
 
 

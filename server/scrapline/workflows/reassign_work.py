@@ -7,10 +7,10 @@ from pydantic import Field
 from sqlalchemy import ColumnElement, Executable, and_, any_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.accounts.service import lock_account
 from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
-from scrapline.errors import ErrorCode, InvalidInputError, NotFoundError
+from scrapline.core.errors import ErrorCode, InvalidInputError, NotFoundError
+from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.leads.ownership import transfer_leads
 from scrapline.models import (
     OPEN_LEAD_FILTER,
@@ -29,11 +29,11 @@ from scrapline.models import (
 )
 from scrapline.notifications.service import notify_user
 from scrapline.pickups.booking import update_pickup
-from scrapline.pickups.locks import get_vehicle_for_update
+from scrapline.pickups.loading import get_vehicle_for_update
 from scrapline.pickups.schemas import PickupChanges
-from scrapline.schemas import ApiModel, RequestModel
 from scrapline.statements import cache_statement
 from scrapline.tasks.automatic_tasks import reassign_tasks
+from scrapline.users.accounts import lock_account
 from scrapline.users.service import get_assignable_user
 
 

@@ -2,14 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from scrapline.accounts.queries import get_account_detail
-from scrapline.accounts.schemas import AccountChanges, AccountDetail
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.auth.dependencies import CurrentAdmin, CurrentUser
-from scrapline.customers.schemas import CustomerChanges, CustomerDetail
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.leads.customer_schemas import CustomerChanges, CustomerDetail
 from scrapline.leads.queries import get_lead_detail
 from scrapline.leads.schemas import LeadChanges, LeadDetail
+from scrapline.users.account_queries import get_account_detail
+from scrapline.users.account_schemas import AccountChanges, AccountDetail
 from scrapline.vehicles import identity
 from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.schemas import VehicleDetail

@@ -4,12 +4,12 @@ from uuid import UUID
 from pydantic import MISSING
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.accounts import service as account_service
-from scrapline.accounts.schemas import AccountChanges
 from scrapline.config import Settings
-from scrapline.errors import ConflictError, ErrorCode
+from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.models import Role, User
 from scrapline.pickups.rebooking_tasks import reassign_rebooking_tasks
+from scrapline.users import accounts
+from scrapline.users.account_schemas import AccountChanges
 from scrapline.workflows.reassign_work import count_open_work, reassign_pickups
 
 
@@ -22,7 +22,7 @@ async def update_account(
     settings: Settings,
     now: datetime,
 ) -> None:
-    user = await account_service.lock_account(session, user_id)
+    user = await accounts.lock_account(session, user_id)
     if user.role == Role.AGENT and changes.role not in (MISSING, Role.AGENT):
         if agent_id := changes.pickup_agent_id:
             await reassign_pickups(session, user.id, agent_id, admin=admin, settings=settings, now=now)
@@ -30,5 +30,5 @@ async def update_account(
         if open_work.pickup_count:
             message = f"user id={user.id} has pickup_count={open_work.pickup_count}; set pickupAgentId"
             raise ConflictError(ErrorCode.OPEN_PICKUPS_REMAIN, message)
-    await account_service.update_account(session, user, changes, settings)
+    await accounts.update_account(session, user, changes, settings)
     await reassign_rebooking_tasks(session, user, assigner=admin, now=now)

@@ -5,9 +5,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
-from scrapline.customers import service as customer_service
-from scrapline.customers.schemas import CustomerChanges
-from scrapline.errors import NotFoundError
+from scrapline.core.errors import NotFoundError
+from scrapline.leads import customers
+from scrapline.leads.customer_schemas import CustomerChanges
 from scrapline.models import (
     Customer,
     FieldChange,
@@ -18,7 +18,7 @@ from scrapline.models import (
     User,
     Vehicle,
 )
-from scrapline.pickups.locks import lock_vehicles
+from scrapline.pickups.loading import lock_vehicles
 from scrapline.vehicles.loading import load_vehicles
 from scrapline.vehicles.records import append_order_record
 
@@ -37,11 +37,11 @@ async def update_customer(
         select(Lead.id).join(Customer).where(Customer.id == customer_id)
     )
     await lock_vehicles(session, is_customer_vehicle)
-    customer = await customer_service.lock_customer(session, customer_id)
+    customer = await customers.lock_customer(session, customer_id)
     if customer is None:
         raise NotFoundError("customer", customer_id)
     old_phone = customer.phone
-    await customer_service.update_customer(session, customer, changes, settings.phone_region)
+    await customers.update_customer(session, customer, changes, settings.phone_region)
     if customer.phone != old_phone:
         change = FieldChange(field=RecordedField.PHONE, old_value=old_phone, new_value=customer.phone)
         for vehicle in await load_vehicles(session, is_customer_vehicle):

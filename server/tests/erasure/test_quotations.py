@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text
 
-from scrapline.erasure.quotations import FREE_TEXT_COLUMNS, select_quotations
+from scrapline.erasure.masking import FREE_TEXT_COLUMNS, select_quotations
 from scrapline.models import Task
 from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity

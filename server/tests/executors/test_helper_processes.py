@@ -19,9 +19,9 @@ from anyio import (
 from openpyxl import load_workbook
 from pypdf import PdfReader
 
-from scrapline.executors import MAX_PROCESS_COUNT, ProcessExecutor
+from scrapline.core.executors import MAX_PROCESS_COUNT, ProcessExecutor
+from scrapline.core.text import normalize_text
 from scrapline.models import Stage
-from scrapline.text import normalize_text
 from tests.factories.lead_imports import HEADER, ROW, build_xlsx, post_import, post_preview
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image, build_video
@@ -32,7 +32,7 @@ from tests.responses import decode_file, get_error
 
 KILLED_WORKER_SCRIPT = """
 import asyncio, os, signal
-from scrapline.executors import ProcessExecutor
+from scrapline.core.executors import ProcessExecutor
 
 async def kill_worker_after_helper_starts():
     print(await ProcessExecutor().run_function(os.getpid), flush=True)

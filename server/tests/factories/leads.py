@@ -2,7 +2,7 @@ from datetime import timedelta
 from itertools import count
 from uuid import uuid4
 
-from scrapline.customers.service import get_or_create_customer_id
+from scrapline.leads.customers import get_or_create_customer_id
 from scrapline.leads.service import set_registration
 from scrapline.models import Lead, LeadSource, LeadStatus
 from tests.factories.persistence import save_entity

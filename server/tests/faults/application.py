@@ -11,7 +11,7 @@ from sqlalchemy import Engine, event
 
 from dev.clock import AdjustableClock
 from scrapline.auth.passwords import password_context
-from scrapline.logs import configure_logging
+from scrapline.core.logs import configure_logging
 from scrapline.main import create_app
 from scrapline.notifications.gateway import WebSocketPushGateway
 from tests.times import NOW

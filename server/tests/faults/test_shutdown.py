@@ -2,7 +2,7 @@ import asyncio
 from dataclasses import replace
 
 from scrapline import background
-from scrapline.database import DatabaseConnectionError
+from scrapline.core.database import DatabaseConnectionError
 from scrapline.realtime.hub import EventHub
 from tests.polling import TIMEOUT_SECONDS
 

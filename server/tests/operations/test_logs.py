@@ -5,7 +5,7 @@ import pytest
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import IntegrityError
 
-from scrapline.logs import create_log_handler
+from scrapline.core.logs import create_log_handler
 from tests.factories.users import create_user
 
 UVICORN_ACCESS_FORMAT = '%s - "%s %s HTTP/%s" %d'

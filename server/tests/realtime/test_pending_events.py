@@ -2,7 +2,7 @@ from contextlib import suppress
 from uuid import uuid4
 
 from scrapline.auth.access import SALES_ROLES
-from scrapline.lead_import.limits import MAX_OWNER_COUNT
+from scrapline.intake.limits import MAX_OWNER_COUNT
 from scrapline.realtime.events import (
     ALL_USERS,
     Audience,

@@ -4,7 +4,7 @@ from unittest.mock import patch
 
 import pytest
 
-from scrapline.database import DatabaseConnectionError
+from scrapline.core.database import DatabaseConnectionError
 from scrapline.models import Task
 from tests.connections import drop_database_connections
 from tests.factories.leads import build_lead_create, create_lead

@@ -1,7 +1,7 @@
 import asyncio
 
-from scrapline.accounts.service import lock_account
 from scrapline.models import Pickup, Role, Task
+from scrapline.users.accounts import lock_account
 from scrapline.workflows.deactivate_user import deactivate_user
 from scrapline.workflows.reassign_work import WorkReassignment
 from tests.factories.persistence import load_entity

@@ -124,23 +124,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.codeRedemption,
       }),
     }),
-    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
-      query: (queryArg) => ({
-        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/cancel`,
-        method: "POST",
-        body: queryArg.orderCancellation,
-      }),
-    }),
-    recordDepositCertificate: build.mutation<
-      RecordDepositCertificateApiResponse,
-      RecordDepositCertificateApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/deposit-certificate`,
-        method: "PUT",
-        body: queryArg.depositCertificateUpdate,
-      }),
-    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -233,20 +216,6 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
-    }),
-    holdVehicle: build.mutation<HoldVehicleApiResponse, HoldVehicleApiArg>({
-      query: (queryArg) => ({
-        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/hold`,
-        method: "POST",
-        body: queryArg.holdCreate,
-      }),
-    }),
-    releaseHold: build.mutation<ReleaseHoldApiResponse, ReleaseHoldApiArg>({
-      query: (queryArg) => ({
-        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/release`,
-        method: "POST",
-        body: queryArg.holdRelease,
-      }),
     }),
     getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
       query: () => ({ url: `/home` }),
@@ -515,6 +484,37 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
       query: () => ({ url: `/reminders` }),
+    }),
+    holdVehicle: build.mutation<HoldVehicleApiResponse, HoldVehicleApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/hold`,
+        method: "POST",
+        body: queryArg.holdCreate,
+      }),
+    }),
+    releaseHold: build.mutation<ReleaseHoldApiResponse, ReleaseHoldApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/release`,
+        method: "POST",
+        body: queryArg.holdRelease,
+      }),
+    }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/cancel`,
+        method: "POST",
+        body: queryArg.orderCancellation,
+      }),
+    }),
+    recordDepositCertificate: build.mutation<
+      RecordDepositCertificateApiResponse,
+      RecordDepositCertificateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/deposit-certificate`,
+        method: "PUT",
+        body: queryArg.depositCertificateUpdate,
+      }),
     }),
     setAgreedPrice: build.mutation<
       SetAgreedPriceApiResponse,
@@ -990,18 +990,6 @@ export type RedeemCodeApiResponse =
 export type RedeemCodeApiArg = {
   codeRedemption: CodeRedemption;
 };
-export type CancelOrderApiResponse =
-  /** status 200 Successful Response */ VehicleDetail;
-export type CancelOrderApiArg = {
-  vehicleId: string;
-  orderCancellation: OrderCancellation;
-};
-export type RecordDepositCertificateApiResponse =
-  /** status 200 Successful Response */ VehicleDetail;
-export type RecordDepositCertificateApiArg = {
-  vehicleId: string;
-  depositCertificateUpdate: DepositCertificateUpdate;
-};
 export type ListCustomersApiResponse =
   /** status 200 Successful Response */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -1054,18 +1042,6 @@ export type SaveFollowUpRuleApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
-export type HoldVehicleApiResponse =
-  /** status 200 Successful Response */ VehicleDetail;
-export type HoldVehicleApiArg = {
-  vehicleId: string;
-  holdCreate: HoldCreate;
-};
-export type ReleaseHoldApiResponse =
-  /** status 200 Successful Response */ VehicleDetail;
-export type ReleaseHoldApiArg = {
-  vehicleId: string;
-  holdRelease: HoldRelease;
-};
 export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
 export type GetHomeApiArg = void;
 export type ListAssignedPickupsApiResponse =
@@ -1219,6 +1195,30 @@ export type AcknowledgePushesApiArg = {
 export type ListRemindersApiResponse =
   /** status 200 Successful Response */ Reminder[];
 export type ListRemindersApiArg = void;
+export type HoldVehicleApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type HoldVehicleApiArg = {
+  vehicleId: string;
+  holdCreate: HoldCreate;
+};
+export type ReleaseHoldApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type ReleaseHoldApiArg = {
+  vehicleId: string;
+  holdRelease: HoldRelease;
+};
+export type CancelOrderApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type CancelOrderApiArg = {
+  vehicleId: string;
+  orderCancellation: OrderCancellation;
+};
+export type RecordDepositCertificateApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type RecordDepositCertificateApiArg = {
+  vehicleId: string;
+  depositCertificateUpdate: DepositCertificateUpdate;
+};
 export type SetAgreedPriceApiResponse =
   /** status 200 Successful Response */ VehiclePayments | WriteReceipt;
 export type SetAgreedPriceApiArg = {
@@ -1702,233 +1702,6 @@ export type CodeRedemption = {
   code: string;
   password: string;
 };
-export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
-export type LeadSubject = {
-  customerName: string;
-  /** The chassis number if `isUnregistered`. */
-  registrationNumber: string | null;
-  isUnregistered: boolean;
-  make: string;
-  model: string;
-  year: number | null;
-  fuel: Fuel | null;
-};
-export type Balance = {
-  paidPaise: number;
-  /** null without an agreed price, and for a cancelled order. */
-  duePaise: number | null;
-  isUnpaid: boolean;
-};
-export type PickupSlot = "morning" | "afternoon" | "evening";
-export type PickupTime = {
-  scheduledAt: string;
-  slot: PickupSlot;
-};
-export type UserReference = {
-  id: string;
-  name: string;
-};
-export type CustomerContact = {
-  phone: string;
-  formattedPhone: string;
-  address: string;
-};
-export type PickupStatus =
-  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
-export type PickupSummary = {
-  scheduledAt: string;
-  slot: PickupSlot;
-  id: string;
-  agent: UserReference;
-  status: PickupStatus;
-  /** null unless the user may open the pickup. */
-  failureReason: string | null;
-  canOpen: boolean;
-};
-export type StageValues = {
-  weightKg?: number | null;
-  chassisNo?: string | null;
-  engineNo?: string | null;
-  certificateNo?: string | null;
-  scrappingCertificateNo?: string | null;
-  referenceNumber?: string | null;
-};
-export type ChecklistItem =
-  | "fuel"
-  | "oil"
-  | "coolant"
-  | "battery"
-  | "tyres"
-  | "refrigerant"
-  | "gas_cylinder"
-  | "airbags"
-  | "body_steel"
-  | "engine_and_gearbox"
-  | "non_ferrous_metals"
-  | "catalytic_converter"
-  | "electricals"
-  | "plastics_and_rubber"
-  | "glass";
-export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
-export type ChecklistEntry = {
-  item: ChecklistItem;
-  answer: ChecklistAnswer;
-};
-export type MediaCategory =
-  | "vehicle"
-  | "registration_document"
-  | "owner_id"
-  | "ownership_proof"
-  | "depollution"
-  | "dismantling"
-  | "other";
-export type MediaKind = "photo" | "video";
-export type MediaDetail = {
-  id: string;
-  category: MediaCategory;
-  kind: MediaKind;
-  sizeBytes: number;
-  createdAt: string;
-  canView: boolean;
-};
-export type DeviceLocation = {
-  lat: number;
-  lng: number;
-  accuracyMeters: number;
-};
-export type StageEvidence = {
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  values: StageValues;
-  checklist: ChecklistEntry[];
-  media: MediaDetail[];
-  isCorrected: boolean;
-  hasLocation: boolean;
-  /** null unless the user may see the customer's address. */
-  location: DeviceLocation | null;
-};
-export type StageRecordKind = "advance" | "rollback" | "correction";
-export type StageRecordDetail = {
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  values: StageValues;
-  checklist: ChecklistEntry[];
-  media: MediaDetail[];
-  id: string;
-  kind: StageRecordKind;
-  supersededMedia: MediaDetail[];
-};
-export type OrderRecordKind =
-  | "hold"
-  | "inherited_hold"
-  | "hold_transfer"
-  | "release"
-  | "cancellation"
-  | "deposit_certificate"
-  | "agreed_price"
-  | "details_change"
-  | "identity_correction"
-  | "evidence_strike"
-  | "reported_collection";
-export type RecordedField =
-  | "registration_number"
-  | "is_unregistered"
-  | "customer_name"
-  | "make"
-  | "model"
-  | "year"
-  | "fuel"
-  | "phone"
-  | "address"
-  | "pickup_address";
-export type FieldChangeDetail = {
-  field: RecordedField;
-  oldValue: string | number | boolean | null;
-  newValue: string | number | boolean | null;
-};
-export type OrderRecordDetail = {
-  id: string;
-  kind: OrderRecordKind;
-  user: UserReference;
-  occurredAt: string;
-  reason: string;
-  certificateNo: string | null;
-  pricePaise: number | null;
-  /** Those that the user may see. */
-  changes: FieldChangeDetail[];
-};
-export type EvidenceAdditionDetail = {
-  id: string;
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  media: MediaDetail[];
-  /** The record that struck this evidence out. */
-  strike: OrderRecordDetail | null;
-};
-export type VehicleDetail = {
-  id: string;
-  subject: LeadSubject;
-  stage: Stage;
-  stageEnteredAt: string;
-  isOverdue: boolean;
-  holdReason: string | null;
-  cancelledAt: string | null;
-  /** null unless the user may see payments. */
-  balance: Balance | null;
-  coverMediaId: string | null;
-  /** null while no pickup is booked. */
-  pickupTime: PickupTime | null;
-  leadId: string;
-  pickupId: string | null;
-  chassisNo: string | null;
-  engineNo: string | null;
-  certificateNo: string | null;
-  /** Also null when the user may not see it. */
-  agreedPricePaise: number | null;
-  activeHoldId: string | null;
-  /** The number of moves back. */
-  revision: number;
-  /** If true, Depolluted requires the item `gas_cylinder`. */
-  hasGasCylinder: boolean;
-  /** A former agent who reported the collection. */
-  reportedCollectorName: string | null;
-  creator: UserReference;
-  createdAt: string;
-  customerContact: CustomerContact | null;
-  pickups: PickupSummary[];
-  evidence: StageEvidence[];
-  stageRecords: StageRecordDetail[];
-  orderRecords: OrderRecordDetail[];
-  evidenceAdditions: EvidenceAdditionDetail[];
-  allowedStages: Stage[];
-  canOpenLead: boolean;
-  canBookPickup: boolean;
-  canMoveBack: boolean;
-  canHold: boolean;
-  canRelease: boolean;
-  canCancel: boolean;
-  canRecordCertificate: boolean;
-  canCorrectIdentity: boolean;
-  canReplaceDocuments: boolean;
-  canStrikeEvidence: boolean;
-};
-export type OrderCancellation = {
-  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
-  id: string;
-  reason: string;
-};
-export type DepositCertificateUpdate = {
-  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
-  id: string;
-  /** An empty string removes the number. */
-  certificateNo: string;
-};
 export type CustomerDetail = {
   id: string;
   name: string;
@@ -1974,20 +1747,6 @@ export type FollowUpRuleFields = {
   delayHours: number;
   active: boolean;
 };
-export type HoldCreate = {
-  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
-  id: string;
-  reason: string;
-  /** The active hold, to change its reason. */
-  replacedHoldId?: string | null;
-};
-export type HoldRelease = {
-  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
-  id: string;
-  /** The order record of the hold that the client believes to be active. */
-  holdId: string;
-  reason: string;
-};
 export type HomeCounts = {
   pickups: number;
   followUps: number;
@@ -1997,6 +1756,20 @@ export type HomeCounts = {
   mentions: number;
 };
 export type VehicleQueue = "waiting" | "unbooked" | "attention";
+export type PickupSlot = "morning" | "afternoon" | "evening";
+export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
+export type LeadSubject = {
+  customerName: string;
+  /** The chassis number if `isUnregistered`. */
+  registrationNumber: string | null;
+  isUnregistered: boolean;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+};
+export type PickupStatus =
+  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
 export type AssignedPickup = {
   scheduledAt: string;
   slot: PickupSlot;
@@ -2029,6 +1802,16 @@ export type DueFollowUp = {
   createdAt: string;
   phone: string;
 };
+export type Balance = {
+  paidPaise: number;
+  /** null without an agreed price, and for a cancelled order. */
+  duePaise: number | null;
+  isUnpaid: boolean;
+};
+export type PickupTime = {
+  scheduledAt: string;
+  slot: PickupSlot;
+};
 export type VehicleSummary = {
   id: string;
   subject: LeadSubject;
@@ -2044,6 +1827,10 @@ export type VehicleSummary = {
   pickupTime: PickupTime | null;
 };
 export type TaskKind = "manual" | "follow_up" | "pickup" | "rebooking";
+export type UserReference = {
+  id: string;
+  name: string;
+};
 export type TaskPriority = "low" | "normal" | "high";
 export type TaskStatus = "open" | "in_progress" | "done" | "cancelled";
 export type RelatedType = "lead" | "vehicle" | "none";
@@ -2383,6 +2170,23 @@ export type LocalitySummary = {
   lat: number;
   lng: number;
 };
+export type MediaCategory =
+  | "vehicle"
+  | "registration_document"
+  | "owner_id"
+  | "ownership_proof"
+  | "depollution"
+  | "dismantling"
+  | "other";
+export type MediaKind = "photo" | "video";
+export type MediaDetail = {
+  id: string;
+  category: MediaCategory;
+  kind: MediaKind;
+  sizeBytes: number;
+  createdAt: string;
+  canView: boolean;
+};
 export type NotificationKind =
   | "pickup_booked"
   | "pickup_rescheduled"
@@ -2462,6 +2266,202 @@ export type Reminder = {
   detail: string;
   scheduledAt: string;
   remindAt: string;
+};
+export type CustomerContact = {
+  phone: string;
+  formattedPhone: string;
+  address: string;
+};
+export type PickupSummary = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  agent: UserReference;
+  status: PickupStatus;
+  /** null unless the user may open the pickup. */
+  failureReason: string | null;
+  canOpen: boolean;
+};
+export type StageValues = {
+  weightKg?: number | null;
+  chassisNo?: string | null;
+  engineNo?: string | null;
+  certificateNo?: string | null;
+  scrappingCertificateNo?: string | null;
+  referenceNumber?: string | null;
+};
+export type ChecklistItem =
+  | "fuel"
+  | "oil"
+  | "coolant"
+  | "battery"
+  | "tyres"
+  | "refrigerant"
+  | "gas_cylinder"
+  | "airbags"
+  | "body_steel"
+  | "engine_and_gearbox"
+  | "non_ferrous_metals"
+  | "catalytic_converter"
+  | "electricals"
+  | "plastics_and_rubber"
+  | "glass";
+export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
+export type ChecklistEntry = {
+  item: ChecklistItem;
+  answer: ChecklistAnswer;
+};
+export type DeviceLocation = {
+  lat: number;
+  lng: number;
+  accuracyMeters: number;
+};
+export type StageEvidence = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  media: MediaDetail[];
+  isCorrected: boolean;
+  hasLocation: boolean;
+  /** null unless the user may see the customer's address. */
+  location: DeviceLocation | null;
+};
+export type StageRecordKind = "advance" | "rollback" | "correction";
+export type StageRecordDetail = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  media: MediaDetail[];
+  id: string;
+  kind: StageRecordKind;
+  supersededMedia: MediaDetail[];
+};
+export type OrderRecordKind =
+  | "hold"
+  | "inherited_hold"
+  | "hold_transfer"
+  | "release"
+  | "cancellation"
+  | "deposit_certificate"
+  | "agreed_price"
+  | "details_change"
+  | "identity_correction"
+  | "evidence_strike"
+  | "reported_collection";
+export type RecordedField =
+  | "registration_number"
+  | "is_unregistered"
+  | "customer_name"
+  | "make"
+  | "model"
+  | "year"
+  | "fuel"
+  | "phone"
+  | "address"
+  | "pickup_address";
+export type FieldChangeDetail = {
+  field: RecordedField;
+  oldValue: string | number | boolean | null;
+  newValue: string | number | boolean | null;
+};
+export type OrderRecordDetail = {
+  id: string;
+  kind: OrderRecordKind;
+  user: UserReference;
+  occurredAt: string;
+  reason: string;
+  certificateNo: string | null;
+  pricePaise: number | null;
+  /** Those that the user may see. */
+  changes: FieldChangeDetail[];
+};
+export type EvidenceAdditionDetail = {
+  id: string;
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  media: MediaDetail[];
+  /** The record that struck this evidence out. */
+  strike: OrderRecordDetail | null;
+};
+export type VehicleDetail = {
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  holdReason: string | null;
+  cancelledAt: string | null;
+  /** null unless the user may see payments. */
+  balance: Balance | null;
+  coverMediaId: string | null;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+  leadId: string;
+  pickupId: string | null;
+  chassisNo: string | null;
+  engineNo: string | null;
+  certificateNo: string | null;
+  /** Also null when the user may not see it. */
+  agreedPricePaise: number | null;
+  activeHoldId: string | null;
+  /** The number of moves back. */
+  revision: number;
+  /** If true, Depolluted requires the item `gas_cylinder`. */
+  hasGasCylinder: boolean;
+  /** A former agent who reported the collection. */
+  reportedCollectorName: string | null;
+  creator: UserReference;
+  createdAt: string;
+  customerContact: CustomerContact | null;
+  pickups: PickupSummary[];
+  evidence: StageEvidence[];
+  stageRecords: StageRecordDetail[];
+  orderRecords: OrderRecordDetail[];
+  evidenceAdditions: EvidenceAdditionDetail[];
+  allowedStages: Stage[];
+  canOpenLead: boolean;
+  canBookPickup: boolean;
+  canMoveBack: boolean;
+  canHold: boolean;
+  canRelease: boolean;
+  canCancel: boolean;
+  canRecordCertificate: boolean;
+  canCorrectIdentity: boolean;
+  canReplaceDocuments: boolean;
+  canStrikeEvidence: boolean;
+};
+export type HoldCreate = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  reason: string;
+  /** The active hold, to change its reason. */
+  replacedHoldId?: string | null;
+};
+export type HoldRelease = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** The order record of the hold that the client believes to be active. */
+  holdId: string;
+  reason: string;
+};
+export type OrderCancellation = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  reason: string;
+};
+export type DepositCertificateUpdate = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** An empty string removes the number. */
+  certificateNo: string;
 };
 export type PaymentMethod = "bank_transfer" | "upi" | "cheque";
 export type PaymentDetail = {

@@ -4,7 +4,7 @@ import json
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from scrapline.lead_import.schemas import ImportOptions, PreviewOptions
+from scrapline.intake.schemas import ImportOptions, PreviewOptions
 from scrapline.media.schemas import MediaUpload
 from tests.factories.lead_imports import build_csv, build_rows
 from tests.factories.media_files import build_image

@@ -6,8 +6,8 @@ from uuid import UUID
 
 from pydantic_core import to_jsonable_python
 
+from scrapline.core.pagination import encode_cursor
 from scrapline.models import Department, Pickup, Role, Stage
-from scrapline.pagination import encode_cursor
 from tests.factories.accounts import issue_code
 from tests.factories.interactions import create_interaction
 from tests.factories.leads import create_lead

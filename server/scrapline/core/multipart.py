@@ -1,0 +1,29 @@
+"""Validation for routes that parse a multipart body themselves.
+
+FastAPI would read a declared `UploadFile` parameter in full before authentication.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
+from starlette.datastructures import FormData, UploadFile
+
+from scrapline.core.errors import ErrorCode, InvalidInputError
+
+
+def require_file_part(form: FormData) -> UploadFile:
+    file = form.get("file")
+    if not isinstance(file, UploadFile):
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "multipart body has no file part named file")
+    return file
+
+
+@contextmanager
+def translate_validation_errors() -> Iterator[None]:
+    try:
+        yield
+    except ValidationError as error:
+        issues = [{**issue, "loc": ("body", *issue["loc"])} for issue in error.errors()]
+        raise RequestValidationError(issues) from error

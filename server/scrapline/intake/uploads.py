@@ -1,0 +1,9 @@
+from scrapline.intake.parsed_file import ParsedFile
+from scrapline.intake.schemas import PreviewOptions
+
+
+def parse_upload(content: bytes, options: PreviewOptions, phone_region: str) -> ParsedFile:
+    """Entry point for an `Executor`, which alone imports the spreadsheet libraries."""
+    from scrapline.intake.parsing import parse_file
+
+    return parse_file(content, options, phone_region)

@@ -1,0 +1,39 @@
+import hmac
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, HTTPException
+from fastapi.security import APIKeyHeader
+
+from scrapline.auth.dependencies import ClientAddress
+from scrapline.auth.rate_limits import RateLimit, RateLimitKey, count_attempt
+from scrapline.core.errors import ErrorCode, UnauthorizedError
+from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
+from scrapline.intake import website_inquiries
+from scrapline.intake.website_schemas import WebsiteInquiry
+
+INQUIRIES_PER_ADDRESS = RateLimit("inquiries_per_address", 60, timedelta(minutes=15))
+
+intake_key_scheme = APIKeyHeader(name="X-Intake-Key", auto_error=False)
+
+router = APIRouter(tags=["website inquiries"])
+
+
+async def require_intake_key(
+    intake_key: Annotated[str | None, Depends(intake_key_scheme)], address: ClientAddress, context: Context
+) -> None:
+    expected_key = context.settings.intake_key
+    if expected_key is None:
+        raise HTTPException(404)
+    await count_attempt(context, [RateLimitKey(INQUIRIES_PER_ADDRESS, address)])
+    # compare_digest raises TypeError for a str that is not ASCII.
+    if not hmac.compare_digest((intake_key or "").encode(), expected_key.get_secret_value().encode()):
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "X-Intake-Key header does not match INTAKE_KEY")
+
+
+@router.post("/website-inquiries", status_code=204, dependencies=[Depends(require_intake_key)])
+async def create_website_inquiry(
+    inquiry: WebsiteInquiry, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+) -> None:
+    """The response is the same for a new customer and for one who has a lead."""
+    await website_inquiries.record_inquiry(session, inquiry, settings=settings, now=now)
