@@ -23,7 +23,7 @@ async def authenticate_socket(socket, tokens):
 async def receive_committed_event_types(socket, session):
     """Events arrive in commit order, so a sentinel event marks the end of those committed so far."""
     sentinel = PushSentEvent(notification_id=uuid4())
-    publish_event(session, sentinel, ALL_USERS)
+    await publish_event(session, sentinel, ALL_USERS)
     await session.commit()
     event_types = set()
     async with asyncio.timeout(TIMEOUT_SECONDS):

@@ -7,14 +7,15 @@ from typing import cast
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from scrapline.audit.formatting import format_status, format_term
 from scrapline.audit.schemas import RegisterDate, RegisterQuery
 from scrapline.core.schemas import PAISE_PER_RUPEE
-from scrapline.models import Lead, StageRecord, Vehicle
+from scrapline.leads.queries import LEAD_SUBJECT_COLUMNS
+from scrapline.models import StageRecord, Vehicle
 from scrapline.reports.periods import get_period_boundaries, validate_range_length
 from scrapline.vehicles.evidence import get_effective_evidence, merge_field_values
 from scrapline.vehicles.stage_schemas import StageField
@@ -22,31 +23,6 @@ from scrapline.vehicles.stages import PREVIOUS_STAGES
 
 # Bounds the memory in use, and the time for which one batch blocks the event loop.
 BATCH_SIZE = 50
-
-LEAD_COLUMNS = (
-    Lead.registration_number,
-    Lead.is_unregistered,
-    Lead.customer_name,
-    Lead.make,
-    Lead.model,
-    Lead.year,
-    Lead.fuel,
-)
-# The columns that `get_effective_evidence` reads.
-STAGE_RECORDS_STATEMENT = (
-    select(
-        StageRecord.vehicle_id,
-        StageRecord.kind,
-        StageRecord.stage,
-        StageRecord.occurred_at,
-        StageRecord.checklist,
-        StageRecord.media_ids,
-        StageRecord.superseded_media_ids,
-        *(getattr(StageRecord, field.attribute_name) for field in StageField),
-    )
-    .where(StageRecord.vehicle_id == any_(bindparam("vehicle_ids", type_=ARRAY(Uuid))))
-    .order_by(StageRecord.sequence_number)
-)
 
 TIME_COLUMNS = {
     RegisterDate.ORDER_CREATED: Vehicle.created_at,
@@ -107,9 +83,20 @@ def build_row(vehicle: Vehicle, records: list[StageRecord], timezone: ZoneInfo) 
 async def load_stage_records(
     session: AsyncSession, vehicles: Sequence[Vehicle]
 ) -> dict[UUID, list[StageRecord]]:
-    """Return rows in place of entities, which take several times as long to load."""
+    """Return the columns that `get_effective_evidence` reads. Entities take several times as long to load."""
     rows = await session.execute(
-        STAGE_RECORDS_STATEMENT, {"vehicle_ids": [vehicle.id for vehicle in vehicles]}
+        select(
+            StageRecord.vehicle_id,
+            StageRecord.kind,
+            StageRecord.stage,
+            StageRecord.occurred_at,
+            StageRecord.checklist,
+            StageRecord.media_ids,
+            StageRecord.superseded_media_ids,
+            *(getattr(StageRecord, field.attribute_name) for field in StageField),
+        )
+        .where(StageRecord.vehicle_id.in_([vehicle.id for vehicle in vehicles]))
+        .order_by(StageRecord.sequence_number)
     )
     records_by_vehicle_id = defaultdict(list)
     for row in rows:
@@ -126,7 +113,7 @@ async def list_register_rows(
     vehicles = await session.stream_scalars(
         select(Vehicle)
         .where(time_column >= start_time, time_column < end_time)
-        .options(joinedload(Vehicle.lead).load_only(*LEAD_COLUMNS))
+        .options(joinedload(Vehicle.lead).load_only(*LEAD_SUBJECT_COLUMNS))
         .order_by(time_column, Vehicle.id)
         .execution_options(yield_per=BATCH_SIZE)
     )

@@ -2,10 +2,10 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager
 
 from scrapline.auth import rate_limits
 from scrapline.auth.passwords import verify_password
@@ -19,13 +19,6 @@ from scrapline.models import DeviceSession, User
 from scrapline.realtime.events import publish_user_changed
 
 DEVICE_SESSION_IDLE_TIMEOUT = timedelta(days=60)
-
-SESSION_USER_STATEMENT = (
-    select(User)
-    .join(DeviceSession)
-    .where(DeviceSession.id == bindparam("device_session_id"), User.active)
-    .options(joinedload(User.department))
-)
 
 
 async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
@@ -74,7 +67,9 @@ async def authenticate_access_token(
     session: AsyncSession, access_token: str, *, settings: Settings, now: datetime
 ) -> User:
     device_session_id = read_device_session_id(access_token, settings=settings, now=now)
-    user = await session.scalar(SESSION_USER_STATEMENT, {"device_session_id": device_session_id})
+    user = await session.scalar(
+        select(User).join(DeviceSession).where(DeviceSession.id == device_session_id, User.active)
+    )
     if user is None:
         message = f"device session id={device_session_id} is revoked, or its user is inactive"
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, message)
@@ -135,7 +130,7 @@ async def revoke_device_session(session: AsyncSession, refresh_token: str) -> No
         .returning(DeviceSession.user_id)
     )
     if user_id:
-        publish_user_changed(session, user_id)
+        await publish_user_changed(session, user_id)
 
 
 async def revoke_user_sessions(
@@ -146,4 +141,4 @@ async def revoke_user_sessions(
             DeviceSession.user_id == user_id, DeviceSession.id.is_distinct_from(retained_session_id)
         )
     )
-    publish_user_changed(session, user_id)
+    await publish_user_changed(session, user_id)

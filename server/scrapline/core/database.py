@@ -1,10 +1,24 @@
+from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import AdaptedConnection, Dialect, event, func, make_url, select, text
+from sqlalchemy import (
+    AdaptedConnection,
+    ColumnElement,
+    Dialect,
+    any_,
+    event,
+    func,
+    literal,
+    make_url,
+    select,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError, IntegrityError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import InstrumentedAttribute
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -91,3 +105,10 @@ async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
 
 def violates_constraint(error: IntegrityError, constraint_name: str) -> bool:
     return getattr(error.driver_exception, "constraint_name", None) == constraint_name
+
+
+def build_array_filter(
+    column: InstrumentedAttribute[object], values: Sequence[object]
+) -> ColumnElement[bool]:
+    """Return `column IN values` with one array parameter, because a statement is limited to 32,767."""
+    return column == any_(literal(values, ARRAY(column.type)))

@@ -42,7 +42,7 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
     )
     await session.delete(customer)
     session.add(Erasure(id=customer_id, user_id=user.id, item_ids=[*lead_ids, *task_ids], created_at=now))
-    publish_event(session, CustomerErasedEvent(), ALL_USERS)
+    await publish_event(session, CustomerErasedEvent(), ALL_USERS)
 
 
 async def list_recent_erasures(session: AsyncSession) -> Sequence[Erasure]:

@@ -13,10 +13,8 @@ from scrapline.vehicles.schemas import VehiclePage
 router = APIRouter(prefix="/home", tags=["home"])
 
 
-async def get_section_context(
-    session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
-) -> SectionContext:
-    return SectionContext(session, user, now, settings.business_timezone)
+async def get_section_context(user: CurrentUser, settings: AppSettings, now: CurrentTime) -> SectionContext:
+    return SectionContext(user, now, settings.business_timezone)
 
 
 CurrentSectionContext = Annotated[SectionContext, Depends(get_section_context, scope="function")]
@@ -24,29 +22,39 @@ PageParameters = Annotated[PageQuery, Query()]
 
 
 @router.get("")
-async def get_home(
-    session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
-) -> Home:
-    return await service.get_home(session, user=user, settings=settings, now=now)
+async def get_home(session: DatabaseSession, context: CurrentSectionContext) -> Home:
+    return await service.get_home(session, context)
 
 
 @router.get("/pickups")
-async def list_assigned_pickups(query: PageParameters, context: CurrentSectionContext) -> AssignedPickupPage:
-    section = sections.build_pickup_section(context.user.role)
-    return AssignedPickupPage.from_entity(await section.fetch_page(context, query))
+async def list_assigned_pickups(
+    query: PageParameters, session: DatabaseSession, context: CurrentSectionContext
+) -> AssignedPickupPage:
+    section = sections.build_pickup_section(context)
+    return AssignedPickupPage.from_entity(await section.fetch_page(session, query))
 
 
 @router.get("/follow-ups")
-async def list_due_follow_ups(query: PageParameters, context: CurrentSectionContext) -> DueFollowUpPage:
-    return DueFollowUpPage.from_entity(await sections.build_follow_up_section().fetch_page(context, query))
+async def list_due_follow_ups(
+    query: PageParameters, session: DatabaseSession, context: CurrentSectionContext
+) -> DueFollowUpPage:
+    return DueFollowUpPage.from_entity(
+        await sections.build_follow_up_section(context).fetch_page(session, query)
+    )
 
 
 @router.get("/vehicles")
-async def list_queued_vehicles(query: PageParameters, context: CurrentSectionContext) -> VehiclePage:
-    section = sections.build_vehicle_section(context.user.role)
-    return VehiclePage.from_entity(await section.fetch_page(context, query))
+async def list_queued_vehicles(
+    query: PageParameters, session: DatabaseSession, context: CurrentSectionContext
+) -> VehiclePage:
+    section = sections.build_vehicle_section(context)
+    return VehiclePage.from_entity(await section.fetch_page(session, query))
 
 
 @router.get("/mentions")
-async def list_unread_mentions(query: PageParameters, context: CurrentSectionContext) -> UnreadMentionPage:
-    return UnreadMentionPage.from_entity(await sections.build_mention_section().fetch_page(context, query))
+async def list_unread_mentions(
+    query: PageParameters, session: DatabaseSession, context: CurrentSectionContext
+) -> UnreadMentionPage:
+    return UnreadMentionPage.from_entity(
+        await sections.build_mention_section(context).fetch_page(session, query)
+    )

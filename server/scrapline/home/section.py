@@ -1,75 +1,61 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
-from functools import cached_property
-from typing import Generic
+from typing import Any, Generic, TypeVar
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
+from sqlalchemy import ColumnElement, Row, ScalarSelect, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from scrapline.core.pagination import ItemT, Page, PageQuery, RowT, fetch_page
+from scrapline.core.pagination import Page, PageQuery, fetch_page
 from scrapline.models import User
+
+ItemT = TypeVar("ItemT")
 
 
 @dataclass(frozen=True)
 class SectionContext:
-    """The values of one request."""
-
-    session: AsyncSession
     user: User
     now: datetime
     timezone: ZoneInfo
 
-    @cached_property
-    def parameters(self) -> dict[str, object]:
+    @property
+    def day_end(self) -> datetime:
         tomorrow = self.now.astimezone(self.timezone).date() + timedelta(days=1)
-        day_end = datetime.combine(tomorrow, time(), self.timezone)
-        return {"user_id": self.user.id, "now": self.now, "day_end": day_end}
+        return datetime.combine(tomorrow, time(), self.timezone)
 
 
 @dataclass(frozen=True)
-class Section(Generic[RowT, ItemT]):
+class Section(Generic[ItemT]):
     """One definition serves a section's count, its preview on Home and its full list."""
 
-    statement: Select[RowT]
+    statement: Select[*tuple[Any, ...]]
     filters: Sequence[ColumnElement[bool]]
-    sort_column: InstrumentedAttribute[datetime]
-    build_item: Callable[[RowT], ItemT]
+    sort_column: InstrumentedAttribute[datetime | None]
+    build_item: Callable[[Row[*tuple[Any, ...]]], ItemT]
     preview_limit: int = 3
-    # Takes precedence over `sort_column` in the preview.
+    # `preview_order` takes precedence over `sort_column` in the preview.
     preview_order: Sequence[ColumnElement[bool]] = ()
     descending: bool = False
-    reuse_plan: bool = False
-
-    @cached_property
-    def list_statement(self) -> Select[RowT]:
-        return self.statement.where(*self.filters)
-
-    @cached_property
-    def preview_statement(self) -> Select[RowT]:
-        return self.list_statement.order_by(*self.preview_order)
 
     def build_count_subquery(self) -> ScalarSelect[int]:
         return (
             select(func.count()).select_from(self.sort_column.class_).where(*self.filters).scalar_subquery()
         )
 
-    async def fetch_preview(self, context: SectionContext) -> list[ItemT]:
-        page = await self.fetch_page(context, PageQuery(limit=self.preview_limit), is_preview=True)
+    async def fetch_preview(self, session: AsyncSession) -> list[ItemT]:
+        page = await self.fetch_page(session, PageQuery(limit=self.preview_limit), self.preview_order)
         return page.items
 
     async def fetch_page(
-        self, context: SectionContext, page_query: PageQuery, *, is_preview: bool = False
+        self, session: AsyncSession, page_query: PageQuery, leading_order: Sequence[ColumnElement[bool]] = ()
     ) -> Page[ItemT]:
         rows, next_cursor = await fetch_page(
-            context.session,
-            self.preview_statement if is_preview else self.list_statement,
-            context.parameters,
+            session,
+            self.statement.where(*self.filters).order_by(*leading_order),
             sort_column=self.sort_column,
             page_query=page_query,
             descending=self.descending,
-            reuse_plan=self.reuse_plan,
         )
         return Page(items=[self.build_item(row) for row in rows], next_cursor=next_cursor)

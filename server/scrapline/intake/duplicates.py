@@ -5,19 +5,13 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, select, union
+from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.core.database import build_array_filter
 from scrapline.intake.parsed_file import Candidate
 from scrapline.intake.schemas import DuplicateReason
 from scrapline.models import Lead
-
-LEAD_KEYS = select(Lead.id, Lead.registration_key, Lead.phone)
-MATCHING_LEADS_STATEMENT = union(
-    LEAD_KEYS.where(Lead.id == any_(bindparam("ids", type_=ARRAY(Uuid)))),
-    LEAD_KEYS.where(Lead.registration_key == any_(bindparam("keys", type_=ARRAY(Text)))),
-    LEAD_KEYS.where(Lead.phone == any_(bindparam("phones", type_=ARRAY(Text)))),
-)
 
 
 class Duplicate(NamedTuple):
@@ -50,12 +44,15 @@ class ExistingLeads:
 
 
 async def load_existing_leads(session: AsyncSession, candidates: list[Candidate]) -> ExistingLeads:
-    parameters = {
-        "ids": [candidate.lead_id for candidate in candidates],
-        "keys": [candidate.registration_key for candidate in candidates],
-        "phones": [candidate.phone for candidate in candidates],
-    }
-    leads = (await session.execute(MATCHING_LEADS_STATEMENT, parameters)).all()
+    lead_keys = select(Lead.id, Lead.registration_key, Lead.phone)
+    statement = union(
+        lead_keys.where(build_array_filter(Lead.id, [row.lead_id for row in candidates])),
+        lead_keys.where(
+            build_array_filter(Lead.registration_key, [row.registration_key for row in candidates])
+        ),
+        lead_keys.where(build_array_filter(Lead.phone, [row.phone for row in candidates])),
+    )
+    leads = (await session.execute(statement)).all()
     lead_counts = Counter(lead.phone for lead in leads if lead.registration_key is None)
     row_counts = Counter(candidate.phone for candidate in candidates if not candidate.registration_key)
     return ExistingLeads(

@@ -18,7 +18,12 @@ from scrapline.intake.schemas import ImportResult, NewRow
 from scrapline.leads.customers import CUSTOMER_UPSERT_STATEMENT
 from scrapline.leads.service import build_registration_columns
 from scrapline.models import Lead, LeadStatus
-from scrapline.realtime.events import Audience, LeadChangedEvent, ScheduleChangedEvent, publish_event
+from scrapline.realtime.events import (
+    Audience,
+    LeadChangedEvent,
+    ScheduleChangedEvent,
+    publish_events,
+)
 from scrapline.users.service import get_assignable_user
 
 # SQLAlchemy binds a statement's parameters on the event loop, so the batch size bounds that delay.
@@ -108,8 +113,11 @@ async def import_leads(
     if candidates:
         # An event for any one lead makes the apps reload their lead lists.
         event = LeadChangedEvent(lead_id=candidates[0].lead_id)
-        publish_event(session, event, Audience(user_ids=owner_ids, roles=SALES_ROLES))
-        publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
+        await publish_events(
+            session,
+            (event, Audience(user_ids=owner_ids, roles=SALES_ROLES)),
+            (ScheduleChangedEvent(), Audience(user_ids=owner_ids)),
+        )
     scheduled_times = [assignment.follow_up_at for assignment in assignments if assignment.follow_up_at]
     return ImportResult(
         imported_count=len(candidates),

@@ -1,24 +1,16 @@
-from uuid import UUID
-
-from sqlalchemy import BindParameter, ColumnElement, exists, or_, true
+from sqlalchemy import ColumnElement, exists, or_, true
 
 from scrapline.auth.access import SALES_ROLES
 from scrapline.models import Lead, Pickup, Role, User, Vehicle
-from scrapline.statements import cache_statement
 
 
 def can_open_lead(user: User, lead: Lead) -> bool:
     return user.role in SALES_ROLES or lead.owner_id == user.id
 
 
-@cache_statement
-def build_lead_access_filter(role: Role, user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
-    """SQL form of `can_open_lead`."""
-    return true() if role in SALES_ROLES else Lead.owner_id == user_id
-
-
 def build_visible_lead_filter(user: User) -> ColumnElement[bool]:
-    return build_lead_access_filter(user.role, user.id)
+    """Return the SQL form of `can_open_lead`."""
+    return true() if user.role in SALES_ROLES else Lead.owner_id == user.id
 
 
 def build_loggable_lead_filter(user: User) -> ColumnElement[bool]:

@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import MISSING
-from sqlalchemy import bindparam, delete, exists, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,18 +21,6 @@ CUSTOMER_UPSERT_STATEMENT = (
     .on_conflict_do_update(index_elements=["phone"], set_={"name": Customer.name})
     .returning(Customer.id, Customer.phone)
 )
-LOCK_STATEMENT = select(Customer.id).where(Customer.id == bindparam("customer_id")).with_for_update()
-DELETE_UNUSED_STATEMENT = (
-    delete(Customer)
-    .where(
-        Customer.id == bindparam("customer_id"),
-        ~exists().where(Lead.phone == Customer.phone),
-        # The tasks of a deleted lead still name the customer, who must therefore remain erasable.
-        ~exists().where(Task.deleted_lead_customer_id == Customer.id),
-    )
-    .execution_options(synchronize_session=False)
-)
-CUSTOMER_LIST_STATEMENT = select(Customer)
 
 
 async def get_or_create_customer_id(
@@ -46,8 +34,15 @@ async def get_or_create_customer_id(
 
 async def delete_customer_without_leads(session: AsyncSession, customer_id: UUID) -> None:
     # The lock waits for a concurrent lead creation, so that the DELETE sees that lead.
-    await session.execute(LOCK_STATEMENT, {"customer_id": customer_id})
-    await session.execute(DELETE_UNUSED_STATEMENT, {"customer_id": customer_id})
+    await session.execute(select(Customer.id).where(Customer.id == customer_id).with_for_update())
+    await session.execute(
+        delete(Customer).where(
+            Customer.id == customer_id,
+            ~exists().where(Lead.phone == Customer.phone),
+            # The tasks of a deleted lead still name the customer, who must therefore remain erasable.
+            ~exists().where(Task.deleted_lead_customer_id == Customer.id),
+        )
+    )
 
 
 async def has_vehicle(session: AsyncSession, phone: str) -> bool:
@@ -58,7 +53,7 @@ async def has_vehicle(session: AsyncSession, phone: str) -> bool:
 
 async def list_customers(session: AsyncSession, page_query: PageQuery) -> CustomerPage:
     customers, next_cursor = await fetch_page(
-        session, CUSTOMER_LIST_STATEMENT, sort_column=Customer.created_at, page_query=page_query
+        session, select(Customer.__table__), sort_column=Customer.created_at, page_query=page_query
     )
     return CustomerPage(items=customers, next_cursor=next_cursor)
 

@@ -12,6 +12,7 @@ from scrapline.realtime.events import (
     ScheduleChangedEvent,
     VehicleStageEvent,
     publish_event,
+    publish_events,
 )
 
 
@@ -19,10 +20,12 @@ async def publish_lead_changed(
     session: AsyncSession, lead: Lead, *, previous_owner_id: UUID | None = None
 ) -> None:
     owner_ids = [lead.owner_id, previous_owner_id] if previous_owner_id else [lead.owner_id]
-    audience = Audience(user_ids=owner_ids, roles=SALES_ROLES)
-    publish_event(session, LeadChangedEvent(lead_id=lead.id), audience)
-    publish_event(session, ScheduleChangedEvent(), Audience(user_ids=owner_ids))
+    await publish_events(
+        session,
+        (LeadChangedEvent(lead_id=lead.id), Audience(user_ids=owner_ids, roles=SALES_ROLES)),
+        (ScheduleChangedEvent(), Audience(user_ids=owner_ids)),
+    )
     if lead.status == LeadStatus.CONVERTED:
         # A vehicle and its pickups show details of the lead to users who cannot open it.
         for vehicle_id in await session.scalars(select(Vehicle.id).where(Vehicle.lead_id == lead.id)):
-            publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)
+            await publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
@@ -23,12 +23,6 @@ from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 from scrapline.tasks.events import publish_task_changed
 
 CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
-NEWEST_OUTCOME_STATEMENT = (
-    select(Interaction)
-    .where(Interaction.lead_id == bindparam("lead_id"), Interaction.outcome.is_not(None))
-    .order_by(Interaction.occurred_at.desc())
-    .limit(1)
-)
 
 
 def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: InteractionFields) -> None:
@@ -45,7 +39,13 @@ def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: Inter
 
 
 async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -> Interaction | None:
-    return (await session.scalars(NEWEST_OUTCOME_STATEMENT, {"lead_id": lead_id})).first()
+    interactions = await session.scalars(
+        select(Interaction)
+        .where(Interaction.lead_id == lead_id, Interaction.outcome.is_not(None))
+        .order_by(Interaction.occurred_at.desc())
+        .limit(1)
+    )
+    return interactions.first()
 
 
 async def is_newest_activity(session: AsyncSession, lead: Lead, occurred_at: datetime) -> bool:

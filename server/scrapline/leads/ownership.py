@@ -2,10 +2,11 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, func, literal, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, require_role
+from scrapline.core.database import build_array_filter
 from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
@@ -61,11 +62,10 @@ async def transfer_leads(
             )
         )
         await publish_lead_changed(session, lead, previous_owner_id=previous_owner_id)
-    # The ids are bound as one array, because an IN list is limited to 32,767 parameters.
-    lead_ids = literal([lead.id for lead in leads], ARRAY(Uuid))
-    is_lead_task = and_(Task.kind == TaskKind.FOLLOW_UP, Task.lead_id == any_(lead_ids))
+    lead_ids = [lead.id for lead in leads]
+    is_lead_task = and_(Task.kind == TaskKind.FOLLOW_UP, build_array_filter(Task.lead_id, lead_ids))
     if new_owner.role in SALES_ROLES:
-        vehicle_ids = select(Vehicle.id).where(Vehicle.lead_id == any_(lead_ids))
+        vehicle_ids = select(Vehicle.id).where(build_array_filter(Vehicle.lead_id, lead_ids))
         is_lead_task |= and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
     await reassign_tasks(session, is_lead_task, assignee=new_owner, assigner=assigner, now=now)
 

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -17,22 +17,20 @@ from scrapline.leads.service import get_lead_for_update, require_unconverted_lea
 from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, TextCode, User
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 
-LAST_LOSS_TIME = (
-    select(func.max(LeadStatusChange.occurred_at))
-    .where(LeadStatusChange.lead_id == bindparam("lead_id"), LeadStatusChange.status == LeadStatus.LOST)
-    .correlate(None)
-    .scalar_subquery()
-)
-REOPENING_TIME_STATEMENT = select(func.min(LeadStatusChange.occurred_at)).where(
-    LeadStatusChange.lead_id == bindparam("lead_id"),
-    LeadStatusChange.status.in_(OPEN_LEAD_STATUSES),
-    LeadStatusChange.occurred_at >= LAST_LOSS_TIME,
-)
-
 
 async def get_opened_at(session: AsyncSession, lead: Lead) -> datetime:
     """Return the time of the lead's last reopening, or `created_at` if it has none."""
-    return await session.scalar(REOPENING_TIME_STATEMENT, {"lead_id": lead.id}) or lead.created_at
+    changes = await session.execute(
+        select(LeadStatusChange.status, LeadStatusChange.occurred_at).where(
+            LeadStatusChange.lead_id == lead.id
+        )
+    )
+    rows = changes.all()
+    lost_at = max((time for status, time in rows if status == LeadStatus.LOST), default=None)
+    if lost_at is None:
+        return lead.created_at
+    reopening_times = [time for status, time in rows if status in OPEN_LEAD_STATUSES and time >= lost_at]
+    return min(reopening_times, default=lead.created_at)
 
 
 async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadStatusChange) -> None:

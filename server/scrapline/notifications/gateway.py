@@ -29,4 +29,4 @@ class WebSocketPushGateway:
     async def send(
         self, session: AsyncSession, *, user_id: UUID, title: str, body: str, data: NotificationDetail
     ) -> None:
-        publish_event(session, PushSentEvent(notification_id=data.id), Audience(user_ids=[user_id]))
+        await publish_event(session, PushSentEvent(notification_id=data.id), Audience(user_ids=[user_id]))

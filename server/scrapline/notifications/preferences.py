@@ -57,4 +57,4 @@ async def update_notification_setting(
     else:
         await session.execute(insert(MutedNotificationKind).values(key).on_conflict_do_nothing())
     # The user's apps reschedule their reminders on this event.
-    publish_inbox_changed(session, user.id)
+    await publish_inbox_changed(session, user.id)

@@ -1,4 +1,6 @@
-from sqlalchemy import select
+from typing import Any
+
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.pagination import PageQuery, fetch_page
@@ -10,39 +12,38 @@ from scrapline.notifications.schemas import (
     UnreadSummary,
 )
 from scrapline.notifications.service import NOTIFICATION_ITEM_ID
-from scrapline.statements import USER_ID, SchemaBundle
 
-ACTOR_NAME = select(User.name).where(User.id == Notification.actor_id).label("actor_name")
-INBOX_STATEMENT = select(SchemaBundle(NotificationDetail, Notification, actor_name=ACTOR_NAME)).where(
-    Notification.user_id == USER_ID
-)
-UNREAD_ITEM_IDS_STATEMENT = select(NOTIFICATION_ITEM_ID).where(
-    Notification.user_id == USER_ID, Notification.read_at.is_(None)
-)
-PENDING_PUSHES_STATEMENT = (
-    INBOX_STATEMENT.where(Notification.read_at.is_(None))
-    .where(build_enum_filter(Notification.push_status, [PushStatus.SENT, PushStatus.FAILED]))
-    .order_by(Notification.created_at, Notification.id)
-    .limit(MAX_PENDING_PUSHES)
-)
+
+def select_notifications(user: User) -> Select[*tuple[Any, ...]]:
+    return (
+        select(Notification.__table__, User.name.label("actor_name"))
+        .outerjoin(User, User.id == Notification.actor_id)
+        .where(Notification.user_id == user.id)
+    )
 
 
 async def list_notifications(session: AsyncSession, page_query: PageQuery, user: User) -> NotificationPage:
-    notifications, next_cursor = await fetch_page(
-        session,
-        INBOX_STATEMENT,
-        {"user_id": user.id},
-        sort_column=Notification.created_at,
-        page_query=page_query,
+    rows, next_cursor = await fetch_page(
+        session, select_notifications(user), sort_column=Notification.created_at, page_query=page_query
     )
-    return NotificationPage(items=notifications, next_cursor=next_cursor)
+    return NotificationPage(items=rows, next_cursor=next_cursor)
 
 
 async def get_unread_summary(session: AsyncSession, user: User) -> UnreadSummary:
-    item_ids = (await session.scalars(UNREAD_ITEM_IDS_STATEMENT, {"user_id": user.id})).all()
+    statement = select(NOTIFICATION_ITEM_ID).where(
+        Notification.user_id == user.id, Notification.read_at.is_(None)
+    )
+    item_ids = (await session.scalars(statement)).all()
     return UnreadSummary(unread_count=len(item_ids), item_ids=sorted(set(filter(None, item_ids))))
 
 
 async def list_pending_pushes(session: AsyncSession, user: User) -> list[NotificationDetail]:
     """Return the unread notifications with push_status sent or failed, which no device has acknowledged."""
-    return list(await session.scalars(PENDING_PUSHES_STATEMENT, {"user_id": user.id}))
+    rows = await session.execute(
+        select_notifications(user)
+        .where(Notification.read_at.is_(None))
+        .where(build_enum_filter(Notification.push_status, [PushStatus.SENT, PushStatus.FAILED]))
+        .order_by(Notification.created_at, Notification.id)
+        .limit(MAX_PENDING_PUSHES)
+    )
+    return [NotificationDetail.model_validate(row) for row in rows]

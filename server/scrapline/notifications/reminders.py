@@ -2,14 +2,13 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, Executable, Integer, exists, literal, literal_column, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import (
     HELD_VEHICLE_FILTER,
     Lead,
     Locality,
-    MutedNotificationKind,
     NotificationKind,
     Pickup,
     PickupStatus,
@@ -17,72 +16,71 @@ from scrapline.models import (
     Vehicle,
     build_enum_filter,
 )
+from scrapline.notifications.preferences import get_muted_kinds
 from scrapline.notifications.schemas import Reminder, ReminderKind
-from scrapline.statements import NOW, USER_ID
 
 # Android allows an app 50 scheduled notifications, and iOS 64.
 MAX_REMINDERS = 40
-# With a bound limit, PostgreSQL would plan the joins again for each request.
-ROW_LIMIT = literal_column(str(MAX_REMINDERS), Integer)
-NOTICE_PERIODS = {ReminderKind.FOLLOW_UP: timedelta(), ReminderKind.PICKUP: timedelta(hours=1)}
+PICKUP_NOTICE_PERIOD = timedelta(hours=1)
 
 
-def build_unmuted_filter(kind: NotificationKind) -> ColumnElement[bool]:
-    return ~exists().where(MutedNotificationKind.user_id == USER_ID, MutedNotificationKind.kind == kind)
+async def list_follow_up_reminders(session: AsyncSession, user: User, now: datetime) -> list[Reminder]:
+    rows = await session.execute(
+        select(Lead.id, Lead.customer_name, Lead.next_follow_up_at)
+        .where(
+            Lead.owner_id == user.id,
+            Lead.next_follow_up_at > now,
+            Lead.next_follow_up_at.is_distinct_from(Lead.notified_follow_up_at),
+        )
+        .order_by(Lead.next_follow_up_at, Lead.id)
+        .limit(MAX_REMINDERS)
+    )
+    return [
+        Reminder(
+            kind=ReminderKind.FOLLOW_UP,
+            item_id=lead_id,
+            subject=name,
+            detail="",
+            scheduled_at=time,
+            remind_at=time,
+        )
+        for lead_id, name, time in rows
+    ]
 
 
-FOLLOW_UPS_STATEMENT = (
-    select(
-        literal(ReminderKind.FOLLOW_UP.value),
-        Lead.id,
-        Lead.customer_name,
-        literal(""),
-        Lead.next_follow_up_at,
+async def list_pickup_reminders(session: AsyncSession, user: User, now: datetime) -> list[Reminder]:
+    rows = await session.execute(
+        select(Pickup.id, Lead.registration_number, Locality.label, Pickup.scheduled_at)
+        .join_from(Pickup, Vehicle)
+        .join(Vehicle.lead)
+        .join(Pickup.locality)
+        .where(
+            Pickup.agent_id == user.id,
+            build_enum_filter(Pickup.status, [PickupStatus.SCHEDULED]),
+            Pickup.scheduled_at > now,
+            ~HELD_VEHICLE_FILTER,
+        )
+        .order_by(Pickup.scheduled_at)
+        .limit(MAX_REMINDERS)
     )
-    .where(
-        Lead.owner_id == USER_ID,
-        Lead.next_follow_up_at > NOW,
-        Lead.next_follow_up_at.is_distinct_from(Lead.notified_follow_up_at),
-        build_unmuted_filter(NotificationKind.FOLLOW_UP_DUE),
-    )
-    .order_by(Lead.next_follow_up_at, Lead.id)
-    .limit(ROW_LIMIT)
-)
-PICKUPS_STATEMENT = (
-    select(
-        literal(ReminderKind.PICKUP.value),
-        Pickup.id,
-        Lead.registration_number,
-        Locality.label,
-        Pickup.scheduled_at,
-    )
-    .join_from(Pickup, Vehicle)
-    .join(Vehicle.lead)
-    .join(Pickup.locality)
-    .where(
-        Pickup.agent_id == USER_ID,
-        build_enum_filter(Pickup.status, [PickupStatus.SCHEDULED]),
-        Pickup.scheduled_at > NOW,
-        ~HELD_VEHICLE_FILTER,
-        build_unmuted_filter(NotificationKind.PICKUP_BOOKED),
-    )
-    .order_by(Pickup.scheduled_at)
-    .limit(ROW_LIMIT)
-)
-REMINDERS_STATEMENT: Executable = FOLLOW_UPS_STATEMENT.union_all(PICKUPS_STATEMENT)
+    return [
+        Reminder(
+            kind=ReminderKind.PICKUP,
+            item_id=pickup_id,
+            subject=registration_number,
+            detail=locality,
+            scheduled_at=time,
+            remind_at=time - PICKUP_NOTICE_PERIOD,
+        )
+        for pickup_id, registration_number, locality, time in rows
+    ]
 
 
 async def list_reminders(session: AsyncSession, user: User, now: datetime) -> list[Reminder]:
-    rows = await session.execute(REMINDERS_STATEMENT, {"user_id": user.id, "now": now})
-    reminders = [
-        Reminder(
-            kind=kind,
-            item_id=item_id,
-            subject=subject,
-            detail=detail,
-            scheduled_at=scheduled_at,
-            remind_at=scheduled_at - NOTICE_PERIODS[kind],
-        )
-        for kind, item_id, subject, detail, scheduled_at in rows
-    ]
+    muted_kinds = await get_muted_kinds(session, user.id)
+    reminders = []
+    if NotificationKind.FOLLOW_UP_DUE not in muted_kinds:
+        reminders += await list_follow_up_reminders(session, user, now)
+    if NotificationKind.PICKUP_BOOKED not in muted_kinds:
+        reminders += await list_pickup_reminders(session, user, now)
     return sorted(reminders, key=lambda reminder: reminder.remind_at)[:MAX_REMINDERS]

@@ -16,8 +16,8 @@ def truncate_detail(detail: str) -> str:
     return detail if len(detail) <= MAX_DETAIL_LENGTH else f"{detail[: MAX_DETAIL_LENGTH - 1]}…"
 
 
-def publish_inbox_changed(session: AsyncSession, user_id: UUID) -> None:
-    publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
+async def publish_inbox_changed(session: AsyncSession, user_id: UUID) -> None:
+    await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
 
 
 async def notify_user(
@@ -60,7 +60,7 @@ async def notify_user(
             next_push_at=now,
         )
     )
-    publish_inbox_changed(session, user_id)
+    await publish_inbox_changed(session, user_id)
 
 
 async def update_notification_details(
@@ -68,13 +68,13 @@ async def update_notification_details(
 ) -> None:
     statement = update(Notification).where(notification_filter).values(detail=truncate_detail(detail))
     for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
-        publish_inbox_changed(session, user_id)
+        await publish_inbox_changed(session, user_id)
 
 
 async def delete_notifications(session: AsyncSession, notification_filter: ColumnElement[bool]) -> None:
     statement = delete(Notification).where(notification_filter)
     for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
-        publish_inbox_changed(session, user_id)
+        await publish_inbox_changed(session, user_id)
 
 
 def build_selection_filter(selection: ReadSelection) -> ColumnElement[bool]:
@@ -96,7 +96,7 @@ async def mark_notifications_read(
         .returning(Notification.id)
     )
     if updated_id:
-        publish_inbox_changed(session, user.id)
+        await publish_inbox_changed(session, user.id)
 
 
 async def acknowledge_pushes(session: AsyncSession, notification_ids: list[UUID], user: User) -> None:

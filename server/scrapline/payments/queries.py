@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -11,19 +11,18 @@ from scrapline.payments.schemas import PaymentDetail, VehiclePayments
 from scrapline.vehicles.access import PAYER_ROLES, can_set_price
 from scrapline.vehicles.balance import build_balance
 
-PAYMENTS_STATEMENT = (
-    select(Vehicle)
-    .where(Vehicle.id == bindparam("vehicle_id"))
-    .options(
-        joinedload(Vehicle.lead),
-        joinedload(Vehicle.payments).options(joinedload(Payment.recorder), joinedload(Payment.voider)),
-    )
-)
-
 
 async def get_vehicle_payments(session: AsyncSession, vehicle_id: UUID, user: User) -> VehiclePayments:
     require_role(user, PAYMENT_VIEWER_ROLES)
-    vehicle = (await session.scalars(PAYMENTS_STATEMENT, {"vehicle_id": vehicle_id})).unique().one_or_none()
+    vehicles = await session.scalars(
+        select(Vehicle)
+        .where(Vehicle.id == vehicle_id)
+        .options(
+            joinedload(Vehicle.lead),
+            joinedload(Vehicle.payments).options(joinedload(Payment.recorder), joinedload(Payment.voider)),
+        )
+    )
+    vehicle = vehicles.unique().one_or_none()
     if vehicle is None:
         raise NotFoundError("vehicle", vehicle_id)
     is_payer = user.role in PAYER_ROLES

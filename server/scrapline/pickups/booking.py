@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.core.vehicle_locks import require_no_hold, require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
 from scrapline.models import (
     Customer,
@@ -23,20 +24,14 @@ from scrapline.models import (
     User,
 )
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.loading import (
-    get_pickup_for_update,
-    get_vehicle_for_update,
-    lock_active_agent,
-    require_no_hold,
-    require_open_pickup,
-    require_uncancelled_vehicle,
-)
+from scrapline.pickups.loading import get_pickup_for_update, lock_vehicle_with_pickups, require_open_pickup
 from scrapline.pickups.pickup_tasks import build_pickup_task, reassign_pickup_task, sync_pickup_task
 from scrapline.pickups.progress import supersede_pickups
 from scrapline.pickups.rebooking_tasks import build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupChanges, PickupCreate, PickupFields
 from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
 from scrapline.tasks.automatic_tasks import add_task, complete_tasks
+from scrapline.users.service import lock_active_agent
 
 
 async def require_active_agent(session: AsyncSession, agent_id: UUID) -> None:
@@ -72,7 +67,7 @@ async def book_pickup(
         return
     require_role(user, SALES_ROLES)
     await require_active_agent(session, pickup_create.agent_id)
-    vehicle = await get_vehicle_for_update(session, pickup_create.vehicle_id)
+    vehicle = await lock_vehicle_with_pickups(session, pickup_create.vehicle_id)
     require_uncancelled_vehicle(vehicle)
     require_no_hold(vehicle)
     if vehicle.stage != Stage.PICKUP_SCHEDULED:
@@ -97,7 +92,7 @@ async def book_pickup(
         .values(lat=pickup.locality.lat, lng=pickup.locality.lng)
     )
     await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)
-    publish_pickup_changed(session, pickup)
+    await publish_pickup_changed(session, pickup)
 
 
 def record_address_change(
@@ -156,4 +151,4 @@ async def update_pickup(
     await sync_pickup_task(session, pickup)
     kind = NotificationKind.PICKUP_BOOKED if is_reassigned else NotificationKind.PICKUP_RESCHEDULED
     await notify_agent(session, kind, pickup, vehicle, actor=user, now=now)
-    publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)
+    await publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)

@@ -14,19 +14,21 @@ from scrapline.realtime.events import (
     PickupChangedEvent,
     ScheduleChangedEvent,
     VehicleStageEvent,
-    publish_event,
+    publish_events,
 )
 
 
-def publish_pickup_changed(
+async def publish_pickup_changed(
     session: AsyncSession, pickup: Pickup, *, previous_agent_id: UUID | None = None
 ) -> None:
     agent_ids = [pickup.agent_id, previous_agent_id] if previous_agent_id else [pickup.agent_id]
-    audience = Audience(user_ids=agent_ids, roles=CUSTOMER_CONTACT_ROLES)
-    publish_event(session, PickupChangedEvent(pickup_id=pickup.id), audience)
-    publish_event(session, ScheduleChangedEvent(), Audience(user_ids=agent_ids))
-    # A vehicle shows its pickup's time and status to users who cannot open the pickup.
-    publish_event(session, VehicleStageEvent(vehicle_id=pickup.vehicle_id), ALL_USERS)
+    await publish_events(
+        session,
+        (PickupChangedEvent(pickup_id=pickup.id), Audience(user_ids=agent_ids, roles=CUSTOMER_CONTACT_ROLES)),
+        (ScheduleChangedEvent(), Audience(user_ids=agent_ids)),
+        # A vehicle shows its pickup's time and status to users who cannot open the pickup.
+        (VehicleStageEvent(vehicle_id=pickup.vehicle_id), ALL_USERS),
+    )
 
 
 async def notify_agent(

@@ -40,7 +40,7 @@ async def get_pickup_task(session: AsyncSession, pickup: Pickup) -> Task:
 async def reassign_pickup_task(session: AsyncSession, pickup: Pickup, *, user: User, now: datetime) -> None:
     task = await get_pickup_task(session, pickup)
     # The event reaches the previous assignee, whom `sync_pickup_task` then omits.
-    publish_task_event(session, task)
+    await publish_task_event(session, task)
     change_assignee(session, task, pickup.agent_id, user=user, now=now)
 
 

@@ -8,20 +8,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.vehicle_locks import require_no_hold
 from scrapline.idempotency import ConditionalWrite, claim_write_id
 from scrapline.models import NotificationKind, Pickup, PickupStatus, TextCode, User, Vehicle
 from scrapline.pickups.access import can_open_pickup, can_perform_pickup
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.loading import (
-    get_pickup_for_update,
-    lock_active_agent,
-    require_no_hold,
-    require_open_pickup,
-)
+from scrapline.pickups.loading import get_pickup_for_update, require_open_pickup
 from scrapline.pickups.pickup_tasks import sync_pickup_task
 from scrapline.pickups.rebooking_tasks import add_rebooking_task, build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupFailure, PickupStart
 from scrapline.tasks.automatic_tasks import cancel_tasks
+from scrapline.users.service import lock_active_agent
 
 
 class FormerAgentError(ConflictError):
@@ -75,7 +72,7 @@ async def start_pickup(
     pickup.start_lng = pickup_start.location.lng
     pickup.start_accuracy_meters = pickup_start.location.accuracy_meters
     await sync_pickup_task(session, pickup)
-    publish_pickup_changed(session, pickup)
+    await publish_pickup_changed(session, pickup)
 
 
 async def fail_pickup(
@@ -92,7 +89,7 @@ async def fail_pickup(
     pickup, vehicle = await get_pickup_to_perform(session, pickup_id, failure, user=user, now=now)
     pickup.mark_failed(failure.reason, max(failure.get_occurred_at(now), pickup.created_at))
     await sync_pickup_task(session, pickup)
-    publish_pickup_changed(session, pickup)
+    await publish_pickup_changed(session, pickup)
     await add_rebooking_task(session, pickup, vehicle, user=user, settings=settings, now=now)
 
 
@@ -103,7 +100,7 @@ async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, colle
         pickup.status = PickupStatus.COLLECTED
         pickup.finished_at = collected_at
         await sync_pickup_task(session, pickup)
-        publish_pickup_changed(session, pickup)
+        await publish_pickup_changed(session, pickup)
     else:
         await supersede_pickups(session, vehicle.lead_id)
 
@@ -122,7 +119,7 @@ async def reopen_current_pickup(
         else:
             pickup.mark_failed(TextCode.AGENT_UNAVAILABLE.build_text(), now)
         await sync_pickup_task(session, pickup)
-        publish_pickup_changed(session, pickup)
+        await publish_pickup_changed(session, pickup)
 
     if pickup.is_open:
         await notify_agent(session, NotificationKind.PICKUP_BOOKED, pickup, vehicle, actor=user, now=now)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,42 +15,21 @@ from scrapline.models import OPEN_PICKUP_FILTER, Interaction, Pickup, Role, User
 from scrapline.pickups.access import can_open_pickup, can_perform_pickup, is_assigned_agent
 from scrapline.pickups.schemas import AgentAvailability, PickupDetail, PickupSummary, SlotSelection
 from scrapline.pickups.slots import get_slot_start
-from scrapline.statements import SchemaBundle
-
-IS_OPEN_IN_SLOT = and_(
-    Pickup.agent_id == User.id, Pickup.scheduled_at == bindparam("slot_start"), OPEN_PICKUP_FILTER
-)
-AGENT_AVAILABILITY_STATEMENT = (
-    select(SchemaBundle(AgentAvailability, User, pickup_count=func.count(Pickup.id)))
-    .outerjoin_from(User, Pickup, IS_OPEN_IN_SLOT)
-    .where(User.role == Role.AGENT, User.active)
-    .group_by(User.id)
-    .order_by(User.name)
-)
-PICKUP_STATEMENT = (
-    select(Pickup, Vehicle)
-    .join(Vehicle)
-    .where(Pickup.id == bindparam("pickup_id"))
-    .options(
-        joinedload(Pickup.agent),
-        joinedload(Pickup.locality),
-        joinedload(Vehicle.lead),
-        joinedload(Vehicle.pickups).joinedload(Pickup.agent),
-    )
-)
-INTERACTIONS_STATEMENT = (
-    select(Interaction)
-    .where(Interaction.lead_id == bindparam("lead_id"), Interaction.occurred_at >= bindparam("booked_at"))
-    .options(joinedload(Interaction.user))
-    .order_by(Interaction.occurred_at.desc())
-)
 
 
 async def list_agent_availability(
     session: AsyncSession, selection: SlotSelection, settings: Settings
 ) -> list[AgentAvailability]:
     slot_start = get_slot_start(selection.date, selection.slot, settings.business_timezone)
-    return list(await session.scalars(AGENT_AVAILABILITY_STATEMENT, {"slot_start": slot_start}))
+    is_open_in_slot = and_(Pickup.agent_id == User.id, Pickup.scheduled_at == slot_start, OPEN_PICKUP_FILTER)
+    rows = await session.execute(
+        select(User.id, User.name, func.count(Pickup.id).label("pickup_count"))
+        .outerjoin_from(User, Pickup, is_open_in_slot)
+        .where(User.role == Role.AGENT, User.active)
+        .group_by(User.id)
+        .order_by(User.name)
+    )
+    return [AgentAvailability.model_validate(row) for row in rows]
 
 
 def build_pickup_summary(pickup: Pickup, user: User) -> PickupSummary:
@@ -63,7 +42,17 @@ def build_pickup_summary(pickup: Pickup, user: User) -> PickupSummary:
 async def get_pickup_detail(
     session: AsyncSession, pickup_id: UUID, *, user: User, settings: Settings, now: datetime
 ) -> PickupDetail:
-    result = await session.execute(PICKUP_STATEMENT, {"pickup_id": pickup_id})
+    result = await session.execute(
+        select(Pickup, Vehicle)
+        .join(Vehicle)
+        .where(Pickup.id == pickup_id)
+        .options(
+            joinedload(Pickup.agent),
+            joinedload(Pickup.locality),
+            joinedload(Vehicle.lead),
+            joinedload(Vehicle.pickups).joinedload(Pickup.agent),
+        )
+    )
     row = result.unique().one_or_none()
     if row is None or not can_open_pickup(user, row.Pickup):
         raise NotFoundError("pickup", pickup_id)
@@ -71,7 +60,10 @@ async def get_pickup_detail(
     lead = vehicle.lead
 
     interactions = await session.scalars(
-        INTERACTIONS_STATEMENT, {"lead_id": lead.id, "booked_at": pickup.created_at}
+        select(Interaction)
+        .where(Interaction.lead_id == lead.id, Interaction.occurred_at >= pickup.created_at)
+        .options(joinedload(Interaction.user))
+        .order_by(Interaction.occurred_at.desc())
     )
     return PickupDetail.from_entity(
         pickup,

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
@@ -22,7 +22,6 @@ from scrapline.models import (
     User,
     Vehicle,
 )
-from scrapline.statements import cache_statement
 from scrapline.tasks.automatic_tasks import add_task, reassign_tasks
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import notify_assignee
@@ -32,34 +31,28 @@ def build_rebooking_task_filter(vehicle_id: UUID) -> ColumnElement[bool]:
     return and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id == vehicle_id)
 
 
-@cache_statement
-def build_assignee_statement() -> Select[User]:
-    owner_id = (
-        select(Lead.owner_id).join(Vehicle).where(Vehicle.id == bindparam("vehicle_id")).scalar_subquery()
-    )
+async def choose_rebooking_assignee(session: AsyncSession, vehicle_id: UUID) -> User:
+    """Return an active user who may book: preferably the lead's owner, then the last booker, then a manager.
+
+    One exists, since the last admin cannot be removed. The shared row lock waits for a concurrent role change
+    or deactivation, after which PostgreSQL evaluates the filter again.
+    """
+    owner_id = select(Lead.owner_id).join(Vehicle).where(Vehicle.id == vehicle_id).scalar_subquery()
     booker_id = (
         select(Task.creator_id)
-        .where(Task.kind == TaskKind.PICKUP, Task.vehicle_id == bindparam("vehicle_id"))
+        .where(Task.kind == TaskKind.PICKUP, Task.vehicle_id == vehicle_id)
         .order_by(Task.created_at.desc())
         .limit(1)
         .scalar_subquery()
     )
-    return (
+    users = await session.scalars(
         select(User)
         .where(CAN_LOG_IN_FILTER, User.role.in_(SALES_ROLES))
         .order_by(User.id != owner_id, User.id != booker_id, User.role != Role.MANAGER, User.name)
         .limit(1)
         .with_for_update(read=True, of=User)
     )
-
-
-async def choose_rebooking_assignee(session: AsyncSession, vehicle_id: UUID) -> User:
-    """Of the active users who may book, prefer the lead's owner, then the last booker, then a manager.
-
-    One exists, since the last admin cannot be removed. The shared row lock waits for a concurrent role change
-    or deactivation, after which PostgreSQL evaluates the filter again.
-    """
-    return (await session.scalars(build_assignee_statement(), {"vehicle_id": vehicle_id})).one()
+    return users.one()
 
 
 async def add_rebooking_task(

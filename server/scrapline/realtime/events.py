@@ -3,24 +3,15 @@
 from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
-from weakref import WeakKeyDictionary
 
 from pydantic import BaseModel, ConfigDict, Field
-from sqlalchemy import ARRAY, Text, bindparam, func, select
-from sqlalchemy.event import listens_for
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Session, SessionTransaction
 
 from scrapline.core.schemas import ApiModel
 from scrapline.models import Role
 
 EVENT_CHANNEL = "scrapline_events"
-NOTIFY_STATEMENT = select(
-    func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
-)
-
-# The keys are weak, so the payloads of a transaction that rolls back are discarded with it.
-pending_payloads = WeakKeyDictionary[SessionTransaction, list[str]]()
 
 
 class BaseEvent(ApiModel):
@@ -111,23 +102,18 @@ class EventEnvelope(BaseModel):
     audience: Audience
 
 
-def get_innermost_transaction(session: Session) -> SessionTransaction:
-    return session.get_nested_transaction() or session.get_transaction() or session.begin()
+async def publish_events(session: AsyncSession, *events: tuple[Event, Audience]) -> None:
+    """Send `events` to every worker when the transaction commits. A rollback discards them."""
+    payloads = [EventEnvelope(event=event, audience=audience).model_dump_json() for event, audience in events]
+    # Unlike `session.execute`, the connection does not flush an entity that the caller is still changing.
+    connection = await session.connection()
+    await connection.execute(select(*(func.pg_notify(EVENT_CHANNEL, payload) for payload in payloads)))
 
 
-@listens_for(Session, "before_commit")
-def send_pending_events(session: Session) -> None:
-    """Send the events of a transaction or savepoint in one statement."""
-    if payloads := pending_payloads.pop(get_innermost_transaction(session), None):
-        session.connection().execute(NOTIFY_STATEMENT, {"payloads": payloads})
+async def publish_event(session: AsyncSession, event: Event, audience: Audience) -> None:
+    await publish_events(session, (event, audience))
 
 
-def publish_event(session: AsyncSession, event: Event, audience: Audience) -> None:
-    """Send `event` to every worker when the transaction commits. A rollback discards it."""
-    payload = EventEnvelope(event=event, audience=audience).model_dump_json()
-    pending_payloads.setdefault(get_innermost_transaction(session.sync_session), []).append(payload)
-
-
-def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
+async def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
     """Every app caches the user list, so all users receive this event."""
-    publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)
+    await publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)

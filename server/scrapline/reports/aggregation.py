@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from zoneinfo import ZoneInfo
@@ -38,14 +38,14 @@ class MetricSeries:
         return self.compute_value(Aggregate(numerator, denominator))
 
     def compute_value(self, aggregate: Aggregate) -> float | None:
-        if self.definition.denominator is None:
+        if self.definition.build_denominator is None:
             return aggregate.numerator
         return aggregate.numerator / aggregate.denominator if aggregate.denominator else None
 
 
 async def aggregate_metrics(
     session: AsyncSession,
-    definitions: Iterable[MetricDefinition],
+    definitions: Sequence[MetricDefinition],
     *,
     periods: list[DateRange],
     dimension: Grouping | None = None,
@@ -58,17 +58,7 @@ async def aggregate_metrics(
     filter_values = filters.get_values() if filters else {}
     boundaries = get_period_boundaries(periods, timezone)
     rows = await session.execute(
-        build_metrics_statement(
-            tuple(series.definition for series in series_list), dimension, tuple(filter_values)
-        ),
-        {
-            "start_time": boundaries[0],
-            "end_time": boundaries[-1],
-            "period_start_times": boundaries[:-1],
-            "period_end_times": boundaries[1:],
-            "now": now,
-            **{f"{name}_filter": value for name, value in filter_values.items()},
-        },
+        build_metrics_statement(definitions, boundaries, dimension, filter_values, now)
     )
     for group_key, series_indexes, numerators, denominators in rows:
         for index, numerator, denominator in zip(series_indexes, numerators, denominators, strict=True):

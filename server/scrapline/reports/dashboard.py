@@ -21,24 +21,12 @@ from scrapline.reports.periods import (
     split_range,
     validate_range_length,
 )
-from scrapline.statements import NOW
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.counts import count_vehicles_in_process
 
 MIN_CHART_WEEKS = 8
 COMPARED_METRICS = (Metric.LEADS_ADDED, Metric.CONVERSION_RATE, Metric.DAYS_TO_CERTIFICATE)
 PREVIOUS_PERIOD_KEY, CURRENT_PERIOD_KEY = "0", "1"
-
-OPEN_LEAD_COUNT_STATEMENT = select(func.count()).where(OPEN_LEAD_FILTER)
-OVERDUE_TASK_COUNT = func.count().filter(Task.due_at < NOW).label("overdue_count")
-OVERDUE_TASKS_STATEMENT = (
-    select(User.id, User.name, OVERDUE_TASK_COUNT, func.count().label("unfinished_count"))
-    .join(Task, Task.assignee_id == User.id)
-    .where(UNFINISHED_TASK_FILTER)
-    .group_by(User.id)
-    .having(OVERDUE_TASK_COUNT > 0)
-    .order_by(OVERDUE_TASK_COUNT.desc(), User.name, User.id)
-)
 
 
 def list_chart_weeks(date_range: DateRange, today: date) -> list[DateRange]:
@@ -58,7 +46,15 @@ def build_comparison(series: MetricSeries) -> MetricComparison:
 
 
 async def count_overdue_tasks(session: AsyncSession, now: datetime) -> list[OverdueTaskCount]:
-    rows = await session.execute(OVERDUE_TASKS_STATEMENT, {"now": now})
+    overdue_count = func.count().filter(Task.due_at < now).label("overdue_count")
+    rows = await session.execute(
+        select(User.id, User.name, overdue_count, func.count().label("unfinished_count"))
+        .join(Task, Task.assignee_id == User.id)
+        .where(UNFINISHED_TASK_FILTER)
+        .group_by(User.id)
+        .having(overdue_count > 0)
+        .order_by(overdue_count.desc(), User.name, User.id)
+    )
     return [OverdueTaskCount.from_entity(row, assignee=UserReference.model_validate(row)) for row in rows]
 
 
@@ -83,7 +79,7 @@ async def get_dashboard(
     [closed_vehicles] = await aggregate_metrics(
         session, [METRIC_DEFINITIONS[Metric.VEHICLES_CLOSED]], periods=weeks, timezone=timezone, now=now
     )
-    open_leads = await session.scalars(OPEN_LEAD_COUNT_STATEMENT)
+    open_leads = await session.scalars(select(func.count()).where(OPEN_LEAD_FILTER))
     vehicle_counts = await count_vehicles_in_process(session, now)
 
     return Dashboard(

@@ -1,13 +1,14 @@
 """The one definition of each metric, used by the dashboard, staff performance and reports."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum, auto
 
 from sqlalchemy import ColumnElement, Subquery, and_, func, or_
 
 from scrapline.models import UNFINISHED_TASK_STATUSES, Grouping, LeadStatus, PickupStatus, TaskStatus
 from scrapline.reports import datasets
-from scrapline.statements import NOW
 
 
 class Metric(StrEnum):
@@ -38,11 +39,12 @@ class MetricUnit(StrEnum):
 
 @dataclass(frozen=True, eq=False)
 class MetricDefinition:
-    """`numerator` and `denominator` are additive aggregates, so a total is computed from their sums."""
+    """The numerator and denominator are additive aggregates, so a total is computed from their sums."""
 
     dataset: Subquery
     numerator: ColumnElement[int] | ColumnElement[float]
-    denominator: ColumnElement[int] | None = None
+    # The argument is the current time.
+    build_denominator: Callable[[datetime], ColumnElement[int]] | None = None
     unit: MetricUnit = MetricUnit.ITEMS
     # The metric can be neither grouped nor filtered by these.
     unsupported_dimensions: tuple[Grouping, ...] = ()
@@ -50,13 +52,12 @@ class MetricDefinition:
 
 CONVERTED_LEAD_COUNT = func.count().filter(datasets.RESOLVED_LEADS.c.status == LeadStatus.CONVERTED)
 
-IS_TASK_DONE_OR_OVERDUE = or_(
-    datasets.DUE_TASKS.c.status == TaskStatus.DONE,
-    and_(
-        datasets.DUE_TASKS.c.status.in_(UNFINISHED_TASK_STATUSES),
-        datasets.DUE_TASKS.c.occurred_at < NOW,
-    ),
-)
+
+def build_due_task_count(now: datetime) -> ColumnElement[int]:
+    tasks = datasets.DUE_TASKS.c
+    is_overdue = and_(tasks.status.in_(UNFINISHED_TASK_STATUSES), tasks.occurred_at < now)
+    return func.count().filter(or_(tasks.status == TaskStatus.DONE, is_overdue))
+
 
 METRIC_DEFINITIONS = {
     Metric.LEADS_ADDED: MetricDefinition(
@@ -71,7 +72,7 @@ METRIC_DEFINITIONS = {
     Metric.CONVERSION_RATE: MetricDefinition(
         datasets.RESOLVED_LEADS,
         numerator=CONVERTED_LEAD_COUNT,
-        denominator=func.count(),
+        build_denominator=lambda _now: func.count(),
         unit=MetricUnit.RATIO,
         unsupported_dimensions=(Grouping.STAGE,),
     ),
@@ -101,14 +102,14 @@ METRIC_DEFINITIONS = {
     Metric.DAYS_TO_CERTIFICATE: MetricDefinition(
         datasets.CERTIFICATIONS,
         numerator=func.sum(datasets.CERTIFICATIONS.c.days_since_collection),
-        denominator=func.count(),
+        build_denominator=lambda _now: func.count(),
         unit=MetricUnit.DAYS,
         unsupported_dimensions=(Grouping.STAGE,),
     ),
     Metric.ON_TIME_SHARE: MetricDefinition(
         datasets.DUE_TASKS,
         numerator=func.count().filter(datasets.DUE_TASKS.c.done_at <= datasets.DUE_TASKS.c.occurred_at),
-        denominator=func.count().filter(IS_TASK_DONE_OR_OVERDUE),
+        build_denominator=build_due_task_count,
         unit=MetricUnit.RATIO,
         unsupported_dimensions=(Grouping.SOURCE, Grouping.STAGE),
     ),

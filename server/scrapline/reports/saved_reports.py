@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.errors import NotFoundError
@@ -11,28 +11,22 @@ from scrapline.core.pagination import PageQuery, fetch_page
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Department, SavedReport, User
 from scrapline.reports.options import validate_definition
-from scrapline.reports.schemas import NamedReport, SavedReportCreate, SavedReportDetail, SavedReportPage
+from scrapline.reports.schemas import NamedReport, SavedReportCreate, SavedReportPage
 from scrapline.reports.service import get_filter_name
-from scrapline.statements import cache_statement
-
-
-@cache_statement
-def select_own_reports(user_id: UUID) -> Select[SavedReport]:
-    return select(SavedReport).where(SavedReport.owner_id == user_id)
 
 
 async def list_saved_reports(session: AsyncSession, query: PageQuery, user: User) -> SavedReportPage:
-    reports, next_cursor = await fetch_page(
-        session, select_own_reports(user.id), sort_column=SavedReport.created_at, page_query=query
+    statement = select(SavedReport.__table__).where(SavedReport.owner_id == user.id)
+    rows, next_cursor = await fetch_page(
+        session, statement, sort_column=SavedReport.created_at, page_query=query
     )
-    items = [SavedReportDetail.model_validate(report) for report in reports]
-    return SavedReportPage(items=items, next_cursor=next_cursor)
+    return SavedReportPage(items=rows, next_cursor=next_cursor)
 
 
 async def get_saved_report(
     session: AsyncSession, report_id: UUID, user: User, *, for_update: bool = False
 ) -> SavedReport:
-    statement = select_own_reports(user.id).where(SavedReport.id == report_id)
+    statement = select(SavedReport).where(SavedReport.owner_id == user.id, SavedReport.id == report_id)
     report = await session.scalar(statement.with_for_update() if for_update else statement)
     if report is None:
         raise NotFoundError("saved report", report_id)

@@ -1,6 +1,7 @@
 """Builds one statement for any number of metrics, which reads each dataset once."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
@@ -8,13 +9,12 @@ from sqlalchemy import (
     DateTime,
     Double,
     Executable,
-    Select,
     SelectBase,
     Subquery,
     Text,
-    bindparam,
     cast,
     func,
+    literal,
     select,
     true,
     union_all,
@@ -23,15 +23,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from scrapline.models import Grouping, User
 from scrapline.reports.metrics import MetricDefinition
-from scrapline.statements import cache_statement
 
-PERIOD_START_TIMES = bindparam("period_start_times", type_=ARRAY(DateTime(timezone=True)))
-PERIOD_END_TIMES = bindparam("period_end_times", type_=ARRAY(DateTime(timezone=True)))
-PERIODS = (
-    func.unnest(PERIOD_START_TIMES, PERIOD_END_TIMES)
-    .table_valued("start_time", "end_time", with_ordinality="ordinal")
-    .render_derived("periods")
-)
+TIME_ARRAY = ARRAY(DateTime(timezone=True))
 
 
 def get_dimension_column(dataset: Subquery, dimension: Grouping) -> ColumnElement[object]:
@@ -40,67 +33,74 @@ def get_dimension_column(dataset: Subquery, dimension: Grouping) -> ColumnElemen
     return dataset.c.user_id if dimension == Grouping.OWNER else dataset.c[dimension]
 
 
-def select_aggregates(dataset: Subquery, definitions: Sequence[MetricDefinition]) -> Select[*tuple[Any, ...]]:
-    """Select three parallel arrays: indexes into `definitions`, numerators and denominators."""
-    indexes = [index for index, definition in enumerate(definitions) if definition.dataset is dataset]
-    return select(
-        array(indexes),
-        array([cast(definitions[index].numerator, Double[float]) for index in indexes]),
-        array([cast(func.coalesce(definitions[index].denominator, 0), Double[float]) for index in indexes]),
-    )
+def build_aggregates(
+    dataset: Subquery, definitions: Sequence[MetricDefinition], now: datetime
+) -> list[ColumnElement[Any]]:
+    """Return three parallel arrays for `dataset`: indexes into `definitions`, numerators and denominators."""
+    indexes, numerators, denominators = [], [], []
+    for index, definition in enumerate(definitions):
+        if definition.dataset is dataset:
+            denominator = definition.build_denominator(now) if definition.build_denominator else 0
+            indexes.append(index)
+            numerators.append(cast(definition.numerator, Double[float]))
+            denominators.append(cast(denominator, Double[float]))
+    return [array(indexes), array(numerators), array(denominators)]
 
 
-def build_time_series_statement(dataset: Subquery, definitions: Sequence[MetricDefinition]) -> SelectBase:
+def select_time_series(
+    dataset: Subquery, aggregates: list[ColumnElement[Any]], boundaries: list[datetime]
+) -> SelectBase:
     """Aggregate one index range per period, which is faster than finding the period of each row."""
-    aggregates = (
-        select_aggregates(dataset, definitions)
-        .where(dataset.c.occurred_at >= PERIODS.c.start_time, dataset.c.occurred_at < PERIODS.c.end_time)
-        .correlate(PERIODS)
+    periods = (
+        func.unnest(literal(boundaries[:-1], TIME_ARRAY), literal(boundaries[1:], TIME_ARRAY))
+        .table_valued("start_time", "end_time", with_ordinality="ordinal")
+        .render_derived("periods")
+    )
+    period_aggregates = (
+        select(*aggregates)
+        .where(dataset.c.occurred_at >= periods.c.start_time, dataset.c.occurred_at < periods.c.end_time)
+        .correlate(periods)
         .lateral()
     )
-    return select(cast(PERIODS.c.ordinal - 1, Text), aggregates).join_from(PERIODS, aggregates, true())
+    period_index = cast(periods.c.ordinal - 1, Text)
+    return select(period_index, period_aggregates).join_from(periods, period_aggregates, true())
 
 
-def build_grouped_statement(
+def select_groups(
     dataset: Subquery,
-    definitions: Sequence[MetricDefinition],
+    aggregates: list[ColumnElement[Any]],
+    boundaries: list[datetime],
     dimension: Grouping | None,
-    filtered_dimensions: Sequence[Grouping],
+    filter_values: Mapping[Grouping, object],
 ) -> SelectBase:
     group_column = (
         get_dimension_column(dataset, dimension)
         if dimension
-        else func.width_bucket(dataset.c.occurred_at, PERIOD_END_TIMES)
+        else func.width_bucket(dataset.c.occurred_at, literal(boundaries[1:], TIME_ARRAY))
     )
     return (
-        select(cast(group_column, Text), *select_aggregates(dataset, definitions).selected_columns)
+        select(cast(group_column, Text), *aggregates)
         .outerjoin_from(dataset, User, User.id == dataset.c.user_id)
-        .where(
-            dataset.c.occurred_at >= bindparam("start_time"),
-            dataset.c.occurred_at < bindparam("end_time"),
-            *(
-                get_dimension_column(dataset, name) == bindparam(f"{name}_filter")
-                for name in filtered_dimensions
-            ),
-        )
+        .where(dataset.c.occurred_at >= boundaries[0], dataset.c.occurred_at < boundaries[-1])
+        .where(*(get_dimension_column(dataset, name) == value for name, value in filter_values.items()))
         .group_by(group_column)
     )
 
 
-@cache_statement
 def build_metrics_statement(
-    definitions: tuple[MetricDefinition, ...],
+    definitions: Sequence[MetricDefinition],
+    boundaries: list[datetime],
     dimension: Grouping | None,
-    filtered_dimensions: tuple[Grouping, ...],
+    filter_values: Mapping[Grouping, object],
+    now: datetime,
 ) -> Executable:
-    """Select a group key, then the columns of `select_aggregates`."""
-    datasets = dict.fromkeys(definition.dataset for definition in definitions)
-    # A filter can add a join, which a range per period would repeat for up to `MAX_RANGE_DAYS` periods.
-    if dimension is None and not filtered_dimensions:
-        return union_all(*(build_time_series_statement(dataset, definitions) for dataset in datasets))
-    return union_all(
-        *(
-            build_grouped_statement(dataset, definitions, dimension, filtered_dimensions)
-            for dataset in datasets
-        )
-    )
+    """Select a group key, then the arrays of `build_aggregates`."""
+    statements = []
+    for dataset in dict.fromkeys(definition.dataset for definition in definitions):
+        aggregates = build_aggregates(dataset, definitions, now)
+        # A filter can add a join, which a range per period would repeat for up to `MAX_RANGE_DAYS` periods.
+        if dimension or filter_values:
+            statements.append(select_groups(dataset, aggregates, boundaries, dimension, filter_values))
+        else:
+            statements.append(select_time_series(dataset, aggregates, boundaries))
+    return union_all(*statements)

@@ -4,10 +4,8 @@ from sqlalchemy import ColumnElement, exists, or_, true
 
 from scrapline.auth.access import MANAGEMENT_ROLES
 from scrapline.models import Comment, Mention, Task, User
-from scrapline.statements import cache_statement
 
 
-@cache_statement
 def build_participant_filter(user_id: UUID) -> ColumnElement[bool]:
     is_mentioned = (
         exists()

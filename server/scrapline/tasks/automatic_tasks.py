@@ -21,7 +21,7 @@ async def add_task(session: AsyncSession, task: Task) -> None:
     """`task` must be new, so that it has no mentioned users."""
     session.add(task)
     await session.flush()
-    publish_task_event(session, task)
+    await publish_task_event(session, task)
 
 
 async def lock_unfinished_tasks(session: AsyncSession, task_filter: ColumnElement[bool]) -> Sequence[Task]:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import MANAGEMENT_ROLES
@@ -12,15 +12,12 @@ from scrapline.models import Comment, Mention, NotificationKind, Task, User
 from scrapline.notifications.service import notify_user
 from scrapline.realtime.events import Audience, TaskChangedEvent, publish_event
 
-MENTIONED_USERS = select(Mention.user_id).join(Comment)
-MENTIONED_USERS_STATEMENT = MENTIONED_USERS.where(Comment.task_id == bindparam("task_id"))
 
-
-def publish_task_event(session: AsyncSession, task: Task, other_user_ids: Iterable[UUID] = ()) -> None:
+async def publish_task_event(session: AsyncSession, task: Task, other_user_ids: Iterable[UUID] = ()) -> None:
     """Publish to the assignee, the creator, management and `other_user_ids`."""
     user_ids = {task.assignee_id, task.creator_id, *other_user_ids}
     audience = Audience(user_ids=[user_id for user_id in user_ids if user_id], roles=MANAGEMENT_ROLES)
-    publish_event(session, TaskChangedEvent(task_id=task.id), audience)
+    await publish_event(session, TaskChangedEvent(task_id=task.id), audience)
 
 
 async def publish_task_changed(
@@ -28,8 +25,10 @@ async def publish_task_changed(
 ) -> None:
     """Publish to the users who can see `task`, and to `previous_user_ids`, who could before the change."""
     await session.flush()
-    mentioned_user_ids = await session.scalars(MENTIONED_USERS_STATEMENT, {"task_id": task.id})
-    publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
+    mentioned_user_ids = await session.scalars(
+        select(Mention.user_id).join(Comment).where(Comment.task_id == task.id)
+    )
+    await publish_task_event(session, task, [*mentioned_user_ids, *previous_user_ids])
 
 
 async def notify_assignee(

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, select, true
+from sqlalchemy import Row, Select, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -13,7 +14,6 @@ from scrapline.models import (
     Comment,
     Lead,
     Mention,
-    Role,
     Task,
     TaskChange,
     TaskKind,
@@ -21,7 +21,6 @@ from scrapline.models import (
     User,
     build_enum_filter,
 )
-from scrapline.statements import USER_ID, SchemaBundle, cache_statement
 from scrapline.tasks.access import build_visible_task_filter, can_manage_task, can_reopen_task
 from scrapline.tasks.comment_schemas import CommentDetail
 from scrapline.tasks.mention_parser import split_segments
@@ -34,89 +33,76 @@ from scrapline.tasks.related import (
 from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSubject, TaskSummary, TaskView
 from scrapline.users.schemas import UserReference
 
-IS_ASSIGNEE = Task.assignee_id == USER_ID
-TASK_SUMMARY = SchemaBundle(
-    TaskSummary,
-    Task,
-    assignee=SchemaBundle(UserReference, User),
-    related_type=RELATED_TYPE,
-    related_id=func.coalesce(Task.lead_id, Task.vehicle_id),
-    subject=SchemaBundle(TaskSubject, Lead),
-    can_open_related=Lead.id.is_not(None),
-    can_start=IS_ASSIGNEE & (Task.status == TaskStatus.OPEN),
-    can_complete=IS_ASSIGNEE & UNFINISHED_TASK_FILTER,
-)
-UNREAD_MENTION_EXISTS = exists().where(
-    Mention.comment_id == Comment.id, Mention.user_id == USER_ID, Mention.read_at.is_(None)
-)
-COMMENTS_STATEMENT = (
-    select(Comment, UNREAD_MENTION_EXISTS)
-    .where(Comment.task_id == bindparam("task_id"))
-    .options(joinedload(Comment.user))
-    .order_by(Comment.created_at, Comment.id)
-)
 
-
-def select_task_summaries(role: Role) -> Select[TaskSummary]:
-    """Select each task as it appears to the user with `role` and `USER_ID`."""
+def select_task_summaries(user: User) -> Select[*tuple[Any, ...]]:
+    """Select the columns that `build_task_summary` reads."""
+    is_assignee = Task.assignee_id == user.id
     return (
-        select(TASK_SUMMARY)
+        select(
+            Task.id,
+            Task.kind,
+            Task.title,
+            Task.due_at,
+            Task.priority,
+            Task.status,
+            Task.done_at,
+            Task.revision,
+            Task.pickup_id,
+            Task.assignee_id,
+            User.name.label("assignee_name"),
+            Lead.customer_name,
+            Lead.registration_number,
+            RELATED_TYPE.label("related_type"),
+            func.coalesce(Task.lead_id, Task.vehicle_id).label("related_id"),
+            Lead.id.is_not(None).label("can_open_related"),
+            and_(is_assignee, Task.status == TaskStatus.OPEN).label("can_start"),
+            and_(is_assignee, UNFINISHED_TASK_FILTER).label("can_complete"),
+        )
         .join_from(Task, Task.assignee)
-        .outerjoin_from(Task, Lead, build_visible_subject_filter(role))
+        .outerjoin_from(Task, Lead, build_visible_subject_filter(user))
     )
 
 
-def build_view_filter(view: TaskView) -> ColumnElement[bool]:
-    if view == TaskView.MINE:
-        return IS_ASSIGNEE
-    if view == TaskView.DELEGATED:
-        return and_(Task.creator_id == USER_ID, Task.creator_id != Task.assignee_id)
-    return true()
-
-
-@cache_statement
-def build_list_statement(
-    role: Role, view: TaskView, status: TaskStatus | None, *, has_assignee: bool
-) -> Select[TaskSummary]:
-    return select_task_summaries(role).where(
-        build_view_filter(view),
-        build_enum_filter(Task.status, [status]) if status else UNFINISHED_TASK_FILTER,
-        Task.assignee_id == bindparam("assignee_id") if has_assignee else true(),
-    )
-
-
-@cache_statement
-def build_detail_statement(role: Role, visible_filter: ColumnElement[bool]) -> Select[TaskSummary, Task]:
-    return (
-        select_task_summaries(role)
-        .add_columns(Task)
-        .where(Task.id == bindparam("task_id"), visible_filter)
-        .options(joinedload(Task.creator), joinedload(Task.pickup))
+def build_task_summary(row: Row[*tuple[Any, ...]]) -> TaskSummary:
+    return TaskSummary.from_entity(
+        row,
+        assignee=UserReference(id=row.assignee_id, name=row.assignee_name),
+        subject=TaskSubject.model_validate(row) if row.can_open_related else None,
     )
 
 
 async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) -> TaskPage:
-    if query.view == TaskView.TEAM:
-        require_role(user, MANAGEMENT_ROLES)
-    statement = build_list_statement(
-        user.role, query.view, query.status, has_assignee=query.assignee_id is not None
+    statement = select_task_summaries(user).where(
+        build_enum_filter(Task.status, [query.status]) if query.status else UNFINISHED_TASK_FILTER
     )
-    tasks, next_cursor = await fetch_page(
-        session,
-        statement,
-        {"user_id": user.id, "assignee_id": query.assignee_id},
-        sort_column=Task.due_at,
-        page_query=query,
-        descending=query.status in (TaskStatus.DONE, TaskStatus.CANCELLED),
-        reuse_plan=query.view == TaskView.TEAM and query.assignee_id is None,
+    match query.view:
+        case TaskView.MINE:
+            statement = statement.where(Task.assignee_id == user.id)
+        case TaskView.DELEGATED:
+            statement = statement.where(Task.creator_id == user.id, Task.creator_id != Task.assignee_id)
+        case TaskView.TEAM:
+            require_role(user, MANAGEMENT_ROLES)
+    if query.assignee_id:
+        statement = statement.where(Task.assignee_id == query.assignee_id)
+    is_finished = query.status in (TaskStatus.DONE, TaskStatus.CANCELLED)
+    rows, next_cursor = await fetch_page(
+        session, statement, sort_column=Task.due_at, page_query=query, descending=is_finished
     )
-    return TaskPage(items=tasks, next_cursor=next_cursor)
+    return TaskPage(items=[build_task_summary(row) for row in rows], next_cursor=next_cursor)
 
 
 async def list_comments(
     session: AsyncSession, task_id: UUID, *, user: User, now: datetime
 ) -> list[CommentDetail]:
-    rows = await session.execute(COMMENTS_STATEMENT, {"task_id": task_id, "user_id": user.id})
+    unread_mention_exists = exists().where(
+        Mention.comment_id == Comment.id, Mention.user_id == user.id, Mention.read_at.is_(None)
+    )
+    rows = await session.execute(
+        select(Comment, unread_mention_exists)
+        .where(Comment.task_id == task_id)
+        .options(joinedload(Comment.user))
+        .order_by(Comment.created_at, Comment.id)
+    )
     return [
         CommentDetail.from_entity(
             comment,
@@ -130,11 +116,16 @@ async def list_comments(
 
 
 async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, now: datetime) -> TaskDetail:
-    statement = build_detail_statement(user.role, build_visible_task_filter(user))
-    row = (await session.execute(statement, {"task_id": task_id, "user_id": user.id})).one_or_none()
+    result = await session.execute(
+        select_task_summaries(user)
+        .add_columns(Task)
+        .where(Task.id == task_id, build_visible_task_filter(user))
+        .options(joinedload(Task.creator), joinedload(Task.pickup))
+    )
+    row = result.one_or_none()
     if row is None:
         raise NotFoundError("task", task_id)
-    summary, task = row
+    task = row.Task
     changes = await session.scalars(
         select(TaskChange)
         .where(TaskChange.task_id == task.id)
@@ -143,7 +134,7 @@ async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, n
     )
     return TaskDetail.from_entity(
         task,
-        **dict(summary),
+        **dict(build_task_summary(row)),
         description=get_visible_description(task, user),
         comments=await list_comments(session, task.id, user=user, now=now),
         changes=changes.all(),

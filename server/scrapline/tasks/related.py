@@ -4,10 +4,9 @@ from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.errors import NotFoundError
-from scrapline.leads.access import build_lead_access_filter, build_visible_lead_filter
-from scrapline.models import Lead, Role, Task, TaskKind, User, Vehicle
+from scrapline.leads.access import build_visible_lead_filter
+from scrapline.models import Lead, Task, TaskKind, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, can_open_pickup
-from scrapline.statements import USER_ID
 from scrapline.tasks.schemas import RelatedType, TaskCreate
 
 RELATED_TYPE = case(
@@ -17,12 +16,12 @@ RELATED_TYPE = case(
 )
 
 
-def build_visible_subject_filter(role: Role) -> ColumnElement[bool]:
-    """Join a task to its vehicle's lead, or to its own lead if the user with `USER_ID` may open that."""
+def build_visible_subject_filter(user: User) -> ColumnElement[bool]:
+    """Return the join of a task to its vehicle's lead, or to its own lead if `user` may open that."""
     vehicle_lead_id = select(Vehicle.lead_id).where(Vehicle.id == Task.vehicle_id).correlate(Task)
     return and_(
         Lead.id == func.coalesce(Task.lead_id, vehicle_lead_id.scalar_subquery()),
-        or_(build_lead_access_filter(role, USER_ID), Task.vehicle_id.is_not(None)),
+        or_(build_visible_lead_filter(user), Task.vehicle_id.is_not(None)),
     )
 
 

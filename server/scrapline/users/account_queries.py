@@ -9,7 +9,6 @@ from scrapline.config import Settings
 from scrapline.core.errors import NotFoundError
 from scrapline.core.phones import format_phone
 from scrapline.models import AccountCode, User
-from scrapline.statements import USER_ID
 from scrapline.users.account_schemas import AccountDetail, AccountStatus
 
 CODE_EXPIRY = select(func.max(AccountCode.expires_at)).where(AccountCode.user_id == User.id).scalar_subquery()
@@ -20,7 +19,6 @@ ACCOUNTS_STATEMENT = (
     # The session may hold the user with the department that it had before this request's write.
     .execution_options(populate_existing=True)
 )
-ACCOUNT_STATEMENT = ACCOUNTS_STATEMENT.where(User.id == USER_ID)
 
 
 def get_account_status(user: User) -> AccountStatus:
@@ -44,7 +42,7 @@ async def list_accounts(session: AsyncSession, settings: Settings) -> list[Accou
 
 
 async def get_account_detail(session: AsyncSession, user_id: UUID, settings: Settings) -> AccountDetail:
-    row = (await session.execute(ACCOUNT_STATEMENT, {"user_id": user_id})).one_or_none()
+    row = (await session.execute(ACCOUNTS_STATEMENT.where(User.id == user_id))).one_or_none()
     if row is None:
         raise NotFoundError("user", user_id)
     return build_account_detail(*row, settings)

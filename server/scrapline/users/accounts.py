@@ -52,7 +52,7 @@ async def save_account_fields(
             message = f"departmentId={values['department_id']} is unknown"
             raise InvalidInputError(ErrorCode.UNKNOWN_DEPARTMENT, message) from error
         raise
-    publish_user_changed(session, user.id)
+    await publish_user_changed(session, user.id)
 
 
 async def create_account(session: AsyncSession, fields: AccountFields, settings: Settings) -> User:
@@ -97,7 +97,7 @@ async def deactivate_account(session: AsyncSession, user: User) -> None:
 async def activate_account(session: AsyncSession, user_id: UUID) -> None:
     user = await lock_account(session, user_id)
     user.active = True
-    publish_user_changed(session, user.id)
+    await publish_user_changed(session, user.id)
 
 
 async def replace_code(session: AsyncSession, user: User, *, settings: Settings, now: datetime) -> IssuedCode:

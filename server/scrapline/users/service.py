@@ -15,10 +15,7 @@ from scrapline.auth.access import (
 from scrapline.config import Settings
 from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.models import Role, User
-from scrapline.statements import USER_ID
 from scrapline.users.schemas import UserPermissions, UserProfile
-
-ASSIGNABLE_USER_STATEMENT = select(User).where(User.id == USER_ID, User.active).with_for_update(read=True)
 
 
 def build_user_profile(user: User, settings: Settings) -> UserProfile:
@@ -46,7 +43,15 @@ async def list_users(session: AsyncSession) -> Sequence[User]:
 
 async def get_assignable_user(session: AsyncSession, user_id: UUID) -> User:
     """Return an active user. The shared row lock delays a concurrent deactivation until the commit."""
-    user = await session.scalar(ASSIGNABLE_USER_STATEMENT, {"user_id": user_id})
+    user = await session.scalar(
+        select(User).where(User.id == user_id, User.active).with_for_update(read=True)
+    )
     if user is None:
         raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"user id={user_id} is unknown or inactive")
     return user
+
+
+async def lock_active_agent(session: AsyncSession, user_id: UUID) -> User | None:
+    """Return the user if they are an active agent. The lock delays a deactivation or role change."""
+    statement = select(User).where(User.id == user_id, User.active, User.role == Role.AGENT)
+    return (await session.scalars(statement.with_for_update(read=True))).one_or_none()

@@ -2,17 +2,15 @@ from sqlalchemy import Boolean, case, literal_column
 
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Stage, Vehicle
 from scrapline.models.vehicle import UNPAID_PREDICATE
-from scrapline.statements import SchemaBundle
 from scrapline.vehicles.schemas import Balance
 
 # The predicate has no parameters: a generic plan cannot match them to a partial index.
 UNPAID_FILTER = literal_column(f"({UNPAID_PREDICATE})", Boolean)
-# SQL form of `build_balance`.
-BALANCE = SchemaBundle(
-    Balance,
-    Vehicle,
-    due_paise=case((UNCANCELLED_VEHICLE_FILTER, Vehicle.agreed_price_paise - Vehicle.paid_paise)),
-    is_unpaid=UNPAID_FILTER.is_(True),
+# These columns are the SQL form of `build_balance`.
+BALANCE_COLUMNS = (
+    Vehicle.paid_paise,
+    case((UNCANCELLED_VEHICLE_FILTER, Vehicle.agreed_price_paise - Vehicle.paid_paise)).label("due_paise"),
+    UNPAID_FILTER.is_(True).label("is_unpaid"),
 )
 
 

@@ -5,11 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
 from scrapline.core.errors import ConflictError, ErrorCode
+from scrapline.core.vehicle_locks import require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
 from scrapline.models import OrderRecord, OrderRecordKind, User, Vehicle
-from scrapline.pickups.loading import require_uncancelled_vehicle
 from scrapline.vehicles.access import CERTIFICATE_ROLES, can_record_certificate
-from scrapline.vehicles.loading import load_vehicle, load_vehicle_for_update
+from scrapline.vehicles.loading import load_vehicle, lock_vehicle_with_records
 from scrapline.vehicles.records import append_order_record
 from scrapline.vehicles.schemas import DepositCertificateUpdate
 
@@ -28,7 +28,7 @@ async def record_deposit_certificate(
     ):
         return await load_vehicle(session, vehicle_id)
     require_role(user, CERTIFICATE_ROLES)
-    vehicle = await load_vehicle_for_update(session, vehicle_id)
+    vehicle = await lock_vehicle_with_records(session, vehicle_id)
     if not can_record_certificate(user, vehicle):
         require_uncancelled_vehicle(vehicle)
         message = f"stage={vehicle.stage} is not between collected and dismantled"

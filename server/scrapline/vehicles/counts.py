@@ -1,12 +1,13 @@
 from collections.abc import Iterable
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy import ColumnElement, RowMapping, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.core.database import force_custom_plans
-from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
+from scrapline.leads.search import build_name_or_registration_filter
 from scrapline.models import (
     HELD_VEHICLE_FILTER,
     IN_PROCESS_STAGES,
@@ -20,57 +21,61 @@ from scrapline.models import (
     VehicleTotals,
     build_enum_filter,
 )
-from scrapline.statements import NOW
 from scrapline.vehicles.balance import UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import StageCount, StageCounts, VehicleCounts
 
-IN_PROCESS_COUNTS_STATEMENT = (
-    select(
-        *(func.count().filter(Vehicle.stage == stage).label(stage) for stage in IN_PROCESS_STAGES),
-        func.count().filter(build_overdue_filter(NOW)).label("overdue"),
+
+def select_in_process_counts(now: datetime) -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            *(func.count().filter(Vehicle.stage == stage).label(stage) for stage in IN_PROCESS_STAGES),
+            func.count().filter(build_overdue_filter(now)).label("overdue"),
+        )
+        .select_from(Vehicle)
+        .where(IN_PROCESS_VEHICLE_FILTER)
     )
-    .select_from(Vehicle)
-    .where(IN_PROCESS_VEHICLE_FILTER)
-)
 
 
-def build_count_statement(condition: ColumnElement[bool]) -> Select[int]:
-    return select(func.count()).select_from(Vehicle).where(condition).correlate(None)
+def select_count(*conditions: ColumnElement[bool]) -> Select[int]:
+    """Return an uncorrelated subquery, which reads only the partial index that matches `conditions`."""
+    return select(func.count()).select_from(Vehicle).where(*conditions).correlate(None)
 
 
-# Each count is a separate subquery, so that it reads only its partial index.
-CANCELLED_COUNT = build_count_statement(~UNCANCELLED_VEHICLE_FILTER)
-HELD_COUNT = build_count_statement(HELD_VEHICLE_FILTER)
-UNPAID_COUNT = build_count_statement(UNPAID_FILTER)
-COUNTS_STATEMENT = IN_PROCESS_COUNTS_STATEMENT.add_columns(
-    select(VehicleTotals.closed_count).label(Stage.CLOSED),
-    select(VehicleTotals.cancelled_count).label("cancelled"),
-    HELD_COUNT.label("held"),
-    UNPAID_COUNT.label("unpaid"),
-)
-
-# A lead is converted if and only if it has an uncancelled vehicle, so this count needs no join.
-MATCHING_UNCANCELLED_COUNT = (
-    select(func.count())
-    .where(build_enum_filter(Lead.status, [LeadStatus.CONVERTED]), NAME_OR_REGISTRATION_FILTER)
-    .correlate(None)
-    .scalar_subquery()
-)
-# PostgreSQL estimates that a third of all vehicles are unpaid, so a join would read every matching lead.
-LEAD_MATCHES = (
-    select(NAME_OR_REGISTRATION_FILTER).where(Lead.id == Vehicle.lead_id).correlate(Vehicle).scalar_subquery()
-)
-SEARCH_COUNTS_STATEMENT = (
-    IN_PROCESS_COUNTS_STATEMENT.join(Vehicle.lead)
-    .where(NAME_OR_REGISTRATION_FILTER)
-    .add_columns(
-        (MATCHING_UNCANCELLED_COUNT - func.count()).label(Stage.CLOSED),
-        CANCELLED_COUNT.join(Vehicle.lead).where(NAME_OR_REGISTRATION_FILTER).label("cancelled"),
-        HELD_COUNT.where(LEAD_MATCHES).label("held"),
-        UNPAID_COUNT.where(LEAD_MATCHES).label("unpaid"),
+def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
+    return select_in_process_counts(now).add_columns(
+        select(VehicleTotals.closed_count).label(Stage.CLOSED),
+        select(VehicleTotals.cancelled_count).label("cancelled"),
+        select_count(HELD_VEHICLE_FILTER).label("held"),
+        select_count(UNPAID_FILTER).label("unpaid"),
     )
-)
+
+
+def select_search_counts(search: str, now: datetime) -> Select[*tuple[Any, ...]]:
+    search_filter = build_name_or_registration_filter(search)
+    # A lead is converted if and only if it has an uncancelled vehicle, so this count needs no join.
+    uncancelled_count = (
+        select(func.count())
+        .where(build_enum_filter(Lead.status, [LeadStatus.CONVERTED]), search_filter)
+        .select_from(Lead)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    # PostgreSQL estimates that a third of all vehicles are unpaid, so a join would read every matching lead.
+    lead_matches = (
+        select(search_filter).where(Lead.id == Vehicle.lead_id).correlate(Vehicle).scalar_subquery()
+    )
+    return (
+        select_in_process_counts(now)
+        .join(Vehicle.lead)
+        .where(search_filter)
+        .add_columns(
+            (uncancelled_count - func.count()).label(Stage.CLOSED),
+            select_count(~UNCANCELLED_VEHICLE_FILTER, search_filter).join(Vehicle.lead).label("cancelled"),
+            select_count(HELD_VEHICLE_FILTER, lead_matches).label("held"),
+            select_count(UNPAID_FILTER, lead_matches).label("unpaid"),
+        )
+    )
 
 
 def build_stage_counts(counts: RowMapping, stages: Iterable[Stage]) -> StageCounts:
@@ -83,17 +88,14 @@ def build_stage_counts(counts: RowMapping, stages: Iterable[Stage]) -> StageCoun
 
 
 async def count_vehicles_in_process(session: AsyncSession, now: datetime) -> StageCounts:
-    result = await session.execute(IN_PROCESS_COUNTS_STATEMENT, {"now": now})
+    result = await session.execute(select_in_process_counts(now))
     return build_stage_counts(result.mappings().one(), IN_PROCESS_STAGES)
 
 
 async def count_vehicles(session: AsyncSession, search: str, user: User, now: datetime) -> VehicleCounts:
     if search:
         await force_custom_plans(session)
-    result = await session.execute(
-        SEARCH_COUNTS_STATEMENT if search else COUNTS_STATEMENT,
-        {"now": now, **build_search_parameters(search)},
-    )
+    result = await session.execute(select_search_counts(search, now) if search else select_all_counts(now))
     counts = result.mappings().one()
     stage_counts = build_stage_counts(counts, Stage)
     return VehicleCounts.from_entity(

@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
 from scrapline.core.errors import ConflictError, ErrorCode
+from scrapline.core.vehicle_locks import require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
 from scrapline.models import Lead, NotificationKind, OrderRecord, OrderRecordKind, User, Vehicle
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
-from scrapline.pickups.loading import require_uncancelled_vehicle
 from scrapline.vehicles.access import HOLD_ROLES
 from scrapline.vehicles.loading import load_vehicle
 from scrapline.vehicles.records import append_order_record
@@ -25,7 +25,7 @@ async def append_hold_record(session: AsyncSession, vehicle: Vehicle, record: Or
     if pickup and pickup.is_open:
         kind = NotificationKind.PICKUP_HELD if vehicle.is_held else NotificationKind.PICKUP_RELEASED
         await notify_agent(session, kind, pickup, vehicle, actor=record.user, now=record.occurred_at)
-        publish_pickup_changed(session, pickup)
+        await publish_pickup_changed(session, pickup)
 
 
 async def propagate_hold(session: AsyncSession, lead: Lead, now: datetime) -> None:

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import require_edit_access, require_role
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.events import publish_lead_changed
@@ -29,7 +30,6 @@ from scrapline.models import (
     User,
     Vehicle,
 )
-from scrapline.pickups.loading import lock_vehicles
 from scrapline.vehicles.access import FILE_CORRECTION_ROLES
 from scrapline.vehicles.holds import propagate_hold
 from scrapline.vehicles.loading import load_vehicle, load_vehicles

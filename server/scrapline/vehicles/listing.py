@@ -1,13 +1,15 @@
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, null, select
+from sqlalchemy import Row, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
 from scrapline.core.database import force_custom_plans
 from scrapline.core.pagination import fetch_page
+from scrapline.leads.queries import LEAD_SUBJECT_COLUMNS
 from scrapline.leads.schemas import LeadSubject
-from scrapline.leads.search import NAME_OR_REGISTRATION_FILTER, build_search_parameters
+from scrapline.leads.search import build_name_or_registration_filter
 from scrapline.models import (
     CURRENT_PICKUP_STATUSES,
     HELD_VEHICLE_FILTER,
@@ -15,73 +17,81 @@ from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
     Lead,
     Pickup,
-    Role,
     Stage,
     User,
     Vehicle,
     build_enum_filter,
 )
 from scrapline.pickups.schemas import PickupTime
-from scrapline.statements import NOW, SchemaBundle, cache_statement
-from scrapline.vehicles.balance import BALANCE, UNPAID_FILTER
+from scrapline.vehicles.balance import BALANCE_COLUMNS, UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
-from scrapline.vehicles.schemas import VehicleListQuery, VehiclePage, VehicleSummary
-
-IS_CURRENT_PICKUP = and_(
-    Pickup.vehicle_id == Vehicle.id, build_enum_filter(Pickup.status, CURRENT_PICKUP_STATUSES)
-)
-FILTERS_BY_QUERY_FIELD = {
-    # Phones are not searched, because some roles may not see them.
-    "search": NAME_OR_REGISTRATION_FILTER,
-    "in_process": IN_PROCESS_VEHICLE_FILTER,
-    "overdue": build_overdue_filter(NOW),
-    "unpaid": UNPAID_FILTER,
-    "held": HELD_VEHICLE_FILTER,
-    "cancelled": ~UNCANCELLED_VEHICLE_FILTER,
-}
+from scrapline.vehicles.schemas import Balance, VehicleListQuery, VehiclePage, VehicleSummary
 
 
-def select_vehicle_summaries(role: Role) -> Select[VehicleSummary]:
-    summary = SchemaBundle(
-        VehicleSummary,
-        Vehicle,
-        subject=SchemaBundle(LeadSubject, Lead),
-        is_overdue=build_overdue_filter(NOW),
-        balance=BALANCE if role in PAYMENT_VIEWER_ROLES else null(),
-        pickup_time=SchemaBundle(PickupTime, Pickup),
+def select_vehicle_summaries(now: datetime) -> Select[*tuple[Any, ...]]:
+    """Select the columns that `build_vehicle_summary` reads."""
+    is_current_pickup = and_(
+        Pickup.vehicle_id == Vehicle.id, build_enum_filter(Pickup.status, CURRENT_PICKUP_STATUSES)
     )
-    return select(summary).join_from(Vehicle, Lead).outerjoin_from(Vehicle, Pickup, IS_CURRENT_PICKUP)
+    return (
+        select(
+            Vehicle.id,
+            Vehicle.stage,
+            Vehicle.stage_entered_at,
+            Vehicle.hold_reason,
+            Vehicle.cancelled_at,
+            Vehicle.cover_media_id,
+            build_overdue_filter(now).label("is_overdue"),
+            Pickup.scheduled_at,
+            Pickup.slot,
+            *LEAD_SUBJECT_COLUMNS,
+            *BALANCE_COLUMNS,
+        )
+        .join_from(Vehicle, Lead)
+        .outerjoin_from(Vehicle, Pickup, is_current_pickup)
+    )
 
 
-@cache_statement
-def build_list_statement(
-    role: Role, stage: Stage | None, *filters: ColumnElement[bool]
-) -> Select[VehicleSummary]:
-    statement = select_vehicle_summaries(role).where(*filters)
-    if stage:
-        statement = statement.where(build_enum_filter(Vehicle.stage, [stage]), UNCANCELLED_VEHICLE_FILTER)
-    return statement
+def build_vehicle_summary(row: Row[*tuple[Any, ...]], user: User) -> VehicleSummary:
+    return VehicleSummary.from_entity(
+        row,
+        subject=LeadSubject.model_validate(row),
+        balance=Balance.model_validate(row) if user.role in PAYMENT_VIEWER_ROLES else None,
+        pickup_time=PickupTime.model_validate(row) if row.scheduled_at else None,
+    )
 
 
 async def list_vehicles(
     session: AsyncSession, query: VehicleListQuery, user: User, now: datetime
 ) -> VehiclePage:
-    if query.unpaid:
-        require_role(user, PAYMENT_VIEWER_ROLES)
+    statement = select_vehicle_summaries(now)
     if query.search:
         await force_custom_plans(session)
-    filters = [
-        condition for field_name, condition in FILTERS_BY_QUERY_FIELD.items() if getattr(query, field_name)
-    ]
+        # Phones are not searched, because some roles may not see them.
+        statement = statement.where(build_name_or_registration_filter(query.search))
+    if query.stage:
+        statement = statement.where(
+            build_enum_filter(Vehicle.stage, [query.stage]), UNCANCELLED_VEHICLE_FILTER
+        )
+    if query.in_process:
+        statement = statement.where(IN_PROCESS_VEHICLE_FILTER)
+    if query.overdue:
+        statement = statement.where(build_overdue_filter(now))
+    if query.unpaid:
+        require_role(user, PAYMENT_VIEWER_ROLES)
+        statement = statement.where(UNPAID_FILTER)
+    if query.held:
+        statement = statement.where(HELD_VEHICLE_FILTER)
+    if query.cancelled:
+        statement = statement.where(~UNCANCELLED_VEHICLE_FILTER)
+
     # A work queue starts with the vehicle that has waited longest; other lists with the latest move.
     is_work_queue = query.overdue or query.unpaid or query.stage not in (None, Stage.CLOSED)
-    vehicles, next_cursor = await fetch_page(
+    rows, next_cursor = await fetch_page(
         session,
-        build_list_statement(user.role, query.stage, *filters),
-        {"now": now, **build_search_parameters(query.search)},
+        statement,
         sort_column=Vehicle.stage_entered_at,
         page_query=query,
         descending=not is_work_queue,
-        reuse_plan=True,
     )
-    return VehiclePage(items=vehicles, next_cursor=next_cursor)
+    return VehiclePage(items=[build_vehicle_summary(row, user) for row in rows], next_cursor=next_cursor)

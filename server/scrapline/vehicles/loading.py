@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from scrapline.core.errors import NotFoundError
+from scrapline.core.vehicle_locks import lock_vehicle
 from scrapline.models import EvidenceAddition, OrderRecord, Pickup, StageRecord, Vehicle
-from scrapline.pickups.loading import lock_vehicle
 
 
 async def load_vehicles(session: AsyncSession, vehicle_filter: ColumnElement[bool]) -> Sequence[Vehicle]:
@@ -36,6 +36,6 @@ async def load_vehicle(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
     return vehicles[0]
 
 
-async def load_vehicle_for_update(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
+async def lock_vehicle_with_records(session: AsyncSession, vehicle_id: UUID) -> Vehicle:
     await lock_vehicle(session, vehicle_id)
     return await load_vehicle(session, vehicle_id)

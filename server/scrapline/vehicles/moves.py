@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import require_role
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode
+from scrapline.core.vehicle_locks import require_no_hold, require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
 from scrapline.models import OrderRecord, OrderRecordKind, Stage, StageRecord, StageRecordKind, User, Vehicle
-from scrapline.pickups.loading import require_no_hold, require_uncancelled_vehicle
 from scrapline.pickups.progress import FormerAgentError, complete_current_pickup, reopen_current_pickup
 from scrapline.vehicles.access import (
     ROLLBACK_ROLES,
@@ -21,7 +21,7 @@ from scrapline.vehicles.derived_columns import build_certificate_key
 from scrapline.vehicles.errors import StageConflictError
 from scrapline.vehicles.evidence import get_effective_evidence
 from scrapline.vehicles.holds import propagate_hold
-from scrapline.vehicles.loading import load_vehicle, load_vehicle_for_update
+from scrapline.vehicles.loading import load_vehicle, lock_vehicle_with_records
 from scrapline.vehicles.records import append_order_record, append_stage_record, read_evidence_columns
 from scrapline.vehicles.registrations import get_lead_id, lock_registration, require_available_registration
 from scrapline.vehicles.requirements import lacks_gas_cylinder_answer
@@ -54,7 +54,7 @@ async def advance_stage(
     # A replay has a stale expected_stage, so check stage_move.id first.
     if not await claim_write_id(session, stage_move, "advance_stage", target_id=vehicle_id, user=user):
         return await load_vehicle(session, vehicle_id)
-    vehicle = await load_vehicle_for_update(session, vehicle_id)
+    vehicle = await lock_vehicle_with_records(session, vehicle_id)
     require_uncancelled_vehicle(vehicle)
     next_stage = get_next_stage(vehicle, stage_move, now)
     is_allowed = next_stage in get_allowed_stages(user, vehicle)

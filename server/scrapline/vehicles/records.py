@@ -42,7 +42,7 @@ async def save_records(session: AsyncSession, vehicle: Vehicle) -> None:
             message = f"scrapping_certificate_key={scrapping_key} belongs to another vehicle"
             raise ConflictError(ErrorCode.SCRAPPING_CERTIFICATE_IN_USE, message) from error
         raise
-    publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
+    await publish_event(session, VehicleStageEvent(vehicle_id=vehicle.id), ALL_USERS)
 
 
 async def append_stage_record(session: AsyncSession, vehicle: Vehicle, record: StageRecord) -> None:

@@ -12,8 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.database import acquire_advisory_lock
 from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
+from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, Stage, Vehicle
-from scrapline.pickups.loading import lock_vehicles
 from scrapline.vehicles.loading import load_vehicles
 
 

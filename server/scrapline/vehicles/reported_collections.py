@@ -18,7 +18,7 @@ from scrapline.models import (
 from scrapline.notifications.service import notify_user
 from scrapline.pickups.events import publish_pickup_changed
 from scrapline.pickups.rebooking_tasks import choose_rebooking_assignee
-from scrapline.vehicles.loading import load_vehicle_for_update
+from scrapline.vehicles.loading import lock_vehicle_with_records
 from scrapline.vehicles.records import append_order_record
 
 
@@ -26,7 +26,7 @@ async def report_collection(
     session: AsyncSession, *, vehicle_id: UUID, agent_id: UUID, now: datetime
 ) -> None:
     """Record the agent's report once, and notify the current agent and the staff who book pickups."""
-    vehicle = await load_vehicle_for_update(session, vehicle_id)
+    vehicle = await lock_vehicle_with_records(session, vehicle_id)
     agent = await session.get_one(User, agent_id)
     if vehicle.stage != Stage.PICKUP_SCHEDULED or vehicle.reported_collector_name == agent.name:
         return
@@ -46,4 +46,4 @@ async def report_collection(
             pickup_id=pickup.id,
             now=now,
         )
-    publish_pickup_changed(session, pickup)
+    await publish_pickup_changed(session, pickup)

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Executable, and_, any_, func, or_, select, true
+from sqlalchemy import ColumnElement, and_, any_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import SALES_ROLES
@@ -29,9 +29,8 @@ from scrapline.models import (
 )
 from scrapline.notifications.service import notify_user
 from scrapline.pickups.booking import update_pickup
-from scrapline.pickups.loading import get_vehicle_for_update
+from scrapline.pickups.loading import lock_vehicle_with_pickups
 from scrapline.pickups.schemas import PickupChanges
-from scrapline.statements import cache_statement
 from scrapline.tasks.automatic_tasks import reassign_tasks
 from scrapline.users.accounts import lock_account
 from scrapline.users.service import get_assignable_user
@@ -67,17 +66,13 @@ def build_open_pickup_filter(user_id: UUID) -> ColumnElement[bool]:
     return and_(Pickup.agent_id == user_id, OPEN_PICKUP_FILTER)
 
 
-@cache_statement
-def build_open_work_statement(user_id: UUID) -> Executable:
-    return select(
+async def count_open_work(session: AsyncSession, user_id: UUID) -> OpenWork:
+    statement = select(
         select(func.count()).where(build_open_lead_filter(user_id)).label("lead_count"),
         select(func.count()).where(build_open_task_filter(user_id)).label("task_count"),
         select(func.count()).where(build_open_pickup_filter(user_id)).label("pickup_count"),
     ).where(User.id == user_id)
-
-
-async def count_open_work(session: AsyncSession, user_id: UUID) -> OpenWork:
-    counts = (await session.execute(build_open_work_statement(user_id))).one_or_none()
+    counts = (await session.execute(statement)).one_or_none()
     if counts is None:
         raise NotFoundError("user", user_id)
     return OpenWork.model_validate(counts)
@@ -88,7 +83,7 @@ async def reassign_pickups(
 ) -> None:
     vehicle_ids = await session.scalars(select(Pickup.vehicle_id).where(build_open_pickup_filter(user_id)))
     for vehicle_id in vehicle_ids:
-        pickup = (await get_vehicle_for_update(session, vehicle_id)).current_pickup
+        pickup = (await lock_vehicle_with_pickups(session, vehicle_id)).current_pickup
         # The pickup may have been finished or reassigned before the lock was granted.
         if pickup is None or not pickup.is_open or pickup.agent_id != user_id:
             continue

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
 from scrapline.core.errors import NotFoundError
+from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.leads import customers
 from scrapline.leads.customer_schemas import CustomerChanges
 from scrapline.models import (
@@ -18,7 +19,6 @@ from scrapline.models import (
     User,
     Vehicle,
 )
-from scrapline.pickups.loading import lock_vehicles
 from scrapline.vehicles.loading import load_vehicles
 from scrapline.vehicles.records import append_order_record
 

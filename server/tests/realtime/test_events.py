@@ -120,7 +120,7 @@ async def test_dashboard_tick_reaches_only_managers_and_admins(
 async def test_rollback_discards_the_event(connect_user, session, agent):
     socket = await connect_user(agent)
 
-    publish_event(session, TaskChangedEvent(task_id=uuid4()), ALL_USERS)
+    await publish_event(session, TaskChangedEvent(task_id=uuid4()), ALL_USERS)
     await session.rollback()
 
     assert await receive_committed_event_types(socket, session) == set()

@@ -52,7 +52,7 @@ async def test_sign_out_closes_only_the_socket_of_that_device(
 async def test_new_role_applies_to_an_open_socket(connect_user, session, telecaller, manager_client):
     socket = await connect_user(telecaller)
     telecaller.role = Role.YARD
-    publish_user_changed(session, telecaller.id)
+    await publish_user_changed(session, telecaller.id)
     await session.commit()
 
     (await manager_client.post("/leads", json=build_lead_create())).raise_for_status()
