@@ -1,7 +1,8 @@
 """Request dependencies. They are `async` because FastAPI runs synchronous dependencies in a thread pool."""
 
+import asyncio
 from collections.abc import AsyncIterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -17,6 +18,10 @@ from scrapline.core.mail import Mailer
 from scrapline.notifications.gateway import PushGateway
 from scrapline.realtime.hub import EventHub
 
+# Each login in progress reserves a rate limit attempt and can wait for a row lock on a pooled connection.
+# Unlimited concurrency would let a burst of valid logins exhaust both.
+MAX_CONCURRENT_LOGINS = 4
+
 
 @dataclass(frozen=True)
 class AppContext:
@@ -27,6 +32,9 @@ class AppContext:
     event_hub: EventHub
     push_gateway: PushGateway
     executor: Executor
+    login_semaphore: asyncio.Semaphore = field(
+        default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_LOGINS)
+    )
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:

@@ -2,8 +2,11 @@ import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
+from typing import Any
 
 from fastapi import FastAPI
+from pydantic import BaseModel
+from pydantic.json_schema import JsonSchemaMode, models_json_schema
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from scrapline.audit.router import router as audit_router
@@ -24,18 +27,21 @@ from scrapline.dependencies import AppContext
 from scrapline.erasure.router import router as erasure_router
 from scrapline.home.router import router as home_router
 from scrapline.intake.router import router as lead_import_router
+from scrapline.intake.schemas import ImportForm, PreviewForm
 from scrapline.intake.website_router import router as website_inquiries_router
 from scrapline.leads.customer_router import router as customers_router
 from scrapline.leads.follow_up_router import router as follow_ups_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
 from scrapline.media.router import router as media_router
+from scrapline.media.schemas import MediaForm
 from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
 from scrapline.notifications.router import router as notifications_router
 from scrapline.payments.router import router as payments_router
 from scrapline.pickups.router import router as pickups_router
 from scrapline.realtime.hub import EventHub
 from scrapline.realtime.router import router as realtime_router
+from scrapline.realtime.schemas import ServerEvent, SocketAuthentication
 from scrapline.reports.router import router as reports_router
 from scrapline.tasks.router import router as tasks_router
 from scrapline.users.account_router import router as accounts_router
@@ -75,6 +81,26 @@ ROUTERS = (
 )
 
 
+# FastAPI sees neither WebSocket frames nor the multipart bodies that routes parse themselves.
+UNDECLARED_MODELS: list[tuple[type[BaseModel], JsonSchemaMode]] = [
+    (ImportForm, "validation"),
+    (MediaForm, "validation"),
+    (PreviewForm, "validation"),
+    (ServerEvent, "serialization"),
+    (SocketAuthentication, "validation"),
+]
+
+
+class Application(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        document = super().openapi()
+        _references, schemas = models_json_schema(
+            UNDECLARED_MODELS, ref_template="#/components/schemas/{model}"
+        )
+        document["components"]["schemas"] |= schemas["$defs"]
+        return document
+
+
 def create_app(
     settings: Settings,
     clock: Clock,
@@ -90,7 +116,7 @@ def create_app(
             yield
         await engine.dispose()
 
-    app = FastAPI(
+    app = Application(
         title="Scrapline",
         version=version("scrapline"),
         lifespan=lifespan,

@@ -9,7 +9,7 @@ from scrapline.audit.register_rows import list_register_rows
 from scrapline.audit.rendering import render_audit_file, render_register_file
 from scrapline.audit.schemas import RegisterQuery
 from scrapline.auth.access import AUDIT_ROLES, require_role
-from scrapline.auth.dependencies import DetachedUser
+from scrapline.auth.dependencies import UserWithoutTransaction
 from scrapline.core.files import ExportedFile
 from scrapline.dependencies import Context, CurrentTime
 
@@ -18,7 +18,7 @@ router = APIRouter(tags=["audit"])
 
 @router.post("/vehicles/{vehicle_id}/audit-file")
 async def export_audit_file(
-    vehicle_id: UUID, context: Context, user: DetachedUser, now: CurrentTime
+    vehicle_id: UUID, context: Context, user: UserWithoutTransaction, now: CurrentTime
 ) -> ExportedFile:
     require_role(user, AUDIT_ROLES)
     async with context.session_factory() as session:
@@ -27,7 +27,9 @@ async def export_audit_file(
 
 
 @router.post("/vehicle-register")
-async def export_vehicle_register(query: RegisterQuery, context: Context, user: DetachedUser) -> ExportedFile:
+async def export_vehicle_register(
+    query: RegisterQuery, context: Context, user: UserWithoutTransaction
+) -> ExportedFile:
     require_role(user, AUDIT_ROLES)
     async with context.session_factory() as session:
         rows = await list_register_rows(session, query, context.settings.business_timezone)

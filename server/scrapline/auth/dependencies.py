@@ -46,7 +46,7 @@ async def get_current_admin(user: CurrentUser) -> User:
 CurrentAdmin = Annotated[User, Depends(get_current_admin)]
 
 
-async def get_detached_user(
+async def get_user_without_transaction(
     request: Request, access_token: AccessToken, context: Context, now: CurrentTime
 ) -> User:
     """Authenticate without keeping a pooled connection, for a route that then does slow work."""
@@ -54,14 +54,14 @@ async def get_detached_user(
         return await get_current_user(request, access_token, session, context.settings, now)
 
 
-DetachedUser = Annotated[User, Depends(get_detached_user)]
+UserWithoutTransaction = Annotated[User, Depends(get_user_without_transaction)]
 
 
-async def get_detached_admin(user: DetachedUser) -> User:
+async def get_admin_without_transaction(user: UserWithoutTransaction) -> User:
     return await get_current_admin(user)
 
 
-DetachedAdmin = Annotated[User, Depends(get_detached_admin)]
+AdminWithoutTransaction = Annotated[User, Depends(get_admin_without_transaction)]
 
 
 async def get_client_address(request: Request) -> str:

@@ -9,7 +9,7 @@ from scrapline.auth import rate_limits
 from scrapline.auth.code_mail import send_code_mail
 from scrapline.auth.codes import InvalidCodeError, get_account_code, issue_code, revoke_codes
 from scrapline.auth.passwords import hash_password, verify_password
-from scrapline.auth.rate_limits import RateLimitKey, clear_attempts, count_attempt, uncount_attempt
+from scrapline.auth.rate_limits import RateLimitKey, clear_attempts, release_attempt, reserve_attempt
 from scrapline.auth.schemas import CodeRedemption, PasswordChange
 from scrapline.auth.service import get_user_for_update, revoke_user_sessions
 from scrapline.config import Settings
@@ -37,7 +37,7 @@ async def replace_password(
 async def change_password(
     context: AppContext, password_change: PasswordChange, *, user: User, device_session_id: UUID
 ) -> None:
-    await count_attempt(context, [RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)])
+    await reserve_attempt(context, [RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)])
     # In a retry after a lost response, new_password is already the current one.
     if not (
         await verify_password(password_change.current_password, user.password_hash)
@@ -61,7 +61,7 @@ async def change_password(
 async def redeem_code(context: AppContext, redemption: CodeRedemption, client_address: str) -> User:
     settings, now = context.settings, context.clock.now()
     rate_limit_keys = [RateLimitKey(rate_limits.CODES_PER_ADDRESS, client_address)]
-    await count_attempt(context, rate_limit_keys)
+    await reserve_attempt(context, rate_limit_keys)
     async with context.session_factory() as session:
         account_code = await get_account_code(session, redemption.code, settings=settings, now=now)
 
@@ -78,17 +78,17 @@ async def redeem_code(context: AppContext, redemption: CodeRedemption, client_ad
     if is_retry:
         # A used code confirms a guess of the password, so the limit of a login applies too.
         password_key = RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)
-        await count_attempt(context, [password_key])
+        await reserve_attempt(context, [password_key])
         if not await verify_password(redemption.password, user.password_hash):
             raise InvalidCodeError
         rate_limit_keys.append(password_key)
-    await uncount_attempt(context, rate_limit_keys)
+    await release_attempt(context, rate_limit_keys)
     return user
 
 
 async def count_reset_request(context: AppContext, *, email: str, client_address: str) -> None:
     address_key = RateLimitKey(rate_limits.RESET_REQUESTS_PER_ADDRESS, client_address)
-    await count_attempt(context, [address_key, RateLimitKey(rate_limits.RESET_REQUESTS_PER_EMAIL, email)])
+    await reserve_attempt(context, [address_key, RateLimitKey(rate_limits.RESET_REQUESTS_PER_EMAIL, email)])
 
 
 async def mail_reset_code(context: AppContext, email: str) -> None:

@@ -39,7 +39,7 @@ class RateLimitKey:
         return hash_with_secret_key(f"{self.limit.name}:{self.subject}", settings)
 
 
-async def count_attempt(context: AppContext, keys: Sequence[RateLimitKey]) -> None:
+async def reserve_attempt(context: AppContext, keys: Sequence[RateLimitKey]) -> None:
     """Count one attempt against each of `keys`, or raise `RateLimitError` and count none.
 
     Call it before checking the secret, so that parallel requests cannot exceed a limit. It commits its own
@@ -70,8 +70,8 @@ async def count_attempt(context: AppContext, keys: Sequence[RateLimitKey]) -> No
         await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_hash.in_(expired_keys)))
 
 
-async def uncount_attempt(context: AppContext, keys: Sequence[RateLimitKey]) -> None:
-    """Reverse `count_attempt` after a success, so that only failures accumulate."""
+async def release_attempt(context: AppContext, keys: Sequence[RateLimitKey]) -> None:
+    """Reverse `reserve_attempt` after a success, so that only failures accumulate."""
     async with context.session_factory.begin() as session:
         for key in keys:
             await session.execute(

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks
 
 from scrapline.auth import password_changes, service
-from scrapline.auth.dependencies import AccessToken, ClientAddress, DetachedUser
+from scrapline.auth.dependencies import AccessToken, ClientAddress, UserWithoutTransaction
 from scrapline.auth.schemas import (
     AuthTokens,
     CodeRedemption,
@@ -38,7 +38,7 @@ async def log_out(body: RefreshTokenRequest, session: DatabaseSession) -> None:
 @router.post("/change-password", status_code=204)
 async def change_password(
     password_change: PasswordChange,
-    user: DetachedUser,
+    user: UserWithoutTransaction,
     access_token: AccessToken,
     context: Context,
     now: CurrentTime,

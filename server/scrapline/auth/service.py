@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager
 
 from scrapline.auth import rate_limits
 from scrapline.auth.passwords import verify_password
-from scrapline.auth.rate_limits import RateLimitKey, count_attempt, uncount_attempt
+from scrapline.auth.rate_limits import RateLimitKey, release_attempt, reserve_attempt
 from scrapline.auth.schemas import AuthTokens, Credentials
 from scrapline.auth.tokens import create_access_token, hash_token, read_device_session_id
 from scrapline.config import Settings
@@ -35,18 +35,19 @@ async def authenticate_credentials(
         RateLimitKey(rate_limits.PASSWORDS_PER_ADDRESS, client_address),
         RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, credentials.email),
     ]
-    await count_attempt(context, rate_limit_keys)
+    await reserve_attempt(context, rate_limit_keys)
     async with context.session_factory() as session:
         user = await session.scalar(select(User).where(User.email == credentials.email))
     is_password_correct = await verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not is_password_correct:
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-    await uncount_attempt(context, rate_limit_keys)
+    await release_attempt(context, rate_limit_keys)
     return user
 
 
 async def log_in(context: AppContext, credentials: Credentials, client_address: str) -> AuthTokens:
-    verified_user = await authenticate_credentials(context, credentials, client_address)
+    async with context.login_semaphore:
+        verified_user = await authenticate_credentials(context, credentials, client_address)
     async with context.session_factory.begin() as session:
         # A password change or deactivation may have committed while bcrypt ran.
         user = await get_user_for_update(session, verified_user.id)

@@ -7,10 +7,16 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
 from starlette.datastructures import FormData, UploadFile
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
+
+
+def describe_multipart_body(form_model: type[BaseModel]) -> dict[str, object]:
+    """Return a route's `openapi_extra`. `form_model` must be in `main.UNDECLARED_MODELS`."""
+    schema = {"$ref": f"#/components/schemas/{form_model.__name__}"}
+    return {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}}}
 
 
 def require_file_part(form: FormData) -> UploadFile:

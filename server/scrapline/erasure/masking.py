@@ -11,10 +11,11 @@ from sqlalchemy.orm import InstrumentedAttribute
 from scrapline.core.database import force_custom_plans
 from scrapline.models import Comment, Customer, Entity, Interaction, Lead, Notification, Task
 from scrapline.models.base import extract_digits
+from scrapline.models.lead import UNPARSED_COLUMN_NAMES
 
 # Each model has a `build_digits_index` of these columns, in this order.
 FREE_TEXT_COLUMNS: dict[type[Entity], list[InstrumentedAttribute[str]]] = {
-    Lead: [Lead.notes],
+    Lead: [Lead.notes, *(getattr(Lead, name) for name in UNPARSED_COLUMN_NAMES)],
     Interaction: [Interaction.note],
     Task: [Task.title, Task.description],
     Comment: [Comment.text],
@@ -29,7 +30,7 @@ def build_phone_pattern(phone: str) -> str:
     return rf"(?<!\d)(?:\+?{number.country_code}[ -]?|0)?{digits}(?!\d)"
 
 
-def select_quotations(model: type[Entity], phone: str) -> Select[Entity]:
+def select_rows_with_phone(model: type[Entity], phone: str) -> Select[Entity]:
     columns = FREE_TEXT_COLUMNS[model]
     digits = extract_digits(*(column.key for column in columns))
     return select(model).where(
@@ -41,7 +42,7 @@ def select_quotations(model: type[Entity], phone: str) -> Select[Entity]:
     )
 
 
-async def mask_quotations(session: AsyncSession, customer: Customer, leads: Sequence[Lead]) -> None:
+async def mask_customer_details(session: AsyncSession, customer: Customer, leads: Sequence[Lead]) -> None:
     """Only a row that holds the phone is changed, because a name alone may be another person's."""
     phone_pattern = build_phone_pattern(customer.phone)
     details = {customer.name, customer.address}
@@ -54,7 +55,7 @@ async def mask_quotations(session: AsyncSession, customer: Customer, leads: Sequ
 
     await force_custom_plans(session)
     for model, columns in FREE_TEXT_COLUMNS.items():
-        for row in await session.scalars(select_quotations(model, customer.phone).with_for_update()):
+        for row in await session.scalars(select_rows_with_phone(model, customer.phone).with_for_update()):
             for column in columns:
                 # The mask keeps the text's length, on which a comment's mention spans depend.
                 masked_text = pattern.sub(lambda match: "*" * len(match[0]), getattr(row, column.key))

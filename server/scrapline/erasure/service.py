@@ -6,7 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.erasure.masking import mask_quotations
+from scrapline.erasure.masking import mask_customer_details
 from scrapline.erasure.redaction import finish_follow_up_tasks, redact_leads, redact_tasks
 from scrapline.leads.customers import has_vehicle, lock_customer, lock_leads
 from scrapline.models import AppliedWrite, Erasure, Notification, User
@@ -29,10 +29,10 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
         raise ConflictError(ErrorCode.CUSTOMER_HAS_VEHICLE, f"customer id={customer_id} has a vehicle")
 
     lead_ids = [lead.id for lead in leads]
-    await mask_quotations(session, customer, leads)
+    await mask_customer_details(session, customer, leads)
     await redact_leads(session, leads, now)
     await finish_follow_up_tasks(session, lead_ids, now)
-    task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids)
+    task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids, now=now)
     await delete_notifications(
         session, Notification.lead_id.in_(lead_ids) | Notification.task_id.in_(task_ids)
     )

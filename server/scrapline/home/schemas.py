@@ -6,6 +6,7 @@ from pydantic import Field
 
 from scrapline.core.pagination import Page
 from scrapline.core.schemas import ApiModel
+from scrapline.core.task_names import TaskName
 from scrapline.leads.schemas import LeadSubject, LeadSummary
 from scrapline.models import PickupStatus
 from scrapline.pickups.schemas import PickupTime
@@ -41,7 +42,7 @@ class DueFollowUp(LeadSummary):
 
 
 class UnreadMention(CommentSummary):
-    task_title: str
+    task: TaskName
 
 
 class AssignedPickupPage(Page[AssignedPickup]):

@@ -150,7 +150,7 @@ def build_team_task_section(context: SectionContext) -> Section[TaskSummary]:
 
 
 def build_unread_mention(comment: Comment) -> UnreadMention:
-    return UnreadMention.from_entity(comment, segments=split_segments(comment), task_title=comment.task.title)
+    return UnreadMention.from_entity(comment, segments=split_segments(comment))
 
 
 def build_mention_section(context: SectionContext) -> Section[UnreadMention]:

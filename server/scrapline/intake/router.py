@@ -3,13 +3,20 @@ from typing import TypeVar
 from fastapi import APIRouter, Depends, Request
 
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
-from scrapline.auth.dependencies import DetachedUser
-from scrapline.core.multipart import require_file_part, translate_validation_errors
+from scrapline.auth.dependencies import UserWithoutTransaction
+from scrapline.core.multipart import describe_multipart_body, require_file_part, translate_validation_errors
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.intake import lead_import
 from scrapline.intake.limits import MAX_FILE_BYTES
 from scrapline.intake.preview import build_preview
-from scrapline.intake.schemas import ImportOptions, ImportPreview, ImportResult, PreviewOptions
+from scrapline.intake.schemas import (
+    ImportForm,
+    ImportOptions,
+    ImportPreview,
+    ImportResult,
+    PreviewForm,
+    PreviewOptions,
+)
 from scrapline.intake.uploads import parse_upload
 
 # Includes the options and the multipart framing.
@@ -18,7 +25,7 @@ MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 OptionsT = TypeVar("OptionsT", bound=PreviewOptions)
 
 
-async def require_importer(user: DetachedUser) -> None:
+async def require_importer(user: UserWithoutTransaction) -> None:
     require_role(user, MANAGEMENT_ROLES)
 
 
@@ -32,21 +39,19 @@ async def read_upload(request: Request, options_class: type[OptionsT]) -> tuple[
             return content, options_class.model_validate_json(str(form.get("options", "{}")))
 
 
-@router.post("/preview", max_body_size=MAX_BODY_BYTES)
+@router.post("/preview", max_body_size=MAX_BODY_BYTES, openapi_extra=describe_multipart_body(PreviewForm))
 async def preview_lead_import(
     request: Request, session: DatabaseSession, context: Context, settings: AppSettings
 ) -> ImportPreview:
-    """Takes multipart/form-data: `file`, and optionally `options`, JSON with `sheetIndex` and `matches`."""
     content, options = await read_upload(request, PreviewOptions)
     parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, settings.phone_region)
     return await build_preview(session, parsed_file, settings.phone_region)
 
 
-@router.post("", max_body_size=MAX_BODY_BYTES)
+@router.post("", max_body_size=MAX_BODY_BYTES, openapi_extra=describe_multipart_body(ImportForm))
 async def import_leads(
     request: Request, session: DatabaseSession, context: Context, settings: AppSettings, now: CurrentTime
 ) -> ImportResult:
-    """Takes the same parts as the preview. `options` also requires `ownerIds`."""
     content, options = await read_upload(request, ImportOptions)
     parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, settings.phone_region)
     return await lead_import.import_leads(

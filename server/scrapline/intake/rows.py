@@ -16,7 +16,7 @@ from scrapline.intake.schemas import (
     NewRow,
 )
 from scrapline.intake.tables import SheetRow
-from scrapline.models import LeadSource, TextCode
+from scrapline.models import LeadSource
 
 EMPTY_PLACEHOLDER = re.compile(
     r"[-.\u2013\u2014]+|#?n/a|n\.?a\.?|null|none|#(ref|value)!|#name\?", re.IGNORECASE
@@ -28,13 +28,14 @@ CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufe
 MAX_QUOTED_LENGTH = 40
 
 MULTILINE_FIELDS = (ImportField.PHONE, ImportField.ADDRESS, ImportField.NOTES)
-# A value that its parser does not recognize is kept in the notes, under this code.
-OPTIONAL_FIELD_PARSERS = (
-    (ImportField.REGISTRATION_NUMBER, TextCode.IMPORTED_REGISTRATION, values.parse_registration),
-    (ImportField.YEAR, TextCode.IMPORTED_YEAR, values.parse_year),
-    (ImportField.FUEL, TextCode.IMPORTED_FUEL, values.parse_fuel),
-    (ImportField.SOURCE, TextCode.IMPORTED_SOURCE, values.parse_source),
-)
+OPTIONAL_FIELD_PARSERS = {
+    ImportField.REGISTRATION_NUMBER: values.parse_registration,
+    ImportField.YEAR: values.parse_year,
+    ImportField.FUEL: values.parse_fuel,
+    ImportField.SOURCE: values.parse_source,
+}
+# Each field of `UnparsedCells` is this prefix followed by an `ImportField`.
+UNPARSED_PREFIX = "unparsed_"
 
 
 def read_cells(row: SheetRow, matches: list[ColumnMatch]) -> dict[ImportField, str]:
@@ -48,19 +49,17 @@ def read_cells(row: SheetRow, matches: list[ColumnMatch]) -> dict[ImportField, s
 
 
 def parse_cells(cells: dict[ImportField, str], phone_region: str) -> dict[str, object]:
-    parsed: dict[ImportField, object] = dict(cells)
-    notes = [cells.get(ImportField.NOTES, "")]
+    parsed: dict[str, object] = {field.value: cell for field, cell in cells.items()}
     phone_cell = values.remove_number_format(cells.get(ImportField.PHONE, ""))
     parsed[ImportField.PHONE] = values.parse_first_phone(phone_cell, phone_region)
     if values.PHONE_SEPARATOR.search(phone_cell):
-        notes.append(TextCode.IMPORTED_PHONE.build_text(phone_cell))
-    for field, text_code, parse_value in OPTIONAL_FIELD_PARSERS:
+        parsed[UNPARSED_PREFIX + ImportField.PHONE] = phone_cell
+    for field, parse_value in OPTIONAL_FIELD_PARSERS.items():
         if field in cells:
             parsed[field] = parse_value(cells[field])
             if parsed[field] is None:
-                notes.append(text_code.build_text(cells[field]))
-    parsed[ImportField.NOTES] = "\n".join(notes)
-    return {field.value: value for field, value in parsed.items() if value is not None}
+                parsed[UNPARSED_PREFIX + field] = cells[field]
+    return {field: value for field, value in parsed.items() if value is not None}
 
 
 def parse_row(row: SheetRow, matches: list[ColumnMatch], phone_region: str) -> NewRow | InvalidRow:
@@ -82,7 +81,8 @@ def parse_row(row: SheetRow, matches: list[ColumnMatch], phone_region: str) -> N
     except ValidationError as error:
         # After the checks above, length is the only constraint that can fail.
         for issue in error.errors():
-            error_codes.setdefault(ImportField(to_snake(str(issue["loc"][0]))), CellErrorCode.TOO_LONG)
+            field_name = to_snake(str(issue["loc"][0])).removeprefix(UNPARSED_PREFIX)
+            error_codes.setdefault(ImportField(field_name), CellErrorCode.TOO_LONG)
 
     errors = [
         CellError(field=field, code=code, value=cells.get(field, "")[:MAX_QUOTED_LENGTH])

@@ -5,8 +5,8 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from scrapline.core.schemas import ApiModel, RequestModel
-from scrapline.intake.limits import MAX_COLUMN_COUNT, MAX_OWNER_COUNT
-from scrapline.leads.schemas import LeadFields
+from scrapline.intake.limits import MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_OWNER_COUNT
+from scrapline.leads.schemas import LeadFields, UnparsedCells
 
 
 class ImportField(StrEnum):
@@ -46,6 +46,15 @@ class PreviewOptions(RequestModel):
 
 class ImportOptions(PreviewOptions):
     owner_ids: list[UUID] = Field(min_length=1, max_length=MAX_OWNER_COUNT)
+
+
+class PreviewForm(ApiModel):
+    file: bytes = Field(max_length=MAX_FILE_BYTES)
+    options: PreviewOptions = PreviewOptions()
+
+
+class ImportForm(PreviewForm):
+    options: ImportOptions
 
 
 class ImportColumn(ApiModel):
@@ -91,7 +100,7 @@ class DuplicateRow(ImportRow):
     earlier_row_number: int | None
 
 
-class NewRow(LeadFields):
+class NewRow(LeadFields, UnparsedCells):
     row_number: int
 
 

@@ -21,7 +21,6 @@ from scrapline.models import (
     LeadSource,
     LeadStatus,
     NotificationKind,
-    TextCode,
 )
 from scrapline.notifications.service import notify_user
 
@@ -57,7 +56,6 @@ async def add_lead(session: AsyncSession, inquiry: WebsiteInquiry, phone: str, n
 def add_repeat_note(session: AsyncSession, lead: Lead, inquiry: WebsiteInquiry, now: datetime) -> None:
     vehicle_details = [inquiry.registration_number, inquiry.make, inquiry.model, inquiry.year, inquiry.fuel]
     lines = [
-        TextCode.WEBSITE_INQUIRY.build_text(inquiry.customer_name),
         " · ".join(str(detail) for detail in vehicle_details if detail),
         inquiry.address,
         inquiry.notes,
@@ -65,6 +63,7 @@ def add_repeat_note(session: AsyncSession, lead: Lead, inquiry: WebsiteInquiry, 
     session.add(
         Interaction(
             lead_id=lead.id,
+            inquirer_name=inquiry.customer_name,
             type=InteractionType.NOTE,
             note="\n".join(filter(None, lines)),
             occurred_at=now,

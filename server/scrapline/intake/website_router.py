@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, HTTPException
 from fastapi.security import APIKeyHeader
 
 from scrapline.auth.dependencies import ClientAddress
-from scrapline.auth.rate_limits import RateLimit, RateLimitKey, count_attempt
+from scrapline.auth.rate_limits import RateLimit, RateLimitKey, reserve_attempt
 from scrapline.core.errors import ErrorCode, UnauthorizedError
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.intake import website_inquiries
@@ -25,7 +25,7 @@ async def require_intake_key(
     expected_key = context.settings.intake_key
     if expected_key is None:
         raise HTTPException(404)
-    await count_attempt(context, [RateLimitKey(INQUIRIES_PER_ADDRESS, address)])
+    await reserve_attempt(context, [RateLimitKey(INQUIRIES_PER_ADDRESS, address)])
     # compare_digest raises TypeError for a str that is not ASCII.
     if not hmac.compare_digest((intake_key or "").encode(), expected_key.get_secret_value().encode()):
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "X-Intake-Key header does not match INTAKE_KEY")

@@ -7,7 +7,7 @@ from scrapline.config import Settings
 from scrapline.dependencies import AppContext
 from scrapline.leads.follow_ups import build_follow_up_task_filter
 from scrapline.leads.ownership import replace_inactive_owner
-from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind, TextCode
+from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Task, TaskKind
 from scrapline.notifications.service import notify_user
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import publish_task_changed
@@ -22,7 +22,7 @@ async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Setti
         .where(build_follow_up_task_filter(lead.id), UNFINISHED_TASK_FILTER)
         .with_for_update(key_share=True)
     ) or Task(kind=TaskKind.FOLLOW_UP, lead_id=lead.id, created_at=now)
-    task.title = TextCode.FOLLOW_UP_TASK.build_text(lead.customer_name)
+    task.title = lead.customer_name
     task.assignee_id = lead.owner_id
     task.due_at = calculate_due_at(now, settings.business_timezone)
     session.add(task)

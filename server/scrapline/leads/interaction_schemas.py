@@ -50,4 +50,5 @@ class InteractionDetail(ApiModel):
     note: str
     callback_at: datetime | None
     occurred_at: datetime
+    inquirer_name: str | None = Field(description="Set on the note of a repeated website inquiry.")
     can_edit: bool

@@ -49,6 +49,7 @@ LEAD_SUMMARY_COLUMNS = (
     Lead.status,
     Lead.next_follow_up_at,
     Lead.resolved_at,
+    Lead.erased_at,
     Lead.created_at,
 )
 

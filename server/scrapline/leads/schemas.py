@@ -108,6 +108,7 @@ class LeadSummary(LeadSubject):
     status: LeadStatus
     next_follow_up_at: datetime | None
     resolved_at: datetime | None
+    erased_at: datetime | None = Field(description="If set, `customerName` and all other text is empty.")
     created_at: datetime
 
 
@@ -137,9 +138,18 @@ class CancelledVehicle(ApiModel):
     hold_reason: str | None
 
 
-class LeadDetail(LeadSummary):
+class UnparsedCells(ApiModel):
+    """The imported cells that could not be stored, or stored in full, in their own fields."""
+
+    unparsed_phone: Note = ""
+    unparsed_registration_number: Note = ""
+    unparsed_year: Note = ""
+    unparsed_fuel: Note = ""
+    unparsed_source: Note = ""
+
+
+class LeadDetail(LeadSummary, UnparsedCells):
     customer_id: UUID | None = Field(description="null once the customer is erased.")
-    erased_at: datetime | None
     phone: str
     formatted_phone: str
     address: str

@@ -14,7 +14,7 @@ from scrapline.leads.follow_ups import build_follow_up_task_filter, calculate_fi
 from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
-from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, TextCode, User
+from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 
 
@@ -100,7 +100,7 @@ async def change_lead_status(
         lead_id=lead.id,
         user=user,
         status=status_update.status,
-        lost_reason=TextCode.ERASED_TEXT.build_text() if lead.erased_at else status_update.lost_reason,
+        lost_reason="" if lead.erased_at else status_update.lost_reason,
         occurred_at=max(status_update.get_occurred_at(now), lead.created_at),
         received_at=now,
     )

@@ -8,13 +8,13 @@ from fastapi.responses import FileResponse
 from starlette.datastructures import FormData, UploadFile
 
 from scrapline.auth.access import require_role
-from scrapline.auth.dependencies import CurrentUser, DetachedUser
-from scrapline.core.multipart import require_file_part, translate_validation_errors
+from scrapline.auth.dependencies import CurrentUser, UserWithoutTransaction
+from scrapline.core.multipart import describe_multipart_body, require_file_part, translate_validation_errors
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.media import service
 from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
 from scrapline.media.limits import MAX_FILE_BYTES
-from scrapline.media.schemas import MediaDetail, MediaUpload
+from scrapline.media.schemas import MediaDetail, MediaForm, MediaUpload
 from scrapline.media.storage import get_content_path, get_thumbnail_path, translate_storage_errors
 from scrapline.models import Media, User
 
@@ -23,7 +23,7 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 router = APIRouter(prefix="/media", tags=["media"])
 
 
-async def get_uploader(user: DetachedUser) -> User:
+async def get_uploader(user: UserWithoutTransaction) -> User:
     require_role(user, UPLOADER_ROLES)
     return user
 
@@ -45,11 +45,15 @@ async def build_file_response(path: Path, media: Media) -> FileResponse:
     return FileResponse(path, headers=headers, stat_result=stat_result)
 
 
-@router.post("", status_code=201, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+@router.post(
+    "",
+    status_code=201,
+    max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
+    openapi_extra=describe_multipart_body(MediaForm),
+)
 async def upload_media(
     request: Request, user: Annotated[User, Depends(get_uploader)], context: Context, now: CurrentTime
 ) -> MediaDetail:
-    """Takes multipart/form-data with the parts `id`, `vehicleId`, `category`, `ageMs` and `file`."""
     # The form parser writes a large file to TMPDIR, which can be full too.
     with translate_storage_errors():
         async with request.form(max_files=1, max_fields=len(MediaUpload.model_fields)) as form:

@@ -1,14 +1,21 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from scrapline.core.schemas import ApiModel
 from scrapline.idempotency import QueueableWrite
+from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.models import MediaCategory, MediaKind
 
 
 class MediaUpload(QueueableWrite):
     vehicle_id: UUID
     category: MediaCategory
+
+
+class MediaForm(MediaUpload):
+    file: bytes = Field(max_length=MAX_FILE_BYTES)
 
 
 class HashedMediaUpload(MediaUpload):

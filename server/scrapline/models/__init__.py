@@ -49,7 +49,6 @@ from scrapline.models.task import (
     TaskStatus,
 )
 from scrapline.models.task_change import TaskChange, TaskChangeKind
-from scrapline.models.text_code import TextCode
 from scrapline.models.user import CAN_LOG_IN_FILTER, Department, DeviceSession, Role, User
 from scrapline.models.vehicle import (
     HELD_VEHICLE_FILTER,
@@ -126,7 +125,6 @@ __all__ = [
     "TaskKind",
     "TaskPriority",
     "TaskStatus",
-    "TextCode",
     "User",
     "Vehicle",
     "VehicleTotals",

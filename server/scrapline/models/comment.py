@@ -22,7 +22,7 @@ class MentionSpan(TypedDict):
 class Comment(Entity):
     __tablename__ = "comments"
     __table_args__ = (
-        CheckConstraint("char_length(text) BETWEEN 1 AND 2000", name="text_length"),
+        CheckConstraint("char_length(text) BETWEEN 1 AND 2000 OR erased_at IS NOT NULL", name="text_length"),
         Index(None, "task_id", "created_at"),
         build_digits_index("ix_comments_digits", "text"),
     )
@@ -34,6 +34,7 @@ class Comment(Entity):
     created_at: Mapped[datetime]
     received_at: Mapped[datetime]
     edited_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
 
     task: Mapped[Task] = relationship(lazy="raise", innerjoin=True)
     user: Mapped[User] = relationship(lazy="raise", innerjoin=True)

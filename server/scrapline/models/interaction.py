@@ -40,6 +40,8 @@ class Interaction(Entity):
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
     # NULL for the note of a website inquiry, which no user wrote.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The name that was entered in the website's form.
+    inquirer_name: Mapped[str | None]
     type: Mapped[InteractionType]
     outcome: Mapped[Outcome | None]
     note: Mapped[str]

@@ -30,6 +30,15 @@ OPEN_LEAD_STATUSES = (LeadStatus.NEW, LeadStatus.CONTACTED, LeadStatus.INTERESTE
 OPEN_PREDICATE = "status IN ('new', 'contacted', 'interested')"
 
 
+UNPARSED_COLUMN_NAMES = (
+    "unparsed_phone",
+    "unparsed_registration_number",
+    "unparsed_year",
+    "unparsed_fuel",
+    "unparsed_source",
+)
+
+
 class Fuel(StrEnum):
     PETROL = auto()
     DIESEL = auto()
@@ -104,7 +113,7 @@ class Lead(Entity):
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_converted_trigram", "search_text", predicate="status = 'converted'"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
-        build_digits_index("ix_leads_digits", "notes"),
+        build_digits_index("ix_leads_digits", "notes", *UNPARSED_COLUMN_NAMES),
     )
 
     customer_id: Mapped[UUID | None]
@@ -125,6 +134,12 @@ class Lead(Entity):
     year: Mapped[int | None]
     fuel: Mapped[Fuel | None]
     notes: Mapped[str]
+    # These hold the imported cells that could not be stored, or stored in full, in their own columns.
+    unparsed_phone: Mapped[str] = mapped_column(default="", server_default="")
+    unparsed_registration_number: Mapped[str] = mapped_column(default="", server_default="")
+    unparsed_year: Mapped[str] = mapped_column(default="", server_default="")
+    unparsed_fuel: Mapped[str] = mapped_column(default="", server_default="")
+    unparsed_source: Mapped[str] = mapped_column(default="", server_default="")
     quoted_price_paise: Mapped[int | None] = mapped_column(BigInteger)
     search_text: Mapped[str]
     next_follow_up_at: Mapped[datetime | None]

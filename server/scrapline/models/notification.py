@@ -3,10 +3,9 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from scrapline.models.base import Base, Entity, build_digits_index
-from scrapline.models.user import User
 
 
 class NotificationKind(StrEnum):
@@ -65,12 +64,6 @@ class Notification(Entity):
     push_status: Mapped[PushStatus] = mapped_column(default=PushStatus.PENDING)
     push_attempt_count: Mapped[int] = mapped_column(default=0)
     next_push_at: Mapped[datetime | None]
-
-    actor: Mapped[User | None] = relationship(lazy="raise", foreign_keys=actor_id)
-
-    @property
-    def actor_name(self) -> str | None:
-        return self.actor.name if self.actor else None
 
 
 class MutedNotificationKind(Base):

@@ -59,6 +59,8 @@ class Pickup(Entity):
     start_lng: Mapped[float | None]
     start_accuracy_meters: Mapped[float | None]
     failure_reason: Mapped[str | None]
+    # True if a rollback failed the pickup because its agent could no longer perform it.
+    is_agent_unavailable: Mapped[bool] = mapped_column(default=False, server_default="false")
     finished_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     # Counts the changes of agent, time and address, and the reopenings.

@@ -72,6 +72,7 @@ class Task(Entity):
     )
 
     kind: Mapped[TaskKind]
+    # An automatic task is worded from `kind`, and its `title` holds the customer's name or registration.
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -92,6 +93,7 @@ class Task(Entity):
     # Counts the reopenings. A pickup task copies the revision of its pickup.
     revision: Mapped[int] = mapped_column(default=0, server_default="0")
     reopened_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
 
     assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)
     creator: Mapped[User | None] = relationship(lazy="raise", viewonly=True, foreign_keys=creator_id)

@@ -4,14 +4,13 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from scrapline.dependencies import AppContext
 from scrapline.models import Notification, PushStatus
 from scrapline.notifications.gateway import PushGateway
 from scrapline.notifications.preferences import is_muted
 from scrapline.notifications.push_text import PUSH_TITLES, format_push_body
-from scrapline.notifications.schemas import NotificationDetail
+from scrapline.notifications.queries import get_notification_detail
 
 RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1), timedelta(minutes=5))
 SEND_TIMEOUT_SECONDS = 10
@@ -23,6 +22,7 @@ logger = logging.getLogger(__name__)
 async def send_push(session: AsyncSession, notification: Notification, gateway: PushGateway) -> PushStatus:
     if await is_muted(session, notification.user_id, notification.kind):
         return PushStatus.MUTED
+    detail = await get_notification_detail(session, notification.id)
     notification.push_attempt_count += 1
     try:
         # The savepoint keeps a gateway's failed statement from aborting the record of this attempt.
@@ -31,18 +31,18 @@ async def send_push(session: AsyncSession, notification: Notification, gateway: 
                 session,
                 user_id=notification.user_id,
                 title=PUSH_TITLES[notification.kind],
-                body=format_push_body(notification.subject),
-                data=NotificationDetail.model_validate(notification),
+                body=format_push_body(detail),
+                data=detail,
             )
     except Exception:
-        if notification.push_attempt_count <= len(RETRY_DELAYS):
-            return PushStatus.PENDING
+        will_retry = notification.push_attempt_count <= len(RETRY_DELAYS)
         logger.exception(
-            "push of notification id=%s failed after attempt_count=%s",
+            "push of notification id=%s failed after attempt_count=%s, will_retry=%s",
             notification.id,
             notification.push_attempt_count,
+            will_retry,
         )
-        return PushStatus.FAILED
+        return PushStatus.PENDING if will_retry else PushStatus.FAILED
     return PushStatus.SENT
 
 
@@ -51,7 +51,6 @@ async def deliver_next_push(session: AsyncSession, gateway: PushGateway, now: da
     notification = await session.scalar(
         select(Notification)
         .where(Notification.next_push_at <= now)
-        .options(joinedload(Notification.actor))
         .order_by(Notification.next_push_at)
         .limit(1)
         .with_for_update(of=Notification, skip_locked=True)

@@ -1,6 +1,7 @@
 """English text for a gateway whose pushes the operating system displays without running the app."""
 
-from scrapline.models import NotificationKind, TextCode
+from scrapline.models import NotificationKind, TaskKind
+from scrapline.notifications.schemas import NotificationDetail
 
 PUSH_TITLES = {
     NotificationKind.PICKUP_BOOKED: "New pickup",
@@ -22,15 +23,18 @@ PUSH_TITLES = {
     NotificationKind.TASK_REOPENED: "Task reopened",
     NotificationKind.WEBSITE_INQUIRY: "Website inquiry",
 }
-TASK_TITLES_BY_CODE = {
-    TextCode.ERASED_TASK.build_text(): "Task about an erased customer",
-    TextCode.FOLLOW_UP_TASK.build_text(): "Follow up with",
-    TextCode.PICKUP_TASK.build_text(): "Pick up",
-    TextCode.REBOOKING_TASK.build_text(): "Rebook pickup for",
+TASK_TITLE_PREFIXES = {
+    TaskKind.MANUAL: "",
+    TaskKind.FOLLOW_UP: "Follow up with ",
+    TaskKind.PICKUP: "Pick up ",
+    TaskKind.REBOOKING: "Rebook pickup for ",
 }
 
 
-def format_push_body(subject: str) -> str:
-    """Replace the `TextCode` that begins the title of an automatic or erased task."""
-    first_word, separator, remainder = subject.partition(" ")
-    return TASK_TITLES_BY_CODE.get(first_word, first_word) + separator + remainder
+def format_push_body(notification: NotificationDetail) -> str:
+    task = notification.task
+    if task is None:
+        return notification.subject
+    if task.erased_at and not task.title:
+        return "Task about an erased customer"
+    return TASK_TITLE_PREFIXES[task.kind] + task.title

@@ -7,6 +7,7 @@ from pydantic import Field
 
 from scrapline.core.pagination import Page
 from scrapline.core.schemas import ApiModel, RequestModel
+from scrapline.core.task_names import TaskName
 from scrapline.models import NotificationKind
 
 MAX_PENDING_PUSHES = 100
@@ -24,6 +25,7 @@ class NotificationDetail(ApiModel):
     lead_id: UUID | None
     pickup_id: UUID | None
     task_id: UUID | None
+    task: TaskName | None = Field(description="Its `title` equals `subject`.")
     created_at: datetime
     read_at: datetime | None
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.models import Pickup, PickupStatus, Task, TaskKind, TaskStatus, TextCode, User, Vehicle
+from scrapline.models import Pickup, PickupStatus, Task, TaskKind, TaskStatus, User, Vehicle
 from scrapline.pickups.slots import SLOT_DURATION
 from scrapline.tasks.events import publish_task_changed, publish_task_event
 from scrapline.tasks.timeline import change_assignee
@@ -22,7 +22,7 @@ TASK_STATUS_BY_PICKUP_STATUS = {
 def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
     return Task(
         kind=TaskKind.PICKUP,
-        title=TextCode.PICKUP_TASK.build_text(vehicle.lead.registration_number),
+        title=vehicle.lead.registration_number,
         assignee_id=pickup.agent_id,
         creator_id=creator.id,
         vehicle_id=vehicle.id,

@@ -10,7 +10,7 @@ from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from scrapline.core.vehicle_locks import require_no_hold
 from scrapline.idempotency import ConditionalWrite, claim_write_id
-from scrapline.models import NotificationKind, Pickup, PickupStatus, TextCode, User, Vehicle
+from scrapline.models import NotificationKind, Pickup, PickupStatus, User, Vehicle
 from scrapline.pickups.access import can_open_pickup, can_perform_pickup
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.pickups.loading import get_pickup_for_update, require_open_pickup
@@ -117,7 +117,8 @@ async def reopen_current_pickup(
             pickup.reset_to_scheduled()
             pickup.mark_revised(now)
         else:
-            pickup.mark_failed(TextCode.AGENT_UNAVAILABLE.build_text(), now)
+            pickup.mark_failed(reason="", failed_at=now)
+            pickup.is_agent_unavailable = True
         await sync_pickup_task(session, pickup)
         await publish_pickup_changed(session, pickup)
 

@@ -18,7 +18,6 @@ from scrapline.models import (
     Task,
     TaskKind,
     TaskPriority,
-    TextCode,
     User,
     Vehicle,
 )
@@ -67,7 +66,7 @@ async def add_rebooking_task(
     assignee = await choose_rebooking_assignee(session, vehicle.id)
     task = Task(
         kind=TaskKind.REBOOKING,
-        title=TextCode.REBOOKING_TASK.build_text(vehicle.lead.registration_number),
+        title=vehicle.lead.registration_number,
         description=failed_pickup.failure_reason,
         assignee_id=assignee.id,
         vehicle_id=vehicle.id,

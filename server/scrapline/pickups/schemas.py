@@ -66,6 +66,7 @@ class PickupSummary(PickupTime):
     agent: UserReference
     status: PickupStatus
     failure_reason: str | None = Field(description="null unless the user may open the pickup.")
+    is_agent_unavailable: bool
     can_open: bool
 
 
@@ -84,6 +85,7 @@ class PickupDetail(PickupTime):
     started_at: datetime | None
     finished_at: datetime | None
     failure_reason: str | None
+    is_agent_unavailable: bool
     revision: int = Field(description="The number of times that the booking was changed or reopened.")
     hold_reason: str | None
     reported_collector_name: str | None = Field(description="A former agent who reported the collection.")

@@ -42,5 +42,6 @@ class CommentDetail(CommentSummary):
     text: str
     mentions: list[UUID]
     edited_at: datetime | None
+    erased_at: datetime | None
     has_unread_mention: bool
     can_edit: bool

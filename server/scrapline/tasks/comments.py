@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
 from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Comment, Erasure, Notification, Task, User
+from scrapline.models import Comment, Notification, Task, User
 from scrapline.notifications.service import update_notification_details
 from scrapline.tasks.access import build_visible_task_filter
 from scrapline.tasks.comment_schemas import CommentCreate, CommentFields
@@ -26,7 +26,7 @@ async def save_comment(
     # An edit keeps a mention whose user has since been renamed or deactivated.
     name_index |= index_existing_mentions(comment)
     previous_user_ids = comment.mentioned_user_ids
-    comment.text = fields.text
+    comment.text, comment.erased_at = fields.text, None
     comment.mention_spans = find_mention_spans(fields.text, name_index, fields.mentions)
     session.add(comment)
 
@@ -37,10 +37,9 @@ async def save_comment(
     await publish_task_changed(session, task, previous_user_ids=removed_user_ids)
 
 
-async def require_no_later_erasure(session: AsyncSession, task: Task, occurred_at: datetime) -> None:
-    """A comment that was queued before an erasure must not restore the customer's details."""
-    has_later_erasure = exists().where(Erasure.created_at > occurred_at, Erasure.item_ids.contains([task.id]))
-    if await session.scalar(select(has_later_erasure)):
+def require_no_later_erasure(task: Task, occurred_at: datetime) -> None:
+    """Raise ConflictError for a comment that was queued before an erasure, since it may name the customer."""
+    if task.erased_at and task.erased_at > occurred_at:
         message = f"task id={task.id} was erased after occurred_at={occurred_at}"
         raise ConflictError(ErrorCode.CUSTOMER_ERASED, message)
 
@@ -52,7 +51,7 @@ async def add_comment(
         return
     task = await get_task_for_update(session, task_id, user)
     occurred_at = comment_create.get_occurred_at(now)
-    await require_no_later_erasure(session, task, occurred_at)
+    require_no_later_erasure(task, occurred_at)
     comment = Comment(
         id=comment_create.id,
         task_id=task.id,

@@ -7,8 +7,9 @@ from pydantic import MISSING, Field, model_validator
 
 from scrapline.core.pagination import Page, PageQuery
 from scrapline.core.schemas import ApiModel, Note, RequestModel, Timestamp
+from scrapline.core.task_names import TaskName
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWrite
-from scrapline.models import TaskChangeKind, TaskKind, TaskPriority, TaskStatus
+from scrapline.models import TaskChangeKind, TaskPriority, TaskStatus
 from scrapline.tasks.comment_schemas import CommentDetail
 from scrapline.users.schemas import UserReference
 
@@ -73,10 +74,8 @@ class TaskSubject(ApiModel):
     registration_number: str | None
 
 
-class TaskSummary(ApiModel):
+class TaskSummary(TaskName):
     id: UUID
-    kind: TaskKind
-    title: str
     assignee: UserReference
     due_at: datetime
     priority: TaskPriority
@@ -107,6 +106,7 @@ class TaskChangeDetail(ApiModel):
 
 class TaskDetail(TaskSummary):
     description: str
+    is_agent_unavailable: bool = Field(description="The cause of a rebooking task without a description.")
     creator: UserReference | None
     created_at: datetime
     comments: list[CommentDetail]

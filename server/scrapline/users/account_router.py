@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from scrapline.auth.code_mail import send_code_mail
 from scrapline.auth.codes import issue_code
-from scrapline.auth.dependencies import CurrentAdmin, CurrentUser, DetachedAdmin
+from scrapline.auth.dependencies import AdminWithoutTransaction, CurrentAdmin, CurrentUser
 from scrapline.auth.service import get_user_for_update
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt
@@ -51,7 +51,7 @@ async def get_account(
 
 @router.post("/accounts", status_code=201)
 async def invite_user(
-    invitation: Invitation, admin: DetachedAdmin, context: Context, now: CurrentTime
+    invitation: Invitation, admin: AdminWithoutTransaction, context: Context, now: CurrentTime
 ) -> CodeDelivery | WriteReceipt:
     """Return the invitation's code, whatever `mailStatus` is.
 
@@ -69,7 +69,7 @@ async def invite_user(
 
 @router.post("/accounts/{user_id}/code")
 async def issue_account_code(
-    user_id: UUID, _admin: DetachedAdmin, context: Context, now: CurrentTime
+    user_id: UUID, _admin: AdminWithoutTransaction, context: Context, now: CurrentTime
 ) -> CodeDelivery:
     """Replace the user's codes with a new invitation, or with a reset code if they have a password."""
     async with context.session_factory.begin() as session:

@@ -19,7 +19,7 @@ async def test_an_erased_lead_has_no_contact(lead, admin_client, erase_customer)
 
     detail = (await admin_client.get(f"/leads/{lead.id}")).json()
 
-    assert (detail["customerName"], detail["formattedPhone"]) == ("[erased_customer]", "")
+    assert (detail["customerName"], detail["formattedPhone"]) == ("", "")
 
 
 async def test_an_erased_lead_offers_no_sales_action(session, lead, admin_client, erase_customer):

@@ -19,9 +19,7 @@ async def find_personal_data(session):
     columns = await session.execute(
         text(
             "SELECT table_name, column_name FROM information_schema.columns WHERE table_schema = 'public' "
-            "AND data_type IN ('text', 'character varying', 'json', 'jsonb', 'ARRAY') "
-            # Only a migration writes this large table.
-            "AND table_name <> 'localities'"
+            "AND data_type IN ('text', 'character varying', 'json', 'jsonb', 'ARRAY')"
         )
     )
     return {

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text
 
-from scrapline.erasure.masking import FREE_TEXT_COLUMNS, select_quotations
+from scrapline.erasure.masking import FREE_TEXT_COLUMNS, select_rows_with_phone
 from scrapline.models import Task
 from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity
@@ -57,7 +57,7 @@ async def test_a_phone_between_other_numbers_is_masked(session, lead, agent, era
 
 @pytest.mark.parametrize("model", FREE_TEXT_COLUMNS)
 async def test_the_search_for_quotations_can_use_the_digits_index(session, model):
-    statement = select_quotations(model, "+919811122233")
+    statement = select_rows_with_phone(model, "+919811122233")
     sql = statement.compile(session.bind, compile_kwargs={"literal_binds": True})
     await session.execute(text("SET LOCAL enable_seqscan = off"))
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from scrapline.models import Task, TaskKind, TextCode
+from scrapline.models import Task, TaskKind
 from tests.factories.persistence import save_entity
 from tests.times import NOW
 
@@ -9,7 +9,7 @@ from tests.times import NOW
 async def create_follow_up_task(session, lead):
     task = Task(
         kind=TaskKind.FOLLOW_UP,
-        title=TextCode.FOLLOW_UP_TASK.build_text(lead.customer_name),
+        title=lead.customer_name,
         assignee_id=lead.owner_id,
         lead_id=lead.id,
         due_at=NOW + timedelta(hours=9),

@@ -41,20 +41,20 @@ async def test_invalid_row_lists_each_of_its_errors(manager_client, cells, expec
         ({"Phone": "9,87,65,43,210.00"}, {"phone": "98765 43210", "notes": ""}),
         (
             {"Phone": "9876543210/9811122233"},
-            {"phone": "98765 43210", "notes": "[imported_phone] 9876543210/9811122233"},
+            {"phone": "98765 43210", "unparsedPhone": "9876543210/9811122233"},
         ),
         ({"Fuel": "PETROL/CNG", "Source": "Walk-In"}, {"fuel": "cng", "source": "walk_in"}),
         ({"Fuel": "डीज़ल", "Year": "03/2008"}, {"fuel": "diesel", "year": 2008}),
         (
             {"Source": "JustDial", "Remarks": "Urgent"},
-            {"source": "other", "notes": "Urgent\n[imported_source] JustDial"},
+            {"source": "other", "notes": "Urgent", "unparsedSource": "JustDial"},
         ),
         ({"Name": "\x1bAsha\u200b\xa0Rao"}, {"customerName": "Asha Rao"}),
         ({"Phone": "\u202a+91 98765 43210\u202c"}, {"phone": "98765 43210"}),
-        ({"Year": "08"}, {"year": None, "notes": "[imported_year] 08"}),
+        ({"Year": "08"}, {"year": None, "unparsedYear": "08"}),
         (
             {"Registration": "not known"},
-            {"registrationNumber": "", "notes": "[imported_registration] not known"},
+            {"registrationNumber": "", "unparsedRegistrationNumber": "not known"},
         ),
     ],
 )

@@ -76,7 +76,7 @@ async def test_repeat_inquiry_becomes_a_note_on_the_lead_of_that_vehicle(post_in
     await post_inquiry(registrationNumber="MPJ123", make="Tata", notes="Call after 5")
 
     interaction = await load_entity(session, Interaction, lead_id=lead.id)
-    assert interaction.note == "[website_inquiry] Asha Verma\nMPJ123 · Tata\nCall after 5"
+    assert (interaction.inquirer_name, interaction.note) == ("Asha Verma", "MPJ123 · Tata\nCall after 5")
     assert await count_rows(session, Lead) == 2
 
 

@@ -73,3 +73,6 @@ FROM unnest('{first_agent,second_agent}'::text[]) AS name;
 
 INSERT INTO applied_writes (id, target_id, user_id)
 VALUES (pg_temp.build_id('write'), pg_temp.build_id('held'), pg_temp.build_id('manager'));
+
+UPDATE leads SET notes = E'[urgent] Call\n[imported_phone] 9876543210\n9811122233\n[imported_year] 08'
+WHERE id = pg_temp.build_id('twin');

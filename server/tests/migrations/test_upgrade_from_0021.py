@@ -12,8 +12,9 @@ def test_every_row_and_column_is_kept(upgrade):
     assert upgrade.old_values.keys() - upgrade.new_values.keys() == set()
 
 
-def test_only_derived_values_change(upgrade):
+def test_only_derived_values_and_markers_change(upgrade):
     assert upgrade.list_changed_values() == {
+        "leads.notes": {"[urgent] Call"},
         "leads.registration_key": {None},
         "vehicles.certificate_key": {"x1", None},
         "vehicles.deposit_certificate_no": {"X-1", None},
@@ -24,6 +25,8 @@ def test_only_derived_values_change(upgrade):
 @pytest.mark.parametrize(
     ("table_name", "row_name", "column_name", "expected_value"),
     [
+        ("leads", "twin", "unparsed_phone", "9876543210\n9811122233"),
+        ("leads", "twin", "unparsed_year", "08"),
         ("vehicles", "twin", "hold_reason", "Open loan"),
         ("vehicles", "placeholder", "hold_reason", None),
         ("vehicles", "moved_back", "deposit_certificate_no", "X-1"),

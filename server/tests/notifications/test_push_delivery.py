@@ -52,14 +52,19 @@ async def test_push_is_sent_by_its_third_retry(session, agent, job_context):
     assert len(gateway.pushes) == 1
 
 
-async def test_failing_push_is_retried_three_times_then_logged(session, agent, job_context, caplog):
+async def test_failing_push_is_retried_three_times_and_each_attempt_is_logged(
+    session, agent, job_context, caplog
+):
     notification = await create_notification(session, agent)
     gateway = FailingPushGateway(failure_count=10)
 
     await deliver_for_ten_minutes(job_context, gateway)
 
     assert gateway.attempt_count == 4
-    assert caplog.messages == [f"push of notification id={notification.id} failed after attempt_count=4"]
+    assert caplog.messages == [
+        f"push of notification id={notification.id} failed after attempt_count={count}, will_retry={count < 4}"
+        for count in (1, 2, 3, 4)
+    ]
 
 
 async def test_failed_push_does_not_delay_the_next(session, agent, manager, job_context):

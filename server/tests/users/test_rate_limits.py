@@ -31,10 +31,15 @@ async def test_correct_password_is_refused_from_any_address_during_a_lockout(app
 
 
 async def test_lockout_does_not_affect_a_colleague_at_the_same_address(anonymous_client, agent, manager):
-    for _ in range(11):
-        await fail_logins(anonymous_client, agent, 10)
+    await fail_logins(anonymous_client, agent, 110)
 
-    assert (await log_in(anonymous_client, manager)).status_code == 200
+    assert (await log_in(anonymous_client, manager)).json()["userId"] == str(manager.id)
+
+
+async def test_110_simultaneous_valid_logins_succeed(anonymous_client, agent):
+    responses = await asyncio.gather(*(log_in(anonymous_client, agent) for _ in range(110)))
+
+    assert {response.json().get("userId") for response in responses} == {str(agent.id)}
 
 
 async def test_lockout_ends_after_15_minutes(anonymous_client, agent, clock):

@@ -272,10 +272,18 @@ const injectedRtkApi = api.injectEndpoints({
       PreviewLeadImportApiResponse,
       PreviewLeadImportApiArg
     >({
-      query: () => ({ url: `/lead-imports/preview`, method: "POST" }),
+      query: (queryArg) => ({
+        url: `/lead-imports/preview`,
+        method: "POST",
+        body: queryArg.previewForm,
+      }),
     }),
     importLeads: build.mutation<ImportLeadsApiResponse, ImportLeadsApiArg>({
-      query: () => ({ url: `/lead-imports`, method: "POST" }),
+      query: (queryArg) => ({
+        url: `/lead-imports`,
+        method: "POST",
+        body: queryArg.importForm,
+      }),
     }),
     listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
       query: (queryArg) => ({
@@ -397,7 +405,11 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
-      query: () => ({ url: `/media`, method: "POST" }),
+      query: (queryArg) => ({
+        url: `/media`,
+        method: "POST",
+        body: queryArg.mediaForm,
+      }),
     }),
     downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>({
       query: (queryArg) => ({
@@ -1070,10 +1082,14 @@ export type ListUnreadMentionsApiArg = {
 };
 export type PreviewLeadImportApiResponse =
   /** status 200 Successful Response */ ImportPreview;
-export type PreviewLeadImportApiArg = void;
+export type PreviewLeadImportApiArg = {
+  previewForm: PreviewForm;
+};
 export type ImportLeadsApiResponse =
   /** status 200 Successful Response */ ImportResult;
-export type ImportLeadsApiArg = void;
+export type ImportLeadsApiArg = {
+  importForm: ImportForm;
+};
 export type ListLeadsApiResponse =
   /** status 200 Successful Response */ LeadPage;
 export type ListLeadsApiArg = {
@@ -1151,7 +1167,9 @@ export type SearchLocalitiesApiArg = {
 };
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaDetail;
-export type UploadMediaApiArg = void;
+export type UploadMediaApiArg = {
+  mediaForm: MediaForm;
+};
 export type DownloadMediaApiResponse = unknown;
 export type DownloadMediaApiArg = {
   mediaId: string;
@@ -1799,6 +1817,8 @@ export type DueFollowUp = {
   status: LeadStatus;
   nextFollowUpAt: string | null;
   resolvedAt: string | null;
+  /** If set, `customerName` and all other text is empty. */
+  erasedAt: string | null;
   createdAt: string;
   phone: string;
 };
@@ -1839,9 +1859,12 @@ export type TaskSubject = {
   registrationNumber: string | null;
 };
 export type TaskSummary = {
-  id: string;
   kind: TaskKind;
+  /** For an automatic task, the customer's name or the registration. */
   title: string;
+  /** The time at which an erasure emptied `title`. */
+  erasedAt: string | null;
+  id: string;
   assignee: UserReference;
   dueAt: string;
   priority: TaskPriority;
@@ -1865,13 +1888,20 @@ export type CommentSegment = {
   /** The mentioned user, or null for plain text. */
   userId: string | null;
 };
+export type TaskName = {
+  kind: TaskKind;
+  /** For an automatic task, the customer's name or the registration. */
+  title: string;
+  /** The time at which an erasure emptied `title`. */
+  erasedAt: string | null;
+};
 export type UnreadMention = {
   id: string;
   taskId: string;
   user: UserReference;
   segments: CommentSegment[];
   createdAt: string;
-  taskTitle: string;
+  task: TaskName;
 };
 export type Home = {
   /** The role's sections, main work first. */
@@ -1930,6 +1960,11 @@ export type ColumnMatch = {
   columnIndex: number;
 };
 export type NewRow = {
+  unparsedPhone?: string;
+  unparsedRegistrationNumber?: string;
+  unparsedYear?: string;
+  unparsedFuel?: string;
+  unparsedSource?: string;
   customerName: string;
   phone: string;
   source: LeadSource;
@@ -1987,12 +2022,31 @@ export type ImportPreview = {
   duplicateRows: DuplicateRow[];
   invalidRows: InvalidRow[];
 };
+export type PreviewOptions = {
+  sheetIndex?: number | null;
+  /** null matches columns by header. */
+  matches?: ColumnMatch[] | null;
+};
+export type PreviewForm = {
+  file: Blob;
+  options?: PreviewOptions;
+};
 export type ImportResult = {
   importedCount: number;
   duplicateCount: number;
   invalidCount: number;
   firstFollowUpAt: string | null;
   lastFollowUpAt: string | null;
+};
+export type ImportOptions = {
+  sheetIndex?: number | null;
+  /** null matches columns by header. */
+  matches?: ColumnMatch[] | null;
+  ownerIds: string[];
+};
+export type ImportForm = {
+  file: Blob;
+  options: ImportOptions;
 };
 export type LeadSummary = {
   customerName: string;
@@ -2008,6 +2062,8 @@ export type LeadSummary = {
   status: LeadStatus;
   nextFollowUpAt: string | null;
   resolvedAt: string | null;
+  /** If set, `customerName` and all other text is empty. */
+  erasedAt: string | null;
   createdAt: string;
 };
 export type LeadPage = {
@@ -2030,6 +2086,8 @@ export type InteractionDetail = {
   note: string;
   callbackAt: string | null;
   occurredAt: string;
+  /** Set on the note of a repeated website inquiry. */
+  inquirerName: string | null;
   canEdit: boolean;
 };
 export type LeadStatusChangeDetail = {
@@ -2048,6 +2106,11 @@ export type LeadOwnerChangeDetail = {
   occurredAt: string;
 };
 export type LeadDetail = {
+  unparsedPhone?: string;
+  unparsedRegistrationNumber?: string;
+  unparsedYear?: string;
+  unparsedFuel?: string;
+  unparsedSource?: string;
   customerName: string;
   /** The chassis number if `isUnregistered`. */
   registrationNumber: string | null;
@@ -2061,10 +2124,11 @@ export type LeadDetail = {
   status: LeadStatus;
   nextFollowUpAt: string | null;
   resolvedAt: string | null;
+  /** If set, `customerName` and all other text is empty. */
+  erasedAt: string | null;
   createdAt: string;
   /** null once the customer is erased. */
   customerId: string | null;
-  erasedAt: string | null;
   phone: string;
   formattedPhone: string;
   address: string;
@@ -2187,6 +2251,15 @@ export type MediaDetail = {
   createdAt: string;
   canView: boolean;
 };
+export type MediaForm = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  vehicleId: string;
+  category: MediaCategory;
+  file: Blob;
+};
 export type NotificationKind =
   | "pickup_booked"
   | "pickup_rescheduled"
@@ -2218,6 +2291,8 @@ export type NotificationDetail = {
   leadId: string | null;
   pickupId: string | null;
   taskId: string | null;
+  /** Its `title` equals `subject`. */
+  task: TaskName | null;
   createdAt: string;
   readAt: string | null;
 };
@@ -2280,6 +2355,7 @@ export type PickupSummary = {
   status: PickupStatus;
   /** null unless the user may open the pickup. */
   failureReason: string | null;
+  isAgentUnavailable: boolean;
   canOpen: boolean;
 };
 export type StageValues = {
@@ -2526,6 +2602,7 @@ export type PickupDetail = {
   startedAt: string | null;
   finishedAt: string | null;
   failureReason: string | null;
+  isAgentUnavailable: boolean;
   /** The number of times that the booking was changed or reopened. */
   revision: number;
   holdReason: string | null;
@@ -2746,6 +2823,7 @@ export type CommentDetail = {
   text: string;
   mentions: string[];
   editedAt: string | null;
+  erasedAt: string | null;
   hasUnreadMention: boolean;
   canEdit: boolean;
 };
@@ -2761,9 +2839,12 @@ export type TaskChangeDetail = {
   occurredAt: string;
 };
 export type TaskDetail = {
-  id: string;
   kind: TaskKind;
+  /** For an automatic task, the customer's name or the registration. */
   title: string;
+  /** The time at which an erasure emptied `title`. */
+  erasedAt: string | null;
+  id: string;
   assignee: UserReference;
   dueAt: string;
   priority: TaskPriority;
@@ -2782,6 +2863,8 @@ export type TaskDetail = {
   /** An automatic task completes through its lead or vehicle. */
   canComplete: boolean;
   description: string;
+  /** The cause of a rebooking task without a description. */
+  isAgentUnavailable: boolean;
   creator: UserReference | null;
   createdAt: string;
   comments: CommentDetail[];
