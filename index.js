@@ -13,7 +13,6 @@ if (!__DEV__ && !API_BASE_URL.startsWith('https://')) {
 }
 
 const platform = createNativePlatform({
-  apiBaseUrl: API_BASE_URL,
   // Read from process.env because it is optional: importing an unset variable from @env fails the build.
   hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY),
 });

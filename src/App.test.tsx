@@ -1,7 +1,7 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
 
-import { readUnsentWork } from './redux/unsentWork/storage';
+import { readUnsentWork } from './redux/sendQueue/storage';
 import { FakeBackend } from '../dev/jest/FakeBackend';
 import { createDeferred } from '../dev/jest/createDeferred';
 import { buildLead } from '../dev/jest/factories/leads';
@@ -42,8 +42,8 @@ test('keeps a write queued after an activity recreation when an earlier request 
 
   await act(async () => slowResponse.resolve({ status: 201, body: buildLead() }));
 
-  const { sendQueue } = await readUnsentWork(app.platform.keyValueStorage, profile.id);
-  expect(sendQueue.items).toMatchObject([{ write: { body: { customerName: 'Ravi Kumar' } } }]);
+  const { items } = await readUnsentWork(app.platform.keyValueStorage, profile.id);
+  expect(items).toMatchObject([{ write: { body: { customerName: 'Ravi Kumar' } } }]);
 });
 
 test('resumes polling Home after an activity recreation', async () => {

@@ -3,6 +3,7 @@ import './i18n';
 import { type ComponentType, useEffect } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -26,13 +27,15 @@ function App({ platform, store }: { platform: DevicePlatform; store: AppStore })
           <StoreProvider store={store}>
             {/* On iOS, RootViewController in AppDelegate.swift sets the style, and StatusBar logs an error. */}
             {Platform.OS === 'android' && <StatusBar barStyle="light-content" />}
-            <LanguageProvider>
-              <ErrorBoundary crashReporter={platform.crashReporter}>
-                <ToastProvider>
-                  <RootNavigator />
-                </ToastProvider>
-              </ErrorBoundary>
-            </LanguageProvider>
+            <KeyboardProvider>
+              <LanguageProvider>
+                <ErrorBoundary crashReporter={platform.crashReporter}>
+                  <ToastProvider>
+                    <RootNavigator />
+                  </ToastProvider>
+                </ErrorBoundary>
+              </LanguageProvider>
+            </KeyboardProvider>
           </StoreProvider>
         </PlatformContext>
       </SafeAreaProvider>

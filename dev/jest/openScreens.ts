@@ -9,14 +9,15 @@ import { buildTask } from './factories/tasks';
 import { buildVehicle } from './factories/vehicles';
 import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
+import { i18n } from '../../src/i18n';
 import type { StageDefinition, VehicleDetail } from '../../src/services/generated/api';
+import { formatCustomerName } from '../../src/utils/formatNames';
 import { getPreviousStage } from '../../src/utils/stages';
-import { translateTextCodes } from '../../src/utils/translateTextCodes';
 
 export async function openLead(lead = buildLead(), backend = new FakeBackend()) {
   backend.setResponse(`GET /leads/${lead.id}`, lead);
   const testContext = await renderApp({ path: `leads/${lead.id}`, backend });
-  await screen.findByRole('heading', { name: translateTextCodes(lead.customerName) });
+  await screen.findByRole('heading', { name: formatCustomerName(lead, i18n.t) });
   return { ...testContext, lead };
 }
 

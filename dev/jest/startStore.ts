@@ -5,11 +5,11 @@ import { createTestPlatform } from './createTestPlatform';
 import { TEST_USER_ID } from './factories/users';
 import { flushPromises } from './flushPromises';
 import { createStore } from '../../src/redux/createStore';
-import { getFileNamePrefix } from '../../src/redux/unsentWork/commitChanges';
-import type { StoredDraft } from '../../src/redux/unsentWork/draftsSlice';
-import { selectQueueItems } from '../../src/redux/unsentWork/unsentWorkSlice';
-import { submitWrite } from '../../src/redux/writes/submitWrite';
-import type { QueueableWrite } from '../../src/redux/writes/types';
+import { getFileNamePrefix } from '../../src/redux/sendQueue/commitChanges';
+import type { StoredDraft } from '../../src/redux/sendQueue/drafts';
+import { submitWrite } from '../../src/redux/sendQueue/submitWrite';
+import { selectQueueItems } from '../../src/redux/sendQueue/unsentWorkSlice';
+import type { QueueableWrite } from '../../src/redux/sendQueue/writeDefinitions';
 import { baseApi } from '../../src/services/baseApi';
 import type { Attachment } from '../../src/services/mediaUpload';
 

@@ -7,7 +7,6 @@ import { Column, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
 import type { LeadSubject } from '../services/generated/api';
 import { spacing } from '../theme';
-import { translateTextCodes } from '../utils/translateTextCodes';
 
 interface PlateRowProps {
   title: string;
@@ -37,7 +36,7 @@ export function SubjectCard({ subject }: { subject: LeadSubject }) {
   return (
     <Card>
       <PlateRow
-        title={translateTextCodes(subject.customerName)}
+        title={subject.customerName}
         subtitle={formatVehicleDescription(subject)}
         registrationNumber={subject.registrationNumber}
       />

@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 
 import { useSubmitWrite } from './useSubmitWrite';
 import { useWriteAttempts } from './useWriteAttempts';
-import type { StoredDraft } from '../redux/unsentWork/draftsSlice';
-import type { SubmitOptions } from '../redux/writes/submitWrite';
-import type { QueueableWrite } from '../redux/writes/types';
+import type { StoredDraft } from '../redux/sendQueue/drafts';
+import type { SubmitOptions } from '../redux/sendQueue/submitWrite';
+import type { QueueableWrite } from '../redux/sendQueue/writeDefinitions';
 import { isServerFailure } from '../services/apiError';
 
 /** Runs the form's submit handler, and makes it queue the write without waiting for the server. */

@@ -1,16 +1,11 @@
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../redux/hooks';
-import { selectAcceptedItems } from '../redux/sendQueue/acceptedItems';
+import { selectAcceptedItems } from '../redux/sendQueue/acceptedItemsSlice';
 import { selectPendingItems } from '../redux/sendQueue/selectors';
-import type { QueueableWrite, QueueItem } from '../redux/writes/types';
-import { getTargetId } from '../redux/writes/writeProperties';
-
-type WriteType = QueueableWrite['type'];
-
-export type PendingItem<Type extends WriteType> = QueueItem & {
-  write: Extract<QueueableWrite, { type: Type }>;
-};
+import type { QueueItem } from '../redux/sendQueue/types';
+import type { WriteType } from '../redux/sendQueue/writeDefinitions';
+import { getTargetId } from '../redux/sendQueue/writeProperties';
 
 /**
  * The writes of `types` that are unsent or not yet refetched, in queue order, for one vehicle, lead or task if
@@ -20,11 +15,11 @@ export function usePendingItems<Type extends WriteType>(
   types: Type[],
   targetId?: string,
   serverRows: { id: string }[] = [],
-): PendingItem<Type>[] {
+): QueueItem<Type>[] {
   return useAppSelector(
     state =>
       [...selectAcceptedItems(state), ...selectPendingItems(state)].filter(
-        (item): item is PendingItem<Type> =>
+        (item): item is QueueItem<Type> =>
           types.some(type => type === item.write.type) &&
           (targetId === undefined || getTargetId(item) === targetId) &&
           !serverRows.some(row => row.id === item.id),

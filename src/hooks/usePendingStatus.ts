@@ -1,5 +1,5 @@
 import { usePendingItems } from './usePendingItems';
-import { getWriteStage } from '../redux/writes/writeProperties';
+import { getWriteStage } from '../redux/sendQueue/writeProperties';
 import type { PickupStatus, TaskStatus, TaskSummary } from '../services/generated/api';
 
 export interface PickupReference {

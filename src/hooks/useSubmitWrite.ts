@@ -4,8 +4,9 @@ import { useErrorMessage } from './useErrorMessage';
 import { useProfile } from './useProfile';
 import { useToast } from './useToast';
 import { useAppDispatch } from '../redux/hooks';
-import { type SubmitOptions, submitWrite } from '../redux/writes/submitWrite';
-import type { QueueableWrite, WriteResult } from '../redux/writes/types';
+import { type SubmitOptions, submitWrite } from '../redux/sendQueue/submitWrite';
+import type { WriteResult } from '../redux/sendQueue/types';
+import type { QueueableWrite } from '../redux/sendQueue/writeDefinitions';
 
 /** For writes that can be queued. Reports the result in a toast. */
 export function useSubmitWrite(): (

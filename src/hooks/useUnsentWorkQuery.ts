@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { loadUnsentWork, STORAGE_ERROR } from '../redux/unsentWork/commitChanges';
-import { selectUnsentWorkStatus } from '../redux/unsentWork/unsentWorkSlice';
+import { loadUnsentWork, STORAGE_ERROR } from '../redux/sendQueue/commitChanges';
+import { selectUnsentWorkStatus } from '../redux/sendQueue/unsentWorkSlice';
 
 /** Presents the loading of the stored queue and drafts as a query, for `QueryScreen`. */
 export function useUnsentWorkQuery() {

@@ -1,7 +1,7 @@
 import { signedIn, signedOut, type SignOutReason } from './authSlice';
 import type { AppThunk } from './rootReducer';
 import { baseApi } from '../services/baseApi';
-import { loadUnsentWork } from './unsentWork/commitChanges';
+import { loadUnsentWork } from './sendQueue/commitChanges';
 import type { Credentials } from '../services/generated/api';
 
 /** Call after the API client's tokens have changed. */

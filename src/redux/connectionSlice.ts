@@ -1,12 +1,22 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
+
+import { isConnectionFailure, toApiError } from '../services/apiError';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isSocketConnected: false },
+  initialState: { isSocketConnected: false, didLastRequestReachServer: true },
   reducers: {
-    socketConnected: () => ({ isSocketConnected: true }),
-    socketDisconnected: () => ({ isSocketConnected: false }),
+    socketConnected: state => ({ ...state, isSocketConnected: true }),
+    socketDisconnected: state => ({ ...state, isSocketConnected: false }),
   },
+  extraReducers: builder =>
+    builder
+      .addMatcher(isFulfilled(), state => {
+        state.didLastRequestReachServer = true;
+      })
+      .addMatcher(isRejectedWithValue(), (state, { payload }) => {
+        state.didLastRequestReachServer = !isConnectionFailure(toApiError(payload));
+      }),
   selectors: { selectIsSocketConnected: state => state.isSocketConnected },
 });
 

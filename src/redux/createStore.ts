@@ -4,16 +4,17 @@ import { persistStore } from 'redux-persist';
 
 import { signedOut } from './authSlice';
 import { restoreSession, signOut } from './authThunks';
+import { addErrorReportListener } from './errorReports';
 import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
 import { addPrefetchListeners } from './offlineCache/prefetchListeners';
 import { addReachabilityListener } from './reachability';
 import { refreshStaleProfile } from './refreshStaleProfile';
 import { type AppDispatch, createRootReducer, type RootState } from './rootReducer';
+import { addAcceptedItemListener } from './sendQueue/acceptedItemListener';
+import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
 import { type AppServices, baseApi } from '../services/baseApi';
-import { addAcceptedItemListener } from './sendQueue/acceptedItems';
-import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
 import { NotificationPresenter } from '../services/notifications/NotificationPresenter';
 import type { CreateWebSocket } from '../services/realtime/EventSocket';
 import { Mutex } from '../utils/Mutex';
@@ -60,6 +61,7 @@ export function createStore({
         .concat(baseApi.middleware),
   });
   addAcceptedItemListener(listeners.startListening);
+  addErrorReportListener(listeners.startListening, platform.crashReporter);
   addOfflineCacheListeners(listeners.startListening);
   addPrefetchListeners(listeners.startListening);
   addReachabilityListener(listeners.startListening);

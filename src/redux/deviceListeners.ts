@@ -16,7 +16,7 @@ export function subscribeToDeviceState(): AppThunk<Unsubscribe> {
         platform.connectivity.subscribe(isOnline => {
           if (!isOnline) {
             dispatch(onOffline());
-          } else if (!selectIsConnected(getState())) {
+          } else if (!selectCanReachServer(getState())) {
             // The first event arrives after the first queries, and must not repeat those that succeeded.
             dispatch(onOnline());
           }
@@ -29,11 +29,11 @@ export function subscribeToDeviceState(): AppThunk<Unsubscribe> {
     });
 }
 
-export function selectIsOnline(state: RootState): boolean {
+export function selectHasNetwork(state: RootState): boolean {
   return state[baseApi.reducerPath].config.online;
 }
 
 /** Whether the phone is online and the latest request reached the server. */
-export function selectIsConnected(state: RootState): boolean {
-  return selectIsOnline(state) && state.isServerReachable;
+export function selectCanReachServer(state: RootState): boolean {
+  return selectHasNetwork(state) && state.connection.didLastRequestReachServer;
 }

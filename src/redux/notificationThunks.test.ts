@@ -225,7 +225,12 @@ describe('in Hindi', () => {
     const { pushGateway, sendPush } = await connectStore();
     await i18n.changeLanguage('hi');
 
-    await sendPush(buildNotification({ kind: 'task_assigned', subject: '[rebooking_task] DL3CAB4821' }));
+    await sendPush(
+      buildNotification({
+        kind: 'task_assigned',
+        task: { kind: 'rebooking', title: 'DL3CAB4821', erasedAt: null },
+      }),
+    );
 
     expect(pushGateway.displayedPushes).toMatchObject([
       { body: 'DL3CAB4821 का पिकअप दोबारा बुक करें · आज, दोपहर 2:00 तक' },

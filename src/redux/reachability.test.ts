@@ -66,3 +66,13 @@ test('reopens the socket when the phone reports offline but the server responds'
 
   expect(socketServer.sockets.map(socket => socket.isClosed)).toEqual([true, false]);
 });
+
+test('queues a write without waiting after the health check has timed out', async () => {
+  const hang = () => new Promise(() => {});
+  const { backend, submitWrite } = await subscribeToHome(new FakeBackend().setHandler('GET /health', hang));
+
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(await submitWrite(buildMoveWrite('vehicle-id'))).toMatchObject({ cause: 'offline' });
+  expect(backend.getRequests('POST /vehicles/vehicle-id/stage')).toEqual([]);
+});

@@ -9,13 +9,12 @@ import { persistReducer } from 'redux-persist';
 
 import { authSlice } from './authSlice';
 import { connectionSlice } from './connectionSlice';
+import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
+import { acceptedItemsSlice } from './sendQueue/acceptedItemsSlice';
+import { attemptsSlice } from './sendQueue/attemptsSlice';
+import { unsentWorkSlice } from './sendQueue/unsentWorkSlice';
 import type { KeyValueStorage } from '../platform/storage';
 import { type AppServices, baseApi } from '../services/baseApi';
-import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
-import { reachabilitySlice } from './reachability';
-import { acceptedItemsSlice } from './sendQueue/acceptedItems';
-import { attemptsSlice } from './sendQueue/attemptsSlice';
-import { unsentWorkSlice } from './unsentWork/unsentWorkSlice';
 
 const CACHE_WRITE_THROTTLE_MS = 500;
 
@@ -28,7 +27,6 @@ export function createRootReducer(storage: KeyValueStorage) {
     authSlice,
     attemptsSlice,
     connectionSlice,
-    reachabilitySlice,
     unsentWorkSlice,
     {
       offlineCache: persistReducer(cacheConfig, offlineCacheSlice.reducer),

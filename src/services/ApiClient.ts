@@ -30,6 +30,10 @@ function isUnauthorizedError(error: unknown): boolean {
   );
 }
 
+function buildSessionError(message: string): ApiError {
+  return { code: 'unauthorized', message, httpStatus: null };
+}
+
 /** Owns the tokens: stores them, adds them to requests and refreshes them. */
 export class ApiClient {
   private readonly publicHttp: AxiosInstance;
@@ -85,7 +89,7 @@ export class ApiClient {
   /** Call directly before a request that must not be sent with another user's token. */
   requireUser(userId: string): void {
     if (this.getUserId() !== userId) {
-      throw new Error(`userId=${userId} is not signed in`);
+      throw buildSessionError(`userId=${userId} is not signed in`);
     }
   }
 
@@ -162,7 +166,7 @@ export class ApiClient {
         refreshToken: usedTokens?.refreshToken,
       });
       if (this.tokens !== usedTokens) {
-        throw new Error('the session ended while its access token was being refreshed');
+        throw buildSessionError('the session ended while its access token was being refreshed');
       }
       await this.saveTokens(zAuthTokens.parse(response.data));
     } catch (error) {

@@ -12,10 +12,26 @@ export interface ApiError extends Omit<ErrorResponse, 'code'> {
   code: ErrorCode | ClientErrorCode;
   /** null when no response arrived. */
   httpStatus: number | null;
+  /** The stack frames. Only a defect in the app or its schemas has them, and `reportError` records it. */
+  stack?: string;
 }
 
 function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'httpStatus' in error;
+}
+
+type ThrownValue = Partial<Error> & { code?: unknown };
+
+/** Returns the stack without the error's message, which can quote customer data. */
+function getStackFrames({ stack = '', message = '' }: ThrownValue): string {
+  return stack.replace(message, '');
+}
+
+export function toSchemaError(
+  error: ThrownValue & { issues: readonly { path?: readonly unknown[] }[] },
+): ApiError {
+  const message = `schema rejected fields=[${error.issues.map(issue => issue.path?.join('.')).join(', ')}]`;
+  return { code: 'invalid_response', message, httpStatus: null, stack: getStackFrames(error) };
 }
 
 /** Converts anything that a request can throw into a serializable `ApiError`. */
@@ -24,14 +40,16 @@ export function toApiError(error: unknown): ApiError {
     return error;
   }
   if (error instanceof ZodError) {
-    return { code: 'invalid_response', message: error.message, httpStatus: null };
+    return toSchemaError(error);
   }
   // Only a timer aborts a request.
   if (isCancel(error)) {
     return { code: 'timeout', message: 'the request was aborted after its timeout', httpStatus: null };
   }
   if (!isAxiosError(error)) {
-    return { code: 'unexpected', message: String(error), httpStatus: null };
+    const exception: ThrownValue = Object(error);
+    const message = `type=${exception.name} code=${exception.code}`;
+    return { code: 'unexpected', message, httpStatus: null, stack: getStackFrames(exception) };
   }
   const { response, message } = error;
   if (!response) {
@@ -49,4 +67,14 @@ export function toApiError(error: unknown): ApiError {
 /** Whether the server was reached but failed or did not answer, so the write may have been applied. */
 export function isServerFailure({ code, httpStatus }: ApiError): boolean {
   return code === 'timeout' || httpStatus === 500;
+}
+
+export function isConnectionFailure({ code, httpStatus }: ApiError): boolean {
+  const isProxyResponse = code === 'invalid_response' && httpStatus !== null;
+  return code === 'unreachable' || code === 'timeout' || isProxyResponse;
+}
+
+/** Returns whether the vehicle has left the state that the write needs, so that no retry can succeed. */
+export function isFinalRejection({ code }: ApiError): boolean {
+  return code === 'stage_conflict' || code === 'vehicle_cancelled' || code === 'vehicle_closed';
 }

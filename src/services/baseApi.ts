@@ -2,11 +2,11 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiClient } from './ApiClient';
-import { type ApiError, toApiError } from './apiError';
-import type { DevicePlatform } from '../platform/PlatformContext';
+import { type ApiError, toApiError, toSchemaError } from './apiError';
 import type { NotificationPresenter } from './notifications/NotificationPresenter';
 import type { CreateWebSocket } from './realtime/EventSocket';
 import { type FormUpload, uploadForm } from './uploadForm';
+import type { DevicePlatform } from '../platform/PlatformContext';
 import type { Mutex } from '../utils/Mutex';
 
 /** The `extraArgument` of every thunk and query. */
@@ -72,11 +72,7 @@ export const baseApi = createApi({
   refetchOnFocus: true,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
-  catchSchemaFailure: (error): ApiError => ({
-    code: 'invalid_response',
-    message: error.message,
-    httpStatus: null,
-  }),
+  catchSchemaFailure: toSchemaError,
   endpoints: () => ({}),
 });
 

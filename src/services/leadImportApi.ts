@@ -1,15 +1,16 @@
-import { type ColumnMatch, generatedApi, type ImportPreview, type ImportResult } from './generated/api';
-import { zImportPreview, zImportResult } from './generated/zod.gen';
+import {
+  generatedApi,
+  type ImportOptions,
+  type ImportPreview,
+  type ImportResult,
+  type PreviewOptions,
+} from './generated/api';
+import { zImportPreview, zImportResult, zPreviewForm } from './generated/zod.gen';
 import type { PickedDocument } from '../platform/documentPicker';
 
-export const MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_IMPORT_FILE_BYTES = Number(zPreviewForm.shape.file.maxLength);
 // A busy server can take over a minute to import the largest file.
 const STALL_TIMEOUT_MS = 180_000;
-
-export interface PreviewOptions {
-  sheetIndex?: number;
-  matches?: ColumnMatch[];
-}
 
 interface Upload<Options> {
   pickedDocument: PickedDocument;
@@ -23,14 +24,14 @@ function buildUploadRequest(url: string, { pickedDocument, options }: Upload<Pre
   return { url, form, stallTimeoutMs: STALL_TIMEOUT_MS };
 }
 
-// The generated endpoints of these routes have no multipart body.
+// The generated endpoints take a `Blob`, but React Native uploads a file from its URI.
 const leadImportApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     previewLeadFile: build.mutation<ImportPreview, Upload<PreviewOptions>>({
       query: upload => buildUploadRequest('/lead-imports/preview', upload),
       responseSchema: zImportPreview,
     }),
-    importLeadFile: build.mutation<ImportResult, Upload<PreviewOptions & { ownerIds: string[] }>>({
+    importLeadFile: build.mutation<ImportResult, Upload<ImportOptions>>({
       query: upload => buildUploadRequest('/lead-imports', upload),
       responseSchema: zImportResult,
       invalidatesTags: ['LeadList', 'Home', 'Dashboard'],

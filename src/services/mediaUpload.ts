@@ -1,6 +1,6 @@
 import type { ApiError } from './apiError';
 import type { AppServices } from './baseApi';
-import type { MediaCategory, MediaKind } from './generated/api';
+import type { MediaCategory, MediaForm, MediaKind } from './generated/api';
 import { zMediaDetail } from './generated/zod.gen';
 import { uploadForm } from './uploadForm';
 
@@ -26,10 +26,13 @@ export async function uploadAttachment(
   { attachment, vehicleId, userId, ageMs, onProgress }: Upload,
 ): Promise<void> {
   const form = new FormData();
-  form.append('id', attachment.id);
-  form.append('vehicleId', vehicleId);
-  form.append('category', attachment.category);
-  form.append('ageMs', String(ageMs));
+  const fields: Omit<MediaForm, 'file'> = {
+    id: attachment.id,
+    vehicleId,
+    category: attachment.category,
+    ageMs,
+  };
+  Object.entries(fields).forEach(([name, value]) => form.append(name, String(value)));
   await platform.fileStore.appendFileToForm(form, attachment.fileName).catch(error => {
     throw { code: 'file_missing', message: String(error), httpStatus: null } satisfies ApiError;
   });

@@ -13,3 +13,7 @@ export function parseWeight(text: string): number | null {
   const digits = WEIGHT_PATTERN.exec(toAsciiDigits(text).replace(/\s/g, ''))?.[1];
   return digits ? Number(digits.replaceAll(',', '')) : null;
 }
+
+export function toMegabytes(byteCount: number): number {
+  return byteCount / (1024 * 1024);
+}

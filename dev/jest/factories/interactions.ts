@@ -12,6 +12,7 @@ export function buildInteraction(overrides: Partial<InteractionDetail> = {}): In
     outcome: 'reached',
     note: '',
     callbackAt: null,
+    inquirerName: null,
     occurredAt: new Date().toISOString(),
     canEdit: true,
     ...overrides,

@@ -15,6 +15,7 @@ export function buildNotification(overrides: Partial<NotificationDetail> = {}): 
     leadId: generateUuid(),
     pickupId: null,
     taskId: null,
+    task: null,
     createdAt: '2026-06-15T09:55:00+05:30',
     readAt: null,
     ...overrides,

@@ -29,6 +29,7 @@ export function buildPickup(overrides: Partial<PickupDetail> = {}): PickupDetail
     startedAt: null,
     finishedAt: null,
     failureReason: null,
+    isAgentUnavailable: false,
     revision: 0,
     holdReason: null,
     reportedCollectorName: null,

@@ -1,4 +1,4 @@
-import type { QueueableWrite } from '../../../src/redux/writes/types';
+import type { QueueableWrite } from '../../../src/redux/sendQueue/writeDefinitions';
 import type { Attachment } from '../../../src/services/mediaUpload';
 
 export function buildMoveWrite(vehicleId: string, attachments: Attachment[] = []): QueueableWrite {

@@ -36,12 +36,10 @@ test('removes a deleted interaction from the timeline', async () => {
   expect(screen.queryByText('Call · Reached')).not.toBeOnTheScreen();
 });
 
-test('translates the text code in the note of a website inquiry', async () => {
-  await openLead(buildLead({ interactions: [buildInteraction({ note: '[website_inquiry] Asha Verma' })] }));
+test('shows the name of a website inquiry', async () => {
+  await openLead(buildLead({ interactions: [buildInteraction({ inquirerName: 'Asha Verma' })] }));
 
-  await pressButton('Edit interaction');
-
-  expect(await screen.findByDisplayValue('Website inquiry from Asha Verma')).toBeOnTheScreen();
+  expect(screen.getByText('Website inquiry from Asha Verma')).toBeOnTheScreen();
 });
 
 test('hides Edit when the server does not allow it', async () => {

@@ -5,7 +5,6 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { InteractionType, Outcome } from '../../services/generated/api';
 import type { Tone } from '../../theme';
 import { joinDetails } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { TimelineEvent } from '../TimelineEvent';
 import { EditInteractionSheet } from './EditInteractionSheet';
 import type { TimelineInteraction } from './useTimelineInteractions';
@@ -56,7 +55,10 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
       isPending={interaction.isPending}
       isLast={isLast}
     >
-      {note ? <Text variant="small">{translateTextCodes(note)}</Text> : null}
+      {interaction.inquirerName ? (
+        <Text variant="small">{t('interactions.websiteInquiry', { name: interaction.inquirerName })}</Text>
+      ) : null}
+      {note ? <Text variant="small">{note}</Text> : null}
       {callbackAt ? (
         <Text variant="smallStrong" color="warning">
           {t('interactions.callbackRequested', { time: dates.formatDayAndTime(callbackAt) })}

@@ -7,7 +7,6 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { InteractionDetail } from '../../services/generated/api';
 import { zInteractionType, zOutcome } from '../../services/generated/zod.gen';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import type { FormActionsProps } from '../form/FormActions';
@@ -37,7 +36,7 @@ export function InteractionFormSheet({
   const { control, formState, handleSubmit, watch } = useZodForm(schema, {
     type: interaction?.type ?? 'call',
     outcome: interaction?.outcome ?? null,
-    note: translateTextCodes(interaction?.note ?? ''),
+    note: interaction?.note ?? '',
     callbackAt: interaction?.callbackAt ? new Date(interaction.callbackAt) : null,
   });
   const [type, outcome, callbackAt] = watch(['type', 'outcome', 'callbackAt']);

@@ -19,6 +19,7 @@ export function useTimelineInteractions(
       outcome: body.outcome ?? null,
       note: body.note ?? '',
       callbackAt: body.callbackAt ?? null,
+      inquirerName: null,
       occurredAt: new Date(submittedAtMs).toISOString(),
       canEdit: false,
       isPending: true,

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
-import { selectIsConnected } from '../../redux/deviceListeners';
+import { selectCanReachServer } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 
 /** On a weak signal, the state can change with every request. */
@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 1500;
 export function ConnectionAnnouncer() {
   const { t } = useTranslation();
   const { screenReader } = usePlatform();
-  const isConnected = useAppSelector(selectIsConnected);
+  const isConnected = useAppSelector(selectCanReachServer);
   const wasConnected = useRef(true);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { selectIsConnected } from '../../redux/deviceListeners';
+import { selectCanReachServer } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCacheUpdatedAtMs } from '../../redux/offlineCache/offlineCacheSlice';
 import { selectFailedItems, selectVisibleItems } from '../../redux/sendQueue/selectors';
@@ -30,7 +30,7 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const isOffline = !useAppSelector(selectIsConnected);
+  const isOffline = !useAppSelector(selectCanReachServer);
   const updatedAtMs = useAppSelector(state => (isOffline ? selectCacheUpdatedAtMs(state) : null));
   const isQueueScreen = useRoute().name === 'SendQueue';
   const hasQueueLink = useAppSelector(state => !isQueueScreen && selectVisibleItems(state).length > 0);

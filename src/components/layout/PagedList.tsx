@@ -8,7 +8,7 @@ import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
 import { ScrollBody } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import type { QueueItem } from '../../redux/writes/types';
+import type { QueueItem } from '../../redux/sendQueue/types';
 import { MAX_SHORT_LIST_PAGES, type Page } from '../../services/pagination';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PendingCard } from '../sendQueue/PendingCard';

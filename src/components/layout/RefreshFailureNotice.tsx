@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectIsOnline } from '../../redux/deviceListeners';
+import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 import { Notice } from '../ui/Notice';
 
@@ -13,7 +13,7 @@ export interface QueryStatus {
 /** Says that the data on screen is stale. While offline, the offline banner already does. */
 export function RefreshFailureNotice({ query }: { query: QueryStatus }) {
   const { t } = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isOnline = useAppSelector(selectHasNetwork);
   if (!query.error || query.isFetching || !isOnline) {
     return null;
   }

@@ -2,12 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { createStylesHook, spacing } from '../../theme';
-import { KeyboardInsetView } from '../ui/KeyboardInsetView';
 
 interface ScreenProps {
   title?: string;
@@ -25,14 +25,19 @@ export function Screen({ title, headerActions, headerContent, footer, children }
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <KeyboardInsetView coverableHeight={footer ? insets.bottom : 0} style={styles.screen}>
+    // The negative offset lets the keyboard cover the footer's safe-area padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}
+    >
       <Header title={title} actions={headerActions} onBack={isTab ? undefined : navigation.goBack}>
         {headerContent}
       </Header>
       <OfflineBanner />
       <View style={styles.body}>{children}</View>
       {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>}
-    </KeyboardInsetView>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FollowUpLabel } from './FollowUpLabel';
+import { LEAD_STATUS_TONES, LeadStatusPill } from './LeadStatusPill';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadSummary } from '../../services/generated/api';
 import { spacing } from '../../theme';
+import { formatCustomerName } from '../../utils/formatNames';
 import { formatVehicleDescription } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { NumberPlate } from '../NumberPlate';
-import { LEAD_STATUS_TONES, LeadStatusPill } from './LeadStatusPill';
 import { Avatar } from '../ui/Avatar';
 import { Card, Divider } from '../ui/Card';
 import { Column, Row, SplitRow } from '../ui/Stack';
@@ -20,7 +20,7 @@ export function LeadCard({ lead }: { lead: LeadSummary }) {
   const navigation = useStackNavigation();
   const hasLargeText = useHasLargeText();
   const statusPill = <LeadStatusPill status={lead.status} />;
-  const customerName = translateTextCodes(lead.customerName);
+  const customerName = formatCustomerName(lead, t);
   return (
     <Card onPress={() => navigation.push('LeadDetail', { leadId: lead.id })}>
       <Row gap="md">

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PickupStatusPill } from './PickupStatusPill';
@@ -6,7 +7,6 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupSummary } from '../../services/generated/api';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row, SplitRow } from '../ui/Stack';
@@ -15,6 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Unlike in a `ListRow`, the subtitle extends below the pill, because a failure reason can be long. */
 function AttemptRow({ vehicleId, pickup }: { vehicleId: string; pickup: PickupSummary }) {
+  const { t } = useTranslation();
   const dates = useDateFormatter();
   return (
     <Row gap="sm" style={styles.row}>
@@ -24,7 +25,10 @@ function AttemptRow({ vehicleId, pickup }: { vehicleId: string; pickup: PickupSu
           <PickupStatusPill pickup={{ ...pickup, vehicleId }} />
         </SplitRow>
         <Text variant="small" color="neutral">
-          {joinDetails(pickup.agent.name, pickup.failureReason && translateTextCodes(pickup.failureReason))}
+          {joinDetails(
+            pickup.agent.name,
+            pickup.isAgentUnavailable ? t('pickups.agentUnavailable') : pickup.failureReason,
+          )}
         </Text>
       </Column>
       {pickup.canOpen && <Icon name="chevron-forward" size={18} />}

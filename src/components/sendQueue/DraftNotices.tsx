@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useAppSelector } from '../../redux/hooks';
-import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
+import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 import { joinDetails } from '../../utils/formatting';
 import { Notice } from '../ui/Notice';
 

@@ -1,8 +1,7 @@
 import { PendingPill } from './PendingPill';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { QueueItem } from '../../redux/writes/types';
-import { translateTextCodes } from '../../utils/translateTextCodes';
+import type { QueueItem } from '../../redux/sendQueue/types';
 import { NumberPlate } from '../NumberPlate';
 import { Card, Divider } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
@@ -19,7 +18,7 @@ export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueI
         <IconCircle icon="cloud-upload-outline" tone="warning" />
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={2}>
-            {translateTextCodes(subject.name)}
+            {subject.name}
           </Text>
           <Text variant="small" color="neutral">
             {dates.formatDayAndTime(new Date(submittedAtMs))}

@@ -4,7 +4,7 @@ import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildInteraction } from '../../../dev/jest/factories/interactions';
 import { openLead, openTask } from '../../../dev/jest/openScreens';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
-import { SLOW_REFETCH_MS } from '../../redux/sendQueue/acceptedItems';
+import { SLOW_REFETCH_MS } from '../../redux/sendQueue/acceptedItemListener';
 
 async function completeTaskWithFailedRefetch() {
   const testContext = await openTask();

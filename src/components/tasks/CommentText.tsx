@@ -1,5 +1,4 @@
 import type { CommentSegment } from '../../services/generated/api';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { Text } from '../ui/Text';
 
 interface CommentTextProps {
@@ -16,7 +15,7 @@ export function CommentText({ segments, numberOfLines }: CommentTextProps) {
             {text}
           </Text>
         ) : (
-          translateTextCodes(text)
+          text
         ),
       )}
     </Text>

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldScrollView } from './FieldScrollView';
-import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetWindow, type SheetWindowProps } from './SheetWindow';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -43,7 +43,11 @@ export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onCl
   }
   return (
     <SheetWindow opensShareSheet={opensShareSheet} onClose={onClose}>
-      <KeyboardInsetView coverableHeight={insets.bottom} style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -70,7 +74,7 @@ export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onCl
           </FieldScrollView>
           {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
-      </KeyboardInsetView>
+      </KeyboardAvoidingView>
       <ToastHost />
     </SheetWindow>
   );

@@ -4,7 +4,7 @@ import { BalancePill } from './BalancePill';
 import { StageProgress } from './StageProgress';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingItems } from '../../hooks/usePendingItems';
-import { getWriteStage } from '../../redux/writes/writeProperties';
+import { getWriteStage } from '../../redux/sendQueue/writeProperties';
 import type { VehicleSummary } from '../../services/generated/api';
 import { getNextStage } from '../../utils/stages';
 import { PendingPill } from '../sendQueue/PendingPill';

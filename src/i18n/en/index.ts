@@ -19,7 +19,6 @@ import records from './records.json';
 import reports from './reports.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
-import textCodes from './textCodes.json';
 import vehicles from './vehicles.json';
 
 export const en = {
@@ -44,6 +43,5 @@ export const en = {
   reports,
   stages,
   tasks,
-  textCodes,
   vehicles,
 };

@@ -2,21 +2,18 @@ import NetInfo from '@react-native-community/netinfo';
 
 import type { Connectivity } from '../system';
 
-/** Online means that the server at `apiBaseUrl` responds. */
-export function createConnectivity(apiBaseUrl: string): Connectivity {
-  NetInfo.configure({
-    reachabilityUrl: `${apiBaseUrl.replace(/\/$/, '')}/health`,
-    reachabilityTest: async response => response.status === 200,
-    useNativeReachability: false,
-  });
+/** Reports whether the phone has a network. The store finds out whether that network reaches the server. */
+export function createConnectivity(): Connectivity {
+  // By default, NetInfo on iOS polls a Google address.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe(listener) {
-      let wasOnline: boolean | undefined;
-      // NetInfo also emits while a health request is pending, and when only the signal strength changes.
-      return NetInfo.addEventListener(({ isInternetReachable: isOnline }) => {
-        if (typeof isOnline === 'boolean' && isOnline !== wasOnline) {
-          wasOnline = isOnline;
-          listener(isOnline);
+      let wasConnected: boolean | undefined;
+      // NetInfo also emits when only the signal strength changes.
+      return NetInfo.addEventListener(({ isConnected }) => {
+        if (isConnected !== null && isConnected !== wasConnected) {
+          wasConnected = isConnected;
+          listener(isConnected);
         }
       });
     },

@@ -25,17 +25,13 @@ import { addNotificationLinks } from './notificationLinks';
 import { pushGateway, reminderScheduler } from './notifications';
 
 interface NativePlatformOptions {
-  apiBaseUrl: string;
   hasGoogleMapsKey: boolean;
 }
 
-export function createNativePlatform({
-  apiBaseUrl,
-  hasGoogleMapsKey,
-}: NativePlatformOptions): DevicePlatform {
+export function createNativePlatform({ hasGoogleMapsKey }: NativePlatformOptions): DevicePlatform {
   return {
     appLifecycle,
-    connectivity: createConnectivity(apiBaseUrl),
+    connectivity: createConnectivity(),
     crashReporter: createCrashReporter(),
     deepLinks: addNotificationLinks(deepLinks),
     deviceInfo,

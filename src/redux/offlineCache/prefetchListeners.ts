@@ -11,7 +11,7 @@ import { tasksApi } from '../../services/tasksApi';
 import { usersApi } from '../../services/usersApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
 import { selectUserId, signedOut } from '../authSlice';
-import { selectIsConnected } from '../deviceListeners';
+import { selectCanReachServer } from '../deviceListeners';
 import type { AppThunk, RootState, StartListening } from '../rootReducer';
 
 const MAX_PREFETCH_AGE_MS = 15 * 60 * 1000;
@@ -116,7 +116,7 @@ export function addPrefetchListeners(startListening: StartListening): void {
         !signal.aborted &&
         userId !== null &&
         selectUserId(getState()) === userId &&
-        selectIsConnected(getState());
+        selectCanReachServer(getState());
 
       // Sequential requests leave most of the bandwidth to the queries of the open screen.
       async function runPrefetches(prefetches: Prefetch[]): Promise<void> {

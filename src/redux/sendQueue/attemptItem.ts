@@ -1,11 +1,11 @@
-import { itemAccepted } from './acceptedItems';
+import { itemAccepted } from './acceptedItemsSlice';
 import { attemptFailed, attemptFinished, attemptStarted } from './attemptsSlice';
+import { commitChanges, STORAGE_ERROR } from './commitChanges';
+import { sendWrite } from './sendWrite';
+import type { QueueItem } from './types';
+import { removeItem, type UnsentWork, updateItem } from './unsentWork';
 import { type ApiError, toApiError } from '../../services/apiError';
 import type { AppThunk } from '../rootReducer';
-import { commitChanges, STORAGE_ERROR } from '../unsentWork/commitChanges';
-import { itemRemoved, itemUpdated } from '../unsentWork/sendQueueSlice';
-import { sendWrite } from '../writes/sendWrite';
-import type { QueueItem } from '../writes/types';
 
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
 
@@ -35,8 +35,9 @@ export function attemptItem(item: QueueItem): AppThunk<Promise<AttemptResult>> {
     if (error && !isPermanentFailure(error)) {
       return scheduleRetry(error);
     }
-    const change = error ? itemUpdated({ id, changes: { rejection: error } }) : itemRemoved(id);
-    if (!(await dispatch(commitChanges(userId, [change])))) {
+    const storeResult = (work: UnsentWork) =>
+      error ? updateItem(work, id, { rejection: error }) : removeItem(work, id);
+    if (!(await dispatch(commitChanges(userId, storeResult)))) {
       return scheduleRetry(STORAGE_ERROR);
     }
     dispatch(attemptFinished(id));

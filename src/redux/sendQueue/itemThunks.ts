@@ -1,23 +1,23 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { backoffEnded } from './attemptsSlice';
+import { commitChanges } from './commitChanges';
+import type { QueueItem } from './types';
+import { removeItem, updateItem } from './unsentWork';
+import { type StageWrite, toEvidenceWrite } from './writeProperties';
 import type { AppThunk } from '../rootReducer';
-import { commitChanges } from '../unsentWork/commitChanges';
-import { itemRemoved, itemUpdated } from '../unsentWork/sendQueueSlice';
-import type { QueueItem } from '../writes/types';
-import { type StageWrite, toEvidenceWrite } from '../writes/writeProperties';
 
 /** Resolves to whether the user's decision was stored. */
 export type ItemThunk = AppThunk<Promise<boolean>>;
 
 export function discardItem({ id, userId }: QueueItem): ItemThunk {
-  return commitChanges(userId, [itemRemoved(id)]);
+  return commitChanges(userId, work => removeItem(work, id));
 }
 
 export function retryItem({ id, userId }: QueueItem, changes: Partial<QueueItem> = {}): ItemThunk {
   return async dispatch => {
     const isStored = await dispatch(
-      commitChanges(userId, [itemUpdated({ id, changes: { ...changes, rejection: null } })]),
+      commitChanges(userId, work => updateItem(work, id, { ...changes, rejection: null })),
     );
     dispatch(backoffEnded(id));
     return isStored;

@@ -1,12 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { type AttemptState, selectAttempts, selectAwaitedItemIds } from './attemptsSlice';
-import type { ApiError } from '../../services/apiError';
-import { isConnectionFailure } from '../reachability';
+import type { QueueItem } from './types';
+import { selectQueueItems } from './unsentWorkSlice';
+import { getTargetId } from './writeProperties';
+import { type ApiError, isConnectionFailure } from '../../services/apiError';
 import type { RootState } from '../rootReducer';
-import { selectQueueItems } from '../unsentWork/unsentWorkSlice';
-import type { QueueItem } from '../writes/types';
-import { getTargetId } from '../writes/writeProperties';
 
 const MIN_REPORTED_FAILURE_COUNT = 6;
 

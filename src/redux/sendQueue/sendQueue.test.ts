@@ -9,7 +9,7 @@ import { flushPromises } from '../../../dev/jest/flushPromises';
 import { startStore } from '../../../dev/jest/startStore';
 import { baseApi } from '../../services/baseApi';
 import { signIn, signOut } from '../authThunks';
-import { UPLOAD_WAIT_MS } from '../writes/submitWrite';
+import { UPLOAD_WAIT_MS } from './submitWrite';
 
 const VEHICLE = buildVehicle();
 const OTHER_VEHICLE = buildVehicle();

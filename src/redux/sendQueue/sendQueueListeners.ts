@@ -2,12 +2,12 @@ import { attemptItem } from './attemptItem';
 import { attemptFailed, attemptStarted, backoffEnded, selectAttempts } from './attemptsSlice';
 import { isMediaStorageFailure, selectIsBlocked, selectPendingItems } from './selectors';
 import type { ApiError } from '../../services/apiError';
-import { selectIsOnline } from '../deviceListeners';
+import { selectHasNetwork } from '../deviceListeners';
 import type { RootState, StartListening } from '../rootReducer';
-import { loadUnsentWork } from '../unsentWork/commitChanges';
-import { loadingFailed, selectQueueItems } from '../unsentWork/unsentWorkSlice';
-import type { QueueItem } from '../writes/types';
-import { getAttachments } from '../writes/writeProperties';
+import { loadUnsentWork } from './commitChanges';
+import type { QueueItem } from './types';
+import { loadingFailed, selectQueueItems } from './unsentWorkSlice';
+import { getAttachments } from './writeProperties';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -44,8 +44,8 @@ export function addSendQueueListeners(startListening: StartListening): void {
   // Starting an attempt changes `attempts`, which runs this listener again for the next item.
   startListening({
     predicate: (_action, state, previousState) =>
-      selectIsOnline(state) &&
-      (!selectIsOnline(previousState) ||
+      selectHasNetwork(state) &&
+      (!selectHasNetwork(previousState) ||
         state.unsentWork !== previousState.unsentWork ||
         state.attempts !== previousState.attempts),
     effect: (_action, { dispatch, getState }) => {

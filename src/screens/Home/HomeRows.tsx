@@ -8,7 +8,6 @@ import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { CommentText } from '../../components/tasks/CommentText';
 import { TaskPills } from '../../components/tasks/TaskPills';
 import { formatDueTime, getDueGroup } from '../../components/tasks/dueTimes';
-import { formatTaskTitle } from '../../components/tasks/formatTaskTitle';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
@@ -21,8 +20,8 @@ import { usePendingFollowUpStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { DueFollowUp, TaskSummary, UnreadMention } from '../../services/generated/api';
 import { spacing } from '../../theme';
+import { formatTaskTitle } from '../../utils/formatNames';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function FollowUpRow({ lead, onCall }: { lead: DueFollowUp; onCall: CallCustomer }) {
   const { t } = useTranslation();
@@ -98,6 +97,7 @@ export function TeamTaskRow({ task }: { task: TaskSummary }) {
 }
 
 export function MentionRow({ mention }: { mention: UnreadMention }) {
+  const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
   return (
@@ -112,7 +112,7 @@ export function MentionRow({ mention }: { mention: UnreadMention }) {
         </Text>
         <CommentText segments={mention.segments} numberOfLines={2} />
         <Text variant="caption" color="neutral" numberOfLines={1} style={styles.caption}>
-          {joinDetails(dates.formatDay(mention.createdAt), translateTextCodes(mention.taskTitle))}
+          {joinDetails(dates.formatDay(mention.createdAt), formatTaskTitle(mention.task, t))}
         </Text>
       </Column>
     </Touchable>

@@ -9,8 +9,8 @@ import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { NotificationDetail } from '../../services/generated/api';
+import { formatNotificationSubject } from '../../utils/formatNames';
 import { joinDetails } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 interface NotificationCardProps {
   notification: NotificationDetail;
@@ -46,7 +46,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           <Text variant="bodyStrong" numberOfLines={2}>
             {kind === 'leads_transferred'
               ? t('notifications.bodies.leads_transferred', { subject })
-              : translateTextCodes(subject)}
+              : formatNotificationSubject(notification, t)}
           </Text>
         )}
         {details ? (

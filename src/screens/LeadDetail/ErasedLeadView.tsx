@@ -13,7 +13,7 @@ import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import type { LeadDetail } from '../../services/generated/api';
-import { translateTextCodes } from '../../utils/translateTextCodes';
+import { formatCustomerName } from '../../utils/formatNames';
 
 function MarkAsLostButton({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function ErasedLeadView({ lead, query }: { lead: LeadDetail; query: Query
   const isOpen = lead.resolvedAt === null && !hasPendingStatus;
   return (
     <Screen
-      title={translateTextCodes(lead.customerName)}
+      title={formatCustomerName(lead, t)}
       headerActions={<LeadStatusPill status={lead.status} />}
       footer={isOpen ? <MarkAsLostButton lead={lead} /> : undefined}
     >

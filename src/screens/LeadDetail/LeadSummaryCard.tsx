@@ -8,10 +8,20 @@ import { SplitRow } from '../../components/ui/Stack';
 import type { LeadDetail } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
-import { translateTextCodes } from '../../utils/translateTextCodes';
+
+const UNPARSED_FIELDS = [
+  'unparsedPhone',
+  'unparsedRegistrationNumber',
+  'unparsedYear',
+  'unparsedFuel',
+  'unparsedSource',
+] as const;
 
 export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
+  const unparsedLines = UNPARSED_FIELDS.filter(field => lead[field]).map(field =>
+    t(`leads.unparsedCells.${field}`, { value: lead[field] }),
+  );
   return (
     <Card>
       <PlateRow
@@ -33,7 +43,8 @@ export function LeadSummaryCard({ lead }: { lead: LeadDetail }) {
         />
       </SplitRow>
       {lead.address ? <IconLabel icon="location-outline" label={lead.address} /> : null}
-      {lead.notes ? <IconLabel icon="document-text-outline" label={translateTextCodes(lead.notes)} /> : null}
+      {lead.notes ? <IconLabel icon="document-text-outline" label={lead.notes} /> : null}
+      {unparsedLines.length > 0 && <IconLabel icon="grid-outline" label={unparsedLines.join('\n')} />}
       <Divider />
       <SplitRow>
         <FollowUpLabel withPrefix lead={lead} />

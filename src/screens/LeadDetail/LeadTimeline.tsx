@@ -11,7 +11,6 @@ import { Text } from '../../components/ui/Text';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
 import type { LeadDetail, LeadOwnerChangeDetail, LeadStatusChangeDetail } from '../../services/generated/api';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPending?: boolean } }) {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ function StatusChangeEvent({ change }: { change: LeadStatusChangeDetail & { isPe
       isPending={change.isPending}
       isLast={false}
     >
-      {change.lostReason ? <Text variant="small">{translateTextCodes(change.lostReason)}</Text> : null}
+      {change.lostReason ? <Text variant="small">{change.lostReason}</Text> : null}
     </TimelineEvent>
   );
 }

@@ -6,7 +6,7 @@ import { pressButton } from '../../../dev/jest/userActions';
 
 const ERASED_FIELDS = {
   customerId: null,
-  customerName: '[erased_customer]',
+  customerName: '',
   erasedAt: '2026-06-15T04:30:00Z',
 };
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDeferred } from '../../../dev/jest/createDeferred';
+import { buildLead } from '../../../dev/jest/factories/leads';
 import { openLead } from '../../../dev/jest/openScreens';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
@@ -65,4 +66,13 @@ test('does not offer to discard an edit that is being saved', async () => {
   expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   response.resolve({ status: 200, body: lead });
   expect(await screen.findByText('Timeline')).toBeOnTheScreen();
+});
+
+test('shows an unparsed import cell on the lead, but not in the editable notes', async () => {
+  await openLead(buildLead({ notes: 'Urgent', unparsedYear: '08' }));
+  expect(screen.getByText('Year: 08')).toBeOnTheScreen();
+
+  await pressButton('Edit lead');
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Urgent');
 });

@@ -8,7 +8,6 @@ import {
 import type { LeadDetail } from '../../services/generated/api';
 import { zLeadCreate } from '../../services/generated/zod.gen';
 import { formatAmount, moneySchema } from '../../utils/money';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { phoneSchema } from '../../utils/validation';
 
 export const leadSchema = identitySchema.extend({
@@ -43,7 +42,7 @@ export function toLeadFields(lead: LeadDetail): LeadFields {
     source,
     quotedPricePaise,
     address,
-    notes: translateTextCodes(notes),
+    notes: notes,
   };
 }
 

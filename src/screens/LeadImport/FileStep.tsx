@@ -7,6 +7,8 @@ import type { ButtonProps } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { IconRow } from '../../components/ui/ListRow';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { MAX_IMPORT_FILE_BYTES } from '../../services/leadImportApi';
+import { toMegabytes } from '../../utils/numbers';
 
 const HINTS = [
   { name: 'rows', icon: 'car-outline' },
@@ -22,7 +24,7 @@ function ImportHints() {
         compact
         icon="document-attach-outline"
         title={t('leadImport.file.title')}
-        message={t('leadImport.file.message')}
+        message={t('leadImport.file.message', { megabytes: toMegabytes(MAX_IMPORT_FILE_BYTES) })}
       />
       <ListCard>
         {HINTS.map(({ name, icon }) => (

@@ -6,13 +6,14 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { PickedDocument } from '../../platform/documentPicker';
 import { toApiError } from '../../services/apiError';
-import type { ColumnMatch, ImportPreview } from '../../services/generated/api';
+import type { ColumnMatch, ImportPreview, PreviewOptions } from '../../services/generated/api';
 import {
   MAX_IMPORT_FILE_BYTES,
-  type PreviewOptions,
   useImportLeadFileMutation,
   usePreviewLeadFileMutation,
 } from '../../services/leadImportApi';
+import { reportError } from '../../services/reportError';
+import { toMegabytes } from '../../utils/numbers';
 
 export const IMPORT_STEPS = ['file', 'columns', 'rows', 'owners'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
@@ -44,10 +45,12 @@ export function useLeadImport() {
     [crashReporter, pickedDocument],
   );
 
+  const tooLargeMessage = t('leadImport.file.tooLarge', { megabytes: toMegabytes(MAX_IMPORT_FILE_BYTES) });
+
   function describeFileError(error: unknown): FileError {
     const { code, rowNumber, httpStatus } = toApiError(error);
     if (code === 'request_too_large') {
-      return { message: t('leadImport.file.tooLarge') };
+      return { message: tooLargeMessage };
     }
     if (rowNumber) {
       return { message: t('leadImport.file.malformedRow', { rowNumber }) };
@@ -58,7 +61,7 @@ export function useLeadImport() {
   async function openDocument(newDocument: PickedDocument): Promise<void> {
     setPickedDocument(newDocument);
     if ((newDocument.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
-      setFileError({ message: t('leadImport.file.tooLarge') });
+      setFileError({ message: tooLargeMessage });
       return;
     }
     try {
@@ -73,9 +76,10 @@ export function useLeadImport() {
   async function pickFile(): Promise<void> {
     setStep('file');
     setIsPicking(true);
-    const newDocument = await documentPicker
-      .pickSpreadsheet()
-      .catch(() => setFileError({ message: t('leadImport.file.pickFailed') }));
+    const newDocument = await documentPicker.pickSpreadsheet().catch(error => {
+      reportError(crashReporter, 'pickSpreadsheet', error);
+      setFileError({ message: t('leadImport.file.pickFailed') });
+    });
     if (newDocument) {
       await openDocument(newDocument);
     }

@@ -5,7 +5,7 @@ import { MenuRow } from '../../components/ui/ListRow';
 import { Column } from '../../components/ui/Stack';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useAppSelector } from '../../redux/hooks';
-import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
+import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 
 export function SendQueueRow() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { MenuRow } from '../../components/ui/ListRow';
 import { signOut } from '../../redux/authThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectQueueItems } from '../../redux/unsentWork/unsentWorkSlice';
+import { selectQueueItems } from '../../redux/sendQueue/unsentWorkSlice';
 
 export function SignOutCard() {
   const { t } = useTranslation();

@@ -29,7 +29,6 @@ import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: QueryStatus }) {
   const { t } = useTranslation();
@@ -97,7 +96,7 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
             tone="danger"
             icon="alert-circle"
             title={t('pickups.failure.action')}
-            message={pickup.failureReason && translateTextCodes(pickup.failureReason)}
+            message={pickup.isAgentUnavailable ? t('pickups.agentUnavailable') : pickup.failureReason}
           />
         )}
         <ScheduleCard pickup={pickup} />

@@ -4,7 +4,7 @@ import { Text } from '../../components/ui/Text';
 import { LabelledValue } from '../../components/vehicles/LabelledValue';
 import { describeStageEntry } from '../../components/vehicles/describeStageEntry';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { QueueItem } from '../../redux/writes/types';
+import type { QueueItem } from '../../redux/sendQueue/types';
 import type { Stage } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';

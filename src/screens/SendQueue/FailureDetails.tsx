@@ -8,8 +8,8 @@ import { EVIDENCE_COLUMN_COUNT } from '../../components/vehicles/StageEntryDetai
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
-import type { QueueItem } from '../../redux/writes/types';
-import { getAttachments, getFreeText } from '../../redux/writes/writeProperties';
+import type { QueueItem } from '../../redux/sendQueue/types';
+import { getAttachments, getFreeText } from '../../redux/sendQueue/writeProperties';
 
 /** The item's error, and the text and attachments that discarding it would delete. */
 export function FailureDetails({ item }: { item: QueueItem }) {

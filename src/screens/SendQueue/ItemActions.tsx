@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Row } from '../../components/ui/Stack';
 import { useToast } from '../../hooks/useToast';
-import { selectIsOnline } from '../../redux/deviceListeners';
+import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import {
@@ -16,7 +16,8 @@ import {
   retryItem,
   retryWithoutRefusedFile,
 } from '../../redux/sendQueue/itemThunks';
-import type { QueueItem } from '../../redux/writes/types';
+import type { QueueItem } from '../../redux/sendQueue/types';
+import { isFinalRejection } from '../../services/apiError';
 
 interface ItemActionsProps {
   item: QueueItem;
@@ -29,7 +30,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const isOnline = useAppSelector(selectIsOnline);
+  const hasNetwork = useAppSelector(selectHasNetwork);
   const status = useAppSelector(state => selectAttempts(state)[item.id]?.status);
   const [openSheet, setOpenSheet] = useState<'discard' | 'skipFile' | 'evidence' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -37,9 +38,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const { write, rejection } = item;
   const hasFiles = 'attachments' in write && write.attachments.length > 0;
   const isEvidence = write.type === 'addEvidence';
-  const canRetry = rejection
-    ? !['stage_conflict', 'vehicle_cancelled'].includes(rejection.code)
-    : isOnline && status === 'backingOff';
+  const canRetry = rejection ? !isFinalRejection(rejection) : hasNetwork && status === 'backingOff';
   const canSkipFile =
     hasFiles && rejection?.attachmentId !== undefined && (!isEvidence || write.attachments.length > 1);
   const canAddEvidence = hasFiles && rejection !== null && !rejection.attachmentId && !isEvidence;

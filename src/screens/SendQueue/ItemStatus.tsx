@@ -3,17 +3,17 @@ import { View } from 'react-native';
 
 import { useStyles } from './styles';
 import { IconLabel } from '../../components/ui/IconLabel';
-import { selectIsOnline } from '../../redux/deviceListeners';
+import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import { selectIsBlocked } from '../../redux/sendQueue/selectors';
-import type { QueueItem } from '../../redux/writes/types';
-import { getAttachments } from '../../redux/writes/writeProperties';
+import type { QueueItem } from '../../redux/sendQueue/types';
+import { getAttachments } from '../../redux/sendQueue/writeProperties';
 
 export function ItemStatus({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isOnline = useAppSelector(selectHasNetwork);
   const isBlocked = useAppSelector(state => selectIsBlocked(state, item));
   const attempt = useAppSelector(state => selectAttempts(state)[item.id]);
 

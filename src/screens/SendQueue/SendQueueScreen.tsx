@@ -15,7 +15,7 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { useUnsentWorkQuery } from '../../hooks/useUnsentWorkQuery';
 import { useAppSelector } from '../../redux/hooks';
 import { selectFailedItems, selectVisibleItems } from '../../redux/sendQueue/selectors';
-import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
+import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 
 function SendQueueView() {
   const { t } = useTranslation();

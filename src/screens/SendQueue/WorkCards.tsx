@@ -8,13 +8,13 @@ import { IconCircle } from '../../components/ui/IconCircle';
 import { Column, Row } from '../../components/ui/Stack';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { getDraftAttachments, type StoredDraft } from '../../redux/unsentWork/draftsSlice';
-import type { QueueItem, WriteSubject } from '../../redux/writes/types';
-import { getAttachments, getWriteStage } from '../../redux/writes/writeProperties';
+import { getDraftAttachments, type StoredDraft } from '../../redux/sendQueue/drafts';
+import type { QueueItem } from '../../redux/sendQueue/types';
+import type { WriteSubject } from '../../redux/sendQueue/writeDefinitions';
+import { getAttachments, getWriteStage } from '../../redux/sendQueue/writeProperties';
 import { zMediaKind } from '../../services/generated/zod.gen';
 import type { Attachment } from '../../services/mediaUpload';
 import { joinDetails } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 interface WorkCardProps {
   icon: ReactNode;
@@ -33,7 +33,7 @@ function WorkCard({ icon, title, subject, attachments, savedAt, children }: Work
     return count > 0 && t(`queue.${kind}Count`, { count });
   });
   const subtitle = joinDetails(
-    attachments.length === 0 && translateTextCodes(subject.name),
+    attachments.length === 0 && subject.name,
     ...fileCounts,
     dates.formatRecentTime(savedAt),
   );

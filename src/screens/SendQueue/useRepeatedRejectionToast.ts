@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useToast } from '../../hooks/useToast';
-import type { QueueItem } from '../../redux/writes/types';
+import type { QueueItem } from '../../redux/sendQueue/types';
 import type { ApiError } from '../../services/apiError';
 
 /** Reports a retry that the server rejects again, since the item's card then looks unchanged. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguageButtons } from './LanguageButtons';
@@ -11,7 +12,6 @@ import { PasswordField } from '../../components/form/PasswordField';
 import { Button } from '../../components/ui/Button';
 import { FieldScrollView } from '../../components/ui/FieldScrollView';
 import { GradientFill } from '../../components/ui/GradientFill';
-import { KeyboardInsetView } from '../../components/ui/KeyboardInsetView';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -35,7 +35,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const { isSubmitted, isSubmitting } = form.formState;
 
   return (
-    <KeyboardInsetView style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <GradientFill />
       <FieldScrollView
         bounces={false}
@@ -96,6 +96,6 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
           </Touchable>
         </View>
       </FieldScrollView>
-    </KeyboardInsetView>
+    </KeyboardAvoidingView>
   );
 }

@@ -3,9 +3,11 @@ import { z } from 'zod';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useZodForm } from '../../hooks/useZodForm';
+import { usePlatform } from '../../platform/PlatformContext';
 import { signIn } from '../../redux/authThunks';
 import { useAppDispatch } from '../../redux/hooks';
 import { zCredentials } from '../../services/generated/zod.gen';
+import { reportError } from '../../services/reportError';
 import { loginEmailSchema } from '../../utils/accountSchemas';
 import { withMessage } from '../../utils/validation';
 
@@ -19,6 +21,7 @@ const signInSchema = z.object({
 
 export function useSignInForm() {
   const dispatch = useAppDispatch();
+  const { crashReporter } = usePlatform();
   const getErrorMessage = useErrorMessage();
   const form = useZodForm(signInSchema, { email: '', password: '' });
   // Translated on render, because the language can change on this screen.
@@ -26,7 +29,12 @@ export function useSignInForm() {
 
   function submitForm(): Promise<void> {
     setSignInError(null);
-    return form.handleSubmit(credentials => dispatch(signIn(credentials)).catch(setSignInError))();
+    return form.handleSubmit(credentials =>
+      dispatch(signIn(credentials)).catch(error => {
+        reportError(crashReporter, 'signIn', error);
+        setSignInError(error);
+      }),
+    )();
   }
 
   return { form, submitForm, errorMessage: signInError ? getErrorMessage(signInError) : null };

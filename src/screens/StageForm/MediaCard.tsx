@@ -17,7 +17,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource } from '../../platform/mediaPicker';
-import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/unsentWork/draftsSlice';
+import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/sendQueue/drafts';
 import type {
   MediaCategory,
   MediaLimits,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import type { StageDraft } from '../../redux/unsentWork/draftsSlice';
+import type { StageDraft } from '../../redux/sendQueue/drafts';
 import { formatNumber } from '../../utils/formatting';
 import { parseWeight } from '../../utils/numbers';
 

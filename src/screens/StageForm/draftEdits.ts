@@ -1,6 +1,6 @@
 import { getDraftMedia } from './stageDraft';
-import type { PendingItem } from '../../hooks/usePendingItems';
-import { getDraftAttachments, type StageDraft, type StoredDraft } from '../../redux/unsentWork/draftsSlice';
+import { getDraftAttachments, type StageDraft, type StoredDraft } from '../../redux/sendQueue/drafts';
+import type { QueueItem } from '../../redux/sendQueue/types';
 import type { ChecklistAnswer } from '../../services/generated/api';
 import { zStageField } from '../../services/generated/zod.gen';
 import type { Attachment } from '../../services/mediaUpload';
@@ -34,7 +34,7 @@ export function getDraftEdits(draft: StageDraft, initialDraft: StageDraft): Draf
   };
 }
 
-export function getCorrectionEdits({ body, attachments }: PendingItem<'correctStage'>['write']): DraftEdits {
+export function getCorrectionEdits({ body, attachments }: QueueItem<'correctStage'>['write']): DraftEdits {
   const sentFields = zStageField.options.filter(field => body[field] !== undefined && body[field] !== null);
   return {
     fields: Object.fromEntries(sentFields.map(field => [field, String(body[field])])),

@@ -90,3 +90,15 @@ test('warns that a checklist without photos is outdated when another user moves 
 
   expect(await screen.findByText('This checklist can no longer be submitted')).toBeOnTheScreen();
 });
+
+test('reports a failed photo copy to the crash reporter', async () => {
+  const { platform } = await openStageForm(DEPOLLUTION);
+  platform.fileStore.importFile = () =>
+    Promise.reject(Object.assign(new Error('disk full'), { code: 'ENOSPC' }));
+
+  await pressButton('Take photo');
+
+  expect(platform.crashReporter.recordError.mock.lastCall[0].message).toBe(
+    'operation=importFile type=Error code=ENOSPC',
+  );
+});

@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 
-import type { DraftMedia, StageDraft } from '../../redux/unsentWork/draftsSlice';
+import type { DraftMedia, StageDraft } from '../../redux/sendQueue/drafts';
 import type {
   StageDefinition,
   StageEvidence,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { countPhotos } from './stageDraft';
 import { i18n } from '../../i18n';
-import type { StageDraft } from '../../redux/unsentWork/draftsSlice';
+import type { StageDraft } from '../../redux/sendQueue/drafts';
 import type {
   ChecklistRequirement,
   FieldRequirement,

@@ -1,7 +1,7 @@
 import { getDraftEdits } from './draftEdits';
 import type { LocationFix } from '../../platform/location';
-import { getDraftAttachments, type StageDraft } from '../../redux/unsentWork/draftsSlice';
-import type { QueueableWrite } from '../../redux/writes/types';
+import { getDraftAttachments, type StageDraft } from '../../redux/sendQueue/drafts';
+import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
 import type { Stage, StageValues } from '../../services/generated/api';
 import { parseWeight } from '../../utils/numbers';
 import { getPreviousStage } from '../../utils/stages';

@@ -6,11 +6,12 @@ import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource, PickedFile } from '../../platform/mediaPicker';
-import { getFileNamePrefix } from '../../redux/unsentWork/commitChanges';
+import { getFileNamePrefix } from '../../redux/sendQueue/commitChanges';
 import type { MediaCategory, MediaLimits } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
+import { reportError } from '../../services/reportError';
+import { toMegabytes } from '../../utils/numbers';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const FILE_EXTENSIONS = { photo: 'jpg', video: 'mp4' };
 
 export function useAttachmentPicker(
@@ -18,7 +19,7 @@ export function useAttachmentPicker(
   { maxFileBytes, maxVideoSeconds, maxPhotoEdgePixels }: MediaLimits,
 ) {
   const { t } = useTranslation();
-  const { mediaPicker, fileStore } = usePlatform();
+  const { crashReporter, mediaPicker, fileStore } = usePlatform();
   const { id: userId } = useProfile();
   const showToast = useToast();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
@@ -29,7 +30,7 @@ export function useAttachmentPicker(
       return t('media.videoTooLong', { seconds: maxVideoSeconds });
     }
     return file.sizeBytes > maxFileBytes
-      ? t('media.fileTooLarge', { megabytes: maxFileBytes / BYTES_PER_MEGABYTE })
+      ? t('media.fileTooLarge', { megabytes: toMegabytes(maxFileBytes) })
       : null;
   }
 
@@ -44,7 +45,8 @@ export function useAttachmentPicker(
     try {
       await fileStore.importFile(file.uri, fileName);
       return { id, category, kind: file.kind, fileName };
-    } catch {
+    } catch (error) {
+      reportError(crashReporter, 'importFile', error);
       showToast({ type: 'error', text: t('media.importFailed') });
       return null;
     }

@@ -8,16 +8,11 @@ import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { commitChanges } from '../../redux/unsentWork/commitChanges';
-import {
-  draftRemoved,
-  draftSaved,
-  hasDraftKey,
-  type StageDraft,
-  type StoredDraft,
-} from '../../redux/unsentWork/draftsSlice';
-import { selectDrafts } from '../../redux/unsentWork/unsentWorkSlice';
-import { toWriteSubject } from '../../redux/writes/findSubject';
+import { commitChanges } from '../../redux/sendQueue/commitChanges';
+import { hasDraftKey, type StageDraft, type StoredDraft } from '../../redux/sendQueue/drafts';
+import { toWriteSubject } from '../../redux/sendQueue/findSubject';
+import { putDraft, removeDraft } from '../../redux/sendQueue/unsentWork';
+import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 import type {
   StageDefinition,
   StageField,
@@ -78,7 +73,9 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
       const draft = getCurrentDraft();
       const isUnchanged = JSON.stringify(draft.values) === JSON.stringify(initialValues);
       setHasSaveFailed(
-        !(await dispatch(commitChanges(userId, [isUnchanged ? draftRemoved(key) : draftSaved(draft)]))),
+        !(await dispatch(
+          commitChanges(userId, work => (isUnchanged ? removeDraft(work, key) : putDraft(work, draft))),
+        )),
       );
     }
   }
@@ -119,7 +116,7 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
         mode: 'correction',
         initialValues: createStageDraft(definition, {}, savedEntry),
       };
-      return dispatch(commitChanges(userId, [draftRemoved(key), draftSaved(correction)]));
+      return dispatch(commitChanges(userId, work => putDraft(removeDraft(work, key), correction)));
     },
     /** While the queue owns the attachments, a change must not store them as a draft again. */
     setAutosavePaused: (isPaused: boolean) => {

@@ -14,13 +14,11 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToast } from '../../hooks/useToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { LocationFix } from '../../platform/location';
-import { getDraftAttachments, type StageDraft } from '../../redux/unsentWork/draftsSlice';
-import type { QueueableWrite } from '../../redux/writes/types';
+import { getDraftAttachments, type StageDraft } from '../../redux/sendQueue/drafts';
+import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
+import { isFinalRejection } from '../../services/apiError';
 import type { StageRecordDetail } from '../../services/generated/api';
 import { STAGES } from '../../utils/stages';
-
-/** Refusals that no change to the form can resolve. */
-const FINAL_ERROR_CODES = ['stage_conflict', 'forbidden', 'vehicle_cancelled', 'vehicle_closed'];
 
 function isStageUnavailable({ vehicle, definition: { stage }, mode }: StageFormOptions): boolean {
   const isReached = STAGES.indexOf(stage) <= STAGES.indexOf(vehicle.stage);
@@ -67,7 +65,7 @@ export function useStageForm(options: StageFormOptions) {
       return;
     }
     setIsInQueue(false);
-    setHasFinalRefusal(wasRefused => wasRefused || FINAL_ERROR_CODES.includes(result.error.code));
+    setHasFinalRefusal(wasRefused => wasRefused || isFinalRejection(result.error));
     setFieldError(form.setError, result.error, {
       certificate_in_use: 'fields.certificateNo',
       scrapping_certificate_in_use: 'fields.scrappingCertificateNo',

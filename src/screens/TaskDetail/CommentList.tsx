@@ -38,7 +38,11 @@ function CommentRow({ comment, onEdit }: { comment: ListedComment; onEdit(): voi
             </Text>
           </Row>
         </SplitRow>
-        <CommentText segments={comment.segments} />
+        {comment.erasedAt ? (
+          <Text variant="small">{t('records.erasure.text')}</Text>
+        ) : (
+          <CommentText segments={comment.segments} />
+        )}
       </Column>
       {comment.canEdit && (
         <View style={styles.editButton}>

@@ -5,7 +5,6 @@ import { MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { TaskDetail } from '../../services/generated/api';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 export function RelatedLinks({ task }: { task: TaskDetail }) {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function RelatedLinks({ task }: { task: TaskDetail }) {
         <MenuRow
           icon="person-outline"
           title={t('tasks.detail.openLead')}
-          subtitle={subject ? translateTextCodes(subject.customerName) : undefined}
+          subtitle={task.erasedAt ? t('records.erasure.customerName') : subject?.customerName}
           onPress={() => navigation.push('LeadDetail', { leadId: relatedId })}
         />
       ) : (

@@ -4,7 +4,6 @@ import { TaskButtons } from './TaskButtons';
 import { NumberPlate } from '../../components/NumberPlate';
 import { TaskPills } from '../../components/tasks/TaskPills';
 import { formatDueTime, getDueGroup } from '../../components/tasks/dueTimes';
-import { formatTaskTitle } from '../../components/tasks/formatTaskTitle';
 import type { TaskActions } from '../../components/tasks/useTaskActions';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
@@ -13,8 +12,8 @@ import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingTaskState } from '../../hooks/usePendingStatus';
 import type { TaskDetail } from '../../services/generated/api';
+import { formatTaskTitle } from '../../utils/formatNames';
 import { joinDetails } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 
 interface TaskSummaryCardProps {
   task: TaskDetail;
@@ -33,9 +32,9 @@ export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
         <Text role="heading" variant="subheading">
           {formatTaskTitle(task, t)}
         </Text>
-        {task.description ? (
+        {task.description || task.isAgentUnavailable ? (
           <Text selectable variant="small" color="neutral">
-            {translateTextCodes(task.description)}
+            {task.isAgentUnavailable ? t('pickups.agentUnavailable') : task.description}
           </Text>
         ) : null}
       </Column>

@@ -7,7 +7,6 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { CommentDetail, UserSummary } from '../../services/generated/api';
 import { zCommentFields } from '../../services/generated/zod.gen';
 import { useListUsersQuery } from '../../services/usersApi';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { requireText } from '../../utils/validation';
 
 const commentSchema = zCommentFields.extend({
@@ -19,7 +18,7 @@ export function useCommentDraft(comment?: CommentDetail) {
   const profile = useProfile();
   const { data: users = [] } = useListUsersQuery();
   const form = useZodForm(commentSchema, {
-    text: translateTextCodes(comment?.text ?? ''),
+    text: comment?.text ?? '',
     mentions: comment?.mentions ?? [],
   });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });

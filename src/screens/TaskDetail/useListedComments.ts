@@ -17,6 +17,7 @@ export function useListedComments({ id: taskId, comments }: TaskDetail): ListedC
       createdAt: new Date(submittedAtMs).toISOString(),
       mentions: [],
       editedAt: null,
+      erasedAt: null,
       canEdit: false,
       hasUnreadMention: false,
       isPending: true,

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { selectIsOnline } from '../../redux/deviceListeners';
+import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppSelector } from '../../redux/hooks';
 import { baseApi } from '../../services/baseApi';
 import type { CommentDetail } from '../../services/generated/api';
@@ -12,7 +12,7 @@ export function useMarkMentionsRead(comments: CommentDetail[]): void {
   const [markMentionsRead] = useMarkMentionsReadMutation();
   const isScreenFocused = useIsFocused();
   const isInForeground = useAppSelector(state => state[baseApi.reducerPath].config.focused);
-  const isOnline = useAppSelector(selectIsOnline);
+  const isOnline = useAppSelector(selectHasNetwork);
 
   useEffect(() => {
     const commentIds = comments.filter(comment => comment.hasUnreadMention).map(comment => comment.id);

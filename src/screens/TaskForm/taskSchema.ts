@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { TaskChanges, TaskCreate, TaskDetail } from '../../services/generated/api';
 import { zTaskCreate, zUserReference } from '../../services/generated/zod.gen';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import { requireText } from '../../utils/validation';
 
 export const taskSchema = zTaskCreate.pick({ description: true, priority: true }).extend({
@@ -27,8 +26,8 @@ export function buildTaskFormValues({
   priority,
 }: TaskDetail): TaskFormValues {
   return {
-    title: translateTextCodes(title),
-    description: translateTextCodes(description),
+    title: title,
+    description: description,
     assignee,
     dueAt: new Date(dueAt),
     priority,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { NumberPlate } from '../../components/NumberPlate';
 import { TaskPills } from '../../components/tasks/TaskPills';
 import { formatDueTime, getDueGroup } from '../../components/tasks/dueTimes';
-import { formatTaskTitle } from '../../components/tasks/formatTaskTitle';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card, Divider } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
@@ -14,6 +13,7 @@ import { Touchable, type TouchableProps } from '../../components/ui/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { TaskKind, TaskSummary } from '../../services/generated/api';
+import { formatTaskTitle } from '../../utils/formatNames';
 
 const KIND_ICONS: Record<TaskKind, IconName> = {
   manual: 'checkbox-outline',

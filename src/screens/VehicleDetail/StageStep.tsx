@@ -11,7 +11,7 @@ import { TimelineRow } from '../../components/ui/Timeline';
 import { StageEntryDetails } from '../../components/vehicles/StageEntryDetails';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
-import type { PendingItem } from '../../hooks/usePendingItems';
+import type { QueueItem } from '../../redux/sendQueue/types';
 import type { DeviceLocation, Stage, VehicleDetail } from '../../services/generated/api';
 import { zChecklistItem } from '../../services/generated/zod.gen';
 import { formatNumber, joinDetails } from '../../utils/formatting';
@@ -40,7 +40,7 @@ function LocationButton({ location: { lat, lng, accuracyMeters } }: { location: 
   );
 }
 
-function PendingMoveDetails({ move: { write, submittedAtMs } }: { move: PendingItem<'advanceStage'> }) {
+function PendingMoveDetails({ move: { write, submittedAtMs } }: { move: QueueItem<'advanceStage'> }) {
   const dates = useDateFormatter();
   const { body, attachments } = write;
   const checklist = zChecklistItem.options.flatMap(item => {
@@ -61,7 +61,7 @@ interface StageStepProps {
   vehicle: VehicleDetail;
   stage: Stage;
   isNext: boolean;
-  pendingMove?: PendingItem<'advanceStage'>;
+  pendingMove?: QueueItem<'advanceStage'>;
 }
 
 export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProps) {

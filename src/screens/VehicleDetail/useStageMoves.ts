@@ -2,7 +2,7 @@ import { useHoldReason } from '../../hooks/useHoldReason';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useAppSelector } from '../../redux/hooks';
 import { selectVisibleItems } from '../../redux/sendQueue/selectors';
-import { getTargetId, getWriteStage } from '../../redux/writes/writeProperties';
+import { getTargetId, getWriteStage } from '../../redux/sendQueue/writeProperties';
 import type { Stage, VehicleDetail } from '../../services/generated/api';
 import { STAGES } from '../../utils/stages';
 

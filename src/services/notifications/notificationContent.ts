@@ -1,8 +1,8 @@
 import { i18n } from '../../i18n';
 import type { PushContent } from '../../platform/notifications';
 import type { DateFormatter } from '../../utils/DateFormatter';
+import { formatNotificationSubject } from '../../utils/formatNames';
 import { formatRegistration } from '../../utils/formatting';
-import { translateTextCodes } from '../../utils/translateTextCodes';
 import type { NotificationDetail, Reminder } from '../generated/api';
 
 const INBOX_URL = 'scrapline://inbox';
@@ -36,7 +36,7 @@ export function buildPushContent(
   return {
     title: i18n.t(`notifications.titles.${kind}`, { actorName, detail }),
     body: i18n.t(`notifications.bodies.${kind}`, {
-      subject: translateTextCodes(subject),
+      subject: formatNotificationSubject(notification, i18n.t),
       registration,
       detail,
       time,

@@ -22,10 +22,18 @@ async function createPlatformWithVersion1Record() {
 test('reads every write and draft of format 1', async () => {
   const { keyValueStorage } = await createPlatformWithVersion1Record();
 
-  const { sendQueue, drafts } = await readUnsentWork(keyValueStorage, userId);
+  const work = await readUnsentWork(keyValueStorage, userId);
 
-  expect(sendQueue.items.map(item => item.write)).toEqual(items.map(item => item.write));
-  expect(drafts).toEqual(version1Record.drafts);
+  expect(work.items.map(item => item.write)).toEqual(items.map(item => item.write));
+  expect(work.drafts).toEqual(version1Record.drafts);
+});
+
+test('words the task title that format 1 stored as a code', async () => {
+  const { keyValueStorage } = await createPlatformWithVersion1Record();
+
+  const work = await readUnsentWork(keyValueStorage, userId);
+
+  expect(work.items.at(-1).subject.name).toBe('Follow up with Meena Iyer');
 });
 
 test('sends a stage move of format 1 with its photo', async () => {

@@ -1,5 +1,5 @@
 import { commitChanges } from './commitChanges';
-import { draftSaved } from './draftsSlice';
+import { putDraft } from './unsentWork';
 import { selectDrafts } from './unsentWorkSlice';
 import { buildMedia } from '../../../dev/jest/factories/media';
 import { buildUserReference, TEST_USER_ID } from '../../../dev/jest/factories/users';
@@ -104,7 +104,7 @@ test('stores the photo in exactly one of draft and queue throughout a refused su
   backend.setResponse('POST /media', buildMedia()).setError(MOVE_ROUTE, 409, { code: 'stage_conflict' });
   const setItem = jest.spyOn(platform.keyValueStorage, 'setItem');
   const photo = await importPhoto();
-  await store.dispatch(commitChanges(TEST_USER_ID, [draftSaved(buildDraft(photo))]));
+  await store.dispatch(commitChanges(TEST_USER_ID, work => putDraft(work, buildDraft(photo))));
 
   await submitWrite(buildMoveWrite(VEHICLE.id, [photo]), buildDraft(photo));
 

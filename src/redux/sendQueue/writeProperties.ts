@@ -1,31 +1,21 @@
-import type { QueueableWrite, SubmittedWrite } from './types';
+import type { QueueItem } from './types';
+import { getWriteDefinition, type QueueableWrite } from './writeDefinitions';
 import type { Stage } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 import { getNextStage } from '../../utils/stages';
 
-/** The vehicle, lead or task that the write changes or creates. Writes with one target are sent in order. */
-export function getTargetId({ id, write }: Pick<SubmittedWrite, 'id' | 'write'>): string {
-  if ('vehicleId' in write) {
-    return write.vehicleId;
-  }
-  if ('leadId' in write) {
-    return write.leadId;
-  }
-  return 'taskId' in write ? write.taskId : id;
+/** Returns the id of the vehicle, lead or task of the write. Writes with one target are sent in order. */
+export function getTargetId({ id, write }: QueueItem): string {
+  const { target } = getWriteDefinition(write);
+  return 'id' in target ? target.id : id;
 }
 
 export function getAttachments(write: QueueableWrite): Attachment[] {
   return 'attachments' in write ? write.attachments : [];
 }
 
-const FREE_TEXT_FIELDS = ['phone', 'text', 'description', 'note', 'notes', 'reason', 'lostReason'];
-
-/** The free text of the write, which the user may want to copy before discarding it. */
 export function getFreeText(write: QueueableWrite): string {
-  return Object.entries(write.body ?? {})
-    .filter(([field, value]) => FREE_TEXT_FIELDS.includes(field) && value)
-    .map(([, value]) => value)
-    .join('\n');
+  return getWriteDefinition(write).freeText.filter(Boolean).join('\n');
 }
 
 export type StageWrite = Extract<QueueableWrite, { attachments: Attachment[] }>;

@@ -1,5 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
+import type { WriteSubject } from './writeDefinitions';
 import type {
   ChecklistAnswer,
   MediaCategory,
@@ -9,7 +8,6 @@ import type {
 } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 import type { StageFormMode } from '../../types/navigation';
-import type { WriteSubject } from '../writes/types';
 
 /** A file on this phone, or media on the server that a correction keeps. */
 export type DraftMedia = Attachment | MediaDetail;
@@ -25,7 +23,7 @@ export interface StageDraft {
   note: string;
 }
 
-interface DraftKey {
+export interface DraftKey {
   vehicleId: string;
   stage: Stage;
   mode: StageFormMode;
@@ -50,18 +48,3 @@ export function isAttachment(media: DraftMedia): media is Attachment {
 export function getDraftAttachments(draft: StageDraft): Attachment[] {
   return Object.values(draft.media).flat().filter(isAttachment);
 }
-
-export const draftsSlice = createSlice({
-  name: 'drafts',
-  initialState: [] as StoredDraft[],
-  reducers: {
-    draftSaved: (drafts, { payload }: PayloadAction<StoredDraft>) => [
-      payload,
-      ...drafts.filter(draft => !hasDraftKey(draft, payload)),
-    ],
-    draftRemoved: (drafts, { payload }: PayloadAction<DraftKey>) =>
-      drafts.filter(draft => !hasDraftKey(draft, payload)),
-  },
-});
-
-export const { draftSaved, draftRemoved } = draftsSlice.actions;

@@ -1,21 +1,26 @@
 import { createPersistoid, getStoredState } from 'redux-persist';
 
-import { NO_UNSENT_WORK, type UnsentWork } from './unsentWorkSlice';
+import { migrateVersion1, type Version1Record } from './migrateVersion1';
+import { NO_UNSENT_WORK, type UnsentWork } from './unsentWork';
 import type { KeyValueStorage } from '../../platform/storage';
 
 /** A new version needs a migration in `readUnsentWork`. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
-type StoredRecord = UnsentWork & { version: number };
+type StoredRecord = UnsentWork & { version: typeof FORMAT_VERSION };
 
 function getKey(userId: string): string {
   return `unsentWork.${userId}`;
 }
 
 export async function readUnsentWork(storage: KeyValueStorage, userId: string): Promise<UnsentWork> {
-  const record = (await getStoredState({ key: getKey(userId), storage })) as StoredRecord | undefined;
+  const record = (await getStoredState({ key: getKey(userId), storage })) as
+    StoredRecord | Version1Record | undefined;
   if (!record) {
     return NO_UNSENT_WORK;
+  }
+  if (record.version === 1) {
+    return migrateVersion1(record);
   }
   const { version, ...work } = record;
   if (version !== FORMAT_VERSION) {

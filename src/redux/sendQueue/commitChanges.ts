@@ -1,22 +1,15 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
-
-import { getDraftAttachments } from './draftsSlice';
-import { uploadsPruned } from './sendQueueSlice';
 import { readUnsentWork, writeUnsentWork } from './storage';
+import { listAttachments, pruneUploadedIds, type UnsentWork } from './unsentWork';
 import {
   loadingFailed,
-  reduceUnsentWork,
   selectUnsentWork,
   selectUnsentWorkStatus,
   storedWorkChanged,
-  type UnsentWork,
 } from './unsentWorkSlice';
 import type { FileStore } from '../../platform/storage';
 import type { ApiError } from '../../services/apiError';
-import type { Attachment } from '../../services/mediaUpload';
 import { selectUserId } from '../authSlice';
 import type { AppThunk } from '../rootReducer';
-import { getAttachments } from '../writes/writeProperties';
 
 export const STORAGE_ERROR: ApiError = {
   code: 'storage_failed',
@@ -27,13 +20,6 @@ export const STORAGE_ERROR: ApiError = {
 /** Users share one directory. The prefix limits the deletion of orphan files to those of `userId`. */
 export function getFileNamePrefix(userId: string): string {
   return `${userId}_`;
-}
-
-function listAttachments({ sendQueue, drafts }: UnsentWork): Attachment[] {
-  return [
-    ...sendQueue.items.flatMap(item => getAttachments(item.write)),
-    ...drafts.flatMap(draft => getDraftAttachments(draft.values)),
-  ];
 }
 
 function listFileNames(work: UnsentWork): string[] {
@@ -76,10 +62,13 @@ export function loadUnsentWork(): AppThunk {
 }
 
 /**
- * Applies queue and draft `actions` to the stored work of `userId` in one storage write, then deletes the
+ * Applies `changeWork` to the stored work of `userId` in one storage write, then deletes the
  * files that it no longer refers to. Resolves to false, with nothing changed, if the storage fails.
  */
-export function commitChanges(userId: string, actions: UnknownAction[]): AppThunk<Promise<boolean>> {
+export function commitChanges(
+  userId: string,
+  changeWork: (work: UnsentWork) => UnsentWork,
+): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { platform: { keyValueStorage, fileStore, crashReporter }, storageMutex }) => {
     // A request can finish after its user has signed out.
     const isSignedIn = () => selectUserId(getState()) === userId;
@@ -90,11 +79,8 @@ export function commitChanges(userId: string, actions: UnknownAction[]): AppThun
         const previousWork = isLoaded
           ? selectUnsentWork(getState())
           : await readUnsentWork(keyValueStorage, userId);
-        const changedWork = actions.reduce<UnsentWork>(reduceUnsentWork, previousWork);
-        const work = reduceUnsentWork(
-          changedWork,
-          uploadsPruned(listAttachments(changedWork).map(({ id }) => id)),
-        );
+        const work = pruneUploadedIds(changeWork(previousWork));
+
         await writeUnsentWork(keyValueStorage, userId, work);
         if (isSignedIn()) {
           dispatch(storedWorkChanged(work));

@@ -1,18 +1,19 @@
 import { v4 as generateUuid } from 'uuid';
 
+import { attemptItem, type AttemptResult } from './attemptItem';
+import { attemptFinished, formWaitEnded, formWaitStarted } from './attemptsSlice';
+import { commitChanges, STORAGE_ERROR } from './commitChanges';
+import type { StoredDraft } from './drafts';
 import { findSubject } from './findSubject';
-import type { QueueableWrite, QueueCause, QueueItem, WriteResult } from './types';
+import { selectIsBlocked } from './selectors';
+import type { QueueCause, QueueItem, WriteResult } from './types';
+import { addItem, putDraft, removeDraft, removeItem, type UnsentWork } from './unsentWork';
+import { selectUploadedAttachmentIds } from './unsentWorkSlice';
+import type { QueueableWrite } from './writeDefinitions';
 import { getAttachments } from './writeProperties';
 import { type ApiError, isServerFailure } from '../../services/apiError';
-import { selectIsOnline } from '../deviceListeners';
+import { selectHasNetwork } from '../deviceListeners';
 import type { AppThunk, RootState } from '../rootReducer';
-import { attemptItem, type AttemptResult } from '../sendQueue/attemptItem';
-import { attemptFinished, formWaitEnded, formWaitStarted } from '../sendQueue/attemptsSlice';
-import { selectIsBlocked } from '../sendQueue/selectors';
-import { commitChanges, STORAGE_ERROR } from '../unsentWork/commitChanges';
-import { draftRemoved, draftSaved, type StoredDraft } from '../unsentWork/draftsSlice';
-import { itemAdded, itemRemoved } from '../unsentWork/sendQueueSlice';
-import { selectUploadedAttachmentIds } from '../unsentWork/unsentWorkSlice';
 
 export const UPLOAD_WAIT_MS = 8000;
 
@@ -46,7 +47,7 @@ function waitForFirstAttempt(
 ): AppThunk<Promise<WriteResult>> {
   return async (dispatch, getState) => {
     const { id } = item;
-    if (!selectIsOnline(getState())) {
+    if (!selectHasNetwork(getState())) {
       return { status: 'queued', id, cause: 'offline' };
     }
     if (mode === 'deferred' || selectIsBlocked(getState(), item)) {
@@ -72,8 +73,8 @@ function waitForFirstAttempt(
 
     const { error } = result;
     const returnsToCaller = result.status === 'rejected' || (mode === 'form' && isServerFailure(error));
-    const rollbackActions = [itemRemoved(id), ...(draft ? [draftSaved(draft)] : [])];
-    if (returnsToCaller && (await dispatch(commitChanges(item.userId, rollbackActions)))) {
+    const undoSubmission = (work: UnsentWork) => removeItem(draft ? putDraft(work, draft) : work, id);
+    if (returnsToCaller && (await dispatch(commitChanges(item.userId, undoSubmission)))) {
       dispatch(attemptFinished(id));
       return { status: 'rejected', error };
     }
@@ -92,13 +93,13 @@ export function submitWrite(
 ): AppThunk<Promise<WriteResult>> {
   return async (dispatch, getState) => {
     const { id = generateUuid(), draft } = options;
-    const subject = findSubject(getState(), id, write);
+    const subject = findSubject(getState(), write);
     const item: QueueItem = { id, userId, submittedAtMs: Date.now(), write, subject, rejection: null };
 
     dispatch(formWaitStarted(id));
     try {
       const isStored = await dispatch(
-        commitChanges(userId, [itemAdded(item), ...(draft ? [draftRemoved(draft)] : [])]),
+        commitChanges(userId, work => addItem(draft ? removeDraft(work, draft) : work, item)),
       );
       return isStored
         ? await dispatch(waitForFirstAttempt(item, options))

@@ -1,18 +1,7 @@
-import { combineSlices, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { draftsSlice } from './draftsSlice';
-import { sendQueueSlice } from './sendQueueSlice';
+import { NO_UNSENT_WORK, type UnsentWork } from './unsentWork';
 import { signedIn, signedOut } from '../authSlice';
-
-/** Not part of the root reducer: only `commitChanges` applies it, so memory is never ahead of storage. */
-export const reduceUnsentWork = combineSlices(sendQueueSlice, draftsSlice);
-
-export type UnsentWork = ReturnType<typeof reduceUnsentWork>;
-
-export const NO_UNSENT_WORK: UnsentWork = {
-  sendQueue: sendQueueSlice.getInitialState(),
-  drafts: draftsSlice.getInitialState(),
-};
 
 interface UnsentWorkState {
   status: 'loading' | 'loaded' | 'failed';
@@ -21,7 +10,7 @@ interface UnsentWorkState {
 
 const initialState: UnsentWorkState = { status: 'loading', work: NO_UNSENT_WORK };
 
-/** A copy of the signed-in user's stored queue and drafts. */
+/** A copy of the signed-in user's stored queue and drafts. Only `commitChanges.ts` updates it. */
 export const unsentWorkSlice = createSlice({
   name: 'unsentWork',
   initialState,
@@ -36,8 +25,8 @@ export const unsentWorkSlice = createSlice({
   selectors: {
     selectUnsentWorkStatus: state => state.status,
     selectUnsentWork: state => state.work,
-    selectQueueItems: state => state.work.sendQueue.items,
-    selectUploadedAttachmentIds: state => state.work.sendQueue.uploadedAttachmentIds,
+    selectQueueItems: state => state.work.items,
+    selectUploadedAttachmentIds: state => state.work.uploadedAttachmentIds,
     selectDrafts: state => state.work.drafts,
   },
 });

@@ -1,0 +1,44 @@
+import { itemAccepted, refetchDelayed, refetchFinished, selectAcceptedItems } from './acceptedItemsSlice';
+import { getWriteDefinition } from './writeDefinitions';
+import { getTargetId } from './writeProperties';
+import { baseApi } from '../../services/baseApi';
+import { selectUserId } from '../authSlice';
+import { selectCanReachServer } from '../deviceListeners';
+import type { RootState, StartListening } from '../rootReducer';
+
+/** A faster refetch displays the write without first marking it as pending. */
+export const SLOW_REFETCH_MS = 3000;
+
+function hasStaleData(state: RootState, queryCacheKey: string): boolean {
+  const query = state.api.queries[queryCacheKey];
+  return query?.data !== undefined && query.status !== 'fulfilled';
+}
+
+export function addAcceptedItemListener(startListening: StartListening): void {
+  startListening({
+    actionCreator: itemAccepted,
+    effect: async ({ payload: item }, { condition, dispatch, getState }) => {
+      // A request can finish after its user has signed out.
+      if (selectUserId(getState()) !== item.userId) {
+        return;
+      }
+      const queries = baseApi.util.selectInvalidatedBy(
+        getState(),
+        getWriteDefinition(item.write).displayTags,
+      );
+      const isRefetched = () => !queries.some(query => hasStaleData(getState(), query.queryCacheKey));
+
+      if (!isRefetched() && selectCanReachServer(getState())) {
+        await condition(() => isRefetched() || !selectCanReachServer(getState()), SLOW_REFETCH_MS);
+      }
+      if (!isRefetched()) {
+        dispatch(refetchDelayed(item));
+        await condition(isRefetched);
+      }
+      const displayedItems = selectAcceptedItems(getState()).filter(
+        other => getTargetId(other) === getTargetId(item),
+      );
+      dispatch(refetchFinished(displayedItems.map(({ id }) => id)));
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import { getWriteDefinition, type QueueableWrite, type WriteSubject } from './writeDefinitions';
+import { i18n } from '../../i18n';
+import type { LeadSubject } from '../../services/generated/api';
+import { formatTaskTitle } from '../../utils/formatNames';
+import { selectCachedResponses } from '../offlineCache/cachedResponses';
+import type { RootState } from '../rootReducer';
+
+export function toWriteSubject({ customerName, registrationNumber }: LeadSubject): WriteSubject {
+  return { name: customerName, registrationNumber };
+}
+
+/** Returns the subject of `write` from the cache. It is stored with the item, since the cache evicts entries. */
+export function findSubject(state: RootState, write: QueueableWrite): WriteSubject {
+  const { target } = getWriteDefinition(write);
+  if (!('id' in target)) {
+    return target;
+  }
+
+  const isTarget = ({ id }: { id: string }) => id === target.id;
+  const listedTasks = selectCachedResponses(state, 'listTaskPages').flatMap(list =>
+    list.pages.flatMap(page => page.items),
+  );
+  const task = [...selectCachedResponses(state, 'getTask'), ...listedTasks].find(isTarget);
+  if (task) {
+    return { name: formatTaskTitle(task, i18n.t), registrationNumber: null };
+  }
+  const lead =
+    selectCachedResponses(state, 'getLead').find(isTarget) ??
+    selectCachedResponses(state, 'getVehicle').find(isTarget)?.subject ??
+    selectCachedResponses(state, 'getPickup').find(pickup =>
+      [pickup.leadId, pickup.vehicleId].includes(target.id),
+    )?.subject;
+  return lead ? toWriteSubject(lead) : { name: '', registrationNumber: null };
+}
