@@ -1,5 +1,5 @@
 import { advanceVehicle, createVehicle, VEHICLE_CARD_NAME } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 test('a stage move appears on a second client without a refresh', async ({ server, openApp }) => {
   const vehicle = await createVehicle(server, 'collected');
@@ -12,7 +12,7 @@ test('a stage move appears on a second client without a refresh', async ({ serve
   await yardApp.getByRole('textbox', /^Weight/).fill('640');
   await yardApp.pressButton(/^Mark as received/);
 
-  await expect(card).toContainText('Received at yard');
+  await expectLive(card).toContainText('Received at yard');
 });
 
 test('a client resumes live updates after a change that it missed offline', async ({ server, openApp }) => {
@@ -27,5 +27,5 @@ test('a client resumes live updates after a change that it missed offline', asyn
 
   await expect(card).toContainText('Collected');
   await advanceVehicle(server, collectedVehicle);
-  await expect(card).toContainText('Received at yard');
+  await expectLive(card).toContainText('Received at yard');
 });

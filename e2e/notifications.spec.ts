@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { parseLocalTime } from './support/TestServer';
 import { createLead, createVehicle, VEHICLE_CARD_NAME } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 test('no answer at 10:00 gives the owner a task and one push at 14:00', async ({ server, openApp }) => {
   const lead = await createLead(server);
@@ -14,11 +14,24 @@ test('no answer at 10:00 gives the owner a task and one push at 14:00', async ({
   await app.pressButton('Back');
   await app.openTab('Tasks');
 
+  await server.setTime(parseLocalTime('2026-06-15 13:59'));
+  await server.runJobs();
+  expect((await (await server.createClient('telecaller')).get('/tasks')).data.items).toEqual([]);
+  expect(await server.listPushes()).toEqual([]);
+  expect(await app.listDisplayedPushes()).toEqual([]);
+
+  // A local reminder has the same text as the push, but only a push from the server is acknowledged.
+  const acknowledgement = app.page.waitForRequest(
+    request => request.postData()?.includes('notificationIds') ?? false,
+  );
   await server.setTime(parseLocalTime('2026-06-15 14:00'));
   await server.runJobs();
 
-  await expect(app.getByRole('button', /^Follow up with Rakesh Sharma/)).toBeVisible();
-  await expect.poll(() => server.listPushes()).toMatchObject([{ userId: lead.owner.id }]);
+  await expectLive(app.getByRole('button', /^Follow up with Rakesh Sharma/)).toBeVisible();
+  expect((await acknowledgement).postDataJSON().notificationIds).toHaveLength(1);
+  expect(await server.listPushes()).toMatchObject([
+    { userId: lead.owner.id, title: 'Follow-up due', body: 'Rakesh Sharma' },
+  ]);
   await expect
     .poll(() => app.listDisplayedPushes())
     .toMatchObject([{ title: 'Follow-up due', body: 'Rakesh Sharma · Today, 2:00 pm' }]);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { AppDriver } from './support/AppDriver';
 import { advanceVehicle, createVehicle, PLATE_LABEL, VEHICLE_CARD_NAME } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 /** The task list is the last query that Home prefetches. */
 async function restartOfflineAfterPrefetch(app: AppDriver): Promise<void> {
@@ -39,7 +39,7 @@ test('a move saved offline is pending, and reaches a second device within 5 s of
 
   await app.setOnline(true);
 
-  await expect(managerCard).toContainText('Depolluted', { timeout: 5000 });
+  await expectLive(managerCard).toContainText('Depolluted');
   await expect(app.getByText('1 pending')).toBeHidden();
 });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { AppDriver } from './support/AppDriver';
 import { createVehicle } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 async function cancelOrder(app: AppDriver): Promise<void> {
   await app.pressButton('More actions');
@@ -23,14 +23,14 @@ test('a hold reaches an open checklist and blocks it until the release', async (
   await app.pressButton('Put on hold');
   await app.selectOption('Open loan');
   await app.pressButton('Hold vehicle');
-  await expect(yardApp.getByText('Do not dismantle')).toBeVisible();
+  await expectLive(yardApp.getByText('Do not dismantle')).toBeVisible();
   await yardApp.pressButton(/^Mark as received/);
   await expect(yardApp.getByText(/^This vehicle is on hold/)).toBeVisible();
 
   await app.pressButton('Release hold');
   await app.selectOption('Loan closed, NOC received');
   await app.pressButton('Release');
-  await expect(yardApp.getByText('Do not dismantle')).toBeHidden();
+  await expectLive(yardApp.getByText('Do not dismantle')).toBeHidden();
   await yardApp.pressButton(/^Mark as received/);
   await expect(app.getByText('640 kg')).toBeVisible();
 });
@@ -57,7 +57,7 @@ test('a cancellation appears on the agent’s open pickup', async ({ server, ope
 
   await cancelOrder(app);
 
-  await expect(agentApp.getByText('Don’t collect this vehicle.')).toBeVisible();
+  await expectLive(agentApp.getByText('Don’t collect this vehicle.')).toBeVisible();
 });
 
 test('the lead of a cancelled order converts again', async ({ server, openApp }) => {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { parseLocalTime, type TestServer } from './support/TestServer';
 import { convertLead, createLead } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 async function createLostLead(server: TestServer): Promise<void> {
   const lead = await createLead(server);
@@ -94,6 +94,6 @@ test('a conversion by a colleague updates the open dashboard without remounting 
 
   await convertLead(server, lead.id);
 
-  await expect(app.getByRole('button', 'Conversion: 50%')).toBeVisible();
+  await expectLive(app.getByRole('button', 'Conversion: 50%')).toBeVisible();
   expect(await cardElement?.textContent()).toContain('50%');
 });

@@ -34,6 +34,7 @@ test('collecting with location denied explains why, links to settings and change
 
   await app.pressButton('Mark as collected');
   await expect(app.getByRole('heading', 'Turn on location to collect')).toBeVisible();
+  await expect(app.getByText(/^The pickup location is part of the vehicle’s record/)).toBeVisible();
   await app.pressButton('Open settings');
 
   await expect(app.getByRole('dialog', 'Settings')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { AppDriver } from './support/AppDriver';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 const TASK_TITLE = 'Refuel the tow truck';
 const TASK_BUTTON_NAME = new RegExp(`^${TASK_TITLE}`);
@@ -23,7 +23,7 @@ test('a mentioned colleague gets a push and sees the mention on Home until they 
   await authorApp.fillFields({ Comment: '@Suresh please check' });
   await authorApp.pressButton('Send comment');
 
-  await expect(colleagueApp.page.locator('.push-banners')).toContainText('Priya Nair mentioned you');
+  await expectLive(colleagueApp.page.locator('.push-banners')).toContainText('Priya Nair mentioned you');
   await colleagueApp.pressButton(/^Priya Nair @Suresh please check/);
   await expect(colleagueApp.getByRole('heading', TASK_TITLE)).toBeVisible();
   await colleagueApp.pressButton('Back');
@@ -42,7 +42,7 @@ test('an assignee starts and finishes a task, and the manager sees it done', asy
   await expect(agentApp.getByText('In progress')).toBeVisible();
   await agentApp.pressButton('Done');
 
-  await expect(managerApp.getByRole('button', TASK_BUTTON_NAME)).toContainText(/Imran Khan.*Done/);
+  await expectLive(managerApp.getByRole('button', TASK_BUTTON_NAME)).toContainText(/Imran Khan.*Done/);
 });
 
 test('a swipe reveals Done, which finishes the task', async ({ openApp }) => {

@@ -59,4 +59,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
+/** For an update that another user's change causes, which must arrive within 5 s. */
+export const expectLive = expect.configure({ timeout: 5000 });
+
 export { expect };

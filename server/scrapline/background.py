@@ -39,7 +39,7 @@ async def run_job_on_trigger(
 
 
 async def cancel_asyncio_tasks(tasks: set[asyncio.Task[None]]) -> None:
-    """Repeat until all have ended. A failed rollback replaces `CancelledError`, so a task may continue."""
+    """Cancel `tasks` until all have ended, because a failed rollback can replace a `CancelledError`."""
     while tasks:
         for task in tasks:
             task.cancel()

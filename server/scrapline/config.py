@@ -106,5 +106,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         print(f"Configuration error: {'. '.join(map(describe_issue, error.errors()))}", file=sys.stderr)
-        # uvicorn's parent process restarts a worker that exits with any other status.
+        # uvicorn's parent process restarts a worker unless it exits with STARTUP_FAILURE.
         sys.exit(STARTUP_FAILURE)

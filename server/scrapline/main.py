@@ -143,7 +143,7 @@ def create_app(
 
 
 def create_production_app() -> FastAPI:
-    """Entry point for `uvicorn --factory`."""
+    """Return the application with its production dependencies, for `uvicorn --factory`."""
     configure_logging()
     settings, clock = load_settings(Settings), SystemClock()
     mailer = SmtpMailer(settings, clock) if settings.smtp_host else None

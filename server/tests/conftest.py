@@ -57,7 +57,7 @@ async def isolate_test(reset_data, clock):
 
 @pytest.fixture
 def unreachable_database_url():
-    """A bound port without a listener refuses connections, as a stopped PostgreSQL does."""
+    """A bound port without a listener rejects connections, as a stopped PostgreSQL does."""
     with socket.socket() as bound_socket:
         bound_socket.bind(("127.0.0.1", 0))
         yield f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/scrapline"

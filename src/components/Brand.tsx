@@ -5,7 +5,7 @@ import { createStylesHook, radii, spacing } from '../theme';
 import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
 
-/** The logo, name and tagline, for use on the gradient. */
+/** Renders the logo, name and tagline, for use on the gradient. */
 export function Brand({ compact }: { compact?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();

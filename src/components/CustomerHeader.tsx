@@ -17,7 +17,7 @@ interface CustomerHeaderProps {
   onReturnFromCall?(): void;
 }
 
-/** Header content of a screen about one customer. */
+/** Renders header content of a screen about one customer. */
 export function CustomerHeader({
   name,
   contact,

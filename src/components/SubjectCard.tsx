@@ -14,7 +14,7 @@ interface PlateRowProps {
   registrationNumber: string | null;
 }
 
-/** The plate wraps below the text when both do not fit on one line. */
+/** Renders a title and a number plate. The plate wraps below the text when both do not fit on one line. */
 export function PlateRow({ title, subtitle, registrationNumber }: PlateRowProps) {
   return (
     <SplitRow style={styles.row}>

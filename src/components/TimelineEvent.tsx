@@ -24,7 +24,7 @@ interface TimelineEventProps {
   children?: ReactNode;
 }
 
-/** A timeline row with the event's title, time and user, followed by `children`. */
+/** Renders a timeline row with the event's title, time and user, followed by `children`. */
 export function TimelineEvent({
   icon,
   tone,

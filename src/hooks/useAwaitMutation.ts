@@ -5,7 +5,7 @@ import { type ApiError, toApiError } from '../services/apiError';
 export type MutationResult<Data = unknown> =
   { status: 'sent'; data: Data } | { status: 'rejected'; error: ApiError };
 
-/** For writes that need the server's response. Reports the result in a toast. */
+/** Returns a function that awaits a write that cannot be queued, and reports its result in a toast. */
 export function useAwaitMutation() {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();

@@ -12,7 +12,7 @@ export function useTabBarInset(): number {
   return sizes.tabBar + Math.max(useSafeAreaInsets().bottom, spacing.md);
 }
 
-/** Height of whatever covers the bottom of the screen: the floating tab bar, or the home indicator. */
+/** Returns the height of the floating tab bar or, without one, of the home indicator. */
 export function useBottomInset(): number {
   const safeAreaInsets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();

@@ -5,7 +5,7 @@ import { useRequiredContext } from '../utils/useRequiredContext';
 
 export const DateFormatterContext = createContext<DateFormatter | null>(null);
 
-/** Re-renders the caller every minute, so that relative times stay correct. */
+/** Returns the formatter, and re-renders the caller every minute so that relative times stay correct. */
 export function useDateFormatter(): DateFormatter {
   return useRequiredContext(DateFormatterContext, 'DateFormatterContext');
 }

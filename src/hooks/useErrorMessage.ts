@@ -6,14 +6,12 @@ import { toApiError } from '../services/apiError';
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return function getErrorMessage(error) {
-    const { code, currentStage, movedByName, changedByName, assigneeName, currentLeadStatus } =
-      toApiError(error);
+    const { code, currentStage, movedByName, currentLeadStatus, ...details } = toApiError(error);
     if (currentStage && movedByName) {
       return t('errors.stageConflictDetail', { name: movedByName, stage: t(`stages.names.${currentStage}`) });
     }
     return t(`errors.${code}`, {
-      changedByName,
-      assigneeName,
+      ...details,
       currentLeadStatus: currentLeadStatus && t(`leads.statuses.${currentLeadStatus}`),
     });
   };

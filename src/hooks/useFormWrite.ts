@@ -10,7 +10,7 @@ import { isServerFailure } from '../services/apiError';
 /** Runs the form's submit handler, and makes it queue the write without waiting for the server. */
 export type SendLater = (submitForm: () => unknown) => Promise<void>;
 
-/** `useSubmitWrite` for a form, which stays open after a server error or a timeout and offers `sendLater`. */
+/** Wraps `useSubmitWrite` for a form, which stays open after a server failure and offers `sendLater`. */
 export function useFormWrite() {
   const submitWrite = useSubmitWrite();
   const { attemptWrite, ...attempts } = useWriteAttempts();

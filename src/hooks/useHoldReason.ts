@@ -2,7 +2,7 @@ import { selectCanReachServer } from '../redux/deviceListeners';
 import { useAppSelector } from '../redux/hooks';
 import { selectCachedResponses } from '../redux/offlineCache/cachedResponses';
 
-/** A cached `holdReason` may predate a hold, so offline it falls back to Home, which lists every hold. */
+/** Returns the hold's reason. Offline it also reads Home, because a cached vehicle may predate its hold. */
 export function useHoldReason(vehicleId: string, holdReason: string | null): string | null {
   return useAppSelector(state =>
     holdReason !== null || selectCanReachServer(state)

@@ -18,7 +18,10 @@ interface MediaLoader {
   retryLoading(): void;
 }
 
-/** The state belongs to one media id, so a component that is recycled must be keyed by it. */
+/**
+ * Returns the URI and the loading state of a media item. The state belongs to one media id, so a component
+ * that is recycled must be keyed by it.
+ */
 export function useMediaUri({ id, fileName }: MediaReference, size: 'thumbnail' | 'full'): MediaLoader {
   const { fileStore } = usePlatform();
   const dispatch = useAppDispatch();

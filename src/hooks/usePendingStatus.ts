@@ -8,7 +8,7 @@ export interface PickupReference {
   status: PickupStatus;
 }
 
-/** The status that unsent writes will give an open pickup. */
+/** Returns the status that unsent writes will give an open pickup. */
 export function usePendingPickupStatus({ id, vehicleId, status }: PickupReference): PickupStatus | undefined {
   const statuses = usePendingItems(['startPickup', 'failPickup', 'advanceStage'], vehicleId).flatMap(
     ({ write }): PickupStatus[] => {
@@ -21,7 +21,7 @@ export function usePendingPickupStatus({ id, vehicleId, status }: PickupReferenc
   return status === 'scheduled' || status === 'en_route' ? statuses.at(-1) : undefined;
 }
 
-/** The status that unsent writes will give the lead's due follow-up. */
+/** Returns the status that unsent writes will give the lead's due follow-up. */
 export function usePendingFollowUpStatus(leadId: string): TaskStatus | undefined {
   return usePendingItems(['logInteraction', 'changeLeadStatus'], leadId)
     .flatMap(({ write }): TaskStatus[] => {
@@ -41,7 +41,9 @@ const PICKUP_TASK_STATUSES: Record<PickupStatus, TaskStatus> = {
   cancelled: 'cancelled',
 };
 
-/** The task's status and actions once its unsent writes, or those of its pickup or lead, are accepted. */
+/**
+ * Returns the task's status and actions once its unsent writes, or those of its pickup or lead, are accepted.
+ */
 export function usePendingTaskState(task: TaskSummary) {
   const lastWrite = usePendingItems(['startTask', 'completeTask'], task.id).at(-1)?.write;
   const pickupStatus = usePendingPickupStatus({

@@ -5,7 +5,7 @@ import { useRequiredContext } from '../utils/useRequiredContext';
 
 export const ProfileContext = createContext<UserProfile | null>(null);
 
-/** The signed-in user. */
+/** Returns the signed-in user. */
 export function useProfile(): UserProfile {
   return useRequiredContext(ProfileContext, 'ProfileContext');
 }

@@ -8,7 +8,7 @@ import { type SubmitOptions, submitWrite } from '../redux/sendQueue/submitWrite'
 import type { WriteResult } from '../redux/sendQueue/types';
 import type { QueueableWrite } from '../redux/sendQueue/writeDefinitions';
 
-/** For writes that can be queued. Reports the result in a toast. */
+/** Returns a function that submits a queueable write, and reports its result in a toast. */
 export function useSubmitWrite(): (
   write: QueueableWrite,
   successText: string,

@@ -25,5 +25,10 @@ export function useWriteAttempts() {
     return result;
   }
 
-  return { id, savedId, attemptWrite, clearSavedId: () => setSavedId(null) };
+  function startNewWrite(): void {
+    setSavedId(null);
+    setId(generateUuid());
+  }
+
+  return { id, savedId, attemptWrite, startNewWrite };
 }

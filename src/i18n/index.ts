@@ -25,7 +25,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** For text that is translated outside a render. Returns the function that unsubscribes. */
+/** Calls the listener after each language change, and returns the function that unsubscribes. */
 export function subscribeToLanguageChange(listener: () => void): () => void {
   i18n.on('languageChanged', listener);
   return () => i18n.off('languageChanged', listener);

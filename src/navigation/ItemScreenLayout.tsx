@@ -23,7 +23,7 @@ function ItemScreenLayout({ route: { params }, children }: ItemScreenLayoutProps
   return <Fragment key={itemId}>{children}</Fragment>;
 }
 
-/** The `layout` of a screen that notifications open. Opening the item marks its notifications as read. */
+/** Wraps a screen that notifications open, so that opening its item marks them as read. */
 export function renderItemScreenLayout(props: ItemScreenLayoutProps) {
   return <ItemScreenLayout {...props} />;
 }

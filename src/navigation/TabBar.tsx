@@ -80,7 +80,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.md },
-  // Hides the content that would otherwise scroll through the gap below the bar.
+  // The mask hides the content that would otherwise scroll through the gap below the bar.
   contentMask: {
     position: 'absolute',
     top: radii.card,

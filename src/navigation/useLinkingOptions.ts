@@ -5,7 +5,7 @@ import { usePlatform } from '../platform/PlatformContext';
 import type { RootStackParamList } from '../types/navigation';
 
 const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
-  // Puts the tabs under a linked screen, so that Back has a destination.
+  // The tabs are placed under a linked screen, so that Back has a destination.
   initialRouteName: 'Tabs',
   screens: {
     Tabs: {

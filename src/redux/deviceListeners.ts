@@ -33,7 +33,7 @@ export function selectHasNetwork(state: RootState): boolean {
   return state[baseApi.reducerPath].config.online;
 }
 
-/** Whether the phone is online and the latest request reached the server. */
+/** Returns whether the phone is online and the latest request reached the server. */
 export function selectCanReachServer(state: RootState): boolean {
   return selectHasNetwork(state) && state.connection.didLastRequestReachServer;
 }

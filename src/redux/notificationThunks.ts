@@ -57,7 +57,7 @@ export function scheduleReminders({ timeZone, signal }: Recipient): AppThunk {
   };
 }
 
-/** `itemId` is the id of a lead, a pickup or a task. */
+/** Marks the notifications of a lead, a pickup or a task as read. */
 export function markItemRead(itemId: string): AppThunk {
   return async dispatch => {
     const { data } = await dispatch(endpoints.getUnreadSummary.initiate(undefined, { subscribe: false }));

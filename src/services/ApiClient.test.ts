@@ -56,7 +56,7 @@ test.each([
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
-test('calls onUnauthorized when the server refuses the refresh token', async () => {
+test('calls onUnauthorized when the server rejects the refresh token', async () => {
   const backend = createBackendWithExpiredToken().setError('POST /auth/refresh', 401, {
     code: 'unauthorized',
   });

@@ -16,7 +16,7 @@ import { requestWithTimeout } from './requestWithTimeout';
 interface ApiClientOptions {
   baseUrl: string;
   tokenStorage: TokenStorage;
-  /** Called when the server has refused the refresh token. */
+  /** Called when the server has rejected the refresh token. */
   onUnauthorized(): void;
   /** Called with the user's current role, from the `x-user-role` header of each response. */
   onRoleReceived?(role: string): void;

@@ -64,7 +64,9 @@ export function toApiError(error: unknown): ApiError {
   return { code, message, httpStatus: response.status };
 }
 
-/** Whether the server was reached but failed or did not answer, so the write may have been applied. */
+/**
+ * Returns whether the server was reached but failed or did not answer, so the write may have been applied.
+ */
 export function isServerFailure({ code, httpStatus }: ApiError): boolean {
   return code === 'timeout' || httpStatus === 500;
 }

@@ -23,7 +23,10 @@ function buildSectionEndpoint(url: string) {
   };
 }
 
-/** A task displays its lead's name, and a change to a colleague's lead does not invalidate `Home`. */
+/**
+ * Returns the cache tags of Home. A task displays its lead's name, and a change to a colleague's lead does
+ * not invalidate `Home`.
+ */
 function getHomeTags(home?: Home) {
   const tasks = home ? [...home.tasks, ...home.teamTasks] : [];
   const leadIds = tasks.flatMap(({ relatedType, relatedId }) =>

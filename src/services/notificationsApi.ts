@@ -20,7 +20,7 @@ export const notificationsApi = generatedApi
       updateNotificationSetting: {
         // A refetch after a success would revert another switch whose update is still in flight.
         invalidatesTags: (_result, error) => (error ? ['NotificationSetting'] : []),
-        // An optimistic update, so that the switch does not wait for the response.
+        // Update the cache optimistically, so that the switch does not wait for the response.
         async onQueryStarted({ kind, notificationSettingUpdate }, { dispatch, queryFulfilled }) {
           const patch = dispatch(
             generatedApi.util.updateQueryData('listNotificationSettings', undefined, settings =>

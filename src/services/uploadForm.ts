@@ -11,7 +11,7 @@ export interface FormUpload {
   onProgress?(fraction: number): void;
 }
 
-/** Has no overall timeout, so a large file can finish on a slow connection. Only a stall aborts it. */
+/** Posts the form. Only a stall aborts it, so that a large file can finish on a slow connection. */
 export async function uploadForm(
   apiClient: ApiClient,
   { url, form, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS, onProgress }: FormUpload,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { zWriteReceipt } from './generated/zod.gen';
 
-/** A retry returns only a receipt if its target has since been deleted or reassigned. */
+/** Returns a schema that also accepts the receipt of a retry whose target was deleted or reassigned. */
 export function allowReceipt<Schema extends z.ZodType>(detailSchema: Schema) {
   return z.union([detailSchema, zWriteReceipt.strict()]);
 }

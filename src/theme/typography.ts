@@ -21,7 +21,7 @@ type Typography = Record<TextVariant, TextStyle>;
 
 const MAX_SHORT_NAME_LENGTH = 20;
 
-/** A header does not scroll, so a longer name gets a smaller font. */
+/** Returns a smaller text variant for a longer name, because a header does not scroll. */
 export function getHeaderNameVariant(name: string): TextVariant {
   return name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title';
 }

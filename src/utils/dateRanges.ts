@@ -79,7 +79,9 @@ export function countRangeDays({ startDate, endDate }: DateRange): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
-/** "6 Jan 2027", "1–31 Dec 2026", "1 Apr – 30 Jun 2026" or "1 Apr 2026 – 31 Mar 2027" */
+/**
+ * Returns text such as "6 Jan 2027", "1–31 Dec 2026", "1 Apr – 30 Jun 2026" or "1 Apr 2026 – 31 Mar 2027".
+ */
 export function formatDateRange({ startDate, endDate }: DateRange, { includeYear = true } = {}): string {
   const [start, end] = [parseISO(startDate), parseISO(endDate)];
   const endText = formatDate(end, includeYear ? 'dayMonthYear' : 'dayMonth');
@@ -92,7 +94,7 @@ export function formatDateRange({ startDate, endDate }: DateRange, { includeYear
   return `${formatDate(start, isSameYear(start, end) ? 'dayMonth' : 'dayMonthYear')} – ${endText}`;
 }
 
-/** Like `formatDateRange`, but "Dec 2026" for a whole month. */
+/** Returns "Dec 2026" for a whole month, and otherwise the result of `formatDateRange`. */
 export function formatPeriod(period: DateRange, { includeYear = true } = {}): string {
   const start = parseISO(period.startDate);
   return isSameRange(period, getMonth(start))

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { joinDetails } from './formatting';
 import type { UserSummary } from '../services/generated/api';
 
-/** "Pickup agent · Field" */
+/** Returns text such as "Pickup agent · Field". */
 export function formatJob(
   { role, department }: Pick<UserSummary, 'role' | 'department'>,
   t: TFunction,

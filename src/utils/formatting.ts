@@ -21,7 +21,10 @@ export function formatRegistration(registrationNumber: string): string {
   return match ? match.slice(1).filter(Boolean).join(' ') : registrationNumber;
 }
 
-/** "D L, 3 C, A B, 4 8 2 1". A screen reader would otherwise read the groups as words and quantities. */
+/**
+ * Returns text such as "D L, 3 C, A B, 4 8 2 1". A screen reader would otherwise read the groups as words and
+ * quantities.
+ */
 export function spellRegistration(registrationNumber: string): string {
   return formatRegistration(registrationNumber)
     .split(' ')
@@ -29,12 +32,12 @@ export function spellRegistration(registrationNumber: string): string {
     .join(', ');
 }
 
-/** "Maruti 800" */
+/** Returns text such as "Maruti 800". */
 export function formatMakeAndModel({ make, model }: LeadSubject): string {
   return `${make} ${model}`.trim();
 }
 
-/** "Maruti 800 · 2004" */
+/** Returns text such as "Maruti 800 · 2004". */
 export function formatVehicleDescription(subject: LeadSubject): string {
   return joinDetails(formatMakeAndModel(subject), subject.year);
 }

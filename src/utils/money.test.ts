@@ -13,7 +13,7 @@ test.each([
   expect(parseMoney(text)).toBe(expectedPaise);
 });
 
-test.each(['185,50', '18.500', '-500', '18k', '1e4', '18 500', '₹'])('refuses %s', text => {
+test.each(['185,50', '18.500', '-500', '18k', '1e4', '18 500', '₹'])('rejects %s', text => {
   expect(parseMoney(text)).toBeNull();
 });
 
@@ -33,7 +33,7 @@ test('parses every formatted amount back to the same paise', () => {
   );
 });
 
-test('refuses an amount above the limit', () => {
+test('rejects an amount above the limit', () => {
   expect(moneySchema.safeParse('9876543210').error?.issues[0]?.message).toBe(
     'That is over ₹1 crore. Check the amount.',
   );

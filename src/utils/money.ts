@@ -7,7 +7,7 @@ import { zPriceUpdate } from '../services/generated/zod.gen';
 
 export const PAISE_PER_RUPEE = 100;
 
-// A comma must separate thousands or lakhs, and three decimals are refused: "185,50" and "18.500" are ambiguous.
+// A comma must separate thousands or lakhs, and three decimals are rejected: "185,50" and "18.500" are ambiguous.
 const MONEY_PATTERN =
   /^(?:₹|rs\.?|inr)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{0,2}))?\s*(?:\/[-=]?)?\s*(?:₹|rs\.?|rupees)?$/i;
 
@@ -17,7 +17,7 @@ export function parseMoney(text: string): number | null {
   return rupees ? Number(rupees.replaceAll(',', '') + paise.padEnd(2, '0')) : null;
 }
 
-/** "18,500" or "18,500.50", as the initial text of a field. */
+/** Returns text such as "18,500" or "18,500.50", as the initial text of a field. */
 export function formatAmount(amountPaise: number | null): string {
   if (amountPaise === null) {
     return '';
@@ -27,7 +27,7 @@ export function formatAmount(amountPaise: number | null): string {
   return paise ? `${rupees}.${String(paise).padStart(2, '0')}` : rupees;
 }
 
-/** "₹1,18,500" or "₹18,500.50" */
+/** Returns text such as "₹1,18,500" or "₹18,500.50". */
 export function formatMoney(amountPaise: number): string {
   return `₹${formatAmount(amountPaise)}`;
 }

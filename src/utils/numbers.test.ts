@@ -10,6 +10,6 @@ test.each([
   expect(parseWeight(text)).toBe(expectedWeight);
 });
 
-test.each(['', 'kg', '1040,5', '1.040', '-5', '1e3', '1 tonne'])('parseWeight refuses %p', text => {
+test.each(['', 'kg', '1040,5', '1.040', '-5', '1e3', '1 tonne'])('parseWeight rejects %p', text => {
   expect(parseWeight(text)).toBeNull();
 });

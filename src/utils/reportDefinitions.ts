@@ -17,7 +17,7 @@ export function isSameDefinition(left: ReportDefinition, right: ReportDefinition
   return JSON.stringify(normalizeDefinition(left)) === JSON.stringify(normalizeDefinition(right));
 }
 
-/** "Leads added by source": the first metric and the grouping. */
+/** Returns text such as "Leads added by source": the first metric and the grouping. */
 export function buildDefaultName({ metrics: [metric], groupBy }: ReportDefinition): string {
   return i18n.t('reports.defaultName', {
     metric: metric && i18n.t(`reports.metrics.${metric}`),

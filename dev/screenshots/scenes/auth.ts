@@ -41,7 +41,7 @@ export const auth = {
   SignIn: {
     blank: signIn,
     invalid: addSteps(signIn, pressButton('account.signIn.title')),
-    refused: addSteps(
+    rejected: addSteps(
       overrideResponse(signIn, '/auth/login', buildErrorResponse(401, { code: 'invalid_credentials' })),
       fillField('account.signIn.email', 'priya@example.com'),
       fillField('account.signIn.password', 'wrong-password'),

@@ -56,7 +56,7 @@ export const leadImport = {
     emptySheet: addSteps(severalSheets, selectOption(/^Sheet3/)),
     newRows,
     duplicateRows: addSteps(newRows, selectOption('leadImport.rows.groups.duplicate')),
-    refusedRows: addSteps(newRows, selectOption('leadImport.rows.groups.invalid')),
+    rejectedRows: addSteps(newRows, selectOption('leadImport.rows.groups.invalid')),
     noNewRows: addSteps(
       chooseCsvFile('Name,Phone\nAsha Verma,123\n'),
       pressContinue,

@@ -49,18 +49,22 @@ const pendingLead: Scene = {
   ],
 };
 
-function refuseItem(scene: Scene, requestPath: string, response: ResponseOverride): Scene {
+function rejectItem(scene: Scene, requestPath: string, response: ResponseOverride): Scene {
   return addSteps(overrideResponse(scene, requestPath, response), goOnline, pressButton('queue.failedCount'));
 }
 
-const refusedMove = refuseItem(pendingMove, '/vehicles/*/stage', STAGE_CONFLICT);
-const releasedMove = refuseItem(
+const rejectedMove = rejectItem(pendingMove, '/vehicles/*/stage', STAGE_CONFLICT);
+const releasedMove = rejectItem(
   pendingMove,
   '/vehicles/*/stage',
   buildErrorResponse(409, { code: 'vehicle_held' }),
 );
 const heldMove = overrideRefetch(releasedMove, '/vehicles/*', { patch: { holdReason: 'Theft flag' } });
-const refusedFile = refuseItem(pendingMove, '/media', buildErrorResponse(422, { code: 'unsupported_media' }));
+const rejectedFile = rejectItem(
+  pendingMove,
+  '/media',
+  buildErrorResponse(422, { code: 'unsupported_media' }),
+);
 
 const pendingStart: Scene = {
   role: 'agent',
@@ -74,19 +78,19 @@ export const queue = {
     draft: addSteps(leftDraft, pressButton('common.back'), openMoreTab, pressButton('queue.title')),
     pendingMove: addSteps(pendingMove, pressButton('common.offline')),
     pendingLead: addSteps(pendingLead, pressButton('common.offline')),
-    refusedMove,
-    refusedFile,
+    rejectedMove,
+    rejectedFile,
     heldMove,
     heldMoveRetried: addSteps(heldMove, pressButton('queue.retry'), expectText('queue.rejectedAgain')),
     releasedMove,
-    changedPickup: refuseItem(
+    changedPickup: rejectItem(
       pendingStart,
       '/pickups/*/start',
       buildErrorResponse(409, { code: 'pickup_changed' }),
     ),
-    discardSheet: addSteps(refusedMove, pressButton('queue.discard.action')),
+    discardSheet: addSteps(rejectedMove, pressButton('queue.discard.action')),
     evidenceSheet: addSteps(releasedMove, pressButton('queue.evidence.action')),
-    skipFileSheet: addSteps(refusedFile, pressButton('queue.skipFile.action')),
+    skipFileSheet: addSteps(rejectedFile, pressButton('queue.skipFile.action')),
   },
   Leads: { pendingLead },
   More: { signOutSheet: addSteps(pendingLead, openMoreTab, pressButton('account.more.signOut')) },
@@ -98,9 +102,9 @@ export const queue = {
   },
   VehicleDetail: {
     pendingMove,
-    refusedMove: addSteps(refusedMove, pressButton('common.back')),
+    rejectedMove: addSteps(rejectedMove, pressButton('common.back')),
     pendingEvidence: addSteps(
-      refusedMove,
+      rejectedMove,
       goOffline,
       pressButton('queue.evidence.action'),
       pressButton('common.back'),

@@ -40,7 +40,7 @@ LOAN_CLEARED = ScriptStep(Outcome.REACHED, "Has the NOC from the bank now. Ready
 NEGOTIATION = ScriptStep(Outcome.REACHED, "Asked for ₹2,000 more. Said the final price goes by weight.")
 AGREEMENT = ScriptStep(Outcome.REACHED, "Agreed on {quote}. Will keep the RC and ID ready.")
 SOLD = ScriptStep(Outcome.NOT_INTERESTED, "A local dealer paid cash and took it away.")
-PRICE_REFUSED = ScriptStep(Outcome.NOT_INTERESTED, "Says {quote} is too low.")
+PRICE_REJECTED = ScriptStep(Outcome.NOT_INTERESTED, "Says {quote} is too low.")
 RELOCATED = ScriptStep(Outcome.NOT_INTERESTED, "Sending the car to a cousin in Rajasthan.")
 RETAINED = ScriptStep(Outcome.NOT_INTERESTED, "It was the family's first car. They want to keep it.")
 
@@ -66,8 +66,8 @@ CONVERTED_SCRIPTS = [
 ]
 LOST_SCRIPTS = [
     LeadScript([QUOTE, SOLD], LeadStatus.LOST, "Sold to a local scrap dealer"),
-    LeadScript([EXPLANATION, PRICE_REFUSED], LeadStatus.LOST, "Got a better offer elsewhere"),
-    LeadScript([QUOTE, NEGOTIATION, PRICE_REFUSED], LeadStatus.LOST, "Price too low"),
+    LeadScript([EXPLANATION, PRICE_REJECTED], LeadStatus.LOST, "Got a better offer elsewhere"),
+    LeadScript([QUOTE, NEGOTIATION, PRICE_REJECTED], LeadStatus.LOST, "Price too low"),
     LeadScript([HINDI_QUOTE, RELOCATED], LeadStatus.LOST, "Moving the car to another state"),
     LeadScript([EXPLANATION, FAMILY, RETAINED], LeadStatus.LOST, "Decided to keep the car"),
     LeadScript([NO_ANSWER, NO_ANSWER, PHONE_OFF], LeadStatus.LOST, "No answer after three calls"),

@@ -12,7 +12,7 @@ from scrapline.models import User, Vehicle
 
 
 def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: datetime) -> ExportedFile:
-    """Blocks on the CPU and on media files, so it needs an `Executor`. It does not query the database."""
+    """Return the PDF. It blocks on the CPU and on media files, so call it through an `Executor`."""
     timezone = settings.business_timezone
     registration_number = vehicle.lead.registration_number or ""
     document = Document()

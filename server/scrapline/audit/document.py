@@ -15,9 +15,9 @@ FOOTER_OFFSET = 13
 LABEL_WIDTH = 58
 CELL_PADDING = 1.0
 COLUMN_GAP = 3
-# Fits a heading, its note and the start of its first record.
+# This height fits a heading, its note and the start of its first record.
 MIN_SECTION_HEIGHT = 56
-# A banner moves to the next page unless this much fits below it.
+# A banner moves to the next page unless this height remains below it.
 MIN_FOLLOWING_HEIGHT = 24
 # A taller row continues on the next page instead of leaving a gap.
 MAX_UNBROKEN_HEIGHT = 100
@@ -60,7 +60,7 @@ class Document(FPDF):
     def write_text(
         self, text: str, style: TextStyle, *, x: float = PAGE_MARGIN, width: float = 0, align: str = "L"
     ) -> None:
-        """A `width` of 0 extends to the right margin."""
+        """Write wrapped text. A `width` of 0 extends to the right margin."""
         for line in self.prepare_lines(text, style, width or self.w - self.r_margin - x):
             self.set_x(x)
             self.cell(width, style.line_height, line, align=align, new_x="LMARGIN", new_y="NEXT")
@@ -104,7 +104,7 @@ class Document(FPDF):
     def write_row(
         self, texts: Sequence[str], cell_styles: Sequence[TextStyle], widths: Sequence[float]
     ) -> None:
-        """Only the last cell may be taller than MAX_UNBROKEN_HEIGHT."""
+        """Write one table row. Only the last cell may be taller than MAX_UNBROKEN_HEIGHT."""
         cells = list(zip(texts, cell_styles, widths, strict=True))
         height = max(self.measure_height(text, style, width - COLUMN_GAP) for text, style, width in cells)
         self.reserve_height(min(height, MAX_UNBROKEN_HEIGHT) + 2 * CELL_PADDING)
@@ -117,7 +117,7 @@ class Document(FPDF):
         self.draw_divider()
 
     def write_fields(self, fields: Fields) -> None:
-        """A field without a value is omitted."""
+        """Write each field that has a value as a label and value row."""
         for label, value in fields:
             if value:
                 self.write_row(

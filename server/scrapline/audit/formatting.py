@@ -10,7 +10,7 @@ from scrapline.reports.labels import format_label
 from scrapline.vehicles.evidence import FieldValues
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
 
-# Indian grouping: the last three digits, then pairs.
+# Indian digit grouping separates the last three digits, then each pair.
 DIGIT_GROUP_BOUNDARY = re.compile(r"(?<=\d)(?=(?:\d\d)*\d{3}\.)")
 # In Delhi, the first letter after the district number is the vehicle class and belongs to that group.
 DELHI_REGISTRATION = re.compile(r"(DL)(\d{1,2}[A-Z])([A-Z]{0,2})(\d{4})", re.ASCII)

@@ -25,7 +25,7 @@ def continues_cluster(previous_character: str, character: str) -> bool:
 
 
 def split_clusters(word: str) -> list[str]:
-    """A cluster is a letter or a conjunct with its combining marks."""
+    """Split the text into clusters: a letter or a conjunct with its combining marks."""
     clusters: list[str] = []
     for character in word:
         if clusters and continues_cluster(clusters[-1][-1], character):

@@ -55,7 +55,7 @@ RegisterRow = list[str | float | date | None]
 
 
 def build_row(vehicle: Vehicle, records: list[StageRecord], timezone: ZoneInfo) -> RegisterRow:
-    """The cells are in the order of HEADINGS."""
+    """Return the vehicle's cells in the order of HEADINGS."""
     evidence_by_stage = get_effective_evidence(records)
     lead, values = vehicle.lead, merge_field_values(vehicle, evidence_by_stage)
     stage_times = {

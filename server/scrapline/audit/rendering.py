@@ -8,14 +8,14 @@ from scrapline.models import User, Vehicle
 
 
 def render_audit_file(vehicle: Vehicle, user: User, settings: Settings, now: datetime) -> ExportedFile:
-    """Entry point for an `Executor`, which alone imports fpdf2."""
+    """Return the PDF. The import is local, so that only an `Executor` process loads fpdf2."""
     from scrapline.audit.audit_file import build_audit_file
 
     return build_audit_file(vehicle, user=user, settings=settings, now=now)
 
 
 def render_register_file(query: RegisterQuery, rows: list[RegisterRow], business_name: str) -> ExportedFile:
-    """Entry point for an `Executor`, which alone imports XlsxWriter."""
+    """Return the workbook. The import is local, so that only an `Executor` process loads XlsxWriter."""
     from scrapline.audit.register_file import build_register_file
 
     return build_register_file(query, rows, business_name)

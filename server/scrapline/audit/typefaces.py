@@ -57,6 +57,9 @@ def needs_shaping(escaped_text: str) -> bool:
 
 
 def list_families(escaped_text: str) -> list[str]:
-    """The default family is last: a zero-width joiner taken from it would split a syllable of a script."""
+    """Return the font families in fallback order.
+
+    The default family is last: a zero-width joiner taken from it would split a syllable of a script.
+    """
     families = dict.fromkeys(load_families_by_character()[character] for character in escaped_text)
     return [*(family for family in families if family != DEFAULT_FAMILY), DEFAULT_FAMILY]

@@ -23,7 +23,7 @@ def require_role(user: User, allowed_roles: Collection[Role]) -> None:
 
 
 def can_edit(user: User, *, owner_id: UUID | None, created_at: datetime, now: datetime) -> bool:
-    """Owners edit and delete within `EDIT_WINDOW`; managers and admins at any time."""
+    """Return True for the owner within `EDIT_WINDOW`, and for managers and admins at any time."""
     return user.role in MANAGEMENT_ROLES or (user.id == owner_id and now - created_at <= EDIT_WINDOW)
 
 

@@ -6,7 +6,7 @@ from scrapline.models import User
 
 logger = logging.getLogger(__name__)
 
-# The language is a setting of the phone, so each mail holds both.
+# The server does not know the user's language, so each mail is in English and Hindi.
 INVITATION_BODY = """\
 Hello {name},
 

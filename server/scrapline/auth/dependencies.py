@@ -65,7 +65,10 @@ AdminWithoutTransaction = Annotated[User, Depends(get_admin_without_transaction)
 
 
 async def get_client_address(request: Request) -> str:
-    """uvicorn takes the address from X-Forwarded-For if the peer is in `--forwarded-allow-ips`."""
+    """Return the client's IP address.
+
+    uvicorn takes the address from X-Forwarded-For if the peer is in `--forwarded-allow-ips`.
+    """
     return request.client.host if request.client else ""
 
 

@@ -92,7 +92,7 @@ async def count_reset_request(context: AppContext, *, email: str, client_address
 
 
 async def mail_reset_code(context: AppContext, email: str) -> None:
-    """Anyone can request this, so it neither revokes an earlier code nor renews an invitation."""
+    """Mail a reset code. The caller is anonymous, so it revokes no earlier code and renews no invitation."""
     async with context.session_factory.begin() as session:
         user = await session.scalar(
             select(User).where(User.email == email, CAN_LOG_IN_FILTER).with_for_update(read=True)

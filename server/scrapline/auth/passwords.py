@@ -10,7 +10,7 @@ password_context = CryptContext(schemes=["bcrypt_sha256"])
 
 
 def normalize_password(password: str) -> str:
-    """Keyboards encode the same letter differently, for example with a separate or a precomposed nukta."""
+    """Return the NFKC form, because keyboards encode one letter differently, such as one with a nukta."""
     return unicodedata.normalize("NFKC", password)
 
 
@@ -19,5 +19,5 @@ async def hash_password(password: str) -> str:
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
-    """Take the same time when `password_hash` is None, so that timing does not reveal an account."""
+    """Return whether `password` matches. A None `password_hash` takes as long, which hides unknown emails."""
     return await run_in_threadpool(password_context.verify, normalize_password(password), password_hash)

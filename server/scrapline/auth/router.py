@@ -57,7 +57,7 @@ async def request_password_reset(
     client_address: ClientAddress,
     background_tasks: BackgroundTasks,
 ) -> PasswordResetReceipt:
-    """The account is looked up after the response, so neither content nor timing reveals it."""
+    """Mail a reset code after the response, so that neither its content nor its timing reveals an account."""
     if context.mailer:
         await password_changes.count_reset_request(context, email=body.email, client_address=client_address)
         background_tasks.add_task(password_changes.mail_reset_code, context, body.email)

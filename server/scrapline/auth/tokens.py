@@ -18,7 +18,7 @@ def hash_token(token: str) -> str:
 
 
 def hash_with_secret_key(value: str, settings: Settings) -> str:
-    """For values short enough that an unkeyed hash in a database copy could be reversed by brute force."""
+    """Return a keyed hash, for a value so short that brute force could reverse an unkeyed one."""
     return hmac.new(settings.secret_key.get_secret_value().encode(), value.encode(), "sha256").hexdigest()
 
 

@@ -65,9 +65,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(ClientDisconnect)
     async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
-        """A disconnect during an upload is expected on a mobile network, so it is not logged."""
+        """Return 408 without logging, because a disconnect during an upload is normal on a mobile network."""
         message = "client disconnected before the end of the body"
-        # The app retries a 408, should a proxy still deliver it.
+        # If a proxy still delivers this response, status 408 makes the app retry.
         return build_json_response(408, ErrorResponse(code=ErrorCode.VALIDATION_FAILED, message=message))
 
     @app.exception_handler(RequestValidationError)

@@ -47,6 +47,7 @@ class ErrorCode(StrEnum):
     LEAD_LOST = auto()
     LEAD_STATUS_CONFLICT = auto()
     PHONE_IN_USE = auto()
+    REGISTRATION_CHANGED = auto()
     REGISTRATION_CLOSED = auto()
     REGISTRATION_IN_PROCESS = auto()
     REGISTRATION_LOCKED = auto()
@@ -119,6 +120,7 @@ class ErrorResponse(ApiModel):
     unmet_requirements: list[str] | None = None
     current_stage: Stage | None = None
     moved_by_name: str | None = None
+    registration_number: str | None = None
     current_lead_status: LeadStatus | None = None
     changed_by_name: str | None = Field(default=None, description="Who made the newer decision.")
     assignee_name: str | None = Field(default=None, description="Who has the pickup or task now.")
@@ -129,7 +131,7 @@ class ApiError(Exception):
     status_code: ClassVar[int]
 
     def __init__(self, code: ErrorCode, message: str, **details: object) -> None:
-        """`details` are further fields of `ErrorResponse`."""
+        """Build the error's `ErrorResponse`, with `details` as its optional fields."""
         super().__init__(message)
         self.response = ErrorResponse(code=code, message=message, **details)
 

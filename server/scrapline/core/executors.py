@@ -19,7 +19,7 @@ ArgumentsT = TypeVarTuple("ArgumentsT")
 ResultT = TypeVar("ResultT")
 
 MAX_PROCESS_COUNT = 2
-# Equals the app's longest request timeout.
+# This timeout equals the app's longest request timeout.
 CALL_TIMEOUT_SECONDS = 120
 
 
@@ -31,7 +31,10 @@ class Executor(ABC):
     async def run_function(
         self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
     ) -> ResultT:
-        """`function`, its arguments and its result must be picklable."""
+        """Return the result of calling `function` outside the event loop.
+
+        `function`, its arguments and its result must be picklable.
+        """
 
     async def run_bulk_job(
         self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
@@ -42,7 +45,7 @@ class Executor(ABC):
 
 
 def call_with_traceback(function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
-    """Pickling drops the traceback of an unexpected error, so this puts it in the message."""
+    """Call `function`, and put an unexpected error's traceback in its message, since pickling drops it."""
     try:
         return function(*arguments)
     except (ApiError, OSError):

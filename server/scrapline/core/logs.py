@@ -20,7 +20,7 @@ def redact_request_line(record: logging.LogRecord) -> bool:
         _client_address, *values = record.args
         record.msg = record.msg.removeprefix("%s - ")
         record.args = tuple(value.partition("?")[0] if isinstance(value, str) else value for value in values)
-        # Every phone polls the health route.
+        # Omit /health, because every disconnected phone polls it.
         return "/health" not in record.args
     return True
 

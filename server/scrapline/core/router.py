@@ -6,5 +6,5 @@ router = APIRouter(tags=["health"])
 @router.get("/health", response_class=Response)
 @router.head("/health", include_in_schema=False)
 async def check_health() -> Response:
-    """Phones poll this route as their reachability check, so it needs no token and runs no query."""
+    """Return 200. Phones poll this route to detect a reconnect, so it needs no token and runs no query."""
     return Response(headers={"Cache-Control": "no-store"})

@@ -25,7 +25,7 @@ Note = Annotated[str, Field(max_length=2000)]
 Reason = Annotated[str, Field(min_length=1, max_length=500)]
 
 PAISE_PER_RUPEE = 100
-# ₹1 crore. A larger amount is a typing mistake, such as a phone number.
+# The limit is ₹1 crore. A larger amount is a typing mistake, such as a phone number.
 MAX_AMOUNT_PAISE = 1_000_000_000
 Paise = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_PAISE)]
 

@@ -45,5 +45,5 @@ class SmtpMailer:
                     start_tls=settings.smtp_security == "starttls",
                 )
         except (aiosmtplib.SMTPException, OSError, ValueError) as error:
-            # The text of an SMTP reply can quote the recipient's address.
+            # Report only the error's type, because an SMTP reply can quote the recipient's address.
             raise MailDeliveryError(type(error).__name__) from error

@@ -15,5 +15,5 @@ def compact_identifier(identifier: str) -> str:
 
 
 def is_word_character(character: str) -> bool:
-    """Unlike `str.isalnum`, this includes combining marks, which are the vowel signs of Indian scripts."""
+    """Return True for a letter, a digit or a combining mark, such as a vowel sign of an Indian script."""
     return unicodedata.category(character)[0] in "LMN"

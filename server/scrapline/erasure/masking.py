@@ -34,7 +34,7 @@ def select_rows_with_phone(model: type[Entity], phone: str) -> Select[Entity]:
     columns = FREE_TEXT_COLUMNS[model]
     digits = extract_digits(*(column.key for column in columns))
     return select(model).where(
-        # The predicate of the partial index.
+        # This condition repeats the predicate of the partial index, so that PostgreSQL uses it.
         digits != "",
         # The index finds a superset: the digits may be part of a longer number, or of several.
         digits.contains(str(phonenumbers.parse(phone).national_number)),
@@ -43,11 +43,11 @@ def select_rows_with_phone(model: type[Entity], phone: str) -> Select[Entity]:
 
 
 async def mask_customer_details(session: AsyncSession, customer: Customer, leads: Sequence[Lead]) -> None:
-    """Only a row that holds the phone is changed, because a name alone may be another person's."""
+    """Mask the phone, name and address in each row that holds the phone. A name alone is ambiguous."""
     phone_pattern = build_phone_pattern(customer.phone)
     details = {customer.name, customer.address}
     details.update(detail for lead in leads for detail in (lead.customer_name, lead.address))
-    # Longest first, so that a first name does not match in place of the full name.
+    # Sort the longest first, so that a first name does not match in place of the full name.
     detail_patterns = [
         rf"(?<!\w){re.escape(detail)}(?!\w)" for detail in sorted(details - {""}, key=len, reverse=True)
     ]

@@ -19,7 +19,7 @@ async def redact_leads(session: AsyncSession, leads: Sequence[Lead], now: dateti
         lead.customer_id = None
         lead.customer_name = lead.phone = lead.address = lead.notes = lead.search_text = ""
         lead.set_values(dict.fromkeys(UNPARSED_COLUMN_NAMES, ""))
-        # The public vehicle register maps a registration to its owner.
+        # The registration is personal data, because the public vehicle register maps it to its owner.
         lead.registration_number = lead.registration_key = None
         lead.lost_reason = "" if lead.status == LeadStatus.LOST else None
         lead.next_follow_up_at = None

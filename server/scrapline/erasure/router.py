@@ -19,5 +19,5 @@ async def erase_customer(
 
 @router.get("/erasures", dependencies=[Depends(get_current_user)])
 async def list_recent_erasures(session: DatabaseSession) -> list[ErasureSummary]:
-    """Lets an app that missed the `customer.erased` event delete its cached copies."""
+    """Return the latest erasures, so that an app that missed `customer.erased` can clear its cache."""
     return [ErasureSummary.model_validate(erasure) for erasure in await service.list_recent_erasures(session)]

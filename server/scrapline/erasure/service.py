@@ -23,7 +23,7 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
         if await session.get(Erasure, customer_id):
             return
         raise NotFoundError("customer", customer_id)
-    # A lead can have been added before the customer was locked.
+    # Read the leads again, because one may have been added before the customer was locked.
     leads = await lock_leads(session, customer_id)
     if await has_vehicle(session, customer.phone):
         raise ConflictError(ErrorCode.CUSTOMER_HAS_VEHICLE, f"customer id={customer_id} has a vehicle")
@@ -36,7 +36,7 @@ async def erase_customer(session: AsyncSession, customer_id: UUID, *, user: User
     await delete_notifications(
         session, Notification.lead_id.in_(lead_ids) | Notification.task_id.in_(task_ids)
     )
-    # A digest of a request body could confirm a guess of the erased values.
+    # Clear the digests, because one could confirm a guess of the erased values.
     await session.execute(
         update(AppliedWrite).where(AppliedWrite.target_id.in_([*lead_ids, *task_ids])).values(digest=None)
     )

@@ -11,7 +11,7 @@ from scrapline.intake.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT
 from scrapline.intake.tables import Sheet, SheetRow, count_header_matches, read_limited_rows
 
 DELIMITERS = "\t;|,"
-# Excel does not show this line, so it has no row number.
+# Excel hides a leading "sep=" line, so that line does not count in row numbers.
 SEPARATOR_DIRECTIVE = re.compile(r"\Asep=.\r?\n", re.IGNORECASE)
 
 

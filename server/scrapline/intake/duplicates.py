@@ -25,7 +25,7 @@ class ExistingLeads:
     ids: set[UUID]
     registration_keys: set[str | None]
     phones: set[str]
-    # By phone, the leads without a registration that no row has matched yet.
+    # This counts, by phone, the leads without a registration that no row has matched yet.
     unmatched_counts: Counter[str]
 
     def match_candidate(self, candidate: Candidate) -> DuplicateReason | None:

@@ -69,7 +69,7 @@ KNOWN_HEADER_KEYS = {key for keys in HEADER_KEYS.values() for key in keys}
 
 
 def build_header_key(header: str) -> str | None:
-    """A header may list alternatives, as "Name / नाम" does. The first known one is used."""
+    """Return the header's lookup key. Of alternatives such as "Name / नाम", use the first known one."""
     keys = map(build_term_key, dict.fromkeys([header, *header[:MAX_TERM_LENGTH].split("/")]))
     return next((key for key in keys if key in KNOWN_HEADER_KEYS), None)
 

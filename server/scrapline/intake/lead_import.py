@@ -39,7 +39,7 @@ class Assignment(NamedTuple):
 async def get_or_create_customer_ids(
     session: AsyncSession, rows: list[NewRow], now: datetime
 ) -> dict[str, UUID]:
-    """Bulk form of `get_or_create_customer_id`. A new customer takes the details of its first row."""
+    """Return the customer id of each phone in `rows`. A new customer takes the details of its first row."""
     customers = {
         row.phone: {"phone": row.phone, "name": row.customer_name, "address": row.address, "created_at": now}
         for row in reversed(rows)

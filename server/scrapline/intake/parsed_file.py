@@ -15,7 +15,7 @@ class Candidate(NamedTuple):
     row_number: int
     phone: str
     registration_key: str | None
-    # Distinguishes a customer's vehicles that have no registration.
+    # `vehicle_key` distinguishes a customer's vehicles that have no registration.
     vehicle_key: str
     row_json: bytes
 

@@ -19,7 +19,7 @@ from scrapline.intake.schemas import (
 )
 from scrapline.intake.uploads import parse_upload
 
-# Includes the options and the multipart framing.
+# The body also holds the options and the multipart framing.
 MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 
 OptionsT = TypeVar("OptionsT", bound=PreviewOptions)

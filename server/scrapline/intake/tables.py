@@ -38,7 +38,7 @@ class Table:
 
 
 def read_limited_rows(rows: Iterable[SheetRow]) -> list[SheetRow]:
-    """Stop at the first row that is certain to exceed `MAX_ROW_COUNT`."""
+    """Read rows until one is certain to exceed `MAX_ROW_COUNT`."""
     return list(islice(rows, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1))
 
 

@@ -3,7 +3,7 @@ from scrapline.intake.schemas import PreviewOptions
 
 
 def parse_upload(content: bytes, options: PreviewOptions, phone_region: str) -> ParsedFile:
-    """Entry point for an `Executor`, which alone imports the spreadsheet libraries."""
+    """Parse the file. The import is local, so that only an `Executor` process loads the readers."""
     from scrapline.intake.parsing import parse_file
 
     return parse_file(content, options, phone_region)

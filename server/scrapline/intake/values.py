@@ -41,7 +41,7 @@ def parse_first_phone(cell: str, region: str) -> str | None:
 
 
 def parse_registration(cell: str) -> str | None:
-    """Text such as "not known" or "4821" would make unrelated rows duplicates of each other."""
+    """Return None for text such as "not known" or "4821", which would make unrelated rows duplicates."""
     return cell if any(map(str.isalpha, cell)) and any(map(str.isdecimal, cell)) else None
 
 

@@ -26,7 +26,7 @@ from scrapline.notifications.service import notify_user
 
 
 async def lock_open_lead(session: AsyncSession, phone: str, registration_number: str) -> Lead | None:
-    """Among the open leads of `phone`, prefer the one with `registration_number`, then the newest."""
+    """Lock and return an open lead of `phone`: the one with `registration_number`, or else the newest."""
     is_other_vehicle = Lead.registration_key.is_distinct_from(build_registration_key(registration_number))
     leads = await session.scalars(
         select(Lead)

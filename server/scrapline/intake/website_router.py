@@ -35,5 +35,5 @@ async def require_intake_key(
 async def create_website_inquiry(
     inquiry: WebsiteInquiry, session: DatabaseSession, settings: AppSettings, now: CurrentTime
 ) -> None:
-    """The response is the same for a new customer and for one who has a lead."""
+    """Record an inquiry. The response is the same for a new customer and for one who has a lead."""
     await website_inquiries.record_inquiry(session, inquiry, settings=settings, now=now)

@@ -34,7 +34,7 @@ def iterate_rows(value_rows: Iterable[Sequence[object]]) -> Iterator[SheetRow]:
 
 
 def require_expanded_size(content: bytes) -> None:
-    # zipfile reads no more than an entry's declared size.
+    # The declared sizes bound the expansion, because zipfile reads no more than an entry declares.
     with ZipFile(BytesIO(content)) as archive:
         expanded_bytes = sum(entry.file_size for entry in archive.infolist())
     if expanded_bytes > MAX_EXPANDED_BYTES:
@@ -69,7 +69,7 @@ def read_worksheet(content: bytes, sheet_index: int | None) -> Sheet:
 
 
 def read_xlsx(content: bytes, sheet_index: int | None) -> Sheet:
-    """Without `sheet_index`, read the first visible sheet that has a known header."""
+    """Read the sheet at `sheet_index`, or by default the first visible sheet that has a known header."""
     try:
         require_expanded_size(content)
         return read_worksheet(content, sheet_index)

@@ -14,7 +14,7 @@ def build_visible_lead_filter(user: User) -> ColumnElement[bool]:
 
 
 def build_loggable_lead_filter(user: User) -> ColumnElement[bool]:
-    """An agent also logs interactions onto the lead of their pickup, without being able to open it."""
+    """Return a filter for the leads that `user` may open and, for an agent, the leads of their pickups."""
     if user.role != Role.AGENT:
         return build_visible_lead_filter(user)
     has_pickup = exists().where(

@@ -26,7 +26,7 @@ CUSTOMER_UPSERT_STATEMENT = (
 async def get_or_create_customer_id(
     session: AsyncSession, *, phone: str, name: str, address: str, now: datetime
 ) -> UUID:
-    """`name` and `address` are stored only for a new customer."""
+    """Return the id of the customer with `phone`. `name` and `address` are stored only for a new customer."""
     values = {"phone": phone, "name": name, "address": address, "created_at": now}
     connection = await session.connection()
     return (await connection.execute(CUSTOMER_UPSERT_STATEMENT, values)).scalar_one()
@@ -46,7 +46,7 @@ async def delete_customer_without_leads(session: AsyncSession, customer_id: UUID
 
 
 async def has_vehicle(session: AsyncSession, phone: str) -> bool:
-    """A cancelled vehicle counts too, because its records are kept."""
+    """Return whether a lead with `phone` has a vehicle, including a cancelled one."""
     result = await session.execute(select(exists().where(Lead.phone == phone, Vehicle.lead_id == Lead.id)))
     return result.scalar_one()
 

@@ -17,12 +17,10 @@ from scrapline.leads.follow_ups import (
 )
 from scrapline.leads.interaction_schemas import InteractionChanges, InteractionCreate, InteractionFields
 from scrapline.leads.service import get_lead_for_update, require_unerased_lead
-from scrapline.leads.status import get_opened_at
-from scrapline.models import Interaction, Lead, LeadStatus, Outcome, Task, TaskStatus, User
+from scrapline.leads.status import CONTACT_OUTCOMES, get_opened_at
+from scrapline.models import Interaction, Lead, LeadStatus, Task, TaskStatus, User
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 from scrapline.tasks.events import publish_task_changed
-
-CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
 
 
 def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: InteractionFields) -> None:
@@ -100,10 +98,10 @@ async def restore_follow_up_task(session: AsyncSession, lead: Lead, outcome_time
         # An unfinished task exists only if the removed outcome scheduled it.
         await cancel_tasks(session, build_follow_up_task_filter(lead.id))
         task.status, task.done_at = TaskStatus.OPEN, None
-        # Otherwise the job would give the task a new due time.
+        # Mark the follow-up as handled, or the job would give the restored task a new due time.
         lead.notified_follow_up_at = lead.next_follow_up_at
     elif lead.is_open and task.assignee_id != lead.owner_id:
-        # The job gives the new owner a task of their own.
+        # Mark the follow-up as unhandled, so that the job creates a task for the new owner.
         lead.notified_follow_up_at = None
     await publish_task_changed(session, task)
 

@@ -95,7 +95,7 @@ async def transfer_lead(
 async def replace_inactive_owner(
     session: AsyncSession, lead: Lead, *, user: User | None, now: datetime
 ) -> None:
-    """If the owner of the locked `lead` is deactivated, give it to `user` or else to `choose_lead_owner`."""
+    """Give the locked `lead` to `user`, or else to `choose_lead_owner`, if its owner is deactivated."""
     owner = await session.get_one(User, lead.owner_id)
     if not owner.active:
         await transfer_lead(session, lead, user or await choose_lead_owner(session), assigner=user, now=now)

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,8 +14,21 @@ from scrapline.leads.follow_ups import build_follow_up_task_filter, calculate_fi
 from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
-from scrapline.models import OPEN_LEAD_STATUSES, Lead, LeadStatus, LeadStatusChange, User
+from scrapline.models import (
+    OPEN_LEAD_STATUSES,
+    Interaction,
+    Lead,
+    LeadOwnerChange,
+    LeadStatus,
+    LeadStatusChange,
+    Outcome,
+    User,
+)
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
+
+CONTACT_OUTCOMES = (Outcome.REACHED, Outcome.CALLBACK)
+# The server adds each request's latency to the action's time, so closer actions can appear out of order.
+MAX_REQUEST_LATENCY = timedelta(seconds=30)
 
 
 async def get_opened_at(session: AsyncSession, lead: Lead) -> datetime:
@@ -59,30 +72,51 @@ def count_colleague_changes(changes: Sequence[LeadStatusChange], user: User) -> 
     return sum(change.user_id != user.id for change in changes)
 
 
-async def require_no_newer_status(
-    session: AsyncSession, lead: Lead, status_update: LeadStatusUpdate, *, user: User, now: datetime
-) -> None:
-    """Raise ConflictError if a status change is newer than `status_update`, or `user` had not seen it."""
-    result = await session.scalars(
-        select(LeadStatusChange)
-        .where(LeadStatusChange.lead_id == lead.id)
-        .options(joinedload(LeadStatusChange.user))
-        .order_by(LeadStatusChange.occurred_at)
+def build_status_conflict(lead: Lead, changer: User) -> ConflictError:
+    message = f"lead id={lead.id} has a newer status={lead.status} from user id={changer.id}"
+    return ConflictError(
+        ErrorCode.LEAD_STATUS_CONFLICT, message, current_lead_status=lead.status, changed_by_name=changer.name
     )
-    changes = result.all()
-    if not changes:
-        return
-    revision, changed_at = count_colleague_changes(changes, user), changes[-1].occurred_at
-    if (
-        status_update.predates_revision(revision, changed_at, now)
-        or status_update.get_occurred_at(now) < changed_at
+
+
+def require_no_newer_status(
+    lead: Lead,
+    changes: Sequence[LeadStatusChange],
+    status_update: LeadStatusUpdate,
+    *,
+    user: User,
+    now: datetime,
+) -> None:
+    """Raise ConflictError if one of `changes` is newer than `status_update`, or `user` had not seen it."""
+    colleague_changes = [change for change in changes if change.user_id != user.id]
+    if colleague_changes and status_update.predates_revision(
+        len(colleague_changes), colleague_changes[-1].occurred_at, now
     ):
-        raise ConflictError(
-            ErrorCode.LEAD_STATUS_CONFLICT,
-            f"lead id={lead.id} has revision={revision} and status={lead.status}",
-            current_lead_status=lead.status,
-            changed_by_name=changes[-1].user.name,
-        )
+        raise build_status_conflict(lead, colleague_changes[-1].user)
+    if changes and status_update.get_occurred_at(now) + MAX_REQUEST_LATENCY < changes[-1].occurred_at:
+        raise build_status_conflict(lead, changes[-1].user)
+
+
+async def require_no_newer_contact(session: AsyncSession, lead: Lead, lost_at: datetime, user: User) -> None:
+    """Raise ConflictError if a colleague has spoken to the customer since `user` marked the lead as lost."""
+    colleague = await session.scalar(
+        select(User)
+        .join(Interaction)
+        .where(Interaction.lead_id == lead.id, Interaction.occurred_at > lost_at, User.id != user.id)
+        .where(Interaction.outcome.in_(CONTACT_OUTCOMES))
+    )
+    if colleague:
+        raise build_status_conflict(lead, colleague)
+
+
+async def find_previous_owner_id(session: AsyncSession, lead: Lead, time: datetime) -> UUID | None:
+    """Return the lead's owner at `time`, or None if the owner has not changed since."""
+    owner_ids = await session.scalars(
+        select(LeadOwnerChange.previous_owner_id)
+        .where(LeadOwnerChange.lead_id == lead.id, LeadOwnerChange.occurred_at > time)
+        .order_by(LeadOwnerChange.occurred_at)
+    )
+    return owner_ids.first()
 
 
 async def change_lead_status(
@@ -94,18 +128,32 @@ async def change_lead_status(
     is_loss = status_update.status == LeadStatus.LOST
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user), allow_erased=is_loss)
     require_unconverted_lead(lead)
-    await require_no_newer_status(session, lead, status_update, user=user, now=now)
+    result = await session.scalars(
+        select(LeadStatusChange)
+        .where(LeadStatusChange.lead_id == lead.id)
+        .options(joinedload(LeadStatusChange.user))
+        .order_by(LeadStatusChange.occurred_at, LeadStatusChange.received_at)
+    )
+    changes = result.all()
+    require_no_newer_status(lead, changes, status_update, user=user, now=now)
+    occurred_at = max(
+        status_update.get_occurred_at(now), changes[-1].occurred_at if changes else lead.created_at
+    )
+    if is_loss:
+        await require_no_newer_contact(session, lead, occurred_at, user)
     change = LeadStatusChange(
         id=status_update.id,
         lead_id=lead.id,
         user=user,
         status=status_update.status,
         lost_reason="" if lead.erased_at else status_update.lost_reason,
-        occurred_at=max(status_update.get_occurred_at(now), lead.created_at),
+        occurred_at=occurred_at,
         received_at=now,
     )
     session.add(change)
     await apply_status_change(session, lead, change)
-    if lead.is_open:
+    if lead.resolved_at:
+        lead.resolving_owner_id = await find_previous_owner_id(session, lead, lead.resolved_at)
+    else:
         await replace_inactive_owner(session, lead, user=user, now=now)
     await publish_lead_changed(session, lead)

@@ -14,6 +14,6 @@ def compute_longitude_scale(origin: Point) -> float:
 
 
 def compute_distance_km(origin: Point, point: Point) -> float:
-    """Use an equirectangular projection, which is accurate near `origin`."""
+    """Return the distance in an equirectangular projection, which is accurate near `origin`."""
     longitude_offset = (point.lng - origin.lng) * compute_longitude_scale(origin)
     return KM_PER_DEGREE * math.hypot(point.lat - origin.lat, longitude_offset)

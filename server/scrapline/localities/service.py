@@ -17,7 +17,10 @@ NEARBY_DISTANCE_KM = 100
 
 
 def has_sufficient_matches(candidates: list[Candidate], term: LocalityTerm, yard: Point) -> bool:
-    """A few distant matches are insufficient: a misspelling is often the exact name of a distant village."""
+    """Return whether the matches make a fuzzy search unnecessary.
+
+    A few distant matches are insufficient: a misspelling is often the exact name of a distant village.
+    """
     matches = [candidate for candidate in candidates if term.matches_key(candidate.search_key)]
     return len(matches) >= MAX_RESULT_COUNT or any(
         match.pin_code == term.pin_prefix

@@ -22,7 +22,10 @@ def request_reduced_decoding(image: Image.Image, max_edge_pixels: int) -> None:
 
 
 def get_upright_transposition(image: Image.Image) -> Image.Transpose | None:
-    """`ImageOps.exif_transpose` also rewrites the other EXIF tags, and fails if any of them is corrupt."""
+    """Return the transposition that the EXIF orientation requires.
+
+    `ImageOps.exif_transpose` also rewrites the other EXIF tags, and fails if any of them is corrupt.
+    """
     try:
         return TRANSPOSITIONS_BY_ORIENTATION[image.getexif()[ExifTags.Base.Orientation]]
     except (LookupError, SyntaxError, struct.error):
@@ -30,7 +33,10 @@ def get_upright_transposition(image: Image.Image) -> Image.Transpose | None:
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
-    """`Image.convert` alone clips 16-bit gray to white, and usually makes transparent pixels black."""
+    """Return the image in RGB.
+
+    `Image.convert` alone clips 16-bit gray to white, and usually makes transparent pixels black.
+    """
     if image.mode == "I;16":
         return image.point(lambda value: value / 256).convert("RGB")
     if not image.has_transparency_data:

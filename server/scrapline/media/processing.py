@@ -31,8 +31,8 @@ def encode_jpeg(image: Image.Image) -> bytes:
 
 
 def encode_thumbnail(image: Image.Image) -> bytes:
-    """Reduces `image` in place."""
-    # The smallest gap leaves most of the reduction to the fast box filter.
+    """Reduce `image` in place, and return it encoded as a thumbnail."""
+    # The minimum `reducing_gap` leaves most of the reduction to the fast box filter.
     image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS), reducing_gap=1)
     return encode_jpeg(image)
 
@@ -91,7 +91,7 @@ def process_video(file: BinaryIO, output: BinaryIO) -> bytes:
     with open_video(file) as container:
         if not container.streams.video or not container.duration:
             raise ValueError("container has no video stream with a duration")
-        # A camera that stops at the limit overshoots it by a few frames.
+        # Round the duration, because a camera that stops at the limit exceeds it by a few frames.
         duration_seconds = round(container.duration / av.time_base)
         if duration_seconds > MAX_VIDEO_SECONDS:
             message = f"duration_seconds={duration_seconds} exceeds MAX_VIDEO_SECONDS={MAX_VIDEO_SECONDS}"
@@ -116,7 +116,10 @@ def open_photo(file: BinaryIO) -> Image.Image | None:
 
 
 def is_storage_error(error: Exception) -> bool:
-    """Decoders raise `OSError` too: without an errno, or with EINVAL for a seek to a corrupt offset."""
+    """Return whether the disk caused `error`.
+
+    Decoders raise `OSError` too: without an errno, or with EINVAL for a seek to a corrupt offset.
+    """
     is_system_error = isinstance(error, OSError) and error.errno not in (None, errno.EINVAL)
     return is_system_error and not isinstance(error, av.FFmpegError)
 

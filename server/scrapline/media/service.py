@@ -60,7 +60,7 @@ async def add_media(
 async def create_media(
     context: AppContext, upload: MediaUpload, file: BinaryIO, *, user: User, now: datetime
 ) -> Media:
-    """Commits its own transaction, because the file is confirmed between the commit and the response."""
+    """Store an upload in a transaction of its own, and confirm the file after the commit."""
     size_bytes = file.seek(0, os.SEEK_END)
     if size_bytes > MAX_FILE_BYTES:
         message = f"size_bytes={size_bytes} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"

@@ -69,7 +69,10 @@ def get_marker_path(media_directory: Path, sha256: str) -> Path:
 
 @asynccontextmanager
 async def reserve_partial_path(media_directory: Path) -> AsyncIterator[Path]:
-    """The name has the form of a SHA-256, so that `find_abandoned_digests` finds the file after a crash."""
+    """Yield a temporary path.
+
+    The name has the form of a SHA-256, so that `find_abandoned_digests` finds the file after a crash.
+    """
     path = media_directory / PENDING_DIRECTORY_NAME / f"{secrets.token_hex(32)}.partial"
     try:
         yield path

@@ -22,7 +22,7 @@ def copy_upload(file: BinaryIO, path: Path) -> None:
 
 
 def convert_file(source_path: Path, output_path: Path) -> tuple[MediaKind, bytes]:
-    """Entry point for an `Executor`, which alone imports Pillow and PyAV."""
+    """Convert an upload. The import is local, so that only an `Executor` process loads Pillow and PyAV."""
     from scrapline.media.processing import process_upload
 
     with source_path.open("rb") as source, output_path.open("wb") as output:

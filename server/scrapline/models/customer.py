@@ -9,7 +9,7 @@ from scrapline.models.base import Entity
 class Customer(Entity):
     __tablename__ = "customers"
     __table_args__ = (
-        # Target of the composite foreign key in `leads`.
+        # The composite foreign key in `leads` references this constraint.
         UniqueConstraint("id", "phone"),
         Index(None, "created_at", "id"),
     )

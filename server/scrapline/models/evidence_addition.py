@@ -11,7 +11,7 @@ from scrapline.models.user import User
 
 
 class EvidenceAddition(Entity):
-    """Media of a refused move or correction of `stage`. Append-only, and counts toward no requirement."""
+    """Media of a rejected move or correction of `stage`. Append-only, and counts toward no requirement."""
 
     __tablename__ = "evidence_additions"
 

@@ -157,7 +157,9 @@ class Lead(Entity):
         lazy="raise", viewonly=True, order_by=Interaction.occurred_at.desc()
     )
     status_changes: Mapped[list[LeadStatusChange]] = relationship(
-        lazy="raise", viewonly=True, order_by=LeadStatusChange.occurred_at.desc()
+        lazy="raise",
+        viewonly=True,
+        order_by=(LeadStatusChange.occurred_at.desc(), LeadStatusChange.received_at.desc()),
     )
     owner_changes: Mapped[list[LeadOwnerChange]] = relationship(
         lazy="raise", viewonly=True, order_by=LeadOwnerChange.occurred_at.desc()

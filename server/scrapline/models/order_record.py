@@ -15,7 +15,7 @@ class OrderRecordKind(StrEnum):
     HOLD = auto()
     # Copies the reason and the user of an unreleased hold on another order for the same registration.
     INHERITED_HOLD = auto()
-    # Ends the hold of a cancelled order, once a new order has inherited it.
+    # HOLD_TRANSFER ends an order's hold after another order has inherited it.
     HOLD_TRANSFER = auto()
     RELEASE = auto()
     CANCELLATION = auto()
@@ -58,7 +58,7 @@ class FieldChange(TypedDict):
 
 
 class OrderRecord(Entity):
-    """A change to a vehicle that is not a stage record. Append-only: a trigger refuses UPDATE and DELETE."""
+    """A change to a vehicle that is not a stage record. Append-only: a trigger rejects UPDATE and DELETE."""
 
     __tablename__ = "order_records"
     __table_args__ = (

@@ -16,7 +16,7 @@ class PaymentMethod(StrEnum):
 
 
 class Payment(Entity):
-    """Money paid to a vehicle's owner. A wrong payment is voided: a trigger refuses DELETE."""
+    """Money paid to a vehicle's owner. A wrong payment is voided: a trigger rejects DELETE."""
 
     __tablename__ = "payments"
     __table_args__ = (

@@ -63,7 +63,7 @@ class Pickup(Entity):
     is_agent_unavailable: Mapped[bool] = mapped_column(default=False, server_default="false")
     finished_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
-    # Counts the changes of agent, time and address, and the reopenings.
+    # `revision` counts the changes of agent, time and address, and the reopenings.
     revision: Mapped[int] = mapped_column(default=0, server_default="0")
     revised_at: Mapped[datetime | None]
     former_agent_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")

@@ -34,7 +34,7 @@ class StageRecordKind(StrEnum):
 
 
 class StageRecord(Entity):
-    """Append-only: a trigger refuses UPDATE and DELETE. A rollback's `stage` is the stage returned to."""
+    """Append-only: a trigger rejects UPDATE and DELETE. A rollback's `stage` is the stage returned to."""
 
     __tablename__ = "stage_records"
     __table_args__ = (

@@ -90,7 +90,7 @@ class Task(Entity):
     created_at: Mapped[datetime]
     # The assignee is not accountable for a `due_at` that had passed when they received the task.
     reassigned_at: Mapped[datetime | None]
-    # Counts the reopenings. A pickup task copies the revision of its pickup.
+    # `revision` counts the reopenings. A pickup task copies the revision of its pickup.
     revision: Mapped[int] = mapped_column(default=0, server_default="0")
     reopened_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]

@@ -40,7 +40,7 @@ class User(Entity):
     department: Mapped[Department | None] = relationship(lazy="raise")
 
 
-# Excludes an invited user, who is active but may never accept the invitation.
+# This filter excludes an invited user, who is active but may never accept the invitation.
 CAN_LOG_IN_FILTER = User.active & User.password_hash.is_not(None)
 
 

@@ -5,7 +5,7 @@ CUSTOMER_CONTACT_ROLES = (*SALES_ROLES, Role.COMPLIANCE)
 
 
 def can_open_pickup(user: User, pickup: Pickup) -> bool:
-    """A pickup shows the customer's phone and address, so it opens only for users who may see those."""
+    """Return whether `user` may see the customer's phone and address, which a pickup shows."""
     return user.role in CUSTOMER_CONTACT_ROLES or is_assigned_agent(user, pickup)
 
 

@@ -21,6 +21,7 @@ from scrapline.models import (
     PickupStatus,
     RecordedField,
     Stage,
+    TaskChangeKind,
     User,
 )
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
@@ -31,6 +32,7 @@ from scrapline.pickups.rebooking_tasks import build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupChanges, PickupCreate, PickupFields
 from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
 from scrapline.tasks.automatic_tasks import add_task, complete_tasks
+from scrapline.tasks.timeline import record_task_change
 from scrapline.users.service import lock_active_agent
 
 
@@ -140,6 +142,9 @@ async def update_pickup(
     has_new_address = pickup.address != previous_address
     if not (is_reassigned or is_rescheduled or has_new_address):
         return
+    if is_rescheduled and not is_reassigned and not pickup.agent.active:
+        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agent id={pickup.agent_id} is inactive")
+
     pickup.mark_revised(now)
     if is_reassigned or is_rescheduled:
         pickup.reset_to_scheduled()
@@ -148,7 +153,9 @@ async def update_pickup(
         await reassign_pickup_task(session, pickup, user=user, now=now)
     if has_new_address:
         record_address_change(session, pickup, previous_address, user=user, now=now)
-    await sync_pickup_task(session, pickup)
+    task = await sync_pickup_task(session, pickup)
+    if is_rescheduled:
+        record_task_change(session, TaskChangeKind.RESCHEDULED, task, user=user, now=now)
     kind = NotificationKind.PICKUP_BOOKED if is_reassigned else NotificationKind.PICKUP_RESCHEDULED
     await notify_agent(session, kind, pickup, vehicle, actor=user, now=now)
     await publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)

@@ -44,11 +44,12 @@ async def reassign_pickup_task(session: AsyncSession, pickup: Pickup, *, user: U
     change_assignee(session, task, pickup.agent_id, user=user, now=now)
 
 
-async def sync_pickup_task(session: AsyncSession, pickup: Pickup) -> None:
-    """Copy the time and the status of `pickup` to its task."""
+async def sync_pickup_task(session: AsyncSession, pickup: Pickup) -> Task:
+    """Copy the time and the status of `pickup` to its task, and return the task."""
     task = await get_pickup_task(session, pickup)
     task.due_at = pickup.scheduled_at + SLOT_DURATION
     task.status = TASK_STATUS_BY_PICKUP_STATUS[pickup.status]
     task.done_at = pickup.finished_at if pickup.status == PickupStatus.COLLECTED else None
     task.revision = pickup.revision
     await publish_task_changed(session, task)
+    return task

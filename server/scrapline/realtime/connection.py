@@ -55,7 +55,7 @@ async def stream_events(
     connected_at = context.clock.now()
 
     async def authenticate_user() -> User:
-        # A socket outlives its access token, but not the token's device session.
+        # The socket stays open after its access token expires, but closes when its device session ends.
         try:
             async with context.session_factory() as session:
                 return await authenticate_access_token(

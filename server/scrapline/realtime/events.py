@@ -115,5 +115,5 @@ async def publish_event(session: AsyncSession, event: Event, audience: Audience)
 
 
 async def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
-    """Every app caches the user list, so all users receive this event."""
+    """Publish to all users, because every app caches the user list."""
     await publish_event(session, UserChangedEvent(user_id=user_id), ALL_USERS)

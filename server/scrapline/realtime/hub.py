@@ -35,7 +35,7 @@ class EventHub:
             self._subscriptions.remove(subscription)
 
     def dispatch_event(self, envelope: EventEnvelope) -> None:
-        """Does not block, so a slow client does not delay the others."""
+        """Queue the event for its audience without blocking, so that a slow client delays no other."""
         if isinstance(envelope.event, BusinessEvent):
             self._is_dashboard_stale.set()
         self._enqueue_event(envelope)

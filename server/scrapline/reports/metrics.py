@@ -43,7 +43,7 @@ class MetricDefinition:
 
     dataset: Subquery
     numerator: ColumnElement[int] | ColumnElement[float]
-    # The argument is the current time.
+    # The argument of `build_denominator` is the current time.
     build_denominator: Callable[[datetime], ColumnElement[int]] | None = None
     unit: MetricUnit = MetricUnit.ITEMS
     # The metric can be neither grouped nor filtered by these.

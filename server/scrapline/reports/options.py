@@ -6,7 +6,7 @@ from scrapline.reports.metrics import METRIC_DEFINITIONS, Metric
 from scrapline.reports.periods import MAX_RANGE_DAYS, validate_range_length
 from scrapline.reports.schemas import GroupingOption, ReportDefinition, ReportOptions
 
-# MAX_RANGE_DAYS has fewer weeks and months than this.
+# Only a report by day can exceed this limit within MAX_RANGE_DAYS.
 MAX_DAY_GROUPS = 366
 
 

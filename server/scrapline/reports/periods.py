@@ -12,7 +12,7 @@ from scrapline.models import Grouping
 
 ONE_DAY = timedelta(days=1)
 TIME_GROUPINGS = (Grouping.DAY, Grouping.WEEK, Grouping.MONTH)
-# Five years, two of which can be leap years.
+# The limit is five years, two of which can be leap years.
 MAX_RANGE_DAYS = 1827
 
 

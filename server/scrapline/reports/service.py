@@ -29,7 +29,7 @@ async def get_filter_name(
 async def list_dimension_groups(
     session: AsyncSession, definition: ReportDefinition, series_list: list[MetricSeries]
 ) -> dict[GroupKey, ReportGroup]:
-    """Stages are in process order. Other groups are in descending order of the first metric."""
+    """Return stages in process order, and other groups in descending order of the first metric."""
     filters = definition.filters
     if definition.group_by == Grouping.STAGE:
         return {stage: ReportGroup(stage=stage) for stage in Stage if filters.stage in (None, stage)}

@@ -10,6 +10,7 @@ from scrapline.models import (
     UNFINISHED_TASK_FILTER,
     NotificationKind,
     Task,
+    TaskKind,
     TaskStatus,
     User,
 )
@@ -18,7 +19,7 @@ from scrapline.tasks.timeline import change_assignee
 
 
 async def add_task(session: AsyncSession, task: Task) -> None:
-    """`task` must be new, so that it has no mentioned users."""
+    """Insert the new `task` and publish its event."""
     session.add(task)
     await session.flush()
     await publish_task_event(session, task)
@@ -55,6 +56,9 @@ async def reassign_tasks(
 ) -> None:
     for task in await lock_unfinished_tasks(session, task_filter & (Task.assignee_id != assignee.id)):
         previous_assignee_id = task.assignee_id
+        # A follow-up task moves with its lead, whose previous owner has a notification of their own.
+        if task.kind != TaskKind.FOLLOW_UP:
+            await notify_assignee(session, NotificationKind.TASK_UNASSIGNED, task, actor=assigner, now=now)
         change_assignee(session, task, assignee.id, user=assigner, now=now)
         await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])
         await notify_assignee(session, NotificationKind.TASK_ASSIGNED, task, actor=assigner, now=now)

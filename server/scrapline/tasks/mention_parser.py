@@ -53,7 +53,10 @@ def match_longest_name(text: str, start: int, name_index: NameIndex, max_length:
 def find_mention_spans(
     text: str, name_index: NameIndex, selected_user_ids: Sequence[UUID]
 ) -> list[MentionSpan]:
-    """A name that several users share resolves to the next of them in `selected_user_ids`, if any."""
+    """Return the mentions in the text.
+
+    A name that several users share resolves to the next of them in `selected_user_ids`, if any.
+    """
     max_length = max(map(len, name_index), default=0) + NAME_LENGTH_MARGIN
     unused_selections = list(selected_user_ids)
     spans = []
@@ -74,7 +77,10 @@ def find_mention_spans(
 
 
 def split_segments(comment: Comment) -> list[CommentSegment]:
-    """The API sends segments, not offsets, because JavaScript indexes strings by UTF-16 code unit."""
+    """Split the comment into mentions and plain text.
+
+    The API sends segments, not offsets, because JavaScript indexes strings by UTF-16 code unit.
+    """
     segments = []
     offset = 0
     for span in comment.mention_spans:

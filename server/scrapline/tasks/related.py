@@ -26,7 +26,10 @@ def build_visible_subject_filter(user: User) -> ColumnElement[bool]:
 
 
 def get_visible_description(task: Task, user: User) -> str:
-    """A rebooking task holds the pickup's failure reason, which may quote an address or a phone."""
+    """Return the description, or an empty string if `user` may not read it.
+
+    A rebooking task holds the pickup's failure reason, which may quote an address or a phone.
+    """
     is_restricted = task.kind == TaskKind.REBOOKING and user.role not in CUSTOMER_CONTACT_ROLES
     return "" if is_restricted else task.description
 

@@ -83,7 +83,7 @@ def require_future_due_time(due_at: datetime, changed_at: datetime) -> None:
 async def create_task(session: AsyncSession, task_create: TaskCreate, *, user: User, now: datetime) -> None:
     if not await claim_write_id(session, task_create, "create_task", target_id=task_create.id, user=user):
         return
-    # An automatic task has no write id for claim_write_id to conflict with.
+    # `claim_write_id` misses a clash with the id of an automatic task, which no write created.
     if await session.get(Task, task_create.id):
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id={task_create.id} belongs to a different task")
     await get_assignable_user(session, task_create.assignee_id)
@@ -120,6 +120,8 @@ async def update_task(
     task.set_values(changes.get_sent_values())
     if task.due_at != previous_due_at:
         require_future_due_time(task.due_at, now)
+        if not (await session.get_one(User, task.assignee_id)).active:
+            raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"assignee id={task.assignee_id} is inactive")
         record_task_change(session, TaskChangeKind.RESCHEDULED, task, user=user, now=now)
 
     await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])

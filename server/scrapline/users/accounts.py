@@ -87,7 +87,7 @@ async def update_account(
 
 
 async def deactivate_account(session: AsyncSession, user: User) -> None:
-    """`user` must come from `lock_account`."""
+    """Deactivate `user`, who must come from `lock_account`."""
     await require_remaining_admin(session, user)
     user.active = False
     await revoke_codes(session, user.id)

@@ -33,5 +33,5 @@ async def update_department(
 
 @router.delete("/{department_id}", status_code=204)
 async def delete_department(department_id: UUID, session: DatabaseSession, _admin: CurrentAdmin) -> None:
-    """Its members remain, without a department."""
+    """Delete the department, and leave its members without one."""
     await departments.delete_department(session, department_id)

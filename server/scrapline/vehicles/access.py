@@ -7,7 +7,7 @@ from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_bef
 ROLLBACK_ROLES = (Role.MANAGER,)
 HOLD_ROLES = (Role.COMPLIANCE, Role.MANAGER)
 CERTIFICATE_ROLES = (Role.COMPLIANCE,)
-# These correct a vehicle's identity, and any stage of a closed vehicle.
+# These roles correct a vehicle's identity, and any stage of a closed vehicle.
 FILE_CORRECTION_ROLES = (Role.COMPLIANCE, Role.MANAGER)
 EVIDENCE_STRIKE_ROLES = (Role.COMPLIANCE,)
 PAYER_ROLES = (Role.COMPLIANCE, Role.MANAGER)
@@ -77,7 +77,7 @@ def can_view_price(user: User, vehicle: Vehicle) -> bool:
 
 
 def can_set_price(user: User, vehicle: Vehicle) -> bool:
-    """Sales staff negotiate until the vehicle is collected or paid for."""
+    """Return whether `user` may set the price. Sales roles may only until collection or a payment."""
     is_negotiable = vehicle.stage == Stage.PICKUP_SCHEDULED and vehicle.paid_paise == 0
     return not vehicle.is_cancelled and user.role in (PAYMENT_VIEWER_ROLES if is_negotiable else PAYER_ROLES)
 
@@ -101,7 +101,10 @@ def can_cancel_order(user: User, vehicle: Vehicle) -> bool:
 
 
 def can_record_certificate(user: User, vehicle: Vehicle) -> bool:
-    """An existing number stays editable after a cancellation or a rollback, so that it can be freed."""
+    """Return whether `user` may set the Certificate of Deposit number.
+
+    An existing number stays editable after a cancellation or a rollback, so that it can be freed.
+    """
     is_in_custody = vehicle.stage != Stage.PICKUP_SCHEDULED and not vehicle.is_cancelled
     return (
         user.role in CERTIFICATE_ROLES

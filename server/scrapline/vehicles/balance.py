@@ -21,7 +21,7 @@ def get_due_paise(vehicle: Vehicle) -> int | None:
 
 
 def is_unpaid(vehicle: Vehicle) -> bool:
-    """Python form of `UNPAID_FILTER`."""
+    """Return whether `vehicle` matches `UNPAID_FILTER`."""
     if vehicle.is_cancelled or vehicle.stage == Stage.PICKUP_SCHEDULED:
         return False
     if vehicle.agreed_price_paise is None:

@@ -112,7 +112,7 @@ def build_customer_contact(vehicle: Vehicle, settings: Settings) -> CustomerCont
 
 
 def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, now: datetime) -> VehicleDetail:
-    """`vehicle` must come from `load_vehicle`."""
+    """Return `vehicle`, which must come from `load_vehicle`, as `user` may see it."""
     pickup = vehicle.current_pickup
     media_by_id = {media.id: build_media_detail(media, user) for media in vehicle.media}
     evidence_by_stage = get_effective_evidence(vehicle.stage_records)
@@ -131,7 +131,7 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         agreed_price_paise=vehicle.agreed_price_paise if can_view_price(user, vehicle) else None,
         customer_contact=build_customer_contact(vehicle, settings) if can_view_contact else None,
         pickups=[build_pickup_summary(attempt, user) for attempt in vehicle.pickups],
-        # The location of a collection is the customer's address.
+        # A collection's location reveals the customer's address, so it has the same access rule.
         evidence=[
             build_stage_evidence(evidence, media_by_id, include_location=can_view_contact)
             for evidence in evidence_by_stage.values()

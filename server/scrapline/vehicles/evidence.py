@@ -37,7 +37,7 @@ class Evidence:
 
 
 def get_effective_evidence(records: Iterable[StageRecord]) -> dict[Stage, Evidence]:
-    """`records` must be in `sequence_number` order."""
+    """Return each stage's evidence after corrections and rollbacks. `records` must be in sequence order."""
     evidence_by_stage: dict[Stage, Evidence] = {}
     for record in records:
         if record.kind == StageRecordKind.ROLLBACK:
@@ -50,7 +50,7 @@ def get_effective_evidence(records: Iterable[StageRecord]) -> dict[Stage, Eviden
 
 
 def merge_field_values(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> FieldValues:
-    """The Certificate of Deposit can be recorded before its stage, whose value then takes precedence."""
+    """Return the values of all stages. An early Certificate of Deposit number applies until its stage."""
     values: FieldValues = {}
     if vehicle.deposit_certificate_no:
         values[StageField.CERTIFICATE_NO] = vehicle.deposit_certificate_no

@@ -9,7 +9,7 @@ from scrapline.auth.access import require_role
 from scrapline.core.errors import ConflictError, ErrorCode
 from scrapline.core.vehicle_locks import require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Lead, NotificationKind, OrderRecord, OrderRecordKind, User, Vehicle
+from scrapline.models import Lead, NotificationKind, OrderRecord, OrderRecordKind, Stage, User, Vehicle
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.vehicles.access import HOLD_ROLES
 from scrapline.vehicles.loading import load_vehicle
@@ -28,8 +28,14 @@ async def append_hold_record(session: AsyncSession, vehicle: Vehicle, record: Or
         await publish_pickup_changed(session, pickup)
 
 
+def build_inherited_hold(hold: OrderRecord, now: datetime) -> OrderRecord:
+    return OrderRecord(
+        kind=OrderRecordKind.INHERITED_HOLD, user=hold.user, reason=hold.reason, occurred_at=now
+    )
+
+
 async def propagate_hold(session: AsyncSession, lead: Lead, now: datetime) -> None:
-    """If any order with the locked registration of `lead` is held, hold each other one that is in process."""
+    """Hold each order in process with the locked registration of `lead`, if any order with it is held."""
     vehicles = await load_registration_vehicles(session, lead)
     held_vehicle = next((vehicle for vehicle in reversed(vehicles) if vehicle.is_held), None)
     unheld_vehicles = [vehicle for vehicle in vehicles if vehicle.is_in_process and not vehicle.is_held]
@@ -37,13 +43,25 @@ async def propagate_hold(session: AsyncSession, lead: Lead, now: datetime) -> No
         return
     hold = held_vehicle.active_hold
     for vehicle in unheld_vehicles:
-        record = OrderRecord(
-            kind=OrderRecordKind.INHERITED_HOLD, user=hold.user, reason=hold.reason, occurred_at=now
-        )
-        await append_hold_record(session, vehicle, record)
+        await append_hold_record(session, vehicle, build_inherited_hold(hold, now))
     if held_vehicle.is_cancelled:
         record = OrderRecord(kind=OrderRecordKind.HOLD_TRANSFER, user=hold.user, occurred_at=now)
         await append_order_record(session, held_vehicle, record)
+
+
+async def return_inherited_hold(session: AsyncSession, lead: Lead, *, user: User, now: datetime) -> None:
+    """Move an inherited hold from the order of `lead` back to the other orders of its registration."""
+    vehicles = await load_registration_vehicles(session, lead)
+    other_vehicles = [
+        vehicle for vehicle in vehicles if vehicle.lead is not lead and vehicle.stage != Stage.CLOSED
+    ]
+    for vehicle in vehicles:
+        hold = vehicle.active_hold
+        if vehicle.lead is lead and hold and hold.kind == OrderRecordKind.INHERITED_HOLD and other_vehicles:
+            transfer = OrderRecord(kind=OrderRecordKind.HOLD_TRANSFER, user=user, occurred_at=now)
+            await append_hold_record(session, vehicle, transfer)
+            if not any(other_vehicle.is_held for other_vehicle in other_vehicles):
+                await append_hold_record(session, other_vehicles[-1], build_inherited_hold(hold, now))
 
 
 async def list_vehicles_sharing_hold(session: AsyncSession, vehicle: Vehicle) -> list[Vehicle]:

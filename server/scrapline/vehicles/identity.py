@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import require_edit_access, require_role
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
+from scrapline.core.text import compact_identifier
 from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
@@ -23,15 +24,21 @@ from scrapline.models import (
     FieldChange,
     Lead,
     LeadStatus,
+    NotificationKind,
     OrderRecord,
     OrderRecordKind,
     RecordedField,
     Stage,
+    Task,
+    TaskKind,
     User,
     Vehicle,
 )
+from scrapline.pickups.events import notify_agent, publish_pickup_changed
+from scrapline.tasks.automatic_tasks import lock_unfinished_tasks
+from scrapline.tasks.events import publish_task_changed
 from scrapline.vehicles.access import FILE_CORRECTION_ROLES
-from scrapline.vehicles.holds import propagate_hold
+from scrapline.vehicles.holds import propagate_hold, return_inherited_hold
 from scrapline.vehicles.loading import load_vehicle, load_vehicles
 from scrapline.vehicles.records import append_order_record
 from scrapline.vehicles.registrations import get_lead_id, lock_registration, require_available_registration
@@ -44,24 +51,23 @@ def require_registration(registration_number: str | None) -> None:
         raise InvalidInputError(ErrorCode.REGISTRATION_REQUIRED, message)
 
 
-def is_changed(lead: Lead, field: RecordedField, value: Any) -> bool:
-    if field == RecordedField.REGISTRATION_NUMBER and lead.registration_key:
-        # Another spelling of the same registration is not a change.
-        return build_registration_key(value) != lead.registration_key
-    return bool(value != getattr(lead, field))
-
-
 def list_field_changes(lead: Lead, values: dict[str, Any]) -> list[FieldChange]:
     return [
         FieldChange(field=field, old_value=getattr(lead, field), new_value=values[field])
         for field in RecordedField
-        if field in values and is_changed(lead, field, values[field])
+        if field in values and values[field] != getattr(lead, field)
     ]
+
+
+def alters_identity(change: FieldChange) -> bool:
+    if change["field"] == RecordedField.REGISTRATION_NUMBER:
+        return compact_identifier(str(change["old_value"])) != compact_identifier(str(change["new_value"]))
+    return change["field"] in IDENTITY_FIELDS
 
 
 def require_unlocked_identity(vehicles: Sequence[Vehicle], changes: list[FieldChange]) -> None:
     """Raise ConflictError if `changes` alter the identity of a vehicle that has been collected."""
-    field_names = [change["field"] for change in changes if change["field"] in IDENTITY_FIELDS]
+    field_names = [change["field"] for change in changes if alters_identity(change)]
     if field_names and any(vehicle.stage != Stage.PICKUP_SCHEDULED for vehicle in vehicles):
         message = f"fields=[{', '.join(field_names)}] of a collected vehicle change only by a correction"
         raise ConflictError(ErrorCode.IDENTITY_LOCKED, message)
@@ -87,6 +93,20 @@ async def lock_lead_with_vehicles(
     return await get_lead_for_update(session, lead_id, access_filter)
 
 
+async def announce_registration(
+    session: AsyncSession, vehicle: Vehicle, *, user: User, now: datetime
+) -> None:
+    """Copy the registration of `vehicle` to its automatic tasks, and notify its pickup's agent."""
+    for task in await lock_unfinished_tasks(
+        session, (Task.vehicle_id == vehicle.id) & (Task.kind != TaskKind.MANUAL)
+    ):
+        task.title = str(vehicle.lead.registration_number)
+        await publish_task_changed(session, task)
+    if (pickup := vehicle.current_pickup) and pickup.is_open:
+        await notify_agent(session, NotificationKind.PICKUP_RESCHEDULED, pickup, vehicle, actor=user, now=now)
+        await publish_pickup_changed(session, pickup)
+
+
 async def change_lead_details(
     session: AsyncSession,
     lead: Lead,
@@ -104,6 +124,8 @@ async def change_lead_details(
     registration_key = build_registration_key(registration_number)
     has_new_key = registration_key != lead.registration_key
     has_order = lead.status == LeadStatus.CONVERTED
+    if has_new_key and correction_reason:
+        await return_inherited_hold(session, lead, user=user, now=now)
     if has_new_key:
         require_unlocked_registration(lead, vehicles, is_correction=bool(correction_reason))
     if vehicles and registration_number != lead.registration_number:
@@ -122,6 +144,7 @@ async def change_lead_details(
         await append_order_record(session, vehicle, record)
     if has_new_key and has_order:
         await propagate_hold(session, lead, now)
+        await announce_registration(session, vehicles[-1], user=user, now=now)
     await publish_lead_changed(session, lead)
 
 

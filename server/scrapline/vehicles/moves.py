@@ -23,7 +23,12 @@ from scrapline.vehicles.evidence import get_effective_evidence
 from scrapline.vehicles.holds import propagate_hold
 from scrapline.vehicles.loading import load_vehicle, lock_vehicle_with_records
 from scrapline.vehicles.records import append_order_record, append_stage_record, read_evidence_columns
-from scrapline.vehicles.registrations import get_lead_id, lock_registration, require_available_registration
+from scrapline.vehicles.registrations import (
+    get_lead_id,
+    lock_registration,
+    require_available_registration,
+    require_expected_registration,
+)
 from scrapline.vehicles.requirements import lacks_gas_cylinder_answer
 from scrapline.vehicles.schemas import StageMove, StageRollback
 from scrapline.vehicles.stages import NEXT_STAGES, PREVIOUS_STAGES
@@ -62,6 +67,8 @@ async def advance_stage(
         raise FormerAgentError(user, vehicle)
     require_stage_access(user, vehicle, next_stage)
     require_no_hold(vehicle)
+    if next_stage == Stage.COLLECTED:
+        require_expected_registration(vehicle.lead, stage_move.expected_registration)
     if next_stage == Stage.DISMANTLED:
         require_gas_cylinder_answer(vehicle)
 

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.core.database import acquire_advisory_lock
 from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.core.vehicle_locks import lock_vehicles
+from scrapline.leads.search import build_registration_key
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, Stage, Vehicle
 from scrapline.vehicles.loading import load_vehicles
 
@@ -72,4 +73,14 @@ async def require_available_registration(
             else ErrorCode.REGISTRATION_CLOSED,
             f"vehicle id={other_vehicle.id} with stage={other_vehicle.stage} has the same registration",
             vehicle_id=other_vehicle.id,
+        )
+
+
+def require_expected_registration(lead: Lead, expected_registration: str) -> None:
+    """Raise ConflictError if `expected_registration` is given and `lead` now has another one."""
+    if expected_registration and build_registration_key(expected_registration) != lead.registration_key:
+        raise ConflictError(
+            ErrorCode.REGISTRATION_CHANGED,
+            f"expectedRegistration differs from the registration of lead id={lead.id}",
+            registration_number=lead.registration_number,
         )

@@ -8,7 +8,7 @@ from scrapline.core.pagination import Page, PageQuery
 from scrapline.core.schemas import ApiModel, DeviceLocation, Note, Reason, RequestModel, SearchTerm
 from scrapline.core.text import compact_identifier
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWrite
-from scrapline.leads.schemas import IdentityChanges, LeadSubject
+from scrapline.leads.schemas import IdentityChanges, LeadSubject, RegistrationNumber
 from scrapline.media.schemas import MediaDetail
 from scrapline.models import OrderRecordKind, RecordedField, Stage, StageRecordKind
 from scrapline.pickups.schemas import PickupSummary, PickupTime
@@ -17,7 +17,7 @@ from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem
 
 
 def clear_punctuation_only(identifier: str) -> str:
-    """Staff type "-" for "none", which must not satisfy a required field."""
+    """Return an empty string for text such as "-", which must not satisfy a required field."""
     return identifier if compact_identifier(identifier) else ""
 
 
@@ -41,6 +41,7 @@ class EvidenceInput(StageValues, ConditionalWrite):
 
 class StageMove(EvidenceInput):
     expected_stage: Stage = Field(description="The stage that the client believes to be current.")
+    expected_registration: RegistrationNumber = Field(default="", description="As the user saw it, if known.")
     location: DeviceLocation | None = None
     note: Note = ""
 

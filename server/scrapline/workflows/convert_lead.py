@@ -28,13 +28,20 @@ from scrapline.vehicles.holds import propagate_hold
 from scrapline.vehicles.identity import change_lead_details, require_registration
 from scrapline.vehicles.loading import load_vehicles
 from scrapline.vehicles.records import save_records
-from scrapline.vehicles.registrations import lock_registration, require_available_registration
+from scrapline.vehicles.registrations import (
+    lock_registration,
+    require_available_registration,
+    require_expected_registration,
+)
 
 
 class LeadConversion(IdempotentWrite):
     id: UUID = Field(default_factory=uuid4, description="Client-generated, so that a retry is recognized.")
     registration_number: RegistrationNumber | MISSING = Field(
         default=MISSING, description="Required if the lead has none. The chassis number if `isUnregistered`."
+    )
+    expected_registration: RegistrationNumber = Field(
+        default="", description="As the user saw it, if unchanged."
     )
     is_unregistered: bool | MISSING = MISSING
     agreed_price_paise: Paise | MISSING | None = Field(
@@ -112,6 +119,7 @@ async def convert_lead(
     values = read_lead_values(conversion, user, settings)
     await lock_registration(session, lead_id, build_registration_key(values.get("registration_number")))
     lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    require_expected_registration(lead, conversion.expected_registration)
     if lead.status == LeadStatus.CONVERTED:
         vehicle = await load_newest_vehicle(session, lead_id)
         require_same_order(vehicle, conversion)

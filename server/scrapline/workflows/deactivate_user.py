@@ -19,7 +19,7 @@ async def deactivate_user(
     settings: Settings,
     now: datetime,
 ) -> None:
-    """Reassignment is optional: access must be revocable even when no successor exists yet."""
+    """Deactivate the user. Reassignment is optional, so that access can be revoked without a successor."""
     user = await reassign_work(session, user_id, reassignment, admin=admin, settings=settings, now=now)
     await deactivate_account(session, user)
     await reassign_rebooking_tasks(session, user, assigner=admin, now=now)

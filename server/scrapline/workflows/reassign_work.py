@@ -58,7 +58,7 @@ def build_open_lead_filter(user_id: UUID) -> ColumnElement[bool]:
 
 
 def build_open_task_filter(user_id: UUID) -> ColumnElement[bool]:
-    """A pickup's task is excluded, since it moves with the pickup."""
+    """Return a filter for the user's unfinished tasks, except pickup tasks, which move with their pickup."""
     return and_(Task.assignee_id == user_id, UNFINISHED_TASK_FILTER, Task.kind != TaskKind.PICKUP)
 
 

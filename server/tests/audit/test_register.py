@@ -87,7 +87,7 @@ async def test_user_text_is_exported_as_text(session, admin_client, name):
     assert (row["Customer"].value, row["Customer"].data_type, row["Customer"].hyperlink) == (name, "s", None)
 
 
-async def test_a_range_over_five_years_is_refused(admin_client):
+async def test_a_range_over_five_years_is_rejected(admin_client):
     response = await admin_client.post("/vehicle-register", json=QUERY | {"startDate": "2020-01-01"})
 
     assert get_error(response) == (422, "range_too_long")

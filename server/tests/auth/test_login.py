@@ -16,7 +16,7 @@ async def test_login_ignores_case_and_surrounding_spaces_in_the_email(anonymous_
 
     response = await log_in(anonymous_client, user, email=" Priya@Example.com ")
 
-    assert response.status_code == 200
+    assert response.json()["userId"] == str(user.id)
 
 
 async def test_login_returns_403_when_the_user_is_inactive(anonymous_client, session):

@@ -31,13 +31,13 @@ async def test_refresh_replaces_an_expired_access_token(anonymous_client, tokens
 
     response = await refresh_tokens(anonymous_client, tokens)
 
-    assert (await get_profile(anonymous_client, response.json())).status_code == 200
+    assert (await get_profile(anonymous_client, response.json())).json()["id"] == tokens["userId"]
 
 
 async def test_refresh_token_still_works_after_a_lost_response(anonymous_client, tokens):
     await refresh_tokens(anonymous_client, tokens)
 
-    assert (await refresh_tokens(anonymous_client, tokens)).status_code == 200
+    assert (await refresh_tokens(anonymous_client, tokens)).json()["userId"] == tokens["userId"]
 
 
 async def test_refresh_token_expires_after_60_idle_days(anonymous_client, tokens, clock):
@@ -51,7 +51,7 @@ async def test_refresh_restarts_the_idle_timeout(anonymous_client, tokens, clock
     await refresh_tokens(anonymous_client, tokens)
     clock.advance_by(timedelta(days=59))
 
-    assert (await refresh_tokens(anonymous_client, tokens)).status_code == 200
+    assert (await refresh_tokens(anonymous_client, tokens)).json()["userId"] == tokens["userId"]
 
 
 async def test_logout_revokes_both_tokens(anonymous_client, tokens):
@@ -61,10 +61,10 @@ async def test_logout_revokes_both_tokens(anonymous_client, tokens):
     assert (await refresh_tokens(anonymous_client, tokens)).status_code == 401
 
 
-async def test_logout_leaves_other_devices_signed_in(anonymous_client, agent_client, tokens):
+async def test_logout_leaves_other_devices_signed_in(anonymous_client, agent_client, tokens, agent):
     await anonymous_client.post("/auth/logout", json={"refreshToken": tokens["refreshToken"]})
 
-    assert (await agent_client.get("/me")).status_code == 200
+    assert (await agent_client.get("/me")).json()["id"] == str(agent.id)
 
 
 async def test_deactivation_revokes_both_tokens(anonymous_client, session, agent, tokens):
@@ -82,7 +82,7 @@ async def test_role_change_applies_to_an_existing_token(manager_client, session,
     assert get_error(await manager_client.get("/customers")) == (403, "forbidden")
 
 
-async def test_access_token_with_a_wrong_signature_is_refused(anonymous_client, tokens):
+async def test_access_token_with_a_wrong_signature_is_rejected(anonymous_client, tokens):
     signed_part, _, _ = tokens["accessToken"].rpartition(".")
 
     response = await get_profile(anonymous_client, {"accessToken": f"{signed_part}.{'A' * 43}"})

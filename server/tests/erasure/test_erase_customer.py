@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from scrapline.models import Lead, LeadStatus, Role, Task, Vehicle
+from scrapline.models import Erasure, Lead, LeadStatus, Role, Task, Vehicle
 from scrapline.reports.metrics import Metric
 from tests.factories.interactions import create_interaction
 from tests.factories.leads import create_lead
@@ -49,10 +49,11 @@ async def test_an_unknown_customer_returns_404(admin_client):
     assert get_error(await admin_client.post(f"/customers/{uuid4()}/erase")) == (404, "not_found")
 
 
-async def test_a_repeated_erasure_succeeds(lead, erase_customer):
+async def test_a_repeated_erasure_succeeds(lead, erase_customer, session):
     await erase_customer(lead)
 
     assert (await erase_customer(lead)).status_code == 204
+    assert await count_rows(session, Erasure) == 1
 
 
 async def test_a_concurrent_conversion_and_erasure_do_not_both_succeed(

@@ -8,7 +8,7 @@ from tests.factories.interactions import (
 )
 from tests.factories.lead_imports import HEADER, ROW, build_csv, post_import
 from tests.factories.leads import build_lead_create, build_lead_fields, build_status_update, create_lead
-from tests.factories.persistence import load_entity
+from tests.factories.persistence import count_rows, load_entity
 from tests.factories.tasks import build_task_create, create_follow_up_task
 from tests.factories.writes import build_write
 from tests.responses import get_error
@@ -41,7 +41,7 @@ async def test_an_erased_lead_offers_no_sales_action(session, lead, admin_client
         ("POST", "/convert", {"registrationNumber": "AB12CD3456"}),
     ],
 )
-async def test_a_write_to_an_erased_lead_is_refused(lead, admin_client, erase_customer, method, path, body):
+async def test_a_write_to_an_erased_lead_is_rejected(lead, admin_client, erase_customer, method, path, body):
     await erase_customer(lead)
 
     response = await admin_client.request(method, f"/leads/{lead.id}{path}", json=body)
@@ -68,10 +68,11 @@ async def test_an_erased_lead_takes_no_new_task(lead, admin, admin_client, erase
     assert get_error(response) == (404, "not_found")
 
 
-async def test_an_erased_lead_can_be_deleted(lead, admin_client, erase_customer):
+async def test_an_erased_lead_can_be_deleted(lead, admin_client, erase_customer, session):
     await erase_customer(lead)
 
     assert (await admin_client.delete(f"/leads/{lead.id}")).status_code == 204
+    assert await count_rows(session, Lead) == 0
 
 
 async def test_leads_of_different_erased_customers_are_not_linked(
@@ -103,7 +104,7 @@ async def test_the_phone_can_become_a_new_customer(lead, admin_client, erase_cus
 
 
 @pytest.mark.parametrize(("age_ms", "expected_result"), [(1000, (409, "customer_erased")), (0, (201, None))])
-async def test_only_a_comment_written_before_the_erasure_is_refused(
+async def test_only_a_comment_written_before_the_erasure_is_rejected(
     session, lead, telecaller_client, erase_customer, age_ms, expected_result
 ):
     task = await create_follow_up_task(session, lead)

@@ -9,7 +9,9 @@ from tests.factories.tasks import build_task_create, create_task
 
 
 @pytest.mark.parametrize("phone", ["9811122233", "+91 98111-22233", "098111 22233"])
-async def test_an_unlinked_task_that_quotes_the_phone_is_masked(session, lead, agent, erase_customer, phone):
+async def test_an_unlinked_task_that_contains_the_phone_is_masked(
+    session, lead, agent, erase_customer, phone
+):
     await create_task(session, assignee=agent, title=f"Call zubin daruwala on {phone} today")
 
     await erase_customer(lead)
@@ -56,7 +58,7 @@ async def test_a_phone_between_other_numbers_is_masked(session, lead, agent, era
 
 
 @pytest.mark.parametrize("model", FREE_TEXT_COLUMNS)
-async def test_the_search_for_quotations_can_use_the_digits_index(session, model):
+async def test_the_phone_search_can_use_the_digits_index(session, model):
     statement = select_rows_with_phone(model, "+919811122233")
     sql = statement.compile(session.bind, compile_kwargs={"literal_binds": True})
     await session.execute(text("SET LOCAL enable_seqscan = off"))

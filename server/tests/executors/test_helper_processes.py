@@ -104,7 +104,7 @@ async def test_upload_is_stored(session, manager_client, build_content, expected
     assert response.json()["kind"] == expected_kind
 
 
-async def test_refused_upload_leaves_no_partial_file(session, settings, manager_client):
+async def test_rejected_upload_leaves_no_partial_file(session, settings, manager_client):
     response = await upload_media(manager_client, await create_vehicle(session), b"plain text")
 
     assert get_error(response) == (422, "unsupported_media")

@@ -29,7 +29,7 @@ UNAVAILABLE = (503, "database_unavailable")
 
 
 @asynccontextmanager
-async def refuse_connections(session, settings):
+async def reject_connections(session, settings):
     """Close the test database to everything but the current transaction of `session`."""
     await session.connection()
     async with connect_to_maintenance_database(settings.database_url) as connection:
@@ -92,10 +92,10 @@ async def test_connections_dropped_under_load_cause_no_other_error(session, agen
     assert results <= {(200, None), (201, None), UNAVAILABLE}
 
 
-async def test_requests_return_503_while_the_database_refuses_connections(
+async def test_requests_return_503_while_the_database_rejects_connections(
     session, settings, agent, agent_client, vehicle
 ):
-    async with refuse_connections(session, settings):
+    async with reject_connections(session, settings):
         responses = [
             await agent_client.get("/me"),
             await agent_client.post("/leads", json=build_lead_create()),
@@ -113,7 +113,7 @@ async def test_outage_that_starts_during_an_upload_is_not_reported_as_a_storage_
     fields = {"id": str(uuid4()), "vehicleId": str(vehicle.id), "category": "vehicle"}
     request = agent_client.build_request("POST", "/media", data=fields, files={"file": build_image()})
 
-    async with open_request(request) as (reader, writer), refuse_connections(session, settings):
+    async with open_request(request) as (reader, writer), reject_connections(session, settings):
         writer.write(request.read())
         response_bytes = await reader.read()
 
@@ -121,10 +121,10 @@ async def test_outage_that_starts_during_an_upload_is_not_reported_as_a_storage_
 
 
 async def test_first_request_after_an_outage_succeeds(session, settings, agent_client):
-    async with refuse_connections(session, settings):
+    async with reject_connections(session, settings):
         await agent_client.get("/me")
 
-    assert (await agent_client.get("/me")).status_code == 200
+    assert (await agent_client.get("/me")).json()["role"] == "agent"
 
 
 async def test_request_returns_503_while_postgresql_is_stopped(settings, clock, unreachable_database_url):
@@ -140,12 +140,12 @@ async def test_request_returns_503_while_postgresql_is_stopped(settings, clock, 
 async def test_outage_tells_sockets_to_reconnect_and_refetch(session, settings, connect_user, agent):
     client_socket = await connect_user(agent)
 
-    async with refuse_connections(session, settings):
+    async with reject_connections(session, settings):
         assert await wait_for_close_code(client_socket) == 1013
 
 
 async def test_events_resume_after_an_outage(server, session, settings, connect_user, agent, agent_client):
-    async with refuse_connections(session, settings):
+    async with reject_connections(session, settings):
         await server.wait_for_log("after DatabaseConnectionError")
     client_socket = await connect_user(agent)
 
@@ -157,7 +157,7 @@ async def test_events_resume_after_an_outage(server, session, settings, connect_
 async def test_follow_up_that_falls_due_during_an_outage_is_assigned_and_pushed_once(
     server, session, settings, agent
 ):
-    async with refuse_connections(session, settings):
+    async with reject_connections(session, settings):
         await create_lead(session, owner=agent, created_at=NOW - timedelta(hours=2))
         for job_name in ("assign_due_follow_ups", "deliver_due_pushes"):
             await server.wait_for_log(f"job {job_name}")

@@ -52,5 +52,5 @@ async def test_file_without_a_header_keeps_its_first_row(manager_client):
 
 
 @pytest.mark.parametrize("matches", [NAME_AND_PHONE * 2, [{"field": "phone", "columnIndex": -1}], "text"])
-async def test_invalid_matches_are_refused(manager_client, matches):
+async def test_invalid_matches_are_rejected(manager_client, matches):
     assert (await get_preview(manager_client, [HEADER, ROW], matches=matches))["code"] == "validation_failed"

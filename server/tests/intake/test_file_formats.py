@@ -94,29 +94,29 @@ async def test_first_sheet_with_a_header_is_read_unless_another_is_chosen(
         pytest.param(b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", "import_unreadable", id="image"),
     ],
 )
-async def test_unusable_file_is_refused_with_its_cause(manager_client, content, expected_code):
+async def test_unusable_file_is_rejected_with_its_cause(manager_client, content, expected_code):
     assert get_error(await post_preview(manager_client, content)) == (422, expected_code)
 
 
-async def test_unclosed_quote_is_refused_with_its_row_number(manager_client):
+async def test_unclosed_quote_is_rejected_with_its_row_number(manager_client):
     response = await post_preview(manager_client, b'Name,Phone\nA,9876543210\n"B,9876543211\nC,9876543212\n')
 
     assert (response.json()["code"], response.json()["rowNumber"]) == ("import_malformed_row", 3)
 
 
 @pytest.mark.parametrize("build_file", [build_csv, build_xlsx])
-async def test_one_row_over_the_limit_is_refused(manager_client, build_file):
+async def test_one_row_over_the_limit_is_rejected(manager_client, build_file):
     response = await post_preview(manager_client, build_file(build_rows(MAX_ROW_COUNT + 1)))
 
     assert get_error(response) == (422, "import_too_many_rows")
 
 
 @pytest.mark.parametrize("size_bytes", [MAX_FILE_BYTES + 1, 2 * MAX_FILE_BYTES])
-async def test_file_over_the_size_limit_is_refused(manager_client, size_bytes):
+async def test_file_over_the_size_limit_is_rejected(manager_client, size_bytes):
     assert (await post_preview(manager_client, b"a" * size_bytes)).json()["code"] == "request_too_large"
 
 
-async def test_workbook_that_expands_past_the_limit_is_refused(manager_client):
+async def test_workbook_that_expands_past_the_limit_is_rejected(manager_client):
     output = BytesIO(build_xlsx([HEADER, ROW]))
     with ZipFile(output, "a", ZIP_DEFLATED) as archive:
         archive.writestr("xl/worksheets/sheet2.xml", b" " * MAX_EXPANDED_BYTES)

@@ -70,14 +70,14 @@ async def test_only_managers_and_admins_may_import(role_client, role, telecaller
     assert {response.status_code for response in responses} == {expected_status}
 
 
-async def test_inactive_owner_is_refused(manager_client, manager, session):
+async def test_inactive_owner_is_rejected(manager_client, manager, session):
     response = await post_import(manager_client, CONTENT, manager, await create_user(session, active=False))
 
     assert get_error(response) == (422, "user_unavailable")
     assert await count_rows(session, Lead) == 0
 
 
-async def test_import_without_a_phone_column_is_refused(manager_client, manager):
+async def test_import_without_a_phone_column_is_rejected(manager_client, manager):
     assert get_error(await post_import(manager_client, CONTENT, manager, matches=[])) == (
         422,
         "validation_failed",

@@ -7,6 +7,8 @@ from pydantic import ValidationError
 from scrapline.config import Settings
 from scrapline.dependencies import resolve_app_context
 from scrapline.intake.website_router import INQUIRIES_PER_ADDRESS
+from scrapline.models import Lead
+from tests.factories.persistence import count_rows
 from tests.responses import get_error
 
 
@@ -18,7 +20,7 @@ async def test_route_returns_404_without_a_configured_key(post_inquiry, app, set
 
 
 @pytest.mark.parametrize("headers", [{}, {"X-Intake-Key": "wrong"}, {"X-Intake-Key": b"\xe9"}])
-async def test_wrong_key_is_refused(post_inquiry, headers):
+async def test_wrong_key_is_rejected(post_inquiry, headers):
     assert get_error(await post_inquiry(headers)) == (401, "unauthorized")
 
 
@@ -26,7 +28,7 @@ async def test_wrong_key_is_refused(post_inquiry, headers):
     ("elapsed_time", "expected_status"), [(timedelta(), 429), (INQUIRIES_PER_ADDRESS.window, 204)]
 )
 async def test_wrong_keys_block_the_address_for_one_window(
-    post_inquiry, telecaller, clock, elapsed_time, expected_status
+    post_inquiry, telecaller, clock, elapsed_time, expected_status, session
 ):
     for _ in range(INQUIRIES_PER_ADDRESS.max_attempts):
         await post_inquiry({"X-Intake-Key": "wrong"})
@@ -34,13 +36,14 @@ async def test_wrong_keys_block_the_address_for_one_window(
     clock.advance_by(elapsed_time)
 
     assert (await post_inquiry()).status_code == expected_status
+    assert await count_rows(session, Lead) == (1 if expected_status == 204 else 0)
 
 
-def test_short_intake_key_is_refused(settings):
+def test_short_intake_key_is_rejected(settings):
     with pytest.raises(ValidationError, match="32 random characters"):
         Settings(**dict(settings) | {"intake_key": "short"})
 
 
-def test_signing_key_is_refused_as_the_intake_key(settings):
+def test_signing_key_is_rejected_as_the_intake_key(settings):
     with pytest.raises(ValidationError, match="must differ"):
         Settings(**dict(settings) | {"intake_key": settings.secret_key})

@@ -8,7 +8,7 @@ async def preview_cells(client, cells_by_header):
     return await get_preview(client, [cells.keys(), cells.values()])
 
 
-async def test_phone_in_scientific_notation_is_refused_with_its_row_and_cause(manager_client):
+async def test_phone_in_scientific_notation_is_rejected_with_its_row_and_cause(manager_client):
     preview = await get_preview(manager_client, [HEADER, ROW, ["Asha", "9.87654E+09"]])
 
     expected_error = {"field": "phone", "code": "scientific_notation", "value": "9.87654E+09"}

@@ -22,7 +22,7 @@ async def test_inquiry_creates_a_website_lead_with_a_follow_up(post_inquiry, ses
     assert lead.next_follow_up_at == NOW + timedelta(hours=1)
 
 
-async def test_owner_gets_a_push(post_inquiry, telecaller, job_context):
+async def test_owner_receives_a_push(post_inquiry, telecaller, job_context):
     await post_inquiry()
 
     await deliver_due_pushes(job_context)
@@ -138,5 +138,5 @@ async def test_response_is_the_same_for_a_new_and_a_known_phone(post_inquiry, te
         ({"source": "call"}, "validation_failed"),
     ],
 )
-async def test_invalid_inquiry_is_refused(post_inquiry, overrides, expected_code):
+async def test_invalid_inquiry_is_rejected(post_inquiry, overrides, expected_code):
     assert get_error(await post_inquiry(**overrides)) == (422, expected_code)

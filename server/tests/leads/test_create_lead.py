@@ -17,10 +17,11 @@ async def test_lead_starts_as_new_with_a_follow_up_in_one_hour(telecaller_client
 
 
 @pytest.mark.parametrize("role", Role)
-async def test_every_role_adds_leads(role_client):
+async def test_every_role_adds_leads(role_client, session):
     response = await role_client.post("/leads", json=build_lead_create())
 
     assert response.status_code == 201
+    assert await count_rows(session, Lead) == 1
 
 
 async def test_queued_lead_is_dated_by_its_age(telecaller_client):
@@ -44,19 +45,20 @@ async def test_registration_of_any_pattern_is_accepted(telecaller_client, text, 
     assert response.json()["registrationNumber"] == expected_registration
 
 
-async def test_invalid_phone_is_refused(telecaller_client):
+async def test_invalid_phone_is_rejected(telecaller_client):
     response = await telecaller_client.post("/leads", json=build_lead_create(phone="98765"))
 
     assert get_error(response) == (422, "invalid_phone")
 
 
-async def test_refused_lead_can_be_resent_with_the_same_id(telecaller_client):
+async def test_rejected_lead_can_be_resent_with_the_same_id(telecaller_client, session):
     lead_create = build_lead_create()
     await telecaller_client.post("/leads", json=lead_create | {"phone": "98765"})
 
     response = await telecaller_client.post("/leads", json=lead_create)
 
     assert response.status_code == 201
+    assert await count_rows(session, Lead) == 1
 
 
 async def test_concurrent_replays_create_one_lead(telecaller_client, session, send_concurrently):
@@ -79,7 +81,7 @@ async def test_replay_does_not_restore_a_deleted_lead(telecaller_client, session
     assert await count_rows(session, Lead) == 0
 
 
-async def test_id_of_another_users_write_is_refused(telecaller_client, yard_client):
+async def test_id_of_another_users_write_is_rejected(telecaller_client, yard_client):
     lead_create = build_lead_create()
     await telecaller_client.post("/leads", json=lead_create)
 

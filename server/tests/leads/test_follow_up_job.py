@@ -82,7 +82,7 @@ async def test_lead_keeps_its_late_follow_up(run_job_at, get_follow_up_time):
     assert await get_follow_up_time() == FOLLOW_UP_TIME
 
 
-async def test_next_follow_up_gets_a_new_task(session, lead, run_job_at, create_client, telecaller):
+async def test_next_follow_up_receives_a_new_task(session, lead, run_job_at, create_client, telecaller):
     await run_job_at(FOLLOW_UP_TIME)
     client = await create_client(telecaller)
     await client.post(f"/leads/{lead.id}/interactions", json=build_interaction_create(outcome="no_answer"))
@@ -102,7 +102,7 @@ async def test_moved_follow_up_reuses_the_unfinished_task(session, lead, run_job
     assert (await load_entity(session, Task)).due_at == parse_local_time("2026-06-16 19:00")
 
 
-async def test_database_refuses_a_second_unfinished_follow_up_task(session, lead):
+async def test_database_rejects_a_second_unfinished_follow_up_task(session, lead):
     await create_follow_up_task(session, lead)
 
     with pytest.raises(IntegrityError, match="uq_tasks_unfinished_follow_up"):

@@ -65,7 +65,7 @@ async def test_editing_the_text_of_an_interaction_leaves_the_status_unchanged(
     ],
     ids=str,
 )
-async def test_inconsistent_interaction_is_refused(telecaller_client, lead, overrides):
+async def test_inconsistent_interaction_is_rejected(telecaller_client, lead, overrides):
     response = await telecaller_client.post(
         f"/leads/{lead.id}/interactions", json=build_interaction_create(**overrides)
     )
@@ -105,6 +105,7 @@ async def test_only_management_deletes_the_interaction_of_another(
     response = await role_client.delete(f"/interactions/{interaction.id}")
 
     assert response.status_code == expected_status
+    assert await count_rows(session, Interaction) == (0 if response.is_success else 1)
 
 
 async def test_get_returns_the_interaction(telecaller_client, session, lead):

@@ -32,7 +32,7 @@ async def test_callback_time_overrides_the_rule(log_interaction, get_follow_up_t
     assert await get_follow_up_time() == parse_local_time("2026-06-20 17:30")
 
 
-async def test_callback_time_in_the_past_is_refused(telecaller_client, lead):
+async def test_callback_time_in_the_past_is_rejected(telecaller_client, lead):
     interaction_create = build_interaction_create(outcome="callback", callbackAt="2026-06-15T09:00:00+05:30")
 
     response = await telecaller_client.post(f"/leads/{lead.id}/interactions", json=interaction_create)
@@ -74,7 +74,7 @@ async def test_queued_outcome_does_not_override_a_newer_one(log_interaction, get
 
 
 @pytest.mark.parametrize("status", ["converted", "lost"])
-async def test_resolved_lead_gets_no_follow_up(telecaller_client, session, status):
+async def test_resolved_lead_receives_no_follow_up(telecaller_client, session, status):
     lead = await create_lead(session, status=status, registration_number="MPJ 123")
 
     response = await telecaller_client.post(f"/leads/{lead.id}/interactions", json=build_interaction_create())

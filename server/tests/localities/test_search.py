@@ -97,7 +97,7 @@ async def test_like_metacharacters_are_literal(agent_client, search):
     assert await search_labels(agent_client, search) == []
 
 
-async def test_ranking_follows_the_configured_yard(agent_client, settings, monkeypatch):
+async def test_ranking_uses_the_configured_yard(agent_client, settings, monkeypatch):
     monkeypatch.setattr(settings, "yard_latitude", 18.59)
     monkeypatch.setattr(settings, "yard_longitude", 73.74)
 

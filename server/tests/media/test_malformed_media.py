@@ -5,8 +5,10 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
+from scrapline.models import Media
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image, build_video
+from tests.factories.persistence import load_entity
 from tests.responses import get_error
 
 pytestmark = pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
@@ -35,14 +37,15 @@ def build_png_header(width, height):
         pytest.param(build_jpeg_header(9_000, 9_000, progressive=True), id="progressive JPEG"),
     ],
 )
-async def test_image_with_huge_dimensions_is_refused(manager_client, vehicle, content):
+async def test_image_with_huge_dimensions_is_rejected(manager_client, vehicle, content):
     assert get_error(await upload_media(manager_client, vehicle, content)) == (422, "media_too_large")
 
 
-async def test_baseline_jpeg_of_a_108_megapixel_camera_is_accepted(manager_client, vehicle):
+async def test_baseline_jpeg_of_a_108_megapixel_camera_is_accepted(manager_client, vehicle, session):
     response = await upload_media(manager_client, vehicle, build_jpeg_header(12_000, 9_000))
 
     assert response.status_code == 201
+    assert (await load_entity(session, Media)).kind == "photo"
 
 
 async def test_photo_with_a_corrupt_exif_tag_is_stored_upright(manager_client, vehicle):
@@ -60,7 +63,7 @@ async def test_photo_with_a_corrupt_exif_tag_is_stored_upright(manager_client, v
     assert Image.open(BytesIO(response.content)).size == (60, 80)
 
 
-async def test_video_with_an_unknown_codec_is_refused(manager_client, vehicle):
+async def test_video_with_an_unknown_codec_is_rejected(manager_client, vehicle):
     response = await upload_media(manager_client, vehicle, build_video().replace(b"avc1", b"zzzz"))
 
     assert get_error(response) == (422, "unsupported_media")

@@ -94,13 +94,13 @@ async def test_image_bytes_are_accepted_under_any_filename(manager_client, vehic
     [b"plain text", b"", build_image()[:-40], build_video()[:100]],
     ids=["text", "empty", "truncated photo", "truncated video"],
 )
-async def test_other_bytes_are_refused_despite_an_image_filename(manager_client, vehicle, content):
+async def test_other_bytes_are_rejected_despite_an_image_filename(manager_client, vehicle, content):
     response = await upload_media(manager_client, vehicle, content, filename="b.jpg")
 
     assert get_error(response) == (422, "unsupported_media")
 
 
-async def test_image_with_too_many_pixels_is_refused(manager_client, vehicle):
+async def test_image_with_too_many_pixels_is_rejected(manager_client, vehicle):
     response = await upload_media(manager_client, vehicle, build_image(size=(4001, 4000), image_format="PNG"))
 
     assert get_error(response) == (422, "media_too_large")

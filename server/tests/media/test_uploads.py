@@ -38,7 +38,7 @@ async def test_upload_names_its_invalid_field(manager_client, vehicle):
 @pytest.mark.parametrize(
     "content_type", ["application/json", "multipart/form-data", "multipart/form-data; boundary=x"]
 )
-async def test_malformed_upload_body_is_refused(manager_client, content_type):
+async def test_malformed_upload_body_is_rejected(manager_client, content_type):
     response = await manager_client.post("/media", content=b"{}", headers={"Content-Type": content_type})
 
     assert response.json()["code"] == "validation_failed"

@@ -24,7 +24,7 @@ async def test_video_of_60_seconds_and_50_megabytes_is_accepted(manager_client, 
     assert response.json()["kind"] == "video"
 
 
-async def test_video_of_61_seconds_is_refused(manager_client, vehicle):
+async def test_video_of_61_seconds_is_rejected(manager_client, vehicle):
     response = await upload_media(manager_client, vehicle, build_video(duration_seconds=61))
 
     assert get_error(response) == (422, "video_too_long")
@@ -34,7 +34,7 @@ async def test_video_of_61_seconds_is_refused(manager_client, vehicle):
     ("excess_bytes", "expected_error"),
     [(1, (422, "media_too_large")), (1_000_000, (413, "request_too_large"))],
 )
-async def test_video_over_50_megabytes_is_refused(manager_client, vehicle, excess_bytes, expected_error):
+async def test_video_over_50_megabytes_is_rejected(manager_client, vehicle, excess_bytes, expected_error):
     content = pad_video(build_video(), size_bytes=FIFTY_MEGABYTES + excess_bytes)
 
     response = await upload_media(manager_client, vehicle, content)

@@ -4,7 +4,9 @@ from tests.factories.notifications import create_notification
 SETTING_PATH = "/notification-settings/follow_up_due"
 
 
-async def test_disabled_kind_reaches_the_inbox_without_a_push(session, agent, agent_client, job_context):
+async def test_disabled_kind_is_delivered_to_the_inbox_without_a_push(
+    session, agent, agent_client, job_context
+):
     await agent_client.put(SETTING_PATH, json={"isEnabled": False})
     await create_notification(session, agent)
 

@@ -62,7 +62,8 @@ async def test_failing_push_is_retried_three_times_and_each_attempt_is_logged(
 
     assert gateway.attempt_count == 4
     assert caplog.messages == [
-        f"push of notification id={notification.id} failed after attempt_count={count}, will_retry={count < 4}"
+        f"push of notification id={notification.id} failed after attempt_count={count}"
+        f", will_retry={count < 4}"
         for count in (1, 2, 3, 4)
     ]
 

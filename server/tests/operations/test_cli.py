@@ -22,7 +22,7 @@ async def test_create_admin_creates_an_admin_who_can_log_in(anonymous_client, se
     assert (await log_in(anonymous_client, admin, password=NEW_PASSWORD)).status_code == 200
 
 
-async def test_create_admin_refuses_an_existing_email(agent):
+async def test_create_admin_rejects_an_existing_email(agent):
     result = await run_command("create-admin", "--name", "Anita", "--email", agent.email, "--password-stdin")
 
     assert (result.exit_code, result.output) == (1, "Error: email belongs to another user\n")
@@ -32,7 +32,7 @@ async def test_create_admin_refuses_an_existing_email(agent):
     ("email", "password", "expected_prefix"),
     [("anita", NEW_PASSWORD, "Invalid email"), ("anita@example.com", "short", "Invalid password")],
 )
-async def test_create_admin_refuses_invalid_input(email, password, expected_prefix):
+async def test_create_admin_rejects_invalid_input(email, password, expected_prefix):
     result = await run_command(
         "create-admin", "--name", "Anita", "--email", email, "--password-stdin", password=password
     )
@@ -48,7 +48,7 @@ async def test_reset_password_replaces_the_password_and_revokes_tokens(agent, ag
     assert (await log_in(agent_client, agent, password=NEW_PASSWORD)).status_code == 200
 
 
-async def test_reset_password_refuses_an_unknown_email():
+async def test_reset_password_rejects_an_unknown_email():
     result = await run_command("reset-password", "--email", "nobody@example.com", "--password-stdin")
 
     assert (result.exit_code, result.output) == (1, "Error: no user has email=nobody@example.com\n")

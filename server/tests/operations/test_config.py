@@ -12,7 +12,7 @@ def test_example_file_is_valid_with_another_secret_key(tmp_path):
     assert load_settings(Settings).smtp_host is None
 
 
-def test_secret_key_of_the_example_file_is_refused(monkeypatch, tmp_path, capsys):
+def test_secret_key_of_the_example_file_is_rejected(monkeypatch, tmp_path, capsys):
     (tmp_path / ".env").write_text(EXAMPLE_TEXT)
     monkeypatch.delenv("SECRET_KEY")
 

@@ -1,8 +1,9 @@
 import pytest
 
-from scrapline.models import Stage
+from scrapline.models import Stage, Vehicle
 from tests.factories.leads import build_lead_create, create_lead
 from tests.factories.orders import post_payment, put_price
+from tests.factories.persistence import load_entity
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error, get_item_ids
 
@@ -32,6 +33,9 @@ async def test_telecaller_sets_the_price_until_collection(telecaller_client, ses
     vehicle = await create_vehicle(session, stage=stage)
 
     assert (await put_price(telecaller_client, vehicle, 100)).status_code == expected_status
+    assert (await load_entity(session, Vehicle)).agreed_price_paise == (
+        100 if expected_status == 200 else None
+    )
 
 
 async def test_price_cannot_be_less_than_the_amount_paid(manager_client, session):

@@ -37,7 +37,7 @@ async def test_retry_records_one_payment(manager_client, vehicle):
     assert [payment["id"] for payment in response.json()["payments"]] == [payment_id]
 
 
-async def test_retry_with_an_edited_amount_is_refused(manager_client, vehicle):
+async def test_retry_with_an_edited_amount_is_rejected(manager_client, vehicle):
     payment_id = str(uuid4())
     await post_payment(manager_client, vehicle, 100, id=payment_id)
 
@@ -46,7 +46,7 @@ async def test_retry_with_an_edited_amount_is_refused(manager_client, vehicle):
     assert get_error(response) == (409, "id_conflict")
 
 
-async def test_repeated_reference_is_refused(manager_client, compliance_client, vehicle):
+async def test_repeated_reference_is_rejected(manager_client, compliance_client, vehicle):
     await post_payment(manager_client, vehicle, 100, reference="UTR 17")
 
     response = await post_payment(compliance_client, vehicle, 100, reference="utr-17")
@@ -65,7 +65,7 @@ async def test_concurrent_payments_cannot_exceed_the_price(
 
 
 @pytest.mark.parametrize("statement", [delete(Payment), update(Payment).values(amount_paise=1)])
-async def test_database_refuses_to_alter_a_payment(manager_client, session, vehicle, statement):
+async def test_database_rejects_to_alter_a_payment(manager_client, session, vehicle, statement):
     await post_payment(manager_client, vehicle, 100)
 
     with pytest.raises(DBAPIError, match="append-only"):

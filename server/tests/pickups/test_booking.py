@@ -39,10 +39,11 @@ async def test_booking_gives_the_agent_a_task_due_at_the_slot_end(
         ("admin", 201),
     ],
 )
-async def test_only_sales_roles_book(role_client, pickup_create, expected_status):
+async def test_only_sales_roles_book(role_client, pickup_create, expected_status, session):
     response = await role_client.post("/pickups", json=pickup_create)
 
     assert response.status_code == expected_status
+    assert await count_rows(session, Pickup) == (1 if response.is_success else 0)
 
 
 @pytest.mark.parametrize("user_fields", [{"role": "agent", "active": False}, {"role": "yard"}], ids=str)
@@ -58,14 +59,14 @@ async def test_booking_without_an_active_agent_leaves_no_pickup_or_task(
     assert await count_rows(session, Task) == 0
 
 
-async def test_ended_slot_is_refused(telecaller_client, pickup_create):
+async def test_ended_slot_is_rejected(telecaller_client, pickup_create):
     response = await telecaller_client.post("/pickups", json=pickup_create | {"date": "2026-06-14"})
 
     assert get_error(response) == (422, "slot_in_past")
 
 
 @pytest.mark.parametrize("locality_id", [2**31 - 1, 2**31])
-async def test_unknown_locality_is_refused(telecaller_client, pickup_create, locality_id):
+async def test_unknown_locality_is_rejected(telecaller_client, pickup_create, locality_id):
     response = await telecaller_client.post("/pickups", json=pickup_create | {"localityId": locality_id})
 
     assert get_error(response) == (422, "validation_failed")

@@ -1,6 +1,8 @@
 import pytest
 
+from scrapline.models import Pickup
 from tests.factories.interactions import build_interaction_create, create_interaction
+from tests.factories.persistence import load_entity
 from tests.factories.pickups import build_pickup_failure, build_pickup_start
 from tests.responses import get_error
 
@@ -20,6 +22,7 @@ async def test_pickup_is_hidden_from_yard_and_other_agents(role_client, pickup, 
     response = await role_client.get(f"/pickups/{pickup.id}")
 
     assert response.status_code == expected_status
+    assert ("phone" in response.json()) == response.is_success
 
 
 @pytest.mark.parametrize(
@@ -36,10 +39,13 @@ async def test_pickup_is_hidden_from_yard_and_other_agents(role_client, pickup, 
         ("admin", 403),
     ],
 )
-async def test_only_a_manager_acts_for_the_assigned_agent(role_client, pickup, action, body, expected_status):
+async def test_only_a_manager_acts_for_the_assigned_agent(
+    role_client, pickup, action, body, expected_status, session
+):
     response = await role_client.post(f"/pickups/{pickup.id}/{action}", json=body)
 
     assert response.status_code == expected_status
+    assert ((await load_entity(session, Pickup)).status != "scheduled") == response.is_success
 
 
 async def test_agent_logs_onto_the_lead_and_sees_only_their_own_interactions(

@@ -33,7 +33,7 @@ async def test_booking_sent_twice_notifies_the_agent_once(
     )
 
 
-async def test_refused_booking_leaves_no_notification(telecaller_client, session, vehicle, locality):
+async def test_rejected_booking_leaves_no_notification(telecaller_client, session, vehicle, locality):
     inactive_agent = await create_user(session, role=Role.AGENT, active=False)
 
     response = await telecaller_client.post(
@@ -43,7 +43,7 @@ async def test_refused_booking_leaves_no_notification(telecaller_client, session
     assert (response.status_code, await list_notifications(session)) == (422, set())
 
 
-async def test_refused_reassignment_leaves_no_notification(telecaller_client, session, pickup, locality):
+async def test_rejected_reassignment_leaves_no_notification(telecaller_client, session, pickup, locality):
     inactive_agent = await create_user(session, role=Role.AGENT, active=False)
 
     response = await telecaller_client.patch(

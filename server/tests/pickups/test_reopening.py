@@ -49,6 +49,7 @@ async def test_pickup_of_an_unavailable_agent_can_be_booked_again(
     )
 
     assert response.status_code == 201
+    assert response.json()["agent"]["id"] == str(other_agent.id)
 
 
 async def test_rollback_restores_the_rebooking_task_of_a_failed_pickup(

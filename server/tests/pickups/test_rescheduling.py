@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from scrapline.models import Role, Task
 from tests.factories.persistence import load_entity
@@ -50,6 +50,7 @@ async def test_late_pickup_can_keep_its_ended_slot(create_client, clock, telecal
     response = await client.patch(f"/pickups/{pickup.id}", json=build_pickup_fields(agent, locality))
 
     assert response.status_code == 200
+    assert datetime.fromisoformat(response.json()["scheduledAt"]) == pickup.scheduled_at
 
 
 async def test_agent_cannot_reschedule(agent_client, pickup, agent, locality):

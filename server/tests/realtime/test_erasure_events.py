@@ -21,7 +21,9 @@ async def test_erasure_refreshes_the_lead_task_and_inbox_of_the_owner(
     }
 
 
-async def test_erasure_reaches_a_user_who_cannot_see_the_lead(connect_user, session, agent, admin_client):
+async def test_erasure_is_delivered_to_a_user_who_cannot_see_the_lead(
+    connect_user, session, agent, admin_client
+):
     lead = await create_lead(session)
     socket = await connect_user(agent)
 

@@ -20,7 +20,9 @@ async def pickup_create(session, agent, locality):
     return build_pickup_create(await create_vehicle(session), agent, locality)
 
 
-async def test_stage_move_reaches_another_instance_as_an_id(connect_user, session, telecaller, yard_client):
+async def test_stage_move_is_delivered_to_another_instance_as_an_id(
+    connect_user, session, telecaller, yard_client
+):
     vehicle = await create_vehicle(session, stage=Stage.COLLECTED)
     socket = await connect_user(telecaller)
 
@@ -32,7 +34,9 @@ async def test_stage_move_reaches_another_instance_as_an_id(connect_user, sessio
     }
 
 
-async def test_lead_event_reaches_only_the_roles_that_see_all_leads(connect_user, session, agent_client):
+async def test_lead_event_is_delivered_to_only_the_roles_that_see_all_leads(
+    connect_user, session, agent_client
+):
     sockets = {role: await connect_user(await create_user(session, role=role)) for role in Role}
 
     await agent_client.post("/leads", json=build_lead_create())
@@ -51,7 +55,7 @@ async def test_lead_event_reaches_only_the_roles_that_see_all_leads(connect_user
         ("POST", "/convert", {"registrationNumber": "AB12CD3456"}),
     ],
 )
-async def test_lead_change_reaches_the_owner(
+async def test_lead_change_is_delivered_to_the_owner(
     connect_user, session, agent, manager_client, method, path_suffix, body
 ):
     lead = await create_lead(session, owner=agent)
@@ -62,7 +66,9 @@ async def test_lead_change_reaches_the_owner(
     assert (await receive_event(socket, "lead.changed"))["leadId"] == str(lead.id)
 
 
-async def test_owner_change_reaches_both_owners(connect_user, session, agent, yard_operator, manager_client):
+async def test_owner_change_is_delivered_to_both_owners(
+    connect_user, session, agent, yard_operator, manager_client
+):
     lead = await create_lead(session, owner=agent)
     sockets = [await connect_user(agent), await connect_user(yard_operator)]
 
@@ -84,7 +90,7 @@ async def test_lead_change_alters_only_its_owners_schedule(
     assert await receive_committed_event_types(colleague_socket, session) == {"lead.changed"}
 
 
-async def test_booking_reaches_the_yard_only_as_a_vehicle_event(
+async def test_booking_is_delivered_to_the_yard_only_as_a_vehicle_event(
     connect_user, session, yard_operator, telecaller_client, pickup_create
 ):
     socket = await connect_user(yard_operator)
@@ -105,7 +111,7 @@ async def test_booking_is_pushed_without_waiting_for_the_scheduler(
     assert event["notificationId"] == str((await load_entity(session, Notification)).id)
 
 
-async def test_dashboard_tick_reaches_only_managers_and_admins(
+async def test_dashboard_tick_is_delivered_to_only_managers_and_admins(
     connect_user, session, manager, admin, telecaller, telecaller_client
 ):
     manager_socket, admin_socket, socket = [await connect_user(user) for user in (manager, admin, telecaller)]

@@ -18,7 +18,7 @@ async def test_yard_receives_holds_and_cancellations(
     assert "vehicle.stage" in await receive_committed_event_types(socket, session)
 
 
-async def test_payment_event_reaches_compliance_but_not_the_yard(
+async def test_payment_event_is_delivered_to_compliance_but_not_the_yard(
     session, manager_client, yard_operator, compliance_officer, connect_user
 ):
     vehicle = await create_vehicle(session)

@@ -18,7 +18,7 @@ async def test_first_request_after_dropped_connections_succeeds(session, agent_c
 
     await drop_database_connections(session)
 
-    assert (await agent_client.get("/me")).status_code == 200
+    assert (await agent_client.get("/me")).json()["role"] == "agent"
 
 
 async def test_dropped_listener_tells_clients_to_reconnect(session, connect_user, agent):

@@ -22,7 +22,7 @@ async def receive_task_id(socket):
     return (await receive_event(socket, "task.changed"))["taskId"]
 
 
-async def test_new_task_reaches_its_assignee(connect_user, agent, yard_client):
+async def test_new_task_is_delivered_to_its_assignee(connect_user, agent, yard_client):
     socket = await connect_user(agent)
 
     response = await yard_client.post("/tasks", json=build_task_create(agent))
@@ -31,7 +31,9 @@ async def test_new_task_reaches_its_assignee(connect_user, agent, yard_client):
 
 
 @pytest.mark.parametrize("action", ["start", "done", "cancel"])
-async def test_status_change_reaches_a_manager(connect_user, session, agent, agent_client, manager, action):
+async def test_status_change_is_delivered_to_a_manager(
+    connect_user, session, agent, agent_client, manager, action
+):
     task = await create_task(session, assignee=agent)
     socket = await connect_user(manager)
 
@@ -40,7 +42,7 @@ async def test_status_change_reaches_a_manager(connect_user, session, agent, age
     assert await receive_task_id(socket) == str(task.id)
 
 
-async def test_reassignment_reaches_the_previous_assignee(
+async def test_reassignment_is_delivered_to_the_previous_assignee(
     connect_user, session, agent, manager, manager_client
 ):
     task = await create_task(session, assignee=agent, creator=manager)
@@ -52,7 +54,7 @@ async def test_reassignment_reaches_the_previous_assignee(
 
 
 @pytest.mark.parametrize(("text", "is_received"), [("@Suresh please check", True), ("On my way", False)])
-async def test_comment_reaches_another_user_only_if_mentioned(
+async def test_comment_is_delivered_to_another_user_only_if_mentioned(
     connect_user, session, agent, agent_client, yard_operator, text, is_received
 ):
     socket = await connect_user(yard_operator)
@@ -81,7 +83,7 @@ async def test_pickup_start_publishes_the_pickup_task(connect_user, session, age
 
 
 @pytest.mark.parametrize("is_mentioned", [True, False])
-async def test_automatic_completion_reaches_only_the_users_mentioned_in_that_task(
+async def test_automatic_completion_is_delivered_to_only_the_users_mentioned_in_that_task(
     connect_user, session, agent, yard_operator, manager_client, is_mentioned
 ):
     task = await create_follow_up_task(session, await create_lead(session, owner=agent))

@@ -133,5 +133,5 @@ async def test_overdue_tasks_are_counted_per_assignee_in_descending_order(
     ],
 )
 @pytest.mark.parametrize("path", ["/dashboard", "/staff-performance"])
-async def test_an_invalid_range_is_refused(manager_client, path, params, expected_code):
+async def test_an_invalid_range_is_rejected(manager_client, path, params, expected_code):
     assert get_error(await manager_client.get(path, params=params)) == (422, expected_code)

@@ -5,7 +5,7 @@ from tests.openapi import list_operations
 
 
 @pytest.mark.parametrize("role", [Role.TELECALLER, Role.AGENT, Role.YARD, Role.COMPLIANCE])
-async def test_every_report_route_refuses_a_role_outside_management(role_client, app):
+async def test_every_report_route_rejects_a_role_outside_management(role_client, app):
     status_codes = {
         (await role_client.request(method, path)).status_code
         for method, path, tags in list_operations(app)
@@ -17,4 +17,4 @@ async def test_every_report_route_refuses_a_role_outside_management(role_client,
 
 @pytest.mark.parametrize("role", [Role.MANAGER, Role.ADMIN])
 async def test_management_roles_read_the_dashboard(role_client):
-    assert (await role_client.get("/dashboard")).status_code == 200
+    assert (await role_client.get("/dashboard")).json()["openLeadCount"] == 0

@@ -119,7 +119,7 @@ async def test_totals_are_equal_under_every_grouping(
         assert totals == [expected_totals[metric] for metric in option["metrics"]]
 
 
-async def test_a_filter_unsupported_by_one_metric_is_refused_with_the_reason(post_report):
+async def test_a_filter_unsupported_by_one_metric_is_rejected_with_the_reason(post_report):
     response = await post_report(
         metrics=["leads_added", "on_time_share"], groupBy="owner", filters={"source": "call"}
     )
@@ -143,7 +143,7 @@ async def test_a_filter_unsupported_by_one_metric_is_refused_with_the_reason(pos
         ({"startDate": "2024-01-01", "endDate": "2025-01-01", "groupBy": "day"}, "too_many_groups"),
     ],
 )
-async def test_an_invalid_definition_is_refused(post_report, overrides, expected_code):
+async def test_an_invalid_definition_is_rejected(post_report, overrides, expected_code):
     assert get_error(await post_report(**overrides)) == (422, expected_code)
 
 

@@ -84,7 +84,7 @@ async def test_weight_received_uses_the_latest_corrected_weight_at_the_time_of_r
     assert await fetch_total("weight_received") == 640
 
 
-async def test_weight_received_follows_a_correction_sent_to_the_api(session, yard_client, fetch_total):
+async def test_weight_received_reflects_a_correction_sent_to_the_api(session, yard_client, fetch_total):
     received_vehicle = await create_vehicle(session, stage=Stage.RECEIVED_AT_YARD)
 
     await yard_client.post(
@@ -104,7 +104,7 @@ async def test_weight_received_ignores_a_rolled_back_receipt_and_its_correction(
     assert await fetch_total("weight_received") == 640
 
 
-async def test_weight_received_survives_the_rollback_of_a_later_stage(fetch_total, add_record):
+async def test_weight_received_is_kept_after_the_rollback_of_a_later_stage(fetch_total, add_record):
     await add_record(Stage.RECEIVED_AT_YARD, "2026-06-02 10:00", weight_kg=640)
     await add_record(Stage.DOCUMENTS_VERIFIED, "2026-06-03 10:00")
     await add_record(Stage.RECEIVED_AT_YARD, "2026-06-04 10:00", kind=ROLLBACK)

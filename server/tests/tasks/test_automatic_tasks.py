@@ -82,7 +82,7 @@ async def test_manager_rebooks_when_the_booker_is_inactive(agent_client, session
     assert task.assignee_id == manager.id
 
 
-async def test_invited_manager_gets_no_rebooking_task(agent_client, session, pickup, booker, telecaller):
+async def test_invited_manager_receives_no_rebooking_task(agent_client, session, pickup, booker, telecaller):
     booker.active = False
     await create_user(session, role="manager", password_hash=None)
 

@@ -55,6 +55,7 @@ async def test_replayed_start_succeeds_after_reassignment(agent_client, manager_
     response = await agent_client.post(f"/tasks/{task.id}/start", json=transition)
 
     assert response.status_code == 200
+    assert response.json() == {"id": transition["id"]}
 
 
 async def test_reassignment_notifies_the_new_assignee(

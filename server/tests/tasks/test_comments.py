@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from scrapline.models import Mention, Notification
-from tests.factories.persistence import load_entity, save_entity
+from scrapline.models import Comment, Mention, Notification
+from tests.factories.persistence import count_rows, load_entity, save_entity
 from tests.factories.tasks import post_comment
 from tests.factories.users import create_user
 from tests.responses import get_error
@@ -80,8 +80,9 @@ async def test_replay_does_not_restore_a_deleted_comment(agent_client, task):
 
 
 @pytest.mark.parametrize(("length", "expected_status"), [(0, 422), (2000, 201), (2001, 422)])
-async def test_comment_has_1_to_2000_characters(agent_client, task, length, expected_status):
+async def test_comment_has_1_to_2000_characters(agent_client, task, length, expected_status, session):
     assert (await post_comment(agent_client, task, "क" * length)).status_code == expected_status
+    assert await count_rows(session, Comment) == (1 if expected_status == 201 else 0)
 
 
 async def test_user_without_access_cannot_comment(yard_client, task):

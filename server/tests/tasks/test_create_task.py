@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -37,7 +37,7 @@ async def test_self_assigned_task_notifies_nobody(agent_client, agent, list_noti
     assert (response.status_code, await list_notified_user_ids("task_assigned")) == (201, [])
 
 
-async def test_inactive_assignee_is_refused(yard_client, session):
+async def test_inactive_assignee_is_rejected(yard_client, session):
     assignee = await create_user(session, active=False)
 
     response = await yard_client.post("/tasks", json=build_task_create(assignee))
@@ -54,13 +54,13 @@ async def test_inactive_assignee_is_refused(yard_client, session):
         ({"dueAt": NOW.isoformat()}, (422, "due_time_in_past")),
     ],
 )
-async def test_invalid_task_is_refused(yard_client, agent, overrides, expected_error):
+async def test_invalid_task_is_rejected(yard_client, agent, overrides, expected_error):
     response = await yard_client.post("/tasks", json=build_task_create(agent, **overrides))
 
     assert get_error(response) == expected_error
 
 
-async def test_id_of_an_existing_task_is_refused(yard_client, agent, task):
+async def test_id_of_an_existing_task_is_rejected(yard_client, agent, task):
     response = await yard_client.post("/tasks", json=build_task_create(agent, id=str(task.id)))
 
     assert get_error(response) == (409, "id_conflict")
@@ -72,6 +72,7 @@ async def test_task_that_fell_due_while_queued_is_accepted(yard_client, agent):
     response = await yard_client.post("/tasks", json=task_create)
 
     assert response.status_code == 201
+    assert datetime.fromisoformat(response.json()["dueAt"]) == NOW - timedelta(hours=1)
 
 
 async def test_task_cannot_link_a_lead_that_its_creator_may_not_open(yard_client, session, agent):

@@ -20,6 +20,7 @@ from tests.times import NOW
 )
 async def test_only_management_opens_the_tasks_of_others(role_client, task, expected_status):
     assert (await role_client.get(f"/tasks/{task.id}")).status_code == expected_status
+    assert (task.title in (await role_client.get(f"/tasks/{task.id}")).text) == (expected_status == 200)
 
 
 async def test_mention_grants_access_to_its_own_task_only(agent_client, yard_client, session, task, agent):

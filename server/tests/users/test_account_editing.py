@@ -66,7 +66,7 @@ async def test_one_admin_remains_when_two_remove_each_other(
 
 
 @pytest.mark.parametrize("role", [role for role in Role if role != Role.ADMIN])
-async def test_administration_routes_refuse_other_roles(app, role_client):
+async def test_administration_routes_reject_other_roles(app, role_client):
     status_codes = set()
     for method, path, _tags in list_operations(app):
         is_settings_write = path.startswith(("/departments", "/follow-up-rules")) and method != "get"

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from scrapline.models import AccountCode, User
 from tests.factories.accounts import NEW_PASSWORD, invite_user, issue_code, log_in, redeem_code
+from tests.factories.persistence import load_entity
 from tests.factories.users import create_user
 from tests.factories.writes import build_write
 from tests.responses import get_error
@@ -24,7 +25,7 @@ async def test_invitee_logs_in_with_the_password_that_they_set(anonymous_client,
         "/auth/login", json={"email": email, "password": NEW_PASSWORD, "deviceId": "device-1"}
     )
 
-    assert response.status_code == 200
+    assert response.json()["userId"] == invitation["account"]["id"]
 
 
 async def test_invitee_cannot_log_in_before_setting_a_password(anonymous_client, session):
@@ -37,16 +38,20 @@ async def test_invitee_cannot_log_in_before_setting_a_password(anonymous_client,
 async def test_code_ignores_case_spaces_and_dashes(anonymous_client, invitation, separator):
     typed_code = invitation["code"].lower().replace("-", separator)
 
-    assert (await redeem_code(anonymous_client, typed_code)).status_code == 200
+    assert (await redeem_code(anonymous_client, typed_code)).json()["email"] == invitation["account"]["email"]
 
 
 @pytest.mark.parametrize(
     ("age", "expected_status"), [(timedelta(days=7, seconds=-1), 200), (timedelta(days=7), 422)]
 )
-async def test_invitation_is_valid_for_7_days(anonymous_client, invitation, clock, age, expected_status):
+async def test_invitation_is_valid_for_7_days(
+    anonymous_client, invitation, clock, age, expected_status, session
+):
     clock.advance_by(age)
 
     assert (await redeem_code(anonymous_client, invitation["code"])).status_code == expected_status
+    invitee = await load_entity(session, User, email=invitation["account"]["email"])
+    assert (invitee.password_hash is not None) == (expected_status == 200)
 
 
 async def test_code_works_only_once(anonymous_client, invitation):
@@ -87,7 +92,7 @@ async def test_only_one_concurrent_redemption_succeeds(anonymous_client, invitat
     assert sorted(response.status_code for response in responses) == [200, 422]
 
 
-async def test_short_password_is_refused_without_using_the_code(anonymous_client, invitation):
+async def test_short_password_is_rejected_without_using_the_code(anonymous_client, invitation):
     response = await redeem_code(anonymous_client, invitation["code"], password="1234567")
 
     assert response.json()["invalidFields"] == ["password"]
@@ -123,5 +128,5 @@ async def test_email_is_unique_regardless_of_case(admin_client, invitation):
         ({"departmentId": str(uuid4())}, "unknown_department"),
     ],
 )
-async def test_invalid_invitation_is_refused(admin_client, overrides, expected_code):
+async def test_invalid_invitation_is_rejected(admin_client, overrides, expected_code):
     assert get_error(await invite_user(admin_client, **overrides)) == (422, expected_code)

@@ -31,7 +31,7 @@ async def test_name_stays_text_in_the_mail(admin_client, configure_mail, smtp_ha
     assert message.get_content().startswith(f"Hello {' '.join(name.split())},")
 
 
-async def test_invitation_survives_a_rejected_mail(
+async def test_invitation_is_kept_after_a_rejected_mail(
     admin_client, anonymous_client, configure_mail, smtp_handler
 ):
     configure_mail()

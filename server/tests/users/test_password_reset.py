@@ -36,7 +36,7 @@ async def test_responses_are_identical_for_known_and_unknown_emails(anonymous_cl
 
 
 @pytest.mark.parametrize("overrides", [{"active": False}, {"password_hash": None}])
-async def test_deactivated_and_invited_users_get_no_mail(
+async def test_deactivated_and_invited_users_receive_no_mail(
     anonymous_client, session, configure_mail, smtp_handler, overrides
 ):
     configure_mail()
@@ -59,7 +59,7 @@ async def test_anonymous_request_keeps_the_code_from_the_admin(
 
     await request_reset(anonymous_client, agent.email)
 
-    assert (await redeem_code(anonymous_client, code)).status_code == 200
+    assert (await redeem_code(anonymous_client, code)).json()["email"] == agent.email
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(59, 200), (60, 422)])
@@ -70,6 +70,9 @@ async def test_reset_code_is_valid_for_1_hour(
     clock.advance_by(timedelta(minutes=age_minutes))
 
     assert (await redeem_code(anonymous_client, code)).status_code == expected_status
+    assert (await log_in(anonymous_client, agent, password=NEW_PASSWORD)).is_success == (
+        expected_status == 200
+    )
 
 
 async def test_reset_revokes_the_tokens_of_every_device(anonymous_client, admin_client, agent, agent_client):

@@ -44,7 +44,7 @@ async def test_login_compares_the_whole_normalized_password(
 
 
 @pytest.mark.parametrize("password", ["a" * 257, "\ufdfa" * 256], ids=["typed", "normalized"])
-async def test_overlong_password_is_refused(agent_client, password):
+async def test_overlong_password_is_rejected(agent_client, password):
     assert (await change_password(agent_client, password)).json()["invalidFields"] == ["newPassword"]
 
 

@@ -22,7 +22,7 @@ async def test_unknown_email_is_limited_like_a_known_email(anonymous_client, age
     assert await fail_logins(anonymous_client, agent, 11, email="nobody@example.com") == [401] * 10 + [429]
 
 
-async def test_correct_password_is_refused_from_any_address_during_a_lockout(app, anonymous_client, agent):
+async def test_correct_password_is_rejected_from_any_address_during_a_lockout(app, anonymous_client, agent):
     await fail_logins(anonymous_client, agent, 10)
 
     transport = ASGITransport(app, client=("192.0.2.1", 50000))
@@ -46,7 +46,7 @@ async def test_lockout_ends_after_15_minutes(anonymous_client, agent, clock):
     await fail_logins(anonymous_client, agent, 11)
     clock.advance_by(timedelta(minutes=15))
 
-    assert (await log_in(anonymous_client, agent)).status_code == 200
+    assert (await log_in(anonymous_client, agent)).json()["userId"] == str(agent.id)
 
 
 async def test_password_reset_ends_a_lockout(anonymous_client, admin_client, agent):
@@ -54,14 +54,14 @@ async def test_password_reset_ends_a_lockout(anonymous_client, admin_client, age
 
     await redeem_code(anonymous_client, await issue_code(admin_client, agent.id))
 
-    assert (await log_in(anonymous_client, agent, password=NEW_PASSWORD)).status_code == 200
+    assert (await log_in(anonymous_client, agent, password=NEW_PASSWORD)).json()["userId"] == str(agent.id)
 
 
 async def test_successful_logins_are_not_counted(anonymous_client, agent):
     assert {(await log_in(anonymous_client, agent)).status_code for _ in range(11)} == {200}
 
 
-async def test_one_address_gets_100_failures_across_emails(anonymous_client, agent):
+async def test_one_address_receives_100_failures_across_emails(anonymous_client, agent):
     for index in range(10):
         await fail_logins(anonymous_client, agent, 10, email=f"user{index}@example.com")
 

@@ -128,7 +128,9 @@ async def test_concurrent_cancellation_and_collection_have_one_success(
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-async def test_cancelled_order_is_not_open_work(telecaller_client, admin_client, telecaller, session):
+async def test_open_work_count_excludes_cancelled_orders(
+    telecaller_client, admin_client, telecaller, session
+):
     await post_cancellation(telecaller_client, await create_vehicle(session, owner=telecaller))
 
     assert (await telecaller_client.get("/home")).json()["vehicles"] == []

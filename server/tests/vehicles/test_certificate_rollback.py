@@ -26,7 +26,9 @@ async def test_rollback_restores_the_early_number(manager_client, vehicle):
     ] == "X-1"
 
 
-async def test_rollback_frees_the_undone_number(manager_client, compliance_client, vehicle, other_vehicle):
+async def test_rollback_makes_the_undone_number_available(
+    manager_client, compliance_client, vehicle, other_vehicle
+):
     await post_rollback(manager_client, vehicle, "certificate_issued")
 
     assert (await put_deposit_certificate(compliance_client, other_vehicle, "Y-2")).json()[

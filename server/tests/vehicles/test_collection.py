@@ -40,7 +40,7 @@ async def test_collection_completes_the_pickup_and_its_task(collect_vehicle, ses
     assert (await load_entity(session, Task)).status == "done"
 
 
-async def test_collection_refuses_an_unknown_photo_id(collect_vehicle, session, vehicle):
+async def test_collection_rejects_an_unknown_photo_id(collect_vehicle, session, vehicle):
     photo_ids = await create_media_ids(session, vehicle, ["vehicle"] * 4)
 
     response = await collect_vehicle([*photo_ids, str(uuid4())])
@@ -49,7 +49,7 @@ async def test_collection_refuses_an_unknown_photo_id(collect_vehicle, session, 
     assert (await load_entity(session, Vehicle)).stage == "pickup_scheduled"
 
 
-async def test_collection_refuses_one_photo_id_four_times(collect_vehicle, session, vehicle):
+async def test_collection_rejects_one_photo_id_four_times(collect_vehicle, session, vehicle):
     photo = await create_media(session, vehicle)
 
     response = await collect_vehicle([str(photo.id)] * 4)
@@ -58,7 +58,7 @@ async def test_collection_refuses_one_photo_id_four_times(collect_vehicle, sessi
     assert (await load_entity(session, Vehicle)).stage == "pickup_scheduled"
 
 
-async def test_collection_refuses_the_photos_of_another_vehicle(collect_vehicle, session, vehicle):
+async def test_collection_rejects_the_photos_of_another_vehicle(collect_vehicle, session, vehicle):
     other_vehicle = await create_vehicle(session)
 
     response = await collect_vehicle(await create_media_ids(session, other_vehicle, ["vehicle"] * 4))

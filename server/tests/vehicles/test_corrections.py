@@ -92,6 +92,6 @@ async def test_replayed_correction_adds_no_record(yard_client, vehicle):
 @pytest.mark.parametrize(
     "statement", [update(StageRecord).values(note="Edited"), delete(StageRecord)], ids=["update", "delete"]
 )
-async def test_database_refuses_to_modify_stage_records(session, statement):
+async def test_database_rejects_to_modify_stage_records(session, statement):
     with pytest.raises(DBAPIError, match="append-only"):
         await session.execute(statement)

@@ -14,7 +14,7 @@ async def fetch_counts(client, search=""):
 
 
 @pytest.mark.parametrize("search", ["", "3456"])
-async def test_closed_count_follows_a_closure_and_its_rollback(manager_client, yard_client, session, search):
+async def test_closed_count_reflects_a_closure_and_its_rollback(manager_client, yard_client, session, search):
     vehicle = await create_vehicle(session, stage=Stage.CLOSED)
     assert await fetch_counts(yard_client, search) == {"totalCount": 1, "closed": 1}
 

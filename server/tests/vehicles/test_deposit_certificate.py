@@ -32,7 +32,7 @@ async def test_only_compliance_records_the_number(manager_client, collected_vehi
 
 
 @pytest.mark.parametrize("stage", [Stage.PICKUP_SCHEDULED, Stage.CERTIFICATE_ISSUED])
-async def test_number_is_refused_before_collection_and_after_its_stage(compliance_client, session, stage):
+async def test_number_is_rejected_before_collection_and_after_its_stage(compliance_client, session, stage):
     vehicle = await create_vehicle(session, stage=stage)
 
     response = await put_deposit_certificate(compliance_client, vehicle, "COD/17")

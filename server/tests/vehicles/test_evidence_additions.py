@@ -50,12 +50,15 @@ async def test_queued_addition_is_dated_by_its_age(agent_client, vehicle, photo)
     assert datetime.fromisoformat(addition["occurredAt"]) == NOW - timedelta(hours=1)
 
 
-async def test_addition_changes_nothing_else_on_the_vehicle(agent_client, vehicle, photo):
+async def test_addition_changes_only_the_additions_and_the_collection_report(agent_client, vehicle, photo):
     original_detail = (await agent_client.get(f"/vehicles/{vehicle.id}")).json()
 
     response = await add_evidence(agent_client, vehicle, [photo])
 
-    assert response.json() | {"evidenceAdditions": []} == original_detail
+    assert (
+        response.json() | {"evidenceAdditions": [], "orderRecords": [], "reportedCollectorName": None}
+        == original_detail
+    )
 
 
 async def test_replayed_addition_is_stored_once(agent_client, vehicle, photo):
@@ -67,19 +70,19 @@ async def test_replayed_addition_is_stored_once(agent_client, vehicle, photo):
     assert [addition["id"] for addition in response.json()["evidenceAdditions"]] == [write_id]
 
 
-async def test_upload_of_another_user_is_refused(manager_client, vehicle, photo):
+async def test_upload_of_another_user_is_rejected(manager_client, vehicle, photo):
     response = await add_evidence(manager_client, vehicle, [photo])
 
     assert get_error(response) == (422, "invalid_media_reference")
 
 
-async def test_upload_for_another_vehicle_is_refused(agent_client, agent, session, photo):
+async def test_upload_for_another_vehicle_is_rejected(agent_client, agent, session, photo):
     response = await add_evidence(agent_client, await create_vehicle(session, agent=agent), [photo])
 
     assert get_error(response) == (422, "invalid_media_reference")
 
 
-async def test_addition_without_media_is_refused(agent_client, vehicle):
+async def test_addition_without_media_is_rejected(agent_client, vehicle):
     response = await add_evidence(agent_client, vehicle, [])
 
     assert get_error(response) == (422, "validation_failed")
@@ -94,7 +97,7 @@ async def test_added_document_stays_restricted(agent_client, yard_client, agent,
     assert response.json()["evidenceAdditions"][0]["media"][0]["canView"] is False
 
 
-async def test_database_refuses_to_delete_an_addition(agent_client, session, vehicle, photo):
+async def test_database_rejects_to_delete_an_addition(agent_client, session, vehicle, photo):
     await add_evidence(agent_client, vehicle, [photo])
 
     with pytest.raises(DBAPIError, match="append-only"):

@@ -19,21 +19,21 @@ async def test_only_compliance_and_managers_hold_or_release(role_client, manager
     assert get_error(await post_release(role_client, held_vehicle)) == (403, "forbidden")
 
 
-async def test_move_refused_by_a_hold_succeeds_after_the_release(
+async def test_move_rejected_by_a_hold_succeeds_after_the_release(
     compliance_client, yard_client, session, vehicle
 ):
     stage_move = await create_stage_move(session, vehicle)
     held_vehicle = (await post_hold(compliance_client, vehicle)).json()
 
-    refused_response = await yard_client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
+    rejected_response = await yard_client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
     await post_release(compliance_client, held_vehicle)
     retry_response = await yard_client.post(f"/vehicles/{vehicle.id}/stage", json=stage_move)
 
-    assert get_error(refused_response) == (409, "vehicle_held")
+    assert get_error(rejected_response) == (409, "vehicle_held")
     assert retry_response.json()["stage"] == "depolluted"
 
 
-async def test_held_vehicle_is_not_waiting_work(compliance_client, yard_client, vehicle):
+async def test_home_excludes_held_vehicles(compliance_client, yard_client, vehicle):
     await post_hold(compliance_client, vehicle)
 
     home = (await yard_client.get("/home")).json()

@@ -72,7 +72,7 @@ async def test_hold_stops_a_stored_order_with_the_same_registration(
     assert get_error(response) == (409, "vehicle_held")
 
 
-async def test_release_frees_every_order_that_shares_the_hold(manager_client, session, vehicle):
+async def test_release_applies_to_every_order_that_shares_the_hold(manager_client, session, vehicle):
     held_vehicle = (await post_hold(manager_client, await create_vehicle(session))).json()
 
     await post_release(manager_client, held_vehicle)

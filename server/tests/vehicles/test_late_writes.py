@@ -4,8 +4,9 @@ from datetime import timedelta
 
 import pytest
 
-from scrapline.models import Stage
+from scrapline.models import Role, Stage
 from tests.factories.stages import build_stage_move, post_correction, post_rollback
+from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error
 from tests.times import NOW
@@ -97,3 +98,16 @@ async def test_removing_the_last_checklist_answer_is_rejected(session, yard_clie
     )
 
     assert get_error(response) == (422, "requirements_not_met")
+
+
+async def test_corrections_of_different_checklist_items_are_both_kept(session, yard_client, create_client):
+    vehicle = await create_vehicle(session, stage=Stage.DEPOLLUTED, stage_entered_at=NOW - timedelta(days=1))
+    colleague_client = await create_client(await create_user(session, role=Role.YARD))
+    await post_correction(colleague_client, vehicle, "depolluted", checklistChanges={"airbags": "removed"})
+
+    response = await post_correction(
+        yard_client, vehicle, "depolluted", checklistChanges={"oil": "not_applicable"}, ageMs=3_600_000
+    )
+
+    answers = {entry["item"]: entry["answer"] for entry in response.json()["evidence"][-1]["checklist"]}
+    assert (answers["airbags"], answers["oil"]) == ("removed", "not_applicable")

@@ -50,7 +50,7 @@ async def test_registration_of_a_closed_order_needs_confirmation(session, teleca
     )
 
 
-async def test_confirmed_conversion_follows_a_closed_order(session, telecaller_client, lead):
+async def test_confirmation_allows_the_registration_of_a_closed_order(session, telecaller_client, lead):
     await create_vehicle(session, stage=Stage.CLOSED)
 
     assert (await post_conversion(telecaller_client, lead, confirmsClosedOrder=True)).json()["leadId"] == str(

@@ -5,7 +5,7 @@ from tests.factories.accounts import (
 from tests.responses import get_error
 
 
-async def test_role_change_is_refused_while_pickups_would_remain(admin_client, agent_with_work):
+async def test_role_change_is_rejected_while_pickups_would_remain(admin_client, agent_with_work):
     assert get_error(await update_account(admin_client, agent_with_work, role="yard")) == (
         409,
         "open_pickups_remain",

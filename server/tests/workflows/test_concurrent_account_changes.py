@@ -13,7 +13,7 @@ from tests.responses import get_error
 from tests.times import NOW
 
 
-async def test_rescheduling_during_the_agents_deactivation_is_refused_without_a_deadlock(
+async def test_rescheduling_during_the_agents_deactivation_is_rejected_without_a_deadlock(
     job_context, session, settings, telecaller_client, admin, agent, locality
 ):
     await create_vehicle(session, agent=agent)

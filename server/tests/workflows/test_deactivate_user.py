@@ -39,10 +39,10 @@ async def test_reactivated_user_logs_in_with_their_previous_password(admin_clien
 
     await admin_client.post(f"/accounts/{agent.id}/activate")
 
-    assert (await log_in(anonymous_client, agent)).status_code == 200
+    assert (await log_in(anonymous_client, agent)).json()["userId"] == str(agent.id)
 
 
-async def test_deactivated_user_gets_no_code(admin_client, agent):
+async def test_deactivated_user_receives_no_code(admin_client, agent):
     await deactivate_user(admin_client, agent)
 
     assert get_error(await admin_client.post(f"/accounts/{agent.id}/code")) == (409, "user_deactivated")

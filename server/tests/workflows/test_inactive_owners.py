@@ -1,14 +1,15 @@
 import pytest
+from sqlalchemy import select
 
 from scrapline.leads.follow_up_jobs import assign_due_follow_ups
-from scrapline.models import Lead, LeadStatus, Role, Task
+from scrapline.models import Lead, LeadStatus, Notification, Role, Task
 from tests.factories.accounts import deactivate_user
 from tests.factories.leads import build_status_update, create_lead
 from tests.factories.persistence import load_entity
 from tests.factories.tasks import create_task
 from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
-from tests.responses import get_item_ids
+from tests.responses import get_error, get_item_ids
 from tests.times import NOW
 
 
@@ -58,3 +59,20 @@ async def test_future_task_of_a_deactivated_user_is_on_the_managers_home(
     home = (await manager_client.get("/home")).json()
 
     assert [item["id"] for item in home["teamTasks"]] == [str(task.id)]
+
+
+async def test_new_due_time_for_a_deactivated_assignee_is_rejected(session, agent, admin_client):
+    task = await create_task(session, assignee=agent)
+    await deactivate_user(admin_client, agent)
+
+    response = await admin_client.patch(f"/tasks/{task.id}", json={"dueAt": "2026-06-18T10:00:00Z"})
+
+    assert get_error(response) == (422, "user_unavailable")
+
+
+async def test_reassigning_work_notifies_the_previous_assignee(session, agent, manager, admin_client):
+    await create_task(session, assignee=agent)
+
+    await admin_client.post(f"/accounts/{agent.id}/reassign-work", json={"successorId": str(manager.id)})
+
+    assert await session.scalar(select(Notification.kind).filter_by(user_id=agent.id)) == "task_unassigned"

@@ -6,7 +6,7 @@ import { formatJob } from '../../utils/formatJob';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** A user's name and job, for use on the gradient. */
+/** Renders a user's name and job, for use on the gradient. */
 export function AccountHeading({ user }: { user: Pick<UserSummary, 'name' | 'role' | 'department'> }) {
   const { t } = useTranslation();
   return (

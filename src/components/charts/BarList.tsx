@@ -20,7 +20,7 @@ function estimateColumnWidth(texts: string[]): number {
   return (Math.max(...texts.map(text => text.length)) + 1) * CHARACTER_WIDTH;
 }
 
-/** Horizontal bars, scaled to the largest value. */
+/** Renders horizontal bars, scaled to the largest value. */
 export function BarList({ bars }: { bars: Bar[] }) {
   const styles = useStyles();
   const { isDark } = useTheme();

@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 
 const PLOT_HEIGHT = 110;
 const LABEL_HEIGHT = typography.caption.lineHeight;
-// Keeps the first and last markers inside the plot.
+// This inset keeps the first and last markers inside the plot.
 const PLOT_INSET = 6;
 const MAX_MARKER_COUNT = 16;
 
@@ -48,7 +48,7 @@ function Plot({ points, unit, width, maxValue }: TimeSeriesChartProps & { width:
       endSpacing={0}
       maxValue={maxValue}
       noOfSections={AXIS_SECTION_COUNT}
-      // Extends the canvas below the axis, so that a marker at zero is drawn whole.
+      // An additional section extends the canvas below the axis, so that a marker at zero is not clipped.
       noOfSectionsBelowXAxis={1}
       disableScroll
       hideYAxisText
@@ -70,7 +70,7 @@ function Plot({ points, unit, width, maxValue }: TimeSeriesChartProps & { width:
   );
 }
 
-/** Labels the first, middle and last points. */
+/** Renders the labels of the first, middle and last points. */
 function TimeAxis({ points }: Pick<TimeSeriesChartProps, 'points'>) {
   const days = points.map(point => parseISO(point.period.startDate));
   const spansYears = days.some(day => differenceInYears(day, days[0] ?? day) > 0);
@@ -94,7 +94,7 @@ function TimeAxis({ points }: Pick<TimeSeriesChartProps, 'points'>) {
   );
 }
 
-/** A line over at least two consecutive periods. */
+/** Renders a line over at least two consecutive periods. */
 export function TimeSeriesChart({ points, unit }: TimeSeriesChartProps) {
   const [plotWidth, setPlotWidth] = useState(0);
   const step = getAxisStep(Math.max(...points.map(point => roundMetricValue(point.value ?? 0, unit))));

@@ -2,7 +2,7 @@ export const AXIS_SECTION_COUNT = 2;
 
 const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
-/** The smallest round, whole step with which `AXIS_SECTION_COUNT` sections reach `maxValue`. */
+/** Returns the smallest round, whole step with which `AXIS_SECTION_COUNT` sections reach `maxValue`. */
 export function getAxisStep(maxValue: number): number {
   const minStep = Math.max(1, maxValue / AXIS_SECTION_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));

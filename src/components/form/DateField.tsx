@@ -19,7 +19,10 @@ interface DateFieldProps<Values extends FieldValues, Output> extends ControlledF
   isClearable?: boolean;
 }
 
-/** The value is an instant (`Date`) or null. It is picked and shown in the business time zone. */
+/**
+ * Renders a date field. The value is an instant (`Date`) or null. It is picked and shown in the business time
+ * zone.
+ */
 export function DateField<Values extends FieldValues, Output>({
   control,
   name,

@@ -46,7 +46,7 @@ export function FieldLayout({ label, errorMessage, containerRef, errorRef, child
   );
 }
 
-/** A field without a text input. */
+/** Renders a field without a text input. */
 export function Field({ focusRef, ...content }: FieldContent & { focusRef?: FocusRef }) {
   return <FieldLayout {...useErrorFocus(focusRef)} {...content} />;
 }

@@ -43,7 +43,7 @@ export function EarlierAttemptNotice({ summary, hint, onClose }: EarlierAttempt)
   );
 }
 
-/** The footer of a form. */
+/** Renders the footer of a form. */
 export function FormActions({
   submitLabel,
   isSubmitting,

@@ -7,7 +7,7 @@ interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A themed `TextInput` without a box of its own. */
+/** Renders a themed `TextInput` without a box of its own. */
 export function Input({ style, ...inputProps }: InputProps) {
   const styles = useStyles();
   const { colors } = useTheme();

@@ -17,7 +17,7 @@ interface PickerButtonProps {
   onPress(): void;
 }
 
-/** Looks like a text field, and opens a sheet in which the value is chosen. */
+/** Renders a button that looks like a text field and opens a sheet of values. */
 export function PickerButton({
   label,
   valueText,

@@ -60,7 +60,7 @@ interface DecisionSheetProps extends Omit<ReasonSheetProps, 'earlierAttempt' | '
   sendDecision(body: { id: string; reason: string }): { unwrap(): Promise<unknown> };
 }
 
-/** A `ReasonSheet` for an append-only decision that needs the server's answer. */
+/** Renders a `ReasonSheet` for an append-only decision that needs the server's answer. */
 export function DecisionSheet({ savedReason, successText, sendDecision, ...sheetProps }: DecisionSheetProps) {
   const awaitMutation = useAwaitMutation();
   const { savedId, attemptWrite } = useWriteAttempts();

@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InteractionFormSheet } from './InteractionFormSheet';
+import { type InteractionFields, toComparableFields } from './interactionSchema';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
-import type { InteractionDetail } from '../../services/generated/api';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
+import type { InteractionChanges, InteractionDetail } from '../../services/generated/api';
 import { useDeleteInteractionMutation, useUpdateInteractionMutation } from '../../services/leadsApi';
 import { DeleteButton } from '../DeleteButton';
-import { getInteractionChanges, type InteractionFields } from './interactionSchema';
 
 interface EditInteractionSheetProps {
   interaction: InteractionDetail;
@@ -18,7 +18,7 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
   const awaitMutation = useAwaitMutation();
   const [updateInteraction] = useUpdateInteractionMutation();
   const [deleteInteraction, { isLoading: isDeleting }] = useDeleteInteractionMutation();
-  const [initialInteraction] = useState(interaction);
+  const trackChanges = useChangeTracker<InteractionChanges>(toComparableFields(interaction));
   const interactionId = interaction.id;
 
   function closeIfSent({ status }: MutationResult): void {
@@ -28,7 +28,7 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
   }
 
   async function handleSave(fields: InteractionFields): Promise<void> {
-    const interactionChanges = getInteractionChanges(fields, initialInteraction);
+    const interactionChanges = trackChanges(toComparableFields(fields));
     closeIfSent(
       await awaitMutation(updateInteraction({ interactionId, interactionChanges }), t('interactions.saved')),
     );

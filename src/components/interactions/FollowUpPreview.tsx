@@ -11,7 +11,7 @@ interface FollowUpPreviewProps {
   callbackAt: Date | null;
 }
 
-/** The follow-up that the server will set for this outcome. */
+/** Renders the follow-up that the server will set for this outcome. */
 export function FollowUpPreview({ outcome, callbackAt }: FollowUpPreviewProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();

@@ -46,7 +46,7 @@ test('previews the follow-up that the rule sets', async () => {
 test.each([
   ['Call', 'Choose an outcome'],
   ['Note', 'Write the note'],
-])('refuses an empty %s', async (type, expectedMessage) => {
+])('rejects an empty %s', async (type, expectedMessage) => {
   await openSheet();
 
   await selectOption(type);
@@ -75,7 +75,7 @@ test('warns that a callback on a converted lead sets no reminder', async () => {
   expect(screen.getByText('You won’t get a reminder')).toBeOnTheScreen();
 });
 
-test('refuses a callback time in the past without sending it', async () => {
+test('rejects a callback time in the past without sending it', async () => {
   const { backend, logRoute } = await openSheet();
 
   await selectOption('Callback');
@@ -95,7 +95,7 @@ test('offers Mark as lost after Not interested', async () => {
   expect(await screen.findByRole('button', { name: 'Mark as lost' })).toBeOnTheScreen();
 });
 
-test('keeps the note when the server refuses the interaction', async () => {
+test('keeps the note when the server rejects the interaction', async () => {
   const { backend, logRoute } = await openSheet();
   backend.setError(logRoute, 403, { code: 'forbidden' });
 

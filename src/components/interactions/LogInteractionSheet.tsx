@@ -2,9 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import { InteractionFormSheet } from './InteractionFormSheet';
-import { getInteractionChanges, type InteractionFields } from './interactionSchema';
+import { type InteractionFields, toComparableFields } from './interactionSchema';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useFormWrite } from '../../hooks/useFormWrite';
+import type { InteractionChanges } from '../../services/generated/api';
 import { useGetInteractionQuery, useUpdateInteractionMutation } from '../../services/leadsApi';
 import { joinDetails } from '../../utils/formatting';
 
@@ -30,13 +32,13 @@ export function LogInteractionSheet({ leadId, isLeadOpen, onLogged, onClose }: L
       saved.note,
     );
 
+  const trackChanges = useChangeTracker<InteractionChanges>();
+
   async function logInteraction(fields: InteractionFields): Promise<void> {
+    const interactionChanges = trackChanges(toComparableFields(fields));
     const result = savedId
       ? await awaitMutation(
-          updateInteraction({
-            interactionId: savedId,
-            interactionChanges: getInteractionChanges(fields, saved),
-          }),
+          updateInteraction({ interactionId: savedId, interactionChanges }),
           t('interactions.saved'),
         )
       : await submitFormWrite({ type: 'logInteraction', leadId, body: fields }, t('interactions.saved'));

@@ -1,25 +1,29 @@
 import { isAfter } from 'date-fns';
 import { z } from 'zod';
 
-import type { InteractionChanges, InteractionCreate, InteractionDetail } from '../../services/generated/api';
+import type { InteractionChanges, InteractionCreate } from '../../services/generated/api';
 import { zInteractionCreate, zInteractionType, zOutcome } from '../../services/generated/zod.gen';
-import { pickChanges } from '../../utils/pickChanges';
 import { withMessage } from '../../utils/validation';
 
 export type InteractionFields = Omit<InteractionCreate, 'id' | 'ageMs'>;
 
 /** Returns the fields that differ from `interaction`. A field that the form omits becomes null. */
-export function getInteractionChanges(
-  fields: InteractionFields,
-  interaction?: InteractionDetail,
-): InteractionChanges {
-  return pickChanges(
-    { ...fields, outcome: fields.outcome ?? null, callbackAt: fields.callbackAt ?? null },
-    { ...interaction, callbackAt: interaction?.callbackAt && new Date(interaction.callbackAt).toISOString() },
-  );
+/** Returns the editable values in one form, so that a form's fields and a stored interaction can be compared. */
+export function toComparableFields({
+  type,
+  outcome,
+  note,
+  callbackAt,
+}: InteractionFields): InteractionChanges {
+  return {
+    type,
+    note,
+    outcome: outcome ?? null,
+    callbackAt: callbackAt ? new Date(callbackAt).toISOString() : null,
+  };
 }
 
-/** `occurredAt` is that of the interaction being edited. A new interaction occurs when it is submitted. */
+/** Returns the form's schema. `occurredAt` is the time of an edited interaction, and absent for a new one. */
 export function buildInteractionSchema(occurredAt?: string) {
   return (
     z
@@ -37,7 +41,7 @@ export function buildInteractionSchema(occurredAt?: string) {
         path: ['note'],
         ...withMessage('interactions.noteRequired'),
       })
-      // The form keeps the values of the fields that it hides, and the server refuses them.
+      // The form keeps the values of the fields that it hides, and the server rejects them.
       .transform(({ type, outcome, note, callbackAt }): InteractionFields => {
         if (type === 'note') {
           return { type, note };

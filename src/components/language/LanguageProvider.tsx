@@ -29,7 +29,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
     (preference: LanguagePreference) => {
       const language = preference === 'device' ? matchLanguage(deviceLocale.getLanguageTag()) : preference;
       if (language !== i18n.language) {
-        // Completes synchronously, because every translation is bundled.
+        // `changeLanguage` completes synchronously, because every translation is bundled.
         i18n.changeLanguage(language);
       }
       setSetting({ preference, language });

@@ -17,7 +17,7 @@ export function DateFormatterProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     const updateTime = () => setNow(new Date());
     const interval = setInterval(updateTime, CLOCK_INTERVAL_MS);
-    // Timers do not run in the background.
+    // Update the time on returning to the foreground, because timers do not run in the background.
     const unsubscribe = appLifecycle.subscribe(updateTime);
     return () => {
       clearInterval(interval);

@@ -25,7 +25,7 @@ function LastUpdated({ updatedAt }: { updatedAt: Date }) {
   );
 }
 
-/** Shown without a connection to the server, and as a link to any unsent work. */
+/** Renders the offline state and a link to any unsent work. */
 export function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -68,7 +68,7 @@ export function OfflineBanner() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  // Extends under the header, to fill the gaps beside its rounded corners.
+  // The banner extends under the header, to fill the gaps beside the header's rounded corners.
   banner: { marginTop: -radii.header, paddingTop: radii.header, backgroundColor: colors.inverseSurface },
   content: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
   labels: { flexWrap: 'wrap', columnGap: spacing.sm },

@@ -34,7 +34,10 @@ interface PagedListProps<Item> {
   errorTitle: string;
 }
 
-/** `fetchNextPage` is ignored during a refetch, so a request stands until the list grows or the query fails. */
+/**
+ * Keeps a request for the next page pending until the list grows or the query fails, because `fetchNextPage`
+ * is ignored during a refetch.
+ */
 function useNextPageRequest(query: PagedQuery<unknown>, lastItemId: string | undefined): () => void {
   const { error, fetchNextPage, hasNextPage, isFetching, requestId } = query;
   const [reachedItemId, setReachedItemId] = useState<string>();
@@ -44,7 +47,7 @@ function useNextPageRequest(query: PagedQuery<unknown>, lastItemId: string | und
     if (shouldFetch) {
       fetchNextPage();
     }
-    // Only `requestId` reveals a refetch that starts and ends between two renders.
+    // `requestId` is a dependency, because a refetch can start and end between two renders.
   }, [fetchNextPage, requestId, shouldFetch]);
   return () => setReachedItemId(lastItemId);
 }
@@ -63,7 +66,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   return <Button label={t('common.loadMore')} variant="plain" onPress={query.fetchNextPage} />;
 }
 
-/** An infinite list with its loading, error and empty states. */
+/** Renders an infinite list with its loading, error and empty states. */
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
@@ -105,7 +108,7 @@ export function PagedList<Item extends { id: string }>({
       onStartReachedThreshold={PRELOAD_SCREEN_COUNT}
       onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
       onEndReached={requestNextPage}
-      // An item added at the top must scroll into view.
+      // Without this, FlashList keeps its offset and hides an item that is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

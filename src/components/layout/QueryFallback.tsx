@@ -13,12 +13,12 @@ interface QueryFallbackProps {
   compact?: boolean;
 }
 
-/** Whether the server answered that the item is gone or forbidden, which no retry changes. */
+/** Returns whether the server answered that the item is gone or forbidden, which no retry changes. */
 export function isUnavailable({ error }: QueryStatus): boolean {
   return Boolean(error) && ['not_found', 'forbidden'].includes(toApiError(error).code);
 }
 
-/** The loading or error state of a query that has no data to show. */
+/** Renders the loading or error state of a query that has no data to show. */
 export function QueryFallback({ query, errorTitle, compact }: QueryFallbackProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

@@ -10,7 +10,7 @@ export interface QueryStatus {
   refetch(): unknown;
 }
 
-/** Says that the data on screen is stale. While offline, the offline banner already does. */
+/** Renders a notice that the data is stale, unless the offline banner is already displayed. */
 export function RefreshFailureNotice({ query }: { query: QueryStatus }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectHasNetwork);

@@ -6,7 +6,7 @@ import { Header } from './Header';
 import { ScrollBody } from './ScrollBody';
 import { createStylesHook } from '../../theme';
 
-/** A screen outside the navigator. */
+/** Renders a screen outside the navigator. */
 export function StandaloneScreen({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   return (

@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '../../theme';
 
-/** Spins only for a refresh that the user pulled, not for background refetches. */
+/** Returns a refresh control that spins only for a pull by the user, not for background refetches. */
 export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);

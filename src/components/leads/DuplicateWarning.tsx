@@ -14,7 +14,7 @@ interface DuplicateWarningProps {
   editedLeadId?: string;
 }
 
-/** Appears while the user types. It never blocks saving, so a failed lookup shows nothing. */
+/** Renders the leads that match `value`. It never blocks saving, so a failed lookup renders nothing. */
 export function DuplicateWarning({ field, value = '', editedLeadId }: DuplicateWarningProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

@@ -10,7 +10,7 @@ interface FollowUpLabelProps {
   withPrefix?: boolean;
 }
 
-/** The next follow-up of an open lead, or the day on which the lead was converted or lost. */
+/** Renders the next follow-up of an open lead, or the day on which the lead was converted or lost. */
 export function FollowUpLabel({ lead, withPrefix }: FollowUpLabelProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();

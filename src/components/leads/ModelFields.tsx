@@ -8,7 +8,7 @@ import { ChoiceField } from '../form/ChoiceField';
 import { TextField } from '../form/TextField';
 import { Column, Row } from '../ui/Stack';
 
-/** The make, model, year and fuel of the enclosing `FormProvider`. */
+/** Renders the make, model, year and fuel of the enclosing `FormProvider`. */
 export function ModelFields({ onNext }: { onNext(): void }) {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<IdentityFormValues>();

@@ -23,7 +23,10 @@ interface RegistrationFieldsProps {
   onNext(): void;
 }
 
-/** The registration or chassis number of the enclosing `FormProvider`, with its conflict with another order. */
+/**
+ * Renders the registration or chassis number of the enclosing `FormProvider`, with its conflict with another
+ * order.
+ */
 export function RegistrationFields({
   canBeUnregistered,
   rejection,

@@ -24,7 +24,7 @@ interface MediaGridProps<Item> {
   onRemove?(item: Item): void;
 }
 
-/** Thumbnails that open the viewer. */
+/** Renders thumbnails that open the viewer. */
 export function MediaGrid<Item extends MediaItem>({
   items,
   columnCount,

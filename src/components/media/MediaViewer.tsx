@@ -20,7 +20,7 @@ interface MediaViewerProps {
   onClose(): void;
 }
 
-/** Full-screen photos and videos, with swipe and pinch to zoom. */
+/** Renders full-screen photos and videos, with swipe and pinch to zoom. */
 export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -18,7 +18,10 @@ interface ZoomablePagerProps {
   onIndexChange(index: number): void;
 }
 
-/** The published zoom libraries pass dependency arrays to Reanimated, which warns about them on a phone. */
+/**
+ * Renders pages with swipe and pinch gestures. The published zoom libraries pass dependency arrays to
+ * Reanimated, which warns about them on a phone.
+ */
 export function ZoomablePager({ pages, pageSize, activeIndex, onIndexChange }: ZoomablePagerProps) {
   const { pinch, pan, doubleTap, isZoomed, zoomStyle } = useZoom(pageSize, activeIndex);
   const { width } = pageSize;

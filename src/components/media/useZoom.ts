@@ -21,12 +21,12 @@ function clampTranslation({ scale, x, y }: Transform, { width, height }: PageSiz
   return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }
 
-/** The gestures and style that zoom one page. The zoom resets when `pageIndex` changes. */
+/** Returns the gestures and style that zoom one page. The zoom resets when `pageIndex` changes. */
 export function useZoom(pageSize: PageSize, pageIndex: number) {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   useEffect(() => transform.set(IDENTITY_TRANSFORM), [pageIndex, transform]);
 
-  /** The transform at `scale` that keeps the content under the focal point stationary. */
+  /** Returns the transform at `scale` that keeps the content under the focal point stationary. */
   function getScaledTransform(scale: number, focalX: number, focalY: number): Transform {
     'worklet';
     const { x, y, scale: currentScale } = transform.get();

@@ -14,7 +14,7 @@ interface PickupActionButtonProps {
   compact?: boolean;
 }
 
-/** The agent's next step for an open pickup: start it, then collect the vehicle. */
+/** Renders the agent's next step for an open pickup: start it, then collect the vehicle. */
 export function PickupActionButton({ pickup, compact }: PickupActionButtonProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

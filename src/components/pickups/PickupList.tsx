@@ -13,7 +13,10 @@ import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Unlike in a `ListRow`, the subtitle extends below the pill, because a failure reason can be long. */
+/**
+ * Renders one pickup attempt. Unlike in a `ListRow`, the subtitle extends below the pill, because a failure
+ * reason can be long.
+ */
 function AttemptRow({ vehicleId, pickup }: { vehicleId: string; pickup: PickupSummary }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();

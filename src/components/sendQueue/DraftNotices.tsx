@@ -6,7 +6,7 @@ import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 import { joinDetails } from '../../utils/formatting';
 import { Notice } from '../ui/Notice';
 
-/** Links to the user's unfinished checklists: those of `vehicleId`, or all. */
+/** Renders links to the user's unfinished checklists: those of `vehicleId`, or all. */
 export function DraftNotices({ vehicleId }: { vehicleId?: string }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

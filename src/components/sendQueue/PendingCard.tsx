@@ -8,7 +8,7 @@ import { IconCircle } from '../ui/IconCircle';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** A new lead or task in its list, until the server has created it. */
+/** Renders a new lead or task in its list, until the server has created it. */
 export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueItem }) {
   const dates = useDateFormatter();
   const navigation = useStackNavigation();

@@ -22,7 +22,7 @@ export function getDueGroup({ status, dueAt }: TaskSummary, dates: DateFormatter
   return dates.getDayOffset(dueAt) === 0 ? 'today' : 'upcoming';
 }
 
-/** "Due today, 5:00 pm" */
+/** Returns text such as "Due today, 5:00 pm". */
 export function formatDueTime({ dueAt }: TaskSummary, dates: DateFormatter, t: TFunction): string {
   const dayOffset = dates.getDayOffset(dueAt);
   return dayOffset === -1 || dayOffset === 0 || dayOffset === 1

@@ -25,7 +25,7 @@ export function useTaskActions(): TaskActions & { interactionSheet: ReactNode } 
     );
   }
 
-  /** For an automatic task, opens the work that completes it. */
+  /** Completes a manual task, or opens the screen that completes an automatic one. */
   async function completeTask({ id: taskId, kind, relatedId, revision }: TaskSummary): Promise<void> {
     if (kind === 'manual' || relatedId === null) {
       await submitWrite(

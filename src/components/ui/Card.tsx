@@ -25,7 +25,7 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-/** A card of rows with dividers between them. */
+/** Renders a card of rows with dividers between them. */
 export function ListCard({ children, ...cardProps }: Omit<CardProps, 'onPress' | 'style'>) {
   return (
     <Card style={useStyles().list} {...cardProps}>

@@ -58,7 +58,7 @@ export function ChipGroup<Value>({
         <Chip
           key={String(option.value)}
           label={option.label}
-          // Screen readers on a phone do not read the label of a group.
+          // Repeat the group's label as a hint, because screen readers on a phone do not read it.
           accessibilityHint={label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

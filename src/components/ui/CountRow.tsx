@@ -4,7 +4,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { formatNumber } from '../../utils/formatting';
 
-/** Labelled counts in columns of equal width. */
+/** Renders labelled counts in columns of equal width. */
 export function CountRow({ counts }: { counts: { label: string; value: number }[] }) {
   return (
     <Row style={styles.row}>

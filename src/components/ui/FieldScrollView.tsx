@@ -22,7 +22,7 @@ interface FieldScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScr
   marginBelowField?: number;
 }
 
-/** A `ScrollView` in which fields can scroll into view, and taps work while the keyboard is open. */
+/** Renders a `ScrollView` in which fields can scroll into view, and taps work while the keyboard is open. */
 export function FieldScrollView({
   ref,
   marginBelowField = sizes.control,

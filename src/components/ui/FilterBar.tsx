@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Chip, type ChipGroupProps } from './ChipGroup';
 import { sizes, spacing } from '../../theme';
 
-/** One scrolling row of chips that keeps the selected chip in view. */
+/** Renders one scrolling row of chips that keeps the selected chip in view. */
 export function FilterBar<Value>({ label, options, value, onChange }: Omit<ChipGroupProps<Value>, 'layout'>) {
   const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);

@@ -10,7 +10,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the control or text beside it carries the accessible name. */
+/** Renders a decorative icon. The control or text beside it has the accessible name. */
 export function Icon({ name, size = 20, color = 'neutral' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;

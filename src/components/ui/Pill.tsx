@@ -11,7 +11,7 @@ interface PillProps {
   icon?: IconName;
 }
 
-/** A status word. Danger always has an icon, so that it does not depend on colour alone. */
+/** Renders a status word. Danger always has an icon, so that it does not depend on colour alone. */
 export function Pill({ label, tone, icon = tone === 'danger' ? 'alert-circle' : undefined }: PillProps) {
   const { tints } = useTheme();
   return (

@@ -26,7 +26,9 @@ export interface SheetProps extends SheetWindowProps {
   fullHeight?: boolean;
 }
 
-/** A bottom sheet that is open while it is mounted, and hidden while another screen covers its own. */
+/**
+ * Renders a bottom sheet that is open while it is mounted, and hidden while another screen covers its own.
+ */
 export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -9,7 +9,7 @@ import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const PULSE_DURATION_MS = 800;
 
-/** Pulsing placeholder cards, shown while the first response is loading. */
+/** Renders pulsing placeholder cards, shown while the first response is loading. */
 export function Skeleton({ cardCount = 5 }: { cardCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -9,7 +9,7 @@ interface SwitchRowProps extends Pick<ComponentProps<typeof ListRow>, 'title' | 
   onChange(value: boolean): void;
 }
 
-/** The whole row is the control, because a switch alone is smaller than a touch target. */
+/** Renders a row that toggles as a whole, because a switch alone is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (

@@ -13,7 +13,7 @@ interface TimelineRowProps {
   children: ReactNode;
 }
 
-/** One entry of a vertical timeline or stepper. */
+/** Renders one entry of a vertical timeline or stepper. */
 export function TimelineRow({ marker, isLast, isComplete, children }: TimelineRowProps) {
   const styles = useStyles();
   return (

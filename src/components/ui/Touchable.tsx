@@ -8,7 +8,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: it shrinks and dims while pressed. */
+/** Renders the base of every control: it shrinks and dims while pressed. */
 export function Touchable({ role = 'button', style, ...pressableProps }: TouchableProps) {
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({

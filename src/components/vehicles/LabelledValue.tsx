@@ -4,7 +4,9 @@ import { spacing } from '../../theme';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** A `value` that does not fit beside its `label` starts a new line, so that a number is not split. */
+/**
+ * Renders a `value` that does not fit beside its `label` starts a new line, so that a number is not split.
+ */
 export function LabelledValue({ label, value }: { label: string; value?: string | null }) {
   return value ? (
     <Row accessible style={styles.row}>

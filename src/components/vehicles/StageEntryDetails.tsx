@@ -14,7 +14,7 @@ interface StageEntryDetailsProps {
   entry: Pick<StageEvidence, 'values' | 'checklist' | 'note'> & { media: MediaItem[] };
 }
 
-/** The values, checklist answers, note and media recorded for a stage. */
+/** Renders the values, checklist answers, note and media recorded for a stage. */
 export function StageEntryDetails({ entry: { values, checklist, note, media } }: StageEntryDetailsProps) {
   const { t } = useTranslation();
   return (

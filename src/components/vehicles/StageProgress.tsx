@@ -11,7 +11,7 @@ export function StageProgress({ stage }: { stage: Stage }) {
   const stageIndex = STAGES.indexOf(stage);
   return (
     <View
-      // A flattened view would drop its label from that of the card.
+      // Prevent view flattening, which would remove this label from the card's accessible name.
       collapsable={false}
       role="img"
       aria-label={t('vehicles.list.progress', { number: stageIndex + 1, total: STAGES.length })}

@@ -30,7 +30,7 @@ function launchPicker({
       return launchCamera({
         mediaType: 'video',
         durationLimit: maxVideoSeconds,
-        // Android's only other quality records 3GP, which the server refuses.
+        // Android's only other quality records 3GP, which the server rejects.
         videoQuality: Platform.OS === 'ios' ? 'medium' : 'high',
       });
     case 'gallery':

@@ -95,7 +95,7 @@ test('replaces the cached pages of a list with the fetched ones', async () => {
   expect(data.pages).toEqual([buildPage([])]);
 });
 
-test('drops a response that the server now refuses', async () => {
+test('drops a response that the server now rejects', async () => {
   const app = await startWithCachedVehicle();
   app.backend.setError(VEHICLE_ROUTE, 404, { code: 'not_found' });
 
@@ -104,7 +104,7 @@ test('drops a response that the server now refuses', async () => {
   expect(await fetchVehicle(await restartStore(app))).toBeUndefined();
 });
 
-test('does not serve a refused response when the next request gets no response', async () => {
+test('does not serve a rejected response when the next request gets no response', async () => {
   const app = await startWithCachedVehicle();
   app.backend.setError(VEHICLE_ROUTE, 404, { code: 'not_found' });
   await fetchVehicle(app);
@@ -114,7 +114,7 @@ test('does not serve a refused response when the next request gets no response',
   expect(await fetchVehicle(app)).toBeUndefined();
 });
 
-test('drops the pages of a list that the server now refuses', async () => {
+test('drops the pages of a list that the server now rejects', async () => {
   const backend = new FakeBackend().setResponse('GET /vehicles', buildPage([VEHICLE]));
   const { store } = await startStore({ backend });
   const query = store.dispatch(listVehiclePages.initiate({ search: '' }));

@@ -47,7 +47,7 @@ function findQuery(action: UnknownAction, state: RootState) {
     : null;
 }
 
-/** Leaves the query's request status and error as they are. */
+/** Replaces a query's data without changing its request status or error. */
 function replaceQueryData(query: { endpointName: string; originalArgs?: unknown }, data: unknown) {
   // The types cannot relate a run-time endpoint name to its data.
   const entry = { endpointName: query.endpointName, arg: query.originalArgs, value: data } as never;
@@ -133,7 +133,7 @@ function addRoleChangeListener(startListening: StartListening): void {
       const [cachedProfile] = selectCachedResponses(getOriginalState(), 'getProfile');
       if (cachedProfile?.id === id && cachedProfile.role !== role) {
         dispatch(roleChanged());
-        // Home starts the prefetch for the new role.
+        // Refetching Home starts the prefetch for the new role.
         dispatch(util.invalidateTags(['Home']));
       }
     },
@@ -143,7 +143,7 @@ function addRoleChangeListener(startListening: StartListening): void {
 /** Caches the vehicle or pickup that a write returns, because the refetch after the write can fail. */
 function addWriteResponseListener(startListening: StartListening): void {
   startListening({
-    // A mutation of the previous user is no longer in the state.
+    // Ignore a previous user's mutation, which sign-out has removed from the state.
     predicate: (action, state) => isFulfilled(action) && action.meta.requestId in state.api.mutations,
     effect: (action, { dispatch }) => {
       if (isVehicleResponse(action)) {

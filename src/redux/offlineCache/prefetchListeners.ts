@@ -39,7 +39,7 @@ function listPickupAndVehiclePrefetches(pickups: AssignedPickup[], vehicles: Veh
   ];
 }
 
-/** In priority order, because prefetching stops when the connection is lost. */
+/** Returns the prefetches in priority order, because prefetching stops when the connection is lost. */
 function listPrefetches({ pickups, vehicles, followUps, tasks, teamTasks, mentions }: Home): Prefetch[] {
   return [
     ['stages', getStageCatalog.initiate(undefined, FORCE_FETCH_OPTIONS)],
@@ -70,7 +70,7 @@ function hasMoreWaitingVehicles({ counts, vehicles, vehicleQueue }: Home): boole
   return vehicleQueue === 'waiting' && counts.vehicles > vehicles.length;
 }
 
-/** The "See all" lists of the sections that are used offline. */
+/** Returns the "See all" lists of the sections that are used offline. */
 function listSectionPrefetches(home: Home): Prefetch[] {
   const { counts, pickups, vehicles } = home;
   const prefetches: Prefetch[] = [];
@@ -89,7 +89,7 @@ function listSectionPrefetches(home: Home): Prefetch[] {
   return prefetches;
 }
 
-/** The details of the rows on the cached first pages of those lists. */
+/** Returns the details of the rows on the cached first pages of those lists. */
 function listSectionRowPrefetches(home: Home, state: RootState): Prefetch[] {
   const pickups = selectCachedResponses(state, 'listAssignedPickupPages')[0]?.pages[0]?.items ?? [];
   const vehicles = selectCachedResponses(state, 'listQueuedVehiclePages')[0]?.pages[0]?.items ?? [];

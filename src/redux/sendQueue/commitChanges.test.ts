@@ -27,7 +27,7 @@ async function queuePhotoAndKillProcess() {
   return { ...killProcess(), id, photo };
 }
 
-test('refuses a write that cannot be stored, and never sends it', async () => {
+test('rejects a write that cannot be stored, and never sends it', async () => {
   const { backend, platform, submitWrite } = await startStore();
   jest.spyOn(platform.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
@@ -99,7 +99,7 @@ test('deletes an uploaded file only once the server has accepted its record', as
   expect(platform.fileStore.fileNames.size).toBe(0);
 });
 
-test('stores the photo in exactly one of draft and queue throughout a refused submission', async () => {
+test('stores the photo in exactly one of draft and queue throughout a rejected submission', async () => {
   const { backend, platform, store, submitWrite, importPhoto } = await startStore();
   backend.setResponse('POST /media', buildMedia()).setError(MOVE_ROUTE, 409, { code: 'stage_conflict' });
   const setItem = jest.spyOn(platform.keyValueStorage, 'setItem');

@@ -17,7 +17,7 @@ export const STORAGE_ERROR: ApiError = {
   httpStatus: null,
 };
 
-/** Users share one directory. The prefix limits the deletion of orphan files to those of `userId`. */
+/** Returns the prefix that separates the files of `userId` from other users' in the shared directory. */
 export function getFileNamePrefix(userId: string): string {
   return `${userId}_`;
 }
@@ -26,7 +26,7 @@ function listFileNames(work: UnsentWork): string[] {
   return listAttachments(work).map(attachment => attachment.fileName);
 }
 
-/** Never rejects: the next `loadUnsentWork` deletes a file that remains. */
+/** Deletes the files that `work` does not use. After a failure, the next `loadUnsentWork` tries again. */
 async function deleteUnusedFiles(fileStore: FileStore, fileNames: string[], work: UnsentWork): Promise<void> {
   const usedFileNames = new Set(listFileNames(work));
   await Promise.allSettled(

@@ -1,11 +1,15 @@
+import type { QueueItem } from './types';
 import type { WriteSubject } from './writeDefinitions';
+import { getWriteStage } from './writeProperties';
 import type {
   ChecklistAnswer,
   MediaCategory,
   MediaDetail,
   Stage,
   StageField,
+  StageValues,
 } from '../../services/generated/api';
+import { zStageField } from '../../services/generated/zod.gen';
 import type { Attachment } from '../../services/mediaUpload';
 import type { StageFormMode } from '../../types/navigation';
 
@@ -19,6 +23,8 @@ export interface StageDraft {
   /** The fields that the user has typed in. A correction sends them even if they equal the initial values. */
   typedFields?: StageField[];
   checklist: Record<string, ChecklistAnswer>;
+  /** The checklist items that the user has tapped, which are sent like `typedFields`. */
+  tappedItems?: string[];
   /** The note of an advance, or the reason of a correction. */
   note: string;
 }
@@ -47,4 +53,26 @@ export function isAttachment(media: DraftMedia): media is Attachment {
 
 export function getDraftAttachments(draft: StageDraft): Attachment[] {
   return Object.values(draft.media).flat().filter(isAttachment);
+}
+
+export function toDraftFields(values: StageValues): StageDraft['fields'] {
+  const fields = zStageField.options.filter(field => values[field] !== undefined && values[field] !== null);
+  return Object.fromEntries(fields.map(field => [field, String(values[field])]));
+}
+
+/** Returns the draft from which a queued move was submitted. */
+export function toMoveDraft({ write, subject, submittedAtMs }: QueueItem<'advanceStage'>): StoredDraft {
+  const { vehicleId, attachments, body } = write;
+  const media = Object.fromEntries(
+    attachments.map(({ category }) => [category, attachments.filter(other => other.category === category)]),
+  );
+  return {
+    vehicleId,
+    stage: getWriteStage(write),
+    mode: 'advance',
+    subject,
+    values: { media, fields: toDraftFields(body), checklist: body.checklist ?? {}, note: body.note ?? '' },
+    initialValues: { media: {}, fields: {}, checklist: {}, note: '' },
+    savedAtMs: submittedAtMs,
+  };
 }

@@ -29,7 +29,7 @@ export function selectIsBlocked(state: RootState, item: QueueItem): boolean {
   return items.find(candidate => getTargetId(candidate) === getTargetId(item))?.id !== item.id;
 }
 
-/** These failures persist until an operator repairs the server's media storage. */
+/** Returns whether the failure persists until an operator repairs the server's media storage. */
 export function isMediaStorageFailure({ code }: ApiError): boolean {
   return code === 'media_storage_full' || code === 'media_storage_unavailable';
 }

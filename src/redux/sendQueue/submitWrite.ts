@@ -33,7 +33,7 @@ function getQueueCause(error: ApiError): QueueCause {
   if (isServerFailure(error)) {
     return error.code === 'timeout' ? 'timeout' : 'serverError';
   }
-  // A captive portal responds with status 200.
+  // A failure with a status below 400 comes from a captive portal.
   return error.httpStatus === null || error.httpStatus < 400 ? 'offline' : 'serverUnavailable';
 }
 

@@ -20,12 +20,12 @@ export function getFreeText(write: QueueableWrite): string {
 
 export type StageWrite = Extract<QueueableWrite, { attachments: Attachment[] }>;
 
-/** The stage whose evidence the write contains. */
+/** Returns the stage whose evidence the write contains. */
 export function getWriteStage({ body }: StageWrite): Stage {
   return 'stage' in body ? body.stage : (getNextStage(body.expectedStage) ?? body.expectedStage);
 }
 
-/** Keeps the attachments and the note of a refused move or correction. */
+/** Keeps the attachments and the note of a rejected move or correction. */
 export function toEvidenceWrite(write: StageWrite): StageWrite {
   const { vehicleId, attachments, body } = write;
   const note = 'reason' in body ? body.reason : body.note;

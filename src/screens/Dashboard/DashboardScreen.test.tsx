@@ -68,7 +68,7 @@ test('requests a custom range', async () => {
   expect(backend.getRequests('GET /dashboard').at(-1)?.params).toEqual({ ...JUNE, endDate: '2026-06-10' });
 });
 
-test('refuses a custom range that ends before it starts', async () => {
+test('rejects a custom range that ends before it starts', async () => {
   await renderDashboard();
 
   await applyCustomEndDate('2026-05-31');

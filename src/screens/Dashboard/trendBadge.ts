@@ -3,7 +3,7 @@ import { i18n } from '../../i18n';
 import type { MetricComparison, MetricUnit } from '../../services/generated/api';
 import { formatMetricValue, roundMetricValue } from '../../utils/metrics';
 
-/** The change from the previous period, or null when either period has no value. */
+/** Returns the change from the previous period, or null when either period has no value. */
 export function buildTrendBadge(
   { value, previousValue }: MetricComparison,
   unit: MetricUnit,

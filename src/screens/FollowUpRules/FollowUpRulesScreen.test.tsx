@@ -58,7 +58,7 @@ test('deactivating a rule discards an invalid delay', async () => {
   expect(await saveRule(backend)).toEqual([{ onOutcome: null, delayHours: 1, active: false }]);
 });
 
-test.each(['0', '721', '1.5'])('refuses a delay of %s hours', async delayText => {
+test.each(['0', '721', '1.5'])('rejects a delay of %s hours', async delayText => {
   await openRule('First follow-up');
 
   await fillField('Delay in hours', delayText);

@@ -13,7 +13,7 @@ import { useListFollowUpRulesQuery } from '../../services/leadsApi';
 
 const DEFAULT_DELAY_HOURS = 24;
 
-/** An outcome without a stored rule behaves like one with an inactive rule. */
+/** Returns the outcome's rule, or an inactive one if none is stored. */
 function findRule(rules: FollowUpRuleFields[], onOutcome: Outcome | null): FollowUpRuleFields {
   return (
     rules.find(rule => rule.onOutcome === onOutcome) ?? {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Home } from '../../services/generated/api';
 import type { HomeSectionName, TabScreenProps } from '../../types/navigation';
 
-/** A section's title, and the navigation to its full list. */
+/** Returns a section's title, and the navigation to its full list. */
 export function useSectionLink(home: Home, section: HomeSectionName) {
   const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -14,6 +15,7 @@ import {
 } from '../../components/leads/identitySchema';
 import { Notice } from '../../components/ui/Notice';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToast } from '../../hooks/useToast';
@@ -23,7 +25,6 @@ import type { VehicleDetail } from '../../services/generated/api';
 import { zIdentityCorrection } from '../../services/generated/zod.gen';
 import { useCorrectIdentityMutation } from '../../services/vehiclesApi';
 import { formatVehicleDescription, joinDetails } from '../../utils/formatting';
-import { pickChanges } from '../../utils/pickChanges';
 import { requireText } from '../../utils/validation';
 
 const correctionSchema = identitySchema.extend({
@@ -37,7 +38,7 @@ export function IdentityCorrectionForm({ vehicle: { id: vehicleId, subject } }: 
   const awaitMutation = useAwaitMutation();
   const [correctIdentity] = useCorrectIdentityMutation();
   const { savedId, attemptWrite } = useWriteAttempts();
-  const [initialSubject] = useState(subject);
+  const trackChanges = useChangeTracker<z.output<typeof identitySchema>>(toIdentityFields(subject));
   const [rejection, setRejection] = useState<RegistrationRejection>();
   const form = useZodForm(correctionSchema, { ...buildIdentityFormValues(subject), reason: '' });
   const { control, formState, setFocus } = form;
@@ -49,7 +50,7 @@ export function IdentityCorrectionForm({ vehicle: { id: vehicleId, subject } }: 
   );
 
   const submitForm = form.handleSubmit(async ({ reason, ...fields }) => {
-    const changes = pickChanges(fields, toIdentityFields(savedId ? subject : initialSubject));
+    const changes = trackChanges(fields);
     if (Object.keys(changes).length === 0) {
       showToast({ type: 'error', text: t('vehicles.identity.unchanged') });
       return;

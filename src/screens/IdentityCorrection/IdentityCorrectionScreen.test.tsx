@@ -10,7 +10,7 @@ async function openCorrectionForm() {
   backend.setResponse(route, vehicle);
   await pressButton('More actions');
   await pressButton('Correct vehicle details');
-  return { backend, route };
+  return { backend, route, vehicle };
 }
 
 test('sends the changed field and the reason', async () => {
@@ -34,4 +34,19 @@ test('sends no correction that changes nothing', async () => {
 
   await screen.findByText('Change at least one detail first.');
   expect(backend.getRequests(route)).toEqual([]);
+});
+
+test('does not undo a colleague’s correction after an id conflict', async () => {
+  const { backend, route, vehicle } = await openCorrectionForm();
+  backend
+    .setError(route, 409, { code: 'id_conflict' })
+    .setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, subject: { ...vehicle.subject, fuel: 'cng' } });
+  await fillField('Seller’s name', 'Rakesh Verma');
+  await fillField('Reason for the correction', 'As on the RC');
+  await pressButton('Save correction');
+  await screen.findByText(/CNG\sSave again/);
+
+  await pressButton('Save correction');
+
+  expect(Object.keys(backend.getBodies(route)[1])).toEqual(['customerName', 'id', 'reason']);
 });

@@ -24,7 +24,7 @@ function describeOrder({ subject, agreedPricePaise }: VehicleDetail, t: TFunctio
   );
 }
 
-/** Only a cancellation undoes a conversion, so the sheet also serves as its confirmation. */
+/** Renders the conversion form, which also serves as its confirmation. */
 export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -45,6 +45,9 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         vehicleId: result.data.id,
       });
     } else {
+      if (result.error.registrationNumber) {
+        form.setValue('registrationNumber', result.error.registrationNumber);
+      }
       setRejection({ error: result.error, registrationNumber: conversion.registrationNumber });
       setFieldError(form.setError, result.error, { registration_locked: 'registrationNumber' });
     }

@@ -44,7 +44,7 @@ test('sends a suggested reason with Lost', async () => {
   ]);
 });
 
-test('explains a refused status change', async () => {
+test('explains a rejected status change', async () => {
   const { backend, statusRoute } = await openStatusSheet();
   backend.setError(statusRoute, 409, { code: 'lead_converted' });
 

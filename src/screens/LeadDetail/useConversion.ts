@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -8,13 +7,13 @@ import {
   toIdentityFields,
 } from '../../components/leads/identitySchema';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import type { LeadDetail, VehicleDetail } from '../../services/generated/api';
 import { useConvertLeadMutation, useUpdateLeadMutation } from '../../services/leadsApi';
 import { useSetAgreedPriceMutation } from '../../services/paymentsApi';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import { moneySchema } from '../../utils/money';
-import { pickChanges } from '../../utils/pickChanges';
 
 export const conversionSchema = identitySchema
   .pick({ isUnregistered: true, confirmsClosedOrder: true })
@@ -28,21 +27,27 @@ export function useConversion(lead: LeadDetail) {
   const [convertLead] = useConvertLeadMutation();
   const [updateLead] = useUpdateLeadMutation();
   const [setAgreedPrice] = useSetAgreedPriceMutation();
-  const [initialFields] = useState(() => toIdentityFields(lead));
+  const trackChanges = useChangeTracker<ConversionFields>({
+    ...toIdentityFields(lead),
+    agreedPricePaise: lead.quotedPricePaise,
+  });
   const { savedId, attemptWrite } = useWriteAttempts();
   const { id: leadId, vehicleId } = lead;
   const { currentData: savedVehicle } = useGetVehicleQuery(savedId && vehicleId ? { vehicleId } : skipToken);
 
   async function changeOrder(
     vehicle: VehicleDetail,
-    { agreedPricePaise, ...fields }: ConversionFields,
+    { agreedPricePaise, ...leadChanges }: Partial<ConversionFields>,
   ): Promise<MutationResult<VehicleDetail>> {
-    const leadChanges = pickChanges(fields, toIdentityFields(vehicle.subject));
     let result: MutationResult = { status: 'sent', data: vehicle };
     if (leadChanges.registrationNumber !== undefined || leadChanges.isUnregistered !== undefined) {
       result = await awaitMutation(updateLead({ leadId, leadChanges }));
     }
-    if (result.status === 'sent' && agreedPricePaise !== vehicle.agreedPricePaise) {
+    if (
+      result.status === 'sent' &&
+      agreedPricePaise !== undefined &&
+      agreedPricePaise !== vehicle.agreedPricePaise
+    ) {
       result = await attemptWrite(id =>
         awaitMutation(setAgreedPrice({ vehicleId: vehicle.id, priceUpdate: { id, agreedPricePaise } })),
       );
@@ -51,13 +56,16 @@ export function useConversion(lead: LeadDetail) {
   }
 
   function saveConversion(conversion: ConversionFields): Promise<MutationResult<VehicleDetail>> {
+    const changes = trackChanges(conversion);
     if (savedVehicle) {
-      return changeOrder(savedVehicle, conversion);
+      return changeOrder(savedVehicle, changes);
     }
-    const { agreedPricePaise, ...fields } = conversion;
-    const changes = pickChanges(fields, initialFields);
+    const { agreedPricePaise, registrationNumber } = conversion;
+    const expectedRegistration = changes.registrationNumber ? undefined : registrationNumber;
     return attemptWrite(id =>
-      awaitMutation(convertLead({ leadId, leadConversion: { ...changes, id, agreedPricePaise } })),
+      awaitMutation(
+        convertLead({ leadId, leadConversion: { ...changes, id, agreedPricePaise, expectedRegistration } }),
+      ),
     );
   }
 

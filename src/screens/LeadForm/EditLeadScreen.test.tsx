@@ -34,7 +34,7 @@ test('searches for duplicates of changed values only', async () => {
   expect(backend.getRequests('GET /leads/duplicates')).toMatchObject([{ params: { phone: '9811122334' } }]);
 });
 
-test('refuses a year in the future', async () => {
+test('rejects a year in the future', async () => {
   await openEditForm();
 
   await fillField('Year', '2027');

@@ -15,6 +15,7 @@ import { RegistrationFields, type RegistrationRejection } from '../../components
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -22,7 +23,6 @@ import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { DuplicateMatch, LeadChanges, LeadDetail } from '../../services/generated/api';
 import { zLeadSource } from '../../services/generated/zod.gen';
-import { pickChanges } from '../../utils/pickChanges';
 
 interface LeadFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   title: string;
@@ -57,6 +57,7 @@ export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFo
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   // A live update must neither change what counts as edited nor hide a field that holds the user's input.
   const [initialLead] = useState(lead);
+  const trackChanges = useChangeTracker<LeadFields>(lead && toLeadFields(lead));
   const [rejection, setRejection] = useState<RegistrationRejection>();
   const isIdentityLocked = lead && initialLead?.isIdentityLocked;
   const optionalLabel = (
@@ -71,7 +72,7 @@ export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFo
     );
 
   const submitForm = form.handleSubmit(async fields => {
-    const result = await onSave(fields, pickChanges(fields, initialLead ? toLeadFields(initialLead) : {}));
+    const result = await onSave(fields, trackChanges(fields));
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();

@@ -36,7 +36,7 @@ test('shows an inline error when the phone has nine digits', async () => {
   expect(await screen.findByText('Enter a phone number of 10 to 15 digits')).toBeOnTheScreen();
 });
 
-test('keeps the input when the server refuses the lead', async () => {
+test('keeps the input when the server rejects the lead', async () => {
   await openNewLeadForm(new FakeBackend().setError('POST /leads', 422, { code: 'validation_failed' }));
 
   await submitLead({ name: 'Rakesh Sharma' });

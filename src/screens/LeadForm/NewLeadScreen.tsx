@@ -2,14 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import { LeadForm } from './LeadForm';
-import { EMPTY_LEAD_VALUES, type LeadFields, toLeadFields } from './leadSchema';
+import { EMPTY_LEAD_VALUES, type LeadFields } from './leadSchema';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useFormWrite } from '../../hooks/useFormWrite';
 import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useGetLeadQuery, useUpdateLeadMutation } from '../../services/leadsApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/formatting';
-import { pickChanges } from '../../utils/pickChanges';
 
 export function NewLeadScreen({ route }: StackScreenProps<'NewLead'>) {
   const { t } = useTranslation();
@@ -20,11 +19,10 @@ export function NewLeadScreen({ route }: StackScreenProps<'NewLead'>) {
   const summary =
     savedLead && joinDetails(savedLead.customerName, savedLead.formattedPhone, savedLead.registrationNumber);
 
-  function saveLead(fields: LeadFields): Promise<SubmitResult> {
+  function saveLead(fields: LeadFields, leadChanges: Partial<LeadFields>): Promise<SubmitResult> {
     if (!savedId) {
       return submitFormWrite({ type: 'createLead', body: fields }, t('leads.form.added'));
     }
-    const leadChanges = pickChanges(fields, savedLead ? toLeadFields(savedLead) : {});
     return awaitMutation(updateLead({ leadId: savedId, leadChanges }), t('leads.form.saved'));
   }
 

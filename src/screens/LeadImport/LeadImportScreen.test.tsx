@@ -201,7 +201,7 @@ test.each([
   [{ code: 'import_password_protected' }, /has a password/],
   [{ code: 'import_malformed_row', rowNumber: 12 }, /Row 12 has a stray quotation mark/],
   [{ code: 'request_too_large' }, /larger than 5 MB/],
-] as const)('explains a file refused with %j', async (error, expectedText) => {
+] as const)('explains a file rejected with %j', async (error, expectedText) => {
   const { backend } = await openImport();
   backend.setError(PREVIEW_ROUTE, 422, error);
 
@@ -210,7 +210,7 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('refuses a file over 5 MB without uploading it', async () => {
+test('rejects a file over 5 MB without uploading it', async () => {
   const { backend, platform } = await openImport();
   platform.documentPicker.pickSpreadsheet.mockResolvedValue(
     buildPickedDocument({ sizeBytes: 5 * 1024 * 1024 + 1 }),

@@ -40,7 +40,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
 
   function openNewLead(): void {
     navigation.navigate('NewLead', { phone: phoneSchema.safeParse(searchText).data });
-    // The search could hide the saved lead.
+    // Clear the search text, because the new lead may not match it.
     setSearchText('');
   }
 

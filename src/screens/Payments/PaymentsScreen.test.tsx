@@ -45,7 +45,7 @@ test('retries a payment with the same id', async () => {
   expect(retries).toEqual([firstRequest]);
 });
 
-test.each(['', '0', '18k'])('refuses the amount "%s"', async text => {
+test.each(['', '0', '18k'])('rejects the amount "%s"', async text => {
   await openPayments();
   await pressButton('Record payment');
 

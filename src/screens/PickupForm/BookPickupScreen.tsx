@@ -3,9 +3,10 @@ import { addDays } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { PickupForm } from './PickupForm';
-import { type PickupFields, toPickupFields } from './pickupSchema';
+import type { PickupFields } from './pickupSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useWriteAttempts } from '../../hooks/useWriteAttempts';
@@ -14,7 +15,6 @@ import { useBookPickupMutation, useGetPickupQuery, useUpdatePickupMutation } fro
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/formatting';
-import { pickChanges } from '../../utils/pickChanges';
 
 interface BookingFormProps {
   vehicle: VehicleDetail;
@@ -29,6 +29,7 @@ function BookingForm({ vehicle, previousPickup }: BookingFormProps) {
   const awaitMutation = useAwaitMutation();
   const dates = useDateFormatter();
   const [updatePickup] = useUpdatePickupMutation();
+  const trackChanges = useChangeTracker<PickupFields>();
   const { savedId, attemptWrite } = useWriteAttempts();
   const { currentData: savedPickup } = useGetPickupQuery(savedId ? { pickupId: savedId } : skipToken);
   const summary =
@@ -36,6 +37,7 @@ function BookingForm({ vehicle, previousPickup }: BookingFormProps) {
     joinDetails(savedPickup.agent.name, dates.formatPickupTime(savedPickup), savedPickup.address);
 
   function savePickup(fields: PickupFields): Promise<MutationResult<{ id: string }>> {
+    const pickupChanges = trackChanges(fields);
     if (!savedId) {
       return attemptWrite(id =>
         awaitMutation(
@@ -44,7 +46,6 @@ function BookingForm({ vehicle, previousPickup }: BookingFormProps) {
         ),
       );
     }
-    const pickupChanges = pickChanges(fields, savedPickup ? toPickupFields(savedPickup, dates) : {});
     return awaitMutation(updatePickup({ pickupId: savedId, pickupChanges }), t('pickups.form.updated'));
   }
 

@@ -38,3 +38,17 @@ test('keeps the form when the agent is no longer available', async () => {
   expect(await screen.findByText(/That person can no longer be given this work/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /Vikram Singh/ })).toBeChecked();
 });
+
+test('sends the original agent again after a lost response to a reassignment', async () => {
+  const { backend, pickup } = await openEditForm();
+  await selectOption(/Vikram Singh/);
+  await pressButton('Save changes');
+
+  await selectOption(new RegExp(pickup.agent.name));
+  await pressButton('Save changes');
+
+  expect(backend.getBodies(`PATCH /pickups/${pickup.id}`)).toEqual([
+    { agentId: OTHER_AGENT.id },
+    { agentId: pickup.agent.id },
+  ]);
+});

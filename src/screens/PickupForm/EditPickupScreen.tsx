@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickupForm } from './PickupForm';
-import { toPickupFields } from './pickupSchema';
+import { type PickupFields, toPickupFields } from './pickupSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PickupDetail } from '../../services/generated/api';
 import { useGetPickupQuery, useUpdatePickupMutation } from '../../services/pickupsApi';
 import type { StackScreenProps } from '../../types/navigation';
-import { pickChanges } from '../../utils/pickChanges';
 
 function EditPickupForm({ pickup }: { pickup: PickupDetail }) {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ function EditPickupForm({ pickup }: { pickup: PickupDetail }) {
   const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
   const [updatePickup] = useUpdatePickupMutation();
-  const [initialFields] = useState(() => toPickupFields(pickup, dates));
+  const trackChanges = useChangeTracker<PickupFields>(toPickupFields(pickup, dates));
   const { id: pickupId, subject, scheduledAt, slot, agent, locality, street } = pickup;
 
   return (
@@ -29,7 +28,7 @@ function EditPickupForm({ pickup }: { pickup: PickupDetail }) {
       defaultValues={{ day: new Date(scheduledAt), slot, agentId: agent.id, locality, street }}
       onSave={fields =>
         awaitMutation(
-          updatePickup({ pickupId, pickupChanges: pickChanges(fields, initialFields) }),
+          updatePickup({ pickupId, pickupChanges: trackChanges(fields) }),
           t('pickups.form.updated'),
         )
       }

@@ -40,7 +40,7 @@ export function PickupForm({ subject, defaultValues, onSave, onSaved, ...screenP
   const date = formatPickupDate(watch('day'), dates);
   const selectedLocality = watch('locality');
 
-  // A `slot_in_past` error applies to one date.
+  // Clear a `slot_in_past` error when the date changes, because it applied to the previous date.
   useEffect(() => clearErrors('slot'), [clearErrors, date]);
 
   const submitForm = handleSubmit(async ({ slot, agentId, locality, street }) => {

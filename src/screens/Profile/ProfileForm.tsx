@@ -9,6 +9,7 @@ import { IconRow, MenuRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -16,7 +17,6 @@ import { useUpdateOwnAccountMutation } from '../../services/accountsApi';
 import type { AccountDetail } from '../../services/generated/api';
 import { profileSchema } from '../../utils/accountSchemas';
 import { formatJob } from '../../utils/formatJob';
-import { pickChanges } from '../../utils/pickChanges';
 
 export function ProfileForm({ account }: { account: AccountDetail }) {
   const { t } = useTranslation();
@@ -25,10 +25,11 @@ export function ProfileForm({ account }: { account: AccountDetail }) {
   const [updateOwnAccount] = useUpdateOwnAccountMutation();
   const [initialFields] = useState({ name: account.name, phone: account.formattedPhone ?? '' });
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(profileSchema, initialFields);
+  const trackChanges = useChangeTracker<typeof initialFields>(initialFields);
   const discardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async fields => {
-    const profileChanges = pickChanges(fields, initialFields);
+    const profileChanges = trackChanges(fields);
     const result = await awaitMutation(updateOwnAccount({ profileChanges }), t('account.profile.saved'));
     if (result.status === 'sent') {
       discardGuard.allowLeaving();

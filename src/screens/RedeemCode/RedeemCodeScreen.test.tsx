@@ -12,13 +12,13 @@ async function submitCode(backend, password = 'a new password') {
   await pressButton('Join');
 }
 
-test('refuses a password of 7 characters', async () => {
+test('rejects a password of 7 characters', async () => {
   await submitCode(new FakeBackend(), '1234567');
 
   expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
 });
 
-test('keeps the input when the code is refused', async () => {
+test('keeps the input when the code is rejected', async () => {
   await submitCode(new FakeBackend().setError('POST /auth/redeem-code', 422, { code: 'invalid_code' }));
 
   expect(await screen.findByRole('alert', { name: /This code is wrong/ })).toBeOnTheScreen();

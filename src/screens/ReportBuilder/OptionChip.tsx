@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/ui/ChipGroup';
 
-/** A chip that fades when it is disabled. The press animation owns the chip's own opacity. */
+/** Renders a chip that fades when it is disabled. The press animation owns the chip's own opacity. */
 export function OptionChip(chipProps: ComponentProps<typeof Chip>) {
   return (
     <View style={chipProps.disabled && styles.disabled}>

@@ -75,7 +75,7 @@ test('disables a metric that a filter does not apply to', async () => {
   expect(screen.getByRole('checkbox', { name: 'Tasks on time' })).toBeDisabled();
 });
 
-test('refuses a range that is too long for the grouping', async () => {
+test('rejects a range that is too long for the grouping', async () => {
   const { backend } = await openBuilder();
   await selectOption('Day');
   await selectOption('This financial year');
@@ -86,7 +86,7 @@ test('refuses a range that is too long for the grouping', async () => {
   expect(backend.getRequests('POST /reports/run')).toEqual([]);
 });
 
-test('refuses a report without a metric', async () => {
+test('rejects a report without a metric', async () => {
   const { user, backend } = await openBuilder();
   await user.press(screen.getByRole('checkbox', { name: 'Leads added' }));
   expect(screen.getByText('Choose at least one metric')).toBeOnTheScreen();

@@ -42,7 +42,7 @@ function ReportForm({ title, options, initialDefinition, onSubmit }: ReportFormP
         ? t('reports.builder.metricRequired')
         : describeGroupingConflict(options, definition, definition.groupBy);
     if (errorText) {
-      // The inline error may be scrolled out of view.
+      // Also show a toast, because the inline error may be scrolled out of view.
       showToast({ type: 'error', text: errorText });
       return;
     }

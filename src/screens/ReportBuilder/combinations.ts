@@ -8,7 +8,7 @@ function supportsGrouping(options: ReportOptions, metric: Metric, grouping: Grou
   return options.groupings.some(option => option.grouping === grouping && option.metrics.includes(metric));
 }
 
-/** The selected grouping or filter that `metric` does not support. */
+/** Returns the selected grouping or filter that `metric` does not support. */
 export function findConflictingGrouping(
   options: ReportOptions,
   { groupBy, filters = {} }: ReportDefinition,
@@ -26,7 +26,7 @@ export function findConflictingGrouping(
     .find(grouping => !supportsGrouping(options, metric, grouping));
 }
 
-/** Why the definition cannot be grouped or filtered by `grouping`, or undefined if it can. */
+/** Returns why the definition cannot be grouped or filtered by `grouping`, or undefined if it can. */
 export function describeGroupingConflict(
   options: ReportOptions,
   definition: ReportDefinition,

@@ -14,7 +14,10 @@ interface ReportChartProps {
   column: ReportColumn;
 }
 
-/** Omits null values at both ends, and the zeros of future periods, which would look like a decline. */
+/**
+ * Returns the chart's points. Omits null values at both ends, and the zeros of future periods, which would
+ * look like a decline.
+ */
 function listPoints({ groups, column }: ReportChartProps, today: Date): TimeSeriesPoint[] {
   const points = groups.flatMap(({ period }, index) =>
     period ? { period, value: column.values[index] ?? null } : [],

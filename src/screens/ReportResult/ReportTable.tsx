@@ -20,7 +20,7 @@ interface ReportTableProps {
   onSelectMetric(metric: Metric): void;
 }
 
-/** The label column is fixed, and the metric columns scroll horizontally. */
+/** Renders a table whose label column is fixed and whose metric columns scroll horizontally. */
 export function ReportTable({
   result: { groups, columns },
   groupBy,

@@ -20,7 +20,7 @@ export function formatGroupLabel(
   return name ?? i18n.t('reports.result.noDepartment');
 }
 
-/** Omits the year from days and weeks when every period is in the same year. */
+/** Returns the group labels, without the year if all days or weeks are in the same year. */
 export function formatGroupLabels(groups: ReportGroup[]): string[] {
   const dates = groups.flatMap(({ period }) => (period ? [period.startDate, period.endDate] : []));
   const years = new Set(dates.map(date => getYear(parseISO(date))));

@@ -15,7 +15,7 @@ function CurrentBooking({ pickupId }: { pickupId: string }) {
   const dates = useDateFormatter();
   const { data: pickup, isFetching, isError } = useGetPickupQuery({ pickupId });
 
-  // A cached response may predate the change.
+  // Render only a fresh response, because a cached one may predate the change.
   return (
     pickup &&
     !isFetching &&

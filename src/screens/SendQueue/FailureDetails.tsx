@@ -11,23 +11,23 @@ import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import type { QueueItem } from '../../redux/sendQueue/types';
 import { getAttachments, getFreeText } from '../../redux/sendQueue/writeProperties';
 
-/** The item's error, and the text and attachments that discarding it would delete. */
+/** Renders the item's error, and the text and attachments that discarding it would delete. */
 export function FailureDetails({ item }: { item: QueueItem }) {
   const { id, write, rejection } = item;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const lastError = useAppSelector(state => selectAttempts(state)[id]?.lastError);
   const attachments = getAttachments(write);
-  const refusedFile = attachments.find(attachment => attachment.id === rejection?.attachmentId);
+  const rejectedFile = attachments.find(attachment => attachment.id === rejection?.attachmentId);
   const freeText = getFreeText(write);
 
-  if (refusedFile) {
+  if (rejectedFile) {
     return (
       <>
         <Text variant="small">
-          {t(rejection?.code === 'file_missing' ? 'queue.fileMissing' : 'queue.fileRefused')}
+          {t(rejection?.code === 'file_missing' ? 'queue.fileMissing' : 'queue.fileRejected')}
         </Text>
-        <MediaGrid items={[refusedFile]} columnCount={EVIDENCE_COLUMN_COUNT} />
+        <MediaGrid items={[rejectedFile]} columnCount={EVIDENCE_COLUMN_COUNT} />
       </>
     );
   }

@@ -9,7 +9,7 @@ import { useGetVehicleQuery } from '../../services/vehiclesApi';
 export function HoldStatus({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation();
   const { data: vehicle, isFetching, isError } = useGetVehicleQuery({ vehicleId });
-  // A cached response may predate the hold.
+  // Trust only a fresh response, because a cached one may predate the hold.
   const isReleased = vehicle?.holdReason === null && !isFetching && !isError;
   if (isReleased) {
     return (

@@ -5,6 +5,7 @@ import { useStyles } from './styles';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Row } from '../../components/ui/Stack';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToast } from '../../hooks/useToast';
 import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -12,12 +13,22 @@ import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import {
   discardItem,
   type ItemThunk,
+  restoreAsDrafts,
   retryAsEvidence,
   retryItem,
-  retryWithoutRefusedFile,
+  retryWithoutRejectedFile,
 } from '../../redux/sendQueue/itemThunks';
 import type { QueueItem } from '../../redux/sendQueue/types';
-import { isFinalRejection } from '../../services/apiError';
+import { getWriteStage, type StageWrite } from '../../redux/sendQueue/writeProperties';
+import { type ApiError, isFinalRejection } from '../../services/apiError';
+
+/** After these rejections, a move succeeds only if the user reviews its checklist. */
+const CHECKLIST_ERROR_CODES: ApiError['code'][] = [
+  'certificate_in_use',
+  'registration_changed',
+  'requirements_not_met',
+  'scrapping_certificate_in_use',
+];
 
 interface ItemActionsProps {
   item: QueueItem;
@@ -29,6 +40,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const navigation = useStackNavigation();
   const showToast = useToast();
   const hasNetwork = useAppSelector(selectHasNetwork);
   const status = useAppSelector(state => selectAttempts(state)[item.id]?.status);
@@ -38,6 +50,8 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const { write, rejection } = item;
   const hasFiles = 'attachments' in write && write.attachments.length > 0;
   const isEvidence = write.type === 'addEvidence';
+  const needsReview =
+    write.type === 'advanceStage' && rejection !== null && CHECKLIST_ERROR_CODES.includes(rejection.code);
   const canRetry = rejection ? !isFinalRejection(rejection) : hasNetwork && status === 'backingOff';
   const canSkipFile =
     hasFiles && rejection?.attachmentId !== undefined && (!isEvidence || write.attachments.length > 1);
@@ -46,6 +60,18 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   async function applyDecision(thunk: ItemThunk): Promise<void> {
     closeSheet();
     if (!(await dispatch(thunk))) {
+      showToast({ type: 'error', text: t('errors.storage_failed') });
+    }
+  }
+
+  async function openChecklist(move: StageWrite): Promise<void> {
+    if (await dispatch(restoreAsDrafts(item))) {
+      navigation.navigate('StageForm', {
+        vehicleId: move.vehicleId,
+        stage: getWriteStage(move),
+        mode: 'advance',
+      });
+    } else {
       showToast({ type: 'error', text: t('errors.storage_failed') });
     }
   }
@@ -66,8 +92,8 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
           {canRetry && (
             <Button
               {...buttonProps}
-              label={t('queue.retry')}
-              onPress={() => applyDecision(retryItem(item))}
+              label={t(needsReview ? 'queue.openChecklist' : 'queue.retry')}
+              onPress={() => (needsReview ? openChecklist(write) : applyDecision(retryItem(item)))}
             />
           )}
           {canSkipFile && (
@@ -81,7 +107,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
             <Button
               {...buttonProps}
               label={t('queue.evidence.action')}
-              // Evidence omits the checklist's answers, which a retry could still send.
+              // Ask first if a retry is possible, because added evidence omits the checklist's answers.
               onPress={() =>
                 canRetry ? setOpenSheet('evidence') : applyDecision(retryAsEvidence(item, write))
               }
@@ -108,7 +134,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
           title={t('queue.skipFile.title')}
           message={t('queue.skipFile.message')}
           confirmLabel={t('queue.skipFile.action')}
-          onConfirm={() => applyDecision(retryWithoutRefusedFile(item, write))}
+          onConfirm={() => applyDecision(retryWithoutRejectedFile(item, write))}
           onClose={closeSheet}
         />
       )}

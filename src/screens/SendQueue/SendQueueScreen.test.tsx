@@ -39,7 +39,7 @@ test('deletes the item and its files only after the discard is confirmed', async
   expect(platform.fileStore.fileNames.size).toBe(0);
 });
 
-test('sends a refused item again on Retry', async () => {
+test('sends a rejected item again on Retry', async () => {
   const { backend, moveRoute, vehicle, setOnline } = await queueMove();
   backend.setError(moveRoute, 403, { code: 'forbidden' });
   await setOnline(true);
@@ -133,4 +133,16 @@ test('a vehicle with a rejected move links to the queue instead of a second chec
 
   expect(await screen.findByRole('button', { name: 'See what wasn’t sent' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Advance stage' })).not.toBeOnTheScreen();
+});
+
+test('opens a move with an unmet requirement as a checklist with its photos', async () => {
+  const { backend, moveRoute, platform, setOnline } = await queueMove();
+  backend.setError(moveRoute, 422, { code: 'requirements_not_met' });
+  await setOnline(true);
+  await pressButton(/1 not sent/);
+
+  await pressButton('Open checklist');
+
+  expect(await screen.findAllByRole('button', { name: /^Photo \d, Depollution/ })).toHaveLength(2);
+  expect(platform.fileStore.fileNames.size).toBe(2);
 });

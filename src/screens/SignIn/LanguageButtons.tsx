@@ -5,7 +5,7 @@ import { Row } from '../../components/ui/Stack';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 
-/** One button for each other language, for a user who cannot read the current one. */
+/** Renders one button for each other language, for a user who cannot read the current one. */
 export function LanguageButtons() {
   const styles = useStyles();
   const { language } = useLanguage();

@@ -24,7 +24,7 @@ export function useSignInForm() {
   const { crashReporter } = usePlatform();
   const getErrorMessage = useErrorMessage();
   const form = useZodForm(signInSchema, { email: '', password: '' });
-  // Translated on render, because the language can change on this screen.
+  // Store the error, not its text, because the language can change on this screen.
   const [signInError, setSignInError] = useState<unknown>(null);
 
   function submitForm(): Promise<void> {

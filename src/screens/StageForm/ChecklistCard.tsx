@@ -14,12 +14,14 @@ import type { ChecklistAnswer, ChecklistItem, ChecklistRequirement } from '../..
 interface ChecklistCardProps {
   control: StageDraftControl;
   requirement: ChecklistRequirement;
+  onToggle(item: ChecklistItem): void;
 }
 
 /** Shows checkboxes when there is one possible answer, and a choice per item otherwise. */
 export function ChecklistCard({
   control,
   requirement: { answers, requiredItems, optionalItems },
+  onToggle,
 }: ChecklistCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function ChecklistCard({
   function toggleAnswer(item: ChecklistItem, answer: ChecklistAnswer | undefined): void {
     const { [item]: currentAnswer, ...otherAnswers } = field.value;
     field.onChange(answer === currentAnswer ? otherAnswers : { ...otherAnswers, [item]: answer });
+    onToggle(item);
   }
 
   function renderItem(item: ChecklistItem) {

@@ -27,7 +27,7 @@ test('accepts a gallery video of 60 s and 50 MB', async () => {
 test.each([
   [{ durationSeconds: 61 }, 'Videos can be up to 60 seconds long.'],
   [{ sizeBytes: MAX_FILE_BYTES + 1 }, 'Videos can be up to 50 MB.'],
-])('refuses a gallery video with %j', async (overrides, expectedMessage) => {
+])('rejects a gallery video with %j', async (overrides, expectedMessage) => {
   const { platform } = await openStageForm(DEPOLLUTION);
 
   await pickGalleryVideo(platform, overrides);

@@ -46,6 +46,8 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
   const { form, hasSaveFailed } = draftForm;
   const { control } = form;
   const isCorrection = mode === 'correction';
+  const newAgent =
+    vehicle.stage === 'pickup_scheduled' && vehicle.pickups.find(({ id }) => id === vehicle.pickupId)?.agent;
   const earlierAttempt = savedRecord && {
     summary: describeStageEntry(savedRecord, t),
     hint: isCorrection ? undefined : t('vehicles.correction.earlierAttemptHint'),
@@ -93,7 +95,11 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
           isAnnounced
           tone="warning"
           icon="warning"
-          title={t('queue.drafts.outdatedTitle')}
+          title={
+            newAgent
+              ? t('errors.pickup_reassigned', { assigneeName: newAgent.name })
+              : t('queue.drafts.outdatedTitle')
+          }
           message={t(addEvidence ? 'queue.evidence.offerMessage' : 'queue.drafts.outdatedMessage')}
         />
       )}
@@ -116,7 +122,13 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
           />
         );
       })}
-      {definition.checklist && <ChecklistCard control={control} requirement={definition.checklist} />}
+      {definition.checklist && (
+        <ChecklistCard
+          control={control}
+          requirement={definition.checklist}
+          onToggle={draftForm.markItemTapped}
+        />
+      )}
       {definition.media.map(requirement => (
         <MediaCard
           key={requirement.category}

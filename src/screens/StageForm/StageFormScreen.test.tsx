@@ -26,7 +26,7 @@ test('sends the weight as a number', async () => {
   ]);
 });
 
-test.each(['0', '1040,5'])('refuses the weight %p', async text => {
+test.each(['0', '1040,5'])('rejects the weight %p', async text => {
   await openStageForm(RECEIPT);
 
   await submitWeight(text);

@@ -11,7 +11,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Balance, VehicleDetail } from '../../services/generated/api';
 import { formatMoney } from '../../utils/money';
 
-/** The owner's name and the chassis and engine numbers are verified against these photos. */
+/** Renders the photos against which the owner's name and the chassis and engine numbers are verified. */
 function RegistrationDocumentCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const photos = vehicle.evidence

@@ -39,7 +39,7 @@ test('uploads the photos and sends their ids with the location', async () => {
   expect(backend.getRequests('POST /media')).toHaveLength(5);
 });
 
-test('refuses three vehicle photos', async () => {
+test('rejects three vehicle photos', async () => {
   const { backend, moveRoute, user } = await openStageForm(COLLECTION);
 
   await submitCollection(user, 3);

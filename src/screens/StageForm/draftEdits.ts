@@ -1,8 +1,12 @@
 import { getDraftMedia } from './stageDraft';
-import { getDraftAttachments, type StageDraft, type StoredDraft } from '../../redux/sendQueue/drafts';
+import {
+  getDraftAttachments,
+  type StageDraft,
+  type StoredDraft,
+  toDraftFields,
+} from '../../redux/sendQueue/drafts';
 import type { QueueItem } from '../../redux/sendQueue/types';
 import type { ChecklistAnswer } from '../../services/generated/api';
-import { zStageField } from '../../services/generated/zod.gen';
 import type { Attachment } from '../../services/mediaUpload';
 import { pickChanges } from '../../utils/pickChanges';
 
@@ -19,15 +23,15 @@ export function getDraftEdits(draft: StageDraft, initialDraft: StageDraft): Draf
   const typedFields = Object.fromEntries(
     (draft.typedFields ?? []).map(field => [field, draft.fields[field]]),
   );
-  const removedAnswers = Object.fromEntries(Object.keys(initialDraft.checklist).map(item => [item, null]));
+  const changedItems = Object.keys({ ...initialDraft.checklist, ...draft.checklist }).filter(
+    item => draft.checklist[item] !== initialDraft.checklist[item],
+  );
   const mediaIds = getDraftMedia(draft).map(({ id }) => id);
   const initialMediaIds = getDraftMedia(initialDraft).map(({ id }) => id);
   return {
     fields: { ...pickChanges(draft.fields, initialDraft.fields), ...typedFields },
     checklistChanges: Object.fromEntries(
-      Object.entries({ ...removedAnswers, ...draft.checklist }).filter(
-        ([item, answer]) => answer !== initialDraft.checklist[item],
-      ),
+      [...changedItems, ...(draft.tappedItems ?? [])].map(item => [item, draft.checklist[item] ?? null]),
     ),
     attachments: getDraftAttachments(draft).filter(({ id }) => !initialMediaIds.includes(id)),
     removedMediaIds: initialMediaIds.filter(id => !mediaIds.includes(id)),
@@ -35,9 +39,8 @@ export function getDraftEdits(draft: StageDraft, initialDraft: StageDraft): Draf
 }
 
 export function getCorrectionEdits({ body, attachments }: QueueItem<'correctStage'>['write']): DraftEdits {
-  const sentFields = zStageField.options.filter(field => body[field] !== undefined && body[field] !== null);
   return {
-    fields: Object.fromEntries(sentFields.map(field => [field, String(body[field])])),
+    fields: toDraftFields(body),
     checklistChanges: { ...body.checklist, ...body.checklistChanges },
     attachments,
     removedMediaIds: body.supersededMediaIds ?? [],
@@ -60,6 +63,11 @@ export function applyDraftEdits(draft: StageDraft, edits: DraftEdits): StageDraf
 
 /** Returns `currentValues` with the edits of `draft`, which may have started from older values. */
 export function rebaseDraft({ values, initialValues }: StoredDraft, currentValues: StageDraft): StageDraft {
-  const { note, typedFields } = values;
-  return { ...applyDraftEdits(currentValues, getDraftEdits(values, initialValues)), note, typedFields };
+  const { note, typedFields, tappedItems } = values;
+  return {
+    ...applyDraftEdits(currentValues, getDraftEdits(values, initialValues)),
+    note,
+    typedFields,
+    tappedItems,
+  };
 }

@@ -67,7 +67,7 @@ test('does not submit while a file is being imported', async () => {
   expect(backend.getRequests(moveRoute)).toEqual([]);
 });
 
-test('adds the photos as evidence when the open form is refused with 409', async () => {
+test('adds the photos as evidence when the open form is rejected with 409', async () => {
   const { backend, moveRoute, vehicle } = await openStageForm(DEPOLLUTION);
   const evidenceRoute = `POST /vehicles/${vehicle.id}/evidence`;
   backend.setError(moveRoute, 409, { code: 'stage_conflict' }).setResponse(evidenceRoute, vehicle);

@@ -2,14 +2,13 @@ import { getDraftEdits } from './draftEdits';
 import type { LocationFix } from '../../platform/location';
 import { getDraftAttachments, type StageDraft } from '../../redux/sendQueue/drafts';
 import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
-import type { Stage, StageValues } from '../../services/generated/api';
+import type { Stage, StageValues, VehicleDetail } from '../../services/generated/api';
 import { parseWeight } from '../../utils/numbers';
 import { getPreviousStage } from '../../utils/stages';
 
 interface StageSubmission {
-  vehicleId: string;
+  vehicle: VehicleDetail;
   stage: Stage;
-  expectedRevision: number;
   draft: StageDraft;
 }
 
@@ -18,17 +17,18 @@ function parseFields({ weightKg, ...textFields }: StageDraft['fields']): StageVa
 }
 
 export function buildAdvanceWrite(
-  { vehicleId, stage, expectedRevision, draft }: StageSubmission,
+  { vehicle, stage, draft }: StageSubmission,
   location: LocationFix | null,
 ): QueueableWrite {
   return {
     type: 'advanceStage',
-    vehicleId,
+    vehicleId: vehicle.id,
     attachments: getDraftAttachments(draft),
     body: {
       ...parseFields(draft.fields),
       expectedStage: getPreviousStage(stage) ?? stage,
-      expectedRevision,
+      expectedRevision: vehicle.revision,
+      expectedRegistration: vehicle.subject.registrationNumber ?? undefined,
       checklist: draft.checklist,
       location,
       note: draft.note,
@@ -36,20 +36,20 @@ export function buildAdvanceWrite(
   };
 }
 
-/** Includes only the user's edits of `initialDraft`, so that it cannot undo a colleague's correction. */
+/** Returns a write of only the user's edits, so that it cannot undo a colleague's correction. */
 export function buildCorrectionWrite(
-  { vehicleId, stage, expectedRevision, draft }: StageSubmission,
+  { vehicle, stage, draft }: StageSubmission,
   initialDraft: StageDraft,
 ): QueueableWrite {
   const { fields, checklistChanges, attachments, removedMediaIds } = getDraftEdits(draft, initialDraft);
   return {
     type: 'correctStage',
-    vehicleId,
+    vehicleId: vehicle.id,
     attachments,
     body: {
       ...parseFields(fields),
       stage,
-      expectedRevision,
+      expectedRevision: vehicle.revision,
       checklistChanges,
       supersededMediaIds: removedMediaIds,
       reason: draft.note,

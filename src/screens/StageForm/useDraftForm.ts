@@ -14,6 +14,7 @@ import { toWriteSubject } from '../../redux/sendQueue/findSubject';
 import { putDraft, removeDraft } from '../../redux/sendQueue/unsentWork';
 import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 import type {
+  ChecklistItem,
   StageDefinition,
   StageField,
   StageRecordDetail,
@@ -27,7 +28,7 @@ export interface StageFormOptions {
   mode: StageFormMode;
 }
 
-// It is printed in the audit file, which is in English.
+// This value is not translated, because the audit file prints it and is in English.
 const NEVER_REGISTERED_REFERENCE = 'Never registered';
 
 // The form mutates its values in place, and the store freezes what it receives.
@@ -35,7 +36,7 @@ function cloneValues(values: StageDraft): StageDraft {
   return JSON.parse(JSON.stringify(values));
 }
 
-/** The checklist's form, which starts from the stored draft and stores every change. */
+/** Returns the checklist's form, which starts from the stored draft and stores every change. */
 export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
@@ -107,6 +108,11 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
     markFieldTyped: (field: StageField) => {
       if (mode === 'correction') {
         form.setValue('typedFields', [...new Set([...(form.getValues('typedFields') ?? []), field])]);
+      }
+    },
+    markItemTapped: (item: ChecklistItem) => {
+      if (mode === 'correction') {
+        form.setValue('tappedItems', [...new Set([...(form.getValues('tappedItems') ?? []), item])]);
       }
     },
     /** Replaces this draft with a draft correction of `savedEntry`. Resolves to whether that was stored. */

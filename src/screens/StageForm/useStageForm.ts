@@ -37,7 +37,7 @@ export function useStageForm(options: StageFormOptions) {
   const [isLocationDenied, setIsLocationDenied] = useState(false);
   const [isInQueue, setIsInQueue] = useState(false);
   const [importCount, setImportCount] = useState(0);
-  const [hasFinalRefusal, setHasFinalRefusal] = useState(false);
+  const [hasFinalRejection, setHasFinalRejection] = useState(false);
   const [weightToConfirm, setWeightToConfirm] = useState<number | null>(null);
   const confirmedWeight = useRef<number | null>(null);
   const submittedLocation = useRef<LocationFix | null>(null);
@@ -53,7 +53,7 @@ export function useStageForm(options: StageFormOptions) {
   const hasAttachments = getDraftAttachments(form.getValues()).length > 0;
   // After a lost response, the vehicle shows this form's own write.
   const ownRecord = vehicle.stageRecords.find(record => record.id === (savedId ?? writeId));
-  const isOutdated = !isBusy && !ownRecord && (hasFinalRefusal || isStageUnavailable(options));
+  const isOutdated = !isBusy && !ownRecord && (hasFinalRejection || isStageUnavailable(options));
 
   async function submitAndLeave(write: QueueableWrite, successText: string): Promise<void> {
     setIsInQueue(true);
@@ -65,7 +65,7 @@ export function useStageForm(options: StageFormOptions) {
       return;
     }
     setIsInQueue(false);
-    setHasFinalRefusal(wasRefused => wasRefused || isFinalRejection(result.error));
+    setHasFinalRejection(wasRejected => wasRejected || isFinalRejection(result.error));
     setFieldError(form.setError, result.error, {
       certificate_in_use: 'fields.certificateNo',
       scrapping_certificate_in_use: 'fields.scrappingCertificateNo',
@@ -103,7 +103,7 @@ export function useStageForm(options: StageFormOptions) {
     if (unusualWeight !== null && unusualWeight !== confirmedWeight.current) {
       return setWeightToConfirm(unusualWeight);
     }
-    const submission = { vehicleId: vehicle.id, stage, expectedRevision: vehicle.revision, draft };
+    const submission = { vehicle, stage, draft };
     if (mode === 'correction') {
       return submitAndLeave(
         buildCorrectionWrite(submission, draftForm.initialValues),

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -22,10 +23,19 @@ export function CommentComposer({ task, onSent }: { task: TaskDetail; onSent(): 
   const { colors } = useTheme();
   const awaitMutation = useAwaitMutation();
   const [updateComment] = useUpdateCommentMutation();
-  const { savedId, clearSavedId, submitFormWrite, sendLater } = useFormWrite();
+  const { savedId, startNewWrite, submitFormWrite, sendLater } = useFormWrite();
   const draft = useCommentDraft();
-  const discardGuard = useDiscardGuard(draft.inputProps.value.trim() !== '');
+  const hasText = draft.inputProps.value.trim() !== '';
+  const discardGuard = useDiscardGuard(hasText);
   const { isSubmitting } = draft.form.formState;
+
+  // Text that is typed into an emptied field is a new comment, not a change to an earlier attempt.
+  const handleEmptyField = useEffectEvent(startNewWrite);
+  useEffect(() => {
+    if (!hasText) {
+      handleEmptyField();
+    }
+  }, [hasText]);
 
   const sendComment = draft.form.handleSubmit(async body => {
     const result = savedId
@@ -35,7 +45,7 @@ export function CommentComposer({ task, onSent }: { task: TaskDetail; onSent(): 
         )
       : await submitFormWrite({ type: 'addComment', taskId: task.id, body }, t('tasks.comments.sent'));
     if (result.status !== 'rejected') {
-      clearSavedId();
+      startNewWrite();
       draft.removeSentText(body.text);
       discardGuard.cancelDiscard();
       onSent();

@@ -91,7 +91,7 @@ test('mentions the selected one of two users with the same name', async () => {
   ]);
 });
 
-test('keeps a comment that the server refuses', async () => {
+test('keeps a comment that the server rejects', async () => {
   const { backend, task } = await openTask();
   backend.setError(`POST /tasks/${task.id}/comments`, 422, { code: 'validation_failed' });
 
@@ -102,7 +102,7 @@ test('keeps a comment that the server refuses', async () => {
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('On my way');
 });
 
-test('refuses a comment of more than 2,000 characters', async () => {
+test('rejects a comment of more than 2,000 characters', async () => {
   await openTask();
 
   await fillField('Comment', 'a'.repeat(2001));
@@ -158,4 +158,18 @@ test('reopens a finished task', async () => {
 
   await screen.findByText('Task reopened');
   expect(backend.getRequests(`POST /tasks/${task.id}/reopen`)).toHaveLength(1);
+});
+
+test('gives a new id to a comment that is typed after a failed one was cleared', async () => {
+  const { backend, task, user } = await openTask();
+  const route = `POST /tasks/${task.id}/comments`;
+  backend.setError(route, 500, { code: 'internal_error' });
+  await fillField('Comment', 'Gate code 4411');
+  await pressButton('Send comment');
+
+  await user.clear(screen.getByLabelText('Comment'));
+  await fillField('Comment', 'Bring a tow rope');
+  await pressButton('Send comment');
+
+  expect(new Set(backend.getBodies(route).map(body => body.id)).size).toBe(2);
 });

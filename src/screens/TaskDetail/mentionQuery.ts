@@ -32,7 +32,7 @@ export function findMentionQuery(previousText: string, text: string): MentionQue
   return typedName === undefined ? null : { start: end - typedName.length - 1, end, typedName };
 }
 
-/** Whether `name`, from the start of any of its words, begins with the typed name. */
+/** Returns whether `name`, from the start of any of its words, begins with the typed name. */
 export function matchesMentionQuery(name: string, { typedName }: MentionQuery): boolean {
   return ` ${name}`.toLowerCase().includes(` ${typedName}`.toLowerCase());
 }

@@ -13,7 +13,7 @@ const commentSchema = zCommentFields.extend({
   text: requireText(zCommentFields.shape.text, 'tasks.comments.required'),
 });
 
-/** A comment form, with the colleagues to suggest for the "@" being typed. */
+/** Returns a comment form, with the colleagues to suggest for the "@" being typed. */
 export function useCommentDraft(comment?: CommentDetail) {
   const profile = useProfile();
   const { data: users = [] } = useListUsersQuery();

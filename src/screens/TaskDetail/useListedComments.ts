@@ -4,7 +4,7 @@ import type { CommentDetail, TaskDetail } from '../../services/generated/api';
 
 export type ListedComment = CommentDetail & { isPending?: boolean };
 
-/** The task's comments, followed by the unsent ones. Only the server resolves mentions. */
+/** Returns the task's comments, followed by the unsent ones. Only the server resolves mentions. */
 export function useListedComments({ id: taskId, comments }: TaskDetail): ListedComment[] {
   const user = useProfile();
   const pendingComments = usePendingItems(['addComment'], taskId, comments).map(

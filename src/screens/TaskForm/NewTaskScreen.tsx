@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TaskForm } from './TaskForm';
 import { getDefaultDueAt } from './getDefaultDueAt';
-import { buildTaskFormValues, type TaskFields, toTaskFields } from './taskSchema';
+import type { TaskFields } from './taskSchema';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useFormWrite } from '../../hooks/useFormWrite';
 import { useProfile } from '../../hooks/useProfile';
@@ -12,7 +13,6 @@ import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useGetTaskQuery, useUpdateTaskMutation } from '../../services/tasksApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/formatting';
-import { pickChanges } from '../../utils/pickChanges';
 
 export function NewTaskScreen({ route }: StackScreenProps<'NewTask'>) {
   const { t } = useTranslation();
@@ -20,6 +20,7 @@ export function NewTaskScreen({ route }: StackScreenProps<'NewTask'>) {
   const { id, name } = useProfile();
   const awaitMutation = useAwaitMutation();
   const [updateTask] = useUpdateTaskMutation();
+  const trackChanges = useChangeTracker<TaskFields>();
   const { savedId, submitFormWrite, sendLater } = useFormWrite();
   const { currentData: savedTask } = useGetTaskQuery(savedId ? { taskId: savedId } : skipToken);
   const summary =
@@ -28,13 +29,13 @@ export function NewTaskScreen({ route }: StackScreenProps<'NewTask'>) {
   const { relatedType, relatedId, subject } = route.params ?? {};
 
   function saveTask(fields: TaskFields): Promise<SubmitResult> {
+    const taskChanges = trackChanges(fields);
     if (!savedId) {
       return submitFormWrite(
         { type: 'createTask', body: { ...fields, relatedType, relatedId } },
         t('tasks.form.added'),
       );
     }
-    const taskChanges = pickChanges(fields, savedTask ? toTaskFields(buildTaskFormValues(savedTask)) : {});
     return awaitMutation(updateTask({ taskId: savedId, taskChanges }), t('tasks.form.updated'));
   }
   return (

@@ -54,7 +54,7 @@ test('links a task that is added from a vehicle', async () => {
   ]);
 });
 
-test('refuses a due time in the past', async () => {
+test('rejects a due time in the past', async () => {
   await renderApp({ path: 'tasks' });
   await pressButton('Add task');
   await fillField('Title', 'Send the quote');
@@ -108,7 +108,7 @@ test('goes back only one screen when Back was pressed during a successful save',
   expect(await screen.findByRole('heading', { name: 'Comments' })).toBeOnTheScreen();
 });
 
-test('asks before discarding when Back was pressed during a refused save', async () => {
+test('asks before discarding when Back was pressed during a rejected save', async () => {
   const { response } = await pressBackDuringSave();
 
   await act(async () => response.resolve(buildErrorResponse(422, { code: 'validation_failed' })));

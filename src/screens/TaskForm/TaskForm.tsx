@@ -11,6 +11,7 @@ import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PickerButton } from '../../components/form/PickerButton';
 import { TextField } from '../../components/form/TextField';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -18,7 +19,6 @@ import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { LeadSubject, TaskChanges } from '../../services/generated/api';
 import { zTaskPriority } from '../../services/generated/zod.gen';
-import { pickChanges } from '../../utils/pickChanges';
 
 interface TaskFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   title: string;
@@ -36,17 +36,17 @@ export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: Tas
   const { field: assigneeField } = useController({ control, name: 'assignee' });
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   const [isPickingAssignee, setIsPickingAssignee] = useState(false);
-  const [initialFields] = useState(() => toTaskFields(defaultValues));
+  const trackChanges = useChangeTracker<TaskFields>(toTaskFields(defaultValues));
   const isDueTimeChanged = Boolean(formState.dirtyFields.dueAt);
 
   const submitForm = handleSubmit(async values => {
-    // A queued task would be refused only after the form has closed.
+    // Validate here too, because the server would reject a queued task only after the form has closed.
     if (isDueTimeChanged && values.dueAt <= new Date()) {
       setError('dueAt', { message: t('errors.due_time_in_past') }, { shouldFocus: true });
       return;
     }
     const fields = toTaskFields(values);
-    const result = await onSave(fields, pickChanges(fields, initialFields));
+    const result = await onSave(fields, trackChanges(fields));
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();

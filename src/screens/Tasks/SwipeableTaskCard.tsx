@@ -36,7 +36,10 @@ interface SwipeableTaskCardProps {
   taskActions: TaskActions;
 }
 
-/** A swipe to the left reveals Start and Done. A screen reader offers them as the card's actions. */
+/**
+ * Renders a task card. A swipe to the left reveals Start and Done. A screen reader offers them as the card's
+ * actions.
+ */
 export function SwipeableTaskCard({ task, showsAssignee, taskActions }: SwipeableTaskCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -46,7 +49,7 @@ export function SwipeableTaskCard({ task, showsAssignee, taskActions }: Swipeabl
   const pendingState = usePendingTaskState(task);
   const actions = SWIPE_ACTIONS.filter(action => action.isAvailable({ ...task, ...pendingState }));
 
-  // FlashList reuses this component for other tasks.
+  // Reset the swipe when the task changes, because FlashList recycles this component.
   useEffect(() => {
     swipeableRef.current?.reset();
     setIsRevealed(false);

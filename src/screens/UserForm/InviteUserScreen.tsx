@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UserForm } from './UserForm';
-import { toUserFields, type UserFormOutput } from './userSchema';
+import type { UserFormOutput } from './userSchema';
 import { CodeSheet } from '../../components/accounts/CodeSheet';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useWriteAttempts } from '../../hooks/useWriteAttempts';
@@ -17,7 +17,6 @@ import type { CodeDelivery, InviteUserApiResponse } from '../../services/generat
 import type { StackScreenProps } from '../../types/navigation';
 import { formatJob } from '../../utils/formatJob';
 import { joinDetails } from '../../utils/formatting';
-import { pickChanges } from '../../utils/pickChanges';
 
 export function InviteUserScreen({ navigation }: StackScreenProps<'InviteUser'>) {
   const { t } = useTranslation();
@@ -31,11 +30,13 @@ export function InviteUserScreen({ navigation }: StackScreenProps<'InviteUser'>)
   const summary =
     savedAccount && joinDetails(savedAccount.name, savedAccount.email, formatJob(savedAccount, t));
 
-  async function saveInvitation(fields: UserFormOutput): Promise<MutationResult<InviteUserApiResponse>> {
+  async function saveInvitation(
+    fields: UserFormOutput,
+    accountChanges: Partial<UserFormOutput>,
+  ): Promise<MutationResult<InviteUserApiResponse>> {
     if (!savedId) {
       return attemptWrite(id => awaitMutation(inviteUser({ invitation: { ...fields, id } })));
     }
-    const accountChanges = pickChanges(fields, toUserFields(savedAccount));
     const result = await awaitMutation(updateAccount({ userId: savedId, accountChanges }));
     return result.status === 'sent' ? awaitMutation(issueAccountCode({ userId: savedId })) : result;
   }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -10,10 +9,10 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
+import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { AccountChanges, AccountDetail } from '../../services/generated/api';
-import { pickChanges } from '../../utils/pickChanges';
 
 interface UserFormProps<Data> {
   title: string;
@@ -30,11 +29,11 @@ export function UserForm<Data>({ account, onSave, onSaved, ...screenProps }: Use
     userSchema,
     buildUserFormValues(account),
   );
-  const [initialFields] = useState(() => toUserFields(account));
+  const trackChanges = useChangeTracker<UserFormOutput>(account && toUserFields(account));
   const discardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async fields => {
-    const result = await onSave(fields, pickChanges(fields, initialFields));
+    const result = await onSave(fields, trackChanges(fields));
     if (result.status === 'sent') {
       Keyboard.dismiss();
       discardGuard.allowLeaving();

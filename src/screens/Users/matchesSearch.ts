@@ -5,7 +5,7 @@ function normalizeText(text: string): string {
   return toAsciiDigits(text.normalize('NFC')).toLowerCase();
 }
 
-/** Whether each word of `searchText` occurs in one of the account's details. */
+/** Returns whether each word of `searchText` occurs in one of the account's details. */
 export function matchesSearch(account: AccountDetail, roleName: string, searchText: string): boolean {
   const details = normalizeText(
     [account.name, account.email, account.phone, roleName, account.department?.name].join(' '),

@@ -15,7 +15,7 @@ import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
 import type { VehicleDetail } from '../../services/generated/api';
 
-/** The media of refused moves and corrections. */
+/** Renders the media of rejected moves and corrections. */
 export function EvidenceAdditions({ vehicle }: { vehicle: VehicleDetail }) {
   const { id: vehicleId, evidenceAdditions } = vehicle;
   const [additionIdToStrike, setAdditionIdToStrike] = useState<string | null>(null);

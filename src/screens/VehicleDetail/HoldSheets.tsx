@@ -33,7 +33,10 @@ export function HoldSheet({ vehicle, onClose }: VehicleSheetProps) {
   );
 }
 
-/** `holdId` is fixed when the sheet opens, so that it cannot release a hold that a colleague adds later. */
+/**
+ * Renders the release form. `holdId` is fixed when the sheet opens, so that it cannot release a hold that a
+ * colleague adds later.
+ */
 export function ReleaseSheet({ vehicle, holdId, onClose }: VehicleSheetProps & { holdId: string }) {
   const { t } = useTranslation();
   const [releaseHold] = useReleaseHoldMutation();

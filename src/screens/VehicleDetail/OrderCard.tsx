@@ -34,7 +34,7 @@ function OrderRow({ pill, canOpen, onPress, ...rowProps }: OrderRowProps) {
   );
 }
 
-/** The price and the Certificate of Deposit, as far as the user may see them. */
+/** Renders the price and the Certificate of Deposit, as far as the user may see them. */
 export function OrderCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

@@ -6,7 +6,7 @@ import { getTargetId, getWriteStage } from '../../redux/sendQueue/writePropertie
 import type { Stage, VehicleDetail } from '../../services/generated/api';
 import { STAGES } from '../../utils/stages';
 
-/** The vehicle's queued moves, and the stage that it can enter after them. */
+/** Returns the vehicle's queued moves, and the stage that it can enter after them. */
 export function useStageMoves(vehicle: VehicleDetail) {
   const holdReason = useHoldReason(vehicle.id, vehicle.holdReason);
   const pendingMoves = usePendingItems(['advanceStage'], vehicle.id);

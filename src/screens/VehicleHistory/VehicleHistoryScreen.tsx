@@ -13,7 +13,7 @@ import { Column } from '../../components/ui/Stack';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 
-/** Every stage and order record, including those that a rollback or a correction has superseded. */
+/** Renders every stage and order record, including those that a rollback or a correction has superseded. */
 export function VehicleHistoryScreen({ route }: StackScreenProps<'VehicleHistory'>) {
   const { t } = useTranslation();
   const vehicleQuery = useGetVehicleQuery({ vehicleId: route.params.vehicleId });

@@ -2,7 +2,10 @@ import type { OrderRecordDetail, StageRecordDetail, VehicleDetail } from '../../
 
 type HistoryRecord = StageRecordDetail | OrderRecordDetail;
 
-/** Newest first. Stage records keep their sequence, because a queued one can have an earlier time. */
+/**
+ * Merges the stage and order records. Newest first. Stage records keep their sequence, because a queued one
+ * can have an earlier time.
+ */
 export function mergeRecords({ stageRecords, orderRecords }: VehicleDetail): HistoryRecord[] {
   const records: HistoryRecord[] = [...stageRecords];
   for (const orderRecord of orderRecords) {

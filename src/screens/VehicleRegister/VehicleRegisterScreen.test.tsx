@@ -25,7 +25,7 @@ test('shares the register for the selected date and range', async () => {
   expect(platform.shareSheet.shareFile).toHaveBeenCalledWith(buildExportedFile());
 });
 
-test('explains a refused range and shares nothing', async () => {
+test('explains a rejected range and shares nothing', async () => {
   const { backend, platform } = await openRegister();
   backend.setError('POST /vehicle-register', 422, { code: 'range_too_long' });
 

@@ -12,7 +12,7 @@ function buildOption(value: VehicleListFilter, name: string, count?: number): Ch
   return { value, label: count === undefined ? name : `${name} ${formatNumber(count)}` };
 }
 
-/** The filters, each with the number of its vehicles that match `searchTerm`. */
+/** Returns the filters, each with the number of its vehicles that match `searchTerm`. */
 export function useFilterOptions(searchTerm: string) {
   const { t } = useTranslation();
   const { permissions } = useProfile();

@@ -1563,6 +1563,7 @@ export type ErrorCode =
   | "lead_lost"
   | "lead_status_conflict"
   | "phone_in_use"
+  | "registration_changed"
   | "registration_closed"
   | "registration_in_process"
   | "registration_locked"
@@ -1631,6 +1632,7 @@ export type ErrorResponse = {
   unmetRequirements?: string[] | null;
   currentStage?: Stage | null;
   movedByName?: string | null;
+  registrationNumber?: string | null;
   currentLeadStatus?: LeadStatus | null;
   /** Who made the newer decision. */
   changedByName?: string | null;
@@ -3011,6 +3013,8 @@ export type StageMove = {
   mediaIds?: string[];
   /** The stage that the client believes to be current. */
   expectedStage: Stage;
+  /** As the user saw it, if known. */
+  expectedRegistration?: string;
   location?: DeviceLocation | null;
   note?: string;
 };
@@ -3090,6 +3094,8 @@ export type LeadConversion = {
   id?: string;
   /** Required if the lead has none. The chassis number if `isUnregistered`. */
   registrationNumber?: string;
+  /** As the user saw it, if unchanged. */
+  expectedRegistration?: string;
   isUnregistered?: boolean;
   /** Default: the lead's quote. */
   agreedPricePaise?: number | null;

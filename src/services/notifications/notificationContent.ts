@@ -7,7 +7,7 @@ import type { NotificationDetail, Reminder } from '../generated/api';
 
 const INBOX_URL = 'scrapline://inbox';
 
-/** Whether the recipient has just lost the notification's item, and so may not be able to open it. */
+/** Returns whether the recipient has just lost the notification's item, and so may not be able to open it. */
 export function isUnassignment({ kind }: NotificationDetail): boolean {
   return kind.endsWith('_unassigned');
 }

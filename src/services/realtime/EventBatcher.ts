@@ -1,6 +1,6 @@
 import type { ServerEvent } from './EventSocket';
 
-// Long enough for the events of one transaction to arrive.
+// This delay lets all events of one transaction arrive in the same batch.
 const FIRST_BATCH_DELAY_MS = 100;
 const BATCH_INTERVAL_MS = 1_000;
 

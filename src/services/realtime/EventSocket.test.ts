@@ -69,7 +69,7 @@ test('opens one socket when the app resumes five times during a reconnect delay'
   expect(socketServer.sockets.map(socket => socket.isClosed)).toEqual([true, false]);
 });
 
-test('reconnects with a fresh token after the server refuses the old one', async () => {
+test('reconnects with a fresh token after the server rejects the old one', async () => {
   const backend = new FakeBackend().setResponse('POST /auth/refresh', {
     userId: TEST_USER_ID,
     accessToken: 'second',
@@ -99,7 +99,7 @@ test('replaces a stable socket whose token expires in the background, where time
   expect(socketServer.sockets).toHaveLength(2);
 });
 
-test('signs out when the socket and the refresh are both refused', async () => {
+test('signs out when the socket and the refresh are both rejected', async () => {
   const backend = new FakeBackend().setError('POST /auth/refresh', 401, { code: 'unauthorized' });
   const { socketServer, store } = await startLiveStore({ backend });
 

@@ -68,7 +68,7 @@ class OperationClient:
 
     def send_and_validate(self, **replaced_parts):
         parts = self.valid_parts | replaced_parts
-        # The HTTP library refuses to serialize NaN and lone surrogates.
+        # The HTTP library rejects to serialize NaN and lone surrogates.
         if "body" in parts:
             parts["body"] = json.dumps(parts["body"], default=str).encode()
         if "query" in parts:

@@ -38,7 +38,7 @@ def mix_fields(valid_part, generated_part, random):
 
 
 @parametrize_operations(OPERATIONS)
-def test_valid_and_boundary_values_get_a_documented_response(create_operation_client, operation):
+def test_valid_and_boundary_values_receive_a_documented_response(create_operation_client, operation):
     client = create_operation_client(operation)
 
     for part_name, schema in get_part_schemas(operation).items():
@@ -50,7 +50,7 @@ def test_valid_and_boundary_values_get_a_documented_response(create_operation_cl
 @parametrize_operations(
     [operation for operation in OPERATIONS if get_part_schemas(operation).keys() & {"query", "body"}]
 )
-def test_generated_values_get_a_documented_response(create_operation_client, operation):
+def test_generated_values_receive_a_documented_response(create_operation_client, operation):
     client = create_operation_client(operation)
     cases = strategies.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
 
