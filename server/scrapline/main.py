@@ -151,4 +151,6 @@ def create_production_app() -> FastAPI:
     # A full garbage collection blocks the event loop, mostly to traverse the imported modules.
     gc.collect()
     gc.freeze()
+    # At the default threshold of 700 allocations, the collector would run several times in every request.
+    gc.set_threshold(50_000)
     return app

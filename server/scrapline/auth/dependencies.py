@@ -6,7 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from scrapline.auth.access import require_role
 from scrapline.auth.service import authenticate_access_token
 from scrapline.core.errors import ErrorCode, UnauthorizedError
-from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
+from scrapline.dependencies import Context, DatabaseSession, get_app_context
 from scrapline.models import Role, User
 
 bearer_scheme = HTTPBearer(auto_error=False)
@@ -23,14 +23,11 @@ async def get_access_token(
 AccessToken = Annotated[str, Depends(get_access_token)]
 
 
-async def get_current_user(
-    request: Request,
-    access_token: AccessToken,
-    session: DatabaseSession,
-    settings: AppSettings,
-    now: CurrentTime,
-) -> User:
-    user = await authenticate_access_token(session, access_token, settings=settings, now=now)
+async def get_current_user(request: Request, access_token: AccessToken, session: DatabaseSession) -> User:
+    context = get_app_context(request)
+    user = await authenticate_access_token(
+        session, access_token, settings=context.settings, now=context.clock.now()
+    )
     request.state.user_role = user.role
     return user
 
@@ -46,12 +43,10 @@ async def get_current_admin(user: CurrentUser) -> User:
 CurrentAdmin = Annotated[User, Depends(get_current_admin)]
 
 
-async def get_user_without_transaction(
-    request: Request, access_token: AccessToken, context: Context, now: CurrentTime
-) -> User:
+async def get_user_without_transaction(request: Request, access_token: AccessToken, context: Context) -> User:
     """Authenticate without keeping a pooled connection, for a route that then does slow work."""
     async with context.session_factory() as session:
-        return await get_current_user(request, access_token, session, context.settings, now)
+        return await get_current_user(request, access_token, session)
 
 
 UserWithoutTransaction = Annotated[User, Depends(get_user_without_transaction)]

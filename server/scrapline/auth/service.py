@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 
 from scrapline.auth import rate_limits
 from scrapline.auth.passwords import verify_password
@@ -19,6 +19,9 @@ from scrapline.models import DeviceSession, User
 from scrapline.realtime.events import publish_user_changed
 
 DEVICE_SESSION_IDLE_TIMEOUT = timedelta(days=60)
+
+
+SIGNED_IN_USERS = select(User).join(DeviceSession).where(User.active).options(joinedload(User.department))
 
 
 async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
@@ -68,9 +71,7 @@ async def authenticate_access_token(
     session: AsyncSession, access_token: str, *, settings: Settings, now: datetime
 ) -> User:
     device_session_id = read_device_session_id(access_token, settings=settings, now=now)
-    user = await session.scalar(
-        select(User).join(DeviceSession).where(DeviceSession.id == device_session_id, User.active)
-    )
+    user = await session.scalar(SIGNED_IN_USERS.where(DeviceSession.id == device_session_id))
     if user is None:
         message = f"device session id={device_session_id} is revoked, or its user is inactive"
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, message)

@@ -1,9 +1,11 @@
 import hashlib
 import hmac
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from scrapline.config import Settings
 from scrapline.core.errors import ErrorCode, UnauthorizedError
@@ -22,8 +24,9 @@ def hash_with_secret_key(value: str, settings: Settings) -> str:
     return hmac.new(settings.secret_key.get_secret_value().encode(), value.encode(), "sha256").hexdigest()
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)
 
 
 def create_access_token(*, user: User, device_session_id: UUID, settings: Settings, now: datetime) -> str:
@@ -33,7 +36,7 @@ def create_access_token(*, user: User, device_session_id: UUID, settings: Settin
         "role": user.role,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), SIGNING_ALGORITHM)
 
 
 def read_device_session_id(access_token: str, *, settings: Settings, now: datetime) -> UUID:
@@ -41,7 +44,7 @@ def read_device_session_id(access_token: str, *, settings: Settings, now: dateti
         # PyJWT compares `exp` with the system clock, so expiry is checked below against `now`.
         claims = jwt.decode(
             access_token,
-            load_signing_key(settings),
+            load_signing_key(settings.secret_key),
             algorithms=[SIGNING_ALGORITHM],
             options={"verify_exp": False, "require": ["exp", "sid"]},
         )

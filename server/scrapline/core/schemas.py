@@ -31,8 +31,13 @@ Paise = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_PAISE)]
 
 
 class ApiModel(BaseModel):
+    # Validating by alias would first look up each camelCase name on the entity or row, which is slow to fail.
     model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, from_attributes=True
+        alias_generator=to_camel,
+        validate_by_alias=False,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
     )
 
     @classmethod
@@ -43,7 +48,9 @@ class ApiModel(BaseModel):
 
 
 class RequestModel(ApiModel):
-    model_config = ConfigDict(extra="forbid", str_strip_whitespace=True, allow_inf_nan=False)
+    model_config = ConfigDict(
+        validate_by_alias=True, extra="forbid", str_strip_whitespace=True, allow_inf_nan=False
+    )
 
     @field_validator("*")
     @classmethod

@@ -55,5 +55,6 @@ async def get_home(session: AsyncSession, context: SectionContext) -> Home:
             "vehicleQueue": sections.get_vehicle_queue(context.user.role),
             "holdReasons": hold_reasons or {},
             **previews,
-        }
+        },
+        by_alias=True,
     )

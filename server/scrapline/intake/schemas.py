@@ -100,7 +100,7 @@ class DuplicateRow(ImportRow):
     earlier_row_number: int | None
 
 
-class NewRow(LeadFields, UnparsedCells):
+class NewRow(UnparsedCells, LeadFields):
     row_number: int
 
 

@@ -108,9 +108,10 @@ async def restore_follow_up_task(session: AsyncSession, lead: Lead, outcome_time
 
 async def log_interaction(
     session: AsyncSession, *, lead_id: UUID, interaction_create: InteractionCreate, user: User, now: datetime
-) -> None:
+) -> Interaction | None:
+    """Return the new interaction, or None if `interaction_create` was already applied."""
     if not await claim_write_id(session, interaction_create, "log_interaction", target_id=lead_id, user=user):
-        return
+        return None
     lead = await get_lead_for_update(session, lead_id, build_loggable_lead_filter(user))
     occurred_at = max(interaction_create.get_occurred_at(now), lead.created_at)
 
@@ -126,6 +127,7 @@ async def log_interaction(
     lead.updated_at = now
     session.add(interaction)
     await publish_lead_changed(session, lead)
+    return interaction
 
 
 async def get_interaction_for_edit(

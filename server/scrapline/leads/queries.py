@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -54,18 +55,23 @@ LEAD_SUMMARY_COLUMNS = (
 )
 
 OtherLead = aliased(Lead)
-HAS_OTHER_LEADS = (
-    exists().where(OtherLead.phone == Lead.phone, OtherLead.id != Lead.id).label("has_other_leads")
-)
-LEAD_DETAIL_OPTIONS = (
-    joinedload(Lead.owner),
-    joinedload(Lead.interactions).joinedload(Interaction.user),
-    joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
-    joinedload(Lead.owner_changes).options(
-        joinedload(LeadOwnerChange.user),
-        joinedload(LeadOwnerChange.previous_owner),
-        joinedload(LeadOwnerChange.owner),
-    ),
+# Few leads have other leads or owner changes, so two flags say whether those need a query.
+LEAD_DETAILS = (
+    select(
+        Lead,
+        exists().where(OtherLead.phone == Lead.phone, OtherLead.id != Lead.id).label("has_other_leads"),
+        exists().where(LeadOwnerChange.lead_id == Lead.id).label("has_owner_changes"),
+        Vehicle.id,
+        Vehicle.stage,
+        Vehicle.cancelled_at,
+        Vehicle.hold_reason,
+    )
+    .outerjoin(Vehicle)
+    .options(
+        joinedload(Lead.owner),
+        joinedload(Lead.interactions).joinedload(Interaction.user),
+        joinedload(Lead.status_changes).joinedload(LeadStatusChange.user),
+    )
 )
 
 
@@ -99,6 +105,20 @@ async def list_other_leads(session: AsyncSession, lead: Lead, user: User) -> lis
     return [LeadSummary.model_validate(row) for row in rows]
 
 
+async def list_owner_changes(session: AsyncSession, lead: Lead) -> Sequence[LeadOwnerChange]:
+    changes = await session.scalars(
+        select(LeadOwnerChange)
+        .where(LeadOwnerChange.lead_id == lead.id)
+        .options(
+            joinedload(LeadOwnerChange.user),
+            joinedload(LeadOwnerChange.previous_owner),
+            joinedload(LeadOwnerChange.owner),
+        )
+        .order_by(LeadOwnerChange.occurred_at.desc())
+    )
+    return changes.all()
+
+
 def build_interaction_detail(interaction: Interaction, user: User, now: datetime) -> InteractionDetail:
     is_editable = can_edit(user, owner_id=interaction.user_id, created_at=interaction.occurred_at, now=now)
     return InteractionDetail.from_entity(interaction, can_edit=is_editable)
@@ -123,12 +143,7 @@ async def get_interaction_detail(
 async def get_lead_detail(
     session: AsyncSession, lead_id: UUID, *, user: User, settings: Settings, now: datetime
 ) -> LeadDetail:
-    result = await session.execute(
-        select(Lead, HAS_OTHER_LEADS, Vehicle.id, Vehicle.stage, Vehicle.cancelled_at, Vehicle.hold_reason)
-        .outerjoin(Vehicle)
-        .where(Lead.id == lead_id)
-        .options(*LEAD_DETAIL_OPTIONS)
-    )
+    result = await session.execute(LEAD_DETAILS.where(Lead.id == lead_id))
     rows = result.unique().all()
     if not rows or not can_open_lead(user, rows[0].Lead):
         raise NotFoundError("lead", lead_id)
@@ -153,6 +168,7 @@ async def get_lead_detail(
         cancelled_vehicles=cancelled_vehicles,
         interactions=interactions,
         other_leads=await list_other_leads(session, lead, user) if rows[0].has_other_leads else [],
+        owner_changes=await list_owner_changes(session, lead) if rows[0].has_owner_changes else [],
         revision=count_colleague_changes(lead.status_changes, user),
         is_identity_locked=any(row.stage not in (None, Stage.PICKUP_SCHEDULED) for row in rows),
         can_erase_customer=can_erase,

@@ -107,9 +107,11 @@ async def log_interaction(
     user: CurrentUser,
     now: CurrentTime,
 ) -> InteractionDetail | WriteReceipt:
-    await interactions.log_interaction(
+    interaction = await interactions.log_interaction(
         session, lead_id=lead_id, interaction_create=interaction_create, user=user, now=now
     )
+    if interaction:
+        return queries.build_interaction_detail(interaction, user, now)
     return await get_detail_or_receipt(
         interaction_create, queries.get_interaction_detail(session, interaction_create.id, user=user, now=now)
     )

@@ -161,9 +161,6 @@ class Lead(Entity):
         viewonly=True,
         order_by=(LeadStatusChange.occurred_at.desc(), LeadStatusChange.received_at.desc()),
     )
-    owner_changes: Mapped[list[LeadOwnerChange]] = relationship(
-        lazy="raise", viewonly=True, order_by=LeadOwnerChange.occurred_at.desc()
-    )
 
     @property
     def is_open(self) -> bool:

@@ -104,7 +104,10 @@ class EventEnvelope(BaseModel):
 
 async def publish_events(session: AsyncSession, *events: tuple[Event, Audience]) -> None:
     """Send `events` to every worker when the transaction commits. A rollback discards them."""
-    payloads = [EventEnvelope(event=event, audience=audience).model_dump_json() for event, audience in events]
+    payloads = [
+        EventEnvelope(event=event, audience=audience).model_dump_json(by_alias=False)
+        for event, audience in events
+    ]
     # Unlike `session.execute`, the connection does not flush an entity that the caller is still changing.
     connection = await session.connection()
     await connection.execute(select(*(func.pg_notify(EVENT_CHANNEL, payload) for payload in payloads)))

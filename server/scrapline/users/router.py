@@ -9,8 +9,7 @@ router = APIRouter(tags=["users"])
 
 
 @router.get("/me")
-async def get_profile(session: DatabaseSession, user: CurrentUser, settings: AppSettings) -> UserProfile:
-    await session.refresh(user, ["department"])
+async def get_profile(user: CurrentUser, settings: AppSettings) -> UserProfile:
     return service.build_user_profile(user, settings)
 
 

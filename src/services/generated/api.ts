@@ -1962,11 +1962,6 @@ export type ColumnMatch = {
   columnIndex: number;
 };
 export type NewRow = {
-  unparsedPhone?: string;
-  unparsedRegistrationNumber?: string;
-  unparsedYear?: string;
-  unparsedFuel?: string;
-  unparsedSource?: string;
   customerName: string;
   phone: string;
   source: LeadSource;
@@ -1979,6 +1974,11 @@ export type NewRow = {
   notes?: string;
   /** Ignored for a user who may not see it. */
   quotedPricePaise?: number | null;
+  unparsedPhone?: string;
+  unparsedRegistrationNumber?: string;
+  unparsedYear?: string;
+  unparsedFuel?: string;
+  unparsedSource?: string;
   rowNumber: number;
 };
 export type DuplicateReason =
