@@ -76,7 +76,17 @@ export function isConnectionFailure({ code, httpStatus }: ApiError): boolean {
   return code === 'unreachable' || code === 'timeout' || isProxyResponse;
 }
 
-/** Returns whether the vehicle has left the state that the write needs, so that no retry can succeed. */
+const FINAL_ERROR_CODES: ApiError['code'][] = [
+  'correction_conflict',
+  'lead_status_conflict',
+  'pickup_changed',
+  'stage_conflict',
+  'task_reopened',
+  'vehicle_cancelled',
+  'vehicle_closed',
+];
+
+/** Returns whether a newer decision has replaced the state that the write needs, so that no retry can succeed. */
 export function isFinalRejection({ code }: ApiError): boolean {
-  return code === 'stage_conflict' || code === 'vehicle_cancelled' || code === 'vehicle_closed';
+  return FINAL_ERROR_CODES.includes(code);
 }

@@ -6,6 +6,7 @@ from sqlalchemy import func, select, union_all
 
 from dev.seed import seed_demo_data
 from dev.seed.lead_scripts import QUOTE
+from scrapline.home.section import SectionContext
 from scrapline.home.service import get_home
 from scrapline.media.storage import get_content_path
 from scrapline.models import (
@@ -137,7 +138,9 @@ async def test_every_media_row_has_a_stored_file(session, settings):
 async def test_home_has_items_in_its_first_three_sections(session, settings, role):
     users = await session.scalars(select(User).where(User.role == role, User.active))
 
-    homes = [await get_home(session, user=user, settings=settings, now=SEED_TIME) for user in users]
+    homes = [
+        await get_home(session, SectionContext(user, SEED_TIME, settings.business_timezone)) for user in users
+    ]
 
     assert min(home.counts.model_dump()[name] for home in homes for name in home.section_order[:3]) > 0
 

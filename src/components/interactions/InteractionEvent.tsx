@@ -35,6 +35,9 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
   const dates = useDateFormatter();
   const [isEditing, setIsEditing] = useState(false);
   const { type, outcome, note, callbackAt } = interaction;
+  const inquiryLine =
+    interaction.inquirerName && t('interactions.websiteInquiry', { name: interaction.inquirerName });
+  const text = [inquiryLine, note].filter(Boolean).join('\n');
   return (
     <TimelineEvent
       icon={TYPE_ICONS[type]}
@@ -55,10 +58,7 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
       isPending={interaction.isPending}
       isLast={isLast}
     >
-      {interaction.inquirerName ? (
-        <Text variant="small">{t('interactions.websiteInquiry', { name: interaction.inquirerName })}</Text>
-      ) : null}
-      {note ? <Text variant="small">{note}</Text> : null}
+      {text ? <Text variant="small">{text}</Text> : null}
       {callbackAt ? (
         <Text variant="smallStrong" color="warning">
           {t('interactions.callbackRequested', { time: dates.formatDayAndTime(callbackAt) })}

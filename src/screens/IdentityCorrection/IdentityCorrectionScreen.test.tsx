@@ -40,11 +40,11 @@ test('does not undo a colleague’s correction after an id conflict', async () =
   const { backend, route, vehicle } = await openCorrectionForm();
   backend
     .setError(route, 409, { code: 'id_conflict' })
-    .setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, subject: { ...vehicle.subject, fuel: 'cng' } });
+    .setResponse(`GET /vehicles/${vehicle.id}`, { ...vehicle, subject: { ...vehicle.subject, year: 2009 } });
   await fillField('Seller’s name', 'Rakesh Verma');
   await fillField('Reason for the correction', 'As on the RC');
   await pressButton('Save correction');
-  await screen.findByText(/CNG\sSave again/);
+  await screen.findByText(/2009\sSave again/);
 
   await pressButton('Save correction');
 

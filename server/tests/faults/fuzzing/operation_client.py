@@ -26,11 +26,11 @@ def get_part_schemas(operation):
         }
         for part_name, location in PARAMETER_LOCATIONS.items()
     }
-    if "requestBody" in definition:
-        reference = definition["requestBody"]["content"]["application/json"]["schema"]["$ref"]
-        schemas["body"] = operation.schema.raw_schema["components"]["schemas"][reference.rpartition("/")[2]]
     if form := get_multipart_form(operation):
         schemas["form"] = form.model.model_json_schema()
+    elif "requestBody" in definition:
+        reference = definition["requestBody"]["content"]["application/json"]["schema"]["$ref"]
+        schemas["body"] = operation.schema.raw_schema["components"]["schemas"][reference.rpartition("/")[2]]
     return {part_name: schema for part_name, schema in schemas.items() if schema["properties"]}
 
 
