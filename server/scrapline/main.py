@@ -14,6 +14,7 @@ from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
 from scrapline.config import Settings, load_settings
+from scrapline.core.cache_control import NoStoreMiddleware
 from scrapline.core.clock import Clock, SystemClock
 from scrapline.core.database import create_engine, create_session_factory
 from scrapline.core.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
@@ -37,6 +38,7 @@ from scrapline.media.router import router as media_router
 from scrapline.media.schemas import MediaForm
 from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
 from scrapline.notifications.router import router as notifications_router
+from scrapline.offline.router import router as offline_router
 from scrapline.payments.router import router as payments_router
 from scrapline.pickups.router import router as pickups_router
 from scrapline.realtime.hub import EventHub
@@ -68,6 +70,7 @@ ROUTERS = (
     localities_router,
     media_router,
     notifications_router,
+    offline_router,
     orders_router,
     payments_router,
     pickups_router,
@@ -137,6 +140,7 @@ def create_app(
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(RoleHeaderMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

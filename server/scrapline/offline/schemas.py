@@ -1,0 +1,58 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from scrapline.core.schemas import ApiModel, RequestModel
+from scrapline.home.schemas import AssignedPickupPage, DueFollowUpPage, UnreadMentionPage
+from scrapline.leads.follow_up_schemas import FollowUpRuleDetail
+from scrapline.leads.schemas import LeadDetail, LeadPage
+from scrapline.notifications.schemas import NotificationPage, NotificationSetting
+from scrapline.pickups.schemas import PickupDetail
+from scrapline.tasks.schemas import TaskDetail, TaskPage
+from scrapline.users.schemas import UserSummary
+from scrapline.vehicles.schemas import VehicleCounts, VehicleDetail, VehiclePage
+from scrapline.vehicles.stage_schemas import StageCatalog
+
+StaleIds = Annotated[
+    list[UUID],
+    Field(max_length=250, description="Saved items to refresh, also if they are not the user's work."),
+]
+
+
+class OfflineWorkQuery(RequestModel):
+    current_ids: list[UUID] = Field(
+        default=[], max_length=1000, description="Items to omit, because their saved details are current."
+    )
+    stale_lead_ids: StaleIds = []
+    stale_task_ids: StaleIds = []
+    stale_pickup_ids: StaleIds = []
+    stale_vehicle_ids: StaleIds = []
+
+
+class OfflineWork(ApiModel):
+    """A user's current work. A stale item is absent if the user may no longer open it."""
+
+    work_ids: list[UUID] = Field(description="Every item of the user's work, including the omitted ones.")
+    leads: list[LeadDetail]
+    tasks: list[TaskDetail]
+    pickups: list[PickupDetail]
+    vehicles: list[VehicleDetail]
+    assigned_pickup_page: AssignedPickupPage
+    due_follow_up_page: DueFollowUpPage
+    queued_vehicle_page: VehiclePage
+    unread_mention_page: UnreadMentionPage
+    notification_page: NotificationPage
+    notification_settings: list[NotificationSetting]
+
+
+class OfflineReference(ApiModel):
+    """The data that forms need offline, and the first page of each tab."""
+
+    stage_catalog: StageCatalog
+    follow_up_rules: list[FollowUpRuleDetail]
+    users: list[UserSummary]
+    lead_page: LeadPage
+    task_page: TaskPage
+    vehicle_page: VehiclePage
+    vehicle_counts: VehicleCounts

@@ -1,0 +1,114 @@
+from collections.abc import Awaitable, Callable, Iterable
+from contextlib import suppress
+from datetime import datetime
+from functools import partial
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.config import Settings
+from scrapline.core.errors import NotFoundError
+from scrapline.core.pagination import PageQuery
+from scrapline.home import sections
+from scrapline.home.section import SectionContext
+from scrapline.home.service import SECTION_ORDERS
+from scrapline.leads.follow_ups import list_follow_up_rules
+from scrapline.leads.queries import get_lead_detail, list_leads
+from scrapline.leads.schemas import LeadListQuery
+from scrapline.models import User, Vehicle
+from scrapline.notifications import preferences
+from scrapline.notifications.queries import list_notifications
+from scrapline.offline.schemas import OfflineReference, OfflineWork, OfflineWorkQuery
+from scrapline.offline.work_ids import list_open_lead_ids, list_unfinished_task_ids
+from scrapline.pickups.queries import get_pickup_detail
+from scrapline.tasks.queries import get_task_detail, list_tasks
+from scrapline.tasks.schemas import TaskListQuery
+from scrapline.users.service import list_users
+from scrapline.vehicles.counts import count_vehicles
+from scrapline.vehicles.detail import build_vehicle_detail
+from scrapline.vehicles.listing import list_vehicles
+from scrapline.vehicles.loading import load_vehicles
+from scrapline.vehicles.schemas import VehicleListQuery
+from scrapline.vehicles.stages import STAGE_CATALOG
+
+DetailT = TypeVar("DetailT")
+
+FIRST_PAGE = PageQuery()
+LONGEST_PAGE = PageQuery(limit=100)
+
+
+async def list_details(
+    get_detail: Callable[[UUID], Awaitable[DetailT]], item_ids: Iterable[UUID]
+) -> list[DetailT]:
+    """Return the details of those `item_ids` that exist and that the user may open."""
+    details = []
+    for item_id in item_ids:
+        with suppress(NotFoundError):
+            details.append(await get_detail(item_id))
+    return details
+
+
+async def load_offline_work(
+    session: AsyncSession, query: OfflineWorkQuery, context: SectionContext, settings: Settings
+) -> OfflineWork:
+    user, now = context.user, context.now
+    pickup_page = await sections.build_pickup_section(context).fetch_page(session, LONGEST_PAGE)
+    vehicle_page = await sections.build_vehicle_section(context).fetch_page(session, LONGEST_PAGE)
+    mention_page = await sections.build_mention_section(context).fetch_page(session, FIRST_PAGE)
+
+    lead_ids = await list_open_lead_ids(session, user)
+    task_ids = [*await list_unfinished_task_ids(session, user), *(row.task_id for row in mention_page.items)]
+    pickup_ids = [pickup.id for pickup in pickup_page.items]
+    vehicle_ids = [pickup.vehicle_id for pickup in pickup_page.items]
+    # The vehicles that wait for an agent's role include those of every other agent.
+    if "vehicles" in SECTION_ORDERS[user.role]:
+        vehicle_ids += [vehicle.id for vehicle in vehicle_page.items]
+    if "teamTasks" in SECTION_ORDERS[user.role]:
+        task_ids += [
+            task.id for task in await sections.build_team_task_section(context).fetch_preview(session)
+        ]
+    current_ids = set(query.current_ids)
+
+    def list_outdated_ids(*item_ids: UUID) -> list[UUID]:
+        return [item_id for item_id in dict.fromkeys(item_ids) if item_id not in current_ids]
+
+    vehicles = await load_vehicles(
+        session, Vehicle.id.in_(list_outdated_ids(*vehicle_ids, *query.stale_vehicle_ids))
+    )
+    return OfflineWork(
+        work_ids=list(dict.fromkeys([*pickup_ids, *vehicle_ids, *task_ids, *lead_ids])),
+        leads=await list_details(
+            partial(get_lead_detail, session, user=user, settings=settings, now=now),
+            list_outdated_ids(*lead_ids, *query.stale_lead_ids),
+        ),
+        tasks=await list_details(
+            partial(get_task_detail, session, user=user, now=now),
+            list_outdated_ids(*task_ids, *query.stale_task_ids),
+        ),
+        pickups=await list_details(
+            partial(get_pickup_detail, session, user=user, settings=settings, now=now),
+            list_outdated_ids(*pickup_ids, *query.stale_pickup_ids),
+        ),
+        vehicles=[
+            build_vehicle_detail(vehicle, user=user, settings=settings, now=now) for vehicle in vehicles
+        ],
+        assigned_pickup_page=pickup_page,
+        due_follow_up_page=await sections.build_follow_up_section(context).fetch_page(session, FIRST_PAGE),
+        queued_vehicle_page=vehicle_page,
+        unread_mention_page=mention_page,
+        notification_page=await list_notifications(session, FIRST_PAGE, user),
+        notification_settings=await preferences.list_notification_settings(session, user),
+    )
+
+
+async def get_offline_reference(session: AsyncSession, user: User, now: datetime) -> OfflineReference:
+    return OfflineReference(
+        stage_catalog=STAGE_CATALOG,
+        follow_up_rules=await list_follow_up_rules(session),
+        users=await list_users(session),
+        lead_page=await list_leads(session, LeadListQuery(), user),
+        task_page=await list_tasks(session, TaskListQuery(), user),
+        vehicle_page=await list_vehicles(session, VehicleListQuery(), user, now),
+        vehicle_counts=await count_vehicles(session, "", user, now),
+    )
