@@ -497,6 +497,22 @@ const injectedRtkApi = api.injectEndpoints({
     listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
       query: () => ({ url: `/reminders` }),
     }),
+    loadOfflineWork: build.mutation<
+      LoadOfflineWorkApiResponse,
+      LoadOfflineWorkApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/offline/work`,
+        method: "POST",
+        body: queryArg.offlineWorkQuery,
+      }),
+    }),
+    getOfflineReference: build.query<
+      GetOfflineReferenceApiResponse,
+      GetOfflineReferenceApiArg
+    >({
+      query: () => ({ url: `/offline/reference` }),
+    }),
     holdVehicle: build.mutation<HoldVehicleApiResponse, HoldVehicleApiArg>({
       query: (queryArg) => ({
         url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/hold`,
@@ -1213,6 +1229,14 @@ export type AcknowledgePushesApiArg = {
 export type ListRemindersApiResponse =
   /** status 200 Successful Response */ Reminder[];
 export type ListRemindersApiArg = void;
+export type LoadOfflineWorkApiResponse =
+  /** status 200 Successful Response */ OfflineWork;
+export type LoadOfflineWorkApiArg = {
+  offlineWorkQuery: OfflineWorkQuery;
+};
+export type GetOfflineReferenceApiResponse =
+  /** status 200 Successful Response */ OfflineReference;
+export type GetOfflineReferenceApiArg = void;
 export type HoldVehicleApiResponse =
   /** status 200 Successful Response */ VehicleDetail;
 export type HoldVehicleApiArg = {
@@ -2344,10 +2368,66 @@ export type Reminder = {
   scheduledAt: string;
   remindAt: string;
 };
-export type CustomerContact = {
-  phone: string;
-  formattedPhone: string;
-  address: string;
+export type CommentDetail = {
+  id: string;
+  taskId: string;
+  user: UserReference;
+  segments: CommentSegment[];
+  createdAt: string;
+  text: string;
+  mentions: string[];
+  editedAt: string | null;
+  erasedAt: string | null;
+  hasUnreadMention: boolean;
+  canEdit: boolean;
+};
+export type TaskChangeKind =
+  "reassigned" | "rescheduled" | "cancelled" | "reopened";
+export type TaskChangeDetail = {
+  id: string;
+  kind: TaskChangeKind;
+  /** null when the server made the change. */
+  user: UserReference | null;
+  assignee: UserReference;
+  dueAt: string;
+  occurredAt: string;
+};
+export type TaskDetail = {
+  kind: TaskKind;
+  /** For an automatic task, the customer's name or the registration. */
+  title: string;
+  /** The time at which an erasure emptied `title`. */
+  erasedAt: string | null;
+  id: string;
+  assignee: UserReference;
+  dueAt: string;
+  priority: TaskPriority;
+  status: TaskStatus;
+  doneAt: string | null;
+  /** The number of reopenings. A pickup task has its pickup's revision. */
+  revision: number;
+  relatedType: RelatedType;
+  relatedId: string | null;
+  pickupId: string | null;
+  /** null unless canOpenRelated. */
+  subject: TaskSubject | null;
+  canOpenRelated: boolean;
+  /** A pickup task starts through its pickup. */
+  canStart: boolean;
+  /** An automatic task completes through its lead or vehicle. */
+  canComplete: boolean;
+  description: string;
+  /** The cause of a rebooking task without a description. */
+  isAgentUnavailable: boolean;
+  creator: UserReference | null;
+  createdAt: string;
+  comments: CommentDetail[];
+  /** Newest first. */
+  changes: TaskChangeDetail[];
+  canOpenPickup: boolean;
+  canReopen: boolean;
+  /** Covers editing, reassigning and cancelling. */
+  canEdit: boolean;
 };
 export type PickupSummary = {
   scheduledAt: string;
@@ -2359,6 +2439,43 @@ export type PickupSummary = {
   failureReason: string | null;
   isAgentUnavailable: boolean;
   canOpen: boolean;
+};
+export type PickupDetail = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  vehicleId: string;
+  leadId: string;
+  subject: LeadSubject;
+  agent: UserReference;
+  status: PickupStatus;
+  phone: string;
+  formattedPhone: string;
+  street: string;
+  locality: LocalitySummary;
+  address: string;
+  startedAt: string | null;
+  finishedAt: string | null;
+  failureReason: string | null;
+  isAgentUnavailable: boolean;
+  /** The number of times that the booking was changed or reopened. */
+  revision: number;
+  holdReason: string | null;
+  /** A former agent who reported the collection. */
+  reportedCollectorName: string | null;
+  /** Also null for a failed or cancelled pickup. */
+  agreedPricePaise: number | null;
+  otherAttempts: PickupSummary[];
+  /** Those logged since the booking. */
+  interactions: InteractionDetail[];
+  canReschedule: boolean;
+  canPerform: boolean;
+  canLogInteraction: boolean;
+};
+export type CustomerContact = {
+  phone: string;
+  formattedPhone: string;
+  address: string;
 };
 export type StageValues = {
   weightKg?: number | null;
@@ -2516,6 +2633,102 @@ export type VehicleDetail = {
   canReplaceDocuments: boolean;
   canStrikeEvidence: boolean;
 };
+export type OfflineWork = {
+  /** Every item of the user's work, including the omitted ones. */
+  workIds: string[];
+  leads: LeadDetail[];
+  tasks: TaskDetail[];
+  pickups: PickupDetail[];
+  vehicles: VehicleDetail[];
+  assignedPickupPage: AssignedPickupPage;
+  dueFollowUpPage: DueFollowUpPage;
+  queuedVehiclePage: VehiclePage;
+  unreadMentionPage: UnreadMentionPage;
+  notificationPage: NotificationPage;
+  notificationSettings: NotificationSetting[];
+};
+export type OfflineWorkQuery = {
+  /** Items to omit, because their saved details are current. */
+  currentIds?: string[];
+  /** Saved items to refresh, also if they are not the user's work. */
+  staleLeadIds?: string[];
+  /** Saved items to refresh, also if they are not the user's work. */
+  staleTaskIds?: string[];
+  /** Saved items to refresh, also if they are not the user's work. */
+  stalePickupIds?: string[];
+  /** Saved items to refresh, also if they are not the user's work. */
+  staleVehicleIds?: string[];
+};
+export type MediaRequirement = {
+  category: MediaCategory;
+  minPhotoCount: number;
+};
+export type StageField =
+  | "weightKg"
+  | "chassisNo"
+  | "engineNo"
+  | "certificateNo"
+  | "scrappingCertificateNo"
+  | "referenceNumber";
+export type FieldRequirement = {
+  field: StageField;
+  required: boolean;
+};
+export type ChecklistRequirement = {
+  answers: ChecklistAnswer[];
+  requiredItems: ChecklistItem[];
+  optionalItems: ChecklistItem[];
+};
+export type StageDefinition = {
+  stage: Stage;
+  roles: Role[];
+  media: MediaRequirement[];
+  fields: FieldRequirement[];
+  checklist: ChecklistRequirement | null;
+  requiresLocation: boolean;
+};
+export type MediaLimits = {
+  maxFileBytes: number;
+  maxVideoSeconds: number;
+  maxPhotoEdgePixels: number;
+};
+export type StageCatalog = {
+  stages: StageDefinition[];
+  mediaLimits: MediaLimits;
+};
+export type UserSummary = {
+  id: string;
+  name: string;
+  role: Role;
+  department: DepartmentSummary | null;
+  active: boolean;
+};
+export type TaskPage = {
+  items: TaskSummary[];
+  nextCursor: string | null;
+};
+export type StageCount = {
+  stage: Stage;
+  vehicleCount: number;
+};
+export type VehicleCounts = {
+  totalCount: number;
+  overdueCount: number;
+  stages: StageCount[];
+  cancelledCount: number;
+  heldCount: number;
+  /** null unless the user may see payments. */
+  unpaidCount: number | null;
+};
+export type OfflineReference = {
+  stageCatalog: StageCatalog;
+  followUpRules: FollowUpRuleDetail[];
+  users: UserSummary[];
+  leadPage: LeadPage;
+  taskPage: TaskPage;
+  vehiclePage: VehiclePage;
+  vehicleCounts: VehicleCounts;
+};
 export type HoldCreate = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
@@ -2587,38 +2800,6 @@ export type AgentAvailability = {
   name: string;
   pickupCount: number;
 };
-export type PickupDetail = {
-  scheduledAt: string;
-  slot: PickupSlot;
-  id: string;
-  vehicleId: string;
-  leadId: string;
-  subject: LeadSubject;
-  agent: UserReference;
-  status: PickupStatus;
-  phone: string;
-  formattedPhone: string;
-  street: string;
-  locality: LocalitySummary;
-  address: string;
-  startedAt: string | null;
-  finishedAt: string | null;
-  failureReason: string | null;
-  isAgentUnavailable: boolean;
-  /** The number of times that the booking was changed or reopened. */
-  revision: number;
-  holdReason: string | null;
-  /** A former agent who reported the collection. */
-  reportedCollectorName: string | null;
-  /** Also null for a failed or cancelled pickup. */
-  agreedPricePaise: number | null;
-  otherAttempts: PickupSummary[];
-  /** Those logged since the booking. */
-  interactions: InteractionDetail[];
-  canReschedule: boolean;
-  canPerform: boolean;
-  canLogInteraction: boolean;
-};
 export type PickupCreate = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
@@ -2662,10 +2843,6 @@ export type MetricComparison = {
   value: number | null;
   previousValue: number | null;
 };
-export type StageCount = {
-  stage: Stage;
-  vehicleCount: number;
-};
 export type WeeklyCount = {
   week: DateRange;
   vehicleCount: number;
@@ -2689,13 +2866,6 @@ export type Dashboard = {
   vehiclesByStage: StageCount[];
   closedPerWeek: WeeklyCount[];
   overdueTasks: OverdueTaskCount[];
-};
-export type UserSummary = {
-  id: string;
-  name: string;
-  role: Role;
-  department: DepartmentSummary | null;
-  active: boolean;
 };
 export type StaffPerformance = {
   user: UserSummary;
@@ -2811,72 +2981,7 @@ export type SavedReportCreate = {
   groupBy: Grouping;
   name: string;
 };
-export type TaskPage = {
-  items: TaskSummary[];
-  nextCursor: string | null;
-};
 export type TaskView = "mine" | "delegated" | "team";
-export type CommentDetail = {
-  id: string;
-  taskId: string;
-  user: UserReference;
-  segments: CommentSegment[];
-  createdAt: string;
-  text: string;
-  mentions: string[];
-  editedAt: string | null;
-  erasedAt: string | null;
-  hasUnreadMention: boolean;
-  canEdit: boolean;
-};
-export type TaskChangeKind =
-  "reassigned" | "rescheduled" | "cancelled" | "reopened";
-export type TaskChangeDetail = {
-  id: string;
-  kind: TaskChangeKind;
-  /** null when the server made the change. */
-  user: UserReference | null;
-  assignee: UserReference;
-  dueAt: string;
-  occurredAt: string;
-};
-export type TaskDetail = {
-  kind: TaskKind;
-  /** For an automatic task, the customer's name or the registration. */
-  title: string;
-  /** The time at which an erasure emptied `title`. */
-  erasedAt: string | null;
-  id: string;
-  assignee: UserReference;
-  dueAt: string;
-  priority: TaskPriority;
-  status: TaskStatus;
-  doneAt: string | null;
-  /** The number of reopenings. A pickup task has its pickup's revision. */
-  revision: number;
-  relatedType: RelatedType;
-  relatedId: string | null;
-  pickupId: string | null;
-  /** null unless canOpenRelated. */
-  subject: TaskSubject | null;
-  canOpenRelated: boolean;
-  /** A pickup task starts through its pickup. */
-  canStart: boolean;
-  /** An automatic task completes through its lead or vehicle. */
-  canComplete: boolean;
-  description: string;
-  /** The cause of a rebooking task without a description. */
-  isAgentUnavailable: boolean;
-  creator: UserReference | null;
-  createdAt: string;
-  comments: CommentDetail[];
-  /** Newest first. */
-  changes: TaskChangeDetail[];
-  canOpenPickup: boolean;
-  canReopen: boolean;
-  /** Covers editing, reassigning and cancelling. */
-  canEdit: boolean;
-};
 export type TaskCreate = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
@@ -2947,52 +3052,6 @@ export type UserProfile = {
   phone: string | null;
   permissions: UserPermissions;
   businessTimezone: string;
-};
-export type MediaRequirement = {
-  category: MediaCategory;
-  minPhotoCount: number;
-};
-export type StageField =
-  | "weightKg"
-  | "chassisNo"
-  | "engineNo"
-  | "certificateNo"
-  | "scrappingCertificateNo"
-  | "referenceNumber";
-export type FieldRequirement = {
-  field: StageField;
-  required: boolean;
-};
-export type ChecklistRequirement = {
-  answers: ChecklistAnswer[];
-  requiredItems: ChecklistItem[];
-  optionalItems: ChecklistItem[];
-};
-export type StageDefinition = {
-  stage: Stage;
-  roles: Role[];
-  media: MediaRequirement[];
-  fields: FieldRequirement[];
-  checklist: ChecklistRequirement | null;
-  requiresLocation: boolean;
-};
-export type MediaLimits = {
-  maxFileBytes: number;
-  maxVideoSeconds: number;
-  maxPhotoEdgePixels: number;
-};
-export type StageCatalog = {
-  stages: StageDefinition[];
-  mediaLimits: MediaLimits;
-};
-export type VehicleCounts = {
-  totalCount: number;
-  overdueCount: number;
-  stages: StageCount[];
-  cancelledCount: number;
-  heldCount: number;
-  /** null unless the user may see payments. */
-  unpaidCount: number | null;
 };
 export type StageMove = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
