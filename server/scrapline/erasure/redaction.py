@@ -15,8 +15,15 @@ from scrapline.tasks.events import publish_task_changed
 
 
 async def redact_leads(session: AsyncSession, leads: Sequence[Lead], now: datetime) -> None:
+    # The lead of another customer can have this customer's phone as its second one.
+    phones = {lead.phone for lead in leads}
+    for other_lead in await session.scalars(
+        select(Lead).where(Lead.second_phone.in_(phones)).with_for_update()
+    ):
+        other_lead.second_phone = None
+        await publish_lead_changed(session, other_lead)
     for lead in leads:
-        lead.customer_id = None
+        lead.customer_id = lead.second_phone = None
         lead.customer_name = lead.phone = lead.address = lead.notes = lead.search_text = ""
         lead.set_values(dict.fromkeys(UNPARSED_COLUMN_NAMES, ""))
         # The registration is personal data, because the public vehicle register maps it to its owner.

@@ -54,7 +54,9 @@ def build_lead_values(
 ) -> dict[str, object]:
     return {
         **row.model_dump(exclude={"row_number"}, by_alias=False),
-        **build_registration_columns(row.customer_name, row.registration_number),
+        **build_registration_columns(
+            row.customer_name, row.registration_number, make=row.make, model=row.model
+        ),
         "id": assignment.candidate.lead_id,
         "customer_id": customer_id,
         "status": LeadStatus.NEW,

@@ -14,7 +14,9 @@ def build_visible_lead_filter(user: User) -> ColumnElement[bool]:
 
 
 def build_loggable_lead_filter(user: User) -> ColumnElement[bool]:
-    """Return a filter for the leads that `user` may open and, for an agent, the leads of their pickups."""
+    """Return a filter for the leads that `user` may open, or whose customer they contact about an order."""
+    if user.role == Role.COMPLIANCE:
+        return or_(build_visible_lead_filter(user), exists().where(Vehicle.lead_id == Lead.id))
     if user.role != Role.AGENT:
         return build_visible_lead_filter(user)
     has_pickup = exists().where(

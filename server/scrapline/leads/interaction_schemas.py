@@ -6,7 +6,7 @@ from pydantic import MISSING, Field, model_validator
 
 from scrapline.core.schemas import ApiModel, Note, RequestModel, Timestamp
 from scrapline.idempotency import QueueableWrite
-from scrapline.models import InteractionType, Outcome
+from scrapline.models import InteractionType, MessageKind, Outcome
 from scrapline.users.schemas import UserReference
 
 
@@ -21,7 +21,7 @@ class InteractionFields(RequestModel):
         is_note = self.type == InteractionType.NOTE
         if is_note and (self.outcome or not self.note):
             raise ValueError("type=note requires note and takes no outcome")
-        if not is_note and not self.outcome:
+        if self.type in (InteractionType.CALL, InteractionType.VISIT) and not self.outcome:
             raise ValueError(f"type={self.type} requires outcome")
         if self.callback_at and self.outcome != Outcome.CALLBACK:
             raise ValueError("callbackAt requires outcome=callback")
@@ -29,7 +29,11 @@ class InteractionFields(RequestModel):
 
 
 class InteractionCreate(InteractionFields, QueueableWrite):
-    pass
+    message_kind: MessageKind | None = Field(default=None, description="Ignored unless `type` is message.")
+    covers_other_leads: bool = Field(
+        default=False,
+        description="Applies the outcome to the customer's other open leads, unless it is not_interested.",
+    )
 
 
 class InteractionChanges(RequestModel):
@@ -47,6 +51,7 @@ class InteractionDetail(ApiModel):
     user: UserReference | None = Field(description="null for the note of a website inquiry.")
     type: InteractionType
     outcome: Outcome | None
+    message_kind: MessageKind | None = None
     note: str
     callback_at: datetime | None
     occurred_at: datetime

@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_edit_access
-from scrapline.core.errors import ErrorCode, InvalidInputError, NotFoundError
+from scrapline.core.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.core.multipart import translate_validation_errors
 from scrapline.idempotency import claim_write_id
-from scrapline.leads.access import build_loggable_lead_filter
+from scrapline.leads.access import build_loggable_lead_filter, can_open_lead
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.follow_ups import (
     build_follow_up_task_filter,
@@ -17,49 +17,88 @@ from scrapline.leads.follow_ups import (
 )
 from scrapline.leads.interaction_schemas import InteractionChanges, InteractionCreate, InteractionFields
 from scrapline.leads.service import get_lead_for_update, require_unerased_lead
+from scrapline.leads.shared_interactions import (
+    SHAREABLE_OUTCOMES,
+    build_lead_interaction_filter,
+    lock_interaction_leads,
+    lock_other_open_leads,
+)
 from scrapline.leads.status import CONTACT_OUTCOMES, get_opened_at
-from scrapline.models import Interaction, Lead, LeadStatus, Task, TaskStatus, User
+from scrapline.models import (
+    Interaction,
+    InteractionType,
+    Lead,
+    LeadStatus,
+    Outcome,
+    Role,
+    SharedInteraction,
+    Task,
+    TaskStatus,
+    User,
+)
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 from scrapline.tasks.events import publish_task_changed
 
 
-def apply_interaction_fields(interaction: Interaction, lead: Lead, fields: InteractionFields) -> None:
+def require_loggable_fields(fields: InteractionFields, lead: Lead, user: User) -> None:
+    """Raise ForbiddenError if compliance logs anything but a sent message on a colleague's lead."""
+    is_sent_message = fields.type == InteractionType.MESSAGE and fields.outcome is None
+    if user.role == Role.COMPLIANCE and not is_sent_message and not can_open_lead(user, lead):
+        message = f"role={user.role} may log only type=message without an outcome on lead id={lead.id}"
+        raise ForbiddenError(ErrorCode.FORBIDDEN, message)
+
+
+def apply_interaction_fields(interaction: Interaction, fields: InteractionFields) -> None:
     if fields.callback_at and fields.callback_at <= interaction.occurred_at:
         message = f"callbackAt={fields.callback_at} is not after occurredAt={interaction.occurred_at}"
         raise InvalidInputError(ErrorCode.CALLBACK_IN_PAST, message)
-    is_new_contact = fields.outcome in CONTACT_OUTCOMES and interaction.outcome not in CONTACT_OUTCOMES
     interaction.type = fields.type
     interaction.outcome = fields.outcome
     interaction.note = fields.note
     interaction.callback_at = fields.callback_at
-    if lead.status == LeadStatus.NEW and is_new_contact:
+    if fields.type != InteractionType.MESSAGE:
+        interaction.message_kind = None
+
+
+def set_last_outcome(lead: Lead, interaction: Interaction | None) -> None:
+    lead.last_outcome = interaction.outcome if interaction else None
+    lead.last_outcome_at = interaction.occurred_at if interaction else None
+
+
+def mark_contacted(lead: Lead, outcome: Outcome | None) -> None:
+    if lead.status == LeadStatus.NEW and outcome in CONTACT_OUTCOMES:
         lead.status = LeadStatus.CONTACTED
 
 
 async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -> Interaction | None:
     interactions = await session.scalars(
         select(Interaction)
-        .where(Interaction.lead_id == lead_id, Interaction.outcome.is_not(None))
+        .where(build_lead_interaction_filter(lead_id), Interaction.outcome.is_not(None))
         .order_by(Interaction.occurred_at.desc())
         .limit(1)
     )
     return interactions.first()
 
 
-async def is_newest_activity(session: AsyncSession, lead: Lead, occurred_at: datetime) -> bool:
-    """Return False if an outcome or a reopening is newer than `occurred_at`."""
-    newest_interaction = await get_newest_outcome_interaction(session, lead.id)
-    if newest_interaction and newest_interaction.occurred_at > occurred_at:
-        return False
-    return occurred_at >= await get_opened_at(session, lead)
+async def apply_new_outcome(session: AsyncSession, lead: Lead, interaction: Interaction) -> None:
+    """Set the status, last outcome and follow-up of `lead`. A newer outcome or reopening keeps its effect."""
+    occurred_at = interaction.occurred_at
+    mark_contacted(lead, interaction.outcome)
+    if lead.last_outcome_at and lead.last_outcome_at > occurred_at:
+        return
+    set_last_outcome(lead, interaction)
+    if lead.is_open and occurred_at >= await get_opened_at(session, lead):
+        await complete_tasks(session, build_follow_up_task_filter(lead.id), occurred_at)
+        lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
 
 
 async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_interaction: Interaction) -> None:
     """Recalculate the follow-up after an edit or deletion, unless a newer outcome or reopening set it."""
+    newest_interaction = await get_newest_outcome_interaction(session, lead.id)
+    set_last_outcome(lead, newest_interaction)
     opened_at = await get_opened_at(session, lead)
     if not lead.is_open or changed_interaction.occurred_at < opened_at:
         return
-    newest_interaction = await get_newest_outcome_interaction(session, lead.id)
     if newest_interaction is None or newest_interaction.occurred_at < opened_at:
         lead.next_follow_up_at = await calculate_first_follow_up(session, opened_at)
     elif newest_interaction.occurred_at <= changed_interaction.occurred_at:
@@ -83,7 +122,7 @@ async def restore_follow_up_task(session: AsyncSession, lead: Lead, outcome_time
         return
     next_outcome_time = await session.scalar(
         select(func.min(Interaction.occurred_at)).where(
-            Interaction.lead_id == lead.id,
+            build_lead_interaction_filter(lead.id),
             Interaction.outcome.is_not(None),
             Interaction.occurred_at >= outcome_time,
         )
@@ -112,21 +151,34 @@ async def log_interaction(
     """Return the new interaction, or None if `interaction_create` was already applied."""
     if not await claim_write_id(session, interaction_create, "log_interaction", target_id=lead_id, user=user):
         return None
+    is_shared = interaction_create.covers_other_leads and interaction_create.outcome in SHAREABLE_OUTCOMES
+    other_leads = await lock_other_open_leads(session, lead_id, user) if is_shared else []
     lead = await get_lead_for_update(session, lead_id, build_loggable_lead_filter(user))
+    require_loggable_fields(interaction_create, lead, user)
     occurred_at = max(interaction_create.get_occurred_at(now), lead.created_at)
+    # A queued interaction cannot have been about a lead that was added after it.
+    other_leads = [other_lead for other_lead in other_leads if other_lead.created_at <= occurred_at]
 
     interaction = Interaction(
-        id=interaction_create.id, lead_id=lead.id, user=user, occurred_at=occurred_at, received_at=now
+        id=interaction_create.id,
+        lead_id=lead.id,
+        user=user,
+        message_kind=interaction_create.message_kind,
+        occurred_at=occurred_at,
+        received_at=now,
     )
-    apply_interaction_fields(interaction, lead, interaction_create)
-    # An autoflush would update the lead's row twice.
-    with session.no_autoflush:
-        if interaction.outcome and lead.is_open and await is_newest_activity(session, lead, occurred_at):
-            await complete_tasks(session, build_follow_up_task_filter(lead.id), occurred_at)
-            lead.next_follow_up_at = await calculate_next_follow_up(session, interaction)
-    lead.updated_at = now
+    apply_interaction_fields(interaction, interaction_create)
+    for covered_lead in (lead, *other_leads):
+        if interaction.outcome:
+            # An autoflush would update the lead's row twice.
+            with session.no_autoflush:
+                await apply_new_outcome(session, covered_lead, interaction)
+        covered_lead.updated_at = now
+        await publish_lead_changed(session, covered_lead)
     session.add(interaction)
-    await publish_lead_changed(session, lead)
+    session.add_all(
+        SharedInteraction(lead_id=other_lead.id, interaction=interaction) for other_lead in other_leads
+    )
     return interaction
 
 
@@ -151,27 +203,38 @@ async def get_interaction_for_edit(
 async def update_interaction(
     session: AsyncSession, *, interaction_id: UUID, changes: InteractionChanges, user: User, now: datetime
 ) -> None:
-    interaction, lead = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
+    covered_leads = await lock_interaction_leads(session, interaction_id)
+    interaction, own_lead = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
     with translate_validation_errors():
         fields = InteractionFields.from_entity(interaction, **changes.get_sent_values())
-    removes_outcome = interaction.outcome is not None and fields.outcome is None
-    affects_follow_up = (interaction.outcome, interaction.callback_at) != (fields.outcome, fields.callback_at)
-    apply_interaction_fields(interaction, lead, fields)
-    lead.updated_at = now
-    if affects_follow_up:
-        await reschedule_follow_up(session, lead, interaction)
-    if removes_outcome:
-        await restore_follow_up_task(session, lead, interaction.occurred_at)
-    await publish_lead_changed(session, lead)
+    require_loggable_fields(fields, own_lead, user)
+    previous_outcome = interaction.outcome
+    affects_follow_up = (previous_outcome, interaction.callback_at) != (fields.outcome, fields.callback_at)
+    apply_interaction_fields(interaction, fields)
+    stays_shared = fields.outcome in SHAREABLE_OUTCOMES
+    if not stays_shared:
+        await session.execute(delete(SharedInteraction).filter_by(interaction_id=interaction.id))
+    for lead in covered_leads:
+        outcome = fields.outcome if stays_shared or lead is own_lead else None
+        lead.updated_at = now
+        if previous_outcome not in CONTACT_OUTCOMES:
+            mark_contacted(lead, outcome)
+        if affects_follow_up:
+            await reschedule_follow_up(session, lead, interaction)
+        if previous_outcome and not outcome:
+            await restore_follow_up_task(session, lead, interaction.occurred_at)
+        await publish_lead_changed(session, lead)
 
 
 async def delete_interaction(
     session: AsyncSession, *, interaction_id: UUID, user: User, now: datetime
 ) -> None:
-    interaction, lead = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
+    covered_leads = await lock_interaction_leads(session, interaction_id)
+    interaction, _ = await get_interaction_for_edit(session, interaction_id, user=user, now=now)
     await session.delete(interaction)
-    lead.updated_at = now
-    if interaction.outcome:
-        await reschedule_follow_up(session, lead, interaction)
-        await restore_follow_up_task(session, lead, interaction.occurred_at)
-    await publish_lead_changed(session, lead)
+    for lead in covered_leads:
+        lead.updated_at = now
+        if interaction.outcome:
+            await reschedule_follow_up(session, lead, interaction)
+            await restore_follow_up_task(session, lead, interaction.occurred_at)
+        await publish_lead_changed(session, lead)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
-from scrapline.leads import duplicates, interactions, ownership, queries, service, status
+from scrapline.leads import duplicates, interactions, listing, ownership, queries, service, status
 from scrapline.leads.interaction_schemas import (
     InteractionChanges,
     InteractionCreate,
@@ -15,12 +15,14 @@ from scrapline.leads.interaction_schemas import (
 from scrapline.leads.schemas import (
     DuplicateMatch,
     DuplicateQuery,
+    KnownCustomer,
     LeadCreate,
     LeadDetail,
     LeadListQuery,
     LeadOwnerUpdate,
     LeadPage,
     LeadStatusUpdate,
+    PhoneQuery,
 )
 
 router = APIRouter(tags=["leads"])
@@ -28,9 +30,9 @@ router = APIRouter(tags=["leads"])
 
 @router.get("/leads")
 async def list_leads(
-    query: Annotated[LeadListQuery, Query()], session: DatabaseSession, user: CurrentUser
+    query: Annotated[LeadListQuery, Query()], session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> LeadPage:
-    return await queries.list_leads(session, query, user)
+    return await listing.list_leads(session, query, user, now)
 
 
 @router.get("/leads/duplicates")
@@ -41,6 +43,13 @@ async def find_duplicate_leads(
     settings: AppSettings,
 ) -> list[DuplicateMatch]:
     return await duplicates.find_duplicates(session, query, user=user, settings=settings)
+
+
+@router.get("/leads/known-customer")
+async def find_known_customer(
+    query: Annotated[PhoneQuery, Query()], session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> KnownCustomer | None:
+    return await duplicates.find_known_customer(session, query.phone, user=user, settings=settings)
 
 
 @router.post("/leads", status_code=201)

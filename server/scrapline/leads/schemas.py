@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from scrapline.core.schemas import ApiModel, Note, Paise, Reason, RequestModel, 
 from scrapline.idempotency import ConditionalWrite, QueueableWrite
 from scrapline.leads.customer_schemas import Address, CustomerName, PhoneInput
 from scrapline.leads.interaction_schemas import InteractionDetail
-from scrapline.models import Fuel, LeadSource, LeadStatus
+from scrapline.models import Fuel, LeadSource, LeadStatus, Outcome, PickupSlot, VehicleCategory
 from scrapline.users.schemas import UserReference
 
 RegistrationNumber = Annotated[str, Field(max_length=20)]
@@ -20,7 +21,9 @@ ModelYear = Annotated[int, Field(ge=1900, le=2100)]
 class LeadFields(RequestModel):
     customer_name: CustomerName
     phone: PhoneInput
+    second_phone: PhoneInput | None = None
     source: LeadSource
+    category: VehicleCategory | None = None
     registration_number: RegistrationNumber = ""
     make: MakeOrModel = ""
     model: MakeOrModel = ""
@@ -54,7 +57,9 @@ class IdentityChanges(RequestModel):
 
 class LeadChanges(IdentityChanges):
     phone: PhoneInput | MISSING = MISSING
+    second_phone: PhoneInput | MISSING | None = MISSING
     source: LeadSource | MISSING = MISSING
+    category: VehicleCategory | MISSING | None = MISSING
     address: Address | MISSING = MISSING
     notes: Note | MISSING = MISSING
     quoted_price_paise: Paise | MISSING | None = Field(
@@ -77,11 +82,30 @@ class LeadOwnerUpdate(RequestModel):
     owner_id: UUID
 
 
-class LeadListQuery(PageQuery):
+class LeadFilters(RequestModel):
     search: SearchTerm = ""
     status: LeadStatus | Literal["open"] | None = None
     source: LeadSource | None = None
     owner_id: UUID | None = None
+    no_contact_days: int | None = Field(
+        default=None,
+        ge=1,
+        le=3650,
+        description="The minimum age of the last outcome, or of a lead without one.",
+    )
+
+
+class LeadSort(StrEnum):
+    NEWEST = auto()
+    NEXT_FOLLOW_UP = auto()
+
+
+class LeadListQuery(LeadFilters, PageQuery):
+    sort: LeadSort = LeadSort.NEWEST
+
+
+class PhoneQuery(RequestModel):
+    phone: SearchTerm
 
 
 class DuplicateQuery(RequestModel):
@@ -112,7 +136,15 @@ class LeadSummary(LeadSubject):
     created_at: datetime
 
 
-class LeadPage(Page[LeadSummary]):
+class LeadListItem(LeadSummary):
+    phone: str
+    owner: UserReference
+    quoted_price_paise: int | None = Field(description="Also null when the user may not see it.")
+    last_outcome: Outcome | None = None
+    last_outcome_at: datetime | None = None
+
+
+class LeadPage(Page[LeadListItem]):
     pass
 
 
@@ -148,24 +180,60 @@ class UnparsedCells(ApiModel):
     unparsed_source: Note = ""
 
 
-class LeadDetail(LeadSummary, UnparsedCells):
+class OrderEventKind(StrEnum):
+    PICKUP_BOOKED = auto()
+    PICKUP_FAILED = auto()
+    COLLECTED = auto()
+    PAYMENT = auto()
+    CERTIFICATE = auto()
+
+
+class OrderEvent(ApiModel):
+    kind: OrderEventKind
+    occurred_at: datetime
+    scheduled_at: datetime | None
+    slot: PickupSlot | None
+    amount_paise: int | None
+    reference: str | None = Field(description="A payment's reference, or a certificate's number.")
+
+
+class OptionalLeadField(StrEnum):
+    """The values are attribute names of `Lead`."""
+
+    SECOND_PHONE = auto()
+    CATEGORY = auto()
+    REGISTRATION_NUMBER = auto()
+    MAKE = auto()
+    MODEL = auto()
+    YEAR = auto()
+    FUEL = auto()
+    QUOTED_PRICE_PAISE = auto()
+    ADDRESS = auto()
+    NOTES = auto()
+
+
+class LeadDetail(LeadListItem, UnparsedCells):
     customer_id: UUID | None = Field(description="null once the customer is erased.")
-    phone: str
     formatted_phone: str
+    second_phone: str | None = None
+    formatted_second_phone: str | None = None
+    category: VehicleCategory | None = None
     address: str
     notes: str
-    owner: UserReference
     lost_reason: str | None
     updated_at: datetime
-    quoted_price_paise: int | None = Field(description="Also null when the user may not see it.")
     vehicle_id: UUID | None = Field(description="The vehicle that is not cancelled.")
     cancelled_vehicles: list[CancelledVehicle]
-    interactions: list[InteractionDetail]
+    interactions: list[InteractionDetail] = Field(description="Includes those shared by another lead.")
+    order_events: list[OrderEvent] = []
     status_changes: list[LeadStatusChangeDetail]
     owner_changes: list[LeadOwnerChangeDetail]
     revision: int = Field(description="The number of status changes that other users have made.")
-    other_leads: list[LeadSummary]
+    other_leads: list[LeadListItem]
     is_identity_locked: bool = Field(description="If true, only a correction changes the identity.")
+    fillable_fields: list[OptionalLeadField] = Field(
+        default=[], description="The fields that the owner may still set if `canEdit` is false."
+    )
     can_edit: bool
     can_delete: bool
     can_change_status: bool
@@ -179,3 +247,8 @@ class DuplicateMatch(ApiModel):
     owner_name: str
     lead: LeadSummary | None = Field(description="null when the user may not open the lead.")
     vehicle_id: UUID | None
+
+
+class KnownCustomer(ApiModel):
+    customer_name: str
+    address: str

@@ -4,14 +4,16 @@ import re
 
 from sqlalchemy import ColumnElement, false, or_
 
-from scrapline.core.text import compact_identifier, normalize_text
+from scrapline.core.search import fold_text, match_all_words, remove_separators
+from scrapline.core.text import compact_identifier
 from scrapline.models import Lead
 
 LEADING_ZEROS = re.compile(r"(?<=[a-z])0+(?=\d)")
 NONZERO_DIGIT = re.compile(r"[1-9]")
-# Characters typed between the groups of a phone or registration, including Unicode dashes.
-SEPARATORS = re.compile(r"[\s()./+\-\u2010-\u2015]")
+SPACE_BETWEEN_INITIALS = re.compile(r"(?<!\S)(\S) (?=\S(?!\S))")
 QUOTED_DIGIT_COUNT = 4
+# Most phones contain any one or two digits.
+MIN_PHONE_DIGIT_COUNT = 3
 
 
 def build_registration_key(registration_number: str | None) -> str | None:
@@ -23,14 +25,16 @@ def build_registration_key(registration_number: str | None) -> str | None:
     return key if NONZERO_DIGIT.search(key) else None
 
 
-def build_search_text(customer_name: str, registration_number: str | None) -> str:
-    # A normalized search term has no newline, so it cannot match across two parts.
+def build_search_text(customer_name: str, registration_number: str | None, make: str, model: str) -> str:
+    """Return the text in which each word of a search must occur. It joins "R K", and "Wagon R"."""
+    # A word has no newline, so it cannot match across two parts.
     parts = [
-        normalize_text(customer_name),
+        SPACE_BETWEEN_INITIALS.sub(r"\1", fold_text(customer_name)),
         compact_identifier(registration_number or ""),
-        build_registration_key(registration_number) or "",
+        build_registration_key(registration_number),
+        remove_separators(fold_text(make + model)),
     ]
-    return "\n".join(dict.fromkeys(parts))
+    return "\n".join(filter(None, dict.fromkeys(parts)))
 
 
 def get_phone_digits(compact_term: str) -> str:
@@ -42,13 +46,20 @@ def get_phone_digits(compact_term: str) -> str:
     return compact_term
 
 
-def build_name_or_registration_filter(search: str) -> ColumnElement[bool]:
-    term = normalize_text(search)
-    compact_term = SEPARATORS.sub("", term)
-    spellings = {term, compact_term, LEADING_ZEROS.sub("", compact_term)} - {""}
-    return or_(false(), *(Lead.search_text.contains(spelling, autoescape=True) for spelling in spellings))
+def match_lead_text(word: str) -> ColumnElement[bool]:
+    """Return a filter of the leads that have the folded `word` in their name, registration, make or model."""
+    compact_word = remove_separators(word)
+    spellings = {word, compact_word, LEADING_ZEROS.sub("", compact_word)} - {""}
+    return or_(*(Lead.search_text.contains(spelling, autoescape=True) for spelling in spellings))
 
 
-def build_phone_filter(search: str) -> ColumnElement[bool]:
-    digits = get_phone_digits(SEPARATORS.sub("", normalize_text(search)))
-    return Lead.phone.contains(digits) if digits else false()
+def match_lead_phones(word: str) -> ColumnElement[bool]:
+    digits = get_phone_digits(remove_separators(word))
+    if len(digits) < MIN_PHONE_DIGIT_COUNT:
+        return false()
+    return Lead.phone.contains(digits) | Lead.second_phone.contains(digits)
+
+
+def build_lead_search_filter(search: str) -> ColumnElement[bool]:
+    """Return a filter that includes the phones, which every user who may open a lead sees."""
+    return match_all_words(search, lambda word: match_lead_text(word) | match_lead_phones(word))

@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import QUOTE_ROLES, require_edit_access
 from scrapline.config import Settings
-from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
-from scrapline.core.phones import require_phone
+from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
+from scrapline.core.phones import parse_phone, require_phone
 from scrapline.core.schemas import RequestModel
 from scrapline.core.text import compact_identifier
 from scrapline.idempotency import claim_write_id
@@ -54,17 +54,29 @@ def normalize_registration(registration_number: str) -> str | None:
     return " ".join(registration_number.upper().split()) if compact_identifier(registration_number) else None
 
 
-def build_registration_columns(customer_name: str, registration_number: str) -> dict[str, str | None]:
+def build_registration_columns(
+    customer_name: str, registration_number: str, *, make: str, model: str
+) -> dict[str, str | None]:
     stored_number = normalize_registration(registration_number)
     return {
         "registration_key": build_registration_key(registration_number),
         "registration_number": stored_number,
-        "search_text": build_search_text(customer_name, stored_number),
+        "search_text": build_search_text(customer_name, stored_number, make, model),
     }
 
 
 def set_registration(lead: Lead, registration_number: str) -> None:
-    lead.set_values(build_registration_columns(lead.customer_name, registration_number))
+    lead.set_values(
+        build_registration_columns(lead.customer_name, registration_number, make=lead.make, model=lead.model)
+    )
+
+
+def require_second_phone(text: str, region: str) -> str:
+    """Return `text` in E.164. The error names its field, because `phone` has the same error code."""
+    if phone := parse_phone(text, region):
+        return phone
+    message = f"secondPhone is not a phone number for region={region}"
+    raise InvalidInputError(ErrorCode.INVALID_PHONE, message, invalid_fields=["secondPhone"])
 
 
 def read_lead_values(body: RequestModel, user: User, settings: Settings) -> dict[str, Any]:
@@ -72,6 +84,8 @@ def read_lead_values(body: RequestModel, user: User, settings: Settings) -> dict
     values = body.model_dump(include={*LeadFields.model_fields, "is_unregistered"}, by_alias=False)
     if "phone" in values:
         values["phone"] = require_phone(values["phone"], settings.phone_region)
+    if values.get("second_phone"):
+        values["second_phone"] = require_second_phone(values["second_phone"], settings.phone_region)
     if "registration_number" in values:
         values["registration_number"] = normalize_registration(values["registration_number"])
     if user.role not in QUOTE_ROLES:
@@ -91,6 +105,8 @@ async def apply_lead_values(session: AsyncSession, lead: Lead, values: dict[str,
             now=now,
         )
     lead.set_values(values)
+    if lead.second_phone == lead.phone:
+        lead.second_phone = None
     lead.updated_at = now
     set_registration(lead, lead.registration_number or "")
     if previous_customer_id and lead.customer_id != previous_customer_id:

@@ -14,6 +14,7 @@ from scrapline.leads.follow_ups import build_follow_up_task_filter, calculate_fi
 from scrapline.leads.ownership import replace_inactive_owner
 from scrapline.leads.schemas import LeadStatusUpdate
 from scrapline.leads.service import get_lead_for_update, require_unconverted_lead
+from scrapline.leads.shared_interactions import build_lead_interaction_filter
 from scrapline.models import (
     OPEN_LEAD_STATUSES,
     Interaction,
@@ -102,7 +103,7 @@ async def require_no_newer_contact(session: AsyncSession, lead: Lead, lost_at: d
     colleague = await session.scalar(
         select(User)
         .join(Interaction)
-        .where(Interaction.lead_id == lead.id, Interaction.occurred_at > lost_at, User.id != user.id)
+        .where(build_lead_interaction_filter(lead.id), Interaction.occurred_at > lost_at, User.id != user.id)
         .where(Interaction.outcome.in_(CONTACT_OUTCOMES))
     )
     if colleague:

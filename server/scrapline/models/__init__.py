@@ -1,12 +1,13 @@
 from scrapline.models.account_code import AccountCode
 from scrapline.models.applied_write import AppliedWrite
 from scrapline.models.base import Base, Entity, build_enum_filter
+from scrapline.models.category_rate import CategoryRate
 from scrapline.models.comment import Comment, Mention, MentionSpan
 from scrapline.models.customer import Customer
 from scrapline.models.erasure import Erasure
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
-from scrapline.models.interaction import Interaction, InteractionType, Outcome
+from scrapline.models.interaction import Interaction, InteractionType, MessageKind, Outcome, SharedInteraction
 from scrapline.models.lead import (
     OPEN_LEAD_FILTER,
     OPEN_LEAD_STATUSES,
@@ -16,6 +17,7 @@ from scrapline.models.lead import (
     LeadSource,
     LeadStatus,
     LeadStatusChange,
+    VehicleCategory,
 )
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind

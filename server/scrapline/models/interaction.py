@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_digits_index
@@ -23,10 +23,25 @@ class Outcome(StrEnum):
     NOT_INTERESTED = auto()
 
 
+class MessageKind(StrEnum):
+    """A ready message, which the app words."""
+
+    QUOTE = auto()
+    PAPERS = auto()
+    MISSED_CALL = auto()
+    PICKUP_BOOKED = auto()
+    ON_THE_WAY = auto()
+    RECEIPT = auto()
+    PAYMENT_MADE = auto()
+    CERTIFICATE_READY = auto()
+
+
 class Interaction(Entity):
     __tablename__ = "interactions"
     __table_args__ = (
-        CheckConstraint("(type = 'note') = (outcome IS NULL)", name="only_note_lacks_outcome"),
+        CheckConstraint(
+            "type = 'message' OR (type = 'note') = (outcome IS NULL)", name="outcome_matches_type"
+        ),
         Index(None, "lead_id", "occurred_at"),
         Index(
             None,
@@ -44,9 +59,24 @@ class Interaction(Entity):
     inquirer_name: Mapped[str | None]
     type: Mapped[InteractionType]
     outcome: Mapped[Outcome | None]
+    message_kind: Mapped[MessageKind | None]
     note: Mapped[str]
     callback_at: Mapped[datetime | None]
     occurred_at: Mapped[datetime]
     received_at: Mapped[datetime]
 
     user: Mapped[User | None] = relationship(lazy="raise")
+
+
+class SharedInteraction(Entity):
+    """Makes an interaction count for another lead of the same customer."""
+
+    __tablename__ = "shared_interactions"
+    __table_args__ = (UniqueConstraint("lead_id", "interaction_id"),)
+
+    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
+    interaction_id: Mapped[UUID] = mapped_column(
+        ForeignKey("interactions.id", ondelete="CASCADE"), index=True
+    )
+
+    interaction: Mapped[Interaction] = relationship(lazy="raise")

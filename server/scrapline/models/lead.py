@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, ForeignKeyConstr
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_digits_index, build_enum_filter, build_trigram_index
-from scrapline.models.interaction import Interaction
+from scrapline.models.interaction import Interaction, Outcome
 from scrapline.models.user import User
 
 
@@ -46,6 +46,14 @@ class Fuel(StrEnum):
     LPG = auto()
     ELECTRIC = auto()
     HYBRID = auto()
+
+
+class VehicleCategory(StrEnum):
+    TWO_WHEELER = auto()
+    THREE_WHEELER = auto()
+    CAR = auto()
+    LIGHT_GOODS = auto()
+    TRUCK_OR_BUS = auto()
 
 
 class LeadStatusChange(Entity):
@@ -113,11 +121,17 @@ class Lead(Entity):
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_converted_trigram", "search_text", predicate="status = 'converted'"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
+        Index(None, "second_phone", postgresql_where="second_phone IS NOT NULL"),
+        build_trigram_index(
+            "ix_leads_second_phone_trigram", "second_phone", predicate="second_phone IS NOT NULL"
+        ),
         build_digits_index("ix_leads_digits", "notes", *UNPARSED_COLUMN_NAMES),
     )
 
     customer_id: Mapped[UUID | None]
     phone: Mapped[str] = mapped_column(index=True)
+    # In E.164. Unlike `phone`, it identifies no customer.
+    second_phone: Mapped[str | None]
     customer_name: Mapped[str]
     address: Mapped[str]
     source: Mapped[LeadSource]
@@ -129,6 +143,7 @@ class Lead(Entity):
     registration_number: Mapped[str | None]
     is_unregistered: Mapped[bool] = mapped_column(default=False, server_default="false")
     registration_key: Mapped[str | None] = mapped_column(index=True)
+    category: Mapped[VehicleCategory | None]
     make: Mapped[str]
     model: Mapped[str]
     year: Mapped[int | None]
@@ -142,6 +157,9 @@ class Lead(Entity):
     unparsed_source: Mapped[str] = mapped_column(default="", server_default="")
     quoted_price_paise: Mapped[int | None] = mapped_column(BigInteger)
     search_text: Mapped[str]
+    # These repeat the newest interaction that has an outcome, so that the list reads one table.
+    last_outcome: Mapped[Outcome | None]
+    last_outcome_at: Mapped[datetime | None]
     next_follow_up_at: Mapped[datetime | None]
     # The last value of `next_follow_up_at` for which the owner got a task and a notification.
     notified_follow_up_at: Mapped[datetime | None]

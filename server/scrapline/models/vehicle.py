@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_enum_filter
+from scrapline.models.base import Entity, build_enum_filter, build_trigram_index
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.lead import Fuel, Lead
 from scrapline.models.media import Media
@@ -34,6 +34,7 @@ class Vehicle(Entity):
         Index("ix_vehicles_unpaid", "stage_entered_at", "id", postgresql_where=UNPAID_PREDICATE),
         Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
+        build_trigram_index("ix_vehicles_search_text_trigram", "search_text"),
         # Closed vehicles accumulate without bound, so the work queues and their counts read this index.
         Index(
             "ix_vehicles_in_process",
@@ -61,6 +62,11 @@ class Vehicle(Entity):
     # `update_derived_columns` computes these and the stage from the records, for constraints and lists.
     certificate_key: Mapped[str | None] = mapped_column(unique=True)
     scrapping_certificate_key: Mapped[str | None] = mapped_column(unique=True)
+    chassis_no: Mapped[str | None]
+    engine_no: Mapped[str | None]
+    certificate_no: Mapped[str | None]
+    scrapping_certificate_no: Mapped[str | None]
+    search_text: Mapped[str] = mapped_column(default="", server_default="")
     cover_media_id: Mapped[UUID | None]
     collected_at: Mapped[datetime | None]
     yard_received_at: Mapped[datetime | None]

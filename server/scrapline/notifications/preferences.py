@@ -20,6 +20,10 @@ SETTING_KINDS = get_args(SettingKind)
 # Each key follows the setting of its value. A kind with no setting, such as a hold, cannot be muted.
 SHARED_SETTINGS = {
     NotificationKind.LEAD_UNASSIGNED: NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.LEADS_ASSIGNED: NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.LEADS_UNASSIGNED: NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.LEADS_EXCHANGED: NotificationKind.LEAD_ASSIGNED,
+    NotificationKind.LEADS_LOST: NotificationKind.LEAD_ASSIGNED,
     NotificationKind.LEADS_TRANSFERRED: NotificationKind.LEAD_ASSIGNED,
     NotificationKind.TASK_UNASSIGNED: NotificationKind.TASK_ASSIGNED,
     NotificationKind.TASK_RESCHEDULED: NotificationKind.TASK_ASSIGNED,

@@ -40,6 +40,7 @@ class UserPermissions(ApiModel):
     can_administer: bool
     can_export_records: bool
     can_import_leads: bool
+    can_manage_sales: bool = Field(default=False, description="Covers the rates and bulk work on leads.")
     can_view_all_leads: bool
     can_view_payments: bool
     can_view_quotes: bool
@@ -51,6 +52,7 @@ class UserProfile(UserSummary):
     email: str
     phone: str | None
     permissions: UserPermissions
+    business_name: str = Field(default="", description="Signs customer messages. Empty unless configured.")
     business_timezone: str
 
 

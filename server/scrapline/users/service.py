@@ -25,12 +25,14 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
             can_administer=user.role == Role.ADMIN,
             can_export_records=user.role in AUDIT_ROLES,
             can_import_leads=user.role in MANAGEMENT_ROLES,
+            can_manage_sales=user.role in MANAGEMENT_ROLES,
             can_view_all_leads=user.role in SALES_ROLES,
             can_view_payments=user.role in PAYMENT_VIEWER_ROLES,
             can_view_quotes=user.role in QUOTE_ROLES,
             can_view_reports=user.role in MANAGEMENT_ROLES,
             can_view_team_tasks=user.role in MANAGEMENT_ROLES,
         ),
+        business_name=settings.business_name if "business_name" in settings.model_fields_set else "",
         business_timezone=settings.business_timezone.key,
     )
 

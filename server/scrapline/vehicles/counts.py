@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.core.database import force_custom_plans
-from scrapline.leads.search import build_name_or_registration_filter
 from scrapline.models import (
     HELD_VEHICLE_FILTER,
     IN_PROCESS_STAGES,
@@ -24,6 +23,7 @@ from scrapline.models import (
 from scrapline.vehicles.balance import UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import StageCount, StageCounts, VehicleCounts
+from scrapline.vehicles.search import build_vehicle_search_filter
 
 
 def select_in_process_counts(now: datetime) -> Select[*tuple[Any, ...]]:
@@ -51,8 +51,8 @@ def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
     )
 
 
-def select_search_counts(search: str, now: datetime) -> Select[*tuple[Any, ...]]:
-    search_filter = build_name_or_registration_filter(search)
+def select_search_counts(search: str, user: User, now: datetime) -> Select[*tuple[Any, ...]]:
+    search_filter = build_vehicle_search_filter(search, user)
     # A lead is converted if and only if it has an uncancelled vehicle, so this count needs no join.
     uncancelled_count = (
         select(func.count())
@@ -95,7 +95,9 @@ async def count_vehicles_in_process(session: AsyncSession, now: datetime) -> Sta
 async def count_vehicles(session: AsyncSession, search: str, user: User, now: datetime) -> VehicleCounts:
     if search:
         await force_custom_plans(session)
-    result = await session.execute(select_search_counts(search, now) if search else select_all_counts(now))
+    result = await session.execute(
+        select_search_counts(search, user, now) if search else select_all_counts(now)
+    )
     counts = result.mappings().one()
     stage_counts = build_stage_counts(counts, Stage)
     return VehicleCounts.from_entity(

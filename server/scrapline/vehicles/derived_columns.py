@@ -8,6 +8,13 @@ from scrapline.models import MediaCategory, MediaKind, OrderRecordKind, Stage, S
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, merge_field_values
 from scrapline.vehicles.stage_schemas import StageField
 
+SEARCHED_FIELDS = (
+    StageField.CHASSIS_NO,
+    StageField.ENGINE_NO,
+    StageField.CERTIFICATE_NO,
+    StageField.SCRAPPING_CERTIFICATE_NO,
+)
+
 
 def build_certificate_key(certificate_no: str | float | None) -> str | None:
     """Return the value that is unique among vehicles, without case, spaces and punctuation."""
@@ -69,5 +76,9 @@ def update_derived_columns(vehicle: Vehicle) -> None:
     update_stage_columns(vehicle, evidence_by_stage)
     update_metric_columns(vehicle, evidence_by_stage)
     values = merge_field_values(vehicle, evidence_by_stage)
+    vehicle.set_values({field.attribute_name: values.get(field) for field in SEARCHED_FIELDS})
+    vehicle.search_text = "\n".join(
+        compact_identifier(str(values[field])) for field in SEARCHED_FIELDS if field in values
+    )
     vehicle.certificate_key = build_certificate_key(values.get(StageField.CERTIFICATE_NO))
     vehicle.scrapping_certificate_key = build_certificate_key(values.get(StageField.SCRAPPING_CERTIFICATE_NO))

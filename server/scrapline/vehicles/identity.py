@@ -8,13 +8,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.auth.access import require_edit_access, require_role
+from scrapline.auth.access import require_role
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.core.text import compact_identifier
 from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
+from scrapline.leads.edit_window import require_lead_edit_access
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadChanges
 from scrapline.leads.search import build_registration_key
@@ -159,7 +160,7 @@ async def update_lead(
 ) -> None:
     values = read_lead_values(changes, user, settings)
     lead = await lock_lead_with_vehicles(session, lead_id, values, build_visible_lead_filter(user))
-    require_edit_access(user, owner_id=lead.owner_id, created_at=lead.created_at, now=now)
+    require_lead_edit_access(lead, values, user=user, now=now)
     await change_lead_details(
         session, lead, values, confirms_closed_order=changes.confirms_closed_order, user=user, now=now
     )

@@ -9,7 +9,6 @@ from scrapline.core.database import force_custom_plans
 from scrapline.core.pagination import fetch_page
 from scrapline.leads.queries import LEAD_SUBJECT_COLUMNS
 from scrapline.leads.schemas import LeadSubject
-from scrapline.leads.search import build_name_or_registration_filter
 from scrapline.models import (
     CURRENT_PICKUP_STATUSES,
     HELD_VEHICLE_FILTER,
@@ -26,6 +25,7 @@ from scrapline.pickups.schemas import PickupTime
 from scrapline.vehicles.balance import BALANCE_COLUMNS, UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import Balance, VehicleListQuery, VehiclePage, VehicleSummary
+from scrapline.vehicles.search import build_vehicle_search_filter
 
 
 def select_vehicle_summaries(now: datetime) -> Select[*tuple[Any, ...]]:
@@ -67,8 +67,7 @@ async def list_vehicles(
     statement = select_vehicle_summaries(now)
     if query.search:
         await force_custom_plans(session)
-        # Phones are not searched, because some roles may not see them.
-        statement = statement.where(build_name_or_registration_filter(query.search))
+        statement = statement.where(build_vehicle_search_filter(query.search, user))
     if query.stage:
         statement = statement.where(
             build_enum_filter(Vehicle.stage, [query.stage]), UNCANCELLED_VEHICLE_FILTER

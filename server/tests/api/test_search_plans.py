@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text
 
-from scrapline.leads.queries import list_leads
+from scrapline.leads.listing import list_leads
 from scrapline.leads.schemas import LeadListQuery
 from scrapline.vehicles.counts import count_vehicles
 from scrapline.vehicles.listing import list_vehicles
@@ -9,7 +9,7 @@ from scrapline.vehicles.schemas import VehicleListQuery
 from tests.times import NOW
 
 SEARCHES = {
-    "leads": lambda session, user: list_leads(session, LeadListQuery(search="ravi"), user),
+    "leads": lambda session, user: list_leads(session, LeadListQuery(search="ravi"), user, NOW),
     "vehicles": lambda session, user: list_vehicles(session, VehicleListQuery(search="ravi"), user, NOW),
     "vehicle_counts": lambda session, user: count_vehicles(session, "ravi", user, NOW),
 }

@@ -20,6 +20,7 @@ def test_only_text_written_by_the_server_changes(upgrade):
         "lead_status_changes.lost_reason": {""},
         "leads.customer_name": {""},
         "leads.lost_reason": {""},
+        "leads.search_text": {"राकेश\ndl1c1111\nmarutialto"},
         "notifications.subject": expected_titles,
         "pickups.failure_reason": {""},
         "tasks.description": {""},

@@ -16,6 +16,10 @@ def test_only_derived_values_and_markers_change(upgrade):
     assert upgrade.list_changed_values() == {
         "leads.notes": {"[urgent] Call"},
         "leads.registration_key": {None},
+        "leads.search_text": {
+            f"राकेश\n{registration}\nmarutialto"
+            for registration in ("dl1c1111", "dl1c2222", "dl1c3333", "dl1c4444", "dl1c5555", "na")
+        },
         "vehicles.certificate_key": {"x1", None},
         "vehicles.deposit_certificate_no": {"X-1", None},
         "vehicles.hold_reason": {"Open loan"},
@@ -30,6 +34,8 @@ def test_only_derived_values_and_markers_change(upgrade):
         ("vehicles", "twin", "hold_reason", "Open loan"),
         ("vehicles", "placeholder", "hold_reason", None),
         ("vehicles", "moved_back", "deposit_certificate_no", "X-1"),
+        ("vehicles", "moved_back", "certificate_no", "X-1"),
+        ("vehicles", "moved_back", "search_text", "x1"),
         ("vehicles", "number_taken", "deposit_certificate_no", None),
         ("pickups", "failed_pickup", "is_superseded", True),
         ("pickups", "reassigned_pickup", "is_superseded", False),
