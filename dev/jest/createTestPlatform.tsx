@@ -82,6 +82,7 @@ export function createTestPlatform() {
     externalApps: {
       openDialer: jest.fn(async () => {}),
       openWhatsApp: jest.fn(async () => {}),
+      openSms: jest.fn(async () => {}),
       openMaps: jest.fn(async () => {}),
     },
     fileStore: createFileStore(),

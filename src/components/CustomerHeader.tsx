@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useExternalApps } from '../hooks/useExternalApps';
 import { useHasLargeText } from '../hooks/useHasLargeText';
+import { MessageButton } from './messages/MessageButton';
+import type { MessageOffer } from './messages/types';
 import { Button, type ButtonProps } from './ui/Button';
 import { Column, Row, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
@@ -12,6 +14,8 @@ interface CustomerHeaderProps {
   name: string;
   contact: { phone: string; formattedPhone: string };
   statusPill: ReactNode;
+  /** The ready messages that WhatsApp offers. Without them, it opens an empty chat. */
+  messageOffer?: MessageOffer;
   /** A third button, after Call and WhatsApp. */
   extraAction?: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
   onReturnFromCall?(): void;
@@ -22,6 +26,7 @@ export function CustomerHeader({
   name,
   contact,
   statusPill,
+  messageOffer,
   extraAction,
   onReturnFromCall,
 }: CustomerHeaderProps) {
@@ -29,6 +34,13 @@ export function CustomerHeader({
   const { openDialer, openWhatsApp } = useExternalApps();
   // `Text` rounds a limit of 1 up to 2 for large text.
   const nameLineLimit = useHasLargeText() ? 1 : 2;
+  const whatsAppProps = {
+    compact: true,
+    fill: true,
+    variant: 'onGradient',
+    icon: 'logo-whatsapp',
+    label: t('common.whatsApp'),
+  } as const;
   return (
     <>
       <Column>
@@ -56,14 +68,11 @@ export function CustomerHeader({
           label={t('common.call')}
           onPress={() => openDialer(contact.phone, onReturnFromCall)}
         />
-        <Button
-          compact
-          fill
-          variant="onGradient"
-          icon="logo-whatsapp"
-          label={t('common.whatsApp')}
-          onPress={() => openWhatsApp(contact.phone)}
-        />
+        {messageOffer?.messages.length ? (
+          <MessageButton {...messageOffer} {...whatsAppProps} />
+        ) : (
+          <Button {...whatsAppProps} onPress={() => openWhatsApp(contact.phone)} />
+        )}
         {extraAction && <Button compact fill variant="onGradient" {...extraAction} />}
       </Row>
     </>

@@ -27,13 +27,25 @@ export function useExternalApps() {
     showToast({ type: 'error', text: t('common.noAppFound') });
   }
 
+  /** Resolves to whether the app has opened. */
+  async function awaitLaunch(launch: Promise<void>): Promise<boolean> {
+    try {
+      await launch;
+      return true;
+    } catch {
+      handleMissingApp();
+      return false;
+    }
+  }
+
   return {
     /** `onReturn` runs when the user returns from the dialer. */
     openDialer: (phone: string, onReturn?: () => void) => {
       returnCallback.current = onReturn;
       return externalApps.openDialer(phone).catch(handleMissingApp);
     },
-    openWhatsApp: (phone: string) => externalApps.openWhatsApp(phone).catch(handleMissingApp),
+    openWhatsApp: (phone: string, text?: string) => awaitLaunch(externalApps.openWhatsApp(phone, text)),
+    openSms: (phone: string, text?: string) => awaitLaunch(externalApps.openSms(phone, text)),
     openMaps: (destination: string) => externalApps.openMaps(destination).catch(handleMissingApp),
   };
 }

@@ -20,7 +20,9 @@ export interface Permissions {
 /** Each method rejects if the phone has no app for it. `phone` is in E.164. */
 export interface ExternalApps {
   openDialer(phone: string): Promise<void>;
-  openWhatsApp(phone: string): Promise<void>;
+  /** Opens the chat with `text` as its unsent draft, as `openSms` does. */
+  openWhatsApp(phone: string, text?: string): Promise<void>;
+  openSms(phone: string, text?: string): Promise<void>;
   /** `destination` is an address, or coordinates as "lat,lng". */
   openMaps(destination: string): Promise<void>;
 }

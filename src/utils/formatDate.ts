@@ -9,8 +9,12 @@ import { type Language, matchLanguage } from '../i18n/languages';
 // Only the month and weekday names are used. The order of the fields comes from `dates.patterns`.
 const DATE_LOCALES: Record<Language, Locale> = { en: enUS, hi };
 
-/** Formats the device-local fields of `wallClock` in the current language. */
-export function formatDate(wallClock: Date, patternName: keyof typeof en.dates.patterns): string {
-  const locale = DATE_LOCALES[matchLanguage(i18n.language)];
-  return format(wallClock, i18n.t(`dates.patterns.${patternName}`), { locale });
+/** Formats the device-local fields of `wallClock` in `language`, which defaults to the current one. */
+export function formatDate(
+  wallClock: Date,
+  patternName: keyof typeof en.dates.patterns,
+  language: Language = matchLanguage(i18n.language),
+): string {
+  const pattern = i18n.t(`dates.patterns.${patternName}`, { lng: language });
+  return format(wallClock, pattern, { locale: DATE_LOCALES[language] });
 }

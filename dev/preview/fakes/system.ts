@@ -51,7 +51,8 @@ export const createOfflineAwareSocket: CreateWebSocket = url => {
 
 export const fakeExternalApps: ExternalApps = {
   openDialer: phone => openExternalApp('Phone', `Calling ${phone}`),
-  openWhatsApp: phone => openExternalApp('WhatsApp', `Chat with ${phone}`),
+  openWhatsApp: (phone, text = '') => openExternalApp('WhatsApp', `Chat with ${phone}\n${text}`),
+  openSms: (phone, text = '') => openExternalApp('Messages', `SMS to ${phone}\n${text}`),
   openMaps: destination => openExternalApp('Maps', destination),
 };
 

@@ -1,5 +1,6 @@
 import account from './account.json';
 import admin from './admin.json';
+import bulk from './bulk.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import dates from './dates.json';
@@ -10,13 +11,16 @@ import leadImport from './leadImport.json';
 import leads from './leads.json';
 import location from './location.json';
 import media from './media.json';
+import messages from './messages.json';
 import notifications from './notifications.json';
 import orders from './orders.json';
 import payments from './payments.json';
 import pickups from './pickups.json';
+import pricing from './pricing.json';
 import queue from './queue.json';
 import records from './records.json';
 import reports from './reports.json';
+import search from './search.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
 import vehicles from './vehicles.json';
@@ -24,6 +28,7 @@ import vehicles from './vehicles.json';
 export const hi = {
   account,
   admin,
+  bulk,
   common,
   dashboard,
   dates,
@@ -34,13 +39,16 @@ export const hi = {
   leads,
   location,
   media,
+  messages,
   notifications,
   orders,
   payments,
   pickups,
+  pricing,
   queue,
   records,
   reports,
+  search,
   stages,
   tasks,
   vehicles,

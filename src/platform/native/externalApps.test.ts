@@ -49,3 +49,20 @@ test.each([
 
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
+
+test('opens WhatsApp with the encoded message', async () => {
+  await externalApps.openWhatsApp(PHONE, 'A&B\n₹1');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('whatsapp://send?phone=919876543210&text=A%26B%0A%E2%82%B91');
+});
+
+test.each([
+  ['android', 'sms:+919876543210?body=A%26B%20Motors'],
+  ['ios', 'sms:+919876543210&body=A%26B%20Motors'],
+])('opens the %s SMS app with the encoded message', async (os, expectedUrl) => {
+  jest.replaceProperty(Platform, 'OS', os);
+
+  await externalApps.openSms(PHONE, 'A&B Motors');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+});

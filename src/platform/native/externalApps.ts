@@ -11,7 +11,15 @@ export const externalApps: ExternalApps = {
     // iOS rejects when the user cancels its call confirmation.
     await Linking.openURL(url).catch(() => undefined);
   },
-  openWhatsApp: phone => Linking.openURL(`whatsapp://send?phone=${phone.replace('+', '')}`),
+  openWhatsApp(phone, text) {
+    const textParameter = text ? `&text=${encodeURIComponent(text)}` : '';
+    return Linking.openURL(`whatsapp://send?phone=${phone.replace('+', '')}${textParameter}`);
+  },
+  openSms(phone, text) {
+    const separator = Platform.OS === 'ios' ? '&' : '?';
+    const bodyParameter = text ? `${separator}body=${encodeURIComponent(text)}` : '';
+    return Linking.openURL(`sms:${phone}${bodyParameter}`);
+  },
   openMaps(destination) {
     const urlPrefix = Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q=';
     return Linking.openURL(urlPrefix + encodeURIComponent(destination));
