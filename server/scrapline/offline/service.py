@@ -14,7 +14,8 @@ from scrapline.home import sections
 from scrapline.home.section import SectionContext
 from scrapline.home.service import SECTION_ORDERS
 from scrapline.leads.follow_ups import list_follow_up_rules
-from scrapline.leads.queries import get_lead_detail, list_leads
+from scrapline.leads.listing import list_leads
+from scrapline.leads.queries import get_lead_detail
 from scrapline.leads.schemas import LeadListQuery
 from scrapline.models import User, Vehicle
 from scrapline.notifications import preferences
@@ -107,7 +108,7 @@ async def get_offline_reference(session: AsyncSession, user: User, now: datetime
         stage_catalog=STAGE_CATALOG,
         follow_up_rules=await list_follow_up_rules(session),
         users=await list_users(session),
-        lead_page=await list_leads(session, LeadListQuery(), user),
+        lead_page=await list_leads(session, LeadListQuery(), user, now),
         task_page=await list_tasks(session, TaskListQuery(), user),
         vehicle_page=await list_vehicles(session, VehicleListQuery(), user, now),
         vehicle_counts=await count_vehicles(session, "", user, now),
