@@ -295,6 +295,8 @@ const injectedRtkApi = api.injectEndpoints({
           status: queryArg.status,
           source: queryArg.source,
           ownerId: queryArg.ownerId,
+          noContactDays: queryArg.noContactDays,
+          sort: queryArg.sort,
         },
       }),
     }),
@@ -315,6 +317,17 @@ const injectedRtkApi = api.injectEndpoints({
           phone: queryArg.phone,
           registrationNumber: queryArg.registrationNumber,
           excludeLeadId: queryArg.excludeLeadId,
+        },
+      }),
+    }),
+    findKnownCustomer: build.query<
+      FindKnownCustomerApiResponse,
+      FindKnownCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/known-customer`,
+        params: {
+          phone: queryArg.phone,
         },
       }),
     }),
@@ -1115,6 +1128,9 @@ export type ListLeadsApiArg = {
   status?: LeadStatus | "open" | null;
   source?: LeadSource | null;
   ownerId?: string | null;
+  /** The minimum age of the last outcome, or of a lead without one. */
+  noContactDays?: number | null;
+  sort?: LeadSort;
 };
 export type CreateLeadApiResponse =
   /** status 201 Successful Response */ LeadDetail | WriteReceipt;
@@ -1127,6 +1143,11 @@ export type FindDuplicateLeadsApiArg = {
   phone?: string;
   registrationNumber?: string;
   excludeLeadId?: string | null;
+};
+export type FindKnownCustomerApiResponse =
+  /** status 200 Successful Response */ KnownCustomer | null;
+export type FindKnownCustomerApiArg = {
+  phone: string;
 };
 export type GetLeadApiResponse =
   /** status 200 Successful Response */ LeadDetail;
@@ -1985,10 +2006,14 @@ export type ColumnMatch = {
   field: ImportField;
   columnIndex: number;
 };
+export type VehicleCategory =
+  "two_wheeler" | "three_wheeler" | "car" | "light_goods" | "truck_or_bus";
 export type NewRow = {
   customerName: string;
   phone: string;
+  secondPhone?: string | null;
   source: LeadSource;
+  category?: VehicleCategory | null;
   registrationNumber?: string;
   make?: string;
   model?: string;
@@ -2074,7 +2099,7 @@ export type ImportForm = {
   file: Blob;
   options: ImportOptions;
 };
-export type LeadSummary = {
+export type LeadListItem = {
   customerName: string;
   /** The chassis number if `isUnregistered`. */
   registrationNumber: string | null;
@@ -2091,17 +2116,33 @@ export type LeadSummary = {
   /** If set, `customerName` and all other text is empty. */
   erasedAt: string | null;
   createdAt: string;
+  phone: string;
+  owner: UserReference;
+  /** Also null when the user may not see it. */
+  quotedPricePaise: number | null;
+  lastOutcome?: Outcome | null;
+  lastOutcomeAt?: string | null;
 };
 export type LeadPage = {
-  items: LeadSummary[];
+  items: LeadListItem[];
   nextCursor: string | null;
 };
+export type LeadSort = "newest" | "next_follow_up";
 export type CancelledVehicle = {
   id: string;
   cancelledAt: string;
   holdReason: string | null;
 };
 export type InteractionType = "call" | "visit" | "message" | "note";
+export type MessageKind =
+  | "quote"
+  | "papers"
+  | "missed_call"
+  | "pickup_booked"
+  | "on_the_way"
+  | "receipt"
+  | "payment_made"
+  | "certificate_ready";
 export type InteractionDetail = {
   id: string;
   leadId: string;
@@ -2109,12 +2150,24 @@ export type InteractionDetail = {
   user: UserReference | null;
   type: InteractionType;
   outcome: Outcome | null;
+  messageKind?: MessageKind | null;
   note: string;
   callbackAt: string | null;
   occurredAt: string;
   /** Set on the note of a repeated website inquiry. */
   inquirerName: string | null;
   canEdit: boolean;
+};
+export type OrderEventKind =
+  "pickup_booked" | "pickup_failed" | "collected" | "payment" | "certificate";
+export type OrderEvent = {
+  kind: OrderEventKind;
+  occurredAt: string;
+  scheduledAt: string | null;
+  slot: PickupSlot | null;
+  amountPaise: number | null;
+  /** A payment's reference, or a certificate's number. */
+  reference: string | null;
 };
 export type LeadStatusChangeDetail = {
   id: string;
@@ -2131,6 +2184,17 @@ export type LeadOwnerChangeDetail = {
   owner: UserReference;
   occurredAt: string;
 };
+export type OptionalLeadField =
+  | "second_phone"
+  | "category"
+  | "registration_number"
+  | "make"
+  | "model"
+  | "year"
+  | "fuel"
+  | "quoted_price_paise"
+  | "address"
+  | "notes";
 export type LeadDetail = {
   unparsedPhone?: string;
   unparsedRegistrationNumber?: string;
@@ -2153,28 +2217,37 @@ export type LeadDetail = {
   /** If set, `customerName` and all other text is empty. */
   erasedAt: string | null;
   createdAt: string;
-  /** null once the customer is erased. */
-  customerId: string | null;
   phone: string;
-  formattedPhone: string;
-  address: string;
-  notes: string;
   owner: UserReference;
-  lostReason: string | null;
-  updatedAt: string;
   /** Also null when the user may not see it. */
   quotedPricePaise: number | null;
+  lastOutcome?: Outcome | null;
+  lastOutcomeAt?: string | null;
+  /** null once the customer is erased. */
+  customerId: string | null;
+  formattedPhone: string;
+  secondPhone?: string | null;
+  formattedSecondPhone?: string | null;
+  category?: VehicleCategory | null;
+  address: string;
+  notes: string;
+  lostReason: string | null;
+  updatedAt: string;
   /** The vehicle that is not cancelled. */
   vehicleId: string | null;
   cancelledVehicles: CancelledVehicle[];
+  /** Includes those shared by another lead. */
   interactions: InteractionDetail[];
+  orderEvents?: OrderEvent[];
   statusChanges: LeadStatusChangeDetail[];
   ownerChanges: LeadOwnerChangeDetail[];
   /** The number of status changes that other users have made. */
   revision: number;
-  otherLeads: LeadSummary[];
+  otherLeads: LeadListItem[];
   /** If true, only a correction changes the identity. */
   isIdentityLocked: boolean;
+  /** The fields that the owner may still set if `canEdit` is false. */
+  fillableFields?: OptionalLeadField[];
   canEdit: boolean;
   canDelete: boolean;
   canChangeStatus: boolean;
@@ -2189,7 +2262,9 @@ export type LeadCreate = {
   ageMs?: number;
   customerName: string;
   phone: string;
+  secondPhone?: string | null;
   source: LeadSource;
+  category?: VehicleCategory | null;
   registrationNumber?: string;
   make?: string;
   model?: string;
@@ -2200,12 +2275,34 @@ export type LeadCreate = {
   /** Ignored for a user who may not see it. */
   quotedPricePaise?: number | null;
 };
+export type LeadSummary = {
+  customerName: string;
+  /** The chassis number if `isUnregistered`. */
+  registrationNumber: string | null;
+  isUnregistered: boolean;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+  id: string;
+  source: LeadSource;
+  status: LeadStatus;
+  nextFollowUpAt: string | null;
+  resolvedAt: string | null;
+  /** If set, `customerName` and all other text is empty. */
+  erasedAt: string | null;
+  createdAt: string;
+};
 export type DuplicateMatch = {
   matchedField: "phone" | "registrationNumber";
   ownerName: string;
   /** null when the user may not open the lead. */
   lead: LeadSummary | null;
   vehicleId: string | null;
+};
+export type KnownCustomer = {
+  customerName: string;
+  address: string;
 };
 export type LeadChanges = {
   registrationNumber?: string;
@@ -2218,7 +2315,9 @@ export type LeadChanges = {
   /** Accepts a new registration although a closed order has it. */
   confirmsClosedOrder?: boolean;
   phone?: string;
+  secondPhone?: string | null;
   source?: LeadSource;
+  category?: VehicleCategory | null;
   address?: string;
   notes?: string;
   /** Ignored for a user who may not see it. */
@@ -2247,6 +2346,10 @@ export type InteractionCreate = {
   note?: string;
   /** Overrides the callback rule's delay. */
   callbackAt?: string | null;
+  /** Ignored unless `type` is message. */
+  messageKind?: MessageKind | null;
+  /** Applies the outcome to the customer's other open leads, unless it is not_interested. */
+  coversOtherLeads?: boolean;
 };
 export type InteractionChanges = {
   type?: InteractionType;
@@ -2297,6 +2400,10 @@ export type NotificationKind =
   | "follow_up_due"
   | "lead_assigned"
   | "lead_unassigned"
+  | "leads_assigned"
+  | "leads_unassigned"
+  | "leads_exchanged"
+  | "leads_lost"
   | "leads_transferred"
   | "mention"
   | "task_assigned"
@@ -3036,6 +3143,8 @@ export type UserPermissions = {
   canAdminister: boolean;
   canExportRecords: boolean;
   canImportLeads: boolean;
+  /** Covers the rates and bulk work on leads. */
+  canManageSales?: boolean;
   canViewAllLeads: boolean;
   canViewPayments: boolean;
   canViewQuotes: boolean;
@@ -3051,6 +3160,8 @@ export type UserProfile = {
   email: string;
   phone: string | null;
   permissions: UserPermissions;
+  /** Signs customer messages. Empty unless configured. */
+  businessName?: string;
   businessTimezone: string;
 };
 export type StageMove = {
