@@ -12,7 +12,7 @@ from scrapline.main import create_app
 
 def create_preview_app(settings: Settings, clock: Clock, push_gateway: RecordingPushGateway) -> FastAPI:
     """Create the application with the CORS headers that the browser preview needs and phones do not."""
-    app = create_app(settings, clock, push_gateway, mailer=PrintingMailer())
+    app = create_app(settings, clock, push_gateway, mailer=PrintingMailer(), serve_api_docs=True)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",

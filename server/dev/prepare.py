@@ -17,6 +17,7 @@ from scrapline.models import User
 
 
 async def seed_empty_database(settings: Settings, now: datetime) -> None:
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
     engine = create_engine(settings.database_url)
     async with create_session_factory(engine).begin() as session:
         if not await session.scalar(select(func.count(User.id))):

@@ -8,10 +8,11 @@ from datetime import UTC, datetime
 
 from sqlalchemy import make_url, text
 
-from dev.database import connect_to_maintenance_database, create_database, prepare_database
+from dev.database import create_database, prepare_database
 from dev.e2e import run_test_server
 from dev.prepare import seed_empty_database
 from dev.settings import APP_DEV_DIRECTORY, SERVER_DIRECTORY, build_dev_settings
+from scrapline.backups.databases import connect_to_maintenance_database
 from scrapline.config import Settings
 
 COMMENT_QUERY = text("SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = :name")

@@ -1,11 +1,12 @@
 import asyncio
-import os
 import sys
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import Iterator
+from contextlib import AbstractAsyncContextManager, contextmanager
+from pathlib import Path
 from typing import Annotated
 
 import typer
+from alembic.util import CommandError
 from asyncpg import PostgresError
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select
@@ -15,9 +16,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.password_changes import replace_password
 from scrapline.auth.passwords import hash_password
 from scrapline.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword
+from scrapline.backups import creation, restoration
+from scrapline.backups.errors import BackupError
+from scrapline.backups.media_files import MediaFile
 from scrapline.config import DatabaseSettings, Settings, load_settings
-from scrapline.core.database import DatabaseConnectionError, create_engine, create_session_factory
+from scrapline.core.clock import SystemClock
+from scrapline.core.database import DatabaseConnectionError, begin_single_transaction
 from scrapline.core.errors import ApiError
+from scrapline.media.storage import is_writable_directory
 from scrapline.migrations import is_schema_current, upgrade_database
 from scrapline.models import Role, User
 from scrapline.users.account_schemas import AccountFields
@@ -38,21 +44,24 @@ def exit_on_error() -> Iterator[None]:
         yield
     except ValidationError as error:
         sys.exit("; ".join(f"Invalid {issue['loc'][0]}: {issue['msg']}" for issue in error.errors()))
-    except ApiError as error:
+    except (ApiError, BackupError, OSError) as error:
         sys.exit(f"Error: {error}")
-    except (OSError, PostgresError, DBAPIError, DatabaseConnectionError) as error:
+    except CommandError as error:
+        sys.exit(f"Cannot migrate the database, which may be from a newer version: {error}")
+    except (PostgresError, DBAPIError, DatabaseConnectionError) as error:
         cause = str(error).partition("\n")[0]
         sys.exit(f"Cannot use the database at DATABASE_URL: {cause}")
 
 
-@asynccontextmanager
-async def begin_transaction(settings: Settings) -> AsyncIterator[AsyncSession]:
-    engine = create_engine(settings.database_url)
-    try:
-        async with create_session_factory(engine).begin() as session:
-            yield session
-    finally:
-        await engine.dispose()
+def begin_transaction(settings: Settings) -> AbstractAsyncContextManager[AsyncSession]:
+    return begin_single_transaction(settings.database_url, settings.database_timeout_seconds)
+
+
+def exit_on_missing_files(files: list[MediaFile], settings: Settings) -> None:
+    for file in files:
+        typer.echo(f"Missing or damaged: {settings.media_directory / file.path}")
+    if files:
+        sys.exit(f"Error: MEDIA_DIRECTORY lacks the files listed above, with file_count={len(files)}")
 
 
 async def require_current_schema(settings: Settings) -> None:
@@ -107,7 +116,7 @@ def migrate_database() -> None:
 def check_installation() -> None:
     """Verify the settings, the media directory and the database schema."""
     settings = load_settings(Settings)
-    if not (settings.media_directory.is_dir() and os.access(settings.media_directory, os.W_OK)):
+    if not is_writable_directory(settings.media_directory):
         sys.exit(f"MEDIA_DIRECTORY={settings.media_directory} is not a writable directory")
     with exit_on_error():
         asyncio.run(require_current_schema(settings))
@@ -142,3 +151,28 @@ def reset_password(email: EmailOption, password_stdin: PasswordStdinOption = Fal
     typer.echo(f"Changed the password of {user.email}.")
     if not user.active:
         typer.echo("This user is deactivated, and cannot sign in until an admin activates them.")
+
+
+@cli.command("create-backup")
+def create_backup(
+    backup_directory: Annotated[Path, typer.Argument(help="Holds all backups. Its parent must exist.")],
+    keep: Annotated[int | None, typer.Option(min=1, help="Delete all but this many backups.")] = None,
+) -> None:
+    """Back up the database, the new media files and `.env`. The server can keep running."""
+    settings = load_settings(Settings)
+    with exit_on_error():
+        missing_files = creation.create_backup(
+            settings, backup_directory, retained_count=keep, now=SystemClock().now()
+        )
+    exit_on_missing_files(missing_files, settings)
+
+
+@cli.command("restore-backup")
+def restore_backup(
+    path: Annotated[Path, typer.Argument(help="One backup, or the backup directory for its newest one.")],
+) -> None:
+    """Restore a backup, keep the database that it replaces, and sign everyone out. Stop the server first."""
+    settings = load_settings(Settings)
+    with exit_on_error():
+        missing_files = restoration.restore_backup(settings, path, SystemClock().now())
+    exit_on_missing_files(missing_files, settings)

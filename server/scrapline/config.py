@@ -14,11 +14,13 @@ from uvicorn.config import STARTUP_FAILURE
 EXAMPLE_SECRET_KEY = "replace-with-the-output-of-openssl-rand-hex-32"
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 8
+ENV_FILE_PATH = Path(".env")
+VERSION_PATTERN = r"([0-9]{1,9})\.([0-9]{1,9})\.([0-9]{1,9})"
 
 
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(
-        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+        env_file=ENV_FILE_PATH, env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
 
     database_url: str
@@ -28,10 +30,10 @@ class DatabaseSettings(BaseSettings):
     def validate_database_url(cls, database_url: str) -> str:
         message = "must have the form postgresql://user:password@host:port/database"
         try:
-            backend_name = make_url(database_url).get_backend_name()
+            url = make_url(database_url)
         except (ArgumentError, ValueError) as error:
             raise ValueError(message) from error
-        if backend_name not in ("postgresql", "postgres"):
+        if url.get_backend_name() not in ("postgresql", "postgres") or not url.database:
             raise ValueError(message)
         return database_url
 
@@ -39,6 +41,10 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr
     media_directory: Path
+    # The default is shorter than the app's request timeout of 15 s, so that the app receives the error.
+    database_timeout_seconds: float = Field(default=10, ge=1, le=3600)
+    # The default is the oldest version of the app that works with this server.
+    min_app_version: str = Field(default="1.0.0", pattern=f"^{VERSION_PATTERN}$")
     # The title of audit files and of the vehicle register.
     business_name: str = Field(default="Vehicle scrapping facility", max_length=100)
     business_timezone: ZoneInfo = ZoneInfo("Asia/Kolkata")

@@ -12,9 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
 from scrapline.core.clock import Clock
-from scrapline.core.database import SessionFactory
+from scrapline.core.database import SessionFactory, get_lock_timeout
 from scrapline.core.executors import Executor
 from scrapline.core.mail import Mailer
+from scrapline.core.write_limiter import WriteLimiter
 from scrapline.notifications.gateway import PushGateway
 from scrapline.realtime.hub import EventHub
 
@@ -35,6 +36,7 @@ class AppContext:
     login_semaphore: asyncio.Semaphore = field(
         default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_LOGINS)
     )
+    write_limiter: WriteLimiter = field(default_factory=WriteLimiter)
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:
@@ -55,9 +57,26 @@ async def get_current_time(connection: HTTPConnection) -> datetime:
     return get_app_context(connection).clock.now().astimezone(UTC)
 
 
+def get_write_target_key(connection: HTTPConnection) -> str:
+    """Return the first id in the path. Without one, the key is the same for each retry by one client."""
+    if connection.path_params:
+        return str(next(iter(connection.path_params.values())))
+    return f"{connection.scope['path']} {connection.headers.get('Authorization')}"
+
+
 async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with get_app_context(connection).session_factory.begin() as session:
-        yield session
+    context = get_app_context(connection)
+    semaphore = None
+    if connection.scope["method"] != "GET":
+        semaphore = await context.write_limiter.acquire_semaphore(
+            get_write_target_key(connection), get_lock_timeout(context.settings.database_timeout_seconds)
+        )
+    try:
+        async with context.session_factory.begin() as session:
+            yield session
+    finally:
+        if semaphore:
+            semaphore.release()
 
 
 # For a route that hashes a password or sends mail, and therefore opens its own short transactions.

@@ -14,6 +14,7 @@ from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
 from scrapline.config import Settings, load_settings
+from scrapline.core.app_version import AppVersionMiddleware
 from scrapline.core.cache_control import NoStoreMiddleware
 from scrapline.core.clock import Clock, SystemClock
 from scrapline.core.database import create_engine, create_session_factory
@@ -39,6 +40,7 @@ from scrapline.media.schemas import MediaForm
 from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
 from scrapline.notifications.router import router as notifications_router
 from scrapline.offline.router import router as offline_router
+from scrapline.operations.router import router as operations_router
 from scrapline.payments.router import router as payments_router
 from scrapline.pickups.router import router as pickups_router
 from scrapline.realtime.hub import EventHub
@@ -71,6 +73,7 @@ ROUTERS = (
     media_router,
     notifications_router,
     offline_router,
+    operations_router,
     orders_router,
     payments_router,
     pickups_router,
@@ -110,8 +113,10 @@ def create_app(
     push_gateway: PushGateway,
     mailer: Mailer | None = None,
     executor: Executor | None = None,
+    *,
+    serve_api_docs: bool = False,
 ) -> FastAPI:
-    engine = create_engine(settings.database_url)
+    engine = create_engine(settings.database_url, settings.database_timeout_seconds)
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -123,6 +128,7 @@ def create_app(
         title="Scrapline",
         version=version("scrapline"),
         lifespan=lifespan,
+        openapi_url="/openapi.json" if serve_api_docs else None,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
@@ -140,6 +146,7 @@ def create_app(
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(RoleHeaderMiddleware)
+    app.add_middleware(AppVersionMiddleware, min_app_version=settings.min_app_version)
     app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth import rate_limits
 from scrapline.auth.code_mail import send_code_mail
 from scrapline.auth.codes import InvalidCodeError, get_account_code, issue_code, revoke_codes
+from scrapline.auth.known_devices import list_device_keys
 from scrapline.auth.passwords import hash_password, verify_password
 from scrapline.auth.rate_limits import RateLimitKey, clear_attempts, release_attempt, reserve_attempt
 from scrapline.auth.schemas import CodeRedemption, PasswordChange
@@ -31,13 +32,18 @@ async def replace_password(
     user.password_hash = password_hash
     await revoke_codes(session, user.id, retained_code_hash=retained_code_hash)
     await revoke_user_sessions(session, user.id, retained_session_id=retained_session_id)
-    await clear_attempts(session, RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email), settings)
+    for key in (
+        RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email),
+        RateLimitKey(rate_limits.PASSWORD_CHANGES_PER_USER, str(user.id)),
+        *await list_device_keys(session, user.email),
+    ):
+        await clear_attempts(session, key, settings)
 
 
 async def change_password(
     context: AppContext, password_change: PasswordChange, *, user: User, device_session_id: UUID
 ) -> None:
-    await reserve_attempt(context, [RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, user.email)])
+    await reserve_attempt(context, [RateLimitKey(rate_limits.PASSWORD_CHANGES_PER_USER, str(user.id))])
     # In a retry after a lost response, new_password is already the current one.
     if not (
         await verify_password(password_change.current_password, user.password_hash)

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from math import ceil
 
 from sqlalchemy import case, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -25,6 +26,8 @@ class RateLimit:
 # A whole office shares one address, so the limits per address are the higher ones.
 PASSWORDS_PER_ADDRESS = RateLimit("passwords_per_address", 100, timedelta(minutes=15))
 PASSWORDS_PER_EMAIL = RateLimit("passwords_per_email", 10, timedelta(minutes=15))
+PASSWORDS_PER_DEVICE = RateLimit("passwords_per_device", 10, timedelta(minutes=15))
+PASSWORD_CHANGES_PER_USER = RateLimit("password_changes_per_user", 10, timedelta(minutes=15))
 CODES_PER_ADDRESS = RateLimit("codes_per_address", 20, timedelta(minutes=15))
 RESET_REQUESTS_PER_ADDRESS = RateLimit("reset_requests_per_address", 20, timedelta(minutes=15))
 RESET_REQUESTS_PER_EMAIL = RateLimit("reset_requests_per_email", 3, timedelta(minutes=15))
@@ -60,11 +63,16 @@ async def reserve_attempt(context: AppContext, keys: Sequence[RateLimitKey]) -> 
                         "expires_at": case((is_expired, expires_at), else_=RateLimitCounter.expires_at),
                     },
                 )
-                .returning(RateLimitCounter.attempt_count)
+                .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
             )
-            if result.scalar_one() > key.limit.max_attempts:
+            counter = result.one()
+            if counter.attempt_count > key.limit.max_attempts:
                 message = f"limit={key.limit.name} allows max_attempts={key.limit.max_attempts}"
-                raise RateLimitError(ErrorCode.RATE_LIMITED, f"{message} per window={key.limit.window}")
+                raise RateLimitError(
+                    ErrorCode.RATE_LIMITED,
+                    f"{message} per window={key.limit.window}",
+                    retry_after_seconds=ceil((counter.expires_at - now).total_seconds()),
+                )
 
         expired_keys = select(RateLimitCounter.key_hash).where(is_expired).with_for_update(skip_locked=True)
         await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_hash.in_(expired_keys)))

@@ -7,9 +7,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from scrapline.auth import rate_limits
+from scrapline.auth.known_devices import list_login_keys, save_known_device
 from scrapline.auth.passwords import verify_password
-from scrapline.auth.rate_limits import RateLimitKey, release_attempt, reserve_attempt
+from scrapline.auth.rate_limits import release_attempt, reserve_attempt
 from scrapline.auth.schemas import AuthTokens, Credentials
 from scrapline.auth.tokens import create_access_token, hash_token, read_device_session_id
 from scrapline.config import Settings
@@ -34,13 +34,10 @@ async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
 async def authenticate_credentials(
     context: AppContext, credentials: Credentials, client_address: str
 ) -> User:
-    rate_limit_keys = [
-        RateLimitKey(rate_limits.PASSWORDS_PER_ADDRESS, client_address),
-        RateLimitKey(rate_limits.PASSWORDS_PER_EMAIL, credentials.email),
-    ]
-    await reserve_attempt(context, rate_limit_keys)
     async with context.session_factory() as session:
+        rate_limit_keys = await list_login_keys(session, credentials, client_address)
         user = await session.scalar(select(User).where(User.email == credentials.email))
+    await reserve_attempt(context, rate_limit_keys)
     is_password_correct = await verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not is_password_correct:
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
@@ -58,12 +55,10 @@ async def log_in(context: AppContext, credentials: Credentials, client_address: 
             raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "a concurrent request replaced password")
         if not user.active:
             raise ForbiddenError(ErrorCode.INACTIVE, f"user id={user.id} has active=false")
+        now = context.clock.now()
+        await save_known_device(session, user.id, credentials.device_id, now)
         return await create_device_session(
-            session,
-            user=user,
-            device_id=credentials.device_id,
-            settings=context.settings,
-            now=context.clock.now(),
+            session, user=user, device_id=credentials.device_id, settings=context.settings, now=now
         )
 
 

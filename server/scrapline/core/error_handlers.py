@@ -10,7 +10,12 @@ from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from scrapline.core.database import DatabaseConnectionError, describe_database_outage
+from scrapline.core.database import (
+    DatabaseConnectionError,
+    describe_database_outage,
+    get_sqlstate,
+    is_lock_conflict,
+)
 from scrapline.core.errors import ApiError, ErrorCode, ErrorResponse, ServiceUnavailableError
 
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
@@ -19,7 +24,8 @@ logger = logging.getLogger(__name__)
 
 
 def build_json_response(status_code: int, error: ErrorResponse) -> JSONResponse:
-    return JSONResponse(error.model_dump(mode="json", exclude_none=True), status_code)
+    headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
+    return JSONResponse(error.model_dump(mode="json", exclude_none=True), status_code, headers)
 
 
 class BodyLimitErrorMiddleware:
@@ -56,6 +62,10 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DatabaseConnectionError)
     @app.exception_handler(SQLAlchemyError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        if is_lock_conflict(error):
+            message = f"transaction was rolled back after a lock conflict with sqlstate={get_sqlstate(error)}"
+            logger.warning("request failed with code=%s: %s", ErrorCode.RECORD_BUSY, message)
+            return build_json_response(409, ErrorResponse(code=ErrorCode.RECORD_BUSY, message=message))
         outage = describe_database_outage(error)
         if outage is None:
             raise error

@@ -12,12 +12,14 @@ from scrapline.models import LeadStatus, Stage
 
 class ErrorCode(StrEnum):
     # Any route
+    APP_UPDATE_REQUIRED = auto()
     DATABASE_UNAVAILABLE = auto()
     FORBIDDEN = auto()
     ID_CONFLICT = auto()
     INTERNAL_ERROR = auto()
     NOT_FOUND = auto()
     RATE_LIMITED = auto()
+    RECORD_BUSY = auto()
     REQUEST_TOO_LARGE = auto()
     UNAUTHORIZED = auto()
     VALIDATION_FAILED = auto()
@@ -116,6 +118,7 @@ class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
     invalid_fields: list[str] | None = None
+    retry_after_seconds: int | None = Field(default=None, description="Equals the Retry-After header.")
     row_number: int | None = None
     unmet_requirements: list[str] | None = None
     current_stage: Stage | None = None

@@ -4,6 +4,8 @@ A function that needs fpdf2, Pillow, PyAV, openpyxl or XlsxWriter imports it whe
 take memory only in the helper processes.
 """
 
+import resource
+import sys
 from abc import ABC, abstractmethod
 from collections.abc import Callable
 from functools import partial
@@ -13,7 +15,7 @@ from typing import TypeVar, TypeVarTuple
 
 from anyio import BrokenWorkerProcess, CapacityLimiter, move_on_after, to_process, to_thread
 
-from scrapline.core.errors import ApiError
+from scrapline.core.errors import ApiError, ErrorCode, InvalidInputError
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
 ResultT = TypeVar("ResultT")
@@ -21,6 +23,7 @@ ResultT = TypeVar("ResultT")
 MAX_PROCESS_COUNT = 2
 # This timeout equals the app's longest request timeout.
 CALL_TIMEOUT_SECONDS = 120
+MAX_PROCESS_MEMORY_BYTES = 768 * 1024 * 1024
 
 
 class Executor(ABC):
@@ -44,12 +47,24 @@ class Executor(ABC):
             return await self.run_function(function, *arguments)
 
 
-def call_with_traceback(function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
+def limit_process_memory() -> None:
+    """Make an allocation above MAX_PROCESS_MEMORY_BYTES fail. Only Linux counts mappings in RLIMIT_DATA."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_DATA)
+    is_higher = soft_limit == resource.RLIM_INFINITY or soft_limit > MAX_PROCESS_MEMORY_BYTES
+    if sys.platform == "linux" and is_higher:
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_PROCESS_MEMORY_BYTES, hard_limit))
+
+
+def call_in_helper(function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
     """Call `function`, and put an unexpected error's traceback in its message, since pickling drops it."""
+    limit_process_memory()
     try:
         return function(*arguments)
     except (ApiError, OSError):
         raise
+    except MemoryError:
+        message = f"file needs more than MAX_PROCESS_MEMORY_BYTES={MAX_PROCESS_MEMORY_BYTES}"
+        raise InvalidInputError(ErrorCode.REQUEST_TOO_LARGE, message) from None
     except Exception as error:
         # The original message may quote personal data, which must not reach the log.
         stack = "".join(format_tb(error.__traceback__))
@@ -67,7 +82,7 @@ class ProcessExecutor(Executor):
     async def run_function(
         self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
     ) -> ResultT:
-        call = partial(call_with_traceback, function, *arguments)
+        call = partial(call_in_helper, function, *arguments)
         # The limiter is acquired outside `run_sync`, so that the timeout excludes the wait for a process.
         async with self.process_limiter:
             with move_on_after(self.timeout_seconds):

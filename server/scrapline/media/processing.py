@@ -9,7 +9,12 @@ from av.container import InputContainer
 from PIL import Image, UnidentifiedImageError
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
-from scrapline.media.images import convert_to_rgb, get_upright_transposition, request_reduced_decoding
+from scrapline.media.images import (
+    convert_to_rgb,
+    get_upright_transposition,
+    is_multi_scan_jpeg,
+    request_reduced_decoding,
+)
 from scrapline.media.limits import (
     MAX_DECODED_EDGE_PIXELS,
     MAX_DECODED_PIXELS,
@@ -46,10 +51,10 @@ def require_decodable_size(width: int, height: int) -> None:
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
 
 
-def process_photo(image: Image.Image, output: BinaryIO) -> bytes:
+def process_photo(image: Image.Image, file: BinaryIO, output: BinaryIO) -> bytes:
     """Re-encode upright and without EXIF data, whose GPS position would reveal the customer's address."""
-    # The decoder buffers a progressive JPEG at its full size, whatever the scale of its output.
-    if image.info.get("progressive"):
+    # The decoder buffers a JPEG with several scans at its full size, whatever the scale of its output.
+    if is_multi_scan_jpeg(image, file):
         require_decodable_size(image.width, image.height)
     request_reduced_decoding(image, MAX_PHOTO_EDGE_PIXELS)
     require_decodable_size(image.width, image.height)
@@ -130,7 +135,7 @@ def process_upload(file: BinaryIO, output: BinaryIO) -> tuple[MediaKind, bytes]:
         photo = open_photo(file)
         if photo is None:
             return MediaKind.VIDEO, process_video(file, output)
-        return MediaKind.PHOTO, process_photo(photo, output)
+        return MediaKind.PHOTO, process_photo(photo, file, output)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, str(error)) from error
     except (av.FFmpegError, OSError, SyntaxError, ValueError) as error:

@@ -2,6 +2,8 @@
 
 The directory `pending` holds the state of unfinished uploads: a `.partial` file while content is written, and
 an `.unconfirmed` marker for as long as no client has been told that the content is stored.
+
+The server never creates MEDIA_DIRECTORY itself, because its absence means a moved or unmounted volume.
 """
 
 import errno
@@ -53,6 +55,10 @@ def translate_storage_errors() -> Iterator[None]:
         code = ErrorCode.MEDIA_STORAGE_FULL if is_full else ErrorCode.MEDIA_STORAGE_UNAVAILABLE
         message = f"file operation in MEDIA_DIRECTORY or TMPDIR failed: {error.strerror}"
         raise ServiceUnavailableError(code, message) from error
+
+
+def is_writable_directory(directory: Path) -> bool:
+    return directory.is_dir() and os.access(directory, os.W_OK)
 
 
 def get_content_path(media_directory: Path, sha256: str, kind: MediaKind) -> Path:
@@ -112,7 +118,7 @@ async def write_file_atomically(path: Path, source: BinaryIO, *, pending_directo
 
 
 def prepare_upload(content_path: Path, marker_path: Path) -> None:
-    marker_path.parent.mkdir(parents=True, exist_ok=True)
+    marker_path.parent.mkdir(exist_ok=True)
     content_path.parent.mkdir(exist_ok=True)
     if content_path.exists():
         # Content that an earlier upload confirmed may be evidence, so this must not create a marker.

@@ -15,7 +15,7 @@ from scrapline.models import MediaKind
 
 
 def copy_upload(file: BinaryIO, path: Path) -> None:
-    path.parent.mkdir(parents=True, exist_ok=True)
+    path.parent.mkdir(exist_ok=True)
     file.seek(0)
     with path.open("wb") as output:
         shutil.copyfileobj(file, output, CHUNK_BYTES)

@@ -1,5 +1,6 @@
 from scrapline.models.account_code import AccountCode
 from scrapline.models.applied_write import AppliedWrite
+from scrapline.models.backup import Backup
 from scrapline.models.base import Base, Entity, build_enum_filter
 from scrapline.models.category_rate import CategoryRate
 from scrapline.models.comment import Comment, Mention, MentionSpan
@@ -8,6 +9,7 @@ from scrapline.models.erasure import Erasure
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
 from scrapline.models.interaction import Interaction, InteractionType, MessageKind, Outcome, SharedInteraction
+from scrapline.models.known_device import KnownDevice
 from scrapline.models.lead import (
     OPEN_LEAD_FILTER,
     OPEN_LEAD_STATUSES,

@@ -47,7 +47,7 @@ async def listen_until_failure(connection: AsyncConnection, hub: EventHub, on_ev
 
 async def listen_for_events(database_url: str, hub: EventHub, on_event: EventHandler) -> None:
     # A separate engine keeps this permanent connection out of the request pool.
-    engine = create_engine(database_url)
+    engine = create_engine(database_url, PING_TIMEOUT_SECONDS)
     while True:
         try:
             async with engine.connect() as connection:

@@ -15,4 +15,5 @@ async def test_only_the_sign_in_routes_work_without_a_token(anonymous_client, ap
         "/auth/forgot-password",
         "/auth/redeem-code",
         "/health",
+        "/ready",
     }

@@ -8,8 +8,8 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import make_url, select, text
 from websockets.asyncio.client import connect
 
-from dev.database import connect_to_maintenance_database
 from dev.push_gateway import RecordingPushGateway
+from scrapline.backups.databases import connect_to_maintenance_database
 from scrapline.main import create_app
 from scrapline.models import Lead, Notification, PushStatus, Task
 from tests.connections import drop_database_connections
