@@ -526,6 +526,18 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/offline/reference` }),
     }),
+    checkReadiness: build.query<
+      CheckReadinessApiResponse,
+      CheckReadinessApiArg
+    >({
+      query: () => ({ url: `/ready` }),
+    }),
+    getServerStatus: build.query<
+      GetServerStatusApiResponse,
+      GetServerStatusApiArg
+    >({
+      query: () => ({ url: `/server-status` }),
+    }),
     holdVehicle: build.mutation<HoldVehicleApiResponse, HoldVehicleApiArg>({
       query: (queryArg) => ({
         url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/hold`,
@@ -1258,6 +1270,11 @@ export type LoadOfflineWorkApiArg = {
 export type GetOfflineReferenceApiResponse =
   /** status 200 Successful Response */ OfflineReference;
 export type GetOfflineReferenceApiArg = void;
+export type CheckReadinessApiResponse = unknown;
+export type CheckReadinessApiArg = void;
+export type GetServerStatusApiResponse =
+  /** status 200 Successful Response */ ServerStatus;
+export type GetServerStatusApiArg = void;
 export type HoldVehicleApiResponse =
   /** status 200 Successful Response */ VehicleDetail;
 export type HoldVehicleApiArg = {
@@ -1577,12 +1594,14 @@ export type AccountDetail = {
   invitationExpiresAt: string | null;
 };
 export type ErrorCode =
+  | "app_update_required"
   | "database_unavailable"
   | "forbidden"
   | "id_conflict"
   | "internal_error"
   | "not_found"
   | "rate_limited"
+  | "record_busy"
   | "request_too_large"
   | "unauthorized"
   | "validation_failed"
@@ -1673,6 +1692,8 @@ export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   invalidFields?: string[] | null;
+  /** Equals the Retry-After header. */
+  retryAfterSeconds?: number | null;
   rowNumber?: number | null;
   unmetRequirements?: string[] | null;
   currentStage?: Stage | null;
@@ -2835,6 +2856,16 @@ export type OfflineReference = {
   taskPage: TaskPage;
   vehiclePage: VehiclePage;
   vehicleCounts: VehicleCounts;
+};
+export type ServerStatus = {
+  lastBackupAt: string | null;
+  /** Also true if there is no backup. */
+  isBackupOverdue: boolean;
+  /** Media files that the last backup found missing or damaged. */
+  missingFileCount: number;
+  /** null if the media directory is missing or not writable. */
+  freeDiskBytes: number | null;
+  isDiskLow: boolean;
 };
 export type HoldCreate = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
