@@ -63,6 +63,7 @@ async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadSta
         lead.resolved_at = change.occurred_at
     if change.status != lead.status:
         lead.resolving_owner_id = None
+        lead.is_imported_as_lost = False
     lead.status = change.status
     lead.lost_reason = change.lost_reason
     lead.updated_at = change.received_at

@@ -21,6 +21,7 @@ from scrapline.models.lead import (
     LeadStatusChange,
     VehicleCategory,
 )
+from scrapline.models.lead_import import ImportKey, LeadImport
 from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus

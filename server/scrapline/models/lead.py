@@ -117,7 +117,12 @@ class Lead(Entity):
             postgresql_where="next_follow_up_at IS DISTINCT FROM notified_follow_up_at",
         ),
         Index(None, "created_at", postgresql_include=["source", "owner_id"]),
-        Index(None, "resolved_at", postgresql_include=["status", "source", "owner_id", "resolving_owner_id"]),
+        Index(
+            None,
+            "resolved_at",
+            postgresql_include=["status", "source", "owner_id", "resolving_owner_id", "is_imported_as_lost"],
+        ),
+        Index(None, "import_digest", postgresql_where="import_digest IS NOT NULL"),
         build_trigram_index("ix_leads_search_text_trigram", "search_text"),
         build_trigram_index("ix_leads_converted_trigram", "search_text", predicate="status = 'converted'"),
         build_trigram_index("ix_leads_phone_trigram", "phone"),
@@ -165,6 +170,10 @@ class Lead(Entity):
     notified_follow_up_at: Mapped[datetime | None]
     lost_reason: Mapped[str | None]
     resolved_at: Mapped[datetime | None]
+    # Won rows are not imported, so counting the lost ones would lower the conversion rate.
+    is_imported_as_lost: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Identifies the imported row. An edit or erasure keeps it, so that no later import adds the row again.
+    import_digest: Mapped[bytes | None]
     erased_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     received_at: Mapped[datetime]

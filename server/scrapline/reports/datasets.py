@@ -26,14 +26,18 @@ ADDED_LEADS = select(
     Lead.created_at.label("occurred_at"), Lead.owner_id.label("user_id"), Lead.source
 ).subquery()
 
-RESOLVED_LEADS = select(
-    Lead.resolved_at.label("occurred_at"),
-    func.coalesce(Lead.resolving_owner_id, Lead.owner_id).label("user_id"),
-    Lead.source,
-    # A join would read `leads.id` even when omitted, which prevents an index-only scan.
-    select(Vehicle.stage).where(Vehicle.lead_id == Lead.id, UNCANCELLED_VEHICLE_FILTER).label("stage"),
-    Lead.status,
-).subquery()
+RESOLVED_LEADS = (
+    select(
+        Lead.resolved_at.label("occurred_at"),
+        func.coalesce(Lead.resolving_owner_id, Lead.owner_id).label("user_id"),
+        Lead.source,
+        # A join would read `leads.id` even when omitted, which prevents an index-only scan.
+        select(Vehicle.stage).where(Vehicle.lead_id == Lead.id, UNCANCELLED_VEHICLE_FILTER).label("stage"),
+        Lead.status,
+    )
+    .where(~Lead.is_imported_as_lost)
+    .subquery()
+)
 
 # Converting a lead creates its vehicle, so the vehicle records who converted and when.
 CONVERSIONS = (
