@@ -31,6 +31,7 @@ from scrapline.home.router import router as home_router
 from scrapline.intake.router import router as lead_import_router
 from scrapline.intake.schemas import ImportForm, PreviewForm
 from scrapline.intake.website_router import router as website_inquiries_router
+from scrapline.leads.bulk.router import router as bulk_leads_router
 from scrapline.leads.customer_router import router as customers_router
 from scrapline.leads.follow_up_router import router as follow_ups_router
 from scrapline.leads.router import router as leads_router
@@ -43,10 +44,12 @@ from scrapline.offline.router import router as offline_router
 from scrapline.operations.router import router as operations_router
 from scrapline.payments.router import router as payments_router
 from scrapline.pickups.router import router as pickups_router
+from scrapline.pricing.router import router as pricing_router
 from scrapline.realtime.hub import EventHub
 from scrapline.realtime.router import router as realtime_router
 from scrapline.realtime.schemas import ServerEvent, SocketAuthentication
 from scrapline.reports.router import router as reports_router
+from scrapline.search.router import router as search_router
 from scrapline.tasks.router import router as tasks_router
 from scrapline.users.account_router import router as accounts_router
 from scrapline.users.department_router import router as departments_router
@@ -61,6 +64,7 @@ ROUTERS = (
     accounts_router,
     audit_router,
     auth_router,
+    bulk_leads_router,
     customers_router,
     departments_router,
     erasure_router,
@@ -77,8 +81,10 @@ ROUTERS = (
     orders_router,
     payments_router,
     pickups_router,
+    pricing_router,
     realtime_router,
     reports_router,
+    search_router,
     tasks_router,
     users_router,
     vehicles_router,

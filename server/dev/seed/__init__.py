@@ -15,6 +15,7 @@ from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_
 from dev.seed.locations import list_nearest_localities
 from dev.seed.media import store_sample_files
 from dev.seed.orders import seed_orders
+from dev.seed.sales_desk import seed_fleet_owner, seed_rates
 from dev.seed.saved_reports import seed_saved_reports
 from dev.seed.task_history import seed_task_history
 from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
@@ -47,5 +48,7 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
     await seed_task_history(context)
     await seed_unfinished_tasks(context)
     await seed_orders(context, customers)
+    await seed_rates(context)
+    await seed_fleet_owner(context)
     await seed_due_follow_ups(context)
     await seed_inbox_state(context)

@@ -12,7 +12,7 @@ from scrapline.leads.interactions import log_interaction
 from scrapline.leads.schemas import LeadCreate, LeadStatusUpdate
 from scrapline.leads.service import create_lead
 from scrapline.leads.status import change_lead_status
-from scrapline.models import LeadSource, User
+from scrapline.models import LeadSource, User, VehicleCategory
 
 MISSING_REGISTRATION_SHARE = 0.07
 SOURCE_WEIGHTS = {
@@ -61,6 +61,7 @@ def build_lead_create(context: SeedContext, lead: SeededLead, script: LeadScript
         phone=lead.customer.phone,
         source=context.random.choices(list(SOURCE_WEIGHTS), list(SOURCE_WEIGHTS.values()))[0],
         registration_number=lead.car.registration_number if has_registration else "",
+        category=VehicleCategory.CAR,
         make=lead.car.model.make,
         model=lead.car.model.name,
         year=lead.car.year,

@@ -11,6 +11,7 @@ from scrapline.realtime.events import (
     LeadChangedEvent,
     ScheduleChangedEvent,
     VehicleStageEvent,
+    WorkChangedEvent,
     publish_event,
     publish_events,
 )
@@ -29,3 +30,7 @@ async def publish_lead_changed(
         # A vehicle and its pickups show details of the lead to users who cannot open it.
         for vehicle_id in await session.scalars(select(Vehicle.id).where(Vehicle.lead_id == lead.id)):
             await publish_event(session, VehicleStageEvent(vehicle_id=vehicle_id), ALL_USERS)
+
+
+async def publish_work_changed(session: AsyncSession) -> None:
+    await publish_events(session, (WorkChangedEvent(), ALL_USERS), (ScheduleChangedEvent(), ALL_USERS))

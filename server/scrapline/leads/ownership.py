@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES, require_role
@@ -24,8 +24,15 @@ from scrapline.models import (
     Vehicle,
 )
 from scrapline.notifications.service import notify_user
-from scrapline.tasks.automatic_tasks import reassign_tasks
+from scrapline.tasks.automatic_tasks import reassign_tasks, reassign_tasks_silently
 from scrapline.users.service import get_assignable_user
+
+# SQLAlchemy flushes on the event loop, so the batch size bounds the delay of other requests.
+BATCH_SIZE = 250
+
+
+def split_into_batches(leads: Sequence[Lead]) -> list[Sequence[Lead]]:
+    return [leads[start_index : start_index + BATCH_SIZE] for start_index in range(0, len(leads), BATCH_SIZE)]
 
 
 async def choose_lead_owner(session: AsyncSession) -> User:
@@ -43,31 +50,43 @@ async def choose_lead_owner(session: AsyncSession) -> User:
     return owner
 
 
-async def transfer_leads(
-    session: AsyncSession, leads: Sequence[Lead], new_owner: User, *, assigner: User | None, now: datetime
+def set_owner(
+    session: AsyncSession, lead: Lead, new_owner: User, assigner: User | None, now: datetime
 ) -> None:
-    """Give the locked `leads` to `new_owner`, with their follow-up and rebooking tasks."""
-    for lead in leads:
-        previous_owner_id, lead.owner_id = lead.owner_id, new_owner.id
-        lead.updated_at = now
-        if not lead.is_open and lead.resolving_owner_id is None:
-            lead.resolving_owner_id = previous_owner_id
-        session.add(
-            LeadOwnerChange(
-                lead_id=lead.id,
-                user_id=assigner.id if assigner else None,
-                previous_owner_id=previous_owner_id,
-                owner_id=new_owner.id,
-                occurred_at=now,
-            )
+    previous_owner_id, lead.owner_id = lead.owner_id, new_owner.id
+    lead.updated_at = now
+    if not lead.is_open and lead.resolving_owner_id is None:
+        lead.resolving_owner_id = previous_owner_id
+    session.add(
+        LeadOwnerChange(
+            lead_id=lead.id,
+            user_id=assigner.id if assigner else None,
+            previous_owner_id=previous_owner_id,
+            owner_id=new_owner.id,
+            occurred_at=now,
         )
-        await publish_lead_changed(session, lead, previous_owner_id=previous_owner_id)
+    )
+
+
+def build_owner_task_filter(leads: Sequence[Lead], new_owner: User) -> ColumnElement[bool]:
+    """Return a filter for the follow-up tasks of `leads`, and the rebooking tasks if `new_owner` can book."""
     lead_ids = [lead.id for lead in leads]
     is_lead_task = and_(Task.kind == TaskKind.FOLLOW_UP, build_array_filter(Task.lead_id, lead_ids))
     if new_owner.role in SALES_ROLES:
         vehicle_ids = select(Vehicle.id).where(build_array_filter(Vehicle.lead_id, lead_ids))
         is_lead_task |= and_(Task.kind == TaskKind.REBOOKING, Task.vehicle_id.in_(vehicle_ids))
-    await reassign_tasks(session, is_lead_task, assignee=new_owner, assigner=assigner, now=now)
+    return is_lead_task
+
+
+async def transfer_leads(
+    session: AsyncSession, leads: Sequence[Lead], new_owner: User, *, assigner: User, now: datetime
+) -> None:
+    """Give the locked `leads` and their tasks to `new_owner`. The caller publishes and notifies."""
+    for batch in split_into_batches(leads):
+        for lead in batch:
+            set_owner(session, lead, new_owner, assigner, now)
+        task_filter = build_owner_task_filter(batch, new_owner)
+        await reassign_tasks_silently(session, task_filter, assignee=new_owner, assigner=assigner, now=now)
 
 
 async def transfer_lead(
@@ -78,7 +97,11 @@ async def transfer_lead(
         lead.owner_id: NotificationKind.LEAD_UNASSIGNED,
         new_owner.id: NotificationKind.LEAD_ASSIGNED,
     }
-    await transfer_leads(session, [lead], new_owner, assigner=assigner, now=now)
+    previous_owner_id = lead.owner_id
+    set_owner(session, lead, new_owner, assigner, now)
+    await publish_lead_changed(session, lead, previous_owner_id=previous_owner_id)
+    task_filter = build_owner_task_filter([lead], new_owner)
+    await reassign_tasks(session, task_filter, assignee=new_owner, assigner=assigner, now=now)
     for user_id, kind in kinds_by_user_id.items():
         await notify_user(
             session,

@@ -47,6 +47,19 @@ async def get_opened_at(session: AsyncSession, lead: Lead) -> datetime:
     return min(reopening_times, default=lead.created_at)
 
 
+def set_lead_status(lead: Lead, change: LeadStatusChange) -> None:
+    if change.status in OPEN_LEAD_STATUSES:
+        lead.resolved_at = None
+    elif change.status != lead.status:
+        lead.next_follow_up_at = None
+        lead.resolved_at = change.occurred_at
+    if change.status != lead.status:
+        lead.resolving_owner_id = None
+    lead.status = change.status
+    lead.lost_reason = change.lost_reason
+    lead.updated_at = change.received_at
+
+
 async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadStatusChange) -> None:
     # Queries precede the assignments: they autoflush, and a partly updated lead violates its constraints.
     if change.status == LeadStatus.CONVERTED:
@@ -54,19 +67,9 @@ async def apply_status_change(session: AsyncSession, lead: Lead, change: LeadSta
     elif change.status == LeadStatus.LOST:
         await cancel_tasks(session, build_follow_up_task_filter(lead.id))
 
-    will_be_open = change.status in OPEN_LEAD_STATUSES
-    if will_be_open and not lead.is_open:
+    if change.status in OPEN_LEAD_STATUSES and not lead.is_open:
         lead.next_follow_up_at = await calculate_first_follow_up(session, change.occurred_at)
-        lead.resolved_at = None
-    elif not will_be_open and change.status != lead.status:
-        lead.next_follow_up_at = None
-        lead.resolved_at = change.occurred_at
-    if change.status != lead.status:
-        lead.resolving_owner_id = None
-        lead.is_imported_as_lost = False
-    lead.status = change.status
-    lead.lost_reason = change.lost_reason
-    lead.updated_at = change.received_at
+    set_lead_status(lead, change)
 
 
 def count_colleague_changes(changes: Sequence[LeadStatusChange], user: User) -> int:

@@ -9,6 +9,7 @@ from scrapline.leads.follow_up_schemas import FollowUpRuleDetail
 from scrapline.leads.schemas import LeadDetail, LeadPage
 from scrapline.notifications.schemas import NotificationPage, NotificationSetting
 from scrapline.pickups.schemas import PickupDetail
+from scrapline.pricing.schemas import RateDetail, VehicleModel
 from scrapline.tasks.schemas import TaskDetail, TaskPage
 from scrapline.users.schemas import UserSummary
 from scrapline.vehicles.schemas import VehicleCounts, VehicleDetail, VehiclePage
@@ -51,6 +52,8 @@ class OfflineReference(ApiModel):
 
     stage_catalog: StageCatalog
     follow_up_rules: list[FollowUpRuleDetail]
+    rates: list[RateDetail] = []
+    vehicle_models: list[VehicleModel] = []
     users: list[UserSummary]
     lead_page: LeadPage
     task_page: TaskPage

@@ -23,6 +23,8 @@ from scrapline.notifications.queries import list_notifications
 from scrapline.offline.schemas import OfflineReference, OfflineWork, OfflineWorkQuery
 from scrapline.offline.work_ids import list_open_lead_ids, list_unfinished_task_ids
 from scrapline.pickups.queries import get_pickup_detail
+from scrapline.pricing.rates import list_rates
+from scrapline.pricing.vehicle_models import list_vehicle_models
 from scrapline.tasks.queries import get_task_detail, list_tasks
 from scrapline.tasks.schemas import TaskListQuery
 from scrapline.users.service import list_users
@@ -107,6 +109,8 @@ async def get_offline_reference(session: AsyncSession, user: User, now: datetime
     return OfflineReference(
         stage_catalog=STAGE_CATALOG,
         follow_up_rules=await list_follow_up_rules(session),
+        rates=await list_rates(session, user),
+        vehicle_models=await list_vehicle_models(session, user),
         users=await list_users(session),
         lead_page=await list_leads(session, LeadListQuery(), user, now),
         task_page=await list_tasks(session, TaskListQuery(), user),

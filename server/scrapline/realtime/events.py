@@ -39,6 +39,12 @@ class PickupChangedEvent(BaseEvent):
     pickup_id: UUID
 
 
+class WorkChangedEvent(BaseEvent):
+    """Replaces the events of many leads and tasks, which would overflow a socket's queue."""
+
+    type: Literal["work.changed"] = "work.changed"
+
+
 class UserChangedEvent(BaseEvent):
     """The sockets of `user_id` authenticate again, and close if their session has ended."""
 
@@ -72,7 +78,12 @@ class PushSentEvent(BaseEvent):
 
 
 BusinessEvent = (
-    VehicleStageEvent | TaskChangedEvent | LeadChangedEvent | PickupChangedEvent | UserChangedEvent
+    VehicleStageEvent
+    | TaskChangedEvent
+    | LeadChangedEvent
+    | PickupChangedEvent
+    | UserChangedEvent
+    | WorkChangedEvent
 )
 Event = (
     BusinessEvent

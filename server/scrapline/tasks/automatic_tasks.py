@@ -62,3 +62,11 @@ async def reassign_tasks(
         change_assignee(session, task, assignee.id, user=assigner, now=now)
         await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])
         await notify_assignee(session, NotificationKind.TASK_ASSIGNED, task, actor=assigner, now=now)
+
+
+async def reassign_tasks_silently(
+    session: AsyncSession, task_filter: ColumnElement[bool], *, assignee: User, assigner: User, now: datetime
+) -> None:
+    """Reassign without an event or a notification for each task. The caller sends one for all of them."""
+    for task in await lock_unfinished_tasks(session, task_filter & (Task.assignee_id != assignee.id)):
+        change_assignee(session, task, assignee.id, user=assigner, now=now)

@@ -11,6 +11,7 @@ from scrapline.auth.access import SALES_ROLES
 from scrapline.config import Settings
 from scrapline.core.errors import ErrorCode, InvalidInputError, NotFoundError
 from scrapline.core.schemas import ApiModel, RequestModel
+from scrapline.leads.events import publish_work_changed
 from scrapline.leads.ownership import transfer_leads
 from scrapline.models import (
     OPEN_LEAD_FILTER,
@@ -31,7 +32,7 @@ from scrapline.notifications.service import notify_user
 from scrapline.pickups.booking import update_pickup
 from scrapline.pickups.loading import lock_vehicle_with_pickups
 from scrapline.pickups.schemas import PickupChanges
-from scrapline.tasks.automatic_tasks import reassign_tasks
+from scrapline.tasks.automatic_tasks import reassign_tasks_silently
 from scrapline.users.accounts import lock_account
 from scrapline.users.service import get_assignable_user
 
@@ -101,30 +102,43 @@ async def reassign_leads_and_tasks(
     session: AsyncSession, user: User, successor_id: UUID, *, admin: User, now: datetime
 ) -> None:
     successor = await get_assignable_user(session, successor_id)
-    result = await session.scalars(select(Lead).where(build_open_lead_filter(user.id)).with_for_update())
-    if leads := result.all():
-        await transfer_leads(session, leads, successor, assigner=admin, now=now)
-        for recipient in (user, successor):
-            await notify_user(
-                session,
-                user_id=recipient.id,
-                kind=NotificationKind.LEADS_TRANSFERRED,
-                actor=admin,
-                subject=user.name,
-                detail=successor.name,
-                now=now,
-            )
+    leads = await session.scalars(
+        select(Lead).where(build_open_lead_filter(user.id)).order_by(Lead.id).with_for_update()
+    )
+    await transfer_leads(session, leads.all(), successor, assigner=admin, now=now)
     if successor.role not in SALES_ROLES:
         is_rebooking_task = build_open_task_filter(user.id) & (Task.kind == TaskKind.REBOOKING)
-        await reassign_tasks(session, is_rebooking_task, assignee=admin, assigner=admin, now=now)
+        await reassign_tasks_silently(session, is_rebooking_task, assignee=admin, assigner=admin, now=now)
     can_perform_task = true() if successor.role in SALES_ROLES else Task.kind != TaskKind.REBOOKING
-    await reassign_tasks(
+    await reassign_tasks_silently(
         session,
         build_open_task_filter(user.id) & can_perform_task,
         assignee=successor,
         assigner=admin,
         now=now,
     )
+
+    await publish_work_changed(session)
+
+
+async def notify_handover(
+    session: AsyncSession, user: User, recipient_ids: list[UUID], *, admin: User, now: datetime
+) -> None:
+    """Send one notification to `user`, and one to each recipient of their work."""
+    recipients = [await session.get_one(User, recipient_id) for recipient_id in dict.fromkeys(recipient_ids)]
+    details_by_user_id = {recipient.id: recipient.name for recipient in recipients}
+    if recipients:
+        details_by_user_id[user.id] = ", ".join(recipient.name for recipient in recipients)
+    for user_id, detail in details_by_user_id.items():
+        await notify_user(
+            session,
+            user_id=user_id,
+            kind=NotificationKind.LEADS_TRANSFERRED,
+            actor=admin,
+            subject=user.name,
+            detail=detail,
+            now=now,
+        )
 
 
 async def reassign_work(
@@ -143,10 +157,15 @@ async def reassign_work(
         )
     # The lock waits for assignments in progress and blocks new ones, so no work is missed.
     user = await lock_account(session, user_id)
-    if reassignment.pickup_agent_id:
-        await reassign_pickups(
-            session, user_id, reassignment.pickup_agent_id, admin=admin, settings=settings, now=now
-        )
-    if reassignment.successor_id:
-        await reassign_leads_and_tasks(session, user, reassignment.successor_id, admin=admin, now=now)
+    open_work = await count_open_work(session, user_id)
+    recipient_ids = []
+    if agent_id := reassignment.pickup_agent_id:
+        await reassign_pickups(session, user_id, agent_id, admin=admin, settings=settings, now=now)
+        if open_work.pickup_count:
+            recipient_ids.append(agent_id)
+    if successor_id := reassignment.successor_id:
+        await reassign_leads_and_tasks(session, user, successor_id, admin=admin, now=now)
+        if open_work.lead_count or open_work.task_count:
+            recipient_ids.append(successor_id)
+    await notify_handover(session, user, recipient_ids, admin=admin, now=now)
     return user

@@ -22,7 +22,9 @@ from pypdf import PdfReader
 from scrapline.core.executors import MAX_PROCESS_COUNT, ProcessExecutor
 from scrapline.core.text import normalize_text
 from scrapline.models import Stage
+from tests.factories.bulk_work import post_lead_export
 from tests.factories.lead_imports import HEADER, ROW, build_xlsx, post_import, post_preview
+from tests.factories.leads import create_lead
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image, build_video
 from tests.factories.orders import post_hold, post_payment
@@ -69,6 +71,12 @@ async def test_audit_file_has_the_records_of_the_vehicle(session, agent, manager
     pages = PdfReader(decode_file(response)).pages
     text = " ".join(page.extract_text() for page in pages)
     assert all(part in text for part in ("45 Station Road", "1. Collected", "Open loan", "₹500"))
+
+
+async def test_lead_export_lists_the_lead(session, manager_client):
+    response = await post_lead_export(manager_client, [await create_lead(session)])
+
+    assert load_workbook(decode_file(response)).active["A2"].value == "Ramesh Gupta"
 
 
 async def test_register_lists_the_vehicle(session, manager_client):

@@ -75,4 +75,4 @@ async def test_reassigning_work_notifies_the_previous_assignee(session, agent, m
 
     await admin_client.post(f"/accounts/{agent.id}/reassign-work", json={"successorId": str(manager.id)})
 
-    assert await session.scalar(select(Notification.kind).filter_by(user_id=agent.id)) == "task_unassigned"
+    assert await session.scalar(select(Notification.kind).filter_by(user_id=agent.id)) == "leads_transferred"

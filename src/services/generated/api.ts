@@ -124,6 +124,45 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.codeRedemption,
       }),
     }),
+    listMatchingLeadIds: build.query<
+      ListMatchingLeadIdsApiResponse,
+      ListMatchingLeadIdsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/bulk/ids`,
+        params: {
+          search: queryArg.search,
+          status: queryArg.status,
+          source: queryArg.source,
+          ownerId: queryArg.ownerId,
+          noContactDays: queryArg.noContactDays,
+        },
+      }),
+    }),
+    assignLeads: build.mutation<AssignLeadsApiResponse, AssignLeadsApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/bulk/assign`,
+        method: "POST",
+        body: queryArg.bulkAssignment,
+      }),
+    }),
+    markLeadsLost: build.mutation<
+      MarkLeadsLostApiResponse,
+      MarkLeadsLostApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/bulk/mark-lost`,
+        method: "POST",
+        body: queryArg.bulkLoss,
+      }),
+    }),
+    exportLeads: build.mutation<ExportLeadsApiResponse, ExportLeadsApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/bulk/export`,
+        method: "POST",
+        body: queryArg.leadSelection,
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -649,6 +688,22 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pickupFailure,
       }),
     }),
+    listRates: build.query<ListRatesApiResponse, ListRatesApiArg>({
+      query: () => ({ url: `/rates` }),
+    }),
+    saveRate: build.mutation<SaveRateApiResponse, SaveRateApiArg>({
+      query: (queryArg) => ({
+        url: `/rates/${encodeURIComponent(String(queryArg.vehicleCategory))}`,
+        method: "PUT",
+        body: queryArg.rateUpdate,
+      }),
+    }),
+    listVehicleModels: build.query<
+      ListVehicleModelsApiResponse,
+      ListVehicleModelsApiArg
+    >({
+      query: () => ({ url: `/vehicle-models` }),
+    }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
       query: (queryArg) => ({
         url: `/dashboard`,
@@ -738,6 +793,14 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/saved-reports/${encodeURIComponent(String(queryArg.reportId))}`,
         method: "DELETE",
+      }),
+    }),
+    searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
+      query: (queryArg) => ({
+        url: `/search`,
+        params: {
+          search: queryArg.search,
+        },
       }),
     }),
     listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
@@ -1042,6 +1105,31 @@ export type RedeemCodeApiResponse =
   /** status 200 Successful Response */ RedeemedAccount;
 export type RedeemCodeApiArg = {
   codeRedemption: CodeRedemption;
+};
+export type ListMatchingLeadIdsApiResponse =
+  /** status 200 Successful Response */ MatchingLeadIds;
+export type ListMatchingLeadIdsApiArg = {
+  search?: string;
+  status?: LeadStatus | "open" | null;
+  source?: LeadSource | null;
+  ownerId?: string | null;
+  /** The minimum age of the last outcome, or of a lead without one. */
+  noContactDays?: number | null;
+};
+export type AssignLeadsApiResponse =
+  /** status 200 Successful Response */ BulkResult;
+export type AssignLeadsApiArg = {
+  bulkAssignment: BulkAssignment;
+};
+export type MarkLeadsLostApiResponse =
+  /** status 200 Successful Response */ BulkResult;
+export type MarkLeadsLostApiArg = {
+  bulkLoss: BulkLoss;
+};
+export type ExportLeadsApiResponse =
+  /** status 200 Successful Response */ ExportedFile;
+export type ExportLeadsApiArg = {
+  leadSelection: LeadSelection;
 };
 export type ListCustomersApiResponse =
   /** status 200 Successful Response */ CustomerPage;
@@ -1357,6 +1445,17 @@ export type FailPickupApiArg = {
   pickupId: string;
   pickupFailure: PickupFailure;
 };
+export type ListRatesApiResponse =
+  /** status 200 Successful Response */ RateDetail[];
+export type ListRatesApiArg = void;
+export type SaveRateApiResponse = unknown;
+export type SaveRateApiArg = {
+  vehicleCategory: VehicleCategory;
+  rateUpdate: RateUpdate;
+};
+export type ListVehicleModelsApiResponse =
+  /** status 200 Successful Response */ VehicleModel[];
+export type ListVehicleModelsApiArg = void;
 export type GetDashboardApiResponse =
   /** status 200 Successful Response */ Dashboard;
 export type GetDashboardApiArg = {
@@ -1408,6 +1507,11 @@ export type UpdateSavedReportApiArg = {
 export type DeleteSavedReportApiResponse = unknown;
 export type DeleteSavedReportApiArg = {
   reportId: string;
+};
+export type SearchRecordsApiResponse =
+  /** status 200 Successful Response */ SearchResults;
+export type SearchRecordsApiArg = {
+  search: string;
 };
 export type ListTasksApiResponse =
   /** status 200 Successful Response */ TaskPage;
@@ -1788,6 +1892,32 @@ export type CodeRedemption = {
   code: string;
   password: string;
 };
+export type MatchingLeadIds = {
+  /** Newest first. */
+  leadIds: string[];
+  /** Whether more leads match than one bulk action accepts. */
+  isTruncated: boolean;
+};
+export type LeadSource = "call" | "walk_in" | "website" | "referral" | "other";
+export type BulkResult = {
+  /** null for the retry of an applied request. */
+  changedCount: number | null;
+};
+export type BulkAssignment = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  leadIds: string[];
+  ownerIds: string[];
+};
+export type BulkLoss = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  leadIds: string[];
+  lostReason: string;
+};
+export type LeadSelection = {
+  leadIds: string[];
+};
 export type CustomerDetail = {
   id: string;
   name: string;
@@ -1870,7 +2000,6 @@ export type AssignedPickup = {
   holdReason: string | null;
   reportedCollectorName: string | null;
 };
-export type LeadSource = "call" | "walk_in" | "website" | "referral" | "other";
 export type DueFollowUp = {
   customerName: string;
   /** The chassis number if `isUnregistered`. */
@@ -2824,6 +2953,22 @@ export type StageCatalog = {
   stages: StageDefinition[];
   mediaLimits: MediaLimits;
 };
+export type RateDetail = {
+  category: VehicleCategory;
+  paisePerKg: number;
+  updaterName: string;
+  updatedAt: string;
+};
+export type VehicleModel = {
+  make: string;
+  model: string;
+  /** The most frequent one. */
+  category: VehicleCategory | null;
+  weighedCount: number;
+  medianWeightKg: number | null;
+  /** Newest first. Empty unless the user may see payments. */
+  lastPricesPaise: number[];
+};
 export type UserSummary = {
   id: string;
   name: string;
@@ -2851,6 +2996,8 @@ export type VehicleCounts = {
 export type OfflineReference = {
   stageCatalog: StageCatalog;
   followUpRules: FollowUpRuleDetail[];
+  rates?: RateDetail[];
+  vehicleModels?: VehicleModel[];
   users: UserSummary[];
   leadPage: LeadPage;
   taskPage: TaskPage;
@@ -2972,6 +3119,10 @@ export type PickupFailure = {
   /** The target's `revision` as the user saw it. Default: that at the time of the action. */
   expectedRevision?: number | null;
   reason: string;
+};
+export type RateUpdate = {
+  /** null removes the rate. */
+  paisePerKg: number | null;
 };
 export type DateRange = {
   startDate: string;
@@ -3118,6 +3269,65 @@ export type SavedReportCreate = {
   filters?: ReportFilters;
   groupBy: Grouping;
   name: string;
+};
+export type NumberField =
+  | "phone"
+  | "second_phone"
+  | "chassis_no"
+  | "engine_no"
+  | "scrapping_certificate_no";
+export type MatchedNumber = {
+  field: NumberField;
+  value: string;
+};
+export type VehicleResult = {
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  holdReason: string | null;
+  cancelledAt: string | null;
+  /** null unless the user may see payments. */
+  balance: Balance | null;
+  coverMediaId: string | null;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+  certificateNo: string | null;
+  matchedNumber: MatchedNumber | null;
+};
+export type LeadResult = {
+  customerName: string;
+  /** The chassis number if `isUnregistered`. */
+  registrationNumber: string | null;
+  isUnregistered: boolean;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+  id: string;
+  source: LeadSource;
+  status: LeadStatus;
+  nextFollowUpAt: string | null;
+  resolvedAt: string | null;
+  /** If set, `customerName` and all other text is empty. */
+  erasedAt: string | null;
+  createdAt: string;
+  phone: string;
+  owner: UserReference;
+  /** Also null when the user may not see it. */
+  quotedPricePaise: number | null;
+  lastOutcome?: Outcome | null;
+  lastOutcomeAt?: string | null;
+  matchedNumber: MatchedNumber | null;
+};
+export type SearchResults = {
+  vehicles: VehicleResult[];
+  /** Omits converted leads, which appear as their vehicles. */
+  leads: LeadResult[];
+  tasks: TaskSummary[];
+  /** Whether any of the lists omits older matches. */
+  isTruncated: boolean;
 };
 export type TaskView = "mine" | "delegated" | "team";
 export type TaskCreate = {

@@ -32,6 +32,8 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
       return [{ type: 'Pickup', id: event.pickupId }];
     case 'task.changed':
       return [{ type: 'Task', id: event.taskId }, ...getChangedItemTags('TaskList', event.taskId), 'Home'];
+    case 'work.changed':
+      return ['Lead', 'LeadList', 'Task', 'TaskList', 'Home'];
     case 'schedule.changed':
       return ['Home'];
     case 'user.changed':

@@ -91,6 +91,7 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "email": "ravi@example.com",
         "holdId": (await post_hold(client, held_vehicle)).json()["activeHoldId"],
         "id": UNUSED_ID,
+        "leadIds": [lead.id],
         "localityId": pickup.locality_id,
         "location": build_location(),
         "matches": [{"field": "customer_name", "columnIndex": 0}, {"field": "phone", "columnIndex": 1}],
@@ -105,6 +106,7 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "pickupAgentId": other_agent.id,
         "refreshToken": refresh_token,
         "replacedHoldId": None,
+        "secondPhone": "9811122233",
         "successorId": manager.id,
         "vehicleId": unbooked_vehicle.id,
     }
@@ -114,6 +116,7 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "advance_stage": {"expectedStage": "collected", "weightKg": 740, "location": None},
         "cancel_order": {"vehicle_id": booked_vehicle.id},
         "correct_stage": {"vehicle_id": verified_vehicle.id, "stage": "documents_verified"},
+        "create_lead": {"category": "car"},
         "create_task": {"relatedType": "lead", "relatedId": lead.id},
         "log_in": {"email": agent.email},
         "log_interaction": callback,
@@ -121,5 +124,6 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "release_hold": {"vehicle_id": held_vehicle.id},
         "roll_back_stage": {"expectedStage": "collected"},
         "update_interaction": callback,
+        "update_lead": {"category": "car"},
     }
     return ValidValues(to_jsonable_python(by_field_name), to_jsonable_python(overrides_by_operation_id))

@@ -1,0 +1,115 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import or_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from scrapline.config import Settings
+from scrapline.core.database import build_array_filter, force_custom_plans
+from scrapline.core.search import match_all_words
+from scrapline.leads.queries import select_lead_items
+from scrapline.leads.search import build_lead_search_filter
+from scrapline.models import UNFINISHED_TASK_FILTER, Lead, LeadStatus, Task, TaskKind, User, Vehicle
+from scrapline.models.search_text import fold_column
+from scrapline.search.matched_numbers import find_matched_number
+from scrapline.search.schemas import LeadResult, SearchResults, VehicleResult
+from scrapline.tasks.access import build_visible_task_filter
+from scrapline.tasks.queries import build_task_summary, select_task_summaries
+from scrapline.tasks.schemas import TaskSummary
+from scrapline.vehicles.listing import build_vehicle_summary, select_vehicle_summaries
+from scrapline.vehicles.search import build_vehicle_search_filter, build_visible_phone_filter
+
+MAX_RESULTS_PER_KIND = 10
+# The additional row shows whether more matches exist.
+ROW_LIMIT = MAX_RESULTS_PER_KIND + 1
+
+
+async def search_vehicles(
+    session: AsyncSession, search: str, *, user: User, phone_region: str, now: datetime
+) -> list[VehicleResult]:
+    rows = await session.execute(
+        select_vehicle_summaries(now)
+        .add_columns(
+            Vehicle.certificate_no,
+            Vehicle.scrapping_certificate_no,
+            Vehicle.chassis_no,
+            Vehicle.engine_no,
+            Lead.phone,
+            Lead.second_phone,
+            build_visible_phone_filter(user).label("can_view_phones"),
+        )
+        .where(build_vehicle_search_filter(search, user))
+        .order_by(Vehicle.stage_entered_at.desc(), Vehicle.id.desc())
+        .limit(ROW_LIMIT)
+    )
+    return [
+        VehicleResult.from_entity(
+            build_vehicle_summary(row, user),
+            certificate_no=row.certificate_no,
+            matched_number=find_matched_number(
+                row._mapping, search, can_view_phones=row.can_view_phones, phone_region=phone_region
+            ),
+        )
+        for row in rows
+    ]
+
+
+async def search_leads(
+    session: AsyncSession, search: str, *, user: User, phone_region: str
+) -> list[LeadResult]:
+    rows = await session.execute(
+        select_lead_items(user)
+        .add_columns(Lead.second_phone)
+        .where(build_lead_search_filter(search), Lead.status != LeadStatus.CONVERTED)
+        .order_by(Lead.created_at.desc(), Lead.id.desc())
+        .limit(ROW_LIMIT)
+    )
+    return [
+        LeadResult.from_entity(
+            row,
+            matched_number=find_matched_number(
+                row._mapping, search, can_view_phones=True, phone_region=phone_region
+            ),
+        )
+        for row in rows
+    ]
+
+
+async def search_tasks(
+    session: AsyncSession, search: str, *, lead_ids: list[UUID], vehicle_ids: list[UUID], user: User
+) -> list[TaskSummary]:
+    """Return the tasks whose title matches, or that are about one of `lead_ids` and `vehicle_ids`."""
+    title_filter = match_all_words(search, lambda word: fold_column("title").contains(word, autoescape=True))
+    is_related = or_(
+        build_array_filter(Task.lead_id, lead_ids), build_array_filter(Task.vehicle_id, vehicle_ids)
+    )
+    rows = await session.execute(
+        select_task_summaries(user)
+        .where(title_filter | is_related, build_visible_task_filter(user))
+        # A finished automatic task only repeats the timeline of its lead or vehicle.
+        .where(UNFINISHED_TASK_FILTER | (Task.kind == TaskKind.MANUAL))
+        .order_by(Task.due_at.desc())
+        .limit(ROW_LIMIT)
+    )
+    return [build_task_summary(row) for row in rows]
+
+
+async def search_records(
+    session: AsyncSession, search: str, *, user: User, settings: Settings, now: datetime
+) -> SearchResults:
+    await force_custom_plans(session)
+    vehicles = await search_vehicles(session, search, user=user, phone_region=settings.phone_region, now=now)
+    leads = await search_leads(session, search, user=user, phone_region=settings.phone_region)
+    tasks = await search_tasks(
+        session,
+        search,
+        lead_ids=[lead.id for lead in leads],
+        vehicle_ids=[vehicle.id for vehicle in vehicles],
+        user=user,
+    )
+    return SearchResults(
+        vehicles=vehicles[:MAX_RESULTS_PER_KIND],
+        leads=leads[:MAX_RESULTS_PER_KIND],
+        tasks=tasks[:MAX_RESULTS_PER_KIND],
+        is_truncated=ROW_LIMIT in (len(vehicles), len(leads), len(tasks)),
+    )
