@@ -7,6 +7,7 @@ import { home } from './scenes/home';
 import { leadImport } from './scenes/leadImport';
 import { leads } from './scenes/leads';
 import { notifications } from './scenes/notifications';
+import { operations } from './scenes/operations';
 import { payments } from './scenes/payments';
 import { pickups } from './scenes/pickups';
 import { queue } from './scenes/queue';
@@ -24,6 +25,7 @@ const FEATURES = {
   leadImport,
   leads,
   notifications,
+  operations,
   payments,
   pickups,
   queue,

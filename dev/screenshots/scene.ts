@@ -17,7 +17,12 @@ export interface Scene {
 
 /** Every route, and the screens that are shown outside the navigators. */
 export type ScreenName =
-  Exclude<keyof RootStackParamList, 'Tabs'> | keyof TabParamList | 'Launch' | 'LaunchFailure' | 'Crash';
+  | Exclude<keyof RootStackParamList, 'Tabs'>
+  | keyof TabParamList
+  | 'Launch'
+  | 'LaunchFailure'
+  | 'Crash'
+  | 'UpdateRequired';
 
 /** Scenes by screen and state name. */
 export type FeatureScenes = Partial<Record<ScreenName, Record<string, Scene>>>;

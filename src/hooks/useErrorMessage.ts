@@ -10,6 +10,9 @@ export function useErrorMessage(): (error: unknown) => string {
     if (currentStage && movedByName) {
       return t('errors.stageConflictDetail', { name: movedByName, stage: t(`stages.names.${currentStage}`) });
     }
+    if (code === 'rate_limited' && details.retryAfterSeconds) {
+      return t('errors.rateLimitDetail', { count: Math.ceil(details.retryAfterSeconds / 60) });
+    }
     return t(`errors.${code}`, {
       ...details,
       currentLeadStatus: currentLeadStatus && t(`leads.statuses.${currentLeadStatus}`),

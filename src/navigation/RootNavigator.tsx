@@ -2,11 +2,18 @@ import { SessionProvider } from './SessionProvider';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { selectAuthStatus } from '../redux/authSlice';
+import { selectIsUpdateRequired } from '../redux/connectionSlice';
 import { useAppSelector } from '../redux/hooks';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { UpdateRequiredScreen } from '../screens/UpdateRequired/UpdateRequiredScreen';
 
 export function RootNavigator() {
-  switch (useAppSelector(selectAuthStatus)) {
+  const authStatus = useAppSelector(selectAuthStatus);
+  const isUpdateRequired = useAppSelector(selectIsUpdateRequired);
+  if (isUpdateRequired) {
+    return <UpdateRequiredScreen />;
+  }
+  switch (authStatus) {
     case 'restoring':
       return <LaunchScreen />;
     case 'signedOut':

@@ -4,8 +4,10 @@ import { isConnectionFailure, toApiError } from '../services/apiError';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isSocketConnected: false, didLastRequestReachServer: true },
+  initialState: { isSocketConnected: false, didLastRequestReachServer: true, isUpdateRequired: false },
   reducers: {
+    appVersionRejected: state => ({ ...state, isUpdateRequired: true }),
+    appVersionAccepted: state => ({ ...state, isUpdateRequired: false }),
     socketConnected: state => ({ ...state, isSocketConnected: true }),
     socketDisconnected: state => ({ ...state, isSocketConnected: false }),
   },
@@ -17,8 +19,12 @@ export const connectionSlice = createSlice({
       .addMatcher(isRejectedWithValue(), (state, { payload }) => {
         state.didLastRequestReachServer = !isConnectionFailure(toApiError(payload));
       }),
-  selectors: { selectIsSocketConnected: state => state.isSocketConnected },
+  selectors: {
+    selectIsSocketConnected: state => state.isSocketConnected,
+    selectIsUpdateRequired: state => state.isUpdateRequired,
+  },
 });
 
-export const { socketConnected, socketDisconnected } = connectionSlice.actions;
-export const { selectIsSocketConnected } = connectionSlice.selectors;
+export const { appVersionAccepted, appVersionRejected, socketConnected, socketDisconnected } =
+  connectionSlice.actions;
+export const { selectIsSocketConnected, selectIsUpdateRequired } = connectionSlice.selectors;

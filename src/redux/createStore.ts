@@ -4,6 +4,7 @@ import { persistStore } from 'redux-persist';
 
 import { signedOut } from './authSlice';
 import { restoreSession, signOut } from './authThunks';
+import { appVersionRejected } from './connectionSlice';
 import { addErrorReportListener } from './errorReports';
 import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
 import { addPrefetchListeners } from './offlineCache/prefetchListeners';
@@ -44,6 +45,7 @@ export function createStore({
       adapter: httpAdapter,
       tokenStorage: platform.tokenStorage,
       onUnauthorized: () => store.dispatch(signOut('revoked')),
+      onUpdateRequired: () => store.dispatch(appVersionRejected()),
       onRoleReceived: role => store.dispatch(refreshStaleProfile(role)),
     }),
   };

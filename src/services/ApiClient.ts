@@ -6,7 +6,8 @@ import axios, {
   isAxiosError,
 } from 'axios';
 
-import type { ApiError } from './apiError';
+import { type ApiError, toApiError } from './apiError';
+import { APP_VERSION } from './appVersion';
 import type { TokenStorage } from '../platform/storage';
 import type { MediaUri } from '../platform/views';
 import type { AuthTokens, Credentials } from './generated/api';
@@ -20,6 +21,8 @@ interface ApiClientOptions {
   onUnauthorized(): void;
   /** Called with the user's current role, from the `x-user-role` header of each response. */
   onRoleReceived?(role: string): void;
+  /** Called when the server has rejected this version of the app. */
+  onUpdateRequired?(): void;
   adapter?: AxiosAdapter;
 }
 
@@ -42,9 +45,21 @@ export class ApiClient {
   private pendingRefresh: Promise<void> | null = null;
 
   constructor(private readonly options: ApiClientOptions) {
-    const config = { baseURL: options.baseUrl, adapter: options.adapter };
+    const config = {
+      baseURL: options.baseUrl,
+      adapter: options.adapter,
+      headers: { 'X-App-Version': APP_VERSION },
+    };
     this.publicHttp = axios.create(config);
     this.authorizedHttp = axios.create(config);
+    for (const http of [this.publicHttp, this.authorizedHttp]) {
+      http.interceptors.response.use(undefined, error => {
+        if (toApiError(error).code === 'app_update_required') {
+          options.onUpdateRequired?.();
+        }
+        throw error;
+      });
+    }
     this.authorizedHttp.interceptors.request.use(request => {
       request.headers.set(this.getAuthorizationHeaders());
       return request;

@@ -1,5 +1,5 @@
 import { isAxiosError, isCancel } from 'axios';
-import { ZodError } from 'zod';
+import { z, ZodError } from 'zod';
 
 import type { ErrorCode, ErrorResponse } from './generated/api';
 import { zErrorResponse } from './generated/zod.gen';
@@ -15,6 +15,9 @@ export interface ApiError extends Omit<ErrorResponse, 'code'> {
   /** The stack frames. Only a defect in the app or its schemas has them, and `reportError` records it. */
   stack?: string;
 }
+
+/** The fields that an `ErrorResponse` has in every version of the server. */
+const anyErrorSchema = z.object({ code: z.string().regex(/^[a-z][a-z0-9_]*$/), message: z.string() });
 
 function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'httpStatus' in error;
@@ -55,9 +58,11 @@ export function toApiError(error: unknown): ApiError {
   if (!response) {
     return { code: 'unreachable', message, httpStatus: null };
   }
-  const body = zErrorResponse.safeParse(response.data);
+  const body = anyErrorSchema.safeParse(response.data);
   if (body.success) {
-    return { ...body.data, httpStatus: response.status };
+    // A newer server can send details with values that this app cannot word.
+    const knownError = zErrorResponse.safeParse(response.data).data;
+    return { ...(knownError ?? { ...body.data, code: 'unknown' }), httpStatus: response.status };
   }
   // The body size limit and reverse proxies respond in plain text or HTML.
   const code = response.status === 413 ? 'request_too_large' : 'invalid_response';

@@ -6,6 +6,7 @@ import {
   zNotificationPage,
   zUnreadSummary,
 } from './generated/zod.gen';
+import { omitUnknownItems } from './omitUnknownItems';
 import { type Cursor, cursorPaginationOptions } from './pagination';
 
 export const notificationsApi = generatedApi
@@ -14,7 +15,7 @@ export const notificationsApi = generatedApi
       getUnreadSummary: { responseSchema: zUnreadSummary, providesTags: ['Inbox'] },
       markNotificationsRead: { invalidatesTags: ['Inbox'] },
       listNotificationSettings: {
-        responseSchema: zListNotificationSettingsResponse,
+        responseSchema: omitUnknownItems(zListNotificationSettingsResponse),
         providesTags: ['NotificationSetting'],
       },
       updateNotificationSetting: {
@@ -33,7 +34,7 @@ export const notificationsApi = generatedApi
         },
       },
       listPendingPushes: { responseSchema: zListPendingPushesResponse },
-      listReminders: { responseSchema: zListRemindersResponse },
+      listReminders: { responseSchema: omitUnknownItems(zListRemindersResponse) },
     },
   })
   .injectEndpoints({

@@ -13,22 +13,30 @@ import {
   zSavedReportDetail,
   zSavedReportPage,
 } from './generated/zod.gen';
+import { omitUnknownItems } from './omitUnknownItems';
 import { type Cursor, cursorPaginationOptions } from './pagination';
 import { allowReceipt } from './writeReceipt';
+
+const savedReportSchema = omitUnknownItems(zSavedReportDetail);
+// A report whose metrics were all chosen in a newer app cannot be run.
+const savedReportPageSchema = omitUnknownItems(zSavedReportPage).transform(page => ({
+  ...page,
+  items: page.items.filter(report => report.metrics.length > 0),
+}));
 
 export const reportsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      getDashboard: { responseSchema: zDashboard, providesTags: ['Dashboard'] },
+      getDashboard: { responseSchema: omitUnknownItems(zDashboard), providesTags: ['Dashboard'] },
       listStaffPerformance: { responseSchema: zListStaffPerformanceResponse, providesTags: ['Dashboard'] },
-      getReportOptions: { responseSchema: zReportOptions },
+      getReportOptions: { responseSchema: omitUnknownItems(zReportOptions) },
       exportReport: { responseSchema: zReportExport },
-      getSavedReport: { responseSchema: zSavedReportDetail },
+      getSavedReport: { responseSchema: savedReportSchema },
       createSavedReport: {
         responseSchema: allowReceipt(zSavedReportDetail),
         invalidatesTags: ['SavedReportList'],
       },
-      updateSavedReport: { responseSchema: zSavedReportDetail, invalidatesTags: ['SavedReportList'] },
+      updateSavedReport: { responseSchema: savedReportSchema, invalidatesTags: ['SavedReportList'] },
       deleteSavedReport: { invalidatesTags: ['SavedReportList'] },
     },
   })
@@ -42,7 +50,7 @@ export const reportsApi = generatedApi
       listSavedReportPages: build.infiniteQuery<SavedReportPage, void, Cursor>({
         query: ({ pageParam }) => ({ url: '/saved-reports', params: { cursor: pageParam } }),
         infiniteQueryOptions: cursorPaginationOptions,
-        responseSchema: zSavedReportPage,
+        responseSchema: savedReportPageSchema,
         providesTags: ['SavedReportList'],
       }),
     }),

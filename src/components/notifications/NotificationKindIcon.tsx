@@ -26,6 +26,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   mention: { icon: 'at-outline', tone: 'violet' },
   task_assigned: { icon: 'clipboard-outline', tone: 'primary' },
   website_inquiry: { icon: 'globe-outline', tone: 'info' },
+  unknown: { icon: 'notifications-outline', tone: 'neutral' },
 };
 
 export function NotificationKindIcon({ kind, size }: { kind: NotificationKind; size?: number }) {

@@ -13,6 +13,7 @@ import location from './location.json';
 import media from './media.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
+import operations from './operations.json';
 import orders from './orders.json';
 import payments from './payments.json';
 import pickups from './pickups.json';
@@ -41,6 +42,7 @@ export const en = {
   media,
   messages,
   notifications,
+  operations,
   orders,
   payments,
   pickups,

@@ -7,11 +7,14 @@ import { removeItem, type UnsentWork, updateItem } from './unsentWork';
 import { type ApiError, toApiError } from '../../services/apiError';
 import type { AppThunk } from '../rootReducer';
 
-const RETRIED_CLIENT_STATUSES = [401, 408, 429];
+const RETRIED_CLIENT_STATUSES = [401, 408, 426, 429];
 
 function isPermanentFailure({ code, httpStatus }: ApiError): boolean {
   if (code === 'file_missing') {
     return true;
+  }
+  if (code === 'record_busy') {
+    return false;
   }
   // An `invalid_response` comes from a proxy or a captive portal, whatever its status.
   const isServerResponse = httpStatus !== null && code !== 'invalid_response';

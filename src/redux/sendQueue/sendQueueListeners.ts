@@ -2,6 +2,7 @@ import { attemptItem } from './attemptItem';
 import { attemptFailed, attemptStarted, backoffEnded, selectAttempts } from './attemptsSlice';
 import { isMediaStorageFailure, selectIsBlocked, selectPendingItems } from './selectors';
 import type { ApiError } from '../../services/apiError';
+import { selectIsUpdateRequired } from '../connectionSlice';
 import { selectHasNetwork } from '../deviceListeners';
 import type { RootState, StartListening } from '../rootReducer';
 import { loadUnsentWork } from './commitChanges';
@@ -28,6 +29,10 @@ function hasAttachments(item: QueueItem): boolean {
   return getAttachments(item.write).length > 0;
 }
 
+function selectCanSend(state: RootState): boolean {
+  return selectHasNetwork(state) && !selectIsUpdateRequired(state);
+}
+
 function findNextItem(state: RootState): QueueItem | undefined {
   const getStatus = (item: QueueItem) => selectAttempts(state)[item.id]?.status ?? 'due';
   const uploads = selectQueueItems(state).filter(
@@ -44,8 +49,8 @@ export function addSendQueueListeners(startListening: StartListening): void {
   // Starting an attempt changes `attempts`, which runs this listener again for the next item.
   startListening({
     predicate: (_action, state, previousState) =>
-      selectHasNetwork(state) &&
-      (!selectHasNetwork(previousState) ||
+      selectCanSend(state) &&
+      (!selectCanSend(previousState) ||
         state.unsentWork !== previousState.unsentWork ||
         state.attempts !== previousState.attempts),
     effect: (_action, { dispatch, getState }) => {

@@ -5,7 +5,10 @@ import { LanguageRow } from './LanguageRow';
 import { ProfileHeader } from './ProfileHeader';
 import { RecordsSection } from './RecordsSection';
 import { SendQueueRow } from './SendQueueRow';
+import { ServerSection } from './ServerSection';
+import { ServerWarnings } from './ServerWarnings';
 import { SignOutCard } from './SignOutCard';
+import { useServerStatus } from './useServerStatus';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ListCard } from '../../components/ui/Card';
@@ -18,9 +21,11 @@ export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { permissions } = useProfile();
+  const statusQuery = useServerStatus();
   return (
     <Screen headerContent={<ProfileHeader />}>
       <ScrollBody>
+        {permissions.canAdminister && statusQuery.data && <ServerWarnings status={statusQuery.data} />}
         <SectionTitle title={t('account.more.account')} />
         <ListCard>
           <MenuRow
@@ -37,6 +42,7 @@ export function MoreScreen() {
           <SendQueueRow />
         </ListCard>
         {permissions.canAdminister && <AdminSection />}
+        {permissions.canAdminister && <ServerSection query={statusQuery} />}
         <RecordsSection />
         <SignOutCard />
       </ScrollBody>
