@@ -31,6 +31,7 @@ from scrapline.home.router import router as home_router
 from scrapline.intake.router import router as lead_import_router
 from scrapline.intake.schemas import ImportForm, PreviewForm
 from scrapline.intake.website_router import router as website_inquiries_router
+from scrapline.intake.website_schemas import WebsiteInquiry
 from scrapline.leads.bulk.router import router as bulk_leads_router
 from scrapline.leads.customer_router import router as customers_router
 from scrapline.leads.follow_up_router import router as follow_ups_router
@@ -100,6 +101,7 @@ UNDECLARED_MODELS: list[tuple[type[BaseModel], JsonSchemaMode]] = [
     (PreviewForm, "validation"),
     (ServerEvent, "serialization"),
     (SocketAuthentication, "validation"),
+    (WebsiteInquiry, "validation"),
 ]
 
 

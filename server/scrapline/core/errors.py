@@ -62,6 +62,7 @@ class ErrorCode(StrEnum):
     IMPORT_PASSWORD_PROTECTED = auto()
     IMPORT_TOO_MANY_ROWS = auto()
     IMPORT_UNREADABLE = auto()
+    IMPORT_UNSUPPORTED_FORMAT = auto()
     IMPORT_WORKBOOK_TOO_LARGE = auto()
 
     # Pickups
@@ -120,6 +121,7 @@ class ErrorResponse(ApiModel):
     invalid_fields: list[str] | None = None
     retry_after_seconds: int | None = Field(default=None, description="Equals the Retry-After header.")
     row_number: int | None = None
+    format_name: str | None = Field(default=None, description="The format of a file that is no spreadsheet.")
     unmet_requirements: list[str] | None = None
     current_stage: Stage | None = None
     moved_by_name: str | None = None
