@@ -76,6 +76,16 @@ async def test_upload_resent_after_a_storage_failure_is_stored_once(
     assert (await manager_client.get(f"/media/{media_id}")).status_code == 200
 
 
+async def test_renamed_media_directory_is_not_recreated(server, manager_client, vehicle):
+    renamed_directory = server.media_directory.rename(server.media_directory.with_name("renamed"))
+
+    response = await upload_media(manager_client, vehicle, build_image())
+
+    was_recreated = server.media_directory.exists()
+    renamed_directory.rename(server.media_directory)
+    assert (*get_error(response), was_recreated) == (503, "media_storage_unavailable", False)
+
+
 async def test_full_disk_leaves_no_partial_file(server, manager_client, vehicle):
     with limit_file_size(server):
         await upload_media(manager_client, vehicle, LARGE_PHOTO)

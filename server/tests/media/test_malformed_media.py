@@ -21,6 +21,13 @@ def build_jpeg_header(width, height, *, progressive=False):
     return output.getvalue().replace(struct.pack(">BHH", 8, 16, 16), struct.pack(">BHH", 8, height, width))
 
 
+def build_multi_scan_jpeg(width, height):
+    """Return a baseline JPEG that has one scan for each of its three components."""
+    header = build_jpeg_header(width, height).partition(b"\xff\xda")[0]
+    scans = (struct.pack(">HH7B", 0xFFDA, 8, 1, component_id, 0, 0, 63, 0, 0) for component_id in (1, 2, 3))
+    return header + b"".join(scans) + b"\xff\xd9"
+
+
 def build_png_header(width, height):
     content = build_image(image_format="PNG")
     chunk = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
@@ -35,6 +42,7 @@ def build_png_header(width, height):
         pytest.param(build_png_header(1, 16_000_000), id="PNG of one column"),
         pytest.param(build_jpeg_header(65_500, 65_500), id="largest JPEG"),
         pytest.param(build_jpeg_header(9_000, 9_000, progressive=True), id="progressive JPEG"),
+        pytest.param(build_multi_scan_jpeg(12_000, 12_000), id="JPEG with one scan per component"),
     ],
 )
 async def test_image_with_huge_dimensions_is_rejected(manager_client, vehicle, content):
@@ -46,6 +54,12 @@ async def test_baseline_jpeg_of_a_108_megapixel_camera_is_accepted(manager_clien
 
     assert response.status_code == 201
     assert (await load_entity(session, Media)).kind == "photo"
+
+
+async def test_small_jpeg_with_one_scan_per_component_is_accepted(manager_client, vehicle):
+    response = await upload_media(manager_client, vehicle, build_multi_scan_jpeg(800, 600))
+
+    assert response.json()["kind"] == "photo"
 
 
 async def test_photo_with_a_corrupt_exif_tag_is_stored_upright(manager_client, vehicle):

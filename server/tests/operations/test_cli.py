@@ -1,17 +1,9 @@
-import asyncio
-
 import pytest
 from sqlalchemy import select
-from typer.testing import CliRunner
 
-from scrapline.cli import cli
 from scrapline.models import Role, User
+from tests.commands import run_command
 from tests.factories.accounts import NEW_PASSWORD, log_in
-
-
-async def run_command(*arguments, password=NEW_PASSWORD):
-    # The commands start their own event loop.
-    return await asyncio.to_thread(CliRunner().invoke, cli, arguments, input=f"{password}\n{password}\n")
 
 
 async def test_create_admin_creates_an_admin_who_can_log_in(anonymous_client, session):

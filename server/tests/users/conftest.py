@@ -35,10 +35,15 @@ def smtp_handler():
 
 
 @pytest.fixture
-async def smtp_server(smtp_handler):
+def smtp_options():
+    return {}
+
+
+@pytest.fixture
+async def smtp_server(smtp_handler, smtp_options):
     loop = asyncio.get_running_loop()
     async with await loop.create_server(
-        lambda: SMTP(smtp_handler, hostname="localhost"), "127.0.0.1", 0
+        lambda: SMTP(smtp_handler, hostname="localhost", **smtp_options), "127.0.0.1", 0
     ) as server:
         yield server
 
