@@ -1,5 +1,4 @@
 import './i18n';
-
 import { type ComponentType, useEffect } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,6 +11,8 @@ import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ToastProvider } from './components/layout/ToastProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type DevicePlatform, PlatformContext } from './platform/PlatformContext';
+import { retrySessionRestore } from './redux/authThunks';
+import { runBackgroundSync } from './redux/backgroundSync';
 import { type AppDependencies, createStore } from './redux/createStore';
 import { subscribeToDeviceState } from './redux/deviceListeners';
 
@@ -19,6 +20,10 @@ type AppStore = ReturnType<typeof createStore>;
 
 function App({ platform, store }: { platform: DevicePlatform; store: AppStore }) {
   useEffect(() => store.dispatch(subscribeToDeviceState()), [store]);
+  // The background task may have created the store while the tokens were unreadable.
+  useEffect(() => {
+    store.dispatch(retrySessionRestore());
+  }, [store]);
 
   return (
     <GestureHandlerRootView>
@@ -44,14 +49,16 @@ function App({ platform, store }: { platform: DevicePlatform; store: AppStore })
 }
 
 /**
- * Returns the root component. Android remounts it whenever it recreates the activity, so all mounts share one
- * store: two stores would overwrite each other's send queue.
+ * Returns the root component, and registers the background task. Android remounts the component whenever it
+ * recreates the activity. All mounts and the task share one store: two would overwrite each other's send queue.
  */
 export function createApp(dependencies: AppDependencies): ComponentType {
   let store: AppStore | undefined;
+  // Android also loads the bundle for a notification event, which must not start a session.
+  const getStore = () => (store ??= createStore(dependencies));
+
+  dependencies.platform.backgroundTask.registerTask(() => getStore().dispatch(runBackgroundSync()));
   return function Root() {
-    // Android also loads the bundle without a screen, for a notification event, which must not start a session.
-    store ??= createStore(dependencies);
-    return <App platform={dependencies.platform} store={store} />;
+    return <App platform={dependencies.platform} store={getStore()} />;
   };
 }

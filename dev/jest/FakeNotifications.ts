@@ -38,6 +38,9 @@ export class FakeReminderScheduler implements ReminderScheduler {
     return this.scheduledReminders.map(({ data }) => data.id);
   }
 
+  readonly canScheduleExactly = jest.fn(async () => true);
+  readonly openAlarmSettings = jest.fn(async () => {});
+
   /** Simulates the display of every reminder, which removes it from the schedule. */
   fireReminders(): void {
     this.scheduledReminders = [];

@@ -1,4 +1,5 @@
 import { Image, TextInput, View } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
 
 import { FakeEventSource } from './FakeEventSource';
 import { FakePushGateway, FakeReminderScheduler } from './FakeNotifications';
@@ -6,7 +7,7 @@ import { buildPickedDocument } from './factories/leadImports';
 import type { DevicePlatform } from '../../src/platform/PlatformContext';
 import type { PickedDocument } from '../../src/platform/documentPicker';
 import type { LocationResult } from '../../src/platform/location';
-import type { PickResult } from '../../src/platform/mediaPicker';
+import type { PickedFile, PickResult } from '../../src/platform/mediaPicker';
 import type { FileStore, KeyValueStorage, TokenStorage } from '../../src/platform/storage';
 import type { NativeViews } from '../../src/platform/views';
 
@@ -15,8 +16,12 @@ export const DEVICE_LOCATION = { lat: 28.63, lng: 77.12, accuracyMeters: 10 };
 const testViews: NativeViews = {
   GradientView: () => null,
   MapView: ({ marker }) => <View testID={`map-${marker.lat},${marker.lng}`} />,
-  DatePickerView: ({ onChange }) => (
-    <TextInput aria-label="Date picker" onChangeText={text => onChange(new Date(text))} />
+  DatePickerView: ({ onChange, minimumDate, onBusyChange }) => (
+    <TextInput
+      aria-label="Date picker"
+      {...{ minimumDate, onBusyChange }}
+      onChangeText={text => onChange(new Date(text))}
+    />
   ),
   ImageView: props => <Image testID="image" {...props} />,
   VideoView: props => <View testID="video" {...props} />,
@@ -32,6 +37,7 @@ function createKeyValueStorage(): KeyValueStorage {
     removeItem: async key => {
       items.delete(key);
     },
+    getAllKeys: async () => [...items.keys()],
   };
 }
 
@@ -51,6 +57,8 @@ function createFileStore(): FileStore & { fileNames: Set<string> } {
     importFile: async (_sourceUri, fileName) => {
       fileNames.add(fileName);
     },
+    // Every photo of the fake camera is different.
+    hashFile: async () => generateUuid(),
     listFileNames: async () => [...fileNames],
     getFileUri: fileName => `file:///documents/${fileName}`,
     appendFileToForm: async (form, fileName) => {
@@ -69,11 +77,13 @@ function createFileStore(): FileStore & { fileNames: Set<string> } {
 export function createTestPlatform() {
   return {
     appLifecycle: new FakeEventSource<boolean>(),
+    backgroundTask: { registerTask: jest.fn<void, [() => Promise<void>]>() },
     connectivity: new FakeEventSource<boolean>(),
     crashReporter: { recordError: jest.fn() },
     deepLinks: Object.assign(new FakeEventSource<string>(), {
       getInitialUrl: jest.fn(async (): Promise<string | null> => null),
     }),
+    deviceCaches: { clearResponseCaches: jest.fn(async () => {}), clearAllCaches: jest.fn(async () => {}) },
     deviceInfo: { getDeviceId: async () => 'test-device' },
     deviceLocale: { getLanguageTag: jest.fn(() => 'en-IN') },
     documentPicker: {
@@ -91,6 +101,8 @@ export function createTestPlatform() {
       getCurrentLocation: jest.fn(async (): Promise<LocationResult> => ({ fix: DEVICE_LOCATION })),
     },
     mediaPicker: {
+      recoverCapture: jest.fn(async (): Promise<PickedFile | null> => null),
+      deleteTemporaryFiles: jest.fn(async () => {}),
       pickMedia: jest.fn(async (): Promise<PickResult> => ({
         files: [{ uri: 'file:///cache/photo.jpg', kind: 'photo', sizeBytes: 200_000, durationSeconds: 0 }],
       })),

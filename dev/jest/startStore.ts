@@ -40,6 +40,7 @@ export async function startStore({
     platform: {
       ...platform,
       keyValueStorage: {
+        getAllKeys: guardOperation(() => keyValueStorage.getAllKeys()),
         getItem: guardOperation(key => keyValueStorage.getItem(key)),
         setItem: guardOperation((key, value) => keyValueStorage.setItem(key, value)),
         removeItem: guardOperation(key => keyValueStorage.removeItem(key)),

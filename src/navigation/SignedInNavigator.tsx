@@ -26,6 +26,7 @@ import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ReportBuilderScreen } from '../screens/ReportBuilder/ReportBuilderScreen';
 import { ReportResultScreen } from '../screens/ReportResult/ReportResultScreen';
 import { SavedReportsScreen } from '../screens/SavedReports/SavedReportsScreen';
+import { EditItemScreen } from '../screens/SendQueue/EditItemScreen';
 import { SendQueueScreen } from '../screens/SendQueue/SendQueueScreen';
 import { StaffPerformanceScreen } from '../screens/StaffPerformance/StaffPerformanceScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
@@ -64,6 +65,7 @@ export function SignedInNavigator() {
           </>
         )}
         <Stack.Screen name="SendQueue" component={SendQueueScreen} />
+        <Stack.Screen name="EditQueueItem" component={EditItemScreen} />
 
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />

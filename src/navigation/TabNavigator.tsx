@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
+import { useInterruptedPick } from '../hooks/useInterruptedPick';
 import { useProfile } from '../hooks/useProfile';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { role, permissions } = useProfile();
+  useInterruptedPick();
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,5 +1,7 @@
 import { createContext } from 'react';
 
+import type { BackgroundTask } from './backgroundTask';
+import type { DeviceCaches } from './deviceCaches';
 import type { DocumentPicker } from './documentPicker';
 import type { LocationProvider } from './location';
 import type { MediaPicker } from './mediaPicker';
@@ -24,9 +26,11 @@ import { useRequiredContext } from '../utils/useRequiredContext';
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface DevicePlatform {
   appLifecycle: AppLifecycle;
+  backgroundTask: BackgroundTask;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   deepLinks: DeepLinks;
+  deviceCaches: DeviceCaches;
   deviceInfo: DeviceInfo;
   deviceLocale: DeviceLocale;
   documentPicker: DocumentPicker;

@@ -2,6 +2,7 @@ export type MediaSource = 'photoCamera' | 'videoCamera' | 'gallery';
 
 export interface PickOptions {
   source: MediaSource;
+  maxFileBytes: number;
   maxPhotoEdgePixels: number;
   maxVideoSeconds: number;
 }
@@ -22,4 +23,8 @@ export type PickResult = { files: PickedFile[] } | { failure: PickFailure };
 
 export interface MediaPicker {
   pickMedia(options: PickOptions): Promise<PickResult>;
+  /** Resolves to the file, not resized, that the camera wrote for a process that was killed, or to null. */
+  recoverCapture(kind: PickedFile['kind']): Promise<PickedFile | null>;
+  /** Deletes every copy that the picker has made, and no gallery original. Call it only between picks. */
+  deleteTemporaryFiles(): Promise<void>;
 }

@@ -3,6 +3,8 @@ export interface PushData {
   id: string;
   /** A tap delivers this URL through `DeepLinks`. */
   url: string;
+  /** Displays the notification without sound or vibration. */
+  isSilent?: boolean;
 }
 
 export interface PushContent {
@@ -26,4 +28,7 @@ export interface ReminderScheduler {
   cancelReminder(id: string): Promise<void>;
   /** Omits the reminders that were already displayed. */
   listScheduledIds(): Promise<string[]>;
+  /** Resolves to false if Android may display a reminder up to an hour late. */
+  canScheduleExactly(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
 }

@@ -22,6 +22,8 @@ export interface DatePickerViewProps {
   value: Date;
   minimumDate?: Date;
   onChange(value: Date): void;
+  /** Called with true while `onChange` may still report a movement of the wheel. */
+  onBusyChange(isBusy: boolean): void;
 }
 
 export interface MediaUri {

@@ -1,7 +1,14 @@
-import { signedIn, signedOut, type SignOutReason } from './authSlice';
+import {
+  selectAreTokensUnreadable,
+  signedIn,
+  signedOut,
+  type SignOutReason,
+  tokenReadFailed,
+  tokenReadRetried,
+} from './authSlice';
 import type { AppThunk } from './rootReducer';
-import { baseApi } from '../services/baseApi';
 import { loadUnsentWork } from './sendQueue/commitChanges';
+import { baseApi } from '../services/baseApi';
 import type { Credentials } from '../services/generated/api';
 
 /** Call after the API client's tokens have changed. */
@@ -14,9 +21,31 @@ function startSession(): AppThunk<void> {
 }
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { apiClient, platform }) => {
-    await apiClient.restoreTokens().catch((error: Error) => platform.crashReporter.recordError(error));
-    dispatch(startSession());
+  return async (dispatch, getState, { apiClient, platform }) => {
+    const isRead = await apiClient.restoreTokens().then(
+      () => true,
+      (error: Error) => {
+        platform.crashReporter.recordError(error);
+        return false;
+      },
+    );
+    // When Android's keystore fails, the encrypted storage returns no tokens instead of an error.
+    const areTokensMissing = apiClient.getUserId() === null && getState().offlineCache.userId !== null;
+    if (isRead && !areTokensMissing) {
+      dispatch(startSession());
+    } else {
+      dispatch(tokenReadFailed());
+    }
+  };
+}
+
+/** Restores the session if the last attempt could not read the tokens. */
+export function retrySessionRestore(): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectAreTokensUnreadable(getState())) {
+      dispatch(tokenReadRetried());
+      await dispatch(restoreSession());
+    }
   };
 }
 
@@ -31,8 +60,10 @@ export function signOut(reason: SignOutReason): AppThunk {
   return async (dispatch, _getState, { apiClient, notificationPresenter, platform }) => {
     dispatch(signedOut(reason));
     dispatch(baseApi.util.resetApiState());
-    await Promise.all([apiClient.logOut(), notificationPresenter.clearNotifications()]).catch(
-      (error: Error) => platform.crashReporter.recordError(error),
-    );
+    await Promise.all([
+      apiClient.logOut(),
+      notificationPresenter.clearNotifications(),
+      platform.deviceCaches.clearAllCaches(),
+    ]).catch((error: Error) => platform.crashReporter.recordError(error));
   };
 }

@@ -6,10 +6,11 @@ import { signedOut } from './authSlice';
 import { restoreSession, signOut } from './authThunks';
 import { appVersionRejected } from './connectionSlice';
 import { addErrorReportListener } from './errorReports';
+import { addOfflineWorkListener } from './offlineCache/loadOfflineWork';
 import { addOfflineCacheListeners } from './offlineCache/offlineCacheListeners';
-import { addPrefetchListeners } from './offlineCache/prefetchListeners';
 import { addReachabilityListener } from './reachability';
 import { refreshStaleProfile } from './refreshStaleProfile';
+import { addAcceptedReminderListener } from './reminders';
 import { type AppDispatch, createRootReducer, type RootState } from './rootReducer';
 import { addAcceptedItemListener } from './sendQueue/acceptedItemListener';
 import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
@@ -39,6 +40,8 @@ export function createStore({
     platform,
     createWebSocket,
     notificationPresenter: new NotificationPresenter(platform),
+    flushCache: () => persistor.flush(),
+    activePicks: new Set(),
     storageMutex: new Mutex(),
     apiClient: new ApiClient({
       baseUrl: apiBaseUrl,
@@ -63,9 +66,10 @@ export function createStore({
         .concat(baseApi.middleware),
   });
   addAcceptedItemListener(listeners.startListening);
+  addAcceptedReminderListener(listeners.startListening);
   addErrorReportListener(listeners.startListening, platform.crashReporter);
   addOfflineCacheListeners(listeners.startListening);
-  addPrefetchListeners(listeners.startListening);
+  addOfflineWorkListener(listeners.startListening);
   addReachabilityListener(listeners.startListening);
   addSendQueueListeners(listeners.startListening);
 
@@ -73,7 +77,7 @@ export function createStore({
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
   listeners.startListening({
     matcher: isAnyOf(signedOut, baseApi.internalActions.onFocusLost, baseApi.internalActions.onOffline),
-    effect: () => persistor.flush(),
+    effect: services.flushCache,
   });
   return store;
 }

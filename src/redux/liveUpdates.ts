@@ -1,10 +1,17 @@
-import { addListener, removeListener } from '@reduxjs/toolkit';
+import { addListener, removeListener, type UnknownAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { socketConnected, socketDisconnected } from './connectionSlice';
-import { displayPendingPushes, registerForPushes, scheduleReminders } from './notificationThunks';
+import { displayPendingPushes, registerForPushes } from './notificationThunks';
 import { applyErasures } from './offlineCache/applyErasures';
-import type { AppThunk } from './rootReducer';
+import { itemsChanged } from './offlineCache/staleWorkSlice';
+import { refreshReminders, scheduleReminders } from './reminders';
+import type { AppThunk, RootState } from './rootReducer';
 import { subscribeToLanguageChange } from '../i18n';
+import { itemAccepted } from './sendQueue/acceptedItemsSlice';
+import { isLeadWrite } from './sendQueue/leadProgress';
+import { selectPendingItems } from './sendQueue/selectors';
+import { selectUnsentWorkStatus } from './sendQueue/unsentWorkSlice';
 import type { Unsubscribe } from '../platform/system';
 import { baseApi } from '../services/baseApi';
 import { EventBatcher } from '../services/realtime/EventBatcher';
@@ -14,15 +21,36 @@ import { coalesceCalls } from '../utils/coalesceCalls';
 
 const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['schedule.changed', 'inbox.changed'];
 
+function listChangedIds(event: ServerEvent): string[] {
+  switch (event.type) {
+    case 'lead.changed':
+      return [event.leadId];
+    case 'pickup.changed':
+      return [event.pickupId];
+    case 'task.changed':
+      return [event.taskId];
+    case 'vehicle.stage':
+      return [event.vehicleId];
+    default:
+      return [];
+  }
+}
+
+/** Returns the parts of the queue that the reminders depend on. */
+function selectReminderInputs(state: RootState): unknown[] {
+  return [selectUnsentWorkStatus(state), ...selectPendingItems(state)];
+}
+
 /** Synchronizes the cache, the pushes and the reminders of `userId` with the server. */
 export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, { apiClient, createWebSocket, platform }) => {
+  return (dispatch, getState, { apiClient, createWebSocket, platform }) => {
     const abortController = new AbortController();
     const recipient = { userId, timeZone, signal: abortController.signal };
     const reportError = (error: Error) => platform.crashReporter.recordError(error);
 
     const registration = dispatch(registerForPushes()).catch(reportError);
-    const syncReminders = coalesceCalls(() => dispatch(scheduleReminders(recipient)), reportError);
+    const syncReminders = coalesceCalls(() => dispatch(refreshReminders(recipient)), reportError);
+    const rescheduleReminders = coalesceCalls(() => dispatch(scheduleReminders(recipient)), reportError);
     const syncErasures = coalesceCalls(() => dispatch(applyErasures(abortController.signal)), reportError);
     const syncNotifications = coalesceCalls(async () => {
       // The system discards a push that is displayed before the permission prompt is answered.
@@ -32,6 +60,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
     }, reportError);
 
     const batcher = new EventBatcher(events => {
+      dispatch(itemsChanged(events.flatMap(listChangedIds)));
       dispatch(baseApi.util.invalidateTags(events.flatMap(event => getEventTags(event, userId))));
       if (events.some(({ type }) => REMINDER_EVENT_TYPES.includes(type))) {
         syncReminders();
@@ -63,10 +92,26 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
     };
     dispatch(addListener(reconnectListener));
 
+    let reminderInputs = selectReminderInputs(getState());
+    const queueListener = {
+      predicate: (action: UnknownAction) =>
+        itemAccepted.match(action) || !shallowEqual(reminderInputs, selectReminderInputs(getState())),
+      effect: (action: UnknownAction) => {
+        reminderInputs = selectReminderInputs(getState());
+        rescheduleReminders();
+        // Only the server's exact time gives a reminder the id of its push.
+        if (itemAccepted.match(action) && isLeadWrite(action.payload)) {
+          syncReminders();
+        }
+      },
+    };
+    dispatch(addListener(queueListener));
+
     const unsubscribers = [
       platform.connectivity.subscribe(isOnline => (isOnline ? socket.connect() : socket.disconnect())),
       subscribeToLanguageChange(syncReminders),
       () => dispatch(removeListener(reconnectListener)),
+      () => dispatch(removeListener(queueListener)),
       platform.appLifecycle.subscribe(isInForeground => {
         if (isInForeground) {
           socket.connect();

@@ -1,14 +1,14 @@
 import type { AppThunk } from './rootReducer';
 import { i18n } from '../i18n';
 import { FORCE_FETCH_OPTIONS } from '../services/baseApi';
-import { buildPushContent, buildReminderContent } from '../services/notifications/notificationContent';
+import { buildPushContent } from '../services/notifications/notificationContent';
 import { notificationsApi } from '../services/notificationsApi';
 import { DateFormatter } from '../utils/DateFormatter';
 
 const { endpoints } = notificationsApi;
 const UNTRACKED_OPTIONS = { track: false };
 
-interface Recipient {
+export interface Recipient {
   userId: string;
   timeZone: string;
   /** Aborted at sign-out, after which a late response must display nothing. */
@@ -24,36 +24,21 @@ export function registerForPushes(): AppThunk {
   };
 }
 
-export function displayPendingPushes({ userId, timeZone, signal }: Recipient): AppThunk {
+/** Resolves to the number of pending pushes. */
+export function displayPendingPushes({ userId, timeZone, signal }: Recipient): AppThunk<Promise<number>> {
   return async (dispatch, _getState, { notificationPresenter }) => {
     const { data, isSuccess } = await dispatch(
       endpoints.listPendingPushes.initiate(undefined, FORCE_FETCH_OPTIONS),
     );
     if (!isSuccess || data.length === 0 || signal.aborted) {
-      return;
+      return 0;
     }
     const dateFormatter = new DateFormatter(new Date(), timeZone, i18n.t);
     const pushes = data.map(notification => buildPushContent(notification, dateFormatter));
     await notificationPresenter.displayPushes(userId, pushes);
     const pushAcknowledgement = { notificationIds: data.map(({ id }) => id) };
     await dispatch(endpoints.acknowledgePushes.initiate({ pushAcknowledgement }, UNTRACKED_OPTIONS));
-  };
-}
-
-export function scheduleReminders({ timeZone, signal }: Recipient): AppThunk {
-  return async (dispatch, _getState, { notificationPresenter }) => {
-    const { data, isSuccess } = await dispatch(
-      endpoints.listReminders.initiate(undefined, FORCE_FETCH_OPTIONS),
-    );
-    if (!isSuccess || signal.aborted) {
-      return;
-    }
-    await notificationPresenter.replaceReminders(
-      data.map(reminder => {
-        const time = new Date(reminder.remindAt);
-        return { time, content: buildReminderContent(reminder, new DateFormatter(time, timeZone, i18n.t)) };
-      }),
-    );
+    return data.length;
   };
 }
 

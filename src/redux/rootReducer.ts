@@ -1,4 +1,5 @@
 import {
+  addListener,
   combineSlices,
   type ThunkAction,
   type ThunkDispatch,
@@ -10,6 +11,7 @@ import { persistReducer } from 'redux-persist';
 import { authSlice } from './authSlice';
 import { connectionSlice } from './connectionSlice';
 import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
+import { staleWorkSlice } from './offlineCache/staleWorkSlice';
 import { acceptedItemsSlice } from './sendQueue/acceptedItemsSlice';
 import { attemptsSlice } from './sendQueue/attemptsSlice';
 import { unsentWorkSlice } from './sendQueue/unsentWorkSlice';
@@ -27,6 +29,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     authSlice,
     attemptsSlice,
     connectionSlice,
+    staleWorkSlice,
     unsentWorkSlice,
     {
       offlineCache: persistReducer(cacheConfig, offlineCacheSlice.reducer),
@@ -38,3 +41,5 @@ export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, AppServices, UnknownAction>;
 export type StartListening = TypedStartListening<RootState, AppDispatch>;
+
+export const addAppListener = addListener.withTypes<RootState, AppDispatch>();

@@ -11,8 +11,12 @@ import type { Mutex } from '../utils/Mutex';
 
 /** The `extraArgument` of every thunk and query. */
 export interface AppServices {
+  /** The picks of media that are open or importing. Only the last to end may delete the picker's files. */
+  activePicks: Set<Promise<unknown>>;
   apiClient: ApiClient;
   createWebSocket: CreateWebSocket;
+  /** Stores the offline cache now. */
+  flushCache(): Promise<void>;
   notificationPresenter: NotificationPresenter;
   platform: DevicePlatform;
   /** Serializes access to the stored queue and drafts. */

@@ -10,6 +10,8 @@ export interface Attachment {
   category: MediaCategory;
   kind: MediaKind;
   fileName: string;
+  /** Detects a file that is picked twice. Format 1 did not store it. */
+  contentHash?: string;
 }
 
 interface Upload {

@@ -57,6 +57,7 @@ export type RootStackParamList = {
   Inbox: undefined;
   NotificationSettings: undefined;
   SendQueue: undefined;
+  EditQueueItem: { itemId: string };
 
   NewLead: { phone?: string } | undefined;
   EditLead: { leadId: string };

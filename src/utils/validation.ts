@@ -1,8 +1,9 @@
 import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
-import { i18n } from '../i18n';
 import { toAsciiDigits } from './numbers';
+import { parsePhone } from './phones';
+import { i18n } from '../i18n';
 
 /** Returns zod options whose message is translated at validation, not when the schema is defined. */
 export function withMessage(messageKey: ParseKeys): { error: () => string } {
@@ -21,14 +22,15 @@ export function translateIssue(issue: z.core.$ZodRawIssue): string {
     : i18n.t('common.validation.invalid');
 }
 
-/** Counts digits only. The server parses the number, and can still reject it with `invalid_phone`. */
+/** Checks the length only. The server parses the number, and can still reject it with `invalid_phone`. */
 export const phoneSchema = z
   .string()
   .trim()
-  .refine(
-    text => /^\d{10,15}$/.test(toAsciiDigits(text).replace(/\D/g, '')),
-    withMessage('errors.invalid_phone'),
-  );
+  .refine(text => /^\d{10,15}$/.test(toAsciiDigits(text).replace(/[^\d\p{L}]/gu, '')), {
+    ...withMessage('errors.invalid_phone'),
+    abort: true,
+  })
+  .refine(text => parsePhone(text) !== null, withMessage('offline.phoneLength'));
 
 /** Returns false for punctuation alone, such as "-", which the server treats as an empty value. */
 export function hasLetterOrDigit(text: string): boolean {

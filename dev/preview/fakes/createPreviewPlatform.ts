@@ -17,10 +17,12 @@ import type { DevicePlatform } from '../../../src/platform/PlatformContext';
 export async function createPreviewPlatform(): Promise<DevicePlatform> {
   return {
     appLifecycle: fakeAppLifecycle,
+    backgroundTask: { registerTask: () => undefined },
     connectivity: fakeConnectivity,
     crashReporter: { recordError: error => console.error(error) },
     // In a browser, React Navigation reads links from the address bar.
     deepLinks: { getInitialUrl: async () => null, subscribe: () => () => undefined },
+    deviceCaches: { clearResponseCaches: async () => undefined, clearAllCaches: async () => undefined },
     deviceInfo: fakeDeviceInfo,
     deviceLocale: { getLanguageTag: () => navigator.language },
     documentPicker: fakeDocumentPicker,

@@ -21,6 +21,8 @@ function readVideo(file: Blob): Promise<PickedFile> {
 }
 
 export const fakeMediaPicker: MediaPicker = {
+  recoverCapture: async () => null,
+  deleteTemporaryFiles: async () => undefined,
   pickMedia: async ({ source, maxPhotoEdgePixels }) => {
     const blobs = await new Promise<Blob[]>(resolve =>
       useDeviceState.setState({ mediaRequest: { source, resolve } }),

@@ -45,6 +45,8 @@ export function createFakeReminderScheduler(): ReminderScheduler {
   return {
     scheduleReminder: async (content, time) =>
       replaceReminder(content.data.id, [{ ...content, timeMs: time.getTime() }]),
+    canScheduleExactly: async () => true,
+    openAlarmSettings: async () => undefined,
     cancelReminder: async id => replaceReminder(id, []),
     listScheduledIds: async () => readReminders().map(({ data }) => data.id),
   };

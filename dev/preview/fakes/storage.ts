@@ -1,4 +1,5 @@
 import * as indexedDb from 'idb-keyval';
+import { v5 as hashToUuid } from 'uuid';
 
 import type { FileStore, KeyValueStorage, TokenStorage } from '../../../src/platform/storage';
 import type { DeviceInfo } from '../../../src/platform/system';
@@ -10,6 +11,7 @@ export const fakeKeyValueStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(localStorage),
 };
 
 export function createFakeTokenStorage(storage: KeyValueStorage): TokenStorage {
@@ -39,6 +41,9 @@ export async function createFakeFileStore(): Promise<FileStore> {
       await indexedDb.set(fileName, await (await fetch(sourceUri)).blob());
       objectUrls.set(fileName, sourceUri);
     },
+    // A name-based UUID is a SHA-1 digest, and unlike `crypto.subtle` it needs no secure context.
+    hashFile: async sourceUri =>
+      hashToUuid(new Uint8Array(await (await fetch(sourceUri)).arrayBuffer()), hashToUuid.URL),
     listFileNames: () => indexedDb.keys<string>(),
     getFileUri: fileName => objectUrls.get(fileName) ?? '',
     appendFileToForm: async (form, fileName) => {

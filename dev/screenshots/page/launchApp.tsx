@@ -28,6 +28,7 @@ async function createPlatform({ tokens, device }: LaunchOptions): Promise<Device
     removeItem: async key => {
       items.delete(key);
     },
+    getAllKeys: async () => [...items.keys()],
   };
   platform.tokenStorage = createFakeTokenStorage(platform.keyValueStorage);
   if (device.isCameraDenied) {
@@ -35,6 +36,9 @@ async function createPlatform({ tokens, device }: LaunchOptions): Promise<Device
       ...platform.mediaPicker,
       pickMedia: async () => ({ failure: 'permissionDenied' }),
     };
+  }
+  if (device.areExactAlarmsDenied) {
+    platform.reminderScheduler = { ...platform.reminderScheduler, canScheduleExactly: async () => false };
   }
   if (device.isMapBroken) {
     platform.views = { ...platform.views, MapView: BrokenMapView };

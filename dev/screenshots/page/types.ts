@@ -10,6 +10,7 @@ export type ResponseOverrides = Record<string, ResponseOverride>;
 export interface DeviceOptions {
   locationState?: LocationState;
   areNotificationsAllowed?: boolean;
+  areExactAlarmsDenied?: boolean;
   isCameraDenied?: boolean;
   /** Makes the map throw while it renders, which reaches the app's error boundary. */
   isMapBroken?: boolean;

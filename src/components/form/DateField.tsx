@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { roundToNearestMinutes, startOfDay } from 'date-fns';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +21,16 @@ interface DateFieldProps<Values extends FieldValues, Output> extends ControlledF
 }
 
 /**
+ * Returns the earliest value that the wheels can show. Android also compares the hidden time or seconds with
+ * the minimum, and emits no date if they are earlier.
+ */
+function roundMinimum(wallClock: Date, mode: 'date' | 'datetime'): Date {
+  return mode === 'date'
+    ? startOfDay(wallClock)
+    : roundToNearestMinutes(wallClock, { roundingMethod: 'ceil' });
+}
+
+/**
  * Renders a date field. The value is an instant (`Date`) or null. It is picked and shown in the business time
  * zone.
  */
@@ -38,11 +49,27 @@ export function DateField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const value: Date | null = field.value;
   const [pickerWallClock, setPickerWallClock] = useState<Date | null>(null);
+  const [isPickerBusy, setIsPickerBusy] = useState(false);
+  const [isDonePressed, setIsDonePressed] = useState(false);
+
+  function closePicker(): void {
+    setPickerWallClock(null);
+    setIsPickerBusy(false);
+    setIsDonePressed(false);
+  }
 
   function commitValue(newValue: Date | null): void {
     field.onChange(newValue);
-    setPickerWallClock(null);
+    closePicker();
   }
+
+  // Done waits for the wheel, whose date arrives after it has stopped.
+  const commitWallClock = useEffectEvent((wallClock: Date) => commitValue(dates.fromWallClock(wallClock)));
+  useEffect(() => {
+    if (isDonePressed && !isPickerBusy && pickerWallClock) {
+      commitWallClock(pickerWallClock);
+    }
+  }, [isDonePressed, isPickerBusy, pickerWallClock]);
 
   function formatValue(instant: Date): string {
     return mode === 'date' ? dates.formatLongDay(instant) : dates.formatDayAndTime(instant);
@@ -60,12 +87,13 @@ export function DateField<Values extends FieldValues, Output>({
         onPress={() => setPickerWallClock(dates.toWallClock(value ?? dates.now))}
       />
       {pickerWallClock && (
-        <Sheet title={label} onClose={() => setPickerWallClock(null)}>
+        <Sheet title={label} onClose={closePicker}>
           <View style={styles.picker}>
             <DatePickerView
               mode={mode}
               value={pickerWallClock}
-              minimumDate={minimumDate && dates.toWallClock(minimumDate)}
+              minimumDate={minimumDate && roundMinimum(dates.toWallClock(minimumDate), mode)}
+              onBusyChange={setIsPickerBusy}
               onChange={setPickerWallClock}
             />
           </View>
@@ -76,7 +104,8 @@ export function DateField<Values extends FieldValues, Output>({
             <Button
               fill
               label={t('common.done')}
-              onPress={() => commitValue(dates.fromWallClock(pickerWallClock))}
+              isBusy={isDonePressed}
+              onPress={() => setIsDonePressed(true)}
             />
           </Row>
         </Sheet>

@@ -18,6 +18,7 @@ const reasonSchema = z.object({ reason: requireText(zStageRollback.shape.reason,
 interface ReasonSheetProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
   title: string;
   message?: string;
+  defaultReason?: string;
   /** Common reasons that fill the field in one tap. */
   suggestions?: string[];
   submitLabel: string;
@@ -26,9 +27,17 @@ interface ReasonSheetProps extends Pick<FormActionsProps, 'earlierAttempt' | 'se
   onClose(): void;
 }
 
-export function ReasonSheet({ message, suggestions, onSubmit, ...sheetProps }: ReasonSheetProps) {
+export function ReasonSheet({
+  message,
+  defaultReason = '',
+  suggestions,
+  onSubmit,
+  ...sheetProps
+}: ReasonSheetProps) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit, setValue, watch } = useZodForm(reasonSchema, { reason: '' });
+  const { control, formState, handleSubmit, setValue, watch } = useZodForm(reasonSchema, {
+    reason: defaultReason,
+  });
 
   const submitForm = handleSubmit(async ({ reason }) => {
     const result = await onSubmit(reason);

@@ -1,7 +1,7 @@
-import { addHours } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { addRuleDelay } from '../../redux/sendQueue/leadProgress';
 import type { Outcome } from '../../services/generated/api';
 import { useListFollowUpRulesQuery } from '../../services/leadsApi';
 import { Notice } from '../ui/Notice';
@@ -19,8 +19,7 @@ export function FollowUpPreview({ outcome, callbackAt }: FollowUpPreviewProps) {
   if (!rules || !outcome) {
     return null;
   }
-  const rule = rules.find(({ onOutcome, active }) => active && onOutcome === outcome);
-  const followUpAt = (outcome === 'callback' && callbackAt) || (rule && addHours(dates.now, rule.delayHours));
+  const followUpAt = (outcome === 'callback' && callbackAt) || addRuleDelay(rules, outcome, dates.now);
   return followUpAt ? (
     <Notice
       tone="info"

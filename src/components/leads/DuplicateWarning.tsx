@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
+import { useNeedsSavedData, useSavedLeads } from '../../hooks/useSavedLists';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/useSearch';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useUnsentLeads } from '../../hooks/useUnsentDetails';
+import { findDuplicate } from '../../redux/offlineCache/listFilters';
 import type { DuplicateMatch } from '../../services/generated/api';
 import { useFindDuplicateLeadsQuery } from '../../services/leadsApi';
 import { joinDetails } from '../../utils/formatting';
@@ -14,19 +18,24 @@ interface DuplicateWarningProps {
   editedLeadId?: string;
 }
 
-/** Renders the leads that match `value`. It never blocks saving, so a failed lookup renders nothing. */
+/** Renders the leads that match `value`. Without the server's answer, it searches the saved and unsent leads. */
 export function DuplicateWarning({ field, value = '', editedLeadId }: DuplicateWarningProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [debouncedValue] = useDebounce(value.trim(), SEARCH_DEBOUNCE_MS);
-  const { currentData: matches } = useFindDuplicateLeadsQuery(
+  const query = useFindDuplicateLeadsQuery(
     { [field]: debouncedValue, excludeLeadId: editedLeadId },
     { skip: !debouncedValue },
   );
-  if (!matches?.[0]) {
+  // The lead that this form queues must not match itself while the form closes.
+  const [unsentLeads] = useState(useUnsentLeads());
+  const savedLeads = useSavedLeads(useNeedsSavedData(query));
+  const localLeads = [...unsentLeads, ...savedLeads].filter(({ id }) => id !== editedLeadId);
+  const match = query.currentData?.[0] ?? findDuplicate(localLeads, field, debouncedValue);
+  if (!match) {
     return null;
   }
-  const { lead, vehicleId, ownerName } = matches[0];
+  const { lead, vehicleId, ownerName } = match;
 
   const vehicleLink = vehicleId && {
     label: t('leads.duplicate.openVehicle'),

@@ -9,11 +9,15 @@ import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** Renders a new lead or task in its list, until the server has created it. */
-export function PendingCard({ item: { subject, submittedAtMs } }: { item: QueueItem }) {
+export function PendingCard({ item: { id, write, subject, submittedAtMs } }: { item: QueueItem }) {
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
+  const openItem = () =>
+    write.type === 'createLead'
+      ? navigation.navigate('LeadDetail', { leadId: id })
+      : navigation.navigate('TaskDetail', { taskId: id });
   return (
-    <Card onPress={() => navigation.navigate('SendQueue')}>
+    <Card onPress={openItem}>
       <Row gap="md">
         <IconCircle icon="cloud-upload-outline" tone="warning" />
         <Column fill>

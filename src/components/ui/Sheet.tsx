@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 180;
+const MIN_CLOSING_DRAG_DISTANCE = 64;
 
 export interface SheetProps extends SheetWindowProps {
   title?: string;
@@ -40,6 +41,19 @@ export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onCl
   useEffect(() => translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [translateY]);
   useAnnouncement(title);
 
+  const dragStartY = useRef(0);
+  const getDragDistance = (event: GestureResponderEvent) =>
+    Math.max(0, event.nativeEvent.pageY - dragStartY.current);
+  const resetPosition = () => translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS }));
+
+  function handleDragEnd(event: GestureResponderEvent): void {
+    // A form with unsaved input answers `onClose` with a question, and stays open.
+    resetPosition();
+    if (getDragDistance(event) >= MIN_CLOSING_DRAG_DISTANCE) {
+      onClose();
+    }
+  }
+
   if (hasScreenLostFocus) {
     return null;
   }
@@ -59,15 +73,25 @@ export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onCl
         <Animated.View
           style={[styles.sheet, fullHeight && styles.fill, { paddingBottom: insets.bottom }, entryStyle]}
         >
-          <View style={styles.header}>
+          <View
+            testID="sheet-drag-area"
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={event => {
+              dragStartY.current = event.nativeEvent.pageY;
+            }}
+            onResponderMove={event => translateY.set(getDragDistance(event))}
+            onResponderRelease={handleDragEnd}
+            onResponderTerminate={resetPosition}
+            style={styles.dragArea}
+          >
             <View style={styles.handle} />
             {title ? (
               <Text role="heading" variant="heading">
                 {title}
               </Text>
             ) : null}
-            {header}
           </View>
+          {header && <View style={[styles.section, styles.header]}>{header}</View>}
           <FieldScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.section, Boolean(footer) && styles.aboveFooter]}
@@ -91,7 +115,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  dragArea: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: { paddingBottom: spacing.md },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -13,6 +13,7 @@ import location from './location.json';
 import media from './media.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
+import offline from './offline.json';
 import operations from './operations.json';
 import orders from './orders.json';
 import payments from './payments.json';
@@ -42,6 +43,7 @@ export const hi = {
   media,
   messages,
   notifications,
+  offline,
   operations,
   orders,
   payments,

@@ -1,4 +1,12 @@
-import { copyFile, DocumentDirectoryPath, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  hash,
+  mkdir,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 
 import type { FileStore } from '../storage';
 
@@ -18,6 +26,7 @@ export const fileStore: FileStore = {
     // copyFile strips the scheme of a file URI but does not decode it.
     await copyFile(decodeURIComponent(sourceUri), getFilePath(fileName));
   },
+  hashFile: sourceUri => hash(decodeURIComponent(sourceUri), 'sha256'),
   async listFileNames() {
     return (await exists(STORE_DIRECTORY)) ? readdir(STORE_DIRECTORY) : [];
   },

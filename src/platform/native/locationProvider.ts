@@ -6,6 +6,12 @@ import type { LocationFailure, LocationProvider, LocationResult } from '../locat
 const MAX_FIX_AGE_MS = 10_000;
 const HIGH_ACCURACY_TIMEOUT_MS = 15_000;
 const LOW_ACCURACY_TIMEOUT_MS = 10_000;
+const STALE_FIX_RETRY_DELAY_MS = 1000;
+
+interface FixOptions {
+  enableHighAccuracy: boolean;
+  timeout: number;
+}
 
 function getFailure(error: GeolocationError): LocationFailure {
   switch (error.code) {
@@ -19,15 +25,35 @@ function getFailure(error: GeolocationError): LocationFailure {
   }
 }
 
-function requestFix(options: { enableHighAccuracy: boolean; timeout: number }): Promise<LocationResult> {
+// iOS returns its last fix, of any age. Android applies `maximumAge` itself, and may stamp a fix with GPS time.
+function isStale(timestampMs: number): boolean {
+  return Platform.OS === 'ios' && Date.now() - timestampMs > MAX_FIX_AGE_MS;
+}
+
+/** Resolves to null for a stale fix. */
+function requestPosition(options: FixOptions): Promise<LocationResult | null> {
   return new Promise(resolve =>
     Geolocation.getCurrentPosition(
-      ({ coords }) =>
-        resolve({ fix: { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy } }),
+      ({ coords, timestamp }) => {
+        const fix = { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy };
+        resolve(isStale(timestamp) ? null : { fix });
+      },
       error => resolve({ failure: getFailure(error) }),
       { ...options, maximumAge: MAX_FIX_AGE_MS },
     ),
   );
+}
+
+async function requestFix(options: FixOptions): Promise<LocationResult> {
+  const deadlineMs = Date.now() + options.timeout;
+  for (let timeout = options.timeout; timeout > 0; timeout = deadlineMs - Date.now()) {
+    const result = await requestPosition({ ...options, timeout });
+    if (result) {
+      return result;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, STALE_FIX_RETRY_DELAY_MS));
+  }
+  return { failure: 'timeout' };
 }
 
 export function createLocationProvider(): LocationProvider {

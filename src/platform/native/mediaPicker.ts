@@ -1,6 +1,8 @@
+import { readDir, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import {
   type Asset,
+  type CameraOptions,
   type ErrorCode,
   type ImagePickerResponse,
   launchCamera,
@@ -8,6 +10,7 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
+import { deleteEntries } from './deviceCaches';
 import type { MediaPicker, PickedFile, PickFailure, PickOptions } from '../mediaPicker';
 
 const FAILURES: Record<ErrorCode, PickFailure> = {
@@ -16,8 +19,18 @@ const FAILURES: Record<ErrorCode, PickFailure> = {
   others: 'unknown',
 };
 
+const ANDROID_FILE_PATTERN = /^rn_image_picker_lib_temp_/;
+// On iOS the picker's files have no prefix, and nothing else writes media to the temporary directory.
+const IOS_FILE_PATTERN = /\.(gif|heic|jpe?g|m4v|mov|mp4|png)$/i;
+const VIDEO_FILE_PATTERN = /\.(mov|mp4)$/i;
+
+function isPickerFile(fileName: string): boolean {
+  return (Platform.OS === 'ios' ? IOS_FILE_PATTERN : ANDROID_FILE_PATTERN).test(fileName);
+}
+
 function launchPicker({
   source,
+  maxFileBytes,
   maxPhotoEdgePixels,
   maxVideoSeconds,
 }: PickOptions): Promise<ImagePickerResponse> {
@@ -32,7 +45,9 @@ function launchPicker({
         durationLimit: maxVideoSeconds,
         // Android's only other quality records 3GP, which the server rejects.
         videoQuality: Platform.OS === 'ios' ? 'medium' : 'high',
-      });
+        // The library's patch adds this option on Android.
+        sizeLimit: maxFileBytes,
+      } as CameraOptions);
     case 'gallery':
       return launchImageLibrary({
         mediaType: 'mixed',
@@ -69,4 +84,17 @@ export const mediaPicker: MediaPicker = {
     const files = assets.map(parseAsset);
     return files.every(file => file !== null) ? { files } : { failure: 'unknown' };
   },
+  async recoverCapture(kind) {
+    // A cancelled capture leaves an empty file, and an interrupted resize leaves a smaller second file.
+    const [file] = (await readDir(TemporaryDirectoryPath))
+      .filter(({ name, size }) => isPickerFile(name) && size > 0)
+      .filter(({ name }) => VIDEO_FILE_PATTERN.test(name) === (kind === 'video'))
+      .sort((first, second) => second.size - first.size);
+    if (!file) {
+      return null;
+    }
+    // The duration is unknown, but the camera has applied its limit.
+    return { uri: encodeURI(`file://${file.path}`), kind, sizeBytes: file.size, durationSeconds: 0 };
+  },
+  deleteTemporaryFiles: () => deleteEntries(TemporaryDirectoryPath, isPickerFile),
 };

@@ -4,9 +4,11 @@ import { ImageView } from './ImageView';
 import { getMapView } from './MapView';
 import { VideoView } from './VideoView';
 import { appLifecycle } from './appLifecycle';
+import { backgroundTask } from './backgroundTask';
 import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { deepLinks } from './deepLinks';
+import { deviceCaches } from './deviceCaches';
 import { deviceInfo } from './deviceInfo';
 import { deviceLocale } from './deviceLocale';
 import { documentPicker } from './documentPicker';
@@ -15,14 +17,14 @@ import { fileStore } from './fileStore';
 import { keyValueStorage } from './keyValueStorage';
 import { createLocationProvider } from './locationProvider';
 import { mediaPicker } from './mediaPicker';
+import { addNotificationLinks } from './notificationLinks';
+import { pushGateway, reminderScheduler } from './notifications';
 import { permissions } from './permissions';
 import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 import { textSharing } from './textSharing';
 import { createTokenStorage } from './tokenStorage';
 import type { DevicePlatform } from '../PlatformContext';
-import { addNotificationLinks } from './notificationLinks';
-import { pushGateway, reminderScheduler } from './notifications';
 
 interface NativePlatformOptions {
   hasGoogleMapsKey: boolean;
@@ -31,9 +33,11 @@ interface NativePlatformOptions {
 export function createNativePlatform({ hasGoogleMapsKey }: NativePlatformOptions): DevicePlatform {
   return {
     appLifecycle,
+    backgroundTask,
     connectivity: createConnectivity(),
     crashReporter: createCrashReporter(),
     deepLinks: addNotificationLinks(deepLinks),
+    deviceCaches,
     deviceInfo,
     deviceLocale,
     documentPicker,

@@ -12,10 +12,13 @@ export function addNotificationLinks(deepLinks: DeepLinks): DeepLinks {
   const listeners = new Set<(url: string) => void>();
   // On a cold start the press event can precede the navigator, and iOS may report no initial notification.
   let undeliveredUrl: string | null = null;
+  // Notifee reads the activity's launch intent on every call, so the next user would open it again.
+  const openedIds = new Set<string | undefined>();
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const url = readUrl(detail.notification);
     if (type === EventType.PRESS && url) {
+      openedIds.add(detail.notification?.id);
       undeliveredUrl = listeners.size === 0 ? url : null;
       listeners.forEach(listener => listener(url));
     }
@@ -26,7 +29,9 @@ export function addNotificationLinks(deepLinks: DeepLinks): DeepLinks {
   return {
     async getInitialUrl() {
       const launch = await notifee.getInitialNotification();
-      const url = undeliveredUrl ?? readUrl(launch?.notification);
+      const launchUrl = openedIds.has(launch?.notification.id) ? null : readUrl(launch?.notification);
+      const url = undeliveredUrl ?? launchUrl;
+      openedIds.add(launch?.notification.id);
       undeliveredUrl = null;
       return url ?? deepLinks.getInitialUrl();
     },

@@ -1,6 +1,8 @@
 import notifee, {
   AlarmType,
+  AndroidDefaults,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidStyle,
   AuthorizationStatus,
   type Notification,
@@ -13,19 +15,39 @@ import { lightColors } from '../../theme/colors';
 import type { PushContent, PushGateway, ReminderScheduler } from '../notifications';
 
 const CHANNEL_ID = 'work';
+const SILENT_CHANNEL_ID = 'silent';
 
 // Android renders a notification's title and body as HTML.
 function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
+// From Android 8, only its channel decides whether a notification makes a sound.
+function createChannel(isSilent?: boolean): Promise<string> {
+  return notifee.createChannel(
+    isSilent
+      ? {
+          id: SILENT_CHANNEL_ID,
+          name: i18n.t('offline.silentChannelName'),
+          importance: AndroidImportance.LOW,
+          vibration: false,
+        }
+      : {
+          id: CHANNEL_ID,
+          name: i18n.t('notifications.channelName'),
+          importance: AndroidImportance.HIGH,
+          sound: 'default',
+        },
+  );
+}
+
+async function canScheduleExactly(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 async function prepareNotification({ title, body, data }: PushContent): Promise<Notification> {
-  const channelId = await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: i18n.t('notifications.channelName'),
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
+  const channelId = await createChannel(data.isSilent);
   return {
     id: data.id,
     title: escapeText(title),
@@ -33,13 +55,15 @@ async function prepareNotification({ title, body, data }: PushContent): Promise<
     data: { url: data.url },
     android: {
       channelId,
+      // Android 7 has no channels, and reads this instead.
+      defaults: [data.isSilent ? AndroidDefaults.LIGHTS : AndroidDefaults.ALL],
       smallIcon: 'ic_notification',
       color: lightColors.primary,
       style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
       // Without a press action, a tap does not open the app.
       pressAction: { id: 'default' },
     },
-    ios: { sound: 'default' },
+    ios: data.isSilent ? {} : { sound: 'default' },
   };
 }
 
@@ -62,13 +86,18 @@ export const pushGateway: PushGateway = {
 
 export const reminderScheduler: ReminderScheduler = {
   async scheduleReminder(content, time) {
+    // Both types fire in Doze mode. Without its permission, an exact alarm would never fire.
+    const alarmType = (await canScheduleExactly())
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
     await notifee.createTriggerNotification(await prepareNotification(content), {
       type: TriggerType.TIMESTAMP,
       timestamp: time.getTime(),
-      // This alarm type fires in Doze mode and needs no exact-alarm permission.
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: alarmType },
     });
   },
   cancelReminder: id => notifee.cancelTriggerNotification(id),
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
+  canScheduleExactly,
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 };

@@ -5,7 +5,7 @@ import type { AppThunk } from '../rootReducer';
 
 /** Deletes the cached responses that contain an erased customer's details. */
 export function applyErasures(signal: AbortSignal): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { platform }) => {
     const { data, isSuccess } = await dispatch(
       recordsApi.endpoints.listRecentErasures.initiate(undefined, FORCE_FETCH_OPTIONS),
     );
@@ -13,6 +13,7 @@ export function applyErasures(signal: AbortSignal): AppThunk {
     if (isSuccess && !signal.aborted && data.some(({ id }) => !appliedIds.includes(id))) {
       dispatch(erasuresReceived(data));
       dispatch(recordsApi.util.invalidateTags([...ERASURE_TAGS]));
+      await platform.deviceCaches.clearResponseCaches();
     }
   };
 }

@@ -26,15 +26,17 @@ const CACHED_SCHEMAS = {
   listFollowUpRules: schemas.zListFollowUpRulesResponse,
   listLeadPages: buildPagesSchema(schemas.zLeadPage),
   listNotificationPages: buildPagesSchema(schemas.zNotificationPage),
+  listNotificationSettings: schemas.zListNotificationSettingsResponse,
   listQueuedVehiclePages: buildPagesSchema(schemas.zVehiclePage),
+  listReminders: schemas.zListRemindersResponse,
   listTaskPages: buildPagesSchema(schemas.zTaskPage),
   listUnreadMentionPages: buildPagesSchema(schemas.zUnreadMentionPage),
   listUsers: schemas.zListUsersResponse,
   listVehiclePages: buildPagesSchema(schemas.zVehiclePage),
 };
 
-type CachedEndpointName = keyof typeof CACHED_SCHEMAS;
-type CachedResponse<Name extends CachedEndpointName> = z.infer<(typeof CACHED_SCHEMAS)[Name]>;
+export type CachedEndpointName = keyof typeof CACHED_SCHEMAS;
+export type CachedResponse<Name extends CachedEndpointName> = z.infer<(typeof CACHED_SCHEMAS)[Name]>;
 
 export function isCachedEndpoint(endpointName: string): endpointName is CachedEndpointName {
   return endpointName in CACHED_SCHEMAS;
@@ -48,9 +50,9 @@ export const isValidEntry = weakMapMemoize(
 
 export function selectCachedResponses<Name extends CachedEndpointName>(
   state: RootState,
-  endpointName: Name,
+  ...endpointNames: Name[]
 ): CachedResponse<Name>[] {
   return selectCacheEntries(state)
-    .filter(entry => entry.endpointName === endpointName && isValidEntry(entry))
+    .filter(entry => endpointNames.some(name => name === entry.endpointName) && isValidEntry(entry))
     .map(entry => entry.data as CachedResponse<Name>);
 }

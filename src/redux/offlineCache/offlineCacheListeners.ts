@@ -1,14 +1,19 @@
 import { isAnyOf, isFulfilled, isPending, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { buildDetailEntry, DETAIL_ENDPOINT_NAMES, getSizeBytes } from './cacheEntries';
 import { isCachedEndpoint, isValidEntry, selectCachedResponses } from './cachedResponses';
-import { entryRemoved, responseReceived, roleChanged, selectCacheEntries } from './offlineCacheSlice';
+import {
+  type CacheEntry,
+  entryRemoved,
+  responseReceived,
+  roleChanged,
+  selectCacheEntries,
+} from './offlineCacheSlice';
 import { toApiError } from '../../services/apiError';
 import { generatedApi } from '../../services/generated/api';
 import { MAX_SHORT_LIST_PAGES } from '../../services/pagination';
 import type { RootState, StartListening } from '../rootReducer';
-
-const BYTES_PER_CODE_UNIT = 2;
 
 const { endpoints, util } = generatedApi;
 const isVehicleResponse = isAnyOf(
@@ -29,6 +34,7 @@ const queryActionSchema = z.object({
   }),
 });
 const searchArgumentSchema = z.object({ search: z.string().min(1) });
+const itemSchema = z.looseObject({ id: z.string() });
 const pagesSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
 /** Returns the cacheable query that `action` belongs to, as it is in `state`. */
@@ -96,7 +102,7 @@ function addCacheWriteListener(startListening: StartListening): void {
       if (query && response !== undefined) {
         const { queryCacheKey, endpointName } = query;
         const data = limitPages(response);
-        const sizeBytes = JSON.stringify(data).length * BYTES_PER_CODE_UNIT;
+        const sizeBytes = getSizeBytes(data);
         dispatch(
           responseReceived({
             entry: { queryCacheKey, endpointName, data, sizeBytes },
@@ -133,14 +139,22 @@ function addRoleChangeListener(startListening: StartListening): void {
       const [cachedProfile] = selectCachedResponses(getOriginalState(), 'getProfile');
       if (cachedProfile?.id === id && cachedProfile.role !== role) {
         dispatch(roleChanged());
-        // Refetching Home starts the prefetch for the new role.
+        // Refetching Home loads the work of the new role.
         dispatch(util.invalidateTags(['Home']));
       }
     },
   });
 }
 
-/** Caches the vehicle or pickup that a write returns, because the refetch after the write can fail. */
+/** Returns the entry of `response` if it is a whole lead, task, pickup or vehicle. */
+function findDetailEntry(response: unknown): CacheEntry | undefined {
+  const item = itemSchema.safeParse(response).data;
+  return (
+    item && DETAIL_ENDPOINT_NAMES.map(name => buildDetailEntry(name, item)).find(entry => isValidEntry(entry))
+  );
+}
+
+/** Caches the item that a write returns, because the refetch after the write can fail. */
 function addWriteResponseListener(startListening: StartListening): void {
   startListening({
     // Ignore a previous user's mutation, which sign-out has removed from the state.
@@ -150,6 +164,11 @@ function addWriteResponseListener(startListening: StartListening): void {
         dispatch(util.upsertQueryData('getVehicle', { vehicleId: action.payload.id }, action.payload));
       } else if (isPickupResponse(action) && 'status' in action.payload) {
         dispatch(util.upsertQueryData('getPickup', { pickupId: action.payload.id }, action.payload));
+      } else {
+        const entry = findDetailEntry(action.payload);
+        if (entry) {
+          dispatch(responseReceived({ entry, receivedAtMs: Date.now() }));
+        }
       }
     },
   });

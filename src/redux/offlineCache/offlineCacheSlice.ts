@@ -1,13 +1,22 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ErasureSummary } from '../../services/generated/api';
+import type { Page } from '../../services/pagination';
 import { signedIn, signedOut } from '../authSlice';
 
-export const MAX_ENTRY_COUNT = 300;
-export const MAX_TOTAL_BYTES = 2 * 1024 * 1024;
+export const MAX_ENTRY_COUNT = 800;
+export const MAX_TOTAL_BYTES = 5 * 1024 * 1024;
 
 /** The app cannot work offline without these, so they are evicted last. */
-const PINNED_ENDPOINTS = ['getProfile', 'getHome', 'getStageCatalog', 'listFollowUpRules', 'listUsers'];
+const PINNED_ENDPOINTS = [
+  'listNotificationSettings',
+  'listReminders',
+  'getProfile',
+  'getHome',
+  'getStageCatalog',
+  'listFollowUpRules',
+  'listUsers',
+];
 
 export interface CacheEntry {
   queryCacheKey: string;
@@ -20,6 +29,8 @@ interface OfflineCacheState {
   userId: string | null;
   updatedAtMs: number | null;
   entries: CacheEntry[];
+  /** The items of the user's current work, whose details are evicted after all other entries. null before a load. */
+  workIds: string[] | null;
   appliedErasureIds: string[];
 }
 
@@ -27,6 +38,7 @@ const initialState: OfflineCacheState = {
   userId: null,
   updatedAtMs: null,
   entries: [],
+  workIds: null,
   appliedErasureIds: [],
 };
 
@@ -34,10 +46,35 @@ function isPinned(entry: CacheEntry): boolean {
   return PINNED_ENDPOINTS.includes(entry.endpointName);
 }
 
-/** Returns the entries that fit within the limits. `entries` is sorted by fetch time, newest first. */
-function evictEntries(entries: CacheEntry[]): CacheEntry[] {
+interface ReceivedWork {
+  entries: CacheEntry[];
+  workIds: string[];
+  /** The saved items that the user may no longer open. */
+  lostIds: string[];
+  receivedAtMs: number;
+}
+
+/** Returns the id of a detail, or the ids of a list's rows. */
+function listItemIds({ data }: CacheEntry): string[] {
+  const { id, pages = [] } = data as { id?: string; pages?: Page<{ id: string }>[] };
+  return id ? [id] : pages.flatMap(page => page.items.map(item => item.id));
+}
+
+/**
+ * Returns `newEntries` and the `entries` that they do not replace, as far as they fit within the limits. Within
+ * each priority, the result is sorted by fetch time, newest first.
+ */
+function mergeEntries(
+  newEntries: CacheEntry[],
+  entries: CacheEntry[],
+  workIds: string[] | null,
+): CacheEntry[] {
+  const newKeys = new Set(newEntries.map(entry => entry.queryCacheKey));
+  const allEntries = [...newEntries, ...entries.filter(entry => !newKeys.has(entry.queryCacheKey))];
+  const workIdSet = new Set<unknown>(workIds);
+  const isWork = ({ data }: CacheEntry) => workIdSet.has((data as { id?: string }).id);
   let totalBytes = 0;
-  return [...entries.filter(isPinned), ...entries.filter(entry => !isPinned(entry))]
+  return [...new Set([...allEntries.filter(isPinned), ...allEntries.filter(isWork), ...allEntries])]
     .filter(entry => entry.sizeBytes <= MAX_TOTAL_BYTES)
     .slice(0, MAX_ENTRY_COUNT)
     .filter(entry => {
@@ -59,12 +96,20 @@ export const offlineCacheSlice = createSlice({
       { payload: { entry, receivedAtMs } }: PayloadAction<{ entry: CacheEntry; receivedAtMs: number }>,
     ) => {
       state.updatedAtMs = receivedAtMs;
-      state.entries = evictEntries([
-        entry,
-        ...state.entries.filter(({ queryCacheKey }) => queryCacheKey !== entry.queryCacheKey),
-      ]);
+      // `current` avoids a draft proxy for each of the hundreds of entries.
+      const { entries, workIds } = current(state);
+      state.entries = mergeEntries([entry], entries, workIds);
+    },
+    workReceived: (state, { payload }: PayloadAction<ReceivedWork>) => {
+      const keptEntries = current(state).entries.filter(
+        entry => !listItemIds(entry).some(id => payload.lostIds.includes(id)),
+      );
+      state.entries = mergeEntries(payload.entries, keptEntries, payload.workIds);
+      state.workIds = payload.workIds;
+      state.updatedAtMs = payload.receivedAtMs;
     },
     roleChanged: state => {
+      state.workIds = null;
       state.entries = state.entries.filter(isPinned);
     },
     entryRemoved: (state, { payload: queryCacheKey }: PayloadAction<string>) => {
@@ -91,9 +136,11 @@ export const offlineCacheSlice = createSlice({
     selectAppliedErasureIds: state => state.appliedErasureIds,
     selectCacheEntries: state => state.entries,
     selectCacheUpdatedAtMs: state => state.updatedAtMs,
+    selectWorkIds: state => state.workIds,
   },
 });
 
-export const { responseReceived, entryRemoved, erasuresReceived, roleChanged } = offlineCacheSlice.actions;
-export const { selectAppliedErasureIds, selectCacheEntries, selectCacheUpdatedAtMs } =
+export const { responseReceived, workReceived, entryRemoved, erasuresReceived, roleChanged } =
+  offlineCacheSlice.actions;
+export const { selectAppliedErasureIds, selectCacheEntries, selectCacheUpdatedAtMs, selectWorkIds } =
   offlineCacheSlice.selectors;

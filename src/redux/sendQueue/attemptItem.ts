@@ -1,9 +1,9 @@
 import { itemAccepted } from './acceptedItemsSlice';
-import { attemptFailed, attemptFinished, attemptStarted } from './attemptsSlice';
+import { attemptFailed, attemptFinished, attemptStarted, selectAwaitedItemIds } from './attemptsSlice';
 import { commitChanges, STORAGE_ERROR } from './commitChanges';
 import { sendWrite } from './sendWrite';
 import type { QueueItem } from './types';
-import { removeItem, type UnsentWork, updateItem } from './unsentWork';
+import { addUncheckedLead, removeItem, removeRejectedStart, type UnsentWork, updateItem } from './unsentWork';
 import { type ApiError, toApiError } from '../../services/apiError';
 import type { AppThunk } from '../rootReducer';
 
@@ -25,7 +25,7 @@ export type AttemptResult = { status: 'sent' } | { status: 'failed' | 'rejected'
 
 /** Sends `item` once and stores the result. Never rejects. */
 export function attemptItem(item: QueueItem): AppThunk<Promise<AttemptResult>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const { id, userId } = item;
 
     function scheduleRetry(error: ApiError): AttemptResult {
@@ -38,8 +38,16 @@ export function attemptItem(item: QueueItem): AppThunk<Promise<AttemptResult>> {
     if (error && !isPermanentFailure(error)) {
       return scheduleRetry(error);
     }
-    const storeResult = (work: UnsentWork) =>
-      error ? updateItem(work, id, { rejection: error }) : removeItem(work, id);
+    // A form that waits for the result was online, and has shown the server's duplicate warning.
+    const isUncheckedLead =
+      item.write.type === 'createLead' && !selectAwaitedItemIds(getState()).includes(id);
+    function storeResult(work: UnsentWork): UnsentWork {
+      if (error) {
+        return updateItem(work, id, { rejection: error });
+      }
+      const remainingWork = removeItem(removeRejectedStart(work, item), id);
+      return isUncheckedLead ? addUncheckedLead(remainingWork, id) : remainingWork;
+    }
     if (!(await dispatch(commitChanges(userId, storeResult)))) {
       return scheduleRetry(STORAGE_ERROR);
     }

@@ -5,6 +5,7 @@ import type {
   ChecklistAnswer,
   MediaCategory,
   MediaDetail,
+  MediaLimits,
   Stage,
   StageField,
   StageValues,
@@ -40,10 +41,29 @@ export interface StoredDraft extends DraftKey {
   values: StageDraft;
   /** The values that the user started from. A correction sends only the difference. */
   initialValues: StageDraft;
+  /** The media that a rejected correction removed. `initialValues` does not list it. */
+  removedMediaIds?: string[];
   savedAtMs: number;
 }
 
-export function hasDraftKey(draft: StoredDraft, { vehicleId, stage, mode }: DraftKey): boolean {
+/** Where the files of a pick belong. */
+export interface PickRequest {
+  category: MediaCategory;
+  limits: MediaLimits;
+  checklist?: DraftKey & { subject: WriteSubject };
+}
+
+export const EMPTY_STAGE_DRAFT: StageDraft = { media: {}, fields: {}, checklist: {}, note: '' };
+
+export function addDraftAttachments(draft: StageDraft, attachments: Attachment[]): StageDraft {
+  const media = { ...draft.media };
+  for (const attachment of attachments) {
+    media[attachment.category] = [...(media[attachment.category] ?? []), attachment];
+  }
+  return { ...draft, media };
+}
+
+export function hasDraftKey(draft: DraftKey, { vehicleId, stage, mode }: DraftKey): boolean {
   return draft.vehicleId === vehicleId && draft.stage === stage && draft.mode === mode;
 }
 
@@ -63,16 +83,14 @@ export function toDraftFields(values: StageValues): StageDraft['fields'] {
 /** Returns the draft from which a queued move was submitted. */
 export function toMoveDraft({ write, subject, submittedAtMs }: QueueItem<'advanceStage'>): StoredDraft {
   const { vehicleId, attachments, body } = write;
-  const media = Object.fromEntries(
-    attachments.map(({ category }) => [category, attachments.filter(other => other.category === category)]),
-  );
+  const { media } = addDraftAttachments(EMPTY_STAGE_DRAFT, attachments);
   return {
     vehicleId,
     stage: getWriteStage(write),
     mode: 'advance',
     subject,
     values: { media, fields: toDraftFields(body), checklist: body.checklist ?? {}, note: body.note ?? '' },
-    initialValues: { media: {}, fields: {}, checklist: {}, note: '' },
+    initialValues: EMPTY_STAGE_DRAFT,
     savedAtMs: submittedAtMs,
   };
 }

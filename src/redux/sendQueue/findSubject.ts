@@ -1,3 +1,4 @@
+import { selectQueueItems } from './unsentWorkSlice';
 import { getWriteDefinition, type QueueableWrite, type WriteSubject } from './writeDefinitions';
 import { i18n } from '../../i18n';
 import type { LeadSubject } from '../../services/generated/api';
@@ -12,11 +13,14 @@ export function toWriteSubject({ customerName, registrationNumber }: LeadSubject
 /** Returns the subject of `write` from the cache. It is stored with the item, since the cache evicts entries. */
 export function findSubject(state: RootState, write: QueueableWrite): WriteSubject {
   const { target } = getWriteDefinition(write);
-  if (!('id' in target)) {
-    return target;
-  }
+  return 'id' in target
+    ? (findTargetSubject(state, target.id) ?? { name: '', registrationNumber: null })
+    : target;
+}
 
-  const isTarget = ({ id }: { id: string }) => id === target.id;
+/** Returns the subject of a saved or unsent lead, task or vehicle. */
+export function findTargetSubject(state: RootState, targetId: string): WriteSubject | undefined {
+  const isTarget = ({ id }: { id: string }) => id === targetId;
   const listedTasks = selectCachedResponses(state, 'listTaskPages').flatMap(list =>
     list.pages.flatMap(page => page.items),
   );
@@ -28,7 +32,7 @@ export function findSubject(state: RootState, write: QueueableWrite): WriteSubje
     selectCachedResponses(state, 'getLead').find(isTarget) ??
     selectCachedResponses(state, 'getVehicle').find(isTarget)?.subject ??
     selectCachedResponses(state, 'getPickup').find(pickup =>
-      [pickup.leadId, pickup.vehicleId].includes(target.id),
+      [pickup.leadId, pickup.vehicleId].includes(targetId),
     )?.subject;
-  return lead ? toWriteSubject(lead) : { name: '', registrationNumber: null };
+  return lead ? toWriteSubject(lead) : selectQueueItems(state).find(isTarget)?.subject;
 }

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { type AttemptState, selectAttempts, selectAwaitedItemIds } from './attemptsSlice';
+import { dependsOn, groupFailedItems, isRejectedStart } from './dependencies';
 import type { QueueItem } from './types';
 import { selectQueueItems } from './unsentWorkSlice';
-import { getTargetId } from './writeProperties';
 import { type ApiError, isConnectionFailure } from '../../services/apiError';
 import type { RootState } from '../rootReducer';
 
@@ -18,15 +18,10 @@ export const selectPendingItems = createSelector([selectVisibleItems], items =>
   items.filter(item => !item.rejection),
 );
 
-/**
- * Whether an earlier item has the same target. A rejected pickup start does not count, because the server
- * must learn of the collection that follows it.
- */
+/** Returns whether `item` must wait for an earlier item. */
 export function selectIsBlocked(state: RootState, item: QueueItem): boolean {
-  const items = selectQueueItems(state).filter(
-    ({ write, rejection }) => !(rejection && write.type === 'startPickup'),
-  );
-  return items.find(candidate => getTargetId(candidate) === getTargetId(item))?.id !== item.id;
+  const firstItem = selectQueueItems(state).find(other => !isRejectedStart(other) && dependsOn(item, other));
+  return firstItem?.id !== item.id;
 }
 
 /** Returns whether the failure persists until an operator repairs the server's media storage. */
@@ -46,3 +41,5 @@ function hasPersistentFailure(attempt?: AttemptState): boolean {
 export const selectFailedItems = createSelector([selectVisibleItems, selectAttempts], (items, attempts) =>
   items.filter(item => item.rejection || hasPersistentFailure(attempts[item.id])),
 );
+
+export const selectFailedGroups = createSelector([selectVisibleItems, selectFailedItems], groupFailedItems);

@@ -45,6 +45,12 @@ function findNextItem(state: RootState): QueueItem | undefined {
   );
 }
 
+/** Returns whether nothing is being sent, and nothing can be before a retry delay ends or the user decides. */
+export function selectIsQueueIdle(state: RootState): boolean {
+  const isSending = Object.values(selectAttempts(state)).some(({ status }) => status === 'sending');
+  return !isSending && !(selectCanSend(state) && findNextItem(state));
+}
+
 export function addSendQueueListeners(startListening: StartListening): void {
   // Starting an attempt changes `attempts`, which runs this listener again for the next item.
   startListening({

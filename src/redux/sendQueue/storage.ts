@@ -1,4 +1,4 @@
-import { createPersistoid, getStoredState } from 'redux-persist';
+import { createPersistoid, getStoredState, KEY_PREFIX } from 'redux-persist';
 
 import { migrateVersion1, type Version1Record } from './migrateVersion1';
 import { NO_UNSENT_WORK, type UnsentWork } from './unsentWork';
@@ -27,6 +27,15 @@ export async function readUnsentWork(storage: KeyValueStorage, userId: string): 
     throw new Error(`stored version=${version} differs from FORMAT_VERSION=${FORMAT_VERSION}`);
   }
   return work;
+}
+
+/** Resolves to the readable work of every user who has signed in on this phone. */
+export async function readAllUnsentWork(storage: KeyValueStorage): Promise<UnsentWork[]> {
+  const keyPrefix = KEY_PREFIX + getKey('');
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
+  return Promise.all(
+    keys.map(key => readUnsentWork(storage, key.slice(keyPrefix.length)).catch(() => NO_UNSENT_WORK)),
+  );
 }
 
 /** Resolves once `work` is stored and rejects otherwise, which `persistReducer` cannot report. */

@@ -4,11 +4,13 @@ import { attemptItem, type AttemptResult } from './attemptItem';
 import { attemptFinished, formWaitEnded, formWaitStarted } from './attemptsSlice';
 import { commitChanges, STORAGE_ERROR } from './commitChanges';
 import type { StoredDraft } from './drafts';
+import { findEditedItem } from './editedChecklists';
 import { findSubject } from './findSubject';
+import { editItem } from './itemThunks';
 import { selectIsBlocked } from './selectors';
 import type { QueueCause, QueueItem, WriteResult } from './types';
 import { addItem, putDraft, removeDraft, removeItem, type UnsentWork } from './unsentWork';
-import { selectUploadedAttachmentIds } from './unsentWorkSlice';
+import { selectQueueItems, selectUploadedAttachmentIds } from './unsentWorkSlice';
 import type { QueueableWrite } from './writeDefinitions';
 import { getAttachments } from './writeProperties';
 import { type ApiError, isServerFailure } from '../../services/apiError';
@@ -22,6 +24,8 @@ export interface SubmitOptions {
   id?: string;
   /** The stored draft that the write replaces. */
   draft?: StoredDraft;
+  /** The rejected item that the write replaces. By default, that of the checklist of `draft`. */
+  editedItem?: QueueItem;
   /**
    * After a server error or a timeout, `form` returns the write to its form and `action` keeps it queued.
    * `deferred` queues it without waiting for an attempt.
@@ -82,6 +86,18 @@ function waitForFirstAttempt(
   };
 }
 
+/** Queues the edit of a rejected item. Its form does not wait, so that another rejection cannot remove the item. */
+function submitEdit(
+  item: QueueItem,
+  write: QueueableWrite,
+  draft?: StoredDraft,
+): AppThunk<Promise<WriteResult>> {
+  return async dispatch =>
+    (await dispatch(editItem(item, write, draft)))
+      ? { status: 'queued', id: item.id, cause: 'deferred' }
+      : { status: 'rejected', error: STORAGE_ERROR };
+}
+
 /**
  * The one entry point for queueable writes. The item replaces `draft` in one storage write, and a rejected
  * result reverses that, so the attachments always belong to exactly one of the two.
@@ -93,6 +109,10 @@ export function submitWrite(
 ): AppThunk<Promise<WriteResult>> {
   return async (dispatch, getState) => {
     const { id = generateUuid(), draft } = options;
+    const editedItem = options.editedItem ?? (draft && findEditedItem(selectQueueItems(getState()), draft));
+    if (editedItem) {
+      return dispatch(submitEdit(editedItem, write, draft));
+    }
     const subject = findSubject(getState(), write);
     const item: QueueItem = { id, userId, submittedAtMs: Date.now(), write, subject, rejection: null };
 

@@ -6,6 +6,7 @@ import { useCustomerCall } from './useCustomerCall';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SentDuplicateNotice } from '../../components/leads/SentDuplicateNotice';
 import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useGetHomeQuery } from '../../services/homeApi';
@@ -28,6 +29,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     <Screen headerContent={<HomeHeader home={home} />}>
       <ScrollBody query={home && homeQuery}>
         <DraftNotices />
+        <SentDuplicateNotice />
         {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} />}
         {home &&
           sections.map(section => (

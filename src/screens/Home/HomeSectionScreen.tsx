@@ -8,9 +8,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ui/Card';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
+import { useDueFollowUpList } from '../../hooks/useSavedLists';
 import {
   useListAssignedPickupPagesInfiniteQuery,
-  useListDueFollowUpPagesInfiniteQuery,
   useListQueuedVehiclePagesInfiniteQuery,
   useListUnreadMentionPagesInfiniteQuery,
 } from '../../services/homeApi';
@@ -37,7 +37,7 @@ function PickupList(listProps: SectionListProps) {
 }
 
 function FollowUpList(listProps: SectionListProps) {
-  const query = useListDueFollowUpPagesInfiniteQuery();
+  const query = useDueFollowUpList();
   const { callCustomer, interactionSheet } = useCustomerCall();
   return (
     <>

@@ -16,14 +16,15 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { LeadCard } from '../../components/leads/LeadCard';
 import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
+import { UnsentNotice } from '../../components/sendQueue/UnsentNotice';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useLeadDetail } from '../../hooks/useUnsentDetails';
 import type { LeadDetail } from '../../services/generated/api';
-import { useGetLeadQuery } from '../../services/leadsApi';
 import type { StackScreenProps } from '../../types/navigation';
 
 function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus }) {
@@ -100,6 +101,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
       footer={footer}
     >
       <ScrollBody query={query}>
+        <UnsentNotice itemId={lead.id} />
         {lead.status === 'lost' && !pendingStatus && (
           <Notice
             tone="neutral"
@@ -130,7 +132,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
 
 export function LeadDetailScreen({ route }: StackScreenProps<'LeadDetail'>) {
   const { t } = useTranslation();
-  const leadQuery = useGetLeadQuery({ leadId: route.params.leadId });
+  const leadQuery = useLeadDetail(route.params.leadId);
   return (
     <QueryScreen title={t('leads.detail.title')} errorTitle={t('leads.detail.errorTitle')} query={leadQuery}>
       {lead =>

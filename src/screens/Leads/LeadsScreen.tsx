@@ -6,14 +6,18 @@ import { SearchInput } from '../../components/form/SearchInput';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { LeadCard } from '../../components/leads/LeadCard';
+import { SentDuplicateNotice } from '../../components/leads/SentDuplicateNotice';
 import { FilterBar } from '../../components/ui/FilterBar';
 import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
 import { IconButton } from '../../components/ui/IconButton';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { usePendingItems } from '../../hooks/usePendingItems';
+import { useLeadList } from '../../hooks/useSavedLists';
 import { useSearch } from '../../hooks/useSearch';
+import { useUnsentLeads } from '../../hooks/useUnsentDetails';
+import { filterLeads } from '../../redux/offlineCache/listFilters';
 import { zLeadStatus } from '../../services/generated/zod.gen';
-import { useListLeadPagesInfiniteQuery } from '../../services/leadsApi';
+import { spacing } from '../../theme';
 import type { TabScreenProps } from '../../types/navigation';
 import { phoneSchema } from '../../utils/validation';
 
@@ -22,12 +26,13 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const { searchText, setSearchText, searchTerm } = useSearch();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filters = route.params ?? {};
-  const leadsQuery = useListLeadPagesInfiniteQuery({ ...filters, search: searchTerm });
+  const leadsQuery = useLeadList({ ...filters, search: searchTerm });
   const pendingLeads = usePendingItems(['createLead']);
 
   const filterCount = Object.values(filters).filter(Boolean).length;
   const isFiltered = filterCount > 0 || searchTerm !== '';
-  const listedPendingLeads = isFiltered ? [] : pendingLeads;
+  const matchingLeads = filterLeads(useUnsentLeads(), { ...filters, search: searchTerm });
+  const listedPendingLeads = pendingLeads.filter(item => matchingLeads.some(lead => lead.id === item.id));
   const isListEmpty = listedPendingLeads.length === 0 && leadsQuery.currentData?.pages[0]?.items.length === 0;
   const hasAddActionInEmptyState = isListEmpty && filterCount === 0;
   const statusOptions = [
@@ -97,6 +102,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
           onChange={status => navigation.setParams({ status })}
         />
       )}
+      <SentDuplicateNotice style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }} />
       <PagedList
         query={leadsQuery}
         renderItem={lead => <LeadCard lead={lead} />}

@@ -6,18 +6,33 @@ import { usePlatform } from '../../platform/PlatformContext';
 
 export function PermissionNotice() {
   const { t } = useTranslation();
-  const { appLifecycle, permissions, pushGateway } = usePlatform();
+  const { appLifecycle, permissions, pushGateway, reminderScheduler } = usePlatform();
   const [hasPermission, setHasPermission] = useState<boolean | null>(null);
+  const [canScheduleExactly, setCanScheduleExactly] = useState(true);
 
   useEffect(() => {
-    const checkPermission = () => pushGateway.hasPermission().then(setHasPermission);
+    function checkPermission(): void {
+      pushGateway.hasPermission().then(setHasPermission);
+      reminderScheduler.canScheduleExactly().then(setCanScheduleExactly);
+    }
     checkPermission();
     // The user changes the permission in the phone's settings, then returns to the app.
     return appLifecycle.subscribe(checkPermission);
-  }, [appLifecycle, pushGateway]);
+  }, [appLifecycle, pushGateway, reminderScheduler]);
 
   if (hasPermission === null) {
     return null;
+  }
+  if (hasPermission && !canScheduleExactly) {
+    return (
+      <Notice
+        tone="warning"
+        icon="alarm-outline"
+        title={t('offline.lateAlarms.title')}
+        message={t('offline.lateAlarms.message')}
+        link={{ label: t('common.openSettings'), onPress: reminderScheduler.openAlarmSettings }}
+      />
+    );
   }
   return hasPermission ? (
     <Notice tone="success" icon="checkmark-circle" title={t('notifications.settings.allowed')} />

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardItemSheet } from './DiscardItemSheet';
 import { useStyles } from './styles';
+import { useItemEditor } from './useItemEditor';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Row } from '../../components/ui/Stack';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToast } from '../../hooks/useToast';
 import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -13,18 +14,19 @@ import { selectAttempts } from '../../redux/sendQueue/attemptsSlice';
 import {
   discardItem,
   type ItemThunk,
-  restoreAsDrafts,
   retryAsEvidence,
   retryItem,
   retryWithoutRejectedFile,
 } from '../../redux/sendQueue/itemThunks';
 import type { QueueItem } from '../../redux/sendQueue/types';
-import { getWriteStage, type StageWrite } from '../../redux/sendQueue/writeProperties';
 import { type ApiError, isFinalRejection } from '../../services/apiError';
 
-/** After these rejections, a move succeeds only if the user reviews its checklist. */
-const CHECKLIST_ERROR_CODES: ApiError['code'][] = [
+/** After these rejections, an item succeeds only if the user edits it. */
+const INPUT_ERROR_CODES: ApiError['code'][] = [
+  'callback_in_past',
   'certificate_in_use',
+  'due_time_in_past',
+  'invalid_phone',
   'registration_changed',
   'requirements_not_met',
   'scrapping_certificate_in_use',
@@ -40,7 +42,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useStackNavigation();
+  const { openEditor, editorSheet } = useItemEditor(item);
   const showToast = useToast();
   const hasNetwork = useAppSelector(selectHasNetwork);
   const status = useAppSelector(state => selectAttempts(state)[item.id]?.status);
@@ -50,9 +52,11 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const { write, rejection } = item;
   const hasFiles = 'attachments' in write && write.attachments.length > 0;
   const isEvidence = write.type === 'addEvidence';
-  const needsReview =
-    write.type === 'advanceStage' && rejection !== null && CHECKLIST_ERROR_CODES.includes(rejection.code);
-  const canRetry = rejection ? !isFinalRejection(rejection) : hasNetwork && status === 'backingOff';
+  const needsEdit = openEditor && rejection !== null && INPUT_ERROR_CODES.includes(rejection.code);
+  // Rejected evidence has no other way to reach the server.
+  const canRetry = rejection
+    ? !needsEdit && (isEvidence || !isFinalRejection(rejection))
+    : hasNetwork && status === 'backingOff';
   const canSkipFile =
     hasFiles && rejection?.attachmentId !== undefined && (!isEvidence || write.attachments.length > 1);
   const canAddEvidence = hasFiles && rejection !== null && !rejection.attachmentId && !isEvidence;
@@ -60,18 +64,6 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   async function applyDecision(thunk: ItemThunk): Promise<void> {
     closeSheet();
     if (!(await dispatch(thunk))) {
-      showToast({ type: 'error', text: t('errors.storage_failed') });
-    }
-  }
-
-  async function openChecklist(move: StageWrite): Promise<void> {
-    if (await dispatch(restoreAsDrafts(item))) {
-      navigation.navigate('StageForm', {
-        vehicleId: move.vehicleId,
-        stage: getWriteStage(move),
-        mode: 'advance',
-      });
-    } else {
       showToast({ type: 'error', text: t('errors.storage_failed') });
     }
   }
@@ -92,10 +84,11 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
           {canRetry && (
             <Button
               {...buttonProps}
-              label={t(needsReview ? 'queue.openChecklist' : 'queue.retry')}
-              onPress={() => (needsReview ? openChecklist(write) : applyDecision(retryItem(item)))}
+              label={t('queue.retry')}
+              onPress={() => applyDecision(retryItem(item))}
             />
           )}
+          {openEditor && <Button {...buttonProps} label={t('common.edit')} onPress={openEditor} />}
           {canSkipFile && (
             <Button
               {...buttonProps}
@@ -107,21 +100,20 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
             <Button
               {...buttonProps}
               label={t('queue.evidence.action')}
-              // Ask first if a retry is possible, because added evidence omits the checklist's answers.
+              // Ask first if the item can still be sent, because added evidence omits the checklist's answers.
               onPress={() =>
-                canRetry ? setOpenSheet('evidence') : applyDecision(retryAsEvidence(item, write))
+                canRetry || openEditor
+                  ? setOpenSheet('evidence')
+                  : applyDecision(retryAsEvidence(item, write))
               }
             />
           )}
         </Row>
       )}
+      {editorSheet}
       {openSheet === 'discard' && (
-        <ConfirmSheet
-          isDestructive
-          icon="trash-outline"
-          title={t('queue.discard.title')}
-          message={t(hasFiles ? 'queue.discard.messageWithFiles' : 'queue.discard.message')}
-          confirmLabel={t('queue.discard.action')}
+        <DiscardItemSheet
+          item={item}
           isBusy={isSending}
           onConfirm={() => applyDecision(discardItem(item))}
           onClose={closeSheet}

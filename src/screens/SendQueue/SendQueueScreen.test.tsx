@@ -84,7 +84,7 @@ test('warns with the count before signing out', async () => {
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText(/^1 item has not been sent/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Still on this phone: 1 unsent item, 2 photos\./)).toBeOnTheScreen();
 });
 
 test('shows the reason of the hold that rejected a move', async () => {
@@ -141,7 +141,7 @@ test('opens a move with an unmet requirement as a checklist with its photos', as
   await setOnline(true);
   await pressButton(/1 not sent/);
 
-  await pressButton('Open checklist');
+  await pressButton('Edit');
 
   expect(await screen.findAllByRole('button', { name: /^Photo \d, Depollution/ })).toHaveLength(2);
   expect(platform.fileStore.fileNames.size).toBe(2);

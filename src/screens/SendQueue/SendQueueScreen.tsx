@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FailureDetails } from './FailureDetails';
 import { ItemActions } from './ItemActions';
 import { ItemStatus } from './ItemStatus';
+import { LinkedItems } from './LinkedItems';
 import { DraftCard, ItemCard } from './WorkCards';
 import { useStyles } from './styles';
 import { useRepeatedRejectionToast } from './useRepeatedRejectionToast';
@@ -14,16 +15,17 @@ import { Column, SplitRow } from '../../components/ui/Stack';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useUnsentWorkQuery } from '../../hooks/useUnsentWorkQuery';
 import { useAppSelector } from '../../redux/hooks';
-import { selectFailedItems, selectVisibleItems } from '../../redux/sendQueue/selectors';
+import { selectFailedGroups, selectVisibleItems } from '../../redux/sendQueue/selectors';
 import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
 
 function SendQueueView() {
   const { t } = useTranslation();
   const styles = useStyles();
   const items = useAppSelector(selectVisibleItems);
-  const failedItems = useAppSelector(selectFailedItems);
+  const failedGroups = useAppSelector(selectFailedGroups);
   const drafts = useAppSelector(selectDrafts);
-  const pendingItems = items.filter(item => !failedItems.includes(item));
+  const groupedItems = failedGroups.flatMap(group => [group.item, ...group.linkedItems]);
+  const pendingItems = items.filter(item => !groupedItems.includes(item));
   useRepeatedRejectionToast(items);
 
   return (
@@ -37,11 +39,12 @@ function SendQueueView() {
             message={t('queue.emptyMessage')}
           />
         )}
-        {failedItems.length > 0 && <SectionTitle title={t('queue.needsAttention')} />}
-        {failedItems.map(item => (
+        {failedGroups.length > 0 && <SectionTitle title={t('queue.needsAttention')} />}
+        {failedGroups.map(({ item, linkedItems }) => (
           <ItemCard key={item.id} item={item} hasFailed>
             <FailureDetails item={item} />
             <ItemActions item={item} />
+            {linkedItems.length > 0 && <LinkedItems items={linkedItems} />}
           </ItemCard>
         ))}
         {pendingItems.length > 0 && <SectionTitle title={t('queue.pending')} />}

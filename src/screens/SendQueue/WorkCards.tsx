@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatItemTitle } from './formatItemTitle';
 import { PlateRow } from '../../components/SubjectCard';
+import { describeFileCounts } from '../../components/sendQueue/describeUnsentWork';
 import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconCircle } from '../../components/ui/IconCircle';
@@ -11,8 +13,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { getDraftAttachments, type StoredDraft } from '../../redux/sendQueue/drafts';
 import type { QueueItem } from '../../redux/sendQueue/types';
 import type { WriteSubject } from '../../redux/sendQueue/writeDefinitions';
-import { getAttachments, getWriteStage } from '../../redux/sendQueue/writeProperties';
-import { zMediaKind } from '../../services/generated/zod.gen';
+import { getAttachments } from '../../redux/sendQueue/writeProperties';
 import type { Attachment } from '../../services/mediaUpload';
 import { joinDetails } from '../../utils/formatting';
 
@@ -28,13 +29,9 @@ interface WorkCardProps {
 function WorkCard({ icon, title, subject, attachments, savedAt, children }: WorkCardProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const fileCounts = zMediaKind.options.map(kind => {
-    const count = attachments.filter(attachment => attachment.kind === kind).length;
-    return count > 0 && t(`queue.${kind}Count`, { count });
-  });
   const subtitle = joinDetails(
     attachments.length === 0 && subject.name,
-    ...fileCounts,
+    ...describeFileCounts(attachments, t),
     dates.formatRecentTime(savedAt),
   );
   return (
@@ -57,9 +54,9 @@ interface ItemCardProps {
   children: ReactNode;
 }
 
-export function ItemCard({ item: { write, subject, submittedAtMs }, hasFailed, children }: ItemCardProps) {
+export function ItemCard({ item, hasFailed, children }: ItemCardProps) {
   const { t } = useTranslation();
-  const stage = 'attachments' in write ? t(`stages.names.${getWriteStage(write)}`) : '';
+  const { write, subject, submittedAtMs } = item;
   return (
     <WorkCard
       icon={
@@ -69,7 +66,7 @@ export function ItemCard({ item: { write, subject, submittedAtMs }, hasFailed, c
           <IconCircle icon="cloud-upload-outline" tone="warning" />
         )
       }
-      title={t(`queue.writes.${write.type}`, { stage })}
+      title={formatItemTitle(item, t)}
       subject={subject}
       attachments={getAttachments(write)}
       savedAt={new Date(submittedAtMs)}

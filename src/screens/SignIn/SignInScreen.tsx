@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguageButtons } from './LanguageButtons';
+import { UnsentWorkNotice } from './UnsentWorkNotice';
 import { useStyles } from './styles';
 import { useSignInForm } from './useSignInForm';
 import { Brand } from '../../components/Brand';
@@ -57,6 +58,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
               title={t('account.signIn.sessionEnded')}
             />
           )}
+          <UnsentWorkNotice />
           <EmailField
             control={form.control}
             name="email"

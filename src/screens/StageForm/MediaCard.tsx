@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,12 +19,14 @@ import { Touchable } from '../../components/ui/Touchable';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MediaSource } from '../../platform/mediaPicker';
 import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/sendQueue/drafts';
+import { toWriteSubject } from '../../redux/sendQueue/findSubject';
 import type {
   MediaCategory,
   MediaLimits,
   MediaRequirement,
   VehicleDetail,
 } from '../../services/generated/api';
+import type { StackScreenProps } from '../../types/navigation';
 
 const DOCUMENT_CATEGORIES: MediaCategory[] = ['registration_document', 'owner_id', 'ownership_proof'];
 
@@ -48,11 +51,13 @@ export function MediaCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { permissions } = usePlatform();
+  const { params: draftKey } = useRoute<StackScreenProps<'StageForm'>['route']>();
   const name = `media.${category}` as const;
   const { field, fieldState } = useController({ control: form.control, name });
   const { pickAttachments, isPermissionDenied, clearPermissionDenied } = useAttachmentPicker(
     category,
     limits,
+    { ...draftKey, subject: toWriteSubject(vehicle.subject) },
   );
   const [itemToRemove, setItemToRemove] = useState<DraftMedia | null>(null);
   const items = field.value ?? [];

@@ -62,10 +62,17 @@ export function applyDraftEdits(draft: StageDraft, edits: DraftEdits): StageDraf
 }
 
 /** Returns `currentValues` with the edits of `draft`, which may have started from older values. */
-export function rebaseDraft({ values, initialValues }: StoredDraft, currentValues: StageDraft): StageDraft {
+export function rebaseDraft(
+  { values, initialValues, removedMediaIds = [] }: StoredDraft,
+  currentValues: StageDraft,
+): StageDraft {
+  const edits = getDraftEdits(values, initialValues);
   const { note, typedFields, tappedItems } = values;
   return {
-    ...applyDraftEdits(currentValues, getDraftEdits(values, initialValues)),
+    ...applyDraftEdits(currentValues, {
+      ...edits,
+      removedMediaIds: [...edits.removedMediaIds, ...removedMediaIds],
+    }),
     note,
     typedFields,
     tappedItems,

@@ -1,70 +1,68 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
 import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
-import { usePlatform } from '../../platform/PlatformContext';
-import type { MediaSource, PickedFile } from '../../platform/mediaPicker';
-import { getFileNamePrefix } from '../../redux/sendQueue/commitChanges';
+import type { MediaSource } from '../../platform/mediaPicker';
+import { useAppDispatch } from '../../redux/hooks';
+import type { PickRequest } from '../../redux/sendQueue/drafts';
+import { pickAttachments, type PickProblem } from '../../redux/sendQueue/pickAttachments';
 import type { MediaCategory, MediaLimits } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
-import { reportError } from '../../services/reportError';
 import { toMegabytes } from '../../utils/numbers';
 
-const FILE_EXTENSIONS = { photo: 'jpg', video: 'mp4' };
-
+/** `checklist` receives the files if Android destroys the form while the camera is open. */
 export function useAttachmentPicker(
   category: MediaCategory,
-  { maxFileBytes, maxVideoSeconds, maxPhotoEdgePixels }: MediaLimits,
+  limits: MediaLimits,
+  checklist?: PickRequest['checklist'],
 ) {
   const { t } = useTranslation();
-  const { crashReporter, mediaPicker, fileStore } = usePlatform();
+  const dispatch = useAppDispatch();
   const { id: userId } = useProfile();
   const showToast = useToast();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const isMounted = useRef(false);
 
-  // The picker limits only what its camera records, not what is chosen from the gallery.
-  function findLimitViolation(file: PickedFile): string | null {
-    if (Math.round(file.durationSeconds) > maxVideoSeconds) {
-      return t('media.videoTooLong', { seconds: maxVideoSeconds });
-    }
-    return file.sizeBytes > maxFileBytes
-      ? t('media.fileTooLarge', { megabytes: toMegabytes(maxFileBytes) })
-      : null;
-  }
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
-  async function importFile(file: PickedFile): Promise<Attachment | null> {
-    const limitViolation = findLimitViolation(file);
-    if (limitViolation) {
-      showToast({ type: 'error', text: limitViolation });
-      return null;
-    }
-    const id = generateUuid();
-    const fileName = `${getFileNamePrefix(userId)}${id}.${FILE_EXTENSIONS[file.kind]}`;
-    try {
-      await fileStore.importFile(file.uri, fileName);
-      return { id, category, kind: file.kind, fileName };
-    } catch (error) {
-      reportError(crashReporter, 'importFile', error);
-      showToast({ type: 'error', text: t('media.importFailed') });
-      return null;
+  function describeProblem(problem: Exclude<PickProblem, 'permissionDenied'>): string {
+    switch (problem) {
+      case 'videoTooLong':
+        return t('media.videoTooLong', { seconds: limits.maxVideoSeconds });
+      case 'fileTooLarge':
+        return t('media.fileTooLarge', { megabytes: toMegabytes(limits.maxFileBytes) });
+      case 'repeatedFile':
+        return t('offline.repeatedFile');
+      case 'importFailed':
+        return t('media.importFailed');
+      default:
+        return t(`media.pickFailures.${problem}`);
     }
   }
 
   /** Resolves to the accepted files, already copied out of the picker's temporary directory. */
-  async function pickAttachments(source: MediaSource): Promise<Attachment[]> {
-    const result = await mediaPicker.pickMedia({ source, maxPhotoEdgePixels, maxVideoSeconds });
-    if ('files' in result) {
-      return (await Promise.all(result.files.map(importFile))).filter(attachment => attachment !== null);
-    }
-    if (result.failure === 'permissionDenied') {
+  async function pickFiles(source: MediaSource): Promise<Attachment[]> {
+    const { attachments, problems } = await dispatch(
+      pickAttachments(userId, source, { category, limits, checklist }, () => isMounted.current),
+    );
+    const [problem] = problems;
+    if (problem === 'permissionDenied') {
       setIsPermissionDenied(true);
-    } else {
-      showToast({ type: 'error', text: t(`media.pickFailures.${result.failure}`) });
+    } else if (problem) {
+      showToast({ type: 'error', text: describeProblem(problem) });
     }
-    return [];
+    return attachments;
   }
 
-  return { pickAttachments, isPermissionDenied, clearPermissionDenied: () => setIsPermissionDenied(false) };
+  return {
+    pickAttachments: pickFiles,
+    isPermissionDenied,
+    clearPermissionDenied: () => setIsPermissionDenied(false),
+  };
 }

@@ -10,9 +10,10 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { commitChanges } from '../../redux/sendQueue/commitChanges';
 import { hasDraftKey, type StageDraft, type StoredDraft } from '../../redux/sendQueue/drafts';
+import { findChecklistDraft, findEditedItem } from '../../redux/sendQueue/editedChecklists';
 import { toWriteSubject } from '../../redux/sendQueue/findSubject';
 import { putDraft, removeDraft } from '../../redux/sendQueue/unsentWork';
-import { selectDrafts } from '../../redux/sendQueue/unsentWorkSlice';
+import { selectUnsentWork } from '../../redux/sendQueue/unsentWorkSlice';
 import type {
   ChecklistItem,
   StageDefinition,
@@ -36,13 +37,15 @@ function cloneValues(values: StageDraft): StageDraft {
   return JSON.parse(JSON.stringify(values));
 }
 
-/** Returns the checklist's form, which starts from the stored draft and stores every change. */
+/** Returns the checklist's form, which starts from its draft or its rejected item, and stores every change. */
 export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const { id: userId } = useProfile();
   const key = { vehicleId: vehicle.id, stage: definition.stage, mode };
-  const storedDraft = useAppSelector(state => selectDrafts(state).find(draft => hasDraftKey(draft, key)));
+  const unsentWork = useAppSelector(selectUnsentWork);
+  const storedDraft = findChecklistDraft(unsentWork, key);
+  const editedWrite = findEditedItem(unsentWork.items, key)?.write;
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isAutosavePaused = useRef(false);
 
@@ -100,7 +103,9 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
   return {
     form,
     initialValues,
-    isStored: storedDraft !== undefined,
+    isStored: unsentWork.drafts.some(draft => hasDraftKey(draft, key)),
+    /** Where the rejected move that this checklist replaces was recorded. */
+    recordedLocation: editedWrite?.type === 'advanceStage' ? editedWrite.body.location : null,
     hasSaveFailed,
     getCurrentDraft,
     saveDraft,

@@ -14,8 +14,12 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToast } from '../../hooks/useToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { LocationFix } from '../../platform/location';
+import { useAppSelector } from '../../redux/hooks';
+import { isMove } from '../../redux/sendQueue/dependencies';
 import { getDraftAttachments, type StageDraft } from '../../redux/sendQueue/drafts';
+import { selectQueueItems } from '../../redux/sendQueue/unsentWorkSlice';
 import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
+import { getWriteStage } from '../../redux/sendQueue/writeProperties';
 import { isFinalRejection } from '../../services/apiError';
 import type { StageRecordDetail } from '../../services/generated/api';
 import { STAGES } from '../../utils/stages';
@@ -43,6 +47,14 @@ export function useStageForm(options: StageFormOptions) {
   const submittedLocation = useRef<LocationFix | null>(null);
   const { stage, requiresLocation } = definition;
   const needsLocation = requiresLocation && mode === 'advance';
+
+  const queuedMoves = useAppSelector(selectQueueItems).filter(isMove);
+  const missingStage = STAGES.slice(STAGES.indexOf(vehicle.stage) + 1, STAGES.indexOf(stage)).find(
+    earlierStage =>
+      !queuedMoves.some(
+        ({ write }) => write.vehicleId === vehicle.id && getWriteStage(write) === earlierStage,
+      ),
+  );
 
   const draftForm = useDraftForm(options);
   const { form } = draftForm;
@@ -110,13 +122,20 @@ export function useStageForm(options: StageFormOptions) {
         t('vehicles.correction.saved'),
       );
     }
+    // The server would report this as a colleague's conflicting move.
+    if (missingStage) {
+      return showToast({
+        type: 'error',
+        text: t('offline.previousStageMissing', { stage: t(`stages.names.${missingStage}`) }),
+      });
+    }
     if (holdReason !== null) {
       return showToast({ type: 'error', text: t('errors.vehicle_held') });
     }
     setIsLocationDenied(false);
     // A retry after a server failure keeps its location, so that the server recognizes the same content.
     if (needsLocation && !sendLater) {
-      submittedLocation.current = await locationRequest.requestLocation();
+      submittedLocation.current = draftForm.recordedLocation ?? (await locationRequest.requestLocation());
     }
     const location = submittedLocation.current;
     if (location || !needsLocation) {

@@ -13,11 +13,12 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { UnsentNotice } from '../../components/sendQueue/UnsentNotice';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
 import type { FieldScrollViewHandle } from '../../components/ui/FieldScrollView';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useTaskDetail } from '../../hooks/useUnsentDetails';
 import type { TaskDetail } from '../../services/generated/api';
-import { useGetTaskQuery } from '../../services/tasksApi';
 import type { StackScreenProps } from '../../types/navigation';
 
 function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus }) {
@@ -48,6 +49,7 @@ function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus 
       footer={<CommentComposer task={task} onSent={handleCommentSent} />}
     >
       <ScrollBody ref={scrollViewRef} query={query} onContentSizeChange={handleContentSizeChange}>
+        <UnsentNotice itemId={task.id} />
         <TaskSummaryCard task={task} taskActions={taskActions} />
         <RelatedLinks task={task} />
         {task.changes.length > 0 && <TaskTimeline task={task} />}
@@ -61,7 +63,7 @@ function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus 
 
 export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
-  const taskQuery = useGetTaskQuery({ taskId: route.params.taskId });
+  const taskQuery = useTaskDetail(route.params.taskId);
   return (
     <QueryScreen title={t('tasks.detail.title')} errorTitle={t('tasks.detail.errorTitle')} query={taskQuery}>
       {task => <TaskDetailView task={task} query={taskQuery} />}

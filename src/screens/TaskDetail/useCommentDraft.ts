@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { findMentionQuery, insertMention, matchesMentionQuery, type MentionQuery } from './mentionQuery';
 import { useProfile } from '../../hooks/useProfile';
 import { useZodForm } from '../../hooks/useZodForm';
-import type { CommentDetail, UserSummary } from '../../services/generated/api';
+import type { CommentFields, UserSummary } from '../../services/generated/api';
 import { zCommentFields } from '../../services/generated/zod.gen';
 import { useListUsersQuery } from '../../services/usersApi';
 import { requireText } from '../../utils/validation';
@@ -14,7 +14,7 @@ const commentSchema = zCommentFields.extend({
 });
 
 /** Returns a comment form, with the colleagues to suggest for the "@" being typed. */
-export function useCommentDraft(comment?: CommentDetail) {
+export function useCommentDraft(comment?: CommentFields) {
   const profile = useProfile();
   const { data: users = [] } = useListUsersQuery();
   const form = useZodForm(commentSchema, {

@@ -9,8 +9,8 @@ import { Column } from '../../components/ui/Stack';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingItems } from '../../hooks/usePendingItems';
+import { useTaskList } from '../../hooks/useSavedLists';
 import type { TaskSummary } from '../../services/generated/api';
-import { useListTaskPagesInfiniteQuery } from '../../services/tasksApi';
 import type { TaskListFilters } from '../../types/navigation';
 import type { DateFormatter } from '../../utils/DateFormatter';
 
@@ -37,7 +37,7 @@ export function TaskList({ filters, emptyState }: TaskListProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { interactionSheet, ...taskActions } = useTaskActions();
-  const tasksQuery = useListTaskPagesInfiniteQuery(filters);
+  const tasksQuery = useTaskList(filters);
   const pendingTasks = usePendingItems(['createTask']);
   const groupStarts = findGroupStarts(tasksQuery.currentData?.pages.flatMap(page => page.items) ?? [], dates);
 

@@ -10,8 +10,8 @@ import { FilterBar } from '../../components/ui/FilterBar';
 import { IconButton } from '../../components/ui/IconButton';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
+import { useVehicleList } from '../../hooks/useSavedLists';
 import { useSearch } from '../../hooks/useSearch';
-import { useListVehiclePagesInfiniteQuery } from '../../services/vehiclesApi';
 import type { TabScreenProps, VehicleListFilter } from '../../types/navigation';
 import { isStage } from '../../utils/stages';
 
@@ -21,7 +21,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filter = route.params?.filter;
   const { filterOptions, refetchCounts } = useFilterOptions(searchTerm);
-  const vehiclesQuery = useListVehiclePagesInfiniteQuery({
+  const vehiclesQuery = useVehicleList({
     search: searchTerm,
     ...(filter === undefined || isStage(filter) ? { stage: filter } : { [filter]: true }),
   });

@@ -7,6 +7,9 @@
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <!-- Keeps the job of BackgroundSyncService across a reboot. -->
+    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
 
     <!-- Declared by react-native-fs. The app writes only to its own directories. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
@@ -57,6 +60,11 @@
                 <data android:scheme="scrapline" />
             </intent-filter>
         </activity>
+
+        <service
+            android:name=".BackgroundSyncService"
+            android:exported="false"
+            android:permission="android.permission.BIND_JOB_SERVICE" />
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
 

@@ -1,0 +1,160 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import {
+  buildReferenceEntries,
+  buildWorkEntries,
+  DETAIL_ENDPOINT_NAMES,
+  type DetailEndpointName,
+} from './cacheEntries';
+import { type CachedResponse, selectCachedResponses } from './cachedResponses';
+import {
+  type CacheEntry,
+  selectAppliedErasureIds,
+  selectCacheEntries,
+  selectWorkIds,
+  workReceived,
+} from './offlineCacheSlice';
+import { itemsChanged, workLoadFailed, workLoadStarted } from './staleWorkSlice';
+import { FORCE_FETCH_OPTIONS } from '../../services/baseApi';
+import type { OfflineWork, OfflineWorkQuery } from '../../services/generated/api';
+import { offlineApi } from '../../services/offlineApi';
+import { Mutex } from '../../utils/Mutex';
+import { selectUserId } from '../authSlice';
+import { selectIsSocketConnected } from '../connectionSlice';
+import { selectHasNetwork } from '../deviceListeners';
+import type { AppThunk, RootState, StartListening } from '../rootReducer';
+
+/** This delay merges the triggers of one change, or of the app's start, into one load. */
+export const WORK_LOAD_DELAY_MS = 500;
+const MAX_STALE_ID_COUNT = 250;
+
+type Detail = CachedResponse<DetailEndpointName>;
+
+/** Returns the ids of `detail` and of the items whose data it displays. */
+function listSourceIds(detail: Detail): (string | null)[] {
+  return [
+    detail.id,
+    'leadId' in detail ? detail.leadId : null,
+    'vehicleId' in detail ? detail.vehicleId : null,
+    'pickupId' in detail ? detail.pickupId : null,
+    'relatedId' in detail ? detail.relatedId : null,
+  ];
+}
+
+function hasChanged(detail: Detail, changedIds: string[]): boolean {
+  return listSourceIds(detail).some(id => id !== null && changedIds.includes(id));
+}
+
+function buildWorkQuery(state: RootState, isFullLoad: boolean): Required<OfflineWorkQuery> {
+  const workIds = new Set(selectWorkIds(state));
+  const isStale = (detail: Detail) =>
+    hasChanged(detail, state.staleWork.changedIds) || (isFullLoad && workIds.has(detail.id));
+  const listStaleIds = (endpointName: DetailEndpointName) =>
+    selectCachedResponses(state, endpointName)
+      .filter(isStale)
+      .slice(0, MAX_STALE_ID_COUNT)
+      .map(({ id }) => id);
+  return {
+    currentIds: selectCachedResponses(state, ...DETAIL_ENDPOINT_NAMES)
+      .filter(detail => workIds.has(detail.id) && !isStale(detail))
+      .map(({ id }) => id),
+    staleLeadIds: listStaleIds('getLead'),
+    staleTaskIds: listStaleIds('getTask'),
+    stalePickupIds: listStaleIds('getPickup'),
+    staleVehicleIds: listStaleIds('getVehicle'),
+  };
+}
+
+/** Returns the stale items that the server left out, because the user may no longer open them. */
+function listLostIds(query: Required<OfflineWorkQuery>, work: OfflineWork): string[] {
+  const receivedIds = new Set(
+    [...work.leads, ...work.tasks, ...work.pickups, ...work.vehicles].map(({ id }) => id),
+  );
+  return [query.staleLeadIds, query.staleTaskIds, query.stalePickupIds, query.staleVehicleIds]
+    .flat()
+    .filter(id => !receivedIds.has(id));
+}
+
+/** Returns what decides which data the phone may hold. A response is discarded if this has changed. */
+function selectAccessScope(state: RootState): unknown[] {
+  const [profile] = selectCachedResponses(state, 'getProfile');
+  return [selectUserId(state), profile?.role, selectAppliedErasureIds(state)];
+}
+
+/** Saves the user's current work in one request, or in two if all of it is stale. */
+export function loadOfflineWork(): AppThunk {
+  return async (dispatch, getState) => {
+    const startState = getState();
+    // Without a socket, no event reports a change.
+    const isFullLoad = startState.staleWork.isAllStale || !selectIsSocketConnected(startState);
+    const offlineWorkQuery = buildWorkQuery(startState, isFullLoad);
+    const { endpoints } = offlineApi;
+
+    function isScopeUnchanged(): boolean {
+      return shallowEqual(selectAccessScope(getState()), selectAccessScope(startState));
+    }
+
+    /** Omits the entries that a screen or a write has refreshed during this load, which are newer. */
+    function omitRefreshedEntries(entries: CacheEntry[]): CacheEntry[] {
+      const startEntries = new Set(selectCacheEntries(startState));
+      const refreshedKeys = selectCacheEntries(getState())
+        .filter(entry => !startEntries.has(entry))
+        .map(entry => entry.queryCacheKey);
+      return entries.filter(entry => !refreshedKeys.includes(entry.queryCacheKey));
+    }
+
+    dispatch(workLoadStarted());
+    const [{ data: work }, reference] = await Promise.all([
+      dispatch(endpoints.loadOfflineWork.initiate({ offlineWorkQuery }, { track: false })),
+      isFullLoad ? dispatch(endpoints.getOfflineReference.initiate(undefined, FORCE_FETCH_OPTIONS)) : null,
+    ]);
+    if (!work || reference?.isError || !isScopeUnchanged()) {
+      dispatch(workLoadFailed(startState.staleWork));
+    }
+    if (work && isScopeUnchanged()) {
+      const referenceEntries = reference?.isSuccess ? buildReferenceEntries(reference.data) : [];
+      dispatch(
+        workReceived({
+          entries: omitRefreshedEntries([...buildWorkEntries(work), ...referenceEntries]),
+          workIds: work.workIds,
+          lostIds: listLostIds(offlineWorkQuery, work),
+          receivedAtMs: Date.now(),
+        }),
+      );
+    }
+  };
+}
+
+/** Returns whether `action` is a response of Home or, once work is saved, a change to the inbox or a saved item. */
+function isLoadTrigger(action: UnknownAction, state: RootState): boolean {
+  const { getHome, getUnreadSummary } = offlineApi.endpoints;
+  const isChange = itemsChanged.match(action)
+    ? selectCachedResponses(state, ...DETAIL_ENDPOINT_NAMES).some(detail =>
+        hasChanged(detail, action.payload),
+      )
+    : getUnreadSummary.matchFulfilled(action);
+  return getHome.matchFulfilled(action) || (isChange && selectWorkIds(state) !== null);
+}
+
+export function addOfflineWorkListener(startListening: StartListening): void {
+  const mutex = new Mutex();
+  let isScheduled = false;
+
+  startListening({
+    predicate: isLoadTrigger,
+    effect: async (_action, { delay, dispatch, getState }) => {
+      if (isScheduled) {
+        return;
+      }
+      isScheduled = true;
+      await mutex.runExclusively(async () => {
+        await delay(WORK_LOAD_DELAY_MS);
+        isScheduled = false;
+        if (selectUserId(getState()) && selectHasNetwork(getState())) {
+          await dispatch(loadOfflineWork());
+        }
+      });
+    },
+  });
+}

@@ -1,0 +1,36 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import { erasuresReceived, roleChanged } from './offlineCacheSlice';
+import { signedIn } from '../authSlice';
+import { socketConnected } from '../connectionSlice';
+
+interface StaleWorkState {
+  /** True if an event may have been missed. */
+  isAllStale: boolean;
+  /** The leads, tasks, pickups and vehicles that have changed since the last load started. */
+  changedIds: string[];
+}
+
+const initialState: StaleWorkState = { isAllStale: true, changedIds: [] };
+
+/** What the next `loadOfflineWork` must refresh. */
+export const staleWorkSlice = createSlice({
+  name: 'staleWork',
+  initialState,
+  reducers: {
+    itemsChanged: (state, { payload: itemIds }: PayloadAction<string[]>) => {
+      state.changedIds = [...new Set([...state.changedIds, ...itemIds])];
+    },
+    workLoadStarted: (): StaleWorkState => ({ isAllStale: false, changedIds: [] }),
+    workLoadFailed: (state, { payload: previousState }: PayloadAction<StaleWorkState>) => {
+      state.isAllStale ||= previousState.isAllStale;
+      state.changedIds.push(...previousState.changedIds);
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(signedIn, socketConnected, roleChanged, erasuresReceived), state => {
+      state.isAllStale = true;
+    }),
+});
+
+export const { itemsChanged, workLoadStarted, workLoadFailed } = staleWorkSlice.actions;
