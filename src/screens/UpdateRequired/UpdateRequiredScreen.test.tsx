@@ -44,11 +44,11 @@ test('sends nothing more once the server has rejected the version', async () => 
 });
 
 test('sends the unsent work after the update', async () => {
-  const { backend, killProcess } = await submitMoveFromOutdatedApp();
+  const { backend, killProcess, profile } = await submitMoveFromOutdatedApp();
   const device = killProcess();
   acceptMoves(backend);
 
-  const { getItems } = await startStore({ ...device, userId: buildProfile().id });
+  const { getItems } = await startStore({ ...device, userId: profile.id });
 
   expect([backend.getRequests(MOVE_ROUTE).length, getItems()]).toEqual([2, []]);
 });

@@ -1779,7 +1779,8 @@ export type ErrorCode =
   | "media_storage_unavailable"
   | "media_too_large"
   | "unsupported_media"
-  | "video_too_long";
+  | "video_too_long"
+  | "unknown";
 export type Stage =
   | "pickup_scheduled"
   | "collected"
@@ -2561,7 +2562,8 @@ export type NotificationKind =
   | "task_rescheduled"
   | "task_cancelled"
   | "task_reopened"
-  | "website_inquiry";
+  | "website_inquiry"
+  | "unknown";
 export type NotificationDetail = {
   id: string;
   kind: NotificationKind;
