@@ -4,13 +4,13 @@ import { useAppDispatch } from '../redux/hooks';
 import { markItemRead } from '../redux/notificationThunks';
 
 interface ItemScreenLayoutProps {
-  route: { params: { leadId?: string; pickupId?: string; taskId?: string } };
+  route: { params: { leadId?: string; pickupId?: string; taskId?: string; vehicleId?: string } };
   children: ReactNode;
 }
 
 function ItemScreenLayout({ route: { params }, children }: ItemScreenLayoutProps) {
   const dispatch = useAppDispatch();
-  const itemId = params.leadId ?? params.pickupId ?? params.taskId;
+  const itemId = params.leadId ?? params.pickupId ?? params.taskId ?? params.vehicleId;
 
   // A tap on a push for the item that is already open changes only the identity of `params`.
   useEffect(() => {

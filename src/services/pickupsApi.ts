@@ -2,9 +2,12 @@ import { TASK_AND_HOME_TAGS } from './baseApi';
 import { generatedApi, type PickupDetail } from './generated/api';
 import {
   zListAgentAvailabilityResponse,
+  zLocalitySuggestion,
+  zPickupBoard,
   zPickupDetail,
   zSearchLocalitiesResponse,
 } from './generated/zod.gen';
+import { getListTags } from './pagination';
 import { allowReceipt } from './writeReceipt';
 
 function getPickupTags(_result: unknown, _error: unknown, { pickupId }: { pickupId: string }) {
@@ -30,6 +33,17 @@ export const pickupsApi = generatedApi.enhanceEndpoints({
       ],
     },
     listAgentAvailability: { responseSchema: zListAgentAvailabilityResponse },
+    getPickupBoard: {
+      responseSchema: zPickupBoard,
+      providesTags: board => [
+        ...getListTags('VehicleList'),
+        'User',
+        ...(board?.agents ?? []).flatMap(({ stops }) =>
+          stops.map(({ id }) => ({ type: 'Pickup', id }) as const),
+        ),
+      ],
+    },
+    suggestLocality: { responseSchema: zLocalitySuggestion, keepUnusedDataFor: 0 },
     searchLocalities: { responseSchema: zSearchLocalitiesResponse },
     bookPickup: {
       responseSchema: allowReceipt(zPickupDetail),
@@ -47,8 +61,10 @@ export const pickupsApi = generatedApi.enhanceEndpoints({
 
 export const {
   useBookPickupMutation,
+  useGetPickupBoardQuery,
   useGetPickupQuery,
   useListAgentAvailabilityQuery,
   useSearchLocalitiesQuery,
+  useSuggestLocalityQuery,
   useUpdatePickupMutation,
 } = pickupsApi;

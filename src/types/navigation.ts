@@ -10,6 +10,7 @@ import type {
   LeadSource,
   LeadStatus,
   LeadSubject,
+  PickupChanges,
   RelatedType,
   ReportDefinition,
   SavedReportDetail,
@@ -23,6 +24,8 @@ export type VehicleListFilter = Stage | 'inProcess' | 'overdue' | 'unpaid' | 'he
 export type StageFormMode = 'advance' | 'correction';
 export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
 export type TaskRelation = { relatedType: RelatedType; relatedId: string; subject: LeadSubject };
+/** What the user has chosen on the pickup board. */
+export type BoardSelection = Pick<PickupChanges, 'date' | 'slot' | 'agentId'>;
 export type HomeSectionName = Home['sectionOrder'][number];
 export type PeriodPreset = 'thisWeek' | 'thisMonth';
 export type PeriodSelection = PeriodPreset | DateRange;
@@ -69,7 +72,7 @@ export type RootStackParamList = {
   ReportBuilder: ReportParams | undefined;
   ReportResult: ReportParams;
 
-  BookPickup: { vehicleId: string };
+  BookPickup: { vehicleId: string; boardSelection?: BoardSelection };
   EditPickup: { pickupId: string };
   PickupDetail: { pickupId: string };
 

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, differenceInMinutes, format, isSameYear, parseISO } from 'date-fns';
 import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 import type { TFunction } from 'i18next';
 
@@ -66,6 +66,16 @@ export class DateFormatter {
     }
     const isThisYear = isSameYear(this.toWallClock(instant), this.toWallClock(this.now));
     return formatDate(this.toWallClock(instant), isThisYear ? 'dayMonth' : 'dayMonthYear');
+  }
+
+  /** "2027-01-11", as the API takes a day. */
+  formatCalendarDate(instant: Instant): string {
+    return format(this.toWallClock(instant), 'yyyy-MM-dd');
+  }
+
+  /** Returns the start of a day such as "2027-01-11". */
+  parseCalendarDate(calendarDate: string): Date {
+    return this.fromWallClock(parseISO(calendarDate));
   }
 
   /** "Monday, 11 January" */

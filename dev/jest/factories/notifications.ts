@@ -14,6 +14,8 @@ export function buildNotification(overrides: Partial<NotificationDetail> = {}): 
     scheduledAt: FOLLOW_UP_TIME,
     leadId: generateUuid(),
     pickupId: null,
+    vehicleId: null,
+    stage: null,
     taskId: null,
     task: null,
     createdAt: '2026-06-15T09:55:00+05:30',

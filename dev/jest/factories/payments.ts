@@ -12,6 +12,7 @@ export function buildPayment(overrides: Partial<PaymentDetail> = {}): PaymentDet
     reference: '',
     recorder: buildUserReference('Kavita Rao'),
     createdAt: new Date().toISOString(),
+    paidAt: new Date().toISOString(),
     voider: null,
     voidedAt: null,
     voidReason: null,

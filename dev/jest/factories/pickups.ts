@@ -2,7 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { buildUserReference } from './users';
 import { buildLeadSubject } from './vehicles';
-import type { LocalitySummary, PickupDetail } from '../../../src/services/generated/api';
+import type { AssignedPickup, LocalitySummary, PickupDetail } from '../../../src/services/generated/api';
 
 export const LOCALITY: LocalitySummary = {
   id: 1,
@@ -11,7 +11,9 @@ export const LOCALITY: LocalitySummary = {
   lng: 77.09,
 };
 
-export function buildPickup(overrides: Partial<PickupDetail> = {}): PickupDetail {
+type Pickup = PickupDetail & AssignedPickup;
+
+export function buildPickup(overrides: Partial<Pickup> = {}): Pickup {
   return {
     id: generateUuid(),
     vehicleId: generateUuid(),
@@ -26,6 +28,12 @@ export function buildPickup(overrides: Partial<PickupDetail> = {}): PickupDetail
     street: '12 Mall Road',
     locality: LOCALITY,
     address: `12 Mall Road, ${LOCALITY.label}`,
+    area: 'Tilak Nagar',
+    secondPhone: null,
+    formattedSecondPhone: null,
+    instructions: '',
+    transportMethod: null,
+    createdAt: new Date().toISOString(),
     startedAt: null,
     finishedAt: null,
     failureReason: null,

@@ -39,6 +39,7 @@ function buildStageEntry(stage: Stage) {
     note: '',
     values: {},
     checklist: [],
+    handover: null,
     media: [],
   };
 }

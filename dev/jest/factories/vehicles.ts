@@ -30,6 +30,11 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     pickupId: null,
     chassisNo: null,
     engineNo: null,
+    scrappingCertificateNo: null,
+    weightKg: null,
+    yardPosition: null,
+    isDropOff: false,
+    leadNotes: '',
     certificateNo: null,
     creator: buildUserReference(),
     createdAt: new Date().toISOString(),
@@ -50,6 +55,8 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     canCorrectIdentity: false,
     canReplaceDocuments: true,
     canStrikeEvidence: false,
+    canSetYardPosition: false,
+    canShareReceipt: false,
     ...overrides,
   };
 }
@@ -63,6 +70,7 @@ export function buildOrderRecord(overrides: Partial<OrderRecordDetail> = {}): Or
     reason: 'Open loan',
     certificateNo: null,
     pricePaise: null,
+    yardPosition: null,
     changes: [],
     ...overrides,
   };

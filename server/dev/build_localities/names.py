@@ -30,22 +30,6 @@ DISTRICT_OVERRIDES = {
     "BENGALURU URBAN": "Bengaluru",
     "MUMBAI SUBURBAN": "Mumbai",
 }
-# Searchable, but not part of the label.
-DISTRICT_ALIASES = {
-    "Bengaluru": "Bangalore",
-    "Chennai": "Madras",
-    "Delhi": "New Delhi",
-    "Ernakulam": "Kochi",
-    "Gautam Buddha Nagar": "Greater Noida",
-    "Gurugram": "Gurgaon",
-    "Kamrup Metro": "Guwahati",
-    "Kolkata": "Calcutta",
-    "Mumbai": "Bombay",
-    "Mysuru": "Mysore",
-    "Prayagraj": "Allahabad",
-    "S.A.S Nagar": "Mohali",
-    "Vadodara": "Baroda",
-}
 
 
 def convert_to_proper_case(text: str) -> str:

@@ -4,8 +4,9 @@ from io import StringIO
 from typing import NamedTuple
 
 from dev.build_localities.coordinates import locate_offices
-from dev.build_localities.names import DISTRICT_ALIASES, format_district, format_name, is_delivery_center
+from dev.build_localities.names import format_district, format_name, is_delivery_center
 from dev.build_localities.offices import Office, fill_districts
+from scrapline.localities.districts import DISTRICT_ALIASES
 from scrapline.localities.terms import build_key
 
 # About 11 m.

@@ -29,7 +29,14 @@ async def seed_advance(
             note=generate_stage_note(context.random, stage),
             **generate_stage_fields(context.random, stage, vehicle.lead),
         )
-        await advance_stage(context.session, vehicle_id=vehicle.id, stage_move=stage_move, user=user, now=now)
+        await advance_stage(
+            context.session,
+            vehicle_id=vehicle.id,
+            stage_move=stage_move,
+            user=user,
+            timezone=context.settings.business_timezone,
+            now=now,
+        )
 
 
 async def seed_rollback(context: SeedContext, vehicle: SeededVehicle, stage: Stage, age_hours: float) -> None:

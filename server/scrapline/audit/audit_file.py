@@ -16,10 +16,9 @@ def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: d
     timezone = settings.business_timezone
     registration_number = vehicle.lead.registration_number or ""
     document = Document()
-    document.set_title(join_details("Vehicle audit file", registration_number))
-    document.set_author(settings.business_name)
-    document.set_creator("Scrapline")
-    document.set_creation_date(now)
+    document.set_properties(
+        join_details("Vehicle audit file", registration_number), settings.business_name, now
+    )
 
     photos = PhotoWriter(document, vehicle, settings.media_directory)
     write_summary(document, vehicle, settings)

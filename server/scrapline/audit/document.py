@@ -1,6 +1,7 @@
-"""Layout parts of the audit file. All text passes through `prepare_text`."""
+"""Layout parts of the audit file and the receipt. All text passes through `prepare_text`."""
 
 from collections.abc import Iterable, Sequence
+from datetime import datetime
 
 from fpdf import FPDF
 
@@ -35,6 +36,12 @@ class Document(FPDF):
         # The default alias would replace "{nb}" in users' text with the page count.
         self.alias_nb_pages("")
         self.add_page()
+
+    def set_properties(self, title: str, author: str, created_at: datetime) -> None:
+        self.set_title(title)
+        self.set_author(author)
+        self.set_creator("Scrapline")
+        self.set_creation_date(created_at)
 
     def prepare_text(self, text: str, style: TextStyle) -> str:
         """Select the fonts and colour for `text`, and return it in printable form."""

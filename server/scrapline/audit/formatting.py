@@ -5,7 +5,7 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from scrapline.core.schemas import PAISE_PER_RUPEE
-from scrapline.models import Fuel, MediaCategory, PaymentMethod, Vehicle
+from scrapline.models import Fuel, Lead, MediaCategory, PaymentMethod, Vehicle
 from scrapline.reports.labels import format_label
 from scrapline.vehicles.evidence import FieldValues
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
@@ -54,14 +54,23 @@ def format_registration(registration_number: str) -> str:
     return " ".join(filter(None, match.groups())) if match else registration_number
 
 
+def format_date(instant: datetime, timezone: ZoneInfo) -> str:
+    local_time = instant.astimezone(timezone)
+    return f"{local_time.day} {local_time:%b %Y}"
+
+
 def format_time(instant: datetime, timezone: ZoneInfo) -> str:
     local_time = instant.astimezone(timezone)
     period = "am" if local_time.hour < 12 else "pm"
-    return f"{local_time.day} {local_time:%b %Y}, {local_time.hour % 12 or 12}:{local_time:%M} {period}"
+    return f"{format_date(instant, timezone)}, {local_time.hour % 12 or 12}:{local_time:%M} {period}"
 
 
 def join_details(*details: object) -> str:
     return " · ".join(str(detail) for detail in details if detail)
+
+
+def format_vehicle_description(lead: Lead) -> str:
+    return join_details(f"{lead.make} {lead.model}".strip(), lead.year, lead.fuel and format_term(lead.fuel))
 
 
 def format_status(vehicle: Vehicle) -> str:

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from scrapline.audit import styles
 from scrapline.audit.document import Document, Fields
 from scrapline.audit.formatting import format_term, format_time, format_values, join_details
+from scrapline.audit.handover import draw_signature, list_handover_fields
 from scrapline.audit.photos import PhotoWriter
 from scrapline.models import EvidenceAddition, StageRecord, StageRecordKind, Vehicle
 from scrapline.vehicles.evidence import get_effective_evidence, read_field_values
@@ -69,10 +70,12 @@ def write_stage_records(
             [
                 *list_author_fields(record, timezone),
                 *list_evidence_fields(record),
+                *list_handover_fields(record),
                 ("Withdrawn", ", ".join(map(photos.format_name, record.superseded_media_ids))),
                 ("Note" if record.kind == StageRecordKind.ADVANCE else "Reason", record.note),
             ]
         )
+        draw_signature(document, record.signature)
         photos.write_grid(record.media_ids)
 
 

@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 from scrapline.audit import styles
 from scrapline.audit.document import Document, Fields
 from scrapline.audit.formatting import (
+    format_date,
     format_registration,
     format_rupees,
     format_term,
@@ -13,7 +14,7 @@ from scrapline.audit.formatting import (
 )
 from scrapline.config import Settings
 from scrapline.core.phones import format_phone
-from scrapline.models import OrderRecord, OrderRecordKind, Payment, RecordedField, Vehicle
+from scrapline.models import PRICE_RECORD_KINDS, OrderRecord, OrderRecordKind, Payment, RecordedField, Vehicle
 
 ORDER_RECORD_BANNERS = {
     OrderRecordKind.HOLD: ("Put on hold", styles.DANGER),
@@ -23,6 +24,10 @@ ORDER_RECORD_BANNERS = {
     OrderRecordKind.CANCELLATION: ("Order cancelled", styles.DANGER),
     OrderRecordKind.DEPOSIT_CERTIFICATE: ("Certificate of Deposit", styles.NEUTRAL),
     OrderRecordKind.AGREED_PRICE: ("Agreed price", styles.NEUTRAL),
+    OrderRecordKind.HANDOVER_PRICE: ("Price lowered at handover", styles.WARNING),
+    OrderRecordKind.UNAPPLIED_HANDOVER_PRICE: ("Price proposed at handover, not applied", styles.WARNING),
+    OrderRecordKind.DROP_OFF: ("Customer brings the vehicle", styles.NEUTRAL),
+    OrderRecordKind.YARD_POSITION: ("Moved within the yard", styles.NEUTRAL),
     OrderRecordKind.DETAILS_CHANGE: ("Details changed", styles.NEUTRAL),
     OrderRecordKind.IDENTITY_CORRECTION: ("Vehicle details corrected", styles.WARNING),
     OrderRecordKind.EVIDENCE_STRIKE: ("Additional evidence struck out", styles.WARNING),
@@ -60,7 +65,9 @@ def list_order_record_fields(record: OrderRecord, settings: Settings) -> Fields:
         yield f"{label} after", format_field_value(field, change["new_value"], settings.phone_region)
     if record.kind == OrderRecordKind.DEPOSIT_CERTIFICATE:
         yield "Number", record.certificate_no or "Cleared"
-    if record.kind == OrderRecordKind.AGREED_PRICE:
+    if record.kind == OrderRecordKind.YARD_POSITION:
+        yield "Yard position", record.yard_position or "Cleared"
+    if record.kind in PRICE_RECORD_KINDS:
         yield "Price", "Cleared" if record.price_paise is None else format_rupees(record.price_paise)
     yield "Reason", record.reason
 
@@ -68,6 +75,7 @@ def list_order_record_fields(record: OrderRecord, settings: Settings) -> Fields:
 def list_payment_fields(payment: Payment, timezone: ZoneInfo) -> Fields:
     yield "Recorded by", payment.recorder.name
     yield "Time", format_time(payment.created_at, timezone)
+    yield "Paid on", format_date(payment.backdated_to, timezone) if payment.backdated_to else None
     yield "Reference", payment.reference
     if payment.voider and payment.voided_at:
         yield "Voided by", join_details(payment.voider.name, format_time(payment.voided_at, timezone))

@@ -33,7 +33,9 @@ TIME_COLUMNS = {
 WEIGHT_HEADING = "Weight (kg)"
 PRICE_HEADING = "Agreed price (₹)"
 PAID_HEADING = "Paid (₹)"
-IDENTIFIER_FIELDS = [field for field in StageField if field != StageField.WEIGHT_KG]
+IDENTIFIER_FIELDS = [
+    field for field in StageField if field not in (StageField.WEIGHT_KG, StageField.YARD_POSITION)
+]
 HEADINGS = [
     "Registration",
     "Customer",

@@ -11,7 +11,7 @@ from scrapline.audit.formatting import (
     format_term,
     format_time,
     format_values,
-    join_details,
+    format_vehicle_description,
 )
 from scrapline.config import Settings
 from scrapline.core.phones import format_phone
@@ -29,14 +29,14 @@ PLATE_STRIPE_WIDTH = 5
 PLATE_PADDING = 4
 
 
-def write_title(document: Document, business_name: str) -> None:
+def write_title(document: Document, business_name: str, subtitle: str) -> None:
     name_height = document.measure_height(business_name, styles.TITLE, document.epw)
     height = name_height + styles.SUBTITLE.line_height + 2 * TITLE_PADDING
     document.fill_rectangle(styles.NAVY, 0, 0, document.w, height)
     document.fill_rectangle(styles.GOLD, 0, height, document.w, 1.2)
     document.set_y(TITLE_PADDING)
     document.write_text(business_name, styles.TITLE)
-    document.write_text("Vehicle audit file", styles.SUBTITLE)
+    document.write_text(subtitle, styles.SUBTITLE)
     document.set_y(height + 9)
 
 
@@ -75,7 +75,7 @@ def write_stage_table(document: Document, vehicle: Vehicle, timezone: ZoneInfo) 
 
 def write_summary(document: Document, vehicle: Vehicle, settings: Settings) -> None:
     lead, price_paise = vehicle.lead, vehicle.agreed_price_paise
-    write_title(document, settings.business_name)
+    write_title(document, settings.business_name, "Vehicle audit file")
     draw_number_plate(document, format_registration(lead.registration_number or "No registration"))
     document.write_text(DISCLAIMER, styles.FOOTNOTE)
     if vehicle.is_held:
@@ -85,11 +85,10 @@ def write_summary(document: Document, vehicle: Vehicle, settings: Settings) -> N
     if vehicle.find_last_order_record(OrderRecordKind.IDENTITY_CORRECTION):
         document.write_banner("Details were corrected: see Holds and order changes", styles.WARNING)
 
-    make_and_model = f"{lead.make} {lead.model}".strip()
     document.write_heading("Summary")
     document.write_fields(
         [
-            ("Vehicle", join_details(make_and_model, lead.year, lead.fuel and format_term(lead.fuel))),
+            ("Vehicle", format_vehicle_description(lead)),
             (
                 "Registration",
                 "Never registered. The number above is the chassis number." if lead.is_unregistered else None,

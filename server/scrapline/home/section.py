@@ -1,6 +1,6 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any, Generic, TypeVar
 from zoneinfo import ZoneInfo
 
@@ -10,6 +10,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from scrapline.core.pagination import Page, PageQuery, fetch_page
 from scrapline.models import User
+from scrapline.pickups.slots import get_day_start
 
 ItemT = TypeVar("ItemT")
 
@@ -21,9 +22,16 @@ class SectionContext:
     timezone: ZoneInfo
 
     @property
+    def today(self) -> date:
+        return self.now.astimezone(self.timezone).date()
+
+    @property
+    def day_start(self) -> datetime:
+        return get_day_start(self.today, self.timezone)
+
+    @property
     def day_end(self) -> datetime:
-        tomorrow = self.now.astimezone(self.timezone).date() + timedelta(days=1)
-        return datetime.combine(tomorrow, time(), self.timezone)
+        return get_day_start(self.today + timedelta(days=1), self.timezone)
 
 
 @dataclass(frozen=True)

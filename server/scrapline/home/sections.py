@@ -52,6 +52,7 @@ def build_assigned_pickup(pickup: Pickup, vehicle: Vehicle) -> AssignedPickup:
         lead_id=vehicle.lead_id,
         subject=vehicle.lead,
         phone=vehicle.lead.phone,
+        second_phone=vehicle.lead.second_phone,
         hold_reason=vehicle.hold_reason,
         reported_collector_name=vehicle.reported_collector_name,
     )
@@ -91,7 +92,9 @@ def get_vehicle_queue(role: Role) -> VehicleQueue:
 def build_vehicle_filter(user: User, now: datetime) -> ColumnElement[bool]:
     can_advance = and_(UNCANCELLED_VEHICLE_FILTER, ~HELD_VEHICLE_FILTER)
     # A vehicle whose pickup failed appears as a rebooking task instead.
-    is_unbooked = and_(Vehicle.stage == Stage.PICKUP_SCHEDULED, can_advance, ~Vehicle.pickups.any())
+    is_unbooked = and_(
+        Vehicle.stage == Stage.PICKUP_SCHEDULED, can_advance, ~Vehicle.is_drop_off, ~Vehicle.pickups.any()
+    )
     is_responsible = or_(Vehicle.creator_id == user.id, Vehicle.lead.has(Lead.owner_id == user.id))
     match get_vehicle_queue(user.role):
         case VehicleQueue.ATTENTION:
@@ -106,7 +109,10 @@ def build_vehicle_filter(user: User, now: datetime) -> ColumnElement[bool]:
                 for stage, next_stage in NEXT_STAGES.items()
                 if user.role in STAGE_DEFINITIONS[next_stage].roles
             ]
-            return can_advance & build_enum_filter(Vehicle.stage, stages)
+            is_waiting = build_enum_filter(Vehicle.stage, stages)
+            if user.role == Role.YARD:
+                is_waiting |= build_enum_filter(Vehicle.stage, [Stage.PICKUP_SCHEDULED]) & Vehicle.is_drop_off
+            return can_advance & is_waiting
 
 
 def build_vehicle_section(context: SectionContext) -> Section[VehicleSummary]:

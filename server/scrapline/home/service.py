@@ -5,9 +5,11 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES
 from scrapline.home import sections
 from scrapline.home.schemas import Home, SectionName
 from scrapline.home.section import Section, SectionContext
+from scrapline.home.today import get_day_figures, get_pickup_progress, list_finished_pickups
 from scrapline.models import HELD_VEHICLE_FILTER, Role, Vehicle
 
 SECTION_ORDERS: dict[Role, list[SectionName]] = {
@@ -15,7 +17,7 @@ SECTION_ORDERS: dict[Role, list[SectionName]] = {
     Role.AGENT: ["pickups", "tasks", "mentions", "followUps"],
     Role.YARD: ["vehicles", "tasks", "mentions", "followUps"],
     Role.COMPLIANCE: ["vehicles", "tasks", "mentions", "followUps"],
-    Role.MANAGER: ["teamTasks", "tasks", "mentions", "vehicles", "followUps"],
+    Role.MANAGER: ["tasks", "teamTasks", "mentions", "vehicles", "followUps"],
     Role.ADMIN: ["tasks", "teamTasks", "mentions", "vehicles", "followUps"],
 }
 
@@ -38,7 +40,8 @@ SECTION_BUILDERS: dict[SectionName, Callable[[SectionContext], Section[Any]]] = 
 
 async def get_home(session: AsyncSession, context: SectionContext) -> Home:
     """Count all of the role's sections in one query, then load only those that have rows."""
-    section_order = SECTION_ORDERS[context.user.role]
+    role = context.user.role
+    section_order = SECTION_ORDERS[role]
     sections_by_name = {name: SECTION_BUILDERS[name](context) for name in section_order}
     count_subqueries = [section.build_count_subquery() for section in sections_by_name.values()]
     result = await session.execute(select(HOLD_REASONS_SUBQUERY, *count_subqueries))
@@ -52,7 +55,10 @@ async def get_home(session: AsyncSession, context: SectionContext) -> Home:
         {
             "sectionOrder": section_order,
             "counts": counts,
-            "vehicleQueue": sections.get_vehicle_queue(context.user.role),
+            "vehicleQueue": sections.get_vehicle_queue(role),
+            "dayFigures": await get_day_figures(session, context) if role in MANAGEMENT_ROLES else None,
+            "pickupProgress": await get_pickup_progress(session, context) if role in SALES_ROLES else None,
+            "finishedPickups": await list_finished_pickups(session, context) if role == Role.AGENT else [],
             "holdReasons": hold_reasons or {},
             **previews,
         },

@@ -3,7 +3,7 @@
 import re
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Executable, and_, func, or_, select, union
+from sqlalchemy import ColumnElement, Executable, and_, case, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.database import force_custom_plans
@@ -102,3 +102,21 @@ async def find_similar_names(session: AsyncSession, term: LocalityTerm, yard: Po
             .limit(CANDIDATE_LIMIT)
         )
     return await fetch_candidates(session, union(*queries)) if queries else []
+
+
+async def find_district_localities(
+    session: AsyncSession, term: LocalityTerm, district_key: str, city_keys: list[str]
+) -> list[Candidate]:
+    """Return the district's localities whose names resemble `term` most. Its city ranks as a weak match."""
+    name_key = re.sub("|".join(map(re.escape, city_keys)), "", term.key)
+    similarity = case(
+        (Locality.name_key.in_(city_keys), SIMILARITY_THRESHOLD),
+        else_=func.similarity(Locality.name_key, name_key),
+    )
+    query = (
+        select(*COLUMNS, similarity)
+        .where(Locality.district_key == district_key)
+        .order_by(similarity.desc(), Locality.id)
+        .limit(CANDIDATE_LIMIT)
+    )
+    return await fetch_candidates(session, query)

@@ -2,6 +2,7 @@ import math
 from typing import NamedTuple
 
 KM_PER_DEGREE = 111.2
+NEARBY_DISTANCE_KM = 100
 
 
 class Point(NamedTuple):

@@ -3,17 +3,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.localities.candidates import (
     Candidate,
     configure_search,
+    find_district_localities,
     find_literal_matches,
     find_nearest_localities,
     find_similar_names,
 )
-from scrapline.localities.distance import Point, compute_distance_km
+from scrapline.localities.distance import NEARBY_DISTANCE_KM, Point, compute_distance_km
+from scrapline.localities.districts import find_named_district, list_city_keys
 from scrapline.localities.ranking import rank_candidates
 from scrapline.localities.schemas import LocalitySummary
 from scrapline.localities.terms import LocalityTerm, parse_term
 
 MAX_RESULT_COUNT = 20
-NEARBY_DISTANCE_KM = 100
 
 
 def has_sufficient_matches(candidates: list[Candidate], term: LocalityTerm, yard: Point) -> bool:
@@ -30,13 +31,29 @@ def has_sufficient_matches(candidates: list[Candidate], term: LocalityTerm, yard
     )
 
 
-async def find_candidates(session: AsyncSession, term: LocalityTerm, yard: Point) -> list[Candidate]:
+async def find_approximate_matches(
+    session: AsyncSession, search: str, term: LocalityTerm, yard: Point
+) -> list[Candidate]:
+    """Return the localities with a similar name. If `search` names a district, only that district's."""
+    candidates = await find_similar_names(session, term, yard)
+    district_key = await find_named_district(session, search, yard)
+    if district_key is None:
+        return candidates
+    return [
+        *(candidate for candidate in candidates if candidate.district_key == district_key),
+        *await find_district_localities(session, term, district_key, list_city_keys(district_key)),
+    ]
+
+
+async def find_candidates(
+    session: AsyncSession, search: str, term: LocalityTerm, yard: Point
+) -> list[Candidate]:
     if not term.words and not term.pin_prefix:
         return await find_nearest_localities(session, yard)
     await configure_search(session)
     candidates = await find_literal_matches(session, term, yard)
     if not has_sufficient_matches(candidates, term, yard):
-        candidates += await find_similar_names(session, term, yard)
+        candidates += await find_approximate_matches(session, search, term, yard)
     # Among duplicates, the last one has the highest similarity and is kept.
     candidates.sort(key=lambda candidate: candidate.similarity)
     return list({candidate.id: candidate for candidate in candidates}.values())
@@ -44,5 +61,5 @@ async def find_candidates(session: AsyncSession, term: LocalityTerm, yard: Point
 
 async def search_localities(session: AsyncSession, *, search: str, yard: Point) -> list[LocalitySummary]:
     term = parse_term(search)
-    ranked_candidates = rank_candidates(await find_candidates(session, term, yard), term, yard)
+    ranked_candidates = rank_candidates(await find_candidates(session, search, term, yard), term, yard)
     return [LocalitySummary.model_validate(candidate) for candidate in ranked_candidates[:MAX_RESULT_COUNT]]

@@ -26,8 +26,10 @@ from scrapline.models.locality import Locality
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.order_record import (
+    APPLIED_PRICE_KINDS,
     CONTACT_FIELDS,
     IDENTITY_FIELDS,
+    PRICE_RECORD_KINDS,
     FieldChange,
     OrderRecord,
     OrderRecordKind,
@@ -41,10 +43,11 @@ from scrapline.models.pickup import (
     Pickup,
     PickupSlot,
     PickupStatus,
+    TransportMethod,
 )
 from scrapline.models.rate_limit_counter import RateLimitCounter
 from scrapline.models.saved_report import Grouping, SavedReport
-from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord, StageRecordKind
+from scrapline.models.stage_record import IN_PROCESS_STAGES, MissingPart, Stage, StageRecord, StageRecordKind
 from scrapline.models.task import (
     UNFINISHED_TASK_FILTER,
     UNFINISHED_TASK_STATUSES,

@@ -18,6 +18,7 @@ class MediaCategory(StrEnum):
     REGISTRATION_DOCUMENT = auto()
     OWNER_ID = auto()
     OWNERSHIP_PROOF = auto()
+    CHASSIS_NUMBER = auto()
     DEPOLLUTION = auto()
     DISMANTLING = auto()
     OTHER = auto()

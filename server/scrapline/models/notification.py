@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from scrapline.models.base import Base, Entity, build_digits_index
+from scrapline.models.stage_record import Stage
 
 
 class NotificationKind(StrEnum):
@@ -16,6 +17,8 @@ class NotificationKind(StrEnum):
     PICKUP_HELD = auto()
     PICKUP_RELEASED = auto()
     COLLECTION_REPORTED = auto()
+    PRICE_LOWERED = auto()
+    HAND_OFF = auto()
     FOLLOW_UP_DUE = auto()
     LEAD_ASSIGNED = auto()
     LEAD_UNASSIGNED = auto()
@@ -61,6 +64,9 @@ class Notification(Entity):
     scheduled_at: Mapped[datetime | None]
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"), index=True)
     pickup_id: Mapped[UUID | None] = mapped_column(ForeignKey("pickups.id"))
+    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
+    # The stage that the vehicle had reached.
+    stage: Mapped[Stage | None]
     task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"), index=True)
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"), index=True)
     created_at: Mapped[datetime]

@@ -21,6 +21,12 @@ class OrderRecordKind(StrEnum):
     CANCELLATION = auto()
     DEPOSIT_CERTIFICATE = auto()
     AGREED_PRICE = auto()
+    # A lower price that the collector agreed with the seller.
+    HANDOVER_PRICE = auto()
+    # The same, but the office had changed the price or had paid more, so its price stands.
+    UNAPPLIED_HANDOVER_PRICE = auto()
+    DROP_OFF = auto()
+    YARD_POSITION = auto()
     DETAILS_CHANGE = auto()
     IDENTITY_CORRECTION = auto()
     EVIDENCE_STRIKE = auto()
@@ -30,6 +36,8 @@ class OrderRecordKind(StrEnum):
 
 HOLD_KINDS = (OrderRecordKind.HOLD, OrderRecordKind.INHERITED_HOLD)
 HOLD_END_KINDS = (OrderRecordKind.RELEASE, OrderRecordKind.HOLD_TRANSFER)
+APPLIED_PRICE_KINDS = (OrderRecordKind.AGREED_PRICE, OrderRecordKind.HANDOVER_PRICE)
+PRICE_RECORD_KINDS = (*APPLIED_PRICE_KINDS, OrderRecordKind.UNAPPLIED_HANDOVER_PRICE)
 
 
 class RecordedField(StrEnum):
@@ -76,6 +84,7 @@ class OrderRecord(Entity):
     reason: Mapped[str] = mapped_column(default="")
     # In a record of the matching kind, NULL removes the value.
     certificate_no: Mapped[str | None]
+    yard_position: Mapped[str | None]
     price_paise: Mapped[int | None] = mapped_column(BigInteger)
     changes: Mapped[list[FieldChange]] = mapped_column(JSONB, default=list, server_default="[]")
     evidence_addition_id: Mapped[UUID | None] = mapped_column(ForeignKey("evidence_additions.id"))

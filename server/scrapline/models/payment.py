@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
@@ -29,7 +29,12 @@ class Payment(Entity):
     method: Mapped[PaymentMethod]
     reference: Mapped[str]
     recorder_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    created_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime]
+    # Noon of the day on which the payment was made, if that day precedes `created_at`.
+    backdated_to: Mapped[datetime | None]
+    paid_at: Mapped[datetime] = mapped_column(
+        Computed("coalesce(backdated_to, created_at)", persisted=True), index=True
+    )
     voided_at: Mapped[datetime | None]
     voider_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     void_reason: Mapped[str | None]

@@ -25,6 +25,14 @@ class PickupStatus(StrEnum):
     CANCELLED = auto()
 
 
+class TransportMethod(StrEnum):
+    """How the vehicle gets to the yard."""
+
+    DRIVE = auto()
+    TOW = auto()
+    CRANE = auto()
+
+
 OPEN_PICKUP_STATUSES = (PickupStatus.SCHEDULED, PickupStatus.EN_ROUTE)
 # `uq_pickups_current_attempt` allows a vehicle one pickup with any of these.
 CURRENT_PICKUP_STATUSES = (*OPEN_PICKUP_STATUSES, PickupStatus.COLLECTED)
@@ -49,10 +57,12 @@ class Pickup(Entity):
 
     vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
     agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    scheduled_at: Mapped[datetime]
+    scheduled_at: Mapped[datetime] = mapped_column(index=True)
     slot: Mapped[PickupSlot]
     street: Mapped[str]
     locality_id: Mapped[int] = mapped_column(ForeignKey("localities.id"))
+    instructions: Mapped[str] = mapped_column(default="", server_default="")
+    transport_method: Mapped[TransportMethod | None]
     status: Mapped[PickupStatus]
     started_at: Mapped[datetime | None]
     start_lat: Mapped[float | None]
@@ -80,6 +90,11 @@ class Pickup(Entity):
     @property
     def address(self) -> str:
         return f"{self.street}, {self.locality.label}"
+
+    @property
+    def area(self) -> str:
+        """The locality's name, without its district and PIN code."""
+        return self.locality.label.rpartition(", ")[0]
 
     def was_assigned_to(self, user: User) -> bool:
         return user.id in (self.agent_id, *self.former_agent_ids)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Uuid
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -33,6 +33,13 @@ class StageRecordKind(StrEnum):
     CORRECTION = auto()
 
 
+class MissingPart(StrEnum):
+    BATTERY = auto()
+    CATALYST = auto()
+    WHEELS = auto()
+    ENGINE = auto()
+
+
 class StageRecord(Entity):
     """Append-only: a trigger rejects UPDATE and DELETE. A rollback's `stage` is the stage returned to."""
 
@@ -58,6 +65,7 @@ class StageRecord(Entity):
     media_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     superseded_media_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     weight_kg: Mapped[float | None]
+    yard_position: Mapped[str | None]
     chassis_no: Mapped[str | None]
     engine_no: Mapped[str | None]
     certificate_no: Mapped[str | None]
@@ -66,6 +74,10 @@ class StageRecord(Entity):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     accuracy_meters: Mapped[float | None]
+    # Only a collection has a handover. `signature` is an SVG path.
+    missing_parts: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
+    handed_over_by: Mapped[str] = mapped_column(default="", server_default="")
+    signature: Mapped[str] = mapped_column(default="", server_default="")
     note: Mapped[str]
     occurred_at: Mapped[datetime]
     received_at: Mapped[datetime]

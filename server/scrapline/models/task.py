@@ -18,6 +18,7 @@ class TaskKind(StrEnum):
     FOLLOW_UP = auto()
     PICKUP = auto()
     REBOOKING = auto()
+    PRICE_REVIEW = auto()
 
 
 class TaskPriority(StrEnum):
@@ -78,7 +79,7 @@ class Task(Entity):
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # NULL for a follow-up or rebooking task, which no user assigned.
+    # NULL for a follow-up, a rebooking or a price review, which no user assigned.
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="SET NULL"), index=True)
     # Set when the lead is deleted, so that erasing its customer still finds the task.

@@ -58,6 +58,8 @@ class Vehicle(Entity):
     stage_entered_at: Mapped[datetime]
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
+    # True if the customer brings the vehicle, so that the yard records its collection without a pickup.
+    is_drop_off: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     # `update_derived_columns` computes these and the stage from the records, for constraints and lists.
     certificate_key: Mapped[str | None] = mapped_column(unique=True)
@@ -72,6 +74,7 @@ class Vehicle(Entity):
     yard_received_at: Mapped[datetime | None]
     yard_receiver_id: Mapped[UUID | None]
     weight_kg: Mapped[float | None]
+    yard_position: Mapped[str | None]
     certified_at: Mapped[datetime | None]
     certifier_id: Mapped[UUID | None]
     closed_at: Mapped[datetime | None]

@@ -11,6 +11,8 @@ PUSH_TITLES = {
     NotificationKind.PICKUP_HELD: "Do not collect",
     NotificationKind.PICKUP_RELEASED: "Pickup can go ahead",
     NotificationKind.COLLECTION_REPORTED: "Vehicle already collected",
+    NotificationKind.PRICE_LOWERED: "Price lowered at handover",
+    NotificationKind.HAND_OFF: "Vehicle update",
     NotificationKind.FOLLOW_UP_DUE: "Follow-up due",
     NotificationKind.LEAD_ASSIGNED: "New lead for you",
     NotificationKind.LEAD_UNASSIGNED: "Lead no longer yours",
@@ -32,6 +34,7 @@ TASK_TITLE_PREFIXES = {
     TaskKind.FOLLOW_UP: "Follow up with ",
     TaskKind.PICKUP: "Pick up ",
     TaskKind.REBOOKING: "Rebook pickup for ",
+    TaskKind.PRICE_REVIEW: "Settle the price of ",
 }
 
 

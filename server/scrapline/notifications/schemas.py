@@ -8,7 +8,7 @@ from pydantic import Field
 from scrapline.core.pagination import Page
 from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.core.task_names import TaskName
-from scrapline.models import NotificationKind
+from scrapline.models import NotificationKind, Stage
 
 MAX_PENDING_PUSHES = 100
 
@@ -24,6 +24,8 @@ class NotificationDetail(ApiModel):
     scheduled_at: datetime | None
     lead_id: UUID | None
     pickup_id: UUID | None
+    vehicle_id: UUID | None
+    stage: Stage | None = Field(description="The stage that the vehicle had reached.")
     task_id: UUID | None
     task: TaskName | None = Field(description="Its `title` equals `subject`.")
     created_at: datetime
@@ -36,14 +38,14 @@ class NotificationPage(Page[NotificationDetail]):
 
 class UnreadSummary(ApiModel):
     unread_count: int
-    item_ids: list[UUID] = Field(description="The leads, pickups and tasks that have an unread notification.")
+    item_ids: list[UUID] = Field(description="The items that have an unread notification.")
 
 
 class ReadSelection(RequestModel):
     """Each field narrows the selection. Without any, it is the whole inbox."""
 
     notification_id: UUID | None = None
-    item_id: UUID | None = Field(default=None, description="A lead, pickup or task.")
+    item_id: UUID | None = Field(default=None, description="A lead, pickup, vehicle or task.")
 
 
 class PushAcknowledgement(RequestModel):
@@ -59,6 +61,7 @@ SettingKind = Literal[
     NotificationKind.PICKUP_RESCHEDULED,
     NotificationKind.PICKUP_UNASSIGNED,
     NotificationKind.PICKUP_CANCELLED,
+    NotificationKind.HAND_OFF,
     NotificationKind.FOLLOW_UP_DUE,
     NotificationKind.LEAD_ASSIGNED,
     NotificationKind.MENTION,

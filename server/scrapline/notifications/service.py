@@ -6,18 +6,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.models import Notification, NotificationKind, PushStatus, User
 from scrapline.notifications.schemas import ReadSelection
-from scrapline.realtime.events import Audience, InboxChangedEvent, publish_event
+from scrapline.realtime.events import Audience, InboxChangedEvent, publish_events
 
 MAX_DETAIL_LENGTH = 200
-NOTIFICATION_ITEM_ID = func.coalesce(Notification.lead_id, Notification.pickup_id, Notification.task_id)
+NOTIFICATION_ITEM_ID = func.coalesce(
+    Notification.lead_id, Notification.pickup_id, Notification.task_id, Notification.vehicle_id
+)
 
 
 def truncate_detail(detail: str) -> str:
     return detail if len(detail) <= MAX_DETAIL_LENGTH else f"{detail[: MAX_DETAIL_LENGTH - 1]}…"
 
 
-async def publish_inbox_changed(session: AsyncSession, user_id: UUID) -> None:
-    await publish_event(session, InboxChangedEvent(), Audience(user_ids=[user_id]))
+async def publish_inbox_changed(session: AsyncSession, *user_ids: UUID) -> None:
+    # Each user gets their own event, because PostgreSQL limits the size of a payload.
+    if events := [(InboxChangedEvent(), Audience(user_ids=[user_id])) for user_id in user_ids]:
+        await publish_events(session, *events)
 
 
 async def notify_user(

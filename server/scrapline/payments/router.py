@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from scrapline.auth.dependencies import CurrentUser
-from scrapline.dependencies import CurrentTime, DatabaseSession
+from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.payments import queries, service
 from scrapline.payments.schemas import PaymentCreate, PaymentVoid, PriceUpdate, VehiclePayments
@@ -34,10 +34,16 @@ async def record_payment(
     payment_create: PaymentCreate,
     session: DatabaseSession,
     user: CurrentUser,
+    settings: AppSettings,
     now: CurrentTime,
 ) -> VehiclePayments | WriteReceipt:
     await service.record_payment(
-        session, vehicle_id=vehicle_id, payment_create=payment_create, user=user, now=now
+        session,
+        vehicle_id=vehicle_id,
+        payment_create=payment_create,
+        user=user,
+        timezone=settings.business_timezone,
+        now=now,
     )
     return await get_detail_or_receipt(
         payment_create, queries.get_vehicle_payments(session, vehicle_id, user)

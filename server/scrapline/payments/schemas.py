@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from scrapline.core.schemas import MAX_AMOUNT_PAISE, ApiModel, Paise, Reason
+from scrapline.core.schemas import MAX_AMOUNT_PAISE, ApiModel, CalendarDate, Paise, Reason
 from scrapline.idempotency import IdempotentWrite
 from scrapline.leads.schemas import LeadSubject
 from scrapline.models import PaymentMethod
@@ -19,6 +19,7 @@ class PaymentCreate(IdempotentWrite):
     amount_paise: int = Field(strict=True, ge=1, le=MAX_AMOUNT_PAISE)
     method: PaymentMethod
     reference: str = Field(default="", max_length=50)
+    paid_on: CalendarDate | None = Field(default=None, description="Default: today. Never a later day.")
 
 
 class PaymentVoid(IdempotentWrite):
@@ -32,6 +33,7 @@ class PaymentDetail(ApiModel):
     reference: str
     recorder: UserReference
     created_at: datetime
+    paid_at: datetime = Field(description="`createdAt`, or noon of an earlier day on which it was made.")
     voider: UserReference | None
     voided_at: datetime | None
     void_reason: str | None

@@ -1,13 +1,14 @@
 """Every write holds the vehicle's row lock, which keeps `Vehicle.paid_paise` equal to its payments' sum."""
 
-from datetime import datetime
+from datetime import date, datetime, time
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
-from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.core.text import compact_identifier
 from scrapline.core.vehicle_locks import require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
@@ -15,9 +16,11 @@ from scrapline.models import OrderRecord, OrderRecordKind, Payment, User, Vehicl
 from scrapline.payments.schemas import PaymentCreate, PaymentVoid, PriceUpdate
 from scrapline.pickups.loading import lock_vehicle_with_pickups
 from scrapline.realtime.events import Audience, VehicleStageEvent, publish_event
+from scrapline.tasks.automatic_tasks import complete_tasks
 from scrapline.vehicles.access import PAYER_ROLES, can_set_price
 from scrapline.vehicles.balance import get_due_paise
 from scrapline.vehicles.derived_columns import update_derived_columns
+from scrapline.vehicles.handovers import build_price_review_filter
 from scrapline.vehicles.loading import lock_vehicle_with_records
 
 
@@ -38,6 +41,7 @@ async def set_agreed_price(
     if not can_set_price(user, vehicle):
         message = f"role={user.role} may not change the price after collection or payment"
         raise ForbiddenError(ErrorCode.FORBIDDEN, message)
+    await complete_tasks(session, build_price_review_filter(vehicle_id), now)
     price_paise = price_update.agreed_price_paise
     if price_paise == vehicle.agreed_price_paise:
         return
@@ -62,8 +66,25 @@ async def require_unused_reference(session: AsyncSession, vehicle_id: UUID, refe
         raise ConflictError(ErrorCode.PAYMENT_ALREADY_RECORDED, message)
 
 
+def get_backdated_time(paid_on: date | None, timezone: ZoneInfo, now: datetime) -> datetime | None:
+    """Return noon of `paid_on`, or None for today. Raise InvalidInputError for a later day."""
+    today = now.astimezone(timezone).date()
+    if paid_on is None or paid_on == today:
+        return None
+    if paid_on > today:
+        message = f"paidOn={paid_on} is after today={today}"
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message, invalid_fields=["paidOn"])
+    return datetime.combine(paid_on, time(12), timezone)
+
+
 async def record_payment(
-    session: AsyncSession, *, vehicle_id: UUID, payment_create: PaymentCreate, user: User, now: datetime
+    session: AsyncSession,
+    *,
+    vehicle_id: UUID,
+    payment_create: PaymentCreate,
+    user: User,
+    timezone: ZoneInfo,
+    now: datetime,
 ) -> None:
     if not await claim_write_id(session, payment_create, "record_payment", target_id=vehicle_id, user=user):
         return
@@ -77,7 +98,13 @@ async def record_payment(
         raise ConflictError(ErrorCode.AMOUNT_EXCEEDS_BALANCE, message)
 
     vehicle.paid_paise += payment_create.amount_paise
-    session.add(Payment(**dict(payment_create), vehicle_id=vehicle_id, recorder_id=user.id, created_at=now))
+    values = dict(payment_create)
+    backdated_to = get_backdated_time(values.pop("paid_on"), timezone, now)
+    session.add(
+        Payment(
+            **values, vehicle_id=vehicle_id, recorder_id=user.id, created_at=now, backdated_to=backdated_to
+        )
+    )
     await publish_balance_changed(session, vehicle)
 
 

@@ -23,6 +23,7 @@ from scrapline.models import (
     Stage,
     TaskChangeKind,
     User,
+    Vehicle,
 )
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.pickups.loading import get_pickup_for_update, lock_vehicle_with_pickups, require_open_pickup
@@ -42,6 +43,17 @@ async def require_active_agent(session: AsyncSession, agent_id: UUID) -> None:
         raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agentId={agent_id} is not an active agent")
 
 
+def require_unbooked_vehicle(vehicle: Vehicle) -> None:
+    """Raise ConflictError unless `vehicle` can be collected and has no pickup."""
+    require_uncancelled_vehicle(vehicle)
+    require_no_hold(vehicle)
+    if vehicle.stage != Stage.PICKUP_SCHEDULED:
+        raise ConflictError(ErrorCode.PICKUP_FINISHED, f"vehicle id={vehicle.id} has stage={vehicle.stage}")
+    if vehicle.current_pickup:
+        message = f"vehicle id={vehicle.id} already has pickup id={vehicle.current_pickup.id}"
+        raise ConflictError(ErrorCode.PICKUP_ALREADY_BOOKED, message)
+
+
 async def apply_pickup_fields(
     session: AsyncSession, pickup: Pickup, fields: PickupFields, *, settings: Settings, now: datetime
 ) -> None:
@@ -56,6 +68,8 @@ async def apply_pickup_fields(
     pickup.agent_id = fields.agent_id
     pickup.locality = locality
     pickup.street = fields.street
+    pickup.instructions = fields.instructions
+    pickup.transport_method = fields.transport_method
     pickup.slot = fields.slot
     pickup.scheduled_at = scheduled_at
 
@@ -70,14 +84,9 @@ async def book_pickup(
     require_role(user, SALES_ROLES)
     await require_active_agent(session, pickup_create.agent_id)
     vehicle = await lock_vehicle_with_pickups(session, pickup_create.vehicle_id)
-    require_uncancelled_vehicle(vehicle)
-    require_no_hold(vehicle)
-    if vehicle.stage != Stage.PICKUP_SCHEDULED:
-        raise ConflictError(ErrorCode.PICKUP_FINISHED, f"vehicle id={vehicle.id} has stage={vehicle.stage}")
-    if vehicle.current_pickup:
-        message = f"vehicle id={vehicle.id} already has pickup id={vehicle.current_pickup.id}"
-        raise ConflictError(ErrorCode.PICKUP_ALREADY_BOOKED, message)
+    require_unbooked_vehicle(vehicle)
 
+    vehicle.is_drop_off = False
     is_rebooking = bool(vehicle.pickups)
     await supersede_pickups(session, vehicle.lead_id)
     pickup = Pickup(id=pickup_create.id, status=PickupStatus.SCHEDULED, created_at=now)
@@ -134,18 +143,24 @@ async def update_pickup(
     stored_date = pickup.scheduled_at.astimezone(settings.business_timezone).date()
     fields = PickupFields.from_entity(pickup, **{"date": stored_date} | changes.get_sent_values())
     is_reassigned = fields.agent_id != previous_agent_id
+    has_new_instructions = (
+        fields.instructions != pickup.instructions or fields.transport_method != pickup.transport_method
+    )
     if is_reassigned:
         await notify_agent(session, NotificationKind.PICKUP_UNASSIGNED, pickup, vehicle, actor=user, now=now)
 
     await apply_pickup_fields(session, pickup, fields, settings=settings, now=now)
     is_rescheduled = pickup.scheduled_at != previous_scheduled_at
     has_new_address = pickup.address != previous_address
-    if not (is_reassigned or is_rescheduled or has_new_address):
+    is_revised = is_reassigned or is_rescheduled or has_new_address
+    if not (is_revised or has_new_instructions):
         return
     if is_rescheduled and not is_reassigned and not pickup.agent.active:
         raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agent id={pickup.agent_id} is inactive")
 
-    pickup.mark_revised(now)
+    # New instructions alone must not invalidate what the agent has queued offline.
+    if is_revised:
+        pickup.mark_revised(now)
     if is_reassigned or is_rescheduled:
         pickup.reset_to_scheduled()
     if is_reassigned:

@@ -95,7 +95,7 @@ async def fail_pickup(
 
 async def complete_current_pickup(session: AsyncSession, vehicle: Vehicle, collected_at: datetime) -> None:
     await cancel_tasks(session, build_rebooking_task_filter(vehicle.id))
-    # A manager may record the collection of a vehicle that was brought in without a booking.
+    # A vehicle that was brought to the yard has no booking.
     if pickup := vehicle.current_pickup:
         pickup.status = PickupStatus.COLLECTED
         pickup.finished_at = collected_at
@@ -109,7 +109,7 @@ async def reopen_current_pickup(
     session: AsyncSession, vehicle: Vehicle, *, user: User, settings: Settings, now: datetime
 ) -> None:
     """Return the pickup to its agent. If no agent can perform it, add a rebooking task."""
-    if not vehicle.pickups:
+    if not vehicle.pickups or vehicle.is_drop_off:
         return
     pickup = vehicle.current_pickup or vehicle.pickups[-1]
     if pickup.status == PickupStatus.COLLECTED:

@@ -11,9 +11,18 @@ from scrapline.core.errors import NotFoundError
 from scrapline.core.phones import format_phone
 from scrapline.leads.access import can_open_lead
 from scrapline.leads.queries import build_interaction_detail
-from scrapline.models import OPEN_PICKUP_FILTER, Interaction, Pickup, Role, User, Vehicle
+from scrapline.localities.address_matching import match_address
+from scrapline.localities.distance import Point
+from scrapline.models import OPEN_PICKUP_FILTER, Interaction, Lead, Pickup, Role, User, Vehicle
 from scrapline.pickups.access import can_open_pickup, can_perform_pickup, is_assigned_agent
-from scrapline.pickups.schemas import AgentAvailability, PickupDetail, PickupSummary, SlotSelection
+from scrapline.pickups.schemas import (
+    AgentAvailability,
+    CustomerPhones,
+    LocalitySuggestion,
+    PickupDetail,
+    PickupSummary,
+    SlotSelection,
+)
 from scrapline.pickups.slots import get_slot_start
 
 
@@ -30,6 +39,22 @@ async def list_agent_availability(
         .order_by(User.name)
     )
     return [AgentAvailability.model_validate(row) for row in rows]
+
+
+async def suggest_locality(session: AsyncSession, vehicle_id: UUID, settings: Settings) -> LocalitySuggestion:
+    address = await session.scalar(select(Lead.address).join(Vehicle).where(Vehicle.id == vehicle_id))
+    if address is None:
+        raise NotFoundError("vehicle", vehicle_id)
+    yard = Point(settings.yard_latitude, settings.yard_longitude)
+    return LocalitySuggestion(locality=await match_address(session, address, yard))
+
+
+def build_customer_phones(lead: Lead, settings: Settings) -> CustomerPhones:
+    return CustomerPhones.from_entity(
+        lead,
+        formatted_phone=format_phone(lead.phone, settings.phone_region),
+        formatted_second_phone=lead.second_phone and format_phone(lead.second_phone, settings.phone_region),
+    )
 
 
 def build_pickup_summary(pickup: Pickup, user: User) -> PickupSummary:
@@ -69,8 +94,7 @@ async def get_pickup_detail(
         pickup,
         lead_id=lead.id,
         subject=lead,
-        phone=lead.phone,
-        formatted_phone=format_phone(lead.phone, settings.phone_region),
+        **dict(build_customer_phones(lead, settings)),
         hold_reason=vehicle.hold_reason,
         reported_collector_name=vehicle.reported_collector_name,
         agreed_price_paise=vehicle.agreed_price_paise if pickup is vehicle.current_pickup else None,

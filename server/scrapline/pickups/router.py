@@ -7,9 +7,12 @@ from scrapline.auth.access import SALES_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
-from scrapline.pickups import booking, progress, queries
+from scrapline.pickups import board, booking, progress, queries
+from scrapline.pickups.board_schemas import BoardQuery, PickupBoard
 from scrapline.pickups.schemas import (
     AgentAvailability,
+    LocalitySuggestion,
+    LocalitySuggestionQuery,
     PickupChanges,
     PickupCreate,
     PickupDetail,
@@ -18,10 +21,33 @@ from scrapline.pickups.schemas import (
     SlotSelection,
 )
 
-router = APIRouter(prefix="/pickups", tags=["pickups"])
+router = APIRouter(tags=["pickups"])
 
 
-@router.get("/agents")
+@router.get("/pickup-board")
+async def get_pickup_board(
+    query: Annotated[BoardQuery, Query()],
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> PickupBoard:
+    require_role(user, SALES_ROLES)
+    return await board.get_pickup_board(session, query.date, timezone=settings.business_timezone, now=now)
+
+
+@router.get("/pickups/suggested-locality")
+async def suggest_locality(
+    query: Annotated[LocalitySuggestionQuery, Query()],
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+) -> LocalitySuggestion:
+    require_role(user, SALES_ROLES)
+    return await queries.suggest_locality(session, query.vehicle_id, settings)
+
+
+@router.get("/pickups/agents")
 async def list_agent_availability(
     selection: Annotated[SlotSelection, Query()],
     session: DatabaseSession,
@@ -32,7 +58,7 @@ async def list_agent_availability(
     return await queries.list_agent_availability(session, selection, settings)
 
 
-@router.post("", status_code=201)
+@router.post("/pickups", status_code=201)
 async def book_pickup(
     pickup_create: PickupCreate,
     session: DatabaseSession,
@@ -47,14 +73,14 @@ async def book_pickup(
     )
 
 
-@router.get("/{pickup_id}")
+@router.get("/pickups/{pickup_id}")
 async def get_pickup(
     pickup_id: UUID, session: DatabaseSession, user: CurrentUser, settings: AppSettings, now: CurrentTime
 ) -> PickupDetail:
     return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
 
 
-@router.patch("/{pickup_id}")
+@router.patch("/pickups/{pickup_id}")
 async def update_pickup(
     pickup_id: UUID,
     changes: PickupChanges,
@@ -69,7 +95,7 @@ async def update_pickup(
     return await queries.get_pickup_detail(session, pickup_id, user=user, settings=settings, now=now)
 
 
-@router.post("/{pickup_id}/start")
+@router.post("/pickups/{pickup_id}/start")
 async def start_pickup(
     pickup_id: UUID,
     pickup_start: PickupStart,
@@ -84,7 +110,7 @@ async def start_pickup(
     )
 
 
-@router.post("/{pickup_id}/failure")
+@router.post("/pickups/{pickup_id}/failure")
 async def fail_pickup(
     pickup_id: UUID,
     failure: PickupFailure,

@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from scrapline.core.schemas import ApiModel, CalendarDate, DeviceLocation, Reason, RequestModel
+from scrapline.core.schemas import ApiModel, CalendarDate, DeviceLocation, Note, Reason, RequestModel
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.schemas import LeadSubject
 from scrapline.localities.schemas import LocalitySummary
-from scrapline.models import PickupSlot, PickupStatus
+from scrapline.models import PickupSlot, PickupStatus, TransportMethod
 from scrapline.users.schemas import UserReference
 
 MAX_POSTGRES_INTEGER = 2**31 - 1
@@ -28,6 +28,8 @@ class PickupFields(SlotSelection):
     agent_id: UUID
     locality_id: LocalityId
     street: Street
+    instructions: Note = ""
+    transport_method: TransportMethod | None = None
 
 
 class PickupChanges(RequestModel):
@@ -38,6 +40,8 @@ class PickupChanges(RequestModel):
     agent_id: UUID | MISSING = MISSING
     locality_id: LocalityId | MISSING = MISSING
     street: Street | MISSING = MISSING
+    instructions: Note | MISSING = MISSING
+    transport_method: TransportMethod | MISSING | None = MISSING
 
 
 class PickupCreate(PickupFields, IdempotentWrite):
@@ -50,6 +54,14 @@ class PickupStart(ConditionalWrite):
 
 class PickupFailure(ConditionalWrite):
     reason: Reason
+
+
+class LocalitySuggestionQuery(RequestModel):
+    vehicle_id: UUID
+
+
+class LocalitySuggestion(ApiModel):
+    locality: LocalitySummary | None = Field(description="null unless the lead's address gives exactly one.")
 
 
 class AgentAvailability(UserReference):
@@ -70,18 +82,25 @@ class PickupSummary(PickupTime):
     can_open: bool
 
 
-class PickupDetail(PickupTime):
+class CustomerPhones(ApiModel):
+    phone: str
+    formatted_phone: str
+    second_phone: str | None
+    formatted_second_phone: str | None
+
+
+class PickupDetail(CustomerPhones, PickupTime):
     id: UUID
     vehicle_id: UUID
     lead_id: UUID
     subject: LeadSubject
     agent: UserReference
     status: PickupStatus
-    phone: str
-    formatted_phone: str
     street: str
     locality: LocalitySummary
     address: str
+    instructions: str
+    transport_method: TransportMethod | None
     started_at: datetime | None
     finished_at: datetime | None
     failure_reason: str | None

@@ -9,3 +9,7 @@ SLOT_DURATION = timedelta(hours=3)
 
 def get_slot_start(day: date, slot: PickupSlot, timezone: ZoneInfo) -> datetime:
     return datetime.combine(day, SLOT_START_TIMES[slot], timezone)
+
+
+def get_day_start(day: date, timezone: ZoneInfo) -> datetime:
+    return datetime.combine(day, time(), timezone)

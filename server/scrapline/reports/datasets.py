@@ -119,7 +119,7 @@ CLOSURES = (
 
 PAYMENTS = (
     select(
-        Payment.created_at.label("occurred_at"),
+        Payment.paid_at.label("occurred_at"),
         Payment.recorder_id.label("user_id"),
         Lead.source,
         Vehicle.stage,

@@ -28,9 +28,12 @@ def build_visible_subject_filter(user: User) -> ColumnElement[bool]:
 def get_visible_description(task: Task, user: User) -> str:
     """Return the description, or an empty string if `user` may not read it.
 
-    A rebooking task holds the pickup's failure reason, which may quote an address or a phone.
+    A rebooking task holds the pickup's failure reason, which may quote an address or a phone. A price review
+    holds the reason for a price.
     """
-    is_restricted = task.kind == TaskKind.REBOOKING and user.role not in CUSTOMER_CONTACT_ROLES
+    is_restricted = (
+        task.kind in (TaskKind.REBOOKING, TaskKind.PRICE_REVIEW) and user.role not in CUSTOMER_CONTACT_ROLES
+    )
     return "" if is_restricted else task.description
 
 

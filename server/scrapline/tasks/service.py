@@ -192,7 +192,8 @@ async def complete_task(
     if not await claim_write_id(session, transition, "complete_task", target_id=task_id, user=user):
         return
     task = await get_task_for_transition(session, task_id, transition, user=user, now=now)
-    if task.kind != TaskKind.MANUAL:
+    # A manager who keeps the office's price has no other action that would complete the review.
+    if task.kind not in (TaskKind.MANUAL, TaskKind.PRICE_REVIEW):
         raise AutomaticTaskError(task)
     if task.status == TaskStatus.DONE:
         return

@@ -38,6 +38,7 @@ class UserSummary(UserReference):
 
 class UserPermissions(ApiModel):
     can_administer: bool
+    can_book_pickups: bool = False
     can_export_records: bool
     can_import_leads: bool
     can_manage_sales: bool = Field(default=False, description="Covers the rates and bulk work on leads.")

@@ -23,6 +23,7 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
         user,
         permissions=UserPermissions(
             can_administer=user.role == Role.ADMIN,
+            can_book_pickups=user.role in SALES_ROLES,
             can_export_records=user.role in AUDIT_ROLES,
             can_import_leads=user.role in MANAGEMENT_ROLES,
             can_manage_sales=user.role in MANAGEMENT_ROLES,

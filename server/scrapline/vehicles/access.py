@@ -1,6 +1,7 @@
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, SALES_ROLES
 from scrapline.core.errors import ErrorCode, ForbiddenError
-from scrapline.models import Role, Stage, User, Vehicle
+from scrapline.media.access import DOCUMENT_VIEWER_ROLES
+from scrapline.models import Role, Stage, StageRecord, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, is_assigned_agent
 from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_before_stage
 
@@ -11,6 +12,7 @@ CERTIFICATE_ROLES = (Role.COMPLIANCE,)
 FILE_CORRECTION_ROLES = (Role.COMPLIANCE, Role.MANAGER)
 EVIDENCE_STRIKE_ROLES = (Role.COMPLIANCE,)
 PAYER_ROLES = (Role.COMPLIANCE, Role.MANAGER)
+YARD_POSITION_ROLES = (Role.YARD, Role.MANAGER)
 
 
 def is_current_agent(user: User, vehicle: Vehicle) -> bool:
@@ -33,11 +35,9 @@ def get_allowed_stages(user: User, vehicle: Vehicle) -> list[Stage]:
         return []
     stages = [stage for stage, definition in STAGE_DEFINITIONS.items() if user.role in definition.roles]
     # Collected holds the registration document, which only compliance replaces once it is verified.
-    return (
-        [Stage.COLLECTED, *stages]
-        if user.role == Role.COMPLIANCE and has_verified_documents(vehicle)
-        else stages
-    )
+    replaces_documents = user.role == Role.COMPLIANCE and has_verified_documents(vehicle)
+    receives_drop_off = user.role == Role.YARD and vehicle.is_drop_off
+    return [Stage.COLLECTED, *stages] if replaces_documents or receives_drop_off else stages
 
 
 def has_verified_documents(vehicle: Vehicle) -> bool:
@@ -80,6 +80,19 @@ def can_set_price(user: User, vehicle: Vehicle) -> bool:
     """Return whether `user` may set the price. Sales roles may only until collection or a payment."""
     is_negotiable = vehicle.stage == Stage.PICKUP_SCHEDULED and vehicle.paid_paise == 0
     return not vehicle.is_cancelled and user.role in (PAYMENT_VIEWER_ROLES if is_negotiable else PAYER_ROLES)
+
+
+def can_view_signature(user: User, collection: StageRecord) -> bool:
+    return user.role in DOCUMENT_VIEWER_ROLES or collection.user_id == user.id
+
+
+def can_share_receipt(user: User, vehicle: Vehicle) -> bool:
+    is_involved = can_view_customer_contact(user, vehicle) or (user.role == Role.YARD and vehicle.is_drop_off)
+    return is_involved and vehicle.stage != Stage.PICKUP_SCHEDULED and not vehicle.is_cancelled
+
+
+def can_set_yard_position(user: User, vehicle: Vehicle) -> bool:
+    return user.role in YARD_POSITION_ROLES and vehicle.yard_received_at is not None and vehicle.is_in_process
 
 
 def can_hold_vehicle(user: User, vehicle: Vehicle) -> bool:

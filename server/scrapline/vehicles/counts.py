@@ -42,12 +42,19 @@ def select_count(*conditions: ColumnElement[bool]) -> Select[int]:
     return select(func.count()).select_from(Vehicle).where(*conditions).correlate(None)
 
 
+def select_unpaid_total(*conditions: ColumnElement[bool]) -> Select[int | None]:
+    """Return an uncorrelated subquery for the paise that are due on the matching unpaid vehicles."""
+    total_paise = func.coalesce(func.sum(Vehicle.agreed_price_paise - Vehicle.paid_paise), 0)
+    return select(total_paise).where(UNPAID_FILTER, *conditions).correlate(None)
+
+
 def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
     return select_in_process_counts(now).add_columns(
         select(VehicleTotals.closed_count).label(Stage.CLOSED),
         select(VehicleTotals.cancelled_count).label("cancelled"),
         select_count(HELD_VEHICLE_FILTER).label("held"),
         select_count(UNPAID_FILTER).label("unpaid"),
+        select_unpaid_total().label("unpaid_paise"),
     )
 
 
@@ -74,6 +81,7 @@ def select_search_counts(search: str, user: User, now: datetime) -> Select[*tupl
             select_count(~UNCANCELLED_VEHICLE_FILTER, search_filter).join(Vehicle.lead).label("cancelled"),
             select_count(HELD_VEHICLE_FILTER, lead_matches).label("held"),
             select_count(UNPAID_FILTER, lead_matches).label("unpaid"),
+            select_unpaid_total(lead_matches).label("unpaid_paise"),
         )
     )
 
@@ -106,4 +114,5 @@ async def count_vehicles(session: AsyncSession, search: str, user: User, now: da
         cancelled_count=counts["cancelled"],
         held_count=counts["held"],
         unpaid_count=counts["unpaid"] if user.role in PAYMENT_VIEWER_ROLES else None,
+        unpaid_paise=counts["unpaid_paise"] if user.role in PAYMENT_VIEWER_ROLES else None,
     )

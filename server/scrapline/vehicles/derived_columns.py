@@ -4,7 +4,15 @@ from datetime import datetime
 from uuid import UUID
 
 from scrapline.core.text import compact_identifier
-from scrapline.models import MediaCategory, MediaKind, OrderRecordKind, Stage, StageRecordKind, Vehicle
+from scrapline.models import (
+    APPLIED_PRICE_KINDS,
+    MediaCategory,
+    MediaKind,
+    OrderRecordKind,
+    Stage,
+    StageRecordKind,
+    Vehicle,
+)
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, merge_field_values
 from scrapline.vehicles.stage_schemas import StageField
 
@@ -36,10 +44,23 @@ def get_advance_time_and_user_id(evidence: Evidence | None) -> tuple[datetime | 
     return evidence.advance_record.occurred_at, evidence.advance_record.user.id
 
 
+def find_yard_position(vehicle: Vehicle, receipt: Evidence) -> str | None:
+    """Return the position of the latest move since `receipt`, or else the position in `receipt`."""
+    moves = [
+        record
+        for record in reversed(vehicle.order_records)
+        if record.kind == OrderRecordKind.YARD_POSITION
+        and record.occurred_at >= receipt.advance_record.occurred_at
+    ]
+    if moves:
+        return max(moves, key=lambda move: move.occurred_at).yard_position
+    return str(receipt.values.get(StageField.YARD_POSITION, "")) or None
+
+
 def update_order_columns(vehicle: Vehicle) -> None:
     cancellation = vehicle.find_last_order_record(OrderRecordKind.CANCELLATION)
     deposit = vehicle.find_last_order_record(OrderRecordKind.DEPOSIT_CERTIFICATE)
-    price = vehicle.find_last_order_record(OrderRecordKind.AGREED_PRICE)
+    price = vehicle.find_last_order_record(*APPLIED_PRICE_KINDS)
     vehicle.hold_reason = vehicle.active_hold.reason if vehicle.active_hold else None
     vehicle.cancelled_at = cancellation.occurred_at if cancellation else None
     vehicle.deposit_certificate_no = deposit.certificate_no if deposit else None
@@ -55,6 +76,8 @@ def update_stage_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Eviden
         vehicle.stage, vehicle.stage_entered_at = moves[-1].stage, moves[-1].occurred_at
     collection = evidence_by_stage.get(Stage.COLLECTED)
     vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
+    receipt = evidence_by_stage.get(Stage.RECEIVED_AT_YARD)
+    vehicle.yard_position = find_yard_position(vehicle, receipt) if receipt else None
 
 
 def update_metric_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:

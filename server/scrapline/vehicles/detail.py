@@ -5,13 +5,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
 from scrapline.config import Settings
-from scrapline.core.phones import format_phone
 from scrapline.core.schemas import DeviceLocation
 from scrapline.leads.access import can_open_lead
 from scrapline.media.schemas import MediaDetail
 from scrapline.media.service import build_media_detail
-from scrapline.models import CONTACT_FIELDS, EvidenceAddition, OrderRecordKind, StageRecord, User, Vehicle
-from scrapline.pickups.queries import build_pickup_summary
+from scrapline.models import (
+    CONTACT_FIELDS,
+    PRICE_RECORD_KINDS,
+    EvidenceAddition,
+    OrderRecordKind,
+    StageRecord,
+    User,
+    Vehicle,
+)
+from scrapline.pickups.queries import build_customer_phones, build_pickup_summary
 from scrapline.vehicles.access import (
     EVIDENCE_STRIKE_ROLES,
     FILE_CORRECTION_ROLES,
@@ -22,6 +29,8 @@ from scrapline.vehicles.access import (
     can_record_certificate,
     can_replace_documents,
     can_roll_back_stage,
+    can_set_yard_position,
+    can_share_receipt,
     can_view_customer_contact,
     can_view_price,
     get_allowed_stages,
@@ -33,6 +42,7 @@ from scrapline.vehicles.evidence import (
     merge_field_values,
     read_field_values,
 )
+from scrapline.vehicles.handovers import build_handover_detail
 from scrapline.vehicles.loading import load_vehicle
 from scrapline.vehicles.overdue import is_overdue
 from scrapline.vehicles.schemas import (
@@ -56,7 +66,7 @@ def build_checklist_entries(checklist: dict[str, str]) -> list[ChecklistEntry]:
 
 
 def build_stage_evidence(
-    evidence: Evidence, media_by_id: dict[UUID, MediaDetail], *, include_location: bool
+    evidence: Evidence, media_by_id: dict[UUID, MediaDetail], user: User, *, include_location: bool
 ) -> StageEvidence:
     record = evidence.advance_record
     has_location = record.lat is not None
@@ -65,17 +75,21 @@ def build_stage_evidence(
         values=evidence.values,
         checklist=build_checklist_entries(evidence.checklist),
         media=[media_by_id[media_id] for media_id in evidence.media_ids],
+        handover=build_handover_detail(record, user),
         is_corrected=evidence.is_corrected,
         has_location=has_location,
         location=DeviceLocation.model_validate(record) if has_location and include_location else None,
     )
 
 
-def build_record_detail(record: StageRecord, media_by_id: dict[UUID, MediaDetail]) -> StageRecordDetail:
+def build_record_detail(
+    record: StageRecord, media_by_id: dict[UUID, MediaDetail], user: User
+) -> StageRecordDetail:
     return StageRecordDetail.from_entity(
         record,
         values=read_field_values(record),
         checklist=build_checklist_entries(record.checklist),
+        handover=build_handover_detail(record, user),
         media=[media_by_id[media_id] for media_id in record.media_ids],
         superseded_media=[media_by_id[media_id] for media_id in record.superseded_media_ids],
     )
@@ -94,8 +108,9 @@ def list_visible_order_records(vehicle: Vehicle, user: User) -> list[OrderRecord
     details = []
     for record in vehicle.order_records:
         changes = [change for change in record.changes if change["field"] not in hidden_fields]
-        is_hidden_price = (
-            record.kind == OrderRecordKind.AGREED_PRICE and user.role not in PAYMENT_VIEWER_ROLES
+        is_own_price = record.user_id == user.id and can_view_price(user, vehicle)
+        is_hidden_price = record.kind in PRICE_RECORD_KINDS and not (
+            user.role in PAYMENT_VIEWER_ROLES or is_own_price
         )
         is_hidden_change = record.kind == OrderRecordKind.DETAILS_CHANGE and not changes
         if not is_hidden_price and not is_hidden_change:
@@ -105,8 +120,7 @@ def list_visible_order_records(vehicle: Vehicle, user: User) -> list[OrderRecord
 
 def build_customer_contact(vehicle: Vehicle, settings: Settings) -> CustomerContact:
     return CustomerContact(
-        phone=vehicle.lead.phone,
-        formatted_phone=format_phone(vehicle.lead.phone, settings.phone_region),
+        **dict(build_customer_phones(vehicle.lead, settings)),
         address=vehicle.customer_address,
     )
 
@@ -128,15 +142,16 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         chassis_no=values.get(StageField.CHASSIS_NO),
         engine_no=values.get(StageField.ENGINE_NO),
         certificate_no=values.get(StageField.CERTIFICATE_NO),
+        lead_notes=vehicle.lead.notes if can_book_pickup(user, vehicle) else "",
         agreed_price_paise=vehicle.agreed_price_paise if can_view_price(user, vehicle) else None,
         customer_contact=build_customer_contact(vehicle, settings) if can_view_contact else None,
         pickups=[build_pickup_summary(attempt, user) for attempt in vehicle.pickups],
         # A collection's location reveals the customer's address, so it has the same access rule.
         evidence=[
-            build_stage_evidence(evidence, media_by_id, include_location=can_view_contact)
+            build_stage_evidence(evidence, media_by_id, user, include_location=can_view_contact)
             for evidence in evidence_by_stage.values()
         ],
-        stage_records=[build_record_detail(record, media_by_id) for record in vehicle.stage_records],
+        stage_records=[build_record_detail(record, media_by_id, user) for record in vehicle.stage_records],
         order_records=list_visible_order_records(vehicle, user),
         evidence_additions=[
             build_addition_detail(addition, vehicle, media_by_id) for addition in vehicle.evidence_additions
@@ -151,6 +166,8 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         can_record_certificate=can_record_certificate(user, vehicle),
         can_correct_identity=user.role in FILE_CORRECTION_ROLES,
         can_replace_documents=can_replace_documents(user, vehicle),
+        can_set_yard_position=can_set_yard_position(user, vehicle),
+        can_share_receipt=can_share_receipt(user, vehicle),
         can_strike_evidence=user.role in EVIDENCE_STRIKE_ROLES,
     )
 

@@ -56,6 +56,10 @@ def merge_field_values(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence
         values[StageField.CERTIFICATE_NO] = vehicle.deposit_certificate_no
     for evidence in evidence_by_stage.values():
         values |= evidence.values
+    # The vehicle may have been moved since it was received.
+    values.pop(StageField.YARD_POSITION, None)
+    if vehicle.yard_position:
+        values[StageField.YARD_POSITION] = vehicle.yard_position
     return values
 
 

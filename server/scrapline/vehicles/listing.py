@@ -41,6 +41,7 @@ def select_vehicle_summaries(now: datetime) -> Select[*tuple[Any, ...]]:
             Vehicle.hold_reason,
             Vehicle.cancelled_at,
             Vehicle.cover_media_id,
+            Vehicle.is_drop_off,
             build_overdue_filter(now).label("is_overdue"),
             Pickup.scheduled_at,
             Pickup.slot,

@@ -71,7 +71,12 @@ async def advance_stage(
 ) -> VehicleDetail:
     try:
         vehicle = await moves.advance_stage(
-            session, vehicle_id=vehicle_id, stage_move=stage_move, user=user, now=now
+            session,
+            vehicle_id=vehicle_id,
+            stage_move=stage_move,
+            user=user,
+            timezone=context.settings.business_timezone,
+            now=now,
         )
     except FormerAgentError:
         # The report must outlive the rejected move, so it needs a transaction of its own.

@@ -11,8 +11,9 @@ from scrapline.idempotency import ConditionalWrite, IdempotentWrite, QueueableWr
 from scrapline.leads.schemas import IdentityChanges, LeadSubject, RegistrationNumber
 from scrapline.media.schemas import MediaDetail
 from scrapline.models import OrderRecordKind, RecordedField, Stage, StageRecordKind
-from scrapline.pickups.schemas import PickupSummary, PickupTime
+from scrapline.pickups.schemas import CustomerPhones, PickupSummary, PickupTime
 from scrapline.users.schemas import UserReference
+from scrapline.vehicles.handover_schemas import Handover, HandoverDetail
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem
 
 
@@ -27,6 +28,7 @@ MediaIds = Annotated[list[UUID], Field(max_length=100)]
 
 class StageValues(RequestModel):
     weight_kg: float | None = Field(default=None, ge=1, le=100_000)
+    yard_position: Identifier | None = None
     chassis_no: Identifier | None = None
     engine_no: Identifier | None = None
     certificate_no: Identifier | None = None
@@ -43,6 +45,7 @@ class StageMove(EvidenceInput):
     expected_stage: Stage = Field(description="The stage that the client believes to be current.")
     expected_registration: RegistrationNumber = Field(default="", description="As the user saw it, if known.")
     location: DeviceLocation | None = None
+    handover: Handover | None = Field(default=None, description="Only a collection takes one.")
     note: Note = ""
 
 
@@ -86,6 +89,14 @@ class HoldRelease(IdempotentWrite):
     reason: Reason
 
 
+class DropOffCreate(IdempotentWrite):
+    pass
+
+
+class YardPositionUpdate(QueueableWrite):
+    yard_position: Identifier = Field(description="An empty string removes the position.")
+
+
 class VehicleSearchQuery(RequestModel):
     search: SearchTerm = ""
 
@@ -116,6 +127,7 @@ class VehicleCounts(StageCounts):
     cancelled_count: int
     held_count: int
     unpaid_count: int | None = Field(description="null unless the user may see payments.")
+    unpaid_paise: int | None = Field(description="The total that is due on those vehicles, or null likewise.")
 
 
 class Balance(ApiModel):
@@ -134,6 +146,7 @@ class VehicleSummary(ApiModel):
     cancelled_at: datetime | None
     balance: Balance | None = Field(description="null unless the user may see payments.")
     cover_media_id: UUID | None
+    is_drop_off: bool = Field(description="The customer brings the vehicle to the yard.")
     pickup_time: PickupTime | None = Field(description="null while no pickup is booked.")
 
 
@@ -141,9 +154,7 @@ class VehiclePage(Page[VehicleSummary]):
     pass
 
 
-class CustomerContact(ApiModel):
-    phone: str
-    formatted_phone: str
+class CustomerContact(CustomerPhones):
     address: str
 
 
@@ -159,6 +170,7 @@ class StageEntry(ApiModel):
     note: str
     values: StageValues
     checklist: list[ChecklistEntry]
+    handover: HandoverDetail | None
     media: list[MediaDetail]
 
 
@@ -192,6 +204,7 @@ class OrderRecordDetail(ApiModel):
     reason: str
     certificate_no: str | None
     price_paise: int | None
+    yard_position: str | None
     changes: list[FieldChangeDetail] = Field(description="Those that the user may see.")
 
 
@@ -211,6 +224,10 @@ class VehicleDetail(VehicleSummary):
     chassis_no: str | None
     engine_no: str | None
     certificate_no: str | None
+    scrapping_certificate_no: str | None
+    weight_kg: float | None
+    yard_position: str | None
+    lead_notes: str = Field(description="Prefills a booking's instructions. Empty unless `canBookPickup`.")
     agreed_price_paise: int | None = Field(description="Also null when the user may not see it.")
     active_hold_id: UUID | None
     revision: int = Field(description="The number of moves back.")
@@ -235,6 +252,8 @@ class VehicleDetail(VehicleSummary):
     can_correct_identity: bool
     can_replace_documents: bool
     can_strike_evidence: bool
+    can_set_yard_position: bool
+    can_share_receipt: bool
 
 
 class OrderCancellation(IdempotentWrite):

@@ -14,6 +14,7 @@ class StageField(StrEnum):
     """A typed value of a stage record. The member's value is its JSON name."""
 
     WEIGHT_KG = "weightKg"
+    YARD_POSITION = "yardPosition"
     CHASSIS_NO = "chassisNo"
     ENGINE_NO = "engineNo"
     CERTIFICATE_NO = "certificateNo"

@@ -17,6 +17,7 @@ from scrapline.vehicles.stage_schemas import (
 )
 
 OPTIONAL_MEDIA = MediaRequirement(category=MediaCategory.OTHER, min_photo_count=0)
+CHASSIS_PHOTO = MediaRequirement(category=MediaCategory.CHASSIS_NUMBER, min_photo_count=0)
 
 STAGE_CATALOG = StageCatalog(
     media_limits=MediaLimits(
@@ -32,13 +33,18 @@ STAGE_CATALOG = StageCatalog(
             media=[
                 MediaRequirement(category=MediaCategory.VEHICLE, min_photo_count=4),
                 MediaRequirement(category=MediaCategory.REGISTRATION_DOCUMENT, min_photo_count=1),
+                MediaRequirement(category=MediaCategory.OWNER_ID, min_photo_count=0),
+                CHASSIS_PHOTO,
             ],
             requires_location=True,
         ),
         StageDefinition(
             stage=Stage.RECEIVED_AT_YARD,
             roles=[Role.YARD, Role.MANAGER],
-            fields=[FieldRequirement(field=StageField.WEIGHT_KG, required=True)],
+            fields=[
+                FieldRequirement(field=StageField.WEIGHT_KG, required=True),
+                FieldRequirement(field=StageField.YARD_POSITION, required=False),
+            ],
             media=[OPTIONAL_MEDIA],
         ),
         StageDefinition(
@@ -51,6 +57,7 @@ STAGE_CATALOG = StageCatalog(
             media=[
                 MediaRequirement(category=MediaCategory.OWNER_ID, min_photo_count=1),
                 MediaRequirement(category=MediaCategory.OWNERSHIP_PROOF, min_photo_count=1),
+                CHASSIS_PHOTO,
             ],
         ),
         StageDefinition(

@@ -9,7 +9,7 @@ from tests.factories.persistence import save_entity
 from tests.factories.pickups import create_pickup
 from tests.factories.stages import create_stage_move
 from tests.factories.users import create_user
-from tests.times import NOW
+from tests.times import BUSINESS_TIMEZONE, NOW
 
 
 async def create_vehicle(
@@ -49,6 +49,7 @@ async def advance_vehicle(session, vehicle, *, user):
             vehicle_id=vehicle.id,
             stage_move=stage_move,
             user=await service_session.merge(user, load=False),
+            timezone=BUSINESS_TIMEZONE,
             now=vehicle.stage_entered_at,
         )
     await session.refresh(vehicle, ["stage"])

@@ -31,7 +31,7 @@ def get_ids(*entities):
         (Role.AGENT, "pickups"),
         (Role.YARD, "vehicles"),
         (Role.COMPLIANCE, "vehicles"),
-        (Role.MANAGER, "teamTasks"),
+        (Role.MANAGER, "tasks"),
         (Role.ADMIN, "tasks"),
     ],
 )

@@ -33,6 +33,7 @@ async def test_settings_list_the_kinds_that_the_role_can_receive(yard_client):
     response = await yard_client.get("/notification-settings")
 
     assert response.json() == [
+        {"kind": "hand_off", "isEnabled": True},
         {"kind": "follow_up_due", "isEnabled": False},
         {"kind": "lead_assigned", "isEnabled": True},
         {"kind": "mention", "isEnabled": True},

@@ -128,7 +128,7 @@ async def test_addition_for_another_roles_stage_is_rejected(yard_client, yard_op
 
 
 async def test_category_of_another_stage_is_rejected(agent_client, agent, session, vehicle):
-    photo = await create_media(session, vehicle, uploader_id=agent.id, category="owner_id")
+    photo = await create_media(session, vehicle, uploader_id=agent.id, category="ownership_proof")
 
     assert get_error(await add_evidence(agent_client, vehicle, [photo])) == (422, "invalid_media_reference")
 

@@ -11,6 +11,8 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   pickup_held: { icon: 'hand-left-outline', tone: 'danger' },
   pickup_released: { icon: 'lock-open-outline', tone: 'success' },
   collection_reported: { icon: 'warning-outline', tone: 'warning' },
+  price_lowered: { icon: 'trending-down-outline', tone: 'warning' },
+  hand_off: { icon: 'arrow-forward-outline', tone: 'success' },
   lead_assigned: { icon: 'person-add-outline', tone: 'primary' },
   lead_unassigned: { icon: 'swap-horizontal-outline', tone: 'neutral' },
   leads_assigned: { icon: 'people-outline', tone: 'primary' },

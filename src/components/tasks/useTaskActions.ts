@@ -25,9 +25,9 @@ export function useTaskActions(): TaskActions & { interactionSheet: ReactNode } 
     );
   }
 
-  /** Completes a manual task, or opens the screen that completes an automatic one. */
+  /** Completes a manual task or a price review, or opens the screen that completes any other. */
   async function completeTask({ id: taskId, kind, relatedId, revision }: TaskSummary): Promise<void> {
-    if (kind === 'manual' || relatedId === null) {
+    if (kind === 'manual' || kind === 'price_review' || relatedId === null) {
       await submitWrite(
         { type: 'completeTask', taskId, body: { expectedRevision: revision } },
         t('tasks.completed'),

@@ -24,11 +24,13 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
 
   function openNotification(notification: NotificationDetail) {
     const { id, readAt } = notification;
-    const { leadId, pickupId, taskId } = isUnassignment(notification) ? {} : notification;
+    const { leadId, pickupId, taskId, vehicleId } = isUnassignment(notification) ? {} : notification;
     if (taskId) {
       navigation.navigate('TaskDetail', { taskId });
     } else if (pickupId) {
       navigation.navigate('PickupDetail', { pickupId });
+    } else if (vehicleId) {
+      navigation.navigate('VehicleDetail', { vehicleId });
     } else if (leadId) {
       navigation.navigate('LeadDetail', { leadId });
     } else if (!readAt) {

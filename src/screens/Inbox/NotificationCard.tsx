@@ -36,9 +36,9 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       <NotificationKindIcon kind={kind} />
       <Column fill gap="xs">
         <Text variant="smallStrong" color={readAt ? 'neutral' : 'primary'}>
-          {t(`notifications.titles.${kind}`, { actorName, detail })}
+          {t(`notifications.titles.${kind}`, { actorName, detail, stage: notification.stage })}
         </Text>
-        {isPickup ? (
+        {isPickup || notification.vehicleId ? (
           <Row>
             <NumberPlate registrationNumber={subject} />
           </Row>

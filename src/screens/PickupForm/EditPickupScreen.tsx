@@ -18,14 +18,32 @@ function EditPickupForm({ pickup }: { pickup: PickupDetail }) {
   const awaitMutation = useAwaitMutation();
   const [updatePickup] = useUpdatePickupMutation();
   const trackChanges = useChangeTracker<PickupFields>(toPickupFields(pickup, dates));
-  const { id: pickupId, subject, scheduledAt, slot, agent, locality, street } = pickup;
+  const {
+    id: pickupId,
+    subject,
+    scheduledAt,
+    slot,
+    agent,
+    locality,
+    street,
+    instructions,
+    transportMethod,
+  } = pickup;
 
   return (
     <PickupForm
       title={t('pickups.form.editTitle')}
       submitLabel={t('common.saveChanges')}
       subject={subject}
-      defaultValues={{ day: new Date(scheduledAt), slot, agentId: agent.id, locality, street }}
+      defaultValues={{
+        day: new Date(scheduledAt),
+        slot,
+        agentId: agent.id,
+        locality,
+        street,
+        instructions,
+        transportMethod,
+      }}
       onSave={fields =>
         awaitMutation(
           updatePickup({ pickupId, pickupChanges: trackChanges(fields) }),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AgentField } from './AgentField';
 import { LocalityField } from './LocalityField';
-import { formatPickupDate, type PickupFields, type PickupFormValues, pickupSchema } from './pickupSchema';
+import { type PickupFields, type PickupFormValues, pickupSchema } from './pickupSchema';
 import { SubjectCard } from '../../components/SubjectCard';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
@@ -17,7 +17,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { LeadSubject } from '../../services/generated/api';
-import { zPickupSlot } from '../../services/generated/zod.gen';
+import { zPickupSlot, zTransportMethod } from '../../services/generated/zod.gen';
 
 interface PickupFormProps {
   title: string;
@@ -37,21 +37,31 @@ export function PickupForm({ subject, defaultValues, onSave, onSaved, ...screenP
     defaultValues,
   );
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
-  const date = formatPickupDate(watch('day'), dates);
+  const date = dates.formatCalendarDate(watch('day'));
   const selectedLocality = watch('locality');
 
   // Clear a `slot_in_past` error when the date changes, because it applied to the previous date.
   useEffect(() => clearErrors('slot'), [clearErrors, date]);
 
-  const submitForm = handleSubmit(async ({ slot, agentId, locality, street }) => {
-    const result = await onSave({ date, slot, agentId, localityId: locality.id, street });
-    if (result.status === 'sent') {
-      discardGuard.allowLeaving();
-      onSaved(result.data.id);
-    } else {
-      setFieldError(setError, result.error, { slot_in_past: 'slot' });
-    }
-  });
+  const submitForm = handleSubmit(
+    async ({ slot, agentId, locality, street, instructions, transportMethod }) => {
+      const result = await onSave({
+        date,
+        slot,
+        agentId,
+        localityId: locality.id,
+        street,
+        instructions,
+        transportMethod,
+      });
+      if (result.status === 'sent') {
+        discardGuard.allowLeaving();
+        onSaved(result.data.id);
+      } else {
+        setFieldError(setError, result.error, { slot_in_past: 'slot' });
+      }
+    },
+  );
 
   return (
     <FormScreen
@@ -89,6 +99,23 @@ export function PickupForm({ subject, defaultValues, onSave, onSaved, ...screenP
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
+      />
+      <ChoiceField
+        isClearable
+        control={control}
+        name="transportMethod"
+        label={t('pickups.form.transport')}
+        options={zTransportMethod.options.map(value => ({
+          value,
+          label: t(`pickups.transportMethods.${value}`),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="instructions"
+        label={t('pickups.form.instructions')}
+        placeholder={t('pickups.form.instructionsPlaceholder')}
+        multiline
       />
       {selectedLocality && <LocalityMap locality={selectedLocality} />}
     </FormScreen>

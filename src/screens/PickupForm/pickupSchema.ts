@@ -1,9 +1,13 @@
-import { format } from 'date-fns';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { PickupChanges, PickupDetail } from '../../services/generated/api';
-import { zLocalitySummary, zPickupCreate, zPickupSlot } from '../../services/generated/zod.gen';
+import {
+  zLocalitySummary,
+  zPickupCreate,
+  zPickupSlot,
+  zTransportMethod,
+} from '../../services/generated/zod.gen';
 import { DateFormatter } from '../../utils/DateFormatter';
 import { requireText, withMessage } from '../../utils/validation';
 
@@ -15,6 +19,8 @@ export const pickupSchema = z.object({
     .nullable()
     .pipe(z.object(zLocalitySummary.shape, withMessage('pickups.form.localityRequired'))),
   street: requireText(zPickupCreate.shape.street, 'pickups.form.streetRequired'),
+  instructions: zPickupCreate.shape.instructions,
+  transportMethod: zTransportMethod.nullable(),
 });
 
 export type PickupFormValues = z.input<typeof pickupSchema>;
@@ -22,19 +28,17 @@ export type PickupFormControl = Control<PickupFormValues, unknown, z.output<type
 
 export type PickupFields = Required<PickupChanges>;
 
-export function formatPickupDate(day: Date, dates: DateFormatter): string {
-  return format(dates.toWallClock(day), 'yyyy-MM-dd');
-}
-
 export function toPickupFields(
-  { scheduledAt, slot, agent, locality, street }: PickupDetail,
+  { scheduledAt, slot, agent, locality, street, instructions, transportMethod }: PickupDetail,
   dates: DateFormatter,
 ): PickupFields {
   return {
-    date: formatPickupDate(new Date(scheduledAt), dates),
+    date: dates.formatCalendarDate(scheduledAt),
     slot,
     agentId: agent.id,
     localityId: locality.id,
     street,
+    instructions,
+    transportMethod,
   };
 }

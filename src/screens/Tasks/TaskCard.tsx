@@ -20,6 +20,7 @@ const KIND_ICONS: Record<TaskKind, IconName> = {
   follow_up: 'call-outline',
   pickup: 'car-outline',
   rebooking: 'calendar-outline',
+  price_review: 'wallet-outline',
 };
 
 interface TaskCardProps extends Pick<

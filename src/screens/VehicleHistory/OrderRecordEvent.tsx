@@ -6,6 +6,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import type { OrderRecordDetail, OrderRecordKind } from '../../services/generated/api';
 import type { Tone } from '../../theme';
+import { joinDetails } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
 
 const KIND_MARKERS: Record<OrderRecordKind, { icon: IconName; tone: Tone }> = {
@@ -15,6 +16,10 @@ const KIND_MARKERS: Record<OrderRecordKind, { icon: IconName; tone: Tone }> = {
   cancellation: { icon: 'close', tone: 'danger' },
   deposit_certificate: { icon: 'ribbon', tone: 'info' },
   agreed_price: { icon: 'wallet', tone: 'info' },
+  handover_price: { icon: 'trending-down', tone: 'warning' },
+  unapplied_handover_price: { icon: 'trending-down', tone: 'neutral' },
+  drop_off: { icon: 'walk', tone: 'info' },
+  yard_position: { icon: 'location', tone: 'neutral' },
   hold_transfer: { icon: 'arrow-forward', tone: 'neutral' },
   details_change: { icon: 'pencil', tone: 'info' },
   identity_correction: { icon: 'pencil', tone: 'warning' },
@@ -22,11 +27,15 @@ const KIND_MARKERS: Record<OrderRecordKind, { icon: IconName; tone: Tone }> = {
   reported_collection: { icon: 'warning', tone: 'warning' },
 };
 
+const REMOVABLE_VALUE_KINDS: OrderRecordKind[] = ['agreed_price', 'deposit_certificate', 'yard_position'];
+
 export function OrderRecordEvent({ record }: { record: OrderRecordDetail }) {
   const { t } = useTranslation();
-  const detail =
-    record.pricePaise === null ? (record.certificateNo ?? record.reason) : formatMoney(record.pricePaise);
-  const isValueRemoved = !detail && (record.kind === 'agreed_price' || record.kind === 'deposit_certificate');
+  const detail = joinDetails(
+    record.pricePaise !== null && formatMoney(record.pricePaise),
+    record.certificateNo ?? record.yardPosition ?? record.reason,
+  );
+  const isValueRemoved = !detail && REMOVABLE_VALUE_KINDS.includes(record.kind);
   return (
     <TimelineEvent
       {...KIND_MARKERS[record.kind]}

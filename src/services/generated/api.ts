@@ -63,6 +63,15 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    exportReceipt: build.mutation<
+      ExportReceiptApiResponse,
+      ExportReceiptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/receipt`,
+        method: "POST",
+      }),
+    }),
     exportVehicleRegister: build.mutation<
       ExportVehicleRegisterApiResponse,
       ExportVehicleRegisterApiArg
@@ -608,6 +617,26 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.depositCertificateUpdate,
       }),
     }),
+    arrangeDropOff: build.mutation<
+      ArrangeDropOffApiResponse,
+      ArrangeDropOffApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/drop-off`,
+        method: "POST",
+        body: queryArg.dropOffCreate,
+      }),
+    }),
+    setYardPosition: build.mutation<
+      SetYardPositionApiResponse,
+      SetYardPositionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/yard-position`,
+        method: "PUT",
+        body: queryArg.yardPositionUpdate,
+      }),
+    }),
     setAgreedPrice: build.mutation<
       SetAgreedPriceApiResponse,
       SetAgreedPriceApiArg
@@ -641,6 +670,28 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/payments/${encodeURIComponent(String(queryArg.paymentId))}/void`,
         method: "POST",
         body: queryArg.paymentVoid,
+      }),
+    }),
+    getPickupBoard: build.query<
+      GetPickupBoardApiResponse,
+      GetPickupBoardApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/pickup-board`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    suggestLocality: build.query<
+      SuggestLocalityApiResponse,
+      SuggestLocalityApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/pickups/suggested-locality`,
+        params: {
+          vehicleId: queryArg.vehicleId,
+        },
       }),
     }),
     listAgentAvailability: build.query<
@@ -1074,6 +1125,11 @@ export type ExportAuditFileApiResponse =
 export type ExportAuditFileApiArg = {
   vehicleId: string;
 };
+export type ExportReceiptApiResponse =
+  /** status 200 Successful Response */ ExportedFile;
+export type ExportReceiptApiArg = {
+  vehicleId: string;
+};
 export type ExportVehicleRegisterApiResponse =
   /** status 200 Successful Response */ ExportedFile;
 export type ExportVehicleRegisterApiArg = {
@@ -1387,6 +1443,18 @@ export type RecordDepositCertificateApiArg = {
   vehicleId: string;
   depositCertificateUpdate: DepositCertificateUpdate;
 };
+export type ArrangeDropOffApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type ArrangeDropOffApiArg = {
+  vehicleId: string;
+  dropOffCreate: DropOffCreate;
+};
+export type SetYardPositionApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type SetYardPositionApiArg = {
+  vehicleId: string;
+  yardPositionUpdate: YardPositionUpdate;
+};
 export type SetAgreedPriceApiResponse =
   /** status 200 Successful Response */ VehiclePayments | WriteReceipt;
 export type SetAgreedPriceApiArg = {
@@ -1410,6 +1478,16 @@ export type VoidPaymentApiArg = {
   vehicleId: string;
   paymentId: string;
   paymentVoid: PaymentVoid;
+};
+export type GetPickupBoardApiResponse =
+  /** status 200 Successful Response */ PickupBoard;
+export type GetPickupBoardApiArg = {
+  date: string;
+};
+export type SuggestLocalityApiResponse =
+  /** status 200 Successful Response */ LocalitySuggestion;
+export type SuggestLocalityApiArg = {
+  vehicleId: string;
 };
 export type ListAgentAvailabilityApiResponse =
   /** status 200 Successful Response */ AgentAvailability[];
@@ -1742,6 +1820,7 @@ export type ErrorCode =
   | "import_password_protected"
   | "import_too_many_rows"
   | "import_unreadable"
+  | "import_unsupported_format"
   | "import_workbook_too_large"
   | "pickup_already_booked"
   | "pickup_changed"
@@ -1800,6 +1879,8 @@ export type ErrorResponse = {
   /** Equals the Retry-After header. */
   retryAfterSeconds?: number | null;
   rowNumber?: number | null;
+  /** The format of a file that is no spreadsheet. */
+  formatName?: string | null;
   unmetRequirements?: string[] | null;
   currentStage?: Stage | null;
   movedByName?: string | null;
@@ -1973,6 +2054,21 @@ export type HomeCounts = {
   mentions: number;
 };
 export type VehicleQueue = "waiting" | "unbooked" | "attention";
+export type DayFigures = {
+  newLeadCount: number;
+  receivedWeightKg: number;
+  /** Due on all collected vehicles, whenever they were collected. */
+  unpaidPaise: number;
+  overdueVehicleCount: number;
+  heldVehicleCount: number;
+};
+export type PickupProgress = {
+  scheduled: number;
+  enRoute: number;
+  collected: number;
+  failed: number;
+  unbooked: number;
+};
 export type PickupSlot = "morning" | "afternoon" | "evening";
 export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
 export type LeadSubject = {
@@ -1987,19 +2083,38 @@ export type LeadSubject = {
 };
 export type PickupStatus =
   "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
+export type TransportMethod = "drive" | "tow" | "crane";
 export type AssignedPickup = {
   scheduledAt: string;
   slot: PickupSlot;
   id: string;
   vehicleId: string;
-  leadId: string;
   subject: LeadSubject;
   status: PickupStatus;
+  /** Orders the stops of one slot, as on the pickup board. */
+  createdAt: string;
+  leadId: string;
   phone: string;
   address: string;
+  secondPhone: string | null;
+  area: string;
+  instructions: string;
+  transportMethod: TransportMethod | null;
   revision: number;
   holdReason: string | null;
   reportedCollectorName: string | null;
+};
+export type FinishedPickup = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  vehicleId: string;
+  subject: LeadSubject;
+  status: PickupStatus;
+  /** Orders the stops of one slot, as on the pickup board. */
+  createdAt: string;
+  finishedAt: string;
+  canOpen: boolean;
 };
 export type DueFollowUp = {
   customerName: string;
@@ -2041,10 +2156,13 @@ export type VehicleSummary = {
   /** null unless the user may see payments. */
   balance: Balance | null;
   coverMediaId: string | null;
+  /** The customer brings the vehicle to the yard. */
+  isDropOff: boolean;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
 };
-export type TaskKind = "manual" | "follow_up" | "pickup" | "rebooking";
+export type TaskKind =
+  "manual" | "follow_up" | "pickup" | "rebooking" | "price_review";
 export type UserReference = {
   id: string;
   name: string;
@@ -2108,7 +2226,13 @@ export type Home = {
   )[];
   counts: HomeCounts;
   vehicleQueue: VehicleQueue;
+  /** null unless the user is a manager or an admin. */
+  dayFigures: DayFigures | null;
+  /** null unless the user may book pickups. */
+  pickupProgress: PickupProgress | null;
   pickups: AssignedPickup[];
+  /** All that the user has finished today. */
+  finishedPickups: FinishedPickup[];
   followUps: DueFollowUp[];
   vehicles: VehicleSummary[];
   tasks: TaskSummary[];
@@ -2519,6 +2643,7 @@ export type MediaCategory =
   | "registration_document"
   | "owner_id"
   | "ownership_proof"
+  | "chassis_number"
   | "depollution"
   | "dismantling"
   | "other";
@@ -2548,6 +2673,8 @@ export type NotificationKind =
   | "pickup_held"
   | "pickup_released"
   | "collection_reported"
+  | "price_lowered"
+  | "hand_off"
   | "follow_up_due"
   | "lead_assigned"
   | "lead_unassigned"
@@ -2575,6 +2702,9 @@ export type NotificationDetail = {
   scheduledAt: string | null;
   leadId: string | null;
   pickupId: string | null;
+  vehicleId: string | null;
+  /** The stage that the vehicle had reached. */
+  stage: Stage | null;
   taskId: string | null;
   /** Its `title` equals `subject`. */
   task: TaskName | null;
@@ -2587,12 +2717,12 @@ export type NotificationPage = {
 };
 export type UnreadSummary = {
   unreadCount: number;
-  /** The leads, pickups and tasks that have an unread notification. */
+  /** The items that have an unread notification. */
   itemIds: string[];
 };
 export type ReadSelection = {
   notificationId?: string | null;
-  /** A lead, pickup or task. */
+  /** A lead, pickup, vehicle or task. */
   itemId?: string | null;
 };
 export type NotificationSetting = {
@@ -2601,6 +2731,7 @@ export type NotificationSetting = {
     | "pickup_rescheduled"
     | "pickup_unassigned"
     | "pickup_cancelled"
+    | "hand_off"
     | "follow_up_due"
     | "lead_assigned"
     | "mention"
@@ -2702,17 +2833,21 @@ export type PickupSummary = {
 export type PickupDetail = {
   scheduledAt: string;
   slot: PickupSlot;
+  phone: string;
+  formattedPhone: string;
+  secondPhone: string | null;
+  formattedSecondPhone: string | null;
   id: string;
   vehicleId: string;
   leadId: string;
   subject: LeadSubject;
   agent: UserReference;
   status: PickupStatus;
-  phone: string;
-  formattedPhone: string;
   street: string;
   locality: LocalitySummary;
   address: string;
+  instructions: string;
+  transportMethod: TransportMethod | null;
   startedAt: string | null;
   finishedAt: string | null;
   failureReason: string | null;
@@ -2734,10 +2869,13 @@ export type PickupDetail = {
 export type CustomerContact = {
   phone: string;
   formattedPhone: string;
+  secondPhone: string | null;
+  formattedSecondPhone: string | null;
   address: string;
 };
 export type StageValues = {
   weightKg?: number | null;
+  yardPosition?: string | null;
   chassisNo?: string | null;
   engineNo?: string | null;
   certificateNo?: string | null;
@@ -2765,6 +2903,14 @@ export type ChecklistEntry = {
   item: ChecklistItem;
   answer: ChecklistAnswer;
 };
+export type MissingPart = "battery" | "catalyst" | "wheels" | "engine";
+export type HandoverDetail = {
+  missingParts: MissingPart[];
+  handedOverBy: string;
+  isSigned: boolean;
+  /** Also empty when the user may not see it. */
+  signature: string;
+};
 export type DeviceLocation = {
   lat: number;
   lng: number;
@@ -2777,6 +2923,7 @@ export type StageEvidence = {
   note: string;
   values: StageValues;
   checklist: ChecklistEntry[];
+  handover: HandoverDetail | null;
   media: MediaDetail[];
   isCorrected: boolean;
   hasLocation: boolean;
@@ -2791,6 +2938,7 @@ export type StageRecordDetail = {
   note: string;
   values: StageValues;
   checklist: ChecklistEntry[];
+  handover: HandoverDetail | null;
   media: MediaDetail[];
   id: string;
   kind: StageRecordKind;
@@ -2804,6 +2952,10 @@ export type OrderRecordKind =
   | "cancellation"
   | "deposit_certificate"
   | "agreed_price"
+  | "handover_price"
+  | "unapplied_handover_price"
+  | "drop_off"
+  | "yard_position"
   | "details_change"
   | "identity_correction"
   | "evidence_strike"
@@ -2832,6 +2984,7 @@ export type OrderRecordDetail = {
   reason: string;
   certificateNo: string | null;
   pricePaise: number | null;
+  yardPosition: string | null;
   /** Those that the user may see. */
   changes: FieldChangeDetail[];
 };
@@ -2856,6 +3009,8 @@ export type VehicleDetail = {
   /** null unless the user may see payments. */
   balance: Balance | null;
   coverMediaId: string | null;
+  /** The customer brings the vehicle to the yard. */
+  isDropOff: boolean;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
   leadId: string;
@@ -2863,6 +3018,11 @@ export type VehicleDetail = {
   chassisNo: string | null;
   engineNo: string | null;
   certificateNo: string | null;
+  scrappingCertificateNo: string | null;
+  weightKg: number | null;
+  yardPosition: string | null;
+  /** Prefills a booking's instructions. Empty unless `canBookPickup`. */
+  leadNotes: string;
   /** Also null when the user may not see it. */
   agreedPricePaise: number | null;
   activeHoldId: string | null;
@@ -2891,6 +3051,8 @@ export type VehicleDetail = {
   canCorrectIdentity: boolean;
   canReplaceDocuments: boolean;
   canStrikeEvidence: boolean;
+  canSetYardPosition: boolean;
+  canShareReceipt: boolean;
 };
 export type OfflineWork = {
   /** Every item of the user's work, including the omitted ones. */
@@ -2924,6 +3086,7 @@ export type MediaRequirement = {
 };
 export type StageField =
   | "weightKg"
+  | "yardPosition"
   | "chassisNo"
   | "engineNo"
   | "certificateNo"
@@ -2994,6 +3157,8 @@ export type VehicleCounts = {
   heldCount: number;
   /** null unless the user may see payments. */
   unpaidCount: number | null;
+  /** The total that is due on those vehicles, or null likewise. */
+  unpaidPaise: number | null;
 };
 export type OfflineReference = {
   stageCatalog: StageCatalog;
@@ -3041,6 +3206,18 @@ export type DepositCertificateUpdate = {
   /** An empty string removes the number. */
   certificateNo: string;
 };
+export type DropOffCreate = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+};
+export type YardPositionUpdate = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  /** An empty string removes the position. */
+  yardPosition: string;
+};
 export type PaymentMethod = "bank_transfer" | "upi" | "cheque";
 export type PaymentDetail = {
   id: string;
@@ -3049,6 +3226,8 @@ export type PaymentDetail = {
   reference: string;
   recorder: UserReference;
   createdAt: string;
+  /** `createdAt`, or noon of an earlier day on which it was made. */
+  paidAt: string;
   voider: UserReference | null;
   voidedAt: string | null;
   voidReason: string | null;
@@ -3076,11 +3255,60 @@ export type PaymentCreate = {
   amountPaise: number;
   method: PaymentMethod;
   reference?: string;
+  /** Default: today. Never a later day. */
+  paidOn?: string | null;
 };
 export type PaymentVoid = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   reason: string;
+};
+export type BoardDay = {
+  date: string;
+  stopCount: number;
+};
+export type BoardStop = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  vehicleId: string;
+  agentId: string;
+  subject: LeadSubject;
+  status: PickupStatus;
+  area: string;
+  transportMethod: TransportMethod | null;
+  holdReason: string | null;
+  /** True for an open pickup of an earlier day, which today's board lists. */
+  isLate: boolean;
+};
+export type BoardAgent = {
+  id: string;
+  name: string;
+  /** False for a deactivated or former agent who has stops on the day. */
+  isBookable: boolean;
+  stops: BoardStop[];
+};
+export type UnbookedVehicle = {
+  id: string;
+  subject: LeadSubject;
+  address: string;
+  stageEnteredAt: string;
+  hasFailedPickup: boolean;
+};
+export type PickupBoard = {
+  date: string;
+  /** Consecutive days that include `date`. */
+  days: BoardDay[];
+  /** The slots of `date` that have not ended. */
+  bookableSlots: PickupSlot[];
+  agents: BoardAgent[];
+  unbookedCount: number;
+  /** Those that have waited longest. */
+  unbookedVehicles: UnbookedVehicle[];
+};
+export type LocalitySuggestion = {
+  /** null unless the lead's address gives exactly one. */
+  locality: LocalitySummary | null;
 };
 export type AgentAvailability = {
   id: string;
@@ -3095,6 +3323,8 @@ export type PickupCreate = {
   agentId: string;
   localityId: number;
   street: string;
+  instructions?: string;
+  transportMethod?: TransportMethod | null;
   vehicleId: string;
 };
 export type PickupChanges = {
@@ -3103,6 +3333,8 @@ export type PickupChanges = {
   agentId?: string;
   localityId?: number;
   street?: string;
+  instructions?: string;
+  transportMethod?: TransportMethod | null;
 };
 export type PickupStart = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
@@ -3293,6 +3525,8 @@ export type VehicleResult = {
   /** null unless the user may see payments. */
   balance: Balance | null;
   coverMediaId: string | null;
+  /** The customer brings the vehicle to the yard. */
+  isDropOff: boolean;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
   certificateNo: string | null;
@@ -3384,6 +3618,7 @@ export type MentionsRead = {
 };
 export type UserPermissions = {
   canAdminister: boolean;
+  canBookPickups?: boolean;
   canExportRecords: boolean;
   canImportLeads: boolean;
   /** Covers the rates and bulk work on leads. */
@@ -3407,6 +3642,19 @@ export type UserProfile = {
   businessName?: string;
   businessTimezone: string;
 };
+export type PriceReduction = {
+  /** The agreed price as the user saw it. */
+  previousPricePaise: number;
+  pricePaise: number;
+  reason: string;
+};
+export type Handover = {
+  missingParts?: MissingPart[];
+  handedOverBy?: string;
+  /** An SVG path of lines, in a box of 1000 by 400 units. */
+  signature?: string;
+  priceReduction?: PriceReduction | null;
+};
 export type StageMove = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
@@ -3415,6 +3663,7 @@ export type StageMove = {
   /** The target's `revision` as the user saw it. Default: that at the time of the action. */
   expectedRevision?: number | null;
   weightKg?: number | null;
+  yardPosition?: string | null;
   chassisNo?: string | null;
   engineNo?: string | null;
   certificateNo?: string | null;
@@ -3429,6 +3678,8 @@ export type StageMove = {
   /** As the user saw it, if known. */
   expectedRegistration?: string;
   location?: DeviceLocation | null;
+  /** Only a collection takes one. */
+  handover?: Handover | null;
   note?: string;
 };
 export type StageRollback = {
@@ -3445,6 +3696,7 @@ export type StageCorrection = {
   /** The target's `revision` as the user saw it. Default: that at the time of the action. */
   expectedRevision?: number | null;
   weightKg?: number | null;
+  yardPosition?: string | null;
   chassisNo?: string | null;
   engineNo?: string | null;
   certificateNo?: string | null;
@@ -3512,6 +3764,8 @@ export type LeadConversion = {
   isUnregistered?: boolean;
   /** Default: the lead's quote. */
   agreedPricePaise?: number | null;
+  /** The customer brings the vehicle to the yard. */
+  isDropOff?: boolean;
   /** Converts although a closed order has the same registration. */
   confirmsClosedOrder?: boolean;
 };

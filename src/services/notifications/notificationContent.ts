@@ -16,12 +16,15 @@ function buildReminderId(itemId: string, scheduledAt: string): string {
   return `${itemId}@${Date.parse(scheduledAt)}`;
 }
 
-function buildItemUrl({ leadId, pickupId, taskId }: Partial<NotificationDetail>): string {
+function buildItemUrl({ leadId, pickupId, taskId, vehicleId }: Partial<NotificationDetail>): string {
   if (taskId) {
     return `scrapline://tasks/${taskId}`;
   }
   if (pickupId) {
     return `scrapline://pickups/${pickupId}`;
+  }
+  if (vehicleId) {
+    return `scrapline://vehicles/${vehicleId}`;
   }
   return leadId ? `scrapline://leads/${leadId}` : INBOX_URL;
 }
@@ -34,7 +37,7 @@ export function buildPushContent(
   const time = scheduledAt && dateFormatter.formatDayAndTime(scheduledAt);
   const registration = formatRegistration(subject);
   return {
-    title: i18n.t(`notifications.titles.${kind}`, { actorName, detail }),
+    title: i18n.t(`notifications.titles.${kind}`, { actorName, detail, stage: notification.stage }),
     body: i18n.t(`notifications.bodies.${kind}`, {
       subject: formatNotificationSubject(notification, i18n.t),
       registration,

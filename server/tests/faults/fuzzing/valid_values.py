@@ -101,6 +101,7 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "notificationIds": [notification.id],
         "ownerId": manager.id,
         "ownerIds": [users[Role.TELECALLER].id],
+        "paidOn": "2026-06-14",
         "password": DEFAULT_PASSWORD,
         "phone": "9876543210",
         "pickupAgentId": other_agent.id,
@@ -113,7 +114,8 @@ async def seed_valid_values(session, users, clients, refresh_token):
     callback = {"type": "call", "outcome": "callback", "callbackAt": "2026-06-16T10:00:00Z"}
     overrides_by_operation_id = {
         "add_evidence": {"mediaIds": [MEDIA_ID], "stage": "collected"},
-        "advance_stage": {"expectedStage": "collected", "weightKg": 740, "location": None},
+        "advance_stage": {"expectedStage": "collected", "weightKg": 740, "location": None, "handover": None},
+        "arrange_drop_off": {"vehicle_id": unbooked_vehicle.id},
         "cancel_order": {"vehicle_id": booked_vehicle.id},
         "correct_stage": {"vehicle_id": verified_vehicle.id, "stage": "documents_verified"},
         "create_lead": {"category": "car"},
@@ -123,6 +125,7 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "record_deposit_certificate": {"vehicle_id": verified_vehicle.id, "certificateNo": "COD-1"},
         "release_hold": {"vehicle_id": held_vehicle.id},
         "roll_back_stage": {"expectedStage": "collected"},
+        "set_yard_position": {"vehicle_id": verified_vehicle.id},
         "update_interaction": callback,
         "update_lead": {"category": "car"},
     }
