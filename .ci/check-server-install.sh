@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
 # Installs the server outside the checkout, from a built wheel and from a git URL of HEAD.
-# Each installation must migrate an empty database, create an admin and accept a lead.
+# Each installation follows docs/deployment.md: it must accept a lead, back it up and restore it.
 set -euo pipefail
 
 repository_directory=$(git rev-parse --show-toplevel)
@@ -15,14 +15,14 @@ build_database_url() {
 }
 maintenance_url=$(build_database_url postgres)
 
-remove_installation() {
+stop_server_and_drop_database() {
   if [ -n "$server_pid" ]; then
     kill "$server_pid" && wait "$server_pid" || true
     server_pid=
   fi
   PGOPTIONS=--client-min-messages=warning dropdb --maintenance-db="$maintenance_url" --if-exists "$database_name"
 }
-trap 'remove_installation; rm -rf "$scratch_directory"' EXIT
+trap 'stop_server_and_drop_database; rm -rf "$scratch_directory"' EXIT
 
 send_request() {
   local path=$1
@@ -36,6 +36,7 @@ check_installation() {
   cd "$scratch_directory/$name"
   "$python" -m venv venv
   venv/bin/pip install --quiet --disable-pip-version-check --no-compile "$requirement"
+  printf 'SECRET_KEY=%s\nMEDIA_DIRECTORY=media\n' "$(openssl rand -hex 32)" >.env
 
   createdb --maintenance-db="$maintenance_url" --encoding=UTF8 --template=template0 "$database_name"
   venv/bin/scrapline migrate
@@ -47,7 +48,7 @@ check_installation() {
   venv/bin/uvicorn --factory scrapline.main:create_production_app --uds api.sock --workers 2 \
     > >(tee server.log) 2>&1 &
   server_pid=$!
-  send_request /health --retry 60 --retry-delay 1 --retry-all-errors --retry-max-time 120 --max-time 120
+  send_request /ready --retry 60 --retry-delay 1 --retry-all-errors --retry-max-time 120 --max-time 120
 
   local credentials="{\"email\": \"owner@example.com\", \"password\": \"$password\", \"deviceId\": \"ci\"}"
   local access_token
@@ -60,7 +61,12 @@ check_installation() {
   send_request '/leads?search=9876543210' --oauth2-bearer "$access_token" --output leads.json
   grep --quiet 'Rakesh Sharma' leads.json
 
-  remove_installation
+  venv/bin/scrapline create-backup backups
+  stop_server_and_drop_database
+  venv/bin/scrapline restore-backup backups
+  psql --dbname="$DATABASE_URL" --command='SELECT customer_name FROM leads' | grep 'Rakesh Sharma'
+
+  stop_server_and_drop_database
   grep --quiet '"GET /leads HTTP' server.log
   if grep --fixed-strings -e 9876543210 -e owner@example.com -e "$access_token" server.log; then
     echo 'server.log contains personal data or a token.' >&2
@@ -70,8 +76,7 @@ check_installation() {
 }
 
 DATABASE_URL=$(build_database_url "$database_name")
-SECRET_KEY=$(openssl rand -hex 32)
-export DATABASE_URL SECRET_KEY MEDIA_DIRECTORY=media
+export DATABASE_URL
 
 commit=$(git rev-parse HEAD)
 poetry -C "$repository_directory/server" build --quiet --format wheel --output "$scratch_directory/dist"

@@ -2,7 +2,7 @@
 
 import asyncio
 import sys
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import func, make_url, select
 from sqlalchemy.exc import DBAPIError
@@ -13,7 +13,7 @@ from dev.settings import build_dev_settings
 from scrapline.config import Settings
 from scrapline.core.clock import SystemClock
 from scrapline.core.database import DatabaseConnectionError, create_engine, create_session_factory
-from scrapline.models import User
+from scrapline.models import Backup, User
 
 
 async def seed_empty_database(settings: Settings, now: datetime) -> None:
@@ -23,6 +23,7 @@ async def seed_empty_database(settings: Settings, now: datetime) -> None:
         if not await session.scalar(select(func.count(User.id))):
             print("Seeding demo data...", flush=True)
             await seed_demo_data(session, settings=settings, now=now)
+            session.add(Backup(created_at=now - timedelta(hours=8), missing_file_count=0))
     await engine.dispose()
 
 

@@ -19,7 +19,8 @@ from anyio import (
 from openpyxl import load_workbook
 from pypdf import PdfReader
 
-from scrapline.core.executors import MAX_PROCESS_COUNT, ProcessExecutor
+from scrapline.core.errors import InvalidInputError
+from scrapline.core.executors import MAX_PROCESS_COUNT, MAX_PROCESS_MEMORY_BYTES, ProcessExecutor
 from scrapline.core.text import normalize_text
 from scrapline.models import Stage
 from tests.factories.bulk_work import post_lead_export
@@ -136,6 +137,20 @@ async def test_call_succeeds_after_a_helper_has_exited(executor):
         await executor.run_function(os._exit, 1)
 
     assert await executor.run_function(normalize_text, "Ravi") == "ravi"
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="the memory limit exists only on Linux")
+async def test_allocation_above_the_memory_limit_is_rejected(executor):
+    with pytest.raises(InvalidInputError, match="MAX_PROCESS_MEMORY_BYTES"):
+        await executor.run_function(bytes, MAX_PROCESS_MEMORY_BYTES)
+
+
+async def test_largest_accepted_photo_fits_in_the_memory_limit(session, manager_client):
+    content = build_image(size=(4000, 4000), image_format="WEBP")
+
+    response = await upload_media(manager_client, await create_vehicle(session), content)
+
+    assert response.json()["kind"] == "photo"
 
 
 async def test_helper_is_killed_at_the_timeout(executor):
