@@ -55,6 +55,7 @@ def set_lead_status(lead: Lead, change: LeadStatusChange) -> None:
         lead.resolved_at = change.occurred_at
     if change.status != lead.status:
         lead.resolving_owner_id = None
+        lead.is_imported_as_lost = False
     lead.status = change.status
     lead.lost_reason = change.lost_reason
     lead.updated_at = change.received_at
