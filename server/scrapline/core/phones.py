@@ -9,11 +9,11 @@ MAX_PHONE_DIGITS = 15
 
 def parse_phone(text: str, region: str) -> str | None:
     """Return `text` in E.164, or None if it is not a phone number."""
-    digit_count = sum(character.isdecimal() for character in text)
+    digit_count = sum(map(str.isdecimal, text))
     if not MIN_PHONE_DIGITS <= digit_count <= MAX_PHONE_DIGITS:
         return None
     # phonenumbers reads letters as keypad digits, so "9876543210 Ram" would become another number.
-    if any(character.isalpha() for character in text):
+    if any(map(str.isalpha, text)):
         return None
     try:
         number = phonenumbers.parse(text, region)

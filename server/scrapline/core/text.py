@@ -11,7 +11,7 @@ def normalize_text(text: str) -> str:
 
 def compact_identifier(identifier: str) -> str:
     """Keep only the letters and digits of a normalized registration or certificate number."""
-    return "".join(character for character in normalize_text(identifier) if character.isalnum())
+    return "".join(filter(str.isalnum, normalize_text(identifier)))
 
 
 def is_word_character(character: str) -> bool:

@@ -60,8 +60,8 @@ def build_trigram_index(index_name: str, column: str | Label[str], *, predicate:
         postgresql_using="gin",
         postgresql_where=predicate,
         postgresql_ops={column_name: "gin_trgm_ops"},
-        # Every search scans GIN's pending list, so it is disabled at a small cost to inserts.
-        postgresql_with={"fastupdate": "off"},
+        # A pending list makes bulk inserts several times faster. Every search scans it, so it has 128 kB.
+        postgresql_with={"fastupdate": "on", "gin_pending_list_limit": 128},
     )
 
 
