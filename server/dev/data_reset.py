@@ -10,13 +10,18 @@ from scrapline.models import (
     EvidenceAddition,
     FollowUpRule,
     Locality,
+    MaterialEntry,
+    MaterialWeight,
     OrderRecord,
     Payment,
     StageRecord,
     VehicleTotals,
 )
 
-APPEND_ONLY_TABLES = [model.__table__ for model in (EvidenceAddition, OrderRecord, Payment, StageRecord)]
+APPEND_ONLY_TABLES = [
+    model.__table__
+    for model in (EvidenceAddition, MaterialEntry, MaterialWeight, OrderRecord, Payment, StageRecord)
+]
 # Deleting the vehicles returns their totals to zero.
 RETAINED_TABLES = [Locality.__table__, VehicleTotals.__table__]
 

@@ -13,6 +13,7 @@ from scrapline.audit.router import router as audit_router
 from scrapline.auth.role_header import RoleHeaderMiddleware
 from scrapline.auth.router import router as auth_router
 from scrapline.background import run_background_tasks
+from scrapline.compliance.router import router as compliance_router
 from scrapline.config import Settings, load_settings
 from scrapline.core.app_version import AppVersionMiddleware
 from scrapline.core.cache_control import NoStoreMiddleware
@@ -37,6 +38,7 @@ from scrapline.leads.customer_router import router as customers_router
 from scrapline.leads.follow_up_router import router as follow_ups_router
 from scrapline.leads.router import router as leads_router
 from scrapline.localities.router import router as localities_router
+from scrapline.materials.router import router as materials_router
 from scrapline.media.router import router as media_router
 from scrapline.media.schemas import MediaForm
 from scrapline.notifications.gateway import PushGateway, WebSocketPushGateway
@@ -66,6 +68,7 @@ ROUTERS = (
     audit_router,
     auth_router,
     bulk_leads_router,
+    compliance_router,
     customers_router,
     departments_router,
     erasure_router,
@@ -75,6 +78,7 @@ ROUTERS = (
     lead_import_router,
     leads_router,
     localities_router,
+    materials_router,
     media_router,
     notifications_router,
     offline_router,

@@ -30,6 +30,8 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
     addedLeadCount: 19,
     conversionRate: { value: 0.75, previousValue: 0.63 },
     daysToCertificate: { value: 5.2, previousValue: 6 },
+    amountPaidPaise: { value: 64_250_000, previousValue: 50_000_000 },
+    weightReceivedKg: { value: 24_340, previousValue: 20_000 },
     inProcessVehicleCount: 6,
     overdueVehicleCount: 3,
     vehiclesByStage: [{ stage: 'collected', vehicleCount: 6 }],

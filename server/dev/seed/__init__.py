@@ -13,6 +13,7 @@ from dev.seed.inbox import seed_due_follow_ups, seed_inbox_state
 from dev.seed.lead_history import seed_lead
 from dev.seed.lead_scenarios import generate_lost_lead_scenarios, generate_open_lead_scenarios
 from dev.seed.locations import list_nearest_localities
+from dev.seed.materials import seed_materials
 from dev.seed.media import store_sample_files
 from dev.seed.orders import seed_orders
 from dev.seed.sales_desk import seed_fleet_owner, seed_rates
@@ -20,6 +21,7 @@ from dev.seed.saved_reports import seed_saved_reports
 from dev.seed.task_history import seed_task_history
 from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
 from dev.seed.unfinished_tasks import seed_unfinished_tasks
+from dev.seed.vehicle_files import seed_vehicle_files
 from scrapline.config import Settings
 
 RANDOM_SEED = 1
@@ -50,5 +52,7 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
     await seed_orders(context, customers)
     await seed_rates(context)
     await seed_fleet_owner(context)
+    await seed_vehicle_files(context)
+    await seed_materials(context)
     await seed_due_follow_ups(context)
     await seed_inbox_state(context)

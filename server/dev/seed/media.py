@@ -7,7 +7,7 @@ from uuid import UUID
 from dev.seed.context import SeedContext
 from dev.settings import APP_DEV_DIRECTORY
 from scrapline.core.executors import ThreadExecutor
-from scrapline.media.storage import StoredFile, calculate_sha256, confirm_media, store_media
+from scrapline.media.storage import FILE_SUFFIXES, StoredFile, calculate_sha256, confirm_media, store_media
 from scrapline.media.uploads import open_processed_media
 from scrapline.models import Media, MediaCategory, User
 
@@ -24,13 +24,18 @@ async def store_sample_file(media_directory: Path, path: Path) -> StoredFile:
 
 async def store_sample_files(media_directory: Path) -> dict[str, StoredFile]:
     """Return the stored files by sample name, which is the file name without its suffix."""
-    paths = [*SAMPLES_DIRECTORY.glob("*.jpg"), *SAMPLES_DIRECTORY.glob("*.mp4")]
+    paths = [path for suffix in FILE_SUFFIXES.values() for path in SAMPLES_DIRECTORY.glob(f"*{suffix}")]
     stored_files = await asyncio.gather(*(store_sample_file(media_directory, path) for path in paths))
     return {path.stem: stored_file for path, stored_file in zip(paths, stored_files, strict=True)}
 
 
 def add_media_rows(
-    context: SeedContext, samples: dict[str, MediaCategory], *, vehicle_id: UUID, user: User, now: datetime
+    context: SeedContext,
+    samples: dict[str, MediaCategory],
+    *,
+    vehicle_id: UUID | None,
+    user: User,
+    now: datetime,
 ) -> list[UUID]:
     """Storage is content-addressed, so all rows of one sample share its stored file."""
     rows = [

@@ -4,6 +4,7 @@ from dev.seed.context import SeedContext
 from dev.seed.conversions import SeededVehicle
 from dev.seed.evidence import build_checklist, choose_samples, generate_stage_fields, generate_stage_note
 from dev.seed.media import add_media_rows
+from dev.seed.vehicle_files import add_file_evidence
 from scrapline.models import Role, Stage, User
 from scrapline.vehicles.corrections import correct_stage
 from scrapline.vehicles.moves import advance_stage, roll_back_stage
@@ -29,6 +30,7 @@ async def seed_advance(
             note=generate_stage_note(context.random, stage),
             **generate_stage_fields(context.random, stage, vehicle.lead),
         )
+        add_file_evidence(context, vehicle.id, stage_move, user=user, now=now)
         await advance_stage(
             context.session,
             vehicle_id=vehicle.id,

@@ -1,6 +1,12 @@
 from datetime import datetime
 
 from scrapline.audit.document import Document
+from scrapline.audit.file_sections import (
+    write_certificates,
+    write_missing_records,
+    write_papers,
+    write_recovered_materials,
+)
 from scrapline.audit.formatting import format_registration, format_time, join_details
 from scrapline.audit.history import write_evidence_additions, write_stage_records
 from scrapline.audit.orders import write_order_records, write_payments
@@ -22,9 +28,13 @@ def build_audit_file(vehicle: Vehicle, *, user: User, settings: Settings, now: d
 
     photos = PhotoWriter(document, vehicle, settings.media_directory)
     write_summary(document, vehicle, settings)
+    write_missing_records(document, vehicle, timezone)
+    write_papers(document, vehicle.lead, timezone)
     write_stage_records(document, vehicle, photos, timezone)
     write_evidence_additions(document, vehicle, photos, timezone)
-    write_order_records(document, vehicle, settings)
+    write_certificates(document, vehicle, photos)
+    write_recovered_materials(document, vehicle, timezone)
+    write_order_records(document, vehicle, photos, settings)
     write_payments(document, vehicle, timezone)
     origin = f"Exported {format_time(now, timezone)} by {user.name}"
     document.write_footers(

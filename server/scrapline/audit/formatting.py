@@ -5,7 +5,7 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from scrapline.core.schemas import PAISE_PER_RUPEE
-from scrapline.models import Fuel, Lead, MediaCategory, PaymentMethod, Vehicle
+from scrapline.models import Fuel, Lead, MediaCategory, MediaKind, PaymentMethod, Vehicle
 from scrapline.reports.labels import format_label
 from scrapline.vehicles.evidence import FieldValues
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem, StageField
@@ -23,10 +23,13 @@ IRREGULAR_TERMS: dict[str, str] = {
     ChecklistItem.NON_FERROUS_METALS: "Aluminium and copper",
     Fuel.CNG: "CNG",
     Fuel.LPG: "LPG",
+    MediaCategory.CHASSIS_CUTOUT: "Chassis cut-out",
     MediaCategory.OWNER_ID: "Owner ID",
+    MediaKind.PDF: "PDF",
     PaymentMethod.UPI: "UPI",
     StageField.CERTIFICATE_NO: "Certificate of Deposit no.",
     StageField.CHASSIS_NO: "Chassis no.",
+    StageField.CUTOUT_LOCATION: "Cut-out kept at",
     StageField.ENGINE_NO: "Engine no.",
     StageField.REFERENCE_NUMBER: "Registration cancellation ref.",
     StageField.SCRAPPING_CERTIFICATE_NO: "Certificate of Scrapping no.",

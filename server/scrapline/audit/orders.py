@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 
 from scrapline.audit import styles
 from scrapline.audit.document import Document, Fields
+from scrapline.audit.file_sections import list_file_record_fields
 from scrapline.audit.formatting import (
     format_date,
     format_registration,
@@ -12,6 +13,7 @@ from scrapline.audit.formatting import (
     format_time,
     join_details,
 )
+from scrapline.audit.photos import PhotoWriter
 from scrapline.config import Settings
 from scrapline.core.phones import format_phone
 from scrapline.models import PRICE_RECORD_KINDS, OrderRecord, OrderRecordKind, Payment, RecordedField, Vehicle
@@ -28,6 +30,10 @@ ORDER_RECORD_BANNERS = {
     OrderRecordKind.UNAPPLIED_HANDOVER_PRICE: ("Price proposed at handover, not applied", styles.WARNING),
     OrderRecordKind.DROP_OFF: ("Customer brings the vehicle", styles.NEUTRAL),
     OrderRecordKind.YARD_POSITION: ("Moved within the yard", styles.NEUTRAL),
+    OrderRecordKind.PAPERS_CHANGE: ("Papers updated", styles.NEUTRAL),
+    OrderRecordKind.CERTIFICATE_DETAILS: ("Certificate date or copy", styles.NEUTRAL),
+    OrderRecordKind.WAIVER: ("Missing record waived", styles.WARNING),
+    OrderRecordKind.WAIVER_WITHDRAWAL: ("Waiver withdrawn", styles.NEUTRAL),
     OrderRecordKind.DETAILS_CHANGE: ("Details changed", styles.NEUTRAL),
     OrderRecordKind.IDENTITY_CORRECTION: ("Vehicle details corrected", styles.WARNING),
     OrderRecordKind.EVIDENCE_STRIKE: ("Additional evidence struck out", styles.WARNING),
@@ -52,7 +58,7 @@ def format_field_value(field: RecordedField, value: str | int | bool | None, pho
     return format_term(str(value)) if field == RecordedField.FUEL else str(value)
 
 
-def list_order_record_fields(record: OrderRecord, settings: Settings) -> Fields:
+def list_order_record_fields(record: OrderRecord, photos: PhotoWriter, settings: Settings) -> Fields:
     yield (
         "Hold placed by" if record.kind == OrderRecordKind.HOLD_TRANSFER else "Recorded by",
         record.user.name,
@@ -69,6 +75,7 @@ def list_order_record_fields(record: OrderRecord, settings: Settings) -> Fields:
         yield "Yard position", record.yard_position or "Cleared"
     if record.kind in PRICE_RECORD_KINDS:
         yield "Price", "Cleared" if record.price_paise is None else format_rupees(record.price_paise)
+    yield from list_file_record_fields(record, photos)
     yield "Reason", record.reason
 
 
@@ -82,12 +89,14 @@ def list_payment_fields(payment: Payment, timezone: ZoneInfo) -> Fields:
         yield "Reason", payment.void_reason
 
 
-def write_order_records(document: Document, vehicle: Vehicle, settings: Settings) -> None:
+def write_order_records(
+    document: Document, vehicle: Vehicle, photos: PhotoWriter, settings: Settings
+) -> None:
     if vehicle.order_records:
         document.write_heading("Holds and order changes")
     for record in vehicle.order_records:
         document.write_banner(*ORDER_RECORD_BANNERS[record.kind])
-        document.write_fields(list_order_record_fields(record, settings))
+        document.write_fields(list_order_record_fields(record, photos, settings))
 
 
 def write_payments(document: Document, vehicle: Vehicle, timezone: ZoneInfo) -> None:

@@ -52,6 +52,7 @@ class PhotoWriter:
         self.media_by_id = {media.id: media for media in vehicle.media}
         media_ids = [media_id for record in vehicle.stage_records for media_id in record.media_ids]
         media_ids += [media_id for addition in vehicle.evidence_additions for media_id in addition.media_ids]
+        media_ids += [record.copy_media_id for record in vehicle.order_records if record.copy_media_id]
         self.numbers_by_media_id = {
             media_id: number for number, media_id in enumerate(dict.fromkeys(media_ids), start=1)
         }

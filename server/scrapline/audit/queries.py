@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from scrapline.models import Payment, Vehicle
+from scrapline.models import MaterialEntry, Payment, Vehicle
 from scrapline.vehicles.loading import load_vehicle
 
 
@@ -18,6 +18,11 @@ async def load_vehicle_record(session: AsyncSession, vehicle_id: UUID) -> Vehicl
         .where(Vehicle.id == vehicle.id)
         .options(
             selectinload(Vehicle.payments).options(joinedload(Payment.recorder), joinedload(Payment.voider)),
+            selectinload(Vehicle.material_entries).options(
+                joinedload(MaterialEntry.recorder),
+                joinedload(MaterialEntry.voider),
+                joinedload(MaterialEntry.weights),
+            ),
         )
     )
     return result.one()

@@ -34,7 +34,9 @@ WEIGHT_HEADING = "Weight (kg)"
 PRICE_HEADING = "Agreed price (₹)"
 PAID_HEADING = "Paid (₹)"
 IDENTIFIER_FIELDS = [
-    field for field in StageField if field not in (StageField.WEIGHT_KG, StageField.YARD_POSITION)
+    field
+    for field in StageField
+    if field not in (StageField.WEIGHT_KG, StageField.YARD_POSITION, StageField.CUTOUT_LOCATION)
 ]
 HEADINGS = [
     "Registration",

@@ -82,6 +82,8 @@ def write_summary(document: Document, vehicle: Vehicle, settings: Settings) -> N
         document.write_banner("On hold: do not dismantle", styles.DANGER)
     if vehicle.is_cancelled:
         document.write_banner("This order was cancelled", styles.DANGER)
+    if vehicle.missing_records:
+        document.write_banner("This file is incomplete: see Missing records", styles.WARNING)
     if vehicle.find_last_order_record(OrderRecordKind.IDENTITY_CORRECTION):
         document.write_banner("Details were corrected: see Holds and order changes", styles.WARNING)
 

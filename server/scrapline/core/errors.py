@@ -14,6 +14,7 @@ class ErrorCode(StrEnum):
     # Any route
     APP_UPDATE_REQUIRED = auto()
     DATABASE_UNAVAILABLE = auto()
+    DATE_IN_FUTURE = auto()
     FORBIDDEN = auto()
     ID_CONFLICT = auto()
     INTERNAL_ERROR = auto()
@@ -80,6 +81,9 @@ class ErrorCode(StrEnum):
     GAS_CYLINDER_UNANSWERED = auto()
     HOLD_CONFLICT = auto()
     INVALID_MEDIA_REFERENCE = auto()
+    REASON_REQUIRED = auto()
+    RECORD_NOT_MISSING = auto()
+    RECORD_NOT_WAIVED = auto()
     REQUIREMENTS_NOT_MET = auto()
     SCRAPPING_CERTIFICATE_IN_USE = auto()
     STAGE_CONFLICT = auto()
@@ -87,6 +91,10 @@ class ErrorCode(StrEnum):
     VEHICLE_CANCELLED = auto()
     VEHICLE_CLOSED = auto()
     VEHICLE_HELD = auto()
+
+    # Materials
+    ENTRY_VOIDED = auto()
+    VEHICLE_NOT_AT_YARD = auto()
 
     # Payments
     AMOUNT_EXCEEDS_BALANCE = auto()

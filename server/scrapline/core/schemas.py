@@ -24,6 +24,7 @@ SearchTerm = Annotated[str, Field(max_length=100)]
 Note = Annotated[str, Field(max_length=2000)]
 Reason = Annotated[str, Field(min_length=1, max_length=500)]
 
+GRAMS_PER_KG = 1000
 PAISE_PER_RUPEE = 100
 # The limit is ₹1 crore. A larger amount is a typing mistake, such as a phone number.
 MAX_AMOUNT_PAISE = 1_000_000_000

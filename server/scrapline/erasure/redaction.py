@@ -29,7 +29,7 @@ async def redact_leads(session: AsyncSession, leads: Sequence[Lead], now: dateti
         # The registration is personal data, because the public vehicle register maps it to its owner.
         lead.registration_number = lead.registration_key = None
         lead.lost_reason = "" if lead.status == LeadStatus.LOST else None
-        lead.next_follow_up_at = None
+        lead.next_follow_up_at = lead.papers = None
         lead.erased_at = lead.updated_at = now
         await publish_lead_changed(session, lead)
 

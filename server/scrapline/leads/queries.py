@@ -16,6 +16,7 @@ from scrapline.leads.customers import has_vehicle
 from scrapline.leads.edit_window import list_fillable_fields
 from scrapline.leads.interaction_schemas import InteractionDetail
 from scrapline.leads.order_events import list_order_events
+from scrapline.leads.papers import build_visible_papers
 from scrapline.leads.schemas import LeadDetail, LeadListItem
 from scrapline.leads.shared_interactions import list_lead_interactions
 from scrapline.leads.status import count_colleague_changes
@@ -172,6 +173,7 @@ async def get_lead_detail(
         vehicle_id=vehicle_id,
         order_events=await list_order_events(session, vehicle_id, user) if vehicle_id else [],
         cancelled_vehicles=cancelled_vehicles,
+        papers=build_visible_papers(lead, user, is_own_work=True),
         interactions=interactions,
         other_leads=await list_other_leads(session, lead, user) if rows[0].has_other_leads else [],
         owner_changes=await list_owner_changes(session, lead) if rows[0].has_owner_changes else [],

@@ -10,6 +10,7 @@ from scrapline.core.schemas import ApiModel, Note, Paise, Reason, RequestModel, 
 from scrapline.idempotency import ConditionalWrite, QueueableWrite
 from scrapline.leads.customer_schemas import Address, CustomerName, PhoneInput
 from scrapline.leads.interaction_schemas import InteractionDetail
+from scrapline.leads.paper_schemas import PapersDetail
 from scrapline.models import Fuel, LeadSource, LeadStatus, Outcome, PickupSlot, VehicleCategory
 from scrapline.users.schemas import UserReference
 
@@ -224,6 +225,9 @@ class LeadDetail(LeadListItem, UnparsedCells):
     updated_at: datetime
     vehicle_id: UUID | None = Field(description="The vehicle that is not cancelled.")
     cancelled_vehicles: list[CancelledVehicle]
+    papers: PapersDetail | None = Field(
+        default=None, description="null if untouched, or hidden from the user."
+    )
     interactions: list[InteractionDetail] = Field(description="Includes those shared by another lead.")
     order_events: list[OrderEvent] = []
     status_changes: list[LeadStatusChangeDetail]

@@ -22,6 +22,7 @@ from scrapline.media.limits import (
     MAX_VIDEO_SECONDS,
     THUMBNAIL_EDGE_PIXELS,
 )
+from scrapline.media.pdf_files import copy_pdf, is_pdf
 from scrapline.models import MediaKind
 
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -132,6 +133,8 @@ def is_storage_error(error: Exception) -> bool:
 def process_upload(file: BinaryIO, output: BinaryIO) -> tuple[MediaKind, bytes]:
     """Write the content to store to `output`, and return its kind and its thumbnail."""
     try:
+        if is_pdf(file):
+            return MediaKind.PDF, encode_jpeg(copy_pdf(file, output))
         photo = open_photo(file)
         if photo is None:
             return MediaKind.VIDEO, process_video(file, output)
@@ -141,5 +144,5 @@ def process_upload(file: BinaryIO, output: BinaryIO) -> tuple[MediaKind, bytes]:
     except (av.FFmpegError, OSError, SyntaxError, ValueError) as error:
         if is_storage_error(error):
             raise
-        message = f"file is not a complete JPEG, PNG, WebP, MP4 or QuickTime file: {error}"
+        message = f"file is not a complete JPEG, PNG, WebP, PDF, MP4 or QuickTime file: {error}"
         raise InvalidInputError(ErrorCode.UNSUPPORTED_MEDIA, message) from error

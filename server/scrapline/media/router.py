@@ -12,7 +12,7 @@ from scrapline.auth.dependencies import CurrentUser, UserWithoutTransaction
 from scrapline.core.multipart import describe_multipart_body, require_file_part, translate_validation_errors
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.media import service
-from scrapline.media.access import DOCUMENT_CATEGORIES, UPLOADER_ROLES
+from scrapline.media.access import PRIVATE_CATEGORIES, UPLOADER_ROLES
 from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import MediaDetail, MediaForm, MediaUpload
 from scrapline.media.storage import get_content_path, get_thumbnail_path, translate_storage_errors
@@ -39,7 +39,7 @@ async def build_file_response(path: Path, media: Media) -> FileResponse:
     with translate_storage_errors():
         stat_result = await run_in_threadpool(path.stat)
     # Identity documents must not remain in the HTTP cache of a shared phone.
-    is_document = media.category in DOCUMENT_CATEGORIES
+    is_document = media.category in PRIVATE_CATEGORIES
     cache_control = "no-store" if is_document else "private, max-age=31536000, immutable"
     headers = {"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"}
     return FileResponse(path, headers=headers, stat_result=stat_result)

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from scrapline.core.schemas import ApiModel
 from scrapline.idempotency import QueueableWrite
@@ -10,8 +11,14 @@ from scrapline.models import MediaCategory, MediaKind
 
 
 class MediaUpload(QueueableWrite):
-    vehicle_id: UUID
+    vehicle_id: UUID | None = Field(default=None, description="Omitted only for a shipment's slip.")
     category: MediaCategory
+
+    @model_validator(mode="after")
+    def validate_vehicle_id(self) -> Self:
+        if (self.category == MediaCategory.SHIPMENT_SLIP) != (self.vehicle_id is None):
+            raise ValueError("vehicleId is omitted if and only if category=shipment_slip")
+        return self
 
 
 class MediaForm(MediaUpload):
@@ -37,3 +44,4 @@ class MediaLimits(ApiModel):
     max_file_bytes: int
     max_video_seconds: int
     max_photo_edge_pixels: int
+    max_pdf_bytes: int | None = Field(default=None, description="Absent from a catalog saved by version 1.0.")

@@ -16,7 +16,29 @@ from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import HashedMediaUpload, MediaDetail, MediaUpload
 from scrapline.media.storage import ProcessedMedia, calculate_sha256, confirm_media, store_media
 from scrapline.media.uploads import open_processed_media
-from scrapline.models import Media, User, Vehicle
+from scrapline.models import Media, MediaCategory, MediaKind, User, Vehicle
+
+EVIDENCE_KINDS = (MediaKind.PHOTO, MediaKind.VIDEO)
+# Every other category takes `EVIDENCE_KINDS`.
+KINDS_BY_CATEGORY = {
+    MediaCategory.CERTIFICATE: (MediaKind.PHOTO, MediaKind.PDF),
+    MediaCategory.SHIPMENT_SLIP: (MediaKind.PHOTO,),
+}
+
+
+def require_accepted_kind(category: MediaCategory, kind: MediaKind) -> None:
+    if kind not in KINDS_BY_CATEGORY.get(category, EVIDENCE_KINDS):
+        raise InvalidInputError(ErrorCode.UNSUPPORTED_MEDIA, f"category={category} does not take kind={kind}")
+
+
+async def get_capture_time(session: AsyncSession, upload: MediaUpload, now: datetime) -> datetime:
+    """Return the time of the upload's action, which is never earlier than the order of its vehicle."""
+    if upload.vehicle_id is None:
+        return upload.get_occurred_at(now)
+    vehicle = await session.get(Vehicle, upload.vehicle_id)
+    if vehicle is None:
+        raise NotFoundError("vehicle", upload.vehicle_id)
+    return max(upload.get_occurred_at(now), vehicle.created_at)
 
 
 async def lock_content(session: AsyncSession, sha256: str) -> None:
@@ -33,11 +55,11 @@ async def add_media(
     media_directory: Path,
     now: datetime,
 ) -> Media:
-    if not await claim_write_id(session, upload, "upload_media", target_id=upload.vehicle_id, user=user):
+    target_id = upload.vehicle_id or upload.id
+    if not await claim_write_id(session, upload, "upload_media", target_id=target_id, user=user):
         return await get_viewable_media(session, upload.id, user)
-    vehicle = await session.get(Vehicle, upload.vehicle_id)
-    if vehicle is None:
-        raise NotFoundError("vehicle", upload.vehicle_id)
+    require_accepted_kind(upload.category, processed.kind)
+    created_at = await get_capture_time(session, upload, now)
 
     sha256 = await run_in_threadpool(calculate_sha256, processed.content)
     await lock_content(session, sha256)
@@ -51,7 +73,7 @@ async def add_media(
         kind=stored_file.kind,
         size_bytes=stored_file.size_bytes,
         sha256=sha256,
-        created_at=max(upload.get_occurred_at(now), vehicle.created_at),
+        created_at=created_at,
     )
     session.add(media)
     return media

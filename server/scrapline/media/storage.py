@@ -25,7 +25,7 @@ from fastapi.concurrency import run_in_threadpool
 from scrapline.core.errors import ErrorCode, ServiceUnavailableError
 from scrapline.models import MediaKind
 
-FILE_SUFFIXES = {MediaKind.PHOTO: ".jpg", MediaKind.VIDEO: ".mp4"}
+FILE_SUFFIXES = {MediaKind.PHOTO: ".jpg", MediaKind.VIDEO: ".mp4", MediaKind.PDF: ".pdf"}
 PENDING_DIRECTORY_NAME = "pending"
 # Each thread's allocator keeps the chunks that it has freed, so larger ones raise a worker's memory use.
 CHUNK_BYTES = 256 * 1024

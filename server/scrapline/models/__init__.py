@@ -23,6 +23,14 @@ from scrapline.models.lead import (
 )
 from scrapline.models.lead_import import ImportKey, LeadImport
 from scrapline.models.locality import Locality
+from scrapline.models.material_entry import (
+    ADJUSTMENT_KINDS,
+    UNVOIDED_ENTRY_FILTER,
+    Material,
+    MaterialEntry,
+    MaterialEntryKind,
+    MaterialWeight,
+)
 from scrapline.models.media import Media, MediaCategory, MediaKind
 from scrapline.models.notification import MutedNotificationKind, Notification, NotificationKind, PushStatus
 from scrapline.models.order_record import (
@@ -61,7 +69,19 @@ from scrapline.models.user import CAN_LOG_IN_FILTER, Department, DeviceSession, 
 from scrapline.models.vehicle import (
     HELD_VEHICLE_FILTER,
     IN_PROCESS_VEHICLE_FILTER,
+    INCOMPLETE_VEHICLE_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
     Vehicle,
+)
+from scrapline.models.vehicle_file import (
+    CertificateKind,
+    CheckResult,
+    MissingRecord,
+    Paper,
+    PaperChange,
+    RegisterCheck,
+    SellerType,
+    StoredCheck,
+    StoredPapers,
 )
 from scrapline.models.vehicle_totals import VehicleTotals

@@ -3,11 +3,13 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_digits_index, build_enum_filter, build_trigram_index
 from scrapline.models.interaction import Interaction, Outcome
 from scrapline.models.user import User
+from scrapline.models.vehicle_file import StoredPapers
 
 
 class LeadSource(StrEnum):
@@ -161,6 +163,8 @@ class Lead(Entity):
     unparsed_fuel: Mapped[str] = mapped_column(default="", server_default="")
     unparsed_source: Mapped[str] = mapped_column(default="", server_default="")
     quoted_price_paise: Mapped[int | None] = mapped_column(BigInteger)
+    # NULL while untouched. SQLAlchemy detects only the assignment of a new value, not a mutation.
+    papers: Mapped[StoredPapers | None] = mapped_column(JSONB(none_as_null=True))
     search_text: Mapped[str]
     # These repeat the newest interaction that has an outcome, so that the list reads one table.
     last_outcome: Mapped[Outcome | None]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from scrapline.models.base import Entity
@@ -11,6 +11,7 @@ from scrapline.models.base import Entity
 class MediaKind(StrEnum):
     PHOTO = auto()
     VIDEO = auto()
+    PDF = auto()
 
 
 class MediaCategory(StrEnum):
@@ -21,15 +22,23 @@ class MediaCategory(StrEnum):
     CHASSIS_NUMBER = auto()
     DEPOLLUTION = auto()
     DISMANTLING = auto()
+    CHASSIS_CUTOUT = auto()
+    CERTIFICATE = auto()
+    SHIPMENT_SLIP = auto()
     OTHER = auto()
 
 
 class Media(Entity):
-    """An uploaded file. It becomes evidence when a stage record lists its id."""
+    """An uploaded file. It becomes evidence when a record or a shipment refers to its id."""
 
     __tablename__ = "media"
+    __table_args__ = (
+        CheckConstraint(
+            "(category = 'shipment_slip') = (vehicle_id IS NULL)", name="only_slip_lacks_vehicle"
+        ),
+    )
 
-    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
+    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     category: Mapped[MediaCategory]
     kind: Mapped[MediaKind]

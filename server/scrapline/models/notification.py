@@ -19,6 +19,7 @@ class NotificationKind(StrEnum):
     COLLECTION_REPORTED = auto()
     PRICE_LOWERED = auto()
     HAND_OFF = auto()
+    PAPERS_PROBLEM = auto()
     FOLLOW_UP_DUE = auto()
     LEAD_ASSIGNED = auto()
     LEAD_UNASSIGNED = auto()

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID
@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
 from scrapline.models.user import User
+from scrapline.models.vehicle_file import CertificateKind, MissingRecord, PaperChange
 
 
 class OrderRecordKind(StrEnum):
@@ -30,6 +31,11 @@ class OrderRecordKind(StrEnum):
     DETAILS_CHANGE = auto()
     IDENTITY_CORRECTION = auto()
     EVIDENCE_STRIKE = auto()
+    PAPERS_CHANGE = auto()
+    # Holds both the issue date and the copy that are in effect for `certificate_kind`.
+    CERTIFICATE_DETAILS = auto()
+    WAIVER = auto()
+    WAIVER_WITHDRAWAL = auto()
     # An agent sent a collection after their pickup had been given to another agent or marked as failed.
     REPORTED_COLLECTION = auto()
 
@@ -75,6 +81,7 @@ class OrderRecord(Entity):
             " 'evidence_strike') OR reason <> ''",
             name="decision_has_reason",
         ),
+        CheckConstraint("missing_record IS NULL OR reason <> ''", name="waiver_has_reason"),
     )
 
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
@@ -88,6 +95,11 @@ class OrderRecord(Entity):
     price_paise: Mapped[int | None] = mapped_column(BigInteger)
     changes: Mapped[list[FieldChange]] = mapped_column(JSONB, default=list, server_default="[]")
     evidence_addition_id: Mapped[UUID | None] = mapped_column(ForeignKey("evidence_additions.id"))
+    paper_changes: Mapped[list[PaperChange]] = mapped_column(JSONB, default=list, server_default="[]")
+    certificate_kind: Mapped[CertificateKind | None]
+    issue_date: Mapped[date | None]
+    copy_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
+    missing_record: Mapped[MissingRecord | None]
     occurred_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise")

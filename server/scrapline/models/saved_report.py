@@ -14,6 +14,8 @@ class Grouping(StrEnum):
     OWNER = auto()
     DEPARTMENT = auto()
     STAGE = auto()
+    CATEGORY = auto()
+    LOST_REASON = auto()
     DAY = auto()
     WEEK = auto()
     MONTH = auto()

@@ -68,6 +68,7 @@ class StageRecord(Entity):
     yard_position: Mapped[str | None]
     chassis_no: Mapped[str | None]
     engine_no: Mapped[str | None]
+    cutout_location: Mapped[str | None]
     certificate_no: Mapped[str | None]
     scrapping_certificate_no: Mapped[str | None]
     reference_number: Mapped[str | None]

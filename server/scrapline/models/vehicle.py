@@ -1,23 +1,28 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, Boolean, CheckConstraint, ForeignKey, Index, Text, literal_column
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_enum_filter, build_trigram_index
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.lead import Fuel, Lead
+from scrapline.models.material_entry import MaterialEntry
 from scrapline.models.media import Media
 from scrapline.models.order_record import HOLD_END_KINDS, HOLD_KINDS, OrderRecord, OrderRecordKind
 from scrapline.models.payment import Payment
 from scrapline.models.pickup import CURRENT_PICKUP_STATUSES, Pickup
 from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord, StageRecordKind
 from scrapline.models.user import User
+from scrapline.models.vehicle_file import MissingRecord
 
 UNPAID_PREDICATE = (
     "cancelled_at IS NULL AND stage <> 'pickup_scheduled' AND (paid_paise < agreed_price_paise"
     " OR agreed_price_paise IS NULL AND stage <> 'closed')"
 )
+
+INCOMPLETE_PREDICATE = "missing_records <> '{}'"
 
 
 class Vehicle(Entity):
@@ -49,6 +54,8 @@ class Vehicle(Entity):
             postgresql_include=["yard_receiver_id", "lead_id", "weight_kg"],
             postgresql_where="cancelled_at IS NULL",
         ),
+        Index("ix_vehicles_incomplete", "created_at", "id", postgresql_where=INCOMPLETE_PREDICATE),
+        Index(None, "dismantled_at", postgresql_include=["lead_id", "weight_kg"]),
         Index(None, "certified_at", postgresql_include=["certifier_id", "lead_id", "collected_at"]),
         Index(None, "closed_at", postgresql_include=["closer_id", "lead_id"]),
     )
@@ -75,10 +82,14 @@ class Vehicle(Entity):
     yard_receiver_id: Mapped[UUID | None]
     weight_kg: Mapped[float | None]
     yard_position: Mapped[str | None]
+    dismantled_at: Mapped[datetime | None]
     certified_at: Mapped[datetime | None]
     certifier_id: Mapped[UUID | None]
     closed_at: Mapped[datetime | None]
     closer_id: Mapped[UUID | None]
+    missing_records: Mapped[list[MissingRecord]] = mapped_column(
+        ARRAY(Text), default=list, server_default="{}"
+    )
 
     hold_reason: Mapped[str | None]
     cancelled_at: Mapped[datetime | None]
@@ -92,6 +103,9 @@ class Vehicle(Entity):
     creator: Mapped[User] = relationship(lazy="raise", innerjoin=True)
     evidence_additions: Mapped[list[EvidenceAddition]] = relationship(
         lazy="raise", order_by=EvidenceAddition.received_at
+    )
+    material_entries: Mapped[list[MaterialEntry]] = relationship(
+        lazy="raise", viewonly=True, order_by=MaterialEntry.received_at
     )
     media: Mapped[list[Media]] = relationship(lazy="raise", viewonly=True)
     order_records: Mapped[list[OrderRecord]] = relationship(
@@ -152,6 +166,7 @@ class Vehicle(Entity):
         return self.current_pickup.address if self.current_pickup else self.lead.address
 
 
+INCOMPLETE_VEHICLE_FILTER = literal_column(INCOMPLETE_PREDICATE, Boolean)
 HELD_VEHICLE_FILTER = Vehicle.hold_reason.is_not(None)
 UNCANCELLED_VEHICLE_FILTER = Vehicle.cancelled_at.is_(None)
 IN_PROCESS_VEHICLE_FILTER = UNCANCELLED_VEHICLE_FILTER & build_enum_filter(Vehicle.stage, IN_PROCESS_STAGES)

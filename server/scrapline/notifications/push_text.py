@@ -13,6 +13,7 @@ PUSH_TITLES = {
     NotificationKind.COLLECTION_REPORTED: "Vehicle already collected",
     NotificationKind.PRICE_LOWERED: "Price lowered at handover",
     NotificationKind.HAND_OFF: "Vehicle update",
+    NotificationKind.PAPERS_PROBLEM: "A check found a problem",
     NotificationKind.FOLLOW_UP_DUE: "Follow-up due",
     NotificationKind.LEAD_ASSIGNED: "New lead for you",
     NotificationKind.LEAD_UNASSIGNED: "Lead no longer yours",

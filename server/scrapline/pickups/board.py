@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from scrapline.leads.papers import get_papers_warning
 from scrapline.models import (
     HELD_VEHICLE_FILTER,
     OPEN_PICKUP_FILTER,
@@ -76,6 +77,7 @@ async def list_board_stops(
         BoardStop.from_entity(
             pickup,
             subject=vehicle.lead,
+            papers_warning=get_papers_warning(vehicle.lead),
             hold_reason=vehicle.hold_reason,
             is_late=pickup.scheduled_at < day_start,
         )
@@ -108,7 +110,11 @@ async def list_unbooked_vehicles(session: AsyncSession) -> tuple[list[UnbookedVe
     rows = result.all()
     vehicles = [
         UnbookedVehicle.from_entity(
-            vehicle, subject=vehicle.lead, address=vehicle.lead.address, has_failed_pickup=has_pickup
+            vehicle,
+            subject=vehicle.lead,
+            papers_warning=get_papers_warning(vehicle.lead),
+            address=vehicle.lead.address,
+            has_failed_pickup=has_pickup,
         )
         for vehicle, has_pickup, _total_count in rows
     ]

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from scrapline.core.schemas import ApiModel, CalendarDate, RequestModel
+from scrapline.leads.paper_schemas import PapersWarning
 from scrapline.leads.schemas import LeadSubject
 from scrapline.models import PickupSlot, PickupStatus, TransportMethod
 from scrapline.pickups.schemas import PickupTime
@@ -28,6 +29,7 @@ class BoardStop(PickupTime):
     area: str
     transport_method: TransportMethod | None
     hold_reason: str | None
+    papers_warning: PapersWarning | None = None
     is_late: bool = Field(description="True for an open pickup of an earlier day, which today's board lists.")
 
 
@@ -42,6 +44,7 @@ class UnbookedVehicle(ApiModel):
     address: str
     stage_entered_at: datetime
     has_failed_pickup: bool
+    papers_warning: PapersWarning | None = None
 
 
 class PickupBoard(ApiModel):

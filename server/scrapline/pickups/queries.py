@@ -10,6 +10,7 @@ from scrapline.config import Settings
 from scrapline.core.errors import NotFoundError
 from scrapline.core.phones import format_phone
 from scrapline.leads.access import can_open_lead
+from scrapline.leads.papers import build_visible_papers
 from scrapline.leads.queries import build_interaction_detail
 from scrapline.localities.address_matching import match_address
 from scrapline.localities.distance import Point
@@ -98,6 +99,7 @@ async def get_pickup_detail(
         hold_reason=vehicle.hold_reason,
         reported_collector_name=vehicle.reported_collector_name,
         agreed_price_paise=vehicle.agreed_price_paise if pickup is vehicle.current_pickup else None,
+        papers=build_visible_papers(lead, user, is_own_work=True),
         other_attempts=[
             build_pickup_summary(other, user) for other in vehicle.pickups if other is not pickup
         ],

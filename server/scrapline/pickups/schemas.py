@@ -7,6 +7,7 @@ from pydantic import MISSING, Field
 from scrapline.core.schemas import ApiModel, CalendarDate, DeviceLocation, Note, Reason, RequestModel
 from scrapline.idempotency import ConditionalWrite, IdempotentWrite
 from scrapline.leads.interaction_schemas import InteractionDetail
+from scrapline.leads.paper_schemas import PapersDetail
 from scrapline.leads.schemas import LeadSubject
 from scrapline.localities.schemas import LocalitySummary
 from scrapline.models import PickupSlot, PickupStatus, TransportMethod
@@ -109,6 +110,7 @@ class PickupDetail(CustomerPhones, PickupTime):
     hold_reason: str | None
     reported_collector_name: str | None = Field(description="A former agent who reported the collection.")
     agreed_price_paise: int | None = Field(description="Also null for a failed or cancelled pickup.")
+    papers: PapersDetail | None = Field(default=None, description="null if untouched.")
     other_attempts: list[PickupSummary]
     interactions: list[InteractionDetail] = Field(description="Those logged since the booking.")
     can_reschedule: bool

@@ -68,6 +68,10 @@ class InboxChangedEvent(BaseEvent):
     type: Literal["inbox.changed"] = "inbox.changed"
 
 
+class MaterialsChangedEvent(BaseEvent):
+    type: Literal["materials.changed"] = "materials.changed"
+
+
 class CustomerErasedEvent(BaseEvent):
     type: Literal["customer.erased"] = "customer.erased"
 
@@ -90,6 +94,7 @@ Event = (
     | CustomerErasedEvent
     | DashboardTickEvent
     | InboxChangedEvent
+    | MaterialsChangedEvent
     | PushSentEvent
     | ScheduleChangedEvent
 )

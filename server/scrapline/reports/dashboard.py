@@ -25,7 +25,13 @@ from scrapline.users.schemas import UserReference
 from scrapline.vehicles.counts import count_vehicles_in_process
 
 MIN_CHART_WEEKS = 8
-COMPARED_METRICS = (Metric.LEADS_ADDED, Metric.CONVERSION_RATE, Metric.DAYS_TO_CERTIFICATE)
+COMPARED_METRICS = (
+    Metric.LEADS_ADDED,
+    Metric.CONVERSION_RATE,
+    Metric.DAYS_TO_CERTIFICATE,
+    Metric.AMOUNT_PAID,
+    Metric.WEIGHT_RECEIVED,
+)
 PREVIOUS_PERIOD_KEY, CURRENT_PERIOD_KEY = "0", "1"
 
 
@@ -69,7 +75,7 @@ async def get_dashboard(
     previous_range = get_previous_range(date_range)
     weeks = list_chart_weeks(date_range, today)
 
-    added_leads, conversion_rate, days_to_certificate = await aggregate_metrics(
+    added_leads, conversion_rate, days_to_certificate, amount_paid, weight_received = await aggregate_metrics(
         session,
         [METRIC_DEFINITIONS[metric] for metric in COMPARED_METRICS],
         periods=[previous_range, date_range],
@@ -89,6 +95,8 @@ async def get_dashboard(
         added_lead_count=added_leads.get_value(CURRENT_PERIOD_KEY),
         conversion_rate=build_comparison(conversion_rate),
         days_to_certificate=build_comparison(days_to_certificate),
+        amount_paid_paise=build_comparison(amount_paid),
+        weight_received_kg=build_comparison(weight_received),
         in_process_vehicle_count=vehicle_counts.total_count,
         overdue_vehicle_count=vehicle_counts.overdue_count,
         vehicles_by_stage=vehicle_counts.stages,

@@ -1,26 +1,13 @@
-from typing import Self
+from pydantic import Field
 
-from pydantic import Field, model_validator
-
-from scrapline.core.schemas import ApiModel, CalendarDate, RequestModel
-from scrapline.reports.periods import DateRange, require_ordered_dates
+from scrapline.core.schemas import ApiModel
+from scrapline.reports.periods import DateRange, OptionalRange
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.schemas import StageCount
 
 
-class DashboardQuery(RequestModel):
+class DashboardQuery(OptionalRange):
     """Without dates, the range is the current month."""
-
-    start_date: CalendarDate | None = None
-    end_date: CalendarDate | None = None
-
-    @model_validator(mode="after")
-    def validate_dates(self) -> Self:
-        if (self.start_date is None) != (self.end_date is None):
-            raise ValueError("start_date and end_date must be given together")
-        if self.start_date and self.end_date:
-            require_ordered_dates(self.start_date, self.end_date)
-        return self
 
 
 class MetricComparison(ApiModel):
@@ -46,6 +33,8 @@ class Dashboard(ApiModel):
     added_lead_count: int
     conversion_rate: MetricComparison
     days_to_certificate: MetricComparison
+    amount_paid_paise: MetricComparison
+    weight_received_kg: MetricComparison
     in_process_vehicle_count: int
     overdue_vehicle_count: int
     vehicles_by_stage: list[StageCount] = Field(description="The stages before `closed`.")

@@ -1,6 +1,6 @@
 """The rows that metrics aggregate.
 
-Every dataset has `occurred_at` and `user_id`, and has `source` and `stage` where those have a meaning.
+Every dataset has `occurred_at` and `user_id`, and `source`, `category` and `stage` where those apply.
 Related tables are outer-joined on a unique key, so PostgreSQL omits each join that a query does not read.
 """
 
@@ -8,8 +8,12 @@ from sqlalchemy import Double, func, or_, select, union_all
 
 from scrapline.models import (
     UNCANCELLED_VEHICLE_FILTER,
+    UNVOIDED_ENTRY_FILTER,
     Interaction,
     Lead,
+    MaterialEntry,
+    MaterialEntryKind,
+    MaterialWeight,
     Payment,
     Pickup,
     StageRecord,
@@ -23,7 +27,7 @@ from scrapline.models import (
 SECONDS_PER_DAY = 86_400
 
 ADDED_LEADS = select(
-    Lead.created_at.label("occurred_at"), Lead.owner_id.label("user_id"), Lead.source
+    Lead.created_at.label("occurred_at"), Lead.owner_id.label("user_id"), Lead.source, Lead.category
 ).subquery()
 
 RESOLVED_LEADS = (
@@ -31,9 +35,11 @@ RESOLVED_LEADS = (
         Lead.resolved_at.label("occurred_at"),
         func.coalesce(Lead.resolving_owner_id, Lead.owner_id).label("user_id"),
         Lead.source,
+        Lead.category,
         # A join would read `leads.id` even when omitted, which prevents an index-only scan.
         select(Vehicle.stage).where(Vehicle.lead_id == Lead.id, UNCANCELLED_VEHICLE_FILTER).label("stage"),
         Lead.status,
+        Lead.lost_reason,
     )
     .where(~Lead.is_imported_as_lost)
     .subquery()
@@ -47,7 +53,7 @@ CONVERSIONS = (
 )
 
 INTERACTIONS = (
-    select(Interaction.occurred_at, Interaction.user_id, Lead.source)
+    select(Interaction.occurred_at, Interaction.user_id, Lead.source, Lead.category)
     .outerjoin_from(Interaction, Lead)
     .where(Interaction.user_id.is_not(None))
     .subquery()
@@ -58,6 +64,7 @@ FINISHED_PICKUPS = (
         Pickup.finished_at.label("occurred_at"),
         Pickup.agent_id.label("user_id"),
         Lead.source,
+        Lead.category,
         Vehicle.stage,
         Pickup.status,
     )
@@ -67,7 +74,7 @@ FINISHED_PICKUPS = (
 )
 
 ADVANCES = (
-    select(StageRecord.occurred_at, StageRecord.user_id, Lead.source, StageRecord.stage)
+    select(StageRecord.occurred_at, StageRecord.user_id, Lead.source, Lead.category, StageRecord.stage)
     .outerjoin_from(StageRecord, Vehicle)
     .outerjoin(Vehicle.lead)
     .where(build_enum_filter(StageRecord.kind, [StageRecordKind.ADVANCE]))
@@ -89,12 +96,30 @@ YARD_RECEIPTS = (
         Vehicle.yard_received_at.label("occurred_at"),
         Vehicle.yard_receiver_id.label("user_id"),
         Lead.source,
+        Lead.category,
         Vehicle.stage,
         Vehicle.weight_kg,
+        Vehicle.agreed_price_paise,
     )
     .outerjoin_from(Vehicle, Lead)
     # A cancelled vehicle leaves the yard, and a second order would count its weight again.
     .where(UNCANCELLED_VEHICLE_FILTER)
+    .subquery()
+)
+
+# The recovery of a batch has no vehicle, and therefore no category.
+RECOVERED_WEIGHTS = (
+    select(
+        MaterialEntry.occurred_at,
+        MaterialEntry.recorder_id.label("user_id"),
+        Lead.category,
+        MaterialWeight.material,
+        MaterialWeight.weight_grams,
+    )
+    .join_from(MaterialEntry, MaterialWeight)
+    .outerjoin_from(MaterialEntry, Vehicle)
+    .outerjoin(Vehicle.lead)
+    .where(MaterialEntry.kind == MaterialEntryKind.RECOVERY, UNVOIDED_ENTRY_FILTER)
     .subquery()
 )
 
@@ -105,6 +130,7 @@ CERTIFICATIONS = (
         Vehicle.certified_at.label("occurred_at"),
         Vehicle.certifier_id.label("user_id"),
         Lead.source,
+        Lead.category,
         (SECONDS_TO_CERTIFICATE / SECONDS_PER_DAY).label("days_since_collection"),
     )
     .outerjoin_from(Vehicle, Lead)
@@ -112,7 +138,9 @@ CERTIFICATIONS = (
 )
 
 CLOSURES = (
-    select(Vehicle.closed_at.label("occurred_at"), Vehicle.closer_id.label("user_id"), Lead.source)
+    select(
+        Vehicle.closed_at.label("occurred_at"), Vehicle.closer_id.label("user_id"), Lead.source, Lead.category
+    )
     .outerjoin_from(Vehicle, Lead)
     .subquery()
 )
@@ -122,6 +150,7 @@ PAYMENTS = (
         Payment.paid_at.label("occurred_at"),
         Payment.recorder_id.label("user_id"),
         Lead.source,
+        Lead.category,
         Vehicle.stage,
         Payment.amount_paise,
     )

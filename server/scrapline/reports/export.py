@@ -9,6 +9,7 @@ from scrapline.core.files import ExportedFile, build_file_stem
 from scrapline.core.schemas import PAISE_PER_RUPEE
 from scrapline.core.spreadsheets import XLSX_MEDIA_TYPE, SheetWriter
 from scrapline.reports.labels import format_label
+from scrapline.reports.lost_reasons import SUGGESTION_TEXTS
 from scrapline.reports.metrics import MetricUnit
 from scrapline.reports.schemas import NamedReport, ReportGroup, ReportResult
 
@@ -27,7 +28,11 @@ NUMBER_FORMATS = {
 def get_group_label(group: ReportGroup) -> str | date:
     if group.period:
         return group.period.start_date
-    if enum_value := group.source or group.stage:
+    if group.lost_reason:
+        return "No reason" if group.lost_reason == "none" else SUGGESTION_TEXTS[group.lost_reason][0]
+    if group.category == "none":
+        return "No category"
+    if enum_value := group.source or group.stage or group.category:
         return format_label(enum_value)
     return group.name or "No department"
 

@@ -4,10 +4,19 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import Any
 
 from sqlalchemy import ColumnElement, Subquery, and_, func, or_
 
-from scrapline.models import UNFINISHED_TASK_STATUSES, Grouping, LeadStatus, PickupStatus, TaskStatus
+from scrapline.core.schemas import GRAMS_PER_KG
+from scrapline.models import (
+    UNFINISHED_TASK_STATUSES,
+    Grouping,
+    LeadStatus,
+    Material,
+    PickupStatus,
+    TaskStatus,
+)
 from scrapline.reports import datasets
 
 
@@ -22,7 +31,10 @@ class Metric(StrEnum):
     STAGE_MOVES = auto()
     VEHICLES_CLOSED = auto()
     WEIGHT_RECEIVED = auto()
+    WEIGHT_RECOVERED = auto()
+    STEEL_RECOVERED = auto()
     AMOUNT_PAID = auto()
+    PRICE_PER_KG = auto()
     DAYS_TO_CERTIFICATE = auto()
     ON_TIME_SHARE = auto()
 
@@ -42,15 +54,21 @@ class MetricDefinition:
     """The numerator and denominator are additive aggregates, so a total is computed from their sums."""
 
     dataset: Subquery
-    numerator: ColumnElement[int] | ColumnElement[float]
+    numerator: ColumnElement[Any]
     # The argument of `build_denominator` is the current time.
-    build_denominator: Callable[[datetime], ColumnElement[int]] | None = None
+    build_denominator: Callable[[datetime], ColumnElement[Any]] | None = None
     unit: MetricUnit = MetricUnit.ITEMS
-    # The metric can be neither grouped nor filtered by these.
+    # The metric can be neither grouped nor filtered by these, nor by a column that its dataset lacks.
     unsupported_dimensions: tuple[Grouping, ...] = ()
 
 
 CONVERTED_LEAD_COUNT = func.count().filter(datasets.RESOLVED_LEADS.c.status == LeadStatus.CONVERTED)
+
+
+RECOVERED_GRAMS = func.sum(datasets.RECOVERED_WEIGHTS.c.weight_grams)
+PRICED_WEIGHT_KG = func.sum(datasets.YARD_RECEIPTS.c.weight_kg).filter(
+    datasets.YARD_RECEIPTS.c.agreed_price_paise.is_not(None)
+)
 
 
 def build_due_task_count(now: datetime) -> ColumnElement[int]:
@@ -60,10 +78,10 @@ def build_due_task_count(now: datetime) -> ColumnElement[int]:
 
 
 METRIC_DEFINITIONS = {
-    Metric.LEADS_ADDED: MetricDefinition(
-        datasets.ADDED_LEADS, func.count(), unsupported_dimensions=(Grouping.STAGE,)
+    Metric.LEADS_ADDED: MetricDefinition(datasets.ADDED_LEADS, func.count()),
+    Metric.LEADS_CONVERTED: MetricDefinition(
+        datasets.RESOLVED_LEADS, CONVERTED_LEAD_COUNT, unsupported_dimensions=(Grouping.LOST_REASON,)
     ),
-    Metric.LEADS_CONVERTED: MetricDefinition(datasets.RESOLVED_LEADS, CONVERTED_LEAD_COUNT),
     Metric.LEADS_LOST: MetricDefinition(
         datasets.RESOLVED_LEADS,
         func.count().filter(datasets.RESOLVED_LEADS.c.status == LeadStatus.LOST),
@@ -74,11 +92,9 @@ METRIC_DEFINITIONS = {
         numerator=CONVERTED_LEAD_COUNT,
         build_denominator=lambda _now: func.count(),
         unit=MetricUnit.RATIO,
-        unsupported_dimensions=(Grouping.STAGE,),
+        unsupported_dimensions=(Grouping.STAGE, Grouping.LOST_REASON),
     ),
-    Metric.INTERACTIONS: MetricDefinition(
-        datasets.INTERACTIONS, func.count(), unsupported_dimensions=(Grouping.STAGE,)
-    ),
+    Metric.INTERACTIONS: MetricDefinition(datasets.INTERACTIONS, func.count()),
     Metric.PICKUPS_COLLECTED: MetricDefinition(
         datasets.FINISHED_PICKUPS,
         func.count().filter(datasets.FINISHED_PICKUPS.c.status == PickupStatus.COLLECTED),
@@ -88,13 +104,25 @@ METRIC_DEFINITIONS = {
         func.count().filter(datasets.FINISHED_PICKUPS.c.status == PickupStatus.FAILED),
     ),
     Metric.STAGE_MOVES: MetricDefinition(datasets.ADVANCES, func.count()),
-    Metric.VEHICLES_CLOSED: MetricDefinition(
-        datasets.CLOSURES, func.count(), unsupported_dimensions=(Grouping.STAGE,)
-    ),
+    Metric.VEHICLES_CLOSED: MetricDefinition(datasets.CLOSURES, func.count()),
     Metric.WEIGHT_RECEIVED: MetricDefinition(
         datasets.YARD_RECEIPTS,
         func.sum(datasets.YARD_RECEIPTS.c.weight_kg),
         unit=MetricUnit.KILOGRAMS,
+    ),
+    Metric.WEIGHT_RECOVERED: MetricDefinition(
+        datasets.RECOVERED_WEIGHTS, RECOVERED_GRAMS / GRAMS_PER_KG, unit=MetricUnit.KILOGRAMS
+    ),
+    Metric.STEEL_RECOVERED: MetricDefinition(
+        datasets.RECOVERED_WEIGHTS,
+        RECOVERED_GRAMS.filter(datasets.RECOVERED_WEIGHTS.c.material == Material.STEEL) / GRAMS_PER_KG,
+        unit=MetricUnit.KILOGRAMS,
+    ),
+    Metric.PRICE_PER_KG: MetricDefinition(
+        datasets.YARD_RECEIPTS,
+        numerator=func.sum(datasets.YARD_RECEIPTS.c.agreed_price_paise),
+        build_denominator=lambda _now: PRICED_WEIGHT_KG,
+        unit=MetricUnit.PAISE,
     ),
     Metric.AMOUNT_PAID: MetricDefinition(
         datasets.PAYMENTS, func.sum(datasets.PAYMENTS.c.amount_paise), unit=MetricUnit.PAISE
@@ -104,14 +132,12 @@ METRIC_DEFINITIONS = {
         numerator=func.sum(datasets.CERTIFICATIONS.c.days_since_collection),
         build_denominator=lambda _now: func.count(),
         unit=MetricUnit.DAYS,
-        unsupported_dimensions=(Grouping.STAGE,),
     ),
     Metric.ON_TIME_SHARE: MetricDefinition(
         datasets.DUE_TASKS,
         numerator=func.count().filter(datasets.DUE_TASKS.c.done_at <= datasets.DUE_TASKS.c.occurred_at),
         build_denominator=build_due_task_count,
         unit=MetricUnit.RATIO,
-        unsupported_dimensions=(Grouping.SOURCE, Grouping.STAGE),
     ),
 }
 

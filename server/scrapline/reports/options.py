@@ -8,10 +8,14 @@ from scrapline.reports.schemas import GroupingOption, ReportDefinition, ReportOp
 
 # Only a report by day can exceed this limit within MAX_RANGE_DAYS.
 MAX_DAY_GROUPS = 366
+# Each of these needs a dataset with a column of its name.
+COLUMN_DIMENSIONS = (Grouping.SOURCE, Grouping.STAGE, Grouping.CATEGORY, Grouping.LOST_REASON)
 
 
 def supports_dimension(metric: Metric, dimension: Grouping) -> bool:
-    return dimension not in METRIC_DEFINITIONS[metric].unsupported_dimensions
+    definition = METRIC_DEFINITIONS[metric]
+    lacks_column = dimension in COLUMN_DIMENSIONS and dimension not in definition.dataset.c
+    return not lacks_column and dimension not in definition.unsupported_dimensions
 
 
 def get_max_range_days(grouping: Grouping) -> int:

@@ -14,6 +14,7 @@ ONE_DAY = timedelta(days=1)
 TIME_GROUPINGS = (Grouping.DAY, Grouping.WEEK, Grouping.MONTH)
 # The limit is five years, two of which can be leap years.
 MAX_RANGE_DAYS = 1827
+FIRST_FINANCIAL_MONTH = 4
 
 
 class DateRange(ApiModel):
@@ -42,6 +43,19 @@ class RequestedRange(DateRange, RequestModel):
         return self
 
 
+class OptionalRange(RequestModel):
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
+
+    @model_validator(mode="after")
+    def validate_dates(self) -> Self:
+        if (self.start_date is None) != (self.end_date is None):
+            raise ValueError("start_date and end_date must be given together")
+        if self.start_date and self.end_date:
+            require_ordered_dates(self.start_date, self.end_date)
+        return self
+
+
 def validate_range_length(date_range: DateRange) -> None:
     if date_range.day_count > MAX_RANGE_DAYS:
         message = f"day_count={date_range.day_count} exceeds MAX_RANGE_DAYS={MAX_RANGE_DAYS}"
@@ -60,6 +74,11 @@ def get_enclosing_period(day: date, grouping: Grouping) -> DateRange:
 def get_month_start(day: date, month_offset: int) -> date:
     year, month_index = divmod(day.year * 12 + day.month - 1 + month_offset, 12)
     return date(year, month_index + 1, 1)
+
+
+def get_financial_year(day: date) -> DateRange:
+    start_date = get_month_start(day, -((day.month - FIRST_FINANCIAL_MONTH) % 12))
+    return DateRange(start_date=start_date, end_date=get_month_start(start_date, 12) - ONE_DAY)
 
 
 def split_range(date_range: DateRange, grouping: Grouping) -> list[DateRange]:

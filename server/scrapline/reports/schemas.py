@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field, field_validator
@@ -7,7 +8,8 @@ from scrapline.core.files import ExportedFile
 from scrapline.core.pagination import Page
 from scrapline.core.schemas import ApiModel, RequestModel
 from scrapline.idempotency import IdempotentWrite
-from scrapline.models import Grouping, LeadSource, Stage
+from scrapline.models import Grouping, LeadSource, Stage, VehicleCategory
+from scrapline.reports.lost_reasons import KnownLostReason
 from scrapline.reports.metrics import Metric, MetricUnit
 from scrapline.reports.periods import DateRange, RequestedRange
 
@@ -68,7 +70,9 @@ class ReportGroup(ApiModel):
 
     source: LeadSource | None = None
     stage: Stage | None = None
-    name: str | None = None
+    category: VehicleCategory | Literal["none"] | None = None
+    lost_reason: KnownLostReason | Literal["none"] | None = None
+    name: str | None = Field(default=None, description="An owner, a department or a typed lost reason.")
     period: DateRange | None = None
 
 

@@ -6,8 +6,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
-from scrapline.models import Department, Grouping, LeadSource, Stage, User
-from scrapline.reports.aggregation import GroupKey, MetricSeries, aggregate_metrics
+from scrapline.models import Department, Grouping, LeadSource, Stage, User, VehicleCategory
+from scrapline.reports.aggregation import Aggregate, GroupKey, MetricSeries, aggregate_metrics
+from scrapline.reports.lost_reasons import KnownLostReason, merge_lost_reasons
 from scrapline.reports.metrics import METRIC_DEFINITIONS
 from scrapline.reports.options import validate_definition
 from scrapline.reports.periods import TIME_GROUPINGS, DateRange, split_range
@@ -26,6 +27,20 @@ async def get_filter_name(
     return name
 
 
+def merge_lost_reason_series(series: MetricSeries) -> MetricSeries:
+    counts = merge_lost_reasons(
+        {key or "": aggregate.numerator for key, aggregate in series.aggregates.items()}
+    )
+    return MetricSeries(series.definition, {label: Aggregate(count) for label, count in counts.items()})
+
+
+def build_lost_reason_group(key: GroupKey) -> ReportGroup:
+    if isinstance(key, KnownLostReason):
+        return ReportGroup(lost_reason=key)
+    # An erasure empties the reason.
+    return ReportGroup(name=key) if key else ReportGroup(lost_reason="none")
+
+
 async def list_dimension_groups(
     session: AsyncSession, definition: ReportDefinition, series_list: list[MetricSeries]
 ) -> dict[GroupKey, ReportGroup]:
@@ -39,6 +54,10 @@ async def list_dimension_groups(
         groups = {
             source: ReportGroup(source=source) for source in LeadSource if filters.source in (None, source)
         }
+    elif definition.group_by == Grouping.CATEGORY:
+        groups = {category: ReportGroup(category=category or "none") for category in (*VehicleCategory, None)}
+    elif definition.group_by == Grouping.LOST_REASON:
+        groups = {key: build_lost_reason_group(key) for key in series_list[0].aggregates}
     else:
         model = User if definition.group_by == Grouping.OWNER else Department
         rows = await session.execute(select(model.id, model.name).order_by(model.name, model.id))
@@ -69,6 +88,8 @@ async def run_report(
         timezone=timezone,
         now=now,
     )
+    if definition.group_by == Grouping.LOST_REASON:
+        series_list = [merge_lost_reason_series(series) for series in series_list]
     groups: dict[GroupKey, ReportGroup] = (
         {str(index): ReportGroup(period=period) for index, period in enumerate(periods)}
         if is_time_series

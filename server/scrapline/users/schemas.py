@@ -39,6 +39,10 @@ class UserSummary(UserReference):
 class UserPermissions(ApiModel):
     can_administer: bool
     can_book_pickups: bool = False
+    can_adjust_stock: bool = False
+    can_edit_papers: bool = False
+    can_record_materials: bool = False
+    can_view_materials: bool = False
     can_export_records: bool
     can_import_leads: bool
     can_manage_sales: bool = Field(default=False, description="Covers the rates and bulk work on leads.")

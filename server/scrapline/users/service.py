@@ -8,9 +8,13 @@ from sqlalchemy.orm import joinedload
 from scrapline.auth.access import (
     AUDIT_ROLES,
     MANAGEMENT_ROLES,
+    MATERIAL_RECORDER_ROLES,
+    MATERIAL_VIEWER_ROLES,
+    PAPER_EDITOR_ROLES,
     PAYMENT_VIEWER_ROLES,
     QUOTE_ROLES,
     SALES_ROLES,
+    STOCK_ADJUSTER_ROLES,
 )
 from scrapline.config import Settings
 from scrapline.core.errors import ErrorCode, InvalidInputError
@@ -24,6 +28,10 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
         permissions=UserPermissions(
             can_administer=user.role == Role.ADMIN,
             can_book_pickups=user.role in SALES_ROLES,
+            can_adjust_stock=user.role in STOCK_ADJUSTER_ROLES,
+            can_edit_papers=user.role in PAPER_EDITOR_ROLES,
+            can_record_materials=user.role in MATERIAL_RECORDER_ROLES,
+            can_view_materials=user.role in MATERIAL_VIEWER_ROLES,
             can_export_records=user.role in AUDIT_ROLES,
             can_import_leads=user.role in MANAGEMENT_ROLES,
             can_manage_sales=user.role in MANAGEMENT_ROLES,

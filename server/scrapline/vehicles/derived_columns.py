@@ -14,6 +14,7 @@ from scrapline.models import (
     Vehicle,
 )
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, merge_field_values
+from scrapline.vehicles.missing_records import list_missing_records
 from scrapline.vehicles.stage_schemas import StageField
 
 SEARCHED_FIELDS = (
@@ -88,6 +89,7 @@ def update_metric_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evide
     vehicle.collected_at, _ = get_advance_time_and_user_id(collection)
     vehicle.yard_received_at, vehicle.yard_receiver_id = get_advance_time_and_user_id(receipt)
     vehicle.weight_kg = float(receipt.values[StageField.WEIGHT_KG]) if receipt else None
+    vehicle.dismantled_at, _ = get_advance_time_and_user_id(evidence_by_stage.get(Stage.DISMANTLED))
     vehicle.certified_at, vehicle.certifier_id = get_advance_time_and_user_id(certification)
     vehicle.closed_at, vehicle.closer_id = get_advance_time_and_user_id(closure)
 
@@ -98,6 +100,7 @@ def update_derived_columns(vehicle: Vehicle) -> None:
     update_order_columns(vehicle)
     update_stage_columns(vehicle, evidence_by_stage)
     update_metric_columns(vehicle, evidence_by_stage)
+    vehicle.missing_records = list_missing_records(vehicle, evidence_by_stage)
     values = merge_field_values(vehicle, evidence_by_stage)
     vehicle.set_values({field.attribute_name: values.get(field) for field in SEARCHED_FIELDS})
     vehicle.search_text = "\n".join(

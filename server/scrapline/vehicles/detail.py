@@ -42,6 +42,7 @@ from scrapline.vehicles.evidence import (
     merge_field_values,
     read_field_values,
 )
+from scrapline.vehicles.file_detail import build_vehicle_file, is_hidden_file_record
 from scrapline.vehicles.handovers import build_handover_detail
 from scrapline.vehicles.loading import load_vehicle
 from scrapline.vehicles.overdue import is_overdue
@@ -113,7 +114,7 @@ def list_visible_order_records(vehicle: Vehicle, user: User) -> list[OrderRecord
             user.role in PAYMENT_VIEWER_ROLES or is_own_price
         )
         is_hidden_change = record.kind == OrderRecordKind.DETAILS_CHANGE and not changes
-        if not is_hidden_price and not is_hidden_change:
+        if not (is_hidden_price or is_hidden_change or is_hidden_file_record(record, user)):
             details.append(OrderRecordDetail.from_entity(record, changes=changes))
     return details
 
@@ -135,6 +136,7 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
     return VehicleDetail.from_entity(
         vehicle,
         subject=vehicle.lead,
+        **dict(build_vehicle_file(vehicle, evidence_by_stage, user)),
         is_overdue=is_overdue(vehicle, now),
         balance=build_balance(vehicle) if user.role in PAYMENT_VIEWER_ROLES else None,
         pickup_time=pickup,

@@ -13,6 +13,7 @@ from scrapline.media.schemas import MediaDetail
 from scrapline.models import OrderRecordKind, RecordedField, Stage, StageRecordKind
 from scrapline.pickups.schemas import CustomerPhones, PickupSummary, PickupTime
 from scrapline.users.schemas import UserReference
+from scrapline.vehicles.file_schemas import FileRecordFields, VehicleFile
 from scrapline.vehicles.handover_schemas import Handover, HandoverDetail
 from scrapline.vehicles.stage_schemas import ChecklistAnswer, ChecklistItem
 
@@ -31,6 +32,7 @@ class StageValues(RequestModel):
     yard_position: Identifier | None = None
     chassis_no: Identifier | None = None
     engine_no: Identifier | None = None
+    cutout_location: Identifier | None = None
     certificate_no: Identifier | None = None
     scrapping_certificate_no: Identifier | None = None
     reference_number: Identifier | None = None
@@ -196,7 +198,7 @@ class FieldChangeDetail(ApiModel):
     new_value: str | int | bool | None
 
 
-class OrderRecordDetail(ApiModel):
+class OrderRecordDetail(FileRecordFields):
     id: UUID
     kind: OrderRecordKind
     user: UserReference
@@ -218,7 +220,7 @@ class EvidenceAdditionDetail(ApiModel):
     strike: OrderRecordDetail | None = Field(description="The record that struck this evidence out.")
 
 
-class VehicleDetail(VehicleSummary):
+class VehicleDetail(VehicleSummary, VehicleFile):
     lead_id: UUID
     pickup_id: UUID | None
     chassis_no: str | None

@@ -17,6 +17,7 @@ class StageField(StrEnum):
     YARD_POSITION = "yardPosition"
     CHASSIS_NO = "chassisNo"
     ENGINE_NO = "engineNo"
+    CUTOUT_LOCATION = "cutoutLocation"
     CERTIFICATE_NO = "certificateNo"
     SCRAPPING_CERTIFICATE_NO = "scrappingCertificateNo"
     REFERENCE_NUMBER = "referenceNumber"

@@ -2,7 +2,7 @@
 
 from itertools import pairwise
 
-from scrapline.media.limits import MAX_FILE_BYTES, MAX_PHOTO_EDGE_PIXELS, MAX_VIDEO_SECONDS
+from scrapline.media.limits import MAX_FILE_BYTES, MAX_PDF_BYTES, MAX_PHOTO_EDGE_PIXELS, MAX_VIDEO_SECONDS
 from scrapline.media.schemas import MediaLimits
 from scrapline.models import MediaCategory, Role, Stage
 from scrapline.vehicles.stage_schemas import (
@@ -22,6 +22,7 @@ CHASSIS_PHOTO = MediaRequirement(category=MediaCategory.CHASSIS_NUMBER, min_phot
 STAGE_CATALOG = StageCatalog(
     media_limits=MediaLimits(
         max_file_bytes=MAX_FILE_BYTES,
+        max_pdf_bytes=MAX_PDF_BYTES,
         max_video_seconds=MAX_VIDEO_SECONDS,
         max_photo_edge_pixels=MAX_PHOTO_EDGE_PIXELS,
     ),
@@ -93,7 +94,11 @@ STAGE_CATALOG = StageCatalog(
                     ChecklistItem.GLASS,
                 ],
             ),
-            media=[MediaRequirement(category=MediaCategory.DISMANTLING, min_photo_count=1)],
+            fields=[FieldRequirement(field=StageField.CUTOUT_LOCATION, required=False)],
+            media=[
+                MediaRequirement(category=MediaCategory.DISMANTLING, min_photo_count=1),
+                MediaRequirement(category=MediaCategory.CHASSIS_CUTOUT, min_photo_count=0),
+            ],
         ),
         StageDefinition(
             stage=Stage.CERTIFICATE_ISSUED,

@@ -24,6 +24,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   task_rescheduled: { icon: 'calendar-outline', tone: 'info' },
   task_cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
   task_reopened: { icon: 'arrow-undo-outline', tone: 'primary' },
+  papers_problem: { icon: 'alert-circle-outline', tone: 'danger' },
   follow_up_due: { icon: 'alarm-outline', tone: 'warning' },
   mention: { icon: 'at-outline', tone: 'violet' },
   task_assigned: { icon: 'clipboard-outline', tone: 'primary' },

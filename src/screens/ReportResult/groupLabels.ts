@@ -5,7 +5,7 @@ import type { ReportGroup } from '../../services/generated/api';
 import { formatPeriod } from '../../utils/dateRanges';
 
 export function formatGroupLabel(
-  { period, source, stage, name }: ReportGroup,
+  { period, source, stage, category, lostReason, name }: ReportGroup,
   { includeYear = true } = {},
 ): string {
   if (period) {
@@ -16,6 +16,12 @@ export function formatGroupLabel(
   }
   if (stage) {
     return i18n.t(`stages.names.${stage}`);
+  }
+  if (category) {
+    return i18n.t(category === 'none' ? 'reports.result.noCategory' : `leads.categories.${category}`);
+  }
+  if (lostReason) {
+    return i18n.t(lostReason === 'none' ? 'reports.result.noReason' : `leads.status.lostReasons.${lostReason}`);
   }
   return name ?? i18n.t('reports.result.noDepartment');
 }

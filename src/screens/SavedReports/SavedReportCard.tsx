@@ -19,6 +19,8 @@ const GROUPING_ICONS: Record<Grouping, IconName> = {
   owner: 'person-outline',
   department: 'business-outline',
   stage: 'car-outline',
+  category: 'bicycle-outline',
+  lost_reason: 'flag-outline',
   day: 'analytics-outline',
   week: 'analytics-outline',
   month: 'analytics-outline',

@@ -44,6 +44,7 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
     case 'inbox.changed':
       return ['Inbox'];
     case 'customer.erased':
+    case 'materials.changed':
     case 'push.sent':
     case 'heartbeat':
       return [];

@@ -11,6 +11,7 @@ from scrapline.models import Department, Pickup, Role, Stage
 from tests.factories.accounts import issue_code
 from tests.factories.interactions import create_interaction
 from tests.factories.leads import create_lead
+from tests.factories.materials import build_entry, create_entry
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image
 from tests.factories.notifications import create_notification
@@ -21,6 +22,7 @@ from tests.factories.reports import build_named_report, build_saved_report_creat
 from tests.factories.stages import post_evidence
 from tests.factories.tasks import create_task, post_comment
 from tests.factories.users import DEFAULT_PASSWORD, create_user
+from tests.factories.vehicle_files import add_certificate_copy
 from tests.factories.vehicles import create_vehicle
 from tests.times import NOW
 
@@ -63,7 +65,12 @@ async def seed_valid_values(session, users, clients, refresh_token):
     await post_comment(client, task, f"@{agent.name} see this", id=COMMENT_ID)
     await client.post("/saved-reports", json=build_saved_report_create(id=REPORT_ID))
 
+    await add_certificate_copy(client, vehicle)
+
     by_field_name = build_named_report() | {
+        "certificate_kind": "deposit",
+        "entry_id": await create_entry(client),
+        "missing_record": "chassis_number",
         "addition_id": ADDITION_ID,
         "comment_id": COMMENT_ID,
         "customer_id": lead.customer_id,
@@ -120,6 +127,9 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "correct_stage": {"vehicle_id": verified_vehicle.id, "stage": "documents_verified"},
         "create_lead": {"category": "car"},
         "create_task": {"relatedType": "lead", "relatedId": lead.id},
+        "create_material_entry": build_entry(vehicleId=verified_vehicle.id, date="2026-06-15", id=UNUSED_ID),
+        "fill_missing_record": {"vehicle_id": verified_vehicle.id, "number": "MA3EAA61"},
+        "set_waiver": {"vehicle_id": verified_vehicle.id, "isWaived": True},
         "log_in": {"email": agent.email},
         "log_interaction": callback,
         "record_deposit_certificate": {"vehicle_id": verified_vehicle.id, "certificateNo": "COD-1"},
