@@ -172,6 +172,84 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.leadSelection,
       }),
     }),
+    getLeadPapers: build.query<GetLeadPapersApiResponse, GetLeadPapersApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/papers`,
+      }),
+    }),
+    updateLeadPapers: build.mutation<
+      UpdateLeadPapersApiResponse,
+      UpdateLeadPapersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/papers`,
+        method: "PATCH",
+        body: queryArg.papersChanges,
+      }),
+    }),
+    updateCertificate: build.mutation<
+      UpdateCertificateApiResponse,
+      UpdateCertificateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/certificates/${encodeURIComponent(String(queryArg.certificateKind))}`,
+        method: "PATCH",
+        body: queryArg.certificateChanges,
+      }),
+    }),
+    exportCertificateCopy: build.mutation<
+      ExportCertificateCopyApiResponse,
+      ExportCertificateCopyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/certificates/${encodeURIComponent(String(queryArg.certificateKind))}/export`,
+        method: "POST",
+      }),
+    }),
+    listIncompleteVehicles: build.query<
+      ListIncompleteVehiclesApiResponse,
+      ListIncompleteVehiclesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/missing-records`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          group: queryArg.group,
+        },
+      }),
+    }),
+    countIncompleteVehicles: build.query<
+      CountIncompleteVehiclesApiResponse,
+      CountIncompleteVehiclesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/missing-records/counts`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    fillMissingRecord: build.mutation<
+      FillMissingRecordApiResponse,
+      FillMissingRecordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/missing-records/${encodeURIComponent(String(queryArg.missingRecord))}`,
+        method: "POST",
+        body: queryArg.recordCompletion,
+      }),
+    }),
+    setWaiver: build.mutation<SetWaiverApiResponse, SetWaiverApiArg>({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/missing-records/${encodeURIComponent(String(queryArg.missingRecord))}/waiver`,
+        method: "PUT",
+        body: queryArg.waiverDecision,
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -463,6 +541,68 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           search: queryArg.search,
         },
+      }),
+    }),
+    getMaterialSummary: build.query<
+      GetMaterialSummaryApiResponse,
+      GetMaterialSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/materials/summary`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    exportMassFlow: build.mutation<
+      ExportMassFlowApiResponse,
+      ExportMassFlowApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/materials/export`,
+        method: "POST",
+        body: queryArg.requestedRange,
+      }),
+    }),
+    listRecyclers: build.query<ListRecyclersApiResponse, ListRecyclersApiArg>({
+      query: () => ({ url: `/materials/recyclers` }),
+    }),
+    listMaterialEntries: build.query<
+      ListMaterialEntriesApiResponse,
+      ListMaterialEntriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/materials/entries`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          kind: queryArg.kind,
+          material: queryArg.material,
+          vehicleId: queryArg.vehicleId,
+        },
+      }),
+    }),
+    createMaterialEntry: build.mutation<
+      CreateMaterialEntryApiResponse,
+      CreateMaterialEntryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/materials/entries`,
+        method: "POST",
+        body: queryArg.materialEntryCreate,
+      }),
+    }),
+    voidMaterialEntry: build.mutation<
+      VoidMaterialEntryApiResponse,
+      VoidMaterialEntryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/materials/entries/${encodeURIComponent(String(queryArg.entryId))}/void`,
+        method: "POST",
+        body: queryArg.materialEntryVoid,
       }),
     }),
     uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
@@ -1187,6 +1327,59 @@ export type ExportLeadsApiResponse =
 export type ExportLeadsApiArg = {
   leadSelection: LeadSelection;
 };
+export type GetLeadPapersApiResponse =
+  /** status 200 Successful Response */ LeadPapers;
+export type GetLeadPapersApiArg = {
+  leadId: string;
+};
+export type UpdateLeadPapersApiResponse =
+  /** status 200 Successful Response */ LeadPapers;
+export type UpdateLeadPapersApiArg = {
+  leadId: string;
+  papersChanges: PapersChanges;
+};
+export type UpdateCertificateApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type UpdateCertificateApiArg = {
+  vehicleId: string;
+  certificateKind: CertificateKind;
+  certificateChanges: CertificateChanges;
+};
+export type ExportCertificateCopyApiResponse =
+  /** status 200 Successful Response */ ExportedFile;
+export type ExportCertificateCopyApiArg = {
+  vehicleId: string;
+  certificateKind: CertificateKind;
+};
+export type ListIncompleteVehiclesApiResponse =
+  /** status 200 Successful Response */ IncompleteVehiclePage;
+export type ListIncompleteVehiclesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  startDate?: string | null;
+  endDate?: string | null;
+  group?: RecordGroup | null;
+};
+export type CountIncompleteVehiclesApiResponse =
+  /** status 200 Successful Response */ IncompleteVehicleCounts;
+export type CountIncompleteVehiclesApiArg = {
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type FillMissingRecordApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type FillMissingRecordApiArg = {
+  vehicleId: string;
+  missingRecord: MissingRecord;
+  recordCompletion: RecordCompletion;
+};
+export type SetWaiverApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type SetWaiverApiArg = {
+  vehicleId: string;
+  missingRecord: MissingRecord;
+  waiverDecision: WaiverDecision;
+};
 export type ListCustomersApiResponse =
   /** status 200 Successful Response */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -1357,6 +1550,42 @@ export type SearchLocalitiesApiResponse =
   /** status 200 Successful Response */ LocalitySummary[];
 export type SearchLocalitiesApiArg = {
   search?: string;
+};
+export type GetMaterialSummaryApiResponse =
+  /** status 200 Successful Response */ MaterialSummary;
+export type GetMaterialSummaryApiArg = {
+  startDate: string;
+  endDate: string;
+};
+export type ExportMassFlowApiResponse =
+  /** status 200 Successful Response */ ExportedFile;
+export type ExportMassFlowApiArg = {
+  requestedRange: RequestedRange;
+};
+export type ListRecyclersApiResponse =
+  /** status 200 Successful Response */ Recycler[];
+export type ListRecyclersApiArg = void;
+export type ListMaterialEntriesApiResponse =
+  /** status 200 Successful Response */ MaterialEntryPage;
+export type ListMaterialEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  startDate?: string | null;
+  endDate?: string | null;
+  kind?: MaterialEntryKind | null;
+  material?: Material | null;
+  vehicleId?: string | null;
+};
+export type CreateMaterialEntryApiResponse =
+  /** status 201 Successful Response */ WriteReceipt;
+export type CreateMaterialEntryApiArg = {
+  materialEntryCreate: MaterialEntryCreate;
+};
+export type VoidMaterialEntryApiResponse =
+  /** status 200 Successful Response */ WriteReceipt;
+export type VoidMaterialEntryApiArg = {
+  entryId: string;
+  materialEntryVoid: MaterialEntryVoid;
 };
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaDetail;
@@ -1778,6 +2007,7 @@ export type AccountDetail = {
 export type ErrorCode =
   | "app_update_required"
   | "database_unavailable"
+  | "date_in_future"
   | "forbidden"
   | "id_conflict"
   | "internal_error"
@@ -1834,6 +2064,9 @@ export type ErrorCode =
   | "gas_cylinder_unanswered"
   | "hold_conflict"
   | "invalid_media_reference"
+  | "reason_required"
+  | "record_not_missing"
+  | "record_not_waived"
   | "requirements_not_met"
   | "scrapping_certificate_in_use"
   | "stage_conflict"
@@ -1841,6 +2074,8 @@ export type ErrorCode =
   | "vehicle_cancelled"
   | "vehicle_closed"
   | "vehicle_held"
+  | "entry_voided"
+  | "vehicle_not_at_yard"
   | "amount_exceeds_balance"
   | "payment_already_recorded"
   | "payment_voided"
@@ -2000,6 +2235,420 @@ export type BulkLoss = {
 export type LeadSelection = {
   leadIds: string[];
 };
+export type SellerType =
+  "owner" | "representative" | "heir" | "company" | "auction_buyer";
+export type Paper =
+  | "original_rc"
+  | "invoice"
+  | "identity_proof"
+  | "written_authorization"
+  | "letter_of_authority"
+  | "representative_proof"
+  | "death_certificate"
+  | "succession_proof"
+  | "sale_order";
+export type PaperState = {
+  paper: Paper;
+  isReady: boolean;
+};
+export type RegisterCheck = "loan" | "dues" | "theft_record" | "blacklist";
+export type CheckResult = "clear" | "problem" | "not_checked";
+export type CheckState = {
+  check: RegisterCheck;
+  result: CheckResult;
+  userName: string | null;
+  checkedAt: string | null;
+};
+export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
+export type LeadSubject = {
+  customerName: string;
+  /** The chassis number if `isUnregistered`. */
+  registrationNumber: string | null;
+  isUnregistered: boolean;
+  make: string;
+  model: string;
+  year: number | null;
+  fuel: Fuel | null;
+};
+export type PaperList = {
+  sellerType: SellerType;
+  papers: Paper[];
+};
+export type LeadPapers = {
+  sellerType: SellerType | null;
+  registeredOwnerName: string;
+  /** The list of `sellerType`, or else of an owner. */
+  requiredPapers: PaperState[];
+  /** Empty until a seller type is chosen or a paper is ticked. */
+  missingPapers: Paper[];
+  /** Empty for an agent. */
+  checks: CheckState[];
+  /** Empty for an agent. */
+  problems: RegisterCheck[];
+  subject: LeadSubject;
+  phone: string;
+  /** The vehicle that is not cancelled. */
+  vehicleId: string | null;
+  paperLists: PaperList[];
+  /** Including those of another seller type. */
+  readyPapers: Paper[];
+};
+export type PapersChanges = {
+  sellerType?: SellerType | null;
+  registeredOwnerName?: string;
+  /** Whether each paper is ready. */
+  papers?: {
+    [key: string]: boolean;
+  };
+  checks?: {
+    [key: string]: CheckResult;
+  };
+};
+export type PapersDetail = {
+  sellerType: SellerType | null;
+  registeredOwnerName: string;
+  /** The list of `sellerType`, or else of an owner. */
+  requiredPapers: PaperState[];
+  /** Empty until a seller type is chosen or a paper is ticked. */
+  missingPapers: Paper[];
+  /** Empty for an agent. */
+  checks: CheckState[];
+  /** Empty for an agent. */
+  problems: RegisterCheck[];
+};
+export type CertificateKind = "deposit" | "scrapping";
+export type MediaCategory =
+  | "vehicle"
+  | "registration_document"
+  | "owner_id"
+  | "ownership_proof"
+  | "chassis_number"
+  | "depollution"
+  | "dismantling"
+  | "chassis_cutout"
+  | "certificate"
+  | "shipment_slip"
+  | "other";
+export type MediaKind = "photo" | "video" | "pdf";
+export type MediaDetail = {
+  id: string;
+  category: MediaCategory;
+  kind: MediaKind;
+  sizeBytes: number;
+  createdAt: string;
+  canView: boolean;
+};
+export type CertificateDetail = {
+  kind: CertificateKind;
+  number: string | null;
+  issueDate: string | null;
+  copyMedia: MediaDetail | null;
+  canEdit: boolean;
+};
+export type MissingRecord =
+  | "deposit_number"
+  | "deposit_copy"
+  | "scrapping_number"
+  | "scrapping_copy"
+  | "chassis_number"
+  | "cutout_photo"
+  | "loan_problem"
+  | "dues_problem"
+  | "theft_record_problem"
+  | "blacklist_problem";
+export type UserReference = {
+  id: string;
+  name: string;
+};
+export type WaivedRecord = {
+  missingRecord: MissingRecord;
+  user: UserReference;
+  occurredAt: string;
+  reason: string;
+};
+export type Balance = {
+  paidPaise: number;
+  /** null without an agreed price, and for a cancelled order. */
+  duePaise: number | null;
+  isUnpaid: boolean;
+};
+export type PickupSlot = "morning" | "afternoon" | "evening";
+export type PickupTime = {
+  scheduledAt: string;
+  slot: PickupSlot;
+};
+export type CustomerContact = {
+  phone: string;
+  formattedPhone: string;
+  secondPhone: string | null;
+  formattedSecondPhone: string | null;
+  address: string;
+};
+export type PickupStatus =
+  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
+export type PickupSummary = {
+  scheduledAt: string;
+  slot: PickupSlot;
+  id: string;
+  agent: UserReference;
+  status: PickupStatus;
+  /** null unless the user may open the pickup. */
+  failureReason: string | null;
+  isAgentUnavailable: boolean;
+  canOpen: boolean;
+};
+export type StageValues = {
+  weightKg?: number | null;
+  yardPosition?: string | null;
+  chassisNo?: string | null;
+  engineNo?: string | null;
+  cutoutLocation?: string | null;
+  certificateNo?: string | null;
+  scrappingCertificateNo?: string | null;
+  referenceNumber?: string | null;
+};
+export type ChecklistItem =
+  | "fuel"
+  | "oil"
+  | "coolant"
+  | "battery"
+  | "tyres"
+  | "refrigerant"
+  | "gas_cylinder"
+  | "airbags"
+  | "body_steel"
+  | "engine_and_gearbox"
+  | "non_ferrous_metals"
+  | "catalytic_converter"
+  | "electricals"
+  | "plastics_and_rubber"
+  | "glass";
+export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
+export type ChecklistEntry = {
+  item: ChecklistItem;
+  answer: ChecklistAnswer;
+};
+export type MissingPart = "battery" | "catalyst" | "wheels" | "engine";
+export type HandoverDetail = {
+  missingParts: MissingPart[];
+  handedOverBy: string;
+  isSigned: boolean;
+  /** Also empty when the user may not see it. */
+  signature: string;
+};
+export type DeviceLocation = {
+  lat: number;
+  lng: number;
+  accuracyMeters: number;
+};
+export type StageEvidence = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  handover: HandoverDetail | null;
+  media: MediaDetail[];
+  isCorrected: boolean;
+  hasLocation: boolean;
+  /** null unless the user may see the customer's address. */
+  location: DeviceLocation | null;
+};
+export type StageRecordKind = "advance" | "rollback" | "correction";
+export type StageRecordDetail = {
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  values: StageValues;
+  checklist: ChecklistEntry[];
+  handover: HandoverDetail | null;
+  media: MediaDetail[];
+  id: string;
+  kind: StageRecordKind;
+  supersededMedia: MediaDetail[];
+};
+export type PaperChangeDetail = {
+  field: Paper | RegisterCheck | ("seller_type" | "registered_owner_name");
+  oldValue: string | boolean | null;
+  newValue: string | boolean | null;
+};
+export type OrderRecordKind =
+  | "hold"
+  | "inherited_hold"
+  | "hold_transfer"
+  | "release"
+  | "cancellation"
+  | "deposit_certificate"
+  | "agreed_price"
+  | "handover_price"
+  | "unapplied_handover_price"
+  | "drop_off"
+  | "yard_position"
+  | "details_change"
+  | "identity_correction"
+  | "evidence_strike"
+  | "papers_change"
+  | "certificate_details"
+  | "waiver"
+  | "waiver_withdrawal"
+  | "reported_collection";
+export type RecordedField =
+  | "registration_number"
+  | "is_unregistered"
+  | "customer_name"
+  | "make"
+  | "model"
+  | "year"
+  | "fuel"
+  | "phone"
+  | "address"
+  | "pickup_address";
+export type FieldChangeDetail = {
+  field: RecordedField;
+  oldValue: string | number | boolean | null;
+  newValue: string | number | boolean | null;
+};
+export type OrderRecordDetail = {
+  paperChanges?: PaperChangeDetail[];
+  certificateKind?: CertificateKind | null;
+  issueDate?: string | null;
+  copyMediaId?: string | null;
+  missingRecord?: MissingRecord | null;
+  id: string;
+  kind: OrderRecordKind;
+  user: UserReference;
+  occurredAt: string;
+  reason: string;
+  certificateNo: string | null;
+  pricePaise: number | null;
+  yardPosition: string | null;
+  /** Those that the user may see. */
+  changes: FieldChangeDetail[];
+};
+export type EvidenceAdditionDetail = {
+  id: string;
+  stage: Stage;
+  user: UserReference;
+  occurredAt: string;
+  note: string;
+  media: MediaDetail[];
+  /** The record that struck this evidence out. */
+  strike: OrderRecordDetail | null;
+};
+export type VehicleDetail = {
+  /** null if untouched, or hidden from the user. */
+  papers?: PapersDetail | null;
+  /** Those that can exist by now. */
+  certificates?: CertificateDetail[];
+  /** Empty unless the user audits. */
+  missingRecords?: MissingRecord[];
+  waivedRecords?: WaivedRecord[];
+  /** Whether the user may fill or waive a record. */
+  canCompleteFile?: boolean;
+  id: string;
+  subject: LeadSubject;
+  stage: Stage;
+  stageEnteredAt: string;
+  isOverdue: boolean;
+  holdReason: string | null;
+  cancelledAt: string | null;
+  /** null unless the user may see payments. */
+  balance: Balance | null;
+  coverMediaId: string | null;
+  /** The customer brings the vehicle to the yard. */
+  isDropOff: boolean;
+  /** null while no pickup is booked. */
+  pickupTime: PickupTime | null;
+  leadId: string;
+  pickupId: string | null;
+  chassisNo: string | null;
+  engineNo: string | null;
+  certificateNo: string | null;
+  scrappingCertificateNo: string | null;
+  weightKg: number | null;
+  yardPosition: string | null;
+  /** Prefills a booking's instructions. Empty unless `canBookPickup`. */
+  leadNotes: string;
+  /** Also null when the user may not see it. */
+  agreedPricePaise: number | null;
+  activeHoldId: string | null;
+  /** The number of moves back. */
+  revision: number;
+  /** If true, Depolluted requires the item `gas_cylinder`. */
+  hasGasCylinder: boolean;
+  /** A former agent who reported the collection. */
+  reportedCollectorName: string | null;
+  creator: UserReference;
+  createdAt: string;
+  customerContact: CustomerContact | null;
+  pickups: PickupSummary[];
+  evidence: StageEvidence[];
+  stageRecords: StageRecordDetail[];
+  orderRecords: OrderRecordDetail[];
+  evidenceAdditions: EvidenceAdditionDetail[];
+  allowedStages: Stage[];
+  canOpenLead: boolean;
+  canBookPickup: boolean;
+  canMoveBack: boolean;
+  canHold: boolean;
+  canRelease: boolean;
+  canCancel: boolean;
+  canRecordCertificate: boolean;
+  canCorrectIdentity: boolean;
+  canReplaceDocuments: boolean;
+  canStrikeEvidence: boolean;
+  canSetYardPosition: boolean;
+  canShareReceipt: boolean;
+};
+export type CertificateChanges = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  issueDate?: string | null;
+  copyMediaId?: string | null;
+  /** Required to replace or remove a value. */
+  reason?: string;
+};
+export type IncompleteVehicle = {
+  id: string;
+  leadId: string;
+  subject: LeadSubject;
+  stage: Stage;
+  coverMediaId: string | null;
+  missingRecords: MissingRecord[];
+  canCompleteFile: boolean;
+};
+export type IncompleteVehiclePage = {
+  items: IncompleteVehicle[];
+  nextCursor: string | null;
+};
+export type RecordGroup = "certificates" | "cutout" | "chassis" | "papers";
+export type RecordGroupCount = {
+  group: RecordGroup;
+  vehicleCount: number;
+};
+export type IncompleteVehicleCounts = {
+  totalCount: number;
+  groups: RecordGroupCount[];
+};
+export type RecordCompletion = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** For a certificate number or the chassis number. */
+  number?: string;
+  /** For the cut-out photo. */
+  mediaIds?: string[];
+  cutoutLocation?: string;
+  reason: string;
+};
+export type WaiverDecision = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** false withdraws the waiver. */
+  isWaived: boolean;
+  reason: string;
+};
 export type CustomerDetail = {
   id: string;
   name: string;
@@ -2069,20 +2718,6 @@ export type PickupProgress = {
   failed: number;
   unbooked: number;
 };
-export type PickupSlot = "morning" | "afternoon" | "evening";
-export type Fuel = "petrol" | "diesel" | "cng" | "lpg" | "electric" | "hybrid";
-export type LeadSubject = {
-  customerName: string;
-  /** The chassis number if `isUnregistered`. */
-  registrationNumber: string | null;
-  isUnregistered: boolean;
-  make: string;
-  model: string;
-  year: number | null;
-  fuel: Fuel | null;
-};
-export type PickupStatus =
-  "scheduled" | "en_route" | "collected" | "failed" | "cancelled";
 export type TransportMethod = "drive" | "tow" | "crane";
 export type AssignedPickup = {
   scheduledAt: string;
@@ -2135,16 +2770,6 @@ export type DueFollowUp = {
   createdAt: string;
   phone: string;
 };
-export type Balance = {
-  paidPaise: number;
-  /** null without an agreed price, and for a cancelled order. */
-  duePaise: number | null;
-  isUnpaid: boolean;
-};
-export type PickupTime = {
-  scheduledAt: string;
-  slot: PickupSlot;
-};
 export type VehicleSummary = {
   id: string;
   subject: LeadSubject;
@@ -2163,10 +2788,6 @@ export type VehicleSummary = {
 };
 export type TaskKind =
   "manual" | "follow_up" | "pickup" | "rebooking" | "price_review";
-export type UserReference = {
-  id: string;
-  name: string;
-};
 export type TaskPriority = "low" | "normal" | "high";
 export type TaskStatus = "open" | "in_progress" | "done" | "cancelled";
 export type RelatedType = "lead" | "vehicle" | "none";
@@ -2511,6 +3132,8 @@ export type LeadDetail = {
   /** The vehicle that is not cancelled. */
   vehicleId: string | null;
   cancelledVehicles: CancelledVehicle[];
+  /** null if untouched, or hidden from the user. */
+  papers?: PapersDetail | null;
   /** Includes those shared by another lead. */
   interactions: InteractionDetail[];
   orderEvents?: OrderEvent[];
@@ -2638,30 +3261,139 @@ export type LocalitySummary = {
   lat: number;
   lng: number;
 };
-export type MediaCategory =
-  | "vehicle"
-  | "registration_document"
-  | "owner_id"
-  | "ownership_proof"
-  | "chassis_number"
-  | "depollution"
-  | "dismantling"
-  | "other";
-export type MediaKind = "photo" | "video";
-export type MediaDetail = {
+export type DateRange = {
+  startDate: string;
+  endDate: string;
+};
+export type CategoryInput = {
+  category: VehicleCategory | null;
+  vehicleCount: number;
+  inputWeightKg: number;
+};
+export type Material =
+  | "steel"
+  | "aluminium"
+  | "copper"
+  | "other_metals"
+  | "plastics"
+  | "rubber"
+  | "glass"
+  | "tyres"
+  | "reusable_parts"
+  | "batteries"
+  | "catalysts"
+  | "used_oil"
+  | "other_fluids"
+  | "refrigerant"
+  | "electronic_waste"
+  | "landfill_waste";
+export type MaterialGroup = "steel" | "other" | "hazardous";
+export type MaterialFlow = {
+  openingGrams: number;
+  recoveredGrams: number;
+  adjustedGrams: number;
+  sentGrams: number;
+  closingGrams: number;
+  material: Material;
+  group: MaterialGroup;
+};
+export type StockFlow = {
+  openingGrams: number;
+  recoveredGrams: number;
+  adjustedGrams: number;
+  sentGrams: number;
+  closingGrams: number;
+};
+export type MaterialSummary = {
+  range: DateRange;
+  /** The vehicles that were dismantled in the range. */
+  vehicleCount: number;
+  /** Their weight at Received at yard, after corrections. */
+  inputWeightKg: number;
+  categories: CategoryInput[];
+  materials: MaterialFlow[];
+  totals: StockFlow;
+  /** Input minus recovered. Negative if more was recovered. */
+  unaccountedGrams: number;
+  /** Those with a negative closing stock. */
+  overdrawnMaterials: Material[];
+};
+export type RequestedRange = {
+  startDate: string;
+  endDate: string;
+};
+export type Recycler = {
+  recyclerName: string;
+  recyclerAuthorizationNo: string;
+};
+export type MaterialEntryKind =
+  "recovery" | "shipment" | "existing_stock" | "stock_count";
+export type MaterialWeightDetail = {
+  material: Material;
+  /** As entered. */
+  weightGrams: number;
+  /** The signed effect on the stock. */
+  changeGrams: number;
+};
+export type MaterialEntryDetail = {
+  recyclerName: string;
+  recyclerAuthorizationNo: string;
   id: string;
-  category: MediaCategory;
-  kind: MediaKind;
-  sizeBytes: number;
-  createdAt: string;
-  canView: boolean;
+  kind: MaterialEntryKind;
+  weights: MaterialWeightDetail[];
+  /** The signed effect of all weights on the stock. */
+  changeGrams: number;
+  vehicleId: string | null;
+  registrationNumber: string | null;
+  slipMediaId: string | null;
+  note: string;
+  recorderName: string;
+  occurredAt: string;
+  receivedAt: string;
+  voiderName: string | null;
+  voidedAt: string | null;
+  voidReason: string | null;
+  canVoid: boolean;
+};
+export type MaterialEntryPage = {
+  items: MaterialEntryDetail[];
+  nextCursor: string | null;
+};
+export type MaterialWeightInput = {
+  material: Material;
+  /** Only a stock count accepts 0. */
+  weightGrams: number;
+};
+export type MaterialEntryCreate = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  /** Time between the user's action and this request. */
+  ageMs?: number;
+  kind: MaterialEntryKind;
+  weights: MaterialWeightInput[];
+  /** Default: the day of the action. */
+  date?: string | null;
+  /** Only for a recovery. null is a batch. */
+  vehicleId?: string | null;
+  /** Required for a shipment. */
+  recyclerName?: string;
+  recyclerAuthorizationNo?: string;
+  slipMediaId?: string | null;
+  /** Required for an adjustment, as its reason. */
+  note?: string;
+};
+export type MaterialEntryVoid = {
+  /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
+  id: string;
+  reason: string;
 };
 export type MediaForm = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
   id: string;
   /** Time between the user's action and this request. */
   ageMs?: number;
-  vehicleId: string;
+  /** Omitted only for a shipment's slip. */
+  vehicleId?: string | null;
   category: MediaCategory;
   file: Blob;
 };
@@ -2675,6 +3407,7 @@ export type NotificationKind =
   | "collection_reported"
   | "price_lowered"
   | "hand_off"
+  | "papers_problem"
   | "follow_up_due"
   | "lead_assigned"
   | "lead_unassigned"
@@ -2819,17 +3552,6 @@ export type TaskDetail = {
   /** Covers editing, reassigning and cancelling. */
   canEdit: boolean;
 };
-export type PickupSummary = {
-  scheduledAt: string;
-  slot: PickupSlot;
-  id: string;
-  agent: UserReference;
-  status: PickupStatus;
-  /** null unless the user may open the pickup. */
-  failureReason: string | null;
-  isAgentUnavailable: boolean;
-  canOpen: boolean;
-};
 export type PickupDetail = {
   scheduledAt: string;
   slot: PickupSlot;
@@ -2859,200 +3581,14 @@ export type PickupDetail = {
   reportedCollectorName: string | null;
   /** Also null for a failed or cancelled pickup. */
   agreedPricePaise: number | null;
+  /** null if untouched. */
+  papers?: PapersDetail | null;
   otherAttempts: PickupSummary[];
   /** Those logged since the booking. */
   interactions: InteractionDetail[];
   canReschedule: boolean;
   canPerform: boolean;
   canLogInteraction: boolean;
-};
-export type CustomerContact = {
-  phone: string;
-  formattedPhone: string;
-  secondPhone: string | null;
-  formattedSecondPhone: string | null;
-  address: string;
-};
-export type StageValues = {
-  weightKg?: number | null;
-  yardPosition?: string | null;
-  chassisNo?: string | null;
-  engineNo?: string | null;
-  certificateNo?: string | null;
-  scrappingCertificateNo?: string | null;
-  referenceNumber?: string | null;
-};
-export type ChecklistItem =
-  | "fuel"
-  | "oil"
-  | "coolant"
-  | "battery"
-  | "tyres"
-  | "refrigerant"
-  | "gas_cylinder"
-  | "airbags"
-  | "body_steel"
-  | "engine_and_gearbox"
-  | "non_ferrous_metals"
-  | "catalytic_converter"
-  | "electricals"
-  | "plastics_and_rubber"
-  | "glass";
-export type ChecklistAnswer = "removed" | "not_applicable" | "recycled";
-export type ChecklistEntry = {
-  item: ChecklistItem;
-  answer: ChecklistAnswer;
-};
-export type MissingPart = "battery" | "catalyst" | "wheels" | "engine";
-export type HandoverDetail = {
-  missingParts: MissingPart[];
-  handedOverBy: string;
-  isSigned: boolean;
-  /** Also empty when the user may not see it. */
-  signature: string;
-};
-export type DeviceLocation = {
-  lat: number;
-  lng: number;
-  accuracyMeters: number;
-};
-export type StageEvidence = {
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  values: StageValues;
-  checklist: ChecklistEntry[];
-  handover: HandoverDetail | null;
-  media: MediaDetail[];
-  isCorrected: boolean;
-  hasLocation: boolean;
-  /** null unless the user may see the customer's address. */
-  location: DeviceLocation | null;
-};
-export type StageRecordKind = "advance" | "rollback" | "correction";
-export type StageRecordDetail = {
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  values: StageValues;
-  checklist: ChecklistEntry[];
-  handover: HandoverDetail | null;
-  media: MediaDetail[];
-  id: string;
-  kind: StageRecordKind;
-  supersededMedia: MediaDetail[];
-};
-export type OrderRecordKind =
-  | "hold"
-  | "inherited_hold"
-  | "hold_transfer"
-  | "release"
-  | "cancellation"
-  | "deposit_certificate"
-  | "agreed_price"
-  | "handover_price"
-  | "unapplied_handover_price"
-  | "drop_off"
-  | "yard_position"
-  | "details_change"
-  | "identity_correction"
-  | "evidence_strike"
-  | "reported_collection";
-export type RecordedField =
-  | "registration_number"
-  | "is_unregistered"
-  | "customer_name"
-  | "make"
-  | "model"
-  | "year"
-  | "fuel"
-  | "phone"
-  | "address"
-  | "pickup_address";
-export type FieldChangeDetail = {
-  field: RecordedField;
-  oldValue: string | number | boolean | null;
-  newValue: string | number | boolean | null;
-};
-export type OrderRecordDetail = {
-  id: string;
-  kind: OrderRecordKind;
-  user: UserReference;
-  occurredAt: string;
-  reason: string;
-  certificateNo: string | null;
-  pricePaise: number | null;
-  yardPosition: string | null;
-  /** Those that the user may see. */
-  changes: FieldChangeDetail[];
-};
-export type EvidenceAdditionDetail = {
-  id: string;
-  stage: Stage;
-  user: UserReference;
-  occurredAt: string;
-  note: string;
-  media: MediaDetail[];
-  /** The record that struck this evidence out. */
-  strike: OrderRecordDetail | null;
-};
-export type VehicleDetail = {
-  id: string;
-  subject: LeadSubject;
-  stage: Stage;
-  stageEnteredAt: string;
-  isOverdue: boolean;
-  holdReason: string | null;
-  cancelledAt: string | null;
-  /** null unless the user may see payments. */
-  balance: Balance | null;
-  coverMediaId: string | null;
-  /** The customer brings the vehicle to the yard. */
-  isDropOff: boolean;
-  /** null while no pickup is booked. */
-  pickupTime: PickupTime | null;
-  leadId: string;
-  pickupId: string | null;
-  chassisNo: string | null;
-  engineNo: string | null;
-  certificateNo: string | null;
-  scrappingCertificateNo: string | null;
-  weightKg: number | null;
-  yardPosition: string | null;
-  /** Prefills a booking's instructions. Empty unless `canBookPickup`. */
-  leadNotes: string;
-  /** Also null when the user may not see it. */
-  agreedPricePaise: number | null;
-  activeHoldId: string | null;
-  /** The number of moves back. */
-  revision: number;
-  /** If true, Depolluted requires the item `gas_cylinder`. */
-  hasGasCylinder: boolean;
-  /** A former agent who reported the collection. */
-  reportedCollectorName: string | null;
-  creator: UserReference;
-  createdAt: string;
-  customerContact: CustomerContact | null;
-  pickups: PickupSummary[];
-  evidence: StageEvidence[];
-  stageRecords: StageRecordDetail[];
-  orderRecords: OrderRecordDetail[];
-  evidenceAdditions: EvidenceAdditionDetail[];
-  allowedStages: Stage[];
-  canOpenLead: boolean;
-  canBookPickup: boolean;
-  canMoveBack: boolean;
-  canHold: boolean;
-  canRelease: boolean;
-  canCancel: boolean;
-  canRecordCertificate: boolean;
-  canCorrectIdentity: boolean;
-  canReplaceDocuments: boolean;
-  canStrikeEvidence: boolean;
-  canSetYardPosition: boolean;
-  canShareReceipt: boolean;
 };
 export type OfflineWork = {
   /** Every item of the user's work, including the omitted ones. */
@@ -3089,6 +3625,7 @@ export type StageField =
   | "yardPosition"
   | "chassisNo"
   | "engineNo"
+  | "cutoutLocation"
   | "certificateNo"
   | "scrappingCertificateNo"
   | "referenceNumber";
@@ -3113,6 +3650,8 @@ export type MediaLimits = {
   maxFileBytes: number;
   maxVideoSeconds: number;
   maxPhotoEdgePixels: number;
+  /** Absent from a catalog saved by version 1.0. */
+  maxPdfBytes?: number | null;
 };
 export type StageCatalog = {
   stages: StageDefinition[];
@@ -3278,6 +3817,7 @@ export type BoardStop = {
   area: string;
   transportMethod: TransportMethod | null;
   holdReason: string | null;
+  papersWarning?: ("missing" | "problem") | null;
   /** True for an open pickup of an earlier day, which today's board lists. */
   isLate: boolean;
 };
@@ -3294,6 +3834,7 @@ export type UnbookedVehicle = {
   address: string;
   stageEnteredAt: string;
   hasFailedPickup: boolean;
+  papersWarning?: ("missing" | "problem") | null;
 };
 export type PickupBoard = {
   date: string;
@@ -3358,10 +3899,6 @@ export type RateUpdate = {
   /** null removes the rate. */
   paisePerKg: number | null;
 };
-export type DateRange = {
-  startDate: string;
-  endDate: string;
-};
 export type MetricComparison = {
   value: number | null;
   previousValue: number | null;
@@ -3383,6 +3920,8 @@ export type Dashboard = {
   addedLeadCount: number;
   conversionRate: MetricComparison;
   daysToCertificate: MetricComparison;
+  amountPaidPaise: MetricComparison;
+  weightReceivedKg: MetricComparison;
   inProcessVehicleCount: number;
   overdueVehicleCount: number;
   /** The stages before `closed`. */
@@ -3401,7 +3940,15 @@ export type StaffPerformance = {
   conversionCount: number;
 };
 export type Grouping =
-  "source" | "owner" | "department" | "stage" | "day" | "week" | "month";
+  | "source"
+  | "owner"
+  | "department"
+  | "stage"
+  | "category"
+  | "lost_reason"
+  | "day"
+  | "week"
+  | "month";
 export type Metric =
   | "leads_added"
   | "leads_converted"
@@ -3413,7 +3960,10 @@ export type Metric =
   | "stage_moves"
   | "vehicles_closed"
   | "weight_received"
+  | "weight_recovered"
+  | "steel_recovered"
   | "amount_paid"
+  | "price_per_kg"
   | "days_to_certificate"
   | "on_time_share";
 export type GroupingOption = {
@@ -3426,9 +3976,14 @@ export type ReportOptions = {
   groupings: GroupingOption[];
   maxRangeDays: number;
 };
+export type KnownLostReason =
+  "price" | "soldElsewhere" | "keeping" | "documents" | "unreachable";
 export type ReportGroup = {
   source?: LeadSource | null;
   stage?: Stage | null;
+  category?: VehicleCategory | "none" | null;
+  lostReason?: KnownLostReason | "none" | null;
+  /** An owner, a department or a typed lost reason. */
   name?: string | null;
   period?: DateRange | null;
 };
@@ -3619,6 +4174,10 @@ export type MentionsRead = {
 export type UserPermissions = {
   canAdminister: boolean;
   canBookPickups?: boolean;
+  canAdjustStock?: boolean;
+  canEditPapers?: boolean;
+  canRecordMaterials?: boolean;
+  canViewMaterials?: boolean;
   canExportRecords: boolean;
   canImportLeads: boolean;
   /** Covers the rates and bulk work on leads. */
@@ -3666,6 +4225,7 @@ export type StageMove = {
   yardPosition?: string | null;
   chassisNo?: string | null;
   engineNo?: string | null;
+  cutoutLocation?: string | null;
   certificateNo?: string | null;
   scrappingCertificateNo?: string | null;
   referenceNumber?: string | null;
@@ -3699,6 +4259,7 @@ export type StageCorrection = {
   yardPosition?: string | null;
   chassisNo?: string | null;
   engineNo?: string | null;
+  cutoutLocation?: string | null;
   certificateNo?: string | null;
   scrappingCertificateNo?: string | null;
   referenceNumber?: string | null;
