@@ -4,14 +4,6 @@ import type { AppDriver } from './support/AppDriver';
 import { advanceVehicle, createVehicle, PLATE_LABEL, VEHICLE_CARD_NAME } from './support/factories';
 import { expect, expectLive, test } from './support/fixtures';
 
-/** The task list is the last query that Home prefetches. */
-async function restartOfflineAfterPrefetch(app: AppDriver): Promise<void> {
-  await app.waitForCachedText('listTaskPages');
-  await app.setOnline(false);
-  await app.page.reload();
-  await expect(app.getByText('Offline')).toBeVisible();
-}
-
 async function submitDepollution(app: AppDriver): Promise<void> {
   await app.pressButton('Advance stage');
   await app.takePhotos('Depollution photos', ['depollution-2.jpg']);
@@ -30,7 +22,7 @@ test('a move saved offline is pending, and reaches a second device within 5 s of
   const managerApp = await openApp('manager', { path: '/vehicles' });
   const managerCard = managerApp.getByRole('button', VEHICLE_CARD_NAME);
   const app = await openApp('yard');
-  await restartOfflineAfterPrefetch(app);
+  await app.restartOffline();
   await app.pressButton(new RegExp(PLATE_LABEL));
   await submitDepollution(app);
   await app.page.reload();
@@ -50,7 +42,7 @@ test('a queued move that conflicts shows the current stage and keeps its photo a
   const vehicle = await createVehicle(server, 'documents_verified');
   const path = `/vehicles/${vehicle.id}`;
   const app = await openApp('yard', { path });
-  await restartOfflineAfterPrefetch(app);
+  await app.restartOffline();
   await submitDepollution(app);
   await advanceVehicle(server, vehicle);
 
@@ -67,7 +59,7 @@ test('a queued move that conflicts shows the current stage and keeps its photo a
 test('two stages queued in a row arrive in order', async ({ server, openApp }) => {
   const vehicle = await createVehicle(server, 'documents_verified');
   const app = await openApp('yard', { path: `/vehicles/${vehicle.id}` });
-  await restartOfflineAfterPrefetch(app);
+  await app.restartOffline();
   await submitDepollution(app);
   await app.pressButton('Advance stage');
   await app.takePhotos('Dismantling photos', ['dismantling-1.jpg']);
@@ -87,7 +79,7 @@ test('a queued move that a hold rejected is sent on Retry after the release', as
   const path = `/vehicles/${vehicle.id}`;
   const client = await server.createClient('compliance');
   const app = await openApp('yard', { path });
-  await restartOfflineAfterPrefetch(app);
+  await app.restartOffline();
   await submitDepollution(app);
   const { data: heldVehicle } = await client.post(`${path}/hold`, { id: randomUUID(), reason: 'Theft flag' });
   await app.setOnline(true);

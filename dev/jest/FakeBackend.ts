@@ -26,6 +26,8 @@ export function buildErrorResponse(status: number, error: Omit<ErrorResponse, 'm
 
 /** An axios adapter that returns the responses that the test has set. It implements no business rule. */
 export class FakeBackend {
+  /** While false, no request arrives or is recorded. */
+  isReachable = true;
   private readonly handlers = new Map<string, Handler>();
   private readonly requests: { route: string; request: FakeRequest }[] = [];
 
@@ -52,6 +54,9 @@ export class FakeBackend {
 
   /** A route without a handler is unreachable. */
   readonly adapter: AxiosAdapter = async config => {
+    if (!this.isReachable) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
     const route = `${config.method?.toUpperCase()} ${config.url}`;
     const request: FakeRequest = {
       params: config.params ?? {},

@@ -45,7 +45,7 @@ const test = baseTest.extend<object, { devices: Device[]; contactSheetPage: Page
 
 function buildLaunchOptions(scene: Scene): LaunchOptions {
   const data = readSceneData();
-  // Home is mounted under every linked screen, and its response starts dozens of prefetches.
+  // Home is mounted under every linked screen, and its response loads all of the user's work.
   const homeResponses: ResponseOverrides = scene.path === '/home' ? {} : { '/home': 'pending' };
   return {
     apiBaseUrl: API_URL,

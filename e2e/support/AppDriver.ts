@@ -1,3 +1,4 @@
+import type { Event } from '@notifee/react-native';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { DISPLAYED_PUSHES_KEY } from '../../dev/preview/storageKeys';
@@ -56,6 +57,14 @@ export class AppDriver {
     await expect
       .poll(() => this.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1')))
       .toContain(text);
+  }
+
+  /** Waits until the user's work is saved, loses the signal and restarts the app. */
+  async restartOffline(): Promise<void> {
+    await this.waitForCachedText('listUnreadMentionPages');
+    await this.setOnline(false);
+    await this.page.reload();
+    await expect(this.getByText('Offline')).toBeVisible();
   }
 
   /** Includes reminders, and banners that have since disappeared. */

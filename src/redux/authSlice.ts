@@ -5,7 +5,7 @@ export type SignOutReason = 'requested' | 'revoked';
 type AuthState =
   | { status: 'restoring' }
   | { status: 'signedIn'; userId: string }
-  | { status: 'signedOut'; reason: SignOutReason | 'unreadableTokens' | null };
+  | { status: 'signedOut'; reason: SignOutReason | 'missingTokens' | null };
 
 export const authSlice = createSlice({
   name: 'auth',
@@ -20,17 +20,17 @@ export const authSlice = createSlice({
       reason: action.payload,
     }),
     /** Shows Sign in like `signedOut`, but deletes nothing, because a later read may succeed. */
-    tokenReadFailed: (): AuthState => ({ status: 'signedOut', reason: 'unreadableTokens' }),
+    tokensNotFound: (): AuthState => ({ status: 'signedOut', reason: 'missingTokens' }),
     tokenReadRetried: (): AuthState => ({ status: 'restoring' }),
   },
   selectors: {
     selectAuthStatus: state => state.status,
-    selectAreTokensUnreadable: state => state.status === 'signedOut' && state.reason === 'unreadableTokens',
+    selectAreTokensMissing: state => state.status === 'signedOut' && state.reason === 'missingTokens',
     selectUserId: state => (state.status === 'signedIn' ? state.userId : null),
     selectWasSessionRevoked: state => state.status === 'signedOut' && state.reason === 'revoked',
   },
 });
 
-export const { signedIn, signedOut, tokenReadFailed, tokenReadRetried } = authSlice.actions;
-export const { selectAreTokensUnreadable, selectAuthStatus, selectUserId, selectWasSessionRevoked } =
+export const { signedIn, signedOut, tokensNotFound, tokenReadRetried } = authSlice.actions;
+export const { selectAreTokensMissing, selectAuthStatus, selectUserId, selectWasSessionRevoked } =
   authSlice.selectors;

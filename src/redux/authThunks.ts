@@ -1,10 +1,10 @@
 import {
-  selectAreTokensUnreadable,
+  selectAreTokensMissing,
   signedIn,
   signedOut,
   type SignOutReason,
-  tokenReadFailed,
   tokenReadRetried,
+  tokensNotFound,
 } from './authSlice';
 import type { AppThunk } from './rootReducer';
 import { loadUnsentWork } from './sendQueue/commitChanges';
@@ -21,28 +21,21 @@ function startSession(): AppThunk<void> {
 }
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, getState, { apiClient, platform }) => {
-    const isRead = await apiClient.restoreTokens().then(
-      () => true,
-      (error: Error) => {
-        platform.crashReporter.recordError(error);
-        return false;
-      },
-    );
-    // When Android's keystore fails, the encrypted storage returns no tokens instead of an error.
-    const areTokensMissing = apiClient.getUserId() === null && getState().offlineCache.userId !== null;
-    if (isRead && !areTokensMissing) {
+  return async (dispatch, _getState, { apiClient, platform }) => {
+    await apiClient.restoreTokens().catch((error: Error) => platform.crashReporter.recordError(error));
+    if (apiClient.getUserId()) {
       dispatch(startSession());
     } else {
-      dispatch(tokenReadFailed());
+      // When Android's keystore fails, the encrypted storage returns no tokens instead of an error.
+      dispatch(tokensNotFound());
     }
   };
 }
 
-/** Restores the session if the last attempt could not read the tokens. */
+/** Restores the session if the last attempt found no tokens. */
 export function retrySessionRestore(): AppThunk {
   return async (dispatch, getState) => {
-    if (selectAreTokensUnreadable(getState())) {
+    if (selectAreTokensMissing(getState())) {
       dispatch(tokenReadRetried());
       await dispatch(restoreSession());
     }

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { socketConnected, socketDisconnected } from './connectionSlice';
 import { displayPendingPushes, registerForPushes } from './notificationThunks';
 import { applyErasures } from './offlineCache/applyErasures';
-import { itemsChanged } from './offlineCache/staleWorkSlice';
+import { allItemsChanged, itemsChanged } from './offlineCache/staleWorkSlice';
 import { refreshReminders, scheduleReminders } from './reminders';
 import type { AppThunk, RootState } from './rootReducer';
 import { subscribeToLanguageChange } from '../i18n';
@@ -19,6 +19,8 @@ import { EventSocket, type ServerEvent } from '../services/realtime/EventSocket'
 import { getEventTags, LIVE_TAGS } from '../services/realtime/eventTags';
 import { coalesceCalls } from '../utils/coalesceCalls';
 
+/** The events that can change any saved item without naming it. */
+const BULK_EVENT_TYPES: ServerEvent['type'][] = ['user.changed', 'work.changed'];
 const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['schedule.changed', 'inbox.changed'];
 
 function listChangedIds(event: ServerEvent): string[] {
@@ -61,6 +63,9 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
 
     const batcher = new EventBatcher(events => {
       dispatch(itemsChanged(events.flatMap(listChangedIds)));
+      if (events.some(({ type }) => BULK_EVENT_TYPES.includes(type))) {
+        dispatch(allItemsChanged());
+      }
       dispatch(baseApi.util.invalidateTags(events.flatMap(event => getEventTags(event, userId))));
       if (events.some(({ type }) => REMINDER_EVENT_TYPES.includes(type))) {
         syncReminders();

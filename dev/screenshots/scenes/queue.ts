@@ -9,7 +9,16 @@ import {
   overrideResponse,
   type Scene,
 } from '../scene';
-import { addMedia, expectText, fillField, goOffline, goOnline, pressButton, type Step } from '../steps';
+import {
+  addMedia,
+  expectText,
+  fillField,
+  goOffline,
+  goOnline,
+  pressButton,
+  selectOption,
+  type Step,
+} from '../steps';
 
 const STAGE_CONFLICT = buildErrorResponse(409, {
   code: 'stage_conflict',
@@ -72,7 +81,52 @@ const pendingStart: Scene = {
   steps: [goOffline, pressButton('pickups.detail.start'), waitUntilQueued],
 };
 
+const openedLead = addSteps(pendingLead, pressButton(new RegExp(`^${LONG_NAME}`)));
+const rejectedLead = rejectItem(
+  addSteps(
+    openedLead,
+    pressButton('interactions.log'),
+    selectOption('interactions.outcomes.no_answer'),
+    pressButton('common.save'),
+    waitUntilQueued,
+  ),
+  '/leads',
+  buildErrorResponse(422, { code: 'invalid_phone' }),
+);
+
+/** Loses the signal once the user's work is saved. */
+const goOfflineWithWork: Step = async (app, t) => {
+  await goOffline(app, t);
+  await Promise.all([app.page.waitForResponse(/offline\/work/), goOnline(app, t)]);
+  await app.page.evaluate(() => window.harness.waitUntilIdle());
+  await goOffline(app, t);
+};
+const savedLeads: Scene = {
+  role: 'telecaller',
+  path: '/home',
+  steps: [
+    goOfflineWithWork,
+    (app, t) => app.openTab(t('common.tabs.Leads')),
+    expectText('offline.savedList.title'),
+  ],
+};
+const DUPLICATE = { matchedField: 'phone', ownerName: 'Neha Gupta', lead: null, vehicleId: null };
+const signOutSheet = addSteps(pendingLead, openMoreTab, pressButton('account.more.signOut'));
+
 export const queue = {
+  EditQueueItem: { lead: addSteps(rejectedLead, pressButton('common.edit')) },
+  LeadDetail: { unsent: openedLead },
+  NotificationSettings: {
+    lateAlarms: { role: 'agent', path: '/notification-settings', device: { areExactAlarmsDenied: true } },
+  },
+  // A real sign-out would end the session that the other scenes share.
+  SignIn: {
+    unsentWork: addSteps(
+      overrideResponse(signOutSheet, '/auth/logout', 'pending'),
+      pressButton('account.more.signOut'),
+      expectText('offline.unsentWork.signInTitle'),
+    ),
+  },
   SendQueue: {
     empty: { role: 'yard', path: '/more', steps: [pressButton('queue.title')] },
     draft: addSteps(leftDraft, pressButton('common.back'), openMoreTab, pressButton('queue.title')),
@@ -80,6 +134,10 @@ export const queue = {
     pendingLead: addSteps(pendingLead, pressButton('common.offline')),
     rejectedMove,
     rejectedFile,
+    rejectedLead,
+    dependentsSheet: addSteps(rejectedLead, (app, t) =>
+      app.getByRole('button', t('queue.discard.action')).first().tap(),
+    ),
     heldMove,
     heldMoveRetried: addSteps(heldMove, pressButton('queue.retry'), expectText('queue.rejectedAgain')),
     releasedMove,
@@ -92,8 +150,16 @@ export const queue = {
     evidenceSheet: addSteps(releasedMove, pressButton('queue.evidence.action')),
     skipFileSheet: addSteps(rejectedFile, pressButton('queue.skipFile.action')),
   },
-  Leads: { pendingLead },
-  More: { signOutSheet: addSteps(pendingLead, openMoreTab, pressButton('account.more.signOut')) },
+  Leads: {
+    pendingLead,
+    saved: savedLeads,
+    sentDuplicate: addSteps(
+      { ...pendingLead, responses: { '/leads/duplicates': { status: 200, body: [DUPLICATE] } } },
+      goOnline,
+      expectText('offline.duplicate.title'),
+    ),
+  },
+  More: { signOutSheet },
   StageForm: {
     outdatedDraft: addSteps(
       overrideRefetch(draft, '/vehicles/*', { patch: { stage: 'received_at_yard' } }),

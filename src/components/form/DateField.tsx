@@ -24,7 +24,7 @@ interface DateFieldProps<Values extends FieldValues, Output> extends ControlledF
  * Returns the earliest value that the wheels can show. Android also compares the hidden time or seconds with
  * the minimum, and emits no date if they are earlier.
  */
-function roundMinimum(wallClock: Date, mode: 'date' | 'datetime'): Date {
+export function roundMinimum(wallClock: Date, mode: 'date' | 'datetime'): Date {
   return mode === 'date'
     ? startOfDay(wallClock)
     : roundToNearestMinutes(wallClock, { roundingMethod: 'ceil' });

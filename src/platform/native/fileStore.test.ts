@@ -1,4 +1,4 @@
-import { copyFile, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import { copyFile, exists, hash, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
 
 import { fileStore } from './fileStore';
 
@@ -6,6 +6,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/app data',
   copyFile: jest.fn(),
   exists: jest.fn(),
+  hash: jest.fn(),
   mkdir: jest.fn(),
   readdir: jest.fn(),
   unlink: jest.fn(),
@@ -32,6 +33,12 @@ test('rejects an import when the copy fails', async () => {
   copyFile.mockRejectedValue(new Error('ENOSPC'));
 
   await expect(fileStore.importFile('file:///tmp/1.jpg', 'a.jpg')).rejects.toThrow('ENOSPC');
+});
+
+test('hashes a picked file at its decoded URI', async () => {
+  await fileStore.hashFile('file:///tmp/Yard%20photo.jpg');
+
+  expect(hash).toHaveBeenCalledWith('file:///tmp/Yard photo.jpg', 'sha256');
 });
 
 test('returns an encoded file URI', () => {

@@ -10,9 +10,9 @@ jest.mock('@react-native-community/geolocation', () => ({
 
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 
-function mockNextPosition(accuracy) {
+function mockNextPosition(accuracy, ageMs = 0) {
   Geolocation.getCurrentPosition.mockImplementationOnce(onSuccess =>
-    onSuccess({ coords: { latitude: 28.63, longitude: 77.12, accuracy } }),
+    onSuccess({ coords: { latitude: 28.63, longitude: 77.12, accuracy }, timestamp: Date.now() - ageMs }),
   );
 }
 
@@ -68,4 +68,25 @@ test.each([
   mockNextError(errorName);
 
   expect(await createLocationProvider().getCurrentLocation()).toEqual({ failure });
+});
+
+test('asks again after iOS returns an old fix', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  mockNextPosition(5, 600_000);
+  mockNextPosition(8);
+
+  const result = createLocationProvider().getCurrentLocation();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await result).toMatchObject({ fix: { accuracyMeters: 8 } });
+});
+
+test('times out when iOS returns only old fixes', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Geolocation.getCurrentPosition.mockImplementation(onSuccess => onSuccess({ coords: {}, timestamp: 0 }));
+
+  const result = createLocationProvider().getCurrentLocation();
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(await result).toEqual({ failure: 'timeout' });
 });

@@ -1,3 +1,4 @@
+import { readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
@@ -5,10 +6,11 @@ import { request } from 'react-native-permissions';
 import { mediaPicker } from './mediaPicker';
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ readDir: jest.fn(), unlink: jest.fn() }));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 
 function pickMedia(source) {
-  return mediaPicker.pickMedia({ source, maxPhotoEdgePixels: 1600, maxVideoSeconds: 60 });
+  return mediaPicker.pickMedia({ source, maxFileBytes: 5000, maxPhotoEdgePixels: 1600, maxVideoSeconds: 60 });
 }
 
 beforeEach(() => {
@@ -33,12 +35,17 @@ test('limits the edges of a camera photo', async () => {
 test.each([
   ['android', 'high'],
   ['ios', 'medium'],
-])('records a time-limited video on %s at %s quality', async (os, videoQuality) => {
+])('records a video of limited time and size on %s at %s quality', async (os, videoQuality) => {
   jest.replaceProperty(Platform, 'OS', os);
 
   await pickMedia('videoCamera');
 
-  expect(launchCamera).toHaveBeenCalledWith({ mediaType: 'video', durationLimit: 60, videoQuality });
+  expect(launchCamera).toHaveBeenCalledWith({
+    mediaType: 'video',
+    durationLimit: 60,
+    sizeLimit: 5000,
+    videoQuality,
+  });
 });
 
 test('requests resized, compatible representations from the gallery', async () => {
@@ -106,4 +113,43 @@ test.each([
   await pickMedia(source);
 
   expect(request).not.toHaveBeenCalled();
+});
+
+function mockTemporaryFiles(sizesByName) {
+  readDir.mockResolvedValue(
+    Object.entries(sizesByName).map(([name, size]) => ({ name, size, path: `/cache/${name}` })),
+  );
+}
+
+test.each([
+  ['android', 'rn_image_picker_lib_temp_1.jpg'],
+  ['ios', '6F1C.MOV'],
+])('deletes only the picker’s files on %s', async (os, fileName) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  mockTemporaryFiles({ [fileName]: 10, 'report.xlsx': 10 });
+
+  await mediaPicker.deleteTemporaryFiles();
+
+  expect(unlink.mock.calls).toEqual([[`/cache/${fileName}`]]);
+});
+
+test('recovers the camera’s original photo, and not a partial copy or a video', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  mockTemporaryFiles({
+    'rn_image_picker_lib_temp_1.jpg': 10,
+    'rn_image_picker_lib_temp_2.jpg': 900,
+    'rn_image_picker_lib_temp_3.mp4': 9000,
+  });
+
+  expect(await mediaPicker.recoverCapture('photo')).toMatchObject({
+    uri: 'file:///cache/rn_image_picker_lib_temp_2.jpg',
+    sizeBytes: 900,
+  });
+});
+
+test('recovers nothing from a cancelled capture', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  mockTemporaryFiles({ 'rn_image_picker_lib_temp_1.jpg': 0 });
+
+  expect(await mediaPicker.recoverCapture('photo')).toBeNull();
 });

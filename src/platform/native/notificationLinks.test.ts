@@ -47,3 +47,11 @@ test('delivers an early tap only once', async () => {
 
   expect(await deepLinks.getInitialUrl()).toBe('scrapline://leads');
 });
+
+test('opens the launch notification only for the first session', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification: { ...notification, id: 'push-1' } });
+  const deepLinks = addNotificationLinks(systemLinks);
+  await deepLinks.getInitialUrl();
+
+  expect(await deepLinks.getInitialUrl()).toBe('scrapline://leads');
+});

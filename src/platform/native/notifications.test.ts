@@ -1,4 +1,10 @@
-import notifee, { AlarmType, AuthorizationStatus, TriggerType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  TriggerType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { pushGateway, reminderScheduler } from './notifications';
@@ -51,7 +57,23 @@ test.each([
   },
 );
 
-test('schedules a reminder with an inexact alarm', async () => {
+test('displays a silent push on a channel without sound', async () => {
+  await pushGateway.send('user-1', 'Title', 'Body', { ...data, isSilent: true });
+
+  expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({
+    id: 'silent',
+    importance: AndroidImportance.LOW,
+  });
+  expect(notifee.displayNotification.mock.lastCall[0].ios).toEqual({});
+});
+
+test.each([
+  ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
+])('schedules a reminder under the alarm permission %s as %s', async (permission, alarmType) => {
+  notifee.getNotificationSettings.mockResolvedValue({
+    android: { alarm: AndroidNotificationSetting[permission] },
+  });
   const time = new Date('2026-06-15T14:00:00+05:30');
 
   await reminderScheduler.scheduleReminder({ title: 'Title', body: 'Body', data }, time);
@@ -59,6 +81,6 @@ test('schedules a reminder with an inexact alarm', async () => {
   expect(notifee.createTriggerNotification).toHaveBeenCalledWith(expect.objectContaining({ id: data.id }), {
     type: TriggerType.TIMESTAMP,
     timestamp: time.getTime(),
-    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    alarmManager: { type: AlarmType[alarmType] },
   });
 });

@@ -21,12 +21,13 @@ import type { OfflineWork, OfflineWorkQuery } from '../../services/generated/api
 import { offlineApi } from '../../services/offlineApi';
 import { Mutex } from '../../utils/Mutex';
 import { selectUserId } from '../authSlice';
-import { selectIsSocketConnected } from '../connectionSlice';
+import { selectIsSocketConnected, socketConnected } from '../connectionSlice';
 import { selectHasNetwork } from '../deviceListeners';
 import type { AppThunk, RootState, StartListening } from '../rootReducer';
 
 /** This delay merges the triggers of one change, or of the app's start, into one load. */
 export const WORK_LOAD_DELAY_MS = 500;
+const SOCKET_TIMEOUT_MS = 3000;
 const MAX_STALE_ID_COUNT = 250;
 
 type Detail = CachedResponse<DetailEndpointName>;
@@ -143,12 +144,16 @@ export function addOfflineWorkListener(startListening: StartListening): void {
 
   startListening({
     predicate: isLoadTrigger,
-    effect: async (_action, { delay, dispatch, getState }) => {
+    effect: async (_action, { condition, delay, dispatch, getState }) => {
       if (isScheduled) {
         return;
       }
       isScheduled = true;
       await mutex.runExclusively(async () => {
+        // A socket that connects after the load would make all of it stale again.
+        if (!selectIsSocketConnected(getState())) {
+          await condition(socketConnected.match, SOCKET_TIMEOUT_MS);
+        }
         await delay(WORK_LOAD_DELAY_MS);
         isScheduled = false;
         if (selectUserId(getState()) && selectHasNetwork(getState())) {

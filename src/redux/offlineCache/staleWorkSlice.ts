@@ -21,6 +21,9 @@ export const staleWorkSlice = createSlice({
     itemsChanged: (state, { payload: itemIds }: PayloadAction<string[]>) => {
       state.changedIds = [...new Set([...state.changedIds, ...itemIds])];
     },
+    allItemsChanged: state => {
+      state.isAllStale = true;
+    },
     workLoadStarted: (): StaleWorkState => ({ isAllStale: false, changedIds: [] }),
     workLoadFailed: (state, { payload: previousState }: PayloadAction<StaleWorkState>) => {
       state.isAllStale ||= previousState.isAllStale;
@@ -33,4 +36,4 @@ export const staleWorkSlice = createSlice({
     }),
 });
 
-export const { itemsChanged, workLoadStarted, workLoadFailed } = staleWorkSlice.actions;
+export const { itemsChanged, allItemsChanged, workLoadStarted, workLoadFailed } = staleWorkSlice.actions;

@@ -23,8 +23,7 @@ export class NotificationPresenter {
       // A push may arrive before the alarm of its reminder.
       await this.cancelReminders(presentedIds, id => pushes.some(({ data }) => data.id === id));
       const newPushes = pushes.filter(({ data }) => !presentedIds.has(data.id));
-      const contents =
-        newPushes.length > MAX_SEPARATE_PUSHES ? [buildSummaryContent(newPushes.length)] : newPushes;
+      const contents = newPushes.length > MAX_SEPARATE_PUSHES ? [buildSummaryContent(newPushes)] : newPushes;
       for (const { title, body, data } of contents) {
         await this.platform.pushGateway.send(userId, title, body, data);
       }

@@ -6,6 +6,14 @@ import { formatRegistration } from '../../utils/formatting';
 import type { NotificationDetail, Reminder } from '../generated/api';
 
 const INBOX_URL = 'scrapline://inbox';
+const NIGHT_START_HOUR = 21;
+const NIGHT_END_HOUR = 8;
+
+/** Returns whether it is night in the business time zone, when a follow-up's alert is silent. */
+function isNight(dateFormatter: DateFormatter): boolean {
+  const hour = dateFormatter.toWallClock(dateFormatter.now).getHours();
+  return hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
+}
 
 /** Returns whether the recipient has just lost the notification's item, and so may not be able to open it. */
 export function isUnassignment({ kind }: NotificationDetail): boolean {
@@ -50,6 +58,7 @@ export function buildPushContent(
         kind === 'follow_up_due' && leadId && scheduledAt
           ? buildReminderId(leadId, scheduledAt)
           : notification.id,
+      isSilent: kind === 'follow_up_due' && isNight(dateFormatter),
       url: isUnassignment(notification) ? INBOX_URL : buildItemUrl(notification),
     },
   };
@@ -65,7 +74,7 @@ export function buildReminderContent(
     return {
       title: i18n.t('notifications.titles.follow_up_due'),
       body: i18n.t('notifications.bodies.follow_up_due', { subject, time }),
-      data: { id, url: buildItemUrl({ leadId: itemId }) },
+      data: { id, url: buildItemUrl({ leadId: itemId }), isSilent: isNight(dateFormatter) },
     };
   }
   const registration = formatRegistration(subject);
@@ -76,10 +85,10 @@ export function buildReminderContent(
   };
 }
 
-export function buildSummaryContent(count: number): PushContent {
+export function buildSummaryContent(pushes: PushContent[]): PushContent {
   return {
-    title: i18n.t('notifications.summary.title', { count }),
+    title: i18n.t('notifications.summary.title', { count: pushes.length }),
     body: i18n.t('notifications.summary.body'),
-    data: { id: 'summary', url: INBOX_URL },
+    data: { id: 'summary', url: INBOX_URL, isSilent: pushes.every(({ data }) => data.isSilent) },
   };
 }
