@@ -1,62 +1,95 @@
 """Masks a customer's details in text that quotes their phone but is not linked to their leads."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from uuid import UUID
 
-import phonenumbers
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Text, Uuid, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
-from scrapline.core.database import force_custom_plans
-from scrapline.models import Comment, Customer, Entity, Interaction, Lead, Notification, Task
-from scrapline.models.base import extract_digits
-from scrapline.models.lead import UNPARSED_COLUMN_NAMES
+from scrapline.core.text import MASK_CHARACTER
+from scrapline.erasure.phone_search import Span, build_quoted_phone_filter, find_phone_spans
+from scrapline.leads.service import set_registration
+from scrapline.models import Entity, Lead
+from scrapline.models.free_text import AUDITED_TEXT_COLUMNS, MUTABLE_TEXT_COLUMNS, render_free_text
 
-# Each model has a `build_digits_index` of these columns, in this order.
-FREE_TEXT_COLUMNS: dict[type[Entity], list[InstrumentedAttribute[str]]] = {
-    Lead: [Lead.notes, *(getattr(Lead, name) for name in UNPARSED_COLUMN_NAMES)],
-    Interaction: [Interaction.note],
-    Task: [Task.title, Task.description],
-    Comment: [Comment.text],
-    Notification: [Notification.subject, Notification.detail],
-}
+# These columns describe another customer, who can have the same name or address as the erased one.
+NAME_COLUMN_NAMES = ("customer_name", "name", "inquirer_name", "papers", "make", "model")
+ADDRESS_COLUMN_NAMES = ("address", "street")
 
 
-def build_phone_pattern(phone: str) -> str:
-    """Match `phone` with or without its prefix and separators, in both PostgreSQL and Python."""
-    number = phonenumbers.parse(phone)
-    digits = "[ .-]?".join(str(number.national_number))
-    return rf"(?<!\d)(?:\+?{number.country_code}[ -]?|0)?{digits}(?!\d)"
+@dataclass(frozen=True)
+class CustomerDetails:
+    phones: list[str]
+    phone_region: str
+    names: set[str]
+    addresses: set[str]
+
+    def list_phone_spans(self, text: str) -> list[Span]:
+        return [span for phone in self.phones for span in find_phone_spans(text, phone, self.phone_region)]
 
 
-def select_rows_with_phone(model: type[Entity], phone: str) -> Select[Entity]:
-    columns = FREE_TEXT_COLUMNS[model]
-    digits = extract_digits(*(column.key for column in columns))
-    return select(model).where(
-        # This condition repeats the predicate of the partial index, so that PostgreSQL uses it.
-        digits != "",
-        # The index finds a superset: the digits may be part of a longer number, or of several.
-        digits.contains(str(phonenumbers.parse(phone).national_number)),
-        or_(*(column.regexp_match(build_phone_pattern(phone)) for column in columns)),
-    )
-
-
-async def mask_customer_details(session: AsyncSession, customer: Customer, leads: Sequence[Lead]) -> None:
-    """Mask the phone, name and address in each row that holds the phone. A name alone is ambiguous."""
-    phone_pattern = build_phone_pattern(customer.phone)
-    details = {customer.name, customer.address}
-    details.update(detail for lead in leads for detail in (lead.customer_name, lead.address))
-    # Sort the longest first, so that a first name does not match in place of the full name.
-    detail_patterns = [
-        rf"(?<!\w){re.escape(detail)}(?!\w)" for detail in sorted(details - {""}, key=len, reverse=True)
+def list_phrase_spans(text: str, phrases: Collection[str]) -> list[Span]:
+    patterns = (r"\s+".join(map(re.escape, phrase.split())) for phrase in phrases if phrase.strip())
+    return [
+        match.span()
+        for pattern in patterns
+        for match in re.finditer(rf"(?<![^\W\d]){pattern}(?![^\W\d])", text, re.IGNORECASE)
     ]
-    pattern = re.compile("|".join([phone_pattern, *detail_patterns]), re.IGNORECASE)
 
-    await force_custom_plans(session)
-    for model, columns in FREE_TEXT_COLUMNS.items():
-        for row in await session.scalars(select_rows_with_phone(model, customer.phone).with_for_update()):
-            for column in columns:
-                # The mask keeps the text's length, on which a comment's mention spans depend.
-                masked_text = pattern.sub(lambda match: "*" * len(match[0]), getattr(row, column.key))
-                setattr(row, column.key, masked_text)
+
+def mask_spans(text: str, spans: Iterable[Span]) -> str:
+    """Return the masked text. It keeps its length, on which a comment's mention spans depend."""
+    for start, end in spans:
+        text = text[:start] + MASK_CHARACTER * (end - start) + text[end:]
+    return text
+
+
+def mask_text(text: str, column_name: str, details: CustomerDetails) -> str:
+    phone_spans = details.list_phone_spans(text)
+    if not phone_spans and column_name in (*NAME_COLUMN_NAMES, *ADDRESS_COLUMN_NAMES):
+        return text
+    phrases = details.names if column_name in ADDRESS_COLUMN_NAMES else details.names | details.addresses
+    return mask_spans(text, phone_spans + list_phrase_spans(text, phrases))
+
+
+def mask_row(row: Entity, details: CustomerDetails) -> None:
+    for column in MUTABLE_TEXT_COLUMNS[type(row)]:
+        if isinstance(text := getattr(row, column.key), str):
+            setattr(row, column.key, mask_text(text, column.key, details))
+    if isinstance(row, Lead):
+        # The search text repeats the name, the make and the model.
+        set_registration(row, row.registration_number or "")
+        if row.papers:
+            owner_name = mask_text(row.papers["registered_owner_name"], "papers", details)
+            row.papers = {**row.papers, "registered_owner_name": owner_name}
+
+
+async def mask_customer_details(session: AsyncSession, details: CustomerDetails) -> list[UUID]:
+    """Mask each row that holds one of the phones, and return the ids. A name alone is ambiguous."""
+    masked_ids = []
+    for model in MUTABLE_TEXT_COLUMNS:
+        rows = await session.execute(
+            select(model, literal_column(render_free_text(model), Text))
+            .where(build_quoted_phone_filter(model, details.phones))
+            .with_for_update(key_share=True)
+        )
+        for row, free_text in rows:
+            if details.list_phone_spans(free_text):
+                mask_row(row, details)
+                masked_ids.append(row.id)
+    return masked_ids
+
+
+async def list_kept_record_vehicle_ids(session: AsyncSession, details: CustomerDetails) -> list[UUID | None]:
+    """Return the `vehicle_id` of each audited record that holds one of the phones."""
+    vehicle_ids: list[UUID | None] = []
+    for model in AUDITED_TEXT_COLUMNS:
+        rows = await session.execute(
+            select(literal_column("vehicle_id", Uuid), literal_column(render_free_text(model), Text))
+            .select_from(model)
+            .where(build_quoted_phone_filter(model, details.phones))
+        )
+        vehicle_ids += [vehicle_id for vehicle_id, free_text in rows if details.list_phone_spans(free_text)]
+    return vehicle_ids

@@ -9,7 +9,7 @@ from scrapline.core.pagination import Columns, PageQuery, fetch_page
 from scrapline.leads.queries import select_lead_items
 from scrapline.leads.schemas import LeadFilters, LeadListQuery, LeadPage, LeadSort
 from scrapline.leads.search import build_lead_search_filter
-from scrapline.models import OPEN_LEAD_FILTER, Lead, User, build_enum_filter
+from scrapline.models import OPEN_LEAD_FILTER, OPEN_LEAD_STATUSES, Lead, User, build_enum_filter
 
 # Marks a cursor among the leads without a follow-up. Base64 has no such character.
 UNSCHEDULED_CURSOR_PREFIX = "~"
@@ -22,9 +22,9 @@ async def apply_lead_filters(
     if filters.search:
         await force_custom_plans(session)
         statement = statement.where(build_lead_search_filter(filters.search))
-    if filters.status == "open":
+    if filters.status in ("open", *OPEN_LEAD_STATUSES):
         statement = statement.where(OPEN_LEAD_FILTER)
-    elif filters.status:
+    if filters.status and filters.status != "open":
         statement = statement.where(build_enum_filter(Lead.status, [filters.status]))
     if filters.source:
         statement = statement.where(build_enum_filter(Lead.source, [filters.source]))

@@ -8,6 +8,7 @@ from scrapline.models.customer import Customer
 from scrapline.models.erasure import Erasure
 from scrapline.models.evidence_addition import EvidenceAddition
 from scrapline.models.follow_up_rule import FollowUpRule
+from scrapline.models.free_text import QUOTED_PHONE_INDEXES
 from scrapline.models.interaction import Interaction, InteractionType, MessageKind, Outcome, SharedInteraction
 from scrapline.models.known_device import KnownDevice
 from scrapline.models.lead import (

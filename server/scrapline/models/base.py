@@ -65,17 +65,6 @@ def build_trigram_index(index_name: str, column: str | Label[str], *, predicate:
     )
 
 
-def extract_digits(*column_names: str) -> ColumnElement[str]:
-    """Return SQL for the digits of the columns. It binds no parameter, so that it can match an index."""
-    return literal_column(f"regexp_replace({' || '.join(column_names)}, '[^0-9]+', '', 'g')", Text)
-
-
-def build_digits_index(index_name: str, *column_names: str) -> Index:
-    """Return an index with which an erasure finds the text that contains a phone, with any separators."""
-    digits = extract_digits(*column_names)
-    return build_trigram_index(index_name, digits.label("digits"), predicate=f"{digits} <> ''")
-
-
 def build_enum_filter(
     column: SQLColumnExpression[StrEnum], members: Iterable[StrEnum]
 ) -> ColumnElement[bool]:

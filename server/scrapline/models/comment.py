@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_digits_index
+from scrapline.models.base import Entity
 from scrapline.models.task import Task
 from scrapline.models.user import User
 
@@ -24,7 +24,6 @@ class Comment(Entity):
     __table_args__ = (
         CheckConstraint("char_length(text) BETWEEN 1 AND 2000 OR erased_at IS NOT NULL", name="text_length"),
         Index(None, "task_id", "created_at"),
-        build_digits_index("ix_comments_digits", "text"),
     )
 
     task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id"))

@@ -16,4 +16,9 @@ class Erasure(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The leads and tasks whose text was erased.
     item_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    # The other rows in which the customer's details were masked.
+    masked_row_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    # The audited records that still quote the customer's phone, and their vehicles.
+    kept_record_count: Mapped[int] = mapped_column(server_default="0")
+    kept_vehicle_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     created_at: Mapped[datetime] = mapped_column(index=True)

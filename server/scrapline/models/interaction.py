@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_digits_index
+from scrapline.models.base import Entity
 from scrapline.models.user import User
 
 
@@ -49,7 +49,6 @@ class Interaction(Entity):
             postgresql_include=["user_id", "lead_id"],
             postgresql_where="user_id IS NOT NULL",
         ),
-        build_digits_index("ix_interactions_digits", "note"),
     )
 
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))

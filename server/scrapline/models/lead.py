@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, ForeignKeyConstr
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_digits_index, build_enum_filter, build_trigram_index
+from scrapline.models.base import Entity, build_enum_filter, build_trigram_index
 from scrapline.models.interaction import Interaction, Outcome
 from scrapline.models.user import User
 from scrapline.models.vehicle_file import StoredPapers
@@ -29,7 +29,7 @@ class LeadStatus(StrEnum):
 
 
 OPEN_LEAD_STATUSES = (LeadStatus.NEW, LeadStatus.CONTACTED, LeadStatus.INTERESTED)
-OPEN_PREDICATE = "status IN ('new', 'contacted', 'interested')"
+OPEN_PREDICATE = "status IN ('new', 'contacted', 'interested') AND erased_at IS NULL"
 
 
 UNPARSED_COLUMN_NAMES = (
@@ -132,7 +132,6 @@ class Lead(Entity):
         build_trigram_index(
             "ix_leads_second_phone_trigram", "second_phone", predicate="second_phone IS NOT NULL"
         ),
-        build_digits_index("ix_leads_digits", "notes", *UNPARSED_COLUMN_NAMES),
     )
 
     customer_id: Mapped[UUID | None]
@@ -198,4 +197,5 @@ class Lead(Entity):
         return self.status in OPEN_LEAD_STATUSES
 
 
-OPEN_LEAD_FILTER = build_enum_filter(Lead.status, OPEN_LEAD_STATUSES)
+# An erased lead keeps its status, so that report totals stay the same, but nobody can work on it.
+OPEN_LEAD_FILTER = build_enum_filter(Lead.status, OPEN_LEAD_STATUSES) & Lead.erased_at.is_(None)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from scrapline.models.base import Base, Entity, build_digits_index
+from scrapline.models.base import Base, Entity
 from scrapline.models.stage_record import Stage
 
 
@@ -54,7 +54,6 @@ class Notification(Entity):
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where="read_at IS NULL"),
         Index("ix_notifications_pending", "next_push_at", postgresql_where="next_push_at IS NOT NULL"),
-        build_digits_index("ix_notifications_digits", "subject", "detail"),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

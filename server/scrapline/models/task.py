@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from scrapline.models.base import Entity, build_digits_index, build_enum_filter, build_trigram_index
+from scrapline.models.base import Entity, build_enum_filter, build_trigram_index
 from scrapline.models.lead import Lead
 from scrapline.models.pickup import Pickup
 from scrapline.models.search_text import fold_column
@@ -71,7 +71,6 @@ class Task(Entity):
             postgresql_where="creator_id <> assignee_id",
         ),
         build_trigram_index("ix_tasks_title_trigram", fold_column("title").label("folded_title")),
-        build_digits_index("ix_tasks_digits", "title", "description"),
     )
 
     kind: Mapped[TaskKind]

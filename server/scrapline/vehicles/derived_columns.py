@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from scrapline.core.text import compact_identifier
+from scrapline.core.text import compact_identifier, is_masked_copy
 from scrapline.models import (
     APPLIED_PRICE_KINDS,
     MediaCategory,
@@ -62,7 +62,9 @@ def update_order_columns(vehicle: Vehicle) -> None:
     cancellation = vehicle.find_last_order_record(OrderRecordKind.CANCELLATION)
     deposit = vehicle.find_last_order_record(OrderRecordKind.DEPOSIT_CERTIFICATE)
     price = vehicle.find_last_order_record(*APPLIED_PRICE_KINDS)
-    vehicle.hold_reason = vehicle.active_hold.reason if vehicle.active_hold else None
+    hold_reason = vehicle.active_hold.reason if vehicle.active_hold else None
+    if not is_masked_copy(vehicle.hold_reason, hold_reason):
+        vehicle.hold_reason = hold_reason
     vehicle.cancelled_at = cancellation.occurred_at if cancellation else None
     vehicle.deposit_certificate_no = deposit.certificate_no if deposit else None
     vehicle.agreed_price_paise = price.price_paise if price else None

@@ -66,10 +66,15 @@ async def return_inherited_hold(session: AsyncSession, lead: Lead, *, user: User
 
 async def list_vehicles_sharing_hold(session: AsyncSession, vehicle: Vehicle) -> list[Vehicle]:
     """Return the other orders of the held `vehicle`'s registration that are held for the same reason."""
+
+    def get_recorded_reason(order: Vehicle) -> str | None:
+        # An erasure may have masked `hold_reason` in only one of the orders.
+        return order.active_hold.reason if order.active_hold else None
+
     return [
         other_vehicle
         for other_vehicle in await load_registration_vehicles(session, vehicle.lead)
-        if other_vehicle is not vehicle and other_vehicle.hold_reason == vehicle.hold_reason
+        if other_vehicle is not vehicle and get_recorded_reason(other_vehicle) == get_recorded_reason(vehicle)
     ]
 
 

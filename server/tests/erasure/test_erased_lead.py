@@ -22,6 +22,20 @@ async def test_an_erased_lead_has_no_contact(lead, admin_client, erase_customer)
     assert (detail["customerName"], detail["formattedPhone"]) == ("", "")
 
 
+@pytest.mark.parametrize("status", ["open", "new"])
+async def test_an_erased_lead_is_not_listed_as_open(lead, admin_client, erase_customer, status):
+    await erase_customer(lead)
+
+    assert (await admin_client.get("/leads", params={"status": status})).json()["items"] == []
+
+
+async def test_an_erased_lead_is_not_counted_as_open_work(lead, admin_client, erase_customer):
+    await erase_customer(lead)
+
+    assert (await admin_client.get("/dashboard")).json()["openLeadCount"] == 0
+    assert (await admin_client.get(f"/accounts/{lead.owner_id}/open-work")).json()["leadCount"] == 0
+
+
 async def test_an_erased_lead_offers_no_sales_action(session, lead, admin_client, erase_customer):
     await create_interaction(session, lead)
     await erase_customer(lead)

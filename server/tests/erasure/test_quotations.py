@@ -1,7 +1,6 @@
 import pytest
-from sqlalchemy import text
 
-from scrapline.erasure.masking import FREE_TEXT_COLUMNS, select_rows_with_phone
+from scrapline.core.phones import parse_phone
 from scrapline.models import Task
 from tests.factories.leads import create_lead
 from tests.factories.persistence import load_entity
@@ -57,12 +56,71 @@ async def test_a_phone_between_other_numbers_is_masked(session, lead, agent, era
     assert (await load_entity(session, Task)).description == "***********, after 5 pm"
 
 
-@pytest.mark.parametrize("model", FREE_TEXT_COLUMNS)
-async def test_the_phone_search_can_use_the_digits_index(session, model):
-    statement = select_rows_with_phone(model, "+919811122233")
-    sql = statement.compile(session.bind, compile_kwargs={"literal_binds": True})
-    await session.execute(text("SET LOCAL enable_seqscan = off"))
+@pytest.mark.parametrize(
+    "spelling",
+    [
+        "98111 - 22233",
+        "(+91) 98111 22233",
+        "0091 98111 22233",
+        "+91 (0) 98111 22233",
+        "919811122233",
+        "98111\u201322233",
+        "98111\u00a022233",
+        "98/11/12/22/33",
+        "98111  -  -  22233",
+        "9 8 1 1 1 2 2 2 3 3",
+        "९८१११ २२२३३",
+        "৯৮১১১-২২২৩৩",
+        "+९१ 98111 २२२३३",
+        "".join(chr(0xFF10 + int(digit)) for digit in "9811122233"),
+        "".join(chr(0x1D7CE + int(digit)) for digit in "9811122233"),
+    ],
+)
+async def test_every_spelling_that_the_duplicate_check_accepts_is_masked(
+    session, lead, agent, erase_customer, spelling
+):
+    assert parse_phone(spelling, "IN") == lead.phone
+    await create_task(session, assignee=agent, title=f"Call {spelling} today")
 
-    plan_lines = await session.scalars(text(f"EXPLAIN {sql}"))
+    await erase_customer(lead)
 
-    assert f"ix_{model.__tablename__}_digits" in "".join(plan_lines)
+    assert (await load_entity(session, Task)).title == f"Call {'*' * len(spelling)} today"
+
+
+@pytest.mark.parametrize(
+    "template", ["Gate 4 {} 5 pm", "98765 43210 {}", "{}/9876543210", "{}@upi", "फ़ोन{}पर"]
+)
+async def test_a_phone_that_adjoins_other_text_is_masked(session, lead, agent, erase_customer, template):
+    await create_task(session, assignee=agent, title=template.format("98111 22233"))
+
+    await erase_customer(lead)
+
+    assert (await load_entity(session, Task)).title == template.format("*" * 11)
+
+
+@pytest.mark.parametrize(
+    ("other_phone", "expected_title"),
+    [("+919000011111", "Call **********"), ("+919822233344", "Call 9822233344")],
+)
+async def test_a_second_phone_is_masked_unless_another_customer_has_it(
+    session, agent, erase_customer, other_phone, expected_title
+):
+    await create_lead(session, phone=other_phone)
+    await create_task(session, assignee=agent, title="Call 9822233344")
+
+    await erase_customer(await create_lead(session, second_phone="+919822233344"))
+
+    assert (await load_entity(session, Task)).title == expected_title
+
+
+async def test_a_namesake_at_the_same_address_keeps_their_own_details(
+    session, lead, manager_client, erase_customer
+):
+    namesake = await create_lead(
+        session, customer_name=lead.customer_name, address=lead.address, notes=lead.phone
+    )
+
+    await erase_customer(lead)
+
+    detail = (await manager_client.get(f"/leads/{namesake.id}")).json()
+    assert (detail["customerName"], detail["address"]) == ("Zubin Daruwala", "7 Parsi Colony")

@@ -46,6 +46,8 @@ async def seed_valid_values(session, users, clients, refresh_token):
     other_agent = await create_user(session, role=Role.AGENT)
     department = await save_entity(session, Department(name="Yard"))
     lead = await create_lead(session, owner=manager, registration_number="DL1CAA1111")
+    erased_lead = await create_lead(session)
+    await clients[Role.ADMIN].post(f"/customers/{erased_lead.customer_id}/erase")
     interaction = await create_interaction(session, lead)
     task = await create_task(session, assignee=manager)
     notification = await create_notification(session, manager)
@@ -130,6 +132,7 @@ async def seed_valid_values(session, users, clients, refresh_token):
         "create_material_entry": build_entry(vehicleId=verified_vehicle.id, date="2026-06-15", id=UNUSED_ID),
         "fill_missing_record": {"vehicle_id": verified_vehicle.id, "number": "MA3EAA61"},
         "set_waiver": {"vehicle_id": verified_vehicle.id, "isWaived": True},
+        "get_lead_erasure": {"lead_id": erased_lead.id},
         "log_in": {"email": agent.email},
         "log_interaction": callback,
         "record_deposit_certificate": {"vehicle_id": verified_vehicle.id, "certificateNo": "COD-1"},
