@@ -318,6 +318,14 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    getLeadErasure: build.query<
+      GetLeadErasureApiResponse,
+      GetLeadErasureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leads/${encodeURIComponent(String(queryArg.leadId))}/erasure`,
+      }),
+    }),
     listRecentErasures: build.query<
       ListRecentErasuresApiResponse,
       ListRecentErasuresApiArg
@@ -1418,6 +1426,11 @@ export type DeleteDepartmentApiArg = {
 export type EraseCustomerApiResponse = unknown;
 export type EraseCustomerApiArg = {
   customerId: string;
+};
+export type GetLeadErasureApiResponse =
+  /** status 200 Successful Response */ ErasureDetail;
+export type GetLeadErasureApiArg = {
+  leadId: string;
 };
 export type ListRecentErasuresApiResponse =
   /** status 200 Successful Response */ ErasureSummary[];
@@ -2675,9 +2688,23 @@ export type DepartmentDetail = {
 export type DepartmentFields = {
   name: string;
 };
+export type KeptVehicle = {
+  id: string;
+  registrationNumber: string;
+};
+export type ErasureDetail = {
+  userName: string;
+  createdAt: string;
+  /** Other records in which the customer's details were masked. */
+  maskedRecordCount: number;
+  /** Audited records that still quote the customer's phone. */
+  keptRecordCount: number;
+  /** The vehicles of those records. */
+  keptVehicles: KeptVehicle[];
+};
 export type ErasureSummary = {
   id: string;
-  /** Leads and tasks whose cached copies an app must delete. */
+  /** Erased and masked items, whose cached copies an app must delete. */
   itemIds: string[];
 };
 export type Outcome = "reached" | "no_answer" | "callback" | "not_interested";
