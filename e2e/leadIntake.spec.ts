@@ -24,18 +24,21 @@ test('a spreadsheet’s valid rows become leads only on its first import', async
   };
 
   await pickSample();
-  await app.pressButton(/^Address/);
-  await app.selectOption(/^Colony/);
   await app.pressButton('Continue');
-  await app.selectOption('Duplicates · 1');
-  await expect(app.getByText('Repeats row 4')).toBeVisible();
+  await app.selectOption('Possible duplicates · 2');
+  await expect(app.getByRole('switch', /Import row 5/)).toBeChecked();
+  await expect(app.getByRole('switch', /Import row 11/)).not.toBeChecked();
   await app.selectOption('To fix · 2');
   await expect(app.getByText(/^Excel shortened the phone/)).toBeVisible();
+  await app.pressButton('Fix row 12');
+  await app.fillField('Phone', '98765 70066');
+  await app.pressButton('Save');
+  await expect(app.getByRole('radio', 'To fix · 1')).toBeVisible();
   await app.pressButton('Continue');
   await app.getByRole('checkbox', /Priya Nair/).tap();
-  await app.pressButton('Import 6 leads');
+  await app.pressButton('Import 7 leads');
 
-  await expect(app.getByText('6 leads imported')).toBeVisible();
+  await expect(app.getByText('7 leads imported')).toBeVisible();
   await telecallerApp.pressButton(/सुनीता यादव/);
   await expect(telecallerApp.getByText('Sector 14, Gurugram')).toBeVisible();
 

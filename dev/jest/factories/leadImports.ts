@@ -1,5 +1,5 @@
 import type { PickedDocument } from '../../../src/platform/documentPicker';
-import type { ImportPreview, ImportResult } from '../../../src/services/generated/api';
+import type { ImportPreview, ImportResult, ValidRow } from '../../../src/services/generated/api';
 
 export function buildPickedDocument(overrides: Partial<PickedDocument> = {}): PickedDocument {
   return {
@@ -7,6 +7,26 @@ export function buildPickedDocument(overrides: Partial<PickedDocument> = {}): Pi
     sizeBytes: 20_000,
     appendToForm: form => form.append('file', 'Leads.xlsx'),
     deleteCopy: jest.fn(async () => {}),
+    ...overrides,
+  };
+}
+
+export function buildValidRow(overrides: Partial<ValidRow> = {}): ValidRow {
+  return {
+    rowNumber: 2,
+    customerName: 'Asha Verma',
+    phones: ['98765 43210'],
+    registrationNumber: null,
+    category: null,
+    make: '',
+    model: '',
+    year: null,
+    fuel: null,
+    quotedPricePaise: null,
+    address: '',
+    inquiryDate: null,
+    status: 'new',
+    ownerName: null,
     ...overrides,
   };
 }
@@ -25,10 +45,16 @@ export function buildImportPreview(overrides: Partial<ImportPreview> = {}): Impo
       { field: 'phone', columnIndex: 1 },
     ],
     requiredFields: ['customer_name', 'phone'],
+    multiColumnFields: ['customer_name', 'phone', 'address', 'notes'],
     rowCount: 1,
     newCount: 1,
-    duplicateCount: 0,
-    newRows: [{ rowNumber: 2, customerName: 'Asha Verma', phone: '98765 43210', source: 'other' }],
+    ownerlessCount: 1,
+    importedBeforeCount: 0,
+    newRows: [buildValidRow()],
+    importedBeforeRows: [],
+    wonRows: [],
+    unrecognizedCells: [],
+    unknownStatuses: [],
     duplicateRows: [],
     invalidRows: [],
     ...overrides,
@@ -38,6 +64,9 @@ export function buildImportPreview(overrides: Partial<ImportPreview> = {}): Impo
 export function buildImportResult(): ImportResult {
   return {
     importedCount: 1,
+    lostCount: 0,
+    importedBeforeCount: 0,
+    wonCount: 0,
     duplicateCount: 0,
     invalidCount: 0,
     firstFollowUpAt: null,

@@ -1,9 +1,10 @@
 """Runs the CPU-bound work on files: PDFs, spreadsheets, photos and videos.
 
-A function that needs fpdf2, Pillow, PyAV, openpyxl or XlsxWriter imports it when called. Those libraries then
+A function that needs fpdf2, Pillow, PyAV, Calamine or XlsxWriter imports it when called. Those libraries then
 take memory only in the helper processes.
 """
 
+import gc
 import resource
 import sys
 from abc import ABC, abstractmethod
@@ -58,6 +59,8 @@ def limit_process_memory() -> None:
 def call_in_helper(function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT) -> ResultT:
     """Call `function`, and put an unexpected error's traceback in its message, since pickling drops it."""
     limit_process_memory()
+    # At the default threshold of 700 allocations, the collector takes a third of the time of a large import.
+    gc.set_threshold(50_000)
     try:
         return function(*arguments)
     except (ApiError, OSError):

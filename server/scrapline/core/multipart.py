@@ -13,10 +13,17 @@ from starlette.datastructures import FormData, UploadFile
 from scrapline.core.errors import ErrorCode, InvalidInputError
 
 
-def describe_multipart_body(form_model: type[BaseModel]) -> dict[str, object]:
+def describe_multipart_body(
+    form_model: type[BaseModel], media_types: tuple[str, ...] = ("multipart/form-data",)
+) -> dict[str, object]:
     """Return a route's `openapi_extra`. `form_model` must be in `main.UNDECLARED_MODELS`."""
     schema = {"$ref": f"#/components/schemas/{form_model.__name__}"}
-    return {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}}}
+    return {
+        "requestBody": {
+            "required": True,
+            "content": {media_type: {"schema": schema} for media_type in media_types},
+        }
+    }
 
 
 def require_file_part(form: FormData) -> UploadFile:

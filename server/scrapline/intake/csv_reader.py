@@ -7,8 +7,8 @@ from itertools import islice
 from bs4 import UnicodeDammit
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
-from scrapline.intake.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT
-from scrapline.intake.tables import Sheet, SheetRow, count_header_matches, read_limited_rows
+from scrapline.intake.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_READ_ROW_COUNT
+from scrapline.intake.tables import Sheet, SheetRow, score_header
 
 DELIMITERS = "\t;|,"
 # Excel hides a leading "sep=" line, so that line does not count in row numbers.
@@ -33,16 +33,15 @@ def iterate_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[SheetRo
 def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
     """Rank by matched headers, then by split rows. `csv.Sniffer` fails on a title above the header."""
     rows = list(islice(iterate_rows(text, delimiter, strict=False), HEADER_SEARCH_ROW_COUNT))
-    return max(map(count_header_matches, rows), default=0), sum(len(row.cells) > 1 for row in rows)
+    return max(map(score_header, rows), default=0), sum(len(row.cells) > 1 for row in rows)
 
 
 def read_csv(content: bytes) -> Sheet:
     text = UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"]).unicode_markup
     if text is None or "\x00" in text:
-        raise InvalidInputError(ErrorCode.IMPORT_UNREADABLE, "file is neither text nor an XLSX workbook")
+        raise InvalidInputError(ErrorCode.IMPORT_UNREADABLE, "file is neither text nor a workbook")
     text = SEPARATOR_DIRECTIVE.sub("", text)
     leading_text = text[: csv.field_size_limit()]
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(leading_text, candidate))
     # Without `strict`, an unclosed quote would merge the following rows into one cell.
-    rows = read_limited_rows(iterate_rows(text, delimiter, strict=True))
-    return Sheet(rows, index=0, workbook_sheet_names=[])
+    return Sheet("", list(islice(iterate_rows(text, delimiter, strict=True), MAX_READ_ROW_COUNT)))

@@ -1,98 +1,121 @@
-"""Unlike the lead form's warning, these rules cover every status, so a resolved lead is never re-added."""
+"""Puts each valid row in one of three classes: imported before, possible duplicate, or new."""
 
-from collections import Counter
-from dataclasses import dataclass
-from typing import NamedTuple
-from uuid import UUID
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from itertools import islice
+from typing import Any, NamedTuple
 
-from sqlalchemy import select, union
+from anyio import to_thread
+from sqlalchemy import RowMapping, desc, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.core.database import build_array_filter
+from scrapline.intake.bulk_statements import unnest_values
+from scrapline.intake.digests import find_imported_row_numbers
 from scrapline.intake.parsed_file import Candidate
-from scrapline.intake.schemas import DuplicateReason
-from scrapline.models import Lead
+from scrapline.intake.vehicle_keys import VehicleKey, build_vehicle_key
+from scrapline.models import ImportKey, Lead
+
+# This bounds the comparisons if thousands of rows have one phone, such as a dealer's.
+MAX_COMPARED_RECORD_COUNT = 50
+
+
+@dataclass(slots=True)
+class Record:
+    """A lead or an earlier row, with which the following rows are compared."""
+
+    values: Mapping[Any, Any]
+    vehicle_key: VehicleKey
+    # None for a lead.
+    row_number: int | None = None
 
 
 class Duplicate(NamedTuple):
     candidate: Candidate
-    reason: DuplicateReason
-    earlier_row_number: int | None
+    match: Record
+    is_same_vehicle: bool
 
 
 @dataclass(frozen=True)
-class ExistingLeads:
-    ids: set[UUID]
-    registration_keys: set[str | None]
-    phones: set[str]
-    # This counts, by phone, the leads without a registration that no row has matched yet.
-    unmatched_counts: Counter[str]
-
-    def match_candidate(self, candidate: Candidate) -> DuplicateReason | None:
-        phone = candidate.phone
-        if candidate.lead_id in self.ids:
-            return DuplicateReason.ALREADY_IMPORTED
-        if candidate.registration_key is None:
-            return DuplicateReason.PHONE if phone in self.phones else None
-        if candidate.registration_key in self.registration_keys:
-            return DuplicateReason.REGISTRATION
-        # A lead without a registration accounts for one vehicle of its customer.
-        if self.unmatched_counts[phone] > 0:
-            self.unmatched_counts[phone] -= 1
-            return DuplicateReason.PHONE
-        return None
+class RowClasses:
+    imported_before: list[Candidate] = field(default_factory=list)
+    duplicates: list[Duplicate] = field(default_factory=list)
+    new: list[Candidate] = field(default_factory=list)
 
 
-async def load_existing_leads(session: AsyncSession, candidates: list[Candidate]) -> ExistingLeads:
-    lead_keys = select(Lead.id, Lead.registration_key, Lead.phone)
+def list_phones(values: Mapping[Any, Any]) -> list[str]:
+    return [phone for phone in (values["phone"], values["second_phone"]) if phone]
+
+
+class RecordIndex:
+    def __init__(self) -> None:
+        self.records_by_registration: dict[str, Record] = {}
+        # The inner keys are vehicle identities, in the order of their first records.
+        self.records_by_phone: dict[str, dict[str, Record]] = defaultdict(dict)
+
+    def add_record(self, record: Record) -> None:
+        if record.vehicle_key.full_registration:
+            self.records_by_registration.setdefault(record.vehicle_key.full_registration, record)
+        for phone in list_phones(record.values):
+            self.records_by_phone[phone].setdefault(record.vehicle_key.get_identity(), record)
+
+    def list_matches(self, candidate: Candidate) -> list[Record]:
+        """Return the records with a phone or the full registration of `candidate`, the closest first."""
+        vehicle_key = candidate.vehicle_key
+        phone_records = [self.records_by_phone[phone] for phone in list_phones(candidate.values)]
+        matches = [self.records_by_registration.get(vehicle_key.full_registration)]
+        matches += [records.get(vehicle_key.get_identity()) for records in phone_records]
+        for records in phone_records:
+            matches += islice(records.values(), MAX_COMPARED_RECORD_COUNT)
+        return list(filter(None, matches))
+
+
+def build_duplicate(candidate: Candidate, matches: list[Record]) -> Duplicate:
+    for match in matches:
+        if match.vehicle_key.is_same_vehicle(candidate.vehicle_key):
+            # A record without details is one vehicle, so it must not match each vehicle of a fleet.
+            match.vehicle_key = match.vehicle_key.add_details(candidate.vehicle_key)
+            return Duplicate(candidate, match, is_same_vehicle=True)
+    return Duplicate(candidate, matches[0], is_same_vehicle=False)
+
+
+def compare_rows(
+    candidates: list[Candidate], imported_row_numbers: set[int], leads: Sequence[RowMapping]
+) -> RowClasses:
+    index, classes = RecordIndex(), RowClasses()
+    for lead in leads:
+        index.add_record(Record(lead, build_vehicle_key(lead)))
+    for candidate in candidates:
+        if candidate.row_number in imported_row_numbers:
+            classes.imported_before.append(candidate)
+        elif matches := index.list_matches(candidate):
+            classes.duplicates.append(build_duplicate(candidate, matches))
+        else:
+            classes.new.append(candidate)
+        index.add_record(Record(candidate.values, candidate.vehicle_key, candidate.row_number))
+    return classes
+
+
+async def load_matching_leads(session: AsyncSession, candidates: list[Candidate]) -> Sequence[RowMapping]:
+    """Return the leads of any status that share a phone or a full registration, the newest first."""
+    phones = [phone for candidate in candidates for phone in list_phones(candidate.values)]
+    registrations = [candidate.vehicle_key.full_registration for candidate in candidates]
+    leads = select(
+        *(Lead.created_at, Lead.customer_name, Lead.phone, Lead.second_phone, Lead.status),
+        *(Lead.registration_number, Lead.make, Lead.model, Lead.year),
+    )
+    lookups = [(Lead.phone, phones), (Lead.second_phone, phones), (Lead.registration_key, registrations)]
+    # For `phone = ANY(...)`, PostgreSQL may choose the trigram index, which takes seconds.
     statement = union(
-        lead_keys.where(build_array_filter(Lead.id, [row.lead_id for row in candidates])),
-        lead_keys.where(
-            build_array_filter(Lead.registration_key, [row.registration_key for row in candidates])
-        ),
-        lead_keys.where(build_array_filter(Lead.phone, [row.phone for row in candidates])),
+        *(leads.where(column.in_(select(unnest_values(column, keys)))) for column, keys in lookups)
     )
-    leads = (await session.execute(statement)).all()
-    lead_counts = Counter(lead.phone for lead in leads if lead.registration_key is None)
-    row_counts = Counter(candidate.phone for candidate in candidates if not candidate.registration_key)
-    return ExistingLeads(
-        ids={lead.id for lead in leads},
-        registration_keys={lead.registration_key for lead in leads},
-        phones={lead.phone for lead in leads},
-        unmatched_counts=lead_counts - row_counts,
+    return (await session.execute(statement.order_by(desc("created_at")))).mappings().all()
+
+
+async def classify_rows(session: AsyncSession, candidates: list[Candidate], key: ImportKey) -> RowClasses:
+    imported_row_numbers = await find_imported_row_numbers(session, candidates, key)
+    leads = await load_matching_leads(
+        session, [candidate for candidate in candidates if candidate.row_number not in imported_row_numbers]
     )
-
-
-def find_repeated_rows(candidates: list[Candidate]) -> dict[int, int]:
-    """Map the number of each row that repeats a vehicle to the number of that vehicle's first row."""
-    first_row_numbers: dict[str | tuple[str, str], int] = {}
-    repeated_rows = {}
-    for candidate in candidates:
-        identity = candidate.registration_key or (candidate.phone, candidate.vehicle_key)
-        if identity in first_row_numbers:
-            repeated_rows[candidate.row_number] = first_row_numbers[identity]
-        else:
-            first_row_numbers[identity] = candidate.row_number
-            # A later row with this phone and no vehicle details describes no further vehicle.
-            first_row_numbers.setdefault((candidate.phone, ""), candidate.row_number)
-    return repeated_rows
-
-
-async def separate_duplicates(
-    session: AsyncSession, candidates: list[Candidate]
-) -> tuple[list[Candidate], list[Duplicate]]:
-    repeated_rows = find_repeated_rows(candidates)
-    existing_leads = await load_existing_leads(
-        session, [candidate for candidate in candidates if candidate.row_number not in repeated_rows]
-    )
-    new_candidates, duplicates = [], []
-    for candidate in candidates:
-        earlier_row_number = repeated_rows.get(candidate.row_number)
-        reason = (
-            DuplicateReason.EARLIER_ROW if earlier_row_number else existing_leads.match_candidate(candidate)
-        )
-        if reason:
-            duplicates.append(Duplicate(candidate, reason, earlier_row_number))
-        else:
-            new_candidates.append(candidate)
-    return new_candidates, duplicates
+    # In a thread, the comparisons of a large file do not delay other requests.
+    return await to_thread.run_sync(compare_rows, candidates, imported_row_numbers, leads)

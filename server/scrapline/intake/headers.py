@@ -1,85 +1,111 @@
-"""Matches a sheet's column headers to lead fields."""
+"""Matches a sheet's columns to lead fields, by the words of their headers."""
 
 import re
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from itertools import groupby
+from typing import NamedTuple
 
 from scrapline.core.text import is_word_character, normalize_text
+from scrapline.intake import choices, values
+from scrapline.intake.header_vocabulary import FIELD_HEADERS, FILLER_WORDS, SYNONYMS
 from scrapline.intake.schemas import ColumnMatch, ImportField
+from scrapline.intake.vehicle_keys import is_full_registration
 
-PARENTHESIZED_TEXT = re.compile(r"\([^()]*\)")
-MAX_TERM_LENGTH = 100
-NUMBER_SUFFIXES = ("no", "number", "num", "nos", "no 1", "number 1", "नंबर", "नम्बर", "नं", "संख्या")
-
-
-def build_term_key(term: str) -> str:
-    """Keep letters, digits and combining marks. Without its vowel signs, पिता would equal पता."""
-    text = normalize_text(PARENTHESIZED_TEXT.sub("", term[:MAX_TERM_LENGTH]))
-    return "".join(character for character in text if is_word_character(character))
-
-
-def build_term_keys(comma_separated_terms: str, suffixes: Sequence[str] = ("",)) -> list[str]:
-    return [build_term_key(term + suffix) for term in comma_separated_terms.split(",") for suffix in suffixes]
-
-
-# When several columns match one field, the earlier term takes precedence.
-HEADER_KEYS = {
-    ImportField.CUSTOMER_NAME: build_term_keys(
-        "customer name, customer's name, party name, client name, cust name, name of customer, name of party,"
-        "name, full name, owner name, owner's name, name of owner, seller name, lead name, contact name,"
-        "contact person, customer, party, client, vehicle owner, owner, naam, ग्राहक का नाम, ग्राहक नाम,"
-        "पार्टी का नाम, पार्टी नाम, नाम, मालिक का नाम, ग्राहक, पार्टी, मालिक"
-    ),
-    ImportField.PHONE: build_term_keys(
-        "mobile, mob, phone, mobile phone, customer mobile, customer phone, party mobile, ph, mo, cell,"
-        "contact, telephone, tel, whatsapp, मोबाइल, मोबाईल, मो, फोन, फ़ोन, संपर्क, सम्पर्क, दूरभाष",
-        (*NUMBER_SUFFIXES, "", "1"),
-    ),
-    ImportField.REGISTRATION_NUMBER: [
-        *build_term_keys(
-            "registration, reg, regn, regd, vehicle registration, vehicle reg, पंजीकरण, रजिस्ट्रेशन",
-            (*NUMBER_SUFFIXES, ""),
-        ),
-        *build_term_keys(
-            "vehicle, veh, car, gadi, gaadi, rc, plate, गाड़ी, गाडी, गाड़ी का, वाहन", NUMBER_SUFFIXES
-        ),
-        *build_term_keys("number plate"),
-    ],
-    ImportField.MAKE: build_term_keys(
-        "make, vehicle make, maker, maker name, brand, manufacturer, company, मेक, निर्माता, कंपनी, कम्पनी"
-    ),
-    ImportField.MODEL: build_term_keys(
-        "model, vehicle model, car model, model name, make model, make and model, vehicle name, vehicle, car,"
-        "मॉडल, माडल, गाड़ी, गाडी, वाहन"
-    ),
-    ImportField.YEAR: build_term_keys(
-        "year, model year, mfg year, mfg yr, year of mfg, manufacturing year, year of manufacture, yom,"
-        "mfg date, reg year, वर्ष, साल, निर्माण वर्ष"
-    ),
-    ImportField.FUEL: build_term_keys("fuel, fuel type, ईंधन, फ्यूल"),
-    ImportField.SOURCE: build_term_keys("source, lead source, enquiry source, inquiry source, स्रोत"),
-    ImportField.ADDRESS: build_term_keys(
-        "address, customer address, party address, pickup address, full address, addr, add, location, area,"
-        "place, city, पता, स्थान, शहर"
-    ),
-    ImportField.NOTES: build_term_keys(
-        "notes, note, remarks, remark, comments, comment, description, टिप्पणी, नोट, रिमार्क, विवरण"
-    ),
+MAX_HEADER_LENGTH = 100
+# Such as "(10 digits)". One word, as in "Name (Father)", is part of the header's meaning.
+HINT = re.compile(r"\((?:[^()]*[ /-][^()]*|optional|required)\)", re.IGNORECASE)
+# These fields take every matching column, and not only the best one of each part.
+UNLIMITED_FIELDS = (ImportField.PHONE, ImportField.NOTES)
+CELL_CHECKS: dict[ImportField, Callable[[str], object]] = {
+    ImportField.PHONE: values.resembles_phone,
+    ImportField.REGISTRATION_NUMBER: is_full_registration,
+    ImportField.CATEGORY: choices.parse_category,
+    ImportField.YEAR: values.is_year,
+    ImportField.FUEL: choices.parse_fuel,
+    ImportField.QUOTED_PRICE_PAISE: values.parse_price,
 }
-KNOWN_HEADER_KEYS = {key for keys in HEADER_KEYS.values() for key in keys}
 
 
-def build_header_key(header: str) -> str | None:
-    """Return the header's lookup key. Of alternatives such as "Name / नाम", use the first known one."""
-    keys = map(build_term_key, dict.fromkeys([header, *header[:MAX_TERM_LENGTH].split("/")]))
-    return next((key for key in keys if key in KNOWN_HEADER_KEYS), None)
+class Column(NamedTuple):
+    header: str
+    # The first cells that are not empty.
+    sample_cells: Sequence[str] = ()
 
 
-def match_headers(headers: Sequence[str]) -> list[ColumnMatch]:
-    column_keys = [build_header_key(header) for header in headers]
-    if not any(column_keys):
-        return []
-    return [
-        ColumnMatch(field=field, column_index=column_keys.index(matched_key))
-        for field, keys in HEADER_KEYS.items()
-        if (matched_key := next((key for key in keys if key in column_keys), None))
-    ]
+class Phrase(NamedTuple):
+    field: ImportField
+    part_index: int
+    rank: int
+    words: set[str]
+    qualifiers: set[str]
+    needs_confirmation: bool
+
+    def matches_column(self, header_words: set[str], sample_cells: Sequence[str]) -> bool:
+        if not (self.words <= header_words and header_words - self.words <= self.qualifiers):
+            return False
+        if not self.needs_confirmation:
+            return True
+        return sum(bool(CELL_CHECKS[self.field](cell)) for cell in sample_cells) > len(sample_cells) / 2
+
+
+PHRASES = [
+    Phrase(field, part_index, rank, set(text.strip("?").split()), set(qualifiers.split()), text.endswith("?"))
+    for field, (parts, qualifiers) in FIELD_HEADERS.items()
+    for part_index, part in enumerate(parts)
+    for rank, text in enumerate(part.split(","))
+]
+CANONICAL_WORDS = {
+    **{word: word for phrase in PHRASES for word in phrase.words | phrase.qualifiers},
+    **{synonym: word for word, synonyms in SYNONYMS.items() for synonym in normalize_text(synonyms).split()},
+    **dict.fromkeys(FILLER_WORDS.split(), ""),
+}
+KNOWN_WORD = re.compile("|".join(sorted(CANONICAL_WORDS, key=len, reverse=True)))
+
+
+def split_header(header: str) -> set[str]:
+    """Return the canonical words of `header`. Known words may be written as one, as in "MobileNo"."""
+    words: list[str] = []
+    for is_word, characters in groupby(normalize_text(header).replace(".", ""), is_word_character):
+        if is_word:
+            word = "".join(characters)
+            known_words = KNOWN_WORD.findall(word)
+            words += known_words if "".join(known_words) == word else [word]
+    return {CANONICAL_WORDS.get(word, word) for word in words} - {""}
+
+
+def list_matching_phrases(header: str, sample_cells: Sequence[str]) -> list[Phrase]:
+    header_words = split_header(header)
+    return [phrase for phrase in PHRASES if phrase.matches_column(header_words, sample_cells)]
+
+
+def find_phrase(column: Column) -> Phrase | None:
+    """Return the phrase with the most words of the header, or None if several fields have such a phrase."""
+    header, cells = column.header[:MAX_HEADER_LENGTH], column.sample_cells
+    phrases = list_matching_phrases(header, cells) or list_matching_phrases(HINT.sub("", header), cells)
+    max_word_count = max((len(phrase.words) for phrase in phrases), default=0)
+    phrases = [phrase for phrase in phrases if len(phrase.words) == max_word_count]
+    if confirmed_fields := {phrase.field for phrase in phrases if phrase.needs_confirmation}:
+        phrases = [phrase for phrase in phrases if phrase.field in confirmed_fields]
+    return phrases[0] if len({phrase.field for phrase in phrases}) == 1 else None
+
+
+def count_known_headers(headers: Sequence[str]) -> int:
+    return sum(find_phrase(Column(header)) is not None for header in headers if header)
+
+
+def match_columns(columns: Sequence[Column]) -> list[ColumnMatch]:
+    """Return the matches of each field, in the order in which their cells are joined."""
+    phrases = {index: phrase for index, column in enumerate(columns) if (phrase := find_phrase(column))}
+    matches = []
+    for field in ImportField:
+        indexes = [index for index, phrase in phrases.items() if phrase.field == field]
+        # An export has every column of its program, so an empty one must not displace a filled one.
+        indexes = [index for index in indexes if columns[index].sample_cells] or indexes[:1]
+        indexes_by_part = defaultdict(list)
+        for index in sorted(indexes, key=lambda index: (phrases[index].part_index, phrases[index].rank)):
+            indexes_by_part[phrases[index].part_index].append(index)
+        for part_indexes in indexes_by_part.values():
+            chosen_indexes = part_indexes if field in UNLIMITED_FIELDS else part_indexes[:1]
+            matches += [ColumnMatch(field=field, column_index=index) for index in chosen_indexes]
+    return matches

@@ -1,37 +1,54 @@
 """The result of parsing a file, which the `Executor` returns to a worker."""
 
-from dataclasses import dataclass
-from typing import NamedTuple
+from collections import Counter
+from dataclasses import dataclass, field
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from scrapline.intake.schemas import REQUIRED_FIELDS, ColumnMatch, ImportColumn, InvalidRow, NewRow
+from scrapline.intake.schemas import (
+    REQUIRED_FIELDS,
+    ColumnMatch,
+    ImportColumn,
+    ImportField,
+    ImportRow,
+    InvalidRow,
+)
+from scrapline.intake.vehicle_keys import VehicleKey
+from scrapline.models import LeadStatus
 
 
 class Candidate(NamedTuple):
-    """Holds plain values, because a worker unpickles and keeps up to MAX_ROW_COUNT candidates."""
+    """A valid row. It holds plain values, because a worker unpickles up to MAX_ROW_COUNT candidates."""
 
-    # Derived from the file's content and the row number, so it identifies the lead after any edit.
+    # Derived from the file's content and the row number, so the same file cannot add a row twice.
     lead_id: UUID
     row_number: int
-    phone: str
-    registration_key: str | None
-    # `vehicle_key` distinguishes a customer's vehicles that have no registration.
-    vehicle_key: str
-    row_json: bytes
+    # The fields of `RowValues`, and the search columns of `Lead`.
+    values: dict[str, Any]
+    vehicle_key: VehicleKey
+    unrecognized_cells: dict[ImportField, str]
 
-    def load_row(self) -> NewRow:
-        return NewRow.model_validate_json(self.row_json)
+    @property
+    def phone(self) -> str:
+        return str(self.values["phone"])
+
+    @property
+    def is_lost(self) -> bool:
+        return self.values["status"] is LeadStatus.LOST
 
 
 @dataclass(frozen=True)
 class ParsedFile:
+    file_id: UUID
     sheet_names: list[str]
     sheet_index: int
     columns: list[ImportColumn]
     matches: list[ColumnMatch]
     row_count: int
-    candidates: list[Candidate]
-    invalid_rows: list[InvalidRow]
+    candidates: list[Candidate] = field(default_factory=list)
+    invalid_rows: list[InvalidRow] = field(default_factory=list)
+    won_rows: list[ImportRow] = field(default_factory=list)
+    unknown_status_counts: Counter[str] = field(default_factory=Counter)
 
 
 def has_required_fields(matches: list[ColumnMatch]) -> bool:

@@ -1,83 +1,111 @@
 """Converts a file to lead candidates. It is CPU-bound, so it needs an `Executor`."""
 
 import hashlib
-from itertools import zip_longest
 from uuid import UUID, uuid5
 
 from xlsxwriter.utility import xl_col_to_name
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
-from scrapline.core.text import normalize_text
-from scrapline.intake.csv_reader import read_csv
-from scrapline.intake.headers import match_headers
-from scrapline.intake.limits import MAX_FILE_BYTES
+from scrapline.intake.cells import clean_cell, read_cells
+from scrapline.intake.choices import MAX_TERM_LENGTH, parse_status
+from scrapline.intake.file_formats import read_sheets
+from scrapline.intake.headers import Column, match_columns
+from scrapline.intake.limits import MAX_CORRECTION_LENGTH, MAX_QUOTED_LENGTH
 from scrapline.intake.parsed_file import Candidate, ParsedFile, has_required_fields
-from scrapline.intake.rows import MAX_QUOTED_LENGTH, parse_row, read_cells
-from scrapline.intake.schemas import ImportColumn, ImportField, InvalidRow, PreviewOptions
-from scrapline.intake.tables import Sheet, Table, build_table
-from scrapline.intake.xlsx_reader import read_xlsx
-from scrapline.leads.search import build_registration_key
-
-ZIP_SIGNATURE = b"PK\x03\x04"
-# Both an .xls file and an encrypted .xlsx file are OLE compound files.
-COMPOUND_FILE_SIGNATURE = bytes.fromhex("d0cf11e0a1b11ae1")
-ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
-VEHICLE_FIELDS = (ImportField.REGISTRATION_NUMBER, ImportField.MAKE, ImportField.MODEL, ImportField.YEAR)
-
-
-def read_sheet(content: bytes, sheet_index: int | None) -> Sheet:
-    if len(content) > MAX_FILE_BYTES:
-        message = f"size_bytes={len(content)} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
-        raise InvalidInputError(ErrorCode.REQUEST_TOO_LARGE, message)
-    if content.startswith(COMPOUND_FILE_SIGNATURE):
-        if ENCRYPTED_STREAM_NAME in content:
-            raise InvalidInputError(ErrorCode.IMPORT_PASSWORD_PROTECTED, "file is an encrypted workbook")
-        raise InvalidInputError(ErrorCode.IMPORT_LEGACY_FORMAT, "file is in the binary Office 97-2003 format")
-    return read_xlsx(content, sheet_index) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
+from scrapline.intake.rows import Locale, RowParser, find_lost_characters
+from scrapline.intake.schemas import (
+    CellCorrection,
+    CellError,
+    ColumnMatch,
+    ImportColumn,
+    ImportField,
+    ImportRow,
+    InvalidRow,
+    PreviewOptions,
+)
+from scrapline.intake.tables import Table, build_table, choose_sheet_index
+from scrapline.intake.vehicle_keys import build_vehicle_key
+from scrapline.leads.service import build_registration_columns
+from scrapline.models import LeadStatus
 
 
-def list_columns(table: Table) -> list[ImportColumn]:
-    columns = (
+def describe_columns(columns: list[Column]) -> list[ImportColumn]:
+    return [
         ImportColumn(
             index=index,
             letter=xl_col_to_name(index),
-            header=table.header.get_cell(index)[:MAX_QUOTED_LENGTH],
-            sample_value=next(filter(None, cells), "")[:MAX_QUOTED_LENGTH],
+            header=header[:MAX_QUOTED_LENGTH],
+            sample_value=sample_cells[0][:MAX_QUOTED_LENGTH] if sample_cells else "",
         )
-        for index, (_, *cells) in enumerate(
-            zip_longest(table.header.cells, *(row.cells for row in table.rows), fillvalue="")
-        )
-    )
-    return [column for column in columns if column.header or column.sample_value]
+        for index, (header, sample_cells) in enumerate(columns)
+        if header or sample_cells
+    ]
 
 
-def parse_file(content: bytes, options: PreviewOptions, phone_region: str) -> ParsedFile:
-    sheet = read_sheet(content, options.sheet_index)
-    table = build_table(sheet.rows, phone_region)
-    # With several sheets, the preview must succeed so that the user can choose another.
-    if not table.rows and len(sheet.workbook_sheet_names) <= 1:
-        raise InvalidInputError(ErrorCode.IMPORT_EMPTY, "file has no data rows")
-    matches = match_headers(table.header.cells) if options.matches is None else options.matches
-    parsed_file = ParsedFile(
-        sheet.workbook_sheet_names, sheet.index, list_columns(table), matches, len(table.rows), [], []
-    )
-    if not has_required_fields(matches):
-        return parsed_file
+def read_corrected_cells(
+    table: Table, matches: list[ColumnMatch], corrections: list[CellCorrection]
+) -> dict[int, dict[ImportField, str]]:
+    """Return the text of each field, by row number. A row with text in no matched column is left out."""
+    rows = {row.number: cells for row in table.rows if (cells := read_cells(row, matches))}
+    for correction in corrections:
+        cells = rows.get(correction.row_number, {})
+        cells.pop(correction.field, None)
+        if text := clean_cell(correction.value, correction.field):
+            cells[correction.field] = text
+    return rows
 
-    file_id = UUID(bytes=hashlib.sha256(content).digest()[:16])
-    vehicle_matches = [match for match in matches if match.field in VEHICLE_FIELDS]
-    for sheet_row in table.rows:
-        row = parse_row(sheet_row, matches, phone_region)
-        if isinstance(row, InvalidRow):
-            parsed_file.invalid_rows.append(row)
-            continue
-        candidate = Candidate(
-            lead_id=uuid5(file_id, f"{sheet.index}:{row.row_number}"),
-            row_number=row.row_number,
-            phone=row.phone,
-            registration_key=build_registration_key(row.registration_number),
-            vehicle_key=normalize_text(" ".join(read_cells(sheet_row, vehicle_matches).values())),
-            row_json=row.model_dump_json(exclude_defaults=True).encode(),
+
+def add_row(
+    parsed_file: ParsedFile, row_number: int, cells: dict[ImportField, str], parser: RowParser
+) -> None:
+    """Add the row to the won rows, the invalid rows or the candidates of `parsed_file`."""
+    values, unrecognized_cells, error_codes = parser.parse_row(cells)
+    error_codes |= find_lost_characters(cells)
+    name = cells.get(ImportField.CUSTOMER_NAME, "")[:MAX_QUOTED_LENGTH]
+    if (status_text := cells.get(ImportField.STATUS)) and parse_status(status_text) is None:
+        parsed_file.unknown_status_counts[status_text.capitalize()[:MAX_TERM_LENGTH]] += 1
+
+    if values.get("status") == LeadStatus.CONVERTED:
+        parsed_file.won_rows.append(ImportRow(row_number=row_number, customer_name=name))
+    elif error_codes:
+        errors = [
+            CellError(field=field, code=code, value=cells.get(field, "")[:MAX_CORRECTION_LENGTH])
+            for field, code in error_codes.items()
+        ]
+        parsed_file.invalid_rows.append(InvalidRow(row_number=row_number, customer_name=name, errors=errors))
+    else:
+        values |= build_registration_columns(
+            values["customer_name"], values["registration_number"], make=values["make"], model=values["model"]
         )
+        lead_id = uuid5(parsed_file.file_id, f"{parsed_file.sheet_index}:{row_number}")
+        candidate = Candidate(lead_id, row_number, values, build_vehicle_key(values), unrecognized_cells)
         parsed_file.candidates.append(candidate)
+
+
+def parse_file(content: bytes, options: PreviewOptions, locale: Locale) -> ParsedFile:
+    sheets = read_sheets(content)
+    if not sheets:
+        raise InvalidInputError(ErrorCode.IMPORT_EMPTY, "workbook has no visible sheet")
+    sheet_index = choose_sheet_index(sheets) if options.sheet_index is None else options.sheet_index
+    if sheet_index >= len(sheets):
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, f"sheetIndex={sheet_index} does not exist")
+    table = build_table(sheets[sheet_index].rows)
+    # With several sheets, the preview must succeed so that the user can choose another.
+    if not table.rows and len(sheets) == 1:
+        raise InvalidInputError(ErrorCode.IMPORT_EMPTY, "file has no data rows")
+
+    columns = table.list_columns()
+    matches = match_columns(columns) if options.matches is None else options.matches
+    parsed_file = ParsedFile(
+        file_id=UUID(bytes=hashlib.sha256(content).digest()[:16]),
+        sheet_names=[sheet.name for sheet in sheets if sheet.name],
+        sheet_index=sheet_index,
+        columns=describe_columns(columns),
+        matches=matches,
+        row_count=len(table.rows),
+    )
+    if has_required_fields(matches):
+        parser = RowParser(locale, options, headers=read_cells(table.header, matches))
+        for row_number, cells in read_corrected_cells(table, matches, options.corrections).items():
+            add_row(parsed_file, row_number, cells, parser)
     return parsed_file

@@ -9,6 +9,7 @@ from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSe
 from scrapline.intake import lead_import
 from scrapline.intake.limits import MAX_FILE_BYTES
 from scrapline.intake.preview import build_preview
+from scrapline.intake.rows import Locale
 from scrapline.intake.schemas import (
     ImportForm,
     ImportOptions,
@@ -19,8 +20,8 @@ from scrapline.intake.schemas import (
 )
 from scrapline.intake.uploads import parse_upload
 
-# The body also holds the options and the multipart framing.
-MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
+# The body also holds the options, which can have a choice for each row.
+MAX_BODY_BYTES = MAX_FILE_BYTES + 1024 * 1024
 
 OptionsT = TypeVar("OptionsT", bound=PreviewOptions)
 
@@ -41,19 +42,26 @@ async def read_upload(request: Request, options_class: type[OptionsT]) -> tuple[
 
 @router.post("/preview", max_body_size=MAX_BODY_BYTES, openapi_extra=describe_multipart_body(PreviewForm))
 async def preview_lead_import(
-    request: Request, session: DatabaseSession, context: Context, settings: AppSettings
+    request: Request, session: DatabaseSession, context: Context, settings: AppSettings, now: CurrentTime
 ) -> ImportPreview:
     content, options = await read_upload(request, PreviewOptions)
-    parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, settings.phone_region)
+    locale = Locale.from_settings(settings, now)
+    parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, locale)
     return await build_preview(session, parsed_file, settings.phone_region)
 
 
 @router.post("", max_body_size=MAX_BODY_BYTES, openapi_extra=describe_multipart_body(ImportForm))
 async def import_leads(
-    request: Request, session: DatabaseSession, context: Context, settings: AppSettings, now: CurrentTime
+    request: Request,
+    session: DatabaseSession,
+    context: Context,
+    settings: AppSettings,
+    user: UserWithoutTransaction,
+    now: CurrentTime,
 ) -> ImportResult:
     content, options = await read_upload(request, ImportOptions)
-    parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, settings.phone_region)
+    locale = Locale.from_settings(settings, now)
+    parsed_file = await context.executor.run_bulk_job(parse_upload, content, options, locale)
     return await lead_import.import_leads(
-        session, parsed_file, owner_ids=options.owner_ids, settings=settings, now=now
+        session, parsed_file, options, user=user, timezone=settings.business_timezone, now=now
     )

@@ -1,91 +1,133 @@
-"""Converts one row of cells to the fields of a lead, or to its errors."""
+"""Converts the text of a row's fields to the values of a lead, and finds its errors."""
 
 import re
+from collections.abc import Callable, Mapping
+from datetime import date, datetime
+from typing import Any, NamedTuple, Self
+from zoneinfo import ZoneInfo
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
-from scrapline.intake import values
-from scrapline.intake.schemas import (
-    REQUIRED_FIELDS,
-    CellError,
-    CellErrorCode,
-    ColumnMatch,
-    ImportField,
-    InvalidRow,
-    NewRow,
-)
-from scrapline.intake.tables import SheetRow
-from scrapline.models import LeadSource
+from scrapline.config import Settings
+from scrapline.core.schemas import SUPPORTED_YEARS
+from scrapline.intake import choices, values
+from scrapline.intake.schemas import REQUIRED_FIELDS, CellErrorCode, ImportField, PreviewOptions, RowValues
+from scrapline.models import LeadStatus
 
-EMPTY_PLACEHOLDER = re.compile(
-    r"[-.\u2013\u2014]+|#?n/a|n\.?a\.?|null|none|#(ref|value)!|#name\?", re.IGNORECASE
-)
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
-# Excel's plain CSV format writes "?" for each Devanagari character.
-LOST_CHARACTERS = re.compile(r"\?\?[?\s.]*")
-CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufeff]")
-MAX_QUOTED_LENGTH = 40
-
-MULTILINE_FIELDS = (ImportField.PHONE, ImportField.ADDRESS, ImportField.NOTES)
-OPTIONAL_FIELD_PARSERS = {
-    ImportField.REGISTRATION_NUMBER: values.parse_registration,
-    ImportField.YEAR: values.parse_year,
-    ImportField.FUEL: values.parse_fuel,
-    ImportField.SOURCE: values.parse_source,
+# Excel's plain CSV format writes "?" for each Devanagari character. People end a question with up to three.
+LOST_CHARACTERS = re.compile(r"\?{4}|(?<![\w?])\?{3}|^\?\?|\ufffd")
+# Anything longer than the "p" of Meta's "p:+919811104401".
+WORD = re.compile(r"\w\w")
+STORED_PHONE_COUNT = 2
+# An unrecognized cell of any other field is kept in the lead's notes.
+UNPARSED_FIELD_NAMES = {
+    field: name for field in ImportField if (name := f"unparsed_{field}") in RowValues.model_fields
 }
-# Each field of `UnparsedCells` is this prefix followed by an `ImportField`.
-UNPARSED_PREFIX = "unparsed_"
 
 
-def read_cells(row: SheetRow, matches: list[ColumnMatch]) -> dict[ImportField, str]:
-    """Return the matched cells that have a value."""
+class Locale(NamedTuple):
+    phone_region: str
+    timezone: ZoneInfo
+    today: date
+
+    @classmethod
+    def from_settings(cls, settings: Settings, now: datetime) -> Self:
+        timezone = settings.business_timezone
+        return cls(settings.phone_region, timezone, now.astimezone(timezone).date())
+
+
+class ParsedRow(NamedTuple):
+    # The keys are the fields of `RowValues`. A dict is much faster to unpickle than the model.
+    values: dict[str, Any]
+    unrecognized_cells: dict[ImportField, str]
+    error_codes: dict[ImportField, CellErrorCode]
+
+
+def parse_phones(text: str, region: str) -> dict[str, Any]:
+    """Return `phone` and `second_phone`, and also `unparsed_phone` if `text` holds more than those."""
+    phones_by_text = values.find_phones(text, region)
+    phones = list(dict.fromkeys(phones_by_text.values()))[:STORED_PHONE_COUNT]
+    phone_values = dict(zip(("phone", "second_phone"), phones, strict=False))
+    remaining_text = text
+    for phone_text in sorted(phones_by_text, key=len, reverse=True):
+        if phones_by_text[phone_text] in phones:
+            remaining_text = remaining_text.replace(phone_text, "")
+    return phone_values | {"unparsed_phone": text} if WORD.search(remaining_text) else phone_values
+
+
+def find_errors(cells: Mapping[ImportField, str], parsed: dict[str, Any]) -> dict[ImportField, CellErrorCode]:
+    error_codes = {field: CellErrorCode.MISSING for field in REQUIRED_FIELDS if field not in cells}
+    if ImportField.PHONE in cells and "phone" not in parsed:
+        is_rounded = SCIENTIFIC_NOTATION.match(cells[ImportField.PHONE])
+        error_codes[ImportField.PHONE] = (
+            CellErrorCode.SCIENTIFIC_NOTATION if is_rounded else CellErrorCode.INVALID_PHONE
+        )
+    if ImportField.INQUIRY_DATE in cells and "inquiry_date" not in parsed:
+        error_codes[ImportField.INQUIRY_DATE] = CellErrorCode.INVALID_DATE
+    return error_codes
+
+
+def find_lost_characters(cells: Mapping[ImportField, str]) -> dict[ImportField, CellErrorCode]:
     return {
-        match.field: cell if match.field in MULTILINE_FIELDS else " ".join(cell.split())
-        for match in matches
-        if (cell := CONTROL_CHARACTERS.sub("", row.get_cell(match.column_index)).strip())
-        and not EMPTY_PLACEHOLDER.fullmatch(cell)
+        field: CellErrorCode.LOST_CHARACTERS for field, cell in cells.items() if LOST_CHARACTERS.search(cell)
     }
 
 
-def parse_cells(cells: dict[ImportField, str], phone_region: str) -> dict[str, object]:
-    parsed: dict[str, object] = {field.value: cell for field, cell in cells.items()}
-    phone_cell = values.remove_number_format(cells.get(ImportField.PHONE, ""))
-    parsed[ImportField.PHONE] = values.parse_first_phone(phone_cell, phone_region)
-    if values.PHONE_SEPARATOR.search(phone_cell):
-        parsed[UNPARSED_PREFIX + ImportField.PHONE] = phone_cell
-    for field, parse_value in OPTIONAL_FIELD_PARSERS.items():
-        if field in cells:
-            parsed[field] = parse_value(cells[field])
-            if parsed[field] is None:
-                parsed[UNPARSED_PREFIX + field] = cells[field]
-    return {field: value for field, value in parsed.items() if value is not None}
+class RowParser:
+    def __init__(self, locale: Locale, options: PreviewOptions, headers: Mapping[ImportField, str]) -> None:
+        self.locale = locale
+        self.headers = headers
+        self.is_month_first = options.is_month_first
+        self.chosen_statuses = {
+            choices.build_term_key(choice.text): choice.status for choice in options.status_choices
+        }
+        self.parsers: dict[ImportField, Callable[[str], object]] = {
+            ImportField.REGISTRATION_NUMBER: values.parse_registration,
+            ImportField.CATEGORY: choices.parse_category,
+            ImportField.YEAR: values.parse_year,
+            ImportField.FUEL: choices.parse_fuel,
+            ImportField.QUOTED_PRICE_PAISE: values.parse_price,
+            ImportField.SOURCE: choices.parse_source,
+            ImportField.INQUIRY_DATE: self.parse_inquiry_date,
+            ImportField.STATUS: self.parse_status,
+        }
 
+    def parse_inquiry_date(self, cell: str) -> date | None:
+        day = values.parse_date(cell, self.locale.timezone, is_month_first=self.is_month_first)
+        return day if day and day.year in SUPPORTED_YEARS and day <= self.locale.today else None
 
-def parse_row(row: SheetRow, matches: list[ColumnMatch], phone_region: str) -> NewRow | InvalidRow:
-    cells = read_cells(row, matches)
-    parsed = parse_cells(cells, phone_region)
-    customer_name = cells.get(ImportField.CUSTOMER_NAME, "")
+    def parse_status(self, cell: str) -> LeadStatus | None:
+        return choices.parse_status(cell) or self.chosen_statuses.get(choices.build_term_key(cell))
 
-    error_codes = {field: CellErrorCode.MISSING for field in REQUIRED_FIELDS if field not in cells}
-    if LOST_CHARACTERS.fullmatch(customer_name):
-        error_codes[ImportField.CUSTOMER_NAME] = CellErrorCode.LOST_CHARACTERS
-    if SCIENTIFIC_NOTATION.fullmatch(cells.get(ImportField.PHONE, "")):
-        error_codes[ImportField.PHONE] = CellErrorCode.SCIENTIFIC_NOTATION
-    if ImportField.PHONE not in parsed:
-        error_codes.setdefault(ImportField.PHONE, CellErrorCode.INVALID_PHONE)
-    try:
-        new_row = NewRow.model_validate({"row_number": row.number, "source": LeadSource.OTHER} | parsed)
-        if not error_codes:
-            return new_row
-    except ValidationError as error:
-        # After the checks above, length is the only constraint that can fail.
-        for issue in error.errors():
-            field_name = to_snake(str(issue["loc"][0])).removeprefix(UNPARSED_PREFIX)
-            error_codes.setdefault(ImportField(field_name), CellErrorCode.TOO_LONG)
+    def keep_unrecognized_cell(self, parsed: dict[str, Any], field: ImportField, cell: str) -> None:
+        if field in UNPARSED_FIELD_NAMES:
+            parsed[UNPARSED_FIELD_NAMES[field]] = cell
+        else:
+            line = ": ".join(filter(None, [self.headers.get(field), cell]))
+            parsed["notes"] = f"{parsed.get('notes', '')}\n{line}".lstrip()
 
-    errors = [
-        CellError(field=field, code=code, value=cells.get(field, "")[:MAX_QUOTED_LENGTH])
-        for field, code in error_codes.items()
-    ]
-    return InvalidRow(row_number=row.number, customer_name=customer_name[:MAX_QUOTED_LENGTH], errors=errors)
+    def parse_row(self, cells: Mapping[ImportField, str]) -> ParsedRow:
+        """Return the row. Its `values` are complete only if it has no `error_codes`."""
+        parsed = parse_phones(cells.get(ImportField.PHONE, ""), self.locale.phone_region)
+        unrecognized_cells = {}
+        for field, cell in cells.items():
+            if (value := self.parsers.get(field, str)(cell)) is None:
+                unrecognized_cells[field] = cell
+            elif field != ImportField.PHONE:
+                parsed[field] = value
+        for field, cell in unrecognized_cells.items():
+            self.keep_unrecognized_cell(parsed, field, cell)
+        if parsed.get("status") == LeadStatus.LOST:
+            parsed["lost_reason"] = cells[ImportField.STATUS][: choices.MAX_TERM_LENGTH]
+
+        error_codes = find_errors(cells, parsed)
+        try:
+            parsed = vars(RowValues.model_validate(parsed))
+        except ValidationError as error:
+            # After the checks above, length is the only constraint that can fail.
+            for issue in error.errors():
+                field_name = to_snake(str(issue["loc"][0])).removeprefix("unparsed_")
+                error_codes.setdefault(ImportField(field_name), CellErrorCode.TOO_LONG)
+        return ParsedRow(parsed, unrecognized_cells, error_codes)

@@ -1,19 +1,19 @@
 """Finds the header and the data among the non-empty rows of a sheet."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import islice
+from typing import NamedTuple
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
-from scrapline.core.phones import parse_phone
-from scrapline.intake.headers import match_headers
+from scrapline.intake.headers import Column, count_known_headers
 from scrapline.intake.limits import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT
+from scrapline.intake.values import resembles_phone
 
 MIN_HEADER_CELL_COUNT = 2
+SAMPLE_CELL_COUNT = 20
 
 
-@dataclass(frozen=True)
-class SheetRow:
+class SheetRow(NamedTuple):
     number: int
     cells: list[str]
 
@@ -23,12 +23,14 @@ class SheetRow:
     def count_values(self) -> int:
         return len(self.cells) - self.cells.count("")
 
+    def has_phone(self) -> bool:
+        return any(map(resembles_phone, self.cells))
 
-@dataclass(frozen=True)
-class Sheet:
+
+class Sheet(NamedTuple):
+    # Empty for a text file.
+    name: str
     rows: list[SheetRow]
-    index: int
-    workbook_sheet_names: list[str]
 
 
 @dataclass(frozen=True)
@@ -36,33 +38,43 @@ class Table:
     header: SheetRow
     rows: list[SheetRow]
 
+    def get_column(self, index: int) -> Column:
+        cells = filter(None, (row.get_cell(index) for row in self.rows))
+        return Column(self.header.get_cell(index), list(islice(cells, SAMPLE_CELL_COUNT)))
 
-def read_limited_rows(rows: Iterable[SheetRow]) -> list[SheetRow]:
-    """Read rows until one is certain to exceed `MAX_ROW_COUNT`."""
-    return list(islice(rows, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1))
-
-
-def count_header_matches(row: SheetRow) -> int:
-    return len(match_headers(row.cells))
-
-
-def find_known_header(rows: Iterable[SheetRow]) -> SheetRow | None:
-    best_row = max(islice(rows, HEADER_SEARCH_ROW_COUNT), key=count_header_matches, default=None)
-    return best_row if best_row and count_header_matches(best_row) >= MIN_HEADER_CELL_COUNT else None
+    def list_columns(self) -> list[Column]:
+        column_count = max(len(row.cells) for row in [self.header, *self.rows])
+        return [self.get_column(index) for index in range(column_count)]
 
 
-def find_header_above_phones(rows: list[SheetRow], phone_region: str) -> SheetRow | None:
+def score_header(row: SheetRow) -> int:
+    # A data row can hold words of headers, such as the source "Phone" and the category "Car".
+    return 0 if row.has_phone() else count_known_headers(row.cells)
+
+
+def find_known_header(rows: list[SheetRow]) -> SheetRow | None:
+    best_row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header, default=None)
+    return best_row if best_row and score_header(best_row) >= MIN_HEADER_CELL_COUNT else None
+
+
+def find_header_above_phones(rows: list[SheetRow]) -> SheetRow | None:
     leading_rows: list[SheetRow] = []
     for row in rows[:HEADER_SEARCH_ROW_COUNT]:
-        if any(parse_phone(cell, phone_region) for cell in row.cells):
+        if row.has_phone():
             break
         if row.count_values() >= MIN_HEADER_CELL_COUNT:
             leading_rows.append(row)
     return max(leading_rows, key=SheetRow.count_values, default=None)
 
 
-def build_table(rows: list[SheetRow], phone_region: str) -> Table:
-    header = find_known_header(rows) or find_header_above_phones(rows, phone_region) or SheetRow(0, [])
+def choose_sheet_index(sheets: list[Sheet]) -> int:
+    """Return the index of the first sheet that has a known header, or else of the first that has rows."""
+    scores = [(find_known_header(sheet.rows) is not None, bool(sheet.rows)) for sheet in sheets]
+    return scores.index(max(scores))
+
+
+def build_table(rows: list[SheetRow]) -> Table:
+    header = find_known_header(rows) or find_header_above_phones(rows) or SheetRow(0, [])
     data_rows = [row for row in rows if row.number > header.number]
     if len(data_rows) > MAX_ROW_COUNT:
         raise InvalidInputError(ErrorCode.IMPORT_TOO_MANY_ROWS, f"file exceeds MAX_ROW_COUNT={MAX_ROW_COUNT}")

@@ -2,17 +2,21 @@ import hmac
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, HTTPException
+from fastapi import APIRouter, Depends, HTTPException, Request
 from fastapi.security import APIKeyHeader
 
 from scrapline.auth.dependencies import ClientAddress
 from scrapline.auth.rate_limits import RateLimit, RateLimitKey, reserve_attempt
 from scrapline.core.errors import ErrorCode, UnauthorizedError
+from scrapline.core.multipart import describe_multipart_body
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.intake import website_inquiries
-from scrapline.intake.website_schemas import WebsiteInquiry
+from scrapline.intake.rows import Locale
+from scrapline.intake.website_forms import parse_inquiry, read_form_fields
+from scrapline.intake.website_schemas import InquiryReceipt, WebsiteInquiry
 
 INQUIRIES_PER_ADDRESS = RateLimit("inquiries_per_address", 60, timedelta(minutes=15))
+MEDIA_TYPES = ("application/json", "application/x-www-form-urlencoded", "multipart/form-data")
 
 intake_key_scheme = APIKeyHeader(name="X-Intake-Key", auto_error=False)
 
@@ -31,9 +35,15 @@ async def require_intake_key(
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "X-Intake-Key header does not match INTAKE_KEY")
 
 
-@router.post("/website-inquiries", status_code=204, dependencies=[Depends(require_intake_key)])
+@router.post(
+    "/website-inquiries",
+    dependencies=[Depends(require_intake_key)],
+    openapi_extra=describe_multipart_body(WebsiteInquiry, MEDIA_TYPES),
+)
 async def create_website_inquiry(
-    inquiry: WebsiteInquiry, session: DatabaseSession, settings: AppSettings, now: CurrentTime
-) -> None:
+    request: Request, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+) -> InquiryReceipt:
     """Record an inquiry. The response is the same for a new customer and for one who has a lead."""
-    await website_inquiries.record_inquiry(session, inquiry, settings=settings, now=now)
+    values = parse_inquiry(await read_form_fields(request), Locale.from_settings(settings, now))
+    await website_inquiries.record_inquiry(session, values, now)
+    return InquiryReceipt()

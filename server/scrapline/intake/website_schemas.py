@@ -1,21 +1,29 @@
-from pydantic import Field
+from typing import Literal
 
-from scrapline.core.schemas import RequestModel
-from scrapline.leads.customer_schemas import Address, CustomerName, PhoneInput
-from scrapline.leads.schemas import MakeOrModel, ModelYear, RegistrationNumber
-from scrapline.models import Fuel
+from pydantic import ConfigDict
+
+from scrapline.core.schemas import ApiModel, Note, RequestModel
+from scrapline.leads.customer_schemas import Address, CustomerName
+from scrapline.leads.schemas import MakeOrModel, RegistrationNumber
 
 
 class WebsiteInquiry(RequestModel):
-    """The subset of `LeadFields` that a customer may set."""
+    """The usual field names. Any header of an import is also accepted, and other names are ignored."""
+
+    model_config = ConfigDict(extra="ignore")
 
     customer_name: CustomerName
-    phone: PhoneInput
+    phone: str
+    second_phone: str = ""
     registration_number: RegistrationNumber = ""
+    category: str = ""
     make: MakeOrModel = ""
     model: MakeOrModel = ""
-    year: ModelYear | None = None
-    fuel: Fuel | None = None
+    year: str | int = ""
+    fuel: str = ""
     address: Address = ""
-    # The note for a repeat inquiry holds this text and every other field, within the length of a `Note`.
-    notes: str = Field(default="", max_length=1300)
+    notes: Note = ""
+
+
+class InquiryReceipt(ApiModel):
+    status: Literal["recorded"] = "recorded"

@@ -41,3 +41,20 @@ async def get_preview(client, rows, **options):
 async def post_import(client, content, *owners, **options):
     options_json = json.dumps({"ownerIds": [str(owner.id) for owner in owners]} | options)
     return await client.post("/lead-imports", files={"file": content}, data={"options": options_json})
+
+
+def build_one_row(cells_by_header):
+    cells = {"Name": "Asha", "Phone": "9876543210"} | cells_by_header
+    return [list(cells), list(cells.values())]
+
+
+async def import_rows(client, rows, *owners, **options):
+    return (await post_import(client, build_csv(rows), *owners, **options)).raise_for_status().json()
+
+
+def list_importable_rows(preview):
+    """Return the rows that an import without `duplicateChoices` would add."""
+    duplicates = preview["duplicateRows"]
+    return preview["newRows"] + [
+        duplicate["row"] for duplicate in duplicates if not duplicate["isSameVehicle"]
+    ]

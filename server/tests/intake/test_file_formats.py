@@ -56,8 +56,8 @@ async def test_separator_directive_has_no_row_number(manager_client):
 
 @pytest.mark.parametrize("phone", [9876543210, 919876543210, 9876543210.0])
 async def test_phone_stored_as_a_number_keeps_its_digits(manager_client, phone):
-    assert await list_new_values(manager_client, build_xlsx([HEADER, ["A", phone]]), "phone") == [
-        "98765 43210"
+    assert await list_new_values(manager_client, build_xlsx([HEADER, ["A", phone]]), "phones") == [
+        ["98765 43210"]
     ]
 
 
@@ -84,7 +84,7 @@ async def test_first_sheet_with_a_header_is_read_unless_another_is_chosen(
     [
         pytest.param(b"", "import_empty", id="empty"),
         pytest.param(build_csv([HEADER]), "import_empty", id="header only"),
-        pytest.param(COMPOUND_FILE + "Workbook".encode("utf-16-le"), "import_legacy_format", id="xls"),
+        pytest.param(COMPOUND_FILE + "Workbook".encode("utf-16-le"), "import_unreadable", id="damaged xls"),
         pytest.param(
             COMPOUND_FILE + "EncryptedPackage".encode("utf-16-le"),
             "import_password_protected",
@@ -96,6 +96,24 @@ async def test_first_sheet_with_a_header_is_read_unless_another_is_chosen(
 )
 async def test_unusable_file_is_rejected_with_its_cause(manager_client, content, expected_code):
     assert get_error(await post_preview(manager_client, content)) == (422, expected_code)
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_format_name"),
+    [
+        (b"BEGIN:VCARD\nVERSION:3.0\nN:Verma;Asha;;;\nTEL:+919876543210\nEND:VCARD\n", "vCard"),
+        ("BEGIN:VCARD\nEND:VCARD\n".encode("utf-16"), "vCard"),
+        (b"%PDF-1.7\n", "PDF"),
+        (b"\n<table><tr><td>Name</td></tr></table>", "HTML"),
+        (b'[{"name": "Asha", "phone": "9876543210"}]', "JSON"),
+    ],
+)
+async def test_file_that_is_no_spreadsheet_is_rejected_with_its_format(
+    manager_client, content, expected_format_name
+):
+    error = (await post_preview(manager_client, content)).json()
+
+    assert (error["code"], error["formatName"]) == ("import_unsupported_format", expected_format_name)
 
 
 async def test_unclosed_quote_is_rejected_with_its_row_number(manager_client):

@@ -93,6 +93,17 @@ async def test_owners_alternate_by_customer(manager_client, manager, telecaller,
     assert owner_ids.all() == [telecaller.id, telecaller.id, manager.id, telecaller.id]
 
 
+async def test_customer_with_several_rows_has_one_follow_up_time(manager_client, manager, session):
+    rows = [["A", "9876543210", "MPJ 123"], ["B", "9876543211"], ["A", "9876543210", "MPJ 456"]]
+
+    await post_import(manager_client, build_csv([HEADER, *rows]), manager)
+
+    follow_up_times = await session.scalars(select(Lead.next_follow_up_at).order_by(Lead.customer_name))
+    assert follow_up_times.all() == [
+        parse_local_time(f"2026-06-15 {time}") for time in ("11:00", "11:00", "11:12")
+    ]
+
+
 async def test_follow_ups_skip_the_evening_and_sunday(create_client, manager, clock):
     clock.current_time = parse_local_time("2026-06-19 20:00")
 

@@ -25,7 +25,7 @@ async def test_wrong_key_is_rejected(post_inquiry, headers):
 
 
 @pytest.mark.parametrize(
-    ("elapsed_time", "expected_status"), [(timedelta(), 429), (INQUIRIES_PER_ADDRESS.window, 204)]
+    ("elapsed_time", "expected_status"), [(timedelta(), 429), (INQUIRIES_PER_ADDRESS.window, 200)]
 )
 async def test_wrong_keys_block_the_address_for_one_window(
     post_inquiry, telecaller, clock, elapsed_time, expected_status, session
@@ -36,7 +36,7 @@ async def test_wrong_keys_block_the_address_for_one_window(
     clock.advance_by(elapsed_time)
 
     assert (await post_inquiry()).status_code == expected_status
-    assert await count_rows(session, Lead) == (1 if expected_status == 204 else 0)
+    assert await count_rows(session, Lead) == (1 if expected_status == 200 else 0)
 
 
 def test_short_intake_key_is_rejected(settings):

@@ -127,7 +127,9 @@ async def test_two_inquiries_at_once_make_one_lead_and_one_note(
 async def test_response_is_the_same_for_a_new_and_a_known_phone(post_inquiry, telecaller):
     responses = [await post_inquiry(), await post_inquiry()]
 
-    assert [(response.status_code, response.content) for response in responses] == [(204, b"")] * 2
+    assert [(response.status_code, response.json()) for response in responses] == [
+        (200, {"status": "recorded"})
+    ] * 2
 
 
 @pytest.mark.parametrize(
@@ -135,7 +137,7 @@ async def test_response_is_the_same_for_a_new_and_a_known_phone(post_inquiry, te
     [
         ({"phone": "12345"}, "invalid_phone"),
         ({"customerName": " "}, "validation_failed"),
-        ({"source": "call"}, "validation_failed"),
+        ({"notes": "a" * 2001}, "validation_failed"),
     ],
 )
 async def test_invalid_inquiry_is_rejected(post_inquiry, overrides, expected_code):

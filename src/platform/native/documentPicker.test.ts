@@ -30,7 +30,9 @@ beforeEach(() => {
 test('offers workbooks and text files', async () => {
   await documentPicker.pickSpreadsheet();
 
-  expect(pick).toHaveBeenCalledWith({ type: ['xlsx', 'xls', 'csv', 'comma-separated-values', 'text'] });
+  expect(pick).toHaveBeenCalledWith({
+    type: ['xlsx', 'xls', 'org.oasis-open.opendocument.spreadsheet', 'csv', 'comma-separated-values', 'text'],
+  });
 });
 
 test('reports the name and size of the picked file', async () => {

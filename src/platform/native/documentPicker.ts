@@ -1,10 +1,15 @@
 import { exists, unlink } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../documentPicker';
 
+const ODS_TYPE =
+  Platform.OS === 'ios'
+    ? 'org.oasis-open.opendocument.spreadsheet'
+    : 'application/vnd.oasis.opendocument.spreadsheet';
 // Some Android providers label a CSV file as .xls. Excel's "Unicode Text" format is plain text.
-const SPREADSHEET_TYPES = [types.xlsx, types.xls, types.csv, types.plainText].flat();
+const SPREADSHEET_TYPES = [types.xlsx, types.xls, ODS_TYPE, types.csv, types.plainText].flat();
 const COPY_FILE_NAME = 'spreadsheet';
 
 async function pickFile() {

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow, SelectableRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
 import { i18n } from '../../i18n';
 import type { ImportColumn, ImportField } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
@@ -23,54 +25,90 @@ export function getColumnName({ header, letter }: ImportColumn): string {
 interface ColumnMatchRowProps {
   field: ImportField;
   columns: ImportColumn[];
-  columnIndex?: number;
+  /** In the order in which the cells are joined. */
+  columnIndexes: number[];
   isRequired: boolean;
-  onChange(columnIndex: number | null): void;
+  allowsSeveralColumns: boolean;
+  onChange(columnIndexes: number[]): void;
 }
 
-export function ColumnMatchRow({ field, columns, columnIndex, isRequired, onChange }: ColumnMatchRowProps) {
+export function ColumnMatchRow({
+  field,
+  columns,
+  columnIndexes,
+  isRequired,
+  allowsSeveralColumns,
+  onChange,
+}: ColumnMatchRowProps) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const closePicker = () => setIsPickerOpen(false);
   const fieldName = t(`leadImport.fields.${field}`);
-  const pickerTitle = t('leadImport.columns.pickerTitle', { field: fieldName });
-  const matchedColumn = columns.find(column => column.index === columnIndex);
+  const pickerTitle = t(`leadImport.columns.${allowsSeveralColumns ? 'multiPickerTitle' : 'pickerTitle'}`, {
+    field: fieldName,
+  });
+  const matchedColumns = columnIndexes.flatMap(index => columns.filter(column => column.index === index));
+  const isMatched = matchedColumns.length > 0;
   const unmatchedStatus = isRequired ? 'chooseColumn' : 'notImported';
 
-  function selectColumn(index: number | null): void {
-    setIsPickerOpen(false);
-    onChange(index);
+  function selectColumns(indexes: number[]): void {
+    closePicker();
+    onChange(indexes);
+  }
+
+  function toggleColumn(index: number): void {
+    onChange(
+      columnIndexes.includes(index)
+        ? columnIndexes.filter(other => other !== index)
+        : [...columnIndexes, index],
+    );
   }
 
   return (
     <>
       <ListRow
-        leading={<IconCircle size={32} {...STATUS_ICONS[matchedColumn ? 'matched' : unmatchedStatus]} />}
+        leading={<IconCircle size={32} {...STATUS_ICONS[isMatched ? 'matched' : unmatchedStatus]} />}
         title={fieldName}
         subtitle={
-          matchedColumn
-            ? joinDetails(getColumnName(matchedColumn), matchedColumn.sampleValue)
+          isMatched
+            ? joinDetails(
+                matchedColumns.map(getColumnName).join(' + '),
+                matchedColumns.length === 1 && matchedColumns[0]?.sampleValue,
+              )
             : t(`leadImport.columns.${unmatchedStatus}`)
         }
         trailing={<Icon name="chevron-down" size={18} />}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <Sheet title={pickerTitle} onClose={() => setIsPickerOpen(false)}>
-          <View role="radiogroup" aria-label={pickerTitle}>
-            {!isRequired && (
+        <Sheet
+          title={pickerTitle}
+          footer={allowsSeveralColumns && <Button label={t('common.done')} onPress={closePicker} />}
+          onClose={closePicker}
+        >
+          {allowsSeveralColumns && (
+            <Text variant="small" color="neutral">
+              {t(`leadImport.columns.${field === 'phone' ? 'phonesHint' : 'joinHint'}`)}
+            </Text>
+          )}
+          <View role={allowsSeveralColumns ? 'group' : 'radiogroup'} aria-label={pickerTitle}>
+            {!allowsSeveralColumns && (
               <SelectableRow
                 title={t('leadImport.columns.skipField')}
-                isSelected={!matchedColumn}
-                onPress={() => selectColumn(null)}
+                isSelected={!isMatched}
+                onPress={() => selectColumns([])}
               />
             )}
             {columns.map(column => (
               <SelectableRow
                 key={column.index}
+                role={allowsSeveralColumns ? 'checkbox' : 'radio'}
                 title={getColumnName(column)}
                 subtitle={column.sampleValue}
-                isSelected={column === matchedColumn}
-                onPress={() => selectColumn(column.index)}
+                isSelected={columnIndexes.includes(column.index)}
+                onPress={() =>
+                  allowsSeveralColumns ? toggleColumn(column.index) : selectColumns([column.index])
+                }
               />
             ))}
           </View>

@@ -11,6 +11,7 @@ import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../hooks/useToast';
 import type { ColumnMatch, ImportField, ImportPreview } from '../../services/generated/api';
 import { zImportField } from '../../services/generated/zod.gen';
@@ -19,33 +20,45 @@ import { formatNumber } from '../../utils/formatting';
 interface ColumnsStepProps {
   fileName: string;
   preview: ImportPreview;
+  initialIsMonthFirst: boolean;
   isBusy: boolean;
   onSelectSheet(sheetIndex: number): void;
-  onConfirm(matches: ColumnMatch[]): void;
+  onConfirm(matches: ColumnMatch[], isMonthFirst: boolean): void;
 }
 
-export function ColumnsStep({ fileName, preview, isBusy, onSelectSheet, onConfirm }: ColumnsStepProps) {
+export function ColumnsStep({
+  fileName,
+  preview,
+  initialIsMonthFirst,
+  isBusy,
+  onSelectSheet,
+  onConfirm,
+}: ColumnsStepProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { columns, requiredFields, rowCount, sheetNames } = preview;
+  const { columns, multiColumnFields, requiredFields, rowCount, sheetNames } = preview;
   const [matches, setMatches] = useState(preview.matches);
-  const findMatch = (field: ImportField) => matches.find(match => match.field === field);
+  const [isMonthFirst, setIsMonthFirst] = useState(initialIsMonthFirst);
+  const getColumnIndexes = (field: ImportField) =>
+    matches.filter(match => match.field === field).map(match => match.columnIndex);
   const unusedColumns = columns.filter(({ index }) => !matches.some(match => match.columnIndex === index));
 
-  function changeMatch(field: ImportField, columnIndex: number | null): void {
-    const otherMatches = matches.filter(match => match.field !== field && match.columnIndex !== columnIndex);
-    setMatches(columnIndex === null ? otherMatches : [...otherMatches, { field, columnIndex }]);
+  function changeMatches(field: ImportField, columnIndexes: number[]): void {
+    const otherMatches = matches.filter(
+      match => match.field !== field && !columnIndexes.includes(match.columnIndex),
+    );
+    setMatches([...otherMatches, ...columnIndexes.map(columnIndex => ({ field, columnIndex }))]);
   }
 
   function confirmMatches(): void {
-    const missingField = requiredFields.find(field => !findMatch(field));
+    const missingField = requiredFields.find(field => getColumnIndexes(field).length === 0);
     if (rowCount === 0) {
       showToast({ type: 'error', text: t('leadImport.columns.emptyMessage') });
     } else if (missingField) {
       const field = t(`leadImport.fields.${missingField}`);
       showToast({ type: 'error', text: t('leadImport.columns.required', { field }) });
     } else {
-      onConfirm(matches);
+      onConfirm(matches, isMonthFirst);
     }
   }
 
@@ -98,12 +111,23 @@ export function ColumnsStep({ fileName, preview, isBusy, onSelectSheet, onConfir
                   key={field}
                   field={field}
                   columns={columns}
-                  columnIndex={findMatch(field)?.columnIndex}
+                  columnIndexes={getColumnIndexes(field)}
                   isRequired={requiredFields.includes(field)}
-                  onChange={columnIndex => changeMatch(field, columnIndex)}
+                  allowsSeveralColumns={multiColumnFields.includes(field)}
+                  onChange={columnIndexes => changeMatches(field, columnIndexes)}
                 />
               ))}
             </ListCard>
+            {getColumnIndexes('inquiry_date').length > 0 && (
+              <ListCard>
+                <SwitchRow
+                  title={t('leadImport.columns.monthFirst')}
+                  subtitle={t(`leadImport.columns.${isMonthFirst ? 'monthFirstExample' : 'dayFirstExample'}`)}
+                  value={isMonthFirst}
+                  onChange={setIsMonthFirst}
+                />
+              </ListCard>
+            )}
           </>
         )}
       </ScrollBody>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from './StepScreen';
-import type { FileError } from './useLeadImport';
+import type { FileError } from './useImportFile';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import type { ButtonProps } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';

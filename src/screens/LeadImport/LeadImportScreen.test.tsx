@@ -1,40 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { FakeBackend, type Route } from '../../../dev/jest/FakeBackend';
+import { buildImportPreview, buildPickedDocument } from '../../../dev/jest/factories/leadImports';
 import {
-  buildImportPreview,
-  buildImportResult,
-  buildPickedDocument,
-} from '../../../dev/jest/factories/leadImports';
-import { buildProfile } from '../../../dev/jest/factories/users';
+  getLastOptions,
+  IMPORT_ROUTE,
+  openImport,
+  pressUploadButton,
+  PREVIEW_ROUTE,
+  renderMore,
+  TELECALLER,
+} from '../../../dev/jest/leadImportSteps';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { pressButton, selectOption } from '../../../dev/jest/userActions';
-
-const PREVIEW_ROUTE = 'POST /lead-imports/preview';
-const IMPORT_ROUTE = 'POST /lead-imports';
-const TELECALLER = buildProfile();
-
-function renderMore(preview = buildImportPreview()) {
-  const profile = buildProfile({ name: 'Vikram Sethi', role: 'manager' });
-  profile.permissions.canImportLeads = true;
-  const backend = new FakeBackend()
-    .setResponse('GET /users', [TELECALLER, buildProfile({ name: 'Former Colleague', active: false })])
-    .setResponse(PREVIEW_ROUTE, preview)
-    .setResponse(IMPORT_ROUTE, buildImportResult());
-  return renderApp({ path: 'more', profile, backend });
-}
-
-async function openImport(preview = buildImportPreview()) {
-  const testContext = await renderMore(preview);
-  await pressButton(/Import leads/);
-  return testContext;
-}
-
-/** The response changes the navigator's back handling, so it must be rendered inside `act`. */
-async function pressUploadButton(name: string): Promise<void> {
-  await pressButton(name);
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
 
 async function advanceToOwnersStep() {
   await pressUploadButton('Choose file');
@@ -46,11 +23,6 @@ async function openOwnersStep() {
   const testContext = await openImport();
   await advanceToOwnersStep();
   return testContext;
-}
-
-function getLastOptions(backend: FakeBackend, route: Route): unknown {
-  const form = backend.getRequests(route).at(-1)?.body as FormData;
-  return JSON.parse(String(form.getAll('options')[0]));
 }
 
 test('More has no import row for a user without the permission', async () => {
@@ -71,6 +43,8 @@ test('imports with the previewed matches and the chosen owner', async () => {
     sheetIndex: 0,
     matches: buildImportPreview().matches,
     ownerIds: [TELECALLER.id],
+    id: expect.any(String),
+    duplicateChoices: [],
   });
 });
 
@@ -131,14 +105,40 @@ test('previews again with a corrected match', async () => {
   const { backend } = await openImport();
   await pressUploadButton('Choose file');
 
-  await pressButton(/Address/);
+  await pressButton(/Model/);
   await selectOption(/Colony/);
   await pressButton('Continue');
 
   await screen.findByText('Row 2');
   expect(getLastOptions(backend, PREVIEW_ROUTE)).toMatchObject({
-    matches: [...buildImportPreview().matches, { field: 'address', columnIndex: 2 }],
+    matches: [...buildImportPreview().matches, { field: 'model', columnIndex: 2 }],
   });
+});
+
+test('adds a second column to the name', async () => {
+  const { backend, user } = await openImport();
+  await pressUploadButton('Choose file');
+
+  await pressButton(/^Name/);
+  await user.press(await screen.findByRole('checkbox', { name: /Colony/ }));
+  await pressButton('Done');
+  await pressUploadButton('Continue');
+
+  const { matches } = getLastOptions(backend, PREVIEW_ROUTE);
+  expect(matches?.filter(match => match.field === 'customer_name').map(match => match.columnIndex)).toEqual([
+    0, 2,
+  ]);
+});
+
+test('previews again when dates have the month first', async () => {
+  const matches = [...buildImportPreview().matches, { field: 'inquiry_date', columnIndex: 2 } as const];
+  const { backend, user } = await openImport(buildImportPreview({ matches }));
+  await pressUploadButton('Choose file');
+
+  await user.press(await screen.findByRole('switch', { name: /month first/ }));
+  await pressUploadButton('Continue');
+
+  expect(getLastOptions(backend, PREVIEW_ROUTE).isMonthFirst).toBe(true);
 });
 
 test('asks for a required column that has no match', async () => {
@@ -200,6 +200,8 @@ test('uploads the same file again after a network failure', async () => {
 test.each([
   [{ code: 'import_password_protected' }, /has a password/],
   [{ code: 'import_malformed_row', rowNumber: 12 }, /Row 12 has a stray quotation mark/],
+  [{ code: 'import_unsupported_format', formatName: 'vCard' }, /contacts file \(vCard\)/],
+  [{ code: 'import_unsupported_format', formatName: 'PDF' }, /in PDF format/],
   [{ code: 'request_too_large' }, /larger than 5 MB/],
 ] as const)('explains a file rejected with %j', async (error, expectedText) => {
   const { backend } = await openImport();

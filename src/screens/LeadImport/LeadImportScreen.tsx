@@ -48,19 +48,19 @@ export function LeadImportScreen({ navigation }: StackScreenProps<'LeadImport'>)
           key={preview.sheetIndex}
           fileName={leadImport.fileName}
           preview={preview}
+          initialIsMonthFirst={Boolean(leadImport.options.isMonthFirst)}
           isBusy={isBusy}
           onSelectSheet={leadImport.selectSheet}
-          onConfirm={leadImport.confirmMatches}
+          onConfirm={leadImport.confirmColumns}
         />
       );
     case 'rows':
-      return (
-        <RowsStep preview={preview} onConfirm={() => setStep('owners')} onPickFile={leadImport.pickFile} />
-      );
+      return <RowsStep preview={preview} leadImport={leadImport} />;
     case 'owners':
       return (
         <OwnersStep
-          leadCount={preview.newCount}
+          leadCount={leadImport.leadCount}
+          ownerlessCount={leadImport.ownerlessCount}
           ownerIds={leadImport.ownerIds}
           isBusy={isBusy}
           onChange={leadImport.setOwnerIds}

@@ -8,6 +8,7 @@ import { ListCard } from '../../components/ui/Card';
 import { SelectableRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { StateMessage } from '../../components/ui/StateMessage';
 import { useToast } from '../../hooks/useToast';
 import { useListUsersQuery } from '../../services/usersApi';
 import { formatJob } from '../../utils/formatJob';
@@ -15,13 +16,22 @@ import { formatNumber } from '../../utils/formatting';
 
 interface OwnersStepProps {
   leadCount: number;
+  /** The leads for which the file names no active owner. */
+  ownerlessCount: number;
   ownerIds: string[];
   isBusy: boolean;
   onChange(ownerIds: string[]): void;
   onImport(): void;
 }
 
-export function OwnersStep({ leadCount, ownerIds, isBusy, onChange, onImport }: OwnersStepProps) {
+export function OwnersStep({
+  leadCount,
+  ownerlessCount,
+  ownerIds,
+  isBusy,
+  onChange,
+  onImport,
+}: OwnersStepProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const usersQuery = useListUsersQuery();
@@ -29,6 +39,7 @@ export function OwnersStep({ leadCount, ownerIds, isBusy, onChange, onImport }: 
     ?.filter(user => user.active)
     .sort((first, second) => Number(second.role === 'telecaller') - Number(first.role === 'telecaller'));
   const label = t('leadImport.owners.submit', { count: leadCount, formattedCount: formatNumber(leadCount) });
+  const ownedCount = leadCount - ownerlessCount;
 
   function toggleOwner(userId: string): void {
     onChange(ownerIds.includes(userId) ? ownerIds.filter(id => id !== userId) : [...ownerIds, userId]);
@@ -42,9 +53,33 @@ export function OwnersStep({ leadCount, ownerIds, isBusy, onChange, onImport }: 
     }
   }
 
+  if (ownerlessCount === 0) {
+    return (
+      <StepScreen step="owners" action={{ label, isBusy, onPress: onImport }}>
+        <ScrollBody>
+          <StateMessage
+            icon="people-outline"
+            title={t('leadImport.owners.allNamedTitle')}
+            message={t('leadImport.owners.noticeMessage')}
+          />
+        </ScrollBody>
+      </StepScreen>
+    );
+  }
   return (
     <StepScreen step="owners" action={{ label, isBusy, onPress: submitOwners }}>
       <ScrollBody>
+        {ownedCount > 0 && (
+          <Notice
+            tone="success"
+            icon="people"
+            title={t('leadImport.owners.namedTitle', {
+              count: ownedCount,
+              formattedCount: formatNumber(ownedCount),
+            })}
+            message={t('leadImport.owners.namedMessage')}
+          />
+        )}
         <Notice
           tone="info"
           icon="alarm-outline"

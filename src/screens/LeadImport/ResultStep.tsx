@@ -11,6 +11,14 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ImportResult } from '../../services/generated/api';
 import { formatNumber } from '../../utils/formatting';
 
+const COUNT_ROWS = [
+  { name: 'lostCount', icon: 'flag-outline', tone: 'neutral' },
+  { name: 'importedBeforeCount', icon: 'time-outline', tone: 'neutral' },
+  { name: 'duplicateCount', icon: 'copy-outline', tone: 'warning' },
+  { name: 'wonCount', icon: 'trophy-outline', tone: 'neutral' },
+  { name: 'invalidCount', icon: 'alert-circle-outline', tone: 'danger' },
+] as const;
+
 interface ResultStepProps {
   result: ImportResult;
   onViewLeads(): void;
@@ -19,7 +27,8 @@ interface ResultStepProps {
 export function ResultStep({ result, onViewLeads }: ResultStepProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { importedCount, duplicateCount, invalidCount, firstFollowUpAt, lastFollowUpAt } = result;
+  const { importedCount, firstFollowUpAt, lastFollowUpAt } = result;
+  const countRows = COUNT_ROWS.filter(({ name }) => result[name] > 0 || name === 'invalidCount');
   return (
     <Screen
       title={t('leadImport.title')}
@@ -51,18 +60,15 @@ export function ResultStep({ result, onViewLeads }: ResultStepProps) {
               subtitle={dates.formatDayAndTime(lastFollowUpAt)}
             />
           )}
-          <IconRow
-            icon="copy-outline"
-            tone={duplicateCount ? 'warning' : 'neutral'}
-            title={t('leadImport.result.duplicates')}
-            trailing={<Text variant="subheading">{formatNumber(duplicateCount)}</Text>}
-          />
-          <IconRow
-            icon="alert-circle-outline"
-            tone={invalidCount ? 'danger' : 'neutral'}
-            title={t('leadImport.result.invalid')}
-            trailing={<Text variant="subheading">{formatNumber(invalidCount)}</Text>}
-          />
+          {countRows.map(({ name, icon, tone }) => (
+            <IconRow
+              key={name}
+              icon={icon}
+              tone={result[name] > 0 ? tone : 'neutral'}
+              title={t(`leadImport.result.${name}`)}
+              trailing={<Text variant="subheading">{formatNumber(result[name])}</Text>}
+            />
+          ))}
         </ListCard>
       </ScrollBody>
     </Screen>

@@ -1,64 +1,87 @@
+import { parseISO } from 'date-fns';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NumberPlate } from '../../components/NumberPlate';
+import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
 import { Card } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { Pill } from '../../components/ui/Pill';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import type { DuplicateRow, InvalidRow, NewRow } from '../../services/generated/api';
+import type { MatchedRecord, ValidRow } from '../../services/generated/api';
+import { formatDate } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatting';
+import { formatMoney } from '../../utils/money';
 
-export type PreviewRow = NewRow | DuplicateRow | InvalidRow;
+interface RowHeadingProps {
+  row: Pick<MatchedRecord, 'customerName' | 'rowNumber'>;
+  subtitle?: string;
+  /** Replaces the row number. */
+  badge?: ReactNode;
+}
 
-function RowDetails({ row }: { row: PreviewRow }) {
+export function RowHeading({ row: { customerName, rowNumber }, subtitle, badge }: RowHeadingProps) {
   const { t } = useTranslation();
-  if ('errors' in row) {
-    return row.errors.map(({ field, code, value }) => (
-      <IconLabel
-        key={field}
-        icon="alert-circle"
-        color="danger"
-        label={t(`leadImport.rows.errors.${code}`, { field: t(`leadImport.fields.${field}`), value })}
-      />
-    ));
-  }
   return (
-    <SplitRow>
-      {'reason' in row ? (
-        <IconLabel
-          icon="copy-outline"
-          color="warning"
-          label={t(`leadImport.rows.duplicates.${row.reason}`, { earlierRowNumber: row.earlierRowNumber })}
-        />
-      ) : (
-        <IconLabel icon="call-outline" label={row.phone} />
-      )}
-      <NumberPlate registrationNumber={row.registrationNumber?.toUpperCase() ?? null} />
-    </SplitRow>
+    <Row gap="sm">
+      <Column fill>
+        <Text variant="bodyStrong" color={customerName ? 'text' : 'neutral'}>
+          {customerName || t('leadImport.rows.noName')}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="neutral">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {badge || <Pill tone="neutral" label={t('leadImport.rows.row', { rowNumber })} />}
+    </Row>
   );
 }
 
-export function RowCard({ row }: { row: PreviewRow }) {
+/** Renders the customer and the vehicle of a row, or of the lead that a row matches. */
+export function RowSubject({ row, extraDetails }: { row: MatchedRecord; extraDetails?: string }) {
+  return (
+    <>
+      <RowHeading
+        row={row}
+        subtitle={joinDetails(row.make, row.model, row.year, extraDetails)}
+        badge={row.rowNumber === null && <LeadStatusPill status={row.status} />}
+      />
+      <SplitRow>
+        <IconLabel icon="call-outline" label={row.phones.join(', ')} />
+        <NumberPlate registrationNumber={row.registrationNumber} />
+      </SplitRow>
+    </>
+  );
+}
+
+export function RowCard({ row, children }: { row: ValidRow; children?: ReactNode }) {
   const { t } = useTranslation();
-  const vehicleDetails =
-    'phone' in row && joinDetails(row.make, row.model, row.year, row.fuel && t(`leads.fuels.${row.fuel}`));
+  const { address, category, fuel, inquiryDate, ownerName, quotedPricePaise, status } = row;
+  const inquiryDetails = joinDetails(
+    inquiryDate && formatDate(parseISO(inquiryDate), 'dayMonthYear'),
+    quotedPricePaise && t('leadImport.rows.quote', { amount: formatMoney(quotedPricePaise) }),
+    ownerName,
+  );
   return (
     <Card>
-      <Row gap="sm">
-        <Column fill>
-          <Text variant="bodyStrong" color={row.customerName ? 'text' : 'neutral'}>
-            {row.customerName || t('leadImport.rows.noName')}
-          </Text>
-          {vehicleDetails ? (
-            <Text variant="small" color="neutral">
-              {vehicleDetails}
-            </Text>
-          ) : null}
-        </Column>
-        <Pill tone="neutral" label={t('leadImport.rows.row', { rowNumber: row.rowNumber })} />
-      </Row>
-      <RowDetails row={row} />
+      <RowSubject
+        row={row}
+        extraDetails={joinDetails(
+          fuel && t(`leads.fuels.${fuel}`),
+          category && t(`leads.categories.${category}`),
+        )}
+      />
+      {address ? <IconLabel icon="location-outline" label={address} /> : null}
+      {inquiryDetails || status !== 'new' ? (
+        <SplitRow>
+          {inquiryDetails ? <IconLabel icon="reader-outline" label={inquiryDetails} /> : null}
+          {status !== 'new' && <LeadStatusPill status={status} />}
+        </SplitRow>
+      ) : null}
+      {children}
     </Card>
   );
 }

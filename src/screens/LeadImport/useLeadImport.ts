@@ -1,128 +1,140 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useImportFile } from './useImportFile';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { usePlatform } from '../../platform/PlatformContext';
-import type { PickedDocument } from '../../platform/documentPicker';
-import { toApiError } from '../../services/apiError';
-import type { ColumnMatch, ImportPreview, PreviewOptions } from '../../services/generated/api';
-import {
-  MAX_IMPORT_FILE_BYTES,
-  useImportLeadFileMutation,
-  usePreviewLeadFileMutation,
-} from '../../services/leadImportApi';
-import { reportError } from '../../services/reportError';
-import { toMegabytes } from '../../utils/numbers';
+import { useToast } from '../../hooks/useToast';
+import { useWriteAttempts } from '../../hooks/useWriteAttempts';
+import type {
+  CellCorrection,
+  ColumnMatch,
+  DuplicateChoice,
+  DuplicateRow,
+  ImportPreview,
+  PreviewOptions,
+  StatusChoice,
+} from '../../services/generated/api';
+import { useImportLeadFileMutation, usePreviewLeadFileMutation } from '../../services/leadImportApi';
 
 export const IMPORT_STEPS = ['file', 'columns', 'rows', 'owners'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
 
-export interface FileError {
-  message: string;
-  /** The network or the server failed, so the same file can be uploaded again. */
-  isRetryable?: boolean;
-}
+export type LeadImport = ReturnType<typeof useLeadImport>;
 
 export function useLeadImport() {
   const { t } = useTranslation();
-  const { crashReporter, documentPicker } = usePlatform();
+  const showToast = useToast();
   const awaitMutation = useAwaitMutation();
-  const getErrorMessage = useErrorMessage();
+  const attempts = useWriteAttempts();
   const [previewFile, previewMutation] = usePreviewLeadFileMutation();
   const [importFile, importMutation] = useImportLeadFileMutation();
   const [step, setStep] = useState<ImportStep>('file');
-  const [isPicking, setIsPicking] = useState(false);
-  const [pickedDocument, setPickedDocument] = useState<PickedDocument>();
   const [preview, setPreview] = useState<ImportPreview>();
-  const [fileError, setFileError] = useState<FileError>();
+  // These options reproduce `preview`.
+  const [options, setOptions] = useState<PreviewOptions>({});
+  const [duplicateChoices, setDuplicateChoices] = useState<DuplicateChoice[]>([]);
   const [ownerIds, setOwnerIds] = useState<string[]>([]);
 
-  useEffect(
-    () => () => {
-      pickedDocument?.deleteCopy().catch(error => crashReporter.recordError(error));
-    },
-    [crashReporter, pickedDocument],
-  );
-
-  const tooLargeMessage = t('leadImport.file.tooLarge', { megabytes: toMegabytes(MAX_IMPORT_FILE_BYTES) });
-
-  function describeFileError(error: unknown): FileError {
-    const { code, rowNumber, httpStatus } = toApiError(error);
-    if (code === 'request_too_large') {
-      return { message: tooLargeMessage };
-    }
-    if (rowNumber) {
-      return { message: t('leadImport.file.malformedRow', { rowNumber }) };
-    }
-    return { message: getErrorMessage(error), isRetryable: httpStatus === null || httpStatus >= 500 };
+  function showPreview(newPreview: ImportPreview, newOptions: PreviewOptions): void {
+    setPreview(newPreview);
+    setOptions({ ...newOptions, sheetIndex: newPreview.sheetIndex, matches: newPreview.matches });
   }
 
-  async function openDocument(newDocument: PickedDocument): Promise<void> {
-    setPickedDocument(newDocument);
-    if ((newDocument.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
-      setFileError({ message: tooLargeMessage });
-      return;
+  const { pickedDocument, ...file } = useImportFile(async newDocument => {
+    showPreview(await previewFile({ pickedDocument: newDocument, options: {} }).unwrap(), {});
+    setDuplicateChoices([]);
+    attempts.startNewWrite();
+    setStep('columns');
+  });
+
+  /** Returns the new preview, or undefined if the request failed. */
+  async function reloadPreview(newOptions: PreviewOptions): Promise<ImportPreview | undefined> {
+    const result =
+      pickedDocument && (await awaitMutation(previewFile({ pickedDocument, options: newOptions })));
+    if (result?.status !== 'sent') {
+      return undefined;
     }
-    try {
-      setPreview(await previewFile({ pickedDocument: newDocument, options: {} }).unwrap());
-      setFileError(undefined);
-      setStep('columns');
-    } catch (error) {
-      setFileError(describeFileError(error));
+    showPreview(result.data, newOptions);
+    return result.data;
+  }
+
+  async function selectSheet(sheetIndex: number): Promise<void> {
+    if (await reloadPreview({ sheetIndex })) {
+      setDuplicateChoices([]);
     }
   }
 
-  async function pickFile(): Promise<void> {
-    setStep('file');
-    setIsPicking(true);
-    const newDocument = await documentPicker.pickSpreadsheet().catch(error => {
-      reportError(crashReporter, 'pickSpreadsheet', error);
-      setFileError({ message: t('leadImport.file.pickFailed') });
-    });
-    if (newDocument) {
-      await openDocument(newDocument);
-    }
-    setIsPicking(false);
-  }
-
-  async function reloadPreview(options: PreviewOptions, nextStep: ImportStep): Promise<void> {
-    const result = pickedDocument && (await awaitMutation(previewFile({ pickedDocument, options })));
-    if (result?.status === 'sent') {
-      setPreview(result.data);
-      setStep(nextStep);
-    }
-  }
-
-  async function confirmMatches(matches: ColumnMatch[]): Promise<void> {
-    if (matches === preview?.matches) {
+  async function confirmColumns(matches: ColumnMatch[], isMonthFirst: boolean): Promise<void> {
+    const isUnchanged = matches === options.matches && isMonthFirst === Boolean(options.isMonthFirst);
+    if (isUnchanged || (await reloadPreview({ ...options, matches, isMonthFirst }))) {
       setStep('rows');
-    } else {
-      await reloadPreview({ sheetIndex: preview?.sheetIndex, matches }, 'rows');
     }
+  }
+
+  async function correctRow(rowCorrections: CellCorrection[]): Promise<void> {
+    const rowNumber = rowCorrections[0]?.rowNumber;
+    // The server applies corrections in order, so a later one replaces an earlier one.
+    const corrections = [...(options.corrections ?? []), ...rowCorrections];
+    const newPreview = await reloadPreview({ ...options, corrections });
+    if (newPreview?.invalidRows.every(row => row.rowNumber !== rowNumber)) {
+      showToast({ type: 'success', text: t('leadImport.correction.saved', { rowNumber }) });
+    }
+  }
+
+  function chooseDuplicate(choice: DuplicateChoice): void {
+    setDuplicateChoices(choices => [
+      ...choices.filter(({ rowNumber }) => rowNumber !== choice.rowNumber),
+      choice,
+    ]);
+  }
+
+  function isDuplicateImported({ row, isSameVehicle }: DuplicateRow): boolean {
+    return duplicateChoices.find(choice => choice.rowNumber === row.rowNumber)?.isImported ?? !isSameVehicle;
   }
 
   async function importLeads(): Promise<void> {
-    if (pickedDocument && preview) {
-      const { sheetIndex, matches } = preview;
-      await awaitMutation(importFile({ pickedDocument, options: { sheetIndex, matches, ownerIds } }));
+    if (!pickedDocument) {
+      return;
+    }
+    const result = await attempts.attemptWrite(id =>
+      awaitMutation(importFile({ pickedDocument, options: { ...options, id, ownerIds, duplicateChoices } })),
+    );
+    const errorCode = result.status === 'rejected' && result.error.code;
+    // After either error the preview is outdated: its rows were imported, or one of its owners has left.
+    if (errorCode === 'id_conflict' || errorCode === 'user_unavailable') {
+      await reloadPreview(options);
+      setStep(errorCode === 'id_conflict' ? 'rows' : 'owners');
     }
   }
 
+  const chosenDuplicates = preview?.duplicateRows.filter(isDuplicateImported) ?? [];
   return {
     step,
     setStep,
     fileName: pickedDocument?.fileName ?? '',
-    fileError,
+    fileError: file.fileError,
     preview,
+    options,
+    leadCount: (preview?.newCount ?? 0) + chosenDuplicates.length,
+    ownerlessCount:
+      (preview?.ownerlessCount ?? 0) + chosenDuplicates.filter(({ row }) => !row.ownerName).length,
     ownerIds,
     setOwnerIds,
     result: importMutation.data,
-    isBusy: isPicking || previewMutation.isLoading || importMutation.isLoading,
-    pickFile,
-    retryUpload: () => pickedDocument && openDocument(pickedDocument),
-    selectSheet: (sheetIndex: number) => reloadPreview({ sheetIndex }, 'columns'),
-    confirmMatches,
+    hasEarlierAttempt: attempts.savedId !== null,
+    isBusy: file.isPicking || previewMutation.isLoading || importMutation.isLoading,
+    pickFile() {
+      setStep('file');
+      return file.pickFile();
+    },
+    retryUpload: file.retryUpload,
+    selectSheet,
+    confirmColumns,
+    correctRow,
+    chooseStatuses: async (statusChoices: StatusChoice[]) =>
+      Boolean(await reloadPreview({ ...options, statusChoices })),
+    chooseDuplicate,
+    isDuplicateImported,
     importLeads,
   };
 }

@@ -1,0 +1,75 @@
+import sys
+from pathlib import Path
+
+import pytest
+
+from tests.factories.lead_imports import HEADER, ROW, build_xlsx, list_importable_rows, post_preview
+from tests.factories.workbooks import build_edited_xlsx, build_ods, build_zip, convert_to_strict_xlsx
+from tests.responses import get_error
+
+XLS_CONTENT = Path(__file__).with_name("register.xls").read_bytes()
+LONG_TEXT = "a" * 31_999 + " "
+TOO_LARGE = (422, "import_workbook_too_large")
+
+requires_memory_limit = pytest.mark.skipif(sys.platform != "linux", reason="RLIMIT_AS needs Linux")
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(XLS_CONTENT, id="xls"),
+        pytest.param(build_ods([HEADER, ROW]), id="ods"),
+        pytest.param(convert_to_strict_xlsx(build_xlsx([HEADER, ROW])), id="strict"),
+    ],
+)
+async def test_each_workbook_format_is_read(manager_client, content):
+    [row] = (await post_preview(manager_client, content)).json()["newRows"]
+
+    assert (row["customerName"], row["phones"]) == ("Ramesh Gupta", ["98765 43210"])
+
+
+async def test_customer_in_merged_cells_has_each_of_their_vehicles(manager_client):
+    def merge_customer_cells(worksheet):
+        worksheet.merge_range("A2:A4", "Gupta Transport")
+        worksheet.merge_range("B2:B4", 9876543210)
+
+    rows = [HEADER, *(["", "", f"HR55A000{number}"] for number in (1, 2, 3))]
+
+    preview = (await post_preview(manager_client, build_edited_xlsx(rows, merge_customer_cells))).json()
+
+    assert [row["customerName"] for row in list_importable_rows(preview)] == ["Gupta Transport"] * 3
+
+
+async def test_columns_keep_their_letters_after_empty_columns(manager_client):
+    response = await post_preview(manager_client, build_xlsx([["", *HEADER], ["", *ROW]]))
+
+    assert [column["letter"] for column in response.json()["columns"]] == ["B", "C", "D"]
+
+
+async def test_long_shared_string_in_many_cells_is_rejected_before_it_is_copied(manager_client):
+    response = await post_preview(manager_client, build_xlsx([HEADER, *[[LONG_TEXT] * 10] * 10_000]))
+
+    assert get_error(response) == TOO_LARGE
+    assert "MAX_EXPANDED_BYTES" in response.json()["message"]
+
+
+@requires_memory_limit
+async def test_long_text_in_a_repeated_ods_row_is_rejected(manager_client):
+    content = build_ods([[LONG_TEXT] * 10], repeat_count=10_000)
+
+    assert get_error(await post_preview(manager_client, content)) == TOO_LARGE
+
+
+@requires_memory_limit
+@pytest.mark.parametrize("cell_name", ["Z1048576", "XFD1048576"])
+async def test_sheet_with_a_distant_cell_is_rejected(manager_client, cell_name):
+    content = build_edited_xlsx([HEADER, ROW], lambda worksheet: worksheet.write(cell_name, "x"))
+
+    assert get_error(await post_preview(manager_client, content)) == TOO_LARGE
+
+
+@pytest.mark.parametrize(
+    "content", [XLS_CONTENT[:2000], build_zip({"leads.csv": "Name"})], ids=["xls", "zip"]
+)
+async def test_damaged_or_unrelated_container_is_unreadable(manager_client, content):
+    assert get_error(await post_preview(manager_client, content)) == (422, "import_unreadable")
