@@ -1971,7 +1971,8 @@ export type CorrectIdentityApiArg = {
   vehicleId: string;
   identityCorrection: IdentityCorrection;
 };
-export type CreateWebsiteInquiryApiResponse = unknown;
+export type CreateWebsiteInquiryApiResponse =
+  /** status 200 Successful Response */ InquiryReceipt;
 export type CreateWebsiteInquiryApiArg = {
   websiteInquiry: WebsiteInquiry;
 };
@@ -2918,11 +2919,16 @@ export type ImportField =
   | "customer_name"
   | "phone"
   | "registration_number"
+  | "category"
   | "make"
   | "model"
   | "year"
   | "fuel"
+  | "quoted_price_paise"
   | "source"
+  | "inquiry_date"
+  | "status"
+  | "owner"
   | "address"
   | "notes";
 export type ColumnMatch = {
@@ -2931,42 +2937,50 @@ export type ColumnMatch = {
 };
 export type VehicleCategory =
   "two_wheeler" | "three_wheeler" | "car" | "light_goods" | "truck_or_bus";
-export type NewRow = {
+export type ValidRow = {
   customerName: string;
-  phone: string;
-  secondPhone?: string | null;
-  source: LeadSource;
-  category?: VehicleCategory | null;
-  registrationNumber?: string;
-  make?: string;
-  model?: string;
-  year?: number | null;
-  fuel?: Fuel | null;
-  address?: string;
-  notes?: string;
-  /** Ignored for a user who may not see it. */
-  quotedPricePaise?: number | null;
-  unparsedPhone?: string;
-  unparsedRegistrationNumber?: string;
-  unparsedYear?: string;
-  unparsedFuel?: string;
-  unparsedSource?: string;
+  /** Formatted for display. */
+  phones: string[];
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  status: LeadStatus;
   rowNumber: number;
+  category: VehicleCategory | null;
+  fuel: Fuel | null;
+  quotedPricePaise: number | null;
+  address: string;
+  inquiryDate: string | null;
+  ownerName: string | null;
 };
-export type DuplicateReason =
-  "earlier_row" | "already_imported" | "registration" | "phone";
-export type DuplicateRow = {
+export type ImportRow = {
   /** As a spreadsheet program shows it. */
   rowNumber: number;
   customerName: string;
-  registrationNumber: string;
-  reason: DuplicateReason;
-  earlierRowNumber: number | null;
+};
+export type MatchedRecord = {
+  customerName: string;
+  /** Formatted for display. */
+  phones: string[];
+  registrationNumber: string | null;
+  make: string;
+  model: string;
+  year: number | null;
+  status: LeadStatus;
+  /** null for a lead. */
+  rowNumber: number | null;
+};
+export type DuplicateRow = {
+  row: ValidRow;
+  match: MatchedRecord;
+  isSameVehicle: boolean;
 };
 export type CellErrorCode =
   | "missing"
   | "too_long"
   | "invalid_phone"
+  | "invalid_date"
   | "scientific_notation"
   | "lost_characters";
 export type CellError = {
@@ -2980,6 +2994,11 @@ export type InvalidRow = {
   customerName: string;
   errors: CellError[];
 };
+export type UnrecognizedCells = {
+  field: ImportField;
+  rowCount: number;
+  sampleValues: string[];
+};
 export type ImportPreview = {
   /** Empty for a text file. */
   sheetNames: string[];
@@ -2987,19 +3006,42 @@ export type ImportPreview = {
   columns: ImportColumn[];
   matches: ColumnMatch[];
   requiredFields: ImportField[];
+  multiColumnFields: ImportField[];
   rowCount: number;
   newCount: number;
-  duplicateCount: number;
+  importedBeforeCount: number;
   /** The first rows only. */
-  newRows: NewRow[];
+  newRows: ValidRow[];
   /** The first rows only. */
+  importedBeforeRows: ValidRow[];
+  wonRows: ImportRow[];
   duplicateRows: DuplicateRow[];
   invalidRows: InvalidRow[];
+  /** The new rows that need `ownerIds`. */
+  ownerlessCount: number;
+  unrecognizedCells: UnrecognizedCells[];
+  /** The most frequent only. Each can have a `StatusChoice`. */
+  unknownStatuses: string[];
+};
+export type CellCorrection = {
+  rowNumber: number;
+  field: ImportField;
+  /** Replaces the text of the field. */
+  value: string;
+};
+export type StatusChoice = {
+  /** One of the preview's `unknownStatuses`. */
+  text: string;
+  status: LeadStatus;
 };
 export type PreviewOptions = {
   sheetIndex?: number | null;
-  /** null matches columns by header. */
+  /** null matches columns by header. The columns of one field are joined in this order. */
   matches?: ColumnMatch[] | null;
+  /** Reads 01/02/2026 as 2 January. */
+  isMonthFirst?: boolean;
+  corrections?: CellCorrection[];
+  statusChoices?: StatusChoice[];
 };
 export type PreviewForm = {
   file: Blob;
@@ -3007,16 +3049,34 @@ export type PreviewForm = {
 };
 export type ImportResult = {
   importedCount: number;
+  /** The part of `importedCount` that was imported as lost. */
+  lostCount: number;
+  importedBeforeCount: number;
+  /** The possible duplicates that were skipped. */
   duplicateCount: number;
+  wonCount: number;
   invalidCount: number;
   firstFollowUpAt: string | null;
   lastFollowUpAt: string | null;
 };
+export type DuplicateChoice = {
+  rowNumber: number;
+  isImported: boolean;
+};
 export type ImportOptions = {
+  /** A retry with this id returns the first result. */
+  id?: string;
   sheetIndex?: number | null;
-  /** null matches columns by header. */
+  /** null matches columns by header. The columns of one field are joined in this order. */
   matches?: ColumnMatch[] | null;
+  /** Reads 01/02/2026 as 2 January. */
+  isMonthFirst?: boolean;
+  corrections?: CellCorrection[];
+  statusChoices?: StatusChoice[];
+  /** For the rows without an owner. */
   ownerIds: string[];
+  /** A possible duplicate without a choice is imported unless `isSameVehicle`. */
+  duplicateChoices?: DuplicateChoice[];
 };
 export type ImportForm = {
   file: Blob;
@@ -4331,14 +4391,19 @@ export type IdentityCorrection = {
   confirmsClosedOrder?: boolean;
   reason: string;
 };
+export type InquiryReceipt = {
+  status?: "recorded";
+};
 export type WebsiteInquiry = {
   customerName: string;
   phone: string;
+  secondPhone?: string;
   registrationNumber?: string;
+  category?: string;
   make?: string;
   model?: string;
-  year?: number | null;
-  fuel?: Fuel | null;
+  year?: string | number;
+  fuel?: string;
   address?: string;
   notes?: string;
 };
