@@ -1,9 +1,12 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
+from scrapline.core.database import is_lock_conflict
 from scrapline.dependencies import AppContext
 from scrapline.leads.follow_ups import build_follow_up_task_filter
 from scrapline.leads.ownership import replace_inactive_owner
@@ -41,6 +44,7 @@ async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Setti
 
 
 async def assign_due_follow_ups(context: AppContext) -> None:
+    blocked_lead_ids: list[UUID] = []
     while True:
         now = context.clock.now()
         async with context.session_factory.begin() as session:
@@ -49,6 +53,7 @@ async def assign_due_follow_ups(context: AppContext) -> None:
                 .where(
                     Lead.next_follow_up_at <= now,
                     Lead.next_follow_up_at.is_distinct_from(Lead.notified_follow_up_at),
+                    Lead.id.not_in(blocked_lead_ids),
                 )
                 .order_by(Lead.next_follow_up_at)
                 .limit(1)
@@ -56,4 +61,13 @@ async def assign_due_follow_ups(context: AppContext) -> None:
             )
             if lead is None:
                 return
-            await assign_follow_up(session, lead, settings=context.settings, now=now)
+            lead_id = lead.id
+            try:
+                await assign_follow_up(session, lead, settings=context.settings, now=now)
+                await session.flush()
+            except DBAPIError as error:
+                if not is_lock_conflict(error):
+                    raise
+                # A locked task or owner must not delay the later follow-ups. The next run retries this one.
+                blocked_lead_ids.append(lead_id)
+                await session.rollback()

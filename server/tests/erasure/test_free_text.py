@@ -73,7 +73,7 @@ async def other_rows(session, agent, agent_client, manager_client):
     await manager_client.post(
         f"/leads/{lost_lead.id}/status", json=build_status_update(status="lost", lostReason="Sold")
     )
-    await agent_client.post(f"/pickups/{pickup.id}/fail", json=build_pickup_failure())
+    await agent_client.post(f"/pickups/{pickup.id}/failure", json=build_pickup_failure())
     await post_hold(manager_client, vehicle)
     await post_comment(manager_client, await create_task(session, assignee=agent), f"@{agent.name} see this")
     await manager_client.post("/saved-reports", json=build_saved_report_create())

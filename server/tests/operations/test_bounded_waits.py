@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select, text
@@ -6,13 +7,17 @@ from sqlalchemy.exc import DBAPIError
 
 from scrapline.core.database import POOL_SIZE, begin_single_transaction, describe_database_outage
 from scrapline.core.write_limiter import MAX_WRITES_PER_TARGET
-from scrapline.models import Lead
+from scrapline.leads.follow_up_jobs import assign_due_follow_ups
+from scrapline.models import Lead, Notification, Task
 from tests.applications import open_application
 from tests.database_proxy import run_database_proxy
 from tests.factories.interactions import build_interaction_create
 from tests.factories.leads import create_lead
+from tests.factories.persistence import load_entity
+from tests.factories.tasks import create_follow_up_task
 from tests.locks import wait_until_blocked
 from tests.responses import get_error
+from tests.times import NOW
 
 RETRY_COUNT = 45
 BUSY = (409, "record_busy")
@@ -74,6 +79,16 @@ async def test_retries_on_a_locked_record_do_not_delay_another_record(
 
         await session.commit()
         assert {response.status_code for response in (response, *await retries)} == {201}
+
+
+async def test_locked_task_does_not_stop_the_follow_ups_of_other_leads(session, job_context):
+    await create_follow_up_task(session, await create_lead(session, created_at=NOW - timedelta(hours=3)))
+    later_lead = await create_lead(session, created_at=NOW - timedelta(hours=2))
+    await session.execute(select(Task).with_for_update())
+
+    await assign_due_follow_ups(job_context)
+
+    assert (await load_entity(session, Notification)).lead_id == later_lead.id
 
 
 async def test_swapping_the_phones_of_two_leads_returns_no_server_error(session, manager_client):
