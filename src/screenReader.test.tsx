@@ -24,8 +24,12 @@ test('announces a toast', async () => {
   platform.externalApps.openWhatsApp.mockRejectedValue(new Error('no handler'));
 
   await pressButton('WhatsApp');
+  await pressButton('Open WhatsApp');
 
-  expect(listAnnouncements(platform)).toEqual(['This phone has no app that can open this.']);
+  expect(listAnnouncements(platform)).toEqual([
+    'Message Rakesh Sharma',
+    'This phone has no app that can open this.',
+  ]);
 });
 
 test('announces a field error', async () => {

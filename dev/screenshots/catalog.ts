@@ -12,6 +12,7 @@ import { payments } from './scenes/payments';
 import { pickups } from './scenes/pickups';
 import { queue } from './scenes/queue';
 import { reports } from './scenes/reports';
+import { salesDesk } from './scenes/salesDesk';
 import { stages } from './scenes/stages';
 import { tasks } from './scenes/tasks';
 import { vehicles } from './scenes/vehicles';
@@ -30,6 +31,7 @@ const FEATURES = {
   pickups,
   queue,
   reports,
+  salesDesk,
   stages,
   tasks,
   vehicles,

@@ -23,9 +23,12 @@ import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { RatesScreen } from '../screens/Rates/RatesScreen';
 import { ReportBuilderScreen } from '../screens/ReportBuilder/ReportBuilderScreen';
 import { ReportResultScreen } from '../screens/ReportResult/ReportResultScreen';
 import { SavedReportsScreen } from '../screens/SavedReports/SavedReportsScreen';
+import { SearchScreen } from '../screens/Search/SearchScreen';
+import { SelectLeadsScreen } from '../screens/SelectLeads/SelectLeadsScreen';
 import { EditItemScreen } from '../screens/SendQueue/EditItemScreen';
 import { SendQueueScreen } from '../screens/SendQueue/SendQueueScreen';
 import { StaffPerformanceScreen } from '../screens/StaffPerformance/StaffPerformanceScreen';
@@ -44,7 +47,8 @@ import { VehicleRegisterScreen } from '../screens/VehicleRegister/VehicleRegiste
 export function SignedInNavigator() {
   useLiveUpdates();
   // The navigator closes an open screen when a role change removes its route.
-  const { canAdminister, canExportRecords, canImportLeads, canViewReports } = useProfile().permissions;
+  const { canAdminister, canExportRecords, canImportLeads, canManageSales, canViewReports } =
+    useProfile().permissions;
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
       <Stack.Navigator UNSTABLE_router={createItemRouter} screenOptions={useStackScreenOptions()}>
@@ -67,6 +71,13 @@ export function SignedInNavigator() {
         <Stack.Screen name="SendQueue" component={SendQueueScreen} />
         <Stack.Screen name="EditQueueItem" component={EditItemScreen} />
 
+        <Stack.Screen name="Search" component={SearchScreen} />
+        {canManageSales && (
+          <>
+            <Stack.Screen name="SelectLeads" component={SelectLeadsScreen} />
+            <Stack.Screen name="Rates" component={RatesScreen} />
+          </>
+        )}
         <Stack.Screen name="NewLead" component={NewLeadScreen} />
         <Stack.Screen name="EditLead" component={EditLeadScreen} />
         {canImportLeads && <Stack.Screen name="LeadImport" component={LeadImportScreen} />}

@@ -7,6 +7,7 @@ import type {
   CodePurpose,
   DateRange,
   Home,
+  LeadSort,
   LeadSource,
   LeadStatus,
   LeadSubject,
@@ -19,7 +20,22 @@ import type {
   TaskView,
 } from '../services/generated/api';
 
-export type LeadListFilters = { status?: LeadStatus | 'open'; source?: LeadSource; ownerId?: string };
+export type LeadListFilters = {
+  status?: LeadStatus | 'open';
+  source?: LeadSource;
+  ownerId?: string;
+  noContactDays?: number;
+  sort?: LeadSort;
+};
+export type LeadSelectionFilters = LeadListFilters & { search: string };
+/** The values that Add another vehicle copies into the lead form. */
+export type CustomerValues = {
+  customerName: string;
+  phone: string;
+  secondPhone: string;
+  address: string;
+  source: LeadSource;
+};
 export type VehicleListFilter = Stage | 'inProcess' | 'overdue' | 'unpaid' | 'held' | 'cancelled' | undefined;
 export type StageFormMode = 'advance' | 'correction';
 export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
@@ -62,7 +78,10 @@ export type RootStackParamList = {
   SendQueue: undefined;
   EditQueueItem: { itemId: string };
 
-  NewLead: { phone?: string } | undefined;
+  Search: undefined;
+  SelectLeads: LeadSelectionFilters;
+  Rates: undefined;
+  NewLead: { phone?: string; customer?: CustomerValues } | undefined;
   EditLead: { leadId: string };
   LeadDetail: { leadId: string };
   LeadImport: undefined;

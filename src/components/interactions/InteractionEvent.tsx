@@ -27,14 +27,16 @@ const OUTCOME_TONES: Record<Outcome, Tone> = {
 
 interface InteractionEventProps {
   interaction: TimelineInteraction;
+  /** True if it was logged on another lead of the customer. */
+  isShared?: boolean;
   isLast: boolean;
 }
 
-export function InteractionEvent({ interaction, isLast }: InteractionEventProps) {
+export function InteractionEvent({ interaction, isShared, isLast }: InteractionEventProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const [isEditing, setIsEditing] = useState(false);
-  const { type, outcome, note, callbackAt } = interaction;
+  const { type, outcome, messageKind, note, callbackAt } = interaction;
   const inquiryLine =
     interaction.inquirerName && t('interactions.websiteInquiry', { name: interaction.inquirerName });
   const text = [inquiryLine, note].filter(Boolean).join('\n');
@@ -42,7 +44,11 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
     <TimelineEvent
       icon={TYPE_ICONS[type]}
       tone={outcome ? OUTCOME_TONES[outcome] : 'primary'}
-      title={joinDetails(t(`interactions.types.${type}`), outcome && t(`interactions.outcomes.${outcome}`))}
+      title={joinDetails(
+        t(`interactions.types.${type}`),
+        messageKind && t(`messages.kinds.${messageKind}`),
+        outcome && t(`interactions.outcomes.${outcome}`),
+      )}
       occurredAt={interaction.occurredAt}
       userName={interaction.user?.name}
       action={
@@ -64,6 +70,11 @@ export function InteractionEvent({ interaction, isLast }: InteractionEventProps)
           {t('interactions.callbackRequested', { time: dates.formatDayAndTime(callbackAt) })}
         </Text>
       ) : null}
+      {isShared && (
+        <Text variant="caption" color="neutral">
+          {t('interactions.shared')}
+        </Text>
+      )}
       {isEditing && <EditInteractionSheet interaction={interaction} onClose={() => setIsEditing(false)} />}
     </TimelineEvent>
   );

@@ -11,6 +11,7 @@ import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import type { FormActionsProps } from '../form/FormActions';
 import { FormSheet } from '../form/FormSheet';
+import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { Notice } from '../ui/Notice';
 
@@ -19,6 +20,7 @@ interface InteractionFormSheetProps extends Pick<FormActionsProps, 'earlierAttem
   interaction?: InteractionDetail;
   /** Given for a new interaction, to show its effect on the follow-up. */
   isLeadOpen?: boolean;
+  hasOtherOpenLeads?: boolean;
   secondaryAction?: ReactNode;
   onSubmit(fields: InteractionFields): Promise<void>;
   onClose(): void;
@@ -27,6 +29,7 @@ interface InteractionFormSheetProps extends Pick<FormActionsProps, 'earlierAttem
 export function InteractionFormSheet({
   interaction,
   isLeadOpen,
+  hasOtherOpenLeads,
   onSubmit,
   ...sheetProps
 }: InteractionFormSheetProps) {
@@ -38,6 +41,7 @@ export function InteractionFormSheet({
     outcome: interaction?.outcome ?? null,
     note: interaction?.note ?? '',
     callbackAt: interaction?.callbackAt ? new Date(interaction.callbackAt) : null,
+    coversOtherLeads: false,
   });
   const [type, outcome, callbackAt] = watch(['type', 'outcome', 'callbackAt']);
   const hasOutcome = type !== 'note';
@@ -63,6 +67,7 @@ export function InteractionFormSheet({
           name="outcome"
           label={t('interactions.outcome')}
           layout="grid"
+          isClearable={type === 'message'}
           options={zOutcome.options.map(value => ({ value, label: t(`interactions.outcomes.${value}`) }))}
         />
       )}
@@ -83,6 +88,14 @@ export function InteractionFormSheet({
           label={t('interactions.callbackTime')}
           placeholder={t('interactions.callbackPlaceholder')}
           minimumDate={dates.now}
+        />
+      )}
+      {hasOtherOpenLeads && hasOutcome && outcome && outcome !== 'not_interested' && (
+        <SwitchField
+          control={control}
+          name="coversOtherLeads"
+          label={t('interactions.coversOtherLeads')}
+          hint={t('interactions.coversOtherLeadsHint')}
         />
       )}
       <TextField

@@ -6,15 +6,20 @@ import { type InteractionFields, toComparableFields } from './interactionSchema'
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useFormWrite } from '../../hooks/useFormWrite';
-import type { InteractionChanges } from '../../services/generated/api';
-import { useGetInteractionQuery, useUpdateInteractionMutation } from '../../services/leadsApi';
+import { useProfile } from '../../hooks/useProfile';
+import type { InteractionChanges, LeadDetail } from '../../services/generated/api';
+import {
+  useGetInteractionQuery,
+  useGetLeadQuery,
+  useUpdateInteractionMutation,
+} from '../../services/leadsApi';
 import { joinDetails } from '../../utils/formatting';
 
 interface LogInteractionSheetProps {
   leadId: string;
   isLeadOpen: boolean;
-  /** Runs after `onClose`. */
-  onLogged?(fields: InteractionFields): void;
+  /** Runs after `onClose`. `lead` is absent if it has not loaded, or the user may not open it. */
+  onLogged?(fields: InteractionFields, lead?: LeadDetail): void;
   onClose(): void;
 }
 
@@ -24,6 +29,11 @@ export function LogInteractionSheet({ leadId, isLeadOpen, onLogged, onClose }: L
   const [updateInteraction] = useUpdateInteractionMutation();
   const { savedId, submitFormWrite, sendLater } = useFormWrite();
   const { currentData: saved } = useGetInteractionQuery(savedId ? { interactionId: savedId } : skipToken);
+  const { canViewAllLeads } = useProfile().permissions;
+  // An agent logs on the converted lead of a pickup without being allowed to open it.
+  const { currentData: lead } = useGetLeadQuery(isLeadOpen || canViewAllLeads ? { leadId } : skipToken, {
+    refetchOnMountOrArgChange: false,
+  });
   const summary =
     saved &&
     joinDetails(
@@ -44,13 +54,14 @@ export function LogInteractionSheet({ leadId, isLeadOpen, onLogged, onClose }: L
       : await submitFormWrite({ type: 'logInteraction', leadId, body: fields }, t('interactions.saved'));
     if (result.status !== 'rejected') {
       onClose();
-      onLogged?.(fields);
+      onLogged?.(fields, lead);
     }
   }
 
   return (
     <InteractionFormSheet
       isLeadOpen={isLeadOpen}
+      hasOtherOpenLeads={lead?.otherLeads.some(otherLead => otherLead.resolvedAt === null)}
       earlierAttempt={savedId ? { summary } : undefined}
       sendLater={sendLater}
       onSubmit={logInteraction}

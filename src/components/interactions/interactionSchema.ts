@@ -7,7 +7,6 @@ import { withMessage } from '../../utils/validation';
 
 export type InteractionFields = Omit<InteractionCreate, 'id' | 'ageMs'>;
 
-/** Returns the fields that differ from `interaction`. A field that the form omits becomes null. */
 /** Returns the editable values in one form, so that a form's fields and a stored interaction can be compared. */
 export function toComparableFields({
   type,
@@ -32,8 +31,9 @@ export function buildInteractionSchema(occurredAt?: string) {
         outcome: zOutcome.nullable(),
         note: zInteractionCreate.shape.note,
         callbackAt: z.date().nullable(),
+        coversOtherLeads: z.boolean(),
       })
-      .refine(({ type, outcome }) => type === 'note' || outcome !== null, {
+      .refine(({ type, outcome }) => type === 'note' || type === 'message' || outcome !== null, {
         path: ['outcome'],
         ...withMessage('interactions.outcomeRequired'),
       })
@@ -42,7 +42,7 @@ export function buildInteractionSchema(occurredAt?: string) {
         ...withMessage('interactions.noteRequired'),
       })
       // The form keeps the values of the fields that it hides, and the server rejects them.
-      .transform(({ type, outcome, note, callbackAt }): InteractionFields => {
+      .transform(({ type, outcome, note, callbackAt, coversOtherLeads }): InteractionFields => {
         if (type === 'note') {
           return { type, note };
         }
@@ -51,6 +51,7 @@ export function buildInteractionSchema(occurredAt?: string) {
           note,
           outcome,
           callbackAt: outcome === 'callback' ? callbackAt?.toISOString() : undefined,
+          ...(coversOtherLeads && outcome && outcome !== 'not_interested' && { coversOtherLeads }),
         };
       })
       .refine(({ callbackAt }) => !callbackAt || isAfter(callbackAt, occurredAt ?? new Date()), {

@@ -4,10 +4,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { registerToastHost } from './toastRouting';
+import { registerToastHost, type ToastAction } from './toastRouting';
 import { radii, shadows, sizes, spacing, type Tone, useTheme } from '../../theme';
 
 /** Below the header's title row, which holds Back and the screen's actions. */
@@ -18,28 +19,43 @@ interface ToastCardProps {
   tone: Tone;
   icon: IconName;
   text?: string;
+  action?: ToastAction;
 }
 
-function ToastCard({ tone, icon, text }: ToastCardProps) {
+function ToastCard({ tone, icon, text, action }: ToastCardProps) {
   const { colors, tints } = useTheme();
   const toneStyle = { borderColor: colors[tone], backgroundColor: tints[tone] };
   return (
-    <Row accessible role="alert" gap="md" style={[styles.card, toneStyle]}>
-      <Icon name={icon} color={tone} size={24} />
-      <Text variant="smallStrong" style={styles.text}>
-        {text}
-      </Text>
+    <Row gap="md" style={[styles.card, toneStyle, action && styles.cardWithAction]}>
+      <Row accessible role="alert" gap="md" style={styles.message}>
+        <Icon name={icon} color={tone} size={24} />
+        <Text variant="smallStrong" style={styles.text}>
+          {text}
+        </Text>
+      </Row>
+      {action && (
+        <Button
+          compact
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        />
+      )}
     </Row>
   );
 }
 
 // A hidden toast renders nothing, so that screen readers cannot reach it.
 const toastConfig: ToastConfig = {
-  success: ({ isVisible, text1 }) =>
-    isVisible && <ToastCard tone="success" icon="checkmark-circle" text={text1} />,
-  info: ({ isVisible, text1 }) =>
-    isVisible && <ToastCard tone="info" icon="information-circle" text={text1} />,
-  error: ({ isVisible, text1 }) => isVisible && <ToastCard tone="danger" icon="alert-circle" text={text1} />,
+  success: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard tone="success" icon="checkmark-circle" text={text1} action={props.action} />,
+  info: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard tone="info" icon="information-circle" text={text1} action={props.action} />,
+  error: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard tone="danger" icon="alert-circle" text={text1} action={props.action} />,
 };
 
 /** Displays toasts. A sheet covers the root's host, so each sheet renders its own. */
@@ -66,7 +82,7 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   card: {
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
     marginHorizontal: spacing.lg,
     padding: spacing.md,
     paddingRight: spacing.lg,
@@ -74,5 +90,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
+  cardWithAction: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  message: { flexShrink: 1, pointerEvents: 'none' },
   text: { flexShrink: 1 },
+  action: { paddingHorizontal: spacing.lg, borderRadius: radii.card },
 });

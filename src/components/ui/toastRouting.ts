@@ -4,6 +4,13 @@ import type { ToastShowParams } from 'react-native-toast-message';
 
 type ToastHandler = (params: ToastShowParams) => void;
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+const ACTION_VISIBILITY_MS = 6000;
+
 let handlerStack: ToastHandler[] = [];
 let visibleToast: { params: ToastShowParams; handler: ToastHandler } | undefined;
 
@@ -18,6 +25,13 @@ export function routeToast(params: ToastShowParams): void {
       }
     },
   });
+}
+
+/** Adds a button to the visible toast, and prolongs it. The action must be reachable elsewhere too. */
+export function addToastAction(action: ToastAction): void {
+  if (visibleToast) {
+    routeToast({ ...visibleToast.params, props: { action }, visibilityTime: ACTION_VISIBILITY_MS });
+  }
 }
 
 /** Returns a function that unregisters the host, and passes its visible toast to the next one. */

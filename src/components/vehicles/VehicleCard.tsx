@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +13,7 @@ import { Pill } from '../ui/Pill';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export function VehicleCard({ vehicle, ...summaryProps }: StageSummaryProps) {
+export function VehicleCard({ vehicle, children, ...summaryProps }: PropsWithChildren<StageSummaryProps>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { subject, coverMediaId } = vehicle;
@@ -36,6 +37,7 @@ export function VehicleCard({ vehicle, ...summaryProps }: StageSummaryProps) {
       </Row>
       <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
       <StageSummary vehicle={vehicle} {...summaryProps} />
+      {children}
     </Card>
   );
 }

@@ -67,6 +67,8 @@ export function buildReferenceEntries(reference: OfflineReference): CacheEntry[]
   return [
     buildEntry('getStageCatalog', reference.stageCatalog),
     buildEntry('listFollowUpRules', reference.followUpRules),
+    buildEntry('listRates', reference.rates ?? []),
+    buildEntry('listVehicleModels', reference.vehicleModels ?? []),
     buildEntry('listUsers', reference.users),
     buildEntry('listLeadPages', toPages(reference.leadPage), { search: '' }),
     buildEntry('listTaskPages', toPages(reference.taskPage), { view: 'mine' }),

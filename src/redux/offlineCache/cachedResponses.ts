@@ -28,10 +28,12 @@ const CACHED_SCHEMAS = {
   listNotificationPages: buildPagesSchema(schemas.zNotificationPage),
   listNotificationSettings: schemas.zListNotificationSettingsResponse,
   listQueuedVehiclePages: buildPagesSchema(schemas.zVehiclePage),
+  listRates: schemas.zListRatesResponse,
   listReminders: schemas.zListRemindersResponse,
   listTaskPages: buildPagesSchema(schemas.zTaskPage),
   listUnreadMentionPages: buildPagesSchema(schemas.zUnreadMentionPage),
   listUsers: schemas.zListUsersResponse,
+  listVehicleModels: schemas.zListVehicleModelsResponse,
   listVehiclePages: buildPagesSchema(schemas.zVehiclePage),
 };
 

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import { useSectionLink } from './useSectionLink';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useProfile } from '../../hooks/useProfile';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Home } from '../../services/generated/api';
 import { createStylesHook, radii, spacing } from '../../theme';
 import type { HomeSectionName } from '../../types/navigation';
@@ -48,6 +50,7 @@ export function HomeHeader({ home }: { home?: Home }) {
   const styles = useStyles();
   const dates = useDateFormatter();
   const profile = useProfile();
+  const navigation = useStackNavigation();
   const wallClock = dates.toWallClock(dates.now);
   return (
     <>
@@ -63,6 +66,11 @@ export function HomeHeader({ home }: { home?: Home }) {
             {profile.name}
           </Text>
         </Column>
+        <IconButton
+          icon="search-outline"
+          label={t('search.title')}
+          onPress={() => navigation.navigate('Search')}
+        />
         <NotificationBell />
       </Row>
       {home && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { CallCustomer } from './useCustomerCall';
+import type { CallCustomer } from '../../components/interactions/useCustomerCall';
 import { FollowUpLabel } from '../../components/leads/FollowUpLabel';
 import { LEAD_STATUS_TONES } from '../../components/leads/LeadStatusPill';
 import { PendingPill } from '../../components/sendQueue/PendingPill';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeHeader } from './HomeHeader';
 import { SectionPreview } from './SectionPreview';
-import { useCustomerCall } from './useCustomerCall';
+import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FollowUpRow, MentionRow } from './HomeRows';
 import { PickupCard } from './PickupCard';
-import { useCustomerCall } from './useCustomerCall';
+import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ui/Card';

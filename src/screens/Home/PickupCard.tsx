@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { CallCustomer } from './useCustomerCall';
 import { PlateRow } from '../../components/SubjectCard';
+import type { CallCustomer } from '../../components/interactions/useCustomerCall';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
 import { ReportedCollectionNotice } from '../../components/pickups/ReportedCollectionNotice';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { FollowUpRow, MentionRow, TeamTaskRow, TaskRow } from './HomeRows';
 import { PickupCard, PickupRow } from './PickupCard';
-import type { CallCustomer } from './useCustomerCall';
 import { useSectionLink } from './useSectionLink';
+import type { CallCustomer } from '../../components/interactions/useCustomerCall';
 import { ListCard } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';

@@ -44,8 +44,8 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           </Row>
         ) : (
           <Text variant="bodyStrong" numberOfLines={2}>
-            {kind === 'leads_transferred'
-              ? t('notifications.bodies.leads_transferred', { subject })
+            {kind.startsWith('leads_')
+              ? t(`notifications.bodies.${kind}`, { subject, detail })
               : formatNotificationSubject(notification, t)}
           </Text>
         )}

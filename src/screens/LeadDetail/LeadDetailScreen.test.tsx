@@ -75,6 +75,7 @@ test('explains that no app can open WhatsApp', async () => {
   platform.externalApps.openWhatsApp.mockRejectedValue(new Error('no activity found'));
 
   await pressButton('WhatsApp');
+  await pressButton('Open WhatsApp');
 
   expect(await screen.findByText('This phone has no app that can open this.')).toBeOnTheScreen();
 });

@@ -6,6 +6,9 @@ import { ErasedLeadView } from './ErasedLeadView';
 import { LeadSheets } from './LeadSheets';
 import { LeadSummaryCard } from './LeadSummaryCard';
 import { LeadTimeline } from './LeadTimeline';
+import { OtherVehicles } from './OtherVehicles';
+import { QuoteActions } from './QuoteActions';
+import { buildLeadMessageOffer } from './leadMessages';
 import type { LeadSheetName } from './types';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
@@ -13,7 +16,6 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { LeadCard } from '../../components/leads/LeadCard';
 import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { UnsentNotice } from '../../components/sendQueue/UnsentNotice';
@@ -21,6 +23,7 @@ import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useLeadDetail } from '../../hooks/useUnsentDetails';
@@ -32,6 +35,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
   const navigation = useStackNavigation();
   const [openSheet, setOpenSheet] = useState<LeadSheetName | null>(null);
   const { interactionSheet, openInteractionSheet } = useInteractionSheet();
+  const { openDialer } = useExternalApps();
   const { vehicleId } = lead;
   const pendingStatus = usePendingItems(['changeLeadStatus'], lead.id).at(-1)?.write.body.status;
   const logInteraction = () =>
@@ -39,7 +43,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
 
   const headerActions = (
     <>
-      {lead.canEdit && (
+      {(lead.canEdit || Boolean(lead.fillableFields?.length)) && (
         <IconButton
           icon="create-outline"
           label={t('leads.form.editTitle')}
@@ -57,6 +61,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
     <CustomerHeader
       name={lead.customerName}
       contact={lead}
+      messageOffer={buildLeadMessageOffer(lead)}
       statusPill={
         pendingStatus ? (
           <PendingPill label={t(`leads.statuses.${pendingStatus}`)} />
@@ -111,14 +116,12 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
             link={{ label: t('leads.detail.reopen'), onPress: () => setOpenSheet('status') }}
           />
         )}
-        <LeadSummaryCard lead={lead} />
+        <LeadSummaryCard lead={lead} onCall={phone => openDialer(phone, logInteraction)} />
+        <QuoteActions lead={lead} onQuote={() => setOpenSheet('quote')} />
         {lead.cancelledVehicles.length > 0 && <CancelledOrders vehicles={lead.cancelledVehicles} />}
         <SectionTitle title={t('leads.detail.timeline')} />
         <LeadTimeline lead={lead} />
-        {lead.otherLeads.length > 0 && <SectionTitle title={t('leads.detail.otherLeads')} />}
-        {lead.otherLeads.map(otherLead => (
-          <LeadCard key={otherLead.id} lead={otherLead} />
-        ))}
+        <OtherVehicles lead={lead} />
       </ScrollBody>
       <LeadSheets
         lead={{ ...lead, status: pendingStatus ?? lead.status }}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConvertSheet } from './ConvertSheet';
 import { DeleteLeadSheet } from './DeleteLeadSheet';
 import { EraseCustomerSheet } from './EraseCustomerSheet';
+import { copyCustomer } from './OtherVehicles';
+import { QuoteSheet } from './QuoteSheet';
 import { StatusSheet } from './StatusSheet';
 import type { LeadSheetName } from './types';
 import { UserPickerSheet } from '../../components/UserPickerSheet';
@@ -51,6 +53,11 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
                   subject: zLeadSubject.parse(lead),
                 }),
             },
+            {
+              icon: 'car-outline',
+              title: t('leads.detail.addVehicle'),
+              onPress: () => navigation.push('NewLead', { customer: copyCustomer(lead) }),
+            },
             lead.canChangeOwner && {
               icon: 'person-outline',
               title: t('leads.owner.title'),
@@ -72,6 +79,8 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
           onClose={closeSheet}
         />
       );
+    case 'quote':
+      return <QuoteSheet lead={lead} onClose={closeSheet} />;
     case 'status':
       return <StatusSheet lead={lead} onSelectLost={() => setOpenSheet('lost')} onClose={closeSheet} />;
     case 'lost':

@@ -1,6 +1,7 @@
 import { compareDesc } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { OrderTimelineEvent } from './OrderTimelineEvent';
 import { TimelineEvent } from '../../components/TimelineEvent';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { useTimelineInteractions } from '../../components/interactions/useTimelineInteractions';
@@ -60,20 +61,32 @@ export function LeadTimeline({ lead }: { lead: LeadDetail }) {
       isPending: true,
     }),
   );
-  const events = [...pendingChanges, ...lead.ownerChanges, ...lead.statusChanges, ...interactions].sort(
-    (first, second) => compareDesc(first.occurredAt, second.occurredAt),
-  );
+  const events = [
+    ...pendingChanges,
+    ...(lead.orderEvents ?? []),
+    ...lead.ownerChanges,
+    ...lead.statusChanges,
+    ...interactions,
+  ].sort((first, second) => compareDesc(first.occurredAt, second.occurredAt));
   return (
     <Card>
       <Column>
-        {events.map(event => {
+        {events.map((event, index) => {
+          if ('kind' in event) {
+            return <OrderTimelineEvent key={index} event={event} />;
+          }
           if ('owner' in event) {
             return <OwnerChangeEvent key={event.id} change={event} />;
           }
           return 'status' in event ? (
             <StatusChangeEvent key={event.id} change={event} />
           ) : (
-            <InteractionEvent key={event.id} interaction={event} isLast={false} />
+            <InteractionEvent
+              key={event.id}
+              interaction={event}
+              isShared={event.leadId !== lead.id}
+              isLast={false}
+            />
           );
         })}
         <TimelineEvent

@@ -1,6 +1,6 @@
 import type { LeadDetail } from '../../services/generated/api';
 
-export type LeadSheetName = 'menu' | 'status' | 'lost' | 'owner' | 'convert' | 'delete' | 'erase';
+export type LeadSheetName = 'menu' | 'quote' | 'status' | 'lost' | 'owner' | 'convert' | 'delete' | 'erase';
 
 export interface LeadSheetProps {
   lead: LeadDetail;

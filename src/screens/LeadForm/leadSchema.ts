@@ -11,8 +11,12 @@ import { formatAmount, moneySchema } from '../../utils/money';
 import { phoneSchema } from '../../utils/validation';
 
 export const leadSchema = identitySchema.extend({
-  ...zLeadCreate.pick({ source: true, address: true, notes: true }).shape,
+  ...zLeadCreate.pick({ source: true, category: true, address: true, notes: true }).shape,
   phone: phoneSchema.pipe(zLeadCreate.shape.phone),
+  secondPhone: z
+    .string()
+    .transform(text => text.trim() || null)
+    .pipe(phoneSchema.pipe(zLeadCreate.shape.phone).nullable()),
   quotedPricePaise: moneySchema,
 });
 
@@ -22,7 +26,9 @@ export type LeadFields = z.output<typeof leadSchema>;
 export const EMPTY_LEAD_VALUES: LeadFormValues = {
   phone: '',
   customerName: '',
+  secondPhone: '',
   source: 'call',
+  category: null,
   registrationNumber: '',
   make: '',
   model: '',
@@ -39,10 +45,12 @@ export function toLeadFields(lead: LeadDetail): LeadFields {
   return {
     ...toIdentityFields(lead),
     phone: formattedPhone,
+    secondPhone: lead.formattedSecondPhone ?? null,
     source,
+    category: lead.category ?? null,
     quotedPricePaise,
     address,
-    notes: notes,
+    notes,
   };
 }
 
@@ -50,6 +58,7 @@ export function buildLeadFormValues(lead: LeadDetail): LeadFormValues {
   return {
     ...toLeadFields(lead),
     ...buildIdentityFormValues(lead),
+    secondPhone: lead.formattedSecondPhone ?? '',
     quotedPricePaise: formatAmount(lead.quotedPricePaise),
   };
 }

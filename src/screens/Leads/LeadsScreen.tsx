@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LeadFilterSheet } from './LeadFilterSheet';
 import { SearchInput } from '../../components/form/SearchInput';
+import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { LeadCard } from '../../components/leads/LeadCard';
+import { LeadFilterSheet } from '../../components/leads/LeadFilterSheet';
 import { SentDuplicateNotice } from '../../components/leads/SentDuplicateNotice';
+import { useStatusOptions } from '../../components/leads/useStatusOptions';
 import { FilterBar } from '../../components/ui/FilterBar';
 import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
 import { IconButton } from '../../components/ui/IconButton';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { usePendingItems } from '../../hooks/usePendingItems';
+import { useProfile } from '../../hooks/useProfile';
 import { useLeadList } from '../../hooks/useSavedLists';
 import { useSearch } from '../../hooks/useSearch';
 import { useUnsentLeads } from '../../hooks/useUnsentDetails';
 import { filterLeads } from '../../redux/offlineCache/listFilters';
-import { zLeadStatus } from '../../services/generated/zod.gen';
 import { spacing } from '../../theme';
 import type { TabScreenProps } from '../../types/navigation';
 import { phoneSchema } from '../../utils/validation';
@@ -25,21 +27,19 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
   const { t } = useTranslation();
   const { searchText, setSearchText, searchTerm } = useSearch();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const { canManageSales } = useProfile().permissions;
+  const { callCustomer, interactionSheet } = useCustomerCall();
+  const statusOptions = useStatusOptions();
   const filters = route.params ?? {};
   const leadsQuery = useLeadList({ ...filters, search: searchTerm });
   const pendingLeads = usePendingItems(['createLead']);
 
-  const filterCount = Object.values(filters).filter(Boolean).length;
+  const filterCount = Object.values({ ...filters, sort: undefined }).filter(Boolean).length;
   const isFiltered = filterCount > 0 || searchTerm !== '';
   const matchingLeads = filterLeads(useUnsentLeads(), { ...filters, search: searchTerm });
   const listedPendingLeads = pendingLeads.filter(item => matchingLeads.some(lead => lead.id === item.id));
   const isListEmpty = listedPendingLeads.length === 0 && leadsQuery.currentData?.pages[0]?.items.length === 0;
   const hasAddActionInEmptyState = isListEmpty && filterCount === 0;
-  const statusOptions = [
-    { value: undefined, label: t('common.all') },
-    { value: 'open' as const, label: t('leads.filters.open') },
-    ...zLeadStatus.options.map(value => ({ value, label: t(`leads.statuses.${value}`) })),
-  ];
 
   const resetFilters = () => navigation.replaceParams({});
 
@@ -79,12 +79,27 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
     <Screen
       title={t('common.tabs.Leads')}
       headerActions={
-        <IconButton
-          icon="options-outline"
-          label={t('leads.filters.title')}
-          badgeCount={filterCount}
-          onPress={() => setIsFilterSheetOpen(true)}
-        />
+        <>
+          {canManageSales && !isListEmpty && (
+            <IconButton
+              icon="checkbox-outline"
+              label={t('bulk.title')}
+              onPress={() =>
+                navigation.navigate('SelectLeads', {
+                  ...filters,
+                  status: filters.status ?? 'open',
+                  search: searchTerm,
+                })
+              }
+            />
+          )}
+          <IconButton
+            icon="options-outline"
+            label={t('leads.filters.title')}
+            badgeCount={filterCount}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        </>
       }
       headerContent={
         <SearchInput
@@ -105,7 +120,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
       <SentDuplicateNotice style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }} />
       <PagedList
         query={leadsQuery}
-        renderItem={lead => <LeadCard lead={lead} />}
+        renderItem={lead => <LeadCard lead={lead} onCall={callCustomer} />}
         pendingItems={listedPendingLeads}
         emptyState={getEmptyState()}
         errorTitle={t('leads.list.errorTitle')}
@@ -114,12 +129,12 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>) {
       {isFilterSheetOpen && (
         <LeadFilterSheet
           filters={filters}
-          statusOptions={statusOptions}
           onChange={navigation.setParams}
           onReset={resetFilters}
           onClose={() => setIsFilterSheetOpen(false)}
         />
       )}
+      {interactionSheet}
     </Screen>
   );
 }

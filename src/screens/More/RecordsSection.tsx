@@ -9,7 +9,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 export function RecordsSection() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { canImportLeads, canExportRecords } = useProfile().permissions;
+  const { canImportLeads, canManageSales, canExportRecords } = useProfile().permissions;
   if (!canImportLeads && !canExportRecords) {
     return null;
   }
@@ -17,6 +17,14 @@ export function RecordsSection() {
     <>
       <SectionTitle title={t('records.title')} />
       <ListCard>
+        {canManageSales && (
+          <MenuRow
+            icon="pricetags-outline"
+            title={t('pricing.rates.title')}
+            subtitle={t('pricing.rates.menuSubtitle')}
+            onPress={() => navigation.navigate('Rates')}
+          />
+        )}
         {canImportLeads && (
           <MenuRow
             icon="document-attach-outline"

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserPickerSheet } from '../../components/UserPickerSheet';
-import { Field } from '../../components/form/Field';
-import { ChipGroup } from '../../components/ui/ChipGroup';
 import { useProfile } from '../../hooks/useProfile';
 import { useListUsersQuery } from '../../services/usersApi';
+import { UserPickerSheet } from '../UserPickerSheet';
+import { Field } from '../form/Field';
+import { ChipGroup } from '../ui/ChipGroup';
 
 const COLLEAGUE_OPTION = 'colleague';
 

@@ -1,7 +1,4 @@
-import {
-  type InteractionTarget,
-  useInteractionSheet,
-} from '../../components/interactions/useInteractionSheet';
+import { type InteractionTarget, useInteractionSheet } from './useInteractionSheet';
 import { useExternalApps } from '../../hooks/useExternalApps';
 
 export type CallCustomer = (phone: string, target: InteractionTarget) => void;
