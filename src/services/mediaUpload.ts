@@ -4,12 +4,17 @@ import type { MediaCategory, MediaForm, MediaKind } from './generated/api';
 import { zMediaDetail } from './generated/zod.gen';
 import { uploadForm } from './uploadForm';
 
+export const VEHICLE_SIDES = ['front', 'rear', 'left', 'right'] as const;
+export type VehicleSide = (typeof VEHICLE_SIDES)[number];
+
 /** A photo or video in the `FileStore`. Its `id` becomes the media id on the server. */
 export interface Attachment {
   id: string;
   category: MediaCategory;
   kind: MediaKind;
   fileName: string;
+  /** Its slot on the collection checklist, or null beyond the slots. The server does not receive it. */
+  side?: VehicleSide | null;
   /** Detects a file that is picked twice. Format 1 did not store it. */
   contentHash?: string;
 }

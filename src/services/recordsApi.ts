@@ -26,10 +26,15 @@ export const recordsApi = generatedApi.enhanceEndpoints({
       }),
       responseSchema: zExportedFile,
     },
+    exportReceipt: { responseSchema: zExportedFile },
     eraseCustomer: { invalidatesTags: ERASURE_TAGS },
     listRecentErasures: { responseSchema: zListRecentErasuresResponse },
   },
 });
 
-export const { useEraseCustomerMutation, useExportAuditFileMutation, useExportVehicleRegisterMutation } =
-  recordsApi;
+export const {
+  useEraseCustomerMutation,
+  useExportAuditFileMutation,
+  useExportReceiptMutation,
+  useExportVehicleRegisterMutation,
+} = recordsApi;

@@ -32,6 +32,8 @@ export const vehiclesApi = generatedApi
       holdVehicle: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       releaseHold: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       recordDepositCertificate: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      arrangeDropOff: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
+      setYardPosition: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       cancelOrder: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleAndLeadTags },
       correctIdentity: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleAndLeadTags },
       strikeEvidence: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
@@ -53,6 +55,7 @@ export const vehiclesApi = generatedApi
   });
 
 export const {
+  useArrangeDropOffMutation,
   useCancelOrderMutation,
   useCorrectIdentityMutation,
   useCountVehiclesQuery,

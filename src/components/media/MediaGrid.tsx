@@ -19,6 +19,8 @@ const REMOVE_HIT_SLOP = (sizes.touchTarget - REMOVE_BUTTON_SIZE) / 2;
 interface MediaGridProps<Item> {
   items: Item[];
   columnCount: number;
+  /** Replaces the category in each thumbnail's accessible name. */
+  groupName?: string;
   /** A tile after the last thumbnail. */
   lastTile?: ReactNode;
   onRemove?(item: Item): void;
@@ -28,6 +30,7 @@ interface MediaGridProps<Item> {
 export function MediaGrid<Item extends MediaItem>({
   items,
   columnCount,
+  groupName,
   lastTile,
   onRemove,
 }: MediaGridProps<Item>) {
@@ -52,7 +55,7 @@ export function MediaGrid<Item extends MediaItem>({
         const label = t('media.itemLabel', {
           kind: t(`media.kinds.${item.kind}`),
           number: index + 1,
-          category: t(`media.categories.${item.category}`),
+          category: groupName ?? t(`media.categories.${item.category}`),
         });
         return (
           <View key={item.id} style={cellStyle}>

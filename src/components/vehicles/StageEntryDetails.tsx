@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { LabelledValue } from './LabelledValue';
-import type { StageEvidence } from '../../services/generated/api';
+import { SignatureView } from './SignatureView';
+import { formatMissingParts } from './handoverTerms';
+import type { Handover, HandoverDetail, StageEvidence } from '../../services/generated/api';
 import { zChecklistAnswer, zStageField } from '../../services/generated/zod.gen';
-import { formatNumber } from '../../utils/formatting';
+import { formatNumber, joinDetails } from '../../utils/formatting';
 import { MediaGrid } from '../media/MediaGrid';
 import type { MediaItem } from '../media/types';
 import { Text } from '../ui/Text';
@@ -11,11 +13,16 @@ import { Text } from '../ui/Text';
 export const EVIDENCE_COLUMN_COUNT = 5;
 
 interface StageEntryDetailsProps {
-  entry: Pick<StageEvidence, 'values' | 'checklist' | 'note'> & { media: MediaItem[] };
+  entry: Pick<StageEvidence, 'values' | 'checklist' | 'note'> & {
+    media: MediaItem[];
+    handover?: (Handover & Partial<HandoverDetail>) | null;
+  };
 }
 
-/** Renders the values, checklist answers, note and media recorded for a stage. */
-export function StageEntryDetails({ entry: { values, checklist, note, media } }: StageEntryDetailsProps) {
+/** Renders the values, checklist answers, handover, note and media recorded for a stage. */
+export function StageEntryDetails({
+  entry: { values, checklist, handover, note, media },
+}: StageEntryDetailsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -38,6 +45,19 @@ export function StageEntryDetails({ entry: { values, checklist, note, media } }:
             .join(', ')}
         />
       ))}
+      {handover && (
+        <>
+          <LabelledValue label={t('stages.handover.missingParts')} value={formatMissingParts(handover, t)} />
+          <LabelledValue
+            label={t('stages.handover.handedOverBy')}
+            value={joinDetails(
+              handover.handedOverBy,
+              (handover.isSigned || handover.signature) && t('stages.handover.signed'),
+            )}
+          />
+          {handover.signature ? <SignatureView signature={handover.signature} /> : null}
+        </>
+      )}
       {note ? <Text variant="small">{note}</Text> : null}
       {media.length > 0 && <MediaGrid items={media} columnCount={EVIDENCE_COLUMN_COUNT} />}
     </>

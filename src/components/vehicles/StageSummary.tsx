@@ -24,7 +24,11 @@ function StageTitle({ vehicle, showsNextAction }: StageSummaryProps) {
   const { t } = useTranslation();
   const nextStage = getNextStage(vehicle.stage);
   if (vehicle.stage === 'pickup_scheduled' && !vehicle.pickupTime && !vehicle.cancelledAt) {
-    return <IconLabel icon="warning-outline" label={t('pickups.notBooked')} color="warning" />;
+    return vehicle.isDropOff ? (
+      <IconLabel icon="walk-outline" label={t('pickups.dropOff.title')} color="info" />
+    ) : (
+      <IconLabel icon="warning-outline" label={t('pickups.notBooked')} color="warning" />
+    );
   }
   return (
     <Text variant="smallStrong" color={vehicle.cancelledAt ? 'neutral' : 'text'}>

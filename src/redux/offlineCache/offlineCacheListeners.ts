@@ -20,6 +20,7 @@ const isVehicleResponse = isAnyOf(
   endpoints.advanceStage.matchFulfilled,
   endpoints.correctStage.matchFulfilled,
   endpoints.addEvidence.matchFulfilled,
+  endpoints.setYardPosition.matchFulfilled,
 );
 const isPickupResponse = isAnyOf(endpoints.startPickup.matchFulfilled, endpoints.failPickup.matchFulfilled);
 

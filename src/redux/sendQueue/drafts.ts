@@ -3,6 +3,7 @@ import type { WriteSubject } from './writeDefinitions';
 import { getWriteStage } from './writeProperties';
 import type {
   ChecklistAnswer,
+  Handover,
   MediaCategory,
   MediaDetail,
   MediaLimits,
@@ -26,6 +27,8 @@ export interface StageDraft {
   checklist: Record<string, ChecklistAnswer>;
   /** The checklist items that the user has tapped, which are sent like `typedFields`. */
   tappedItems?: string[];
+  /** Only a collection has one. */
+  handover?: Handover;
   /** The note of an advance, or the reason of a correction. */
   note: string;
 }
@@ -89,7 +92,13 @@ export function toMoveDraft({ write, subject, submittedAtMs }: QueueItem<'advanc
     stage: getWriteStage(write),
     mode: 'advance',
     subject,
-    values: { media, fields: toDraftFields(body), checklist: body.checklist ?? {}, note: body.note ?? '' },
+    values: {
+      media,
+      fields: toDraftFields(body),
+      checklist: body.checklist ?? {},
+      handover: body.handover ?? undefined,
+      note: body.note ?? '',
+    },
     initialValues: EMPTY_STAGE_DRAFT,
     savedAtMs: submittedAtMs,
   };

@@ -23,9 +23,16 @@ interface WritePayloads {
   logInteraction: { leadId: string; body: Body<api.InteractionCreate> };
   startPickup: { pickupId: string; vehicleId: string; body: Body<api.PickupStart> };
   failPickup: { pickupId: string; vehicleId: string; body: Body<api.PickupFailure> };
-  advanceStage: { vehicleId: string; attachments: Attachment[]; body: Body<api.StageMove> };
+  advanceStage: {
+    vehicleId: string;
+    attachments: Attachment[];
+    /** Photos of an earlier stage that are also this stage's evidence. */
+    reusedMediaIds?: string[];
+    body: Body<api.StageMove>;
+  };
   correctStage: { vehicleId: string; attachments: Attachment[]; body: Body<api.StageCorrection> };
   addEvidence: { vehicleId: string; attachments: Attachment[]; body: Body<api.EvidenceAdditionCreate> };
+  setYardPosition: { vehicleId: string; body: Body<api.YardPositionUpdate> };
   createTask: { body: Body<api.TaskCreate> };
   startTask: { taskId: string; body?: Body<api.TaskTransition> };
   completeTask: { taskId: string; body?: Body<api.TaskTransition> };
@@ -62,7 +69,7 @@ interface WriteDefinition {
 
 const { createLead, changeLeadStatus, logInteraction } = leadsApi.endpoints;
 const { startPickup, failPickup } = pickupsApi.endpoints;
-const { advanceStage, correctStage, addEvidence } = vehiclesApi.endpoints;
+const { advanceStage, correctStage, addEvidence, setYardPosition } = vehiclesApi.endpoints;
 const { createTask, startTask, completeTask, addComment } = tasksApi.endpoints;
 
 function listIds(attachments: Attachment[]): string[] {
@@ -102,14 +109,14 @@ const WRITE_DEFINITIONS: { [Type in WriteType]: (write: QueueableWrite<Type>) =>
     displayTags: [],
     createMutation: metadata => failPickup.initiate({ pickupId, pickupFailure: { ...body, ...metadata } }),
   }),
-  advanceStage: ({ vehicleId, attachments, body }) => ({
+  advanceStage: ({ vehicleId, attachments, reusedMediaIds = [], body }) => ({
     target: { id: vehicleId },
-    freeText: [body.note],
+    freeText: [body.handover?.handedOverBy, body.handover?.priceReduction?.reason, body.note],
     displayTags: [],
     createMutation: metadata =>
       advanceStage.initiate({
         vehicleId,
-        stageMove: { ...body, ...metadata, mediaIds: listIds(attachments) },
+        stageMove: { ...body, ...metadata, mediaIds: [...reusedMediaIds, ...listIds(attachments)] },
       }),
   }),
   correctStage: ({ vehicleId, attachments, body }) => ({
@@ -131,6 +138,13 @@ const WRITE_DEFINITIONS: { [Type in WriteType]: (write: QueueableWrite<Type>) =>
         vehicleId,
         evidenceAdditionCreate: { ...body, ...metadata, mediaIds: listIds(attachments) },
       }),
+  }),
+  setYardPosition: ({ vehicleId, body }) => ({
+    target: { id: vehicleId },
+    freeText: [body.yardPosition],
+    displayTags: [],
+    createMutation: metadata =>
+      setYardPosition.initiate({ vehicleId, yardPositionUpdate: { ...body, ...metadata } }),
   }),
   createTask: ({ body }) => ({
     target: { name: body.title, registrationNumber: null },

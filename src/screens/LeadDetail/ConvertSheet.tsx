@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeadSheetProps } from './types';
 import { conversionSchema, useConversion } from './useConversion';
 import { FormSheet } from '../../components/form/FormSheet';
+import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
@@ -17,10 +18,11 @@ import type { VehicleDetail } from '../../services/generated/api';
 import { joinDetails } from '../../utils/formatting';
 import { formatAmount, formatMoney } from '../../utils/money';
 
-function describeOrder({ subject, agreedPricePaise }: VehicleDetail, t: TFunction): string {
+function describeOrder({ subject, agreedPricePaise, isDropOff }: VehicleDetail, t: TFunction): string {
   return joinDetails(
     subject.registrationNumber,
     agreedPricePaise === null ? t('payments.noPrice') : formatMoney(agreedPricePaise),
+    isDropOff && t('pickups.dropOff.title'),
   );
 }
 
@@ -34,16 +36,21 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
     registrationNumber: lead.registrationNumber ?? '',
     isUnregistered: lead.isUnregistered,
     agreedPricePaise: formatAmount(lead.quotedPricePaise),
+    isDropOff: false,
   });
+  const confirmLabel = t(form.watch('isDropOff') ? 'pickups.dropOff.convert' : 'leads.convert.confirm');
 
   const submitForm = form.handleSubmit(async conversion => {
     const result = await saveConversion(conversion);
     if (result.status === 'sent') {
       onClose();
       // The vehicle may have inherited a hold, or a colleague may have booked its pickup in the meantime.
-      navigation.navigate(result.data.canBookPickup ? 'BookPickup' : 'VehicleDetail', {
-        vehicleId: result.data.id,
-      });
+      navigation.navigate(
+        result.data.canBookPickup && !conversion.isDropOff ? 'BookPickup' : 'VehicleDetail',
+        {
+          vehicleId: result.data.id,
+        },
+      );
     } else {
       if (result.error.registrationNumber) {
         form.setValue('registrationNumber', result.error.registrationNumber);
@@ -56,7 +63,7 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
   return (
     <FormSheet
       title={t('leads.convert.title')}
-      submitLabel={t(savedVehicle ? 'common.saveChanges' : 'leads.convert.confirm')}
+      submitLabel={savedVehicle ? t('common.saveChanges') : confirmLabel}
       formState={form.formState}
       earlierAttempt={savedVehicle && { summary: describeOrder(savedVehicle, t) }}
       onSubmit={submitForm}
@@ -85,6 +92,12 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus
+      />
+      <SwitchField
+        control={form.control}
+        name="isDropOff"
+        label={t('pickups.dropOff.title')}
+        hint={t('pickups.dropOff.hint')}
       />
     </FormSheet>
   );

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import {
@@ -12,12 +13,16 @@ import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import type { LeadDetail, VehicleDetail } from '../../services/generated/api';
 import { useConvertLeadMutation, useUpdateLeadMutation } from '../../services/leadsApi';
 import { useSetAgreedPriceMutation } from '../../services/paymentsApi';
-import { useGetVehicleQuery } from '../../services/vehiclesApi';
+import { useArrangeDropOffMutation, useGetVehicleQuery } from '../../services/vehiclesApi';
 import { moneySchema } from '../../utils/money';
 
 export const conversionSchema = identitySchema
   .pick({ isUnregistered: true, confirmsClosedOrder: true })
-  .extend({ registrationNumber: requiredRegistrationSchema, agreedPricePaise: moneySchema });
+  .extend({
+    registrationNumber: requiredRegistrationSchema,
+    agreedPricePaise: moneySchema,
+    isDropOff: z.boolean(),
+  });
 
 type ConversionFields = z.output<typeof conversionSchema>;
 
@@ -27,9 +32,11 @@ export function useConversion(lead: LeadDetail) {
   const [convertLead] = useConvertLeadMutation();
   const [updateLead] = useUpdateLeadMutation();
   const [setAgreedPrice] = useSetAgreedPriceMutation();
+  const [arrangeDropOff] = useArrangeDropOffMutation();
   const trackChanges = useChangeTracker<ConversionFields>({
     ...toIdentityFields(lead),
     agreedPricePaise: lead.quotedPricePaise,
+    isDropOff: false,
   });
   const { savedId, attemptWrite } = useWriteAttempts();
   const { id: leadId, vehicleId } = lead;
@@ -37,7 +44,7 @@ export function useConversion(lead: LeadDetail) {
 
   async function changeOrder(
     vehicle: VehicleDetail,
-    { agreedPricePaise, ...leadChanges }: Partial<ConversionFields>,
+    { agreedPricePaise, isDropOff, ...leadChanges }: Partial<ConversionFields>,
   ): Promise<MutationResult<VehicleDetail>> {
     let result: MutationResult = { status: 'sent', data: vehicle };
     if (leadChanges.registrationNumber !== undefined || leadChanges.isUnregistered !== undefined) {
@@ -50,6 +57,12 @@ export function useConversion(lead: LeadDetail) {
     ) {
       result = await attemptWrite(id =>
         awaitMutation(setAgreedPrice({ vehicleId: vehicle.id, priceUpdate: { id, agreedPricePaise } })),
+      );
+    }
+    if (result.status === 'sent' && isDropOff && !vehicle.isDropOff) {
+      // The price change may have used this form's write id. A repeated drop-off changes nothing.
+      result = await awaitMutation(
+        arrangeDropOff({ vehicleId: vehicle.id, dropOffCreate: { id: generateUuid() } }),
       );
     }
     return result.status === 'sent' ? { status: 'sent', data: vehicle } : result;

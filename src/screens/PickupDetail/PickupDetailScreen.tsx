@@ -12,10 +12,13 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { InstructionsNotice } from '../../components/pickups/InstructionsNotice';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupList } from '../../components/pickups/PickupList';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
+import { ReceiptCard } from '../../components/pickups/ReceiptCard';
 import { ReportedCollectionNotice } from '../../components/pickups/ReportedCollectionNotice';
+import { SecondPhoneRow } from '../../components/pickups/SecondPhoneRow';
 import { Button } from '../../components/ui/Button';
 import { Card, ListCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
@@ -39,7 +42,11 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
   const interactions = useTimelineInteractions(pickup.leadId, pickup.interactions);
   const pendingStatus = usePendingPickupStatus(pickup);
   const canPerform = pickup.canPerform && (!pendingStatus || pendingStatus === 'en_route');
-  const { currentData: vehicle } = useGetVehicleQuery({ vehicleId }, { skip: pickup.status !== 'failed' });
+  const isCollected = (pendingStatus ?? pickup.status) === 'collected';
+  const { currentData: vehicle } = useGetVehicleQuery(
+    { vehicleId },
+    { skip: pickup.status !== 'failed' && !isCollected },
+  );
   const logInteraction = () => openInteractionSheet({ leadId: pickup.leadId, isLeadOpen: false });
 
   const headerContent = (
@@ -99,9 +106,18 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
             message={pickup.isAgentUnavailable ? t('pickups.agentUnavailable') : pickup.failureReason}
           />
         )}
+        {isCollected && vehicle && <ReceiptCard vehicle={vehicle} />}
         <ScheduleCard pickup={pickup} />
+        {!isCollected && <InstructionsNotice pickup={pickup} />}
         <AddressCard pickup={pickup} />
         <ListCard>
+          {pickup.secondPhone ? (
+            <SecondPhoneRow
+              phone={pickup.secondPhone}
+              formattedPhone={pickup.formattedSecondPhone}
+              onReturnFromCall={pickup.canLogInteraction ? logInteraction : undefined}
+            />
+          ) : null}
           {pickup.canReschedule && (
             <MenuRow
               icon="calendar-outline"

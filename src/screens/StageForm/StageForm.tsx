@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistCard } from './ChecklistCard';
+import { CollectionCards } from './CollectionCards';
 import { DraftStatus } from './DraftStatus';
 import { LocationCard } from './LocationCard';
 import { MediaCard } from './MediaCard';
@@ -48,9 +49,13 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
   const isCorrection = mode === 'correction';
   const newAgent =
     vehicle.stage === 'pickup_scheduled' && vehicle.pickups.find(({ id }) => id === vehicle.pickupId)?.agent;
+  const isCollection = definition.stage === 'collected' && !isCorrection;
+  const mediaProps = { form, vehicle, limits: mediaLimits, isSubmitting, onImport: trackImport };
   const earlierAttempt = savedRecord && {
     summary: describeStageEntry(savedRecord, t),
-    hint: isCorrection ? undefined : t('vehicles.correction.earlierAttemptHint'),
+    hint: isCorrection
+      ? undefined
+      : t(isCollection ? 'stages.handover.earlierAttemptHint' : 'vehicles.correction.earlierAttemptHint'),
   };
 
   function getMainAction() {
@@ -114,7 +119,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
             label={t(`stages.fields.${field}`)}
             placeholder={required ? undefined : t('common.optional')}
             inputMode={field === 'weightKg' ? 'decimal' : 'text'}
-            autoCapitalize="characters"
+            autoCapitalize={field === 'yardPosition' ? 'words' : 'characters'}
             autoCorrect={false}
             onChange={() => draftForm.markFieldTyped(field)}
             returnKeyType={nextField ? 'next' : 'done'}
@@ -129,17 +134,13 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
           onToggle={draftForm.markItemTapped}
         />
       )}
-      {definition.media.map(requirement => (
-        <MediaCard
-          key={requirement.category}
-          form={form}
-          vehicle={vehicle}
-          requirement={requirement}
-          limits={mediaLimits}
-          isSubmitting={isSubmitting}
-          onImport={trackImport}
-        />
-      ))}
+      {isCollection ? (
+        <CollectionCards {...mediaProps} requirements={definition.media} />
+      ) : (
+        definition.media.map(requirement => (
+          <MediaCard key={requirement.category} {...mediaProps} requirement={requirement} />
+        ))
+      )}
       {needsLocation && (
         <LocationCard isPermissionDenied={isLocationDenied} onOpenSettings={openAppSettings} />
       )}

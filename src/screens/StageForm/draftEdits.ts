@@ -73,6 +73,7 @@ export function rebaseDraft(
       ...edits,
       removedMediaIds: [...edits.removedMediaIds, ...removedMediaIds],
     }),
+    handover: currentValues.handover && { ...currentValues.handover, ...values.handover },
     note,
     typedFields,
     tappedItems,

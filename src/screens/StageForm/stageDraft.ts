@@ -1,23 +1,21 @@
 import type { Control } from 'react-hook-form';
 
 import type { DraftMedia, StageDraft } from '../../redux/sendQueue/drafts';
-import type {
-  StageDefinition,
-  StageEvidence,
-  StageValues,
-  VehicleDetail,
-} from '../../services/generated/api';
+import type { StageDefinition, StageEvidence, VehicleDetail } from '../../services/generated/api';
 
 export type StageDraftControl = Control<StageDraft, unknown, StageDraft>;
 
-/** Returns a draft with only `prefilledValues`, or one that starts from the `evidence` being corrected. */
+// This value is not translated, because the audit file prints it and is in English.
+const NEVER_REGISTERED_REFERENCE = 'Never registered';
+
 export function createStageDraft(
   definition: StageDefinition,
-  prefilledValues: StageValues,
-  evidence?: Pick<StageEvidence, 'values' | 'media' | 'checklist'>,
+  {
+    values = {},
+    media: existingMedia = [],
+    checklist = [],
+  }: Partial<Pick<StageEvidence, 'values' | 'media' | 'checklist'>> = {},
 ): StageDraft {
-  const values = evidence?.values ?? prefilledValues;
-  const existingMedia = evidence?.media ?? [];
   return {
     media: Object.fromEntries(
       definition.media.map(({ category }) => [
@@ -26,9 +24,22 @@ export function createStageDraft(
       ]),
     ),
     fields: Object.fromEntries(definition.fields.map(({ field }) => [field, String(values[field] ?? '')])),
-    checklist: Object.fromEntries((evidence?.checklist ?? []).map(({ item, answer }) => [item, answer])),
+    checklist: Object.fromEntries(checklist.map(({ item, answer }) => [item, answer])),
     note: '',
   };
+}
+
+/** Returns the draft of a new move, with what earlier records of `vehicle` already give. */
+export function createAdvanceDraft(definition: StageDefinition, vehicle: VehicleDetail): StageDraft {
+  const { certificateNo, evidence, subject } = vehicle;
+  const draft = createStageDraft(definition, {
+    values: { certificateNo, referenceNumber: subject.isUnregistered ? NEVER_REGISTERED_REFERENCE : null },
+    media:
+      definition.stage === 'documents_verified'
+        ? evidence.find(({ stage }) => stage === 'collected')?.media
+        : [],
+  });
+  return definition.stage === 'collected' ? { ...draft, handover: { handedOverBy: '' } } : draft;
 }
 
 export function getDraftMedia(draft: StageDraft): DraftMedia[] {

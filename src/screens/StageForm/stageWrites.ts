@@ -1,6 +1,7 @@
 import { getDraftEdits } from './draftEdits';
+import { getDraftMedia } from './stageDraft';
 import type { LocationFix } from '../../platform/location';
-import { getDraftAttachments, type StageDraft } from '../../redux/sendQueue/drafts';
+import { getDraftAttachments, isAttachment, type StageDraft } from '../../redux/sendQueue/drafts';
 import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
 import type { Stage, StageValues, VehicleDetail } from '../../services/generated/api';
 import { parseWeight } from '../../utils/numbers';
@@ -24,12 +25,14 @@ export function buildAdvanceWrite(
     type: 'advanceStage',
     vehicleId: vehicle.id,
     attachments: getDraftAttachments(draft),
+    reusedMediaIds: getDraftMedia(draft).flatMap(media => (isAttachment(media) ? [] : [media.id])),
     body: {
       ...parseFields(draft.fields),
       expectedStage: getPreviousStage(stage) ?? stage,
       expectedRevision: vehicle.revision,
       expectedRegistration: vehicle.subject.registrationNumber ?? undefined,
       checklist: draft.checklist,
+      handover: draft.handover,
       location,
       note: draft.note,
     },

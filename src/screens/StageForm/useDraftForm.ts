@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { applyDraftEdits, getCorrectionEdits, rebaseDraft } from './draftEdits';
-import { createStageDraft } from './stageDraft';
+import { createAdvanceDraft, createStageDraft } from './stageDraft';
 import { buildStageDraftSchema } from './stageDraftSchema';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
@@ -29,9 +29,6 @@ export interface StageFormOptions {
   mode: StageFormMode;
 }
 
-// This value is not translated, because the audit file prints it and is in English.
-const NEVER_REGISTERED_REFERENCE = 'Never registered';
-
 // The form mutates its values in place, and the store freezes what it receives.
 function cloneValues(values: StageDraft): StageDraft {
   return JSON.parse(JSON.stringify(values));
@@ -53,14 +50,13 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
 
   function buildInitialValues(): StageDraft {
     if (mode === 'advance') {
-      const referenceNumber = vehicle.subject.isUnregistered ? NEVER_REGISTERED_REFERENCE : null;
-      return createStageDraft(definition, { certificateNo: vehicle.certificateNo, referenceNumber });
+      return createAdvanceDraft(definition, vehicle);
     }
     const evidence = vehicle.evidence.find(entry => entry.stage === key.stage);
     return pendingCorrections
       .filter(({ write }) => write.body.stage === key.stage)
       .map(({ write }) => getCorrectionEdits(write))
-      .reduce(applyDraftEdits, createStageDraft(definition, {}, evidence));
+      .reduce(applyDraftEdits, createStageDraft(definition, evidence));
   }
 
   const [initialValues] = useState(buildInitialValues);
@@ -125,7 +121,7 @@ export function useDraftForm({ vehicle, definition, mode }: StageFormOptions) {
       const correction: StoredDraft = {
         ...getCurrentDraft(),
         mode: 'correction',
-        initialValues: createStageDraft(definition, {}, savedEntry),
+        initialValues: createStageDraft(definition, savedEntry),
       };
       return dispatch(commitChanges(userId, work => putDraft(removeDraft(work, key), correction)));
     },

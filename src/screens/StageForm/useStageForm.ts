@@ -22,7 +22,10 @@ import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
 import { getWriteStage } from '../../redux/sendQueue/writeProperties';
 import { isFinalRejection } from '../../services/apiError';
 import type { StageRecordDetail } from '../../services/generated/api';
+import type { RootStackParamList } from '../../types/navigation';
 import { STAGES } from '../../utils/stages';
+
+const SCREENS_WITHOUT_RECEIPT: (keyof RootStackParamList)[] = ['Tabs', 'HomeSection', 'TaskDetail'];
 
 function isStageUnavailable({ vehicle, definition: { stage }, mode }: StageFormOptions): boolean {
   const isReached = STAGES.indexOf(stage) <= STAGES.indexOf(vehicle.stage);
@@ -67,14 +70,26 @@ export function useStageForm(options: StageFormOptions) {
   const ownRecord = vehicle.stageRecords.find(record => record.id === (savedId ?? writeId));
   const isOutdated = !isBusy && !ownRecord && (hasFinalRejection || isStageUnavailable(options));
 
+  /** Continues with the weighing of a drop-off, or else on a screen that offers the receipt. */
+  function leaveCollection(): void {
+    const { id: vehicleId, pickupId, isDropOff, allowedStages } = vehicle;
+    const previousScreen = navigation.getState().routes.at(-2)?.name;
+    if (isDropOff && allowedStages.includes('received_at_yard')) {
+      navigation.replace('StageForm', { vehicleId, stage: 'received_at_yard', mode });
+    } else if (pickupId && previousScreen && SCREENS_WITHOUT_RECEIPT.includes(previousScreen)) {
+      navigation.replace('PickupDetail', { pickupId });
+    } else {
+      navigation.goBack();
+    }
+  }
+
   async function submitAndLeave(write: QueueableWrite, successText: string): Promise<void> {
     setIsInQueue(true);
     draftForm.setAutosavePaused(true);
     const result = await submitFormWrite(write, successText, draftForm.getCurrentDraft());
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
-      navigation.goBack();
-      return;
+      return write.type === 'advanceStage' && stage === 'collected' ? leaveCollection() : navigation.goBack();
     }
     setIsInQueue(false);
     setHasFinalRejection(wasRejected => wasRejected || isFinalRejection(result.error));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { VehicleFacts } from './VehicleFacts';
 import { Card, Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { StageSummary } from '../../components/vehicles/StageSummary';
@@ -23,14 +24,18 @@ interface CurrentStageCardProps {
   nextStage?: Stage;
 }
 
-/** Summarizes the stepper, whose current stage is usually outside the viewport. */
+/** Renders the vehicle's facts, and summarizes the stepper, whose current stage is usually outside the viewport. */
 export function CurrentStageCard({ vehicle, nextStage }: CurrentStageCardProps) {
-  if (vehicle.stage === 'pickup_scheduled' || vehicle.stage === 'closed' || vehicle.cancelledAt) {
+  // Every other fact is recorded with or after the weight.
+  const hasFacts =
+    vehicle.weightKg !== null || (vehicle.certificateNo !== null && !vehicle.canRecordCertificate);
+  if (!hasFacts && (vehicle.stage === 'pickup_scheduled' || vehicle.cancelledAt)) {
     return null;
   }
   return (
     <Card>
       <StageSummary vehicle={vehicle} />
+      {hasFacts && <VehicleFacts vehicle={vehicle} />}
       {nextStage && (
         <>
           <Divider />

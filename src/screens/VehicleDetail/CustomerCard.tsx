@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStyles } from './styles';
+import { SecondPhoneRow } from '../../components/pickups/SecondPhoneRow';
 import { Avatar } from '../../components/ui/Avatar';
 import { ListCard } from '../../components/ui/Card';
-import { IconButton } from '../../components/ui/IconButton';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { ListRow, MenuRow } from '../../components/ui/ListRow';
-import { useExternalApps } from '../../hooks/useExternalApps';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
 
@@ -15,7 +14,6 @@ export function CustomerCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { openDialer } = useExternalApps();
   const { subject, customerContact, leadId } = vehicle;
   return (
     <ListCard>
@@ -23,17 +21,13 @@ export function CustomerCard({ vehicle }: { vehicle: VehicleDetail }) {
         leading={<Avatar name={subject.customerName} size={36} />}
         title={subject.customerName}
         subtitle={customerContact?.formattedPhone}
-        trailing={
-          customerContact && (
-            <IconButton
-              variant="secondary"
-              icon="call"
-              label={t('common.call')}
-              onPress={() => openDialer(customerContact.phone)}
-            />
-          )
-        }
       />
+      {customerContact?.secondPhone ? (
+        <SecondPhoneRow
+          phone={customerContact.secondPhone}
+          formattedPhone={customerContact.formattedSecondPhone}
+        />
+      ) : null}
       {customerContact?.address ? (
         <View style={styles.address}>
           <IconLabel icon="location-outline" label={customerContact.address} />

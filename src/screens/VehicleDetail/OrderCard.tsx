@@ -9,6 +9,7 @@ import { BalancePill } from '../../components/vehicles/BalancePill';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
+import { joinDetails } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
 
 interface OrderRowProps extends Omit<MenuRowProps, 'trailing'> {
@@ -34,7 +35,7 @@ function OrderRow({ pill, canOpen, onPress, ...rowProps }: OrderRowProps) {
   );
 }
 
-/** Renders the price and the Certificate of Deposit, as far as the user may see them. */
+/** Renders the price if the user may see it, and the Certificate of Deposit if they may record it. */
 export function OrderCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -42,12 +43,11 @@ export function OrderCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { agreedPricePaise, balance, certificateNo, canRecordCertificate } = vehicle;
   const hasPrice = agreedPricePaise !== null;
   const showsPrice = hasPrice || balance !== null;
-  const isCertified = vehicle.evidence.some(({ stage }) => stage === 'certificate_issued');
-  const showsCertificate = canRecordCertificate || (certificateNo !== null && !isCertified);
+  const priceRecord = vehicle.orderRecords.filter(({ kind }) => kind.endsWith('_price')).at(-1);
 
   return (
     <>
-      {(showsPrice || showsCertificate) && (
+      {(showsPrice || canRecordCertificate) && (
         <ListCard>
           {showsPrice && (
             <OrderRow
@@ -59,12 +59,24 @@ export function OrderCard({ vehicle }: { vehicle: VehicleDetail }) {
               onPress={() => navigation.navigate('Payments', { vehicleId: vehicle.id })}
             />
           )}
-          {showsCertificate && (
+          {priceRecord && priceRecord.kind !== 'agreed_price' && (
+            <IconRow
+              icon="trending-down-outline"
+              tone="warning"
+              title={t(`orders.history.${priceRecord.kind}`)}
+              subtitle={joinDetails(
+                priceRecord.pricePaise !== agreedPricePaise && formatMoney(priceRecord.pricePaise ?? 0),
+                priceRecord.reason,
+                priceRecord.user.name,
+              )}
+            />
+          )}
+          {canRecordCertificate && (
             <OrderRow
               icon="ribbon-outline"
               title={t('orders.certificate.title')}
               subtitle={certificateNo ?? t('orders.certificate.notRecorded')}
-              canOpen={canRecordCertificate}
+              canOpen
               onPress={() => setIsCertificateSheetOpen(true)}
             />
           )}

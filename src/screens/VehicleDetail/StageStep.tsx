@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StageMarker, type StepState } from './StageMarker';
 import { useStyles } from './styles';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
 import { Pill } from '../../components/ui/Pill';
 import { Row, SplitRow } from '../../components/ui/Stack';
+import { StepMarker } from '../../components/ui/StepMarker';
 import { Text } from '../../components/ui/Text';
 import { TimelineRow } from '../../components/ui/Timeline';
+import { Touchable } from '../../components/ui/Touchable';
 import { StageEntryDetails } from '../../components/vehicles/StageEntryDetails';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
@@ -16,13 +19,6 @@ import type { DeviceLocation, Stage, VehicleDetail } from '../../services/genera
 import { zChecklistItem } from '../../services/generated/zod.gen';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 import { getNextStage, STAGES } from '../../utils/stages';
-
-function getStepState(stage: Stage, currentStage: Stage): StepState {
-  if (STAGES.indexOf(stage) < STAGES.indexOf(currentStage) || currentStage === 'closed') {
-    return 'complete';
-  }
-  return stage === currentStage ? 'current' : 'upcoming';
-}
 
 function LocationButton({ location: { lat, lng, accuracyMeters } }: { location: DeviceLocation }) {
   const { t } = useTranslation();
@@ -52,7 +48,15 @@ function PendingMoveDetails({ move: { write, submittedAtMs } }: { move: QueueIte
       <Text variant="caption" color="neutral">
         {dates.formatDayAndTime(new Date(submittedAtMs))}
       </Text>
-      <StageEntryDetails entry={{ values: body, checklist, note: body.note ?? '', media: attachments }} />
+      <StageEntryDetails
+        entry={{
+          values: body,
+          checklist,
+          handover: body.handover,
+          note: body.note ?? '',
+          media: attachments,
+        }}
+      />
     </>
   );
 }
@@ -64,42 +68,44 @@ interface StageStepProps {
   pendingMove?: QueueItem<'advanceStage'>;
 }
 
-export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProps) {
+/** Renders a stage that the vehicle has reached. Only the latest one starts expanded. */
+function ReachedStage({ vehicle, stage }: Pick<StageStepProps, 'vehicle' | 'stage'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dates = useDateFormatter();
-  const state = getStepState(stage, vehicle.stage);
-  const isPending = pendingMove !== undefined && state === 'upcoming';
-  const isMuted = state === 'upcoming' && !isPending;
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>();
+  const isLatest = stage === vehicle.stage;
+  const isExpanded = isExpandedByUser ?? isLatest;
   const evidence = vehicle.evidence.find(entry => entry.stage === stage);
   // The first stage has no record: a vehicle enters it when its lead is converted.
   const entry =
     stage === 'pickup_scheduled' ? { occurredAt: vehicle.createdAt, user: vehicle.creator } : evidence;
+  const mediaCount = evidence?.media.length;
 
   return (
-    <TimelineRow
-      marker={<StageMarker state={state} stageNumber={STAGES.indexOf(stage) + 1} />}
-      isComplete={state === 'complete'}
-      isLast={!getNextStage(stage)}
-    >
-      <SplitRow>
-        <Text variant={isMuted ? 'body' : 'bodyStrong'} color={isMuted ? 'neutral' : 'text'}>
-          {t(`stages.names.${stage}`)}
-        </Text>
-        {isPending && <PendingPill />}
-        {isNext && <Pill tone="primary" label={t('vehicles.detail.next')} />}
-        {evidence?.isCorrected && <Pill tone="warning" label={t('vehicles.detail.corrected')} />}
-      </SplitRow>
-      {stage === 'depolluted' && isMuted && vehicle.hasGasCylinder && vehicle.subject.fuel && (
-        <Row>
-          <Pill
-            tone="danger"
-            icon="flame"
-            label={t('stages.gas.title', { fuel: t(`leads.fuels.${vehicle.subject.fuel}`) })}
-          />
-        </Row>
-      )}
-      {isPending && <PendingMoveDetails move={pendingMove} />}
-      {entry && (
+    <>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpandedByUser(!isExpanded)}
+        style={styles.stepHeader}
+      >
+        <SplitRow>
+          <Text variant="bodyStrong">{t(`stages.names.${stage}`)}</Text>
+          <Row gap="xs">
+            {evidence?.isCorrected && <Pill tone="warning" label={t('vehicles.detail.corrected')} />}
+            {!isExpanded && entry && (
+              <Text variant="caption" color="neutral">
+                {joinDetails(
+                  mediaCount && t('queue.photoCount', { count: mediaCount }),
+                  dates.formatDay(entry.occurredAt),
+                )}
+              </Text>
+            )}
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+          </Row>
+        </SplitRow>
+      </Touchable>
+      {isExpanded && entry && (
         <Text variant="caption" color="neutral">
           {joinDetails(
             dates.formatDayAndTime(entry.occurredAt),
@@ -108,13 +114,64 @@ export function StageStep({ vehicle, stage, isNext, pendingMove }: StageStepProp
           )}
         </Text>
       )}
-      {state === 'current' && !vehicle.cancelledAt && (
+      {isExpanded && isLatest && stage !== 'closed' && !vehicle.cancelledAt && (
         <Text variant="captionStrong" color={vehicle.isOverdue ? 'danger' : 'primary'}>
           {t('vehicles.detail.timeInStage', { duration: dates.formatElapsed(vehicle.stageEnteredAt) })}
         </Text>
       )}
-      {evidence && <StageEntryDetails entry={evidence} />}
-      {evidence?.location && <LocationButton location={evidence.location} />}
+      {isExpanded && evidence && <StageEntryDetails entry={evidence} />}
+      {isExpanded && evidence?.location && <LocationButton location={evidence.location} />}
+    </>
+  );
+}
+
+function UpcomingStage({ vehicle, stage, isNext, pendingMove }: StageStepProps) {
+  const { t } = useTranslation();
+  const isMuted = !isNext && !pendingMove;
+  const { fuel } = vehicle.subject;
+  return (
+    <>
+      <SplitRow>
+        <Text variant={isMuted ? 'body' : 'bodyStrong'} color={isMuted ? 'neutral' : 'text'}>
+          {t(`stages.names.${stage}`)}
+        </Text>
+        {pendingMove && <PendingPill />}
+        {isNext && <Pill tone="primary" label={t('vehicles.detail.next')} />}
+      </SplitRow>
+      {stage === 'depolluted' && !pendingMove && vehicle.hasGasCylinder && fuel && (
+        <Row>
+          <Pill
+            tone="danger"
+            icon="flame"
+            label={t('stages.gas.title', { fuel: t(`leads.fuels.${fuel}`) })}
+          />
+        </Row>
+      )}
+      {pendingMove && <PendingMoveDetails move={pendingMove} />}
+    </>
+  );
+}
+
+export function StageStep(props: StageStepProps) {
+  const { t } = useTranslation();
+  const { vehicle, stage, isNext } = props;
+  const stageNumber = STAGES.indexOf(stage) + 1;
+  const isReached = STAGES.indexOf(stage) <= STAGES.indexOf(vehicle.stage);
+  const upcomingState = isNext ? 'current' : 'upcoming';
+  const state = isReached ? 'complete' : upcomingState;
+  return (
+    <TimelineRow
+      marker={
+        <StepMarker
+          state={state}
+          stepNumber={stageNumber}
+          label={t(`vehicles.detail.steps.${state}`, { number: stageNumber })}
+        />
+      }
+      isComplete={isReached}
+      isLast={!getNextStage(stage)}
+    >
+      {isReached ? <ReachedStage {...props} /> : <UpcomingStage {...props} />}
     </TimelineRow>
   );
 }

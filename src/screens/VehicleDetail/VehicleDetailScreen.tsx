@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactButtons } from './ContactButtons';
 import { CurrentStageCard } from './CurrentStageCard';
 import { CustomerCard } from './CustomerCard';
 import { EvidenceAdditions } from './EvidenceAdditions';
@@ -16,6 +17,7 @@ import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PickupList } from '../../components/pickups/PickupList';
+import { ReceiptCard } from '../../components/pickups/ReceiptCard';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -34,6 +36,11 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
   const { nextStage, findPendingMove, hasRejectedWrite } = useStageMoves(vehicle);
   const canAdvance = nextStage !== undefined && vehicle.allowedStages.includes(nextStage);
   const awaitsPickup = vehicle.stage === 'pickup_scheduled';
+  // The seller of a drop-off is present until it has been weighed. Later, the menu has the receipt.
+  const showsReceipt =
+    awaitsPickup ||
+    vehicle.stage === 'collected' ||
+    (vehicle.isDropOff && vehicle.stage === 'received_at_yard');
 
   const footer = (canAdvance || canBookPickup || canRelease || hasRejectedWrite) && (
     <>
@@ -52,7 +59,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
       {canAdvance && (
         <Button
           fill
-          variant={canBookPickup ? 'secondary' : 'primary'}
+          variant={canBookPickup && !vehicle.isDropOff ? 'secondary' : 'primary'}
           icon="arrow-forward"
           label={t('vehicles.detail.advance')}
           onPress={() => navigation.navigate('StageForm', { vehicleId, stage: nextStage, mode: 'advance' })}
@@ -61,6 +68,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
       {canBookPickup && (
         <Button
           fill
+          variant={vehicle.isDropOff ? 'secondary' : 'primary'}
           label={t('pickups.book')}
           onPress={() => navigation.navigate('BookPickup', { vehicleId })}
         />
@@ -71,7 +79,12 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
   return (
     <Screen
       title={t('vehicles.detail.title')}
-      headerActions={<VehicleMenu vehicle={vehicle} />}
+      headerActions={
+        <>
+          <ContactButtons vehicle={vehicle} />
+          <VehicleMenu vehicle={vehicle} />
+        </>
+      }
       headerContent={<VehicleHeader vehicle={vehicle} />}
       footer={footer}
     >
@@ -80,6 +93,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
         {awaitsPickup && pickups.length > 0 && <PickupList vehicleId={vehicleId} pickups={pickups} />}
         <CurrentStageCard vehicle={vehicle} nextStage={nextStage} />
         <OrderCard vehicle={vehicle} />
+        {showsReceipt && <ReceiptCard vehicle={vehicle} />}
         <Card>
           <Column>
             {STAGES.map(stage => (

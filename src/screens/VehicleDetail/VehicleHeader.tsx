@@ -1,33 +1,65 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStyles } from './styles';
 import { NumberPlate } from '../../components/NumberPlate';
+import { MediaThumbnail } from '../../components/media/MediaThumbnail';
+import { MediaViewer } from '../../components/media/MediaViewer';
 import { Pill } from '../../components/ui/Pill';
-import { Column, SplitRow } from '../../components/ui/Stack';
+import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { VehicleDetail } from '../../services/generated/api';
 import { formatVehicleDescription, joinDetails } from '../../utils/formatting';
+
+function CoverPhoto({ vehicle: { coverMediaId, evidence } }: { vehicle: VehicleDetail }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const items = evidence.flatMap(({ media }) => media).filter(({ category }) => category === 'vehicle');
+  const cover = items.find(({ id }) => id === coverMediaId);
+  return (
+    cover && (
+      <>
+        <Touchable aria-label={t('media.categories.vehicle')} onPress={() => setIsViewerOpen(true)}>
+          <MediaThumbnail media={cover} style={styles.cover} />
+        </Touchable>
+        {isViewerOpen && (
+          <MediaViewer
+            items={items}
+            initialIndex={items.indexOf(cover)}
+            onClose={() => setIsViewerOpen(false)}
+          />
+        )}
+      </>
+    )
+  );
+}
 
 export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const { subject } = vehicle;
+  // Beside large text, the photo would leave too little width for the number plate.
+  const hasLargeText = useHasLargeText();
   return (
-    <Column gap="sm">
-      <SplitRow>
-        <NumberPlate large registrationNumber={subject.registrationNumber} />
-        {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
-        {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
-        {vehicle.stage === 'closed' && (
-          <Pill tone="success" icon="checkmark" label={t('stages.names.closed')} />
-        )}
-      </SplitRow>
-      <Text variant="small" color="onGradientMuted" numberOfLines={2}>
-        {joinDetails(
-          subject.isUnregistered && t('leads.form.unregistered'),
-          formatVehicleDescription(subject),
-          subject.fuel && t(`leads.fuels.${subject.fuel}`),
-          subject.customerName,
-        )}
-      </Text>
-    </Column>
+    <Row gap="md">
+      {!hasLargeText && <CoverPhoto vehicle={vehicle} />}
+      <Column fill gap="sm">
+        <SplitRow>
+          <NumberPlate large registrationNumber={subject.registrationNumber} />
+          {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
+          {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
+        </SplitRow>
+        <Text variant="small" color="onGradientMuted" numberOfLines={2}>
+          {joinDetails(
+            subject.isUnregistered && t('leads.form.unregistered'),
+            formatVehicleDescription(subject),
+            subject.fuel && t(`leads.fuels.${subject.fuel}`),
+            subject.customerName,
+          )}
+        </Text>
+      </Column>
+    </Row>
   );
 }

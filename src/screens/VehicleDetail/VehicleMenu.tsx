@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CancelOrderSheet } from './CancelOrderSheet';
+import { DropOffSheet } from './DropOffSheet';
 import { HoldSheet } from './HoldSheets';
 import { RollbackSheet } from './RollbackSheet';
 import { useAuditFileMenuItem } from './useAuditFileMenuItem';
+import { useShareReceipt } from '../../components/pickups/useShareReceipt';
 import { IconButton } from '../../components/ui/IconButton';
 import type { MenuRowProps } from '../../components/ui/ListRow';
 import { MenuSheet } from '../../components/ui/MenuSheet';
@@ -14,9 +16,12 @@ import type { VehicleDetail } from '../../services/generated/api';
 export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rollback' | 'hold' | 'cancel' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rollback' | 'hold' | 'dropOff' | 'cancel' | null>(
+    null,
+  );
   const vehicleId = vehicle.id;
   const auditFileItem = useAuditFileMenuItem(vehicleId);
+  const { shareReceipt } = useShareReceipt(vehicleId);
   const closeSheet = () => setOpenSheet(null);
 
   const correctionItems = vehicle.evidence
@@ -43,6 +48,17 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
               onPress: () => navigation.navigate('VehicleHistory', { vehicleId }),
             },
             auditFileItem,
+            vehicle.canShareReceipt && {
+              icon: 'receipt-outline',
+              title: t('pickups.receipt.menuAction'),
+              onPress: shareReceipt,
+            },
+            vehicle.canBookPickup &&
+              !vehicle.isDropOff && {
+                icon: 'walk-outline',
+                title: t('pickups.dropOff.title'),
+                onPress: () => setOpenSheet('dropOff'),
+              },
             {
               icon: 'checkbox-outline',
               title: t('tasks.add'),
@@ -82,6 +98,7 @@ export function VehicleMenu({ vehicle }: { vehicle: VehicleDetail }) {
         />
       )}
       {openSheet === 'hold' && <HoldSheet vehicle={vehicle} onClose={closeSheet} />}
+      {openSheet === 'dropOff' && <DropOffSheet vehicle={vehicle} onClose={closeSheet} />}
       {openSheet === 'cancel' && <CancelOrderSheet vehicle={vehicle} onClose={closeSheet} />}
       {openSheet === 'rollback' && <RollbackSheet vehicle={vehicle} onClose={closeSheet} />}
     </>

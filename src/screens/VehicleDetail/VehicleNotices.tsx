@@ -33,7 +33,15 @@ export function VehicleNotices({ vehicle }: { vehicle: VehicleDetail }) {
           message={lastMove.note}
         />
       )}
-      {awaitsPickup && !vehicle.pickupId && (
+      {awaitsPickup && vehicle.isDropOff && (
+        <Notice
+          tone="info"
+          icon="walk"
+          title={t('pickups.dropOff.title')}
+          message={t('pickups.dropOff.message')}
+        />
+      )}
+      {awaitsPickup && !vehicle.pickupId && !vehicle.isDropOff && (
         <Notice
           tone="warning"
           icon="warning"

@@ -1,17 +1,19 @@
-import { TIMELINE_MARKER_SIZE } from '../../components/ui/Timeline';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, sizes, spacing } from '../../theme';
 
-export const useStyles = createStylesHook(({ colors }) => ({
-  marker: {
-    width: TIMELINE_MARKER_SIZE,
-    height: TIMELINE_MARKER_SIZE,
-    alignItems: 'center',
+export const useStyles = createStylesHook(() => ({
+  cover: { width: 76 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+  // A long number takes a whole row, so that it is not split.
+  fact: { minWidth: '48%', maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  shrinkingText: { flexShrink: 1 },
+  // The negative margins keep the title beside the marker, inside a full touch target.
+  stepHeader: {
+    minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.muted,
-    overflow: 'hidden',
+    paddingVertical: 10,
+    marginTop: -10,
+    marginBottom: -spacing.sm,
   },
-  completeMarker: { backgroundColor: colors.progress },
   address: { paddingVertical: spacing.md },
   locationButton: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
 }));
