@@ -1,6 +1,10 @@
 import { generatedApi } from './generated/api';
-import { zServerStatus } from './generated/zod.gen';
+import { zErasureDetail, zServerStatus } from './generated/zod.gen';
 
-export const { useGetServerStatusQuery, useLazyCheckHealthQuery } = generatedApi.enhanceEndpoints({
-  endpoints: { getServerStatus: { responseSchema: zServerStatus } },
-});
+export const { useGetLeadErasureQuery, useGetServerStatusQuery, useLazyCheckHealthQuery } =
+  generatedApi.enhanceEndpoints({
+    endpoints: {
+      getLeadErasure: { responseSchema: zErasureDetail },
+      getServerStatus: { responseSchema: zServerStatus },
+    },
+  });

@@ -18,6 +18,24 @@ const rateLimitedSignIn = overrideResponse(
 );
 
 export const operations = {
+  LeadDetail: {
+    erasureReport: overrideResponse(
+      { role: 'admin', path: data => `/leads/${data.erasedLeadId}` },
+      '/leads/*/erasure',
+      {
+        patch: {
+          maskedRecordCount: 3,
+          keptRecordCount: 2,
+          keptVehicles: [{ id: '7b0e4d5c-3f0a-4c57-9a55-0d6a1c2b3e4f', registrationNumber: 'HR26AK7310' }],
+        },
+      },
+    ),
+    erasureUnavailable: {
+      role: 'admin',
+      path: data => `/leads/${data.orders.cancelled.leadId}`,
+      steps: [pressButton('common.moreActions')],
+    },
+  },
   More: {
     serverLoading: overrideResponse(more, '/server-status', 'pending'),
     serverError: buildErrorScene(more, '/server-status'),

@@ -62,7 +62,7 @@ function LeadCardContent({ lead, leading, hasButton, children }: LeadCardContent
       </Row>
       <SplitRow>
         <Row gap="sm" style={styles.badges}>
-          <LeadStatusPill status={lead.status} />
+          <LeadStatusPill status={lead.status} isErased={Boolean(lead.erasedAt)} />
           <NumberPlate registrationNumber={lead.registrationNumber} />
         </Row>
         {lead.quotedPricePaise !== null && (

@@ -12,7 +12,10 @@ export const LEAD_STATUS_TONES: Record<LeadStatus, Tone> = {
   lost: 'neutral',
 };
 
-export function LeadStatusPill({ status }: { status: LeadStatus }) {
+export function LeadStatusPill({ status, isErased }: { status: LeadStatus; isErased?: boolean }) {
   const { t } = useTranslation();
+  if (isErased) {
+    return <Pill label={t('records.erasure.status')} tone="neutral" />;
+  }
   return <Pill label={t(`leads.statuses.${status}`)} tone={LEAD_STATUS_TONES[status]} />;
 }

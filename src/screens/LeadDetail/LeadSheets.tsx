@@ -11,6 +11,7 @@ import { UserPickerSheet } from '../../components/UserPickerSheet';
 import { LostReasonSheet } from '../../components/leads/LostReasonSheet';
 import { MenuSheet } from '../../components/ui/MenuSheet';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LeadDetail, UserSummary } from '../../services/generated/api';
 import { zLeadSubject } from '../../services/generated/zod.gen';
@@ -24,6 +25,7 @@ interface LeadSheetsProps {
 
 export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
   const { t } = useTranslation();
+  const { canAdminister } = useProfile().permissions;
   const navigation = useStackNavigation();
   const awaitMutation = useAwaitMutation();
   const [changeLeadOwner] = useChangeLeadOwnerMutation();
@@ -74,6 +76,11 @@ export function LeadSheets({ lead, openSheet, setOpenSheet }: LeadSheetsProps) {
               tone: 'danger',
               title: t('records.erasure.action'),
               onPress: () => setOpenSheet('erase'),
+            },
+            !lead.canEraseCustomer && {
+              icon: 'person-remove-outline',
+              title: t('records.erasure.action'),
+              reason: t(canAdminister ? 'errors.customer_has_vehicle' : 'records.erasure.adminOnly'),
             },
           ]}
           onClose={closeSheet}

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { buildAdminProfile } from '../../../dev/jest/factories/accounts';
 import { buildLead } from '../../../dev/jest/factories/leads';
+import { buildProfile } from '../../../dev/jest/factories/users';
 import { openLead } from '../../../dev/jest/openScreens';
+import { renderApp } from '../../../dev/jest/renderApp';
 import { pressButton } from '../../../dev/jest/userActions';
 
 const ERASED_FIELDS = {
@@ -57,11 +61,42 @@ test('offers no contact or sales action on an erased lead', async () => {
   expect(screen.queryAllByRole('button', { name: /Call|WhatsApp|Log interaction|Convert|Edit/ })).toEqual([]);
 });
 
-test('marks an open erased lead as lost without asking for a reason', async () => {
-  const { backend, lead } = await openLead(buildLead(ERASED_FIELDS));
-  backend.setResponse(`POST /leads/${lead.id}/status`, lead);
+function openLeadAs(profile, lead, backend = new FakeBackend()) {
+  backend.setResponse(`GET /leads/${lead.id}`, lead);
+  return renderApp({ path: `leads/${lead.id}`, profile, backend });
+}
 
-  await pressButton('Mark as lost');
+test('shows an erased lead as erased in place of its open status', async () => {
+  await openLead(buildLead(ERASED_FIELDS));
 
-  expect(backend.getRequests(`POST /leads/${lead.id}/status`)).toMatchObject([{ body: { status: 'lost' } }]);
+  expect(screen.getByText('Erased')).toBeOnTheScreen();
+});
+
+test.each([
+  ['an admin', buildAdminProfile(), /has a vehicle on record/],
+  ['a telecaller', buildProfile(), /Only an admin/],
+])('the menu tells %s why the customer cannot be erased', async (_role, profile, expectedText) => {
+  await openLeadAs(profile, buildLead({ canEraseCustomer: false }));
+
+  await pressButton('More actions');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Erase customer/ })).not.toBeOnTheScreen();
+});
+
+test('tells an admin which records had to be kept', async () => {
+  const lead = buildLead(ERASED_FIELDS);
+  const backend = new FakeBackend().setResponse(`GET /leads/${lead.id}/erasure`, {
+    userName: 'Anita Menon',
+    createdAt: lead.erasedAt,
+    maskedRecordCount: 3,
+    keptRecordCount: 2,
+    keptVehicles: [{ id: buildLead().id, registrationNumber: 'HR26AK7310' }],
+  });
+
+  await openLeadAs(buildAdminProfile(), lead, backend);
+
+  expect(await screen.findByText('Their phone stays in 2 records')).toBeOnTheScreen();
+  expect(screen.getByText('HR 26 AK 7310')).toBeOnTheScreen();
+  expect(screen.getByText('Also removed from 3 other records')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { buildProfile } from '../../../dev/jest/factories/users';
+import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { buildMoveWrite } from '../../../dev/jest/factories/writes';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { startStore } from '../../../dev/jest/startStore';
@@ -26,7 +27,7 @@ async function openOutdatedApp() {
 }
 
 function acceptMoves(backend: FakeBackend) {
-  backend.setHandler(MOVE_ROUTE, ({ body }) => ({ status: 200, body: { id: body.id } }));
+  backend.setResponse(MOVE_ROUTE, buildVehicle());
 }
 
 test('says that the unsent work is kept', async () => {
