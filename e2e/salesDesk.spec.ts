@@ -86,7 +86,7 @@ test('compliance sends the certificate, and the lead’s timeline continues to i
   });
   const complianceApp = await openApp('compliance', { path: `/vehicles/${vehicle.id}` });
 
-  await complianceApp.pressButton('Send the certificate number');
+  await complianceApp.pressButton('WhatsApp');
   await complianceApp.selectOption('हिन्दी');
   await sendMessage(complianceApp, 'इसका नंबर COD-2026-0001 है');
 

@@ -38,7 +38,13 @@ export const salesDesk = {
     certificates: searchFor('2026'),
     loading: buildLoadingScene(addSteps(search, fillSearch('4821')), '/search'),
     error: buildErrorScene(addSteps(search, fillSearch('4821')), '/search'),
-    offline: addSteps(search, goOffline, fillSearch('Zzyzx'), expectText('search.errorTitle')),
+    offline: addSteps(
+      search,
+      app => app.waitForCachedText('medianWeightKg'),
+      goOffline,
+      fillSearch('Gill'),
+      expectText('offline.savedList.title'),
+    ),
     noMatch: searchFor('Zzyzx'),
   },
   Rates: {

@@ -51,11 +51,11 @@ def format_field_value(field: RecordedField, value: str | int | bool | None, pho
         return "Yes" if value else "No"
     if not value:
         return "(empty)"
-    if field == RecordedField.PHONE:
+    if field in (RecordedField.PHONE, RecordedField.SECOND_PHONE):
         return format_phone(str(value), phone_region)
     if field == RecordedField.REGISTRATION_NUMBER:
         return format_registration(str(value))
-    return format_term(str(value)) if field == RecordedField.FUEL else str(value)
+    return format_term(str(value)) if field in (RecordedField.FUEL, RecordedField.CATEGORY) else str(value)
 
 
 def list_order_record_fields(record: OrderRecord, photos: PhotoWriter, settings: Settings) -> Fields:

@@ -56,13 +56,22 @@ class RecordedField(StrEnum):
     MODEL = auto()
     YEAR = auto()
     FUEL = auto()
+    CATEGORY = auto()
     PHONE = auto()
+    SECOND_PHONE = auto()
     ADDRESS = auto()
     PICKUP_ADDRESS = auto()
 
 
-CONTACT_FIELDS = (RecordedField.PHONE, RecordedField.ADDRESS, RecordedField.PICKUP_ADDRESS)
-IDENTITY_FIELDS = tuple(field for field in RecordedField if field not in CONTACT_FIELDS)
+CONTACT_FIELDS = (
+    RecordedField.PHONE,
+    RecordedField.SECOND_PHONE,
+    RecordedField.ADDRESS,
+    RecordedField.PICKUP_ADDRESS,
+)
+IDENTITY_FIELDS = tuple(
+    field for field in RecordedField if field not in (*CONTACT_FIELDS, RecordedField.CATEGORY)
+)
 
 
 class FieldChange(TypedDict):

@@ -126,6 +126,7 @@ async def update_pickup(
     *,
     pickup_id: UUID,
     changes: PickupChanges,
+    notifies_agents: bool = True,
     user: User,
     settings: Settings,
     now: datetime,
@@ -146,7 +147,7 @@ async def update_pickup(
     has_new_instructions = (
         fields.instructions != pickup.instructions or fields.transport_method != pickup.transport_method
     )
-    if is_reassigned:
+    if is_reassigned and notifies_agents:
         await notify_agent(session, NotificationKind.PICKUP_UNASSIGNED, pickup, vehicle, actor=user, now=now)
 
     await apply_pickup_fields(session, pickup, fields, settings=settings, now=now)
@@ -172,5 +173,6 @@ async def update_pickup(
     if is_rescheduled:
         record_task_change(session, TaskChangeKind.RESCHEDULED, task, user=user, now=now)
     kind = NotificationKind.PICKUP_BOOKED if is_reassigned else NotificationKind.PICKUP_RESCHEDULED
-    await notify_agent(session, kind, pickup, vehicle, actor=user, now=now)
+    if notifies_agents:
+        await notify_agent(session, kind, pickup, vehicle, actor=user, now=now)
     await publish_pickup_changed(session, pickup, previous_agent_id=previous_agent_id)

@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import ColumnElement, and_, false, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
 from scrapline.core.database import build_array_filter, force_custom_plans
-from scrapline.core.search import match_all_words
+from scrapline.core.search import fold_text, match_all_words
 from scrapline.leads.queries import select_lead_items
 from scrapline.leads.search import build_lead_search_filter
 from scrapline.models import UNFINISHED_TASK_FILTER, Lead, LeadStatus, Task, TaskKind, User, Vehicle
@@ -22,6 +22,7 @@ from scrapline.vehicles.search import build_vehicle_search_filter, build_visible
 MAX_RESULTS_PER_KIND = 10
 # The additional row shows whether more matches exist.
 ROW_LIMIT = MAX_RESULTS_PER_KIND + 1
+TRIGRAM_LENGTH = 3
 
 
 async def search_vehicles(
@@ -75,19 +76,31 @@ async def search_leads(
     ]
 
 
+def build_title_filter(search: str) -> ColumnElement[bool]:
+    """Return false if every word is too short for the index, because PostgreSQL would fold every title."""
+    if all(len(word) < TRIGRAM_LENGTH for word in fold_text(search).split()):
+        return false()
+    return match_all_words(search, lambda word: fold_column("title").contains(word, autoescape=True))
+
+
 async def search_tasks(
     session: AsyncSession, search: str, *, lead_ids: list[UUID], vehicle_ids: list[UUID], user: User
 ) -> list[TaskSummary]:
-    """Return the tasks whose title matches, or that are about one of `lead_ids` and `vehicle_ids`."""
-    title_filter = match_all_words(search, lambda word: fold_column("title").contains(word, autoescape=True))
+    """Return the manual tasks whose title matches, and the tasks about `lead_ids` or `vehicle_ids`."""
     is_related = or_(
         build_array_filter(Task.lead_id, lead_ids), build_array_filter(Task.vehicle_id, vehicle_ids)
     )
+    is_manual, is_visible = Task.kind == TaskKind.MANUAL, build_visible_task_filter(user)
     rows = await session.execute(
         select_task_summaries(user)
-        .where(title_filter | is_related, build_visible_task_filter(user))
-        # A finished automatic task only repeats the timeline of its lead or vehicle.
-        .where(UNFINISHED_TASK_FILTER | (Task.kind == TaskKind.MANUAL))
+        .where(
+            or_(
+                # Folding a title is slow, so it comes last. PostgreSQL keeps this order inside an OR.
+                and_(is_manual, is_visible, build_title_filter(search)),
+                # A finished automatic task only repeats a timeline. IS TRUE keeps `is_visible` inside the OR.
+                and_(is_related, UNFINISHED_TASK_FILTER | is_manual, is_visible.is_(True)),
+            )
+        )
         .order_by(Task.due_at.desc())
         .limit(ROW_LIMIT)
     )

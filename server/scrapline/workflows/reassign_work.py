@@ -1,4 +1,4 @@
-"""Moves a user's open work through each feature's own service, so that tasks and notifications follow."""
+"""Moves a user's open work through each feature's own service, with one notification for each person."""
 
 from datetime import datetime
 from uuid import UUID
@@ -80,7 +80,14 @@ async def count_open_work(session: AsyncSession, user_id: UUID) -> OpenWork:
 
 
 async def reassign_pickups(
-    session: AsyncSession, user_id: UUID, agent_id: UUID, *, admin: User, settings: Settings, now: datetime
+    session: AsyncSession,
+    user_id: UUID,
+    agent_id: UUID,
+    *,
+    admin: User,
+    settings: Settings,
+    now: datetime,
+    notifies_agents: bool = True,
 ) -> None:
     vehicle_ids = await session.scalars(select(Pickup.vehicle_id).where(build_open_pickup_filter(user_id)))
     for vehicle_id in vehicle_ids:
@@ -92,6 +99,7 @@ async def reassign_pickups(
             session,
             pickup_id=pickup.id,
             changes=PickupChanges(agent_id=agent_id),
+            notifies_agents=notifies_agents,
             user=admin,
             settings=settings,
             now=now,
@@ -160,7 +168,9 @@ async def reassign_work(
     open_work = await count_open_work(session, user_id)
     recipient_ids = []
     if agent_id := reassignment.pickup_agent_id:
-        await reassign_pickups(session, user_id, agent_id, admin=admin, settings=settings, now=now)
+        await reassign_pickups(
+            session, user_id, agent_id, admin=admin, settings=settings, now=now, notifies_agents=False
+        )
         if open_work.pickup_count:
             recipient_ids.append(agent_id)
     if successor_id := reassignment.successor_id:

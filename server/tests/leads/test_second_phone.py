@@ -3,6 +3,7 @@ import pytest
 from scrapline.models import Lead
 from tests.factories.leads import build_lead_create, create_lead
 from tests.factories.persistence import load_entity
+from tests.factories.vehicles import create_vehicle
 
 PHONE = "+919811122233"
 
@@ -72,3 +73,17 @@ async def test_erasure_removes_the_phone_from_the_lead_of_another_customer(admin
     await admin_client.post(f"/customers/{lead.customer_id}/erase")
 
     assert (await load_entity(session, Lead, id=other_lead.id)).second_phone is None
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_fields"), [("compliance", ["category", "second_phone"]), ("yard", ["category"])]
+)
+async def test_change_after_collection_is_in_the_vehicle_history(
+    role_client, manager_client, session, expected_fields
+):
+    vehicle = await create_vehicle(session, stage="collected")
+    await manager_client.patch(f"/leads/{vehicle.lead_id}", json={"category": "car", "secondPhone": PHONE})
+
+    [record] = (await role_client.get(f"/vehicles/{vehicle.id}")).json()["orderRecords"]
+
+    assert [change["field"] for change in record["changes"]] == expected_fields

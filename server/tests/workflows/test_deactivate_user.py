@@ -61,7 +61,7 @@ async def test_each_person_gets_one_notification_for_the_leads_tasks_and_pickups
 ):
     await deactivate_user(admin_client, agent_with_work, **build_reassignment(successor))
 
-    rows = await session.execute(select(Notification.user_id, Notification.kind).filter_by(scheduled_at=None))
+    rows = await session.execute(select(Notification.user_id, Notification.kind))
     assert sorted(rows) == sorted((user.id, "leads_transferred") for user in (agent_with_work, successor))
 
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { styles } from './styles';
@@ -20,7 +21,13 @@ const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cheque: 'document-text-outline',
 };
 
-export function PaymentCard({ payment, onVoid }: { payment: PaymentDetail; onVoid(): void }) {
+interface PaymentCardProps {
+  payment: PaymentDetail;
+  onVoid(): void;
+  children?: ReactNode;
+}
+
+export function PaymentCard({ payment, onVoid, children }: PaymentCardProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { voider } = payment;
@@ -65,6 +72,7 @@ export function PaymentCard({ payment, onVoid }: { payment: PaymentDetail; onVoi
           label={t('payments.void.detail', { name: voider.name, reason: payment.voidReason })}
         />
       )}
+      {children}
     </Card>
   );
 }

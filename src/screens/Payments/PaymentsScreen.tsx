@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BalanceCard } from './BalanceCard';
 import { PaymentCard } from './PaymentCard';
+import { PaymentMessageButton } from './PaymentMessageButton';
 import { PriceSheet } from './PriceSheet';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 import { VoidPaymentSheet } from './VoidPaymentSheet';
@@ -53,7 +54,9 @@ function PaymentsView({ vehicleId, vehiclePayments, query }: PaymentsViewProps) 
           />
         )}
         {payments.map(payment => (
-          <PaymentCard key={payment.id} payment={payment} onVoid={() => setPaymentIdToVoid(payment.id)} />
+          <PaymentCard key={payment.id} payment={payment} onVoid={() => setPaymentIdToVoid(payment.id)}>
+            <PaymentMessageButton vehicleId={vehicleId} payment={payment} />
+          </PaymentCard>
         ))}
       </ScrollBody>
       {openSheet === 'price' && (

@@ -5,7 +5,7 @@ import { Text } from '../../components/ui/Text';
 import type { MatchedNumber } from '../../services/generated/api';
 
 interface MatchedNumberLabelProps {
-  matchedNumber: MatchedNumber | null;
+  matchedNumber?: MatchedNumber | null;
   searchTerm: string;
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MatchedNumberLabel } from './MatchedNumberLabel';
 import { VehicleResultCard } from './VehicleResultCard';
+import type { DisplayedResults } from './useSearchResults';
 import type { CallCustomer } from '../../components/interactions/useCustomerCall';
 import { LeadCard } from '../../components/leads/LeadCard';
 import { TaskPills } from '../../components/tasks/TaskPills';
@@ -12,12 +13,11 @@ import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { SearchResults } from '../../services/generated/api';
 import { formatTaskTitle } from '../../utils/formatNames';
 import { joinDetails } from '../../utils/formatting';
 
 interface ResultSectionsProps {
-  results: SearchResults;
+  results: DisplayedResults;
   searchTerm: string;
   onCall: CallCustomer;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ResultSections } from './ResultSections';
+import { useSearchResults } from './useSearchResults';
 import { SearchInput } from '../../components/form/SearchInput';
 import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { QueryFallback } from '../../components/layout/QueryFallback';
@@ -8,7 +9,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useSearch } from '../../hooks/useSearch';
-import { useSearchRecordsQuery } from '../../services/searchApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { phoneSchema } from '../../utils/validation';
 
@@ -20,8 +20,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
   const { searchText, setSearchText, searchTerm } = useSearch();
   const { callCustomer, interactionSheet } = useCustomerCall();
   const isSearching = searchTerm.length >= MIN_SEARCH_LENGTH;
-  const searchQuery = useSearchRecordsQuery({ search: searchTerm }, { skip: !isSearching });
-  const results = searchQuery.currentData;
+  const { query: searchQuery, results } = useSearchResults(searchTerm, isSearching);
 
   function renderContent() {
     if (!isSearching) {

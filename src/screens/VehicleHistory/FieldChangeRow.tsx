@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LabelledValue } from '../../components/vehicles/LabelledValue';
 import type { FieldChangeDetail, RecordedField } from '../../services/generated/api';
-import { zFuel } from '../../services/generated/zod.gen';
+import { zFuel, zVehicleCategory } from '../../services/generated/zod.gen';
 import { formatRegistration } from '../../utils/formatting';
 
 const FIELD_LABEL_KEYS = {
@@ -14,7 +14,9 @@ const FIELD_LABEL_KEYS = {
   model: 'leads.form.model',
   year: 'leads.form.year',
   fuel: 'leads.form.fuel',
+  category: 'leads.form.category',
   phone: 'leads.form.phone',
+  second_phone: 'leads.form.secondPhone',
   address: 'leads.form.address',
   pickup_address: 'orders.history.pickupAddress',
 } as const satisfies Record<RecordedField, ParseKeys>;
@@ -31,6 +33,9 @@ export function FieldChangeRow({ change: { field, oldValue, newValue } }: { chan
     }
     if (field === 'fuel') {
       return t(`leads.fuels.${zFuel.parse(value)}`);
+    }
+    if (field === 'category') {
+      return t(`leads.categories.${zVehicleCategory.parse(value)}`);
     }
     return field === 'registration_number' ? formatRegistration(String(value)) : String(value);
   }

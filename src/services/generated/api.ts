@@ -2516,7 +2516,9 @@ export type RecordedField =
   | "model"
   | "year"
   | "fuel"
+  | "category"
   | "phone"
+  | "second_phone"
   | "address"
   | "pickup_address";
 export type FieldChangeDetail = {
