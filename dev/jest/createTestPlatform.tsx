@@ -87,6 +87,9 @@ export function createTestPlatform() {
     deviceInfo: { getDeviceId: async () => 'test-device' },
     deviceLocale: { getLanguageTag: jest.fn(() => 'en-IN') },
     documentPicker: {
+      pickPdf: jest.fn(async (): Promise<PickedDocument | null> =>
+        buildPickedDocument({ fileName: 'copy.pdf' }),
+      ),
       pickSpreadsheet: jest.fn(async (): Promise<PickedDocument | null> => buildPickedDocument()),
     },
     externalApps: {

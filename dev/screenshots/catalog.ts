@@ -2,10 +2,12 @@ import type { FeatureScenes, Scene, ScreenName } from './scene';
 import { account } from './scenes/account';
 import { admin } from './scenes/admin';
 import { auth } from './scenes/auth';
+import { compliance } from './scenes/compliance';
 import { conflicts } from './scenes/conflicts';
 import { home } from './scenes/home';
 import { leadImport } from './scenes/leadImport';
 import { leads } from './scenes/leads';
+import { materials } from './scenes/materials';
 import { notifications } from './scenes/notifications';
 import { operations } from './scenes/operations';
 import { payments } from './scenes/payments';
@@ -21,10 +23,12 @@ const FEATURES = {
   account,
   admin,
   auth,
+  compliance,
   conflicts,
   home,
   leadImport,
   leads,
+  materials,
   notifications,
   operations,
   payments,

@@ -7,6 +7,7 @@ import { Stack, useNavigationTheme, useStackScreenOptions } from './stack';
 import { useLinkingOptions } from './useLinkingOptions';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useProfile } from '../hooks/useProfile';
+import { CertificateScreen } from '../screens/Certificate/CertificateScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { DepartmentsScreen } from '../screens/Departments/DepartmentsScreen';
 import { FollowUpRulesScreen } from '../screens/FollowUpRules/FollowUpRulesScreen';
@@ -17,7 +18,14 @@ import { LeadDetailScreen } from '../screens/LeadDetail/LeadDetailScreen';
 import { EditLeadScreen } from '../screens/LeadForm/EditLeadScreen';
 import { NewLeadScreen } from '../screens/LeadForm/NewLeadScreen';
 import { LeadImportScreen } from '../screens/LeadImport/LeadImportScreen';
+import { MaterialEntryFormScreen } from '../screens/MaterialEntryForm/MaterialEntryFormScreen';
+import { MassFlowScreen } from '../screens/Materials/MassFlowScreen';
+import { MaterialEntriesScreen } from '../screens/Materials/MaterialEntriesScreen';
+import { MaterialsScreen } from '../screens/Materials/MaterialsScreen';
+import { MissingRecordFormScreen } from '../screens/MissingRecords/MissingRecordFormScreen';
+import { MissingRecordsScreen } from '../screens/MissingRecords/MissingRecordsScreen';
 import { NotificationSettingsScreen } from '../screens/NotificationSettings/NotificationSettingsScreen';
+import { PapersScreen } from '../screens/Papers/PapersScreen';
 import { PaymentsScreen } from '../screens/Payments/PaymentsScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
@@ -47,8 +55,14 @@ import { VehicleRegisterScreen } from '../screens/VehicleRegister/VehicleRegiste
 export function SignedInNavigator() {
   useLiveUpdates();
   // The navigator closes an open screen when a role change removes its route.
-  const { canAdminister, canExportRecords, canImportLeads, canManageSales, canViewReports } =
-    useProfile().permissions;
+  const {
+    canAdminister,
+    canExportRecords,
+    canImportLeads,
+    canManageSales,
+    canViewMaterials,
+    canViewReports,
+  } = useProfile().permissions;
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={useLinkingOptions()}>
       <Stack.Navigator UNSTABLE_router={createItemRouter} screenOptions={useStackScreenOptions()}>
@@ -102,6 +116,20 @@ export function SignedInNavigator() {
         <Stack.Screen name="Payments" component={PaymentsScreen} />
         {canExportRecords && <Stack.Screen name="VehicleRegister" component={VehicleRegisterScreen} />}
         <Stack.Screen name="StageForm" component={StageFormScreen} />
+
+        <Stack.Screen name="Papers" component={PapersScreen} />
+        <Stack.Screen name="Certificate" component={CertificateScreen} />
+        <Stack.Screen name="MissingRecordForm" component={MissingRecordFormScreen} />
+        {canExportRecords && <Stack.Screen name="MissingRecords" component={MissingRecordsScreen} />}
+
+        {canViewMaterials && (
+          <>
+            <Stack.Screen name="Materials" component={MaterialsScreen} />
+            <Stack.Screen name="MassFlow" component={MassFlowScreen} />
+            <Stack.Screen name="MaterialEntries" component={MaterialEntriesScreen} />
+            <Stack.Screen name="MaterialEntryForm" component={MaterialEntryFormScreen} />
+          </>
+        )}
 
         <Stack.Screen name="HomeSection" component={HomeSectionScreen} />
         <Stack.Screen name="NewTask" component={NewTaskScreen} />

@@ -20,6 +20,8 @@ const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     },
     Inbox: 'inbox',
     NotificationSettings: 'notification-settings',
+    Materials: 'materials',
+    MissingRecords: 'missing-records',
     LeadDetail: 'leads/:leadId',
     PickupDetail: 'pickups/:pickupId',
     TaskDetail: 'tasks/:taskId',

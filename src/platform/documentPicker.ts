@@ -11,4 +11,6 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves to null when the user cancels. */
   pickSpreadsheet(): Promise<PickedDocument | null>;
+  /** Resolves to null when the user cancels. */
+  pickPdf(): Promise<PickedDocument | null>;
 }

@@ -60,6 +60,7 @@ export const baseApi = createApi({
     'Interaction',
     'Lead',
     'LeadList',
+    'Materials',
     'NotificationSetting',
     'OtherLead',
     'Pickup',

@@ -11,7 +11,7 @@ export type VehicleSide = (typeof VEHICLE_SIDES)[number];
 export interface Attachment {
   id: string;
   category: MediaCategory;
-  kind: MediaKind;
+  kind: Exclude<MediaKind, 'pdf'>;
   fileName: string;
   /** Its slot on the collection checklist, or null beyond the slots. The server does not receive it. */
   side?: VehicleSide | null;
@@ -21,25 +21,28 @@ export interface Attachment {
 
 interface Upload {
   attachment: Attachment;
-  vehicleId: string;
+  /** Absent for the slip of a shipment. */
+  vehicleId?: string;
   userId: string;
   ageMs: number;
   /** `fraction` is from 0 to 1. */
   onProgress(fraction: number): void;
 }
 
+/** Returns the form of an upload, without its file. */
+export function buildMediaForm(fields: Omit<MediaForm, 'file'>): FormData {
+  const form = new FormData();
+  Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .forEach(([name, value]) => form.append(name, String(value)));
+  return form;
+}
+
 export async function uploadAttachment(
   { apiClient, platform }: AppServices,
   { attachment, vehicleId, userId, ageMs, onProgress }: Upload,
 ): Promise<void> {
-  const form = new FormData();
-  const fields: Omit<MediaForm, 'file'> = {
-    id: attachment.id,
-    vehicleId,
-    category: attachment.category,
-    ageMs,
-  };
-  Object.entries(fields).forEach(([name, value]) => form.append(name, String(value)));
+  const form = buildMediaForm({ id: attachment.id, vehicleId, category: attachment.category, ageMs });
   await platform.fileStore.appendFileToForm(form, attachment.fileName).catch(error => {
     throw { code: 'file_missing', message: String(error), httpStatus: null } satisfies ApiError;
   });

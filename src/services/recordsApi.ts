@@ -3,7 +3,7 @@ import { generatedApi } from './generated/api';
 import { zExportedFile, zListRecentErasuresResponse } from './generated/zod.gen';
 
 // A file of a few megabytes takes longer than the default timeout on a slow connection.
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+export const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export const ERASURE_TAGS = ['Inbox', 'Lead', 'LeadList', ...TASK_AND_HOME_TAGS] as const;
 

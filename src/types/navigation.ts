@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParseKeys } from 'i18next';
 
 import type {
+  CertificateKind,
   CodePurpose,
   DateRange,
   Home,
@@ -11,6 +12,9 @@ import type {
   LeadSource,
   LeadStatus,
   LeadSubject,
+  Material,
+  MaterialEntryKind,
+  MissingRecord,
   PickupChanges,
   RelatedType,
   ReportDefinition,
@@ -43,7 +47,9 @@ export type TaskRelation = { relatedType: RelatedType; relatedId: string; subjec
 /** What the user has chosen on the pickup board. */
 export type BoardSelection = Pick<PickupChanges, 'date' | 'slot' | 'agentId'>;
 export type HomeSectionName = Home['sectionOrder'][number];
-export type PeriodPreset = 'thisWeek' | 'thisMonth';
+export type VehicleReference = { id: string; registrationNumber: string | null };
+export type PeriodPreset =
+  'thisWeek' | 'thisMonth' | 'thisQuarter' | 'thisFinancialYear' | 'lastFinancialYear';
 export type PeriodSelection = PeriodPreset | DateRange;
 /** `savedReport` is the stored version of `definition`, which may have been edited since. */
 type ReportParams = { definition: ReportDefinition; savedReport?: SavedReportDetail };
@@ -101,6 +107,16 @@ export type RootStackParamList = {
   Payments: { vehicleId: string };
   VehicleRegister: undefined;
   StageForm: { vehicleId: string; stage: Stage; mode: StageFormMode };
+
+  Papers: { leadId: string };
+  Certificate: { vehicleId: string; certificateKind: CertificateKind };
+  MissingRecords: undefined;
+  MissingRecordForm: { vehicleId: string; missingRecord: MissingRecord };
+
+  Materials: undefined;
+  MassFlow: { range: DateRange };
+  MaterialEntries: { range?: DateRange; material?: Material; vehicle?: VehicleReference };
+  MaterialEntryForm: { kind: MaterialEntryKind; vehicle?: VehicleReference };
 
   HomeSection: {
     section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>;

@@ -89,7 +89,7 @@ export function FilesDialog({ sampleFileNames }: { sampleFileNames: string[] }) 
         <button onClick={() => resolve(null)}>Cancel</button>
       </div>
       {sampleFileNames
-        .filter(fileName => fileName.endsWith('.csv'))
+        .filter(fileName => /\.(csv|pdf)$/.test(fileName))
         .map(fileName => (
           <button key={fileName} onClick={() => pickSample(fileName)}>
             {fileName}

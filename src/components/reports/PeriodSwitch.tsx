@@ -7,6 +7,7 @@ import type { DateRange } from '../../services/generated/api';
 import type { PeriodPreset, PeriodSelection } from '../../types/navigation';
 import { getPresetRange } from '../../utils/dateRanges';
 import { ChipGroup } from '../ui/ChipGroup';
+import { FilterBar } from '../ui/FilterBar';
 
 interface Period {
   selection: PeriodSelection;
@@ -23,17 +24,28 @@ export function usePeriod(initialSelection: PeriodSelection): Period {
   return { selection, range, setSelection };
 }
 
-export function PeriodSwitch({ period: { selection, range, setSelection } }: { period: Period }) {
+interface PeriodSwitchProps {
+  period: Period;
+  presets?: PeriodPreset[];
+  /** Renders one scrolling row with its own padding, for use above a screen's body. */
+  scrolls?: boolean;
+}
+
+export function PeriodSwitch({
+  period: { selection, range, setSelection },
+  presets = ['thisWeek', 'thisMonth'],
+  scrolls,
+}: PeriodSwitchProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = [
-    { value: 'thisWeek', label: t('reports.groupings.week') },
-    { value: 'thisMonth', label: t('reports.groupings.month') },
+    ...presets.map(value => ({ value, label: t(`reports.range.short.${value}`) })),
     { value: 'custom', label: t('reports.range.custom') },
   ] as const;
+  const Chips = scrolls ? FilterBar : ChipGroup;
   return (
     <>
-      <ChipGroup<PeriodPreset | 'custom'>
+      <Chips<PeriodPreset | 'custom'>
         label={t('reports.range.label')}
         options={options}
         value={typeof selection === 'string' ? selection : 'custom'}

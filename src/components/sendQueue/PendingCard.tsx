@@ -8,14 +8,21 @@ import { IconCircle } from '../ui/IconCircle';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** Renders a new lead or task in its list, until the server has created it. */
+/** Renders a new lead, task or material entry in its list, until the server has created it. */
 export function PendingCard({ item: { id, write, subject, submittedAtMs } }: { item: QueueItem }) {
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
-  const openItem = () =>
-    write.type === 'createLead'
-      ? navigation.navigate('LeadDetail', { leadId: id })
-      : navigation.navigate('TaskDetail', { taskId: id });
+
+  function openItem(): void {
+    if (write.type === 'createLead') {
+      navigation.navigate('LeadDetail', { leadId: id });
+    } else if (write.type === 'createTask') {
+      navigation.navigate('TaskDetail', { taskId: id });
+    } else {
+      navigation.navigate('SendQueue');
+    }
+  }
+
   return (
     <Card onPress={openItem}>
       <Row gap="md">

@@ -18,7 +18,7 @@ export function describeUnsentWork(works: UnsentWork[], t: TFunction): string {
 }
 
 export function describeFileCounts(attachments: Attachment[], t: TFunction): string[] {
-  return zMediaKind.options.flatMap(kind => {
+  return zMediaKind.exclude(['pdf']).options.flatMap(kind => {
     const count = attachments.filter(attachment => attachment.kind === kind).length;
     return count > 0 ? [t(`queue.${kind}Count`, { count })] : [];
   });

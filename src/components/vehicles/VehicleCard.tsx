@@ -1,10 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HoldNotice } from './HoldNotice';
 import { StageSummary, type StageSummaryProps } from './StageSummary';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { VehicleSummary } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 import { NumberPlate } from '../NumberPlate';
 import { MediaThumbnail } from '../media/MediaThumbnail';
@@ -13,28 +14,41 @@ import { Pill } from '../ui/Pill';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+interface VehicleHeadingProps {
+  vehicle: Pick<VehicleSummary, 'subject' | 'coverMediaId'>;
+  /** The pills beside the number plate. */
+  children: ReactNode;
+}
+
+export function VehicleHeading({ vehicle: { subject, coverMediaId }, children }: VehicleHeadingProps) {
+  return (
+    <Row gap="md">
+      <MediaThumbnail
+        media={coverMediaId ? { id: coverMediaId, kind: 'photo', category: 'vehicle' } : null}
+        style={styles.cover}
+      />
+      <Column fill gap="xs">
+        <SplitRow>
+          <NumberPlate registrationNumber={subject.registrationNumber} />
+          {children}
+        </SplitRow>
+        <Text variant="small" color="neutral" numberOfLines={1}>
+          {joinDetails(formatMakeAndModel(subject), subject.customerName)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
 export function VehicleCard({ vehicle, children, ...summaryProps }: PropsWithChildren<StageSummaryProps>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { subject, coverMediaId } = vehicle;
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}>
-      <Row gap="md">
-        <MediaThumbnail
-          media={coverMediaId ? { id: coverMediaId, kind: 'photo', category: 'vehicle' } : null}
-          style={styles.cover}
-        />
-        <Column fill gap="xs">
-          <SplitRow>
-            <NumberPlate registrationNumber={subject.registrationNumber} />
-            {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
-            {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
-          </SplitRow>
-          <Text variant="small" color="neutral" numberOfLines={1}>
-            {joinDetails(formatMakeAndModel(subject), subject.customerName)}
-          </Text>
-        </Column>
-      </Row>
+      <VehicleHeading vehicle={vehicle}>
+        {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
+        {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
+      </VehicleHeading>
       <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
       <StageSummary vehicle={vehicle} {...summaryProps} />
       {children}

@@ -2,6 +2,7 @@ import account from './account.json';
 import admin from './admin.json';
 import bulk from './bulk.json';
 import common from './common.json';
+import compliance from './compliance.json';
 import dashboard from './dashboard.json';
 import dates from './dates.json';
 import errors from './errors.json';
@@ -10,12 +11,14 @@ import interactions from './interactions.json';
 import leadImport from './leadImport.json';
 import leads from './leads.json';
 import location from './location.json';
+import materials from './materials.json';
 import media from './media.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
 import operations from './operations.json';
 import orders from './orders.json';
+import papers from './papers.json';
 import payments from './payments.json';
 import pickups from './pickups.json';
 import pricing from './pricing.json';
@@ -32,6 +35,7 @@ export const en = {
   admin,
   bulk,
   common,
+  compliance,
   dashboard,
   dates,
   errors,
@@ -40,12 +44,14 @@ export const en = {
   leadImport,
   leads,
   location,
+  materials,
   media,
   messages,
   notifications,
   offline,
   operations,
   orders,
+  papers,
   payments,
   pickups,
   pricing,

@@ -9,7 +9,7 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
-  types: { xlsx: 'xlsx', xls: 'xls', csv: ['csv', 'comma-separated-values'], plainText: 'text' },
+  types: { xlsx: 'xlsx', xls: 'xls', csv: ['csv', 'comma-separated-values'], plainText: 'text', pdf: 'pdf' },
 }));
 
 const PICKED_FILE = {
@@ -33,6 +33,12 @@ test('offers workbooks and text files', async () => {
   expect(pick).toHaveBeenCalledWith({
     type: ['xlsx', 'xls', 'org.oasis-open.opendocument.spreadsheet', 'csv', 'comma-separated-values', 'text'],
   });
+});
+
+test('offers only PDFs for a PDF', async () => {
+  await documentPicker.pickPdf();
+
+  expect(pick).toHaveBeenCalledWith({ type: ['pdf'] });
 });
 
 test('reports the name and size of the picked file', async () => {

@@ -27,7 +27,11 @@ function listFileNames(work: UnsentWork): string[] {
 }
 
 /** Deletes the files that `work` does not use. After a failure, the next `loadUnsentWork` tries again. */
-async function deleteUnusedFiles(fileStore: FileStore, fileNames: string[], work: UnsentWork): Promise<void> {
+export async function deleteUnusedFiles(
+  fileStore: FileStore,
+  fileNames: string[],
+  work: UnsentWork,
+): Promise<void> {
   const usedFileNames = new Set(listFileNames(work));
   await Promise.allSettled(
     fileNames.filter(name => !usedFileNames.has(name)).map(name => fileStore.deleteFile(name)),

@@ -4,7 +4,7 @@ import type { QueueItem, WriteError } from './types';
 import { markUploaded } from './unsentWork';
 import { selectUploadedAttachmentIds } from './unsentWorkSlice';
 import { getWriteDefinition } from './writeDefinitions';
-import type { StageWrite } from './writeProperties';
+import { getAttachments } from './writeProperties';
 import { toApiError } from '../../services/apiError';
 import { uploadAttachment } from '../../services/mediaUpload';
 import { reportError } from '../../services/reportError';
@@ -28,7 +28,9 @@ function getAgeMs({ submittedAtMs }: QueueItem): number {
   return Math.max(0, Math.floor((Date.now() - submittedAtMs) / 1000) * 1000);
 }
 
-function uploadAttachments(item: QueueItem, { vehicleId, attachments }: StageWrite): AppThunk {
+function uploadAttachments(item: QueueItem): AppThunk {
+  const attachments = getAttachments(item.write);
+  const vehicleId = 'vehicleId' in item.write ? item.write.vehicleId : undefined;
   return async (dispatch, getState, services) => {
     for (const [index, attachment] of attachments.entries()) {
       const onProgress = (fraction: number) =>
@@ -49,9 +51,7 @@ function uploadAttachments(item: QueueItem, { vehicleId, attachments }: StageWri
 /** Makes one attempt to send a write and its attachments. Rejects if any request fails. */
 export function sendWrite(item: QueueItem): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
-    if ('attachments' in item.write) {
-      await dispatch(uploadAttachments(item, item.write));
-    }
+    await dispatch(uploadAttachments(item));
     apiClient.requireUser(item.userId);
     const mutation = dispatch(
       getWriteDefinition(item.write).createMutation({ id: item.id, ageMs: getAgeMs(item) }),

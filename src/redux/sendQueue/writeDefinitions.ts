@@ -1,12 +1,15 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
+import { i18n } from '../../i18n';
 import { type CacheTag, TASK_AND_HOME_TAGS } from '../../services/baseApi';
 import type * as api from '../../services/generated/api';
 import { leadsApi } from '../../services/leadsApi';
+import { materialsApi } from '../../services/materialsApi';
 import type { Attachment } from '../../services/mediaUpload';
 import { pickupsApi } from '../../services/pickupsApi';
 import { tasksApi } from '../../services/tasksApi';
 import { vehiclesApi } from '../../services/vehiclesApi';
+import { formatEntryTitle, formatMaterialWeights } from '../../utils/materialEntries';
 
 /** The fields that `sendWrite` adds to each request body. */
 interface WriteMetadata {
@@ -33,6 +36,12 @@ interface WritePayloads {
   correctStage: { vehicleId: string; attachments: Attachment[]; body: Body<api.StageCorrection> };
   addEvidence: { vehicleId: string; attachments: Attachment[]; body: Body<api.EvidenceAdditionCreate> };
   setYardPosition: { vehicleId: string; body: Body<api.YardPositionUpdate> };
+  createMaterialEntry: {
+    /** That of `body.vehicleId`, for the form that edits a rejected entry. */
+    registrationNumber: string | null;
+    slip: Attachment | null;
+    body: Omit<Body<api.MaterialEntryCreate>, 'slipMediaId'>;
+  };
   createTask: { body: Body<api.TaskCreate> };
   startTask: { taskId: string; body?: Body<api.TaskTransition> };
   completeTask: { taskId: string; body?: Body<api.TaskTransition> };
@@ -70,6 +79,7 @@ interface WriteDefinition {
 const { createLead, changeLeadStatus, logInteraction } = leadsApi.endpoints;
 const { startPickup, failPickup } = pickupsApi.endpoints;
 const { advanceStage, correctStage, addEvidence, setYardPosition } = vehiclesApi.endpoints;
+const { createMaterialEntry } = materialsApi.endpoints;
 const { createTask, startTask, completeTask, addComment } = tasksApi.endpoints;
 
 function listIds(attachments: Attachment[]): string[] {
@@ -145,6 +155,16 @@ const WRITE_DEFINITIONS: { [Type in WriteType]: (write: QueueableWrite<Type>) =>
     displayTags: [],
     createMutation: metadata =>
       setYardPosition.initiate({ vehicleId, yardPositionUpdate: { ...body, ...metadata } }),
+  }),
+  createMaterialEntry: ({ slip, body }) => ({
+    // An entry for a vehicle must follow the queued move that receives it at the yard.
+    target: body.vehicleId
+      ? { id: body.vehicleId }
+      : { name: formatEntryTitle(body, i18n.t), registrationNumber: null },
+    freeText: [formatMaterialWeights(body.weights), body.note],
+    displayTags: ['Materials'],
+    createMutation: metadata =>
+      createMaterialEntry.initiate({ materialEntryCreate: { ...body, ...metadata, slipMediaId: slip?.id } }),
   }),
   createTask: ({ body }) => ({
     target: { name: body.title, registrationNumber: null },

@@ -11,6 +11,9 @@ export function getTargetId({ id, write }: QueueItem): string {
 }
 
 export function getAttachments(write: QueueableWrite): Attachment[] {
+  if ('slip' in write && write.slip) {
+    return [write.slip];
+  }
   return 'attachments' in write ? write.attachments : [];
 }
 

@@ -27,6 +27,13 @@ test('shows the change from the previous period', async () => {
   expect(screen.getByLabelText('Days to certificate: 5.2, down 0.8')).toBeOnTheScreen();
 });
 
+test('shows the rupees paid and the tonnes received', async () => {
+  await renderDashboard();
+
+  expect(await screen.findByLabelText('Paid to sellers: ₹6,42,500, up 28%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Weight received: 24.3 t, up 22%')).toBeOnTheScreen();
+});
+
 test('shows a dash without a trend for an empty rate', async () => {
   const dashboard = buildDashboard({ conversionRate: { value: null, previousValue: 0.75 } });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MetricCard } from './MetricCard';
-import { buildTrendBadge } from './trendBadge';
+import { buildTrendBadge, buildVolumeBadge } from './trendBadge';
 import { useOpenList } from './useOpenList';
 import { Row } from '../../components/ui/Stack';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -10,15 +10,18 @@ import type { Dashboard, Grouping, Metric } from '../../services/generated/api';
 import { countRangeDays } from '../../utils/dateRanges';
 import { formatNumber } from '../../utils/formatting';
 import { formatMetricValue } from '../../utils/metrics';
+import { formatMoney } from '../../utils/money';
 
 /** A shorter range has too few weeks to show a trend. */
 const MIN_WEEKLY_RANGE_DAYS = 15;
+const KG_PER_TENTH_TONNE = 100;
 
 export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const openList = useOpenList();
   const { addedLeadCount, conversionRate, daysToCertificate, overdueVehicleCount } = dashboard;
+  const { amountPaidPaise, weightReceivedKg } = dashboard;
   const addedLeadsText = t('dashboard.addedLeads', { value: formatNumber(addedLeadCount) });
   const overdueText = t('dashboard.overdueVehicles', { value: formatNumber(overdueVehicleCount) });
   const timeGrouping = countRangeDays(dashboard.range) < MIN_WEEKLY_RANGE_DAYS ? 'day' : 'week';
@@ -55,6 +58,22 @@ export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
           valueText={formatNumber(dashboard.inProcessVehicleCount)}
           badge={overdueVehicleCount > 0 ? { label: overdueText, tone: 'danger' } : null}
           onPress={() => openList('Vehicles', { filter: 'inProcess' })}
+        />
+      </Row>
+      <Row gap="md" style={styles.row}>
+        <MetricCard
+          label={t('dashboard.amountPaid')}
+          valueText={formatMoney(amountPaidPaise.value ?? 0)}
+          badge={buildVolumeBadge(amountPaidPaise)}
+          onPress={() => openReport(['amount_paid', 'price_per_kg'], 'category')}
+        />
+        <MetricCard
+          label={t('reports.metrics.weight_received')}
+          valueText={t('dashboard.tonnes', {
+            value: formatNumber(Math.round((weightReceivedKg.value ?? 0) / KG_PER_TENTH_TONNE) / 10),
+          })}
+          badge={buildVolumeBadge(weightReceivedKg)}
+          onPress={() => openReport(['weight_received', 'weight_recovered', 'steel_recovered'], timeGrouping)}
         />
       </Row>
     </>

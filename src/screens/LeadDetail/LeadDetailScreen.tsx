@@ -17,6 +17,7 @@ import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
+import { PapersCard } from '../../components/papers/PapersCard';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
 import { UnsentNotice } from '../../components/sendQueue/UnsentNotice';
 import { Button } from '../../components/ui/Button';
@@ -118,6 +119,7 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
         )}
         <LeadSummaryCard lead={lead} onCall={phone => openDialer(phone, logInteraction)} />
         <QuoteActions lead={lead} onQuote={() => setOpenSheet('quote')} />
+        {lead.customerId ? <PapersCard leadId={lead.id} papers={lead.papers} /> : null}
         {lead.cancelledVehicles.length > 0 && <CancelledOrders vehicles={lead.cancelledVehicles} />}
         <SectionTitle title={t('leads.detail.timeline')} />
         <LeadTimeline lead={lead} />

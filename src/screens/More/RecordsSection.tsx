@@ -9,8 +9,8 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 export function RecordsSection() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { canImportLeads, canManageSales, canExportRecords } = useProfile().permissions;
-  if (!canImportLeads && !canExportRecords) {
+  const { canImportLeads, canManageSales, canExportRecords, canViewMaterials } = useProfile().permissions;
+  if (!canImportLeads && !canExportRecords && !canViewMaterials) {
     return null;
   }
   return (
@@ -31,6 +31,22 @@ export function RecordsSection() {
             title={t('leadImport.title')}
             subtitle={t('leadImport.menuSubtitle')}
             onPress={() => navigation.navigate('LeadImport')}
+          />
+        )}
+        {canViewMaterials && (
+          <MenuRow
+            icon="scale-outline"
+            title={t('materials.title')}
+            subtitle={t('materials.description')}
+            onPress={() => navigation.navigate('Materials')}
+          />
+        )}
+        {canExportRecords && (
+          <MenuRow
+            icon="document-text-outline"
+            title={t('compliance.title')}
+            subtitle={t('compliance.description')}
+            onPress={() => navigation.navigate('MissingRecords')}
           />
         )}
         {canExportRecords && (

@@ -12,6 +12,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PapersCard } from '../../components/papers/PapersCard';
 import { InstructionsNotice } from '../../components/pickups/InstructionsNotice';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupList } from '../../components/pickups/PickupList';
@@ -110,6 +111,7 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
         <ScheduleCard pickup={pickup} />
         {!isCollected && <InstructionsNotice pickup={pickup} />}
         <AddressCard pickup={pickup} />
+        <PapersCard leadId={pickup.leadId} papers={pickup.papers} />
         <ListCard>
           {pickup.secondPhone ? (
             <SecondPhoneRow

@@ -9,6 +9,7 @@ import { removeLocalitySuffix } from './streetAddress';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PapersNotice } from '../../components/papers/PapersNotice';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
@@ -81,6 +82,7 @@ function BookingForm(props: BookingFormProps) {
       title={t('pickups.book')}
       submitLabel={t(savedId ? 'common.saveChanges' : 'pickups.book')}
       subject={vehicle.subject}
+      notices={<PapersNotice leadId={vehicle.leadId} papers={vehicle.papers} />}
       defaultValues={{
         day: boardSelection?.date ? dates.parseCalendarDate(boardSelection.date) : addDays(new Date(), 1),
         slot: boardSelection?.slot ?? 'morning',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PickupForm } from './PickupForm';
 import { type PickupFields, toPickupFields } from './pickupSchema';
 import { QueryScreen } from '../../components/layout/QueryScreen';
+import { PapersNotice } from '../../components/papers/PapersNotice';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -35,6 +36,7 @@ function EditPickupForm({ pickup }: { pickup: PickupDetail }) {
       title={t('pickups.form.editTitle')}
       submitLabel={t('common.saveChanges')}
       subject={subject}
+      notices={<PapersNotice leadId={pickup.leadId} papers={pickup.papers} />}
       defaultValues={{
         day: new Date(scheduledAt),
         slot,

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgentField } from './AgentField';
@@ -23,13 +23,22 @@ interface PickupFormProps {
   title: string;
   submitLabel: string;
   subject: LeadSubject;
+  /** Rendered below the subject. */
+  notices: ReactNode;
   defaultValues: PickupFormValues;
   earlierAttempt?: EarlierAttempt;
   onSave(fields: PickupFields): Promise<MutationResult<{ id: string }>>;
   onSaved(pickupId: string): void;
 }
 
-export function PickupForm({ subject, defaultValues, onSave, onSaved, ...screenProps }: PickupFormProps) {
+export function PickupForm({
+  subject,
+  notices,
+  defaultValues,
+  onSave,
+  onSaved,
+  ...screenProps
+}: PickupFormProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { clearErrors, control, formState, handleSubmit, setError, setValue, watch } = useZodForm(
@@ -71,6 +80,7 @@ export function PickupForm({ subject, defaultValues, onSave, onSaved, ...screenP
       discardGuard={discardGuard}
     >
       <SubjectCard subject={subject} />
+      {notices}
       <DateField
         control={control}
         name="day"

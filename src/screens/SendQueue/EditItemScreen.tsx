@@ -14,6 +14,7 @@ import { selectQueueItems } from '../../redux/sendQueue/unsentWorkSlice';
 import type { StackScreenProps } from '../../types/navigation';
 import { LeadForm } from '../LeadForm/LeadForm';
 import { buildLeadFormValues } from '../LeadForm/leadSchema';
+import { MaterialEntryForm } from '../MaterialEntryForm/MaterialEntryForm';
 import { TaskForm } from '../TaskForm/TaskForm';
 import { buildTaskFormValues } from '../TaskForm/taskSchema';
 
@@ -46,12 +47,16 @@ function ItemForm({ item }: { item: QueueItem }) {
           onSave={fields => submitEdit({ ...write, body: { ...write.body, ...fields } })}
         />
       );
+    case 'createMaterialEntry':
+      return (
+        <MaterialEntryForm initialWrite={write} submittedAtMs={item.submittedAtMs} onSave={submitEdit} />
+      );
     default:
       return null;
   }
 }
 
-/** Reopens the form of a rejected new lead or task. */
+/** Reopens the form of a rejected new lead, task or material entry. */
 export function EditItemScreen({ route }: StackScreenProps<'EditQueueItem'>) {
   const { t } = useTranslation();
   const queuedItem = useAppSelector(state =>

@@ -113,7 +113,7 @@ export function useItemEditor(item: QueueItem): ItemEditor {
     if (isChecklistItem(item)) {
       return () => navigation.navigate('StageForm', getDraftKey(item));
     }
-    if (write.type === 'createLead' || write.type === 'createTask') {
+    if (['createLead', 'createTask', 'createMaterialEntry'].includes(write.type)) {
       return () => navigation.navigate('EditQueueItem', { itemId: item.id });
     }
     return sheet ? () => setIsSheetOpen(true) : undefined;

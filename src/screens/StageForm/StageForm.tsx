@@ -71,6 +71,27 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
     return { submitLabel: isCorrection ? t('vehicles.correction.save') : title, onSubmit: submitForm };
   }
 
+  // The only field of Dismantled says where the cut-out of the last photo card is kept.
+  const hasFieldsAfterMedia = definition.stage === 'dismantled';
+  const textFields = definition.fields.map(({ field, required }, index) => {
+    const nextField = definition.fields[index + 1]?.field;
+    return (
+      <TextField
+        key={field}
+        control={control}
+        name={`fields.${field}`}
+        label={t(`stages.fields.${field}`)}
+        placeholder={required ? undefined : t('common.optional')}
+        inputMode={field === 'weightKg' ? 'decimal' : 'text'}
+        autoCapitalize={field === 'yardPosition' || field === 'cutoutLocation' ? 'words' : 'characters'}
+        autoCorrect={false}
+        onChange={() => draftForm.markFieldTyped(field)}
+        returnKeyType={nextField ? 'next' : 'done'}
+        onNext={nextField && (() => form.setFocus(`fields.${nextField}`))}
+      />
+    );
+  });
+
   return (
     <FormScreen
       title={title}
@@ -109,24 +130,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
         />
       )}
       <StageIntroduction {...options} />
-      {definition.fields.map(({ field, required }, index) => {
-        const nextField = definition.fields[index + 1]?.field;
-        return (
-          <TextField
-            key={field}
-            control={control}
-            name={`fields.${field}`}
-            label={t(`stages.fields.${field}`)}
-            placeholder={required ? undefined : t('common.optional')}
-            inputMode={field === 'weightKg' ? 'decimal' : 'text'}
-            autoCapitalize={field === 'yardPosition' ? 'words' : 'characters'}
-            autoCorrect={false}
-            onChange={() => draftForm.markFieldTyped(field)}
-            returnKeyType={nextField ? 'next' : 'done'}
-            onNext={nextField && (() => form.setFocus(`fields.${nextField}`))}
-          />
-        );
-      })}
+      {!hasFieldsAfterMedia && textFields}
       {definition.checklist && (
         <ChecklistCard
           control={control}
@@ -141,6 +145,7 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
           <MediaCard key={requirement.category} {...mediaProps} requirement={requirement} />
         ))
       )}
+      {hasFieldsAfterMedia && textFields}
       {needsLocation && (
         <LocationCard isPermissionDenied={isLocationDenied} onOpenSettings={openAppSettings} />
       )}

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { StageFormOptions } from './useDraftForm';
+import { MissingRecordsCard } from '../../components/compliance/MissingRecordsCard';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -42,7 +43,8 @@ function describeUnpaidBalance({ duePaise, paidPaise }: Balance, t: TFunction) {
   };
 }
 
-function ClosingNotices({ vehicle: { id: vehicleId, balance } }: { vehicle: VehicleDetail }) {
+function ClosingNotices({ vehicle }: { vehicle: VehicleDetail }) {
+  const { id: vehicleId, balance, missingRecords = [] } = vehicle;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
@@ -55,12 +57,22 @@ function ClosingNotices({ vehicle: { id: vehicleId, balance } }: { vehicle: Vehi
           link={{ label: t('payments.title'), onPress: () => navigation.navigate('Payments', { vehicleId }) }}
         />
       ) : null}
-      <Notice
-        tone="success"
-        icon="checkmark-circle"
-        title={t('stages.confirmation.title')}
-        message={t('stages.confirmation.message')}
-      />
+      {missingRecords.length > 0 ? (
+        <Notice
+          tone="warning"
+          icon="document-text"
+          title={t('compliance.closingTitle', { count: missingRecords.length })}
+          message={t('compliance.closingMessage')}
+        />
+      ) : (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          title={t('stages.confirmation.title')}
+          message={t('stages.confirmation.message')}
+        />
+      )}
+      <MissingRecordsCard vehicle={vehicle} />
     </>
   );
 }

@@ -4,9 +4,9 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { countPhotos } from './stageDraft';
-import { useAttachmentPicker } from './useAttachmentPicker';
+import { CameraPermissionSheet } from '../../components/media/CameraPermissionSheet';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { usePlatform } from '../../platform/PlatformContext';
+import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { MediaSource } from '../../platform/mediaPicker';
 import { type DraftMedia, isAttachment, type StageDraft } from '../../redux/sendQueue/drafts';
 import { toWriteSubject } from '../../redux/sendQueue/findSubject';
@@ -38,7 +38,6 @@ export function useMediaField({
   onImport,
 }: MediaFieldProps) {
   const { t } = useTranslation();
-  const { permissions } = usePlatform();
   const { params: draftKey } = useRoute<StackScreenProps<'StageForm'>['route']>();
   const name = `media.${category}` as const;
   const { field, fieldState } = useController({ control: form.control, name });
@@ -87,20 +86,7 @@ export function useMediaField({
           onClose={() => setItemToRemove(null)}
         />
       )}
-      {isPermissionDenied && (
-        <ConfirmSheet
-          icon="camera-outline"
-          title={t('media.permission.title')}
-          message={t('media.permission.message')}
-          confirmLabel={t('common.openSettings')}
-          cancelLabel={t('common.notNow')}
-          onConfirm={() => {
-            clearPermissionDenied();
-            permissions.openAppSettings();
-          }}
-          onClose={clearPermissionDenied}
-        />
-      )}
+      {isPermissionDenied && <CameraPermissionSheet onClose={clearPermissionDenied} />}
     </>
   );
 

@@ -8,10 +8,13 @@ import { EvidenceAdditions } from './EvidenceAdditions';
 import { ReleaseSheet } from './HoldSheets';
 import { OrderCard } from './OrderCard';
 import { StageStep } from './StageStep';
+import { VehicleFileCards } from './VehicleFileCards';
 import { VehicleHeader } from './VehicleHeader';
 import { VehicleMenu } from './VehicleMenu';
 import { VehicleNotices } from './VehicleNotices';
+import { VehicleProblemNotice } from './VehicleProblemNotice';
 import { useStageMoves } from './useStageMoves';
+import { MissingRecordsCard } from '../../components/compliance/MissingRecordsCard';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -90,10 +93,12 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
     >
       <ScrollBody query={query}>
         <VehicleNotices vehicle={vehicle} />
+        <VehicleProblemNotice vehicle={vehicle} />
         {awaitsPickup && pickups.length > 0 && <PickupList vehicleId={vehicleId} pickups={pickups} />}
         <CurrentStageCard vehicle={vehicle} nextStage={nextStage} />
         <OrderCard vehicle={vehicle} />
         {showsReceipt && <ReceiptCard vehicle={vehicle} />}
+        <MissingRecordsCard vehicle={vehicle} />
         <Card>
           <Column>
             {STAGES.map(stage => (
@@ -107,6 +112,7 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
             ))}
           </Column>
         </Card>
+        <VehicleFileCards vehicle={vehicle} />
         <EvidenceAdditions vehicle={vehicle} />
         {!awaitsPickup && pickups.length > 0 && (
           <>

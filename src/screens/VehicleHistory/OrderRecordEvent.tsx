@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FieldChangeRow } from './FieldChangeRow';
+import { FileRecordDetails } from './FileRecordDetails';
 import { TimelineEvent } from '../../components/TimelineEvent';
 import type { IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -51,6 +52,7 @@ export function OrderRecordEvent({ record }: { record: OrderRecordDetail }) {
       {record.changes.map(change => (
         <FieldChangeRow key={change.field} change={change} />
       ))}
+      <FileRecordDetails record={record} />
       {detail || isValueRemoved ? (
         <Text variant="small">{detail || t('orders.history.valueRemoved')}</Text>
       ) : null}

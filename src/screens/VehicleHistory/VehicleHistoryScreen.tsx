@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { OrderRecordEvent } from './OrderRecordEvent';
+import { RecoveredMaterials } from './RecoveredMaterials';
 import { StageRecordEvent } from './StageRecordEvent';
 import { mergeRecords } from './mergeRecords';
 import { SubjectCard } from '../../components/SubjectCard';
@@ -43,6 +44,7 @@ export function VehicleHistoryScreen({ route }: StackScreenProps<'VehicleHistory
                 />
               </Column>
             </Card>
+            <RecoveredMaterials vehicleId={vehicle.id} />
           </ScrollBody>
         </Screen>
       )}

@@ -9,6 +9,7 @@ export const LIVE_TAGS: CacheTag[] = [
   'Inbox',
   'Lead',
   'LeadList',
+  'Materials',
   'Pickup',
   'Profile',
   'Task',
@@ -41,10 +42,11 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
       return event.userId === signedInUserId ? LIVE_TAGS : ['User'];
     case 'dashboard.tick':
       return ['Dashboard'];
+    case 'materials.changed':
+      return ['Materials'];
     case 'inbox.changed':
       return ['Inbox'];
     case 'customer.erased':
-    case 'materials.changed':
     case 'push.sent':
     case 'heartbeat':
       return [];

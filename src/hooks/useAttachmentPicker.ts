@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '../../hooks/useProfile';
-import { useToast } from '../../hooks/useToast';
-import type { MediaSource } from '../../platform/mediaPicker';
-import { useAppDispatch } from '../../redux/hooks';
-import type { PickRequest } from '../../redux/sendQueue/drafts';
-import { pickAttachments, type PickProblem } from '../../redux/sendQueue/pickAttachments';
-import type { MediaCategory, MediaLimits } from '../../services/generated/api';
-import type { Attachment } from '../../services/mediaUpload';
-import { toMegabytes } from '../../utils/numbers';
+import { useProfile } from './useProfile';
+import { useToast } from './useToast';
+import type { MediaSource } from '../platform/mediaPicker';
+import { useAppDispatch } from '../redux/hooks';
+import type { PickRequest } from '../redux/sendQueue/drafts';
+import { pickAttachments, type PickProblem } from '../redux/sendQueue/pickAttachments';
+import type { MediaCategory, MediaLimits } from '../services/generated/api';
+import type { Attachment } from '../services/mediaUpload';
+import { toMegabytes } from '../utils/numbers';
 
 /** `checklist` receives the files if Android destroys the form while the camera is open. */
 export function useAttachmentPicker(
