@@ -1,7 +1,6 @@
 import { addListener, removeListener } from '@reduxjs/toolkit';
-
-import { selectAuthStatus, selectUserId, signedOut } from './authSlice';
-import { retrySessionRestore } from './authThunks';
+import { selectAreTokensMissing, selectAuthStatus, selectUserId, signedOut } from './authSlice';
+import { restoreSession } from './authThunks';
 import { displayPendingPushes } from './notificationThunks';
 import { loadOfflineWork } from './offlineCache/loadOfflineWork';
 import { refreshReminders } from './reminders';
@@ -71,7 +70,10 @@ function syncNotifications(userId: string, signal: AbortSignal): AppThunk {
 /** Sends the queue, displays the pending pushes and refreshes the reminders, without a screen. Never rejects. */
 export function runBackgroundSync(): AppThunk {
   return async (dispatch, getState, { flushCache, platform }) => {
-    await dispatch(retrySessionRestore());
+    // `retrySessionRestore` would also close a sign-in form that the user has left to read a code.
+    if (selectAreTokensMissing(getState())) {
+      await dispatch(restoreSession());
+    }
     await dispatch(waitUntil(state => selectAuthStatus(state) !== 'restoring'));
     const userId = selectUserId(getState());
     if (!userId) {

@@ -1,9 +1,10 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, exists, null, select
+from sqlalchemy import Row, Select, exists, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased, joinedload
 
@@ -148,6 +149,33 @@ async def get_lead_detail(
     rows = result.unique().all()
     if not rows or not can_open_lead(user, rows[0].Lead):
         raise NotFoundError("lead", lead_id)
+    return await build_lead_detail(session, rows, user=user, settings=settings, now=now)
+
+
+async def list_lead_details(
+    session: AsyncSession, lead_ids: Sequence[UUID], *, user: User, settings: Settings, now: datetime
+) -> list[LeadDetail]:
+    """Return the details of those `lead_ids` that `user` may open, in the same order."""
+    result = await session.execute(LEAD_DETAILS.where(Lead.id.in_(lead_ids), build_visible_lead_filter(user)))
+    rows_by_lead_id = defaultdict(list)
+    for row in result.unique():
+        rows_by_lead_id[row.Lead.id].append(row)
+    return [
+        await build_lead_detail(session, rows_by_lead_id[lead_id], user=user, settings=settings, now=now)
+        for lead_id in lead_ids
+        if lead_id in rows_by_lead_id
+    ]
+
+
+async def build_lead_detail(
+    session: AsyncSession,
+    rows: Sequence[Row[*tuple[Any, ...]]],
+    *,
+    user: User,
+    settings: Settings,
+    now: datetime,
+) -> LeadDetail:
+    """Return one lead as `user` may see it. `rows` are its rows of `LEAD_DETAILS`, one for each vehicle."""
     lead = rows[0].Lead
     vehicle_id = next((row.id for row in rows if row.cancelled_at is None), None)
     cancelled_vehicles = sorted((row for row in rows if row.cancelled_at), key=lambda row: row.cancelled_at)

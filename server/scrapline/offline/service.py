@@ -15,7 +15,7 @@ from scrapline.home.section import SectionContext
 from scrapline.home.service import SECTION_ORDERS
 from scrapline.leads.follow_ups import list_follow_up_rules
 from scrapline.leads.listing import list_leads
-from scrapline.leads.queries import get_lead_detail
+from scrapline.leads.queries import list_lead_details
 from scrapline.leads.schemas import LeadListQuery
 from scrapline.models import User, Vehicle
 from scrapline.notifications import preferences
@@ -81,9 +81,12 @@ async def load_offline_work(
     )
     return OfflineWork(
         work_ids=list(dict.fromkeys([*pickup_ids, *vehicle_ids, *task_ids, *lead_ids])),
-        leads=await list_details(
-            partial(get_lead_detail, session, user=user, settings=settings, now=now),
+        leads=await list_lead_details(
+            session,
             list_outdated_ids(*lead_ids, *query.stale_lead_ids),
+            user=user,
+            settings=settings,
+            now=now,
         ),
         tasks=await list_details(
             partial(get_task_detail, session, user=user, now=now),

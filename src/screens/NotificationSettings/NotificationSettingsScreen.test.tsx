@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createTestPlatform } from '../../../dev/jest/createTestPlatform';
 import { renderApp } from '../../../dev/jest/renderApp';
@@ -68,4 +67,15 @@ test('shows a permission that was granted in the phone settings', async () => {
   await act(async () => platform.appLifecycle.emit(true));
 
   expect(await screen.findByText('Notifications are on for this phone')).toBeOnTheScreen();
+});
+
+test('links to the alarm permission when reminders may be late', async () => {
+  const platform = createTestPlatform();
+  platform.reminderScheduler.canScheduleExactly.mockResolvedValue(false);
+  const backend = new FakeBackend().setResponse('GET /notification-settings', []);
+  await renderApp({ backend, platform, path: 'notification-settings' });
+
+  await userEvent.press(await screen.findByText('Reminders may be up to an hour late'));
+
+  expect(platform.reminderScheduler.openAlarmSettings).toHaveBeenCalledTimes(1);
 });
