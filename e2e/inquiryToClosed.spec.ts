@@ -1,18 +1,9 @@
-import { execFileSync } from 'node:child_process';
-
 import type { AppDriver } from './support/AppDriver';
 import { getAccount } from './support/TestServer';
 import { downloadFile } from './support/downloadFile';
-import { createLead, VEHICLE_PHOTOS, VEHICLE_CARD_NAME } from './support/factories';
+import { createLead, VEHICLE_CARD_NAME, VEHICLE_PHOTOS } from './support/factories';
 import { expect, test } from './support/fixtures';
-
-const PRINT_PDF_TEXT =
-  'import sys, pypdf; print(*(page.extract_text() for page in pypdf.PdfReader(sys.argv[1]).pages))';
-
-function readPdfText(filePath: string) {
-  const args = ['-C', 'server', 'run', 'python', '-c', PRINT_PDF_TEXT, filePath];
-  return execFileSync('poetry', args, { encoding: 'utf8' }).replace(/\s+/g, ' ');
-}
+import { readPdfText } from './support/readPdfText';
 
 /** The server applies the next request to `urlPattern`, and the app receives no response. */
 async function dropNextResponse(app: AppDriver, urlPattern: string) {

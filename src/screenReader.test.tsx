@@ -68,7 +68,7 @@ test('spells a number plate', async () => {
 test('names the state of each stage', async () => {
   await openVehicle(buildVehicle({ stage: 'collected' }));
 
-  const labels = screen.getAllByLabelText(/^Stage [123],/).map(marker => marker.props['aria-label']);
+  const labels = screen.getAllByLabelText(/^Stage [234],/).map(marker => marker.props['aria-label']);
 
-  expect(labels).toEqual(['Stage 1, done', 'Stage 2, current', 'Stage 3, not started']);
+  expect(labels).toEqual(['Stage 2, done', 'Stage 3, next', 'Stage 4, not started']);
 });

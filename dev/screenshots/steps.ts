@@ -77,11 +77,15 @@ export function getSamplePath(fileName: string): string {
   return path.join(__dirname, '../samples', fileName);
 }
 
-/** Adds samples from the gallery to the empty checklist card titled `cardTitle`. */
-export function addMedia(cardTitle: ParseKeys, sampleFileNames: string[]): Step {
+/** Adds samples to the empty checklist card titled `cardTitle`, through its button `sourceLabel`. */
+export function addMedia(
+  cardTitle: ParseKeys,
+  sampleFileNames: string[],
+  sourceLabel: ParseKeys = 'media.gallery',
+): Step {
   return async (app, t) => {
     const card = app.getByRole('group', new RegExp(`^${buildPattern(t, cardTitle)}`));
-    await card.getByRole('button', { name: t('media.gallery') }).tap();
+    await card.getByRole('button', { name: t(sourceLabel) }).tap();
     await pickFiles(sampleFileNames.map(getSamplePath))(app, t);
     const removeButtons = card.getByRole('button', { name: new RegExp(buildPattern(t, 'media.removeItem')) });
     await expect(removeButtons).toHaveCount(sampleFileNames.length);

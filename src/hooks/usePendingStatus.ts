@@ -1,6 +1,7 @@
 import { usePendingItems } from './usePendingItems';
 import { getWriteStage } from '../redux/sendQueue/writeProperties';
 import type { PickupStatus, TaskStatus, TaskSummary } from '../services/generated/api';
+import { isPickupOpen } from '../utils/isPickupOpen';
 
 export interface PickupReference {
   id: string;
@@ -8,17 +9,22 @@ export interface PickupReference {
   status: PickupStatus;
 }
 
-/** Returns the status that unsent writes will give an open pickup. */
-export function usePendingPickupStatus({ id, vehicleId, status }: PickupReference): PickupStatus | undefined {
-  const statuses = usePendingItems(['startPickup', 'failPickup', 'advanceStage'], vehicleId).flatMap(
-    ({ write }): PickupStatus[] => {
+/** Returns a function that gives the status that unsent writes will give an open pickup. */
+export function usePendingPickupStatusLookup(): (pickup: PickupReference) => PickupStatus | undefined {
+  const items = usePendingItems(['startPickup', 'failPickup', 'advanceStage']);
+  return ({ id, vehicleId, status }) => {
+    const statuses = items.flatMap(({ write }): PickupStatus[] => {
       if (write.type === 'advanceStage') {
-        return getWriteStage(write) === 'collected' ? ['collected'] : [];
+        return write.vehicleId === vehicleId && getWriteStage(write) === 'collected' ? ['collected'] : [];
       }
       return write.pickupId === id ? [write.type === 'startPickup' ? 'en_route' : 'failed'] : [];
-    },
-  );
-  return status === 'scheduled' || status === 'en_route' ? statuses.at(-1) : undefined;
+    });
+    return isPickupOpen(status) ? statuses.at(-1) : undefined;
+  };
+}
+
+export function usePendingPickupStatus(pickup: PickupReference): PickupStatus | undefined {
+  return usePendingPickupStatusLookup()(pickup);
 }
 
 /** Returns the status that unsent writes will give the lead's due follow-up. */

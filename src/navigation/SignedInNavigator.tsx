@@ -1,5 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-
 import { renderItemScreenLayout } from './ItemScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { createItemRouter } from './itemRouter';
@@ -27,6 +26,7 @@ import { MissingRecordsScreen } from '../screens/MissingRecords/MissingRecordsSc
 import { NotificationSettingsScreen } from '../screens/NotificationSettings/NotificationSettingsScreen';
 import { PapersScreen } from '../screens/Papers/PapersScreen';
 import { PaymentsScreen } from '../screens/Payments/PaymentsScreen';
+import { PickupBoardScreen } from '../screens/PickupBoard/PickupBoardScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { BookPickupScreen } from '../screens/PickupForm/BookPickupScreen';
 import { EditPickupScreen } from '../screens/PickupForm/EditPickupScreen';
@@ -57,6 +57,7 @@ export function SignedInNavigator() {
   // The navigator closes an open screen when a role change removes its route.
   const {
     canAdminister,
+    canBookPickups,
     canExportRecords,
     canImportLeads,
     canManageSales,
@@ -106,6 +107,7 @@ export function SignedInNavigator() {
           </>
         )}
 
+        {canBookPickups && <Stack.Screen name="PickupBoard" component={PickupBoardScreen} />}
         <Stack.Screen name="BookPickup" component={BookPickupScreen} />
         <Stack.Screen name="EditPickup" component={EditPickupScreen} />
         <Stack.Screen name="PickupDetail" component={PickupDetailScreen} layout={renderItemScreenLayout} />

@@ -23,6 +23,7 @@ const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     Materials: 'materials',
     MissingRecords: 'missing-records',
     LeadDetail: 'leads/:leadId',
+    PickupBoard: 'pickup-board',
     PickupDetail: 'pickups/:pickupId',
     TaskDetail: 'tasks/:taskId',
     VehicleDetail: 'vehicles/:vehicleId',

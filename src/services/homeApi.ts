@@ -32,7 +32,9 @@ function getHomeTags(home?: Home) {
   const leadIds = tasks.flatMap(({ relatedType, relatedId }) =>
     relatedType === 'lead' && relatedId ? [relatedId] : [],
   );
-  return ['Home' as const, ...leadIds.map(id => ({ type: 'Lead', id }) as const)];
+  // The figures also change with a colleague's lead.
+  const figureTags = home?.dayFigures ? (['Dashboard'] as const) : [];
+  return ['Home' as const, ...figureTags, ...leadIds.map(id => ({ type: 'Lead', id }) as const)];
 }
 
 export const homeApi = generatedApi

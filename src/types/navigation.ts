@@ -97,6 +97,7 @@ export type RootStackParamList = {
   ReportBuilder: ReportParams | undefined;
   ReportResult: ReportParams;
 
+  PickupBoard: undefined;
   BookPickup: { vehicleId: string; boardSelection?: BoardSelection };
   EditPickup: { pickupId: string };
   PickupDetail: { pickupId: string };

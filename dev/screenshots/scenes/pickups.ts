@@ -21,8 +21,20 @@ const booking: Scene = {
   steps: [pressButton('pickups.book')],
 };
 const localitySheet = addSteps(booking, pressButton('pickups.form.locality'));
+const board: Scene = { role: 'telecaller', path: '/pickup-board' };
+const vehicleSheet = addSteps(board, pressButton('pickups.board.freeSlot'));
 
 export const pickups = {
+  PickupBoard: {
+    ...buildQueryScenes(board, '/pickup-board'),
+    noAgents: overrideResponse(board, '/pickup-board', { patch: { agents: [], unbookedCount: 0 } }),
+    vehicleSheet,
+    vehicleSheetEmpty: overrideResponse(vehicleSheet, '/pickup-board', {
+      patch: { unbookedVehicles: [], unbookedCount: 0 },
+    }),
+    moveSheet: addSteps(board, pressButton(/8 8 0 1/)),
+    dateSheet: addSteps(board, pressButton('pickups.board.chooseDay')),
+  },
   PickupDetail: {
     ...buildQueryScenes(pickup, '/pickups/*'),
     telecaller: { ...pickup, role: 'telecaller' },
@@ -39,6 +51,7 @@ export const pickups = {
   },
   BookPickup: {
     blank: booking,
+    fromBoard: addSteps(vehicleSheet, pressButton('pickups.board.waiting')),
     rebooking: addSteps(failedPickup, pressButton('pickups.book')),
     invalid: addSteps(booking, pressButton('pickups.book')),
     offline: addSteps(booking, goOffline),

@@ -1,3 +1,4 @@
+import { drawSignature } from '../../../e2e/support/drawSignature';
 import { VEHICLE_PHOTOS } from '../../../e2e/support/factories';
 import type { Role, Stage } from '../../../src/services/generated/api';
 import {
@@ -9,7 +10,7 @@ import {
   overrideResponse,
   type Scene,
 } from '../scene';
-import { addMedia, expectText, fillField, goOffline, pressButton } from '../steps';
+import { addMedia, expectText, fillField, goOffline, pressButton, toggleCheckbox } from '../steps';
 
 export const CERTIFICATE_IN_USE = buildErrorResponse(409, { code: 'certificate_in_use' });
 
@@ -38,7 +39,21 @@ const closed = openChecklist('compliance', 'registration_cancelled');
 const collectedComplete = addSteps(
   collected,
   addMedia('media.categories.vehicle', [...VEHICLE_PHOTOS, 'walkaround.mp4']),
-  addMedia('media.categories.registration_document', ['registration-document.jpg']),
+  addMedia('media.categories.registration_document', ['registration-document.jpg'], 'media.takePhoto'),
+);
+const priceSheet = addSteps(
+  collected,
+  addMedia('media.categories.vehicle', VEHICLE_PHOTOS.slice(1, 3)),
+  toggleCheckbox('stages.handover.parts.battery'),
+  pressButton('payments.agreedPrice'),
+);
+const signatureSheet = addSteps(
+  priceSheet,
+  fillField('stages.handover.price.label', '16000'),
+  fillField('common.reason.label', 'No battery'),
+  pressButton('payments.price.save'),
+  pressButton('stages.handover.signature'),
+  (app, t) => drawSignature(app.getByRole('img', t('stages.handover.signHere'))),
 );
 const draft = addSteps(
   received,
@@ -65,6 +80,9 @@ export const stages = {
     collected,
     collectedInvalid: addSteps(collected, pressButton('stages.actions.collected')),
     collectedComplete,
+    priceSheetInvalid: addSteps(priceSheet, pressButton('payments.price.save')),
+    signatureSheet,
+    handover: addSteps(signatureSheet, pressButton('common.done')),
     received,
     receivedInvalid: addSteps(received, pressButton('stages.actions.received_at_yard')),
     verified,

@@ -51,6 +51,15 @@ export const vehicles = {
     devanagari: { role: 'agent', path: data => `/vehicles/${data.orders.started.id}` },
     unbooked: { role: 'telecaller', path: data => `/vehicles/${data.orders.unbooked.id}` },
     booked,
+    dropOff: overrideResponse(booked, '/vehicles/*', {
+      patch: { isDropOff: true, pickups: [], canBookPickup: true },
+    }),
+    dropOffSheet: {
+      role: 'telecaller',
+      path: data => `/vehicles/${data.orders.unbooked.id}`,
+      steps: [openMenu, pressButton('pickups.dropOff.title')],
+    },
+    receipt: { role: 'manager', path: data => `/vehicles/${data.vehicleIdsByStage.collected}` },
     overdue: { role: 'manager', path: data => `/vehicles/${data.overdueVehicleId}` },
     held,
     cancelled: { role: 'telecaller', path: data => `/vehicles/${data.orders.cancelled.id}` },

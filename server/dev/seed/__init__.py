@@ -19,7 +19,7 @@ from dev.seed.orders import seed_orders
 from dev.seed.sales_desk import seed_fleet_owner, seed_rates
 from dev.seed.saved_reports import seed_saved_reports
 from dev.seed.task_history import seed_task_history
-from dev.seed.uncollected_vehicles import seed_uncollected_vehicles
+from dev.seed.uncollected_vehicles import seed_drop_off, seed_uncollected_vehicles
 from dev.seed.unfinished_tasks import seed_unfinished_tasks
 from dev.seed.vehicle_files import seed_vehicle_files
 from scrapline.config import Settings
@@ -54,5 +54,6 @@ async def seed_demo_data(session: AsyncSession, *, settings: Settings, now: date
     await seed_fleet_owner(context)
     await seed_vehicle_files(context)
     await seed_materials(context)
+    await seed_drop_off(context, next(customers))
     await seed_due_follow_ups(context)
     await seed_inbox_state(context)

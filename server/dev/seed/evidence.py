@@ -3,6 +3,7 @@
 from random import Random
 
 from dev.seed.cars import Car, generate_identifier
+from dev.seed.handovers import build_handover
 from dev.seed.lead_history import SeededLead
 from dev.seed.locations import generate_device_location
 from scrapline.models import Fuel, MediaCategory, Stage
@@ -16,7 +17,7 @@ VIDEO_SHARE = 0.4
 NOTE_SHARE = 0.35
 STAGE_NOTES = {
     Stage.COLLECTED: ["Both keys and the original RC received.", "Two flat tyres. Winched onto the truck."],
-    Stage.RECEIVED_AT_YARD: ["Parked in bay 3.", "No spare wheel or stereo."],
+    Stage.RECEIVED_AT_YARD: ["Windscreen is cracked.", "No spare wheel or stereo."],
     Stage.DOCUMENTS_VERIFIED: ["No pending challans.", "Chassis number is faint but matches the RC."],
     Stage.DEPOLLUTED: ["Tank was almost empty.", "Battery was leaking. Kept in the acid tray."],
     Stage.DISMANTLED: ["Chassis number plate cut out and stored.", "Shell sent for baling."],
@@ -73,9 +74,12 @@ def generate_stage_fields(random: Random, stage: Stage, lead: SeededLead) -> dic
     match stage:
         case Stage.COLLECTED:
             locality = lead.customer.locality
-            return {"location": generate_device_location(random, locality.lat, locality.lng)}
+            return {
+                "location": generate_device_location(random, locality.lat, locality.lng),
+                "handover": build_handover(lead),
+            }
         case Stage.RECEIVED_AT_YARD:
-            return {"weight_kg": lead.car.weight_kg}
+            return {"weight_kg": lead.car.weight_kg, "yard_position": f"Bay {lead.car.year % 8 + 1}"}
         case Stage.DOCUMENTS_VERIFIED:
             chassis_pattern = "MA%???##?00######" if lead.car.year >= 2002 else "??###-######"
             return {

@@ -5,6 +5,7 @@ from datetime import datetime
 
 from dev.seed.context import SeedContext
 from dev.seed.conversions import SeededVehicle
+from dev.seed.handovers import INSTRUCTIONS, choose_transport_method
 from dev.seed.locations import generate_device_location
 from scrapline.models import PickupSlot, Role, User
 from scrapline.pickups.booking import book_pickup
@@ -54,6 +55,7 @@ def generate_past_attempt(
 
 async def seed_pickup(context: SeedContext, vehicle: SeededVehicle, attempt: PickupAttempt) -> None:
     session, settings, agent = context.session, context.settings, attempt.agent
+    transport_method = choose_transport_method(vehicle.lead.car)
     booking = PickupCreate(
         id=context.generate_id(),
         vehicle_id=vehicle.id,
@@ -62,6 +64,8 @@ async def seed_pickup(context: SeedContext, vehicle: SeededVehicle, attempt: Pic
         slot=attempt.slot_selection.slot,
         locality_id=vehicle.lead.customer.locality.id,
         street=vehicle.lead.customer.street,
+        instructions=INSTRUCTIONS[transport_method],
+        transport_method=transport_method,
     )
     async with context.simulate_request(attempt.booked_age_hours) as now:
         await book_pickup(session, booking, user=vehicle.lead.owner, settings=settings, now=now)

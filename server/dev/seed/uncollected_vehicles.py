@@ -10,6 +10,8 @@ from dev.seed.pickup_history import PickupAttempt, generate_past_attempt, get_ne
 from dev.seed.working_hours import WORKDAY_HOURS
 from scrapline.models import PickupSlot, Role
 from scrapline.pickups.schemas import SlotSelection
+from scrapline.vehicles.drop_offs import arrange_drop_off
+from scrapline.vehicles.schemas import DropOffCreate
 
 UNBOOKED_VEHICLE_AGES_HOURS = (0.7, 5)
 
@@ -39,3 +41,12 @@ async def seed_uncollected_vehicles(context: SeedContext, customers: Iterator[Cu
         await seed_pickup(context, vehicle, attempt)
     for age_hours in UNBOOKED_VEHICLE_AGES_HOURS:
         await seed_converted_lead(context, next(customers), age_hours)
+
+
+async def seed_drop_off(context: SeedContext, customer: CustomerProfile) -> None:
+    vehicle = await seed_converted_lead(context, customer, age_hours=3)
+    drop_off = DropOffCreate(id=context.generate_id())
+    async with context.simulate_request(age_hours=2.9) as now:
+        await arrange_drop_off(
+            context.session, vehicle_id=vehicle.id, drop_off=drop_off, user=vehicle.lead.owner, now=now
+        )

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { roundMinimum } from './DateField';
+import { roundMinimum } from './DateSheet';
 import { openLead } from '../../../dev/jest/openScreens';
 import { fillField, pressButton, selectOption } from '../../../dev/jest/userActions';
 import { i18n } from '../../i18n';

@@ -16,6 +16,7 @@ const CACHED_SCHEMAS = {
   getLead: schemas.zLeadDetail,
   getMaterialSummary: schemas.zMaterialSummary,
   getPickup: schemas.zPickupDetail,
+  getPickupBoard: schemas.zPickupBoard,
   getProfile: schemas.zUserProfile,
   getStageCatalog: schemas.zStageCatalog,
   getTask: schemas.zTaskDetail,

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatShortMoney, formatShortWeight } from './formatFigures';
 import { useSectionLink } from './useSectionLink';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { IconButton } from '../../components/ui/IconButton';
@@ -10,9 +12,9 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { Home } from '../../services/generated/api';
+import type { DayFigures, Home } from '../../services/generated/api';
 import { createStylesHook, radii, spacing } from '../../theme';
-import type { HomeSectionName } from '../../types/navigation';
+import type { HomeSectionName, TabScreenProps } from '../../types/navigation';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 
@@ -27,21 +29,65 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < EVENING_START_HOUR ? 'afternoon' : 'evening';
 }
 
-function CountTile({ home, section }: { home: Home; section: HomeSectionName }) {
-  const { t } = useTranslation();
+interface TileProps {
+  value: string;
+  label: string;
+  /** For a value with a unit, which needs more width. */
+  compact?: boolean;
+  onPress(): void;
+}
+
+function Tile({ value, label, compact, onPress }: TileProps) {
   const styles = useStyles();
-  const { openSection } = useSectionLink(home, section);
-  const count = home.counts[section];
-  const label = t(`home.counts.${section}`, { count });
   return (
-    <Touchable aria-label={`${count} ${label}`} onPress={openSection} style={styles.tile}>
-      <Text variant="title" color="gold">
-        {formatNumber(count)}
+    <Touchable aria-label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
+      <Text
+        variant={compact ? 'heading' : 'title'}
+        color="gold"
+        maxFontSizeMultiplier={compact ? 1 : undefined}
+      >
+        {value}
       </Text>
       <Text variant="caption" color="onGradient">
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+function CountTile({ home, section }: { home: Home; section: HomeSectionName }) {
+  const { t } = useTranslation();
+  const { openSection } = useSectionLink(home, section);
+  const count = home.counts[section];
+  return (
+    <Tile value={formatNumber(count)} label={t(`home.counts.${section}`, { count })} onPress={openSection} />
+  );
+}
+
+function FigureTiles({ figures: { newLeadCount, receivedWeightKg, unpaidPaise } }: { figures: DayFigures }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  return (
+    <>
+      <Tile
+        compact
+        value={formatNumber(newLeadCount)}
+        label={t('home.today.newLeads', { count: newLeadCount })}
+        onPress={() => navigation.navigate('Leads', {})}
+      />
+      <Tile
+        compact
+        value={formatShortWeight(receivedWeightKg, t)}
+        label={t('home.today.received')}
+        onPress={() => navigation.navigate('Vehicles', { filter: 'received_at_yard' })}
+      />
+      <Tile
+        compact
+        value={formatShortMoney(unpaidPaise, t)}
+        label={t('payments.stillToPay')}
+        onPress={() => navigation.navigate('Vehicles', { filter: 'unpaid' })}
+      />
+    </>
   );
 }
 
@@ -75,9 +121,13 @@ export function HomeHeader({ home }: { home?: Home }) {
       </Row>
       {home && (
         <View style={styles.tiles}>
-          {home.sectionOrder.slice(0, MAX_TILE_COUNT).map(section => (
-            <CountTile key={section} home={home} section={section} />
-          ))}
+          {home.dayFigures ? (
+            <FigureTiles figures={home.dayFigures} />
+          ) : (
+            home.sectionOrder
+              .slice(0, MAX_TILE_COUNT)
+              .map(section => <CountTile key={section} home={home} section={section} />)
+          )}
         </View>
       )}
     </>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { AttentionSection, listAttentionItems } from './AttentionSection';
 import { HomeHeader } from './HomeHeader';
+import { PickupProgressSection } from './PickupProgressSection';
 import { SectionPreview } from './SectionPreview';
 import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { QueryFallback } from '../../components/layout/QueryFallback';
@@ -24,6 +26,14 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { callCustomer, interactionSheet } = useCustomerCall();
   const home = homeQuery.currentData;
   const sections = home?.sectionOrder.filter(section => home[section].length > 0) ?? [];
+  const previews = home
+    ? sections.map(section => (
+        <SectionPreview key={section} home={home} section={section} onCall={callCustomer} />
+      ))
+    : [];
+  const attentionItems = home ? listAttentionItems(home) : [];
+  // A manager's day opens on the business, and a telecaller's on their own work.
+  const leadingPreviewCount = home?.dayFigures ? 0 : 1;
 
   return (
     <Screen headerContent={<HomeHeader home={home} />}>
@@ -31,11 +41,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <DraftNotices />
         <SentDuplicateNotice />
         {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} />}
-        {home &&
-          sections.map(section => (
-            <SectionPreview key={section} home={home} section={section} onCall={callCustomer} />
-          ))}
-        {home && sections.length === 0 && (
+        {previews.slice(0, leadingPreviewCount)}
+        {home?.pickupProgress && <PickupProgressSection progress={home.pickupProgress} />}
+        {attentionItems.length > 0 && <AttentionSection items={attentionItems} />}
+        {previews.slice(leadingPreviewCount)}
+        {home && sections.length === 0 && attentionItems.length === 0 && (
           <StateMessage
             icon="checkmark-done-outline"
             tone="success"

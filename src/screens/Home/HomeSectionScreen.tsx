@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { AgentDayList } from './AgentDayList';
 import { FollowUpRow, MentionRow } from './HomeRows';
-import { PickupCard } from './PickupCard';
 import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -10,7 +10,6 @@ import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import { useDueFollowUpList } from '../../hooks/useSavedLists';
 import {
-  useListAssignedPickupPagesInfiniteQuery,
   useListQueuedVehiclePagesInfiniteQuery,
   useListUnreadMentionPagesInfiniteQuery,
 } from '../../services/homeApi';
@@ -19,21 +18,6 @@ import type { StackScreenProps } from '../../types/navigation';
 interface SectionListProps {
   emptyState: StateMessageProps;
   errorTitle: string;
-}
-
-function PickupList(listProps: SectionListProps) {
-  const query = useListAssignedPickupPagesInfiniteQuery();
-  const { callCustomer, interactionSheet } = useCustomerCall();
-  return (
-    <>
-      <PagedList
-        query={query}
-        renderItem={pickup => <PickupCard pickup={pickup} onCall={callCustomer} />}
-        {...listProps}
-      />
-      {interactionSheet}
-    </>
-  );
 }
 
 function FollowUpList(listProps: SectionListProps) {
@@ -82,7 +66,7 @@ function MentionList(listProps: SectionListProps) {
 }
 
 const SECTION_LISTS = {
-  pickups: PickupList,
+  pickups: AgentDayList,
   followUps: FollowUpList,
   vehicles: VehicleList,
   mentions: MentionList,

@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { PlateRow } from '../../components/SubjectCard';
 import type { CallCustomer } from '../../components/interactions/useCustomerCall';
+import { InstructionsNotice } from '../../components/pickups/InstructionsNotice';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
 import { ReportedCollectionNotice } from '../../components/pickups/ReportedCollectionNotice';
 import { Button } from '../../components/ui/Button';
-import { Card, Divider } from '../../components/ui/Card';
+import { Card, Divider, ListCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { IconLabel } from '../../components/ui/IconLabel';
@@ -16,22 +17,67 @@ import { Touchable } from '../../components/ui/Touchable';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
-import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
+import { usePendingPickupStatus, usePendingPickupStatusLookup } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { AssignedPickup } from '../../services/generated/api';
+import type { AssignedPickup, Home } from '../../services/generated/api';
+import { useListAssignedPickupPagesInfiniteQuery } from '../../services/homeApi';
 import { spacing } from '../../theme';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
+import { isPickupOpen } from '../../utils/isPickupOpen';
 
 interface PickupCardProps {
   pickup: AssignedPickup;
   onCall: CallCustomer;
 }
 
-export function PickupCard({ pickup, onCall }: PickupCardProps) {
+export function PickupWarnings({ pickup }: { pickup: AssignedPickup }) {
+  return (
+    <>
+      <HoldNotice vehicleId={pickup.vehicleId} holdReason={pickup.holdReason} stage="pickup_scheduled" />
+      <ReportedCollectionNotice name={pickup.reportedCollectorName} />
+    </>
+  );
+}
+
+export function PickupActions({ pickup, onCall }: PickupCardProps) {
   const { t } = useTranslation();
+  const { openMaps } = useExternalApps();
+  const { secondPhone } = pickup;
+  const callPhone = (phone: string) => onCall(phone, { leadId: pickup.leadId, isLeadOpen: false });
+  return (
+    <Column>
+      <Row gap="sm" style={styles.actions}>
+        <IconButton
+          variant="secondary"
+          icon="call"
+          label={t('home.callCustomer', { name: pickup.subject.customerName })}
+          onPress={() => callPhone(pickup.phone)}
+        />
+        <IconButton
+          variant="secondary"
+          icon="navigate"
+          label={t('pickups.detail.navigate')}
+          onPress={() => openMaps(pickup.address)}
+        />
+        <PickupActionButton compact pickup={pickup} />
+      </Row>
+      {secondPhone ? (
+        <Button
+          compact
+          variant="plain"
+          icon="call-outline"
+          label={t('pickups.callSecondPhone')}
+          onPress={() => callPhone(secondPhone)}
+          style={styles.secondPhoneButton}
+        />
+      ) : null}
+    </Column>
+  );
+}
+
+function PickupCard({ pickup, onCall }: PickupCardProps) {
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
-  const { openMaps } = useExternalApps();
   const { subject } = pickup;
   return (
     <Card>
@@ -47,8 +93,7 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
               />
             </Column>
           </Row>
-          <HoldNotice vehicleId={pickup.vehicleId} holdReason={pickup.holdReason} stage="pickup_scheduled" />
-          <ReportedCollectionNotice name={pickup.reportedCollectorName} />
+          <PickupWarnings pickup={pickup} />
           <Divider />
           <Column gap="sm">
             <SplitRow>
@@ -63,28 +108,13 @@ export function PickupCard({ pickup, onCall }: PickupCardProps) {
           </Column>
         </Column>
       </Touchable>
-      <Row gap="sm" style={styles.actions}>
-        <IconButton
-          variant="secondary"
-          icon="call"
-          label={t('home.callCustomer', { name: subject.customerName })}
-          onPress={() => onCall(pickup.phone, { leadId: pickup.leadId, isLeadOpen: false })}
-        />
-        <Button
-          fill
-          compact
-          variant="secondary"
-          icon="navigate"
-          label={t('pickups.detail.navigate')}
-          onPress={() => openMaps(pickup.address)}
-        />
-        <PickupActionButton compact pickup={pickup} />
-      </Row>
+      <InstructionsNotice pickup={pickup} />
+      <PickupActions pickup={pickup} onCall={onCall} />
     </Card>
   );
 }
 
-export function PickupRow({ pickup }: { pickup: AssignedPickup }) {
+function PickupRow({ pickup }: { pickup: AssignedPickup }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
@@ -108,7 +138,31 @@ export function PickupRow({ pickup }: { pickup: AssignedPickup }) {
   );
 }
 
+/** Renders the first pickup that no unsent write has finished, followed by the rest of Home's preview. */
+export function PickupPreview({ home: { pickups, counts }, onCall }: { home: Home; onCall: CallCustomer }) {
+  const getPendingStatus = usePendingPickupStatusLookup();
+  const isUnfinished = (pickup: AssignedPickup) => isPickupOpen(getPendingStatus(pickup) ?? pickup.status);
+  const { currentData: fullList } = useListAssignedPickupPagesInfiniteQuery(undefined, {
+    skip: pickups.some(isUnfinished) || counts.pickups <= pickups.length,
+  });
+  const nextPickup = [...pickups, ...(fullList?.pages[0]?.items ?? [])].find(isUnfinished);
+  const otherPickups = pickups.filter(pickup => pickup !== nextPickup);
+  return (
+    <>
+      {nextPickup && <PickupCard key={nextPickup.id} pickup={nextPickup} onCall={onCall} />}
+      {otherPickups.length > 0 && (
+        <ListCard>
+          {otherPickups.map(pickup => (
+            <PickupRow key={pickup.id} pickup={pickup} />
+          ))}
+        </ListCard>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  secondPhoneButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
   actions: { flexWrap: 'wrap' },
   row: { gap: spacing.sm, paddingVertical: spacing.md },
 });

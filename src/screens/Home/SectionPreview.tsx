@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { FollowUpRow, MentionRow, TeamTaskRow, TaskRow } from './HomeRows';
-import { PickupCard, PickupRow } from './PickupCard';
+import { FollowUpRow, MentionRow, TaskRow, TeamTaskRow } from './HomeRows';
+import { PickupPreview } from './PickupCard';
+import { SectionLink } from './SectionLink';
 import { useSectionLink } from './useSectionLink';
 import type { CallCustomer } from '../../components/interactions/useCustomerCall';
 import { ListCard } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import type { Home } from '../../services/generated/api';
-import { sizes, spacing } from '../../theme';
 import type { HomeSectionName } from '../../types/navigation';
 
 interface SectionPreviewProps {
@@ -22,21 +19,8 @@ interface SectionPreviewProps {
 
 function SectionItems({ home, section, onCall }: SectionPreviewProps) {
   switch (section) {
-    case 'pickups': {
-      const [nextPickup, ...laterPickups] = home.pickups;
-      return (
-        <>
-          {nextPickup && <PickupCard key={nextPickup.id} pickup={nextPickup} onCall={onCall} />}
-          {laterPickups.length > 0 && (
-            <ListCard>
-              {laterPickups.map(pickup => (
-                <PickupRow key={pickup.id} pickup={pickup} />
-              ))}
-            </ListCard>
-          )}
-        </>
-      );
-    }
+    case 'pickups':
+      return <PickupPreview home={home} onCall={onCall} />;
     case 'followUps':
       return (
         <ListCard>
@@ -82,18 +66,14 @@ export function SectionPreview(props: SectionPreviewProps) {
       <SectionTitle
         title={props.section === 'pickups' ? t('home.titles.nextPickup') : title}
         action={
-          <Touchable aria-label={t('home.seeAllLabel', { title })} onPress={openSection} style={styles.link}>
-            <Text variant="smallStrong" color="primary">
-              {t('home.seeAll')}
-            </Text>
-          </Touchable>
+          <SectionLink
+            label={t('home.seeAll')}
+            aria-label={t('home.seeAllLabel', { title })}
+            onPress={openSection}
+          />
         }
       />
       <SectionItems {...props} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.md },
-});

@@ -59,6 +59,9 @@ export function PaymentCard({ payment, onVoid, children }: PaymentCardProps) {
           />
         )}
       </Row>
+      {payment.paidAt !== payment.createdAt && (
+        <LabelledValue label={t('payments.record.date')} value={dates.formatDay(payment.paidAt)} />
+      )}
       <LabelledValue label={t('payments.list.reference')} value={payment.reference} />
       <Divider />
       <SplitRow>

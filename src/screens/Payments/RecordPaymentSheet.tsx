@@ -2,24 +2,34 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { PaymentDetail } from '../../services/generated/api';
 import { zPaymentCreate, zPaymentMethod } from '../../services/generated/zod.gen';
 import { useRecordPaymentMutation } from '../../services/paymentsApi';
+import { DateFormatter } from '../../utils/DateFormatter';
 import { joinDetails } from '../../utils/formatting';
 import { formatAmount, formatMoney, moneySchema } from '../../utils/money';
 import { withMessage } from '../../utils/validation';
 
-const paymentSchema = z.object({
-  amountPaise: moneySchema.pipe(z.number(withMessage('payments.amountInvalid')).positive()),
-  method: zPaymentMethod,
-  reference: zPaymentCreate.shape.reference,
-});
+function buildPaymentSchema(dates: DateFormatter) {
+  return z.object({
+    amountPaise: moneySchema.pipe(z.number(withMessage('payments.amountInvalid')).positive()),
+    method: zPaymentMethod,
+    reference: zPaymentCreate.shape.reference,
+    paidOn: z
+      .date()
+      .refine(day => dates.getDayOffset(day) <= 0, withMessage('payments.record.futureDate'))
+      .transform(day => dates.formatCalendarDate(day))
+      .nullable(),
+  });
+}
 
 interface RecordPaymentSheetProps {
   vehicleId: string;
@@ -30,6 +40,7 @@ interface RecordPaymentSheetProps {
 
 export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: RecordPaymentSheetProps) {
   const { t } = useTranslation();
+  const dates = useDateFormatter();
   const awaitMutation = useAwaitMutation();
   const [recordPayment] = useRecordPaymentMutation();
   const { savedId, attemptWrite } = useWriteAttempts();
@@ -41,10 +52,11 @@ export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: R
       t(`payments.methods.${savedPayment.method}`),
       savedPayment.reference,
     );
-  const { control, formState, handleSubmit, setError, setFocus } = useZodForm(paymentSchema, {
+  const { control, formState, handleSubmit, setError, setFocus } = useZodForm(buildPaymentSchema(dates), {
     amountPaise: formatAmount(duePaise),
     method: 'bank_transfer',
     reference: '',
+    paidOn: null,
   });
 
   const submitForm = handleSubmit(async fields => {
@@ -94,6 +106,13 @@ export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: R
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
+      />
+      <DateField
+        control={control}
+        name="paidOn"
+        mode="date"
+        label={t('payments.record.date')}
+        placeholder={t('dates.today')}
       />
     </FormSheet>
   );

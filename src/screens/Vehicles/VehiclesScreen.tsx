@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterSheet } from './FilterSheet';
 import { useFilterOptions } from './useFilterOptions';
@@ -8,11 +9,15 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { FilterBar } from '../../components/ui/FilterBar';
 import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
+import { useProfile } from '../../hooks/useProfile';
 import { useVehicleList } from '../../hooks/useSavedLists';
 import { useSearch } from '../../hooks/useSearch';
+import { spacing } from '../../theme';
 import type { TabScreenProps, VehicleListFilter } from '../../types/navigation';
+import { formatMoney } from '../../utils/money';
 import { isStage } from '../../utils/stages';
 
 export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>) {
@@ -20,7 +25,8 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
   const { searchText, setSearchText, searchTerm } = useSearch();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filter = route.params?.filter;
-  const { filterOptions, refetchCounts } = useFilterOptions(searchTerm);
+  const { canBookPickups } = useProfile().permissions;
+  const { filterOptions, unpaidPaise, refetchCounts } = useFilterOptions(searchTerm);
   const vehiclesQuery = useVehicleList({
     search: searchTerm,
     ...(filter === undefined || isStage(filter) ? { stage: filter } : { [filter]: true }),
@@ -63,11 +69,20 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
     <Screen
       title={t('common.tabs.Vehicles')}
       headerActions={
-        <IconButton
-          icon="options-outline"
-          label={t('vehicles.list.filterTitle')}
-          onPress={() => setIsFilterSheetOpen(true)}
-        />
+        <>
+          {canBookPickups && (
+            <IconButton
+              icon="calendar-outline"
+              label={t('pickups.board.title')}
+              onPress={() => navigation.navigate('PickupBoard')}
+            />
+          )}
+          <IconButton
+            icon="options-outline"
+            label={t('vehicles.list.filterTitle')}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        </>
       }
       headerContent={
         <SearchInput
@@ -78,6 +93,15 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
       }
     >
       {!hasNoVehicles && <FilterBar label={t('vehicles.list.stageFilter')} {...filterProps} />}
+      {filter === 'unpaid' && unpaidPaise ? (
+        <View style={styles.unpaidTotal}>
+          <Notice
+            tone="warning"
+            icon="wallet-outline"
+            title={t('payments.unpaidTotal', { amount: formatMoney(unpaidPaise) })}
+          />
+        </View>
+      ) : null}
       <PagedList
         query={{ ...vehiclesQuery, refetch: () => Promise.all([vehiclesQuery.refetch(), refetchCounts()]) }}
         renderItem={vehicle => <VehicleCard vehicle={vehicle} showsBalance={filter === 'unpaid'} />}
@@ -88,3 +112,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  unpaidTotal: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

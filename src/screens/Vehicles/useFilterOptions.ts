@@ -30,5 +30,5 @@ export function useFilterOptions(searchTerm: string) {
     ...STAGES.map(stage => buildOption(stage, t(`stages.names.${stage}`), getStageCount(stage))),
     buildOption('cancelled', t('orders.cancel.status'), counts?.cancelledCount),
   ];
-  return { filterOptions, refetchCounts };
+  return { filterOptions, unpaidPaise: counts?.unpaidPaise, refetchCounts };
 }

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/ui/Card';
+import type { IconName } from '../../components/ui/Icon';
+import { MenuRow } from '../../components/ui/ListRow';
+import { Pill } from '../../components/ui/Pill';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import type { Home } from '../../services/generated/api';
+import type { Tone } from '../../theme';
+import type { TabScreenProps } from '../../types/navigation';
+import { formatNumber } from '../../utils/formatting';
+
+interface AttentionItem {
+  icon: IconName;
+  titleKey: ParseKeys;
+  tone: Tone;
+  count: number;
+  openList(navigation: TabScreenProps<'Home'>['navigation']): void;
+}
+
+/** Returns the kinds of work that a manager should look into. Other roles have none. */
+export function listAttentionItems({ dayFigures, pickupProgress, counts }: Home): AttentionItem[] {
+  if (!dayFigures) {
+    return [];
+  }
+  const items: AttentionItem[] = [
+    {
+      icon: 'car-outline',
+      titleKey: 'home.attention.overdueVehicles',
+      tone: 'danger',
+      count: dayFigures.overdueVehicleCount,
+      openList: navigation => navigation.navigate('Vehicles', { filter: 'overdue' }),
+    },
+    {
+      icon: 'calendar-outline',
+      titleKey: 'home.titles.unbooked',
+      tone: 'warning',
+      count: pickupProgress?.unbooked ?? 0,
+      openList: navigation => navigation.navigate('PickupBoard'),
+    },
+    {
+      icon: 'hand-left-outline',
+      titleKey: 'home.attention.heldVehicles',
+      tone: 'warning',
+      count: dayFigures.heldVehicleCount,
+      openList: navigation => navigation.navigate('Vehicles', { filter: 'held' }),
+    },
+    {
+      icon: 'checkbox-outline',
+      titleKey: 'home.attention.teamTasks',
+      tone: 'danger',
+      count: counts.teamTasks,
+      openList: navigation => navigation.navigate('Tasks', { view: 'team' }),
+    },
+  ];
+  return items.filter(({ count }) => count > 0);
+}
+
+export function AttentionSection({ items }: { items: AttentionItem[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  return (
+    <>
+      <SectionTitle title={t('home.attention.title')} />
+      <ListCard>
+        {items.map(({ icon, titleKey, tone, count, openList }) => (
+          <MenuRow
+            key={titleKey}
+            icon={icon}
+            title={t(titleKey)}
+            trailing={<Pill tone={tone} label={formatNumber(count)} />}
+            onPress={() => openList(navigation)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
