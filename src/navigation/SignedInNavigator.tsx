@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+
 import { renderItemScreenLayout } from './ItemScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { createItemRouter } from './itemRouter';
