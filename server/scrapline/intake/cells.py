@@ -12,6 +12,8 @@ EMPTY_PLACEHOLDER = re.compile(
 CONTROL_CHARACTERS = re.compile(
     r"[\x00-\x08\r\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff\ud800-\udfff]"
 )
+# As in the PIN "110018.0". A shorter number can be an engine size.
+WHOLE_NUMBER_WITH_POINT = re.compile(r"(\d{3,})\.00?")
 MULTILINE_FIELDS = {ImportField.PHONE, ImportField.ADDRESS, ImportField.NOTES}
 
 
@@ -20,6 +22,8 @@ def clean_cell(cell: str, field: ImportField) -> str:
     text = CONTROL_CHARACTERS.sub("", cell).strip()
     if EMPTY_PLACEHOLDER.fullmatch(text):
         return ""
+    if match := WHOLE_NUMBER_WITH_POINT.fullmatch(text):
+        return match[1]
     return text if field in MULTILINE_FIELDS else " ".join(text.split())
 
 

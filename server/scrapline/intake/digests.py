@@ -18,15 +18,18 @@ async def load_import_key(session: AsyncSession) -> ImportKey:
     return await session.scalar(select(ImportKey)) or ImportKey(secret=secrets.token_bytes(KEY_SIZE_BYTES))
 
 
-def calculate_digest(candidate: Candidate, key: ImportKey) -> bytes:
+def calculate_digest(candidate: Candidate, secret: bytes) -> bytes:
     identity = f"{candidate.phone} {candidate.vehicle_key.get_identity()}"
-    return hmac.digest(key.secret, identity.encode(), "sha256")
+    return hmac.digest(secret, identity.encode(), "sha256")
 
 
-async def find_imported_row_numbers(
-    session: AsyncSession, candidates: list[Candidate], key: ImportKey
-) -> set[int]:
-    digests = [calculate_digest(candidate, key) for candidate in candidates]
+def add_digests(candidates: list[Candidate], key: ImportKey) -> None:
+    for candidate in candidates:
+        candidate.values["import_digest"] = calculate_digest(candidate, key.secret)
+
+
+async def find_imported_row_numbers(session: AsyncSession, candidates: list[Candidate]) -> set[int]:
+    digests = [candidate.values["import_digest"] for candidate in candidates]
     lead_ids = [candidate.lead_id for candidate in candidates]
     stored_digests = set(
         await session.scalars(

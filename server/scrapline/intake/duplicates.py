@@ -11,7 +11,7 @@ from sqlalchemy import RowMapping, desc, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.intake.bulk_statements import unnest_values
-from scrapline.intake.digests import find_imported_row_numbers
+from scrapline.intake.digests import add_digests, find_imported_row_numbers
 from scrapline.intake.parsed_file import Candidate
 from scrapline.intake.vehicle_keys import VehicleKey, build_vehicle_key
 from scrapline.models import ImportKey, Lead
@@ -62,7 +62,7 @@ class RecordIndex:
     def list_matches(self, candidate: Candidate) -> list[Record]:
         """Return the records with a phone or the full registration of `candidate`, the closest first."""
         vehicle_key = candidate.vehicle_key
-        phone_records = [self.records_by_phone[phone] for phone in list_phones(candidate.values)]
+        phone_records = list(filter(None, map(self.records_by_phone.get, list_phones(candidate.values))))
         matches = [self.records_by_registration.get(vehicle_key.full_registration)]
         matches += [records.get(vehicle_key.get_identity()) for records in phone_records]
         for records in phone_records:
@@ -113,7 +113,9 @@ async def load_matching_leads(session: AsyncSession, candidates: list[Candidate]
 
 
 async def classify_rows(session: AsyncSession, candidates: list[Candidate], key: ImportKey) -> RowClasses:
-    imported_row_numbers = await find_imported_row_numbers(session, candidates, key)
+    """Return the classes of `candidates`, and set the `import_digest` in the values of each."""
+    add_digests(candidates, key)
+    imported_row_numbers = await find_imported_row_numbers(session, candidates)
     leads = await load_matching_leads(
         session, [candidate for candidate in candidates if candidate.row_number not in imported_row_numbers]
     )

@@ -23,7 +23,7 @@ CELL_CHECKS: dict[ImportField, Callable[[str], object]] = {
     ImportField.CATEGORY: choices.parse_category,
     ImportField.YEAR: values.is_year,
     ImportField.FUEL: choices.parse_fuel,
-    ImportField.QUOTED_PRICE_PAISE: values.parse_price,
+    ImportField.QUOTED_PRICE_PAISE: values.resembles_price,
 }
 
 

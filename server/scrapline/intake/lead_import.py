@@ -9,14 +9,14 @@ from scrapline.core.database import acquire_advisory_lock
 from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.idempotency import claim_write_id
 from scrapline.intake.bulk_statements import insert_leads
-from scrapline.intake.digests import calculate_digest, load_import_key
+from scrapline.intake.digests import load_import_key
 from scrapline.intake.duplicates import RowClasses, classify_rows
 from scrapline.intake.limits import MAX_OWNER_COUNT
 from scrapline.intake.owners import Assignment, assign_leads
 from scrapline.intake.parsed_file import Candidate, ParsedFile, has_required_fields
 from scrapline.intake.scheduling import FIRST_SLOT_TIME
 from scrapline.intake.schemas import DuplicateChoice, ImportOptions, ImportResult
-from scrapline.models import ImportKey, LeadImport, User
+from scrapline.models import LeadImport, User
 from scrapline.realtime.events import Audience, LeadChangedEvent, ScheduleChangedEvent, publish_events
 
 
@@ -29,16 +29,13 @@ def list_chosen_duplicates(classes: RowClasses, choices: list[DuplicateChoice]) 
     ]
 
 
-def build_lead_values(
-    assignment: Assignment, key: ImportKey, timezone: ZoneInfo, now: datetime
-) -> dict[str, Any]:
+def build_lead_values(assignment: Assignment, timezone: ZoneInfo, now: datetime) -> dict[str, Any]:
     candidate = assignment.candidate
     created_at = now
     if inquiry_date := candidate.values["inquiry_date"]:
         created_at = min(now, datetime.combine(inquiry_date, FIRST_SLOT_TIME, timezone))
     return candidate.values | {
         "id": candidate.lead_id,
-        "import_digest": calculate_digest(candidate, key),
         "owner_id": assignment.owner_id,
         "next_follow_up_at": assignment.follow_up_at,
         "is_imported_as_lost": candidate.is_lost,
@@ -75,7 +72,7 @@ async def add_leads(
     candidates = classes.new + chosen_duplicates
     assignments = await assign_leads(session, candidates, options.owner_ids, timezone=timezone, now=now)
     if assignments:
-        leads = (build_lead_values(assignment, key, timezone, now) for assignment in assignments)
+        leads = (build_lead_values(assignment, timezone, now) for assignment in assignments)
         await insert_leads(session, leads, now)
         await publish_import(session, assignments)
 

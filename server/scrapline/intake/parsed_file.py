@@ -23,7 +23,7 @@ class Candidate(NamedTuple):
     # Derived from the file's content and the row number, so the same file cannot add a row twice.
     lead_id: UUID
     row_number: int
-    # The fields of `RowValues`, and the search columns of `Lead`.
+    # The fields of `RowValues`, and the search columns and `import_digest` of `Lead`.
     values: dict[str, Any]
     vehicle_key: VehicleKey
     unrecognized_cells: dict[ImportField, str]

@@ -45,8 +45,8 @@ def describe_columns(columns: list[Column]) -> list[ImportColumn]:
 def read_corrected_cells(
     table: Table, matches: list[ColumnMatch], corrections: list[CellCorrection]
 ) -> dict[int, dict[ImportField, str]]:
-    """Return the text of each field, by row number. A row with text in no matched column is left out."""
-    rows = {row.number: cells for row in table.rows if (cells := read_cells(row, matches))}
+    """Return the text of each field, by row number. A row with only a serial number is left out."""
+    rows = {row.number: cells for row in table.rows if (cells := read_cells(row, matches)) or row.has_phone()}
     for correction in corrections:
         cells = rows.get(correction.row_number, {})
         cells.pop(correction.field, None)
@@ -63,7 +63,7 @@ def add_row(
     error_codes |= find_lost_characters(cells)
     name = cells.get(ImportField.CUSTOMER_NAME, "")[:MAX_QUOTED_LENGTH]
     if (status_text := cells.get(ImportField.STATUS)) and parse_status(status_text) is None:
-        parsed_file.unknown_status_counts[status_text.capitalize()[:MAX_TERM_LENGTH]] += 1
+        parsed_file.unknown_status_counts[status_text[:MAX_TERM_LENGTH]] += 1
 
     if values.get("status") == LeadStatus.CONVERTED:
         parsed_file.won_rows.append(ImportRow(row_number=row_number, customer_name=name))

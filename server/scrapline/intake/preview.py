@@ -6,6 +6,7 @@ from anyio import to_thread
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.phones import format_phone
+from scrapline.intake.choices import build_term_key
 from scrapline.intake.digests import load_import_key
 from scrapline.intake.duplicates import Duplicate, RowClasses, classify_rows, list_phones
 from scrapline.intake.limits import MAX_QUOTED_LENGTH
@@ -48,6 +49,14 @@ def summarize_unrecognized_cells(
     ]
 
 
+def list_unknown_statuses(counts: Counter[str]) -> list[str]:
+    """Return the most frequent statuses, each in its most frequent spelling."""
+    texts_by_key: dict[str, str] = {}
+    for text, _ in counts.most_common():
+        texts_by_key.setdefault(build_term_key(text), text)
+    return list(texts_by_key.values())[:MAX_LISTED_STATUS_COUNT]
+
+
 def describe_rows(
     parsed_file: ParsedFile, classes: RowClasses, owners: dict[str, User], phone_region: str
 ) -> ImportPreview:
@@ -83,7 +92,7 @@ def describe_rows(
         duplicate_rows=list(map(describe_duplicate, classes.duplicates)),
         ownerless_count=sum(candidate.values["owner"] not in owners for candidate in classes.new),
         unrecognized_cells=summarize_unrecognized_cells(importable_candidates, owners),
-        unknown_statuses=list(dict(parsed_file.unknown_status_counts.most_common(MAX_LISTED_STATUS_COUNT))),
+        unknown_statuses=list_unknown_statuses(parsed_file.unknown_status_counts),
     )
 
 

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Mapping
 from datetime import date, datetime
+from functools import cache
 from typing import Any, NamedTuple, Self
 from zoneinfo import ZoneInfo
 
@@ -17,7 +18,8 @@ from scrapline.models import LeadStatus
 
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
 # Excel's plain CSV format writes "?" for each Devanagari character. People end a question with up to three.
-LOST_CHARACTERS = re.compile(r"\?{4}|(?<![\w?])\?{3}|^\?\?|\ufffd")
+LOST_CHARACTERS = re.compile(r"\?{4}|(?<![\w?])\?{3}|^\?\?")
+REPLACEMENT_CHARACTER = "\ufffd"
 # Anything longer than the "p" of Meta's "p:+919811104401".
 WORD = re.compile(r"\w\w")
 STORED_PHONE_COUNT = 2
@@ -71,7 +73,9 @@ def find_errors(cells: Mapping[ImportField, str], parsed: dict[str, Any]) -> dic
 
 def find_lost_characters(cells: Mapping[ImportField, str]) -> dict[ImportField, CellErrorCode]:
     return {
-        field: CellErrorCode.LOST_CHARACTERS for field, cell in cells.items() if LOST_CHARACTERS.search(cell)
+        field: CellErrorCode.LOST_CHARACTERS
+        for field, cell in cells.items()
+        if REPLACEMENT_CHARACTER in cell or ("??" in cell and LOST_CHARACTERS.search(cell))
     }
 
 
@@ -83,7 +87,7 @@ class RowParser:
         self.chosen_statuses = {
             choices.build_term_key(choice.text): choice.status for choice in options.status_choices
         }
-        self.parsers: dict[ImportField, Callable[[str], object]] = {
+        parsers: dict[ImportField, Callable[[str], object]] = {
             ImportField.REGISTRATION_NUMBER: values.parse_registration,
             ImportField.CATEGORY: choices.parse_category,
             ImportField.YEAR: values.parse_year,
@@ -93,6 +97,8 @@ class RowParser:
             ImportField.INQUIRY_DATE: self.parse_inquiry_date,
             ImportField.STATUS: self.parse_status,
         }
+        # Most columns repeat a few values, and reading a date takes as long as the rest of its row.
+        self.parsers = {field: cache(parse_cell) for field, parse_cell in parsers.items()}
 
     def parse_inquiry_date(self, cell: str) -> date | None:
         day = values.parse_date(cell, self.locale.timezone, is_month_first=self.is_month_first)

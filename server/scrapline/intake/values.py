@@ -18,6 +18,7 @@ MAX_SEARCHED_LENGTH = 200
 FORMATTED_INTEGER = re.compile(r"(\d+|\d{1,3}(?:,\d{2,3})+)(?:[.,]00?)?")
 # Ten digits, of which the last four are adjacent. That excludes a date with a time.
 PHONE_DIGITS = re.compile(r"(?:\d[ (),.-]{0,2}){6}\d{4}")
+PLAIN_INDIAN_MOBILE = re.compile(r"(?:\+91 ?)?([6-9]\d{4}) ?(\d{5})", re.ASCII)
 # The phone library would read the digits after these characters as an extension.
 PHONE_SEPARATOR = re.compile(r"[,;]")
 YEAR = re.compile(r"(?<!\d)(?:19|20)\d\d(?!\d)")
@@ -48,11 +49,18 @@ def resembles_phone(cell: str) -> bool:
     return PHONE_DIGITS.search(remove_number_format(cell[:MAX_SEARCHED_LENGTH])) is not None
 
 
+def parse_single_phone(text: str, region: str) -> str | None:
+    # Nearly every cell has this form, and the library would take a third of the parsing time.
+    if region == "IN" and (match := PLAIN_INDIAN_MOBILE.fullmatch(text)):
+        return f"+91{match[1]}{match[2]}"
+    return parse_phone(remove_number_format(text), region)
+
+
 def find_phones(text: str, region: str) -> dict[str, str]:
     """Return the phones in `text`, in order. The keys are as written, and the values are in E.164."""
     phones = {}
     for line in text[:MAX_SEARCHED_LENGTH].splitlines():
-        if phone := parse_phone(remove_number_format(line), region):
+        if phone := parse_single_phone(line, region):
             phones[line] = phone
             continue
         for match in PhoneNumberMatcher(PHONE_SEPARATOR.sub("\n", line), region):
@@ -83,6 +91,11 @@ def parse_price(cell: str) -> int | None:
     rupees = Decimal(re.sub("[, ]", "", match["amount"])) * PRICE_MULTIPLIERS[match["unit"]]
     paise = round(rupees * PAISE_PER_RUPEE)
     return paise if MIN_PRICE_PAISE <= paise <= MAX_AMOUNT_PAISE else None
+
+
+def resembles_price(cell: str) -> bool:
+    """Return True also for an unreadable price, so that its column is matched and the cell is reported."""
+    return parse_price(cell) is not None or re.search(r"\d{3}", cell) is not None
 
 
 def parse_iso_date(text: str, timezone: ZoneInfo) -> date | None:

@@ -5,6 +5,7 @@ import re
 import signal
 import subprocess
 import sys
+from collections import Counter
 from io import BytesIO
 from zipfile import ZipFile, ZipInfo
 
@@ -37,9 +38,9 @@ def count_shared_string_bytes(archive: ZipFile) -> int:
         return 0
     string_sizes = dict(enumerate(map(len, read_entry(archive, "xl/sharedStrings.xml").split(b"</si>"))))
     return sum(
-        string_sizes.get(int(string_index), 0)
+        string_sizes.get(int(index), 0) * cell_count
         for entry in archive.infolist()
-        for string_index in SHARED_STRING_REFERENCE.findall(read_entry(archive, entry))
+        for index, cell_count in Counter(SHARED_STRING_REFERENCE.findall(read_entry(archive, entry))).items()
     )
 
 

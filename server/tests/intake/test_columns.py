@@ -67,6 +67,7 @@ async def test_invalid_matches_are_rejected(manager_client, matches):
         ("Type", "Scooter", ["category"]),
         ("Type", "Hot", []),
         ("Rate", "18000", ["quoted_price_paise"]),
+        ("Rate", "18.500,5", ["quoted_price_paise"]),
         ("Rate", "32", []),
         ("WhatsApp", "9811122233", ["phone"]),
         ("WhatsApp", "Yes", []),

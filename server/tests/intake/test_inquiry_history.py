@@ -90,7 +90,7 @@ async def test_status_is_read(manager_client, cell, expected_status):
 async def test_unknown_status_is_listed_for_the_user_to_choose(manager_client):
     preview = await get_preview(manager_client, build_one_row({"Status": "CLOSED"}))
 
-    assert (preview["newRows"][0]["status"], preview["unknownStatuses"]) == ("new", ["Closed"])
+    assert (preview["newRows"][0]["status"], preview["unknownStatuses"]) == ("new", ["CLOSED"])
 
 
 async def test_unknown_status_takes_the_chosen_meaning(manager_client):

@@ -1,11 +1,20 @@
 import pytest
 
+from scrapline.core.phones import parse_phone
+from scrapline.intake.values import parse_single_phone
 from scrapline.models import Lead
 from tests.factories.lead_imports import HEADER, ROW, build_one_row, get_preview, import_rows
 from tests.factories.persistence import load_entity
 
 PHONE = "+919876543210"
 BOTH_PHONES = {"phone": PHONE, "second_phone": "+919811122233", "unparsed_phone": ""}
+
+
+@pytest.mark.parametrize("country_code", ["", "+91 "])
+def test_plain_mobile_of_each_series_is_read_as_by_the_phone_library(country_code):
+    texts = [f"{country_code}{series}5 43210" for series in range(6000, 10_000)]
+
+    assert [text for text in texts if parse_single_phone(text, "IN") != parse_phone(text, "IN")] == []
 
 
 async def test_phone_in_scientific_notation_is_rejected_with_its_row_and_cause(manager_client):
@@ -71,6 +80,7 @@ async def test_invalid_row_lists_each_of_its_errors(manager_client, cells, expec
         ({"Surname": "Rao"}, {"customer_name": "Asha Rao"}),
         ({"Address": "4 Neem Lane, Delhi", "City": "Delhi"}, {"address": "4 Neem Lane, Delhi"}),
         ({"Address": "Rohtak Road", "City": "Rohtak"}, {"address": "Rohtak Road, Rohtak"}),
+        ({"Model": "800.0", "PIN": "110018.0"}, {"model": "800", "address": "110018"}),
         ({"Year": "08"}, {"year": None, "unparsed_year": "08"}),
         (
             {"Registration": "not known"},
@@ -99,6 +109,15 @@ async def test_doubtful_price_is_reported_and_not_guessed(manager_client, price)
     assert preview["unrecognizedCells"] == [
         {"field": "quoted_price_paise", "rowCount": 1, "sampleValues": [price]}
     ]
+
+
+@pytest.mark.parametrize(("first_cell", "expected_count"), [("7", 0), ("7,Asha,9876543210", 1)])
+async def test_row_outside_the_matched_columns_is_listed_only_if_it_has_a_phone(
+    manager_client, first_cell, expected_count
+):
+    preview = await get_preview(manager_client, [["S. No.", *HEADER], [first_cell]])
+
+    assert len(preview["invalidRows"]) == expected_count
 
 
 async def test_corrected_row_is_imported(manager_client, manager, session):
