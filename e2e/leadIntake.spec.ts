@@ -31,7 +31,7 @@ test('a spreadsheet’s valid rows become leads only on its first import', async
   await app.selectOption('To fix · 2');
   await expect(app.getByText(/^Excel shortened the phone/)).toBeVisible();
   await app.pressButton('Fix row 12');
-  await app.fillField('Phone', '98765 70066');
+  await app.fillFields({ Phone: '98765 70066' });
   await app.pressButton('Save');
   await expect(app.getByRole('radio', 'To fix · 1')).toBeVisible();
   await app.pressButton('Continue');

@@ -13,8 +13,8 @@ from scrapline.intake.schemas import ColumnMatch, ImportField
 from scrapline.intake.vehicle_keys import is_full_registration
 
 MAX_HEADER_LENGTH = 100
-# Such as "(10 digits)". One word, as in "Name (Father)", is part of the header's meaning.
-HINT = re.compile(r"\((?:[^()]*[ /-][^()]*|optional|required)\)", re.IGNORECASE)
+# Such as "(10 digits)", or a form's field id in "tel-482". One word, as in "Name (Father)", is no hint.
+HINT = re.compile(r"\((?:[^()]*[ /-][^()]*|optional|required)\)|[-_]\d+$", re.IGNORECASE)
 # These fields take every matching column, and not only the best one of each part.
 UNLIMITED_FIELDS = (ImportField.PHONE, ImportField.NOTES)
 CELL_CHECKS: dict[ImportField, Callable[[str], object]] = {

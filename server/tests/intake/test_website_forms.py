@@ -8,7 +8,7 @@ from tests.factories.persistence import count_rows, load_entity
 from tests.responses import get_error, get_item_ids
 
 PHONE = "+919876543210"
-FIELDS = {"your-name": "आशा Verma", "your-phone": "+91 98765 43210"}
+FIELDS = {"your-name": "आशा Verma", "tel-482": "+91 98765 43210"}
 
 
 @pytest.mark.parametrize(

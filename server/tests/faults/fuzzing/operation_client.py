@@ -71,6 +71,7 @@ class OperationClient:
         # The HTTP library rejects to serialize NaN and lone surrogates.
         if "body" in parts:
             parts["body"] = json.dumps(parts["body"], default=str).encode()
+            parts["media_type"] = "application/json"
         if "query" in parts:
             parts["query"] = {name: encode_query_value(value) for name, value in parts["query"].items()}
         options = {}
