@@ -58,7 +58,6 @@ class ErrorCode(StrEnum):
 
     # Lead import
     IMPORT_EMPTY = auto()
-    IMPORT_LEGACY_FORMAT = auto()
     IMPORT_MALFORMED_ROW = auto()
     IMPORT_PASSWORD_PROTECTED = auto()
     IMPORT_TOO_MANY_ROWS = auto()
