@@ -2059,7 +2059,6 @@ export type ErrorCode =
   | "registration_locked"
   | "registration_required"
   | "import_empty"
-  | "import_legacy_format"
   | "import_malformed_row"
   | "import_password_protected"
   | "import_too_many_rows"
