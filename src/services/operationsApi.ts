@@ -1,10 +1,6 @@
 import { generatedApi } from './generated/api';
-import { zErasureDetail, zServerStatus } from './generated/zod.gen';
+import { zServerStatus } from './generated/zod.gen';
 
-export const { useGetLeadErasureQuery, useGetServerStatusQuery, useLazyCheckHealthQuery } =
-  generatedApi.enhanceEndpoints({
-    endpoints: {
-      getLeadErasure: { responseSchema: zErasureDetail },
-      getServerStatus: { responseSchema: zServerStatus },
-    },
-  });
+export const { useGetServerStatusQuery, useLazyCheckHealthQuery } = generatedApi.enhanceEndpoints({
+  endpoints: { getServerStatus: { responseSchema: zServerStatus } },
+});

@@ -1,11 +1,19 @@
 import { TASK_AND_HOME_TAGS } from './baseApi';
 import { generatedApi } from './generated/api';
-import { zExportedFile, zListRecentErasuresResponse } from './generated/zod.gen';
+import { zErasureDetail, zExportedFile, zListRecentErasuresResponse } from './generated/zod.gen';
 
 // A file of a few megabytes takes longer than the default timeout on a slow connection.
 export const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-export const ERASURE_TAGS = ['Inbox', 'Lead', 'LeadList', ...TASK_AND_HOME_TAGS] as const;
+export const ERASURE_TAGS = [
+  'Inbox',
+  'Lead',
+  'LeadList',
+  'Pickup',
+  'Vehicle',
+  'VehicleList',
+  ...TASK_AND_HOME_TAGS,
+] as const;
 
 export const recordsApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -28,6 +36,7 @@ export const recordsApi = generatedApi.enhanceEndpoints({
     },
     exportReceipt: { responseSchema: zExportedFile },
     eraseCustomer: { invalidatesTags: ERASURE_TAGS },
+    getLeadErasure: { responseSchema: zErasureDetail },
     listRecentErasures: { responseSchema: zListRecentErasuresResponse },
   },
 });
@@ -37,4 +46,5 @@ export const {
   useExportAuditFileMutation,
   useExportReceiptMutation,
   useExportVehicleRegisterMutation,
+  useGetLeadErasureQuery,
 } = recordsApi;

@@ -76,3 +76,6 @@ VALUES (pg_temp.build_id('write'), pg_temp.build_id('held'), pg_temp.build_id('m
 
 UPDATE leads SET notes = E'[urgent] Call\n[imported_phone] 9876543210\n9811122233\n[imported_year] 08'
 WHERE id = pg_temp.build_id('twin');
+
+INSERT INTO device_sessions (id, user_id, device_id, refresh_token_hash, expires_at)
+VALUES (pg_temp.build_id('session'), pg_temp.build_id('manager'), 'device-1', 'hash', now());

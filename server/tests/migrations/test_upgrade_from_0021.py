@@ -46,6 +46,10 @@ def test_column_agrees_with_the_records(upgrade, table_name, row_name, column_na
     assert upgrade.get_new_value(table_name, row_name, column_name) == expected_value
 
 
+def test_signed_in_device_becomes_a_known_device(upgrade):
+    assert upgrade.get_new_value("known_devices", "session", "device_id") == "device-1"
+
+
 def test_each_repair_of_a_vehicle_has_an_order_record(upgrade):
     added_keys = upgrade.new_values.keys() - upgrade.old_values.keys()
     kinds = [upgrade.new_values[key] for key in added_keys if (key[0], key[2]) == ("order_records", "kind")]

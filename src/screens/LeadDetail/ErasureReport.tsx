@@ -8,7 +8,7 @@ import { Notice } from '../../components/ui/Notice';
 import { SplitRow } from '../../components/ui/Stack';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useGetLeadErasureQuery } from '../../services/operationsApi';
+import { useGetLeadErasureQuery } from '../../services/recordsApi';
 
 /** Tells an admin what the erasure masked elsewhere, and what it had to keep. */
 export function ErasureReport({ leadId }: { leadId: string }) {
