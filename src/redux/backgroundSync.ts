@@ -1,4 +1,5 @@
 import { addListener, removeListener } from '@reduxjs/toolkit';
+
 import { selectAreTokensMissing, selectAuthStatus, selectUserId, signedOut } from './authSlice';
 import { restoreSession } from './authThunks';
 import { displayPendingPushes } from './notificationThunks';

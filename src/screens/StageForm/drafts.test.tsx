@@ -23,7 +23,6 @@ test('restores the photos and answers when the app is recreated while the camera
   await screen.unmountAsync();
   platform.deepLinks.getInitialUrl.mockResolvedValue(null);
   await renderApp({ profile: null, backend, platform });
-  await userEvent.press(await screen.findByRole('link', { name: /Unfinished checklist/ }));
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Tank was empty');
   expect(screen.getAllByRole('button', { name: /^Photo \d/ })).toHaveLength(3);
@@ -36,6 +35,17 @@ test('restores the draft after the user leaves the checklist', async () => {
 
   await pressButton('Back');
   await pressButton('Advance stage');
+
+  expect(await screen.findByRole('button', { name: PHOTO_LABEL })).toBeOnTheScreen();
+});
+
+test('links to an unfinished checklist from Home', async () => {
+  await openStageForm(DEPOLLUTION);
+  await pressButton('Take photo');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await userEvent.press(await screen.findByRole('link', { name: /Unfinished checklist/ }));
 
   expect(await screen.findByRole('button', { name: PHOTO_LABEL })).toBeOnTheScreen();
 });
