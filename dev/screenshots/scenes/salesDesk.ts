@@ -35,7 +35,7 @@ export const salesDesk = {
   Search: {
     blank: search,
     content: searchFor('97111000'),
-    certificates: searchFor('2026'),
+    certificates: searchFor('COD-DL-6'),
     loading: buildLoadingScene(addSteps(search, fillSearch('4821')), '/search'),
     error: buildErrorScene(addSteps(search, fillSearch('4821')), '/search'),
     offline: addSteps(
@@ -78,7 +78,7 @@ export const salesDesk = {
       steps: [
         pressButton('leads.filters.title'),
         selectOption('leads.filters.me'),
-        selectOption(/^3 /),
+        selectOption('leads.statuses.lost'),
         pressButton('leads.filters.apply'),
         pressButton(/Priya Nair$/),
         pressButton('leads.form.editTitle'),

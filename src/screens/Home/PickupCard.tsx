@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { PlateRow } from '../../components/SubjectCard';
 import type { CallCustomer } from '../../components/interactions/useCustomerCall';
+import { MessageButton } from '../../components/messages/MessageButton';
+import { listPickupMessages } from '../../components/messages/readyMessages';
 import { InstructionsNotice } from '../../components/pickups/InstructionsNotice';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
@@ -18,6 +20,7 @@ import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { usePendingPickupStatus, usePendingPickupStatusLookup } from '../../hooks/usePendingStatus';
+import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { AssignedPickup, Home } from '../../services/generated/api';
 import { useListAssignedPickupPagesInfiniteQuery } from '../../services/homeApi';
@@ -42,6 +45,8 @@ export function PickupWarnings({ pickup }: { pickup: AssignedPickup }) {
 export function PickupActions({ pickup, onCall }: PickupCardProps) {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
+  const agent = useProfile();
+  const status = usePendingPickupStatus(pickup) ?? pickup.status;
   const { secondPhone } = pickup;
   const callPhone = (phone: string) => onCall(phone, { leadId: pickup.leadId, isLeadOpen: false });
   return (
@@ -61,6 +66,14 @@ export function PickupActions({ pickup, onCall }: PickupCardProps) {
         />
         <PickupActionButton compact pickup={pickup} />
       </Row>
+      {status === 'en_route' && !pickup.holdReason && (
+        <MessageButton
+          compact
+          recipient={pickup}
+          messages={listPickupMessages({ ...pickup, status, agent })}
+          style={styles.messageButton}
+        />
+      )}
       {secondPhone ? (
         <Button
           compact
@@ -162,6 +175,7 @@ export function PickupPreview({ home: { pickups, counts }, onCall }: { home: Hom
 }
 
 const styles = StyleSheet.create({
+  messageButton: { marginTop: spacing.sm },
   secondPhoneButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
   actions: { flexWrap: 'wrap' },
   row: { gap: spacing.sm, paddingVertical: spacing.md },

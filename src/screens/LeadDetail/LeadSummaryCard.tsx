@@ -49,7 +49,7 @@ export function LeadSummaryCard({ lead, onCall }: { lead: LeadDetail; onCall?(ph
           <Column fill>
             <IconLabel
               icon="call-outline"
-              label={joinDetails(t('leads.form.secondPhone'), lead.formattedSecondPhone)}
+              label={`${t('leads.form.secondPhone')}\n${lead.formattedSecondPhone}`}
             />
           </Column>
           <IconButton

@@ -12,6 +12,8 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { MessageButton } from '../../components/messages/MessageButton';
+import { listPickupMessages, MISSED_CALL_MESSAGE } from '../../components/messages/readyMessages';
 import { PapersCard } from '../../components/papers/PapersCard';
 import { InstructionsNotice } from '../../components/pickups/InstructionsNotice';
 import { PickupActionButton } from '../../components/pickups/PickupActionButton';
@@ -49,11 +51,16 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
     { skip: pickup.status !== 'failed' && !isCollected },
   );
   const logInteraction = () => openInteractionSheet({ leadId: pickup.leadId, isLeadOpen: false });
+  const recipient = { leadId: pickup.leadId, subject: pickup.subject, phone: pickup.phone };
+  const pickupMessages = pickup.holdReason
+    ? []
+    : listPickupMessages({ ...pickup, status: pendingStatus ?? pickup.status });
 
   const headerContent = (
     <CustomerHeader
       name={pickup.subject.customerName}
       contact={pickup}
+      messageOffer={{ recipient, messages: [...pickupMessages, MISSED_CALL_MESSAGE] }}
       statusPill={<PickupStatusPill pickup={pickup} />}
       onReturnFromCall={pickup.canLogInteraction ? logInteraction : undefined}
     />
@@ -109,6 +116,9 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
         )}
         {isCollected && vehicle && <ReceiptCard vehicle={vehicle} />}
         <ScheduleCard pickup={pickup} />
+        {pickupMessages.length > 0 && (
+          <MessageButton compact recipient={recipient} messages={pickupMessages} />
+        )}
         {!isCollected && <InstructionsNotice pickup={pickup} />}
         <AddressCard pickup={pickup} />
         <PapersCard leadId={pickup.leadId} papers={pickup.papers} />

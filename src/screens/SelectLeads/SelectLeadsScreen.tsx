@@ -72,7 +72,7 @@ export function SelectLeadsScreen({
           <Button
             compact
             variant="onGradient"
-            label={isAllSelected ? t('common.clear') : selectAllLabel}
+            label={isAllSelected ? t('bulk.deselectAll') : selectAllLabel}
             isBusy={matchesQuery.isFetching}
             onPress={isAllSelected ? clearSelection : selectAll}
             style={styles.selectAllButton}
