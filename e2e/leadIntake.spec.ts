@@ -39,7 +39,7 @@ test('a spreadsheet’s valid rows become leads only on its first import', async
   await app.pressButton('Import 7 leads');
 
   await expect(app.getByText('7 leads imported')).toBeVisible();
-  await telecallerApp.pressButton(/सुनीता यादव/);
+  await telecallerApp.getByText('सुनीता यादव').tap();
   await expect(telecallerApp.getByText('Sector 14, Gurugram')).toBeVisible();
 
   await app.pressButton('View leads');
