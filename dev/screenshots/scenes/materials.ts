@@ -24,7 +24,7 @@ const massFlow = addSteps(
   pressButton('materials.flow.title'),
 );
 const entries = addSteps(overview, pressButton('materials.seeAll'));
-const entrySheet = addSteps(entries, pressButton(/Bharat Steel/));
+const entrySheet = addSteps(entries, pressButton(/Kiran Metal Works/));
 const recoveryForm = addSteps({ ...overview, role: 'yard' }, pressButton('materials.form.titles.recovery'));
 const shipmentForm = addSteps(overview, pressButton('materials.form.titles.shipment'));
 

@@ -17,7 +17,11 @@ export function MediaPage({ media, size }: MediaPageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { ImageView, VideoView } = usePlatform().views;
-  const { source, handleError, retryLoading } = useMediaUri(media, 'full');
+  // The thumbnail of a PDF is an image of its first page.
+  const { source, handleError, retryLoading } = useMediaUri(
+    media,
+    media.kind === 'pdf' ? 'thumbnail' : 'full',
+  );
 
   if (!source) {
     return (
@@ -31,7 +35,7 @@ export function MediaPage({ media, size }: MediaPageProps) {
     <View style={[styles.page, size]}>
       {/* The loaded media covers the spinner. */}
       <ActivityIndicator aria-hidden color={colors.onGradient} />
-      {media.kind === 'photo' && (
+      {media.kind !== 'video' && (
         <ImageView
           source={source}
           resizeMode="contain"

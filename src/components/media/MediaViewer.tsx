@@ -20,7 +20,7 @@ interface MediaViewerProps {
   onClose(): void;
 }
 
-/** Renders full-screen photos and videos, with swipe and pinch to zoom. */
+/** Renders full-screen photos, videos and first pages of PDFs, with swipe and pinch to zoom. */
 export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,7 +35,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps) 
   // Only the active photo and its neighbours are loaded, to limit memory and mobile data.
   const pages = items.map((media, index) => (
     <View key={media.id} aria-hidden={index !== activeIndex} style={pageSize}>
-      {media.kind === 'photo' && Math.abs(index - activeIndex) <= 1 && (
+      {media.kind !== 'video' && Math.abs(index - activeIndex) <= 1 && (
         <MediaPage media={media} size={pageSize} />
       )}
     </View>

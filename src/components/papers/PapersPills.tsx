@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CheckResult, PaperState } from '../../services/generated/api';
 import type { Tone } from '../../theme';
 import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Stack';
 
 const RESULT_TONES: Record<CheckResult, Tone> = {
   clear: 'success',
@@ -36,6 +37,8 @@ export function ReadyCountPill({ papers, isStarted }: { papers: PaperState[]; is
 export function PapersWarningPill({ warning }: { warning?: 'missing' | 'problem' | null }) {
   const { t } = useTranslation();
   return warning ? (
-    <Pill tone={warning === 'problem' ? 'danger' : 'warning'} label={t(`papers.warnings.${warning}`)} />
+    <Row>
+      <Pill tone={warning === 'problem' ? 'danger' : 'warning'} label={t(`papers.warnings.${warning}`)} />
+    </Row>
   ) : null;
 }

@@ -10,11 +10,10 @@ import type { Dashboard, Grouping, Metric } from '../../services/generated/api';
 import { countRangeDays } from '../../utils/dateRanges';
 import { formatNumber } from '../../utils/formatting';
 import { formatMetricValue } from '../../utils/metrics';
-import { formatMoney } from '../../utils/money';
+import { formatShortMoney, formatShortWeight } from '../../utils/shortFigures';
 
 /** A shorter range has too few weeks to show a trend. */
 const MIN_WEEKLY_RANGE_DAYS = 15;
-const KG_PER_TENTH_TONNE = 100;
 
 export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
@@ -63,15 +62,13 @@ export function MetricCards({ dashboard }: { dashboard: Dashboard }) {
       <Row gap="md" style={styles.row}>
         <MetricCard
           label={t('dashboard.amountPaid')}
-          valueText={formatMoney(amountPaidPaise.value ?? 0)}
+          valueText={formatShortMoney(amountPaidPaise.value ?? 0, t)}
           badge={buildVolumeBadge(amountPaidPaise)}
           onPress={() => openReport(['amount_paid', 'price_per_kg'], 'category')}
         />
         <MetricCard
           label={t('reports.metrics.weight_received')}
-          valueText={t('dashboard.tonnes', {
-            value: formatNumber(Math.round((weightReceivedKg.value ?? 0) / KG_PER_TENTH_TONNE) / 10),
-          })}
+          valueText={formatShortWeight(weightReceivedKg.value ?? 0, t)}
           badge={buildVolumeBadge(weightReceivedKg)}
           onPress={() => openReport(['weight_received', 'weight_recovered', 'steel_recovered'], timeGrouping)}
         />

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { usePeriod } from '../../components/reports/PeriodSwitch';
 import { ListCard } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useCountIncompleteVehiclesQuery } from '../../services/complianceApi';
 import type { Home } from '../../services/generated/api';
 import type { Tone } from '../../theme';
 import type { TabScreenProps } from '../../types/navigation';
@@ -21,10 +23,13 @@ interface AttentionItem {
 }
 
 /** Returns the kinds of work that a manager should look into. Other roles have none. */
-export function listAttentionItems({ dayFigures, pickupProgress, counts }: Home): AttentionItem[] {
-  if (!dayFigures) {
+export function useAttentionItems(home: Home | undefined): AttentionItem[] {
+  const { range } = usePeriod('thisFinancialYear');
+  const { data: incompleteCounts } = useCountIncompleteVehiclesQuery(range, { skip: !home?.dayFigures });
+  if (!home?.dayFigures) {
     return [];
   }
+  const { dayFigures, pickupProgress, counts } = home;
   const items: AttentionItem[] = [
     {
       icon: 'car-outline',
@@ -46,6 +51,13 @@ export function listAttentionItems({ dayFigures, pickupProgress, counts }: Home)
       tone: 'warning',
       count: dayFigures.heldVehicleCount,
       openList: navigation => navigation.navigate('Vehicles', { filter: 'held' }),
+    },
+    {
+      icon: 'document-text-outline',
+      titleKey: 'compliance.title',
+      tone: 'warning',
+      count: incompleteCounts?.totalCount ?? 0,
+      openList: navigation => navigation.navigate('MissingRecords'),
     },
     {
       icon: 'checkbox-outline',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatShortMoney, formatShortWeight } from './formatFigures';
+import { formatShortMoney, formatShortWeight } from '../../utils/shortFigures';
 import { useSectionLink } from './useSectionLink';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { IconButton } from '../../components/ui/IconButton';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AttentionSection, listAttentionItems } from './AttentionSection';
+import { AttentionSection, useAttentionItems } from './AttentionSection';
 import { HomeHeader } from './HomeHeader';
 import { PickupProgressSection } from './PickupProgressSection';
 import { SectionPreview } from './SectionPreview';
@@ -31,7 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <SectionPreview key={section} home={home} section={section} onCall={callCustomer} />
       ))
     : [];
-  const attentionItems = home ? listAttentionItems(home) : [];
+  const attentionItems = useAttentionItems(home);
   // A manager's day opens on the business, and a telecaller's on their own work.
   const leadingPreviewCount = home?.dayFigures ? 0 : 1;
 

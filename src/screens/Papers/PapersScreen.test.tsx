@@ -7,6 +7,7 @@ import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openPickup } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
 import { pressButton, selectOption } from '../../../dev/jest/userActions';
+import { i18n } from '../../i18n';
 import type { VehicleDetail } from '../../services/generated/api';
 
 async function openVehicleWithPapers(overrides: Partial<VehicleDetail> = {}, leadPapers = buildLeadPapers()) {

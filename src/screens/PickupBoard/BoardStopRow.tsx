@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStyles } from './styles';
 import { NumberPlate } from '../../components/NumberPlate';
+import { PapersWarningPill } from '../../components/papers/PapersPills';
 import { PickupStatusPill } from '../../components/pickups/PickupStatusPill';
 import { Pill } from '../../components/ui/Pill';
 import { SplitRow } from '../../components/ui/Stack';
@@ -34,6 +35,7 @@ export function BoardStopRow({ stop, onPress }: { stop: BoardStop; onPress(): vo
       <Text variant="caption" color="neutral" numberOfLines={1}>
         {joinDetails(stop.area, formatMakeAndModel(stop.subject))}
       </Text>
+      {stop.status !== 'collected' && <PapersWarningPill warning={stop.papersWarning} />}
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useStyles } from './styles';
 import { PlateRow } from '../../components/SubjectCard';
+import { PapersWarningPill } from '../../components/papers/PapersPills';
 import { Divider } from '../../components/ui/Card';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { Sheet } from '../../components/ui/Sheet';
@@ -58,7 +59,7 @@ export function UnbookedVehiclesSheet({ board, selection, onClose }: UnbookedVeh
         />
       )}
       <View>
-        {unbookedVehicles.map(({ id, subject, address, stageEnteredAt, hasFailedPickup }) => (
+        {unbookedVehicles.map(({ id, subject, address, stageEnteredAt, hasFailedPickup, papersWarning }) => (
           <Fragment key={id}>
             <Divider />
             <Touchable onPress={() => bookVehicle(id)} style={styles.vehicleRow}>
@@ -76,6 +77,7 @@ export function UnbookedVehiclesSheet({ board, selection, onClose }: UnbookedVeh
                   hasFailedPickup && t('pickups.board.failedBefore'),
                 )}
               />
+              <PapersWarningPill warning={papersWarning} />
             </Touchable>
           </Fragment>
         ))}

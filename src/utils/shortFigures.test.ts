@@ -1,5 +1,5 @@
-import { formatShortMoney, formatShortWeight } from './formatFigures';
-import { i18n } from '../../i18n';
+import { formatShortMoney, formatShortWeight } from './shortFigures';
+import { i18n } from '../i18n';
 
 test.each([
   [640.4, '640 kg'],

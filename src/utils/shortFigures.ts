@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { formatNumber } from '../../utils/formatting';
-import { formatMoney, PAISE_PER_RUPEE } from '../../utils/money';
+import { formatNumber } from './formatting';
+import { formatMoney, PAISE_PER_RUPEE } from './money';
 
 const KG_PER_TONNE = 1000;
 const RUPEES_PER_LAKH = 100_000;
