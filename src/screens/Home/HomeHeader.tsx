@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatShortMoney, formatShortWeight } from '../../utils/shortFigures';
 import { useSectionLink } from './useSectionLink';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { IconButton } from '../../components/ui/IconButton';
@@ -17,6 +16,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import type { HomeSectionName, TabScreenProps } from '../../types/navigation';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber, joinDetails } from '../../utils/formatting';
+import { formatShortMoney, formatShortWeight } from '../../utils/shortFigures';
 
 const MAX_TILE_COUNT = 3;
 const AFTERNOON_START_HOUR = 12;

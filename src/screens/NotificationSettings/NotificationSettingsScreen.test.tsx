@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createTestPlatform } from '../../../dev/jest/createTestPlatform';
 import { renderApp } from '../../../dev/jest/renderApp';
