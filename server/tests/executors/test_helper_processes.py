@@ -26,9 +26,11 @@ from scrapline.models import Stage
 from tests.factories.bulk_work import post_lead_export
 from tests.factories.lead_imports import HEADER, ROW, build_xlsx, post_import, post_preview
 from tests.factories.leads import create_lead
+from tests.factories.materials import QUARTER
 from tests.factories.media import upload_media
 from tests.factories.media_files import build_image, build_video
 from tests.factories.orders import post_hold, post_payment
+from tests.factories.vehicle_files import build_pdf
 from tests.factories.vehicles import create_vehicle
 from tests.polling import wait_until
 from tests.responses import decode_file, get_error
@@ -98,6 +100,20 @@ async def test_report_is_exported(manager_client):
 
     sheet = load_workbook(decode_file(response)).active
     assert sheet["B1"].value == "January"
+
+
+async def test_mass_flow_is_exported(manager_client):
+    response = await manager_client.post("/materials/export", json=QUARTER)
+
+    assert load_workbook(decode_file(response))["Mass flow"]["A1"].value == "Mass-flow worksheet"
+
+
+async def test_pdf_is_stored(session, manager_client):
+    vehicle = await create_vehicle(session, stage=Stage.COLLECTED)
+
+    response = await upload_media(manager_client, vehicle, build_pdf(), category="certificate")
+
+    assert response.json()["kind"] == "pdf"
 
 
 async def test_workbook_is_imported(manager_client, telecaller):
@@ -185,6 +201,6 @@ async def test_helper_exits_when_its_worker_is_killed():
 async def test_worker_imports_no_library_of_the_helpers():
     worker = await run_process([sys.executable, "-c", "import sys, scrapline.main; print(*sys.modules)"])
 
-    assert {"av", "bs4", "fpdf", "PIL", "python_calamine", "xlsxwriter"} & set(
+    assert {"av", "bs4", "fpdf", "PIL", "pypdfium2", "python_calamine", "xlsxwriter"} & set(
         worker.stdout.decode().split()
     ) == set()
