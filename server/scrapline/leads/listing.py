@@ -1,12 +1,13 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import Select, or_
+from sqlalchemy import Row, Select, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.database import force_custom_plans
 from scrapline.core.pagination import Columns, PageQuery, fetch_page
-from scrapline.leads.queries import select_lead_items
+from scrapline.leads.queries import read_lead_items, select_lead_items
 from scrapline.leads.schemas import LeadFilters, LeadListQuery, LeadPage, LeadSort
 from scrapline.leads.search import build_lead_search_filter
 from scrapline.models import OPEN_LEAD_FILTER, OPEN_LEAD_STATUSES, Lead, User, build_enum_filter
@@ -39,35 +40,38 @@ async def apply_lead_filters(
 
 async def fetch_page_by_follow_up(
     session: AsyncSession, statement: Select[*tuple[Any, ...]], query: PageQuery
-) -> LeadPage:
-    """Return the earliest follow-ups first, and after them the leads without one, newest first."""
-    page = LeadPage(items=[], next_cursor=query.cursor)
-    if not (query.cursor or "").startswith(UNSCHEDULED_CURSOR_PREFIX):
-        rows, next_cursor = await fetch_page(
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """Return a page as `fetch_page` does: the earliest follow-ups, then the newest leads without one."""
+    scheduled_rows: Sequence[Row[*tuple[Any, ...]]] = []
+    cursor = query.cursor or ""
+    if not cursor.startswith(UNSCHEDULED_CURSOR_PREFIX):
+        scheduled_rows, next_cursor = await fetch_page(
             session,
             statement.where(Lead.next_follow_up_at.is_not(None)),
             sort_column=Lead.next_follow_up_at,
             page_query=query,
             descending=False,
         )
-        page = LeadPage(items=rows, next_cursor=next_cursor or UNSCHEDULED_CURSOR_PREFIX)
-        if len(rows) == query.limit:
-            return page
-    cursor = str(page.next_cursor).removeprefix(UNSCHEDULED_CURSOR_PREFIX)
+        cursor = next_cursor or UNSCHEDULED_CURSOR_PREFIX
+        if len(scheduled_rows) == query.limit:
+            return scheduled_rows, cursor
     rows, next_cursor = await fetch_page(
         session,
         statement.where(Lead.next_follow_up_at.is_(None)),
         sort_column=Lead.created_at,
-        page_query=PageQuery(cursor=cursor, limit=query.limit - len(page.items)),
+        page_query=PageQuery(
+            cursor=cursor.removeprefix(UNSCHEDULED_CURSOR_PREFIX), limit=query.limit - len(scheduled_rows)
+        ),
     )
-    return LeadPage(
-        items=[*page.items, *rows], next_cursor=next_cursor and UNSCHEDULED_CURSOR_PREFIX + next_cursor
-    )
+    return [*scheduled_rows, *rows], next_cursor and UNSCHEDULED_CURSOR_PREFIX + next_cursor
 
 
 async def list_leads(session: AsyncSession, query: LeadListQuery, user: User, now: datetime) -> LeadPage:
     statement = await apply_lead_filters(session, select_lead_items(user), query, now)
     if query.sort == LeadSort.NEXT_FOLLOW_UP:
-        return await fetch_page_by_follow_up(session, statement, query)
-    rows, next_cursor = await fetch_page(session, statement, sort_column=Lead.created_at, page_query=query)
-    return LeadPage(items=rows, next_cursor=next_cursor)
+        rows, next_cursor = await fetch_page_by_follow_up(session, statement, query)
+    else:
+        rows, next_cursor = await fetch_page(
+            session, statement, sort_column=Lead.created_at, page_query=query
+        )
+    return LeadPage(items=read_lead_items(rows, user), next_cursor=next_cursor)

@@ -4,9 +4,9 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, null, select
+from sqlalchemy import Row, Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, aliased, joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from scrapline.auth.access import MANAGEMENT_ROLES, QUOTE_ROLES, SALES_ROLES, can_edit
 from scrapline.config import Settings
@@ -56,11 +56,15 @@ LEAD_SUMMARY_COLUMNS = (
     Lead.created_at,
 )
 
-# Unlike a join, the subquery runs only for the rows of the page and leaves the list's plan unchanged.
-OWNER_REFERENCE = Bundle[Any](
-    "owner",
-    Lead.owner_id.label("id"),
-    select(User.name).where(User.id == Lead.owner_id).correlate(Lead).label("name"),
+LEAD_ITEMS = select(
+    *LEAD_SUMMARY_COLUMNS,
+    Lead.phone,
+    Lead.last_outcome,
+    Lead.last_outcome_at,
+    Lead.quoted_price_paise,
+    Lead.owner_id,
+    # Unlike a join, the subquery runs only for the rows of the page and leaves the list's plan unchanged.
+    select(User.name).where(User.id == Lead.owner_id).correlate(Lead).label("owner_name"),
 )
 
 OtherLead = aliased(Lead)
@@ -86,15 +90,19 @@ LEAD_DETAILS = (
 
 
 def select_lead_items(user: User) -> Select[*tuple[Any, ...]]:
-    """Select the fields of `LeadListItem` from the leads that `user` may open."""
-    return select(
-        *LEAD_SUMMARY_COLUMNS,
-        Lead.phone,
-        Lead.last_outcome,
-        Lead.last_outcome_at,
-        Lead.quoted_price_paise if user.role in QUOTE_ROLES else null().label("quoted_price_paise"),
-        OWNER_REFERENCE,
-    ).where(build_visible_lead_filter(user))
+    """Select the columns that `read_lead_items` reads, from the leads that `user` may open."""
+    return LEAD_ITEMS.where(build_visible_lead_filter(user))
+
+
+def read_lead_items(rows: Sequence[Row[*tuple[Any, ...]]], user: User) -> list[dict[str, Any]]:
+    """Return the fields of `LeadListItem` as `user` may see them. A dict validates faster than a row."""
+    column_names = rows[0]._fields if rows else ()
+    items = [dict(zip(column_names, row, strict=True)) for row in rows]
+    for item in items:
+        item["owner"] = {"id": item["owner_id"], "name": item["owner_name"]}
+        if user.role not in QUOTE_ROLES:
+            item["quoted_price_paise"] = None
+    return items
 
 
 async def list_other_leads(session: AsyncSession, lead: Lead, user: User) -> list[LeadListItem]:
@@ -104,7 +112,7 @@ async def list_other_leads(session: AsyncSession, lead: Lead, user: User) -> lis
         .order_by(Lead.resolved_at.is_not(None), Lead.created_at.desc())
         .limit(MAX_OTHER_LEADS)
     )
-    return [LeadListItem.model_validate(row) for row in rows]
+    return [LeadListItem.model_validate(item) for item in read_lead_items(rows.all(), user)]
 
 
 async def list_owner_changes(session: AsyncSession, lead: Lead) -> Sequence[LeadOwnerChange]:

@@ -1,4 +1,4 @@
-from sqlalchemy import RowMapping
+from typing import Any
 
 from scrapline.core.phones import format_phone
 from scrapline.core.search import has_digit
@@ -10,7 +10,7 @@ PHONE_FIELDS = (NumberField.PHONE, NumberField.SECOND_PHONE)
 
 
 def find_matched_number(
-    row: RowMapping, search: str, *, can_view_phones: bool, phone_region: str
+    row: dict[str, Any], search: str, *, can_view_phones: bool, phone_region: str
 ) -> MatchedNumber | None:
     """Return the first number of `row` that contains `search`, or else one of its words."""
     for term in map(compact_identifier, [search, *search.split()]):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.config import Settings
 from scrapline.core.database import build_array_filter, force_custom_plans
 from scrapline.core.search import fold_text, match_all_words
-from scrapline.leads.queries import select_lead_items
+from scrapline.leads.queries import read_lead_items, select_lead_items
 from scrapline.leads.search import build_lead_search_filter
 from scrapline.models import UNFINISHED_TASK_FILTER, Lead, LeadStatus, Task, TaskKind, User, Vehicle
 from scrapline.models.search_text import fold_column
@@ -48,7 +48,7 @@ async def search_vehicles(
             build_vehicle_summary(row, user),
             certificate_no=row.certificate_no,
             matched_number=find_matched_number(
-                row._mapping, search, can_view_phones=row.can_view_phones, phone_region=phone_region
+                row._asdict(), search, can_view_phones=row.can_view_phones, phone_region=phone_region
             ),
         )
         for row in rows
@@ -66,13 +66,11 @@ async def search_leads(
         .limit(ROW_LIMIT)
     )
     return [
-        LeadResult.from_entity(
-            row,
-            matched_number=find_matched_number(
-                row._mapping, search, can_view_phones=True, phone_region=phone_region
-            ),
+        LeadResult(
+            **item,
+            matched_number=find_matched_number(item, search, can_view_phones=True, phone_region=phone_region),
         )
-        for row in rows
+        for item in read_lead_items(rows.all(), user)
     ]
 
 
