@@ -95,7 +95,7 @@ const rejectedLead = rejectItem(
 );
 
 /** Loses the signal once the user's work is saved. */
-const goOfflineWithWork: Step = async (app, t) => {
+export const goOfflineWithWork: Step = async (app, t) => {
   await goOffline(app, t);
   await Promise.all([app.page.waitForResponse(/offline\/work/), goOnline(app, t)]);
   await app.page.evaluate(() => window.harness.waitUntilIdle());

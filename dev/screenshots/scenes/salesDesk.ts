@@ -19,6 +19,7 @@ import {
   pressButton,
   selectOption,
 } from '../steps';
+import { goOfflineWithWork } from './queue';
 
 const search: Scene = { role: 'telecaller', path: '/home', steps: [pressButton('search.title')] };
 const searchFor = (text: string) => addSteps(search, awaitRequest(fillSearch(text)));
@@ -38,13 +39,15 @@ export const salesDesk = {
     certificates: searchFor('COD-DL-6'),
     loading: buildLoadingScene(addSteps(search, fillSearch('4821')), '/search'),
     error: buildErrorScene(addSteps(search, fillSearch('4821')), '/search'),
-    offline: addSteps(
-      search,
-      app => app.waitForCachedText('medianWeightKg'),
-      goOffline,
-      fillSearch('Gill'),
-      expectText('offline.savedList.title'),
-    ),
+    offline: {
+      ...search,
+      steps: [
+        goOfflineWithWork,
+        pressButton('search.title'),
+        fillSearch('Gill'),
+        expectText('offline.savedList.title'),
+      ],
+    },
     noMatch: searchFor('Zzyzx'),
   },
   Rates: {
@@ -95,6 +98,6 @@ export const salesDesk = {
     quoteSheet,
     quoteSheetWithoutRate: overrideResponse(quoteSheet, '/rates', EMPTY_ARRAY),
     messageSheet,
-    messageSentSheet: addSteps(messageSheet, pressButton('messages.sms'), pressButton(/Return to Scrapline/)),
+    messageSentSheet: addSteps(messageSheet, pressButton('messages.sms'), expectText('messages.log.title')),
   },
 } satisfies FeatureScenes;

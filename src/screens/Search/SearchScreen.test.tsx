@@ -5,6 +5,7 @@ import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildTask } from '../../../dev/jest/factories/tasks';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { renderApp } from '../../../dev/jest/renderApp';
+import { renderOfflineApp } from '../../../dev/jest/renderOfflineApp';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
 async function searchFor(text, results) {
@@ -66,4 +67,14 @@ test('a failed search is not shown as having no match', async () => {
   await searchFor('4821', null);
 
   expect(await screen.findByText('Couldn’t search')).toBeOnTheScreen();
+});
+
+test('searches the saved work without a connection', async () => {
+  await renderOfflineApp({ leads: [buildLead(), buildLead({ customerName: 'Sita Devi' })] });
+  await pressButton('Search');
+
+  await fillField('Name, phone or any number', 'devi');
+
+  expect(await screen.findByText('Sita Devi')).toBeOnTheScreen();
+  expect(screen.queryByText('Rakesh Sharma')).not.toBeOnTheScreen();
 });
