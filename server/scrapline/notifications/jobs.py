@@ -20,10 +20,8 @@ logger = logging.getLogger(__name__)
 
 
 async def send_push(session: AsyncSession, notification: Notification, gateway: PushGateway) -> PushStatus:
-    if await is_muted(session, notification.user_id, notification.kind):
-        return PushStatus.MUTED
     detail = await get_notification_detail(session, notification.id)
-    notification.push_attempt_count += 1
+    attempt_count = notification.push_attempt_count + 1
     try:
         # The savepoint keeps a gateway's failed statement from aborting the record of this attempt.
         async with session.begin_nested(), asyncio.timeout(SEND_TIMEOUT_SECONDS):
@@ -35,11 +33,11 @@ async def send_push(session: AsyncSession, notification: Notification, gateway: 
                 data=detail,
             )
     except Exception:
-        will_retry = notification.push_attempt_count <= len(RETRY_DELAYS)
+        will_retry = attempt_count <= len(RETRY_DELAYS)
         logger.exception(
             "push of notification id=%s failed after attempt_count=%s, will_retry=%s",
             notification.id,
-            notification.push_attempt_count,
+            attempt_count,
             will_retry,
         )
         return PushStatus.PENDING if will_retry else PushStatus.FAILED
@@ -57,7 +55,13 @@ async def deliver_next_push(session: AsyncSession, gateway: PushGateway, now: da
     )
     if notification is None:
         return False
-    notification.push_status = await send_push(session, notification, gateway)
+    if await is_muted(session, notification.user_id, notification.kind):
+        notification.push_status = PushStatus.MUTED
+    else:
+        # Change the row only after sending. A second UPDATE in one transaction rechecks its foreign keys,
+        # which deadlocks with a request that has locked the lead or vehicle and waits for this row.
+        notification.push_status = await send_push(session, notification, gateway)
+        notification.push_attempt_count += 1
     will_retry = notification.push_status == PushStatus.PENDING
     notification.next_push_at = (
         now + RETRY_DELAYS[notification.push_attempt_count - 1] if will_retry else None

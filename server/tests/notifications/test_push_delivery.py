@@ -6,6 +6,7 @@ from sqlalchemy import text
 from dev.push_gateway import RecordingPushGateway
 from scrapline.models import DeviceSession, Notification, PushStatus
 from scrapline.notifications.jobs import deliver_due_pushes
+from tests.factories.leads import create_lead
 from tests.factories.notifications import create_notification
 from tests.factories.persistence import load_entity
 from tests.times import NOW
@@ -112,3 +113,13 @@ async def test_push_token_is_stored_with_the_device_session(session, agent_clien
     await agent_client.put("/pushes/token", json={"token": "device-token"})
 
     assert (await load_entity(session, DeviceSession)).push_token == "device-token"
+
+
+async def test_push_is_recorded_as_sent_while_its_lead_is_locked(session, agent, job_context):
+    lead = await create_lead(session, owner=agent)
+    await create_notification(session, agent, lead_id=lead.id)
+    await session.refresh(lead, with_for_update=True)
+
+    await deliver_due_pushes(job_context)
+
+    assert (await load_entity(session, Notification)).push_status == PushStatus.SENT

@@ -1,4 +1,4 @@
-"""Users with the same role share cached statements, which must keep no value of an earlier request."""
+"""A response depends on no value of an earlier request by another user of the same role."""
 
 from datetime import timedelta
 
