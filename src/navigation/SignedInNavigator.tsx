@@ -113,7 +113,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="EditPickup" component={EditPickupScreen} />
         <Stack.Screen name="PickupDetail" component={PickupDetailScreen} layout={renderItemScreenLayout} />
 
-        <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
+        <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} layout={renderItemScreenLayout} />
         <Stack.Screen name="IdentityCorrection" component={IdentityCorrectionScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
         <Stack.Screen name="Payments" component={PaymentsScreen} />

@@ -42,7 +42,7 @@ export function displayPendingPushes({ userId, timeZone, signal }: Recipient): A
   };
 }
 
-/** Marks the notifications of a lead, a pickup or a task as read. */
+/** Marks the notifications of a lead, a pickup, a vehicle or a task as read. */
 export function markItemRead(itemId: string): AppThunk {
   return async dispatch => {
     const { data } = await dispatch(endpoints.getUnreadSummary.initiate(undefined, { subscribe: false }));

@@ -6,6 +6,7 @@ import { useHoldReason } from '../../hooks/useHoldReason';
 import { type PickupReference, usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import { isPickupOpen } from '../../utils/isPickupOpen';
 import { LocationFailureSheet } from '../LocationFailureSheet';
 import { Button } from '../ui/Button';
 
@@ -37,7 +38,7 @@ export function PickupActionButton({ pickup, compact }: PickupActionButtonProps)
     setIsStarting(false);
   }
 
-  if (holdReason !== null || (status !== 'scheduled' && status !== 'en_route')) {
+  if (holdReason !== null || !isPickupOpen(status)) {
     return null;
   }
   if (status === 'en_route') {

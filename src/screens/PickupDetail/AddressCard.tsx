@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import type { PickupDetail } from '../../services/generated/api';
+import { isPickupOpen } from '../../utils/isPickupOpen';
 
 export function AddressCard({ pickup: { address, locality, status } }: { pickup: PickupDetail }) {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function AddressCard({ pickup: { address, locality, status } }: { pickup:
       <Text variant="bodyStrong" selectable>
         {address}
       </Text>
-      {(status === 'scheduled' || status === 'en_route') && (
+      {isPickupOpen(status) && (
         <Button
           compact
           variant="secondary"

@@ -110,6 +110,7 @@ export function PickupForm({
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
+      {selectedLocality && <LocalityMap locality={selectedLocality} />}
       <ChoiceField
         isClearable
         control={control}
@@ -127,7 +128,6 @@ export function PickupForm({
         placeholder={t('pickups.form.instructionsPlaceholder')}
         multiline
       />
-      {selectedLocality && <LocalityMap locality={selectedLocality} />}
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { buildEvidence } from '../../../dev/jest/factories/stages';
 import { buildOrderRecord, buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openVehicle } from '../../../dev/jest/openScreens';
@@ -70,4 +71,18 @@ test('turns an unbooked order into a drop-off', async () => {
 
   await screen.findByText('The yard has been told');
   expect(screen.queryByText('Pickup not booked')).not.toBeOnTheScreen();
+});
+
+test('marks the vehicle’s hand-off as read', async () => {
+  const vehicle = buildVehicle();
+  const backend = new FakeBackend().setResponse('GET /notifications/unread', {
+    unreadCount: 1,
+    itemIds: [vehicle.id],
+  });
+
+  await openVehicle(vehicle, backend);
+
+  await waitFor(() =>
+    expect(backend.getBodies('POST /notifications/read')).toEqual([{ itemId: vehicle.id }]),
+  );
 });

@@ -4,7 +4,13 @@ export const useStyles = createStylesHook(() => ({
   cover: { width: 76 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
   // A long number takes a whole row, so that it is not split.
-  fact: { minWidth: '48%', maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  fact: {
+    paddingVertical: spacing.xs,
+    minWidth: '48%',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   shrinkingText: { flexShrink: 1 },
   // The negative margins keep the title beside the marker, inside a full touch target.
   stepHeader: {
