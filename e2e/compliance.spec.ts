@@ -24,9 +24,9 @@ test('an heir with a loan warns the booker and reaches compliance, who holds the
   await expect(app.getByText('Death certificate, Proof of succession')).toBeVisible();
 
   await complianceApp.pressButton(/Problem on VAHAN/);
-  await complianceApp.getByRole('link', /Problem on VAHAN/).tap();
+  await complianceApp.getByRole('link', /Put on hold/).tap();
   await complianceApp.fillFields({ Reason: 'Waiting for the bank' });
-  await complianceApp.pressButton('Put on hold');
+  await complianceApp.pressButton('Hold vehicle');
   await expect(complianceApp.getByText('Do not collect')).toBeVisible();
 });
 
