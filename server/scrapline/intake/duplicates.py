@@ -102,7 +102,7 @@ async def load_matching_leads(session: AsyncSession, candidates: list[Candidate]
     registrations = [candidate.vehicle_key.full_registration for candidate in candidates]
     leads = select(
         *(Lead.created_at, Lead.customer_name, Lead.phone, Lead.second_phone, Lead.status),
-        *(Lead.registration_number, Lead.make, Lead.model, Lead.year),
+        *(Lead.registration_number, Lead.make, Lead.model, Lead.year, Lead.category),
     )
     lookups = [(Lead.phone, phones), (Lead.second_phone, phones), (Lead.registration_key, registrations)]
     # For `phone = ANY(...)`, PostgreSQL may choose the trigram index, which takes seconds.

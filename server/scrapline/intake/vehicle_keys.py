@@ -21,10 +21,12 @@ class VehicleKey(NamedTuple):
     partial_registration: str
     model_words: tuple[str, ...]
     year: str
+    category: str
 
     def get_identity(self) -> str:
         """Return the text that identifies the vehicle. Stored digests cover it, so it must not change."""
-        return self.full_registration or "".join([self.partial_registration, *self.model_words, self.year])
+        description = "".join(self.model_words) or self.category
+        return self.full_registration or f"{self.partial_registration}{description}{self.year}"
 
     def has_registration_of(self, other: Self) -> bool:
         registration = self.full_registration or self.partial_registration
@@ -32,6 +34,12 @@ class VehicleKey(NamedTuple):
 
     def has_model_of(self, other: Self) -> bool:
         return all(word in "".join(self.model_words) for word in other.model_words)
+
+    def has_other_category_than(self, other: Self) -> bool:
+        """Return False if both keys have a model, because offices put one model in several categories."""
+        if self.model_words and other.model_words:
+            return False
+        return bool(self.category and other.category) and self.category != other.category
 
     def is_same_vehicle(self, other: Self) -> bool:
         """Return True unless a detail that both keys have differs. Two full registrations decide alone."""
@@ -41,6 +49,7 @@ class VehicleKey(NamedTuple):
             (self.has_registration_of(other) or other.has_registration_of(self))
             and (self.has_model_of(other) or other.has_model_of(self))
             and (self.year == other.year or not self.year or not other.year)
+            and not self.has_other_category_than(other)
         )
 
     def add_details(self, other: Self) -> Self:
@@ -53,7 +62,7 @@ def is_full_registration(registration_number: str) -> bool:
 
 
 def build_vehicle_key(values: Mapping[Any, Any]) -> VehicleKey:
-    """Return the key for the `registration_number`, `make`, `model` and `year` in `values`."""
+    """Return the key for the `registration_number`, `make`, `model`, `year` and `category` in `values`."""
     registration_key = build_registration_key(values["registration_number"]) or ""
     is_full = registration_key and is_full_registration(values["registration_number"])
     return VehicleKey(
@@ -61,4 +70,5 @@ def build_vehicle_key(values: Mapping[Any, Any]) -> VehicleKey:
         partial_registration="" if is_full else registration_key,
         model_words=tuple(map(compact_identifier, f"{values['make']} {values['model']}".split())),
         year=str(values["year"] or ""),
+        category=str(values["category"] or ""),
     )

@@ -69,6 +69,15 @@ async def test_grown_register_adds_only_its_new_row_after_an_edit_and_an_erasure
     assert (result["importedCount"], result["importedBeforeCount"]) == (1, 2)
 
 
+async def test_grown_register_adds_a_vehicle_that_differs_only_in_category(manager_client, manager):
+    rows = [["Name", "Mobile", "Vehicle type"], ["Gopal", "9876543210", "Bike"]]
+    await import_rows(manager_client, rows, manager)
+
+    result = await import_rows(manager_client, [*rows, ["Gopal", "9876543210", "Car"]], manager)
+
+    assert (result["importedCount"], result["importedBeforeCount"]) == (1, 1)
+
+
 async def test_imported_row_is_recognized_after_a_new_secret_key(
     create_client, manager, settings, monkeypatch
 ):
