@@ -8,20 +8,32 @@ from sqlalchemy import and_, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.leads.events import publish_lead_changed
-from scrapline.models import Comment, Interaction, Lead, LeadStatus, LeadStatusChange, Mention, Task, TaskKind
+from scrapline.models import (
+    Comment,
+    Interaction,
+    Lead,
+    LeadStatus,
+    LeadStatusChange,
+    Mention,
+    SharedInteraction,
+    Task,
+    TaskKind,
+)
 from scrapline.models.lead import UNPARSED_COLUMN_NAMES
 from scrapline.tasks.automatic_tasks import cancel_tasks, complete_tasks
 from scrapline.tasks.events import publish_task_changed
 
 
+async def clear_second_phones(session: AsyncSession, phone: str) -> list[UUID]:
+    """Remove `phone` from the leads that have it as `second_phone`, and return their ids."""
+    leads = (await session.scalars(select(Lead).where(Lead.second_phone == phone).with_for_update())).all()
+    for lead in leads:
+        lead.second_phone = None
+        await publish_lead_changed(session, lead)
+    return [lead.id for lead in leads]
+
+
 async def redact_leads(session: AsyncSession, leads: Sequence[Lead], now: datetime) -> None:
-    # The lead of another customer can have this customer's phone as its second one.
-    phones = {lead.phone for lead in leads}
-    for other_lead in await session.scalars(
-        select(Lead).where(Lead.second_phone.in_(phones)).with_for_update()
-    ):
-        other_lead.second_phone = None
-        await publish_lead_changed(session, other_lead)
     for lead in leads:
         lead.customer_id = lead.second_phone = None
         lead.customer_name = lead.phone = lead.address = lead.notes = lead.search_text = ""
@@ -37,6 +49,8 @@ async def redact_leads(session: AsyncSession, leads: Sequence[Lead], now: dateti
     await session.execute(
         update(Interaction).where(Interaction.lead_id.in_(lead_ids)).values(note="", inquirer_name=None)
     )
+    # An edit of a shared interaction would otherwise schedule a follow-up for an erased lead.
+    await session.execute(delete(SharedInteraction).where(SharedInteraction.lead_id.in_(lead_ids)))
     await session.execute(
         update(LeadStatusChange)
         .where(LeadStatusChange.lead_id.in_(lead_ids), LeadStatusChange.lost_reason.is_not(None))

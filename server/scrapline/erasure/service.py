@@ -8,7 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.core.database import acquire_advisory_lock
 from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.erasure.masking import CustomerDetails, list_kept_record_vehicle_ids, mask_customer_details
-from scrapline.erasure.redaction import finish_follow_up_tasks, redact_leads, redact_tasks
+from scrapline.erasure.redaction import (
+    clear_second_phones,
+    finish_follow_up_tasks,
+    redact_leads,
+    redact_tasks,
+)
 from scrapline.erasure.schemas import ErasureDetail, ErasureSummary
 from scrapline.leads.customers import has_vehicle, lock_customer, lock_leads
 from scrapline.leads.duplicates import build_either_phone_filter
@@ -55,6 +60,7 @@ async def erase_customer(
     lead_ids = [lead.id for lead in leads]
     details = await collect_details(session, customer, leads, phone_region)
     await redact_leads(session, leads, now)
+    cleared_lead_ids = await clear_second_phones(session, customer.phone)
     await finish_follow_up_tasks(session, lead_ids, now)
     task_ids = await redact_tasks(session, customer_id=customer_id, lead_ids=lead_ids, now=now)
     await delete_notifications(
@@ -73,7 +79,7 @@ async def erase_customer(
             id=customer_id,
             user_id=user.id,
             item_ids=[*lead_ids, *task_ids],
-            masked_row_ids=masked_row_ids,
+            masked_row_ids=list(dict.fromkeys(cleared_lead_ids + masked_row_ids)),
             kept_record_count=len(kept_record_vehicle_ids),
             kept_vehicle_ids=list(set(filter(None, kept_record_vehicle_ids))),
             created_at=now,

@@ -75,6 +75,16 @@ async def test_erasure_removes_the_phone_from_the_lead_of_another_customer(admin
     assert (await load_entity(session, Lead, id=other_lead.id)).second_phone is None
 
 
+async def test_erasure_lists_the_lead_whose_second_phone_it_removed(admin_client, session):
+    lead = await create_lead(session, phone=PHONE)
+    other_lead = await create_lead(session, second_phone=PHONE)
+
+    await admin_client.post(f"/customers/{lead.customer_id}/erase")
+
+    [erasure] = (await admin_client.get("/erasures")).json()
+    assert erasure["itemIds"] == [str(lead.id), str(other_lead.id)]
+
+
 @pytest.mark.parametrize(
     ("role", "expected_fields"), [("compliance", ["category", "second_phone"]), ("yard", ["category"])]
 )
