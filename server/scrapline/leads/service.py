@@ -18,6 +18,7 @@ from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.follow_ups import build_follow_up_task_filter, calculate_first_follow_up
 from scrapline.leads.schemas import LeadCreate, LeadFields
 from scrapline.leads.search import build_registration_key, build_search_text
+from scrapline.leads.shared_interactions import transfer_shared_interactions
 from scrapline.models import (
     Lead,
     LeadStatus,
@@ -143,6 +144,7 @@ async def delete_lead(session: AsyncSession, *, lead_id: UUID, user: User, now: 
     await session.execute(
         update(Task).where(Task.lead_id == lead.id).values(deleted_lead_customer_id=lead.customer_id)
     )
+    await transfer_shared_interactions(session, lead.id)
     await session.delete(lead)
     if lead.customer_id:
         await delete_customer_without_leads(session, lead.customer_id)

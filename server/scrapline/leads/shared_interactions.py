@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, or_, select, union
+from sqlalchemy import ColumnElement, any_, delete, func, or_, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -54,3 +54,19 @@ async def lock_interaction_leads(session: AsyncSession, interaction_id: UUID) ->
     )
     statement = select(Lead).where(Lead.id.in_(lead_ids)).order_by(Lead.id)
     return (await session.scalars(statement.with_for_update())).all()
+
+
+async def transfer_shared_interactions(session: AsyncSession, lead_id: UUID) -> None:
+    """Move each shared interaction of `lead_id` to another covered lead, so that a deletion keeps it."""
+    shares = await session.execute(
+        select(SharedInteraction.interaction_id, SharedInteraction.lead_id)
+        .join(SharedInteraction.interaction)
+        .where(Interaction.lead_id == lead_id)
+        .with_for_update(of=SharedInteraction)
+    )
+    new_lead_ids = {share.interaction_id: share.lead_id for share in shares}
+    for interaction_id, new_lead_id in new_lead_ids.items():
+        await session.execute(update(Interaction).filter_by(id=interaction_id).values(lead_id=new_lead_id))
+        await session.execute(
+            delete(SharedInteraction).filter_by(interaction_id=interaction_id, lead_id=new_lead_id)
+        )

@@ -121,6 +121,31 @@ async def test_deletion_restores_the_follow_up_and_task_of_the_other_lead(
     assert (await load_entity(session, Task)).status == "open"
 
 
+async def test_shared_interaction_survives_the_deletion_of_its_own_lead(
+    manager_client, session, log_interaction, lead, other_lead
+):
+    third_lead = await create_lead(session, phone=lead.phone, created_at=CREATED_AT)
+    interaction_id = await log_interaction(coversOtherLeads=True)
+
+    (await manager_client.delete(f"/leads/{lead.id}")).raise_for_status()
+
+    for covered_lead in (other_lead, third_lead):
+        detail = (await manager_client.get(f"/leads/{covered_lead.id}")).json()
+        assert [interaction["id"] for interaction in detail["interactions"]] == [interaction_id]
+
+
+async def test_edit_schedules_no_follow_up_for_an_erased_lead(
+    admin_client, log_interaction, lead, other_lead, get_other_lead_state
+):
+    interaction_id = await log_interaction(outcome="reached", coversOtherLeads=True)
+    (await admin_client.patch(f"/leads/{lead.id}", json={"phone": "9000000000"})).raise_for_status()
+    (await admin_client.post(f"/customers/{other_lead.customer_id}/erase")).raise_for_status()
+
+    response = await admin_client.patch(f"/interactions/{interaction_id}", json={"outcome": "no_answer"})
+
+    assert (response.status_code, await get_other_lead_state()) == (200, ("reached", None))
+
+
 async def test_concurrent_shared_interactions_both_succeed(
     telecaller_client, lead, other_lead, send_concurrently
 ):
