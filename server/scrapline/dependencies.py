@@ -61,7 +61,7 @@ def get_write_target_key(connection: HTTPConnection) -> str:
     """Return the first id in the path. Without one, the key is the same for each retry by one client."""
     if connection.path_params:
         return str(next(iter(connection.path_params.values())))
-    return f"{connection.scope['path']} {connection.headers.get('Authorization')}"
+    return f"{connection.scope['path']} {connection.headers.get('Authorization', connection.client)}"
 
 
 async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:

@@ -8,6 +8,7 @@ const IGNORED_CHARACTERS =
   /[\u0300-\u036f]|[\ufe00-\ufe0f]|\u093c|\u09bc|\u0a3c|\u0abc|\u0b3c|\u0cbc|[.\u0970\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const APOSTROPHES = /[`\u02bc\u2018\u2019]/g;
 const SEPARATORS = /[\s()/+\-\u2010-\u2015]/g;
+const WORD_BREAKS = /,|\.(?=[^\s.\d]{2})/g;
 const LEADING_ZEROS = /(?<=[a-z])0+(?=\d)/g;
 const SPACE_BETWEEN_INITIALS = /(?<!\S)(\S) (?=\S(?!\S))/g;
 const QUOTED_DIGIT_COUNT = 4;
@@ -36,7 +37,7 @@ export function buildRegistrationKey(registrationNumber: OptionalText): string |
 
 /** Returns whether `matchesWord` holds for each word of `search`, or for a number typed in several groups. */
 export function matchesAllWords(search: string, matchesWord: (word: string) => boolean): boolean {
-  const words = foldText(search.replaceAll(',', ' ')).split(' ').filter(Boolean);
+  const words = foldText(search.replace(WORD_BREAKS, ' ')).split(' ').filter(Boolean);
   const joinedWords = words.join('');
   return (
     words.length > 0 && (words.every(matchesWord) || (/\d/.test(joinedWords) && matchesWord(joinedWords)))

@@ -9,6 +9,8 @@ from sqlalchemy import ColumnElement, and_, false
 from scrapline.core.text import normalize_text
 from scrapline.models.search_text import APOSTROPHES, IGNORED_CHARACTERS
 
+# A comma, or a dot between an initial and a name, as in "R.K.Sharma".
+WORD_BREAKS = re.compile(r",|\.(?=[^\s.\d]{2})")
 # Characters typed between the groups of a phone or registration, including Unicode dashes.
 SEPARATORS = re.compile(r"[\s()/+\-\u2010-\u2015]")
 
@@ -29,7 +31,7 @@ def has_digit(text: str) -> bool:
 
 def match_all_words(search: str, match_word: Callable[[str], ColumnElement[bool]]) -> ColumnElement[bool]:
     """Return a filter that requires `match_word` for each word, or for a number typed in several groups."""
-    words = fold_text(search.replace(",", " ")).split()
+    words = fold_text(WORD_BREAKS.sub(" ", search)).split()
     if not words:
         return false()
     words_filter = and_(*map(match_word, dict.fromkeys(words)))

@@ -23,6 +23,7 @@ def count_matches(telecaller_client, session, path):
         ("Rakesh Kumar Talwalkar", "Rakesh Talwalkar"),
         ("Rakesh Kumar Talwalkar", "Talwalkar, Rakesh"),
         ("R.K. Dhondiyal", "RK Dhondiyal"),
+        ("R.K. Dhondiyal", "R.K.Dhondiyal"),
         ("R.K. Dhondiyal", "R K Dhondiyal"),
         ("R. K. Dhondiyal", "R.K. Dhondiyal"),
         ("Ivan D'Mellow", "D\u2019Mellow"),
