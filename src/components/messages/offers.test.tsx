@@ -28,7 +28,13 @@ test('a payment offers its message', async () => {
     buildVehicle({
       agreedPricePaise: 1_850_000,
       balance: { paidPaise: 500_000, duePaise: 1_350_000, isUnpaid: true },
-      customerContact: { phone: '+919876543210', formattedPhone: '98765 43210', address: '' },
+      customerContact: {
+        phone: '+919876543210',
+        formattedPhone: '98765 43210',
+        secondPhone: null,
+        formattedSecondPhone: null,
+        address: '',
+      },
     }),
   );
   const payments = [buildPayment({ amountPaise: 500_000 })];
