@@ -31,7 +31,7 @@ ORDER_EVENTS = union_all(
     select(
         Payment.vehicle_id,
         literal(OrderEventKind.PAYMENT.value),
-        Payment.created_at,
+        Payment.paid_at,
         *[null()] * 2,
         Payment.amount_paise,
         Payment.reference,

@@ -24,6 +24,15 @@ async def test_timeline_continues_through_booking_collection_payment_and_certifi
     assert (events["payment"]["amountPaise"], events["certificate"]["reference"]) == (500_000, "COD-7")
 
 
+async def test_timeline_dates_a_payment_by_the_day_it_was_made(manager_client, session):
+    vehicle = await create_vehicle(session)
+    await post_payment(manager_client, vehicle, 500_000, paidOn="2026-06-10")
+
+    events = await get_events_by_kind(manager_client, vehicle)
+
+    assert events["payment"]["occurredAt"].startswith("2026-06-10")
+
+
 async def test_timeline_omits_a_voided_payment(manager_client, session):
     vehicle = await create_vehicle(session)
     [payment] = (await post_payment(manager_client, vehicle, 500_000)).json()["payments"]
