@@ -1,7 +1,7 @@
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, SALES_ROLES
 from scrapline.core.errors import ErrorCode, ForbiddenError
 from scrapline.media.access import DOCUMENT_VIEWER_ROLES
-from scrapline.models import Role, Stage, StageRecord, User, Vehicle
+from scrapline.models import OrderRecordKind, Role, Stage, StageRecord, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, is_assigned_agent
 from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_before_stage
 
@@ -50,7 +50,8 @@ def can_replace_documents(user: User, vehicle: Vehicle) -> bool:
 
 def can_add_evidence(user: User, vehicle: Vehicle, stage: Stage) -> bool:
     """Return whether `user` could have recorded `stage` at some time, since evidence can arrive late."""
-    if stage == Stage.COLLECTED and was_pickup_agent(user, vehicle):
+    awaited_drop_off = user.role == Role.YARD and vehicle.find_last_order_record(OrderRecordKind.DROP_OFF)
+    if stage == Stage.COLLECTED and (awaited_drop_off or was_pickup_agent(user, vehicle)):
         return True
     has_stage_role = user.role != Role.AGENT and user.role in STAGE_DEFINITIONS[stage].roles
     return has_stage_role or stage in get_allowed_stages(user, vehicle)

@@ -3,10 +3,11 @@ import pytest
 from scrapline.models import Pickup, Role, Task
 from tests.factories.handovers import build_price_reduction, post_drop_off, post_next_stage
 from tests.factories.leads import create_lead
+from tests.factories.media import create_media
 from tests.factories.orders import post_conversion, put_price
 from tests.factories.persistence import load_entity
 from tests.factories.pickups import build_pickup_create, build_pickup_failure
-from tests.factories.stages import post_rollback
+from tests.factories.stages import post_evidence, post_rollback
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error, get_item_ids
 
@@ -56,6 +57,18 @@ async def test_booking_ends_the_drop_off(manager_client, yard_client, session, v
     await manager_client.post("/pickups", json=build_pickup_create(vehicle, agent, locality))
 
     assert (await post_next_stage(yard_client, session, vehicle)).status_code == 403
+
+
+async def test_yard_adds_queued_collection_photos_after_a_booking_ended_the_drop_off(
+    manager_client, yard_client, yard_operator, session, vehicle, agent, locality
+):
+    photo = await create_media(session, vehicle, uploader_id=yard_operator.id)
+    booking = build_pickup_create(vehicle, agent, locality)
+    (await manager_client.post("/pickups", json=booking)).raise_for_status()
+
+    response = await post_evidence(yard_client, vehicle, [str(photo.id)])
+
+    assert response.json()["evidenceAdditions"][0]["media"][0]["id"] == str(photo.id)
 
 
 async def test_booked_vehicle_cannot_become_a_drop_off(manager_client, session, agent):
