@@ -41,6 +41,8 @@ const commandArbitrary = fc.oneof(
       fault: fc.constantFrom('none', 'lostRequest', 'lostResponse', 'pendingResponse', 'rejection'),
     }),
   },
+  fc.record({ type: fc.constantFrom('recovery', 'yardPosition'), vehicleIndex: fc.nat(1) }),
+  fc.constant({ type: 'shipment' }),
   fc.record({ type: fc.constant('restart'), isOnline: fc.boolean() }),
   fc.record({ type: fc.constant('connectivity'), isOnline: fc.boolean() }),
   fc.constant({ type: 'backgroundSync' }),
@@ -58,7 +60,7 @@ function createServer() {
   function serveRoute(route, responseBody, parentId) {
     backend.setHandler(route, ({ body }) => {
       const content = body instanceof FormData ? { id: body.getAll('id')[0] } : { ...body, ageMs: 0 };
-      const { id, mediaIds = [], relatedId } = content;
+      const { id, mediaIds = [], relatedId, slipMediaId } = content;
       const fault = faults.shift();
       if (fault === 'lostRequest') {
         return null;
@@ -66,7 +68,11 @@ function createServer() {
       if (fault === 'rejection' && !contentById.has(id)) {
         return buildErrorResponse(422, { code: 'validation_failed' });
       }
-      if ([...mediaIds, relatedId, parentId].some(requiredId => requiredId && !contentById.has(requiredId))) {
+      if (
+        [...mediaIds, relatedId, slipMediaId, parentId].some(
+          requiredId => requiredId && !contentById.has(requiredId),
+        )
+      ) {
         violations.push(`route=${route} refers to an id that was not applied`);
       }
       if (contentById.has(id) && contentById.get(id) !== JSON.stringify(content)) {
@@ -83,7 +89,11 @@ function createServer() {
   serveRoute('POST /media', buildMedia());
   serveRoute('POST /leads');
   serveRoute('POST /tasks');
-  VEHICLES.forEach(vehicle => serveRoute(`POST /vehicles/${vehicle.id}/stage`, vehicle));
+  serveRoute('POST /materials/entries');
+  for (const vehicle of VEHICLES) {
+    serveRoute(`POST /vehicles/${vehicle.id}/stage`, vehicle);
+    serveRoute(`PUT /vehicles/${vehicle.id}/yard-position`, vehicle);
+  }
   return { backend, faults, violations, serveRoute, listAppliedIds: () => [...contentById.keys()] };
 }
 
@@ -130,11 +140,22 @@ async function checkCommands(commands) {
   }
 
   for (const command of commands) {
+    const vehicleId = VEHICLES[command.vehicleIndex]?.id;
     if (command.type === 'move') {
-      const { id: vehicleId } = VEHICLES[command.vehicleIndex];
       const photos = await Promise.all(Array.from({ length: command.photoCount }, app.importPhoto));
       mediaIds.push(...photos.map(({ id }) => id));
       await queueWrite(buildMoveWrite(vehicleId, photos), vehicleId);
+    } else if (command.type === 'recovery') {
+      await queueWrite(
+        { type: 'createMaterialEntry', body: { kind: 'recovery', vehicleId, weights: [] } },
+        vehicleId,
+      );
+    } else if (command.type === 'shipment') {
+      const slip = await app.importPhoto();
+      mediaIds.push(slip.id);
+      await queueWrite({ type: 'createMaterialEntry', slip, body: { kind: 'shipment', weights: [] } });
+    } else if (command.type === 'yardPosition') {
+      await queueWrite({ type: 'setYardPosition', vehicleId, body: { yardPosition: 'Row B' } }, vehicleId);
     } else if (command.type === 'write') {
       await queueLeadOrTaskWrite(command.writeType);
     } else if (command.type === 'fault') {
