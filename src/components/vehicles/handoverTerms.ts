@@ -15,3 +15,15 @@ export function listHandoverTerms(handover: Handover, pricePaise: number | null,
     [t('stages.handover.handedOverBy'), handover.handedOverBy],
   ].flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []));
 }
+
+/** Returns `message`, followed by a warning if `handover` has a lower price, which added evidence omits. */
+export function appendPriceWarning(
+  message: string,
+  handover: Handover | null | undefined,
+  t: TFunction,
+): string {
+  const reduction = handover?.priceReduction;
+  return reduction
+    ? `${message}\n\n${t('queue.evidence.priceNotSaved', { amount: formatMoney(reduction.pricePaise) })}`
+    : message;
+}

@@ -7,6 +7,7 @@ import { useItemEditor } from './useItemEditor';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Row } from '../../components/ui/Stack';
+import { appendPriceWarning } from '../../components/vehicles/handoverTerms';
 import { useToast } from '../../hooks/useToast';
 import { selectHasNetwork } from '../../redux/deviceListeners';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -60,6 +61,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
   const canSkipFile =
     hasFiles && rejection?.attachmentId !== undefined && (!isEvidence || write.attachments.length > 1);
   const canAddEvidence = hasFiles && rejection !== null && !rejection.attachmentId && !isEvidence;
+  const handover = write.type === 'advanceStage' ? write.body.handover : null;
 
   async function applyDecision(thunk: ItemThunk): Promise<void> {
     closeSheet();
@@ -100,9 +102,9 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
             <Button
               {...buttonProps}
               label={t('queue.evidence.action')}
-              // Ask first if the item can still be sent, because added evidence omits the checklist's answers.
+              // Added evidence omits the other answers, so ask first if they can still be sent or are a deal.
               onPress={() =>
-                canRetry || openEditor
+                canRetry || openEditor || handover?.priceReduction || handover?.signature
                   ? setOpenSheet('evidence')
                   : applyDecision(retryAsEvidence(item, write))
               }
@@ -134,7 +136,7 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
         <ConfirmSheet
           icon="images-outline"
           title={t('queue.evidence.confirmTitle')}
-          message={t('queue.evidence.confirmMessage')}
+          message={appendPriceWarning(t('queue.evidence.confirmMessage'), handover, t)}
           confirmLabel={t('queue.evidence.action')}
           onConfirm={() => applyDecision(retryAsEvidence(item, write))}
           onClose={closeSheet}

@@ -183,6 +183,21 @@ test('explains a rejected start and collection once, and resolves both with Add 
   expect(backend.getRequests(EVIDENCE_ROUTE)).toHaveLength(1);
 });
 
+test('names the lower price that Add as evidence omits, before it replaces the collection', async () => {
+  const priceReduction = { previousPricePaise: 1_800_000, pricePaise: 1_600_000, reason: 'No battery' };
+  const { backend } = await openQueue([
+    buildMove(
+      { expectedStage: 'pickup_scheduled', handover: { priceReduction } },
+      { code: 'stage_conflict', currentStage: 'collected' },
+    ),
+  ]);
+
+  await pressButton('Add as evidence');
+
+  expect(await screen.findByText(/The lower price of ₹16,000 won’t be saved/)).toBeOnTheScreen();
+  expect(backend.getRequests(EVIDENCE_ROUTE)).toEqual([]);
+});
+
 test.each([
   ['depolluted', 1, 1],
   ['dismantled', 2, 0],

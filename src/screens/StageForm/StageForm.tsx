@@ -16,6 +16,7 @@ import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/ui/Notice';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { describeStageEntry } from '../../components/vehicles/describeStageEntry';
+import { appendPriceWarning } from '../../components/vehicles/handoverTerms';
 import type { MediaLimits } from '../../services/generated/api';
 
 interface StageFormProps extends StageFormOptions {
@@ -126,7 +127,11 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
               ? t('errors.pickup_reassigned', { assigneeName: newAgent.name })
               : t('queue.drafts.outdatedTitle')
           }
-          message={t(addEvidence ? 'queue.evidence.offerMessage' : 'queue.drafts.outdatedMessage')}
+          message={appendPriceWarning(
+            t(addEvidence ? 'queue.evidence.offerMessage' : 'queue.drafts.outdatedMessage'),
+            form.getValues('handover'),
+            t,
+          )}
         />
       )}
       <StageIntroduction {...options} />
