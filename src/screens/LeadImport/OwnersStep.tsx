@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from './StepScreen';
-import { QueryFallback } from '../../components/layout/QueryFallback';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Avatar } from '../../components/ui/Avatar';
-import { ListCard } from '../../components/ui/Card';
-import { SelectableRow } from '../../components/ui/ListRow';
+import { OwnerChecklist } from '../../components/leads/OwnerChecklist';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useToast } from '../../hooks/useToast';
-import { useListUsersQuery } from '../../services/usersApi';
-import { formatJob } from '../../utils/formatJob';
 import { formatNumber } from '../../utils/formatting';
 
 interface OwnersStepProps {
@@ -34,16 +29,8 @@ export function OwnersStep({
 }: OwnersStepProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const usersQuery = useListUsersQuery();
-  const users = usersQuery.data
-    ?.filter(user => user.active)
-    .sort((first, second) => Number(second.role === 'telecaller') - Number(first.role === 'telecaller'));
   const label = t('leadImport.owners.submit', { count: leadCount, formattedCount: formatNumber(leadCount) });
   const ownedCount = leadCount - ownerlessCount;
-
-  function toggleOwner(userId: string): void {
-    onChange(ownerIds.includes(userId) ? ownerIds.filter(id => id !== userId) : [...ownerIds, userId]);
-  }
 
   function submitOwners(): void {
     if (ownerIds.length > 0) {
@@ -87,23 +74,7 @@ export function OwnersStep({
           message={t('leadImport.owners.noticeMessage')}
         />
         <SectionTitle title={t('leadImport.owners.title')} />
-        {users ? (
-          <ListCard role="group" aria-label={t('leadImport.owners.title')}>
-            {users.map(user => (
-              <SelectableRow
-                key={user.id}
-                role="checkbox"
-                leading={<Avatar name={user.name} />}
-                title={user.name}
-                subtitle={formatJob(user, t)}
-                isSelected={ownerIds.includes(user.id)}
-                onPress={() => toggleOwner(user.id)}
-              />
-            ))}
-          </ListCard>
-        ) : (
-          <QueryFallback compact query={usersQuery} errorTitle={t('account.picker.errorTitle')} />
-        )}
+        <OwnerChecklist label={t('leadImport.owners.title')} ownerIds={ownerIds} onChange={onChange} />
       </ScrollBody>
     </StepScreen>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sortLeadOwners } from './sortLeadOwners';
 import { LeadFilterSheet } from '../../components/leads/LeadFilterSheet';
+import { sortLeadOwners } from '../../components/leads/sortLeadOwners';
 import { useStatusOptions } from '../../components/leads/useStatusOptions';
 import { FilterBar } from '../../components/ui/FilterBar';
 import { Icon } from '../../components/ui/Icon';
