@@ -39,14 +39,26 @@ def truncate_value(document: Document, value: str) -> str:
     return "\n".join(lines[:MAX_VALUE_LINE_COUNT])[:-4] + "…"
 
 
-def list_price_fields(vehicle: Vehicle) -> Fields:
-    if vehicle.agreed_price_paise is not None:
-        yield "Agreed price", format_rupees(vehicle.agreed_price_paise)
-    record = vehicle.find_last_order_record(*PRICE_RECORD_KINDS)
+def list_price_fields(vehicle: Vehicle, collection: StageRecord) -> Fields:
+    """Yield the price as it stood at `collection`, which the seller signed, and any later change apart."""
+    records = [
+        record
+        for record in vehicle.order_records
+        if record.kind in PRICE_RECORD_KINDS and record.occurred_at <= collection.received_at
+    ]
+    prices = [
+        record.price_paise for record in records if record.kind != OrderRecordKind.UNAPPLIED_HANDOVER_PRICE
+    ]
+    price_paise = prices[-1] if prices else None
+    if price_paise is not None:
+        yield "Agreed price", format_rupees(price_paise)
+    record = records[-1] if records else None
     if record and record.kind == OrderRecordKind.HANDOVER_PRICE:
         yield "Reason for the lower price", record.reason
     if record and record.kind == OrderRecordKind.UNAPPLIED_HANDOVER_PRICE:
         yield "Proposed at handover", f"{format_rupees(record.price_paise or 0)} (not applied)"
+    if vehicle.agreed_price_paise is not None and vehicle.agreed_price_paise != price_paise:
+        yield "Changed later by the office to", format_rupees(vehicle.agreed_price_paise)
     if vehicle.agreed_price_paise is not None or vehicle.paid_paise:
         yield "Paid so far", format_rupees(vehicle.paid_paise)
 
@@ -63,7 +75,7 @@ def list_receipt_fields(vehicle: Vehicle, collection: StageRecord, user: User, s
     yield time_label, format_time(collection.occurred_at, settings.business_timezone)
     yield "Received by", collection.user.name
     if can_view_price(user, vehicle):
-        yield from list_price_fields(vehicle)
+        yield from list_price_fields(vehicle, collection)
     yield from list_handover_fields(collection)
 
 

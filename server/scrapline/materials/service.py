@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
 
 from scrapline.auth.access import MATERIAL_RECORDER_ROLES, MATERIAL_VIEWER_ROLES, require_role
 from scrapline.core.database import acquire_advisory_lock
@@ -87,6 +88,22 @@ async def build_weights(
     ]
 
 
+async def offset_next_count(
+    session: AsyncSession, material: Material, entry_time: datetime, change_grams: int
+) -> None:
+    """Subtract `change_grams` from the next stock count's difference, so that the counted stock stands."""
+    counted_weight = await session.scalar(
+        select(MaterialWeight)
+        .join(MaterialEntry)
+        .where(MaterialWeight.material == material, MaterialEntry.kind == MaterialEntryKind.STOCK_COUNT)
+        .where(UNVOIDED_ENTRY_FILTER, MaterialEntry.occurred_at > entry_time)
+        .order_by(MaterialEntry.occurred_at, MaterialEntry.received_at)
+        .limit(1)
+    )
+    if counted_weight:
+        counted_weight.change_grams -= change_grams
+
+
 async def create_material_entry(
     session: AsyncSession, entry_create: MaterialEntryCreate, *, user: User, timezone: ZoneInfo, now: datetime
 ) -> None:
@@ -103,10 +120,13 @@ async def create_material_entry(
         await require_slip(session, entry_create.slip_media_id)
 
     await acquire_advisory_lock(session, STOCK_LOCK_NAME)
+    weights = await build_weights(session, entry_create, occurred_at)
+    for weight in weights:
+        await offset_next_count(session, weight.material, occurred_at, weight.change_grams)
     session.add(
         MaterialEntry(
             **entry_create.model_dump(exclude={"age_ms", "date", "weights"}, by_alias=False),
-            weights=await build_weights(session, entry_create, occurred_at),
+            weights=weights,
             recorder_id=user.id,
             occurred_at=occurred_at,
             received_at=now,
@@ -122,7 +142,7 @@ async def void_material_entry(
         return
     require_role(user, MATERIAL_RECORDER_ROLES)
     await acquire_advisory_lock(session, STOCK_LOCK_NAME)
-    entry = await session.get(MaterialEntry, entry_id)
+    entry = await session.get(MaterialEntry, entry_id, options=[selectinload(MaterialEntry.weights)])
     if entry is None:
         raise NotFoundError("material entry", entry_id)
     if not can_void_entry(
@@ -133,4 +153,6 @@ async def void_material_entry(
         raise ConflictError(ErrorCode.ENTRY_VOIDED, f"material entry id={entry_id} is already voided")
 
     entry.voided_at, entry.voider_id, entry.void_reason = now, user.id, entry_void.reason
+    for weight in entry.weights:
+        await offset_next_count(session, weight.material, entry.occurred_at, -weight.change_grams)
     await publish_materials_changed(session)

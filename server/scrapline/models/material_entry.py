@@ -41,7 +41,7 @@ ADJUSTMENT_KINDS = (MaterialEntryKind.EXISTING_STOCK, MaterialEntryKind.STOCK_CO
 
 
 class MaterialWeight(Entity):
-    """One material of an entry. Append-only: a trigger rejects UPDATE and DELETE."""
+    """One material of an entry. A trigger rejects DELETE, and UPDATE of all but `change_grams`."""
 
     __tablename__ = "material_weights"
     __table_args__ = (

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from pypdf import PdfReader
 
@@ -91,3 +93,15 @@ async def test_audit_file_states_the_handover(agent_client, session, vehicle, ex
     text = await export_text(vehicle)
 
     assert all(part in text for part in ("Handed over by Amit Gupta", "Price lowered at handover"))
+
+
+async def test_price_that_changed_after_the_signature_is_printed_separately(
+    agent_client, manager_client, session, vehicle, clock
+):
+    await post_next_stage(agent_client, session, vehicle, handover={"signature": SIGNATURE})
+    clock.advance_by(timedelta(minutes=1))
+    await put_price(manager_client, vehicle, 1_500_000)
+
+    text = await read_receipt(agent_client, vehicle)
+
+    assert "Agreed price ₹18,000 Changed later by the office to ₹15,000" in text

@@ -270,3 +270,20 @@ async def test_materials_are_hidden_from_telecallers_and_agents(role_client, rol
     assert {response.status_code for response in responses} == {
         403 if role in (Role.TELECALLER, Role.AGENT) else 200
     }
+
+
+async def test_stock_count_stands_after_an_earlier_entry_arrives(manager_client):
+    await create_entry(manager_client, "stock_count", {"steel": 500})
+
+    await create_entry(manager_client, "recovery", {"steel": 480}, date="2026-06-10")
+
+    assert get_grams_by_material(await fetch_summary(manager_client), "closingGrams") == {"steel": 500_000}
+
+
+async def test_stock_count_stands_after_an_earlier_entry_is_voided(manager_client):
+    entry_id = await create_entry(manager_client, "recovery", {"steel": 480}, date="2026-06-10")
+    await create_entry(manager_client, "stock_count", {"steel": 500})
+
+    await post_entry_void(manager_client, entry_id)
+
+    assert get_grams_by_material(await fetch_summary(manager_client), "adjustedGrams") == {"steel": 500_000}

@@ -128,7 +128,8 @@ def create_material_tables() -> None:
 
 def create_material_triggers() -> None:
     for definition in (
-        "material_weights_append_only BEFORE UPDATE OR DELETE ON material_weights FOR EACH ROW",
+        "material_weights_append_only BEFORE DELETE OR UPDATE OF entry_id, material, weight_grams"
+        " ON material_weights FOR EACH ROW",
         """
         material_entries_void_only BEFORE DELETE OR UPDATE OF kind, vehicle_id, recycler_name,
             recycler_authorization_no, slip_media_id, note, recorder_id, occurred_at, received_at
