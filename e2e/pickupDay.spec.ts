@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns';
+import { randomUUID } from 'node:crypto';
 
 import type { AppDriver } from './support/AppDriver';
 import type { TestServer } from './support/TestServer';
@@ -152,4 +153,27 @@ test('a vehicle that its customer brings is weighed, handed to compliance and pa
   await app.page.goto('/vehicles');
   await app.selectOption('Unpaid 1');
   await expect(app.getByText('₹13,000 still to pay in all')).toBeVisible();
+});
+
+test('a lower price that arrives after the office’s change gives a manager a task', async ({
+  server,
+  openApp,
+}) => {
+  const vehicle = await createOrder(server, 0);
+  await bookPickup(server, vehicle.id);
+  const app = await openApp('agent', { path: `/vehicles/${vehicle.id}` });
+  await app.pressButton('Advance stage');
+  await takeRequiredPhotos(app);
+  await recordHandover(app);
+  await app.setOnline(false);
+  await app.pressButton('Mark as collected');
+  await expect(app.getByText('1 pending')).toBeVisible();
+  const manager = await server.createClient('manager');
+  await manager.put(`/vehicles/${vehicle.id}/price`, { id: randomUUID(), agreedPricePaise: 1_700_000 });
+
+  await app.setOnline(true);
+
+  const managerApp = await openApp('manager', { path: '/tasks' });
+  await managerApp.selectOption('Team');
+  await expect(managerApp.getByRole('button', /^Settle the price with Seller 0/)).toBeVisible();
 });

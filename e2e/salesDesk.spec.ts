@@ -130,3 +130,23 @@ test('a known phone fills in the name and address', async ({ server, openApp }) 
   await expect(app.getByRole('textbox', 'Name')).toHaveValue('Rakesh Sharma');
   await expect(app.getByRole('textbox', 'Address')).toHaveValue('7 Mall Road');
 });
+
+test('a lead is found by its second phone, and gets its quote by SMS', async ({ server, openApp }) => {
+  const lead = await createLead(server, { quotedPricePaise: 1_800_000 });
+  await createLead(server, { customerName: 'Asha Verma', phone: '9700000001', registrationNumber: '' });
+  const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
+  await app.pressButton('Edit lead');
+  await app.fillFields({ 'Second phone': '98111 22233' });
+  await app.pressButton('Save lead');
+  await expect(app.getByText('Lead saved')).toBeVisible();
+
+  await app.page.goto('/leads');
+  await app.page.getByRole('searchbox').fill('22233');
+  await expect(app.getByText('Rakesh Sharma')).toBeVisible();
+  await expect(app.getByText('Asha Verma')).toBeHidden();
+  await app.pressButton(/^Rakesh Sharma/);
+  await app.pressButton('WhatsApp');
+  await app.pressButton('SMS');
+
+  await expect(app.getByRole('dialog', 'Messages')).toContainText('₹18,000');
+});

@@ -21,7 +21,9 @@ export function formatGroupLabel(
     return i18n.t(category === 'none' ? 'reports.result.noCategory' : `leads.categories.${category}`);
   }
   if (lostReason) {
-    return i18n.t(lostReason === 'none' ? 'reports.result.noReason' : `leads.status.lostReasons.${lostReason}`);
+    return i18n.t(
+      lostReason === 'none' ? 'reports.result.noReason' : `leads.status.lostReasons.${lostReason}`,
+    );
   }
   return name ?? i18n.t('reports.result.noDepartment');
 }

@@ -13,6 +13,7 @@ const COUNTS = {
   cancelledCount: 0,
   heldCount: 0,
   unpaidCount: 1,
+  unpaidPaise: 500_000,
   stages: [{ stage: 'collected', vehicleCount: 3 }],
 };
 
