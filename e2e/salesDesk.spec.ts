@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { AppDriver } from './support/AppDriver';
 import { createLead, createVehicle, VEHICLE_CARD_NAME } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, expectLive, test } from './support/fixtures';
 
 /** Sends the open ready message, which must contain `expectedText`, and logs it. */
 async function sendMessage(app: AppDriver, expectedText: string): Promise<void> {
@@ -108,6 +108,7 @@ test('one call moves the follow-up of a customer’s other vehicle', async ({ se
   await app.pressButton('Add another vehicle');
   await app.fillFields({ Registration: 'HR26AK7310' });
   await app.pressButton('Save lead');
+  await expect(app.getByText('HR 26 AK 7310')).toBeVisible();
   await app.pressButton('Open');
   const otherLeadCard = app.getByRole('button', /^Rakesh Sharma Maruti 800/);
   await expect(otherLeadCard).toContainText('No contact yet');
@@ -118,6 +119,17 @@ test('one call moves the follow-up of a customer’s other vehicle', async ({ se
   await app.pressButton('Save');
 
   await expect(otherLeadCard).toContainText(/Contacted.*Reached.*18 Jun, 10:00 am/);
+});
+
+test('Add another vehicle appears on the lead that it was added from', async ({ server, openApp }) => {
+  const lead = await createLead(server);
+  const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
+
+  await app.pressButton('Add another vehicle');
+  await app.fillFields({ Registration: 'HR26AK7310' });
+  await app.pressButton('Save lead');
+
+  await expectLive(app.getByText('HR 26 AK 7310')).toBeVisible();
 });
 
 test('a known phone fills in the name and address', async ({ server, openApp }) => {

@@ -20,7 +20,7 @@ test('a double tap on a lead opens one screen', async () => {
     .setResponse('GET /leads', buildPage([lead]))
     .setResponse(`GET /leads/${lead.id}`, lead);
   await renderApp({ path: 'leads', backend });
-  const card = await screen.findByRole('button', { name: /Meena Rao/ });
+  const card = await screen.findByRole('button', { name: /^Meena Rao/ });
 
   await fireEventAsync.press(card);
   await fireEventAsync.press(card);

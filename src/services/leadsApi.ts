@@ -42,7 +42,17 @@ export const leadsApi = generatedApi
       findDuplicateLeads: { responseSchema: zFindDuplicateLeadsResponse },
       findKnownCustomer: { responseSchema: zKnownCustomer.nullable(), keepUnusedDataFor: 0 },
       listFollowUpRules: { responseSchema: zListFollowUpRulesResponse, providesTags: ['FollowUpRule'] },
-      createLead: { responseSchema: allowReceipt(zLeadDetail), invalidatesTags: ['LeadList', 'Home'] },
+      createLead: {
+        responseSchema: allowReceipt(zLeadDetail),
+        // The customer's other leads now list the new one.
+        invalidatesTags: lead => [
+          'LeadList',
+          'Home',
+          ...(lead && 'otherLeads' in lead ? lead.otherLeads : []).map(
+            ({ id }) => ({ type: 'Lead', id }) as const,
+          ),
+        ],
+      },
       updateLead: { responseSchema: zLeadDetail, invalidatesTags: getLeadAndVehicleListTags },
       // The `Lead` tag would also refetch the deleted lead, whose screen is still open.
       deleteLead: {
