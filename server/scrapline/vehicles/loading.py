@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -12,9 +12,11 @@ from scrapline.models import EvidenceAddition, OrderRecord, Pickup, StageRecord,
 
 async def load_vehicles(session: AsyncSession, vehicle_filter: ColumnElement[bool]) -> Sequence[Vehicle]:
     """Load the matching vehicles, oldest first, each with its lead, pickups, records and media."""
+    # PostgreSQL does not reorder this many joins, so it would evaluate a subquery filter after all of them.
+    vehicle_ids = func.array(select(Vehicle.id).where(vehicle_filter).correlate(None).scalar_subquery())
     vehicles = await session.scalars(
         select(Vehicle)
-        .where(vehicle_filter)
+        .where(Vehicle.id == any_(vehicle_ids))
         .options(
             joinedload(Vehicle.lead),
             joinedload(Vehicle.creator),
