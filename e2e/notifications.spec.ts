@@ -90,3 +90,20 @@ test('a disabled notification kind reaches the inbox without a push', async ({ s
   await expect(app.getByRole('button', /^New pickup .* Unread$/)).toBeVisible();
   expect(await server.listPushes()).toEqual([]);
 });
+
+test('a user who has switched hand-offs off receives no push for one', async ({ server, openApp }) => {
+  const app = await openApp('yard', { path: '/inbox' });
+  await app.pressButton('Notification settings');
+  await Promise.all([
+    app.page.waitForResponse('**/notification-settings/hand_off'),
+    app.getByRole('switch', /^Vehicle hand-offs/).tap(),
+  ]);
+  await app.pressButton('Back');
+
+  await createVehicle(server, 'collected');
+  await server.runJobs();
+
+  await expect(app.getByRole('button', /^Vehicle collected .* Unread$/)).toBeVisible();
+  const { userId } = await server.logIn('yard');
+  expect((await server.listPushes()).filter(push => push.userId === userId)).toEqual([]);
+});

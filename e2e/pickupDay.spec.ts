@@ -177,3 +177,16 @@ test('a lower price that arrives after the office’s change gives a manager a t
   await managerApp.selectOption('Team');
   await expect(managerApp.getByRole('button', /^Settle the price with Seller 0/)).toBeVisible();
 });
+
+test('the area search lists only the district that it names', async ({ server, openApp }) => {
+  const vehicle = await convertLead(server, (await createLead(server)).id);
+  const app = await openApp('telecaller', { path: `/vehicles/${vehicle.id}` });
+  await app.pressButton('Book pickup');
+  await app.pressButton(/^Area or PIN code/);
+
+  await app.getByRole('searchbox', 'Area name or PIN code').fill('Sector 14, Gurugram');
+
+  const areas = app.getByRole('button', / \d{6}$/);
+  await expect(areas.first()).toContainText('Gurugram');
+  await expect(areas.filter({ hasNotText: 'Gurugram' })).toHaveCount(0);
+});
