@@ -20,7 +20,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      <ToastHost />
+      <ToastHost position="bottom" />
     </ToastContext>
   );
 }

@@ -9,6 +9,7 @@ import { FieldScrollView } from './FieldScrollView';
 import { SheetWindow, type SheetWindowProps } from './SheetWindow';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { TouchShield } from './TouchShield';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHasScreenLostFocus } from '../../hooks/useHasScreenLostFocus';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
@@ -101,7 +102,8 @@ export function Sheet({ title, header, footer, fullHeight, opensShareSheet, onCl
           {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <TouchShield />
+      <ToastHost position="top" />
     </SheetWindow>
   );
 }

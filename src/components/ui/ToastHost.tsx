@@ -1,8 +1,13 @@
-import { useLayoutEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastPosition,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -11,9 +16,11 @@ import { Text } from './Text';
 import { registerToastHost, type ToastAction } from './toastRouting';
 import { radii, shadows, sizes, spacing, type Tone, useTheme } from '../../theme';
 
-/** Below the header's title row, which holds Back and the screen's actions. */
-const TOP_OFFSET = spacing.md + sizes.touchTarget + spacing.xs;
+/** Clears a screen's footer and the tab bar. */
+const BOTTOM_OFFSET = sizes.control + 3 * spacing.md;
+// The card fades in instead of sliding, so that its button never moves under a finger.
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+const FADE_DURATION_MS = 150;
 
 interface ToastCardProps {
   tone: Tone;
@@ -25,8 +32,13 @@ interface ToastCardProps {
 function ToastCard({ tone, icon, text, action }: ToastCardProps) {
   const { colors, tints } = useTheme();
   const toneStyle = { borderColor: colors[tone], backgroundColor: tints[tone] };
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
+
   return (
-    <Row gap="md" style={[styles.card, toneStyle, action && styles.cardWithAction]}>
+    <Animated.View style={[styles.card, toneStyle, action && styles.cardWithAction, fadeStyle]}>
       <Row accessible role="alert" gap="md" style={styles.message}>
         <Icon name={icon} color={tone} size={24} />
         <Text variant="smallStrong" style={styles.text}>
@@ -44,7 +56,7 @@ function ToastCard({ tone, icon, text, action }: ToastCardProps) {
           style={styles.action}
         />
       )}
-    </Row>
+    </Animated.View>
   );
 }
 
@@ -58,8 +70,10 @@ const toastConfig: ToastConfig = {
     isVisible && <ToastCard tone="danger" icon="alert-circle" text={text1} action={props.action} />,
 };
 
-/** Displays toasts. A sheet covers the root's host, so each sheet renders its own. */
-export function ToastHost() {
+/** Displays toasts. A sheet covers the root's host, so each sheet renders its own, above its content. */
+export function ToastHost({ position }: { position: ToastPosition }) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const [params, setParams] = useState<ToastShowParams>();
 
   useLayoutEffect(() => registerToastHost(setParams), []);
@@ -71,17 +85,27 @@ export function ToastHost() {
     }
   }, [params]);
 
+  // The library's own keyboard avoidance works only on iOS.
   return (
-    <Toast
-      config={toastConfig}
-      topOffset={useSafeAreaInsets().top + TOP_OFFSET}
-      animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
-    />
+    <View style={[styles.host, { top: insets.top, bottom: Math.max(insets.bottom, keyboardHeight) }]}>
+      <Toast
+        config={toastConfig}
+        position={position}
+        topOffset={spacing.md}
+        bottomOffset={BOTTOM_OFFSET}
+        avoidKeyboard={false}
+        animationConfig={NO_ANIMATION}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     pointerEvents: 'box-none',
     marginHorizontal: spacing.lg,
     padding: spacing.md,
@@ -90,7 +114,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
-  cardWithAction: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  cardWithAction: {
+    // The button takes touches, so the card leaves the "+" button uncovered.
+    marginRight: sizes.floatingButton + spacing.xl,
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.xs,
+  },
   message: { flexShrink: 1, pointerEvents: 'none' },
   text: { flexShrink: 1 },
   action: { paddingHorizontal: spacing.lg, borderRadius: radii.card },
