@@ -16,6 +16,7 @@ from scrapline.intake.rows import Locale, RowParser, find_lost_characters
 from scrapline.intake.schemas import (
     CellCorrection,
     CellError,
+    CellErrorCode,
     ColumnMatch,
     ImportColumn,
     ImportField,
@@ -55,12 +56,31 @@ def read_corrected_cells(
     return rows
 
 
+def find_merged_price_rows(
+    table: Table, matches: list[ColumnMatch], corrections: list[CellCorrection]
+) -> set[int]:
+    """Return the numbers of the rows that share one uncorrected price cell, which may be their total."""
+    price_field = ImportField.QUOTED_PRICE_PAISE
+    price_indexes = {match.column_index for match in matches if match.field == price_field}
+    row_numbers = {row.number for row in table.rows if price_indexes.intersection(row.merged_column_indexes)}
+    return row_numbers - {
+        correction.row_number for correction in corrections if correction.field == price_field
+    }
+
+
 def add_row(
-    parsed_file: ParsedFile, row_number: int, cells: dict[ImportField, str], parser: RowParser
+    parsed_file: ParsedFile,
+    row_number: int,
+    cells: dict[ImportField, str],
+    parser: RowParser,
+    *,
+    has_merged_price: bool,
 ) -> None:
     """Add the row to the won rows, the invalid rows or the candidates of `parsed_file`."""
     values, unrecognized_cells, error_codes = parser.parse_row(cells)
     error_codes |= find_lost_characters(cells)
+    if has_merged_price and values.get(ImportField.QUOTED_PRICE_PAISE):
+        error_codes[ImportField.QUOTED_PRICE_PAISE] = CellErrorCode.MERGED_PRICE
     name = cells.get(ImportField.CUSTOMER_NAME, "")[:MAX_QUOTED_LENGTH]
     if (status_text := cells.get(ImportField.STATUS)) and parse_status(status_text) is None:
         parsed_file.unknown_status_counts[status_text[:MAX_TERM_LENGTH]] += 1
@@ -106,6 +126,7 @@ def parse_file(content: bytes, options: PreviewOptions, locale: Locale) -> Parse
     )
     if has_required_fields(matches):
         parser = RowParser(locale, options, headers=read_cells(table.header, matches))
+        merged_price_rows = find_merged_price_rows(table, matches, options.corrections)
         for row_number, cells in read_corrected_cells(table, matches, options.corrections).items():
-            add_row(parsed_file, row_number, cells, parser)
+            add_row(parsed_file, row_number, cells, parser, has_merged_price=row_number in merged_price_rows)
     return parsed_file

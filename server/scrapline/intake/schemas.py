@@ -133,6 +133,7 @@ class CellErrorCode(StrEnum):
     INVALID_DATE = auto()
     SCIENTIFIC_NOTATION = auto()
     LOST_CHARACTERS = auto()
+    MERGED_PRICE = auto()
 
 
 class CellError(ApiModel):

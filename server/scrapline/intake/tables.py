@@ -1,5 +1,6 @@
 """Finds the header and the data among the non-empty rows of a sheet."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import islice
 from typing import NamedTuple
@@ -16,6 +17,8 @@ SAMPLE_CELL_COUNT = 20
 class SheetRow(NamedTuple):
     number: int
     cells: list[str]
+    # The columns whose cell this row shares with other rows.
+    merged_column_indexes: Sequence[int] = ()
 
     def get_cell(self, column_index: int) -> str:
         return self.cells[column_index] if column_index < len(self.cells) else ""

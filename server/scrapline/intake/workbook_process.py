@@ -7,6 +7,7 @@ an allocation fails. Only a separate process can therefore limit its memory.
 import json
 import resource
 import sys
+from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date
 from enum import IntEnum
@@ -48,19 +49,22 @@ def iterate_rows(sheet: CalamineSheet) -> Iterator[tuple[int, list[str]]]:
             yield row_index, cells
 
 
-def read_rows(workbook: CalamineWorkbook, sheet_name: str) -> list[tuple[int, list[str]]]:
-    """Return the number and the cells of each row. A cell that is merged across rows is in each of them."""
+def read_rows(workbook: CalamineWorkbook, sheet_name: str) -> list[tuple[int, list[str], list[int]]]:
+    """Return the fields of each `SheetRow`. A cell that is merged across rows is in each of them."""
     try:
         sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=True)
         merged_ranges = sheet.merged_cell_ranges
     except MergedCellsNotSupported:
         sheet, merged_ranges = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False), []
     rows = dict(islice(iterate_rows(sheet), MAX_READ_ROW_COUNT))
+    merged_column_indexes: dict[int, list[int]] = defaultdict(list)
     for (first_row_index, column_index), (last_row_index, _) in merged_ranges:
-        if column_index < len(rows.get(first_row_index, [])):
-            for row_index in rows.keys() & range(first_row_index, last_row_index + 1):
+        row_indexes = rows.keys() & range(first_row_index, last_row_index + 1)
+        if len(row_indexes) > 1 and column_index < len(rows.get(first_row_index, [])):
+            for row_index in row_indexes:
                 rows[row_index][column_index] = rows[first_row_index][column_index]
-    return [(row_index + 1, cells) for row_index, cells in rows.items()]
+                merged_column_indexes[row_index].append(column_index)
+    return [(row_index + 1, cells, merged_column_indexes[row_index]) for row_index, cells in rows.items()]
 
 
 def write_sheets(content: bytes) -> None:

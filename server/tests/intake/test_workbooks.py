@@ -40,6 +40,32 @@ async def test_customer_in_merged_cells_has_each_of_their_vehicles(manager_clien
     assert [row["customerName"] for row in list_importable_rows(preview)] == ["Gupta Transport"] * 3
 
 
+def build_merged_price_xlsx():
+    rows = [
+        [*HEADER, "Price"],
+        *(["Gupta Transport", "9876543210", f"HR55A000{number}"] for number in (1, 2)),
+    ]
+    return build_edited_xlsx(rows, lambda worksheet: worksheet.merge_range("D2:D3", 90000))
+
+
+async def test_price_merged_across_rows_is_an_error_of_each_row(manager_client):
+    preview = (await post_preview(manager_client, build_merged_price_xlsx())).json()
+
+    expected_error = {"field": "quoted_price_paise", "code": "merged_price", "value": "90000"}
+    assert [row["errors"] for row in preview["invalidRows"]] == [[expected_error]] * 2
+
+
+async def test_correction_replaces_or_removes_a_merged_price(manager_client):
+    corrections = [
+        {"rowNumber": row_number, "field": "quoted_price_paise", "value": value}
+        for row_number, value in [(2, "40000"), (3, "")]
+    ]
+
+    preview = (await post_preview(manager_client, build_merged_price_xlsx(), corrections=corrections)).json()
+
+    assert [row["quotedPricePaise"] for row in list_importable_rows(preview)] == [4_000_000, None]
+
+
 async def test_columns_keep_their_letters_after_empty_columns(manager_client):
     response = await post_preview(manager_client, build_xlsx([["", *HEADER], ["", *ROW]]))
 
