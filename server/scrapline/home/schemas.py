@@ -9,7 +9,7 @@ from scrapline.core.pagination import Page
 from scrapline.core.schemas import ApiModel
 from scrapline.core.task_names import TaskName
 from scrapline.leads.schemas import LeadSubject, LeadSummary
-from scrapline.models import PickupStatus, TransportMethod
+from scrapline.models import PickupStatus, Role, TransportMethod
 from scrapline.pickups.schemas import PickupTime
 from scrapline.tasks.comment_schemas import CommentSummary
 from scrapline.tasks.schemas import TaskSummary
@@ -98,6 +98,12 @@ class DayFigures(ApiModel):
     held_vehicle_count: int
 
 
+class SetupProgress(ApiModel):
+    missing_roles: list[Role] = Field(description="The working roles without an active or invited user.")
+    has_rates: bool
+    has_leads: bool
+
+
 class Home(ApiModel):
     """Each list holds the first items of its section, and `counts` holds the totals."""
 
@@ -106,6 +112,9 @@ class Home(ApiModel):
     vehicle_queue: VehicleQueue
     day_figures: DayFigures | None = Field(description="null unless the user is a manager or an admin.")
     pickup_progress: PickupProgress | None = Field(description="null unless the user may book pickups.")
+    setup_progress: SetupProgress | None = Field(
+        default=None, description="null unless the user is the admin of a new installation."
+    )
     pickups: list[AssignedPickup]
     finished_pickups: list[FinishedPickup] = Field(description="All that the user has finished today.")
     follow_ups: list[DueFollowUp]

@@ -9,6 +9,7 @@ from scrapline.auth.access import MANAGEMENT_ROLES, SALES_ROLES
 from scrapline.home import sections
 from scrapline.home.schemas import Home, SectionName
 from scrapline.home.section import Section, SectionContext
+from scrapline.home.setup import get_setup_progress
 from scrapline.home.today import get_day_figures, get_pickup_progress, list_finished_pickups
 from scrapline.models import HELD_VEHICLE_FILTER, Role, Vehicle
 
@@ -58,6 +59,7 @@ async def get_home(session: AsyncSession, context: SectionContext) -> Home:
             "vehicleQueue": sections.get_vehicle_queue(role),
             "dayFigures": await get_day_figures(session, context) if role in MANAGEMENT_ROLES else None,
             "pickupProgress": await get_pickup_progress(session, context) if role in SALES_ROLES else None,
+            "setupProgress": await get_setup_progress(session) if role == Role.ADMIN else None,
             "finishedPickups": await list_finished_pickups(session, context) if role == Role.AGENT else [],
             "holdReasons": hold_reasons or {},
             **previews,
