@@ -1,7 +1,7 @@
 import logging
 
 from scrapline.auth.schemas import CodePurpose, IssuedCode, MailStatus
-from scrapline.core.mail import Mail, MailDeliveryError, Mailer
+from scrapline.core.mail import Mail, MailDeliveryError, Mailer, has_mailbox
 from scrapline.models import User
 
 logger = logging.getLogger(__name__)
@@ -59,7 +59,8 @@ TEMPLATES = {
 
 async def send_code_mail(mailer: Mailer | None, user: User, issued_code: IssuedCode) -> MailStatus:
     """Call it after the code's transaction has committed, so that a mail failure cannot lose the code."""
-    if mailer is None:
+    # A relay would accept mail for an address without a mailbox, and bounce it later.
+    if mailer is None or not has_mailbox(user.email):
         return MailStatus.NOT_CONFIGURED
     subject, body_template = TEMPLATES[issued_code.purpose]
     body = body_template.format(name=user.name, email=user.email, code=issued_code.code)

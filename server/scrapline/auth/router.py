@@ -13,6 +13,7 @@ from scrapline.auth.schemas import (
     RefreshTokenRequest,
 )
 from scrapline.auth.tokens import read_device_session_id
+from scrapline.core.mail import has_mailbox
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -58,10 +59,11 @@ async def request_password_reset(
     background_tasks: BackgroundTasks,
 ) -> PasswordResetReceipt:
     """Mail a reset code after the response, so that neither its content nor its timing reveals an account."""
-    if context.mailer:
+    can_send_mail = context.mailer is not None and has_mailbox(body.email)
+    if can_send_mail:
         await password_changes.count_reset_request(context, email=body.email, client_address=client_address)
         background_tasks.add_task(password_changes.mail_reset_code, context, body.email)
-    return PasswordResetReceipt(is_mail_configured=context.mailer is not None)
+    return PasswordResetReceipt(is_mail_configured=can_send_mail)
 
 
 @router.post("/redeem-code")

@@ -4,9 +4,10 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
+from pydantic_core import PydanticCustomError
 
 from scrapline.auth.passwords import normalize_password
-from scrapline.core.schemas import ApiModel, RequestModel
+from scrapline.core.schemas import ApiModel, FieldCause, RequestModel
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
@@ -15,7 +16,8 @@ MAX_PASSWORD_LENGTH = 256
 def validate_normalized_length(password: str) -> str:
     # Normalization expands some characters to 18, which could exceed passlib's size limit.
     if len(normalize_password(password)) > MAX_PASSWORD_LENGTH:
-        raise ValueError(f"normalized password exceeds MAX_PASSWORD_LENGTH={MAX_PASSWORD_LENGTH}")
+        message = f"normalized password exceeds MAX_PASSWORD_LENGTH={MAX_PASSWORD_LENGTH}"
+        raise PydanticCustomError(FieldCause.TOO_LONG, message)
     return password
 
 
@@ -58,7 +60,9 @@ class PasswordResetRequest(RequestModel):
 
 
 class PasswordResetReceipt(ApiModel):
-    is_mail_configured: bool = Field(description="If false, only an admin can issue a reset code.")
+    is_mail_configured: bool = Field(
+        description="If false, the address gets no mail, and only an admin can issue a reset code."
+    )
 
 
 class CodeRedemption(RequestModel):

@@ -17,8 +17,17 @@ from scrapline.core.database import (
     is_lock_conflict,
 )
 from scrapline.core.errors import ApiError, ErrorCode, ErrorResponse, ServiceUnavailableError
+from scrapline.core.schemas import FieldCause
 
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
+CAUSES_BY_ISSUE_TYPE = {
+    "greater_than": FieldCause.TOO_SMALL,
+    "greater_than_equal": FieldCause.TOO_SMALL,
+    "less_than": FieldCause.TOO_LARGE,
+    "less_than_equal": FieldCause.TOO_LARGE,
+    "string_too_long": FieldCause.TOO_LONG,
+    **{cause.value: cause for cause in FieldCause},
+}
 
 logger = logging.getLogger(__name__)
 
@@ -83,11 +92,16 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
         # loc[0] is the request part ("body", "query"); the remainder is the field path.
-        messages = {".".join(map(str, issue["loc"][1:])): issue["msg"] for issue in error.errors()}
+        issues = {".".join(map(str, issue["loc"][1:])): issue for issue in error.errors()}
         response = ErrorResponse(
             code=ErrorCode.VALIDATION_FAILED,
-            message="; ".join(f"{field or 'request'}: {message}" for field, message in messages.items()),
-            invalid_fields=[field for field in messages if field],
+            message="; ".join(f"{field or 'request'}: {issue['msg']}" for field, issue in issues.items()),
+            invalid_fields=[field for field in issues if field],
+            field_causes={
+                field: cause
+                for field, issue in issues.items()
+                if field and (cause := CAUSES_BY_ISSUE_TYPE.get(issue["type"]))
+            },
         )
         return build_json_response(422, response)
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from scrapline.core.schemas import ApiModel
+from scrapline.core.schemas import ApiModel, FieldCause
 from scrapline.models import LeadStatus, Stage
 
 
@@ -126,6 +126,9 @@ class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
     invalid_fields: list[str] | None = None
+    field_causes: dict[str, FieldCause] | None = Field(
+        default=None, description="For those of `invalidFields` whose cause a user can correct."
+    )
     retry_after_seconds: int | None = Field(default=None, description="Equals the Retry-After header.")
     row_number: int | None = None
     format_name: str | None = Field(default=None, description="The format of a file that is no spreadsheet.")

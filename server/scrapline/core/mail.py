@@ -11,6 +11,11 @@ class Mail:
     body: str
 
 
+def has_mailbox(address: str) -> bool:
+    """Return False for an address such as name@yard.local, which is only a name to sign in with."""
+    return not address.endswith(".local")
+
+
 class MailDeliveryError(Exception):
     """Its message holds no personal data, so it can be logged."""
 

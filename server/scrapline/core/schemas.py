@@ -1,10 +1,12 @@
 """Base model and field types shared by the features' request and response schemas."""
 
 from datetime import date
+from enum import StrEnum, auto
 from typing import Annotated, Any, Self, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 DateT = TypeVar("DateT", bound=date)
 
@@ -12,9 +14,22 @@ DateT = TypeVar("DateT", bound=date)
 SUPPORTED_YEARS = range(2000, 2101)
 
 
+class FieldCause(StrEnum):
+    """Why a value was rejected. A validator uses it as the type of a `PydanticCustomError`."""
+
+    INVALID_CHARACTERS = auto()
+    INVALID_EMAIL = auto()
+    MISSING = auto()
+    TOO_LARGE = auto()
+    TOO_LONG = auto()
+    TOO_SMALL = auto()
+    UNSUPPORTED_YEAR = auto()
+
+
 def validate_year(value: DateT) -> DateT:
     if value.year not in SUPPORTED_YEARS:
-        raise ValueError(f"year={value.year} is outside {SUPPORTED_YEARS[0]}-{SUPPORTED_YEARS[-1]}")
+        message = f"year={value.year} is outside {SUPPORTED_YEARS[0]}-{SUPPORTED_YEARS[-1]}"
+        raise PydanticCustomError(FieldCause.UNSUPPORTED_YEAR, message)
     return value
 
 
@@ -57,7 +72,8 @@ class RequestModel(ApiModel):
     @classmethod
     def reject_nul_character(cls, value: object) -> object:
         if isinstance(value, str) and "\x00" in value:
-            raise ValueError("text must not contain U+0000, which PostgreSQL cannot store")
+            message = "text must not contain U+0000, which PostgreSQL cannot store"
+            raise PydanticCustomError(FieldCause.INVALID_CHARACTERS, message)
         return value
 
     def get_sent_values(self) -> dict[str, Any]:

@@ -8,7 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
-from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from scrapline.core.dates import require_past_date
+from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from scrapline.core.text import compact_identifier
 from scrapline.core.vehicle_locks import require_uncancelled_vehicle
 from scrapline.idempotency import claim_write_id
@@ -68,12 +69,9 @@ async def require_unused_reference(session: AsyncSession, vehicle_id: UUID, refe
 
 def get_backdated_time(paid_on: date | None, timezone: ZoneInfo, now: datetime) -> datetime | None:
     """Return noon of `paid_on`, or None for today. Raise InvalidInputError for a later day."""
-    today = now.astimezone(timezone).date()
-    if paid_on is None or paid_on == today:
+    if paid_on is None or paid_on == now.astimezone(timezone).date():
         return None
-    if paid_on > today:
-        message = f"paidOn={paid_on} is after today={today}"
-        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message, invalid_fields=["paidOn"])
+    require_past_date(paid_on, timezone, now)
     return datetime.combine(paid_on, time(12), timezone)
 
 

@@ -3,15 +3,28 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import MISSING, AfterValidator, EmailStr, Field
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
+from pydantic import MISSING, EmailStr, Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic_core import PydanticCustomError
 
 from scrapline.auth.schemas import IssuedCode, MailStatus
-from scrapline.core.schemas import RequestModel
+from scrapline.core.schemas import FieldCause, RequestModel
 from scrapline.idempotency import IdempotentWrite
 from scrapline.models import Role
 from scrapline.users.schemas import DisplayName, UserSummary
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+# Staff without a mailbox sign in as name@yard.local. Editing this list is the validator's documented setting.
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
+
+
+def normalize_email(value: object, validate_email: ValidatorFunctionWrapHandler) -> str:
+    try:
+        return str(validate_email(value)).lower()
+    except ValidationError as error:
+        raise PydanticCustomError(FieldCause.INVALID_EMAIL, error.errors()[0]["msg"]) from error
+
+
+Email = Annotated[EmailStr, WrapValidator(normalize_email)]
 OptionalPhone = Annotated[str, Field(max_length=30)]
 
 

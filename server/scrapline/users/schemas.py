@@ -3,17 +3,18 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
 
-from scrapline.core.schemas import ApiModel, RequestModel
+from scrapline.core.schemas import ApiModel, FieldCause, RequestModel
 from scrapline.models import Role
 
 
 def normalize_name(name: str) -> str:
     single_line_name = " ".join(unicodedata.normalize("NFC", name).split())
     if any(unicodedata.category(character) == "Cc" for character in single_line_name):
-        raise ValueError("name must not contain control characters")
+        raise PydanticCustomError(FieldCause.INVALID_CHARACTERS, "name must not contain control characters")
     if not any(character.isalnum() for character in single_line_name):
-        raise ValueError("name must contain a letter or a digit")
+        raise PydanticCustomError(FieldCause.MISSING, "name must contain a letter or a digit")
     return single_line_name
 
 

@@ -20,5 +20,5 @@ async def test_payment_has_the_date_on_which_it_was_made(manager_client, vehicle
 async def test_future_date_is_rejected(manager_client, vehicle):
     assert get_error(await post_payment(manager_client, vehicle, 100, paidOn="2026-06-16")) == (
         422,
-        "validation_failed",
+        "date_in_future",
     )

@@ -2108,6 +2108,14 @@ export type ErrorCode =
   | "unsupported_media"
   | "video_too_long"
   | "unknown";
+export type FieldCause =
+  | "invalid_characters"
+  | "invalid_email"
+  | "missing"
+  | "too_large"
+  | "too_long"
+  | "too_small"
+  | "unsupported_year";
 export type Stage =
   | "pickup_scheduled"
   | "collected"
@@ -2124,6 +2132,10 @@ export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   invalidFields?: string[] | null;
+  /** For those of `invalidFields` whose cause a user can correct. */
+  fieldCauses?: {
+    [key: string]: FieldCause;
+  } | null;
   /** Equals the Retry-After header. */
   retryAfterSeconds?: number | null;
   rowNumber?: number | null;
@@ -2208,7 +2220,7 @@ export type PasswordChange = {
   newPassword: string;
 };
 export type PasswordResetReceipt = {
-  /** If false, only an admin can issue a reset code. */
+  /** If false, the address gets no mail, and only an admin can issue a reset code. */
   isMailConfigured: boolean;
 };
 export type PasswordResetRequest = {
@@ -2747,6 +2759,12 @@ export type PickupProgress = {
   failed: number;
   unbooked: number;
 };
+export type SetupProgress = {
+  /** The working roles without an active or invited user. */
+  missingRoles: Role[];
+  hasRates: boolean;
+  hasLeads: boolean;
+};
 export type TransportMethod = "drive" | "tow" | "crane";
 export type AssignedPickup = {
   scheduledAt: string;
@@ -2880,6 +2898,8 @@ export type Home = {
   dayFigures: DayFigures | null;
   /** null unless the user may book pickups. */
   pickupProgress: PickupProgress | null;
+  /** null unless the user is the admin of a new installation. */
+  setupProgress?: SetupProgress | null;
   pickups: AssignedPickup[];
   /** All that the user has finished today. */
   finishedPickups: FinishedPickup[];
@@ -2983,7 +3003,8 @@ export type CellErrorCode =
   | "invalid_phone"
   | "invalid_date"
   | "scientific_notation"
-  | "lost_characters";
+  | "lost_characters"
+  | "merged_price";
 export type CellError = {
   field: ImportField;
   code: CellErrorCode;
