@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 from starlette.datastructures import FormData, UploadFile
 
 from scrapline.auth.access import require_role
@@ -13,6 +13,7 @@ from scrapline.core.multipart import describe_multipart_body, require_file_part,
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.media import service
 from scrapline.media.access import PRIVATE_CATEGORIES, UPLOADER_ROLES
+from scrapline.media.covers import encode_cover
 from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import MediaDetail, MediaForm, MediaUpload
 from scrapline.media.storage import get_content_path, get_thumbnail_path, translate_storage_errors
@@ -35,14 +36,17 @@ def parse_upload_form(form: FormData) -> tuple[MediaUpload, UploadFile]:
         return MediaUpload.model_validate(fields), file
 
 
-async def build_file_response(path: Path, media: Media) -> FileResponse:
-    with translate_storage_errors():
-        stat_result = await run_in_threadpool(path.stat)
+def build_download_headers(media: Media) -> dict[str, str]:
     # Identity documents must not remain in the HTTP cache of a shared phone.
     is_document = media.category in PRIVATE_CATEGORIES
     cache_control = "no-store" if is_document else "private, max-age=31536000, immutable"
-    headers = {"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"}
-    return FileResponse(path, headers=headers, stat_result=stat_result)
+    return {"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"}
+
+
+async def build_file_response(path: Path, media: Media) -> FileResponse:
+    with translate_storage_errors():
+        stat_result = await run_in_threadpool(path.stat)
+    return FileResponse(path, headers=build_download_headers(media), stat_result=stat_result)
 
 
 @router.post(
@@ -77,3 +81,14 @@ async def download_thumbnail(
 ) -> FileResponse:
     media = await service.get_viewable_media(session, media_id, user)
     return await build_file_response(get_thumbnail_path(settings.media_directory, media.sha256), media)
+
+
+@router.get("/{media_id}/cover", response_class=Response)
+async def download_cover(media_id: UUID, user: UserWithoutTransaction, context: Context) -> Response:
+    async with context.session_factory() as session:
+        media = await service.get_viewable_media(session, media_id, user)
+    # The executor may be busy with uploads, so the wait for it holds no database connection.
+    thumbnail_path = get_thumbnail_path(context.settings.media_directory, media.sha256)
+    with translate_storage_errors():
+        cover = await context.executor.run_function(encode_cover, thumbnail_path)
+    return Response(cover, media_type="image/jpeg", headers=build_download_headers(media))

@@ -129,6 +129,14 @@ async def test_upload_is_stored(session, manager_client, build_content, expected
     assert response.json()["kind"] == expected_kind
 
 
+async def test_cover_is_served(session, manager_client):
+    upload_response = await upload_media(manager_client, await create_vehicle(session), build_image())
+
+    response = await manager_client.get(f"/media/{upload_response.json()['id']}/cover")
+
+    assert response.headers["Content-Type"] == "image/jpeg"
+
+
 async def test_rejected_upload_leaves_no_partial_file(session, settings, manager_client):
     response = await upload_media(manager_client, await create_vehicle(session), b"plain text")
 

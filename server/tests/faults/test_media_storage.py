@@ -124,7 +124,7 @@ async def test_client_that_disconnects_during_an_upload_causes_no_logged_error(s
     assert "ERROR" not in server.read_log()
 
 
-@pytest.mark.parametrize("path", ["", "/thumbnail"])
+@pytest.mark.parametrize("path", ["", "/thumbnail", "/cover"])
 async def test_download_of_a_missing_file_names_the_storage(session, manager_client, vehicle, path):
     media = await create_media(session, vehicle)
 

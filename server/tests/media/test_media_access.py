@@ -25,6 +25,7 @@ async def test_documents_are_served_only_to_compliance_and_management(
 
     assert (await role_client.get(url)).status_code == expected_status
     assert (await role_client.get(f"{url}/thumbnail")).status_code == expected_status
+    assert (await role_client.get(f"{url}/cover")).status_code == expected_status
 
 
 async def test_document_is_served_to_its_uploader_without_caching(agent_client, vehicle):

@@ -633,6 +633,11 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/thumbnail`,
       }),
     }),
+    downloadCover: build.query<DownloadCoverApiResponse, DownloadCoverApiArg>({
+      query: (queryArg) => ({
+        url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/cover`,
+      }),
+    }),
     listNotifications: build.query<
       ListNotificationsApiResponse,
       ListNotificationsApiArg
@@ -1611,6 +1616,10 @@ export type DownloadMediaApiArg = {
 };
 export type DownloadThumbnailApiResponse = unknown;
 export type DownloadThumbnailApiArg = {
+  mediaId: string;
+};
+export type DownloadCoverApiResponse = unknown;
+export type DownloadCoverApiArg = {
   mediaId: string;
 };
 export type ListNotificationsApiResponse =
