@@ -3,7 +3,7 @@ import type { ImageStyle, StyleProp, ViewStyle } from 'react-native';
 
 import type { Coordinates } from './location';
 
-/** A gradient from the top left to the bottom right corner. */
+/** A gradient from left to right, so that stacked views of one width join without a seam. */
 export interface GradientViewProps {
   startColor: string;
   endColor: string;

@@ -21,7 +21,7 @@ type Typography = Record<TextVariant, TextStyle>;
 
 const MAX_SHORT_NAME_LENGTH = 20;
 
-/** Returns a smaller text variant for a longer name, because a header does not scroll. */
+/** Returns a smaller text variant for a longer name, which would otherwise take much of a small screen. */
 export function getHeaderNameVariant(name: string): TextVariant {
   return name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title';
 }

@@ -17,7 +17,7 @@ const DATE_INPUTS = {
 function FakeGradientView({ startColor, endColor, style }: GradientViewProps) {
   return (
     <View style={style}>
-      <div className="fill" style={{ background: `linear-gradient(125deg, ${startColor}, ${endColor})` }} />
+      <div className="fill" style={{ background: `linear-gradient(90deg, ${startColor}, ${endColor})` }} />
     </View>
   );
 }

@@ -34,6 +34,13 @@ body :is(input, textarea, [tabindex]):focus {
   visibility: hidden;
 }
 
+/* On a phone, text does not shrink by default, and breaks inside a word that is wider than its parent. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* Unlike a phone, the web renderer ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']) {
   background: white !important;

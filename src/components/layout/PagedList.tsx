@@ -12,6 +12,7 @@ import type { QueueItem } from '../../redux/sendQueue/types';
 import { MAX_SHORT_LIST_PAGES, type Page } from '../../services/pagination';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PendingCard } from '../sendQueue/PendingCard';
+import type { SkeletonShape } from '../skeleton/shapes';
 import { Button } from '../ui/Button';
 import { StateMessage, type StateMessageProps } from '../ui/StateMessage';
 
@@ -32,6 +33,7 @@ interface PagedListProps<Item> {
   pendingItems?: QueueItem[];
   emptyState: StateMessageProps;
   errorTitle: string;
+  skeleton?: SkeletonShape;
 }
 
 /**
@@ -73,6 +75,7 @@ export function PagedList<Item extends { id: string }>({
   pendingItems = [],
   emptyState,
   errorTitle,
+  skeleton,
 }: PagedListProps<Item>) {
   const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
   const requestNextPage = useNextPageRequest(query, items?.at(-1)?.id);
@@ -88,7 +91,7 @@ export function PagedList<Item extends { id: string }>({
     return (
       <ScrollBody>
         {pendingCards}
-        <QueryFallback query={query} errorTitle={errorTitle} />
+        <QueryFallback query={query} errorTitle={errorTitle} skeleton={skeleton} />
       </ScrollBody>
     );
   }

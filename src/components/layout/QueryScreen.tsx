@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
 
-import { isUnavailable, QueryFallback } from './QueryFallback';
+import { isLoading, isUnavailable, QueryFallback } from './QueryFallback';
 import type { QueryStatus } from './RefreshFailureNotice';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
+import { HEADER_SHAPES, type SkeletonShape } from '../skeleton/shapes';
 
 interface QueryScreenProps<Data> {
   title: string;
   errorTitle: string;
   query: QueryStatus & { currentData?: Data };
+  skeleton?: SkeletonShape;
   /** Renders the whole screen once there is data. */
   children(data: Data): ReactNode;
 }
 
 /** Shows a loading or error screen until `query` has data. */
-export function QueryScreen<Data>({ title, errorTitle, query, children }: QueryScreenProps<Data>) {
+export function QueryScreen<Data>({
+  title,
+  errorTitle,
+  query,
+  skeleton = 'form',
+  children,
+}: QueryScreenProps<Data>) {
   if (query.currentData !== undefined && !isUnavailable(query)) {
     return children(query.currentData);
   }
   return (
-    <Screen title={title}>
+    <Screen title={title} headerContent={isLoading(query) && HEADER_SHAPES[skeleton]}>
       <ScrollBody>
-        <QueryFallback query={query} errorTitle={errorTitle} />
+        <QueryFallback query={query} errorTitle={errorTitle} skeleton={skeleton} />
       </ScrollBody>
     </Screen>
   );

@@ -9,8 +9,9 @@ import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { createStylesHook, spacing } from '../../theme';
 
-interface ScreenProps {
+interface ScreenFrameProps {
   title?: string;
+  collapsedTitle?: string;
   headerActions?: ReactNode;
   /** Shown on the gradient, below the title. */
   headerContent?: ReactNode;
@@ -19,7 +20,15 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, headerActions, headerContent, footer, children }: ScreenProps) {
+/** Renders a fixed header and footer around `children`, which must include the `OfflineBanner`. */
+export function ScreenFrame({
+  title,
+  collapsedTitle,
+  headerActions,
+  headerContent,
+  footer,
+  children,
+}: ScreenFrameProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -31,13 +40,29 @@ export function Screen({ title, headerActions, headerContent, footer, children }
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={styles.screen}
     >
-      <Header title={title} actions={headerActions} onBack={isTab ? undefined : navigation.goBack}>
+      <Header
+        title={title}
+        collapsedTitle={collapsedTitle}
+        actions={headerActions}
+        onBack={isTab ? undefined : navigation.goBack}
+      >
         {headerContent}
       </Header>
-      <OfflineBanner />
-      <View style={styles.body}>{children}</View>
+      {children}
       {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>}
     </KeyboardAvoidingView>
+  );
+}
+
+export type ScreenProps = Omit<ScreenFrameProps, 'collapsedTitle'>;
+
+export function Screen({ children, ...frameProps }: ScreenProps) {
+  const styles = useStyles();
+  return (
+    <ScreenFrame {...frameProps}>
+      <OfflineBanner />
+      <View style={styles.body}>{children}</View>
+    </ScreenFrame>
   );
 }
 

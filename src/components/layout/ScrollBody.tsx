@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type QueryStatus, RefreshFailureNotice } from './RefreshFailureNotice';
 import { useRefreshControl } from './useRefreshControl';
@@ -15,15 +15,15 @@ interface ScrollBodyProps {
   children: ReactNode;
 }
 
+export function useBodyStyle(): StyleProp<ViewStyle> {
+  return [styles.content, { paddingBottom: useBottomInset() + spacing.lg }];
+}
+
 export function ScrollBody({ query, children, ...scrollViewProps }: ScrollBodyProps) {
-  const paddingBottom = useBottomInset() + spacing.lg;
+  const bodyStyle = useBodyStyle();
   const refreshControl = useRefreshControl(query?.refetch);
   return (
-    <FieldScrollView
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-      {...scrollViewProps}
-    >
+    <FieldScrollView refreshControl={refreshControl} contentContainerStyle={bodyStyle} {...scrollViewProps}>
       {query && <RefreshFailureNotice query={query} />}
       {children}
     </FieldScrollView>

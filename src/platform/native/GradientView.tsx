@@ -2,9 +2,9 @@ import LinearGradient from 'react-native-linear-gradient';
 
 import type { GradientViewProps } from '../views';
 
-const TOP_LEFT = { x: 0, y: 0 };
-const BOTTOM_RIGHT = { x: 1, y: 1 };
+const LEFT = { x: 0, y: 0 };
+const RIGHT = { x: 1, y: 0 };
 
 export function GradientView({ startColor, endColor, style }: GradientViewProps) {
-  return <LinearGradient colors={[startColor, endColor]} start={TOP_LEFT} end={BOTTOM_RIGHT} style={style} />;
+  return <LinearGradient colors={[startColor, endColor]} start={LEFT} end={RIGHT} style={style} />;
 }

@@ -80,7 +80,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
             </ListCard>
           </>
         ) : (
-          <QueryFallback query={dashboardQuery} errorTitle={t('dashboard.errorTitle')} />
+          <QueryFallback query={dashboardQuery} errorTitle={t('dashboard.errorTitle')} skeleton="dashboard" />
         )}
       </ScrollBody>
     </Screen>

@@ -19,7 +19,12 @@ export function DepartmentsScreen() {
   const [openSheet, setOpenSheet] = useState<{ department?: DepartmentSummary } | null>(null);
   const title = t('account.more.departments');
   return (
-    <QueryScreen title={title} errorTitle={t('admin.departments.errorTitle')} query={departmentsQuery}>
+    <QueryScreen
+      title={title}
+      errorTitle={t('admin.departments.errorTitle')}
+      skeleton="rows"
+      query={departmentsQuery}
+    >
       {departments => (
         <Screen
           title={title}

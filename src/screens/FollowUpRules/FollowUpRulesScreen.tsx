@@ -29,7 +29,12 @@ export function FollowUpRulesScreen() {
   const rulesQuery = useListFollowUpRulesQuery();
   const title = t('account.more.followUpRules');
   return (
-    <QueryScreen title={title} errorTitle={t('admin.rules.errorTitle')} query={rulesQuery}>
+    <QueryScreen
+      title={title}
+      errorTitle={t('admin.rules.errorTitle')}
+      skeleton="sections"
+      query={rulesQuery}
+    >
       {rules => (
         <Screen title={title}>
           <ScrollBody query={rulesQuery}>

@@ -75,7 +75,7 @@ export function AgentDayList({ emptyState, errorTitle }: AgentDayListProps) {
   if (!openPickups) {
     return (
       <ScrollBody>
-        <QueryFallback query={query} errorTitle={errorTitle} />
+        <QueryFallback query={query} errorTitle={errorTitle} skeleton="rows" />
       </ScrollBody>
     );
   }

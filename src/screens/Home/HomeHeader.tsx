@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useSectionLink } from './useSectionLink';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { HeaderTiles } from '../../components/skeleton/parts';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
@@ -19,6 +20,7 @@ import { formatNumber, joinDetails } from '../../utils/formatting';
 import { formatShortMoney, formatShortWeight } from '../../utils/shortFigures';
 
 const MAX_TILE_COUNT = 3;
+const TILE_HEIGHT = 64;
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;
 
@@ -91,7 +93,7 @@ function FigureTiles({ figures: { newLeadCount, receivedWeightKg, unpaidPaise } 
   );
 }
 
-export function HomeHeader({ home }: { home?: Home }) {
+export function HomeHeader({ home, isLoading }: { home?: Home; isLoading: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDateFormatter();
@@ -119,6 +121,7 @@ export function HomeHeader({ home }: { home?: Home }) {
         />
         <NotificationBell />
       </Row>
+      {!home && isLoading && <HeaderTiles count={MAX_TILE_COUNT} height={TILE_HEIGHT} />}
       {home && (
         <View style={styles.tiles}>
           {home.dayFigures ? (
@@ -138,6 +141,8 @@ const useStyles = createStylesHook(({ colors, tints, isDark }) => ({
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
+    minHeight: TILE_HEIGHT,
+    justifyContent: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,

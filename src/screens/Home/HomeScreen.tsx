@@ -5,7 +5,7 @@ import { HomeHeader } from './HomeHeader';
 import { PickupProgressSection } from './PickupProgressSection';
 import { SectionPreview } from './SectionPreview';
 import { useCustomerCall } from '../../components/interactions/useCustomerCall';
-import { QueryFallback } from '../../components/layout/QueryFallback';
+import { isLoading, QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SentDuplicateNotice } from '../../components/leads/SentDuplicateNotice';
@@ -36,11 +36,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const leadingPreviewCount = home?.dayFigures ? 0 : 1;
 
   return (
-    <Screen headerContent={<HomeHeader home={home} />}>
+    <Screen headerContent={<HomeHeader home={home} isLoading={isLoading(homeQuery)} />}>
       <ScrollBody query={home && homeQuery}>
         <DraftNotices />
         <SentDuplicateNotice />
-        {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} />}
+        {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} skeleton="sections" />}
         {previews.slice(0, leadingPreviewCount)}
         {home?.pickupProgress && <PickupProgressSection progress={home.pickupProgress} />}
         {attentionItems.length > 0 && <AttentionSection items={attentionItems} />}

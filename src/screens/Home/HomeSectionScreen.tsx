@@ -32,6 +32,7 @@ function FollowUpList(listProps: SectionListProps) {
             <FollowUpRow lead={lead} onCall={callCustomer} />
           </ListCard>
         )}
+        skeleton="rowCards"
         {...listProps}
       />
       {interactionSheet}
@@ -45,6 +46,7 @@ function VehicleList(listProps: SectionListProps) {
     <PagedList
       query={query}
       renderItem={vehicle => <VehicleCard vehicle={vehicle} showsNextAction />}
+      skeleton="vehicleCards"
       {...listProps}
     />
   );
@@ -60,6 +62,7 @@ function MentionList(listProps: SectionListProps) {
           <MentionRow mention={mention} />
         </ListCard>
       )}
+      skeleton="rowCards"
       {...listProps}
     />
   );

@@ -67,6 +67,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
           <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
         )}
         errorTitle={t('notifications.inbox.errorTitle')}
+        skeleton="rowCards"
         emptyState={{
           icon: 'notifications-outline',
           title: t('notifications.inbox.emptyTitle'),

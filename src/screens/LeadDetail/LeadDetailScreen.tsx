@@ -12,10 +12,9 @@ import { buildLeadMessageOffer } from './leadMessages';
 import type { LeadSheetName } from './types';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
+import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { LeadStatusPill } from '../../components/leads/LeadStatusPill';
 import { PapersCard } from '../../components/papers/PapersCard';
 import { PendingPill } from '../../components/sendQueue/PendingPill';
@@ -100,13 +99,15 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
   );
 
   return (
-    <Screen
-      title={t('leads.detail.title')}
-      headerActions={headerActions}
-      headerContent={headerContent}
-      footer={footer}
-    >
-      <ScrollBody query={query}>
+    <>
+      <DetailScreen
+        title={t('leads.detail.title')}
+        collapsedTitle={lead.customerName}
+        query={query}
+        headerActions={headerActions}
+        headerContent={headerContent}
+        footer={footer}
+      >
         <UnsentNotice itemId={lead.id} />
         {lead.status === 'lost' && !pendingStatus && (
           <Notice
@@ -124,14 +125,14 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
         <SectionTitle title={t('leads.detail.timeline')} />
         <LeadTimeline lead={lead} />
         <OtherVehicles lead={lead} />
-      </ScrollBody>
+      </DetailScreen>
       <LeadSheets
         lead={{ ...lead, status: pendingStatus ?? lead.status }}
         openSheet={openSheet}
         setOpenSheet={setOpenSheet}
       />
       {interactionSheet}
-    </Screen>
+    </>
   );
 }
 
@@ -139,7 +140,12 @@ export function LeadDetailScreen({ route }: StackScreenProps<'LeadDetail'>) {
   const { t } = useTranslation();
   const leadQuery = useLeadDetail(route.params.leadId);
   return (
-    <QueryScreen title={t('leads.detail.title')} errorTitle={t('leads.detail.errorTitle')} query={leadQuery}>
+    <QueryScreen
+      title={t('leads.detail.title')}
+      errorTitle={t('leads.detail.errorTitle')}
+      skeleton="customer"
+      query={leadQuery}
+    >
       {lead =>
         lead.erasedAt ? (
           <ErasedLeadView lead={lead} query={leadQuery} />

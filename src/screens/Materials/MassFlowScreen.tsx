@@ -125,7 +125,7 @@ export function MassFlowScreen({ route }: StackScreenProps<'MassFlow'>) {
   const query = useGetMaterialSummaryQuery(range);
   const title = t('materials.flow.title');
   return (
-    <QueryScreen title={title} errorTitle={t('materials.errorTitle')} query={query}>
+    <QueryScreen title={title} errorTitle={t('materials.errorTitle')} skeleton="charts" query={query}>
       {summary => (
         <Screen title={title} headerActions={<ExportButton range={range} />}>
           <ScrollBody query={query}>

@@ -66,6 +66,7 @@ export function MaterialEntriesScreen({ navigation, route }: StackScreenProps<'M
           message: t('materials.entries.emptyMessage'),
         }}
         errorTitle={t('materials.entries.errorTitle')}
+        skeleton="rowCards"
       />
       {entrySheet}
     </Screen>

@@ -70,7 +70,12 @@ export function MaterialsScreen({ navigation }: StackScreenProps<'Materials'>) {
             <StockCard summary={summary} />
           </>
         ) : (
-          <QueryFallback compact query={summaryQuery} errorTitle={t('materials.errorTitle')} />
+          <QueryFallback
+            compact
+            query={summaryQuery}
+            errorTitle={t('materials.errorTitle')}
+            skeleton="charts"
+          />
         )}
         <LatestEntries range={period.range} />
       </ScrollBody>

@@ -71,6 +71,7 @@ export function MissingRecordsScreen() {
           message: t('compliance.emptyMessage'),
         }}
         errorTitle={t('compliance.errorTitle')}
+        skeleton="vehicleCards"
       />
       {waiverSheet}
       {isPeriodSheetOpen && (

@@ -23,7 +23,12 @@ export function NotificationSettingsScreen() {
   const title = t('notifications.settings.title');
 
   return (
-    <QueryScreen title={title} errorTitle={t('notifications.settings.errorTitle')} query={settingsQuery}>
+    <QueryScreen
+      title={title}
+      errorTitle={t('notifications.settings.errorTitle')}
+      skeleton="rows"
+      query={settingsQuery}
+    >
       {settings => (
         <Screen title={title}>
           <ScrollBody query={settingsQuery}>

@@ -86,7 +86,12 @@ export function PaymentsScreen({ route }: StackScreenProps<'Payments'>) {
   const { vehicleId } = route.params;
   const query = useGetVehiclePaymentsQuery({ vehicleId });
   return (
-    <QueryScreen title={t('payments.title')} errorTitle={t('payments.errorTitle')} query={query}>
+    <QueryScreen
+      title={t('payments.title')}
+      errorTitle={t('payments.errorTitle')}
+      skeleton="record"
+      query={query}
+    >
       {vehiclePayments => (
         <PaymentsView vehicleId={vehicleId} vehiclePayments={vehiclePayments} query={query} />
       )}

@@ -6,9 +6,10 @@ import { DayTiles } from './DayTiles';
 import { MoveStopSheet } from './MoveStopSheet';
 import { UnbookedVehiclesSheet } from './UnbookedVehiclesSheet';
 import { DateSheet } from '../../components/form/DateSheet';
-import { QueryFallback } from '../../components/layout/QueryFallback';
+import { isLoading, QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { HeaderTiles } from '../../components/skeleton/parts';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -95,13 +96,19 @@ export function PickupBoardScreen() {
         />
       }
       // The previous day's tiles stay while the next day loads.
-      headerContent={query.data && <DayTiles days={query.data.days} selectedDate={date} onSelect={setDate} />}
+      headerContent={
+        query.data ? (
+          <DayTiles days={query.data.days} selectedDate={date} onSelect={setDate} />
+        ) : (
+          isLoading(query) && <HeaderTiles count={5} height={72} />
+        )
+      }
     >
       <ScrollBody query={board && query}>
         {board ? (
           <BoardContent key={date} board={board} />
         ) : (
-          <QueryFallback query={query} errorTitle={t('pickups.board.errorTitle')} />
+          <QueryFallback query={query} errorTitle={t('pickups.board.errorTitle')} skeleton="board" />
         )}
       </ScrollBody>
       {isPickingDate && (

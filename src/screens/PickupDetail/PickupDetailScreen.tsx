@@ -8,10 +8,9 @@ import { CustomerHeader } from '../../components/CustomerHeader';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
 import { useTimelineInteractions } from '../../components/interactions/useTimelineInteractions';
+import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MessageButton } from '../../components/messages/MessageButton';
 import { listPickupMessages, MISSED_CALL_MESSAGE } from '../../components/messages/readyMessages';
 import { PapersCard } from '../../components/papers/PapersCard';
@@ -86,12 +85,14 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
   );
 
   return (
-    <Screen
-      title={t('pickups.detail.title')}
-      headerContent={headerContent}
-      footer={agentButtons || rebookButton}
-    >
-      <ScrollBody query={query}>
+    <>
+      <DetailScreen
+        title={t('pickups.detail.title')}
+        collapsedTitle={pickup.subject.customerName}
+        query={query}
+        headerContent={headerContent}
+        footer={agentButtons || rebookButton}
+      >
         <HoldNotice
           vehicleId={vehicleId}
           holdReason={pickup.holdReason}
@@ -168,10 +169,10 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
             <PickupList vehicleId={vehicleId} pickups={otherAttempts} />
           </>
         )}
-      </ScrollBody>
+      </DetailScreen>
       {interactionSheet}
       {isFailureSheetOpen && <FailureSheet pickup={pickup} onClose={() => setIsFailureSheetOpen(false)} />}
-    </Screen>
+    </>
   );
 }
 
@@ -182,6 +183,7 @@ export function PickupDetailScreen({ route }: StackScreenProps<'PickupDetail'>) 
     <QueryScreen
       title={t('pickups.detail.title')}
       errorTitle={t('pickups.detail.errorTitle')}
+      skeleton="customer"
       query={pickupQuery}
     >
       {pickup => <PickupDetailView pickup={pickup} query={pickupQuery} />}

@@ -10,7 +10,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PapersNotice } from '../../components/papers/PapersNotice';
-import { Skeleton } from '../../components/ui/Skeleton';
+import { Skeleton } from '../../components/skeleton/Skeleton';
 import { type MutationResult, useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -111,7 +111,7 @@ function FirstBookingForm(formProps: BookingFormProps) {
   return isLoading ? (
     <Screen title={t('pickups.book')}>
       <ScrollBody>
-        <Skeleton />
+        <Skeleton shape="form" />
       </ScrollBody>
     </Screen>
   ) : (

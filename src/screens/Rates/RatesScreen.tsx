@@ -63,7 +63,7 @@ export function RatesScreen() {
   const ratesQuery = useListRatesQuery();
   const title = t('pricing.rates.title');
   return (
-    <QueryScreen title={title} errorTitle={t('pricing.rates.errorTitle')} query={ratesQuery}>
+    <QueryScreen title={title} errorTitle={t('pricing.rates.errorTitle')} skeleton="rows" query={ratesQuery}>
       {rates => (
         <Screen title={title}>
           <ScrollBody query={ratesQuery}>

@@ -81,7 +81,7 @@ export function ReportResultScreen({ navigation, route }: StackScreenProps<'Repo
         {result ? (
           <ReportContent definition={definition} result={result} />
         ) : (
-          <QueryFallback query={resultQuery} errorTitle={t('reports.result.errorTitle')} />
+          <QueryFallback query={resultQuery} errorTitle={t('reports.result.errorTitle')} skeleton="charts" />
         )}
       </ScrollBody>
       {isSaveSheetOpen && (

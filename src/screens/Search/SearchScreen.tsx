@@ -33,7 +33,9 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
       );
     }
     if (!results) {
-      return <QueryFallback query={searchQuery} errorTitle={t('search.errorTitle')} />;
+      return (
+        <QueryFallback query={searchQuery} errorTitle={t('search.errorTitle')} skeleton="vehicleCards" />
+      );
     }
     if (results.vehicles.length + results.leads.length + results.tasks.length > 0) {
       return <ResultSections results={results} searchTerm={searchTerm} onCall={callCustomer} />;

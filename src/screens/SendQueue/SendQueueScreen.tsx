@@ -70,7 +70,12 @@ function SendQueueView() {
 export function SendQueueScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('queue.title')} errorTitle={t('queue.errorTitle')} query={useUnsentWorkQuery()}>
+    <QueryScreen
+      title={t('queue.title')}
+      errorTitle={t('queue.errorTitle')}
+      skeleton="cards"
+      query={useUnsentWorkQuery()}
+    >
       {() => <SendQueueView />}
     </QueryScreen>
   );

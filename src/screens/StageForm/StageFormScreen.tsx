@@ -21,15 +21,30 @@ export function StageFormScreen({ route }: StackScreenProps<'StageForm'>) {
   // A form that opened before the drafts had loaded would overwrite its stored draft.
   if (!unsentWorkQuery.currentData) {
     return (
-      <QueryScreen title={title} errorTitle={t('queue.errorTitle')} query={unsentWorkQuery}>
+      <QueryScreen
+        title={title}
+        errorTitle={t('queue.errorTitle')}
+        skeleton="checklist"
+        query={unsentWorkQuery}
+      >
         {() => null}
       </QueryScreen>
     );
   }
   return (
-    <QueryScreen title={title} errorTitle={t('vehicles.detail.errorTitle')} query={vehicleQuery}>
+    <QueryScreen
+      title={title}
+      errorTitle={t('vehicles.detail.errorTitle')}
+      skeleton="checklist"
+      query={vehicleQuery}
+    >
       {vehicle => (
-        <QueryScreen title={title} errorTitle={t('stages.errorTitle')} query={catalogQuery}>
+        <QueryScreen
+          title={title}
+          errorTitle={t('stages.errorTitle')}
+          skeleton="checklist"
+          query={catalogQuery}
+        >
           {({ stages, mediaLimits }) => {
             const definition = stages.find(candidate => candidate.stage === stage);
             return (

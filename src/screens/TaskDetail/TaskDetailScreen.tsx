@@ -65,7 +65,12 @@ export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
   const taskQuery = useTaskDetail(route.params.taskId);
   return (
-    <QueryScreen title={t('tasks.detail.title')} errorTitle={t('tasks.detail.errorTitle')} query={taskQuery}>
+    <QueryScreen
+      title={t('tasks.detail.title')}
+      errorTitle={t('tasks.detail.errorTitle')}
+      skeleton="record"
+      query={taskQuery}
+    >
       {task => <TaskDetailView task={task} query={taskQuery} />}
     </QueryScreen>
   );

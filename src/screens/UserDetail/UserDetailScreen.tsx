@@ -61,7 +61,12 @@ export function UserDetailScreen({ route }: StackScreenProps<'UserDetail'>) {
   const { t } = useTranslation();
   const accountQuery = useGetAccountQuery({ userId: route.params.userId });
   return (
-    <QueryScreen title={t('admin.user.title')} errorTitle={t('admin.user.errorTitle')} query={accountQuery}>
+    <QueryScreen
+      title={t('admin.user.title')}
+      errorTitle={t('admin.user.errorTitle')}
+      skeleton="account"
+      query={accountQuery}
+    >
       {account => <UserDetail account={account} query={accountQuery} />}
     </QueryScreen>
   );

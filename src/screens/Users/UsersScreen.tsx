@@ -64,7 +64,9 @@ export function UsersScreen({ navigation }: StackScreenProps<'Users'>) {
         onChange={setStatus}
       />
       <ScrollBody query={accounts && accountsQuery}>
-        {!accounts && <QueryFallback query={accountsQuery} errorTitle={t('admin.users.errorTitle')} />}
+        {!accounts && (
+          <QueryFallback query={accountsQuery} errorTitle={t('admin.users.errorTitle')} skeleton="rows" />
+        )}
         {accounts && matchingAccounts.length === 0 && (
           <StateMessage
             icon="search-outline"

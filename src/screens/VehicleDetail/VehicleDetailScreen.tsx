@@ -15,10 +15,9 @@ import { VehicleNotices } from './VehicleNotices';
 import { VehicleProblemNotice } from './VehicleProblemNotice';
 import { useStageMoves } from './useStageMoves';
 import { MissingRecordsCard } from '../../components/compliance/MissingRecordsCard';
+import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PickupList } from '../../components/pickups/PickupList';
 import { ReceiptCard } from '../../components/pickups/ReceiptCard';
 import { Button } from '../../components/ui/Button';
@@ -29,6 +28,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleDetail } from '../../services/generated/api';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
+import { formatMakeAndModel } from '../../utils/formatting';
 import { STAGES } from '../../utils/stages';
 
 function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: QueryStatus }) {
@@ -80,18 +80,20 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
   );
 
   return (
-    <Screen
-      title={t('vehicles.detail.title')}
-      headerActions={
-        <>
-          <ContactButtons vehicle={vehicle} />
-          <VehicleMenu vehicle={vehicle} />
-        </>
-      }
-      headerContent={<VehicleHeader vehicle={vehicle} />}
-      footer={footer}
-    >
-      <ScrollBody query={query}>
+    <>
+      <DetailScreen
+        title={t('vehicles.detail.title')}
+        collapsedTitle={formatMakeAndModel(vehicle.subject)}
+        query={query}
+        headerActions={
+          <>
+            <ContactButtons vehicle={vehicle} />
+            <VehicleMenu vehicle={vehicle} />
+          </>
+        }
+        headerContent={<VehicleHeader vehicle={vehicle} />}
+        footer={footer}
+      >
         <VehicleNotices vehicle={vehicle} />
         <VehicleProblemNotice vehicle={vehicle} />
         {awaitsPickup && pickups.length > 0 && <PickupList vehicleId={vehicleId} pickups={pickups} />}
@@ -126,11 +128,11 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
             <CustomerCard vehicle={vehicle} />
           </>
         )}
-      </ScrollBody>
+      </DetailScreen>
       {holdIdToRelease ? (
         <ReleaseSheet vehicle={vehicle} holdId={holdIdToRelease} onClose={() => setHoldIdToRelease(null)} />
       ) : null}
-    </Screen>
+    </>
   );
 }
 
@@ -141,6 +143,7 @@ export function VehicleDetailScreen({ route }: StackScreenProps<'VehicleDetail'>
     <QueryScreen
       title={t('vehicles.detail.title')}
       errorTitle={t('vehicles.detail.errorTitle')}
+      skeleton="vehicle"
       query={vehicleQuery}
     >
       {vehicle => <VehicleDetailView vehicle={vehicle} query={vehicleQuery} />}

@@ -20,7 +20,12 @@ export function VehicleHistoryScreen({ route }: StackScreenProps<'VehicleHistory
   const vehicleQuery = useGetVehicleQuery({ vehicleId: route.params.vehicleId });
   const title = t('vehicles.history.title');
   return (
-    <QueryScreen title={title} errorTitle={t('vehicles.detail.errorTitle')} query={vehicleQuery}>
+    <QueryScreen
+      title={title}
+      errorTitle={t('vehicles.detail.errorTitle')}
+      skeleton="record"
+      query={vehicleQuery}
+    >
       {vehicle => (
         <Screen title={title}>
           <ScrollBody query={vehicleQuery}>

@@ -107,6 +107,7 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
         renderItem={vehicle => <VehicleCard vehicle={vehicle} showsBalance={filter === 'unpaid'} />}
         emptyState={isFiltered ? noMatchState : emptyState}
         errorTitle={t('vehicles.list.errorTitle')}
+        skeleton="vehicleCards"
       />
       {isFilterSheetOpen && <FilterSheet {...filterProps} onClose={() => setIsFilterSheetOpen(false)} />}
     </Screen>
