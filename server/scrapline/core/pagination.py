@@ -10,6 +10,7 @@ from pydantic import Field, TypeAdapter
 from sqlalchemy import Row, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from scrapline.core.errors import ErrorCode, InvalidInputError
 from scrapline.core.schemas import ApiModel, RequestModel, Timestamp
@@ -45,15 +46,16 @@ async def fetch_page(
     session: AsyncSession,
     statement: Select[*Columns],
     *,
-    sort_column: InstrumentedAttribute[datetime | None],
+    sort_column: InstrumentedAttribute[datetime | None] | KeyedColumnElement[datetime],
+    id_column: KeyedColumnElement[UUID] | None = None,
     page_query: PageQuery,
     descending: bool = True,
 ) -> tuple[Sequence[Row[*Columns]], str | None]:
     """Return the rows after `page_query.cursor`, and the cursor of the next page if there is one.
 
-    `statement` must select `sort_column` and the `id` of the same table.
+    `statement` must select `sort_column` and `id_column`, which defaults to the `id` of the same model.
     """
-    key_columns = (sort_column, sort_column.class_.id)
+    key_columns = (sort_column, sort_column.class_.id if id_column is None else id_column)
     if page_query.cursor:
         row_key, cursor_key = tuple_(*key_columns), decode_cursor(page_query.cursor)
         statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
@@ -64,4 +66,4 @@ async def fetch_page(
     if len(rows) <= page_query.limit:
         return rows, None
     last_row = rows[-2]
-    return rows[:-1], encode_cursor(getattr(last_row, sort_column.key), last_row.id)
+    return rows[:-1], encode_cursor(getattr(last_row, str(sort_column.key)), last_row.id)

@@ -2,12 +2,14 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
+from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.core.pagination import PageQuery
 from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
 from scrapline.home import sections, service
 from scrapline.home.schemas import AssignedPickupPage, DueFollowUpPage, Home, UnreadMentionPage
 from scrapline.home.section import SectionContext
+from scrapline.tasks.schemas import TaskPage
 from scrapline.vehicles.schemas import VehiclePage
 
 router = APIRouter(prefix="/home", tags=["home"])
@@ -49,6 +51,14 @@ async def list_queued_vehicles(
 ) -> VehiclePage:
     section = sections.build_vehicle_section(context)
     return VehiclePage.from_entity(await section.fetch_page(session, query))
+
+
+@router.get("/team-tasks")
+async def list_team_tasks(
+    query: PageParameters, session: DatabaseSession, context: CurrentSectionContext
+) -> TaskPage:
+    require_role(context.user, MANAGEMENT_ROLES)
+    return TaskPage.from_entity(await sections.build_team_task_section(context).fetch_page(session, query))
 
 
 @router.get("/mentions")

@@ -14,7 +14,7 @@ from scrapline.models import (
     Vehicle,
 )
 from scrapline.pickups.access import can_open_pickup
-from scrapline.pickups.board import UNBOOKED_VEHICLE_FILTER, build_stop_filter
+from scrapline.pickups.board import UNBOOKED_VEHICLE_FILTER, build_board_filter
 from scrapline.vehicles.counts import select_count, select_unpaid_total
 from scrapline.vehicles.overdue import build_overdue_filter
 
@@ -26,7 +26,7 @@ async def get_pickup_progress(session: AsyncSession, context: SectionContext) ->
             select_count(UNBOOKED_VEHICLE_FILTER).label("unbooked"),
         )
         .select_from(Pickup)
-        .where(build_stop_filter(context.today, context.timezone))
+        .where(build_board_filter(context.today, context.today, context.timezone))
     )
     return PickupProgress.model_validate(result.one())
 

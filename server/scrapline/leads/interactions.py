@@ -80,10 +80,20 @@ async def get_newest_outcome_interaction(session: AsyncSession, lead_id: UUID) -
     return interactions.first()
 
 
+async def get_last_contact_time(session: AsyncSession, lead_id: UUID) -> datetime | None:
+    return await session.scalar(
+        select(func.max(Interaction.occurred_at)).where(
+            build_lead_interaction_filter(lead_id), Interaction.outcome != Outcome.NO_ANSWER
+        )
+    )
+
+
 async def apply_new_outcome(session: AsyncSession, lead: Lead, interaction: Interaction) -> None:
     """Set the status, last outcome and follow-up of `lead`. A newer outcome or reopening keeps its effect."""
     occurred_at = interaction.occurred_at
     mark_contacted(lead, interaction.outcome)
+    if interaction.outcome != Outcome.NO_ANSWER:
+        lead.last_contact_at = max(lead.last_contact_at or occurred_at, occurred_at)
     if lead.last_outcome_at and lead.last_outcome_at > occurred_at:
         return
     set_last_outcome(lead, interaction)
@@ -95,6 +105,7 @@ async def apply_new_outcome(session: AsyncSession, lead: Lead, interaction: Inte
 async def reschedule_follow_up(session: AsyncSession, lead: Lead, changed_interaction: Interaction) -> None:
     """Recalculate the follow-up after an edit or deletion, unless a newer outcome or reopening set it."""
     newest_interaction = await get_newest_outcome_interaction(session, lead.id)
+    lead.last_contact_at = await get_last_contact_time(session, lead.id)
     set_last_outcome(lead, newest_interaction)
     opened_at = await get_opened_at(session, lead)
     if not lead.is_open or changed_interaction.occurred_at < opened_at:

@@ -33,8 +33,8 @@ async def apply_lead_filters(
         statement = statement.where(Lead.owner_id == filters.owner_id)
     if filters.no_contact_days:
         cutoff_time = now - timedelta(days=filters.no_contact_days)
-        has_no_later_outcome = or_(Lead.last_outcome_at.is_(None), Lead.last_outcome_at <= cutoff_time)
-        statement = statement.where(Lead.created_at <= cutoff_time, has_no_later_outcome)
+        has_no_later_contact = or_(Lead.last_contact_at.is_(None), Lead.last_contact_at <= cutoff_time)
+        statement = statement.where(Lead.created_at <= cutoff_time, has_no_later_contact)
     return statement
 
 

@@ -61,6 +61,7 @@ LEAD_ITEMS = select(
     Lead.phone,
     Lead.last_outcome,
     Lead.last_outcome_at,
+    Lead.last_contact_at,
     Lead.quoted_price_paise,
     Lead.owner_id,
     # Unlike a join, the subquery runs only for the rows of the page and leaves the list's plan unchanged.

@@ -92,7 +92,7 @@ class LeadFilters(RequestModel):
         default=None,
         ge=1,
         le=3650,
-        description="The minimum age of the last outcome, or of a lead without one.",
+        description="The minimum age of the last contact, or of a lead without one.",
     )
 
 
@@ -143,6 +143,7 @@ class LeadListItem(LeadSummary):
     quoted_price_paise: int | None = Field(description="Also null when the user may not see it.")
     last_outcome: Outcome | None = None
     last_outcome_at: datetime | None = None
+    last_contact_at: datetime | None = Field(default=None, description="No answer is not a contact.")
 
 
 class LeadPage(Page[LeadListItem]):

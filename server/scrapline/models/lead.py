@@ -168,6 +168,8 @@ class Lead(Entity):
     # These repeat the newest interaction that has an outcome, so that the list reads one table.
     last_outcome: Mapped[Outcome | None]
     last_outcome_at: Mapped[datetime | None]
+    # The time of the newest outcome other than No answer.
+    last_contact_at: Mapped[datetime | None]
     next_follow_up_at: Mapped[datetime | None]
     # The last value of `next_follow_up_at` for which the owner got a task and a notification.
     notified_follow_up_at: Mapped[datetime | None]

@@ -90,7 +90,8 @@ class Task(Entity):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
     done_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
-    # The assignee is not accountable for a `due_at` that had passed when they received the task.
+    # When the assignee last received the task, by a reassignment or a reopening. They are not accountable
+    # for a `due_at` that had passed by then.
     reassigned_at: Mapped[datetime | None]
     # `revision` counts the reopenings. A pickup task copies the revision of its pickup.
     revision: Mapped[int] = mapped_column(default=0, server_default="0")

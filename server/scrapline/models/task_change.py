@@ -20,7 +20,7 @@ class TaskChange(Entity):
     """An entry in a task's timeline."""
 
     __tablename__ = "task_changes"
-    __table_args__ = (Index(None, "missed_due_at", postgresql_where="missed_due_at IS NOT NULL"),)
+    __table_args__ = (Index(None, "passed_due_at", postgresql_where="passed_due_at IS NOT NULL"),)
 
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id"), index=True)
@@ -32,8 +32,10 @@ class TaskChange(Entity):
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     due_at: Mapped[datetime]
     previous_assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # The due time that the previous assignee had already missed, which stays in their on-time share.
-    missed_due_at: Mapped[datetime | None]
+    # A due time that had passed before the change, and the completion that a reopening withdrew. Both stay
+    # in the on-time share of the previous assignee.
+    passed_due_at: Mapped[datetime | None]
+    previous_done_at: Mapped[datetime | None]
 
     user: Mapped[User | None] = relationship(lazy="raise", foreign_keys=user_id)
     assignee: Mapped[User] = relationship(lazy="raise", foreign_keys=assignee_id)

@@ -116,7 +116,7 @@ async def get_offline_reference(session: AsyncSession, user: User, now: datetime
         vehicle_models=await list_vehicle_models(session, user),
         users=await list_users(session),
         lead_page=await list_leads(session, LeadListQuery(), user, now),
-        task_page=await list_tasks(session, TaskListQuery(), user),
+        task_page=await list_tasks(session, TaskListQuery(), user, now),
         vehicle_page=await list_vehicles(session, VehicleListQuery(), user, now),
         vehicle_counts=await count_vehicles(session, "", user, now),
     )

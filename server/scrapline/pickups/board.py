@@ -1,6 +1,5 @@
 """One day's pickups by agent, and the vehicles that still need one."""
 
-from collections import Counter
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
@@ -37,13 +36,16 @@ UNBOOKED_VEHICLE_FILTER = and_(
 )
 
 
-def build_stop_filter(first_day: date, timezone: ZoneInfo, day_count: int = 1) -> ColumnElement[bool]:
-    """Return a filter for the uncancelled pickups of `day_count` days."""
-    return and_(
-        Pickup.scheduled_at >= get_day_start(first_day, timezone),
-        Pickup.scheduled_at < get_day_start(first_day + timedelta(days=day_count), timezone),
+def build_board_filter(day: date, today: date, timezone: ZoneInfo) -> ColumnElement[bool]:
+    """Return a filter for the uncancelled pickups of `day`. Today also has the open ones of earlier days."""
+    day_start = get_day_start(day, timezone)
+    is_scheduled = and_(
+        Pickup.scheduled_at >= day_start,
+        Pickup.scheduled_at < get_day_start(day + timedelta(days=1), timezone),
         Pickup.status != PickupStatus.CANCELLED,
     )
+    is_late = and_(OPEN_PICKUP_FILTER, Pickup.scheduled_at < day_start)
+    return or_(is_scheduled, is_late) if day == today else is_scheduled
 
 
 async def list_board_days(
@@ -51,25 +53,25 @@ async def list_board_days(
 ) -> list[BoardDay]:
     """Return the days around `day`. They are paged from `today`, so that selecting one does not move them."""
     first_day = day - timedelta(days=(day - today).days % DISPLAYED_DAY_COUNT)
-    slot_starts = await session.scalars(
-        select(Pickup.scheduled_at).where(build_stop_filter(first_day, timezone, DISPLAYED_DAY_COUNT))
-    )
-    stop_counts = Counter(slot_start.astimezone(timezone).date() for slot_start in slot_starts)
     days = [first_day + timedelta(days=offset) for offset in range(DISPLAYED_DAY_COUNT)]
-    return [BoardDay(date=board_day, stop_count=stop_counts[board_day]) for board_day in days]
+    day_filters = [build_board_filter(board_day, today, timezone) for board_day in days]
+    result = await session.execute(
+        select(*(func.count().filter(day_filter) for day_filter in day_filters)).where(or_(*day_filters))
+    )
+    return [
+        BoardDay(date=board_day, stop_count=stop_count)
+        for board_day, stop_count in zip(days, result.one(), strict=True)
+    ]
 
 
 async def list_board_stops(
     session: AsyncSession, day: date, today: date, timezone: ZoneInfo
 ) -> list[BoardStop]:
     day_start = get_day_start(day, timezone)
-    stop_filter = build_stop_filter(day, timezone)
-    if day == today:
-        stop_filter |= and_(OPEN_PICKUP_FILTER, Pickup.scheduled_at < day_start)
     rows = await session.execute(
         select(Pickup, Vehicle)
         .join_from(Pickup, Vehicle)
-        .where(stop_filter)
+        .where(build_board_filter(day, today, timezone))
         .options(joinedload(Pickup.locality), joinedload(Vehicle.lead))
         .order_by(Pickup.scheduled_at, Pickup.created_at, Pickup.id)
     )

@@ -2,6 +2,7 @@
 
 Every dataset has `occurred_at` and `user_id`, and `source`, `category` and `stage` where those apply.
 Related tables are outer-joined on a unique key, so PostgreSQL omits each join that a query does not read.
+A dataset whose rows `records.py` lists also has `id`, and one of `lead_id`, `vehicle_id` and `task_id`.
 """
 
 from sqlalchemy import Double, func, or_, select, union_all
@@ -20,18 +21,27 @@ from scrapline.models import (
     StageRecordKind,
     Task,
     TaskChange,
+    TaskStatus,
     Vehicle,
     build_enum_filter,
 )
 
 SECONDS_PER_DAY = 86_400
+VEHICLE_KEYS = (Vehicle.id, Vehicle.id.label("vehicle_id"))
 
 ADDED_LEADS = select(
-    Lead.created_at.label("occurred_at"), Lead.owner_id.label("user_id"), Lead.source, Lead.category
+    Lead.id,
+    Lead.id.label("lead_id"),
+    Lead.created_at.label("occurred_at"),
+    Lead.owner_id.label("user_id"),
+    Lead.source,
+    Lead.category,
 ).subquery()
 
 RESOLVED_LEADS = (
     select(
+        Lead.id,
+        Lead.id.label("lead_id"),
         Lead.resolved_at.label("occurred_at"),
         func.coalesce(Lead.resolving_owner_id, Lead.owner_id).label("user_id"),
         Lead.source,
@@ -47,13 +57,22 @@ RESOLVED_LEADS = (
 
 # Converting a lead creates its vehicle, so the vehicle records who converted and when.
 CONVERSIONS = (
-    select(Vehicle.created_at.label("occurred_at"), Vehicle.creator_id.label("user_id"))
+    select(*VEHICLE_KEYS, Vehicle.created_at.label("occurred_at"), Vehicle.creator_id.label("user_id"))
     .where(UNCANCELLED_VEHICLE_FILTER)
     .subquery()
 )
 
 INTERACTIONS = (
-    select(Interaction.occurred_at, Interaction.user_id, Lead.source, Lead.category)
+    select(
+        Interaction.id,
+        Interaction.lead_id,
+        Interaction.occurred_at,
+        Interaction.user_id,
+        Interaction.type,
+        Interaction.outcome,
+        Lead.source,
+        Lead.category,
+    )
     .outerjoin_from(Interaction, Lead)
     .where(Interaction.user_id.is_not(None))
     .subquery()
@@ -74,25 +93,50 @@ FINISHED_PICKUPS = (
 )
 
 ADVANCES = (
-    select(StageRecord.occurred_at, StageRecord.user_id, Lead.source, Lead.category, StageRecord.stage)
+    select(
+        StageRecord.id,
+        StageRecord.vehicle_id,
+        StageRecord.occurred_at,
+        StageRecord.user_id,
+        Lead.source,
+        Lead.category,
+        StageRecord.stage,
+    )
     .outerjoin_from(StageRecord, Vehicle)
     .outerjoin(Vehicle.lead)
     .where(build_enum_filter(StageRecord.kind, [StageRecordKind.ADVANCE]))
     .subquery()
 )
 
-# A due time counts for the user who had the task at that time, also after a later reassignment.
+# A passed due time keeps its assignee and its result after a reassignment, a new due time or a reopening.
 DUE_TASKS = union_all(
     select(
-        Task.due_at.label("occurred_at"), Task.assignee_id.label("user_id"), Task.status, Task.done_at
-    ).where(or_(Task.reassigned_at.is_(None), Task.reassigned_at <= Task.due_at)),
-    select(TaskChange.missed_due_at, TaskChange.previous_assignee_id, Task.status, Task.done_at)
+        Task.id,
+        Task.id.label("task_id"),
+        Task.due_at.label("occurred_at"),
+        Task.assignee_id.label("user_id"),
+        Task.done_at,
+    ).where(
+        Task.status != TaskStatus.CANCELLED,
+        or_(Task.reassigned_at.is_(None), Task.reassigned_at <= Task.due_at),
+    ),
+    select(
+        TaskChange.id,
+        TaskChange.task_id,
+        TaskChange.passed_due_at,
+        TaskChange.previous_assignee_id,
+        func.coalesce(TaskChange.previous_done_at, Task.done_at),
+    )
     .join_from(TaskChange, Task)
-    .where(TaskChange.missed_due_at.is_not(None)),
+    .where(
+        TaskChange.passed_due_at.is_not(None),
+        or_(TaskChange.previous_done_at.is_not(None), Task.status != TaskStatus.CANCELLED),
+    ),
 ).subquery()
 
 YARD_RECEIPTS = (
     select(
+        *VEHICLE_KEYS,
         Vehicle.yard_received_at.label("occurred_at"),
         Vehicle.yard_receiver_id.label("user_id"),
         Lead.source,
@@ -127,6 +171,7 @@ SECONDS_TO_CERTIFICATE = func.date_part("epoch", Vehicle.certified_at - Vehicle.
 
 CERTIFICATIONS = (
     select(
+        *VEHICLE_KEYS,
         Vehicle.certified_at.label("occurred_at"),
         Vehicle.certifier_id.label("user_id"),
         Lead.source,
@@ -139,7 +184,11 @@ CERTIFICATIONS = (
 
 CLOSURES = (
     select(
-        Vehicle.closed_at.label("occurred_at"), Vehicle.closer_id.label("user_id"), Lead.source, Lead.category
+        *VEHICLE_KEYS,
+        Vehicle.closed_at.label("occurred_at"),
+        Vehicle.closer_id.label("user_id"),
+        Lead.source,
+        Lead.category,
     )
     .outerjoin_from(Vehicle, Lead)
     .subquery()
@@ -147,6 +196,8 @@ CLOSURES = (
 
 PAYMENTS = (
     select(
+        Payment.id,
+        Payment.vehicle_id,
         Payment.paid_at.label("occurred_at"),
         Payment.recorder_id.label("user_id"),
         Lead.source,

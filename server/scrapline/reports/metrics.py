@@ -6,17 +6,10 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, and_, func, or_
+from sqlalchemy import ColumnElement, Subquery, func, or_
 
 from scrapline.core.schemas import GRAMS_PER_KG
-from scrapline.models import (
-    UNFINISHED_TASK_STATUSES,
-    Grouping,
-    LeadStatus,
-    Material,
-    PickupStatus,
-    TaskStatus,
-)
+from scrapline.models import Grouping, LeadStatus, Material, PickupStatus
 from scrapline.reports import datasets
 
 
@@ -71,10 +64,12 @@ PRICED_WEIGHT_KG = func.sum(datasets.YARD_RECEIPTS.c.weight_kg).filter(
 )
 
 
-def build_due_task_count(now: datetime) -> ColumnElement[int]:
-    tasks = datasets.DUE_TASKS.c
-    is_overdue = and_(tasks.status.in_(UNFINISHED_TASK_STATUSES), tasks.occurred_at < now)
-    return func.count().filter(or_(tasks.status == TaskStatus.DONE, is_overdue))
+ON_TIME_TASK_FILTER = datasets.DUE_TASKS.c.done_at <= datasets.DUE_TASKS.c.occurred_at
+
+
+def build_due_task_filter(now: datetime) -> ColumnElement[bool]:
+    """Return a filter for the tasks that are done or overdue."""
+    return or_(datasets.DUE_TASKS.c.done_at.is_not(None), datasets.DUE_TASKS.c.occurred_at < now)
 
 
 METRIC_DEFINITIONS = {
@@ -135,8 +130,8 @@ METRIC_DEFINITIONS = {
     ),
     Metric.ON_TIME_SHARE: MetricDefinition(
         datasets.DUE_TASKS,
-        numerator=func.count().filter(datasets.DUE_TASKS.c.done_at <= datasets.DUE_TASKS.c.occurred_at),
-        build_denominator=build_due_task_count,
+        numerator=func.count().filter(ON_TIME_TASK_FILTER),
+        build_denominator=lambda now: func.count().filter(build_due_task_filter(now)),
         unit=MetricUnit.RATIO,
     ),
 }

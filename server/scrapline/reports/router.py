@@ -8,8 +8,9 @@ from scrapline.auth.dependencies import CurrentUser
 from scrapline.core.pagination import PageQuery
 from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
-from scrapline.reports import dashboard, options, saved_reports, service, staff
+from scrapline.reports import dashboard, options, records, saved_reports, service, staff
 from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
+from scrapline.reports.record_schemas import FigureRecordPage, FigureRecordQuery
 from scrapline.reports.rendering import render_report_file
 from scrapline.reports.schemas import (
     NamedReport,
@@ -49,6 +50,16 @@ async def list_staff_performance(
     now: CurrentTime,
 ) -> list[StaffPerformance]:
     return await staff.list_staff_performance(session, query, timezone=settings.business_timezone, now=now)
+
+
+@router.get("/reports/records")
+async def list_figure_records(
+    query: Annotated[FigureRecordQuery, Query()],
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: CurrentTime,
+) -> FigureRecordPage:
+    return await records.list_figure_records(session, query, timezone=settings.business_timezone, now=now)
 
 
 @router.get("/reports/options")

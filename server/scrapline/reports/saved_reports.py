@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.core.errors import NotFoundError
 from scrapline.core.pagination import PageQuery, fetch_page
 from scrapline.idempotency import claim_write_id
-from scrapline.models import Department, SavedReport, User
+from scrapline.models import SavedReport, User
 from scrapline.reports.options import validate_definition
 from scrapline.reports.schemas import NamedReport, SavedReportCreate, SavedReportPage
 from scrapline.reports.service import get_filter_name
@@ -36,7 +36,6 @@ async def get_saved_report(
 async def apply_report_fields(session: AsyncSession, report: SavedReport, fields: NamedReport) -> None:
     validate_definition(fields)
     await get_filter_name(session, User, fields.filters.owner_id)
-    await get_filter_name(session, Department, fields.filters.department_id)
     report.name = fields.name
     report.metrics = [metric.value for metric in fields.metrics]
     report.start_date = fields.start_date

@@ -88,7 +88,9 @@ class ReportResult(ApiModel):
     columns: list[ReportColumn]
     is_empty: bool = Field(description="No row matched the range and the filters.")
     owner_name: str | None = Field(description="Name of `filters.ownerId`.")
-    department_name: str | None = Field(description="Name of `filters.departmentId`.")
+    department_name: str | None = Field(
+        description="Name of `filters.departmentId`. Null for a deleted department, whose filter is ignored."
+    )
 
 
 class ReportExport(ExportedFile):

@@ -73,7 +73,10 @@ async def run_report(
 ) -> ReportResult:
     validate_definition(definition)
     owner_name = await get_filter_name(session, User, definition.filters.owner_id)
-    department_name = await get_filter_name(session, Department, definition.filters.department_id)
+    # A saved report outlives its department, and then runs without that filter.
+    department_id = definition.filters.department_id
+    department = await session.get(Department, department_id) if department_id else None
+    filters = definition.filters.model_copy(update={"department_id": department and department.id})
 
     is_time_series = definition.group_by in TIME_GROUPINGS
     periods: list[DateRange] = (
@@ -84,7 +87,7 @@ async def run_report(
         [METRIC_DEFINITIONS[metric] for metric in definition.metrics],
         periods=periods,
         dimension=None if is_time_series else definition.group_by,
-        filters=definition.filters,
+        filters=filters,
         timezone=timezone,
         now=now,
     )
@@ -108,5 +111,5 @@ async def run_report(
         ],
         is_empty=not any(series.aggregates for series in series_list),
         owner_name=owner_name,
-        department_name=department_name,
+        department_name=department.name if department else None,
     )

@@ -72,7 +72,7 @@ def build_task_summary(row: Row[*tuple[Any, ...]]) -> TaskSummary:
     )
 
 
-async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) -> TaskPage:
+async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User, now: datetime) -> TaskPage:
     statement = select_task_summaries(user).where(
         build_enum_filter(Task.status, [query.status]) if query.status else UNFINISHED_TASK_FILTER
     )
@@ -85,6 +85,8 @@ async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) ->
             require_role(user, MANAGEMENT_ROLES)
     if query.assignee_id:
         statement = statement.where(Task.assignee_id == query.assignee_id)
+    if query.overdue:
+        statement = statement.where(UNFINISHED_TASK_FILTER, Task.due_at < now)
     is_finished = query.status in (TaskStatus.DONE, TaskStatus.CANCELLED)
     rows, next_cursor = await fetch_page(
         session, statement, sort_column=Task.due_at, page_query=query, descending=is_finished

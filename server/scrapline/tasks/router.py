@@ -23,9 +23,9 @@ router = APIRouter(tags=["tasks"])
 
 @router.get("/tasks")
 async def list_tasks(
-    query: Annotated[TaskListQuery, Query()], session: DatabaseSession, user: CurrentUser
+    query: Annotated[TaskListQuery, Query()], session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> TaskPage:
-    return await queries.list_tasks(session, query, user)
+    return await queries.list_tasks(session, query, user, now)
 
 
 @router.post("/tasks", status_code=201)

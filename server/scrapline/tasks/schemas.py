@@ -67,6 +67,7 @@ class TaskListQuery(PageQuery):
     view: TaskView = TaskView.MINE
     status: TaskStatus | None = Field(default=None, description="Omit for open and in_progress.")
     assignee_id: UUID | None = None
+    overdue: bool = False
 
 
 class TaskSubject(ApiModel):

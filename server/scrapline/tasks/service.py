@@ -15,7 +15,7 @@ from scrapline.tasks.automatic_tasks import add_task
 from scrapline.tasks.events import notify_assignee, publish_task_changed
 from scrapline.tasks.related import link_related_item
 from scrapline.tasks.schemas import TaskChanges, TaskCreate, TaskReopening, TaskTransition
-from scrapline.tasks.timeline import change_assignee, record_task_change
+from scrapline.tasks.timeline import change_assignee, change_due_time, mark_reopened, record_task_change
 from scrapline.users.service import get_assignable_user
 
 
@@ -117,12 +117,12 @@ async def update_task(
     if changes.assignee_id is not MISSING and changes.assignee_id != previous_assignee_id:
         await notify_assignee(session, NotificationKind.TASK_UNASSIGNED, task, actor=user, now=now)
         change_assignee(session, task, changes.assignee_id, user=user, now=now)
-    task.set_values(changes.get_sent_values())
-    if task.due_at != previous_due_at:
-        require_future_due_time(task.due_at, now)
+    if changes.due_at is not MISSING and changes.due_at != previous_due_at:
+        require_future_due_time(changes.due_at, now)
         if not (await session.get_one(User, task.assignee_id)).active:
             raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"assignee id={task.assignee_id} is inactive")
-        record_task_change(session, TaskChangeKind.RESCHEDULED, task, user=user, now=now)
+        change_due_time(session, task, changes.due_at, user=user, now=now)
+    task.set_values(changes.get_sent_values())
 
     await publish_task_changed(session, task, previous_user_ids=[previous_assignee_id])
     if task.assignee_id != previous_assignee_id:
@@ -160,9 +160,7 @@ async def reopen_task(
     if task.is_unfinished:
         return
 
-    task.status, task.done_at, task.reopened_at = TaskStatus.OPEN, None, now
-    task.revision += 1
-    record_task_change(session, TaskChangeKind.REOPENED, task, user=user, now=now)
+    mark_reopened(session, task, user=user, now=now)
     assignee = await session.get_one(User, task.assignee_id)
     if not assignee.active:
         change_assignee(session, task, user.id, user=user, now=now)

@@ -52,7 +52,7 @@ def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
     return select_in_process_counts(now).add_columns(
         select(VehicleTotals.closed_count).label(Stage.CLOSED),
         select(VehicleTotals.cancelled_count).label("cancelled"),
-        select_count(HELD_VEHICLE_FILTER).label("held"),
+        select_count(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER).label("held"),
         select_count(UNPAID_FILTER).label("unpaid"),
         select_unpaid_total().label("unpaid_paise"),
     )
@@ -79,7 +79,7 @@ def select_search_counts(search: str, user: User, now: datetime) -> Select[*tupl
         .add_columns(
             (uncancelled_count - func.count()).label(Stage.CLOSED),
             select_count(~UNCANCELLED_VEHICLE_FILTER, search_filter).join(Vehicle.lead).label("cancelled"),
-            select_count(HELD_VEHICLE_FILTER, lead_matches).label("held"),
+            select_count(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, lead_matches).label("held"),
             select_count(UNPAID_FILTER, lead_matches).label("unpaid"),
             select_unpaid_total(lead_matches).label("unpaid_paise"),
         )

@@ -81,7 +81,7 @@ async def list_vehicles(
         require_role(user, PAYMENT_VIEWER_ROLES)
         statement = statement.where(UNPAID_FILTER)
     if query.held:
-        statement = statement.where(HELD_VEHICLE_FILTER)
+        statement = statement.where(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER)
     if query.cancelled:
         statement = statement.where(~UNCANCELLED_VEHICLE_FILTER)
 

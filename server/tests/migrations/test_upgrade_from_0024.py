@@ -29,3 +29,10 @@ def test_search_text_equals_that_of_a_new_lead(upgrade):
 )
 def test_column_agrees_with_the_records(upgrade, table_name, row_name, column_name, expected_value):
     assert upgrade.get_new_value(table_name, row_name, column_name) == expected_value
+
+
+@pytest.mark.parametrize("row_name", ["corrected", "moved_back"])
+def test_last_contact_is_the_time_of_an_answered_call(upgrade, row_name):
+    expected_time = upgrade.get_new_value("leads", row_name, "last_outcome_at")
+
+    assert upgrade.get_new_value("leads", row_name, "last_contact_at") == expected_time

@@ -4,6 +4,7 @@ import pytest
 
 from scrapline.models import LeadStatus, Stage, TaskStatus
 from tests.factories.leads import create_lead
+from tests.factories.orders import post_cancellation
 from tests.factories.reports import JULY, create_due_task, create_resolved_leads, create_stage_record
 from tests.factories.vehicles import create_vehicle
 from tests.responses import get_error, get_item_ids
@@ -83,6 +84,29 @@ async def test_vehicle_counts_equal_the_lengths_of_their_lists(session, manager_
     assert dashboard["inProcessVehicleCount"] == len(get_item_ids(in_process_response)) == 2
     assert dashboard["overdueVehicleCount"] == len(get_item_ids(overdue_response)) == 1
     assert [count["vehicleCount"] for count in dashboard["vehiclesByStage"]] == [1, 1, 0, 0, 0, 0, 0, 0]
+
+
+async def test_stage_counts_equal_the_lengths_of_their_lists(session, manager_client):
+    await create_vehicle(session, stage=Stage.COLLECTED)
+    await post_cancellation(manager_client, await create_vehicle(session))
+
+    for count in (await fetch_dashboard(manager_client))["vehiclesByStage"]:
+        response = await manager_client.get("/vehicles", params={"stage": count["stage"]})
+
+        assert count["vehicleCount"] == len(get_item_ids(response))
+
+
+async def test_overdue_task_count_equals_the_length_of_its_list(session, manager_client, agent, telecaller):
+    overdue_task = await create_due_task(session, agent, "2026-06-15 09:59")
+    await create_due_task(session, agent, "2026-06-15 10:00")
+    await create_due_task(session, agent, "2026-06-10 19:00", done_time="2026-06-12 10:00")
+    await create_due_task(session, telecaller, "2026-06-10 19:00")
+
+    count, _ = (await fetch_dashboard(manager_client))["overdueTasks"]
+    params = {"view": "team", "assigneeId": count["assignee"]["id"], "overdue": True}
+
+    assert count["overdueCount"] == 1
+    assert get_item_ids(await manager_client.get("/tasks", params=params)) == [str(overdue_task.id)]
 
 
 async def test_closed_per_week_plots_eight_weeks_from_monday_with_zero_for_an_empty_week(

@@ -3,7 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.reports import build_named_report, build_saved_report_create
+from tests.factories.accounts import deactivate_user
+from tests.factories.leads import create_lead
+from tests.factories.reports import build_named_report, build_saved_report_create, create_department_user
 from tests.responses import get_error, get_item_ids
 
 
@@ -78,7 +80,7 @@ async def test_the_report_of_another_user_is_not_found(manager_client, admin_cli
     [
         ({"name": "  "}, "validation_failed"),
         ({"groupBy": "stage"}, "unsupported_combination"),
-        ({"filters": {"departmentId": str(uuid4())}}, "unknown_filter_value"),
+        ({"filters": {"ownerId": str(uuid4())}}, "unknown_filter_value"),
     ],
 )
 async def test_an_invalid_report_is_not_saved(manager_client, overrides, expected_code):
@@ -86,3 +88,37 @@ async def test_an_invalid_report_is_not_saved(manager_client, overrides, expecte
 
     assert get_error(response) == (422, expected_code)
     assert get_item_ids(await manager_client.get("/saved-reports")) == []
+
+
+@pytest.fixture
+async def deleted_department_filters(session, admin_client):
+    member = await create_department_user(session, "Sales", name="Meena Iyer")
+    await create_lead(session, owner=member)
+    (await admin_client.delete(f"/departments/{member.department_id}")).raise_for_status()
+    return {"departmentId": str(member.department_id)}
+
+
+async def test_a_report_of_a_deleted_department_runs_without_that_filter(
+    post_report, deleted_department_filters
+):
+    result = (await post_report(filters=deleted_department_filters)).json()
+
+    assert (result["departmentName"], result["columns"][0]["total"]) == (None, 1)
+
+
+async def test_a_report_of_a_deleted_department_can_be_renamed(manager_client, deleted_department_filters):
+    path = f"/saved-reports/{await save_report(manager_client, filters=deleted_department_filters)}"
+
+    response = await manager_client.put(
+        path, json=build_named_report(name="Old sales", filters=deleted_department_filters)
+    )
+
+    assert response.json()["name"] == "Old sales"
+
+
+async def test_a_report_of_a_deactivated_owner_keeps_that_filter(admin_client, telecaller, post_report):
+    await deactivate_user(admin_client, telecaller)
+
+    result = (await post_report(filters={"ownerId": str(telecaller.id)})).json()
+
+    assert result["ownerName"] == telecaller.name
