@@ -390,6 +390,15 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listTeamTasks: build.query<ListTeamTasksApiResponse, ListTeamTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/home/team-tasks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listUnreadMentions: build.query<
       ListUnreadMentionsApiResponse,
       ListUnreadMentionsApiArg
@@ -930,6 +939,22 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listFigureRecords: build.query<
+      ListFigureRecordsApiResponse,
+      ListFigureRecordsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/records`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          figure: queryArg.figure,
+          userId: queryArg.userId,
+        },
+      }),
+    }),
     getReportOptions: build.query<
       GetReportOptionsApiResponse,
       GetReportOptionsApiArg
@@ -1016,6 +1041,7 @@ const injectedRtkApi = api.injectEndpoints({
           view: queryArg.view,
           status: queryArg.status,
           assigneeId: queryArg.assigneeId,
+          overdue: queryArg.overdue,
         },
       }),
     }),
@@ -1322,7 +1348,7 @@ export type ListMatchingLeadIdsApiArg = {
   status?: LeadStatus | "open" | null;
   source?: LeadSource | null;
   ownerId?: string | null;
-  /** The minimum age of the last outcome, or of a lead without one. */
+  /** The minimum age of the last contact, or of a lead without one. */
   noContactDays?: number | null;
 };
 export type AssignLeadsApiResponse =
@@ -1470,6 +1496,12 @@ export type ListQueuedVehiclesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type ListTeamTasksApiResponse =
+  /** status 200 Successful Response */ TaskPage;
+export type ListTeamTasksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListUnreadMentionsApiResponse =
   /** status 200 Successful Response */ UnreadMentionPage;
 export type ListUnreadMentionsApiArg = {
@@ -1495,7 +1527,7 @@ export type ListLeadsApiArg = {
   status?: LeadStatus | "open" | null;
   source?: LeadSource | null;
   ownerId?: string | null;
-  /** The minimum age of the last outcome, or of a lead without one. */
+  /** The minimum age of the last contact, or of a lead without one. */
   noContactDays?: number | null;
   sort?: LeadSort;
 };
@@ -1798,6 +1830,17 @@ export type ListStaffPerformanceApiArg = {
   endDate: string;
   departmentId?: string | null;
 };
+export type ListFigureRecordsApiResponse =
+  /** status 200 Successful Response */ FigureRecordPage;
+export type ListFigureRecordsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  startDate: string;
+  endDate: string;
+  figure: Figure;
+  /** The user for whom the records count. */
+  userId?: string | null;
+};
 export type GetReportOptionsApiResponse =
   /** status 200 Successful Response */ ReportOptions;
 export type GetReportOptionsApiArg = void;
@@ -1851,6 +1894,7 @@ export type ListTasksApiArg = {
   /** Omit for open and in_progress. */
   status?: TaskStatus | null;
   assigneeId?: string | null;
+  overdue?: boolean;
 };
 export type CreateTaskApiResponse =
   /** status 201 Successful Response */ TaskDetail | WriteReceipt;
@@ -2935,6 +2979,10 @@ export type VehiclePage = {
   items: VehicleSummary[];
   nextCursor: string | null;
 };
+export type TaskPage = {
+  items: TaskSummary[];
+  nextCursor: string | null;
+};
 export type UnreadMentionPage = {
   items: UnreadMention[];
   nextCursor: string | null;
@@ -3136,6 +3184,8 @@ export type LeadListItem = {
   quotedPricePaise: number | null;
   lastOutcome?: Outcome | null;
   lastOutcomeAt?: string | null;
+  /** No answer is not a contact. */
+  lastContactAt?: string | null;
 };
 export type LeadPage = {
   items: LeadListItem[];
@@ -3237,6 +3287,8 @@ export type LeadDetail = {
   quotedPricePaise: number | null;
   lastOutcome?: Outcome | null;
   lastOutcomeAt?: string | null;
+  /** No answer is not a contact. */
+  lastContactAt?: string | null;
   /** null once the customer is erased. */
   customerId: string | null;
   formattedPhone: string;
@@ -3798,10 +3850,6 @@ export type UserSummary = {
   department: DepartmentSummary | null;
   active: boolean;
 };
-export type TaskPage = {
-  items: TaskSummary[];
-  nextCursor: string | null;
-};
 export type StageCount = {
   stage: Stage;
   vehicleCount: number;
@@ -4057,6 +4105,47 @@ export type StaffPerformance = {
   interactionCount: number;
   conversionCount: number;
 };
+export type RecordTask = {
+  kind: TaskKind;
+  /** For an automatic task, the customer's name or the registration. */
+  title: string;
+  /** The time at which an erasure emptied `title`. */
+  erasedAt: string | null;
+  id: string;
+};
+export type FigureRecord = {
+  id: string;
+  occurredAt: string;
+  userName: string | null;
+  lead?: LeadSummary | null;
+  vehicleId?: string | null;
+  task?: RecordTask | null;
+  /** The record's part of a sum or an average. */
+  value?: number | null;
+  enteredStage?: Stage | null;
+  interactionType?: InteractionType | null;
+  outcome?: Outcome | null;
+  isOnTime?: boolean | null;
+};
+export type MetricUnit = "items" | "ratio" | "kilograms" | "days" | "paise";
+export type FigureRecordPage = {
+  items: FigureRecord[];
+  nextCursor: string | null;
+  unit: MetricUnit;
+  /** The figure over all pages. Null is an empty rate or average. */
+  total: number | null;
+};
+export type Figure =
+  | "leads_added"
+  | "conversion_rate"
+  | "conversions_made"
+  | "interactions"
+  | "stage_moves"
+  | "vehicles_closed"
+  | "weight_received"
+  | "amount_paid"
+  | "days_to_certificate"
+  | "on_time_share";
 export type Grouping =
   | "source"
   | "owner"
@@ -4105,7 +4194,6 @@ export type ReportGroup = {
   name?: string | null;
   period?: DateRange | null;
 };
-export type MetricUnit = "items" | "ratio" | "kilograms" | "days" | "paise";
 export type ReportColumn = {
   metric: Metric;
   unit: MetricUnit;
@@ -4120,7 +4208,7 @@ export type ReportResult = {
   isEmpty: boolean;
   /** Name of `filters.ownerId`. */
   ownerName: string | null;
-  /** Name of `filters.departmentId`. */
+  /** Name of `filters.departmentId`. Null for a deleted department, whose filter is ignored. */
   departmentName: string | null;
 };
 export type ReportFilters = {
@@ -4228,6 +4316,8 @@ export type LeadResult = {
   quotedPricePaise: number | null;
   lastOutcome?: Outcome | null;
   lastOutcomeAt?: string | null;
+  /** No answer is not a contact. */
+  lastContactAt?: string | null;
   matchedNumber: MatchedNumber | null;
 };
 export type SearchResults = {
