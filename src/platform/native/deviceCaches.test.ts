@@ -1,4 +1,5 @@
 import { readDir, unlink } from '@dr.pogodin/react-native-fs';
+import { NativeModules } from 'react-native';
 
 import { deviceCaches } from './deviceCaches';
 
@@ -11,20 +12,27 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 const NAMES_BY_DIRECTORY = {
   '/tmp': ['owner-id.jpg'],
-  '/caches': ['image_cache', 'http-cache', 'register.xlsx', 'com.crashlytics.data'],
+  '/caches': ['image_cache', 'http-cache', 'exports', 'spreadsheet', 'com.crashlytics.data'],
 };
 
 beforeEach(() => {
+  NativeModules.ImageCache = { clearMemoryCache: jest.fn() };
   unlink.mockClear();
   readDir.mockImplementation(async directory =>
     NAMES_BY_DIRECTORY[directory].map(name => ({ name, path: `${directory}/${name}` })),
   );
 });
 
-test('deletes only the image and HTTP caches for an erasure', async () => {
+test.each(['clearResponseCaches', 'clearAllCaches'])('%s clears the decoded images', async methodName => {
+  await deviceCaches[methodName]();
+
+  expect(NativeModules.ImageCache.clearMemoryCache).toHaveBeenCalledTimes(1);
+});
+
+test('deletes only the images, responses and exported files for an erasure', async () => {
   await deviceCaches.clearResponseCaches();
 
-  expect(unlink.mock.calls.flat()).toEqual(['/caches/image_cache', '/caches/http-cache']);
+  expect(unlink.mock.calls.flat()).toEqual(['/caches/image_cache', '/caches/http-cache', '/caches/exports']);
 });
 
 test('deletes everything but the system’s directories for a sign-out', async () => {
@@ -34,6 +42,7 @@ test('deletes everything but the system’s directories for a sign-out', async (
     '/tmp/owner-id.jpg',
     '/caches/image_cache',
     '/caches/http-cache',
-    '/caches/register.xlsx',
+    '/caches/exports',
+    '/caches/spreadsheet',
   ]);
 });

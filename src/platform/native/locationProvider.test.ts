@@ -4,16 +4,20 @@ import { Platform } from 'react-native';
 import { createLocationProvider } from './locationProvider';
 
 jest.mock('@react-native-community/geolocation', () => ({
+  clearWatch: jest.fn(),
   getCurrentPosition: jest.fn(),
+  watchPosition: jest.fn(),
   setRNConfiguration: jest.fn(),
 }));
 
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 
-function mockNextPosition(accuracy, ageMs = 0) {
-  Geolocation.getCurrentPosition.mockImplementationOnce(onSuccess =>
-    onSuccess({ coords: { latitude: 28.63, longitude: 77.12, accuracy }, timestamp: Date.now() - ageMs }),
-  );
+function buildPosition(accuracy, ageMs = 0) {
+  return { coords: { latitude: 28.63, longitude: 77.12, accuracy }, timestamp: Date.now() - ageMs };
+}
+
+function mockNextPosition(accuracy) {
+  Geolocation.getCurrentPosition.mockImplementationOnce(onSuccess => onSuccess(buildPosition(accuracy)));
 }
 
 function mockNextError(errorName) {
@@ -22,7 +26,10 @@ function mockNextError(errorName) {
   );
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'android');
+});
 
 test('configures the library to show no permission prompt', () => {
   createLocationProvider();
@@ -58,35 +65,58 @@ test('sets a timeout and a maximum fix age on both requests', async () => {
 });
 
 test.each([
-  ['PERMISSION_DENIED', 'ios', 'permissionDenied'],
-  ['POSITION_UNAVAILABLE', 'android', 'servicesDisabled'],
-  ['POSITION_UNAVAILABLE', 'ios', 'timeout'],
-  ['TIMEOUT', 'android', 'timeout'],
-])('maps %s on %s to %s', async (errorName, os, failure) => {
-  jest.replaceProperty(Platform, 'OS', os);
+  ['PERMISSION_DENIED', 'permissionDenied'],
+  ['POSITION_UNAVAILABLE', 'servicesDisabled'],
+  ['TIMEOUT', 'timeout'],
+])('maps %s to %s', async (errorName, failure) => {
   mockNextError(errorName);
   mockNextError(errorName);
 
   expect(await createLocationProvider().getCurrentLocation()).toEqual({ failure });
 });
 
-test('asks again after iOS returns an old fix', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  mockNextPosition(5, 600_000);
-  mockNextPosition(8);
+describe('on iOS', () => {
+  const WATCH_ID = 1000;
 
-  const result = createLocationProvider().getCurrentLocation();
-  await jest.advanceTimersByTimeAsync(1000);
+  function startWatch() {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    Geolocation.watchPosition.mockReturnValue(WATCH_ID);
+    const result = createLocationProvider().getCurrentLocation();
+    const [emitPosition, onError] = Geolocation.watchPosition.mock.lastCall;
+    const emitError = errorName => onError({ ...ERROR_CODES, code: ERROR_CODES[errorName] });
+    return { result, emitPosition, emitError };
+  }
 
-  expect(await result).toMatchObject({ fix: { accuracyMeters: 8 } });
-});
+  test('waits past an old fix and a missing signal', async () => {
+    const { result, emitPosition, emitError } = startWatch();
 
-test('times out when iOS returns only old fixes', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  Geolocation.getCurrentPosition.mockImplementation(onSuccess => onSuccess({ coords: {}, timestamp: 0 }));
+    emitPosition(buildPosition(5, 600_000));
+    emitError('POSITION_UNAVAILABLE');
+    emitPosition(buildPosition(8));
 
-  const result = createLocationProvider().getCurrentLocation();
-  await jest.advanceTimersByTimeAsync(25_000);
+    expect(await result).toMatchObject({ fix: { accuracyMeters: 8 } });
+  });
 
-  expect(await result).toEqual({ failure: 'timeout' });
+  test('stops the receiver after a fix', () => {
+    startWatch().emitPosition(buildPosition(8));
+
+    expect(Geolocation.clearWatch).toHaveBeenCalledWith(WATCH_ID);
+  });
+
+  test('reports a denied permission', async () => {
+    const { result, emitError } = startWatch();
+
+    emitError('PERMISSION_DENIED');
+
+    expect(await result).toEqual({ failure: 'permissionDenied' });
+  });
+
+  test('times out without a fresh fix', async () => {
+    const { result, emitPosition } = startWatch();
+
+    emitPosition(buildPosition(5, 600_000));
+    await jest.advanceTimersByTimeAsync(25_000);
+
+    expect(await result).toEqual({ failure: 'timeout' });
+  });
 });

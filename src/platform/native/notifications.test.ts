@@ -31,6 +31,12 @@ test('displays a push that opens the app with its URL', async () => {
   });
 });
 
+test('omits the style that Notifee rejects for an empty body', async () => {
+  await pushGateway.send('user-1', 'Title', '', data);
+
+  expect(notifee.displayNotification.mock.lastCall[0].android).not.toHaveProperty('style');
+});
+
 test.each([
   ['android', '&lt;b>R &amp; D'],
   ['ios', '<b>R & D'],

@@ -59,7 +59,8 @@ async function prepareNotification({ title, body, data }: PushContent): Promise<
       defaults: [data.isSilent ? AndroidDefaults.LIGHTS : AndroidDefaults.ALL],
       smallIcon: 'ic_notification',
       color: lightColors.primary,
-      style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
+      // Notifee rejects the whole notification if this style has no text.
+      ...(body ? { style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) } } : {}),
       // Without a press action, a tap does not open the app.
       pressAction: { id: 'default' },
     },
