@@ -11,11 +11,11 @@ import type { MediaCategory, MediaLimits } from '../services/generated/api';
 import type { Attachment } from '../services/mediaUpload';
 import { toMegabytes } from '../utils/numbers';
 
-/** `checklist` receives the files if Android destroys the form while the camera is open. */
+/** `getDestination` returns what receives the files if Android destroys the form while the camera is open. */
 export function useAttachmentPicker(
   category: MediaCategory,
   limits: MediaLimits,
-  checklist?: PickRequest['checklist'],
+  getDestination: () => Pick<PickRequest, 'checklist' | 'form'>,
 ) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -49,7 +49,7 @@ export function useAttachmentPicker(
   /** Resolves to the accepted files, already copied out of the picker's temporary directory. */
   async function pickFiles(source: MediaSource): Promise<Attachment[]> {
     const { attachments, problems } = await dispatch(
-      pickAttachments(userId, source, { category, limits, checklist }, () => isMounted.current),
+      pickAttachments(userId, source, { category, limits, ...getDestination() }, () => isMounted.current),
     );
     const [problem] = problems;
     if (problem === 'permissionDenied') {

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useProfile } from './useProfile';
@@ -7,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { recoverInterruptedPick } from '../redux/sendQueue/pickAttachments';
 import { selectUnsentWorkStatus } from '../redux/sendQueue/unsentWorkSlice';
 
-/** Reopens the checklist whose camera or gallery was open when Android destroyed the app. */
+/** Reopens the form whose camera or gallery was open when Android destroyed the app. */
 export function useInterruptedPick(): void {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
@@ -17,7 +18,7 @@ export function useInterruptedPick(): void {
 
   const recoverPick = useEffectEvent(() =>
     dispatch(recoverInterruptedPick(userId)).then(
-      draftKey => draftKey && navigation.navigate('StageForm', draftKey),
+      route => route && navigation.dispatch(CommonActions.navigate(route.name, route.params)),
       (error: Error) => crashReporter.recordError(error),
     ),
   );

@@ -14,6 +14,7 @@ import type {
   LeadSubject,
   Material,
   MaterialEntryKind,
+  MediaCategory,
   MissingRecord,
   PickupChanges,
   RelatedType,
@@ -54,6 +55,15 @@ export type PeriodSelection = PeriodPreset | DateRange;
 /** `savedReport` is the stored version of `definition`, which may have been edited since. */
 type ReportParams = { definition: ReportDefinition; savedReport?: SavedReportDetail };
 
+/** A form's values as JSON, with each `Date` in `timesMs`. */
+export type StoredFormValues = { fields: Record<string, unknown>; timesMs: Record<string, number> };
+type RecoveredFile = { id: string; category: MediaCategory; kind: 'photo' | 'video'; fileName: string };
+/** `recoveredForm` is set if Android destroyed the form while its camera or gallery was open. */
+type FileFormParams = { recoveredForm?: { values: StoredFormValues; attachment?: RecoveredFile } };
+type FileFormName = 'Certificate' | 'EditQueueItem' | 'MaterialEntryForm' | 'MissingRecordForm';
+/** The route of a form with a `FileField`. */
+export type FileFormRoute = { name: FileFormName; params: RootStackParamList[FileFormName] };
+
 export type TabParamList = {
   Home: undefined;
   Leads: LeadListFilters | undefined;
@@ -82,7 +92,7 @@ export type RootStackParamList = {
   Inbox: undefined;
   NotificationSettings: undefined;
   SendQueue: undefined;
-  EditQueueItem: { itemId: string };
+  EditQueueItem: { itemId: string } & FileFormParams;
 
   Search: undefined;
   SelectLeads: LeadSelectionFilters;
@@ -110,14 +120,14 @@ export type RootStackParamList = {
   StageForm: { vehicleId: string; stage: Stage; mode: StageFormMode };
 
   Papers: { leadId: string };
-  Certificate: { vehicleId: string; certificateKind: CertificateKind };
+  Certificate: { vehicleId: string; certificateKind: CertificateKind } & FileFormParams;
   MissingRecords: undefined;
-  MissingRecordForm: { vehicleId: string; missingRecord: MissingRecord };
+  MissingRecordForm: { vehicleId: string; missingRecord: MissingRecord } & FileFormParams;
 
   Materials: undefined;
   MassFlow: { range: DateRange };
   MaterialEntries: { range?: DateRange; material?: Material; vehicle?: VehicleReference };
-  MaterialEntryForm: { kind: MaterialEntryKind; vehicle?: VehicleReference };
+  MaterialEntryForm: { kind: MaterialEntryKind; vehicle?: VehicleReference } & FileFormParams;
 
   HomeSection: {
     section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>;

@@ -1,4 +1,4 @@
-import type { Stage, VehicleSummary } from '../services/generated/api';
+import type { Stage } from '../services/generated/api';
 import { zStage } from '../services/generated/zod.gen';
 
 /** In process order. */
@@ -10,11 +10,6 @@ export function getNextStage(stage: Stage): Stage | undefined {
 
 export function getPreviousStage(stage: Stage): Stage | undefined {
   return STAGES[STAGES.indexOf(stage) - 1];
-}
-
-/** Returns whether materials can be recovered from the vehicle. */
-export function hasReachedYard({ stage, cancelledAt }: VehicleSummary): boolean {
-  return !cancelledAt && STAGES.indexOf(stage) >= STAGES.indexOf('received_at_yard');
 }
 
 export function isStage(value: string): value is Stage {

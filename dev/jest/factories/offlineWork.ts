@@ -3,7 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import { buildPage } from './pages';
 import { buildStageCatalog } from './stages';
 import { buildHome } from './tasks';
-import type { OfflineReference, OfflineWork } from '../../../src/services/generated/api';
+import type { OfflineReference, OfflineWork, StageDefinition } from '../../../src/services/generated/api';
 import { FakeBackend } from '../FakeBackend';
 
 export function buildOfflineWork(overrides: Partial<OfflineWork> = {}): OfflineWork {
@@ -24,9 +24,9 @@ export function buildOfflineWork(overrides: Partial<OfflineWork> = {}): OfflineW
   };
 }
 
-function buildOfflineReference(): OfflineReference {
+function buildOfflineReference(stages: StageDefinition[]): OfflineReference {
   return {
-    stageCatalog: buildStageCatalog([]),
+    stageCatalog: buildStageCatalog(stages),
     followUpRules: [
       { id: generateUuid(), onOutcome: null, delayHours: 1, active: true },
       { id: generateUuid(), onOutcome: 'reached', delayHours: 72, active: true },
@@ -52,9 +52,10 @@ export function serveOfflineWork(
   backend: FakeBackend,
   work: Partial<OfflineWork>,
   home = buildHome(),
+  stages: StageDefinition[] = [],
 ): FakeBackend {
   return backend
     .setResponse('GET /home', home)
-    .setResponse('GET /offline/reference', buildOfflineReference())
+    .setResponse('GET /offline/reference', buildOfflineReference(stages))
     .setResponse('POST /offline/work', buildOfflineWork(work));
 }

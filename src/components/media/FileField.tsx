@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldPath, type FieldValues, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 
-import { type ControlledFieldProps, Field } from '../../components/form/Field';
+import { useFormRecovery } from './useFormRecovery';
+import { Field } from '../../components/form/Field';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { CameraPermissionSheet } from '../../components/media/CameraPermissionSheet';
 import { MediaGrid } from '../../components/media/MediaGrid';
@@ -21,6 +22,7 @@ import type { PickedDocument } from '../../platform/documentPicker';
 import type { MediaSource } from '../../platform/mediaPicker';
 import { useAppDispatch } from '../../redux/hooks';
 import { deleteUnqueuedFiles } from '../../redux/sendQueue/deleteUnqueuedFiles';
+import type { PickRequest } from '../../redux/sendQueue/drafts';
 import type { MediaCategory, MediaLimits } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 import { reportError } from '../../services/reportError';
@@ -36,11 +38,12 @@ interface FileSourcesProps {
   category: MediaCategory;
   acceptsPdf?: boolean;
   limits: MediaLimits;
+  getDestination(): Pick<PickRequest, 'form'>;
   onPick(file: FieldFile): void;
 }
 
 /** Renders the buttons that pick a file. It deletes its copies of the picked files when it unmounts. */
-function FileSources({ category, acceptsPdf, limits, onPick }: FileSourcesProps) {
+function FileSources({ category, acceptsPdf, limits, getDestination, onPick }: FileSourcesProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -48,6 +51,7 @@ function FileSources({ category, acceptsPdf, limits, onPick }: FileSourcesProps)
   const { pickAttachments, isPermissionDenied, clearPermissionDenied } = useAttachmentPicker(
     category,
     limits,
+    getDestination,
   );
   const [picks] = useState<{ attachments: Attachment[]; documents: PickedDocument[] }>({
     attachments: [],
@@ -121,19 +125,26 @@ function FileSources({ category, acceptsPdf, limits, onPick }: FileSourcesProps)
   );
 }
 
-interface FileFieldProps<Values extends FieldValues, Output>
-  extends ControlledFieldProps<Values, Output>, Pick<FileSourcesProps, 'category' | 'acceptsPdf'> {}
+interface FileFieldProps<Values extends FieldValues, Output> extends Pick<
+  FileSourcesProps,
+  'category' | 'acceptsPdf'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+}
 
-/** Renders a field whose value is one `FieldFile`, or null. */
+/** Renders a field whose value is one `FieldFile`, or null. Its screen must be a `FileFormRoute`. */
 export function FileField<Values extends FieldValues, Output>({
-  control,
+  form,
   name,
   label,
   ...sourceProps
 }: FileFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const catalogQuery = useGetStageCatalogQuery();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control: form.control, name });
+  const getDestination = useFormRecovery(form, name);
   const file: FieldFile | null = field.value;
   const removeFile = () => field.onChange(null);
   return (
@@ -156,7 +167,12 @@ export function FileField<Values extends FieldValues, Output>({
       )}
       {file && !file.document && <MediaGrid items={[file]} columnCount={3} onRemove={removeFile} />}
       {catalogQuery.data ? (
-        <FileSources {...sourceProps} limits={catalogQuery.data.mediaLimits} onPick={field.onChange} />
+        <FileSources
+          {...sourceProps}
+          limits={catalogQuery.data.mediaLimits}
+          getDestination={getDestination}
+          onPick={field.onChange}
+        />
       ) : (
         <QueryFallback compact query={catalogQuery} errorTitle={t('media.viewer.loadFailed')} />
       )}

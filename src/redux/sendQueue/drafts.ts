@@ -13,7 +13,7 @@ import type {
 } from '../../services/generated/api';
 import { zStageField } from '../../services/generated/zod.gen';
 import type { Attachment } from '../../services/mediaUpload';
-import type { StageFormMode } from '../../types/navigation';
+import type { FileFormRoute, StageFormMode, StoredFormValues } from '../../types/navigation';
 
 /** A file on this phone, or media on the server that a correction keeps. */
 export type DraftMedia = Attachment | MediaDetail;
@@ -46,6 +46,8 @@ export interface StoredDraft extends DraftKey {
   initialValues: StageDraft;
   /** The media that a rejected correction removed. `initialValues` does not list it. */
   removedMediaIds?: string[];
+  /** The only media of an earlier stage that a rejected move kept. `values` does not list it. */
+  reusedMediaIds?: string[];
   savedAtMs: number;
 }
 
@@ -54,6 +56,8 @@ export interface PickRequest {
   category: MediaCategory;
   limits: MediaLimits;
   checklist?: DraftKey & { subject: WriteSubject };
+  /** A form that has no draft, with its other values when the picker opened. */
+  form?: { route: FileFormRoute; values: StoredFormValues };
 }
 
 export const EMPTY_STAGE_DRAFT: StageDraft = { media: {}, fields: {}, checklist: {}, note: '' };
@@ -85,7 +89,7 @@ export function toDraftFields(values: StageValues): StageDraft['fields'] {
 
 /** Returns the draft from which a queued move was submitted. */
 export function toMoveDraft({ write, subject, submittedAtMs }: QueueItem<'advanceStage'>): StoredDraft {
-  const { vehicleId, attachments, body } = write;
+  const { vehicleId, attachments, reusedMediaIds, body } = write;
   const { media } = addDraftAttachments(EMPTY_STAGE_DRAFT, attachments);
   return {
     vehicleId,
@@ -100,6 +104,7 @@ export function toMoveDraft({ write, subject, submittedAtMs }: QueueItem<'advanc
       note: body.note ?? '',
     },
     initialValues: EMPTY_STAGE_DRAFT,
+    reusedMediaIds,
     savedAtMs: submittedAtMs,
   };
 }

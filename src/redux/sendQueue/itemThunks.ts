@@ -5,6 +5,7 @@ import { commitChanges } from './commitChanges';
 import { isMove, isStageReached, listOrphanedItems } from './dependencies';
 import { type DraftKey, toMoveDraft } from './drafts';
 import { findChecklistDraft, getDraftKey } from './editedChecklists';
+import { findSubject } from './findSubject';
 import type { QueueItem } from './types';
 import {
   findRejectedStart,
@@ -16,7 +17,7 @@ import {
   updateItem,
 } from './unsentWork';
 import { getWriteDefinition, type QueueableWrite } from './writeDefinitions';
-import { type StageWrite, toEvidenceWrite } from './writeProperties';
+import { getTargetId, type StageWrite, toEvidenceWrite } from './writeProperties';
 import type { AppThunk } from '../rootReducer';
 
 /** Resolves to whether the user's decision was stored. */
@@ -65,10 +66,13 @@ export function retryItem(item: QueueItem, changes: Partial<QueueItem> = {}, dra
 /** Replaces the write of the rejected `item`. The id is kept, because later items may refer to it. */
 export function editItem(item: QueueItem, write: QueueableWrite, draft?: DraftKey): ItemThunk {
   const { target } = getWriteDefinition(write);
-  const subject = 'id' in target ? item.subject : target;
+  const hasSameTarget = 'id' in target && target.id === getTargetId(item);
   // A correction is a new decision about the current values. Every other write records an earlier event.
   const submittedAtMs = write.type === 'correctStage' ? Date.now() : item.submittedAtMs;
-  return retryItem(item, { write, subject, submittedAtMs }, draft);
+  return (dispatch, getState) => {
+    const subject = hasSameTarget ? item.subject : findSubject(getState(), write);
+    return dispatch(retryItem(item, { write, subject, submittedAtMs }, draft));
+  };
 }
 
 /** Adds the files of `item` as evidence, and those of each later move whose stage can no longer be entered. */

@@ -16,6 +16,7 @@ import type { MediaSource, PickedFile, PickFailure } from '../../platform/mediaP
 import type { MediaLimits } from '../../services/generated/api';
 import type { Attachment } from '../../services/mediaUpload';
 import { reportError } from '../../services/reportError';
+import type { FileFormRoute } from '../../types/navigation';
 import type { AppThunk } from '../rootReducer';
 
 const FILE_EXTENSIONS = { photo: 'jpg', video: 'mp4' };
@@ -120,6 +121,8 @@ export function pickAttachments(
     const pendingPick = { ...request, source };
     const { maxFileBytes, maxPhotoEdgePixels, maxVideoSeconds } = request.limits;
 
+    let isLeftForRecovery = false;
+
     async function runPick(): Promise<PickOutcome> {
       // A leftover file must not be recovered as this pick's result.
       if (activePicks.size === 0) {
@@ -132,6 +135,11 @@ export function pickAttachments(
         maxPhotoEdgePixels,
         maxVideoSeconds,
       });
+      // No draft can take the file of such a form, so `recoverInterruptedPick` reads the picker's copy.
+      isLeftForRecovery = request.form !== undefined && !isFormOpen();
+      if (isLeftForRecovery) {
+        return { attachments: [], problems: [] };
+      }
       const outcome =
         'files' in result
           ? await dispatch(importFiles(userId, result.files, request))
@@ -144,30 +152,46 @@ export function pickAttachments(
     activePicks.add(activePick);
     return activePick.finally(() => {
       activePicks.delete(activePick);
-      return activePicks.size === 0 ? deletePickerFiles(platform) : undefined;
+      return activePicks.size === 0 && !isLeftForRecovery ? deletePickerFiles(platform) : undefined;
     });
   };
 }
 
-/** Resolves to the checklist whose pick was interrupted, once the camera's file is in its draft, or to null. */
-export function recoverInterruptedPick(userId: string): AppThunk<Promise<DraftKey | null>> {
+/** Imports the file that the camera wrote for the stored `pendingPick`, unless that pick has finished. */
+function recoverAttachments(userId: string): AppThunk<Promise<Attachment[]>> {
   return async (dispatch, getState, { activePicks, platform }) => {
+    // If Android destroyed only the activity, `pickAttachments` is still running.
+    await Promise.allSettled([...activePicks]);
     const { pendingPick } = selectUnsentWork(getState());
-    if (!pendingPick?.checklist) {
+    if (!pendingPick) {
+      return [];
+    }
+    // A copy from the gallery may be incomplete, and its original can be picked again.
+    const kind = CAPTURED_KINDS[pendingPick.source];
+    const file = kind && (await platform.mediaPicker.recoverCapture(kind));
+    const { attachments } = await dispatch(importFiles(userId, file ? [file] : [], pendingPick));
+    if (await dispatch(finishPick(userId, pendingPick, attachments))) {
+      await deletePickerFiles(platform);
+    }
+    return attachments;
+  };
+}
+
+type RecoveredRoute = FileFormRoute | { name: 'StageForm'; params: DraftKey };
+
+/** Resolves to the route that reopens the form of an interrupted pick with the camera's file, or to null. */
+export function recoverInterruptedPick(userId: string): AppThunk<Promise<RecoveredRoute | null>> {
+  return async (dispatch, getState) => {
+    const { checklist, form } = selectUnsentWork(getState()).pendingPick ?? {};
+    const [attachment] = await dispatch(recoverAttachments(userId));
+    if (form) {
+      const { route, values } = form;
+      return { name: route.name, params: { ...route.params, recoveredForm: { values, attachment } } };
+    }
+    if (!checklist) {
       return null;
     }
-    // If Android destroyed only the activity, `pickAttachments` is still running and finishes the pick.
-    await Promise.allSettled([...activePicks]);
-    if (selectUnsentWork(getState()).pendingPick) {
-      // A copy from the gallery may be incomplete, and its original can be picked again.
-      const kind = CAPTURED_KINDS[pendingPick.source];
-      const file = kind && (await platform.mediaPicker.recoverCapture(kind));
-      const { attachments } = await dispatch(importFiles(userId, file ? [file] : [], pendingPick));
-      if (await dispatch(finishPick(userId, pendingPick, attachments))) {
-        await deletePickerFiles(platform);
-      }
-    }
-    const { vehicleId, stage, mode } = pendingPick.checklist;
-    return { vehicleId, stage, mode };
+    const { vehicleId, stage, mode } = checklist;
+    return { name: 'StageForm', params: { vehicleId, stage, mode } };
   };
 }

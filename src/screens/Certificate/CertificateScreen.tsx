@@ -60,11 +60,12 @@ function CertificateForm({
     issueDate,
     copyMediaId: copyMedia?.id ?? null,
   });
-  const { control, formState, handleSubmit, setError } = useZodForm(buildCertificateSchema(dates), {
+  const form = useZodForm(buildCertificateSchema(dates), {
     issueDay: issueDate ? dates.parseCalendarDate(issueDate) : null,
     copy: copyMedia,
     reason: '',
   });
+  const { control, formState, handleSubmit, setError } = form;
   const discardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async ({ issueDay, copy, reason }) => {
@@ -117,7 +118,7 @@ function CertificateForm({
       />
       <FileField
         acceptsPdf
-        control={control}
+        form={form}
         name="copy"
         category="certificate"
         label={t('compliance.certificates.copy')}

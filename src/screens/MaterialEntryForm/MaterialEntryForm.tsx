@@ -92,7 +92,7 @@ export function MaterialEntryForm({
       <DateField control={control} name="day" mode="date" label={t('materials.form.date')} />
       {kind === 'shipment' && (
         <FileField
-          control={control}
+          form={form}
           name="slip"
           category="shipment_slip"
           label={t('media.categories.shipment_slip')}

@@ -10,11 +10,11 @@ import { QueryFallback } from '../../components/layout/QueryFallback';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { SelectableRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
+import { useHasReachedYard } from '../../hooks/useHasReachedYard';
 import { useVehicleList } from '../../hooks/useSavedLists';
 import { useSearch } from '../../hooks/useSearch';
 import type { VehicleReference } from '../../types/navigation';
 import { formatMakeAndModel, formatRegistration, joinDetails } from '../../utils/formatting';
-import { hasReachedYard } from '../../utils/stages';
 
 interface VehiclePickerSheetProps {
   selectedId?: string;
@@ -26,6 +26,7 @@ function VehiclePickerSheet({ selectedId, onSelect, onClose }: VehiclePickerShee
   const { t } = useTranslation();
   const { searchText, setSearchText, searchTerm } = useSearch();
   const query = useVehicleList({ search: searchTerm });
+  const hasReachedYard = useHasReachedYard();
   const vehicles = query.currentData?.pages.flatMap(page => page.items).filter(hasReachedYard);
   const title = t('materials.form.vehicle');
   return (

@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import {
   buildMaterialEntry,
   buildMaterialSummary,
@@ -167,6 +168,73 @@ test('deletes the slip of a discarded form', async () => {
   await pressButton('Discard');
 
   await waitFor(() => expect(platform.fileStore.fileNames.size).toBe(0));
+});
+
+describe('when Android destroys a shipment’s form while the camera is open', () => {
+  const profile = buildMaterialsUser();
+  const photo = {
+    uri: 'file:///cache/slip.jpg',
+    kind: 'photo',
+    sizeBytes: 1000,
+    durationSeconds: 0,
+  } as const;
+
+  async function interruptPick() {
+    const testContext = await openMaterials({ profile });
+    const { deepLinks, mediaPicker } = testContext.platform;
+    const pick = createDeferred();
+    mediaPicker.pickMedia.mockReturnValue(pick.promise);
+    await pressButton('Send out');
+    await selectOption('Bharat Steel');
+    await fillField('Steel and iron', '500');
+    await pressButton('Take photo');
+    await screen.unmountAsync();
+    deepLinks.getInitialUrl.mockResolvedValue(null);
+    mediaPicker.recoverCapture.mockResolvedValue(photo);
+    mediaPicker.deleteTemporaryFiles.mockImplementation(async () => {
+      mediaPicker.recoverCapture.mockResolvedValue(null);
+    });
+    return { ...testContext, pick };
+  }
+
+  test('sends the typed values and the slip after the process was killed', async () => {
+    const { backend, platform } = await interruptPick();
+    await renderApp({ backend, platform, profile });
+    await screen.findByRole('button', { name: /^Photo 1/ });
+
+    await pressButton('Save entry');
+
+    await waitFor(() =>
+      expect(backend.getBodies(CREATE_ROUTE)).toMatchObject([
+        {
+          recyclerName: 'Bharat Steel',
+          weights: [{ material: 'steel', weightGrams: 500_000 }],
+          slipMediaId: expect.any(String),
+        },
+      ]),
+    );
+  });
+
+  test('shows the typed values and the slip after only the activity was destroyed', async () => {
+    const { App, pick } = await interruptPick();
+
+    await act(async () => pick.resolve({ files: [photo] }));
+    await renderAsync(<App />);
+
+    expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Steel and iron')).toHaveDisplayValue('500');
+  });
+
+  test('deletes the recovered slip when the form is discarded', async () => {
+    const { backend, platform } = await interruptPick();
+    await renderApp({ backend, platform, profile });
+    await screen.findByRole('button', { name: /^Photo 1/ });
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(platform.fileStore.fileNames.size).toBe(0));
+  });
 });
 
 test('voids an entry with a reason', async () => {

@@ -50,12 +50,13 @@ function MissingRecordForm({
   const [fillRecord] = useFillMissingRecordMutation();
   const { savedId, attemptWrite } = useWriteAttempts();
   const isPhoto = missingRecord === 'cutout_photo';
-  const { control, formState, handleSubmit, setError } = useZodForm(buildCompletionSchema(isPhoto), {
+  const form = useZodForm(buildCompletionSchema(isPhoto), {
     number: '',
     photo: null,
     cutoutLocation: '',
     reason: t('compliance.fill.defaultReason'),
   });
+  const { control, formState, handleSubmit, setError } = form;
   const discardGuard = useDiscardGuard(formState.isDirty);
   const label = t(`compliance.records.${missingRecord}`);
   // Only the deposit number is saved without a stage record.
@@ -102,7 +103,7 @@ function MissingRecordForm({
       <SubjectCard subject={vehicle.subject} />
       {isPhoto ? (
         <>
-          <FileField control={control} name="photo" category="chassis_cutout" label={label} />
+          <FileField form={form} name="photo" category="chassis_cutout" label={label} />
           <TextField
             control={control}
             name="cutoutLocation"

@@ -16,12 +16,13 @@ import { listAttachments, NO_UNSENT_WORK } from '../../redux/sendQueue/unsentWor
 const profile = buildProfile();
 const vehicle = buildVehicle({
   stage: 'documents_verified',
-  allowedStages: ['collected', 'depolluted', 'dismantled', 'certificate_issued'],
+  allowedStages: ['collected', 'documents_verified', 'depolluted', 'dismantled', 'certificate_issued'],
 });
 const MOVE_ROUTE = `POST /vehicles/${vehicle.id}/stage`;
 const EVIDENCE_ROUTE = `POST /vehicles/${vehicle.id}/evidence`;
 const media = [{ category: 'other', minPhotoCount: 1 }];
 const catalog = buildStageCatalog([
+  buildStageDefinition('documents_verified', { media }),
   buildStageDefinition('depolluted', { media, requiresLocation: true }),
   buildStageDefinition('dismantled', { media }),
   buildStageDefinition('certificate_issued', { media, fields: [{ field: 'certificateNo', required: true }] }),
@@ -105,6 +106,40 @@ test('sends an edited move with its original time and location, before the move 
   expect(bodies[0].ageMs).toBeGreaterThanOrEqual(HOUR_MS);
 });
 
+test('does not restore a reused photo that the rejected move had removed', async () => {
+  const collectionMedia = [buildMedia({ category: 'other' }), buildMedia({ category: 'other' })];
+  const move = buildMove({ expectedStage: 'received_at_yard' }, { code: 'requirements_not_met' });
+  move.write.reusedMediaIds = [collectionMedia[1].id];
+  const evidence = [buildEvidence('collected', { media: collectionMedia })];
+  const { backend } = await openQueue([move], { stage: 'received_at_yard', evidence });
+
+  await pressButton('Edit');
+  await pressButton(i18n.t('stages.actions.documents_verified'));
+
+  await screen.findByText('Everything is sent');
+  expect(backend.getBodies(MOVE_ROUTE)).toMatchObject([
+    { mediaIds: [collectionMedia[1].id, move.write.attachments[0].id] },
+  ]);
+});
+
+test('resends rejected evidence with its note, and without a removed photo', async () => {
+  const attachments = [buildPhoto(), buildPhoto()];
+  const body = { stage: 'depolluted', note: 'Oil drained' };
+  const { backend } = await openQueue([
+    buildItem(
+      { type: 'addEvidence', vehicleId: vehicle.id, attachments, body },
+      { code: 'validation_failed' },
+    ),
+  ]);
+
+  await pressButton('Edit');
+  await pressButton(/^Remove Photo 1/);
+  await pressButton('Save');
+
+  await screen.findByText('Everything is sent');
+  expect(backend.getBodies(EVIDENCE_ROUTE)).toMatchObject([{ ...body, mediaIds: [attachments[1].id] }]);
+});
+
 test('keeps a rejected move when its form is left', async () => {
   await openQueue([buildMove({ expectedStage: 'documents_verified' }, { code: 'requirements_not_met' })]);
   await pressButton('Edit');
@@ -153,6 +188,7 @@ test.each([
     'reason',
     { type: 'failPickup', pickupId: '1', vehicleId: '2', body: { expectedRevision: 3 } },
   ],
+  ['PUT /vehicles/1/yard-position', 'yardPosition', { type: 'setYardPosition', vehicleId: '1', body: {} }],
 ])('edits the rejected write of %s in its sheet', async (route, field, write) => {
   const item = buildItem(
     { ...write, body: { ...write.body, [field]: 'First text' } },

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditEvidenceSheet } from './EditEvidenceSheet';
 import { useSubmitEdit } from './useSubmitEdit';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
@@ -15,6 +16,7 @@ import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
 import type { CommentFields } from '../../services/generated/api';
 import { CommentInput } from '../TaskDetail/CommentInput';
 import { useCommentDraft } from '../TaskDetail/useCommentDraft';
+import { YardPositionFormSheet } from '../VehicleDetail/YardPositionSheet';
 
 interface CommentSheetProps {
   comment: CommentFields;
@@ -102,6 +104,16 @@ export function useItemEditor(item: QueueItem): ItemEditor {
           ...write,
           body: { ...write.body, reason },
         }));
+      case 'setYardPosition':
+        return (
+          <YardPositionFormSheet
+            defaultPosition={write.body.yardPosition}
+            onSubmit={body => saveWrite({ ...write, body })}
+            onClose={onClose}
+          />
+        );
+      case 'addEvidence':
+        return <EditEvidenceSheet write={write} onSubmit={saveWrite} onClose={onClose} />;
       default:
         return null;
     }

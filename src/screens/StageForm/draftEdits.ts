@@ -63,15 +63,18 @@ export function applyDraftEdits(draft: StageDraft, edits: DraftEdits): StageDraf
 
 /** Returns `currentValues` with the edits of `draft`, which may have started from older values. */
 export function rebaseDraft(
-  { values, initialValues, removedMediaIds = [] }: StoredDraft,
+  { values, initialValues, removedMediaIds = [], reusedMediaIds }: StoredDraft,
   currentValues: StageDraft,
 ): StageDraft {
   const edits = getDraftEdits(values, initialValues);
   const { note, typedFields, tappedItems } = values;
+  const omittedMediaIds = getDraftMedia(currentValues)
+    .map(({ id }) => id)
+    .filter(id => reusedMediaIds && !reusedMediaIds.includes(id));
   return {
     ...applyDraftEdits(currentValues, {
       ...edits,
-      removedMediaIds: [...edits.removedMediaIds, ...removedMediaIds],
+      removedMediaIds: [...edits.removedMediaIds, ...removedMediaIds, ...omittedMediaIds],
     }),
     handover: currentValues.handover && { ...currentValues.handover, ...values.handover },
     note,

@@ -44,7 +44,7 @@ export function useMediaField({
   const { pickAttachments, isPermissionDenied, clearPermissionDenied } = useAttachmentPicker(
     category,
     limits,
-    { ...draftKey, subject: toWriteSubject(vehicle.subject) },
+    () => ({ checklist: { ...draftKey, subject: toWriteSubject(vehicle.subject) } }),
   );
   const [itemToRemove, setItemToRemove] = useState<DraftMedia | null>(null);
   const items = field.value ?? [];

@@ -7,12 +7,12 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconRow, MenuRow } from '../../components/ui/ListRow';
 import { Column, Row } from '../../components/ui/Stack';
+import { useHasReachedYard } from '../../hooks/useHasReachedYard';
 import { useProfile } from '../../hooks/useProfile';
 import { useShareFile } from '../../hooks/useShareFile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useExportCertificateCopyMutation } from '../../services/complianceApi';
 import type { CertificateDetail, VehicleDetail } from '../../services/generated/api';
-import { hasReachedYard } from '../../utils/stages';
 
 function CertificateRow({ vehicleId, certificate }: { vehicleId: string; certificate: CertificateDetail }) {
   const { t } = useTranslation();
@@ -52,6 +52,7 @@ export function VehicleFileCards({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { canViewMaterials } = useProfile().permissions;
+  const hasReachedYard = useHasReachedYard();
   const { id, subject } = vehicle;
   const certificates = (vehicle.certificates ?? []).filter(
     ({ canEdit, copyMedia, issueDate }) => canEdit || copyMedia || issueDate,
