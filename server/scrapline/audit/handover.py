@@ -3,14 +3,14 @@
 from scrapline.audit import styles
 from scrapline.audit.document import LABEL_WIDTH, PAGE_MARGIN, Document, Fields
 from scrapline.audit.formatting import format_term
-from scrapline.models import StageRecord
+from scrapline.models import EvidenceAddition, StageRecord
 from scrapline.vehicles.handover_schemas import SIGNATURE_HEIGHT, SIGNATURE_WIDTH
 
 SIGNATURE_WIDTH_MM = 65
 SIGNATURE_PADDING_MM = 2
 
 
-def list_handover_fields(record: StageRecord) -> Fields:
+def list_handover_fields(record: StageRecord | EvidenceAddition) -> Fields:
     yield "Missing parts", ", ".join(map(format_term, record.missing_parts))
     yield "Handed over by", record.handed_over_by
 

@@ -86,7 +86,11 @@ def write_evidence_additions(
         document.write_heading("Additional evidence")
     for addition in vehicle.evidence_additions:
         title = f"Taken for {format_term(addition.stage)}"
-        fields = [*list_author_fields(addition, timezone), ("Note", addition.note)]
+        fields = [
+            *list_author_fields(addition, timezone),
+            *list_handover_fields(addition),
+            ("Note", addition.note),
+        ]
         if strike := vehicle.find_strike(addition):
             document.write_banner(f"{title} (struck out)", styles.MUTED)
             document.write_fields(
@@ -103,4 +107,5 @@ def write_evidence_additions(
         else:
             document.write_banner(title, styles.NEUTRAL)
             document.write_fields(fields)
+            draw_signature(document, addition.signature)
             photos.write_grid(addition.media_ids)

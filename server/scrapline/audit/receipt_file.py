@@ -52,7 +52,10 @@ def list_price_fields(vehicle: Vehicle, collection: StageRecord) -> Fields:
     price_paise = prices[-1] if prices else None
     if price_paise is not None:
         yield "Agreed price", format_rupees(price_paise)
-    record = records[-1] if records else None
+    # A price from an undone or rejected collection is not a term of this one.
+    record = next(
+        (record for record in reversed(records) if record.occurred_at == collection.occurred_at), None
+    )
     if record and record.kind == OrderRecordKind.HANDOVER_PRICE:
         yield "Reason for the lower price", record.reason
     if record and record.kind == OrderRecordKind.UNAPPLIED_HANDOVER_PRICE:

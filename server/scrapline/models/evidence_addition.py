@@ -6,11 +6,11 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity
-from scrapline.models.stage_record import Stage
+from scrapline.models.stage_record import HandoverColumns, Stage
 from scrapline.models.user import User
 
 
-class EvidenceAddition(Entity):
+class EvidenceAddition(HandoverColumns, Entity):
     """Media of a rejected move or correction of `stage`. Append-only, and counts toward no requirement."""
 
     __tablename__ = "evidence_additions"

@@ -62,7 +62,7 @@ AUDITED_TEXT_COLUMNS: ColumnsByModel = {
         OrderRecord.changes,
         OrderRecord.paper_changes,
     ],
-    EvidenceAddition: [EvidenceAddition.note],
+    EvidenceAddition: [EvidenceAddition.note, EvidenceAddition.handed_over_by],
     Payment: [Payment.reference, Payment.void_reason],
     MaterialEntry: [MaterialEntry.recycler_name, MaterialEntry.note, MaterialEntry.void_reason],
 }

@@ -24,7 +24,7 @@ class OrderRecordKind(StrEnum):
     AGREED_PRICE = auto()
     # A lower price that the collector agreed with the seller.
     HANDOVER_PRICE = auto()
-    # The same, but the office had changed the price or had paid more, so its price stands.
+    # The same, but the office's price stands: it had changed it or paid more, or the collection was rejected.
     UNAPPLIED_HANDOVER_PRICE = auto()
     DROP_OFF = auto()
     YARD_POSITION = auto()

@@ -40,7 +40,15 @@ class MissingPart(StrEnum):
     ENGINE = auto()
 
 
-class StageRecord(Entity):
+class HandoverColumns:
+    """What the seller confirmed. Only a collection has these values, and `signature` is an SVG path."""
+
+    missing_parts: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
+    handed_over_by: Mapped[str] = mapped_column(default="", server_default="")
+    signature: Mapped[str] = mapped_column(default="", server_default="")
+
+
+class StageRecord(HandoverColumns, Entity):
     """Append-only: a trigger rejects UPDATE and DELETE. A rollback's `stage` is the stage returned to."""
 
     __tablename__ = "stage_records"
@@ -75,10 +83,6 @@ class StageRecord(Entity):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     accuracy_meters: Mapped[float | None]
-    # Only a collection has a handover. `signature` is an SVG path.
-    missing_parts: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
-    handed_over_by: Mapped[str] = mapped_column(default="", server_default="")
-    signature: Mapped[str] = mapped_column(default="", server_default="")
     note: Mapped[str]
     occurred_at: Mapped[datetime]
     received_at: Mapped[datetime]

@@ -1,7 +1,7 @@
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, SALES_ROLES
 from scrapline.core.errors import ErrorCode, ForbiddenError
 from scrapline.media.access import DOCUMENT_VIEWER_ROLES
-from scrapline.models import OrderRecordKind, Role, Stage, StageRecord, User, Vehicle
+from scrapline.models import EvidenceAddition, OrderRecordKind, Role, Stage, StageRecord, User, Vehicle
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES, is_assigned_agent
 from scrapline.vehicles.stages import PREVIOUS_STAGES, STAGE_DEFINITIONS, is_before_stage
 
@@ -83,7 +83,7 @@ def can_set_price(user: User, vehicle: Vehicle) -> bool:
     return not vehicle.is_cancelled and user.role in (PAYMENT_VIEWER_ROLES if is_negotiable else PAYER_ROLES)
 
 
-def can_view_signature(user: User, collection: StageRecord) -> bool:
+def can_view_signature(user: User, collection: StageRecord | EvidenceAddition) -> bool:
     return user.role in DOCUMENT_VIEWER_ROLES or collection.user_id == user.id
 
 

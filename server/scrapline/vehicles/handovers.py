@@ -10,7 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.auth.access import MANAGEMENT_ROLES
 from scrapline.core.errors import ErrorCode, ForbiddenError, InvalidInputError
 from scrapline.models import (
+    APPLIED_PRICE_KINDS,
     CAN_LOG_IN_FILTER,
+    EvidenceAddition,
     MissingPart,
     NotificationKind,
     OrderRecord,
@@ -27,22 +29,22 @@ from scrapline.models import (
 from scrapline.tasks.automatic_tasks import add_task
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import notify_assignee
-from scrapline.vehicles.access import can_view_price, can_view_signature
+from scrapline.vehicles.access import can_view_price, can_view_signature, was_pickup_agent
 from scrapline.vehicles.handover_schemas import Handover, HandoverDetail, PriceReduction
 from scrapline.vehicles.records import append_order_record
 from scrapline.vehicles.staff_notifications import notify_price_reduction
 
 
 def require_permitted_handover(handover: Handover, stage: Stage, vehicle: Vehicle, user: User) -> None:
-    """Raise an ApiError unless `stage` takes a handover, and `user` may see the price that it changes."""
+    """Raise an ApiError unless `stage` takes a handover, and `user` could see the price that it changes."""
     if stage != Stage.COLLECTED:
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, f"stage={stage} does not take handover")
-    if handover.price_reduction and not can_view_price(user, vehicle):
+    if handover.price_reduction and not (can_view_price(user, vehicle) or was_pickup_agent(user, vehicle)):
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={user.role} may not send handover.priceReduction")
 
 
 def read_handover_columns(handover: Handover) -> dict[str, object]:
-    """Return the `StageRecord` columns of `handover`. Its price is an order record, which fewer roles see."""
+    """Return the `HandoverColumns` of `handover`. Its price is an order record, which fewer roles see."""
     return {
         "missing_parts": [part for part in MissingPart if part in handover.missing_parts],
         "handed_over_by": handover.handed_over_by,
@@ -50,7 +52,7 @@ def read_handover_columns(handover: Handover) -> dict[str, object]:
     }
 
 
-def build_handover_detail(record: StageRecord, user: User) -> HandoverDetail | None:
+def build_handover_detail(record: StageRecord | EvidenceAddition, user: User) -> HandoverDetail | None:
     if not (record.missing_parts or record.handed_over_by or record.signature):
         return None
     signature = record.signature if can_view_signature(user, record) else ""
@@ -112,3 +114,43 @@ async def record_price_reduction(
         await notify_price_reduction(session, vehicle, actor=user, now=now)
     else:
         await add_price_review_task(session, vehicle, reduction.reason, timezone=timezone, now=now)
+
+
+async def propose_price_reduction(
+    session: AsyncSession,
+    vehicle: Vehicle,
+    reduction: PriceReduction,
+    *,
+    user: User,
+    timezone: ZoneInfo,
+    now: datetime,
+) -> None:
+    """Record the lower price of a rejected collection without applying it, and ask a manager to settle it."""
+    record = OrderRecord(
+        kind=OrderRecordKind.UNAPPLIED_HANDOVER_PRICE,
+        user=user,
+        price_paise=reduction.price_paise,
+        reason=reduction.reason,
+        occurred_at=now,
+    )
+    await append_order_record(session, vehicle, record)
+    if not vehicle.is_cancelled and vehicle.agreed_price_paise != reduction.price_paise:
+        await add_price_review_task(session, vehicle, reduction.reason, timezone=timezone, now=now)
+
+
+async def undo_price_reduction(
+    session: AsyncSession, vehicle: Vehicle, reason: str, *, user: User, now: datetime
+) -> None:
+    """Restore the price from before the handover, unless the lower one has been replaced or paid in full."""
+    prices = [record for record in vehicle.order_records if record.kind in APPLIED_PRICE_KINDS]
+    is_lowered = bool(prices) and prices[-1].kind == OrderRecordKind.HANDOVER_PRICE
+    is_paid = vehicle.paid_paise > 0 and vehicle.paid_paise == vehicle.agreed_price_paise
+    if is_lowered and not is_paid:
+        record = OrderRecord(
+            kind=OrderRecordKind.AGREED_PRICE,
+            user=user,
+            price_paise=prices[-2].price_paise,
+            reason=reason,
+            occurred_at=now,
+        )
+        await append_order_record(session, vehicle, record)

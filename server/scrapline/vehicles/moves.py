@@ -25,6 +25,7 @@ from scrapline.vehicles.handovers import (
     read_handover_columns,
     record_price_reduction,
     require_permitted_handover,
+    undo_price_reduction,
 )
 from scrapline.vehicles.holds import propagate_hold
 from scrapline.vehicles.loading import load_vehicle, lock_vehicle_with_records
@@ -158,6 +159,7 @@ async def roll_back_stage(
     )
     await append_stage_record(session, vehicle, record)
     if rollback.expected_stage == Stage.COLLECTED:
+        await undo_price_reduction(session, vehicle, rollback.reason, user=user, now=now)
         await reopen_current_pickup(session, vehicle, user=user, settings=settings, now=now)
     if rollback.expected_stage == Stage.CLOSED:
         await propagate_hold(session, vehicle.lead, now)
