@@ -7,5 +7,6 @@ export const LONG_ADDRESS =
   'Flat 1204, Tower C, Shree Siddhivinayak Co-operative Housing Society, behind the old water tank';
 export const LONG_TITLE =
   'Ask the finance company for the original no-objection certificate and both copies of Form 35';
-export const LONG_NOTE =
-  'The registered owner has died, and his son has only a photocopy of the RC. ग्राहक ने कहा कि मूल दस्तावेज़ अगले सप्ताह बैंक से मिलेंगे।';
+/** The longest reference that the server accepts, with no space at which a line can break. */
+export const LONG_REFERENCE = 'HDFCR52026061612345678NEFTMAYAPURIAUTORECYCLERS001';
+export const LONG_NOTE = `The registered owner has died, and his son has only a photocopy of the RC. ग्राहक ने कहा कि मूल दस्तावेज़ अगले सप्ताह बैंक से मिलेंगे। ${LONG_REFERENCE}`;

@@ -5,7 +5,15 @@ import { addHours, subHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
 import { SCENE_TIME } from './constants';
-import { DEVANAGARI_NAME, LONG_ADDRESS, LONG_NAME, LONG_NOTE, LONG_STAFF_NAME, LONG_TITLE } from './longText';
+import {
+  DEVANAGARI_NAME,
+  LONG_ADDRESS,
+  LONG_NAME,
+  LONG_NOTE,
+  LONG_REFERENCE,
+  LONG_STAFF_NAME,
+  LONG_TITLE,
+} from './longText';
 import { TestServer } from '../../e2e/support/TestServer';
 import {
   bookPickup,
@@ -106,8 +114,11 @@ async function createOrders(server: TestServer) {
   const paymentsUrl = `/vehicles/${long.id}/payments`;
   const paymentId = await postWrite(manager, paymentsUrl, { amountPaise: 123_456_700, method: 'cheque' });
   await postWrite(manager, `${paymentsUrl}/${paymentId}/void`, { reason: LONG_NOTE });
-  const reference = 'HDFCR52026061612345678';
-  await postWrite(manager, paymentsUrl, { amountPaise: 456_789_000, method: 'bank_transfer', reference });
+  await postWrite(manager, paymentsUrl, {
+    amountPaise: 456_789_000,
+    method: 'bank_transfer',
+    reference: LONG_REFERENCE,
+  });
   await postWrite(manager, `/vehicles/${long.id}/hold`, { reason: LONG_NOTE });
 
   return { unbooked, booked, started, failed, cancelled, long };

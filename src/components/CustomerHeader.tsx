@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExternalApps } from '../hooks/useExternalApps';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import { MessageButton } from './messages/MessageButton';
 import type { MessageOffer } from './messages/types';
 import { Button, type ButtonProps } from './ui/Button';
@@ -32,8 +31,6 @@ export function CustomerHeader({
 }: CustomerHeaderProps) {
   const { t } = useTranslation();
   const { openDialer, openWhatsApp } = useExternalApps();
-  // `Text` rounds a limit of 1 up to 2 for large text.
-  const nameLineLimit = useHasLargeText() ? 1 : 2;
   const whatsAppProps = {
     compact: true,
     fill: true,
@@ -44,12 +41,7 @@ export function CustomerHeader({
   return (
     <>
       <Column>
-        <Text
-          role="heading"
-          variant={getHeaderNameVariant(name)}
-          color="onGradient"
-          numberOfLines={nameLineLimit}
-        >
+        <Text role="heading" variant={getHeaderNameVariant(name)} color="onGradient">
           {name}
         </Text>
         <SplitRow>

@@ -82,6 +82,7 @@ test('filters the saved vehicles by stage', async () => {
   ];
   await renderOfflineApp({ vehicles }, { path: 'vehicles' });
 
+  await pressButton('Stage');
   await selectOption(/^Depolluted/);
 
   expect(await screen.findByText(/Meena Iyer/)).toBeOnTheScreen();

@@ -13,7 +13,9 @@ test.each([
 test.each([
   ['rakesh kumar sharma', 'RS'],
   [' Priya ', 'P'],
-  ['सीता देवी', 'सद'],
+  ['सीता देवी', 'सीदे'],
+  ['प्रिया ख़ान', 'प्रिख़ा'],
+  ['', ''],
   ['🚗 Motors', '🚗M'],
 ])('getInitials reduces %p to %p', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);

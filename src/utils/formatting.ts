@@ -4,6 +4,10 @@ import type { LeadSubject } from '../services/generated/api';
 const DELHI_REGISTRATION = /^(DL)(\d{1,2}[A-Z])([A-Z]{0,2})(\d{4})$/;
 const STANDARD_REGISTRATION = /^([A-Z]{2})(\d{1,2})([A-Z]{0,3})(\d{4})$/;
 
+// A code point with its combining marks, after any Devanagari consonants that a virama (U+094D) joins to it.
+// Hermes has no `Intl.Segmenter`.
+const FIRST_GRAPHEME = /^(?:\p{L}\u093C?\u094D)*.\p{M}*/u;
+
 const numberFormat = new Intl.NumberFormat('en-IN');
 
 export function formatNumber(value: number): string {
@@ -43,10 +47,9 @@ export function formatVehicleDescription(subject: LeadSubject): string {
 }
 
 export function getInitials(name: string): string {
-  // Destructuring reads a whole code point, where an index could split a surrogate pair.
   const initials = name
     .trim()
     .split(/\s+/)
-    .map(([initial]) => initial);
+    .map(word => FIRST_GRAPHEME.exec(word)?.[0]);
   return (initials.length > 1 ? [initials[0], initials.at(-1)] : initials).join('').toUpperCase();
 }

@@ -27,6 +27,7 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     balance: null,
     coverMediaId: null,
     pickupTime: null,
+    pickupAssignment: null,
     pickupId: null,
     chassisNo: null,
     engineNo: null,

@@ -29,6 +29,7 @@ const long: Scene = { role: 'manager', path: data => `/vehicles/${data.orders.lo
 const corrected: Scene = { role: 'compliance', path: data => `/vehicles/${data.orders.corrected.id}` };
 const register: Scene = { role: 'compliance', path: '/more', steps: [pressButton('records.register.title')] };
 
+const stageSheet = addSteps(list, pressButton('vehicles.list.stageFilter'));
 const openMenu = pressButton('common.moreActions');
 const holdSheet = addSteps(vehicle, openMenu, pressButton('orders.hold.action'));
 const certificateSheet = addSteps(
@@ -43,7 +44,8 @@ export const vehicles = {
     noMatch: addSteps(list, awaitRequest(fillSearch('Zzyzx'))),
     long: addSteps(list, awaitRequest(fillSearch('CAW 880'))),
     unpaid: addSteps(list, selectOption('payments.unpaid')),
-    filterSheet: addSteps(list, pressButton('vehicles.list.filterTitle')),
+    stageSheet,
+    scheduled: addSteps(stageSheet, selectOption('stages.names.pickup_scheduled')),
   },
   VehicleDetail: {
     ...buildQueryScenes({ ...vehicle, role: 'yard' }, '/vehicles/*'),

@@ -4,6 +4,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 from scrapline.models.base import Base, build_trigram_index
 
 
+def get_area_name(locality_label: str) -> str:
+    """Return `locality_label` without its district and PIN code."""
+    return locality_label.rpartition(", ")[0]
+
+
 class Locality(Base):
     __tablename__ = "localities"
     __table_args__ = (

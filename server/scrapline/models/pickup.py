@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from scrapline.models.base import Entity, build_enum_filter
-from scrapline.models.locality import Locality
+from scrapline.models.locality import Locality, get_area_name
 from scrapline.models.user import User
 
 
@@ -93,8 +93,7 @@ class Pickup(Entity):
 
     @property
     def area(self) -> str:
-        """The locality's name, without its district and PIN code."""
-        return self.locality.label.rpartition(", ")[0]
+        return get_area_name(self.locality.label)
 
     def was_assigned_to(self, user: User) -> bool:
         return user.id in (self.agent_id, *self.former_agent_ids)

@@ -51,6 +51,7 @@ from scrapline.vehicles.schemas import (
     CustomerContact,
     EvidenceAdditionDetail,
     OrderRecordDetail,
+    PickupAssignment,
     StageEvidence,
     StageRecordDetail,
     VehicleDetail,
@@ -140,6 +141,11 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         is_overdue=is_overdue(vehicle, now),
         balance=build_balance(vehicle) if user.role in PAYMENT_VIEWER_ROLES else None,
         pickup_time=pickup,
+        pickup_assignment=(
+            PickupAssignment(agent_name=pickup.agent.name, area=pickup.area if can_view_contact else None)
+            if pickup and pickup.is_open
+            else None
+        ),
         pickup_id=pickup.id if pickup else None,
         chassis_no=values.get(StageField.CHASSIS_NO),
         engine_no=values.get(StageField.ENGINE_NO),

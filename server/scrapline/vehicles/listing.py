@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Row, Select, and_, select
+from sqlalchemy import Row, Select, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
@@ -13,18 +13,29 @@ from scrapline.models import (
     CURRENT_PICKUP_STATUSES,
     HELD_VEHICLE_FILTER,
     IN_PROCESS_VEHICLE_FILTER,
+    OPEN_PICKUP_FILTER,
     UNCANCELLED_VEHICLE_FILTER,
     Lead,
+    Locality,
     Pickup,
+    Role,
     Stage,
     User,
     Vehicle,
     build_enum_filter,
 )
+from scrapline.models.locality import get_area_name
+from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES
 from scrapline.pickups.schemas import PickupTime
 from scrapline.vehicles.balance import BALANCE_COLUMNS, UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
-from scrapline.vehicles.schemas import Balance, VehicleListQuery, VehiclePage, VehicleSummary
+from scrapline.vehicles.schemas import (
+    Balance,
+    PickupAssignment,
+    VehicleListQuery,
+    VehiclePage,
+    VehicleSummary,
+)
 from scrapline.vehicles.search import build_vehicle_search_filter
 
 
@@ -33,6 +44,8 @@ def select_vehicle_summaries(now: datetime) -> Select[*tuple[Any, ...]]:
     is_current_pickup = and_(
         Pickup.vehicle_id == Vehicle.id, build_enum_filter(Pickup.status, CURRENT_PICKUP_STATUSES)
     )
+    agent_name = select(User.name).where(User.id == Pickup.agent_id).scalar_subquery()
+    locality_label = select(Locality.label).where(Locality.id == Pickup.locality_id).scalar_subquery()
     return (
         select(
             Vehicle.id,
@@ -45,6 +58,9 @@ def select_vehicle_summaries(now: datetime) -> Select[*tuple[Any, ...]]:
             build_overdue_filter(now).label("is_overdue"),
             Pickup.scheduled_at,
             Pickup.slot,
+            Pickup.agent_id,
+            case((OPEN_PICKUP_FILTER, agent_name)).label("agent_name"),
+            case((OPEN_PICKUP_FILTER, locality_label)).label("locality_label"),
             *LEAD_SUBJECT_COLUMNS,
             *BALANCE_COLUMNS,
         )
@@ -53,12 +69,23 @@ def select_vehicle_summaries(now: datetime) -> Select[*tuple[Any, ...]]:
     )
 
 
+def build_pickup_assignment(row: Row[*tuple[Any, ...]], user: User) -> PickupAssignment | None:
+    if row.agent_name is None:
+        return None
+    can_view_area = user.role in CUSTOMER_CONTACT_ROLES or (
+        user.role == Role.AGENT and user.id == row.agent_id
+    )
+    area = get_area_name(row.locality_label) if can_view_area else None
+    return PickupAssignment(agent_name=row.agent_name, area=area)
+
+
 def build_vehicle_summary(row: Row[*tuple[Any, ...]], user: User) -> VehicleSummary:
     return VehicleSummary.from_entity(
         row,
         subject=LeadSubject.model_validate(row),
         balance=Balance.model_validate(row) if user.role in PAYMENT_VIEWER_ROLES else None,
         pickup_time=PickupTime.model_validate(row) if row.scheduled_at else None,
+        pickup_assignment=build_pickup_assignment(row, user),
     )
 
 

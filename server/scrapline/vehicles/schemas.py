@@ -138,6 +138,11 @@ class Balance(ApiModel):
     is_unpaid: bool
 
 
+class PickupAssignment(ApiModel):
+    agent_name: str
+    area: str | None = Field(description="null unless the user may see the customer's address.")
+
+
 class VehicleSummary(ApiModel):
     id: UUID
     subject: LeadSubject
@@ -150,6 +155,7 @@ class VehicleSummary(ApiModel):
     cover_media_id: UUID | None
     is_drop_off: bool = Field(description="The customer brings the vehicle to the yard.")
     pickup_time: PickupTime | None = Field(description="null while no pickup is booked.")
+    pickup_assignment: PickupAssignment | None = Field(description="null unless a pickup is open.")
 
 
 class VehiclePage(Page[VehicleSummary]):

@@ -53,3 +53,27 @@ async def test_list_matches_the_detail_of_a_rebooked_vehicle(manager_client, ses
     (await manager_client.post("/pickups", json=rebooking)).raise_for_status()
 
     await assert_list_matches_detail(manager_client, vehicle)
+
+
+@pytest.mark.parametrize(
+    ("role", "can_view_area"), [(Role.TELECALLER, True), (Role.AGENT, False), (Role.YARD, False)]
+)
+async def test_booked_vehicle_shows_its_area_only_to_users_who_see_the_address(
+    role_client, session, agent, locality, can_view_area
+):
+    vehicle = await create_vehicle(session, agent=agent)
+
+    [summary] = (await role_client.get("/vehicles")).json()["items"]
+
+    expected_area = locality.label.rpartition(", ")[0] if can_view_area else None
+    assert summary["pickupAssignment"] == {"agentName": agent.name, "area": expected_area}
+    await assert_list_matches_detail(role_client, vehicle)
+
+
+async def test_booked_vehicle_shows_its_area_to_its_agent(agent_client, session, agent):
+    vehicle = await create_vehicle(session, agent=agent)
+
+    [summary] = (await agent_client.get("/vehicles")).json()["items"]
+
+    assert summary["pickupAssignment"]["area"] is not None
+    await assert_list_matches_detail(agent_client, vehicle)

@@ -7,31 +7,46 @@ import { Text } from '../ui/Text';
 const BAR_HEIGHT = 10;
 const DOT_SIZE = 8;
 
-interface ShareBarProps {
-  segments: { label: string; color: ColorName; value: number }[];
-  /** Words a value for screen readers. */
-  formatValue(value: number): string;
+interface Segment {
+  color: ColorName;
+  value: number;
 }
 
-/** Renders the parts of a whole as one bar, with a legend. */
-export function ShareBar({ segments, formatValue }: ShareBarProps) {
+/** Renders a decorative bar in which each of `segments` is as wide as its value. */
+export function SegmentBar({ segments }: { segments: Segment[] }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const visibleSegments = segments.filter(({ value }) => value > 0);
+  return (
+    <Row aria-hidden style={[styles.bar, visibleSegments.length === 0 && styles.emptyBar]}>
+      {visibleSegments.map(({ color, value }, index) => (
+        <View key={index} style={[styles.segment, { flexGrow: value, backgroundColor: colors[color] }]} />
+      ))}
+    </Row>
+  );
+}
+
+interface ShareBarProps {
+  segments: (Segment & { label: string })[];
+  formatValue(value: number): string;
+  /** Adds the values to the legend. Screen readers always read them. */
+  showsValues?: boolean;
+}
+
+/** Renders the parts of a whole as one bar, with a legend. */
+export function ShareBar({ segments, formatValue, showsValues }: ShareBarProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const description = segments.map(({ label, value }) => `${label}: ${formatValue(value)}`).join(', ');
   return (
     <Column accessible aria-label={description} gap="sm">
-      <Row style={[styles.bar, visibleSegments.length === 0 && styles.emptyBar]}>
-        {visibleSegments.map(({ label, color, value }) => (
-          <View key={label} style={[styles.segment, { flexGrow: value, backgroundColor: colors[color] }]} />
-        ))}
-      </Row>
+      <SegmentBar segments={segments} />
       <Row style={styles.legend}>
-        {segments.map(({ label, color }) => (
+        {segments.map(({ label, color, value }) => (
           <Row key={label} gap="xs">
             <View style={[styles.dot, { backgroundColor: colors[color] }]} />
             <Text variant="caption" color="neutral">
-              {label}
+              {showsValues ? `${label} ${formatValue(value)}` : label}
             </Text>
           </Row>
         ))}

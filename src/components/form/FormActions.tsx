@@ -22,6 +22,8 @@ export interface FormActionsProps {
   isSubmitting: boolean;
   /** A button beside the submit button. */
   secondaryAction?: ReactNode;
+  /** Shown above the buttons, where it stays visible in a long form. */
+  warning?: ReactNode;
   earlierAttempt?: EarlierAttempt;
   sendLater?: SendLater;
   onSubmit(): unknown;
@@ -48,6 +50,7 @@ export function FormActions({
   submitLabel,
   isSubmitting,
   secondaryAction,
+  warning,
   earlierAttempt,
   sendLater,
   onSubmit,
@@ -56,6 +59,7 @@ export function FormActions({
 
   return (
     <Column gap="md" style={styles.actions}>
+      {warning}
       {earlierAttempt && <EarlierAttemptNotice {...earlierAttempt} />}
       <Row gap="md">
         {secondaryAction}

@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
@@ -12,9 +13,11 @@ export interface ChipOption<Value> {
 interface ChipProps extends TouchableProps {
   label: string;
   isSelected: boolean;
+  trailingIcon?: IconName;
 }
 
-export function Chip({ label, isSelected, style, ...touchableProps }: ChipProps) {
+export function Chip({ label, isSelected, trailingIcon, style, ...touchableProps }: ChipProps) {
+  const color = isSelected ? 'primary' : 'neutral';
   const styles = useStyles();
   return (
     <Touchable
@@ -23,9 +26,10 @@ export function Chip({ label, isSelected, style, ...touchableProps }: ChipProps)
       style={[styles.chip, isSelected && styles.selectedChip, style]}
       {...touchableProps}
     >
-      <Text variant="smallStrong" color={isSelected ? 'primary' : 'neutral'} style={styles.label}>
+      <Text variant="smallStrong" color={color} style={styles.label}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }
@@ -75,7 +79,10 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     minWidth: sizes.control,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
@@ -86,5 +93,5 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
   wrapChip: { paddingHorizontal: 10 },
   gridChip: { flexBasis: '40%', flexGrow: 1, borderRadius: radii.control },
   selectedChip: { borderColor: colors.primary, backgroundColor: tints.primary },
-  label: { textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 }));

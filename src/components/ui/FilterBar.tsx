@@ -1,12 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, type ChipGroupProps } from './ChipGroup';
 import { sizes, spacing } from '../../theme';
 
+interface FilterBarProps<Value> extends Omit<ChipGroupProps<Value>, 'layout'> {
+  /** Shown before the options. */
+  leading?: ReactNode;
+}
+
 /** Renders one scrolling row of chips that keeps the selected chip in view. */
-export function FilterBar<Value>({ label, options, value, onChange }: Omit<ChipGroupProps<Value>, 'layout'>) {
+export function FilterBar<Value>({ label, options, value, onChange, leading }: FilterBarProps<Value>) {
   const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
@@ -25,6 +30,7 @@ export function FilterBar<Value>({ label, options, value, onChange }: Omit<ChipG
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        {leading}
         {options.map(option => (
           <Chip
             key={String(option.value)}

@@ -8,6 +8,7 @@ import { getWriteStage } from '../../redux/sendQueue/writeProperties';
 import type { VehicleSummary } from '../../services/generated/api';
 import { getNextStage } from '../../utils/stages';
 import { PendingPill } from '../sendQueue/PendingPill';
+import { Divider } from '../ui/Card';
 import { IconLabel } from '../ui/IconLabel';
 import { Column, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -65,9 +66,11 @@ function StageStatus({ vehicle, showsBalance }: StageSummaryProps) {
 export function StageSummary({ vehicle, showsNextAction, showsBalance }: StageSummaryProps) {
   const { t } = useTranslation();
   const pendingMove = usePendingItems(['advanceStage'], vehicle.id).at(-1);
+  const { pickupAssignment } = vehicle;
+  const hasProgress = vehicle.stage !== 'pickup_scheduled' && !vehicle.cancelledAt;
   return (
     <Column gap="sm">
-      {!vehicle.cancelledAt && <StageProgress stage={vehicle.stage} />}
+      {hasProgress ? <StageProgress stage={vehicle.stage} /> : <Divider />}
       <SplitRow>
         <StageTitle vehicle={vehicle} showsNextAction={showsNextAction && !pendingMove} />
         {pendingMove ? (
@@ -76,6 +79,12 @@ export function StageSummary({ vehicle, showsNextAction, showsBalance }: StageSu
           <StageStatus vehicle={vehicle} showsBalance={showsBalance} />
         )}
       </SplitRow>
+      {pickupAssignment && (
+        <SplitRow>
+          <IconLabel icon="person-outline" label={pickupAssignment.agentName} />
+          {pickupAssignment.area ? <IconLabel icon="location-outline" label={pickupAssignment.area} /> : null}
+        </SplitRow>
+      )}
     </Column>
   );
 }

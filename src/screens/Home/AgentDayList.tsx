@@ -2,8 +2,9 @@ import { addDays } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { DayStopRow } from './DayStopRow';
-import { PickupStatusBar } from './PickupStatusBar';
 import { type AgentDay, type DayStop, findNextStop, groupStops } from './agentDays';
+import { PICKUP_STATUS_COLORS } from './pickupStatusColors';
+import { SegmentBar } from '../../components/charts/ShareBar';
 import { type CallCustomer, useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -41,7 +42,9 @@ function DayCard({ day: { dayOffset, stops }, nextStop, onCall }: DayCardProps) 
         </Text>
       </SplitRow>
       {dayOffset === 0 && (
-        <PickupStatusBar statusCounts={stops.map(({ status }) => ({ status, count: 1 }))} />
+        <SegmentBar
+          segments={stops.map(({ status }) => ({ color: PICKUP_STATUS_COLORS[status], value: 1 }))}
+        />
       )}
       <Column>
         {stops.map((stop, index) => (

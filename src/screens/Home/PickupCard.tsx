@@ -36,7 +36,12 @@ interface PickupCardProps {
 export function PickupWarnings({ pickup }: { pickup: AssignedPickup }) {
   return (
     <>
-      <HoldNotice vehicleId={pickup.vehicleId} holdReason={pickup.holdReason} stage="pickup_scheduled" />
+      <HoldNotice
+        compact
+        vehicleId={pickup.vehicleId}
+        holdReason={pickup.holdReason}
+        stage="pickup_scheduled"
+      />
       <ReportedCollectionNotice name={pickup.reportedCollectorName} />
     </>
   );

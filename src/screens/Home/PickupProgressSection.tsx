@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { PICKUP_STATUS_COLORS, PickupStatusBar, type StatusCount } from './PickupStatusBar';
 import { SectionLink } from './SectionLink';
+import { PICKUP_STATUS_COLORS } from './pickupStatusColors';
+import { ShareBar } from '../../components/charts/ShareBar';
 import { Card } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { PickupProgress } from '../../services/generated/api';
-import { spacing } from '../../theme';
+import type { PickupProgress, PickupStatus } from '../../services/generated/api';
 import { formatNumber } from '../../utils/formatting';
 
 export function PickupProgressSection({
@@ -22,13 +19,19 @@ export function PickupProgressSection({
   const navigation = useStackNavigation();
   const openBoard = () => navigation.navigate('PickupBoard');
   const total = collected + enRoute + failed + scheduled;
-  const allCounts: StatusCount[] = [
+  const statusCounts: { status: PickupStatus; count: number }[] = [
     { status: 'collected', count: collected },
     { status: 'en_route', count: enRoute },
     { status: 'failed', count: failed },
     { status: 'scheduled', count: scheduled },
   ];
-  const statusCounts = allCounts.filter(({ count }) => count > 0);
+  const segments = statusCounts
+    .filter(({ count }) => count > 0)
+    .map(({ status, count }) => ({
+      label: t(`pickups.statuses.${status}`),
+      color: PICKUP_STATUS_COLORS[status],
+      value: count,
+    }));
   return (
     <>
       <SectionTitle
@@ -39,26 +42,8 @@ export function PickupProgressSection({
         <Text variant="bodyStrong">
           {total > 0 ? t('home.day.progress', { done: collected, total }) : t('home.today.noPickups')}
         </Text>
-        {total > 0 && (
-          <>
-            <PickupStatusBar statusCounts={statusCounts} />
-            <Row style={styles.legend}>
-              {statusCounts.map(({ status, count }) => (
-                <Row key={status} gap="xs">
-                  <Icon name="ellipse" size={10} color={PICKUP_STATUS_COLORS[status]} />
-                  <Text variant="caption" color="neutral">
-                    {t(`pickups.statuses.${status}`)} {formatNumber(count)}
-                  </Text>
-                </Row>
-              ))}
-            </Row>
-          </>
-        )}
+        {total > 0 && <ShareBar showsValues segments={segments} formatValue={formatNumber} />}
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-});

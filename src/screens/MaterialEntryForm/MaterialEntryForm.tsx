@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RecyclerFields } from './RecyclerFields';
 import { VehicleField } from './VehicleField';
 import { WeightFields } from './WeightFields';
+import { WeightWarning } from './WeightWarning';
 import { buildEntrySchema, toWeightTexts } from './entrySchema';
 import { DateField } from '../../components/form/DateField';
 import type { FormActionsProps } from '../../components/form/FormActions';
@@ -82,6 +83,7 @@ export function MaterialEntryForm({
       earlierAttempt={
         hasSavedAttempt ? { hint: t('materials.form.earlierAttemptHint'), onClose: closeForm } : undefined
       }
+      warning={<WeightWarning control={control} kind={kind} />}
       sendLater={sendLater}
       discardGuard={discardGuard}
       onSubmit={submitForm}

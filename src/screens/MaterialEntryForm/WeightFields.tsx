@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,72 +5,33 @@ import { StyleSheet, View } from 'react-native';
 import { type EntryControl, parseTypedWeights } from './entrySchema';
 import { TextField } from '../../components/form/TextField';
 import { WeightLine } from '../../components/materials/WeightLine';
-import { usePeriod } from '../../components/reports/PeriodSwitch';
 import { Card } from '../../components/ui/Card';
-import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Material, MaterialEntryKind } from '../../services/generated/api';
 import { zMaterial } from '../../services/generated/zod.gen';
-import { useGetMaterialSummaryQuery } from '../../services/materialsApi';
-import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import { spacing } from '../../theme';
-import { formatGrams, toGrams } from '../../utils/grams';
-import { formatMaterialWeights, sumWeightGrams } from '../../utils/materialEntries';
+import { formatGrams } from '../../utils/grams';
+import { sumWeightGrams } from '../../utils/materialEntries';
 
 interface WeightFieldsProps {
   control: EntryControl;
   kind: MaterialEntryKind;
 }
 
-/** Renders the total, and a warning if it exceeds the stock or the vehicle. Neither prevents saving. */
 function WeightTotal({ control, kind }: WeightFieldsProps) {
   const { t } = useTranslation();
-  const [texts, vehicle] = useWatch({ control, name: ['weights', 'vehicle'] });
-  const { range } = usePeriod('thisMonth');
-  const { data: summary } = useGetMaterialSummaryQuery(kind === 'shipment' ? range : skipToken);
-  const { currentData: vehicleDetail } = useGetVehicleQuery(vehicle ? { vehicleId: vehicle.id } : skipToken);
-  const weights = parseTypedWeights(kind, texts);
-  const totalGrams = sumWeightGrams(weights);
-
-  const vehicleKg = vehicleDetail?.evidence.find(({ stage }) => stage === 'received_at_yard')?.values
-    .weightKg;
-  const exceededStocks = weights.flatMap(({ material, weightGrams }) => {
-    const stockGrams = summary?.materials.find(flow => flow.material === material)?.closingGrams;
-    return stockGrams !== undefined && weightGrams > stockGrams
-      ? [{ material, weightGrams: stockGrams }]
-      : [];
-  });
+  const weights = parseTypedWeights(kind, useWatch({ control, name: 'weights' }));
   return (
-    <>
-      <Card>
-        <WeightLine
-          isTotal
-          label={t('materials.entries.total')}
-          weightText={formatGrams(totalGrams)}
-          color="primary"
-        />
-      </Card>
-      {exceededStocks.length > 0 && (
-        <Notice
-          isAnnounced
-          tone="warning"
-          icon="warning"
-          title={t('materials.form.overStock')}
-          message={formatMaterialWeights(exceededStocks)}
-        />
-      )}
-      {vehicleKg && totalGrams > toGrams(vehicleKg) ? (
-        <Notice
-          isAnnounced
-          tone="warning"
-          icon="warning"
-          title={t('materials.form.overVehicle')}
-          message={formatGrams(toGrams(vehicleKg))}
-        />
-      ) : null}
-    </>
+    <Card>
+      <WeightLine
+        isTotal
+        label={t('materials.entries.total')}
+        weightText={formatGrams(sumWeightGrams(weights))}
+        color="primary"
+      />
+    </Card>
   );
 }
 

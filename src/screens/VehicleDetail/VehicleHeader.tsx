@@ -51,7 +51,7 @@ export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail }) {
           {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
           {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
         </SplitRow>
-        <Text variant="small" color="onGradientMuted" numberOfLines={2}>
+        <Text variant="small" color="onGradientMuted">
           {joinDetails(
             subject.isUnregistered && t('leads.form.unregistered'),
             formatVehicleDescription(subject),

@@ -67,16 +67,38 @@ test('does not describe an unbooked pickup as scheduled', async () => {
   expect(screen.getByRole('button', { name: /DL 3C AB 4821/ })).not.toHaveTextContent(/Pickup scheduled/);
 });
 
-test.each([
-  ['Collected 3', { stage: 'collected' }],
-  ['Overdue 2', { overdue: true }],
-])('requests the vehicles of the filter %p', async (label, expectedParams) => {
+test('requests the vehicles of a status', async () => {
   const { backend } = await openVehicles();
 
-  await selectOption(label);
+  await selectOption('Overdue 2');
 
   await screen.findByText('DL 3C AB 4821');
-  expect(backend.getRequests('GET /vehicles').at(-1).params).toMatchObject(expectedParams);
+  expect(backend.getRequests('GET /vehicles').at(-1).params).toMatchObject({ overdue: true });
+});
+
+test('requests the vehicles of a stage, and names it on the stage chip', async () => {
+  const { backend } = await openVehicles();
+  await pressButton('Stage');
+
+  await selectOption('Collected 3');
+
+  expect(await screen.findByRole('button', { name: 'Collected 3' })).toBeOnTheScreen();
+  expect(backend.getRequests('GET /vehicles').at(-1).params).toMatchObject({ stage: 'collected' });
+});
+
+test('shows the agent and area of a booked pickup instead of the progress', async () => {
+  const vehicle = buildVehicle({
+    stage: 'pickup_scheduled',
+    pickupTime: { scheduledAt: '2026-06-15T06:30:00Z', slot: 'afternoon' },
+    pickupAssignment: { agentName: 'Imran Khan', area: 'Mayapuri' },
+  });
+
+  await openVehicles(() => ({ status: 200, body: buildPage([vehicle]) }));
+
+  expect(await screen.findByRole('button', { name: /DL 3C AB 4821/ })).toHaveTextContent(
+    /Imran Khan.*Mayapuri/,
+  );
+  expect(screen.queryByLabelText('Stage 1 of 9')).not.toBeOnTheScreen();
 });
 
 test('shows the no-match state for a search without results', async () => {

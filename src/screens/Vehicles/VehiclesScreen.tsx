@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FilterSheet } from './FilterSheet';
+import { StageFilter } from './StageFilter';
 import { useFilterOptions } from './useFilterOptions';
 import { SearchInput } from '../../components/form/SearchInput';
 import { PagedList } from '../../components/layout/PagedList';
@@ -23,10 +22,9 @@ import { isStage } from '../../utils/stages';
 export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>) {
   const { t } = useTranslation();
   const { searchText, setSearchText, searchTerm } = useSearch();
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filter = route.params?.filter;
   const { canBookPickups } = useProfile().permissions;
-  const { filterOptions, unpaidPaise, refetchCounts } = useFilterOptions(searchTerm);
+  const { statusOptions, stageOptions, unpaidPaise, refetchCounts } = useFilterOptions(searchTerm);
   const vehiclesQuery = useVehicleList({
     search: searchTerm,
     ...(filter === undefined || isStage(filter) ? { stage: filter } : { [filter]: true }),
@@ -37,9 +35,8 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
 
   function selectFilter(selectedFilter: VehicleListFilter): void {
     navigation.setParams({ filter: selectedFilter });
-    setIsFilterSheetOpen(false);
   }
-  const filterProps = { options: filterOptions, value: filter, onChange: selectFilter };
+  const selection = { value: filter, onChange: selectFilter };
 
   const emptyState: StateMessageProps = {
     icon: 'car-outline',
@@ -69,20 +66,13 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
     <Screen
       title={t('common.tabs.Vehicles')}
       headerActions={
-        <>
-          {canBookPickups && (
-            <IconButton
-              icon="calendar-outline"
-              label={t('pickups.board.title')}
-              onPress={() => navigation.navigate('PickupBoard')}
-            />
-          )}
+        canBookPickups && (
           <IconButton
-            icon="options-outline"
-            label={t('vehicles.list.filterTitle')}
-            onPress={() => setIsFilterSheetOpen(true)}
+            icon="calendar-outline"
+            label={t('pickups.board.title')}
+            onPress={() => navigation.navigate('PickupBoard')}
           />
-        </>
+        )
       }
       headerContent={
         <SearchInput
@@ -92,7 +82,14 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
         />
       }
     >
-      {!hasNoVehicles && <FilterBar label={t('vehicles.list.stageFilter')} {...filterProps} />}
+      {!hasNoVehicles && (
+        <FilterBar
+          label={t('vehicles.list.statusFilter')}
+          options={statusOptions}
+          leading={<StageFilter options={stageOptions} {...selection} />}
+          {...selection}
+        />
+      )}
       {filter === 'unpaid' && unpaidPaise ? (
         <View style={styles.unpaidTotal}>
           <Notice
@@ -109,7 +106,6 @@ export function VehiclesScreen({ navigation, route }: TabScreenProps<'Vehicles'>
         errorTitle={t('vehicles.list.errorTitle')}
         skeleton="vehicleCards"
       />
-      {isFilterSheetOpen && <FilterSheet {...filterProps} onClose={() => setIsFilterSheetOpen(false)} />}
     </Screen>
   );
 }

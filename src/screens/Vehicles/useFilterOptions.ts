@@ -19,16 +19,18 @@ export function useFilterOptions(searchTerm: string) {
   const { data: counts, refetch: refetchCounts } = useCountVehiclesQuery({ search: searchTerm });
   const getStageCount = (stage: Stage) => counts?.stages.find(count => count.stage === stage)?.vehicleCount;
   const inProcessCount = counts && counts.totalCount - (getStageCount('closed') ?? 0) - counts.cancelledCount;
-  const filterOptions = [
+  const statusOptions = [
     buildOption(undefined, t('common.all'), counts?.totalCount),
-    buildOption('inProcess', t('vehicles.inProcess'), inProcessCount),
     buildOption('overdue', t('vehicles.overdue'), counts?.overdueCount),
     ...(permissions.canViewPayments
       ? [buildOption('unpaid', t('payments.unpaid'), counts?.unpaidCount ?? undefined)]
       : []),
     buildOption('held', t('orders.hold.filter'), counts?.heldCount),
+  ];
+  const stageOptions = [
+    buildOption('inProcess', t('vehicles.inProcess'), inProcessCount),
     ...STAGES.map(stage => buildOption(stage, t(`stages.names.${stage}`), getStageCount(stage))),
     buildOption('cancelled', t('orders.cancel.status'), counts?.cancelledCount),
   ];
-  return { filterOptions, unpaidPaise: counts?.unpaidPaise, refetchCounts };
+  return { statusOptions, stageOptions, unpaidPaise: counts?.unpaidPaise, refetchCounts };
 }

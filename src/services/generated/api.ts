@@ -2455,6 +2455,11 @@ export type PickupTime = {
   scheduledAt: string;
   slot: PickupSlot;
 };
+export type PickupAssignment = {
+  agentName: string;
+  /** null unless the user may see the customer's address. */
+  area: string | null;
+};
 export type CustomerContact = {
   phone: string;
   formattedPhone: string;
@@ -2641,6 +2646,8 @@ export type VehicleDetail = {
   isDropOff: boolean;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
+  /** null unless a pickup is open. */
+  pickupAssignment: PickupAssignment | null;
   leadId: string;
   pickupId: string | null;
   chassisNo: string | null;
@@ -2885,6 +2892,8 @@ export type VehicleSummary = {
   isDropOff: boolean;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
+  /** null unless a pickup is open. */
+  pickupAssignment: PickupAssignment | null;
 };
 export type TaskKind =
   "manual" | "follow_up" | "pickup" | "rebooking" | "price_review";
@@ -4290,6 +4299,8 @@ export type VehicleResult = {
   isDropOff: boolean;
   /** null while no pickup is booked. */
   pickupTime: PickupTime | null;
+  /** null unless a pickup is open. */
+  pickupAssignment: PickupAssignment | null;
   certificateNo: string | null;
   matchedNumber: MatchedNumber | null;
 };
