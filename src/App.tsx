@@ -9,6 +9,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { LanguageProvider } from './components/language/LanguageProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ToastProvider } from './components/layout/ToastProvider';
+import { RepeatTapProvider } from './components/ui/RepeatTapShield';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type DevicePlatform, PlatformContext } from './platform/PlatformContext';
 import { retrySessionRestore } from './redux/authThunks';
@@ -36,7 +37,9 @@ function App({ platform, store }: { platform: DevicePlatform; store: AppStore })
               <LanguageProvider>
                 <ErrorBoundary crashReporter={platform.crashReporter}>
                   <ToastProvider>
-                    <RootNavigator />
+                    <RepeatTapProvider>
+                      <RootNavigator />
+                    </RepeatTapProvider>
                   </ToastProvider>
                 </ErrorBoundary>
               </LanguageProvider>

@@ -1,7 +1,9 @@
+import { useContext, useLayoutEffect } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
+import { RepeatTapGuardContext } from './RepeatTapShield';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -46,6 +48,9 @@ export function Button({
   const hasLargeText = useHasLargeText();
   const color = LABEL_COLORS[variant];
   const isIconHidden = isBusy || (fill && hasLargeText);
+  const repeatTapGuard = useContext(RepeatTapGuardContext);
+  // The next action often replaces a button when its work ends, while the user is still tapping it.
+  useLayoutEffect(() => (isBusy ? repeatTapGuard?.renewShield : undefined), [isBusy, repeatTapGuard]);
   return (
     <Touchable
       aria-label={label}

@@ -2,6 +2,8 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { RepeatTapShield } from './RepeatTapShield';
+
 export interface SheetWindowProps {
   /** On iOS an overlay would cover the system's share sheet. Such a sheet must not open another `Sheet`. */
   opensShareSheet?: boolean;
@@ -29,6 +31,7 @@ export function SheetWindow({ opensShareSheet, onClose, children }: SheetWindowP
   const content = (
     <View collapsable={false} onAccessibilityEscape={onClose} style={styles.content}>
       {children}
+      <RepeatTapShield />
     </View>
   );
   return Platform.OS === 'ios' && !opensShareSheet ? (
