@@ -28,6 +28,7 @@ async function takeRequiredPhotos(app: AppDriver) {
 }
 
 async function recordHandover(app: AppDriver) {
+  await app.pressButton('Add handover details');
   await app.getByRole('checkbox', 'Battery').tap();
   await app.pressButton(/Agreed price/);
   await app.fillFields({ 'New price (₹)': '16,000', Reason: 'No battery' });

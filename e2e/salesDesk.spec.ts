@@ -62,6 +62,7 @@ test('after 24 hours the owner quotes, sends the quote and logs it', async ({ se
   const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
   await app.pressButton('Edit lead');
   await expect(app.getByText('This lead is more than 24 hours old')).toBeVisible();
+  await app.pressButton('Add a quote');
   await app.fillFields({ Year: '2004', 'Quoted price (₹)': '14,500' });
   await app.pressButton('Save lead');
 
@@ -148,6 +149,7 @@ test('a lead is found by its second phone, and gets its quote by SMS', async ({ 
   await createLead(server, { customerName: 'Asha Verma', phone: '9700000001', registrationNumber: '' });
   const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
   await app.pressButton('Edit lead');
+  await app.pressButton('Add a second phone');
   await app.fillFields({ 'Second phone': '98111 22233' });
   await app.pressButton('Save lead');
   await expect(app.getByText('Lead saved')).toBeVisible();

@@ -54,7 +54,7 @@ test('keeps a sheet’s input while its lead is being sent', async () => {
   const { setOnline } = await queueLead();
   await pressButton(/Meena Iyer/);
   await pressButton('Log interaction');
-  await userEvent.paste(screen.getByPlaceholderText('Optional'), 'Call after six');
+  await userEvent.paste(screen.getByPlaceholderText('e.g. Will decide after Sunday'), 'Call after six');
 
   await setOnline(true);
 

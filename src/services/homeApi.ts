@@ -34,7 +34,13 @@ function getHomeTags(home?: Home) {
   );
   // The figures also change with a colleague's lead.
   const figureTags = home?.dayFigures ? (['Dashboard'] as const) : [];
-  return ['Home' as const, ...figureTags, ...leadIds.map(id => ({ type: 'Lead', id }) as const)];
+  const setupTags = home?.setupProgress ? (['User'] as const) : [];
+  return [
+    'Home' as const,
+    ...figureTags,
+    ...setupTags,
+    ...leadIds.map(id => ({ type: 'Lead', id }) as const),
+  ];
 }
 
 export const homeApi = generatedApi

@@ -5,7 +5,8 @@ const pricingApi = generatedApi.enhanceEndpoints({
   addTagTypes: ['Rate'],
   endpoints: {
     listRates: { responseSchema: zListRatesResponse, providesTags: ['Rate'] },
-    saveRate: { invalidatesTags: ['Rate'] },
+    // Setting the rates is one of the setup steps on Home.
+    saveRate: { invalidatesTags: ['Rate', 'Home'] },
     listVehicleModels: { responseSchema: zListVehicleModelsResponse },
   },
 });

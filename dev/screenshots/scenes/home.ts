@@ -42,6 +42,12 @@ export const home = {
     compliance: openHome('compliance'),
     manager: openHome('manager'),
     admin: openHome('admin'),
+    setup: overrideResponse(openHome('admin'), '/home', {
+      patch: {
+        ...NO_WORK,
+        setupProgress: { missingRoles: ['yard', 'compliance'], hasRates: true, hasLeads: false },
+      },
+    }),
     long: overrideResponse(openHome('admin'), '/me', { patch: { name: LONG_STAFF_NAME } }),
     loading: buildLoadingScene(openHome('agent'), '/home'),
     empty: overrideResponse(openHome('agent'), '/home', { patch: NO_WORK }),

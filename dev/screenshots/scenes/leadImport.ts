@@ -71,6 +71,15 @@ export const leadImport = {
     newRows,
     duplicateRows: addSteps(newRows, selectOption('leadImport.rows.groups.duplicate')),
     rejectedRows,
+    mergedPrice: overrideResponse(rejectedRows, '/lead-imports/preview', {
+      patch: {
+        invalidRows: [2, 3].map(rowNumber => ({
+          rowNumber,
+          customerName: 'Gupta Transport',
+          errors: [{ field: 'quoted_price_paise', code: 'merged_price', value: '90000' }],
+        })),
+      },
+    }),
     correction: addSteps(rejectedRows, (app, t) =>
       app.pressButton(t('leadImport.correction.title', { rowNumber: 12 })),
     ),

@@ -64,7 +64,12 @@ export const salesDesk = {
   },
   NewLead: {
     suggestions: addSteps(newLead, fillField('leads.form.make', 'Maruti')),
-    suggestedPrice: addSteps(newLead, fillField('leads.form.model', 'Alto'), pressButton('pricing.use')),
+    suggestedPrice: addSteps(
+      newLead,
+      fillField('leads.form.model', 'Alto'),
+      pressButton('forms.optional.quote'),
+      pressButton('pricing.use'),
+    ),
     anotherVehicle: addSteps(fleetLead, pressButton('leads.detail.addVehicle')),
     savedOffline: addSteps(
       newLead,

@@ -44,6 +44,7 @@ const collectedComplete = addSteps(
 const priceSheet = addSteps(
   collected,
   addMedia('media.categories.vehicle', VEHICLE_PHOTOS.slice(1, 3)),
+  pressButton('forms.optional.handover'),
   toggleCheckbox('stages.handover.parts.battery'),
   pressButton('payments.agreedPrice'),
 );

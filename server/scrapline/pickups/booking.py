@@ -40,7 +40,8 @@ from scrapline.users.service import lock_active_agent
 async def require_active_agent(session: AsyncSession, agent_id: UUID) -> None:
     """Call before locking the vehicle. Deactivation locks in that order, and the reverse would deadlock."""
     if not await lock_active_agent(session, agent_id):
-        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"agentId={agent_id} is not an active agent")
+        message = f"agentId={agent_id} is not an active agent"
+        raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, message, invalid_fields=["agentId"])
 
 
 def require_unbooked_vehicle(vehicle: Vehicle) -> None:

@@ -9,7 +9,13 @@ type FieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps<Values
 export function NameField<Values extends FieldValues, Output>(fieldProps: FieldProps<Values, Output>) {
   const { t } = useTranslation();
   return (
-    <TextField label={t('account.profile.name')} autoCapitalize="words" autoCorrect={false} {...fieldProps} />
+    <TextField
+      label={t('account.profile.name')}
+      placeholder={t('forms.examples.staffName')}
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...fieldProps}
+    />
   );
 }
 
@@ -18,6 +24,7 @@ export function EmailField<Values extends FieldValues, Output>(fieldProps: Field
   return (
     <TextField
       label={t('account.signIn.email')}
+      placeholder={t('forms.examples.email')}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}
@@ -31,7 +38,8 @@ export function PhoneField<Values extends FieldValues, Output>(fieldProps: Field
   return (
     <TextField
       label={t('account.profile.phone')}
-      placeholder={t('common.optional')}
+      isOptional
+      placeholder={t('forms.examples.phone')}
       inputMode="tel"
       returnKeyType="done"
       {...fieldProps}

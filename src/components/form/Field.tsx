@@ -1,12 +1,13 @@
 import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type FocusRef, useErrorFocus } from './useErrorFocus';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { IconLabel } from '../ui/IconLabel';
-import { Column } from '../ui/Stack';
+import { Column, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** Binds a field component to one value of a react-hook-form form. */
@@ -27,6 +28,7 @@ export function FieldError({ message, ref }: { message?: string; ref?: Ref<View>
 
 interface FieldContent {
   label: string;
+  isOptional?: boolean;
   errorMessage?: string;
   children: ReactNode;
 }
@@ -36,10 +38,25 @@ interface FieldLayoutProps extends FieldContent {
   errorRef?: Ref<View>;
 }
 
-export function FieldLayout({ label, errorMessage, containerRef, errorRef, children }: FieldLayoutProps) {
+export function FieldLayout({
+  label,
+  isOptional,
+  errorMessage,
+  containerRef,
+  errorRef,
+  children,
+}: FieldLayoutProps) {
+  const { t } = useTranslation();
   return (
     <Column ref={containerRef} gap="sm">
-      <Text variant="smallStrong">{label}</Text>
+      <SplitRow>
+        <Text variant="smallStrong">{label}</Text>
+        {isOptional && (
+          <Text variant="small" color="neutral">
+            {t('common.optional')}
+          </Text>
+        )}
+      </SplitRow>
       {children}
       <FieldError ref={errorRef} message={errorMessage} />
     </Column>

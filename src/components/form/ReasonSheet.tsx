@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { FormActionsProps } from './FormActions';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
+import { setFieldError } from './setFieldError';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { type SubmitResult, useWriteAttempts } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -21,6 +22,8 @@ interface ReasonSheetProps extends Pick<FormActionsProps, 'earlierAttempt' | 'se
   defaultReason?: string;
   /** Common reasons that fill the field in one tap. */
   suggestions?: string[];
+  /** An example, for a sheet without `suggestions`. */
+  placeholder?: string;
   submitLabel: string;
   /** The sheet closes unless the result is rejected. */
   onSubmit(reason: string): Promise<SubmitResult>;
@@ -31,11 +34,12 @@ export function ReasonSheet({
   message,
   defaultReason = '',
   suggestions,
+  placeholder,
   onSubmit,
   ...sheetProps
 }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit, setValue, watch } = useZodForm(reasonSchema, {
+  const { control, formState, handleSubmit, setError, setValue, watch } = useZodForm(reasonSchema, {
     reason: defaultReason,
   });
 
@@ -43,6 +47,8 @@ export function ReasonSheet({
     const result = await onSubmit(reason);
     if (result.status !== 'rejected') {
       sheetProps.onClose();
+    } else {
+      setFieldError(setError, result.error, { lostReason: 'reason' });
     }
   });
 
@@ -57,7 +63,13 @@ export function ReasonSheet({
           onChange={reason => setValue('reason', reason, { shouldValidate: true })}
         />
       )}
-      <TextField control={control} name="reason" label={t('common.reason.label')} multiline />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('common.reason.label')}
+        placeholder={suggestions ? t('forms.examples.ownReason') : placeholder}
+        multiline
+      />
     </FormSheet>
   );
 }

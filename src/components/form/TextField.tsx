@@ -8,6 +8,7 @@ import { FieldScrollerContext } from '../ui/FieldScrollView';
 
 export interface TextFieldProps<Values extends FieldValues, Output>
   extends ControlledFieldProps<Values, Output>, TextInputProps {
+  isOptional?: boolean;
   trailing?: ReactNode;
   /** Makes the return key "next", and keeps the keyboard open when it is pressed. */
   onNext?(): void;
@@ -17,6 +18,7 @@ export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  isOptional,
   trailing,
   onNext,
   ...inputProps
@@ -45,7 +47,12 @@ export function TextField<Values extends FieldValues, Output>({
   }, [isFocused, scroller]);
 
   return (
-    <FieldLayout containerRef={containerRef} label={label} errorMessage={fieldState.error?.message}>
+    <FieldLayout
+      containerRef={containerRef}
+      label={label}
+      isOptional={isOptional}
+      errorMessage={fieldState.error?.message}
+    >
       <View style={[styles.box, isFocused && styles.focused, fieldState.invalid && styles.invalid]}>
         <Input
           ref={inputRef}

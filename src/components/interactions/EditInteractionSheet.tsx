@@ -27,11 +27,14 @@ export function EditInteractionSheet({ interaction, onClose }: EditInteractionSh
     }
   }
 
-  async function handleSave(fields: InteractionFields): Promise<void> {
+  async function handleSave(fields: InteractionFields): Promise<MutationResult> {
     const interactionChanges = trackChanges(toComparableFields(fields));
-    closeIfSent(
-      await awaitMutation(updateInteraction({ interactionId, interactionChanges }), t('interactions.saved')),
+    const result = await awaitMutation(
+      updateInteraction({ interactionId, interactionChanges }),
+      t('interactions.saved'),
     );
+    closeIfSent(result);
+    return result;
   }
 
   async function handleDelete(): Promise<void> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FollowUpPreview } from './FollowUpPreview';
 import { buildInteractionSchema, type InteractionFields } from './interactionSchema';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { InteractionDetail } from '../../services/generated/api';
 import { zInteractionType, zOutcome } from '../../services/generated/zod.gen';
@@ -13,6 +14,7 @@ import type { FormActionsProps } from '../form/FormActions';
 import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
+import { setFieldError } from '../form/setFieldError';
 import { Notice } from '../ui/Notice';
 
 interface InteractionFormSheetProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
@@ -22,7 +24,7 @@ interface InteractionFormSheetProps extends Pick<FormActionsProps, 'earlierAttem
   isLeadOpen?: boolean;
   hasOtherOpenLeads?: boolean;
   secondaryAction?: ReactNode;
-  onSubmit(fields: InteractionFields): Promise<void>;
+  onSubmit(fields: InteractionFields): Promise<SubmitResult>;
   onClose(): void;
 }
 
@@ -36,7 +38,7 @@ export function InteractionFormSheet({
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const schema = buildInteractionSchema(interaction?.occurredAt);
-  const { control, formState, handleSubmit, watch } = useZodForm(schema, {
+  const { control, formState, handleSubmit, setError, watch } = useZodForm(schema, {
     type: interaction?.type ?? 'call',
     outcome: interaction?.outcome ?? null,
     note: interaction?.note ?? '',
@@ -47,12 +49,19 @@ export function InteractionFormSheet({
   const hasOutcome = type !== 'note';
   const isCallback = hasOutcome && outcome === 'callback';
 
+  const submitForm = handleSubmit(async fields => {
+    const result = await onSubmit(fields);
+    if (result.status === 'rejected') {
+      setFieldError(setError, result.error);
+    }
+  });
+
   return (
     <FormSheet
       title={interaction ? t('interactions.editTitle') : t(`interactions.titles.${type}`)}
       submitLabel={t('common.save')}
       formState={formState}
-      onSubmit={handleSubmit(onSubmit)}
+      onSubmit={submitForm}
       {...sheetProps}
     >
       <ChoiceField
@@ -102,7 +111,8 @@ export function InteractionFormSheet({
         control={control}
         name="note"
         label={t('common.note')}
-        placeholder={hasOutcome ? t('common.optional') : undefined}
+        isOptional={hasOutcome}
+        placeholder={t('forms.examples.callNote')}
         multiline
       />
       {hasOutcome && isLeadOpen && <FollowUpPreview outcome={outcome} callbackAt={callbackAt} />}

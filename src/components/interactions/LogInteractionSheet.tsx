@@ -7,6 +7,7 @@ import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useFormWrite } from '../../hooks/useFormWrite';
 import { useProfile } from '../../hooks/useProfile';
+import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import type { InteractionChanges, LeadDetail } from '../../services/generated/api';
 import {
   useGetInteractionQuery,
@@ -44,7 +45,7 @@ export function LogInteractionSheet({ leadId, isLeadOpen, onLogged, onClose }: L
 
   const trackChanges = useChangeTracker<InteractionChanges>();
 
-  async function logInteraction(fields: InteractionFields): Promise<void> {
+  async function logInteraction(fields: InteractionFields): Promise<SubmitResult> {
     const interactionChanges = trackChanges(toComparableFields(fields));
     const result = savedId
       ? await awaitMutation(
@@ -56,6 +57,7 @@ export function LogInteractionSheet({ leadId, isLeadOpen, onLogged, onClose }: L
       onClose();
       onLogged?.(fields, lead);
     }
+    return result;
   }
 
   return (

@@ -41,6 +41,7 @@ export function ModelFields({ isEditable = () => true, onSelectModel, onNext }: 
                   control={control}
                   name={name}
                   label={t(`leads.form.${name}`)}
+                  placeholder={t(`forms.examples.${name}`)}
                   autoCapitalize="words"
                   autoCorrect={false}
                   onNext={() => focusAfter(index)}
@@ -56,6 +57,7 @@ export function ModelFields({ isEditable = () => true, onSelectModel, onNext }: 
           control={control}
           name="year"
           label={t('leads.form.year')}
+          placeholder={t('forms.examples.year')}
           inputMode="numeric"
           maxLength={4}
           onNext={onNext}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +35,7 @@ export function RegistrationFields({
 }: RegistrationFieldsProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { control } = useFormContext<IdentityFormValues>();
+  const { control, setError } = useFormContext<IdentityFormValues>();
   const [registrationNumber, isUnregistered] = useWatch({
     control,
     name: ['registrationNumber', 'isUnregistered'],
@@ -43,12 +43,20 @@ export function RegistrationFields({
   const isRejectedNumber = rejection?.registrationNumber?.trim() === registrationNumber?.trim();
   const { code, vehicleId } = (isRejectedNumber && rejection?.error) || {};
 
+  // The field has no message of its own, because the notice below it names the cause.
+  useEffect(() => {
+    if (rejection?.error.code === 'registration_in_process') {
+      setError('registrationNumber', { type: rejection.error.code }, { shouldFocus: true });
+    }
+  }, [rejection, setError]);
+
   return (
     <>
       <TextField
         control={control}
         name="registrationNumber"
         label={t(isUnregistered ? 'leads.form.chassisNumber' : 'leads.form.registration')}
+        placeholder={t(isUnregistered ? 'forms.examples.chassisNo' : 'forms.examples.registration')}
         autoCapitalize="characters"
         autoCorrect={false}
         onNext={onNext}

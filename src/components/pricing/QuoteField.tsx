@@ -72,6 +72,7 @@ export function QuoteField<Values extends FieldValues, Output>({
           <TextField
             {...fieldProps}
             label={t('payments.quotedPrice')}
+            placeholder={t('forms.examples.price')}
             inputMode="decimal"
             selectTextOnFocus
           />

@@ -16,6 +16,7 @@ import { formatDateRange } from '../../utils/dateRanges';
 import { requireText } from '../../utils/validation';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
+import { setFieldError } from '../form/setFieldError';
 import { Button } from '../ui/Button';
 import { IconLabel } from '../ui/IconLabel';
 
@@ -49,7 +50,7 @@ export function SaveReportSheet({
   const [updateReport] = useUpdateSavedReportMutation();
   const { savedId, attemptWrite } = useWriteAttempts();
   const { currentData: savedReport } = useGetSavedReportQuery(savedId ? { reportId: savedId } : skipToken);
-  const { control, formState, handleSubmit } = useZodForm(nameSchema, { name: initialName });
+  const { control, formState, handleSubmit, setError } = useZodForm(nameSchema, { name: initialName });
 
   function createSubmitHandler(overwrittenId?: string) {
     return handleSubmit(async ({ name }) => {
@@ -67,6 +68,8 @@ export function SaveReportSheet({
         if ('name' in result.data) {
           onSaved?.(result.data);
         }
+      } else {
+        setFieldError(setError, result.error);
       }
     });
   }
@@ -96,6 +99,7 @@ export function SaveReportSheet({
         control={control}
         name="name"
         label={t('reports.save.name')}
+        placeholder={t('forms.examples.reportName')}
         autoCapitalize="sentences"
         autoFocus={autoFocus}
         returnKeyType="done"

@@ -6,6 +6,7 @@ import compliance from './compliance.json';
 import dashboard from './dashboard.json';
 import dates from './dates.json';
 import errors from './errors.json';
+import forms from './forms.json';
 import home from './home.json';
 import interactions from './interactions.json';
 import leadImport from './leadImport.json';
@@ -26,6 +27,7 @@ import queue from './queue.json';
 import records from './records.json';
 import reports from './reports.json';
 import search from './search.json';
+import setup from './setup.json';
 import stages from './stages.json';
 import tasks from './tasks.json';
 import vehicles from './vehicles.json';
@@ -39,6 +41,7 @@ export const en = {
   dashboard,
   dates,
   errors,
+  forms,
   home,
   interactions,
   leadImport,
@@ -59,6 +62,7 @@ export const en = {
   records,
   reports,
   search,
+  setup,
   stages,
   tasks,
   vehicles,

@@ -91,7 +91,7 @@ function CertificateForm({
     } else if (result.error.code === 'unsupported_media') {
       setError('copy', { message: t('compliance.files.unreadable') });
     } else {
-      setFieldError(setError, result.error, { reason_required: 'reason', date_in_future: 'issueDay' });
+      setFieldError(setError, result.error, { date: 'issueDay', issueDate: 'issueDay', file: 'copy' });
     }
   });
 

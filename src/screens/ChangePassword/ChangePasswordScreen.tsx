@@ -39,7 +39,7 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
       discardGuard.allowLeaving();
       navigation.goBack();
     } else {
-      setFieldError(setError, result.error, { wrong_password: 'currentPassword' });
+      setFieldError(setError, result.error);
     }
   });
 

@@ -36,7 +36,7 @@ export function DepartmentSheet({ department, onClose }: DepartmentSheetProps) {
     if (result.status === 'sent') {
       onClose();
     } else {
-      setFieldError(setError, result.error, { department_exists: 'name' });
+      setFieldError(setError, result.error);
     }
   });
 
@@ -53,6 +53,7 @@ export function DepartmentSheet({ department, onClose }: DepartmentSheetProps) {
         control={control}
         name="name"
         label={t('account.profile.name')}
+        placeholder={t('forms.examples.department')}
         autoCapitalize="words"
         autoComplete="off"
         autoFocus={!department}

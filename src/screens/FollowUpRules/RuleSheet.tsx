@@ -65,6 +65,7 @@ export function RuleSheet({ rule, onClose }: { rule: FollowUpRuleFields; onClose
             control={control}
             name="delayHours"
             label={t('admin.rules.delay')}
+            placeholder={t('forms.examples.delayHours')}
             inputMode="numeric"
             returnKeyType="done"
           />

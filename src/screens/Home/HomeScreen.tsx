@@ -4,6 +4,7 @@ import { AttentionSection, useAttentionItems } from './AttentionSection';
 import { HomeHeader } from './HomeHeader';
 import { PickupProgressSection } from './PickupProgressSection';
 import { SectionPreview } from './SectionPreview';
+import { SetupSection } from './SetupSection';
 import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { isLoading, QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
@@ -11,6 +12,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SentDuplicateNotice } from '../../components/leads/SentDuplicateNotice';
 import { DraftNotices } from '../../components/sendQueue/DraftNotices';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useProfile } from '../../hooks/useProfile';
 import { useGetHomeQuery } from '../../services/homeApi';
 import type { TabScreenProps } from '../../types/navigation';
 
@@ -19,6 +21,7 @@ const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
+  const { role } = useProfile();
   const homeQuery = useGetHomeQuery(undefined, {
     pollingInterval: REFRESH_INTERVAL_MS,
     skipPollingIfUnfocused: true,
@@ -32,6 +35,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       ))
     : [];
   const attentionItems = useAttentionItems(home);
+  const hasWork = sections.length > 0 || attentionItems.length > 0;
+  const hasNoLeads = home?.setupProgress?.hasLeads === false;
   // A manager's day opens on the business, and a telecaller's on their own work.
   const leadingPreviewCount = home?.dayFigures ? 0 : 1;
 
@@ -41,21 +46,26 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <DraftNotices />
         <SentDuplicateNotice />
         {!home && <QueryFallback query={homeQuery} errorTitle={t('home.errorTitle')} skeleton="sections" />}
+        {home?.setupProgress && <SetupSection progress={home.setupProgress} />}
         {previews.slice(0, leadingPreviewCount)}
-        {home?.pickupProgress && <PickupProgressSection progress={home.pickupProgress} />}
+        {home?.pickupProgress && !hasNoLeads && <PickupProgressSection progress={home.pickupProgress} />}
         {attentionItems.length > 0 && <AttentionSection items={attentionItems} />}
         {previews.slice(leadingPreviewCount)}
-        {home && sections.length === 0 && attentionItems.length === 0 && (
+        {home && !hasWork && !home.setupProgress && (
           <StateMessage
             icon="checkmark-done-outline"
             tone="success"
             title={t('home.emptyTitle')}
             message={t('home.emptyMessage')}
-            action={{
-              label: t('home.emptyAction'),
-              variant: 'secondary',
-              onPress: () => navigation.navigate('Tasks', { view: 'mine' }),
-            }}
+            action={
+              role === 'telecaller'
+                ? { label: t('leads.list.add'), onPress: () => navigation.navigate('NewLead') }
+                : {
+                    label: t('home.emptyAction'),
+                    variant: 'secondary',
+                    onPress: () => navigation.navigate('Tasks', { view: 'mine' }),
+                  }
+            }
           />
         )}
       </ScrollBody>

@@ -66,10 +66,7 @@ export function IdentityCorrectionForm({ vehicle: { id: vehicleId, subject } }: 
       navigation.goBack();
     } else {
       setRejection({ error: result.error, registrationNumber: fields.registrationNumber });
-      setFieldError(form.setError, result.error, {
-        registration_locked: 'registrationNumber',
-        registration_required: 'registrationNumber',
-      });
+      setFieldError(form.setError, result.error);
     }
   });
 
@@ -87,6 +84,7 @@ export function IdentityCorrectionForm({ vehicle: { id: vehicleId, subject } }: 
         control={control}
         name="customerName"
         label={t('vehicles.identity.seller')}
+        placeholder={t('forms.examples.customerName')}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -96,7 +94,13 @@ export function IdentityCorrectionForm({ vehicle: { id: vehicleId, subject } }: 
         <RegistrationFields canBeUnregistered rejection={rejection} onNext={() => setFocus('make')} />
         <ModelFields onNext={() => setFocus('reason')} />
       </FormProvider>
-      <TextField control={control} name="reason" label={t('vehicles.correction.reason')} multiline />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('vehicles.correction.reason')}
+        placeholder={t('forms.examples.correctionReason')}
+        multiline
+      />
     </FormScreen>
   );
 }

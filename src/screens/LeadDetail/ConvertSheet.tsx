@@ -56,7 +56,7 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         form.setValue('registrationNumber', result.error.registrationNumber);
       }
       setRejection({ error: result.error, registrationNumber: conversion.registrationNumber });
-      setFieldError(form.setError, result.error, { registration_locked: 'registrationNumber' });
+      setFieldError(form.setError, result.error);
     }
   });
 
@@ -88,7 +88,8 @@ export function ConvertSheet({ lead, onClose }: LeadSheetProps) {
         control={form.control}
         name="agreedPricePaise"
         label={t('payments.price.label')}
-        placeholder={t('common.optional')}
+        isOptional
+        placeholder={t('forms.examples.price')}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus

@@ -5,6 +5,7 @@ import type { SectionProps } from './editableFields';
 import type { LeadFormValues } from './leadSchema';
 import { useKnownCustomer } from './useKnownCustomer';
 import { ChoiceField } from '../../components/form/ChoiceField';
+import { OptionalFields } from '../../components/form/OptionalFields';
 import { TextField } from '../../components/form/TextField';
 import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -29,6 +30,7 @@ export function CustomerSection({ lead, isEditable, focusAfter }: SectionProps) 
             control={control}
             name="phone"
             label={t('leads.form.phone')}
+            placeholder={t('forms.examples.phone')}
             inputMode="tel"
             autoComplete="off"
             autoFocus={isNewCustomer && !defaultValues?.phone}
@@ -44,6 +46,7 @@ export function CustomerSection({ lead, isEditable, focusAfter }: SectionProps) 
           control={control}
           name="customerName"
           label={t('leads.form.name')}
+          placeholder={t('forms.examples.customerName')}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
@@ -52,15 +55,19 @@ export function CustomerSection({ lead, isEditable, focusAfter }: SectionProps) 
         />
       )}
       {isEditable('secondPhone') && (
-        <TextField
-          control={control}
-          name="secondPhone"
-          label={t('leads.form.secondPhone')}
-          placeholder={t('common.optional')}
-          inputMode="tel"
-          autoComplete="off"
-          onNext={() => focusAfter('secondPhone')}
-        />
+        <OptionalFields label={t('forms.optional.secondPhone')} hasValue={secondPhone !== ''}>
+          <TextField
+            control={control}
+            name="secondPhone"
+            label={t('leads.form.secondPhone')}
+            isOptional
+            placeholder={t('forms.examples.phone')}
+            inputMode="tel"
+            autoComplete="off"
+            autoFocus={secondPhone === ''}
+            onNext={() => focusAfter('secondPhone')}
+          />
+        </OptionalFields>
       )}
       {dirtyFields.secondPhone && (
         <DuplicateWarning field="phone" value={secondPhone} editedLeadId={lead?.id} />

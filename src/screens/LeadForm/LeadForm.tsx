@@ -42,6 +42,8 @@ const TEXT_FIELD_ORDER: LeadFieldName[] = [
   'address',
   'notes',
 ];
+// The return key skips these, because they may be collapsed.
+const COLLAPSIBLE_FIELD_NAMES: LeadFieldName[] = ['secondPhone', 'quotedPricePaise'];
 
 /** Explains why the form omits some fields of `lead`. */
 function LockedDetails({ lead }: { lead: LeadDetail }) {
@@ -90,7 +92,9 @@ export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFo
   }
 
   function focusAfter(fieldName: LeadFieldName): void {
-    const nextName = TEXT_FIELD_ORDER.slice(TEXT_FIELD_ORDER.indexOf(fieldName) + 1).find(isEditable);
+    const nextName = TEXT_FIELD_ORDER.slice(TEXT_FIELD_ORDER.indexOf(fieldName) + 1).find(
+      name => isEditable(name) && !COLLAPSIBLE_FIELD_NAMES.includes(name),
+    );
     if (nextName) {
       setFocus(nextName);
     }
@@ -103,11 +107,7 @@ export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFo
       navigation.goBack();
     } else {
       setRejection({ error: result.error, registrationNumber: fields.registrationNumber });
-      setFieldError(form.setError, result.error, {
-        invalid_phone: result.error.invalidFields?.includes('secondPhone') ? 'secondPhone' : 'phone',
-        registration_locked: 'registrationNumber',
-        registration_required: 'registrationNumber',
-      });
+      setFieldError(form.setError, result.error);
     }
   });
 
@@ -132,13 +132,20 @@ export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFo
           control={control}
           name="address"
           label={t('leads.form.address')}
+          placeholder={t('forms.examples.address')}
           autoCapitalize="words"
           autoComplete="off"
           multiline
         />
       )}
       {isEditable('notes') && (
-        <TextField control={control} name="notes" label={t('leads.form.notes')} multiline />
+        <TextField
+          control={control}
+          name="notes"
+          label={t('leads.form.notes')}
+          placeholder={t('forms.examples.leadNotes')}
+          multiline
+        />
       )}
     </FormScreen>
   );

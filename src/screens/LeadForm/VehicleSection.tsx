@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionalSectionTitle } from './OptionalSectionTitle';
 import type { SectionProps } from './editableFields';
 import type { LeadFormValues } from './leadSchema';
+import { OptionalFields } from '../../components/form/OptionalFields';
 import { CategoryField } from '../../components/leads/CategoryField';
 import { DuplicateWarning } from '../../components/leads/DuplicateWarning';
 import { ModelFields } from '../../components/leads/ModelFields';
@@ -24,6 +25,8 @@ export function VehicleSection({
   const { control, setValue } = useFormContext<LeadFormValues>();
   const { dirtyFields } = useFormState({ control });
   const [registrationNumber, category, make, model] = useWatch({ control, name: VEHICLE_FIELD_NAMES });
+  const quoteText = useWatch({ control, name: 'quotedPricePaise' });
+  const categoryField = isEditable('category') && <CategoryField control={control} name="category" />;
 
   function fillCategory(suggestion: ModelSuggestion): void {
     if (!category && isEditable('category')) {
@@ -52,18 +55,20 @@ export function VehicleSection({
           onNext={() => focusAfter('registrationNumber')}
         />
       )}
-      {isEditable('category') && <CategoryField control={control} name="category" />}
       <ModelFields isEditable={isEditable} onSelectModel={fillCategory} onNext={() => focusAfter('year')} />
-      {isEditable('quotedPricePaise') && (
-        <>
+      {isEditable('quotedPricePaise') ? (
+        <OptionalFields label={t('forms.optional.quote')} hasValue={Boolean(category || quoteText)}>
           <OptionalSectionTitle title={t('pricing.quote')} />
+          {categoryField}
           <QuoteField
             control={control}
             name="quotedPricePaise"
             vehicle={{ category, make, model }}
             onNext={() => focusAfter('quotedPricePaise')}
           />
-        </>
+        </OptionalFields>
+      ) : (
+        categoryField
       )}
     </>
   );

@@ -11,6 +11,7 @@ test('saves the typed quote in paise', async () => {
   backend.setResponse(`PATCH /leads/${lead.id}`, lead);
   await pressButton('Edit lead');
 
+  await pressButton('Add a quote');
   await fillField('Quoted price (₹)', '₹18500.50');
   await pressButton('Save lead');
 
@@ -35,5 +36,5 @@ test('has no quote field for a user who may not see quotes', async () => {
   await pressButton('Add lead');
 
   await screen.findByLabelText('Phone');
-  expect(screen.queryByLabelText('Quoted price (₹)')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a quote' })).not.toBeOnTheScreen();
 });

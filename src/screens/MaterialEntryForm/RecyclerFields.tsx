@@ -26,6 +26,7 @@ export function RecyclerFields({ form }: { form: UseFormReturn<EntryValues, unkn
         control={control}
         name="recyclerName"
         label={t('materials.form.recycler')}
+        placeholder={t('forms.examples.recycler')}
         autoCapitalize="words"
         onNext={() => setFocus('recyclerAuthorizationNo')}
       />
@@ -41,6 +42,7 @@ export function RecyclerFields({ form }: { form: UseFormReturn<EntryValues, unkn
         control={control}
         name="recyclerAuthorizationNo"
         label={t('materials.form.authorizationNo')}
+        placeholder={t('forms.examples.authorizationNo')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

@@ -72,7 +72,7 @@ function VehiclePickerSheet({ selectedId, onSelect, onClose }: VehiclePickerShee
 export function VehicleField({ control }: { control: EntryControl }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { field } = useController({ control, name: 'vehicle' });
+  const { field, fieldState } = useController({ control, name: 'vehicle' });
   return (
     <>
       <PickerButton
@@ -81,6 +81,8 @@ export function VehicleField({ control }: { control: EntryControl }) {
           field.value ? formatRegistration(field.value.registrationNumber ?? '') : t('materials.form.batch')
         }
         icon="car-outline"
+        focusRef={field.ref}
+        errorMessage={fieldState.error?.message}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -20,6 +21,12 @@ import { zRecordCompletion } from '../../services/generated/zod.gen';
 import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 import { hasLetterOrDigit, requireText, withMessage } from '../../utils/validation';
+
+const EXAMPLE_KEYS: Partial<Record<MissingRecord, ParseKeys>> = {
+  chassis_number: 'forms.examples.chassisNo',
+  deposit_number: 'forms.examples.certificateNo',
+  scrapping_number: 'forms.examples.scrappingCertificateNo',
+};
 
 function buildCompletionSchema(isPhoto: boolean) {
   const { number, cutoutLocation, reason } = zRecordCompletion.shape;
@@ -58,6 +65,7 @@ function MissingRecordForm({
   });
   const { control, formState, handleSubmit, setError } = form;
   const discardGuard = useDiscardGuard(formState.isDirty);
+  const exampleKey = EXAMPLE_KEYS[missingRecord];
   const label = t(`compliance.records.${missingRecord}`);
   // Only the deposit number is saved without a stage record.
   const savedRecord = vehicle.stageRecords.find(({ id }) => id === savedId);
@@ -85,8 +93,9 @@ function MissingRecordForm({
       closeForm();
     } else {
       setFieldError(setError, result.error, {
-        certificate_in_use: 'number',
-        scrapping_certificate_in_use: 'number',
+        certificateNo: 'number',
+        scrappingCertificateNo: 'number',
+        file: 'photo',
       });
     }
   });
@@ -108,7 +117,8 @@ function MissingRecordForm({
             control={control}
             name="cutoutLocation"
             label={t('stages.fields.cutoutLocation')}
-            placeholder={t('common.optional')}
+            isOptional
+            placeholder={t('forms.examples.cutoutLocation')}
             returnKeyType="done"
           />
         </>
@@ -117,6 +127,7 @@ function MissingRecordForm({
           control={control}
           name="number"
           label={label}
+          placeholder={exampleKey && t(exampleKey)}
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="done"

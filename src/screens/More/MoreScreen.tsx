@@ -42,8 +42,8 @@ export function MoreScreen() {
           <SendQueueRow />
         </ListCard>
         {permissions.canAdminister && <AdminSection />}
-        {permissions.canAdminister && <ServerSection query={statusQuery} />}
         <RecordsSection />
+        {permissions.canAdminister && <ServerSection query={statusQuery} />}
         <SignOutCard />
       </ScrollBody>
     </Screen>

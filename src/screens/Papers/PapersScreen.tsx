@@ -8,6 +8,7 @@ import { SubjectCard } from '../../components/SubjectCard';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { MessageButton } from '../../components/messages/MessageButton';
 import type { ReadyMessage } from '../../components/messages/types';
@@ -44,7 +45,10 @@ function PapersForm({ leadId, leadPapers }: { leadId: string; leadPapers: LeadPa
   const awaitMutation = useAwaitMutation();
   const [updatePapers] = useUpdateLeadPapersMutation();
   const [initialValues] = useState(() => toPapersValues(leadPapers));
-  const { control, formState, handleSubmit, setValue, watch } = useZodForm(papersSchema, initialValues);
+  const { control, formState, handleSubmit, setError, setValue, watch } = useZodForm(
+    papersSchema,
+    initialValues,
+  );
   const discardGuard = useDiscardGuard(formState.isDirty);
   const trackSeller = useChangeTracker<Omit<PapersValues, 'papers' | 'checks'>>(initialValues);
   const trackPapers = useChangeTracker<PapersValues['papers']>(initialValues.papers);
@@ -65,6 +69,8 @@ function PapersForm({ leadId, leadPapers }: { leadId: string; leadPapers: LeadPa
     if (result.status === 'sent') {
       discardGuard.allowLeaving();
       navigation.goBack();
+    } else {
+      setFieldError(setError, result.error);
     }
   });
 

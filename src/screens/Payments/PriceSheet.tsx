@@ -36,7 +36,7 @@ export function PriceSheet({ vehicleId, agreedPricePaise, onClose }: PriceSheetP
     if (result.status === 'sent') {
       onClose();
     } else {
-      setFieldError(setError, result.error, { price_below_paid: 'agreedPricePaise' });
+      setFieldError(setError, result.error);
     }
   });
 
@@ -54,6 +54,7 @@ export function PriceSheet({ vehicleId, agreedPricePaise, onClose }: PriceSheetP
         control={control}
         name="agreedPricePaise"
         label={t('payments.price.label')}
+        placeholder={t('forms.examples.price')}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus

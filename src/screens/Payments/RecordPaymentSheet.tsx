@@ -20,7 +20,9 @@ import { withMessage } from '../../utils/validation';
 
 function buildPaymentSchema(dates: DateFormatter) {
   return z.object({
-    amountPaise: moneySchema.pipe(z.number(withMessage('payments.amountInvalid')).positive()),
+    amountPaise: moneySchema.pipe(
+      z.number(withMessage('payments.amountInvalid')).positive(withMessage('payments.amountInvalid')),
+    ),
     method: zPaymentMethod,
     reference: zPaymentCreate.shape.reference,
     paidOn: z
@@ -69,7 +71,7 @@ export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: R
     if (result.status === 'sent') {
       onClose();
     } else {
-      setFieldError(setError, result.error, { amount_exceeds_balance: 'amountPaise' });
+      setFieldError(setError, result.error, { date: 'paidOn' });
     }
   });
 
@@ -88,6 +90,7 @@ export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: R
         control={control}
         name="amountPaise"
         label={t('payments.record.amount')}
+        placeholder={t('forms.examples.price')}
         inputMode="decimal"
         selectTextOnFocus
         onNext={() => setFocus('reference')}
@@ -102,7 +105,8 @@ export function RecordPaymentSheet({ vehicleId, duePaise, payments, onClose }: R
         control={control}
         name="reference"
         label={t('payments.record.reference')}
-        placeholder={t('common.optional')}
+        isOptional
+        placeholder={t('forms.examples.paymentReference')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

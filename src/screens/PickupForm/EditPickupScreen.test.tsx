@@ -35,7 +35,8 @@ test('keeps the form when the agent is no longer available', async () => {
   await selectOption(/Vikram Singh/);
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/That person can no longer be given this work/)).toBeOnTheScreen();
+  // The toast and the field both name the cause.
+  expect(await screen.findAllByText(/That person can no longer be given this work/)).toHaveLength(2);
   expect(screen.getByRole('radio', { name: /Vikram Singh/ })).toBeChecked();
 });
 

@@ -9,6 +9,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import type { EarlierAttempt } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
+import { OptionalFields } from '../../components/form/OptionalFields';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
 import { LocalityMap } from '../../components/pickups/LocalityMap';
@@ -67,7 +68,7 @@ export function PickupForm({
         discardGuard.allowLeaving();
         onSaved(result.data.id);
       } else {
-        setFieldError(setError, result.error, { slot_in_past: 'slot' });
+        setFieldError(setError, result.error, { date: 'day', userId: 'agentId' });
       }
     },
   );
@@ -104,6 +105,7 @@ export function PickupForm({
         control={control}
         name="street"
         label={t('pickups.form.street')}
+        placeholder={t('forms.examples.street')}
         autoCapitalize="words"
         autoComplete="off"
         multiline
@@ -111,23 +113,29 @@ export function PickupForm({
         submitBehavior="blurAndSubmit"
       />
       {selectedLocality && <LocalityMap locality={selectedLocality} />}
-      <ChoiceField
-        isClearable
-        control={control}
-        name="transportMethod"
-        label={t('pickups.form.transport')}
-        options={zTransportMethod.options.map(value => ({
-          value,
-          label: t(`pickups.transportMethods.${value}`),
-        }))}
-      />
-      <TextField
-        control={control}
-        name="instructions"
-        label={t('pickups.form.instructions')}
-        placeholder={t('pickups.form.instructionsPlaceholder')}
-        multiline
-      />
+      <OptionalFields
+        label={t('forms.optional.pickup')}
+        hint={t('forms.optional.pickupHint')}
+        hasValue={watch(['transportMethod', 'instructions']).some(Boolean)}
+      >
+        <ChoiceField
+          isClearable
+          control={control}
+          name="transportMethod"
+          label={t('pickups.form.transport')}
+          options={zTransportMethod.options.map(value => ({
+            value,
+            label: t(`pickups.transportMethods.${value}`),
+          }))}
+        />
+        <TextField
+          control={control}
+          name="instructions"
+          label={t('pickups.form.instructions')}
+          placeholder={t('pickups.form.instructionsPlaceholder')}
+          multiline
+        />
+      </OptionalFields>
     </FormScreen>
   );
 }

@@ -35,7 +35,7 @@ export function ProfileForm({ account }: { account: AccountDetail }) {
       discardGuard.allowLeaving();
       navigation.goBack();
     } else {
-      setFieldError(setError, result.error, { invalid_phone: 'phone' });
+      setFieldError(setError, result.error);
     }
   });
 

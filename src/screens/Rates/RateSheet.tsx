@@ -55,6 +55,7 @@ export function RateSheet({ category, paisePerKg, onClose }: RateSheetProps) {
         control={control}
         name="paisePerKg"
         label={t('pricing.rates.label')}
+        placeholder={t('forms.examples.rate')}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus

@@ -37,7 +37,7 @@ export function useRedeemCodeForm() {
   const submitForm = form.handleSubmit(async codeRedemption => {
     const result = await awaitMutation(redeemCode({ codeRedemption }));
     if (result.status === 'rejected') {
-      setFieldError(form.setError, result.error, { invalid_code: 'code' });
+      setFieldError(form.setError, result.error);
       return;
     }
     const { email } = result.data;

@@ -7,6 +7,7 @@ import type { BulkSheetProps } from './types';
 import { useBulkWrite } from './useBulkWrite';
 import { FieldError } from '../../components/form/Field';
 import { FormActions } from '../../components/form/FormActions';
+import { setFieldError } from '../../components/form/setFieldError';
 import { OwnerChecklist } from '../../components/leads/OwnerChecklist';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
@@ -22,12 +23,15 @@ export function AssignSheet({ leadIds, onApplied, onClose }: BulkSheetProps) {
   const { t } = useTranslation();
   const [assignLeads] = useAssignLeadsMutation();
   const { submitBulkWrite, earlierAttempt } = useBulkWrite('bulk.assign.done', onApplied);
-  const { control, formState, handleSubmit } = useZodForm(assignmentSchema, { ownerIds: [] });
+  const { control, formState, handleSubmit, setError } = useZodForm(assignmentSchema, { ownerIds: [] });
   const { field, fieldState } = useController({ control, name: 'ownerIds' });
 
-  const submitForm = handleSubmit(({ ownerIds }) =>
-    submitBulkWrite(id => assignLeads({ bulkAssignment: { id, leadIds, ownerIds } })),
-  );
+  const submitForm = handleSubmit(async ({ ownerIds }) => {
+    const result = await submitBulkWrite(id => assignLeads({ bulkAssignment: { id, leadIds, ownerIds } }));
+    if (result.status === 'rejected') {
+      setFieldError(setError, result.error, { userId: 'ownerIds' });
+    }
+  });
 
   return (
     <Sheet

@@ -78,9 +78,9 @@ export function useItemEditor(item: QueueItem): ItemEditor {
         return (
           <InteractionFormSheet
             interaction={buildUnsentInteraction({ ...item, write }, user)}
-            onSubmit={async fields => {
-              await saveWrite({ ...write, body: { ...write.body, ...toComparableFields(fields) } });
-            }}
+            onSubmit={fields =>
+              saveWrite({ ...write, body: { ...write.body, ...toComparableFields(fields) } })
+            }
             onClose={onClose}
           />
         );

@@ -1,7 +1,11 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { HandoverCard } from './HandoverCard';
 import { PaperPhotosCard } from './PaperPhotosCard';
 import { VehiclePhotosCard } from './VehiclePhotosCard';
 import type { MediaFieldProps } from './useMediaField';
+import { OptionalFields } from '../../components/form/OptionalFields';
 import type { MediaRequirement } from '../../services/generated/api';
 
 interface CollectionCardsProps extends Omit<MediaFieldProps, 'requirement'> {
@@ -9,6 +13,8 @@ interface CollectionCardsProps extends Omit<MediaFieldProps, 'requirement'> {
 }
 
 export function CollectionCards({ requirements, ...fieldProps }: CollectionCardsProps) {
+  const { t } = useTranslation();
+  const handover = useWatch({ control: fieldProps.form.control, name: 'handover' }) ?? {};
   const vehicleRequirement = requirements.find(({ category }) => category === 'vehicle');
   const [documentRequirement, ...optionalRequirements] = requirements.filter(
     requirement => requirement !== vehicleRequirement,
@@ -23,7 +29,13 @@ export function CollectionCards({ requirements, ...fieldProps }: CollectionCards
           optionalRequirements={optionalRequirements}
         />
       )}
-      <HandoverCard form={fieldProps.form} vehicle={fieldProps.vehicle} />
+      <OptionalFields
+        label={t('forms.optional.handover')}
+        hint={t('forms.optional.handoverHint')}
+        hasValue={Object.values(handover).flat().some(Boolean)}
+      >
+        <HandoverCard form={fieldProps.form} vehicle={fieldProps.vehicle} />
+      </OptionalFields>
     </>
   );
 }

@@ -71,11 +71,18 @@ export function PriceReductionSheet({
         control={control}
         name="pricePaise"
         label={t('stages.handover.price.label')}
+        placeholder={t('forms.examples.price')}
         inputMode="decimal"
         selectTextOnFocus
         onNext={() => setFocus('reason')}
       />
-      <TextField control={control} name="reason" label={t('common.reason.label')} multiline />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('common.reason.label')}
+        placeholder={t('forms.examples.priceReason')}
+        multiline
+      />
     </FormSheet>
   );
 }

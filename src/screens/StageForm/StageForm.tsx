@@ -82,7 +82,8 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
         control={control}
         name={`fields.${field}`}
         label={t(`stages.fields.${field}`)}
-        placeholder={required ? undefined : t('common.optional')}
+        isOptional={!required}
+        placeholder={t(`forms.examples.${field}`)}
         inputMode={field === 'weightKg' ? 'decimal' : 'text'}
         autoCapitalize={field === 'yardPosition' || field === 'cutoutLocation' ? 'words' : 'characters'}
         autoCorrect={false}
@@ -158,7 +159,8 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
         control={control}
         name="note"
         label={t(isCorrection ? 'vehicles.correction.reason' : 'common.note')}
-        placeholder={isCorrection ? undefined : t('common.optional')}
+        isOptional={!isCorrection}
+        placeholder={t(isCorrection ? 'forms.examples.correctionReason' : 'forms.examples.stageNote')}
         multiline
       />
       {draftForm.isStored && !hasSaveFailed && !isBusy && <DraftStatus onDiscard={draftForm.discardDraft} />}

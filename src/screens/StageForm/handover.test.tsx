@@ -13,8 +13,13 @@ const CONTACT = {
   address: '',
 };
 
-function openCollection() {
-  return openStageForm(COLLECTION, { agreedPricePaise: 1_800_000, customerContact: CONTACT });
+async function openCollection() {
+  const testContext = await openStageForm(COLLECTION, {
+    agreedPricePaise: 1_800_000,
+    customerContact: CONTACT,
+  });
+  await pressButton('Add handover details');
+  return testContext;
 }
 
 async function enterPrice(price) {

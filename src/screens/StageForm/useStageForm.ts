@@ -94,8 +94,8 @@ export function useStageForm(options: StageFormOptions) {
     setIsInQueue(false);
     setHasFinalRejection(wasRejected => wasRejected || isFinalRejection(result.error));
     setFieldError(form.setError, result.error, {
-      certificate_in_use: 'fields.certificateNo',
-      scrapping_certificate_in_use: 'fields.scrappingCertificateNo',
+      ...Object.fromEntries(definition.fields.map(({ field }) => [field, `fields.${field}` as const])),
+      reason: 'note',
     });
     draftForm.setAutosavePaused(false);
     await draftForm.saveDraft();

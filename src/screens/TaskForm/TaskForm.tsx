@@ -11,6 +11,7 @@ import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PickerButton } from '../../components/form/PickerButton';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -33,7 +34,7 @@ export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: Tas
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
   const { control, formState, handleSubmit, setError, setFocus } = useZodForm(taskSchema, defaultValues);
-  const { field: assigneeField } = useController({ control, name: 'assignee' });
+  const { field: assigneeField, fieldState: assigneeState } = useController({ control, name: 'assignee' });
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   const [isPickingAssignee, setIsPickingAssignee] = useState(false);
   const trackChanges = useChangeTracker<TaskFields>(toTaskFields(defaultValues));
@@ -50,6 +51,8 @@ export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: Tas
     if (result.status !== 'rejected') {
       discardGuard.allowLeaving();
       navigation.goBack();
+    } else {
+      setFieldError(setError, result.error, { userId: 'assignee' });
     }
   });
 
@@ -76,12 +79,15 @@ export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: Tas
         control={control}
         name="description"
         label={t('tasks.form.description')}
-        placeholder={t('common.optional')}
+        isOptional
+        placeholder={t('forms.examples.taskDescription')}
       />
       <PickerButton
         label={t('tasks.form.assignee')}
         valueText={assigneeField.value.name}
         icon="person-outline"
+        focusRef={assigneeField.ref}
+        errorMessage={assigneeState.error?.message}
         onPress={() => setIsPickingAssignee(true)}
       />
       <DateField

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { NO_REASSIGNMENT, ReassignmentFields } from './ReassignmentFields';
+import { NO_REASSIGNMENT, REASSIGNMENT_FIELDS, ReassignmentFields } from './ReassignmentFields';
 import type { AccountSheetProps } from './types';
+import { setFieldError } from '../../components/form/setFieldError';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
@@ -17,7 +18,7 @@ export function DeactivateSheet({ account, onClose }: AccountSheetProps) {
   const awaitMutation = useAwaitMutation();
   const isOwnAccount = useProfile().id === account.id;
   const [deactivateUser] = useDeactivateUserMutation();
-  const { control, formState, handleSubmit } = useZodForm(zWorkReassignment, NO_REASSIGNMENT);
+  const { control, formState, handleSubmit, setError } = useZodForm(zWorkReassignment, NO_REASSIGNMENT);
 
   const submitForm = handleSubmit(async workReassignment => {
     const result = await awaitMutation(
@@ -26,6 +27,8 @@ export function DeactivateSheet({ account, onClose }: AccountSheetProps) {
     );
     if (result.status === 'sent') {
       onClose();
+    } else {
+      setFieldError(setError, result.error, REASSIGNMENT_FIELDS);
     }
   });
 

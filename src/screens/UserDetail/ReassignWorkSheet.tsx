@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { NO_REASSIGNMENT, ReassignmentFields } from './ReassignmentFields';
+import { NO_REASSIGNMENT, REASSIGNMENT_FIELDS, ReassignmentFields } from './ReassignmentFields';
 import type { AccountSheetProps } from './types';
 import { FieldError } from '../../components/form/Field';
 import { FormSheet } from '../../components/form/FormSheet';
+import { setFieldError } from '../../components/form/setFieldError';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useReassignWorkMutation } from '../../services/accountsApi';
@@ -26,6 +27,8 @@ export function ReassignWorkSheet({ account, onClose }: AccountSheetProps) {
     );
     if (result.status === 'sent') {
       onClose();
+    } else {
+      setFieldError(setError, result.error, REASSIGNMENT_FIELDS);
     }
   });
 

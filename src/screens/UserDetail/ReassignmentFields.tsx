@@ -9,6 +9,8 @@ import { useCountOpenWorkQuery } from '../../services/accountsApi';
 import type { OpenWork, WorkReassignment } from '../../services/generated/api';
 
 export const NO_REASSIGNMENT: WorkReassignment = { successorId: null, pickupAgentId: null };
+/** The form's field for each field that the server can reject. */
+export const REASSIGNMENT_FIELDS = { userId: 'successorId', agentId: 'pickupAgentId' } as const;
 
 interface ReassignmentFieldsProps {
   control: Control<WorkReassignment>;

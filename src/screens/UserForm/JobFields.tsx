@@ -49,7 +49,7 @@ export function JobFields({ control, account }: JobFieldsProps) {
           previousUserId={account.id}
         />
       )}
-      {departmentsQuery.data ? (
+      {departmentsQuery.data && departmentsQuery.data.length > 0 && (
         <ChoiceField
           control={control}
           name="departmentId"
@@ -59,7 +59,8 @@ export function JobFields({ control, account }: JobFieldsProps) {
             ...departmentsQuery.data.map(({ id, name }) => ({ value: id, label: name })),
           ]}
         />
-      ) : (
+      )}
+      {!departmentsQuery.data && (
         <QueryFallback compact query={departmentsQuery} errorTitle={t('admin.departments.errorTitle')} />
       )}
     </>

@@ -8,6 +8,7 @@ import type { EarlierAttempt } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { setFieldError } from '../../components/form/setFieldError';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Text } from '../../components/ui/Text';
 import type { MutationResult } from '../../hooks/useAwaitMutation';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -39,14 +40,7 @@ export function UserForm<Data>({ account, onSave, onSaved, ...screenProps }: Use
       discardGuard.allowLeaving();
       onSaved(result.data);
     } else {
-      setFieldError(setError, result.error, {
-        email_in_use: 'email',
-        invalid_phone: 'phone',
-        last_admin: 'role',
-        open_pickups_remain: 'pickupAgentId',
-        unknown_department: 'departmentId',
-        user_unavailable: 'pickupAgentId',
-      });
+      setFieldError(setError, result.error, { userId: 'pickupAgentId', agentId: 'pickupAgentId' });
     }
   });
 
@@ -67,6 +61,9 @@ export function UserForm<Data>({ account, onSave, onSaved, ...screenProps }: Use
         onNext={() => setFocus('email')}
       />
       <EmailField control={control} name="email" autoComplete="off" onNext={() => setFocus('phone')} />
+      <Text variant="small" color="neutral">
+        {t('forms.localEmailHint')}
+      </Text>
       <PhoneField control={control} name="phone" autoComplete="off" />
 
       <SectionTitle title={t('admin.form.jobSection')} />

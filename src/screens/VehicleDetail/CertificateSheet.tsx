@@ -45,7 +45,7 @@ export function CertificateSheet({ vehicle, onClose }: VehicleSheetProps) {
     if (result.status === 'sent') {
       onClose();
     } else {
-      setFieldError(setError, result.error, { certificate_in_use: 'certificateNo' });
+      setFieldError(setError, result.error);
     }
   });
 
@@ -65,6 +65,7 @@ export function CertificateSheet({ vehicle, onClose }: VehicleSheetProps) {
         control={control}
         name="certificateNo"
         label={t('stages.fields.certificateNo')}
+        placeholder={t('forms.examples.certificateNo')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

@@ -17,6 +17,7 @@ export function RollbackSheet({ vehicle, onClose }: VehicleSheetProps) {
     <DecisionSheet
       title={t('vehicles.rollback.title', { stage: targetStageName })}
       message={t('vehicles.rollback.message', { stage: t(`stages.names.${expectedStage}`) })}
+      placeholder={t('forms.examples.rollbackReason')}
       submitLabel={t('vehicles.rollback.confirm')}
       savedReason={vehicle.stageRecords.filter(record => record.kind === 'rollback').at(-1)?.note}
       successText={t('vehicles.rollback.saved', { stage: targetStageName })}

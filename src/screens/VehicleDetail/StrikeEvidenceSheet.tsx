@@ -16,6 +16,7 @@ export function StrikeEvidenceSheet({
     <DecisionSheet
       title={t('vehicles.strike.title')}
       message={t('vehicles.strike.message')}
+      placeholder={t('forms.examples.strikeReason')}
       submitLabel={t('vehicles.strike.action')}
       savedReason={vehicle.evidenceAdditions.find(({ id }) => id === additionId)?.strike?.reason}
       successText={t('vehicles.strike.saved')}

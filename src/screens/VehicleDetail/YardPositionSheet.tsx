@@ -4,6 +4,7 @@ import type { VehicleSheetProps } from './types';
 import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { useFormWrite } from '../../hooks/useFormWrite';
 import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -25,12 +26,16 @@ export function YardPositionFormSheet({
   ...actionsProps
 }: YardPositionFormSheetProps) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useZodForm(positionSchema, { yardPosition: defaultPosition });
+  const { control, formState, handleSubmit, setError } = useZodForm(positionSchema, {
+    yardPosition: defaultPosition,
+  });
 
   const submitForm = handleSubmit(async body => {
     const result = await onSubmit(body);
     if (result.status !== 'rejected') {
       onClose();
+    } else {
+      setFieldError(setError, result.error);
     }
   });
 
@@ -47,7 +52,7 @@ export function YardPositionFormSheet({
         control={control}
         name="yardPosition"
         label={t('stages.fields.yardPosition')}
-        placeholder={t('vehicles.position.placeholder')}
+        placeholder={t('forms.examples.yardPosition')}
         autoCapitalize="words"
         returnKeyType="done"
         selectTextOnFocus
