@@ -22,6 +22,8 @@ from scrapline.realtime.hub import EventHub
 # Each login in progress reserves a rate limit attempt and can wait for a row lock on a pooled connection.
 # Unlimited concurrency would let a burst of valid logins exhaust both.
 MAX_CONCURRENT_LOGINS = 4
+# The `openapi_extra` of a POST route that changes nothing.
+READ_ONLY = {"x-read-only": True}
 
 
 @dataclass(frozen=True)
@@ -29,6 +31,8 @@ class AppContext:
     settings: Settings
     clock: Clock
     session_factory: SessionFactory
+    read_session_factory: SessionFactory
+    search_session_factory: SessionFactory
     mailer: Mailer | None
     event_hub: EventHub
     push_gateway: PushGateway
@@ -37,6 +41,10 @@ class AppContext:
         default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_LOGINS)
     )
     write_limiter: WriteLimiter = field(default_factory=WriteLimiter)
+
+    async def close_connections(self) -> None:
+        for session_factory in (self.session_factory, self.search_session_factory):
+            await session_factory.kw["bind"].dispose()
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:
@@ -64,19 +72,27 @@ def get_write_target_key(connection: HTTPConnection) -> str:
     return f"{connection.scope['path']} {connection.headers.get('Authorization', connection.client)}"
 
 
-async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+def is_read_only(connection: HTTPConnection) -> bool:
+    return bool(connection.scope["method"] == "GET" or connection.scope["route"].openapi_extra == READ_ONLY)
+
+
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Yield a session with a transaction for a write, and without one for a read or a text search."""
     context = get_app_context(connection)
-    semaphore = None
-    if connection.scope["method"] != "GET":
-        semaphore = await context.write_limiter.acquire_semaphore(
-            get_write_target_key(connection), get_lock_timeout(context.settings.database_timeout_seconds)
-        )
+    if is_read_only(connection):
+        is_search = connection.query_params.get("search")
+        session_factory = context.search_session_factory if is_search else context.read_session_factory
+        async with session_factory() as session:
+            yield session
+        return
+    semaphore = await context.write_limiter.acquire_semaphore(
+        get_write_target_key(connection), get_lock_timeout(context.settings.database_timeout_seconds)
+    )
     try:
         async with context.session_factory.begin() as session:
             yield session
     finally:
-        if semaphore:
-            semaphore.release()
+        semaphore.release()
 
 
 # For a route that hashes a password or sends mail, and therefore opens its own short transactions.
@@ -84,4 +100,4 @@ Context = Annotated[AppContext, Depends(resolve_app_context)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 # scope="function" commits before the response is sent, so a failed commit is never reported as a success.
-DatabaseSession = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -18,7 +18,12 @@ from scrapline.config import Settings, load_settings
 from scrapline.core.app_version import AppVersionMiddleware
 from scrapline.core.cache_control import NoStoreMiddleware
 from scrapline.core.clock import Clock, SystemClock
-from scrapline.core.database import create_engine, create_session_factory
+from scrapline.core.database import (
+    create_engine,
+    create_read_session_factory,
+    create_search_engine,
+    create_session_factory,
+)
 from scrapline.core.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from scrapline.core.errors import ErrorResponse
 from scrapline.core.executors import Executor, ProcessExecutor, ThreadExecutor
@@ -129,12 +134,13 @@ def create_app(
     serve_api_docs: bool = False,
 ) -> FastAPI:
     engine = create_engine(settings.database_url, settings.database_timeout_seconds)
+    search_engine = create_search_engine(settings.database_url, settings.database_timeout_seconds)
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with run_background_tasks(app.state.context):
             yield
-        await engine.dispose()
+        await app.state.context.close_connections()
 
     app = Application(
         title="Scrapline",
@@ -148,6 +154,8 @@ def create_app(
         settings,
         clock,
         create_session_factory(engine),
+        create_read_session_factory(engine),
+        create_read_session_factory(search_engine),
         mailer,
         EventHub(),
         push_gateway,

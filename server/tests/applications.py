@@ -18,4 +18,4 @@ async def open_application(settings, *, headers=None, **overrides):
         ) as client:
             yield client
     finally:
-        await app.state.context.session_factory().bind.dispose()
+        await app.state.context.close_connections()

@@ -41,7 +41,7 @@ async def app(settings, clock):
     await prepare_database(settings.database_url, drop_existing=True)
     app = create_app(settings, clock, RecordingPushGateway())
     yield app
-    await app.state.context.session_factory().bind.dispose()
+    await app.state.context.close_connections()
 
 
 @pytest.fixture(scope="session")

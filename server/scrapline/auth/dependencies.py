@@ -45,7 +45,7 @@ CurrentAdmin = Annotated[User, Depends(get_current_admin)]
 
 async def get_user_without_transaction(request: Request, access_token: AccessToken, context: Context) -> User:
     """Authenticate without keeping a pooled connection, for a route that then does slow work."""
-    async with context.session_factory() as session:
+    async with context.read_session_factory() as session:
         return await get_current_user(request, access_token, session)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager
 
 from scrapline.auth.known_devices import list_login_keys, save_known_device
 from scrapline.auth.passwords import verify_password
@@ -21,7 +21,7 @@ from scrapline.realtime.events import publish_user_changed
 DEVICE_SESSION_IDLE_TIMEOUT = timedelta(days=60)
 
 
-SIGNED_IN_USERS = select(User).join(DeviceSession).where(User.active).options(joinedload(User.department))
+SIGNED_IN_USERS = select(User).join(DeviceSession).where(User.active)
 
 
 async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:

@@ -5,7 +5,6 @@ from typing import Any
 from sqlalchemy import Row, Select, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.core.database import force_custom_plans
 from scrapline.core.pagination import Columns, PageQuery, fetch_page
 from scrapline.leads.queries import read_lead_items, select_lead_items
 from scrapline.leads.schemas import LeadFilters, LeadListQuery, LeadPage, LeadSort
@@ -16,12 +15,8 @@ from scrapline.models import OPEN_LEAD_FILTER, OPEN_LEAD_STATUSES, Lead, User, b
 UNSCHEDULED_CURSOR_PREFIX = "~"
 
 
-async def apply_lead_filters(
-    session: AsyncSession, statement: Select[*Columns], filters: LeadFilters, now: datetime
-) -> Select[*Columns]:
-    """Return `statement` restricted to `filters`, and prepare `session` for a search among them."""
+def apply_lead_filters(statement: Select[*Columns], filters: LeadFilters, now: datetime) -> Select[*Columns]:
     if filters.search:
-        await force_custom_plans(session)
         statement = statement.where(build_lead_search_filter(filters.search))
     if filters.status in ("open", *OPEN_LEAD_STATUSES):
         statement = statement.where(OPEN_LEAD_FILTER)
@@ -67,7 +62,7 @@ async def fetch_page_by_follow_up(
 
 
 async def list_leads(session: AsyncSession, query: LeadListQuery, user: User, now: datetime) -> LeadPage:
-    statement = await apply_lead_filters(session, select_lead_items(user), query, now)
+    statement = apply_lead_filters(select_lead_items(user), query, now)
     if query.sort == LeadSort.NEXT_FOLLOW_UP:
         rows, next_cursor = await fetch_page_by_follow_up(session, statement, query)
     else:

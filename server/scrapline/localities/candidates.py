@@ -6,7 +6,6 @@ from typing import NamedTuple
 from sqlalchemy import ColumnElement, Executable, and_, case, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.core.database import force_custom_plans
 from scrapline.localities.distance import Point, compute_longitude_scale
 from scrapline.localities.terms import LocalityTerm
 from scrapline.models import Locality
@@ -40,11 +39,10 @@ class Candidate(NamedTuple):
     similarity: float = 0.0
 
 
-async def configure_search(session: AsyncSession) -> None:
-    """Set the parameters of the queries below, until the end of the transaction."""
-    await force_custom_plans(session)
+async def set_similarity_threshold(session: AsyncSession) -> None:
+    """Set the threshold of the `%` operator on the session's connection."""
     await session.execute(
-        select(func.set_config("pg_trgm.similarity_threshold", str(SIMILARITY_THRESHOLD), True))
+        select(func.set_config("pg_trgm.similarity_threshold", str(SIMILARITY_THRESHOLD), False))
     )
 
 
@@ -89,6 +87,7 @@ async def find_literal_matches(session: AsyncSession, term: LocalityTerm, yard: 
 
 
 async def find_similar_names(session: AsyncSession, term: LocalityTerm, yard: Point) -> list[Candidate]:
+    await set_similarity_threshold(session)
     # The last one or two words may be a city or a block that is not part of the name.
     keys = dict.fromkeys([term.key, "".join(term.words[:-1]), "".join(term.words[:-2])])
     address_similarity = func.word_similarity(term.key, Locality.search_key)

@@ -2,7 +2,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.localities.candidates import (
     Candidate,
-    configure_search,
     find_district_localities,
     find_literal_matches,
     find_nearest_localities,
@@ -50,7 +49,6 @@ async def find_candidates(
 ) -> list[Candidate]:
     if not term.words and not term.pin_prefix:
         return await find_nearest_localities(session, yard)
-    await configure_search(session)
     candidates = await find_literal_matches(session, term, yard)
     if not has_sufficient_matches(candidates, term, yard):
         candidates += await find_approximate_matches(session, search, term, yard)

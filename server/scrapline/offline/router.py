@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from scrapline.auth.dependencies import CurrentUser
-from scrapline.dependencies import AppSettings, CurrentTime, DatabaseSession
+from scrapline.dependencies import READ_ONLY, AppSettings, CurrentTime, DatabaseSession
 from scrapline.home.section import SectionContext
 from scrapline.offline import service
 from scrapline.offline.schemas import OfflineReference, OfflineWork, OfflineWorkQuery
@@ -9,7 +9,7 @@ from scrapline.offline.schemas import OfflineReference, OfflineWork, OfflineWork
 router = APIRouter(prefix="/offline", tags=["offline"])
 
 
-@router.post("/work")
+@router.post("/work", openapi_extra=READ_ONLY)
 async def load_offline_work(
     query: OfflineWorkQuery,
     session: DatabaseSession,

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from scrapline.auth.access import MANAGEMENT_ROLES, require_role
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.core.pagination import PageQuery
-from scrapline.dependencies import AppSettings, Context, CurrentTime, DatabaseSession
+from scrapline.dependencies import READ_ONLY, AppSettings, Context, CurrentTime, DatabaseSession
 from scrapline.idempotency import WriteReceipt, get_detail_or_receipt
 from scrapline.reports import dashboard, options, records, saved_reports, service, staff
 from scrapline.reports.dashboard_schemas import Dashboard, DashboardQuery
@@ -67,7 +67,7 @@ async def get_report_options() -> ReportOptions:
     return options.build_report_options()
 
 
-@router.post("/reports/run")
+@router.post("/reports/run", openapi_extra=READ_ONLY)
 async def run_report(
     definition: ReportDefinition, session: DatabaseSession, settings: AppSettings, now: CurrentTime
 ) -> ReportResult:

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, and_, false, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.config import Settings
-from scrapline.core.database import build_array_filter, force_custom_plans
+from scrapline.core.database import build_array_filter
 from scrapline.core.search import fold_text, match_all_words
 from scrapline.leads.queries import read_lead_items, select_lead_items
 from scrapline.leads.search import build_lead_search_filter
@@ -108,7 +108,6 @@ async def search_tasks(
 async def search_records(
     session: AsyncSession, search: str, *, user: User, settings: Settings, now: datetime
 ) -> SearchResults:
-    await force_custom_plans(session)
     vehicles = await search_vehicles(session, search, user=user, phone_region=settings.phone_region, now=now)
     leads = await search_leads(session, search, user=user, phone_region=settings.phone_region)
     tasks = await search_tasks(

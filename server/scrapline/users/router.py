@@ -9,7 +9,8 @@ router = APIRouter(tags=["users"])
 
 
 @router.get("/me")
-async def get_profile(user: CurrentUser, settings: AppSettings) -> UserProfile:
+async def get_profile(session: DatabaseSession, user: CurrentUser, settings: AppSettings) -> UserProfile:
+    await session.refresh(user, ["department"])
     return service.build_user_profile(user, settings)
 
 

@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, RowMapping, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
-from scrapline.core.database import force_custom_plans
 from scrapline.models import (
     HELD_VEHICLE_FILTER,
     IN_PROCESS_STAGES,
@@ -101,8 +100,6 @@ async def count_vehicles_in_process(session: AsyncSession, now: datetime) -> Sta
 
 
 async def count_vehicles(session: AsyncSession, search: str, user: User, now: datetime) -> VehicleCounts:
-    if search:
-        await force_custom_plans(session)
     result = await session.execute(
         select_search_counts(search, user, now) if search else select_all_counts(now)
     )

@@ -5,7 +5,6 @@ from sqlalchemy import Row, Select, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES, require_role
-from scrapline.core.database import force_custom_plans
 from scrapline.core.pagination import fetch_page
 from scrapline.leads.queries import LEAD_SUBJECT_COLUMNS
 from scrapline.leads.schemas import LeadSubject
@@ -94,7 +93,6 @@ async def list_vehicles(
 ) -> VehiclePage:
     statement = select_vehicle_summaries(now)
     if query.search:
-        await force_custom_plans(session)
         statement = statement.where(build_vehicle_search_filter(query.search, user))
     if query.stage:
         statement = statement.where(

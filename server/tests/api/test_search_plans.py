@@ -1,27 +1,22 @@
 import pytest
 from sqlalchemy import text
 
-from scrapline.leads.listing import list_leads
-from scrapline.leads.schemas import LeadListQuery
-from scrapline.vehicles.counts import count_vehicles
-from scrapline.vehicles.listing import list_vehicles
-from scrapline.vehicles.schemas import VehicleListQuery
-from tests.times import NOW
-
-SEARCHES = {
-    "leads": lambda session, user: list_leads(session, LeadListQuery(search="ravi"), user, NOW),
-    "vehicles": lambda session, user: list_vehicles(session, VehicleListQuery(search="ravi"), user, NOW),
-    "vehicle_counts": lambda session, user: count_vehicles(session, "ravi", user, NOW),
-}
-GENERIC_PLAN_COUNT = text(
-    "SELECT sum(generic_plans) FROM pg_prepared_statements WHERE statement LIKE :pattern"
+# PostgreSQL considers a generic plan from the sixth execution.
+SEARCH_COUNT = 8
+PLAN_COUNTS = text(
+    "SELECT sum(custom_plans), sum(generic_plans) FROM pg_prepared_statements WHERE statement LIKE :pattern"
 ).bindparams(pattern="%search_text LIKE%")
 
 
-@pytest.mark.parametrize("search_name", SEARCHES)
-async def test_search_never_uses_a_generic_plan(session, telecaller, search_name):
-    await session.execute(text("SET LOCAL plan_cache_mode = force_generic_plan"))
+@pytest.mark.parametrize("path", ["/leads", "/vehicles", "/vehicles/counts", "/search"])
+async def test_search_never_uses_a_generic_plan(app, telecaller_client, path):
+    await app.state.context.close_connections()
 
-    await SEARCHES[search_name](session, telecaller)
+    for _ in range(SEARCH_COUNT):
+        await telecaller_client.get(path, params={"search": "ravi"})
 
-    assert await session.scalar(GENERIC_PLAN_COUNT) == 0
+    async with app.state.context.search_session_factory() as search_session:
+        custom_plan_count, generic_plan_count = (await search_session.execute(PLAN_COUNTS)).one()
+        plan_cache_mode = await search_session.scalar(text("SHOW plan_cache_mode"))
+    assert (plan_cache_mode, generic_plan_count) == ("force_custom_plan", 0)
+    assert custom_plan_count >= SEARCH_COUNT

@@ -37,7 +37,7 @@ async def list_matching_lead_ids(
     session: AsyncSession, filters: LeadFilters, user: User, now: datetime
 ) -> MatchingLeadIds:
     require_role(user, MANAGEMENT_ROLES)
-    statement = await apply_lead_filters(session, select(Lead.id), filters, now)
+    statement = apply_lead_filters(select(Lead.id), filters, now)
     result = await session.scalars(
         statement.order_by(Lead.created_at.desc(), Lead.id.desc()).limit(MAX_BULK_LEAD_COUNT + 1)
     )
