@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, exists, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import require_role
@@ -42,7 +42,11 @@ from scrapline.vehicles.access import FILE_CORRECTION_ROLES
 from scrapline.vehicles.holds import propagate_hold, return_inherited_hold
 from scrapline.vehicles.loading import load_vehicle, load_vehicles
 from scrapline.vehicles.records import append_order_record
-from scrapline.vehicles.registrations import get_lead_id, lock_registration, require_available_registration
+from scrapline.vehicles.registrations import (
+    get_lead_id,
+    lock_lead_with_registration,
+    require_available_registration,
+)
 from scrapline.vehicles.schemas import IdentityCorrection
 
 
@@ -83,14 +87,25 @@ def require_unlocked_registration(lead: Lead, vehicles: Sequence[Vehicle], *, is
         raise ConflictError(ErrorCode.REGISTRATION_LOCKED, message)
 
 
+async def lock_lead_without_vehicle(session: AsyncSession, lead_id: UUID, user: User) -> Lead | None:
+    """Return the lead unless it has ever had a vehicle. Its own lock then suffices for any change."""
+    return await session.scalar(
+        select(Lead)
+        .where(Lead.id == lead_id, build_visible_lead_filter(user), Lead.erased_at.is_(None))
+        # After waiting for a conversion, PostgreSQL checks the status again, but not the subquery.
+        .where(Lead.status != LeadStatus.CONVERTED, ~exists().where(Vehicle.lead_id == Lead.id))
+        .with_for_update()
+    )
+
+
 async def lock_lead_with_vehicles(
     session: AsyncSession, lead_id: UUID, values: dict[str, Any], access_filter: ColumnElement[bool]
 ) -> Lead:
     """Return the lead, with every lock that `change_lead_details` needs to apply `values`."""
     if "registration_number" in values:
-        await lock_registration(session, lead_id, build_registration_key(values["registration_number"]))
-    else:
-        await lock_vehicles(session, Vehicle.lead_id == lead_id)
+        new_key = build_registration_key(values["registration_number"])
+        return await lock_lead_with_registration(session, lead_id, new_key, access_filter)
+    await lock_vehicles(session, Vehicle.lead_id == lead_id)
     return await get_lead_for_update(session, lead_id, access_filter)
 
 
@@ -159,6 +174,11 @@ async def update_lead(
     now: datetime,
 ) -> None:
     values = read_lead_values(changes, user, settings)
+    if lead := await lock_lead_without_vehicle(session, lead_id, user):
+        require_lead_edit_access(lead, values, user=user, now=now)
+        await apply_lead_values(session, lead, values, now)
+        await publish_lead_changed(session, lead)
+        return
     lead = await lock_lead_with_vehicles(session, lead_id, values, build_visible_lead_filter(user))
     require_lead_edit_access(lead, values, user=user, now=now)
     await change_lead_details(

@@ -14,6 +14,7 @@ from scrapline.core.database import acquire_advisory_lock
 from scrapline.core.errors import ConflictError, ErrorCode, NotFoundError
 from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.leads.search import build_registration_key
+from scrapline.leads.service import get_lead_for_update
 from scrapline.models import UNCANCELLED_VEHICLE_FILTER, Lead, Stage, Vehicle
 from scrapline.vehicles.loading import load_vehicles
 
@@ -24,8 +25,11 @@ def build_same_registration_filter(lead_id: UUID, *registration_keys: str | None
     return Vehicle.lead_id.in_(lead_ids)
 
 
-async def lock_registration(session: AsyncSession, lead_id: UUID, new_key: str | None = None) -> None:
-    """Lock the lead's registration, the `new_key` that it may get, and the vehicles of both."""
+async def lock_registration(session: AsyncSession, lead_id: UUID, new_key: str | None = None) -> str | None:
+    """Lock the lead's registration, the `new_key` that it may get, and the vehicles of both.
+
+    Return the lead's key.
+    """
     locked_keys: set[str] = set()
     # The key is read again after each wait, because the previous lock holder may have changed it.
     while True:
@@ -37,6 +41,18 @@ async def lock_registration(session: AsyncSession, lead_id: UUID, new_key: str |
             await acquire_advisory_lock(session, f"registration:{key}")
         locked_keys |= unlocked_keys
     await lock_vehicles(session, build_same_registration_filter(lead_id, *locked_keys))
+    return current_key
+
+
+async def lock_lead_with_registration(
+    session: AsyncSession, lead_id: UUID, new_key: str | None, access_filter: ColumnElement[bool]
+) -> Lead:
+    locked_key = await lock_registration(session, lead_id, new_key)
+    lead = await get_lead_for_update(session, lead_id, access_filter)
+    # An edit of a lead without a vehicle takes no registration lock, so it may have changed the key since.
+    if lead.registration_key != locked_key:
+        await lock_registration(session, lead_id, new_key)
+    return lead
 
 
 async def get_lead_id(session: AsyncSession, vehicle_id: UUID) -> UUID:

@@ -13,7 +13,7 @@ from scrapline.idempotency import IdempotentWrite, claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.schemas import RegistrationNumber
 from scrapline.leads.search import build_registration_key
-from scrapline.leads.service import get_lead_for_update, read_lead_values
+from scrapline.leads.service import read_lead_values
 from scrapline.leads.status import apply_status_change
 from scrapline.models import (
     Lead,
@@ -31,7 +31,7 @@ from scrapline.vehicles.identity import change_lead_details, require_registratio
 from scrapline.vehicles.loading import load_vehicles
 from scrapline.vehicles.records import save_records
 from scrapline.vehicles.registrations import (
-    lock_registration,
+    lock_lead_with_registration,
     require_available_registration,
     require_expected_registration,
 )
@@ -121,8 +121,8 @@ async def convert_lead(
         return await load_newest_vehicle(session, lead_id)
     require_role(user, SALES_ROLES)
     values = read_lead_values(conversion, user, settings)
-    await lock_registration(session, lead_id, build_registration_key(values.get("registration_number")))
-    lead = await get_lead_for_update(session, lead_id, build_visible_lead_filter(user))
+    new_key = build_registration_key(values.get("registration_number"))
+    lead = await lock_lead_with_registration(session, lead_id, new_key, build_visible_lead_filter(user))
     require_expected_registration(lead, conversion.expected_registration)
     if lead.status == LeadStatus.CONVERTED:
         vehicle = await load_newest_vehicle(session, lead_id)

@@ -1,12 +1,22 @@
 import asyncio
 
-from sqlalchemy import select
+from sqlalchemy import select, text, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.core.database import acquire_advisory_lock
+from scrapline.leads.search import build_registration_key
+from scrapline.leads.service import build_registration_columns
 from scrapline.models import Lead
 from tests.factories.leads import build_lead_fields, create_lead
 from tests.factories.orders import post_cancellation, post_hold
 from tests.factories.vehicles import create_vehicle
 from tests.locks import wait_until_blocked
+from tests.polling import wait_until
+
+IS_WAITING_FOR_ADVISORY_LOCK = text(
+    "SELECT count(*) > 0 FROM pg_locks JOIN pg_database ON pg_database.oid = database "
+    "WHERE locktype = 'advisory' AND NOT granted AND datname = current_database()"
+)
 
 
 async def test_vehicle_created_during_a_registration_change_inherits_the_hold(session, manager_client):
@@ -26,3 +36,21 @@ async def test_vehicle_created_during_a_registration_change_inherits_the_hold(se
 
     response = await manager_client.get(f"/vehicles/{conversion_response.json()['id']}")
     assert response.json()["holdReason"] == "Open loan"
+
+
+async def test_conversion_locks_the_registration_that_a_concurrent_edit_gave_its_lead(
+    session, manager_client
+):
+    lead = await create_lead(session, registration_number="AB12CD3465")
+    async with AsyncSession(session.bind) as other_conversion, other_conversion.begin():
+        await acquire_advisory_lock(other_conversion, f"registration:{build_registration_key('AB12CD3456')}")
+        await session.execute(
+            update(Lead).values(build_registration_columns("", "AB12CD3456", make="", model=""))
+        )
+        conversion = asyncio.create_task(manager_client.post(f"/leads/{lead.id}/convert", json={}))
+        await wait_until_blocked(session, connection_count=1)
+
+        await session.commit()
+
+        await wait_until(lambda: session.scalar(IS_WAITING_FOR_ADVISORY_LOCK))
+    assert (await conversion).json()["subject"]["registrationNumber"] == "AB12CD3456"
