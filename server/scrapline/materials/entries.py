@@ -28,6 +28,7 @@ from scrapline.models import (
 from scrapline.pickups.slots import get_day_start
 from scrapline.reports.periods import ONE_DAY
 
+RECENT_SHIPMENT_COUNT = 500
 MAX_RECENT_RECYCLERS = 8
 
 Recorder, Voider = aliased(User), aliased(User)
@@ -95,19 +96,20 @@ async def list_entries(
 
 async def list_recent_recyclers(session: AsyncSession) -> list[Recycler]:
     """Return the recyclers of the latest shipments, each with its last authorization number."""
-    name_key = func.lower(MaterialEntry.recycler_name)
-    shipments = (
+    latest_shipments = (
         select(
-            MaterialEntry.recycler_name,
-            MaterialEntry.recycler_authorization_no,
-            MaterialEntry.received_at,
-            func.row_number()
-            .over(partition_by=name_key, order_by=MaterialEntry.received_at.desc())
-            .label("rank"),
+            MaterialEntry.recycler_name, MaterialEntry.recycler_authorization_no, MaterialEntry.received_at
         )
         .where(MaterialEntry.kind == MaterialEntryKind.SHIPMENT, UNVOIDED_ENTRY_FILTER)
+        .order_by(MaterialEntry.occurred_at.desc())
+        .limit(RECENT_SHIPMENT_COUNT)
         .subquery()
     )
+    rank = func.row_number().over(
+        partition_by=func.lower(latest_shipments.c.recycler_name),
+        order_by=latest_shipments.c.received_at.desc(),
+    )
+    shipments = select(latest_shipments, rank.label("rank")).subquery()
     rows = await session.execute(
         select(shipments)
         .where(shipments.c.rank == 1)

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -33,35 +34,37 @@ from scrapline.tasks.related import (
 from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSubject, TaskSummary, TaskView
 from scrapline.users.schemas import UserReference
 
+TASK_SUMMARIES = select(
+    Task.id,
+    Task.kind,
+    Task.title,
+    Task.erased_at,
+    Task.due_at,
+    Task.priority,
+    Task.status,
+    Task.done_at,
+    Task.revision,
+    Task.pickup_id,
+    Task.assignee_id,
+    User.name.label("assignee_name"),
+    Lead.customer_name,
+    Lead.registration_number,
+    RELATED_TYPE.label("related_type"),
+    func.coalesce(Task.lead_id, Task.vehicle_id).label("related_id"),
+    Lead.id.is_not(None).label("can_open_related"),
+).join_from(Task, Task.assignee)
+# Most tasks have neither changes nor comments, so these say whether those need a query.
+HAS_CHANGES = exists().where(TaskChange.task_id == Task.id).label("has_changes")
+HAS_COMMENTS = exists().where(Comment.task_id == Task.id).label("has_comments")
+
 
 def select_task_summaries(user: User) -> Select[*tuple[Any, ...]]:
     """Select the columns that `build_task_summary` reads."""
     is_assignee = Task.assignee_id == user.id
-    return (
-        select(
-            Task.id,
-            Task.kind,
-            Task.title,
-            Task.erased_at,
-            Task.due_at,
-            Task.priority,
-            Task.status,
-            Task.done_at,
-            Task.revision,
-            Task.pickup_id,
-            Task.assignee_id,
-            User.name.label("assignee_name"),
-            Lead.customer_name,
-            Lead.registration_number,
-            RELATED_TYPE.label("related_type"),
-            func.coalesce(Task.lead_id, Task.vehicle_id).label("related_id"),
-            Lead.id.is_not(None).label("can_open_related"),
-            and_(is_assignee, Task.status == TaskStatus.OPEN).label("can_start"),
-            and_(is_assignee, UNFINISHED_TASK_FILTER).label("can_complete"),
-        )
-        .join_from(Task, Task.assignee)
-        .outerjoin_from(Task, Lead, build_visible_subject_filter(user))
-    )
+    return TASK_SUMMARIES.add_columns(
+        and_(is_assignee, Task.status == TaskStatus.OPEN).label("can_start"),
+        and_(is_assignee, UNFINISHED_TASK_FILTER).label("can_complete"),
+    ).outerjoin_from(Task, Lead, build_visible_subject_filter(user))
 
 
 def build_task_summary(row: Row[*tuple[Any, ...]]) -> TaskSummary:
@@ -118,10 +121,20 @@ async def list_comments(
     ]
 
 
+async def list_task_changes(session: AsyncSession, task_id: UUID) -> Sequence[TaskChange]:
+    changes = await session.scalars(
+        select(TaskChange)
+        .where(TaskChange.task_id == task_id)
+        .options(joinedload(TaskChange.user), joinedload(TaskChange.assignee))
+        .order_by(TaskChange.sequence_number.desc())
+    )
+    return changes.all()
+
+
 async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, now: datetime) -> TaskDetail:
     result = await session.execute(
         select_task_summaries(user)
-        .add_columns(Task)
+        .add_columns(Task, HAS_CHANGES, HAS_COMMENTS)
         .where(Task.id == task_id, build_visible_task_filter(user))
         .options(joinedload(Task.creator), joinedload(Task.pickup))
     )
@@ -129,19 +142,13 @@ async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, n
     if row is None:
         raise NotFoundError("task", task_id)
     task = row.Task
-    changes = await session.scalars(
-        select(TaskChange)
-        .where(TaskChange.task_id == task.id)
-        .options(joinedload(TaskChange.user), joinedload(TaskChange.assignee))
-        .order_by(TaskChange.sequence_number.desc())
-    )
     return TaskDetail.from_entity(
         task,
         **dict(build_task_summary(row)),
         description=get_visible_description(task, user),
         is_agent_unavailable=task.kind == TaskKind.REBOOKING and not task.description,
-        comments=await list_comments(session, task.id, user=user, now=now),
-        changes=changes.all(),
+        comments=await list_comments(session, task.id, user=user, now=now) if row.has_comments else [],
+        changes=await list_task_changes(session, task.id) if row.has_changes else [],
         can_open_pickup=can_open_task_pickup(user, task),
         can_reopen=task.kind == TaskKind.MANUAL and not task.is_unfinished and can_reopen_task(user, task),
         can_edit=task.kind == TaskKind.MANUAL and task.is_unfinished and can_manage_task(user, task),

@@ -5,8 +5,10 @@ from uuid import UUID
 
 from pydantic import MISSING
 from sqlalchemy import exists, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.core.database import violates_constraint
 from scrapline.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from scrapline.idempotency import claim_write_id
 from scrapline.models import NotificationKind, Task, TaskChange, TaskChangeKind, TaskKind, TaskStatus, User
@@ -83,9 +85,6 @@ def require_future_due_time(due_at: datetime, changed_at: datetime) -> None:
 async def create_task(session: AsyncSession, task_create: TaskCreate, *, user: User, now: datetime) -> None:
     if not await claim_write_id(session, task_create, "create_task", target_id=task_create.id, user=user):
         return
-    # `claim_write_id` misses a clash with the id of an automatic task, which no write created.
-    if await session.get(Task, task_create.id):
-        raise ConflictError(ErrorCode.ID_CONFLICT, f"id={task_create.id} belongs to a different task")
     await get_assignable_user(session, task_create.assignee_id)
     task = Task(
         id=task_create.id,
@@ -100,7 +99,14 @@ async def create_task(session: AsyncSession, task_create: TaskCreate, *, user: U
     )
     require_future_due_time(task.due_at, task.created_at)
     await link_related_item(session, task, task_create, user)
-    await add_task(session, task)
+    try:
+        await add_task(session, task)
+    except IntegrityError as error:
+        # `claim_write_id` misses a clash with the id of an automatic task, which no write created.
+        if violates_constraint(error, "pk_tasks"):
+            message = f"id={task_create.id} belongs to a different task"
+            raise ConflictError(ErrorCode.ID_CONFLICT, message) from error
+        raise
     await notify_assignee(session, NotificationKind.TASK_ASSIGNED, task, actor=user, now=now)
 
 
