@@ -4,11 +4,18 @@ from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
+from starlette.datastructures import UploadFile
+
 from dev.seed.context import SeedContext
 from dev.settings import APP_DEV_DIRECTORY
-from scrapline.core.executors import ThreadExecutor
-from scrapline.media.storage import FILE_SUFFIXES, StoredFile, calculate_sha256, confirm_media, store_media
-from scrapline.media.uploads import open_processed_media
+from scrapline.media.storage import (
+    FILE_SUFFIXES,
+    StoredFile,
+    confirm_media,
+    reserve_partial_paths,
+    store_media,
+)
+from scrapline.media.uploads import convert_upload, copy_upload
 from scrapline.models import Media, MediaCategory, User
 
 SAMPLES_DIRECTORY = APP_DEV_DIRECTORY / "samples"
@@ -16,8 +23,10 @@ SAMPLES_DIRECTORY = APP_DEV_DIRECTORY / "samples"
 
 async def store_sample_file(media_directory: Path, path: Path) -> StoredFile:
     content = await asyncio.to_thread(path.read_bytes)
-    async with open_processed_media(ThreadExecutor(), BytesIO(content), media_directory) as processed:
-        stored_file = await store_media(media_directory, processed, calculate_sha256(processed.content))
+    async with reserve_partial_paths(media_directory) as paths:
+        await copy_upload(UploadFile(BytesIO(content)), paths.source)
+        stored_file = (await asyncio.to_thread(convert_upload, paths)).stored_file
+        await asyncio.to_thread(store_media, media_directory, paths, stored_file)
     await asyncio.to_thread(confirm_media, media_directory, stored_file.sha256)
     return stored_file
 

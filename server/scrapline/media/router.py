@@ -62,7 +62,7 @@ async def upload_media(
     with translate_storage_errors():
         async with request.form(max_files=1, max_fields=len(MediaUpload.model_fields)) as form:
             upload, file = parse_upload_form(form)
-            media = await service.create_media(context, upload, file.file, user=user, now=now)
+            media = await service.create_media(context, upload, file, user=user, now=now)
     return service.build_media_detail(media, user)
 
 
@@ -85,7 +85,7 @@ async def download_thumbnail(
 
 @router.get("/{media_id}/cover", response_class=Response)
 async def download_cover(media_id: UUID, user: UserWithoutTransaction, context: Context) -> Response:
-    async with context.session_factory() as session:
+    async with context.read_session_factory() as session:
         media = await service.get_viewable_media(session, media_id, user)
     # The executor may be busy with uploads, so the wait for it holds no database connection.
     thumbnail_path = get_thumbnail_path(context.settings.media_directory, media.sha256)

@@ -1,11 +1,11 @@
-import os
 from datetime import datetime
 from pathlib import Path
-from typing import BinaryIO
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.datastructures import UploadFile
 
 from scrapline.core.database import acquire_advisory_lock
 from scrapline.core.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
@@ -14,8 +14,8 @@ from scrapline.idempotency import claim_write_id
 from scrapline.media.access import can_view_media
 from scrapline.media.limits import MAX_FILE_BYTES
 from scrapline.media.schemas import HashedMediaUpload, MediaDetail, MediaUpload
-from scrapline.media.storage import ProcessedMedia, calculate_sha256, confirm_media, store_media
-from scrapline.media.uploads import open_processed_media
+from scrapline.media.storage import confirm_media, reserve_partial_paths, store_media
+from scrapline.media.uploads import ConvertedUpload, convert_upload, copy_upload
 from scrapline.models import Media, MediaCategory, MediaKind, User, Vehicle
 
 EVIDENCE_KINDS = (MediaKind.PHOTO, MediaKind.VIDEO)
@@ -35,10 +35,10 @@ async def get_capture_time(session: AsyncSession, upload: MediaUpload, now: date
     """Return the time of the upload's action, which is never earlier than the order of its vehicle."""
     if upload.vehicle_id is None:
         return upload.get_occurred_at(now)
-    vehicle = await session.get(Vehicle, upload.vehicle_id)
-    if vehicle is None:
+    ordered_at = await session.scalar(select(Vehicle.created_at).where(Vehicle.id == upload.vehicle_id))
+    if ordered_at is None:
         raise NotFoundError("vehicle", upload.vehicle_id)
-    return max(upload.get_occurred_at(now), vehicle.created_at)
+    return max(upload.get_occurred_at(now), ordered_at)
 
 
 async def lock_content(session: AsyncSession, sha256: str) -> None:
@@ -48,23 +48,24 @@ async def lock_content(session: AsyncSession, sha256: str) -> None:
 
 async def add_media(
     session: AsyncSession,
-    upload: HashedMediaUpload,
-    processed: ProcessedMedia,
+    upload: MediaUpload,
+    converted: ConvertedUpload,
     *,
     user: User,
     media_directory: Path,
     now: datetime,
 ) -> Media:
     target_id = upload.vehicle_id or upload.id
-    if not await claim_write_id(session, upload, "upload_media", target_id=target_id, user=user):
+    hashed_upload = HashedMediaUpload.from_entity(upload, file_sha256=converted.source_sha256)
+    if not await claim_write_id(session, hashed_upload, "upload_media", target_id=target_id, user=user):
         return await get_viewable_media(session, upload.id, user)
-    require_accepted_kind(upload.category, processed.kind)
+    stored_file = converted.stored_file
+    require_accepted_kind(upload.category, stored_file.kind)
     created_at = await get_capture_time(session, upload, now)
 
-    sha256 = await run_in_threadpool(calculate_sha256, processed.content)
-    await lock_content(session, sha256)
+    await lock_content(session, stored_file.sha256)
     # The file is on disk before its row commits, so no row refers to a missing file.
-    stored_file = await store_media(media_directory, processed, sha256)
+    await run_in_threadpool(store_media, media_directory, converted.paths, stored_file)
     media = Media(
         id=upload.id,
         vehicle_id=upload.vehicle_id,
@@ -72,7 +73,7 @@ async def add_media(
         category=upload.category,
         kind=stored_file.kind,
         size_bytes=stored_file.size_bytes,
-        sha256=sha256,
+        sha256=stored_file.sha256,
         created_at=created_at,
     )
     session.add(media)
@@ -80,25 +81,21 @@ async def add_media(
 
 
 async def create_media(
-    context: AppContext, upload: MediaUpload, file: BinaryIO, *, user: User, now: datetime
+    context: AppContext, upload: MediaUpload, file: UploadFile, *, user: User, now: datetime
 ) -> Media:
     """Store an upload in a transaction of its own, and confirm the file after the commit."""
-    size_bytes = file.seek(0, os.SEEK_END)
-    if size_bytes > MAX_FILE_BYTES:
+    if (size_bytes := file.size or 0) > MAX_FILE_BYTES:
         message = f"size_bytes={size_bytes} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}"
         raise InvalidInputError(ErrorCode.MEDIA_TOO_LARGE, message)
     media_directory = context.settings.media_directory
-    hashed_upload = HashedMediaUpload.from_entity(
-        upload, file_sha256=await run_in_threadpool(calculate_sha256, file)
-    )
-    async with (
-        # Processing precedes the transaction, so it holds no database connection.
-        open_processed_media(context.executor, file, media_directory) as processed,
-        context.session_factory.begin() as session,
-    ):
-        media = await add_media(
-            session, hashed_upload, processed, user=user, media_directory=media_directory, now=now
-        )
+    async with reserve_partial_paths(media_directory) as paths:
+        await copy_upload(file, paths.source)
+        # Conversion precedes the transaction, so it holds no database connection.
+        converted = await context.executor.run_function(convert_upload, paths)
+        async with context.session_factory.begin() as session:
+            media = await add_media(
+                session, upload, converted, user=user, media_directory=media_directory, now=now
+            )
     await run_in_threadpool(confirm_media, media_directory, media.sha256)
     return media
 

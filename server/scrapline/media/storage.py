@@ -16,10 +16,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
 from typing import BinaryIO
-from uuid import uuid4
 
-import aiofiles
-import aiofiles.os
 from fastapi.concurrency import run_in_threadpool
 
 from scrapline.core.errors import ErrorCode, ServiceUnavailableError
@@ -33,10 +30,16 @@ NO_SPACE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 
 
 @dataclass(frozen=True)
-class ProcessedMedia:
-    kind: MediaKind
-    content: BinaryIO
-    thumbnail: BinaryIO
+class PartialPaths:
+    """The temporary files of one upload."""
+
+    source: Path
+    content: Path
+    thumbnail: Path
+
+    def delete_files(self) -> None:
+        for path in (self.source, self.content, self.thumbnail):
+            path.unlink(missing_ok=True)
 
 
 @dataclass(frozen=True)
@@ -74,16 +77,19 @@ def get_marker_path(media_directory: Path, sha256: str) -> Path:
 
 
 @asynccontextmanager
-async def reserve_partial_path(media_directory: Path) -> AsyncIterator[Path]:
-    """Yield a temporary path.
+async def reserve_partial_paths(media_directory: Path) -> AsyncIterator[PartialPaths]:
+    """Yield temporary paths.
 
-    The name has the form of a SHA-256, so that `find_abandoned_digests` finds the file after a crash.
+    Their stem has the form of a SHA-256, so that `find_abandoned_digests` finds the files after a crash.
     """
-    path = media_directory / PENDING_DIRECTORY_NAME / f"{secrets.token_hex(32)}.partial"
+    stem = media_directory / PENDING_DIRECTORY_NAME / secrets.token_hex(32)
+    paths = PartialPaths(
+        *(stem.with_suffix(f".{name}.partial") for name in ("source", "content", "thumbnail"))
+    )
     try:
-        yield path
+        yield paths
     finally:
-        await run_in_threadpool(path.unlink, missing_ok=True)
+        await run_in_threadpool(paths.delete_files)
 
 
 def calculate_sha256(source: BinaryIO) -> str:
@@ -103,22 +109,15 @@ def sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-async def write_file_atomically(path: Path, source: BinaryIO, *, pending_directory: Path) -> None:
-    partial_path = pending_directory / f"{path.name}.{uuid4()}.partial"
-    source.seek(0)
-    try:
-        async with aiofiles.open(partial_path, "wb") as output:
-            while chunk := await run_in_threadpool(source.read, CHUNK_BYTES):
-                await output.write(chunk)
-            await output.flush()
-            await run_in_threadpool(os.fsync, output.fileno())
-        await aiofiles.os.replace(partial_path, path)
-    finally:
-        await run_in_threadpool(partial_path.unlink, missing_ok=True)
+def sync_file(file: BinaryIO) -> None:
+    file.flush()
+    os.fsync(file.fileno())
 
 
-def prepare_upload(content_path: Path, marker_path: Path) -> None:
-    marker_path.parent.mkdir(exist_ok=True)
+def store_media(media_directory: Path, paths: PartialPaths, stored_file: StoredFile) -> None:
+    """Move the synced content and thumbnail into place. New content is unconfirmed until `confirm_media`."""
+    content_path = get_content_path(media_directory, stored_file.sha256, stored_file.kind)
+    marker_path = get_marker_path(media_directory, stored_file.sha256)
     content_path.parent.mkdir(exist_ok=True)
     if content_path.exists():
         # Content that an earlier upload confirmed may be evidence, so this must not create a marker.
@@ -126,19 +125,10 @@ def prepare_upload(content_path: Path, marker_path: Path) -> None:
             os.utime(marker_path)
     else:
         marker_path.touch()
-
-
-async def store_media(media_directory: Path, processed: ProcessedMedia, sha256: str) -> StoredFile:
-    """Write the content and thumbnail durably. New content stays unconfirmed until `confirm_media`."""
-    content_path = get_content_path(media_directory, sha256, processed.kind)
-    thumbnail_path = get_thumbnail_path(media_directory, sha256)
-    marker_path = get_marker_path(media_directory, sha256)
-    await run_in_threadpool(prepare_upload, content_path, marker_path)
-    await write_file_atomically(content_path, processed.content, pending_directory=marker_path.parent)
-    await write_file_atomically(thumbnail_path, processed.thumbnail, pending_directory=marker_path.parent)
+    paths.content.replace(content_path)
+    paths.thumbnail.replace(get_thumbnail_path(media_directory, stored_file.sha256))
     for directory in (content_path.parent, media_directory):
-        await run_in_threadpool(sync_directory, directory)
-    return StoredFile(processed.kind, sha256, await aiofiles.os.path.getsize(content_path))
+        sync_directory(directory)
 
 
 def confirm_media(media_directory: Path, sha256: str) -> None:

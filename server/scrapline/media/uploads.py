@@ -1,43 +1,45 @@
 """Passes an upload to the `Executor` and back as files, so that a worker never holds one in memory."""
 
-import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-from io import BytesIO
+from dataclasses import dataclass
 from pathlib import Path
-from typing import BinaryIO
 
+import aiofiles
 from fastapi.concurrency import run_in_threadpool
+from starlette.datastructures import UploadFile
 
-from scrapline.core.executors import Executor
-from scrapline.media.storage import CHUNK_BYTES, ProcessedMedia, reserve_partial_path
-from scrapline.models import MediaKind
-
-
-def copy_upload(file: BinaryIO, path: Path) -> None:
-    path.parent.mkdir(exist_ok=True)
-    file.seek(0)
-    with path.open("wb") as output:
-        shutil.copyfileobj(file, output, CHUNK_BYTES)
+from scrapline.media.storage import CHUNK_BYTES, PartialPaths, StoredFile, calculate_sha256, sync_file
 
 
-def convert_file(source_path: Path, output_path: Path) -> tuple[MediaKind, bytes]:
-    """Convert an upload. The import is local, so that only an `Executor` process loads Pillow and PyAV."""
+@dataclass(frozen=True)
+class ConvertedUpload:
+    paths: PartialPaths
+    source_sha256: str
+    stored_file: StoredFile
+
+
+async def copy_upload(file: UploadFile, path: Path) -> None:
+    # The parent of `path` is created alone, because a missing MEDIA_DIRECTORY must fail the upload.
+    await run_in_threadpool(path.parent.mkdir, exist_ok=True)
+    async with aiofiles.open(path, "wb") as output:
+        while chunk := await file.read(CHUNK_BYTES):
+            await output.write(chunk)
+
+
+def convert_upload(paths: PartialPaths) -> ConvertedUpload:
+    """Write the content and thumbnail of `paths.source` durably.
+
+    The import is local, so that only an `Executor` process loads Pillow and PyAV.
+    """
     from scrapline.media.processing import process_upload
 
-    with source_path.open("rb") as source, output_path.open("wb") as output:
-        return process_upload(source, output)
-
-
-@asynccontextmanager
-async def open_processed_media(
-    executor: Executor, file: BinaryIO, media_directory: Path
-) -> AsyncIterator[ProcessedMedia]:
-    async with (
-        reserve_partial_path(media_directory) as source_path,
-        reserve_partial_path(media_directory) as output_path,
+    with (
+        paths.source.open("rb") as source,
+        paths.content.open("w+b") as content,
+        paths.thumbnail.open("wb") as thumbnail,
     ):
-        await run_in_threadpool(copy_upload, file, source_path)
-        kind, thumbnail = await executor.run_function(convert_file, source_path, output_path)
-        with output_path.open("rb") as content:
-            yield ProcessedMedia(kind, content, BytesIO(thumbnail))
+        kind, thumbnail_jpeg = process_upload(source, content)
+        thumbnail.write(thumbnail_jpeg)
+        sync_file(content)
+        sync_file(thumbnail)
+        stored_file = StoredFile(kind, calculate_sha256(content), paths.content.stat().st_size)
+        return ConvertedUpload(paths, calculate_sha256(source), stored_file)
