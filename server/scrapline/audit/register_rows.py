@@ -1,10 +1,6 @@
 """Selects the vehicles of the register, one row each."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from datetime import date
-from typing import cast
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -15,14 +11,13 @@ from scrapline.audit.formatting import format_status, format_term
 from scrapline.audit.schemas import RegisterDate, RegisterQuery
 from scrapline.core.schemas import PAISE_PER_RUPEE
 from scrapline.leads.queries import LEAD_SUBJECT_COLUMNS
-from scrapline.models import StageRecord, Vehicle
+from scrapline.models import Vehicle
+from scrapline.models.vehicle import STAGE_TIME_NAMES
 from scrapline.reports.periods import get_period_boundaries, validate_range_length
-from scrapline.vehicles.evidence import get_effective_evidence, merge_field_values
-from scrapline.vehicles.stage_schemas import StageField
-from scrapline.vehicles.stages import PREVIOUS_STAGES
+from scrapline.vehicles.derived_columns import IDENTIFIER_FIELDS
 
 # Bounds the memory in use, and the time for which one batch blocks the event loop.
-BATCH_SIZE = 50
+BATCH_SIZE = 300
 
 TIME_COLUMNS = {
     RegisterDate.ORDER_CREATED: Vehicle.created_at,
@@ -33,11 +28,6 @@ TIME_COLUMNS = {
 WEIGHT_HEADING = "Weight (kg)"
 PRICE_HEADING = "Agreed price (₹)"
 PAID_HEADING = "Paid (₹)"
-IDENTIFIER_FIELDS = [
-    field
-    for field in StageField
-    if field not in (StageField.WEIGHT_KG, StageField.YARD_POSITION, StageField.CUTOUT_LOCATION)
-]
 HEADINGS = [
     "Registration",
     "Customer",
@@ -49,7 +39,7 @@ HEADINGS = [
     WEIGHT_HEADING,
     *map(format_term, IDENTIFIER_FIELDS),
     "Order created",
-    *map(format_term, PREVIOUS_STAGES),
+    *map(format_term, STAGE_TIME_NAMES),
     "Order cancelled",
     PRICE_HEADING,
     PAID_HEADING,
@@ -58,14 +48,11 @@ HEADINGS = [
 RegisterRow = list[str | float | date | None]
 
 
-def build_row(vehicle: Vehicle, records: list[StageRecord], timezone: ZoneInfo) -> RegisterRow:
+def build_row(vehicle: Vehicle, timezone: ZoneInfo) -> RegisterRow:
     """Return the vehicle's cells in the order of HEADINGS."""
-    evidence_by_stage = get_effective_evidence(records)
-    lead, values = vehicle.lead, merge_field_values(vehicle, evidence_by_stage)
-    stage_times = {
-        stage: evidence.advance_record.occurred_at for stage, evidence in evidence_by_stage.items()
-    }
-    times = [vehicle.created_at, *map(stage_times.get, PREVIOUS_STAGES), vehicle.cancelled_at]
+    lead = vehicle.lead
+    stage_times = [getattr(vehicle, column_name) for column_name in STAGE_TIME_NAMES.values()]
+    times = [vehicle.created_at, *stage_times, vehicle.cancelled_at]
     amounts_paise = [vehicle.agreed_price_paise, vehicle.paid_paise]
     return [
         f"Never registered (chassis {lead.registration_number})"
@@ -77,35 +64,11 @@ def build_row(vehicle: Vehicle, records: list[StageRecord], timezone: ZoneInfo) 
         lead.year,
         lead.fuel and format_term(lead.fuel),
         format_status(vehicle),
-        values.get(StageField.WEIGHT_KG),
-        *(values.get(field) for field in IDENTIFIER_FIELDS),
+        vehicle.weight_kg,
+        *(getattr(vehicle, field.attribute_name) for field in IDENTIFIER_FIELDS),
         *(time and time.astimezone(timezone).date() for time in times),
         *(None if amount is None else amount / PAISE_PER_RUPEE for amount in amounts_paise),
     ]
-
-
-async def load_stage_records(
-    session: AsyncSession, vehicles: Sequence[Vehicle]
-) -> dict[UUID, list[StageRecord]]:
-    """Return the columns that `get_effective_evidence` reads. Entities take several times as long to load."""
-    rows = await session.execute(
-        select(
-            StageRecord.vehicle_id,
-            StageRecord.kind,
-            StageRecord.stage,
-            StageRecord.occurred_at,
-            StageRecord.checklist,
-            StageRecord.media_ids,
-            StageRecord.superseded_media_ids,
-            *(getattr(StageRecord, field.attribute_name) for field in StageField),
-        )
-        .where(StageRecord.vehicle_id.in_([vehicle.id for vehicle in vehicles]))
-        .order_by(StageRecord.sequence_number)
-    )
-    records_by_vehicle_id = defaultdict(list)
-    for row in rows:
-        records_by_vehicle_id[row.vehicle_id].append(cast(StageRecord, row))
-    return records_by_vehicle_id
 
 
 async def list_register_rows(
@@ -121,8 +84,4 @@ async def list_register_rows(
         .order_by(time_column, Vehicle.id)
         .execution_options(yield_per=BATCH_SIZE)
     )
-    rows = []
-    async for batch in vehicles.partitions():
-        records_by_vehicle_id = await load_stage_records(session, batch)
-        rows += [build_row(vehicle, records_by_vehicle_id[vehicle.id], timezone) for vehicle in batch]
-    return rows
+    return [build_row(vehicle, timezone) async for batch in vehicles.partitions() for vehicle in batch]

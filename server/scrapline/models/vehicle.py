@@ -25,6 +25,19 @@ UNPAID_PREDICATE = (
 INCOMPLETE_PREDICATE = "missing_records <> '{}'"
 
 
+# The column of `Vehicle` with the time at which it reached each stage.
+STAGE_TIME_NAMES = {
+    Stage.COLLECTED: "collected_at",
+    Stage.RECEIVED_AT_YARD: "yard_received_at",
+    Stage.DOCUMENTS_VERIFIED: "verified_at",
+    Stage.DEPOLLUTED: "depolluted_at",
+    Stage.DISMANTLED: "dismantled_at",
+    Stage.CERTIFICATE_ISSUED: "certified_at",
+    Stage.REGISTRATION_CANCELLED: "deregistered_at",
+    Stage.CLOSED: "closed_at",
+}
+
+
 class Vehicle(Entity):
     """A scrap order. Its registration, make, model and customer are stored once, on its lead."""
 
@@ -75,6 +88,7 @@ class Vehicle(Entity):
     engine_no: Mapped[str | None]
     certificate_no: Mapped[str | None]
     scrapping_certificate_no: Mapped[str | None]
+    reference_number: Mapped[str | None]
     search_text: Mapped[str] = mapped_column(default="", server_default="")
     cover_media_id: Mapped[UUID | None]
     collected_at: Mapped[datetime | None]
@@ -82,9 +96,12 @@ class Vehicle(Entity):
     yard_receiver_id: Mapped[UUID | None]
     weight_kg: Mapped[float | None]
     yard_position: Mapped[str | None]
+    verified_at: Mapped[datetime | None]
+    depolluted_at: Mapped[datetime | None]
     dismantled_at: Mapped[datetime | None]
     certified_at: Mapped[datetime | None]
     certifier_id: Mapped[UUID | None]
+    deregistered_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     closer_id: Mapped[UUID | None]
     missing_records: Mapped[list[MissingRecord]] = mapped_column(

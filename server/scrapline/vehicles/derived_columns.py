@@ -1,6 +1,5 @@
 """Computes the columns of a vehicle that repeat what its append-only records say."""
 
-from datetime import datetime
 from uuid import UUID
 
 from scrapline.core.text import compact_identifier, is_masked_copy
@@ -13,6 +12,7 @@ from scrapline.models import (
     StageRecordKind,
     Vehicle,
 )
+from scrapline.models.vehicle import STAGE_TIME_NAMES
 from scrapline.vehicles.evidence import Evidence, get_effective_evidence, merge_field_values
 from scrapline.vehicles.missing_records import list_missing_records
 from scrapline.vehicles.stage_schemas import StageField
@@ -23,6 +23,8 @@ SEARCHED_FIELDS = (
     StageField.CERTIFICATE_NO,
     StageField.SCRAPPING_CERTIFICATE_NO,
 )
+# `Vehicle` has a column for each.
+IDENTIFIER_FIELDS = (*SEARCHED_FIELDS, StageField.REFERENCE_NUMBER)
 
 
 def build_certificate_key(certificate_no: str | float | None) -> str | None:
@@ -39,10 +41,8 @@ def find_cover_media_id(vehicle: Vehicle, collection: Evidence) -> UUID:
     return next(media_id for media_id in collection.media_ids if media_id in vehicle_photo_ids)
 
 
-def get_advance_time_and_user_id(evidence: Evidence | None) -> tuple[datetime | None, UUID | None]:
-    if evidence is None:
-        return None, None
-    return evidence.advance_record.occurred_at, evidence.advance_record.user.id
+def get_advance_user_id(evidence: Evidence | None) -> UUID | None:
+    return evidence.advance_record.user.id if evidence else None
 
 
 def find_yard_position(vehicle: Vehicle, receipt: Evidence) -> str | None:
@@ -84,16 +84,14 @@ def update_stage_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Eviden
 
 
 def update_metric_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:
-    collection = evidence_by_stage.get(Stage.COLLECTED)
+    for stage, column_name in STAGE_TIME_NAMES.items():
+        evidence = evidence_by_stage.get(stage)
+        setattr(vehicle, column_name, evidence.advance_record.occurred_at if evidence else None)
     receipt = evidence_by_stage.get(Stage.RECEIVED_AT_YARD)
-    certification = evidence_by_stage.get(Stage.CERTIFICATE_ISSUED)
-    closure = evidence_by_stage.get(Stage.CLOSED)
-    vehicle.collected_at, _ = get_advance_time_and_user_id(collection)
-    vehicle.yard_received_at, vehicle.yard_receiver_id = get_advance_time_and_user_id(receipt)
     vehicle.weight_kg = float(receipt.values[StageField.WEIGHT_KG]) if receipt else None
-    vehicle.dismantled_at, _ = get_advance_time_and_user_id(evidence_by_stage.get(Stage.DISMANTLED))
-    vehicle.certified_at, vehicle.certifier_id = get_advance_time_and_user_id(certification)
-    vehicle.closed_at, vehicle.closer_id = get_advance_time_and_user_id(closure)
+    vehicle.yard_receiver_id = get_advance_user_id(receipt)
+    vehicle.certifier_id = get_advance_user_id(evidence_by_stage.get(Stage.CERTIFICATE_ISSUED))
+    vehicle.closer_id = get_advance_user_id(evidence_by_stage.get(Stage.CLOSED))
 
 
 def update_derived_columns(vehicle: Vehicle) -> None:
@@ -104,7 +102,7 @@ def update_derived_columns(vehicle: Vehicle) -> None:
     update_metric_columns(vehicle, evidence_by_stage)
     vehicle.missing_records = list_missing_records(vehicle, evidence_by_stage)
     values = merge_field_values(vehicle, evidence_by_stage)
-    vehicle.set_values({field.attribute_name: values.get(field) for field in SEARCHED_FIELDS})
+    vehicle.set_values({field.attribute_name: values.get(field) for field in IDENTIFIER_FIELDS})
     vehicle.search_text = "\n".join(
         compact_identifier(str(values[field])) for field in SEARCHED_FIELDS if field in values
     )

@@ -4,6 +4,7 @@ import pytest
 from openpyxl import load_workbook
 
 from scrapline.models import Role, Stage
+from tests.factories.orders import put_deposit_certificate
 from tests.factories.reports import JUNE
 from tests.factories.stages import build_correction, build_rollback
 from tests.factories.vehicles import create_vehicle
@@ -67,7 +68,8 @@ async def test_a_rolled_back_receipt_is_not_in_the_range(session, manager_client
 
 async def test_a_cancelled_order_keeps_its_early_certificate_and_amounts(session, admin_client):
     vehicle = await create_vehicle(session, stage=Stage.COLLECTED)
-    vehicle.cancelled_at, vehicle.deposit_certificate_no = NOW, "0071"
+    await put_deposit_certificate(admin_client, vehicle, "0071")
+    vehicle.cancelled_at = NOW
     vehicle.agreed_price_paise, vehicle.paid_paise = 1_850_050, 500_000
     await session.commit()
 
