@@ -38,6 +38,7 @@ test('a saved report of leads by source for last month reopens with the same fil
   await expect(app.getByText('No saved reports yet')).toBeVisible();
   await app.pressButton('New report');
   await app.selectOption('Last month');
+  await app.pressButton('Add filters');
   await app.pressButton('Owner: Anyone');
   await app.selectOption(new RegExp(`^${owner.name}`));
   await app.pressButton('Show report');
@@ -68,10 +69,23 @@ test('the open lead count opens a list of exactly those leads', async ({ server,
   await expect(app.getByRole('button', /^Rakesh Sharma/)).toHaveCount(1);
 });
 
+test('the added badge opens the leads of the period, lost ones included', async ({ server, openApp }) => {
+  await server.setTime(parseLocalTime('2026-05-20 10:00'));
+  await createLead(server);
+  await server.setTime(parseLocalTime('2026-06-15 10:00'));
+  await createLostLead(server);
+  const app = await openApp('manager', { path: '/dashboard' });
+
+  await app.getByText('1 added').click();
+
+  await expect(app.getByRole('button', /^Rakesh Sharma/)).toHaveText([/Lost$/]);
+});
+
 test('a report is exported as a workbook', async ({ server, openApp }) => {
   await createLostLead(server);
   const app = await openApp('manager', { path: '/dashboard' });
   await app.pressButton('Conversion: 0%');
+  await app.pressButton('Show report');
 
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),

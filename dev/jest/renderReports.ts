@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { FakeBackend } from './FakeBackend';
 import {
   buildDashboard,
+  buildFigureRecordPage,
   buildReportOptions,
   buildReportResult,
   buildReportViewer,
@@ -14,6 +15,7 @@ export function createReportsBackend(savedReports = [buildSavedReport()]): FakeB
   return new FakeBackend()
     .setResponse('GET /dashboard', buildDashboard())
     .setResponse('GET /reports/options', buildReportOptions())
+    .setResponse('GET /reports/records', buildFigureRecordPage({}, { items: [], total: 0 }))
     .setResponse('POST /reports/run', buildReportResult())
     .setResponse('GET /saved-reports', { items: savedReports, nextCursor: null });
 }

@@ -10,6 +10,7 @@ import { useProfile } from '../hooks/useProfile';
 import { CertificateScreen } from '../screens/Certificate/CertificateScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { DepartmentsScreen } from '../screens/Departments/DepartmentsScreen';
+import { FigureRecordsScreen } from '../screens/FigureRecords/FigureRecordsScreen';
 import { FollowUpRulesScreen } from '../screens/FollowUpRules/FollowUpRulesScreen';
 import { HomeSectionScreen } from '../screens/Home/HomeSectionScreen';
 import { IdentityCorrectionScreen } from '../screens/IdentityCorrection/IdentityCorrectionScreen';
@@ -102,6 +103,7 @@ export function SignedInNavigator() {
         {canViewReports && (
           <>
             <Stack.Screen name="StaffPerformance" component={StaffPerformanceScreen} />
+            <Stack.Screen name="FigureRecords" component={FigureRecordsScreen} />
             <Stack.Screen name="SavedReports" component={SavedReportsScreen} />
             <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
             <Stack.Screen name="ReportResult" component={ReportResultScreen} />

@@ -1,11 +1,14 @@
 import {
+  type FigureRecordPage,
   generatedApi,
+  type ListFigureRecordsApiArg,
   type ReportDefinition,
   type ReportResult,
   type SavedReportPage,
 } from './generated/api';
 import {
   zDashboard,
+  zFigureRecordPage,
   zListStaffPerformanceResponse,
   zReportExport,
   zReportOptions,
@@ -14,7 +17,7 @@ import {
   zSavedReportPage,
 } from './generated/zod.gen';
 import { omitUnknownItems } from './omitUnknownItems';
-import { type Cursor, cursorPaginationOptions } from './pagination';
+import { type Cursor, cursorPaginationOptions, MAX_SHORT_LIST_PAGES, type PageFilters } from './pagination';
 import { allowReceipt } from './writeReceipt';
 
 const savedReportSchema = omitUnknownItems(zSavedReportDetail);
@@ -47,6 +50,20 @@ export const reportsApi = generatedApi
         query: definition => ({ url: '/reports/run', method: 'POST', body: definition }),
         responseSchema: zReportResult,
       }),
+      listFigureRecordPages: build.infiniteQuery<
+        FigureRecordPage,
+        PageFilters<ListFigureRecordsApiArg>,
+        Cursor
+      >({
+        query: ({ queryArg, pageParam }) => ({
+          url: '/reports/records',
+          params: { ...queryArg, cursor: pageParam },
+        }),
+        infiniteQueryOptions: cursorPaginationOptions,
+        responseSchema: zFigureRecordPage,
+        // A tick would refetch every page of a long list.
+        providesTags: list => ((list?.pages.length ?? 0) <= MAX_SHORT_LIST_PAGES ? ['Dashboard'] : []),
+      }),
       listSavedReportPages: build.infiniteQuery<SavedReportPage, void, Cursor>({
         query: ({ pageParam }) => ({ url: '/saved-reports', params: { cursor: pageParam } }),
         infiniteQueryOptions: cursorPaginationOptions,
@@ -64,6 +81,7 @@ export const {
   useGetReportOptionsQuery,
   useGetReportResultQuery,
   useGetSavedReportQuery,
+  useListFigureRecordPagesInfiniteQuery,
   useListSavedReportPagesInfiniteQuery,
   useListStaffPerformanceQuery,
   useUpdateSavedReportMutation,

@@ -7,6 +7,7 @@ import type {
   CertificateKind,
   CodePurpose,
   DateRange,
+  Figure,
   Home,
   LeadSort,
   LeadSource,
@@ -23,6 +24,7 @@ import type {
   Stage,
   TaskStatus,
   TaskView,
+  UserReference,
 } from '../services/generated/api';
 
 export type LeadListFilters = {
@@ -103,11 +105,12 @@ export type RootStackParamList = {
   LeadImport: undefined;
 
   StaffPerformance: { periodSelection: PeriodSelection };
+  FigureRecords: { figure: Figure; range: DateRange; user?: UserReference };
   SavedReports: undefined;
   ReportBuilder: ReportParams | undefined;
   ReportResult: ReportParams;
 
-  PickupBoard: undefined;
+  PickupBoard: { showsUnbooked: boolean } | undefined;
   BookPickup: { vehicleId: string; boardSelection?: BoardSelection };
   EditPickup: { pickupId: string };
   PickupDetail: { pickupId: string };

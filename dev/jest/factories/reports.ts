@@ -4,6 +4,8 @@ import { buildProfile } from './users';
 import type {
   Dashboard,
   DateRange,
+  FigureRecord,
+  FigureRecordPage,
   ReportOptions,
   ReportResult,
   SavedReportDetail,
@@ -55,6 +57,15 @@ export function buildStaffPerformance(overrides: Partial<StaffPerformance> = {})
     conversionCount: 7,
     ...overrides,
   };
+}
+
+/** Returns a page with one record that has `fields`. */
+export function buildFigureRecordPage(
+  fields: Partial<FigureRecord> = {},
+  overrides: Partial<FigureRecordPage> = {},
+): FigureRecordPage {
+  const record = { id: generateUuid(), occurredAt: '2026-06-10T10:00:00+05:30', userName: 'Priya Nair' };
+  return { items: [{ ...record, ...fields }], nextCursor: null, unit: 'items', total: 1, ...overrides };
 }
 
 export function buildReportOptions(): ReportOptions {

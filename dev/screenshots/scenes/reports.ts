@@ -1,3 +1,4 @@
+import type { StaffPerformance } from '../../../src/services/generated/api';
 import {
   addSteps,
   buildQueryScenes,
@@ -13,10 +14,12 @@ const dashboard: Scene = { role: 'manager', path: '/dashboard' };
 // The charts under a covered dashboard would be rendered again for each variant.
 const coveredDashboard = overrideResponse(dashboard, '/dashboard', 'pending');
 const staff = addSteps(coveredDashboard, pressButton('dashboard.staff.title'));
+const weightRecords = addSteps(dashboard, pressButton('reports.metrics.weight_received'));
 const list = addSteps(coveredDashboard, pressButton('reports.list.title'));
 const longList: Scene = { ...list, role: 'admin' };
 const menuSheet = addSteps(list, pressButton('reports.list.actions'));
 const builder = addSteps(list, pressButton('reports.list.add'));
+const filters = addSteps(builder, pressButton('reports.builder.addFilters'));
 const unsaved = addSteps(builder, pressButton('reports.builder.submit'));
 const saveSheet = addSteps(unsaved, pressButton('reports.save.title'));
 
@@ -32,6 +35,22 @@ const EMPTY_WEEKS = [
   { week: { startDate: '2026-06-08', endDate: '2026-06-14' }, vehicleCount: 0 },
   { week: { startDate: '2026-06-15', endDate: '2026-06-21' }, vehicleCount: 0 },
 ];
+
+const FORMER_EMPLOYEE: StaffPerformance = {
+  user: {
+    id: '00000000-0000-4000-8000-000000000001',
+    name: 'Venkatanarasimha Subramaniam',
+    role: 'telecaller',
+    department: null,
+    active: false,
+  },
+  onTimeShare: 0.6,
+  onTimeTaskCount: 3,
+  dueTaskCount: 5,
+  stageMoveCount: 0,
+  interactionCount: 41,
+  conversionCount: 7,
+};
 
 export const reports = {
   Dashboard: {
@@ -54,11 +73,21 @@ export const reports = {
         overdueVehicleCount: 48,
       },
     }),
+    touchedWeek: addSteps(dashboard, app => app.page.getByRole('slider').tap()),
     rangeSheet: addSteps(dashboard, selectOption('reports.range.custom')),
   },
   StaffPerformance: {
     ...buildQueryScenes(staff, '/staff-performance'),
     empty: overrideResponse(staff, '/staff-performance', EMPTY_ARRAY),
+    formerEmployee: overrideResponse(staff, '/staff-performance', { status: 200, body: [FORMER_EMPLOYEE] }),
+  },
+  FigureRecords: {
+    ...buildQueryScenes(weightRecords, '/reports/records'),
+    empty: overrideResponse(weightRecords, '/reports/records', {
+      patch: { items: [], nextCursor: null, total: 0 },
+    }),
+    leads: addSteps(dashboard, pressButton('dashboard.conversion')),
+    tasks: addSteps(staff, pressButton('dashboard.staff.onTime')),
   },
   SavedReports: {
     ...buildQueryScenes(list, '/saved-reports'),
@@ -77,9 +106,11 @@ export const reports = {
       expectText('reports.builder.metricRequired'),
     ),
     savedReport: addSteps(menuSheet, pressButton('common.edit')),
-    ownerSheet: addSteps(builder, pressButton('reports.groupings.owner')),
-    departmentSheet: addSteps(builder, pressButton('reports.groupings.department')),
-    sourceSheet: addSteps(builder, pressButton('reports.groupings.source')),
+    subjects: addSteps(builder, pressButton('reports.subjects.yard'), pressButton('reports.subjects.leads')),
+    groupingSheet: addSteps(builder, pressButton('reports.builder.groupBy')),
+    ownerSheet: addSteps(filters, pressButton('reports.groupings.owner')),
+    departmentSheet: addSteps(filters, pressButton('reports.groupings.department')),
+    sourceSheet: addSteps(filters, pressButton('reports.groupings.source')),
   },
   ReportResult: {
     ...buildQueryScenes(result, '/reports/run'),

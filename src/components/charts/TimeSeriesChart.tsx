@@ -1,72 +1,62 @@
-import { differenceInYears, parseISO } from 'date-fns';
+import { differenceInYears, isSameYear, parseISO } from 'date-fns';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { useTranslation } from 'react-i18next';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
+import { TimeSeriesPlot } from './TimeSeriesPlot';
 import { AXIS_SECTION_COUNT, getAxisStep } from './axis';
+import {
+  getPointSpacing,
+  isUnfinished,
+  LABEL_HEIGHT,
+  PLOT_HEIGHT,
+  PLOT_INSET,
+  type TimeSeriesPoint,
+} from './timeSeries';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { DateRange, MetricUnit } from '../../services/generated/api';
-import { spacing, typography, useTheme } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatPeriod } from '../../utils/dateRanges';
 import { formatDate } from '../../utils/formatDate';
-import { formatNumber } from '../../utils/formatting';
+import { formatNumber, joinDetails } from '../../utils/formatting';
 import { formatMetricValue, roundMetricValue } from '../../utils/metrics';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-const PLOT_HEIGHT = 110;
-const LABEL_HEIGHT = typography.caption.lineHeight;
-// This inset keeps the first and last markers inside the plot.
-const PLOT_INSET = 6;
-const MAX_MARKER_COUNT = 16;
-
-export interface TimeSeriesPoint {
-  period: DateRange;
-  /** The line passes over a null value, without a marker. */
-  value: number | null;
-}
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TimeSeriesChartProps {
   points: TimeSeriesPoint[];
   unit: MetricUnit;
+  /** Makes the selected point's value a button. */
+  onOpenPeriod?(period: DateRange): void;
 }
 
-function Plot({ points, unit, width, maxValue }: TimeSeriesChartProps & { width: number; maxValue: number }) {
-  const { colors } = useTheme();
-  const isDense = points.filter(point => point.value !== null).length > MAX_MARKER_COUNT;
+interface SelectedValueProps {
+  periodText: string;
+  valueText: string;
+  onPress?(): void;
+}
+
+function SelectedValue({ periodText, valueText, onPress }: SelectedValueProps) {
+  const Container = onPress ? Touchable : View;
   return (
-    <LineChart
-      areaChart
-      data={points.map(({ value }, index) => ({
-        value: value === null ? undefined : roundMetricValue(value, unit),
-        hideDataPoint: value === null || (isDense && index < points.length - 1),
-      }))}
-      width={width}
-      height={PLOT_HEIGHT}
-      yAxisExtraHeight={LABEL_HEIGHT / 2}
-      initialSpacing={PLOT_INSET}
-      spacing={(width - 2 * PLOT_INSET) / Math.max(1, points.length - 1)}
-      endSpacing={0}
-      maxValue={maxValue}
-      noOfSections={AXIS_SECTION_COUNT}
-      // An additional section extends the canvas below the axis, so that a marker at zero is not clipped.
-      noOfSectionsBelowXAxis={1}
-      disableScroll
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisLabelsHeight={0}
-      xAxisColor={colors.border}
-      rulesType="solid"
-      rulesColor={colors.border}
-      color={colors.primary}
-      thickness={2.5}
-      dataPointsColor={colors.primary}
-      dataPointsRadius={3.5}
-      startFillColor={colors.primary}
-      endFillColor={colors.primary}
-      startOpacity={0.18}
-      endOpacity={0.04}
-    />
+    <Container
+      accessible
+      aria-label={`${periodText}: ${valueText}`}
+      style={styles.selectedValue}
+      {...(onPress && { onPress })}
+    >
+      <Text variant="heading" color="primary">
+        {valueText}
+      </Text>
+      <Text variant="small" color="neutral" style={styles.selectedPeriod}>
+        {periodText}
+      </Text>
+      {onPress && <Icon name="chevron-forward" size={14} />}
+    </Container>
   );
 }
 
@@ -94,43 +84,106 @@ function TimeAxis({ points }: Pick<TimeSeriesChartProps, 'points'>) {
   );
 }
 
-/** Renders a line over at least two consecutive periods. */
-export function TimeSeriesChart({ points, unit }: TimeSeriesChartProps) {
+/** Renders a line over at least two consecutive periods, and the value of the touched or else the last one. */
+export function TimeSeriesChart({ points, unit, onOpenPeriod }: TimeSeriesChartProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const today = dates.formatCalendarDate(dates.now);
   const [plotWidth, setPlotWidth] = useState(0);
-  const step = getAxisStep(Math.max(...points.map(point => roundMetricValue(point.value ?? 0, unit))));
+  // A date identifies the selection, because a change of range shifts the indexes.
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const selectedPoint = points.find(point => point.period.startDate === selectedDate) ?? points.at(-1);
+  if (!selectedPoint) {
+    return null;
+  }
+  const selectedIndex = points.indexOf(selectedPoint);
+  const periodText = joinDetails(
+    formatPeriod(selectedPoint.period, {
+      includeYear: !isSameYear(parseISO(selectedPoint.period.endDate), parseISO(today)),
+    }),
+    isUnfinished(selectedPoint, today) && t('reports.chart.unfinished'),
+  );
+  const valueText = formatMetricValue(selectedPoint.value, unit);
+  const plotPoints = points.map(point => ({
+    value: point.value === null ? null : roundMetricValue(point.value, unit),
+    isPartial: Boolean(point.isClipped) || isUnfinished(point, today),
+  }));
+  const step = getAxisStep(Math.max(...plotPoints.map(point => point.value ?? 0)));
   const ticks = Array.from(
     { length: AXIS_SECTION_COUNT + 1 },
     (_, index) => step * (AXIS_SECTION_COUNT - index),
   );
-  const description = points
-    .slice(-MAX_MARKER_COUNT)
-    .map(({ period, value }) => `${formatPeriod(period)}: ${formatMetricValue(value, unit)}`)
-    .join(', ');
+
+  function selectIndex(index: number): void {
+    setSelectedDate(points[Math.min(Math.max(0, index), points.length - 1)]?.period.startDate);
+  }
+
+  function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
+    selectIndex(Math.round((nativeEvent.locationX - PLOT_INSET) / getPointSpacing(plotWidth, points.length)));
+  }
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
-      <View style={styles.valueAxis}>
-        {ticks.map(tick => (
-          <Text key={tick} variant="caption" color="neutral">
-            {unit === 'ratio' ? formatMetricValue(tick / 100, unit) : formatNumber(tick)}
-          </Text>
-        ))}
-      </View>
-      <Column fill onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}>
-        <View style={styles.plot}>
-          {plotWidth > 0 && (
-            <Plot points={points} unit={unit} width={plotWidth} maxValue={step * AXIS_SECTION_COUNT} />
-          )}
+    <View>
+      <SelectedValue
+        periodText={periodText}
+        valueText={valueText}
+        onPress={onOpenPeriod && (() => onOpenPeriod(selectedPoint.period))}
+      />
+      <View style={styles.chart}>
+        <View aria-hidden style={styles.valueAxis}>
+          {ticks.map(tick => (
+            <Text key={tick} variant="caption" color="neutral">
+              {unit === 'ratio' ? formatMetricValue(tick / 100, unit) : formatNumber(tick)}
+            </Text>
+          ))}
         </View>
-        <TimeAxis points={points} />
-      </Column>
+        <Column
+          fill
+          accessible
+          // iOS derives no trait from `role="slider"`.
+          accessibilityRole="adjustable"
+          aria-label={t('reports.chart.label')}
+          aria-valuetext={`${periodText}: ${valueText}`}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={selectTouchedPoint}
+          onResponderMove={selectTouchedPoint}
+          onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+          style={styles.touchArea}
+        >
+          <View style={styles.plot}>
+            {plotWidth > 0 && (
+              <TimeSeriesPlot
+                points={plotPoints}
+                width={plotWidth}
+                maxValue={step * AXIS_SECTION_COUNT}
+                selectedIndex={selectedIndex}
+              />
+            )}
+          </View>
+          <TimeAxis points={points} />
+        </Column>
+      </View>
     </View>
   );
 }
 
 // Half a label extends beyond each end of the plot, which centres the labels on the rules.
 const styles = StyleSheet.create({
+  selectedValue: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.md,
+  },
+  selectedPeriod: { flex: 1 },
   chart: { flexDirection: 'row', gap: spacing.sm },
+  // `locationX` is relative to the touched view, which must therefore not be a child.
+  touchArea: { pointerEvents: 'box-only' },
   valueAxis: {
     height: PLOT_HEIGHT + LABEL_HEIGHT,
     alignItems: 'flex-end',

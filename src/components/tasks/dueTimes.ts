@@ -23,7 +23,11 @@ export function getDueGroup({ status, dueAt }: TaskSummary, dates: DateFormatter
 }
 
 /** Returns text such as "Due today, 5:00 pm". */
-export function formatDueTime({ dueAt }: TaskSummary, dates: DateFormatter, t: TFunction): string {
+export function formatDueTime(
+  { dueAt }: Pick<TaskSummary, 'dueAt'>,
+  dates: DateFormatter,
+  t: TFunction,
+): string {
   const dayOffset = dates.getDayOffset(dueAt);
   return dayOffset === -1 || dayOffset === 0 || dayOffset === 1
     ? t(RELATIVE_DUE_KEYS[dayOffset], { time: dates.formatTime(dueAt) })

@@ -4,7 +4,10 @@ import { View, type ViewProps } from 'react-native';
 import { Touchable } from './Touchable';
 import { createStylesHook, radii, shadows, spacing } from '../../theme';
 
-interface CardProps extends Pick<ViewProps, 'role' | 'aria-label' | 'style'> {
+interface CardProps extends Pick<
+  ViewProps,
+  'role' | 'aria-label' | 'style' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
   ref?: Ref<View>;
   children: ReactNode;
   onPress?(): void;

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { type ColorName, sizes, spacing, type Tone } from '../../theme';
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;

@@ -1,6 +1,6 @@
 /** The filters and orders of the server's lists, for saved rows. */
 
-import { compareAsc, compareDesc, isAfter, subDays } from 'date-fns';
+import { compareAsc, compareDesc, isAfter, isPast, subDays } from 'date-fns';
 
 import type {
   DuplicateMatch,
@@ -32,7 +32,7 @@ function matchesLead(
     (!status || (status === 'open' ? lead.resolvedAt === null : lead.status === status)) &&
     (!source || lead.source === source) &&
     (!ownerId || lead.owner.id === ownerId) &&
-    (!noContactDays || !isAfter(lead.lastOutcomeAt ?? lead.createdAt, subDays(new Date(), noContactDays))) &&
+    (!noContactDays || !isAfter(lead.lastContactAt ?? lead.createdAt, subDays(new Date(), noContactDays))) &&
     (!search || matchesSubject(search, lead, [lead.phone, lead.secondPhone]))
   );
 }
@@ -63,7 +63,7 @@ function matchesTaskView(task: SavedTask, view: TaskView, user: UserProfile): bo
 
 export function filterTasks(
   tasks: SavedTask[],
-  { view = 'mine', status, assigneeId }: ListTasksApiArg,
+  { view = 'mine', status, assigneeId, overdue }: ListTasksApiArg,
   user: UserProfile,
 ): SavedTask[] {
   const statuses: TaskStatus[] = status ? [status] : ['open', 'in_progress'];
@@ -71,6 +71,7 @@ export function filterTasks(
   return tasks
     .filter(task => statuses.includes(task.status) && matchesTaskView(task, view, user))
     .filter(task => !assigneeId || task.assignee.id === assigneeId)
+    .filter(task => !overdue || isPast(task.dueAt))
     .sort((first, second) => compareTimes(first.dueAt, second.dueAt));
 }
 
@@ -82,7 +83,7 @@ function matchesVehicle(vehicle: SavedVehicle, filters: ListVehiclesApiArg): boo
     (!filters.inProcess || (vehicle.stage !== 'closed' && !isCancelled)) &&
     (!filters.overdue || vehicle.isOverdue) &&
     (!filters.unpaid || Boolean(vehicle.balance?.isUnpaid)) &&
-    (!filters.held || vehicle.holdReason !== null) &&
+    (!filters.held || (vehicle.holdReason !== null && !isCancelled)) &&
     (!filters.cancelled || isCancelled) &&
     (!filters.search ||
       matchesSubject(filters.search, vehicle.subject, [vehicle.customerContact?.phone], numbers))

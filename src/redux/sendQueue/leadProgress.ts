@@ -7,7 +7,7 @@ import type { FollowUpRuleDetail, LeadListItem, Outcome } from '../../services/g
 /** The fields of a lead that its queued writes change. */
 export type LeadProgress = Pick<
   LeadListItem,
-  'id' | 'status' | 'nextFollowUpAt' | 'resolvedAt' | 'lastOutcome' | 'lastOutcomeAt'
+  'id' | 'status' | 'nextFollowUpAt' | 'resolvedAt' | 'lastOutcome' | 'lastOutcomeAt' | 'lastContactAt'
 >;
 
 /** Returns the follow-up time of the active rule for `outcome`. A null outcome selects a new lead's rule. */
@@ -57,10 +57,12 @@ function getChanges(
   if (write.type === 'logInteraction' && write.body.outcome && isOpen) {
     const { outcome, callbackAt } = write.body;
     const isFirstContact = lead.status === 'new' && (outcome === 'reached' || outcome === 'callback');
+    const occurredAt = new Date(submittedAtMs).toISOString();
     return {
       status: isFirstContact ? 'contacted' : lead.status,
       lastOutcome: outcome,
-      lastOutcomeAt: new Date(submittedAtMs).toISOString(),
+      lastOutcomeAt: occurredAt,
+      lastContactAt: outcome === 'no_answer' ? lead.lastContactAt : occurredAt,
       nextFollowUpAt: callbackAt ?? addRuleDelay(rules, outcome, submittedAtMs),
     };
   }

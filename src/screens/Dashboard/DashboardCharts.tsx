@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenList } from './useOpenList';
 import { BarList } from '../../components/charts/BarList';
 import { ChartCard } from '../../components/charts/ChartCard';
 import { TimeSeriesChart } from '../../components/charts/TimeSeriesChart';
 import { IconLabel } from '../../components/ui/IconLabel';
+import { useOpenList } from '../../hooks/useOpenList';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Dashboard } from '../../services/generated/api';
 import { formatNumber } from '../../utils/formatting';
 
 export function DashboardCharts({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const openList = useOpenList();
 
   const weekPoints = dashboard.closedPerWeek.map(({ week, vehicleCount }) => ({
@@ -35,7 +37,11 @@ export function DashboardCharts({ dashboard }: { dashboard: Dashboard }) {
   return (
     <>
       <ChartCard title={t('dashboard.closedPerWeek')}>
-        <TimeSeriesChart points={weekPoints} unit="items" />
+        <TimeSeriesChart
+          points={weekPoints}
+          unit="items"
+          onOpenPeriod={range => navigation.navigate('FigureRecords', { figure: 'vehicles_closed', range })}
+        />
       </ChartCard>
       <ChartCard title={t('dashboard.vehiclesByStage')}>
         <BarList bars={stageBars} />

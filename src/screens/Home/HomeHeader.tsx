@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,11 +9,13 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useOpenList } from '../../hooks/useOpenList';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { DayFigures, Home } from '../../services/generated/api';
 import { createStylesHook, radii, spacing } from '../../theme';
-import type { HomeSectionName, TabScreenProps } from '../../types/navigation';
+import type { HomeSectionName } from '../../types/navigation';
+import { buildDateRange } from '../../utils/dateRanges';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber, joinDetails } from '../../utils/formatting';
 import { formatShortMoney, formatShortWeight } from '../../utils/shortFigures';
@@ -68,26 +69,30 @@ function CountTile({ home, section }: { home: Home; section: HomeSectionName }) 
 
 function FigureTiles({ figures: { newLeadCount, receivedWeightKg, unpaidPaise } }: { figures: DayFigures }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const navigation = useStackNavigation();
+  const openList = useOpenList();
+  const dates = useDateFormatter();
+  const today = dates.toWallClock(dates.now);
+  const range = buildDateRange(today, today);
   return (
     <>
       <Tile
         compact
         value={formatNumber(newLeadCount)}
         label={t('home.today.newLeads', { count: newLeadCount })}
-        onPress={() => navigation.navigate('Leads', {})}
+        onPress={() => navigation.navigate('FigureRecords', { figure: 'leads_added', range })}
       />
       <Tile
         compact
         value={formatShortWeight(receivedWeightKg, t)}
         label={t('home.today.received')}
-        onPress={() => navigation.navigate('Vehicles', { filter: 'received_at_yard' })}
+        onPress={() => navigation.navigate('FigureRecords', { figure: 'weight_received', range })}
       />
       <Tile
         compact
         value={formatShortMoney(unpaidPaise, t)}
         label={t('payments.stillToPay')}
-        onPress={() => navigation.navigate('Vehicles', { filter: 'unpaid' })}
+        onPress={() => openList('Vehicles', { filter: 'unpaid' })}
       />
     </>
   );

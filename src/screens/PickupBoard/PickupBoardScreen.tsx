@@ -17,17 +17,17 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { BoardStop, PickupBoard } from '../../services/generated/api';
 import { useGetPickupBoardQuery } from '../../services/pickupsApi';
-import type { BoardSelection } from '../../types/navigation';
+import type { BoardSelection, StackScreenProps } from '../../types/navigation';
 import { isPickupOpen } from '../../utils/isPickupOpen';
 
 // No event announces that a slot has ended.
 const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 
-function BoardContent({ board }: { board: PickupBoard }) {
+function BoardContent({ board, showsUnbooked }: { board: PickupBoard; showsUnbooked: boolean }) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
-  const [selection, setSelection] = useState<BoardSelection | null>(null);
+  const [selection, setSelection] = useState<BoardSelection | null>(showsUnbooked ? {} : null);
   const [stopToMove, setStopToMove] = useState<BoardStop | null>(null);
   const { date, agents, bookableSlots, unbookedCount } = board;
   const [firstSlot] = bookableSlots;
@@ -74,10 +74,13 @@ function BoardContent({ board }: { board: PickupBoard }) {
   );
 }
 
-export function PickupBoardScreen() {
+export function PickupBoardScreen({ route }: StackScreenProps<'PickupBoard'>) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const [date, setDate] = useState(dates.formatCalendarDate(dates.now));
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const date = selectedDate ?? dates.formatCalendarDate(dates.now);
+  // Selecting a day remounts the content, which must not open the sheet again.
+  const showsUnbooked = Boolean(route.params?.showsUnbooked) && selectedDate === undefined;
   const [isPickingDate, setIsPickingDate] = useState(false);
   const query = useGetPickupBoardQuery(
     { date },
@@ -98,7 +101,7 @@ export function PickupBoardScreen() {
       // The previous day's tiles stay while the next day loads.
       headerContent={
         query.data ? (
-          <DayTiles days={query.data.days} selectedDate={date} onSelect={setDate} />
+          <DayTiles days={query.data.days} selectedDate={date} onSelect={setSelectedDate} />
         ) : (
           isLoading(query) && <HeaderTiles count={5} height={72} />
         )
@@ -106,7 +109,7 @@ export function PickupBoardScreen() {
     >
       <ScrollBody query={board && query}>
         {board ? (
-          <BoardContent key={date} board={board} />
+          <BoardContent key={date} board={board} showsUnbooked={showsUnbooked} />
         ) : (
           <QueryFallback query={query} errorTitle={t('pickups.board.errorTitle')} skeleton="board" />
         )}
@@ -117,7 +120,7 @@ export function PickupBoardScreen() {
           mode="date"
           initialValue={dates.parseCalendarDate(date)}
           onSelect={day => {
-            setDate(dates.formatCalendarDate(day));
+            setSelectedDate(dates.formatCalendarDate(day));
             setIsPickingDate(false);
           }}
           onClose={() => setIsPickingDate(false)}

@@ -20,17 +20,30 @@ export function FiltersSection({ definition, options, onChange }: SectionProps) 
   const { data: departments = [] } = useListDepartmentsQuery();
   const [isPickingOwner, setIsPickingOwner] = useState(false);
   const { filters = {} } = definition;
+  const hasFilters = Object.values(filters).some(Boolean);
+  const [isExpanded, setIsExpanded] = useState(hasFilters);
 
   function changeFilters(changedFilters: ReportFilters): void {
     onChange({ filters: { ...filters, ...changedFilters } });
   }
 
+  if (!isExpanded) {
+    return (
+      <Button
+        compact
+        variant="secondary"
+        icon="funnel-outline"
+        label={t('reports.builder.addFilters')}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
   return (
     <>
       <SectionTitle
         title={t('reports.builder.filters')}
         action={
-          Object.values(filters).some(Boolean) && (
+          hasFilters && (
             <Button
               compact
               variant="plain"

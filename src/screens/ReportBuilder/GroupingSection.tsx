@@ -1,22 +1,22 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionChip } from './OptionChip';
 import { describeGroupingConflict } from './combinations';
 import type { SectionProps } from './types';
-import { FieldError } from '../../components/form/Field';
+import { PickerButton } from '../../components/form/PickerButton';
 import { ChipRow } from '../../components/ui/ChipGroup';
 import { IconLabel } from '../../components/ui/IconLabel';
-import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Sheet } from '../../components/ui/Sheet';
 
-export function GroupingSection({ definition, options, onChange }: SectionProps) {
+function GroupingSheet({ definition, options, onChange, onClose }: SectionProps & { onClose(): void }) {
   const { t } = useTranslation();
   const groupings = options.groupings.map(({ grouping }) => ({
     grouping,
     conflict: describeGroupingConflict(options, definition, grouping),
   }));
   return (
-    <>
-      <SectionTitle title={t('reports.builder.groupBy')} />
+    <Sheet title={t('reports.builder.groupBy')} onClose={onClose}>
       <ChipRow role="radiogroup" aria-label={t('reports.builder.groupBy')}>
         {groupings.map(({ grouping, conflict }) => (
           <OptionChip
@@ -24,18 +24,35 @@ export function GroupingSection({ definition, options, onChange }: SectionProps)
             label={t(`reports.groupings.${grouping}`)}
             isSelected={grouping === definition.groupBy}
             disabled={conflict !== undefined}
-            onPress={() => onChange({ groupBy: grouping })}
+            onPress={() => {
+              onChange({ groupBy: grouping });
+              onClose();
+            }}
           />
         ))}
       </ChipRow>
-      <FieldError message={describeGroupingConflict(options, definition, definition.groupBy)} />
       {groupings.map(
         ({ grouping, conflict }) =>
-          conflict &&
-          grouping !== definition.groupBy && (
-            <IconLabel key={grouping} icon="information-circle-outline" label={conflict} />
-          ),
+          conflict && <IconLabel key={grouping} icon="information-circle-outline" label={conflict} />,
       )}
+    </Sheet>
+  );
+}
+
+export function GroupingSection(sectionProps: SectionProps) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { definition, options } = sectionProps;
+  return (
+    <>
+      <PickerButton
+        label={t('reports.builder.groupBy')}
+        valueText={t(`reports.groupings.${definition.groupBy}`)}
+        icon="chevron-down"
+        errorMessage={describeGroupingConflict(options, definition, definition.groupBy)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <GroupingSheet {...sectionProps} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

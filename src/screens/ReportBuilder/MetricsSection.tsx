@@ -1,27 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionChip } from './OptionChip';
-import { findConflictingGrouping } from './combinations';
+import { SubjectMetrics } from './SubjectMetrics';
+import { METRIC_SUBJECTS, SUBJECTS } from './metricSubjects';
 import type { SectionProps } from './types';
 import { FieldError } from '../../components/form/Field';
-import { ChipRow } from '../../components/ui/ChipGroup';
-import { IconLabel } from '../../components/ui/IconLabel';
+import { ListCard } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
-import type { Metric } from '../../services/generated/api';
-import { zMetric } from '../../services/generated/zod.gen';
 
-export function MetricsSection({ definition, options, onChange }: SectionProps) {
+export function MetricsSection(sectionProps: SectionProps) {
   const { t } = useTranslation();
-  const { metrics } = definition;
-  const conflicts = zMetric.options.map(metric => findConflictingGrouping(options, definition, metric));
-  const firstConflict = conflicts.find(Boolean);
-
-  function toggleMetric(metric: Metric): void {
-    onChange({
-      metrics: metrics.includes(metric) ? metrics.filter(other => other !== metric) : [...metrics, metric],
-    });
-  }
+  const { metrics } = sectionProps.definition;
+  // Expanding a subject collapses no other, which would move the rows under the user's finger.
+  const [expandedSubjects, setExpandedSubjects] = useState(() =>
+    metrics.slice(0, 1).map(metric => METRIC_SUBJECTS[metric]),
+  );
 
   return (
     <>
@@ -33,27 +27,22 @@ export function MetricsSection({ definition, options, onChange }: SectionProps) 
           </Text>
         }
       />
-      <ChipRow role="group" aria-label={t('reports.builder.metrics')}>
-        {zMetric.options.map((metric, index) => (
-          <OptionChip
-            key={metric}
-            role="checkbox"
-            label={t(`reports.metrics.${metric}`)}
-            isSelected={metrics.includes(metric)}
-            disabled={conflicts[index] !== undefined}
-            onPress={() => toggleMetric(metric)}
-          />
-        ))}
-      </ChipRow>
+      <ListCard hasError={metrics.length === 0}>
+        {SUBJECTS.map(subject => {
+          const isExpanded = expandedSubjects.includes(subject);
+          const otherSubjects = expandedSubjects.filter(other => other !== subject);
+          return (
+            <SubjectMetrics
+              key={subject}
+              subject={subject}
+              isExpanded={isExpanded}
+              onToggle={() => setExpandedSubjects(isExpanded ? otherSubjects : [...otherSubjects, subject])}
+              {...sectionProps}
+            />
+          );
+        })}
+      </ListCard>
       {metrics.length === 0 && <FieldError message={t('reports.builder.metricRequired')} />}
-      {firstConflict && (
-        <IconLabel
-          icon="information-circle-outline"
-          label={t('reports.builder.unsupportedMetrics', {
-            grouping: t(`reports.groupingNouns.${firstConflict}`),
-          })}
-        />
-      )}
     </>
   );
 }

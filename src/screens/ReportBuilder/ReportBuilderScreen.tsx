@@ -59,8 +59,8 @@ function ReportForm({ title, options, initialDefinition, onSubmit }: ReportFormP
       discardGuard={discardGuard}
     >
       <MetricsSection {...sectionProps} />
-      <RangeSection range={definition} onChange={sectionProps.onChange} />
       <GroupingSection {...sectionProps} />
+      <RangeSection range={definition} onChange={sectionProps.onChange} />
       <FiltersSection {...sectionProps} />
     </FormScreen>
   );

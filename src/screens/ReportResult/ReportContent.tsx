@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ReportChart } from './ReportChart';
 import { ReportTable } from './ReportTable';
 import { ChartCard } from '../../components/charts/ChartCard';
+import { Notice } from '../../components/ui/Notice';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { Text } from '../../components/ui/Text';
 import type { Metric, ReportDefinition, ReportResult } from '../../services/generated/api';
@@ -33,8 +34,11 @@ export function ReportContent({
   }
   return (
     <>
+      {filters?.departmentId && !result.departmentName && (
+        <Notice tone="warning" icon="business-outline" title={t('reports.result.departmentDeleted')} />
+      )}
       <ChartCard title={t(`reports.metrics.${chartColumn.metric}`)} caption={range}>
-        <ReportChart groups={result.groups} column={chartColumn} />
+        <ReportChart groups={result.groups} column={chartColumn} groupBy={groupBy} />
       </ChartCard>
       <ReportTable
         result={result}

@@ -52,20 +52,33 @@ test('draws a line over time that keeps an empty month and omits a future one', 
     }),
   );
 
-  expect(await screen.findByRole('img', { name: 'May 2026: 0, Jun 2026: 4' })).toBeOnTheScreen();
+  const chart = await screen.findByRole('adjustable');
+  expect(chart).toHaveAccessibilityValue({ text: 'Jun 2026 · so far: 4' });
+
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: 'May 2026: 0' });
+});
+
+test('says that a deleted department no longer filters the report', async () => {
+  const report = buildSavedReport({ filters: { departmentId: REPORT.id } });
+  const { user } = await renderSavedReports(createReportsBackend([report]));
+
+  await user.press(await screen.findByText(report.name));
+
+  expect(await screen.findByText(/^This report’s department was deleted/)).toBeOnTheScreen();
 });
 
 test.each([
-  { contentWidth: 200, expectedHintCount: 0 },
-  { contentWidth: 260, expectedHintCount: 1 },
+  { width: 300, expectedHintCount: 0 },
+  { width: 80, expectedHintCount: 1 },
 ])(
-  'shows $expectedHintCount swipe hints for contentWidth=$contentWidth in a viewport of 200',
-  async ({ contentWidth, expectedHintCount }) => {
+  'shows $expectedHintCount swipe hints in a viewport of width=$width',
+  async ({ width, expectedHintCount }) => {
     await openReport();
     const cell = await screen.findByLabelText('Total, Leads added: 1,427');
 
-    fireEvent(cell, 'layout', { nativeEvent: { layout: { width: 200 } } });
-    fireEvent(cell, 'contentSizeChange', contentWidth, 300);
+    fireEvent(cell, 'layout', { nativeEvent: { layout: { width } } });
 
     expect(screen.queryAllByText('Swipe for more columns')).toHaveLength(expectedHintCount);
   },

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { LabelColumn, MetricColumn } from './TableColumns';
+import { LabelColumn, MetricColumn, useCellLayout } from './TableColumns';
+import { splitColumnPages } from './columnPages';
 import { formatGroupLabels } from './groupLabels';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -20,7 +21,7 @@ interface ReportTableProps {
   onSelectMetric(metric: Metric): void;
 }
 
-/** Renders a table whose label column is fixed and whose metric columns scroll horizontally. */
+/** Renders a table whose label column is fixed and whose metric columns scroll horizontally by pages. */
 export function ReportTable({
   result: { groups, columns },
   groupBy,
@@ -29,9 +30,9 @@ export function ReportTable({
 }: ReportTableProps) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const [viewportWidth, setViewportWidth] = useState(Infinity);
-  const [contentWidth, setContentWidth] = useState(0);
-  const isScrollable = Math.floor(contentWidth) > Math.ceil(viewportWidth);
+  const [pageWidth, setPageWidth] = useState<number>();
+  const pages = splitColumnPages(columns, pageWidth ?? Infinity, useCellLayout().scale);
+  const isScrollable = pages.length > 1;
   const rowLabels = formatGroupLabels(groups).slice(0, rowCount);
 
   return (
@@ -49,19 +50,23 @@ export function ReportTable({
         />
         <ScrollView
           horizontal
+          pagingEnabled
           persistentScrollbar
-          contentContainerStyle={styles.metricColumns}
-          onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-          onContentSizeChange={width => setContentWidth(width)}
+          style={styles.viewport}
+          onLayout={event => setPageWidth(event.nativeEvent.layout.width)}
         >
-          {columns.map(column => (
-            <MetricColumn
-              key={column.metric}
-              column={column}
-              rowLabels={rowLabels}
-              isSelected={column.metric === chartMetric}
-              onSelect={() => onSelectMetric(column.metric)}
-            />
+          {pages.map((pageColumns, index) => (
+            <View key={index} style={[styles.table, { width: pageWidth }]}>
+              {pageColumns.map(column => (
+                <MetricColumn
+                  key={column.metric}
+                  column={column}
+                  rowLabels={rowLabels}
+                  isSelected={column.metric === chartMetric}
+                  onSelect={() => onSelectMetric(column.metric)}
+                />
+              ))}
+            </View>
           ))}
         </ScrollView>
       </View>
@@ -84,5 +89,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
   scrollHint: { alignItems: 'flex-end', paddingTop: spacing.sm },
   table: { flexDirection: 'row' },
-  metricColumns: { flexGrow: 1 },
+  viewport: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import type { ReportColumn } from '../../services/generated/api';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { formatMetricValue } from '../../utils/metrics';
 
-function useCellLayout() {
+export function useCellLayout() {
   const scale = Math.max(1, useWindowDimensions().fontScale);
   // Columns are laid out independently, so only a fixed height aligns their rows.
   const labelCell = { height: sizes.touchTarget * scale, justifyContent: 'center' } as const;

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { buildStaffPerformance, JUNE } from '../../../dev/jest/factories/reports';
+import { buildProfile } from '../../../dev/jest/factories/users';
 import { createReportsBackend, renderDashboard } from '../../../dev/jest/renderReports';
-import { selectOption } from '../../../dev/jest/userActions';
+import { pressButton, selectOption } from '../../../dev/jest/userActions';
 
 const SALES = { id: generateUuid(), name: 'Sales', memberCount: 2 };
 
@@ -29,6 +30,32 @@ test('shows a dash for a person without due tasks', async () => {
   );
 
   expect(await screen.findByLabelText('Priya Nair')).toHaveTextContent(/No tasks due\s*—/);
+});
+
+test.each([
+  { active: false, expectedCount: 1 },
+  { active: true, expectedCount: 0 },
+])('shows $expectedCount marks of having left for active=$active', async ({ active, expectedCount }) => {
+  await openStaffPerformance(buildStaffPerformance({ user: buildProfile({ active }) }));
+
+  await screen.findByLabelText('Priya Nair');
+  expect(screen.queryAllByText('Has left')).toHaveLength(expectedCount);
+});
+
+test.each([
+  [/^Tasks on time/, 'on_time_share'],
+  [/Stage moves$/, 'stage_moves'],
+  [/Interactions$/, 'interactions'],
+  [/Conversions$/, 'conversions_made'],
+])('%s opens that person’s records of the period', async (label, figure) => {
+  const performance = buildStaffPerformance();
+  const { backend } = await openStaffPerformance(performance);
+
+  await pressButton(label);
+
+  expect(backend.getRequests('GET /reports/records')).toMatchObject([
+    { params: { figure, userId: performance.user.id, ...JUNE } },
+  ]);
 });
 
 test('opens on the period selected on the dashboard', async () => {

@@ -50,7 +50,7 @@ export function StaffPerformanceScreen({ route }: StackScreenProps<'StaffPerform
           />
         )}
         {staff?.map(performance => (
-          <StaffCard key={performance.user.id} performance={performance} />
+          <StaffCard key={performance.user.id} performance={performance} range={period.range} />
         ))}
       </ScrollBody>
     </Screen>

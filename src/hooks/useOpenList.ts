@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { v4 as generateUuid } from 'uuid';
 
-import type { TabParamList } from '../../types/navigation';
+import type { TabParamList } from '../types/navigation';
 
 /** Returns a function that opens a tab with exactly `params`, so that its list matches the pressed count. */
 export function useOpenList() {
