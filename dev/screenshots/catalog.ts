@@ -13,6 +13,7 @@ import { operations } from './scenes/operations';
 import { payments } from './scenes/payments';
 import { pickups } from './scenes/pickups';
 import { queue } from './scenes/queue';
+import { rejectedWork } from './scenes/rejectedWork';
 import { reports } from './scenes/reports';
 import { salesDesk } from './scenes/salesDesk';
 import { stages } from './scenes/stages';
@@ -34,6 +35,7 @@ const FEATURES = {
   payments,
   pickups,
   queue,
+  rejectedWork,
   reports,
   salesDesk,
   stages,

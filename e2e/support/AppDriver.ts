@@ -55,7 +55,14 @@ export class AppDriver {
 
   async waitForCachedText(text: string): Promise<void> {
     await expect
-      .poll(() => this.page.evaluate(() => localStorage.getItem('persist:offlineCache.v1')))
+      .poll(() =>
+        this.page.evaluate(() =>
+          Object.keys(localStorage)
+            .filter(key => key.startsWith('persist:offlineCache.v1'))
+            .map(key => localStorage.getItem(key))
+            .join(),
+        ),
+      )
       .toContain(text);
   }
 

@@ -27,7 +27,7 @@ const STAGE_CONFLICT = buildErrorResponse(409, {
 });
 
 /** Also waits for the confirmation toast to expire, because it covers the header. */
-const waitUntilQueued: Step = async (app, t) => {
+export const waitUntilQueued: Step = async (app, t) => {
   await expectText('queue.pendingCount')(app, t);
   await app.getByText(t('queue.causes.offline')).waitFor({ state: 'hidden' });
 };
@@ -58,11 +58,11 @@ const pendingLead: Scene = {
   ],
 };
 
-function rejectItem(scene: Scene, requestPath: string, response: ResponseOverride): Scene {
+export function rejectItem(scene: Scene, requestPath: string, response: ResponseOverride): Scene {
   return addSteps(overrideResponse(scene, requestPath, response), goOnline, pressButton('queue.failedCount'));
 }
 
-const rejectedMove = rejectItem(pendingMove, '/vehicles/*/stage', STAGE_CONFLICT);
+export const rejectedMove = rejectItem(pendingMove, '/vehicles/*/stage', STAGE_CONFLICT);
 const releasedMove = rejectItem(
   pendingMove,
   '/vehicles/*/stage',

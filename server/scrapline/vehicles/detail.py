@@ -98,10 +98,15 @@ def build_record_detail(
 
 
 def build_addition_detail(
-    addition: EvidenceAddition, vehicle: Vehicle, media_by_id: dict[UUID, MediaDetail]
+    addition: EvidenceAddition, vehicle: Vehicle, media_by_id: dict[UUID, MediaDetail], user: User
 ) -> EvidenceAdditionDetail:
     media = [media_by_id[media_id] for media_id in addition.media_ids]
-    return EvidenceAdditionDetail.from_entity(addition, media=media, strike=vehicle.find_strike(addition))
+    return EvidenceAdditionDetail.from_entity(
+        addition,
+        media=media,
+        handover=build_handover_detail(addition, user),
+        strike=vehicle.find_strike(addition),
+    )
 
 
 def list_visible_order_records(vehicle: Vehicle, user: User) -> list[OrderRecordDetail]:
@@ -162,7 +167,8 @@ def build_vehicle_detail(vehicle: Vehicle, *, user: User, settings: Settings, no
         stage_records=[build_record_detail(record, media_by_id, user) for record in vehicle.stage_records],
         order_records=list_visible_order_records(vehicle, user),
         evidence_additions=[
-            build_addition_detail(addition, vehicle, media_by_id) for addition in vehicle.evidence_additions
+            build_addition_detail(addition, vehicle, media_by_id, user)
+            for addition in vehicle.evidence_additions
         ],
         allowed_stages=get_allowed_stages(user, vehicle),
         can_open_lead=can_open_lead(user, vehicle.lead),

@@ -128,7 +128,12 @@ async def add_evidence(
     now: CurrentTime,
 ) -> VehicleDetail:
     vehicle = await evidence_additions.add_evidence(
-        session, vehicle_id=vehicle_id, addition=addition, user=user, now=now
+        session,
+        vehicle_id=vehicle_id,
+        addition=addition,
+        user=user,
+        timezone=settings.business_timezone,
+        now=now,
     )
     return build_vehicle_detail(vehicle, user=user, settings=settings, now=now)
 

@@ -66,6 +66,9 @@ class EvidenceAdditionCreate(QueueableWrite):
     stage: Stage = Field(description="The stage for which the media was captured.")
     media_ids: Annotated[MediaIds, Field(min_length=1)]
     note: Note = ""
+    handover: Handover | None = Field(
+        default=None, description="Its lower price is recorded, but not applied."
+    )
 
 
 class EvidenceStrike(IdempotentWrite):
@@ -223,6 +226,7 @@ class EvidenceAdditionDetail(ApiModel):
     occurred_at: datetime
     note: str
     media: list[MediaDetail]
+    handover: HandoverDetail | None = None
     strike: OrderRecordDetail | None = Field(description="The record that struck this evidence out.")
 
 

@@ -5,8 +5,10 @@ import pytest
 from sqlalchemy import delete
 from sqlalchemy.exc import DBAPIError
 
-from scrapline.models import EvidenceAddition, Pickup, Role, Stage
+from scrapline.models import EvidenceAddition, Pickup, Role, Stage, Task
+from tests.factories.handovers import SIGNATURE, build_price_reduction
 from tests.factories.media import create_media
+from tests.factories.orders import put_price
 from tests.factories.persistence import load_entity
 from tests.factories.users import create_user
 from tests.factories.vehicles import create_vehicle
@@ -160,3 +162,32 @@ async def test_only_compliance_strikes_evidence_out(role_client, strike_url):
         403,
         "forbidden",
     )
+
+
+async def test_addition_keeps_the_signed_handover(agent_client, vehicle, photo):
+    handover = {"missingParts": ["battery"], "handedOverBy": "Amit Gupta", "signature": SIGNATURE}
+
+    response = await add_evidence(agent_client, vehicle, [photo], handover=handover)
+
+    assert response.json()["evidenceAdditions"][0]["handover"] == handover | {"isSigned": True}
+
+
+async def test_yard_cannot_read_an_added_signature(agent_client, yard_client, vehicle, photo):
+    await add_evidence(agent_client, vehicle, [photo], handover={"signature": SIGNATURE})
+
+    [addition] = (await yard_client.get(f"/vehicles/{vehicle.id}")).json()["evidenceAdditions"]
+
+    assert (addition["handover"]["isSigned"], addition["handover"]["signature"]) == (True, "")
+
+
+async def test_added_lower_price_is_reviewed_once_and_not_applied(
+    agent_client, manager_client, session, vehicle, photo
+):
+    await put_price(manager_client, vehicle, 1_800_000)
+    write_id, handover = str(uuid4()), {"priceReduction": build_price_reduction()}
+
+    for _ in range(2):
+        await add_evidence(agent_client, vehicle, [photo], id=write_id, handover=handover)
+
+    assert (await manager_client.get(f"/vehicles/{vehicle.id}")).json()["agreedPricePaise"] == 1_800_000
+    assert (await load_entity(session, Task, kind="price_review")).description == "Battery missing"

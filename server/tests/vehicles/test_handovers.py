@@ -6,7 +6,7 @@ from tests.factories.media import create_media_ids
 from tests.factories.notifications import list_notification_kinds
 from tests.factories.orders import post_payment, put_price
 from tests.factories.persistence import load_entity
-from tests.factories.stages import create_stage_move, post_correction
+from tests.factories.stages import create_stage_move, post_correction, post_rollback
 from tests.factories.vehicles import create_vehicle
 from tests.factories.writes import build_write
 from tests.responses import get_error
@@ -139,6 +139,26 @@ async def test_manager_completes_the_review_to_keep_the_price(lower_price, creat
     await manager_client.post(f"/tasks/{task.id}/done", json=build_write())
 
     assert (await load_entity(session, Task, kind="price_review")).status == "done"
+
+
+async def test_move_back_restores_the_price_from_before_the_handover(lower_price, manager_client, vehicle):
+    await lower_price()
+
+    response = await post_rollback(manager_client, vehicle, "collected")
+
+    assert response.json()["agreedPricePaise"] == 1_800_000
+
+
+@pytest.mark.parametrize(("post_write", "price_paise"), [(put_price, 1_700_000), (post_payment, 1_600_000)])
+async def test_move_back_keeps_a_price_that_was_changed_or_paid_since(
+    lower_price, manager_client, vehicle, post_write, price_paise
+):
+    await lower_price()
+    await post_write(manager_client, vehicle, price_paise)
+
+    response = await post_rollback(manager_client, vehicle, "collected")
+
+    assert response.json()["agreedPricePaise"] == price_paise
 
 
 async def test_retry_records_the_lower_price_once(agent_client, session, vehicle):

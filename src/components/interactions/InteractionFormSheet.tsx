@@ -23,6 +23,7 @@ interface InteractionFormSheetProps extends Pick<FormActionsProps, 'earlierAttem
   /** Given for a new interaction, to show its effect on the follow-up. */
   isLeadOpen?: boolean;
   hasOtherOpenLeads?: boolean;
+  defaultCoversOtherLeads?: boolean;
   secondaryAction?: ReactNode;
   onSubmit(fields: InteractionFields): Promise<SubmitResult>;
   onClose(): void;
@@ -32,6 +33,7 @@ export function InteractionFormSheet({
   interaction,
   isLeadOpen,
   hasOtherOpenLeads,
+  defaultCoversOtherLeads = false,
   onSubmit,
   ...sheetProps
 }: InteractionFormSheetProps) {
@@ -43,7 +45,7 @@ export function InteractionFormSheet({
     outcome: interaction?.outcome ?? null,
     note: interaction?.note ?? '',
     callbackAt: interaction?.callbackAt ? new Date(interaction.callbackAt) : null,
-    coversOtherLeads: false,
+    coversOtherLeads: defaultCoversOtherLeads,
   });
   const [type, outcome, callbackAt] = watch(['type', 'outcome', 'callbackAt']);
   const hasOutcome = type !== 'note';

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { type DisplayedHandover, HandoverDetails } from './HandoverDetails';
 import { LabelledValue } from './LabelledValue';
-import { SignatureView } from './SignatureView';
-import { formatMissingParts } from './handoverTerms';
-import type { Handover, HandoverDetail, StageEvidence } from '../../services/generated/api';
+import type { StageEvidence } from '../../services/generated/api';
 import { zChecklistAnswer, zStageField } from '../../services/generated/zod.gen';
-import { formatNumber, joinDetails } from '../../utils/formatting';
+import { formatNumber } from '../../utils/formatting';
 import { MediaGrid } from '../media/MediaGrid';
 import type { MediaItem } from '../media/types';
 import { Text } from '../ui/Text';
@@ -15,7 +14,7 @@ export const EVIDENCE_COLUMN_COUNT = 5;
 interface StageEntryDetailsProps {
   entry: Pick<StageEvidence, 'values' | 'checklist' | 'note'> & {
     media: MediaItem[];
-    handover?: (Handover & Partial<HandoverDetail>) | null;
+    handover?: DisplayedHandover | null;
   };
 }
 
@@ -45,19 +44,7 @@ export function StageEntryDetails({
             .join(', ')}
         />
       ))}
-      {handover && (
-        <>
-          <LabelledValue label={t('stages.handover.missingParts')} value={formatMissingParts(handover, t)} />
-          <LabelledValue
-            label={t('stages.handover.handedOverBy')}
-            value={joinDetails(
-              handover.handedOverBy,
-              (handover.isSigned || handover.signature) && t('stages.handover.signed'),
-            )}
-          />
-          {handover.signature ? <SignatureView signature={handover.signature} /> : null}
-        </>
-      )}
+      {handover && <HandoverDetails handover={handover} />}
       {note ? <Text variant="small">{note}</Text> : null}
       {media.length > 0 && <MediaGrid items={media} columnCount={EVIDENCE_COLUMN_COUNT} />}
     </>

@@ -16,7 +16,7 @@ export function listHandoverTerms(handover: Handover, pricePaise: number | null,
   ].flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []));
 }
 
-/** Returns `message`, followed by a warning if `handover` has a lower price, which added evidence omits. */
+/** Returns `message`, followed by a warning if `handover` has a lower price, which added evidence does not apply. */
 export function appendPriceWarning(
   message: string,
   handover: Handover | null | undefined,
@@ -24,6 +24,6 @@ export function appendPriceWarning(
 ): string {
   const reduction = handover?.priceReduction;
   return reduction
-    ? `${message}\n\n${t('queue.evidence.priceNotSaved', { amount: formatMoney(reduction.pricePaise) })}`
+    ? `${message}\n\n${t('queue.evidence.priceNotApplied', { amount: formatMoney(reduction.pricePaise) })}`
     : message;
 }

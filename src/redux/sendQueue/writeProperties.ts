@@ -28,9 +28,15 @@ export function getWriteStage({ body }: StageWrite): Stage {
   return 'stage' in body ? body.stage : (getNextStage(body.expectedStage) ?? body.expectedStage);
 }
 
-/** Keeps the attachments and the note of a rejected move or correction. */
+/** Keeps the attachments, the note and the handover of a rejected move or correction. */
 export function toEvidenceWrite(write: StageWrite): StageWrite {
   const { vehicleId, attachments, body } = write;
   const note = 'reason' in body ? body.reason : body.note;
-  return { type: 'addEvidence', vehicleId, attachments, body: { stage: getWriteStage(write), note } };
+  const handover = 'handover' in body ? body.handover : undefined;
+  return {
+    type: 'addEvidence',
+    vehicleId,
+    attachments,
+    body: { stage: getWriteStage(write), note, handover },
+  };
 }

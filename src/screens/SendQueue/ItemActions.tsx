@@ -102,9 +102,9 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
             <Button
               {...buttonProps}
               label={t('queue.evidence.action')}
-              // Added evidence omits the other answers, so ask first if they can still be sent or are a deal.
+              // Added evidence omits the other answers, so ask first if they can still be sent or change the price.
               onPress={() =>
-                canRetry || openEditor || handover?.priceReduction || handover?.signature
+                canRetry || openEditor || handover?.priceReduction
                   ? setOpenSheet('evidence')
                   : applyDecision(retryAsEvidence(item, write))
               }

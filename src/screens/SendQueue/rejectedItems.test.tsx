@@ -8,7 +8,7 @@ import { buildEvidence, buildStageCatalog, buildStageDefinition } from '../../..
 import { buildProfile } from '../../../dev/jest/factories/users';
 import { buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { renderApp } from '../../../dev/jest/renderApp';
-import { pressButton } from '../../../dev/jest/userActions';
+import { pressButton, selectOption } from '../../../dev/jest/userActions';
 import { i18n } from '../../i18n';
 import { writeUnsentWork } from '../../redux/sendQueue/storage';
 import { listAttachments, NO_UNSENT_WORK } from '../../redux/sendQueue/unsentWork';
@@ -203,6 +203,25 @@ test.each([
   expect(backend.getBodies(route)).toMatchObject([{ ...write.body, id: item.id, [field]: 'Second text' }]);
 });
 
+test.each([
+  ['Call', true],
+  ['Note', undefined],
+])(
+  'saves a call that covered other leads as a %s with coversOtherLeads=%s',
+  async (typeLabel, expectedValue) => {
+    const body = { type: 'call', outcome: 'reached', note: 'Both cars', coversOtherLeads: true };
+    const { backend } = await openQueue([
+      buildItem({ type: 'logInteraction', leadId: '1', body }, { code: 'validation_failed' }),
+    ]);
+
+    await pressButton('Edit');
+    await selectOption(typeLabel);
+    await pressButton('Save');
+
+    expect(backend.getBodies('POST /leads/1/interactions')[0].coversOtherLeads).toBe(expectedValue);
+  },
+);
+
 test('explains a rejected start and collection once, and resolves both with Add as evidence', async () => {
   const start = buildItem(
     { type: 'startPickup', pickupId: '1', vehicleId: vehicle.id, body: {} },
@@ -219,7 +238,7 @@ test('explains a rejected start and collection once, and resolves both with Add 
   expect(backend.getRequests(EVIDENCE_ROUTE)).toHaveLength(1);
 });
 
-test('names the lower price that Add as evidence omits, before it replaces the collection', async () => {
+test('names the lower price that Add as evidence does not apply, before it replaces the collection', async () => {
   const priceReduction = { previousPricePaise: 1_800_000, pricePaise: 1_600_000, reason: 'No battery' };
   const { backend } = await openQueue([
     buildMove(
@@ -230,8 +249,23 @@ test('names the lower price that Add as evidence omits, before it replaces the c
 
   await pressButton('Add as evidence');
 
-  expect(await screen.findByText(/The lower price of ₹16,000 won’t be saved/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The lower price of ₹16,000 won’t apply yet/)).toBeOnTheScreen();
   expect(backend.getRequests(EVIDENCE_ROUTE)).toEqual([]);
+});
+
+test('sends the signed handover of a rejected collection with its evidence', async () => {
+  const handover = { missingParts: ['battery'], handedOverBy: 'Amit Gupta', signature: 'M1 1L9 9' };
+  const { backend } = await openQueue([
+    buildMove(
+      { expectedStage: 'pickup_scheduled', handover },
+      { code: 'stage_conflict', currentStage: 'collected' },
+    ),
+  ]);
+
+  await pressButton('Add as evidence');
+
+  await screen.findByText('Everything is sent');
+  expect(backend.getBodies(EVIDENCE_ROUTE)).toMatchObject([{ handover }]);
 });
 
 test.each([

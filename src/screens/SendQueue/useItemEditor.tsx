@@ -6,7 +6,6 @@ import { useSubmitEdit } from './useSubmitEdit';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { InteractionFormSheet } from '../../components/interactions/InteractionFormSheet';
-import { toComparableFields } from '../../components/interactions/interactionSchema';
 import { buildUnsentInteraction } from '../../components/interactions/useTimelineInteractions';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -78,8 +77,10 @@ export function useItemEditor(item: QueueItem): ItemEditor {
         return (
           <InteractionFormSheet
             interaction={buildUnsentInteraction({ ...item, write }, user)}
+            hasOtherOpenLeads={write.body.coversOtherLeads}
+            defaultCoversOtherLeads={write.body.coversOtherLeads}
             onSubmit={fields =>
-              saveWrite({ ...write, body: { ...write.body, ...toComparableFields(fields) } })
+              saveWrite({ ...write, body: { ...fields, messageKind: write.body.messageKind } })
             }
             onClose={onClose}
           />

@@ -110,7 +110,12 @@ export function useStageForm(options: StageFormOptions) {
     const { values } = draftForm.getCurrentDraft();
     const { attachments } = getDraftEdits(values, draftForm.initialValues);
     return submitAndLeave(
-      { type: 'addEvidence', vehicleId: vehicle.id, attachments, body: { stage, note: values.note } },
+      {
+        type: 'addEvidence',
+        vehicleId: vehicle.id,
+        attachments,
+        body: { stage, note: values.note, handover: values.handover },
+      },
       t('queue.evidence.added'),
     );
   }

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { HandoverDetails } from '../../components/vehicles/HandoverDetails';
 import { EVIDENCE_COLUMN_COUNT } from '../../components/vehicles/StageEntryDetails';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
@@ -63,6 +64,7 @@ export function EvidenceAdditions({ vehicle }: { vehicle: VehicleDetail }) {
               isPending={index >= evidenceAdditions.length}
               isLast={index === additions.length - 1}
             >
+              {addition.handover && !addition.strike && <HandoverDetails handover={addition.handover} />}
               {addition.note ? <Text variant="small">{addition.note}</Text> : null}
               {addition.strike ? (
                 <Text variant="smallStrong" color="danger">

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildVehicle } from '../../../dev/jest/factories/vehicles';
+import { buildOrderRecord, buildVehicle } from '../../../dev/jest/factories/vehicles';
 import { openVehicle } from '../../../dev/jest/openScreens';
 import { fillField, pressButton } from '../../../dev/jest/userActions';
 
@@ -44,6 +44,16 @@ test('keeps the expected stage when another user moves the vehicle', async () =>
 
   await screen.findByText('Someone moved this vehicle first.');
   expect(backend.getRequests(rollbackRoute)).toMatchObject([{ body: { expectedStage: 'received_at_yard' } }]);
+});
+
+test('says that undoing a collection restores the price', async () => {
+  const orderRecords = [buildOrderRecord({ kind: 'handover_price', pricePaise: 1_600_000 })];
+  await openVehicle(buildVehicle({ stage: 'collected', canMoveBack: true, orderRecords }));
+
+  await pressButton('More actions');
+  await pressButton('Move back a stage');
+
+  expect(await screen.findByText(/The price lowered at handover goes back/)).toBeOnTheScreen();
 });
 
 test('is not offered when the server does not allow it', async () => {

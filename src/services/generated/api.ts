@@ -2619,6 +2619,7 @@ export type EvidenceAdditionDetail = {
   occurredAt: string;
   note: string;
   media: MediaDetail[];
+  handover?: HandoverDetail | null;
   /** The record that struck this evidence out. */
   strike: OrderRecordDetail | null;
 };
@@ -4503,6 +4504,8 @@ export type EvidenceAdditionCreate = {
   stage: Stage;
   mediaIds: string[];
   note?: string;
+  /** Its lower price is recorded, but not applied. */
+  handover?: Handover | null;
 };
 export type EvidenceStrike = {
   /** Client-generated. A repeated id succeeds with the same content, and otherwise gets 409. */
