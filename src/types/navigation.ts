@@ -45,7 +45,12 @@ export type CustomerValues = {
 };
 export type VehicleListFilter = Stage | 'inProcess' | 'overdue' | 'unpaid' | 'held' | 'cancelled' | undefined;
 export type StageFormMode = 'advance' | 'correction';
-export type TaskListFilters = { view?: TaskView; status?: TaskStatus; assigneeId?: string };
+export type TaskListFilters = {
+  view?: TaskView;
+  status?: TaskStatus;
+  overdue?: boolean;
+  assigneeId?: string;
+};
 export type TaskRelation = { relatedType: RelatedType; relatedId: string; subject: LeadSubject };
 /** What the user has chosen on the pickup board. */
 export type BoardSelection = Pick<PickupChanges, 'date' | 'slot' | 'agentId'>;

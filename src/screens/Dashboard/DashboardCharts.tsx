@@ -31,7 +31,7 @@ export function DashboardCharts({ dashboard }: { dashboard: Dashboard }) {
       overdueCount: formatNumber(overdueCount),
       unfinishedCount: formatNumber(unfinishedCount),
     }),
-    onPress: () => openList('Tasks', { view: 'team', assigneeId: assignee.id }),
+    onPress: () => openList('Tasks', { view: 'team', overdue: true, assigneeId: assignee.id }),
   }));
 
   return (

@@ -158,6 +158,7 @@ test('an overdue count opens the overdue tasks of that assignee', async () => {
 
   expect(backend.getRequests('GET /tasks').at(-1)?.params).toMatchObject({
     view: 'team',
+    overdue: true,
     assigneeId: assignee.id,
   });
 });

@@ -72,3 +72,16 @@ test('completes a task through its screen reader action', async () => {
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
 });
+
+test('the Overdue filter replaces the status', async () => {
+  const backend = await openTasks();
+  await selectOption('In progress');
+
+  await selectOption('Overdue');
+
+  expect(backend.getRequests('GET /tasks').at(-1)?.params).toEqual({
+    view: 'mine',
+    overdue: true,
+    cursor: '',
+  });
+});

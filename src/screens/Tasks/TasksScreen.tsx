@@ -20,13 +20,14 @@ import type { TabScreenProps } from '../../types/navigation';
 
 export function TasksScreen({ navigation, route }: TabScreenProps<'Tasks'>) {
   const { t } = useTranslation();
-  const { view = 'mine', status, assigneeId } = route.params ?? {};
+  const { view = 'mine', status, overdue, assigneeId } = route.params ?? {};
   const [isPickingAssignee, setIsPickingAssignee] = useState(false);
   const { data: users } = useListUsersQuery(undefined, { skip: !assigneeId });
   const assignee = users?.find(user => user.id === assigneeId);
 
   const statusOptions = [
     { value: undefined, label: t('tasks.list.unfinished') },
+    { value: 'overdue' as const, label: t('tasks.groups.overdue') },
     ...zTaskStatus.options.map(value => ({ value, label: t(`tasks.statuses.${value}`) })),
   ];
   const emptyState: StateMessageProps = {
@@ -61,15 +62,21 @@ export function TasksScreen({ navigation, route }: TabScreenProps<'Tasks'>) {
       headerContent={
         <TaskViewSwitch
           value={view}
-          onChange={newView => navigation.replaceParams({ view: newView, status })}
+          onChange={newView => navigation.replaceParams({ view: newView, status, overdue })}
         />
       }
     >
       <FilterBar
         label={t('tasks.list.status')}
         options={statusOptions}
-        value={status}
-        onChange={newStatus => navigation.setParams({ status: newStatus })}
+        value={overdue ? 'overdue' : status}
+        onChange={value =>
+          navigation.setParams(
+            value === 'overdue'
+              ? { status: undefined, overdue: true }
+              : { status: value, overdue: undefined },
+          )
+        }
       />
       {assignee && (
         <SplitRow style={styles.assigneeFilter}>
@@ -83,8 +90,8 @@ export function TasksScreen({ navigation, route }: TabScreenProps<'Tasks'>) {
         </SplitRow>
       )}
       <TaskList
-        filters={{ view, status, assigneeId }}
-        emptyState={status || assigneeId ? noMatchState : emptyState}
+        filters={{ view, status, overdue, assigneeId }}
+        emptyState={status || overdue || assigneeId ? noMatchState : emptyState}
       />
       <FloatingAddButton label={t('tasks.add')} onPress={() => navigation.navigate('NewTask')} />
       {isPickingAssignee && (
