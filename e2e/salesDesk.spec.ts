@@ -106,6 +106,7 @@ test('compliance sends the certificate, and the lead’s timeline continues to i
 test('one call moves the follow-up of a customer’s other vehicle', async ({ server, openApp }) => {
   const lead = await createLead(server);
   const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
+  await app.pressButton('More actions');
   await app.pressButton('Add another vehicle');
   await app.fillFields({ Registration: 'HR26AK7310' });
   await app.pressButton('Save lead');
@@ -126,6 +127,7 @@ test('Add another vehicle appears on the lead that it was added from', async ({ 
   const lead = await createLead(server);
   const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
 
+  await app.pressButton('More actions');
   await app.pressButton('Add another vehicle');
   await app.fillFields({ Registration: 'HR26AK7310' });
   await app.pressButton('Save lead');

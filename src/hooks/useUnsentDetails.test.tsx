@@ -103,6 +103,17 @@ async function rejectLeadWithCall() {
   return testContext;
 }
 
+test('marks the rejected field of a lead when its edit opens', async () => {
+  await rejectLeadWithCall();
+
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Phone')).toHaveProp(
+    'accessibilityHint',
+    'Enter a phone number of 10 to 15 digits',
+  );
+});
+
 test('edits a rejected lead with its values and id, and then sends its call', async () => {
   const { backend, callRoute, lead } = await rejectLeadWithCall();
   backend.setResponse('POST /leads', lead);

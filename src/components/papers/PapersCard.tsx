@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CheckResultPill, ReadyCountPill } from './PapersPills';
+import { CheckResultPill, PapersWarningPill, ReadyCountPill } from './PapersPills';
 import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { PapersDetail } from '../../services/generated/api';
+import { joinDetails } from '../../utils/formatting';
 import { Card, Divider, ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconLabel } from '../ui/IconLabel';
-import { MenuRow } from '../ui/ListRow';
+import { IconRow } from '../ui/ListRow';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { LabelledValue } from '../vehicles/LabelledValue';
@@ -19,34 +20,53 @@ interface PapersCardProps {
   papers?: PapersDetail | null;
 }
 
-/** Renders the papers of a lead, on the lead, its vehicle and its pickup. */
+/** Renders a row that opens the papers of a lead, or their list for a user who cannot open them. */
 export function PapersCard({ leadId, papers }: PapersCardProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { canEditPapers } = useProfile().permissions;
-  const openPapers = () => navigation.navigate('Papers', { leadId });
-
-  if (!papers) {
-    return canEditPapers ? (
-      <ListCard>
-        <MenuRow
-          icon="document-text-outline"
-          title={t('papers.title')}
-          subtitle={t('papers.untouched')}
-          onPress={openPapers}
-        />
-      </ListCard>
-    ) : null;
+  if (!canEditPapers) {
+    return papers && <PapersList papers={papers} />;
   }
+  const hasProblem = papers?.checks.some(({ result }) => result === 'problem');
+  return (
+    <ListCard>
+      <IconRow
+        icon="document-text-outline"
+        title={t('papers.title')}
+        subtitle={
+          papers
+            ? joinDetails(
+                papers.sellerType && t(`papers.sellers.${papers.sellerType}`),
+                papers.registeredOwnerName,
+              )
+            : t('papers.untouched')
+        }
+        badge={hasProblem && <PapersWarningPill warning="problem" />}
+        trailing={
+          <>
+            {papers && (
+              <ReadyCountPill papers={papers.requiredPapers} isStarted={papers.missingPapers.length > 0} />
+            )}
+            <Icon name="chevron-forward" size={18} />
+          </>
+        }
+        onPress={() => navigation.navigate('Papers', { leadId })}
+      />
+    </ListCard>
+  );
+}
+
+function PapersList({ papers }: { papers: PapersDetail }) {
+  const { t } = useTranslation();
   const { checks, missingPapers, registeredOwnerName, requiredPapers, sellerType } = papers;
   return (
-    <Card onPress={canEditPapers ? openPapers : undefined}>
+    <Card>
       <Row gap="sm">
         <Text role="heading" variant="bodyStrong" style={styles.fill}>
           {t('papers.title')}
         </Text>
         <ReadyCountPill papers={requiredPapers} isStarted={missingPapers.length > 0} />
-        {canEditPapers && <Icon name="chevron-forward" size={18} />}
       </Row>
       <Column gap="xs">
         <LabelledValue label={t('papers.seller')} value={sellerType && t(`papers.sellers.${sellerType}`)} />

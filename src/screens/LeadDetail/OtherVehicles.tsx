@@ -18,12 +18,16 @@ export function copyCustomer(lead: LeadDetail): CustomerValues {
   };
 }
 
+/** Renders nothing for a customer with one vehicle, whose lead's menu can add another. */
 export function OtherVehicles({ lead }: { lead: LeadDetail }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  if (lead.otherLeads.length === 0) {
+    return null;
+  }
   return (
     <>
-      {lead.otherLeads.length > 0 && <SectionTitle title={t('leads.detail.otherLeads')} />}
+      <SectionTitle title={t('leads.detail.otherLeads')} />
       {lead.otherLeads.map(otherLead => (
         <LeadCard key={otherLead.id} lead={otherLead} />
       ))}

@@ -17,7 +17,8 @@ async function selectOutcome(outcomeName, otherLead = buildLead({ customerName: 
 test('Add another vehicle copies the customer but not the vehicle', async () => {
   await openLead(buildLead({ address: '7 Mall Road', formattedSecondPhone: '98111 22233' }));
 
-  await pressButton('Add another vehicle');
+  await pressButton('More actions');
+  await pressButton(/Add another vehicle/);
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rakesh Sharma');
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('98765 43210');

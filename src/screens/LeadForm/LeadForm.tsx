@@ -12,6 +12,7 @@ import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
+import { useInitialError } from '../../components/form/useInitialError';
 import type { RegistrationRejection } from '../../components/leads/RegistrationFields';
 import { Notice } from '../../components/ui/Notice';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
@@ -20,6 +21,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
+import type { ApiError } from '../../services/apiError';
 import type { LeadChanges, LeadDetail } from '../../services/generated/api';
 
 interface LeadFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendLater'> {
@@ -27,6 +29,7 @@ interface LeadFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendL
   defaultValues: LeadFormValues;
   /** The lead being edited. */
   lead?: LeadDetail;
+  initialError?: ApiError | null;
   onSave(fields: LeadFields, changes: LeadChanges): Promise<SubmitResult>;
 }
 
@@ -74,7 +77,7 @@ function LockedDetails({ lead }: { lead: LeadDetail }) {
   );
 }
 
-export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFormProps) {
+export function LeadForm({ defaultValues, lead, initialError, onSave, ...screenProps }: LeadFormProps) {
   const { t } = useTranslation();
   const { permissions } = useProfile();
   const navigation = useStackNavigation();
@@ -85,6 +88,7 @@ export function LeadForm({ defaultValues, lead, onSave, ...screenProps }: LeadFo
   const [initialLead] = useState(lead);
   const trackChanges = useChangeTracker<LeadFields>(lead && toLeadFields(lead));
   const [rejection, setRejection] = useState<RegistrationRejection>();
+  useInitialError(initialError, error => setFieldError(form.setError, error));
 
   function isEditable(fieldName: LeadFieldName): boolean {
     const isVisible = fieldName !== 'quotedPricePaise' || permissions.canViewQuotes;

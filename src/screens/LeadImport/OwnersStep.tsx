@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from './StepScreen';
+import { FieldError } from '../../components/form/Field';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { OwnerChecklist } from '../../components/leads/OwnerChecklist';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { useToast } from '../../hooks/useToast';
 import { formatNumber } from '../../utils/formatting';
 
 interface OwnersStepProps {
@@ -28,15 +29,14 @@ export function OwnersStep({
   onImport,
 }: OwnersStepProps) {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const label = t('leadImport.owners.submit', { count: leadCount, formattedCount: formatNumber(leadCount) });
   const ownedCount = leadCount - ownerlessCount;
 
   function submitOwners(): void {
+    setIsSubmitted(true);
     if (ownerIds.length > 0) {
       onImport();
-    } else {
-      showToast({ type: 'error', text: t('leadImport.owners.required') });
     }
   }
 
@@ -67,14 +67,15 @@ export function OwnersStep({
             message={t('leadImport.owners.namedMessage')}
           />
         )}
+        <SectionTitle title={t('leadImport.owners.title')} />
+        {isSubmitted && ownerIds.length === 0 && <FieldError message={t('leadImport.owners.required')} />}
+        <OwnerChecklist label={t('leadImport.owners.title')} ownerIds={ownerIds} onChange={onChange} />
         <Notice
           tone="info"
           icon="alarm-outline"
           title={t('leadImport.owners.noticeTitle')}
           message={t('leadImport.owners.noticeMessage')}
         />
-        <SectionTitle title={t('leadImport.owners.title')} />
-        <OwnerChecklist label={t('leadImport.owners.title')} ownerIds={ownerIds} onChange={onChange} />
       </ScrollBody>
     </StepScreen>
   );

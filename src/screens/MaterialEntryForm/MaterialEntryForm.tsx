@@ -9,6 +9,8 @@ import { DateField } from '../../components/form/DateField';
 import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
+import { useInitialError } from '../../components/form/useInitialError';
 import { FileField } from '../../components/media/FileField';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -16,6 +18,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { QueueableWrite } from '../../redux/sendQueue/writeDefinitions';
+import type { ApiError } from '../../services/apiError';
 import { isAdjustment } from '../../utils/materialEntries';
 
 export type EntryWrite = QueueableWrite<'createMaterialEntry'>;
@@ -25,6 +28,7 @@ interface MaterialEntryFormProps extends Pick<FormActionsProps, 'sendLater'> {
   initialWrite: EntryWrite;
   /** When the rejected write was first submitted. */
   submittedAtMs?: number;
+  initialError?: ApiError | null;
   /** Whether the server saved an earlier attempt with other values. */
   hasSavedAttempt?: boolean;
   onSave(write: EntryWrite): Promise<SubmitResult>;
@@ -33,6 +37,7 @@ interface MaterialEntryFormProps extends Pick<FormActionsProps, 'sendLater'> {
 export function MaterialEntryForm({
   initialWrite,
   submittedAtMs,
+  initialError,
   hasSavedAttempt,
   sendLater,
   onSave,
@@ -54,6 +59,9 @@ export function MaterialEntryForm({
   });
   const { control, formState } = form;
   const discardGuard = useDiscardGuard(formState.isDirty);
+  const showError = (error: ApiError) =>
+    setFieldError(form.setError, error, { date: 'day', vehicleId: 'vehicle', file: 'slip' });
+  useInitialError(initialError, showError);
 
   function closeForm(): void {
     discardGuard.allowLeaving();
@@ -72,6 +80,8 @@ export function MaterialEntryForm({
     });
     if (result.status !== 'rejected') {
       closeForm();
+    } else {
+      showError(result.error);
     }
   });
 
@@ -90,7 +100,14 @@ export function MaterialEntryForm({
     >
       {kind === 'recovery' && <VehicleField control={control} />}
       {kind === 'shipment' && <RecyclerFields form={form} />}
-      {isAdjustment(kind) && <TextField control={control} name="note" label={t('common.reason.label')} />}
+      {isAdjustment(kind) && (
+        <TextField
+          control={control}
+          name="note"
+          label={t('common.reason.label')}
+          placeholder={t('forms.examples.stockReason')}
+        />
+      )}
       <DateField control={control} name="day" mode="date" label={t('materials.form.date')} />
       {kind === 'shipment' && (
         <FileField
@@ -110,7 +127,8 @@ export function MaterialEntryForm({
           control={control}
           name="note"
           label={t('common.note')}
-          placeholder={t('common.optional')}
+          isOptional
+          placeholder={t('forms.examples.materialNote')}
           multiline
         />
       )}

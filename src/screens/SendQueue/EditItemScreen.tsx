@@ -35,6 +35,7 @@ function ItemForm({ item }: { item: QueueItem }) {
             ...buildLeadFormValues(buildUnsentLead({ ...item, write }, user)),
             isUnregistered: undefined,
           }}
+          initialError={item.rejection}
           onSave={body => submitEdit({ ...write, body })}
         />
       );
@@ -44,12 +45,18 @@ function ItemForm({ item }: { item: QueueItem }) {
           title={t('offline.edit.title')}
           submitLabel={t('tasks.form.save')}
           defaultValues={buildTaskFormValues(buildUnsentTask({ ...item, write }, { creator: user, users }))}
+          initialError={item.rejection}
           onSave={fields => submitEdit({ ...write, body: { ...write.body, ...fields } })}
         />
       );
     case 'createMaterialEntry':
       return (
-        <MaterialEntryForm initialWrite={write} submittedAtMs={item.submittedAtMs} onSave={submitEdit} />
+        <MaterialEntryForm
+          initialWrite={write}
+          submittedAtMs={item.submittedAtMs}
+          initialError={item.rejection}
+          onSave={submitEdit}
+        />
       );
     default:
       return null;

@@ -2,6 +2,8 @@ import { createStylesHook, radii, spacing } from '../../theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   actions: { flexWrap: 'wrap' },
+  // At most two buttons share a line.
+  action: { flexBasis: '40%' },
   inlineActions: { margin: -spacing.sm },
   linkedItems: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.background },
   status: { flexGrow: 1, flexShrink: 1 },

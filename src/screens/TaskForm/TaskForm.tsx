@@ -12,12 +12,14 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { PickerButton } from '../../components/form/PickerButton';
 import { TextField } from '../../components/form/TextField';
 import { setFieldError } from '../../components/form/setFieldError';
+import { useInitialError } from '../../components/form/useInitialError';
 import { useChangeTracker } from '../../hooks/useChangeTracker';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { SubmitResult } from '../../hooks/useWriteAttempts';
 import { useZodForm } from '../../hooks/useZodForm';
+import type { ApiError } from '../../services/apiError';
 import type { LeadSubject, TaskChanges } from '../../services/generated/api';
 import { zTaskPriority } from '../../services/generated/zod.gen';
 
@@ -26,10 +28,11 @@ interface TaskFormProps extends Pick<FormActionsProps, 'earlierAttempt' | 'sendL
   submitLabel: string;
   subject?: LeadSubject;
   defaultValues: TaskFormValues;
+  initialError?: ApiError | null;
   onSave(fields: TaskFields, changes: TaskChanges): Promise<SubmitResult>;
 }
 
-export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: TaskFormProps) {
+export function TaskForm({ subject, defaultValues, initialError, onSave, ...screenProps }: TaskFormProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const navigation = useStackNavigation();
@@ -39,6 +42,8 @@ export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: Tas
   const [isPickingAssignee, setIsPickingAssignee] = useState(false);
   const trackChanges = useChangeTracker<TaskFields>(toTaskFields(defaultValues));
   const isDueTimeChanged = Boolean(formState.dirtyFields.dueAt);
+  const showError = (error: ApiError) => setFieldError(setError, error, { userId: 'assignee' });
+  useInitialError(initialError, showError);
 
   const submitForm = handleSubmit(async values => {
     // Validate here too, because the server would reject a queued task only after the form has closed.
@@ -52,7 +57,7 @@ export function TaskForm({ subject, defaultValues, onSave, ...screenProps }: Tas
       discardGuard.allowLeaving();
       navigation.goBack();
     } else {
-      setFieldError(setError, result.error, { userId: 'assignee' });
+      showError(result.error);
     }
   });
 
