@@ -7,6 +7,16 @@ import e2eConfig from '../../playwright.config';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
+/** The test server with the demo data. */
+export const demoServer = {
+  command: 'poetry -C server run python -m dev.screenshots',
+  cwd: ROOT_DIRECTORY,
+  env: { API_PORT: String(API_PORT), SEED_TIME: SCENE_TIME.toISOString() },
+  url: `${API_URL}/health`,
+  gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
+  timeout: 600_000,
+} as const;
+
 export default defineConfig({
   testMatch: 'captureScenes.ts',
   globalSetup: './sceneData.ts',
@@ -20,14 +30,7 @@ export default defineConfig({
   expect: e2eConfig.expect,
   use: e2eConfig.use,
   webServer: [
-    {
-      command: 'poetry -C server run python -m dev.screenshots',
-      cwd: ROOT_DIRECTORY,
-      env: { API_PORT: String(API_PORT), SEED_TIME: SCENE_TIME.toISOString() },
-      url: `${API_URL}/health`,
-      gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
-      timeout: 600_000,
-    },
+    demoServer,
     {
       command: 'tsx dev/screenshots/serveHarness.ts',
       cwd: ROOT_DIRECTORY,

@@ -151,6 +151,7 @@ export async function uploadSample(
 export async function advanceVehicle(
   server: TestServer,
   { id: vehicleId, stage }: VehicleDetail,
+  overrides: Partial<StageMove> = {},
 ): Promise<VehicleDetail> {
   const nextStage = getNextStage(stage);
   const stageInput = nextStage && STAGE_INPUTS[nextStage];
@@ -166,6 +167,7 @@ export async function advanceVehicle(
     expectedStage: stage,
     mediaIds: await Promise.all(uploads),
     ...stageInput.values,
+    ...overrides,
   };
   return (await client.post(`/vehicles/${vehicleId}/stage`, stageMove)).data;
 }

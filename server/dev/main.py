@@ -1,5 +1,6 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from dev.mailer import PrintingMailer
 from dev.push_gateway import RecordingPushGateway
@@ -13,6 +14,8 @@ from scrapline.main import create_app
 def create_preview_app(settings: Settings, clock: Clock, push_gateway: RecordingPushGateway) -> FastAPI:
     """Create the application with the CORS headers that the browser preview needs and phones do not."""
     app = create_app(settings, clock, push_gateway, mailer=PrintingMailer(), serve_api_docs=True)
+    # In production the proxy compresses responses, and the app benchmark needs the same sizes.
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
