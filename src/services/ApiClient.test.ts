@@ -101,3 +101,32 @@ test('rejects HTML with status 200', async () => {
 
   expect(await requestUsers(client)).toMatchObject({ code: 'invalid_response' });
 });
+
+async function restartAfter(elapsedMs: number) {
+  const backend = createBackendWithExpiredToken().setResponse('POST /auth/login', {
+    ...TEST_TOKENS,
+    expiresInSeconds: 900,
+  });
+  const { client } = await createClient(backend.adapter);
+  await client.logIn({ email: 'priya@example.com', password: 'password', deviceId: 'device' });
+  jest.advanceTimersByTime(elapsedMs);
+  await client.restoreTokens();
+  return { backend, client };
+}
+
+test('sends no request with a token whose lifetime has passed', async () => {
+  const { backend, client } = await restartAfter(900_000);
+
+  await requestUsers(client);
+
+  expect(backend.getRequests('GET /users')).toMatchObject([{ authorization: 'Bearer refreshed-token' }]);
+});
+
+test('does not refresh a token within its lifetime', async () => {
+  const { backend, client } = await restartAfter(899_000);
+  backend.setResponse('GET /users', []);
+
+  await requestUsers(client);
+
+  expect(backend.getRequests('POST /auth/refresh')).toEqual([]);
+});

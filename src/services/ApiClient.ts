@@ -5,14 +5,18 @@ import axios, {
   type AxiosResponse,
   isAxiosError,
 } from 'axios';
+import { z } from 'zod';
 
 import { type ApiError, toApiError } from './apiError';
 import { APP_VERSION } from './appVersion';
 import type { TokenStorage } from '../platform/storage';
 import type { MediaUri } from '../platform/views';
-import type { AuthTokens, Credentials } from './generated/api';
+import type { Credentials } from './generated/api';
 import { zAuthTokens } from './generated/zod.gen';
 import { requestWithTimeout } from './requestWithTimeout';
+
+/** `expiresAtMs` is a time on the device's clock, so an offset from the server's clock has no effect. */
+const storedTokensSchema = zAuthTokens.extend({ expiresAtMs: z.number().optional() });
 
 interface ApiClientOptions {
   baseUrl: string;
@@ -41,7 +45,7 @@ function buildSessionError(message: string): ApiError {
 export class ApiClient {
   private readonly publicHttp: AxiosInstance;
   private readonly authorizedHttp: AxiosInstance;
-  private tokens: AuthTokens | null = null;
+  private tokens: z.infer<typeof storedTokensSchema> | null = null;
   private pendingRefresh: Promise<void> | null = null;
 
   constructor(private readonly options: ApiClientOptions) {
@@ -78,12 +82,12 @@ export class ApiClient {
 
   async restoreTokens(): Promise<void> {
     const serializedTokens = await this.options.tokenStorage.readTokens();
-    this.tokens = serializedTokens ? zAuthTokens.parse(JSON.parse(serializedTokens)) : null;
+    this.tokens = serializedTokens ? storedTokensSchema.parse(JSON.parse(serializedTokens)) : null;
   }
 
   async logIn(credentials: Credentials): Promise<void> {
     const response = await this.postWithoutToken('/auth/login', credentials);
-    await this.saveTokens(zAuthTokens.parse(response.data));
+    await this.saveTokens(response.data);
   }
 
   async logOut(): Promise<void> {
@@ -110,6 +114,12 @@ export class ApiClient {
 
   /** Resolves to the response body. After a 401 it refreshes the access token and retries once. */
   async sendRequest(config: AxiosRequestConfig): Promise<unknown> {
+    // A request with an expired token would cost a round trip, and send its body twice.
+    if (this.tokens?.expiresAtMs && Date.now() >= this.tokens.expiresAtMs) {
+      const { userId } = this.tokens;
+      await this.refreshAccessToken();
+      this.requireUser(userId);
+    }
     const usedTokens = this.tokens;
     try {
       return await this.fetchBody(config);
@@ -183,7 +193,7 @@ export class ApiClient {
       if (this.tokens !== usedTokens) {
         throw buildSessionError('the session ended while its access token was being refreshed');
       }
-      await this.saveTokens(zAuthTokens.parse(response.data));
+      await this.saveTokens(response.data);
     } catch (error) {
       if (isUnauthorizedError(error) && this.tokens === usedTokens) {
         this.options.onUnauthorized();
@@ -192,8 +202,10 @@ export class ApiClient {
     }
   }
 
-  private async saveTokens(tokens: AuthTokens): Promise<void> {
-    this.tokens = tokens;
-    await this.options.tokenStorage.writeTokens(JSON.stringify(tokens));
+  private async saveTokens(responseBody: unknown): Promise<void> {
+    const tokens = zAuthTokens.parse(responseBody);
+    const expiresAtMs = tokens.expiresInSeconds && Date.now() + tokens.expiresInSeconds * 1000;
+    this.tokens = { ...tokens, expiresAtMs };
+    await this.options.tokenStorage.writeTokens(JSON.stringify(this.tokens));
   }
 }

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from scrapline.auth.passwords import normalize_password
+from scrapline.auth.tokens import ACCESS_TOKEN_LIFETIME
 from scrapline.core.schemas import ApiModel, FieldCause, RequestModel
 
 MIN_PASSWORD_LENGTH = 8
@@ -48,6 +49,11 @@ class AuthTokens(ApiModel):
     user_id: UUID = Field(description="The owner of the tokens, whose stored data the app opens offline.")
     access_token: str
     refresh_token: str
+    # A factory keeps the value out of the schema, where it would become a default for older stored tokens.
+    expires_in_seconds: int = Field(
+        default_factory=lambda: int(ACCESS_TOKEN_LIFETIME.total_seconds()),
+        description="The lifetime of the access token.",
+    )
 
 
 class PasswordChange(RequestModel):

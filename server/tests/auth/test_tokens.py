@@ -26,6 +26,10 @@ async def test_access_token_expires_after_15_minutes(anonymous_client, tokens, c
     assert get_error(await get_profile(anonymous_client, tokens)) == (401, "unauthorized")
 
 
+async def test_tokens_state_the_lifetime_of_the_access_token(tokens):
+    assert tokens["expiresInSeconds"] == 15 * 60
+
+
 async def test_refresh_replaces_an_expired_access_token(anonymous_client, tokens, clock):
     clock.advance_by(timedelta(days=1))
 
