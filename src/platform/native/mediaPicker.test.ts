@@ -28,7 +28,7 @@ test('limits the edges of a camera photo', async () => {
     mediaType: 'photo',
     maxWidth: 1600,
     maxHeight: 1600,
-    quality: 0.8,
+    quality: 0.5,
   });
 });
 
@@ -57,7 +57,7 @@ test('requests resized, compatible representations from the gallery', async () =
     assetRepresentationMode: 'compatible',
     maxWidth: 1600,
     maxHeight: 1600,
-    quality: 0.8,
+    quality: 0.5,
   });
 });
 

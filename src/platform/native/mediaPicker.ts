@@ -19,6 +19,10 @@ const FAILURES: Record<ErrorCode, PickFailure> = {
   others: 'unknown',
 };
 
+// Below this quality, the small print of an RC photographed at dusk loses the difference between 8 and B.
+// Any quality below 1 also re-encodes a photo that needs no resizing, and a HEIC photo as JPEG.
+const PHOTO_QUALITY = 0.5;
+
 const ANDROID_FILE_PATTERN = /^rn_image_picker_lib_temp_/;
 // On iOS the picker's files have no prefix, and nothing else writes media to the temporary directory.
 const IOS_FILE_PATTERN = /\.(gif|heic|jpe?g|m4v|mov|mp4|png)$/i;
@@ -34,8 +38,11 @@ function launchPicker({
   maxPhotoEdgePixels,
   maxVideoSeconds,
 }: PickOptions): Promise<ImagePickerResponse> {
-  // A quality below 1 also re-encodes a HEIC photo as JPEG when it needs no resizing.
-  const photoOptions = { maxWidth: maxPhotoEdgePixels, maxHeight: maxPhotoEdgePixels, quality: 0.8 } as const;
+  const photoOptions = {
+    maxWidth: maxPhotoEdgePixels,
+    maxHeight: maxPhotoEdgePixels,
+    quality: PHOTO_QUALITY,
+  } as const;
   switch (source) {
     case 'photoCamera':
       return launchCamera({ mediaType: 'photo', ...photoOptions });
