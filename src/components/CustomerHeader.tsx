@@ -2,12 +2,47 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExternalApps } from '../hooks/useExternalApps';
+import { sizes } from '../theme';
 import { MessageButton } from './messages/MessageButton';
 import type { MessageOffer } from './messages/types';
+import { HeaderTiles } from './skeleton/parts';
 import { Button, type ButtonProps } from './ui/Button';
 import { Column, Row, SplitRow } from './ui/Stack';
 import { Text } from './ui/Text';
 import { getHeaderNameVariant } from '../theme/typography';
+
+interface CustomerHeadingProps {
+  name: string;
+  subtitle: string;
+  statusPill: ReactNode;
+}
+
+function CustomerHeading({ name, subtitle, statusPill }: CustomerHeadingProps) {
+  return (
+    <Column>
+      <Text role="heading" variant={getHeaderNameVariant(name)} color="onGradient">
+        {name}
+      </Text>
+      <SplitRow>
+        <Text variant="small" color="onGradientMuted" selectable>
+          {subtitle}
+        </Text>
+        {statusPill}
+      </SplitRow>
+    </Column>
+  );
+}
+
+/** Renders the header with what a list row knows, while the customer's record loads. */
+export function CustomerHeaderPreview(props: Omit<CustomerHeadingProps, 'subtitle'>) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <CustomerHeading {...props} subtitle={t('common.loading')} />
+      <HeaderTiles count={3} height={sizes.touchTarget} />
+    </>
+  );
+}
 
 interface CustomerHeaderProps {
   name: string;
@@ -40,17 +75,7 @@ export function CustomerHeader({
   } as const;
   return (
     <>
-      <Column>
-        <Text role="heading" variant={getHeaderNameVariant(name)} color="onGradient">
-          {name}
-        </Text>
-        <SplitRow>
-          <Text variant="small" color="onGradientMuted" selectable>
-            {contact.formattedPhone}
-          </Text>
-          {statusPill}
-        </SplitRow>
-      </Column>
+      <CustomerHeading name={name} subtitle={contact.formattedPhone} statusPill={statusPill} />
       <Row gap="sm">
         <Button
           compact

@@ -11,6 +11,9 @@ export interface MediaReference {
   fileName?: string;
 }
 
+/** A cover is a square for a list row, and a fifth of a thumbnail's bytes. */
+export type MediaSize = 'cover' | 'thumbnail' | 'full';
+
 interface MediaLoader {
   /** null after loading has failed. */
   source: MediaUri | null;
@@ -22,13 +25,13 @@ interface MediaLoader {
  * Returns the URI and the loading state of a media item. The state belongs to one media id, so a component
  * that is recycled must be keyed by it.
  */
-export function useMediaUri({ id, fileName }: MediaReference, size: 'thumbnail' | 'full'): MediaLoader {
+export function useMediaUri({ id, fileName }: MediaReference, size: MediaSize): MediaLoader {
   const { fileStore } = usePlatform();
   const dispatch = useAppDispatch();
   const [state, setState] = useState<'firstAttempt' | 'secondAttempt' | 'failed'>('firstAttempt');
 
   function getSource(): MediaUri {
-    const path = size === 'thumbnail' ? `/media/${id}/thumbnail` : `/media/${id}`;
+    const path = size === 'full' ? `/media/${id}` : `/media/${id}/${size}`;
     return fileName ? { uri: fileStore.getFileUri(fileName) } : dispatch(getAuthorizedUri(path));
   }
 

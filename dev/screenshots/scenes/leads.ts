@@ -68,6 +68,10 @@ export const leads = {
   },
   LeadDetail: {
     ...buildQueryScenes(lead, '/leads/*'),
+    loadingFromList: buildLoadingScene(
+      addSteps({ ...list, role: 'admin' }, pressButton(/Priya Nair$/)),
+      '/leads/*',
+    ),
     notFound: overrideResponse(lead, '/leads/*', NOT_FOUND),
     long: longLead,
     devanagari: devanagariLead,

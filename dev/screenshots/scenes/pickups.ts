@@ -37,6 +37,14 @@ export const pickups = {
   },
   PickupDetail: {
     ...buildQueryScenes(pickup, '/pickups/*'),
+    loadingFromList: buildLoadingScene(
+      {
+        role: 'telecaller',
+        path: data => `/vehicles/${data.orders.booked.id}`,
+        steps: [pressButton(/Imran Khan/)],
+      },
+      '/pickups/*',
+    ),
     telecaller: { ...pickup, role: 'telecaller' },
     long: longPickup,
     started: { role: 'agent', path: data => `/pickups/${data.orders.started.pickupId}` },

@@ -1,5 +1,6 @@
 import {
   addSteps,
+  buildLoadingScene,
   buildQueryScenes,
   EMPTY_PAGE,
   type FeatureScenes,
@@ -46,6 +47,7 @@ export const tasks = {
   },
   TaskDetail: {
     ...buildQueryScenes(task, '/tasks/*'),
+    loadingFromList: buildLoadingScene(addSteps(team, pressButton(/^Label the full oil drums/)), '/tasks/*'),
     long: { ...longTask, role: 'compliance' },
     automatic: { role: 'manager', path: data => `/tasks/${data.automaticTaskId}` },
     pickup: addSteps(

@@ -1,6 +1,7 @@
 import { CERTIFICATE_IN_USE } from './stages';
 import {
   addSteps,
+  buildLoadingScene,
   buildQueryScenes,
   EMPTY_PAGE,
   type FeatureScenes,
@@ -49,6 +50,10 @@ export const vehicles = {
   },
   VehicleDetail: {
     ...buildQueryScenes({ ...vehicle, role: 'yard' }, '/vehicles/*'),
+    loadingFromList: buildLoadingScene(
+      addSteps({ ...list, role: 'telecaller' }, pressButton(/Maruti/)),
+      '/vehicles/*',
+    ),
     long,
     devanagari: { role: 'agent', path: data => `/vehicles/${data.orders.started.id}` },
     unbooked: { role: 'telecaller', path: data => `/vehicles/${data.orders.unbooked.id}` },

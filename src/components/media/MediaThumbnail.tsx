@@ -1,14 +1,14 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { MediaItem } from './types';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { type MediaSize, useMediaUri } from '../../hooks/useMediaUri';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createStylesHook, radii } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 
-function ThumbnailImage({ media }: { media: MediaItem }) {
+function ThumbnailImage({ media, size }: { media: MediaItem; size: MediaSize }) {
   const { ImageView } = usePlatform().views;
-  const { source, handleError } = useMediaUri(media, 'thumbnail');
+  const { source, handleError } = useMediaUri(media, size);
   return (
     source && (
       <ImageView source={source} resizeMode="cover" style={StyleSheet.absoluteFill} onError={handleError} />
@@ -26,10 +26,11 @@ function getPlaceholderIcon(media: MediaItem | null): IconName {
 interface MediaThumbnailProps {
   /** null shows the placeholder of a vehicle that has no photo yet. */
   media: MediaItem | null;
+  size?: MediaSize;
   style?: StyleProp<ViewStyle>;
 }
 
-export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
+export function MediaThumbnail({ media, size = 'thumbnail', style }: MediaThumbnailProps) {
   const styles = useStyles();
   const isVideo = media?.kind === 'video';
   // Only the server can extract a frame from a video.
@@ -37,7 +38,7 @@ export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
   return (
     <View aria-hidden style={[styles.thumbnail, isVideo && styles.video, style]}>
       {!isVideo && <Icon name={getPlaceholderIcon(media)} size={24} />}
-      {hasImage && <ThumbnailImage key={media.id} media={media} />}
+      {hasImage && <ThumbnailImage key={media.id} media={media} size={size} />}
       {isVideo && (
         <View style={styles.videoOverlay}>
           <Icon name="play-circle" size={28} color="onGradient" />

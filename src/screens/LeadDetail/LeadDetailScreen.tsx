@@ -10,6 +10,7 @@ import { OtherVehicles } from './OtherVehicles';
 import { QuoteActions } from './QuoteActions';
 import { buildLeadMessageOffer } from './leadMessages';
 import type { LeadSheetName } from './types';
+import { useLeadPreview } from './useLeadPreview';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
 import { DetailScreen } from '../../components/layout/DetailScreen';
@@ -139,11 +140,13 @@ function LeadDetailView({ lead, query }: { lead: LeadDetail; query: QueryStatus 
 export function LeadDetailScreen({ route }: StackScreenProps<'LeadDetail'>) {
   const { t } = useTranslation();
   const leadQuery = useLeadDetail(route.params.leadId);
+  const preview = useLeadPreview(route.params.leadId, Boolean(leadQuery.currentData));
   return (
     <QueryScreen
       title={t('leads.detail.title')}
       errorTitle={t('leads.detail.errorTitle')}
       skeleton="customer"
+      preview={preview}
       query={leadQuery}
     >
       {lead =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressCard } from './AddressCard';
 import { FailureSheet } from './FailureSheet';
 import { ScheduleCard } from './ScheduleCard';
+import { usePickupPreview } from './usePickupPreview';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
@@ -179,11 +180,13 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
 export function PickupDetailScreen({ route }: StackScreenProps<'PickupDetail'>) {
   const { t } = useTranslation();
   const pickupQuery = useGetPickupQuery({ pickupId: route.params.pickupId });
+  const preview = usePickupPreview(route.params.pickupId, Boolean(pickupQuery.currentData));
   return (
     <QueryScreen
       title={t('pickups.detail.title')}
       errorTitle={t('pickups.detail.errorTitle')}
       skeleton="customer"
+      preview={preview}
       query={pickupQuery}
     >
       {pickup => <PickupDetailView pickup={pickup} query={pickupQuery} />}

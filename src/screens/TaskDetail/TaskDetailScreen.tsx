@@ -9,6 +9,7 @@ import { TaskSummaryCard } from './TaskSummaryCard';
 import { TaskTimeline } from './TaskTimeline';
 import { useListedComments } from './useListedComments';
 import { useMarkMentionsRead } from './useMarkMentionsRead';
+import { useTaskPreview } from './useTaskPreview';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { QueryStatus } from '../../components/layout/RefreshFailureNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -64,11 +65,13 @@ function TaskDetailView({ task, query }: { task: TaskDetail; query: QueryStatus 
 export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
   const taskQuery = useTaskDetail(route.params.taskId);
+  const preview = useTaskPreview(route.params.taskId, Boolean(taskQuery.currentData));
   return (
     <QueryScreen
       title={t('tasks.detail.title')}
       errorTitle={t('tasks.detail.errorTitle')}
       skeleton="record"
+      preview={preview}
       query={taskQuery}
     >
       {task => <TaskDetailView task={task} query={taskQuery} />}

@@ -11,9 +11,38 @@ import { Column, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingTaskState } from '../../hooks/usePendingStatus';
-import type { TaskDetail } from '../../services/generated/api';
+import type { TaskDetail, TaskSummary } from '../../services/generated/api';
 import { formatTaskTitle } from '../../utils/formatNames';
 import { joinDetails } from '../../utils/formatting';
+
+export function TaskOverview({ task, description }: { task: TaskSummary; description?: string }) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  return (
+    <>
+      <TaskPills task={task} />
+      <Column gap="xs">
+        <Text role="heading" variant="subheading">
+          {formatTaskTitle(task, t)}
+        </Text>
+        {description ? (
+          <Text selectable variant="small" color="neutral">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+      <Divider />
+      <SplitRow>
+        <IconLabel
+          icon="calendar-outline"
+          label={formatDueTime(task, dates, t)}
+          color={getDueGroup(task, dates) === 'overdue' ? 'danger' : 'neutral'}
+        />
+        {task.subject && <NumberPlate registrationNumber={task.subject.registrationNumber} />}
+      </SplitRow>
+    </>
+  );
+}
 
 interface TaskSummaryCardProps {
   task: TaskDetail;
@@ -27,26 +56,10 @@ export function TaskSummaryCard({ task, taskActions }: TaskSummaryCardProps) {
   const dueGroup = getDueGroup(task, dates);
   return (
     <Card>
-      <TaskPills task={task} />
-      <Column gap="xs">
-        <Text role="heading" variant="subheading">
-          {formatTaskTitle(task, t)}
-        </Text>
-        {task.description || task.isAgentUnavailable ? (
-          <Text selectable variant="small" color="neutral">
-            {task.isAgentUnavailable ? t('pickups.agentUnavailable') : task.description}
-          </Text>
-        ) : null}
-      </Column>
-      <Divider />
-      <SplitRow>
-        <IconLabel
-          icon="calendar-outline"
-          label={formatDueTime(task, dates, t)}
-          color={dueGroup === 'overdue' ? 'danger' : 'neutral'}
-        />
-        {task.subject && <NumberPlate registrationNumber={task.subject.registrationNumber} />}
-      </SplitRow>
+      <TaskOverview
+        task={task}
+        description={task.isAgentUnavailable ? t('pickups.agentUnavailable') : task.description}
+      />
       <IconLabel
         icon="person-outline"
         label={joinDetails(

@@ -14,6 +14,7 @@ import { VehicleMenu } from './VehicleMenu';
 import { VehicleNotices } from './VehicleNotices';
 import { VehicleProblemNotice } from './VehicleProblemNotice';
 import { useStageMoves } from './useStageMoves';
+import { useVehiclePreview } from './useVehiclePreview';
 import { MissingRecordsCard } from '../../components/compliance/MissingRecordsCard';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
@@ -139,11 +140,13 @@ function VehicleDetailView({ vehicle, query }: { vehicle: VehicleDetail; query: 
 export function VehicleDetailScreen({ route }: StackScreenProps<'VehicleDetail'>) {
   const { t } = useTranslation();
   const vehicleQuery = useGetVehicleQuery({ vehicleId: route.params.vehicleId });
+  const preview = useVehiclePreview(route.params.vehicleId, Boolean(vehicleQuery.currentData));
   return (
     <QueryScreen
       title={t('vehicles.detail.title')}
       errorTitle={t('vehicles.detail.errorTitle')}
       skeleton="vehicle"
+      preview={preview}
       query={vehicleQuery}
     >
       {vehicle => <VehicleDetailView vehicle={vehicle} query={vehicleQuery} />}

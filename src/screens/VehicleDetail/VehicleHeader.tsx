@@ -10,7 +10,7 @@ import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import type { VehicleDetail } from '../../services/generated/api';
+import type { VehicleDetail, VehicleSummary } from '../../services/generated/api';
 import { formatVehicleDescription, joinDetails } from '../../utils/formatting';
 
 function CoverPhoto({ vehicle: { coverMediaId, evidence } }: { vehicle: VehicleDetail }) {
@@ -37,14 +37,31 @@ function CoverPhoto({ vehicle: { coverMediaId, evidence } }: { vehicle: VehicleD
   );
 }
 
-export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail }) {
+/** Renders the picture that the vehicle's list row has already downloaded. */
+function ListedCover({ mediaId }: { mediaId: string | null }) {
+  const styles = useStyles();
+  return mediaId ? (
+    <MediaThumbnail
+      media={{ id: mediaId, kind: 'photo', category: 'vehicle' }}
+      size="cover"
+      style={styles.cover}
+    />
+  ) : null;
+}
+
+export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail | VehicleSummary }) {
   const { t } = useTranslation();
   const { subject } = vehicle;
   // Beside large text, the photo would leave too little width for the number plate.
   const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
-      {!hasLargeText && <CoverPhoto vehicle={vehicle} />}
+      {!hasLargeText &&
+        ('evidence' in vehicle ? (
+          <CoverPhoto vehicle={vehicle} />
+        ) : (
+          <ListedCover mediaId={vehicle.coverMediaId} />
+        ))}
       <Column fill gap="sm">
         <SplitRow>
           <NumberPlate large registrationNumber={subject.registrationNumber} />

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeBackend } from '../../dev/jest/FakeBackend';
+import { createDeferred } from '../../dev/jest/createDeferred';
+import { buildLead } from '../../dev/jest/factories/leads';
+import { buildPage } from '../../dev/jest/factories/pages';
+import { buildPickup } from '../../dev/jest/factories/pickups';
+import { buildTask } from '../../dev/jest/factories/tasks';
+import { buildVehicle } from '../../dev/jest/factories/vehicles';
+import { renderApp } from '../../dev/jest/renderApp';
+
+/** Opens the only row of the list at `path`, whose detail never arrives. */
+async function openRow(path: string, row: { id: string }, rowText: string | RegExp) {
+  const backend = new FakeBackend()
+    .setResponse(`GET /${path}`, buildPage([row]))
+    .setHandler(`GET /${path}/${row.id}`, () => createDeferred().promise);
+  const { user } = await renderApp({ path, backend });
+  await user.press(await screen.findByText(rowText));
+  await screen.findByRole('progressbar');
+}
+
+test('a lead shows its customer while it loads', async () => {
+  await openRow('leads', buildLead({ customerName: 'Meena Joshi' }), 'Meena Joshi');
+
+  expect(screen.getByRole('heading', { name: 'Meena Joshi' })).toBeOnTheScreen();
+});
+
+test('a task shows its title while it loads', async () => {
+  await openRow('tasks', buildTask({ title: 'Call the bank' }), 'Call the bank');
+
+  expect(screen.getByRole('heading', { name: 'Call the bank' })).toBeOnTheScreen();
+});
+
+test('a vehicle shows its stage while it loads', async () => {
+  await openRow('vehicles', buildVehicle({ stage: 'depolluted' }), /Rakesh Sharma/);
+
+  expect(screen.getByText('Depolluted')).toBeOnTheScreen();
+});
+
+test('a pickup shows its customer while it loads', async () => {
+  const pickup = buildPickup();
+  const vehicle = buildVehicle({ stage: 'pickup_scheduled', pickups: [{ ...pickup, canOpen: true }] });
+  const backend = new FakeBackend()
+    .setResponse(`GET /vehicles/${vehicle.id}`, vehicle)
+    .setHandler(`GET /pickups/${pickup.id}`, () => createDeferred().promise);
+  const { user } = await renderApp({ path: `vehicles/${vehicle.id}`, backend });
+
+  await user.press(await screen.findByRole('button', { name: /9 am–12 pm/ }));
+
+  expect(await screen.findByRole('heading', { name: vehicle.subject.customerName })).toBeOnTheScreen();
+});
