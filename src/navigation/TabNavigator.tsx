@@ -3,6 +3,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from './TabBar';
 import { useInterruptedPick } from '../hooks/useInterruptedPick';
 import { useProfile } from '../hooks/useProfile';
+import { focusTab, tabBlurred } from '../redux/hiddenTabs';
+import { useAppDispatch } from '../redux/hooks';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LeadsScreen } from '../screens/Leads/LeadsScreen';
@@ -15,9 +17,17 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { role, permissions } = useProfile();
+  const dispatch = useAppDispatch();
   useInterruptedPick();
   return (
-    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({
+        focus: () => dispatch(focusTab(route.name)),
+        blur: () => dispatch(tabBlurred(route.name)),
+      })}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       {/* A role change resets these tabs, because the new role may not be allowed to use their filters. */}
       <Tab.Group navigationKey={role}>

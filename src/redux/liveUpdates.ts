@@ -2,9 +2,10 @@ import { addListener, removeListener, type UnknownAction } from '@reduxjs/toolki
 import { shallowEqual } from 'react-redux';
 
 import { socketConnected, socketDisconnected } from './connectionSlice';
+import { invalidateVisibleTags } from './hiddenTabs';
 import { displayPendingPushes, registerForPushes } from './notificationThunks';
 import { applyErasures } from './offlineCache/applyErasures';
-import { allItemsChanged, itemsChanged } from './offlineCache/staleWorkSlice';
+import { allItemsChanged, itemsChanged, workListChanged } from './offlineCache/staleWorkSlice';
 import { refreshReminders, scheduleReminders } from './reminders';
 import type { AppThunk, RootState } from './rootReducer';
 import { subscribeToLanguageChange } from '../i18n';
@@ -21,6 +22,8 @@ import { coalesceCalls } from '../utils/coalesceCalls';
 
 /** The events that can change any saved item without naming it. */
 const BULK_EVENT_TYPES: ServerEvent['type'][] = ['user.changed', 'work.changed'];
+/** The events that can add to the user's work or inbox without changing Home. */
+const WORK_LIST_EVENT_TYPES: ServerEvent['type'][] = ['schedule.changed', 'task.changed', 'inbox.changed'];
 const REMINDER_EVENT_TYPES: ServerEvent['type'][] = ['schedule.changed', 'inbox.changed'];
 
 function listChangedIds(event: ServerEvent): string[] {
@@ -66,7 +69,10 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       if (events.some(({ type }) => BULK_EVENT_TYPES.includes(type))) {
         dispatch(allItemsChanged());
       }
-      dispatch(baseApi.util.invalidateTags(events.flatMap(event => getEventTags(event, userId))));
+      if (events.some(({ type }) => WORK_LIST_EVENT_TYPES.includes(type))) {
+        dispatch(workListChanged());
+      }
+      dispatch(invalidateVisibleTags(events.flatMap(event => getEventTags(event, userId))));
       if (events.some(({ type }) => REMINDER_EVENT_TYPES.includes(type))) {
         syncReminders();
       }
@@ -79,7 +85,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       createWebSocket,
       onConnect: () => {
         dispatch(socketConnected());
-        dispatch(baseApi.util.invalidateTags(LIVE_TAGS));
+        dispatch(invalidateVisibleTags(LIVE_TAGS));
         syncErasures();
         syncNotifications();
       },

@@ -10,6 +10,7 @@ import { persistReducer } from 'redux-persist';
 
 import { authSlice } from './authSlice';
 import { connectionSlice } from './connectionSlice';
+import { hiddenTabsSlice } from './hiddenTabs';
 import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
 import { staleWorkSlice } from './offlineCache/staleWorkSlice';
 import { acceptedItemsSlice } from './sendQueue/acceptedItemsSlice';
@@ -29,6 +30,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     authSlice,
     attemptsSlice,
     connectionSlice,
+    hiddenTabsSlice,
     staleWorkSlice,
     unsentWorkSlice,
     {

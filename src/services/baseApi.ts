@@ -46,6 +46,9 @@ const sendApiRequest: BaseQueryFn<JsonRequest | FormUpload, unknown, ApiError> =
 /** Lead, pickup and stage writes also change the automatic tasks and Home. */
 export const TASK_AND_HOME_TAGS = ['Task', 'TaskList', 'Home'] as const;
 
+/** The figures on a manager's Home. Unlike the Dashboard, they are refetched while their tab is hidden. */
+export const DAY_FIGURES_TAG = { type: 'Home', id: 'dayFigures' } as const;
+
 /** The `initiate` options of a query that no component subscribes to, and that must not use cached data. */
 export const FORCE_FETCH_OPTIONS = { subscribe: false, forceRefetch: true };
 

@@ -12,6 +12,9 @@ import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } f
 import { DOWNLOAD_TIMEOUT_MS } from './recordsApi';
 import { getVehicleTags } from './vehiclesApi';
 
+/** Home shows these counts, so their tag differs from that of the Vehicles tab, which may be hidden. */
+export const INCOMPLETE_COUNTS_TAG = { type: 'VehicleList', id: 'incompleteCounts' } as const;
+
 const complianceApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
@@ -35,7 +38,7 @@ const complianceApi = generatedApi
       },
       countIncompleteVehicles: {
         responseSchema: zIncompleteVehicleCounts,
-        providesTags: getListTags('VehicleList'),
+        providesTags: [INCOMPLETE_COUNTS_TAG],
       },
       updateCertificate: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       fillMissingRecord: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },

@@ -1,3 +1,4 @@
+import { DAY_FIGURES_TAG } from './baseApi';
 import {
   type AssignedPickupPage,
   type DueFollowUpPage,
@@ -33,7 +34,7 @@ function getHomeTags(home?: Home) {
     relatedType === 'lead' && relatedId ? [relatedId] : [],
   );
   // The figures also change with a colleague's lead.
-  const figureTags = home?.dayFigures ? (['Dashboard'] as const) : [];
+  const figureTags = home?.dayFigures ? [DAY_FIGURES_TAG] : [];
   const setupTags = home?.setupProgress ? (['User'] as const) : [];
   return [
     'Home' as const,

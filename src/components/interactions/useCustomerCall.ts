@@ -1,5 +1,6 @@
 import { type InteractionTarget, useInteractionSheet } from './useInteractionSheet';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 export type CallCustomer = (phone: string, target: InteractionTarget) => void;
 
@@ -8,5 +9,5 @@ export function useCustomerCall() {
   const { openDialer } = useExternalApps();
   const { interactionSheet, openInteractionSheet } = useInteractionSheet();
   const callCustomer: CallCustomer = (phone, target) => openDialer(phone, () => openInteractionSheet(target));
-  return { callCustomer, interactionSheet };
+  return { callCustomer: useStableCallback(callCustomer), interactionSheet };
 }

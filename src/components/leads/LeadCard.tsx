@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -89,7 +89,7 @@ interface LeadCardProps {
   children?: ReactNode;
 }
 
-export function LeadCard({ lead, onCall, children }: LeadCardProps) {
+export const LeadCard = memo(function LeadCardView({ lead, onCall, children }: LeadCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -117,7 +117,7 @@ export function LeadCard({ lead, onCall, children }: LeadCardProps) {
       )}
     </View>
   );
-}
+});
 
 interface SelectableLeadCardProps {
   lead: LeadListItem;

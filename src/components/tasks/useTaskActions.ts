@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import type { TaskSummary } from '../../services/generated/api';
@@ -41,5 +42,9 @@ export function useTaskActions(): TaskActions & { interactionSheet: ReactNode } 
     }
   }
 
-  return { startTask, completeTask, interactionSheet };
+  return {
+    startTask: useStableCallback(startTask),
+    completeTask: useStableCallback(completeTask),
+    interactionSheet,
+  };
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -25,6 +25,7 @@ export function VehicleHeading({ vehicle: { subject, coverMediaId }, children }:
     <Row gap="md">
       <MediaThumbnail
         media={coverMediaId ? { id: coverMediaId, kind: 'photo', category: 'vehicle' } : null}
+        size="cover"
         style={styles.cover}
       />
       <Column fill gap="xs">
@@ -40,7 +41,11 @@ export function VehicleHeading({ vehicle: { subject, coverMediaId }, children }:
   );
 }
 
-export function VehicleCard({ vehicle, children, ...summaryProps }: PropsWithChildren<StageSummaryProps>) {
+export const VehicleCard = memo(function VehicleCardView({
+  vehicle,
+  children,
+  ...summaryProps
+}: PropsWithChildren<StageSummaryProps>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
@@ -54,7 +59,7 @@ export function VehicleCard({ vehicle, children, ...summaryProps }: PropsWithChi
       {children}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cover: { width: 56 },

@@ -39,8 +39,12 @@ export const buildEntry: <Name extends CachedEndpointName>(
   queryArgs?: object,
 ) => CacheEntry = buildUntypedEntry;
 
+export function buildDetailArgument(endpointName: DetailEndpointName, itemId: string): object {
+  return { [DETAIL_ARGUMENTS[endpointName]]: itemId };
+}
+
 export function buildDetailEntry(endpointName: DetailEndpointName, detail: { id: string }): CacheEntry {
-  return buildUntypedEntry(endpointName, detail, { [DETAIL_ARGUMENTS[endpointName]]: detail.id });
+  return buildUntypedEntry(endpointName, detail, buildDetailArgument(endpointName, detail.id));
 }
 
 export function toPages<Item>(firstPage: Page<Item>) {

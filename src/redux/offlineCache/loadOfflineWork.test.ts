@@ -4,6 +4,7 @@ import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildOfflineWork, serveOfflineWork } from '../../../dev/jest/factories/offlineWork';
+import { buildHome, buildTask } from '../../../dev/jest/factories/tasks';
 import { flushPromises } from '../../../dev/jest/flushPromises';
 import { startLiveStore } from '../../../dev/jest/startLiveStore';
 import { homeApi } from '../../services/homeApi';
@@ -59,6 +60,44 @@ test('sends no request for a change to an item that is not saved', async () => {
   await emitLeadChange(buildLead().id);
 
   expect(backend.getRequests('POST /offline/work')).toHaveLength(1);
+});
+
+async function countLoadsAfterEvent(event, home?) {
+  const { backend, emitEvent } = await startWithSavedWork();
+  if (home) {
+    backend.setResponse('GET /home', home);
+  }
+  await emitEvent(event);
+  await jest.advanceTimersByTimeAsync(2000);
+  return backend.getRequests('POST /offline/work').length - 1;
+}
+
+const otherVehicleEvent = { type: 'vehicle.stage', vehicleId: buildLead().id };
+
+test('sends no request after a change that leaves Home as it was', async () => {
+  expect(await countLoadsAfterEvent(otherVehicleEvent)).toBe(0);
+});
+
+test('loads the work after a change to the sections of Home', async () => {
+  expect(await countLoadsAfterEvent(otherVehicleEvent, buildHome({ tasks: [buildTask()] }))).toBe(1);
+});
+
+test.each([{ type: 'schedule.changed' }, { type: 'task.changed', taskId: buildTask().id }])(
+  'loads the work after $type, whose item may not be due today',
+  async event => {
+    expect(await countLoadsAfterEvent(event)).toBe(1);
+  },
+);
+
+test('repeats a failed load after the next response of Home', async () => {
+  const { backend, emitEvent, emitLeadChange } = await startWithSavedWork();
+  backend.setHandler('POST /offline/work', () => ({ status: 500, body: {} }));
+  await emitLeadChange(firstLead.id);
+
+  await emitEvent(otherVehicleEvent);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(backend.getRequests('POST /offline/work')).toHaveLength(3);
 });
 
 test('deletes an item that the user may no longer open', async () => {

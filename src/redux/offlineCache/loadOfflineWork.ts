@@ -17,7 +17,7 @@ import {
 } from './offlineCacheSlice';
 import { itemsChanged, workLoadFailed, workLoadStarted } from './staleWorkSlice';
 import { FORCE_FETCH_OPTIONS } from '../../services/baseApi';
-import type { OfflineWork, OfflineWorkQuery } from '../../services/generated/api';
+import type { Home, OfflineWork, OfflineWorkQuery } from '../../services/generated/api';
 import { offlineApi } from '../../services/offlineApi';
 import { Mutex } from '../../utils/Mutex';
 import { selectUserId } from '../authSlice';
@@ -127,15 +127,31 @@ export function loadOfflineWork(): AppThunk {
   };
 }
 
-/** Returns whether `action` is a response of Home or, once work is saved, a change to the inbox or a saved item. */
-function isLoadTrigger(action: UnknownAction, state: RootState): boolean {
+/** Returns the sections of `home` as text, without the figures that every colleague's work changes. */
+function serializeSections(home: Home | undefined): string {
+  return JSON.stringify(home && [home.counts, home.sectionOrder.map(section => home[section])]);
+}
+
+/** Returns whether an event has announced a change that no load has fetched, or an event may have been missed. */
+function selectMayBeOutdated(state: RootState): boolean {
+  return state.staleWork.isAllStale || state.staleWork.isListStale || !selectIsSocketConnected(state);
+}
+
+/** Returns whether `action` calls for a load. Only a response of Home starts the first one. */
+function isLoadTrigger(action: UnknownAction, state: RootState, previousState: RootState): boolean {
   const { getHome, getUnreadSummary } = offlineApi.endpoints;
+  if (getHome.matchFulfilled(action)) {
+    const [previousHome] = selectCachedResponses(previousState, 'getHome');
+    return (
+      selectMayBeOutdated(state) || serializeSections(action.payload) !== serializeSections(previousHome)
+    );
+  }
   const isChange = itemsChanged.match(action)
     ? selectCachedResponses(state, ...DETAIL_ENDPOINT_NAMES).some(detail =>
         hasChanged(detail, action.payload),
       )
-    : getUnreadSummary.matchFulfilled(action);
-  return getHome.matchFulfilled(action) || (isChange && selectWorkIds(state) !== null);
+    : getUnreadSummary.matchFulfilled(action) && selectMayBeOutdated(state);
+  return isChange && selectWorkIds(state) !== null;
 }
 
 export function addOfflineWorkListener(startListening: StartListening): void {

@@ -1,28 +1,15 @@
-import { isAnyOf, isFulfilled, isPending, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
+import { isFulfilled, isPending, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { buildDetailEntry, DETAIL_ENDPOINT_NAMES, getSizeBytes } from './cacheEntries';
+import { buildDetailArgument, buildDetailEntry, DETAIL_ENDPOINT_NAMES, getSizeBytes } from './cacheEntries';
 import { isCachedEndpoint, isValidEntry, selectCachedResponses } from './cachedResponses';
-import {
-  type CacheEntry,
-  entryRemoved,
-  responseReceived,
-  roleChanged,
-  selectCacheEntries,
-} from './offlineCacheSlice';
+import { entryRemoved, responseReceived, roleChanged, selectCacheEntries } from './offlineCacheSlice';
 import { toApiError } from '../../services/apiError';
 import { generatedApi } from '../../services/generated/api';
 import { MAX_SHORT_LIST_PAGES } from '../../services/pagination';
 import type { RootState, StartListening } from '../rootReducer';
 
 const { endpoints, util } = generatedApi;
-const isVehicleResponse = isAnyOf(
-  endpoints.advanceStage.matchFulfilled,
-  endpoints.correctStage.matchFulfilled,
-  endpoints.addEvidence.matchFulfilled,
-  endpoints.setYardPosition.matchFulfilled,
-);
-const isPickupResponse = isAnyOf(endpoints.startPickup.matchFulfilled, endpoints.failPickup.matchFulfilled);
 
 const queryActionSchema = z.object({
   meta: z.object({
@@ -147,29 +134,25 @@ function addRoleChangeListener(startListening: StartListening): void {
   });
 }
 
-/** Returns the entry of `response` if it is a whole lead, task, pickup or vehicle. */
-function findDetailEntry(response: unknown): CacheEntry | undefined {
-  const item = itemSchema.safeParse(response).data;
-  return (
-    item && DETAIL_ENDPOINT_NAMES.map(name => buildDetailEntry(name, item)).find(entry => isValidEntry(entry))
-  );
-}
-
-/** Caches the item that a write returns, because the refetch after the write can fail. */
+/** Displays and saves the lead, task, pickup or vehicle that a write returns, without waiting for its refetch. */
 function addWriteResponseListener(startListening: StartListening): void {
   startListening({
     // Ignore a previous user's mutation, which sign-out has removed from the state.
     predicate: (action, state) => isFulfilled(action) && action.meta.requestId in state.api.mutations,
     effect: (action, { dispatch }) => {
-      if (isVehicleResponse(action)) {
-        dispatch(util.upsertQueryData('getVehicle', { vehicleId: action.payload.id }, action.payload));
-      } else if (isPickupResponse(action) && 'status' in action.payload) {
-        dispatch(util.upsertQueryData('getPickup', { pickupId: action.payload.id }, action.payload));
-      } else {
-        const entry = findDetailEntry(action.payload);
-        if (entry) {
-          dispatch(responseReceived({ entry, receivedAtMs: Date.now() }));
-        }
+      const item = itemSchema.safeParse(action.payload).data;
+      const endpointName =
+        item && DETAIL_ENDPOINT_NAMES.find(name => isValidEntry(buildDetailEntry(name, item)));
+      if (item && endpointName) {
+        dispatch(responseReceived({ entry: buildDetailEntry(endpointName, item), receivedAtMs: Date.now() }));
+        // The types cannot relate a run-time endpoint name to its argument and data.
+        dispatch(
+          util.upsertQueryData(
+            endpointName,
+            buildDetailArgument(endpointName, item.id) as never,
+            item as never,
+          ),
+        );
       }
     },
   });

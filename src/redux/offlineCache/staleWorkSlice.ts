@@ -7,11 +7,13 @@ import { socketConnected } from '../connectionSlice';
 interface StaleWorkState {
   /** True if an event may have been missed. */
   isAllStale: boolean;
+  /** True if an item may have joined the work since the last successful load started. */
+  isListStale: boolean;
   /** The leads, tasks, pickups and vehicles that have changed since the last load started. */
   changedIds: string[];
 }
 
-const initialState: StaleWorkState = { isAllStale: true, changedIds: [] };
+const initialState: StaleWorkState = { isAllStale: true, isListStale: false, changedIds: [] };
 
 /** What the next `loadOfflineWork` must refresh. */
 export const staleWorkSlice = createSlice({
@@ -24,9 +26,13 @@ export const staleWorkSlice = createSlice({
     allItemsChanged: state => {
       state.isAllStale = true;
     },
-    workLoadStarted: (): StaleWorkState => ({ isAllStale: false, changedIds: [] }),
+    workListChanged: state => {
+      state.isListStale = true;
+    },
+    workLoadStarted: (): StaleWorkState => ({ isAllStale: false, isListStale: false, changedIds: [] }),
     workLoadFailed: (state, { payload: previousState }: PayloadAction<StaleWorkState>) => {
       state.isAllStale ||= previousState.isAllStale;
+      state.isListStale = true;
       state.changedIds.push(...previousState.changedIds);
     },
   },
@@ -36,4 +42,5 @@ export const staleWorkSlice = createSlice({
     }),
 });
 
-export const { itemsChanged, allItemsChanged, workLoadStarted, workLoadFailed } = staleWorkSlice.actions;
+export const { itemsChanged, allItemsChanged, workListChanged, workLoadStarted, workLoadFailed } =
+  staleWorkSlice.actions;

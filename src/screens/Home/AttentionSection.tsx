@@ -8,6 +8,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useProfile } from '../../hooks/useProfile';
 import { useCountIncompleteVehiclesQuery } from '../../services/complianceApi';
 import type { Home } from '../../services/generated/api';
 import type { Tone } from '../../theme';
@@ -25,7 +26,8 @@ interface AttentionItem {
 /** Returns the kinds of work that a manager should look into. Other roles have none. */
 export function useAttentionItems(home: Home | undefined): AttentionItem[] {
   const { range } = usePeriod('thisFinancialYear');
-  const { data: incompleteCounts } = useCountIncompleteVehiclesQuery(range, { skip: !home?.dayFigures });
+  const { canViewReports } = useProfile().permissions;
+  const { data: incompleteCounts } = useCountIncompleteVehiclesQuery(range, { skip: !canViewReports });
   if (!home?.dayFigures) {
     return [];
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FollowUpRow, MentionRow, TaskRow, TeamTaskRow } from './HomeRows';
@@ -58,7 +59,7 @@ function SectionItems({ home, section, onCall }: SectionPreviewProps) {
   }
 }
 
-export function SectionPreview(props: SectionPreviewProps) {
+export const SectionPreview = memo(function SectionPreviewView(props: SectionPreviewProps) {
   const { t } = useTranslation();
   const { title, openSection } = useSectionLink(props.home, props.section);
   return (
@@ -76,4 +77,4 @@ export function SectionPreview(props: SectionPreviewProps) {
       <SectionItems {...props} />
     </>
   );
-}
+});

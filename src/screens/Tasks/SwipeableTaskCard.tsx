@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -40,7 +40,11 @@ interface SwipeableTaskCardProps {
  * Renders a task card. A swipe to the left reveals Start and Done. A screen reader offers them as the card's
  * actions.
  */
-export function SwipeableTaskCard({ task, showsAssignee, taskActions }: SwipeableTaskCardProps) {
+export const SwipeableTaskCard = memo(function SwipeableTaskCardView({
+  task,
+  showsAssignee,
+  taskActions,
+}: SwipeableTaskCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tints } = useTheme();
@@ -100,7 +104,7 @@ export function SwipeableTaskCard({ task, showsAssignee, taskActions }: Swipeabl
       />
     </Swipeable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   container: { overflow: 'visible' },

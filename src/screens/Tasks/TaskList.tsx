@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwipeableTaskCard } from './SwipeableTaskCard';
@@ -36,7 +37,8 @@ function findGroupStarts(tasks: TaskSummary[], dates: DateFormatter): Map<string
 export function TaskList({ filters, emptyState }: TaskListProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { interactionSheet, ...taskActions } = useTaskActions();
+  const { interactionSheet, startTask, completeTask } = useTaskActions();
+  const taskActions = useMemo(() => ({ startTask, completeTask }), [startTask, completeTask]);
   const tasksQuery = useTaskList(filters);
   const pendingTasks = usePendingItems(['createTask']);
   const groupStarts = findGroupStarts(tasksQuery.currentData?.pages.flatMap(page => page.items) ?? [], dates);

@@ -9,7 +9,8 @@ import { useGetStageCatalogQuery } from '../../services/vehiclesApi';
 
 function NextStageLabel({ stage, isAllowed }: { stage: Stage; isAllowed: boolean }) {
   const { t } = useTranslation();
-  const roles = useGetStageCatalogQuery().data?.stages.find(definition => definition.stage === stage)?.roles;
+  const { data: catalog } = useGetStageCatalogQuery(undefined, { skip: isAllowed });
+  const roles = catalog?.stages.find(definition => definition.stage === stage)?.roles;
   if (isAllowed || !roles) {
     const label = t('vehicles.nextAction', { action: t(`stages.actions.${stage}`) });
     return <IconLabel icon="arrow-forward" label={label} />;

@@ -1,5 +1,6 @@
 import type { ServerEvent } from './EventSocket';
-import type { CacheTag } from '../baseApi';
+import { type CacheTag, DAY_FIGURES_TAG } from '../baseApi';
+import { INCOMPLETE_COUNTS_TAG } from '../complianceApi';
 import { getChangedItemTags } from '../pagination';
 
 /** Every tag type that `getEventTags` can return. */
@@ -25,6 +26,7 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
       return [
         { type: 'Vehicle', id: event.vehicleId },
         ...getChangedItemTags('VehicleList', event.vehicleId),
+        INCOMPLETE_COUNTS_TAG,
         'Home',
       ];
     case 'lead.changed':
@@ -41,7 +43,7 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
       // A new role changes what every response contains.
       return event.userId === signedInUserId ? LIVE_TAGS : ['User'];
     case 'dashboard.tick':
-      return ['Dashboard'];
+      return ['Dashboard', DAY_FIGURES_TAG];
     case 'materials.changed':
       return ['Materials'];
     case 'inbox.changed':
