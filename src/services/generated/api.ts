@@ -2259,6 +2259,8 @@ export type AuthTokens = {
   userId: string;
   accessToken: string;
   refreshToken: string;
+  /** The lifetime of the access token. */
+  expiresInSeconds?: number;
 };
 export type Credentials = {
   email: string;
