@@ -72,7 +72,12 @@ export function ItemActions({ item, inline }: ItemActionsProps) {
 
   // The server may be applying a request that is in flight, so its item cannot be discarded.
   const isSending = status === 'sending';
-  const buttonProps = { compact: true, fill: !inline, variant: inline ? 'plain' : 'secondary' } as const;
+  const buttonProps = {
+    compact: true,
+    fill: !inline,
+    variant: inline ? 'plain' : 'secondary',
+    style: !inline && styles.action,
+  } as const;
   return (
     <>
       {!isSending && (

@@ -72,8 +72,8 @@ export function StageForm({ title, mediaLimits, ...options }: StageFormProps) {
     return { submitLabel: isCorrection ? t('vehicles.correction.save') : title, onSubmit: submitForm };
   }
 
-  // The only field of Dismantled says where the cut-out of the last photo card is kept.
-  const hasFieldsAfterMedia = definition.stage === 'dismantled';
+  // What the stage requires comes first.
+  const hasFieldsAfterMedia = !definition.fields.some(({ required }) => required);
   const textFields = definition.fields.map(({ field, required }, index) => {
     const nextField = definition.fields[index + 1]?.field;
     return (
