@@ -1,4 +1,4 @@
-import type { StaffPerformance } from '../../../src/services/generated/api';
+import type { SavedReportDetail, StaffPerformance } from '../../../src/services/generated/api';
 import {
   addSteps,
   buildQueryScenes,
@@ -36,9 +36,21 @@ const EMPTY_WEEKS = [
   { week: { startDate: '2026-06-15', endDate: '2026-06-21' }, vehicleCount: 0 },
 ];
 
+const UNUSED_ID = '00000000-0000-4000-8000-000000000001';
+const DELETED_DEPARTMENT_REPORT: SavedReportDetail = {
+  id: UNUSED_ID,
+  ownerId: UNUSED_ID,
+  name: 'Leads by source',
+  metrics: ['leads_added'],
+  startDate: '2026-05-01',
+  endDate: '2026-05-31',
+  filters: { departmentId: UNUSED_ID },
+  groupBy: 'source',
+  createdAt: '2026-06-01T10:00:00+05:30',
+};
 const FORMER_EMPLOYEE: StaffPerformance = {
   user: {
-    id: '00000000-0000-4000-8000-000000000001',
+    id: UNUSED_ID,
     name: 'Venkatanarasimha Subramaniam',
     role: 'telecaller',
     department: null,
@@ -115,6 +127,9 @@ export const reports = {
   ReportResult: {
     ...buildQueryScenes(result, '/reports/run'),
     empty: overrideResponse(result, '/reports/run', { patch: { isEmpty: true } }),
+    deletedDepartment: overrideResponse(result, '/saved-reports', {
+      patch: { items: [DELETED_DEPARTMENT_REPORT] },
+    }),
     timeSeries: addSteps(list, openReport(/^Weekly yard output/)),
     byOwner: addSteps(list, openReport(/^Pickups by agent/)),
     long: addSteps(longList, openReport(/^Every metric/)),

@@ -13,6 +13,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { IconLabel } from '../../components/ui/IconLabel';
 import { SplitRow } from '../../components/ui/Stack';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
+import type { TaskStatus } from '../../services/generated/api';
 import { zTaskStatus } from '../../services/generated/zod.gen';
 import { useListUsersQuery } from '../../services/usersApi';
 import { spacing } from '../../theme';
@@ -66,7 +67,7 @@ export function TasksScreen({ navigation, route }: TabScreenProps<'Tasks'>) {
         />
       }
     >
-      <FilterBar
+      <FilterBar<TaskStatus | 'overdue' | undefined>
         label={t('tasks.list.status')}
         options={statusOptions}
         value={overdue ? 'overdue' : status}
