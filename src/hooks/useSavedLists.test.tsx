@@ -30,6 +30,23 @@ test('lists today’s follow-ups under See all', async () => {
   expect(screen.queryByText('Meena Iyer')).not.toBeOnTheScreen();
 });
 
+test('lists the waiting vehicles beyond the saved page under See all', async () => {
+  const vehicles = ['Meena Iyer', 'Ivan Gomes'].map(customerName =>
+    buildVehicle({ subject: { ...buildVehicle().subject, customerName } }),
+  );
+  const firstPage = vehicles.slice(0, 1);
+  const home = buildHome({
+    sectionOrder: ['vehicles'],
+    vehicles: firstPage,
+    counts: { ...buildHome().counts, vehicles: 2 },
+  });
+  await renderOfflineApp({ vehicles, queuedVehiclePage: buildPage(firstPage) }, { home, profile });
+
+  await pressButton(/^See all/);
+
+  expect(await screen.findByText(/Ivan Gomes/)).toBeOnTheScreen();
+});
+
 test('opens a lead that was never opened online', async () => {
   await renderOfflineApp({ leads }, { profile, path: `leads/${leads[1].id}` });
 

@@ -25,7 +25,10 @@ import type {
   TaskSummary,
   VehicleSummary,
 } from '../services/generated/api';
-import { useListDueFollowUpPagesInfiniteQuery } from '../services/homeApi';
+import {
+  useListDueFollowUpPagesInfiniteQuery,
+  useListQueuedVehiclePagesInfiniteQuery,
+} from '../services/homeApi';
 import { useListLeadPagesInfiniteQuery } from '../services/leadsApi';
 import type { Page, PageFilters } from '../services/pagination';
 import { useListTaskPagesInfiniteQuery } from '../services/tasksApi';
@@ -110,4 +113,14 @@ export function useDueFollowUpList() {
     ({ nextFollowUpAt }) => nextFollowUpAt && dates.getDayOffset(nextFollowUpAt) <= 0,
   );
   return isSaved ? replaceRows<typeof query, DueFollowUp>(query, dueLeads) : query;
+}
+
+/** Returns the vehicles that wait for the user. The saved work has all of them, in the server's order. */
+export function useQueuedVehicleList() {
+  const query = useListQueuedVehiclePagesInfiniteQuery();
+  const isSaved = useNeedsSavedData(query);
+  const workIds = useAppSelector(selectWorkIds) ?? [];
+  const vehiclesById = new Map(useSavedRows(selectSavedVehicles, isSaved).map(row => [row.id, row]));
+  const vehicles = workIds.flatMap(id => vehiclesById.get(id) ?? []);
+  return isSaved ? replaceRows<typeof query, VehicleSummary>(query, vehicles) : query;
 }

@@ -15,15 +15,23 @@ from scrapline.users.schemas import UserSummary
 from scrapline.vehicles.schemas import VehicleCounts, VehicleDetail, VehiclePage
 from scrapline.vehicles.stage_schemas import StageCatalog
 
+# This exceeds the largest possible work, together with the other details that a phone saves.
+MAX_SAVED_ITEMS = 5000
+
 StaleIds = Annotated[
     list[UUID],
-    Field(max_length=250, description="Saved items to refresh, also if they are not the user's work."),
+    Field(
+        max_length=MAX_SAVED_ITEMS,
+        description="Saved items to refresh, also if they are not the user's work.",
+    ),
 ]
 
 
 class OfflineWorkQuery(RequestModel):
     current_ids: list[UUID] = Field(
-        default=[], max_length=1000, description="Items to omit, because their saved details are current."
+        default=[],
+        max_length=MAX_SAVED_ITEMS,
+        description="Items to omit, because their saved details are current.",
     )
     stale_lead_ids: StaleIds = []
     stale_task_ids: StaleIds = []

@@ -17,11 +17,17 @@ from scrapline.leads.follow_ups import list_follow_up_rules
 from scrapline.leads.listing import list_leads
 from scrapline.leads.queries import list_lead_details
 from scrapline.leads.schemas import LeadListQuery
-from scrapline.models import User, Vehicle
+from scrapline.models import User
 from scrapline.notifications import preferences
 from scrapline.notifications.queries import list_notifications
 from scrapline.offline.schemas import OfflineReference, OfflineWork, OfflineWorkQuery
-from scrapline.offline.work_ids import list_open_lead_ids, list_unfinished_task_ids
+from scrapline.offline.vehicle_details import list_vehicle_details
+from scrapline.offline.work_ids import (
+    MAX_WORK_ITEMS,
+    list_open_lead_ids,
+    list_unfinished_task_ids,
+    list_waiting_vehicle_ids,
+)
 from scrapline.pickups.queries import get_pickup_detail
 from scrapline.pricing.rates import list_rates
 from scrapline.pricing.vehicle_models import list_vehicle_models
@@ -29,16 +35,15 @@ from scrapline.tasks.queries import get_task_detail, list_tasks
 from scrapline.tasks.schemas import TaskListQuery
 from scrapline.users.service import list_users
 from scrapline.vehicles.counts import count_vehicles
-from scrapline.vehicles.detail import build_vehicle_detail
 from scrapline.vehicles.listing import list_vehicles
-from scrapline.vehicles.loading import load_vehicles
 from scrapline.vehicles.schemas import VehicleListQuery
 from scrapline.vehicles.stages import STAGE_CATALOG
 
 DetailT = TypeVar("DetailT")
 
 FIRST_PAGE = PageQuery()
-LONGEST_PAGE = PageQuery(limit=100)
+# `model_construct` skips the maximum that applies to a client's `limit`.
+WORK_PAGE = PageQuery.model_construct(limit=MAX_WORK_ITEMS)
 
 
 async def list_details(
@@ -56,8 +61,8 @@ async def load_offline_work(
     session: AsyncSession, query: OfflineWorkQuery, context: SectionContext, settings: Settings
 ) -> OfflineWork:
     user, now = context.user, context.now
-    pickup_page = await sections.build_pickup_section(context).fetch_page(session, LONGEST_PAGE)
-    vehicle_page = await sections.build_vehicle_section(context).fetch_page(session, LONGEST_PAGE)
+    pickup_page = await sections.build_pickup_section(context).fetch_page(session, WORK_PAGE)
+    vehicle_page = await sections.build_vehicle_section(context).fetch_page(session, FIRST_PAGE)
     mention_page = await sections.build_mention_section(context).fetch_page(session, FIRST_PAGE)
 
     lead_ids = await list_open_lead_ids(session, user)
@@ -66,7 +71,7 @@ async def load_offline_work(
     vehicle_ids = [pickup.vehicle_id for pickup in pickup_page.items]
     # The vehicles that wait for an agent's role include those of every other agent.
     if "vehicles" in SECTION_ORDERS[user.role]:
-        vehicle_ids += [vehicle.id for vehicle in vehicle_page.items]
+        vehicle_ids += await list_waiting_vehicle_ids(session, context)
     if "teamTasks" in SECTION_ORDERS[user.role]:
         task_ids += [
             task.id for task in await sections.build_team_task_section(context).fetch_preview(session)
@@ -76,8 +81,8 @@ async def load_offline_work(
     def list_outdated_ids(*item_ids: UUID) -> list[UUID]:
         return [item_id for item_id in dict.fromkeys(item_ids) if item_id not in current_ids]
 
-    vehicles = await load_vehicles(
-        session, Vehicle.id.in_(list_outdated_ids(*vehicle_ids, *query.stale_vehicle_ids))
+    vehicles = await list_vehicle_details(
+        session, list_outdated_ids(*vehicle_ids, *query.stale_vehicle_ids), context, settings
     )
     return OfflineWork(
         work_ids=list(dict.fromkeys([*pickup_ids, *vehicle_ids, *task_ids, *lead_ids])),
@@ -96,9 +101,7 @@ async def load_offline_work(
             partial(get_pickup_detail, session, user=user, settings=settings, now=now),
             list_outdated_ids(*pickup_ids, *query.stale_pickup_ids),
         ),
-        vehicles=[
-            build_vehicle_detail(vehicle, user=user, settings=settings, now=now) for vehicle in vehicles
-        ],
+        vehicles=vehicles,
         assigned_pickup_page=pickup_page,
         due_follow_up_page=await sections.build_follow_up_section(context).fetch_page(session, FIRST_PAGE),
         queued_vehicle_page=vehicle_page,

@@ -5,6 +5,7 @@ import pytest
 
 from scrapline.models import LeadStatus, Stage
 from scrapline.offline import work_ids
+from scrapline.offline.schemas import MAX_SAVED_ITEMS
 from tests.factories.leads import create_lead
 from tests.factories.tasks import create_task, post_comment
 from tests.factories.vehicles import create_vehicle
@@ -81,6 +82,28 @@ async def test_yard_gets_waiting_vehicles_as_its_role_sees_them(yard_client, ses
     assert work["vehicles"] == [(await yard_client.get(f"/vehicles/{vehicle.id}")).json()]
 
 
+async def test_work_has_every_vehicle_of_a_backlog_above_the_page_limit(yard_client, session, agent):
+    vehicles = [
+        await create_vehicle(
+            session, agent=agent, stage=Stage.COLLECTED, registration_number=f"HR26AK{7000 + index}"
+        )
+        for index in range(101)
+    ]
+
+    work = await load_work(yard_client)
+
+    assert set(list_ids(work["vehicles"])) == {str(vehicle.id) for vehicle in vehicles}
+
+
+async def test_work_has_every_pickup_above_the_page_limit(agent_client, session, agent):
+    for index in range(101):
+        await create_vehicle(session, agent=agent, registration_number=f"HR26AK{7000 + index}")
+
+    work = await load_work(agent_client)
+
+    assert (len(work["pickups"]), len(work["assignedPickupPage"]["items"])) == (101, 101)
+
+
 async def test_current_item_is_listed_without_its_details(telecaller_client, session, telecaller):
     lead = await create_lead(session, owner=telecaller)
 
@@ -113,7 +136,7 @@ async def test_stale_items_that_the_user_may_not_open_are_absent(yard_client, ag
 
 
 async def test_too_many_stale_ids_are_rejected(telecaller_client):
-    query = {"staleLeadIds": [str(uuid4()) for _ in range(251)]}
+    query = {"staleLeadIds": [str(uuid4()) for _ in range(MAX_SAVED_ITEMS + 1)]}
 
     assert (await telecaller_client.post("/offline/work", json=query)).status_code == 422
 

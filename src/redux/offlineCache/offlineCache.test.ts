@@ -1,4 +1,10 @@
-import { MAX_ENTRY_COUNT, MAX_TOTAL_BYTES, offlineCacheSlice, responseReceived } from './offlineCacheSlice';
+import {
+  MAX_ENTRY_COUNT,
+  MAX_TOTAL_BYTES,
+  offlineCacheSlice,
+  responseReceived,
+  workReceived,
+} from './offlineCacheSlice';
 import { FakeBackend } from '../../../dev/jest/FakeBackend';
 import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildPage } from '../../../dev/jest/factories/pages';
@@ -203,4 +209,24 @@ test.each([
   expect(keys).toHaveLength(expectedCount);
   expect(keys).toContain('key-0');
   expect(keys).not.toContain('key-1');
+});
+
+test('keeps all of the work above both limits, and its lists', () => {
+  const workIds = Array.from({ length: MAX_ENTRY_COUNT + 1 }, (_value, index) => `vehicle-${index}`);
+  const entries = [
+    { queryCacheKey: 'inbox', endpointName: 'listNotificationPages', data: {}, sizeBytes: 1 },
+    ...workIds.map(id => ({
+      queryCacheKey: id,
+      endpointName: 'getVehicle',
+      data: { id },
+      sizeBytes: 40_000,
+    })),
+  ];
+
+  const state = offlineCacheSlice.reducer(
+    undefined,
+    workReceived({ entries, workIds, lostIds: [], receivedAtMs: 0 }),
+  );
+
+  expect(state.entries).toHaveLength(entries.length);
 });

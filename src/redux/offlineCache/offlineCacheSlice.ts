@@ -4,6 +4,7 @@ import type { ErasureSummary } from '../../services/generated/api';
 import type { Page } from '../../services/pagination';
 import { signedIn, signedOut } from '../authSlice';
 
+// These limits do not count the details of the user's work, which the server bounds.
 export const MAX_ENTRY_COUNT = 800;
 export const MAX_TOTAL_BYTES = 5 * 1024 * 1024;
 
@@ -29,7 +30,7 @@ interface OfflineCacheState {
   userId: string | null;
   updatedAtMs: number | null;
   entries: CacheEntry[];
-  /** The items of the user's current work, whose details are evicted after all other entries. null before a load. */
+  /** The items of the user's current work, whose details are never evicted. null before a load. */
   workIds: string[] | null;
   appliedErasureIds: string[];
 }
@@ -74,13 +75,14 @@ function mergeEntries(
   const workIdSet = new Set<unknown>(workIds);
   const isWork = ({ data }: CacheEntry) => workIdSet.has((data as { id?: string }).id);
   let totalBytes = 0;
-  return [...new Set([...allEntries.filter(isPinned), ...allEntries.filter(isWork), ...allEntries])]
-    .filter(entry => entry.sizeBytes <= MAX_TOTAL_BYTES)
+  const fittingEntries = [...new Set([...allEntries.filter(isPinned), ...allEntries])]
+    .filter(entry => !isWork(entry) && entry.sizeBytes <= MAX_TOTAL_BYTES)
     .slice(0, MAX_ENTRY_COUNT)
     .filter(entry => {
       totalBytes += entry.sizeBytes;
       return totalBytes <= MAX_TOTAL_BYTES;
     });
+  return [...new Set([...fittingEntries.filter(isPinned), ...allEntries.filter(isWork), ...fittingEntries])];
 }
 
 /**

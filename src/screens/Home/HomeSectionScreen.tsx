@@ -8,11 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ui/Card';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
-import { useDueFollowUpList } from '../../hooks/useSavedLists';
-import {
-  useListQueuedVehiclePagesInfiniteQuery,
-  useListUnreadMentionPagesInfiniteQuery,
-} from '../../services/homeApi';
+import { useDueFollowUpList, useQueuedVehicleList } from '../../hooks/useSavedLists';
+import { useListUnreadMentionPagesInfiniteQuery } from '../../services/homeApi';
 import type { StackScreenProps } from '../../types/navigation';
 
 interface SectionListProps {
@@ -41,7 +38,7 @@ function FollowUpList(listProps: SectionListProps) {
 }
 
 function VehicleList(listProps: SectionListProps) {
-  const query = useListQueuedVehiclePagesInfiniteQuery();
+  const query = useQueuedVehicleList();
   return (
     <PagedList
       query={query}
