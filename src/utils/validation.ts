@@ -1,8 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
-import { toAsciiDigits } from './numbers';
-import { parsePhone } from './phones';
 import { i18n } from '../i18n';
 
 /** Returns zod options whose message is translated at validation, not when the schema is defined. */
@@ -22,15 +20,14 @@ export function translateIssue(issue: z.core.$ZodRawIssue): string {
     : i18n.t('common.validation.invalid');
 }
 
-/** Checks the length only. The server parses the number, and can still reject it with `invalid_phone`. */
+/** Checks the digit count only. The server parses the number, and can still reject it with `invalid_phone`. */
 export const phoneSchema = z
   .string()
   .trim()
-  .refine(text => /^\d{10,15}$/.test(toAsciiDigits(text).replace(/[^\d\p{L}]/gu, '')), {
+  .refine(text => /^\p{Nd}{10,15}$/u.test(text.replace(/[^\p{Nd}\p{L}]/gu, '')), {
     ...withMessage('errors.invalid_phone'),
     abort: true,
-  })
-  .refine(text => parsePhone(text) !== null, withMessage('offline.phoneLength'));
+  });
 
 /** Returns false for punctuation alone, such as "-", which the server treats as an empty value. */
 export function hasLetterOrDigit(text: string): boolean {

@@ -33,6 +33,7 @@ export function buildProfile(overrides: Partial<UserProfile> = {}): UserProfile 
       canViewReports: false,
     },
     businessTimezone: 'Asia/Kolkata',
+    phoneRegion: 'IN',
     ...overrides,
   };
 }

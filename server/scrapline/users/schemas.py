@@ -60,6 +60,7 @@ class UserProfile(UserSummary):
     permissions: UserPermissions
     business_name: str = Field(default="", description="Signs customer messages. Empty unless configured.")
     business_timezone: str
+    phone_region: str = Field(default="", description="The country of a phone without a country code.")
 
 
 class DepartmentFields(RequestModel):

@@ -43,6 +43,7 @@ def build_user_profile(user: User, settings: Settings) -> UserProfile:
         ),
         business_name=settings.business_name if "business_name" in settings.model_fields_set else "",
         business_timezone=settings.business_timezone.key,
+        phone_region=settings.phone_region,
     )
 
 

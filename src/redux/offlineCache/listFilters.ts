@@ -17,7 +17,7 @@ import type {
   VehicleDetail,
   VehicleSummary,
 } from '../../services/generated/api';
-import { parsePhone } from '../../utils/phones';
+import { matchesPhone } from '../../utils/phones';
 import { buildRegistrationKey, matchesSubject } from '../../utils/searchMatching';
 
 export type SavedLead = LeadListItem & Partial<LeadDetail>;
@@ -104,11 +104,11 @@ export function findDuplicate(
   matchedField: DuplicateMatch['matchedField'],
   value: string,
 ): DuplicateMatch | undefined {
-  const key = matchedField === 'phone' ? parsePhone(value) : buildRegistrationKey(value);
+  const key = buildRegistrationKey(value);
   const isMatch = (lead: SavedLead) =>
     matchedField === 'phone'
-      ? lead.resolvedAt === null && [lead.phone, lead.secondPhone].includes(key)
-      : lead.status !== 'lost' && buildRegistrationKey(lead.registrationNumber) === key;
-  const [lead] = key === null ? [] : filterLeads(leads.filter(isMatch), {});
+      ? lead.resolvedAt === null && [lead.phone, lead.secondPhone].some(phone => matchesPhone(phone, value))
+      : key !== null && lead.status !== 'lost' && buildRegistrationKey(lead.registrationNumber) === key;
+  const [lead] = filterLeads(leads.filter(isMatch), {});
   return lead && { matchedField, lead, ownerName: lead.owner.name, vehicleId: lead.vehicleId ?? null };
 }

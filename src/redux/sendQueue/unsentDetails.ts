@@ -1,21 +1,21 @@
 import type { QueueItem } from './types';
 import type { WriteSubject } from './writeDefinitions';
-import type { LeadDetail, TaskDetail, UserReference } from '../../services/generated/api';
+import type { LeadDetail, TaskDetail, UserProfile, UserReference } from '../../services/generated/api';
 import { parsePhone } from '../../utils/phones';
 
 /** Returns the lead that `item` creates. It permits only the actions that can be queued. */
 export function buildUnsentLead(
   { id, write: { body }, submittedAtMs }: QueueItem<'createLead'>,
-  owner: UserReference,
+  owner: UserProfile,
 ): LeadDetail {
   const createdAt = new Date(submittedAtMs).toISOString();
   return {
     id,
     customerId: null,
     customerName: body.customerName,
-    phone: parsePhone(body.phone) ?? body.phone,
+    phone: parsePhone(body.phone, owner.phoneRegion) ?? body.phone,
     formattedPhone: body.phone,
-    secondPhone: body.secondPhone && (parsePhone(body.secondPhone) ?? body.secondPhone),
+    secondPhone: body.secondPhone && (parsePhone(body.secondPhone, owner.phoneRegion) ?? body.secondPhone),
     formattedSecondPhone: body.secondPhone,
     address: body.address ?? '',
     notes: body.notes ?? '',

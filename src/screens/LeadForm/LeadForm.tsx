@@ -6,7 +6,7 @@ import { CustomerSection } from './CustomerSection';
 import { OptionalSectionTitle } from './OptionalSectionTitle';
 import { VehicleSection } from './VehicleSection';
 import { isFieldEditable, type LeadFieldName } from './editableFields';
-import { type LeadFields, type LeadFormValues, leadSchema, toLeadFields } from './leadSchema';
+import { buildLeadSchema, type LeadFields, type LeadFormValues, toLeadFields } from './leadSchema';
 import { SubjectCard } from '../../components/SubjectCard';
 import type { FormActionsProps } from '../../components/form/FormActions';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -79,9 +79,9 @@ function LockedDetails({ lead }: { lead: LeadDetail }) {
 
 export function LeadForm({ defaultValues, lead, initialError, onSave, ...screenProps }: LeadFormProps) {
   const { t } = useTranslation();
-  const { permissions } = useProfile();
+  const { permissions, phoneRegion } = useProfile();
   const navigation = useStackNavigation();
-  const form = useZodForm(leadSchema, defaultValues);
+  const form = useZodForm(buildLeadSchema(phoneRegion), defaultValues);
   const { control, formState, setFocus } = form;
   const discardGuard = useDiscardGuard(formState.isDirty || formState.isSubmitting);
   // A live update must neither change what counts as edited nor hide a field that holds the user's input.

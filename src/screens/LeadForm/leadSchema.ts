@@ -8,20 +8,27 @@ import {
 import type { LeadDetail } from '../../services/generated/api';
 import { zLeadCreate } from '../../services/generated/zod.gen';
 import { formatAmount, moneySchema } from '../../utils/money';
-import { phoneSchema } from '../../utils/validation';
+import { hasImpossibleLength } from '../../utils/phones';
+import { phoneSchema, withMessage } from '../../utils/validation';
 
-export const leadSchema = identitySchema.extend({
-  ...zLeadCreate.pick({ source: true, category: true, address: true, notes: true }).shape,
-  phone: phoneSchema.pipe(zLeadCreate.shape.phone),
-  secondPhone: z
-    .string()
-    .transform(text => text.trim() || null)
-    .pipe(phoneSchema.pipe(zLeadCreate.shape.phone).nullable()),
-  quotedPricePaise: moneySchema,
-});
+export function buildLeadSchema(phoneRegion: string | undefined) {
+  const leadPhoneSchema = phoneSchema
+    .refine(text => !hasImpossibleLength(text, phoneRegion), withMessage('offline.phoneLength'))
+    .pipe(zLeadCreate.shape.phone);
+  return identitySchema.extend({
+    ...zLeadCreate.pick({ source: true, category: true, address: true, notes: true }).shape,
+    phone: leadPhoneSchema,
+    secondPhone: z
+      .string()
+      .transform(text => text.trim() || null)
+      .pipe(leadPhoneSchema.nullable()),
+    quotedPricePaise: moneySchema,
+  });
+}
 
-export type LeadFormValues = z.input<typeof leadSchema>;
-export type LeadFields = z.output<typeof leadSchema>;
+type LeadSchema = ReturnType<typeof buildLeadSchema>;
+export type LeadFormValues = z.input<LeadSchema>;
+export type LeadFields = z.output<LeadSchema>;
 
 export const EMPTY_LEAD_VALUES: LeadFormValues = {
   phone: '',
@@ -39,7 +46,7 @@ export const EMPTY_LEAD_VALUES: LeadFormValues = {
   notes: '',
 };
 
-/** Returns `lead` as `leadSchema` outputs it. */
+/** Returns `lead` as `LeadSchema` outputs it. */
 export function toLeadFields(lead: LeadDetail): LeadFields {
   const { formattedPhone, source, quotedPricePaise, address, notes } = lead;
   return {
