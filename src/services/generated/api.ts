@@ -4422,6 +4422,8 @@ export type UserProfile = {
   /** Signs customer messages. Empty unless configured. */
   businessName?: string;
   businessTimezone: string;
+  /** The country of a phone without a country code. */
+  phoneRegion?: string;
 };
 export type PriceReduction = {
   /** The agreed price as the user saw it. */
