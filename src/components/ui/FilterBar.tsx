@@ -15,7 +15,8 @@ export function FilterBar<Value>({ label, options, value, onChange, leading }: F
   const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = chipOffsets[String(value)] ?? 0;
+  // The first option is in view together with `leading`.
+  const selectedOffset = value === options[0]?.value ? 0 : (chipOffsets[String(value)] ?? 0);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * sizes.touchTarget), animated });

@@ -31,7 +31,7 @@ export function StageFilter({ options, value, onChange }: StageFilterProps) {
       />
       {isSheetOpen && (
         <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <ChipGroup label={title} options={options} value={value} onChange={selectStage} />
+          <ChipGroup layout="grid" label={title} options={options} value={value} onChange={selectStage} />
         </Sheet>
       )}
     </>
