@@ -32,7 +32,8 @@ function openSection(role: Role, section: 'followUps' | 'mentions' | 'pickups' |
   );
 }
 
-const followUps = openSection('telecaller', 'followUps');
+// The saved work would fill the list before its own response.
+const followUps = overrideResponse(openSection('telecaller', 'followUps'), '/offline/work', 'pending');
 
 export const home = {
   Home: {

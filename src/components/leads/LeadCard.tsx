@@ -72,7 +72,7 @@ function LeadCardContent({ lead, leading, hasButton, children }: LeadCardContent
       {children}
       <Divider />
       <Column gap="xs">
-        <LastOutcomeLabel lead={lead} />
+        {(lead.lastOutcome || !lead.resolvedAt) && <LastOutcomeLabel lead={lead} />}
         <SplitRow>
           <FollowUpLabel lead={lead} />
           <IconLabel icon="person-outline" label={lead.owner.name} />

@@ -8,7 +8,6 @@ import { getWriteStage } from '../../redux/sendQueue/writeProperties';
 import type { VehicleSummary } from '../../services/generated/api';
 import { getNextStage } from '../../utils/stages';
 import { PendingPill } from '../sendQueue/PendingPill';
-import { Divider } from '../ui/Card';
 import { IconLabel } from '../ui/IconLabel';
 import { Column, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -19,6 +18,10 @@ export interface StageSummaryProps {
   showsNextAction?: boolean;
   /** Replaces the time in the stage. */
   showsBalance?: boolean;
+}
+
+export function hasStageProgress({ stage, cancelledAt }: VehicleSummary): boolean {
+  return stage !== 'pickup_scheduled' && !cancelledAt;
 }
 
 function StageTitle({ vehicle, showsNextAction }: StageSummaryProps) {
@@ -67,10 +70,9 @@ export function StageSummary({ vehicle, showsNextAction, showsBalance }: StageSu
   const { t } = useTranslation();
   const pendingMove = usePendingItems(['advanceStage'], vehicle.id).at(-1);
   const { pickupAssignment } = vehicle;
-  const hasProgress = vehicle.stage !== 'pickup_scheduled' && !vehicle.cancelledAt;
   return (
     <Column gap="sm">
-      {hasProgress ? <StageProgress stage={vehicle.stage} /> : <Divider />}
+      {hasStageProgress(vehicle) && <StageProgress stage={vehicle.stage} />}
       <SplitRow>
         <StageTitle vehicle={vehicle} showsNextAction={showsNextAction && !pendingMove} />
         {pendingMove ? (

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HoldNotice } from './HoldNotice';
-import { StageSummary, type StageSummaryProps } from './StageSummary';
+import { hasStageProgress, StageSummary, type StageSummaryProps } from './StageSummary';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleSummary } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 import { NumberPlate } from '../NumberPlate';
 import { MediaThumbnail } from '../media/MediaThumbnail';
-import { Card } from '../ui/Card';
+import { Card, Divider } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -54,7 +54,8 @@ export const VehicleCard = memo(function VehicleCardView({
         {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
         {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
       </VehicleHeading>
-      <HoldNotice vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
+      <HoldNotice compact vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
+      {!hasStageProgress(vehicle) && <Divider />}
       <StageSummary vehicle={vehicle} {...summaryProps} />
       {children}
     </Card>

@@ -83,3 +83,12 @@ test('loads a failed page on request', async () => {
   expect(await screen.findByText('Sita Devi')).toBeOnTheScreen();
   expect(screen.getByText('Rakesh Sharma')).toBeOnTheScreen();
 });
+
+test('does not describe a converted lead as awaiting contact', async () => {
+  const lead = buildLead({ status: 'converted', resolvedAt: '2026-06-14T04:00:00Z', lastOutcome: null });
+
+  await openLeads(() => ({ status: 200, body: buildPage([lead]) }));
+
+  await screen.findByText('Rakesh Sharma');
+  expect(screen.queryByText('No contact yet')).not.toBeOnTheScreen();
+});

@@ -68,14 +68,18 @@ export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail | VehicleSum
           {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
           {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
         </SplitRow>
-        <Text variant="small" color="onGradientMuted">
-          {joinDetails(
-            subject.isUnregistered && t('leads.form.unregistered'),
-            formatVehicleDescription(subject),
-            subject.fuel && t(`leads.fuels.${subject.fuel}`),
-            subject.customerName,
-          )}
-        </Text>
+        <Column>
+          <Text variant="small" color="onGradientMuted">
+            {joinDetails(
+              subject.isUnregistered && t('leads.form.unregistered'),
+              formatVehicleDescription(subject),
+              subject.fuel && t(`leads.fuels.${subject.fuel}`),
+            )}
+          </Text>
+          <Text variant="smallStrong" color="onGradient">
+            {subject.customerName}
+          </Text>
+        </Column>
       </Column>
     </Row>
   );
