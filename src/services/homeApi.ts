@@ -4,6 +4,7 @@ import {
   type DueFollowUpPage,
   generatedApi,
   type Home,
+  type TaskPage,
   type UnreadMentionPage,
   type VehiclePage,
 } from './generated/api';
@@ -11,6 +12,7 @@ import {
   zAssignedPickupPage,
   zDueFollowUpPage,
   zHome,
+  zTaskPage,
   zUnreadMentionPage,
   zVehiclePage,
 } from './generated/zod.gen';
@@ -60,6 +62,10 @@ export const homeApi = generatedApi
         ...buildSectionEndpoint('/home/vehicles'),
         responseSchema: zVehiclePage,
       }),
+      listTeamTaskPages: build.infiniteQuery<TaskPage, void, Cursor>({
+        ...buildSectionEndpoint('/home/team-tasks'),
+        responseSchema: zTaskPage,
+      }),
       listUnreadMentionPages: build.infiniteQuery<UnreadMentionPage, void, Cursor>({
         ...buildSectionEndpoint('/home/mentions'),
         responseSchema: zUnreadMentionPage,
@@ -72,5 +78,6 @@ export const {
   useListAssignedPickupPagesInfiniteQuery,
   useListDueFollowUpPagesInfiniteQuery,
   useListQueuedVehiclePagesInfiniteQuery,
+  useListTeamTaskPagesInfiniteQuery,
   useListUnreadMentionPagesInfiniteQuery,
 } = homeApi;

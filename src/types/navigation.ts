@@ -138,7 +138,7 @@ export type RootStackParamList = {
   MaterialEntryForm: { kind: MaterialEntryKind; vehicle?: VehicleReference } & FileFormParams;
 
   HomeSection: {
-    section: Exclude<HomeSectionName, 'tasks' | 'teamTasks'>;
+    section: Exclude<HomeSectionName, 'tasks'>;
     titleKey: Extract<ParseKeys, `home.titles.${string}`>;
   };
   NewTask: TaskRelation | undefined;

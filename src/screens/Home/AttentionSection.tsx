@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +7,12 @@ import type { IconName } from '../../components/ui/Icon';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useOpenList } from '../../hooks/useOpenList';
 import { useProfile } from '../../hooks/useProfile';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useCountIncompleteVehiclesQuery } from '../../services/complianceApi';
 import type { Home } from '../../services/generated/api';
 import type { Tone } from '../../theme';
-import type { TabScreenProps } from '../../types/navigation';
 import { formatNumber } from '../../utils/formatting';
 
 interface AttentionItem {
@@ -20,11 +20,13 @@ interface AttentionItem {
   titleKey: ParseKeys;
   tone: Tone;
   count: number;
-  openList(navigation: TabScreenProps<'Home'>['navigation']): void;
+  onPress(): void;
 }
 
 /** Returns the kinds of work that a manager should look into. Other roles have none. */
 export function useAttentionItems(home: Home | undefined): AttentionItem[] {
+  const navigation = useStackNavigation();
+  const openList = useOpenList();
   const { range } = usePeriod('thisFinancialYear');
   const { canViewReports } = useProfile().permissions;
   const { data: incompleteCounts } = useCountIncompleteVehiclesQuery(range, { skip: !canViewReports });
@@ -38,35 +40,36 @@ export function useAttentionItems(home: Home | undefined): AttentionItem[] {
       titleKey: 'home.attention.overdueVehicles',
       tone: 'danger',
       count: dayFigures.overdueVehicleCount,
-      openList: navigation => navigation.navigate('Vehicles', { filter: 'overdue' }),
+      onPress: () => openList('Vehicles', { filter: 'overdue' }),
     },
     {
       icon: 'calendar-outline',
       titleKey: 'home.titles.unbooked',
       tone: 'warning',
       count: pickupProgress?.unbooked ?? 0,
-      openList: navigation => navigation.navigate('PickupBoard'),
+      onPress: () => navigation.navigate('PickupBoard', { showsUnbooked: true }),
     },
     {
       icon: 'hand-left-outline',
       titleKey: 'home.attention.heldVehicles',
       tone: 'warning',
       count: dayFigures.heldVehicleCount,
-      openList: navigation => navigation.navigate('Vehicles', { filter: 'held' }),
+      onPress: () => openList('Vehicles', { filter: 'held' }),
     },
     {
       icon: 'document-text-outline',
       titleKey: 'compliance.title',
       tone: 'warning',
       count: incompleteCounts?.totalCount ?? 0,
-      openList: navigation => navigation.navigate('MissingRecords'),
+      onPress: () => navigation.navigate('MissingRecords'),
     },
     {
       icon: 'checkbox-outline',
       titleKey: 'home.attention.teamTasks',
       tone: 'danger',
       count: counts.teamTasks,
-      openList: navigation => navigation.navigate('Tasks', { view: 'team' }),
+      onPress: () =>
+        navigation.navigate('HomeSection', { section: 'teamTasks', titleKey: 'home.titles.teamTasks' }),
     },
   ];
   return items.filter(({ count }) => count > 0);
@@ -74,18 +77,17 @@ export function useAttentionItems(home: Home | undefined): AttentionItem[] {
 
 export function AttentionSection({ items }: { items: AttentionItem[] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   return (
     <>
       <SectionTitle title={t('home.attention.title')} />
       <ListCard>
-        {items.map(({ icon, titleKey, tone, count, openList }) => (
+        {items.map(({ icon, titleKey, tone, count, onPress }) => (
           <MenuRow
             key={titleKey}
             icon={icon}
             title={t(titleKey)}
             trailing={<Pill tone={tone} label={formatNumber(count)} />}
-            onPress={() => openList(navigation)}
+            onPress={onPress}
           />
         ))}
       </ListCard>

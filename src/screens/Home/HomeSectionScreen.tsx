@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AgentDayList } from './AgentDayList';
-import { FollowUpRow, MentionRow } from './HomeRows';
+import { FollowUpRow, MentionRow, TeamTaskRow } from './HomeRows';
 import { useCustomerCall } from '../../components/interactions/useCustomerCall';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -9,7 +9,10 @@ import { ListCard } from '../../components/ui/Card';
 import type { StateMessageProps } from '../../components/ui/StateMessage';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import { useDueFollowUpList, useQueuedVehicleList } from '../../hooks/useSavedLists';
-import { useListUnreadMentionPagesInfiniteQuery } from '../../services/homeApi';
+import {
+  useListTeamTaskPagesInfiniteQuery,
+  useListUnreadMentionPagesInfiniteQuery,
+} from '../../services/homeApi';
 import type { StackScreenProps } from '../../types/navigation';
 
 interface SectionListProps {
@@ -49,6 +52,22 @@ function VehicleList(listProps: SectionListProps) {
   );
 }
 
+function TeamTaskList(listProps: SectionListProps) {
+  const query = useListTeamTaskPagesInfiniteQuery();
+  return (
+    <PagedList
+      query={query}
+      renderItem={task => (
+        <ListCard>
+          <TeamTaskRow task={task} />
+        </ListCard>
+      )}
+      skeleton="rowCards"
+      {...listProps}
+    />
+  );
+}
+
 function MentionList(listProps: SectionListProps) {
   const query = useListUnreadMentionPagesInfiniteQuery();
   return (
@@ -69,6 +88,7 @@ const SECTION_LISTS = {
   pickups: AgentDayList,
   followUps: FollowUpList,
   vehicles: VehicleList,
+  teamTasks: TeamTaskList,
   mentions: MentionList,
 };
 

@@ -58,7 +58,7 @@ export function TaskList({ filters, emptyState }: TaskListProps) {
       <PagedList
         query={tasksQuery}
         renderItem={renderTask}
-        pendingItems={filters.status || filters.assigneeId ? [] : pendingTasks}
+        pendingItems={filters.status || filters.overdue || filters.assigneeId ? [] : pendingTasks}
         emptyState={emptyState}
         errorTitle={t('tasks.list.errorTitle')}
       />
