@@ -46,6 +46,7 @@ export const home = {
     setup: overrideResponse(openHome('admin'), '/home', {
       patch: {
         ...NO_WORK,
+        dayFigures: null,
         setupProgress: { missingRoles: ['yard', 'compliance'], hasRates: true, hasLeads: false },
       },
     }),

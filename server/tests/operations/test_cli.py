@@ -14,6 +14,12 @@ async def test_create_admin_creates_an_admin_who_can_log_in(anonymous_client, se
     assert (await log_in(anonymous_client, admin, password=NEW_PASSWORD)).status_code == 200
 
 
+async def test_create_admin_accepts_a_local_address(session):
+    await run_command("create-admin", "--name", "Anita Menon", "--email", "anita@yard.local")
+
+    assert (await session.scalars(select(User.email))).one() == "anita@yard.local"
+
+
 async def test_create_admin_rejects_an_existing_email(agent):
     result = await run_command("create-admin", "--name", "Anita", "--email", agent.email, "--password-stdin")
 
