@@ -11,6 +11,7 @@ import { persistReducer } from 'redux-persist';
 import { authSlice } from './authSlice';
 import { connectionSlice } from './connectionSlice';
 import { hiddenTabsSlice } from './hiddenTabs';
+import { createCacheStorage } from './offlineCache/cacheStorage';
 import { offlineCacheSlice } from './offlineCache/offlineCacheSlice';
 import { staleWorkSlice } from './offlineCache/staleWorkSlice';
 import { acceptedItemsSlice } from './sendQueue/acceptedItemsSlice';
@@ -22,8 +23,15 @@ import { type AppServices, baseApi } from '../services/baseApi';
 const CACHE_WRITE_THROTTLE_MS = 500;
 
 export function createRootReducer(storage: KeyValueStorage) {
-  // With a timeout, redux-persist would replace the stored cache after a slow read.
-  const cacheConfig = { key: 'offlineCache.v1', storage, throttle: CACHE_WRITE_THROTTLE_MS, timeout: 0 };
+  const cacheConfig = {
+    key: 'offlineCache.v1',
+    storage: createCacheStorage(storage),
+    serialize: false,
+    deserialize: false,
+    throttle: CACHE_WRITE_THROTTLE_MS,
+    // With a timeout, redux-persist would replace the stored cache after a slow read.
+    timeout: 0,
+  };
   return combineSlices(
     baseApi,
     acceptedItemsSlice,

@@ -23,6 +23,7 @@ const pendingPosition: Scene = {
 const rejectedCollection = rejectItem(
   addSteps(
     stages.StageForm.collectedComplete,
+    pressButton('forms.optional.handover'),
     pressButton('payments.agreedPrice'),
     fillField('stages.handover.price.label', '16000'),
     fillField('common.reason.label', 'No battery'),

@@ -152,7 +152,9 @@ test('drops a response whose shape no longer matches its schema', async () => {
   const app = await startWithCachedVehicle();
   const { getItem, setItem } = app.platform.keyValueStorage;
 
-  await setItem(STORAGE_KEY, (await getItem(STORAGE_KEY)).replace('allowedStages', 'permittedStages'));
+  for (const key of await app.platform.keyValueStorage.getAllKeys()) {
+    await setItem(key, (await getItem(key)).replace('allowedStages', 'permittedStages'));
+  }
 
   expect(await fetchVehicle(await restartStore(app))).toBeUndefined();
 });
