@@ -33,6 +33,7 @@ class OfflineWorkQuery(RequestModel):
         max_length=MAX_SAVED_ITEMS,
         description="Items to omit, because their saved details are current.",
     )
+    is_inbox_current: bool = Field(default=False, description="Omits the notifications and their settings.")
     stale_lead_ids: StaleIds = []
     stale_task_ids: StaleIds = []
     stale_pickup_ids: StaleIds = []
@@ -51,8 +52,8 @@ class OfflineWork(ApiModel):
     due_follow_up_page: DueFollowUpPage
     queued_vehicle_page: VehiclePage
     unread_mention_page: UnreadMentionPage
-    notification_page: NotificationPage
-    notification_settings: list[NotificationSetting]
+    notification_page: NotificationPage | None
+    notification_settings: list[NotificationSetting] | None
 
 
 class OfflineReference(ApiModel):

@@ -106,8 +106,12 @@ async def load_offline_work(
         due_follow_up_page=await sections.build_follow_up_section(context).fetch_page(session, FIRST_PAGE),
         queued_vehicle_page=vehicle_page,
         unread_mention_page=mention_page,
-        notification_page=await list_notifications(session, FIRST_PAGE, user),
-        notification_settings=await preferences.list_notification_settings(session, user),
+        notification_page=None
+        if query.is_inbox_current
+        else await list_notifications(session, FIRST_PAGE, user),
+        notification_settings=(
+            None if query.is_inbox_current else await preferences.list_notification_settings(session, user)
+        ),
     )
 
 

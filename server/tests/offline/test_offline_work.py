@@ -159,3 +159,9 @@ async def test_reference_equals_the_response_of_its_route(agent_client, session,
     reference = (await agent_client.get("/offline/reference")).json()
 
     assert reference[field_name] == (await agent_client.get(path)).json()
+
+
+async def test_current_inbox_is_omitted(telecaller_client):
+    work = await load_work(telecaller_client, isInboxCurrent=True)
+
+    assert (work["notificationPage"], work["notificationSettings"]) == (None, None)

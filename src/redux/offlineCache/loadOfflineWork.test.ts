@@ -89,6 +89,18 @@ test.each([{ type: 'schedule.changed' }, { type: 'task.changed', taskId: buildTa
   },
 );
 
+test.each([
+  [{ type: 'lead.changed', leadId: firstLead.id }, true],
+  [{ type: 'inbox.changed' }, false],
+])('after %j, loads the work with isInboxCurrent=%s', async (event, isInboxCurrent) => {
+  const { backend, emitEvent, emitLeadChange } = await startWithSavedWork();
+
+  await emitEvent(event);
+  await emitLeadChange(firstLead.id);
+
+  expect(backend.getBodies('POST /offline/work')[1]).toMatchObject({ isInboxCurrent });
+});
+
 test('repeats a failed load after the next response of Home', async () => {
   const { backend, emitEvent, emitLeadChange } = await startWithSavedWork();
   backend.setHandler('POST /offline/work', () => ({ status: 500, body: {} }));

@@ -60,6 +60,7 @@ function buildWorkQuery(state: RootState, isFullLoad: boolean): Required<Offline
     currentIds: selectCachedResponses(state, ...DETAIL_ENDPOINT_NAMES)
       .filter(detail => workIds.has(detail.id) && !isStale(detail))
       .map(({ id }) => id),
+    isInboxCurrent: !isFullLoad && !state.staleWork.isListStale,
     staleLeadIds: listStaleIds('getLead'),
     staleTaskIds: listStaleIds('getTask'),
     stalePickupIds: listStaleIds('getPickup'),

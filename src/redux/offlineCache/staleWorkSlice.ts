@@ -7,7 +7,7 @@ import { socketConnected } from '../connectionSlice';
 interface StaleWorkState {
   /** True if an event may have been missed. */
   isAllStale: boolean;
-  /** True if an item may have joined the work since the last successful load started. */
+  /** True if the inbox may have changed, or an item joined the work, since the last successful load started. */
   isListStale: boolean;
   /** The leads, tasks, pickups and vehicles that have changed since the last load started. */
   changedIds: string[];

@@ -3783,12 +3783,14 @@ export type OfflineWork = {
   dueFollowUpPage: DueFollowUpPage;
   queuedVehiclePage: VehiclePage;
   unreadMentionPage: UnreadMentionPage;
-  notificationPage: NotificationPage;
-  notificationSettings: NotificationSetting[];
+  notificationPage: NotificationPage | null;
+  notificationSettings: NotificationSetting[] | null;
 };
 export type OfflineWorkQuery = {
   /** Items to omit, because their saved details are current. */
   currentIds?: string[];
+  /** Omits the notifications and their settings. */
+  isInboxCurrent?: boolean;
   /** Saved items to refresh, also if they are not the user's work. */
   staleLeadIds?: string[];
   /** Saved items to refresh, also if they are not the user's work. */
