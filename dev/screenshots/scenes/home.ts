@@ -26,7 +26,10 @@ function openHome(role: Role): Scene {
   return { role, path: '/home' };
 }
 
-function openSection(role: Role, section: 'followUps' | 'mentions' | 'pickups' | 'waiting'): Scene {
+function openSection(
+  role: Role,
+  section: 'followUps' | 'mentions' | 'pickups' | 'teamTasks' | 'waiting',
+): Scene {
   return addSteps(openHome(role), (app, t) =>
     app.pressButton(t('home.seeAllLabel', { title: t(`home.titles.${section}`) })),
   );
@@ -61,6 +64,7 @@ export const home = {
     empty: overrideResponse(followUps, '/home/follow-ups', EMPTY_PAGE),
     pickups: openSection('agent', 'pickups'),
     vehicles: openSection('yard', 'waiting'),
+    teamTasks: openSection('manager', 'teamTasks'),
     mentions: openSection('compliance', 'mentions'),
   },
 } satisfies FeatureScenes;
