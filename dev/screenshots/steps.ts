@@ -9,12 +9,15 @@ export type Step = (app: AppDriver, t: TFunction) => Promise<void>;
 /** A translation key, so that a step works in every language, or a pattern for text that users entered. */
 type Label = ParseKeys | RegExp;
 
-/** Matches the translation of `key` with any interpolated values. */
+/** Matches the translation of `key` in either plural form, with any interpolated values. */
 function buildPattern(t: TFunction, key: ParseKeys): string {
   // `count` only selects a plural form, because `replace` takes over the interpolation.
-  return String(t(key, { count: 2, replace: {} }))
-    .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
-    .replace(/{{.+?}}/g, '.+');
+  const patterns = [1, 2].map(count =>
+    String(t(key, { count, replace: {} }))
+      .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
+      .replace(/{{.+?}}/g, '.+'),
+  );
+  return `(?:${patterns.join('|')})`;
 }
 
 /** Prefers the closest match, because a control's name can also include its value or its subtitle. */

@@ -38,7 +38,7 @@ test.each([
   [/^₹1,000/, 'GET /vehicles', { unpaid: true }],
   [/Overdue vehicles/, 'GET /vehicles', { overdue: true }],
   [/Vehicles on hold/, 'GET /vehicles', { held: true }],
-  [/Overdue in the team/, 'GET /home/team-tasks', {}],
+  [/Overdue team tasks/, 'GET /home/team-tasks', {}],
 ] as const)('%s opens the records that it counts', async (label, route, expectedParams) => {
   const { backend } = await openManagerHome();
 

@@ -96,7 +96,7 @@ test('tells an admin which records had to be kept', async () => {
 
   await openLeadAs(buildAdminProfile(), lead, backend);
 
-  expect(await screen.findByText('Their phone stays in 2 records')).toBeOnTheScreen();
+  expect(await screen.findByText('Their phone number stays in 2 records')).toBeOnTheScreen();
   expect(screen.getByText('HR 26 AK 7310')).toBeOnTheScreen();
   expect(screen.getByText('Also removed from 3 other records')).toBeOnTheScreen();
 });
