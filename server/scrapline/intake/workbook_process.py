@@ -25,6 +25,7 @@ from python_calamine import (
 )
 
 from scrapline.intake.limits import MAX_COLUMN_COUNT, MAX_READ_ROW_COUNT, MAX_READER_MEMORY_BYTES
+from scrapline.intake.ods_merged_cells import CellRange, find_merged_ranges
 
 
 class ExitCode(IntEnum):
@@ -49,13 +50,20 @@ def iterate_rows(sheet: CalamineSheet) -> Iterator[tuple[int, list[str]]]:
             yield row_index, cells
 
 
-def read_rows(workbook: CalamineWorkbook, sheet_name: str) -> list[tuple[int, list[str], list[int]]]:
-    """Return the fields of each `SheetRow`. A cell that is merged across rows is in each of them."""
+def load_sheet(
+    workbook: CalamineWorkbook, content: bytes, sheet_name: str
+) -> tuple[CalamineSheet, list[CellRange]]:
+    """Return the sheet and its merged ranges. `content` is the file of `workbook`."""
     try:
         sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=True)
-        merged_ranges = sheet.merged_cell_ranges
+        return sheet, sheet.merged_cell_ranges
     except MergedCellsNotSupported:
-        sheet, merged_ranges = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False), []
+        sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
+        return sheet, find_merged_ranges(content).get(sheet_name, [])
+
+
+def read_rows(sheet: CalamineSheet, merged_ranges: list[CellRange]) -> list[tuple[int, list[str], list[int]]]:
+    """Return the fields of each `SheetRow`. A cell that is merged across rows is in each of them."""
     rows = dict(islice(iterate_rows(sheet), MAX_READ_ROW_COUNT))
     merged_column_indexes: dict[int, list[int]] = defaultdict(list)
     for (first_row_index, column_index), (last_row_index, _) in merged_ranges:
@@ -70,7 +78,7 @@ def read_rows(workbook: CalamineWorkbook, sheet_name: str) -> list[tuple[int, li
 def write_sheets(content: bytes) -> None:
     workbook = CalamineWorkbook.from_filelike(BytesIO(content))
     rows_by_sheet_name = {
-        sheet.name: read_rows(workbook, sheet.name)
+        sheet.name: read_rows(*load_sheet(workbook, content, sheet.name))
         for sheet in workbook.sheets_metadata
         if sheet.visible == SheetVisibleEnum.Visible and sheet.typ == SheetTypeEnum.WorkSheet
     }

@@ -1,6 +1,7 @@
 """Workbooks that XlsxWriter's rows alone cannot describe."""
 
 from io import BytesIO
+from typing import NamedTuple
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from xlsxwriter import Workbook
@@ -37,13 +38,25 @@ def convert_to_strict_xlsx(content):
     return build_zip(parts)
 
 
+class MergedCell(NamedTuple):
+    text: str
+    row_count: int
+
+
+def build_ods_cell(cell):
+    """Return the XML of a text, of a `MergedCell`, or of None as a cell that a merged cell covers."""
+    if cell is None:
+        return "<table:covered-table-cell/>"
+    is_merged = isinstance(cell, MergedCell)
+    span = f' table:number-rows-spanned="{cell.row_count}"' if is_merged else ""
+    text = cell.text if is_merged else cell
+    return f'<table:table-cell office:value-type="string"{span}><text:p>{text}</text:p></table:table-cell>'
+
+
 def build_ods(rows, repeat_count=1):
     rows_xml = "".join(
         f'<table:table-row table:number-rows-repeated="{repeat_count}">'
-        + "".join(
-            f'<table:table-cell office:value-type="string"><text:p>{cell}</text:p></table:table-cell>'
-            for cell in row
-        )
+        + "".join(map(build_ods_cell, row))
         + "</table:table-row>"
         for row in rows
     )

@@ -4,7 +4,13 @@ from pathlib import Path
 import pytest
 
 from tests.factories.lead_imports import HEADER, ROW, build_xlsx, list_importable_rows, post_preview
-from tests.factories.workbooks import build_edited_xlsx, build_ods, build_zip, convert_to_strict_xlsx
+from tests.factories.workbooks import (
+    MergedCell,
+    build_edited_xlsx,
+    build_ods,
+    build_zip,
+    convert_to_strict_xlsx,
+)
 from tests.responses import get_error
 
 XLS_CONTENT = Path(__file__).with_name("register.xls").read_bytes()
@@ -40,6 +46,34 @@ async def test_customer_in_merged_cells_has_each_of_their_vehicles(manager_clien
     assert [row["customerName"] for row in list_importable_rows(preview)] == ["Gupta Transport"] * 3
 
 
+async def test_merged_ods_cells_apply_to_each_of_their_rows(manager_client):
+    rows = [
+        [*HEADER, "Status"],
+        [MergedCell("Gupta Transport", 2), MergedCell("9876543210", 2), "HR55A0001", MergedCell("Lost", 2)],
+        [None, None, "HR55A0002", None],
+        ["Asha Rani", "9811104401", "HR55A0003", ""],
+    ]
+
+    preview = (await post_preview(manager_client, build_ods(rows))).json()
+
+    assert sorted((row["customerName"], row["status"]) for row in list_importable_rows(preview)) == [
+        ("Asha Rani", "new"),
+        ("Gupta Transport", "lost"),
+        ("Gupta Transport", "lost"),
+    ]
+
+
+def build_merged_price_ods():
+    customer_cells = ["Gupta Transport", "9876543210"]
+    return build_ods(
+        [
+            [*HEADER, "Price"],
+            [*customer_cells, "HR55A0001", MergedCell("90000", 2)],
+            [*customer_cells, "HR55A0002", None],
+        ]
+    )
+
+
 def build_merged_price_xlsx():
     rows = [
         [*HEADER, "Price"],
@@ -48,8 +82,9 @@ def build_merged_price_xlsx():
     return build_edited_xlsx(rows, lambda worksheet: worksheet.merge_range("D2:D3", 90000))
 
 
-async def test_price_merged_across_rows_is_an_error_of_each_row(manager_client):
-    preview = (await post_preview(manager_client, build_merged_price_xlsx())).json()
+@pytest.mark.parametrize("build_workbook", [build_merged_price_xlsx, build_merged_price_ods])
+async def test_price_merged_across_rows_is_an_error_of_each_row(manager_client, build_workbook):
+    preview = (await post_preview(manager_client, build_workbook())).json()
 
     expected_error = {"field": "quoted_price_paise", "code": "merged_price", "value": "90000"}
     assert [row["errors"] for row in preview["invalidRows"]] == [[expected_error]] * 2
