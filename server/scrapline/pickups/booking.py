@@ -21,19 +21,22 @@ from scrapline.models import (
     PickupStatus,
     RecordedField,
     Stage,
-    TaskChangeKind,
     User,
     Vehicle,
 )
 from scrapline.pickups.events import notify_agent, publish_pickup_changed
 from scrapline.pickups.loading import get_pickup_for_update, lock_vehicle_with_pickups, require_open_pickup
-from scrapline.pickups.pickup_tasks import build_pickup_task, reassign_pickup_task, sync_pickup_task
+from scrapline.pickups.pickup_tasks import (
+    build_pickup_task,
+    reassign_pickup_task,
+    reschedule_pickup_task,
+    sync_pickup_task,
+)
 from scrapline.pickups.progress import supersede_pickups
 from scrapline.pickups.rebooking_tasks import build_rebooking_task_filter
 from scrapline.pickups.schemas import PickupChanges, PickupCreate, PickupFields
 from scrapline.pickups.slots import SLOT_DURATION, get_slot_start
 from scrapline.tasks.automatic_tasks import add_task, complete_tasks
-from scrapline.tasks.timeline import record_task_change
 from scrapline.users.service import lock_active_agent
 
 
@@ -170,9 +173,9 @@ async def update_pickup(
         await reassign_pickup_task(session, pickup, user=user, now=now)
     if has_new_address:
         record_address_change(session, pickup, previous_address, user=user, now=now)
-    task = await sync_pickup_task(session, pickup)
     if is_rescheduled:
-        record_task_change(session, TaskChangeKind.RESCHEDULED, task, user=user, now=now)
+        await reschedule_pickup_task(session, pickup, user=user, now=now)
+    await sync_pickup_task(session, pickup)
     kind = NotificationKind.PICKUP_BOOKED if is_reassigned else NotificationKind.PICKUP_RESCHEDULED
     if notifies_agents:
         await notify_agent(session, kind, pickup, vehicle, actor=user, now=now)

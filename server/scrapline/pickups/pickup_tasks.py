@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from scrapline.models import Pickup, PickupStatus, Task, TaskKind, TaskStatus, User, Vehicle
 from scrapline.pickups.slots import SLOT_DURATION
 from scrapline.tasks.events import publish_task_changed, publish_task_event
-from scrapline.tasks.timeline import change_assignee
+from scrapline.tasks.timeline import change_assignee, change_due_time
 
 TASK_STATUS_BY_PICKUP_STATUS = {
     PickupStatus.SCHEDULED: TaskStatus.OPEN,
@@ -19,6 +19,10 @@ TASK_STATUS_BY_PICKUP_STATUS = {
 }
 
 
+def get_due_time(pickup: Pickup) -> datetime:
+    return pickup.scheduled_at + SLOT_DURATION
+
+
 def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
     return Task(
         kind=TaskKind.PICKUP,
@@ -27,7 +31,7 @@ def build_pickup_task(pickup: Pickup, vehicle: Vehicle, creator: User) -> Task:
         creator_id=creator.id,
         vehicle_id=vehicle.id,
         pickup_id=pickup.id,
-        due_at=pickup.scheduled_at + SLOT_DURATION,
+        due_at=get_due_time(pickup),
         created_at=pickup.created_at,
     )
 
@@ -44,12 +48,14 @@ async def reassign_pickup_task(session: AsyncSession, pickup: Pickup, *, user: U
     change_assignee(session, task, pickup.agent_id, user=user, now=now)
 
 
-async def sync_pickup_task(session: AsyncSession, pickup: Pickup) -> Task:
-    """Copy the time and the status of `pickup` to its task, and return the task."""
+async def reschedule_pickup_task(session: AsyncSession, pickup: Pickup, *, user: User, now: datetime) -> None:
+    change_due_time(session, await get_pickup_task(session, pickup), get_due_time(pickup), user=user, now=now)
+
+
+async def sync_pickup_task(session: AsyncSession, pickup: Pickup) -> None:
+    """Copy the status and the revision of `pickup` to its task."""
     task = await get_pickup_task(session, pickup)
-    task.due_at = pickup.scheduled_at + SLOT_DURATION
     task.status = TASK_STATUS_BY_PICKUP_STATUS[pickup.status]
     task.done_at = pickup.finished_at if pickup.status == PickupStatus.COLLECTED else None
     task.revision = pickup.revision
     await publish_task_changed(session, task)
-    return task

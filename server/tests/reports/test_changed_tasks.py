@@ -2,9 +2,12 @@
 
 import pytest
 
-from scrapline.models import TaskStatus
+from scrapline.models import Pickup, Task, TaskStatus
+from tests.factories.persistence import load_entity
 from tests.factories.reports import create_due_task
+from tests.factories.vehicles import create_vehicle
 from tests.factories.writes import build_write
+from tests.times import parse_local_time
 
 MAY = {"startDate": "2026-05-01", "endDate": "2026-05-31"}
 NEW_DUE_TIME = {"dueAt": "2026-06-16T10:00:00Z"}
@@ -96,5 +99,18 @@ async def test_new_due_time_keeps_the_missed_one(session, manager_client, agent,
     task = await create_due_task(session, agent, "2026-05-10 19:00")
 
     (await manager_client.patch(f"/tasks/{task.id}", json=NEW_DUE_TIME)).raise_for_status()
+
+    assert await fetch_may_counts() == (0, 1)
+
+
+async def test_rescheduling_a_late_pickup_keeps_the_missed_due_time(
+    session, manager_client, agent, fetch_may_counts
+):
+    await create_vehicle(session, agent=agent)
+    pickup, task = await load_entity(session, Pickup), await load_entity(session, Task)
+    pickup.scheduled_at, task.due_at = map(parse_local_time, ["2026-05-10 12:00", "2026-05-10 15:00"])
+    await session.commit()
+
+    (await manager_client.patch(f"/pickups/{pickup.id}", json={"date": "2026-06-18"})).raise_for_status()
 
     assert await fetch_may_counts() == (0, 1)
