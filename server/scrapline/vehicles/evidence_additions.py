@@ -11,6 +11,7 @@ from scrapline.models import EvidenceAddition, OrderRecord, OrderRecordKind, Use
 from scrapline.vehicles.access import (
     EVIDENCE_STRIKE_ROLES,
     can_add_evidence,
+    can_view_price,
     is_current_agent,
     was_pickup_agent,
 )
@@ -43,7 +44,9 @@ async def add_evidence(
         message = f"user with role={user.role} may not add evidence of stage={addition.stage} to this vehicle"
         raise ForbiddenError(ErrorCode.FORBIDDEN, message)
     if handover := addition.handover:
-        require_permitted_handover(handover, addition.stage, vehicle, user)
+        # A former agent saw the price at the collection, and this route only proposes the lower one.
+        can_lower_price = can_view_price(user, vehicle) or was_pickup_agent(user, vehicle)
+        require_permitted_handover(handover, addition.stage, user, can_lower_price=can_lower_price)
     own_uploads = [media for media in vehicle.media if media.uploader_id == user.id]
     added_media = resolve_media(STAGE_DEFINITIONS[addition.stage], addition.media_ids, own_uploads)
 

@@ -29,17 +29,19 @@ from scrapline.models import (
 from scrapline.tasks.automatic_tasks import add_task
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import notify_assignee
-from scrapline.vehicles.access import can_view_price, can_view_signature, was_pickup_agent
+from scrapline.vehicles.access import can_view_signature
 from scrapline.vehicles.handover_schemas import Handover, HandoverDetail, PriceReduction
 from scrapline.vehicles.records import append_order_record
 from scrapline.vehicles.staff_notifications import notify_price_reduction
 
 
-def require_permitted_handover(handover: Handover, stage: Stage, vehicle: Vehicle, user: User) -> None:
-    """Raise an ApiError unless `stage` takes a handover, and `user` could see the price that it changes."""
+def require_permitted_handover(
+    handover: Handover, stage: Stage, user: User, *, can_lower_price: bool
+) -> None:
+    """Raise an ApiError unless `stage` takes a handover, and a lower price has `can_lower_price`."""
     if stage != Stage.COLLECTED:
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, f"stage={stage} does not take handover")
-    if handover.price_reduction and not (can_view_price(user, vehicle) or was_pickup_agent(user, vehicle)):
+    if handover.price_reduction and not can_lower_price:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={user.role} may not send handover.priceReduction")
 
 

@@ -14,6 +14,7 @@ from scrapline.models import OrderRecord, OrderRecordKind, Stage, StageRecord, S
 from scrapline.pickups.progress import FormerAgentError, complete_current_pickup, reopen_current_pickup
 from scrapline.vehicles.access import (
     ROLLBACK_ROLES,
+    can_view_price,
     get_allowed_stages,
     require_stage_access,
     was_pickup_agent,
@@ -86,7 +87,7 @@ async def advance_stage(
     if next_stage == Stage.DISMANTLED:
         require_gas_cylinder_answer(vehicle)
     if handover := stage_move.handover:
-        require_permitted_handover(handover, next_stage, vehicle, user)
+        require_permitted_handover(handover, next_stage, user, can_lower_price=can_view_price(user, vehicle))
 
     record = StageRecord(
         kind=StageRecordKind.ADVANCE,

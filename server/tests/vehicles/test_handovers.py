@@ -1,11 +1,12 @@
 import pytest
 
-from scrapline.models import OrderRecord, Task
-from tests.factories.handovers import SIGNATURE, build_price_reduction, post_next_stage
+from scrapline.models import OrderRecord, Pickup, Role, Task
+from tests.factories.handovers import SIGNATURE, build_price_reduction, post_drop_off, post_next_stage
 from tests.factories.media import create_media_ids
 from tests.factories.notifications import list_notification_kinds
 from tests.factories.orders import post_payment, put_price
-from tests.factories.persistence import load_entity
+from tests.factories.persistence import load_entity, save_entity
+from tests.factories.pickups import build_pickup_failure
 from tests.factories.stages import create_stage_move, post_correction, post_rollback
 from tests.factories.vehicles import create_vehicle
 from tests.factories.writes import build_write
@@ -99,6 +100,18 @@ async def test_false_previous_price_cannot_raise_the_price(lower_price):
     response = await lower_price(previousPricePaise=2_500_000, pricePaise=2_000_000)
 
     assert response.json()["agreedPricePaise"] == 1_800_000
+
+
+async def test_former_agent_who_now_works_in_the_yard_may_not_lower_the_price(
+    lower_price, agent_client, manager_client, session, agent, vehicle
+):
+    pickup = await load_entity(session, Pickup)
+    (await agent_client.post(f"/pickups/{pickup.id}/failure", json=build_pickup_failure())).raise_for_status()
+    (await post_drop_off(manager_client, vehicle)).raise_for_status()
+    agent.role = Role.YARD
+    await save_entity(session, agent)
+
+    assert get_error(await lower_price()) == (403, "forbidden")
 
 
 async def test_yard_cannot_read_the_price_or_its_reason(lower_price, yard_client, vehicle):
