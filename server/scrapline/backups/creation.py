@@ -1,5 +1,4 @@
 import asyncio
-import os
 import shutil
 from datetime import datetime
 from pathlib import Path
@@ -19,7 +18,7 @@ from scrapline.backups.media_files import (
 from scrapline.backups.postgres_tools import dump_database
 from scrapline.config import ENV_FILE_PATH, Settings
 from scrapline.core.database import begin_single_transaction
-from scrapline.media.storage import sync_directory
+from scrapline.media.storage import sync_directory, sync_file
 from scrapline.models import Backup
 
 
@@ -60,10 +59,9 @@ def copy_new_files(files: list[MediaFile], media_directory: Path, target_directo
 
 
 def write_manifest(backup_path: Path, manifest: layout.Manifest) -> None:
-    with (backup_path / layout.MANIFEST_FILE_NAME).open("w") as file:
-        file.write(manifest.model_dump_json(indent=2))
-        file.flush()
-        os.fsync(file.fileno())
+    with (backup_path / layout.MANIFEST_FILE_NAME).open("wb") as file:
+        file.write(manifest.model_dump_json(indent=2).encode())
+        sync_file(file)
     sync_directory(backup_path)
 
 

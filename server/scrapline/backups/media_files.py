@@ -1,6 +1,5 @@
 """Copies the files of the media rows between MEDIA_DIRECTORY and a backup directory."""
 
-import os
 import shutil
 from dataclasses import dataclass
 from pathlib import Path
@@ -8,7 +7,13 @@ from pathlib import Path
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from scrapline.media.storage import calculate_sha256, get_content_path, get_thumbnail_path, sync_directory
+from scrapline.media.storage import (
+    calculate_sha256,
+    get_content_path,
+    get_thumbnail_path,
+    sync_directory,
+    sync_file,
+)
 from scrapline.models import Media
 
 
@@ -64,8 +69,7 @@ def copy_file(source_path: Path, target_path: Path) -> None:
         partial_path.touch(mode=0o600)
         with source_path.open("rb") as source, partial_path.open("wb") as output:
             shutil.copyfileobj(source, output)
-            output.flush()
-            os.fsync(output.fileno())
+            sync_file(output)
         partial_path.replace(target_path)
     finally:
         partial_path.unlink(missing_ok=True)

@@ -155,6 +155,13 @@ class Vehicle(Entity):
         return self.active_hold.id if self.active_hold else None
 
     @property
+    def last_move(self) -> StageRecord | None:
+        moves = (
+            record for record in reversed(self.stage_records) if record.kind != StageRecordKind.CORRECTION
+        )
+        return next(moves, None)
+
+    @property
     def rollbacks(self) -> list[StageRecord]:
         return [record for record in self.stage_records if record.kind == StageRecordKind.ROLLBACK]
 

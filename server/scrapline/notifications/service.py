@@ -71,14 +71,14 @@ async def update_notification_details(
     session: AsyncSession, notification_filter: ColumnElement[bool], detail: str
 ) -> None:
     statement = update(Notification).where(notification_filter).values(detail=truncate_detail(detail))
-    for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
-        await publish_inbox_changed(session, user_id)
+    user_ids = await session.scalars(statement.returning(Notification.user_id))
+    await publish_inbox_changed(session, *set(user_ids))
 
 
 async def delete_notifications(session: AsyncSession, notification_filter: ColumnElement[bool]) -> None:
     statement = delete(Notification).where(notification_filter)
-    for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
-        await publish_inbox_changed(session, user_id)
+    user_ids = await session.scalars(statement.returning(Notification.user_id))
+    await publish_inbox_changed(session, *set(user_ids))
 
 
 def build_selection_filter(selection: ReadSelection) -> ColumnElement[bool]:

@@ -16,7 +16,7 @@ from scrapline.operations.schemas import ServerStatus
 # A daily backup that is half a day late.
 MAX_BACKUP_AGE = timedelta(hours=36)
 LOW_DISK_BYTES = 5 * 10**9
-# An upload is on disk three times: as received, as converted and as stored.
+# An upload is on disk three times: as the form parser's file, as its copy and as the converted content.
 MIN_READY_DISK_BYTES = 3 * MAX_FILE_BYTES
 DISK_TIMEOUT_SECONDS = 3
 

@@ -9,7 +9,6 @@ from scrapline.models import (
     MediaKind,
     OrderRecordKind,
     Stage,
-    StageRecordKind,
     Vehicle,
 )
 from scrapline.models.vehicle import STAGE_TIME_NAMES
@@ -75,8 +74,8 @@ def update_order_columns(vehicle: Vehicle) -> None:
 
 
 def update_stage_columns(vehicle: Vehicle, evidence_by_stage: dict[Stage, Evidence]) -> None:
-    if moves := [record for record in vehicle.stage_records if record.kind != StageRecordKind.CORRECTION]:
-        vehicle.stage, vehicle.stage_entered_at = moves[-1].stage, moves[-1].occurred_at
+    if move := vehicle.last_move:
+        vehicle.stage, vehicle.stage_entered_at = move.stage, move.occurred_at
     collection = evidence_by_stage.get(Stage.COLLECTED)
     vehicle.cover_media_id = find_cover_media_id(vehicle, collection) if collection else None
     receipt = evidence_by_stage.get(Stage.RECEIVED_AT_YARD)

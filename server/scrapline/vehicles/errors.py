@@ -1,5 +1,5 @@
 from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
-from scrapline.models import Stage, StageRecordKind, Vehicle
+from scrapline.models import Stage, Vehicle
 
 
 class StageConflictError(ConflictError):
@@ -7,12 +7,11 @@ class StageConflictError(ConflictError):
         message = (
             f"expected_stage={expected_stage} is stale: stage={vehicle.stage}, revision={vehicle.revision}"
         )
-        moves = [record for record in vehicle.stage_records if record.kind != StageRecordKind.CORRECTION]
         super().__init__(
             ErrorCode.STAGE_CONFLICT,
             message,
             current_stage=vehicle.stage,
-            moved_by_name=moves[-1].user.name if moves else None,
+            moved_by_name=vehicle.last_move.user.name if vehicle.last_move else None,
         )
 
 

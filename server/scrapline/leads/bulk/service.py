@@ -115,7 +115,7 @@ async def mark_leads_lost(session: AsyncSession, loss: BulkLoss, *, user: User, 
                 lead_id=lead.id,
                 user_id=user.id,
                 status=LeadStatus.LOST,
-                lost_reason="" if lead.erased_at else loss.lost_reason,
+                lost_reason=loss.lost_reason,
                 occurred_at=now,
                 received_at=now,
             )

@@ -34,8 +34,3 @@ def upgrade() -> None:
         op.add_column("vehicles", sa.Column(column_name, sa.DateTime(timezone=True)))
     op.add_column("vehicles", sa.Column("reference_number", sa.Text()))
     op.execute(FILL_VEHICLES)
-
-
-def downgrade() -> None:
-    for column_name in (*TIME_COLUMN_NAMES, "reference_number"):
-        op.drop_column("vehicles", column_name)
