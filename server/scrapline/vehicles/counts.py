@@ -24,6 +24,9 @@ from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import StageCount, StageCounts, VehicleCounts
 from scrapline.vehicles.search import build_vehicle_search_filter
 
+# Closed vehicles accumulate, so counting every match of a common name would grow with the history.
+MAX_CLOSED_MATCH_COUNT = 200
+
 
 def select_in_process_counts(now: datetime) -> Select[*tuple[Any, ...]]:
     return (
@@ -59,13 +62,15 @@ def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
 
 def select_search_counts(search: str, user: User, now: datetime) -> Select[*tuple[Any, ...]]:
     search_filter = build_vehicle_search_filter(search, user)
-    # A lead is converted if and only if it has an uncancelled vehicle, so this count needs no join.
-    uncancelled_count = (
-        select(func.count())
+    closed_matches = (
+        select(Vehicle.id)
+        .join(Vehicle.lead)
+        .where(build_enum_filter(Vehicle.stage, [Stage.CLOSED]), UNCANCELLED_VEHICLE_FILTER)
+        # The status follows from the stage, and selects the smaller trigram index.
         .where(build_enum_filter(Lead.status, [LeadStatus.CONVERTED]), search_filter)
-        .select_from(Lead)
+        .limit(MAX_CLOSED_MATCH_COUNT)
         .correlate(None)
-        .scalar_subquery()
+        .subquery()
     )
     # PostgreSQL estimates that a third of all vehicles are unpaid, so a join would read every matching lead.
     lead_matches = (
@@ -76,7 +81,7 @@ def select_search_counts(search: str, user: User, now: datetime) -> Select[*tupl
         .join(Vehicle.lead)
         .where(search_filter)
         .add_columns(
-            (uncancelled_count - func.count()).label(Stage.CLOSED),
+            select(func.count()).select_from(closed_matches).label(Stage.CLOSED),
             select_count(~UNCANCELLED_VEHICLE_FILTER, search_filter).join(Vehicle.lead).label("cancelled"),
             select_count(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, lead_matches).label("held"),
             select_count(UNPAID_FILTER, lead_matches).label("unpaid"),
@@ -108,6 +113,7 @@ async def count_vehicles(session: AsyncSession, search: str, user: User, now: da
     return VehicleCounts.from_entity(
         stage_counts,
         total_count=stage_counts.total_count + counts["cancelled"],
+        is_closed_count_partial=bool(search) and counts[Stage.CLOSED] == MAX_CLOSED_MATCH_COUNT,
         cancelled_count=counts["cancelled"],
         held_count=counts["held"],
         unpaid_count=counts["unpaid"] if user.role in PAYMENT_VIEWER_ROLES else None,

@@ -129,6 +129,9 @@ class StageCounts(ApiModel):
 class VehicleCounts(StageCounts):
     """`totalCount` includes the cancelled vehicles, which are in no stage's count."""
 
+    is_closed_count_partial: bool = Field(
+        default=False, description="A search stopped counting, so Closed and `totalCount` are lower bounds."
+    )
     cancelled_count: int
     held_count: int
     unpaid_count: int | None = Field(description="null unless the user may see payments.")

@@ -62,3 +62,13 @@ async def test_search_narrows_the_held_unpaid_and_cancelled_counts(manager_clien
         "heldCount": 1,
         "unpaidCount": 1,
     }
+
+
+async def test_search_stops_counting_closed_vehicles_at_its_limit(manager_client, session, monkeypatch):
+    monkeypatch.setattr("scrapline.vehicles.counts.MAX_CLOSED_MATCH_COUNT", 2)
+    for _ in range(3):
+        await create_vehicle(session, stage=Stage.CLOSED)
+
+    counts = await fetch_counts(manager_client, "3456")
+
+    assert counts == {"totalCount": 2, "closed": 2, "isClosedCountPartial": True}

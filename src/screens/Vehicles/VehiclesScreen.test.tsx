@@ -127,3 +127,13 @@ test('appends the next page at the end of the list', async () => {
   expect(await screen.findByText('MPJ 123')).toBeOnTheScreen();
   expect(screen.getByText('DL 3C AB 4821')).toBeOnTheScreen();
 });
+
+test('marks the total as a lower bound when the server has stopped counting', async () => {
+  const backend = new FakeBackend()
+    .setResponse('GET /vehicles', buildPage([buildVehicle()]))
+    .setResponse('GET /vehicles/counts', { ...COUNTS, totalCount: 203, isClosedCountPartial: true });
+
+  await renderApp({ path: 'vehicles', backend });
+
+  expect(await screen.findByText('All 203+')).toBeOnTheScreen();
+});

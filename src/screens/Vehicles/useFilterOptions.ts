@@ -8,8 +8,16 @@ import type { VehicleListFilter } from '../../types/navigation';
 import { formatNumber } from '../../utils/formatting';
 import { STAGES } from '../../utils/stages';
 
-function buildOption(value: VehicleListFilter, name: string, count?: number): ChipOption<VehicleListFilter> {
-  return { value, label: count === undefined ? name : `${name} ${formatNumber(count)}` };
+function buildOption(
+  value: VehicleListFilter,
+  name: string,
+  count?: number,
+  isLowerBound = false,
+): ChipOption<VehicleListFilter> {
+  return {
+    value,
+    label: count === undefined ? name : `${name} ${formatNumber(count)}${isLowerBound ? '+' : ''}`,
+  };
 }
 
 /** Returns the filters, each with the number of its vehicles that match `searchTerm`. */
@@ -19,8 +27,9 @@ export function useFilterOptions(searchTerm: string) {
   const { data: counts, refetch: refetchCounts } = useCountVehiclesQuery({ search: searchTerm });
   const getStageCount = (stage: Stage) => counts?.stages.find(count => count.stage === stage)?.vehicleCount;
   const inProcessCount = counts && counts.totalCount - (getStageCount('closed') ?? 0) - counts.cancelledCount;
+  const isPartial = counts?.isClosedCountPartial;
   const statusOptions = [
-    buildOption(undefined, t('common.all'), counts?.totalCount),
+    buildOption(undefined, t('common.all'), counts?.totalCount, isPartial),
     buildOption('overdue', t('vehicles.overdue'), counts?.overdueCount),
     ...(permissions.canViewPayments
       ? [buildOption('unpaid', t('payments.unpaid'), counts?.unpaidCount ?? undefined)]
@@ -29,7 +38,9 @@ export function useFilterOptions(searchTerm: string) {
   ];
   const stageOptions = [
     buildOption('inProcess', t('vehicles.inProcess'), inProcessCount),
-    ...STAGES.map(stage => buildOption(stage, t(`stages.names.${stage}`), getStageCount(stage))),
+    ...STAGES.map(stage =>
+      buildOption(stage, t(`stages.names.${stage}`), getStageCount(stage), isPartial && stage === 'closed'),
+    ),
     buildOption('cancelled', t('orders.cancel.status'), counts?.cancelledCount),
   ];
   return { statusOptions, stageOptions, unpaidPaise: counts?.unpaidPaise, refetchCounts };

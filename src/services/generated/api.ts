@@ -3872,6 +3872,8 @@ export type VehicleCounts = {
   totalCount: number;
   overdueCount: number;
   stages: StageCount[];
+  /** A search stopped counting, so Closed and `totalCount` are lower bounds. */
+  isClosedCountPartial?: boolean;
   cancelledCount: number;
   heldCount: number;
   /** null unless the user may see payments. */
