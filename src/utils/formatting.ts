@@ -14,6 +14,11 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+/** Returns translation options: `count` selects the plural form, and `formattedCount` is displayed. */
+export function formatCount(count: number) {
+  return { count, formattedCount: formatNumber(count) };
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | number | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -15,7 +15,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../hooks/useToast';
 import type { ColumnMatch, ImportField, ImportPreview } from '../../services/generated/api';
 import { zImportField } from '../../services/generated/zod.gen';
-import { formatNumber } from '../../utils/formatting';
+import { formatCount } from '../../utils/formatting';
 
 interface ColumnsStepProps {
   fileName: string;
@@ -69,10 +69,7 @@ export function ColumnsStep({
           <ListRow
             leading={<IconCircle icon="document-text-outline" />}
             title={fileName}
-            subtitle={t('leadImport.columns.rowCount', {
-              count: rowCount,
-              formattedCount: formatNumber(rowCount),
-            })}
+            subtitle={t('leadImport.columns.rowCount', formatCount(rowCount))}
           />
         </ListCard>
         {sheetNames.length > 1 && (

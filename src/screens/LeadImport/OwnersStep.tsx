@@ -8,7 +8,7 @@ import { OwnerChecklist } from '../../components/leads/OwnerChecklist';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { formatNumber } from '../../utils/formatting';
+import { formatCount } from '../../utils/formatting';
 
 interface OwnersStepProps {
   leadCount: number;
@@ -30,7 +30,7 @@ export function OwnersStep({
 }: OwnersStepProps) {
   const { t } = useTranslation();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const label = t('leadImport.owners.submit', { count: leadCount, formattedCount: formatNumber(leadCount) });
+  const label = t('leadImport.owners.submit', formatCount(leadCount));
   const ownedCount = leadCount - ownerlessCount;
 
   function submitOwners(): void {
@@ -60,10 +60,7 @@ export function OwnersStep({
           <Notice
             tone="success"
             icon="people"
-            title={t('leadImport.owners.namedTitle', {
-              count: ownedCount,
-              formattedCount: formatNumber(ownedCount),
-            })}
+            title={t('leadImport.owners.namedTitle', formatCount(ownedCount))}
             message={t('leadImport.owners.namedMessage')}
           />
         )}

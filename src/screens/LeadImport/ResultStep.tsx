@@ -9,7 +9,7 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { Text } from '../../components/ui/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ImportResult } from '../../services/generated/api';
-import { formatNumber } from '../../utils/formatting';
+import { formatCount, formatNumber } from '../../utils/formatting';
 
 const COUNT_ROWS = [
   { name: 'lostCount', icon: 'flag-outline', tone: 'neutral' },
@@ -39,10 +39,7 @@ export function ResultStep({ result, onViewLeads }: ResultStepProps) {
           compact
           icon="checkmark-done"
           tone="success"
-          title={t('leadImport.result.title', {
-            count: importedCount,
-            formattedCount: formatNumber(importedCount),
-          })}
+          title={t('leadImport.result.title', formatCount(importedCount))}
           message={t(importedCount > 0 ? 'leadImport.result.message' : 'leadImport.result.nothingAdded')}
         />
         <ListCard>

@@ -9,7 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ImportPreview, StatusChoice } from '../../services/generated/api';
 import { zLeadStatus, zStatusChoice } from '../../services/generated/zod.gen';
-import { formatNumber } from '../../utils/formatting';
+import { formatCount } from '../../utils/formatting';
 
 const statusesSchema = z.object({ choices: z.array(zStatusChoice) });
 
@@ -73,7 +73,7 @@ export function UnrecognizedValues({ preview, statusChoices, onChooseStatuses }:
       t('leadImport.unrecognized.line', {
         field: t(`leadImport.fields.${field}`),
         values: sampleValues.join(', '),
-        rows: t('leadImport.columns.rowCount', { count: rowCount, formattedCount: formatNumber(rowCount) }),
+        rows: t('leadImport.columns.rowCount', formatCount(rowCount)),
       }),
     );
 

@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { formatCount } from './formatCount';
 import type { BulkSheetProps } from './types';
 import { useBulkWrite } from './useBulkWrite';
 import { FieldError } from '../../components/form/Field';
@@ -13,6 +12,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useAssignLeadsMutation } from '../../services/bulkLeadsApi';
+import { formatCount } from '../../utils/formatting';
 import { withMessage } from '../../utils/validation';
 
 const assignmentSchema = z.object({

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCount } from './formatCount';
 import type { BulkSheetProps } from './types';
 import { useBulkWrite } from './useBulkWrite';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { useMarkLeadsLostMutation } from '../../services/bulkLeadsApi';
+import { formatCount } from '../../utils/formatting';
 
 export function MarkLostSheet({ leadIds, onApplied, onClose }: BulkSheetProps) {
   const { t } = useTranslation();

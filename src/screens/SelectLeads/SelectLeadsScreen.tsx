@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { BulkActions } from './BulkActions';
 import { SelectionFilterBar } from './SelectionFilterBar';
-import { formatCount } from './formatCount';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { SelectableLeadCard } from '../../components/leads/LeadCard';
@@ -15,6 +14,7 @@ import { useListMatchingLeadIdsQuery } from '../../services/bulkLeadsApi';
 import { useListLeadPagesInfiniteQuery } from '../../services/leadsApi';
 import { spacing } from '../../theme';
 import type { LeadSelectionFilters, StackScreenProps } from '../../types/navigation';
+import { formatCount } from '../../utils/formatting';
 
 export function SelectLeadsScreen({
   navigation,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCount } from './formatCount';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useToast } from '../../hooks/useToast';
 import { type SubmitResult, useWriteAttempts } from '../../hooks/useWriteAttempts';
 import type { BulkResult } from '../../services/generated/api';
+import { formatCount } from '../../utils/formatting';
 
 /** Sends a bulk action with one id for all attempts, and reports how many leads the server has changed. */
 export function useBulkWrite(successKey: 'bulk.assign.done' | 'bulk.lost.done', onApplied: () => void) {
