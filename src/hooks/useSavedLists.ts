@@ -30,15 +30,9 @@ import {
   useListQueuedVehiclePagesInfiniteQuery,
 } from '../services/homeApi';
 import { useListLeadPagesInfiniteQuery } from '../services/leadsApi';
-import type { Page, PageFilters } from '../services/pagination';
+import { listLoadedItems, type PageFilters } from '../services/pagination';
 import { useListTaskPagesInfiniteQuery } from '../services/tasksApi';
 import { useListVehiclePagesInfiniteQuery } from '../services/vehiclesApi';
-
-interface ListQuery<Row> {
-  currentData?: { pages: Page<Row>[] };
-  error?: unknown;
-  isFetching: boolean;
-}
 
 /** Returns whether the saved work must answer `query`, because the server cannot. */
 export function useNeedsSavedData({ error, isFetching }: { error?: unknown; isFetching: boolean }): boolean {
@@ -65,10 +59,6 @@ export function useSavedLeads(isNeeded: boolean, listedLeads?: SavedLead[]): Sav
   return leads.map(useLeadProjector(leads));
 }
 
-function listLoadedRows<Row>(query: ListQuery<Row>): Row[] | undefined {
-  return query.currentData?.pages.flatMap(page => page.items);
-}
-
 function replaceRows<Query, Row>(query: Query, rows: Row[]) {
   return {
     ...query,
@@ -82,7 +72,7 @@ function replaceRows<Query, Row>(query: Query, rows: Row[]) {
 export function useLeadList(filters: PageFilters<ListLeadsApiArg>) {
   const query = useListLeadPagesInfiniteQuery(filters);
   const isSaved = useNeedsSavedData(query);
-  const leads = useSavedLeads(isSaved, listLoadedRows(query));
+  const leads = useSavedLeads(isSaved, listLoadedItems(query.currentData));
   return isSaved ? replaceRows<typeof query, LeadListItem>(query, filterLeads(leads, filters)) : query;
 }
 
@@ -90,14 +80,14 @@ export function useTaskList(filters: PageFilters<ListTasksApiArg>) {
   const user = useProfile();
   const query = useListTaskPagesInfiniteQuery(filters);
   const isSaved = useNeedsSavedData(query);
-  const tasks = useSavedRows(selectSavedTasks, isSaved, listLoadedRows(query));
+  const tasks = useSavedRows(selectSavedTasks, isSaved, listLoadedItems(query.currentData));
   return isSaved ? replaceRows<typeof query, TaskSummary>(query, filterTasks(tasks, filters, user)) : query;
 }
 
 export function useVehicleList(filters: PageFilters<ListVehiclesApiArg>) {
   const query = useListVehiclePagesInfiniteQuery(filters);
   const isSaved = useNeedsSavedData(query);
-  const vehicles = useSavedRows(selectSavedVehicles, isSaved, listLoadedRows(query));
+  const vehicles = useSavedRows(selectSavedVehicles, isSaved, listLoadedItems(query.currentData));
   return isSaved
     ? replaceRows<typeof query, VehicleSummary>(query, filterVehicles(vehicles, filters))
     : query;

@@ -13,6 +13,11 @@ export const cursorPaginationOptions = {
   getNextPageParam: (lastPage: Page<unknown>): Cursor | null => lastPage.nextCursor,
 };
 
+/** Returns the items of every loaded page, or undefined before the first page has loaded. */
+export function listLoadedItems<Item>(list: { pages: Page<Item>[] } | undefined): Item[] | undefined {
+  return list?.pages.flatMap(page => page.items);
+}
+
 /** A refetch requests every cached page in sequence, so a list with more pages is refetched less often. */
 export const MAX_SHORT_LIST_PAGES = 3;
 

@@ -9,7 +9,7 @@ import { ScrollBody } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { QueueItem } from '../../redux/sendQueue/types';
-import { MAX_SHORT_LIST_PAGES, type Page } from '../../services/pagination';
+import { listLoadedItems, MAX_SHORT_LIST_PAGES, type Page } from '../../services/pagination';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PendingCard } from '../sendQueue/PendingCard';
 import type { SkeletonShape } from '../skeleton/shapes';
@@ -77,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
   errorTitle,
   skeleton,
 }: PagedListProps<Item>) {
-  const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
+  const items = useMemo(() => listLoadedItems(query.currentData), [query.currentData]);
   const requestNextPage = useNextPageRequest(query, items?.at(-1)?.id);
   const isLongList = (query.currentData?.pages.length ?? 0) > MAX_SHORT_LIST_PAGES;
   const reloadFirstPage = () => query.refetch({ refetchCachedPages: false });

@@ -17,6 +17,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingPickupStatusLookup } from '../../hooks/usePendingStatus';
 import { removeRepeatedRows } from '../../redux/offlineCache/savedRows';
 import { useGetHomeQuery, useListAssignedPickupPagesInfiniteQuery } from '../../services/homeApi';
+import { listLoadedItems } from '../../services/pagination';
 
 interface DayCardProps {
   day: AgentDay;
@@ -74,7 +75,7 @@ export function AgentDayList({ emptyState, errorTitle }: AgentDayListProps) {
   const query = useListAssignedPickupPagesInfiniteQuery();
   const getPendingStatus = usePendingPickupStatusLookup();
   const { callCustomer, interactionSheet } = useCustomerCall();
-  const openPickups = query.currentData?.pages.flatMap(page => page.items);
+  const openPickups = listLoadedItems(query.currentData);
   if (!openPickups) {
     return (
       <ScrollBody>

@@ -13,6 +13,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useHasReachedYard } from '../../hooks/useHasReachedYard';
 import { useVehicleList } from '../../hooks/useSavedLists';
 import { useSearch } from '../../hooks/useSearch';
+import { listLoadedItems } from '../../services/pagination';
 import type { VehicleReference } from '../../types/navigation';
 import { formatMakeAndModel, formatRegistration, joinDetails } from '../../utils/formatting';
 
@@ -27,7 +28,7 @@ function VehiclePickerSheet({ selectedId, onSelect, onClose }: VehiclePickerShee
   const { searchText, setSearchText, searchTerm } = useSearch();
   const query = useVehicleList({ search: searchTerm });
   const hasReachedYard = useHasReachedYard();
-  const vehicles = query.currentData?.pages.flatMap(page => page.items).filter(hasReachedYard);
+  const vehicles = listLoadedItems(query.currentData)?.filter(hasReachedYard);
   const title = t('materials.form.vehicle');
   return (
     <Sheet

@@ -13,6 +13,7 @@ import { useProfile } from '../../hooks/useProfile';
 import type { MaterialEntryKind } from '../../services/generated/api';
 import { zMaterialEntryKind } from '../../services/generated/zod.gen';
 import { useListMaterialEntryPagesInfiniteQuery } from '../../services/materialsApi';
+import { listLoadedItems } from '../../services/pagination';
 import type { StackScreenProps } from '../../types/navigation';
 
 /** Lists the entries of a range, of one material in that range, or of one vehicle. */
@@ -22,7 +23,7 @@ export function MaterialEntriesScreen({ navigation, route }: StackScreenProps<'M
   const { range, material, vehicle } = route.params;
   const [kind, setKind] = useState<MaterialEntryKind>();
   const query = useListMaterialEntryPagesInfiniteQuery({ ...range, material, vehicleId: vehicle?.id, kind });
-  const entries = query.currentData?.pages.flatMap(page => page.items);
+  const entries = listLoadedItems(query.currentData);
   const pendingItems = usePendingEntries(entries, vehicle?.id);
   const { entrySheet, openEntry } = useEntrySheet(entries);
 

@@ -12,6 +12,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePendingItems } from '../../hooks/usePendingItems';
 import { useTaskList } from '../../hooks/useSavedLists';
 import type { TaskSummary } from '../../services/generated/api';
+import { listLoadedItems } from '../../services/pagination';
 import type { TaskListFilters } from '../../types/navigation';
 import type { DateFormatter } from '../../utils/DateFormatter';
 
@@ -41,7 +42,7 @@ export function TaskList({ filters, emptyState }: TaskListProps) {
   const taskActions = useMemo(() => ({ startTask, completeTask }), [startTask, completeTask]);
   const tasksQuery = useTaskList(filters);
   const pendingTasks = usePendingItems(['createTask']);
-  const groupStarts = findGroupStarts(tasksQuery.currentData?.pages.flatMap(page => page.items) ?? [], dates);
+  const groupStarts = findGroupStarts(listLoadedItems(tasksQuery.currentData) ?? [], dates);
 
   function renderTask(task: TaskSummary) {
     const group = groupStarts.get(task.id);

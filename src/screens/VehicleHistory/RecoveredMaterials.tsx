@@ -7,13 +7,14 @@ import { ListCard } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useProfile } from '../../hooks/useProfile';
 import { useListMaterialEntryPagesInfiniteQuery } from '../../services/materialsApi';
+import { listLoadedItems } from '../../services/pagination';
 
 /** Renders the vehicle's material entries, including the voided ones, or nothing if the user sees none. */
 export function RecoveredMaterials({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation();
   const { canViewMaterials } = useProfile().permissions;
   const query = useListMaterialEntryPagesInfiniteQuery({ vehicleId }, { skip: !canViewMaterials });
-  const entries = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const entries = listLoadedItems(query.currentData) ?? [];
   const { entrySheet, openEntry } = useEntrySheet(entries);
   return (
     entries.length > 0 && (
