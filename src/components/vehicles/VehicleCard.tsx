@@ -1,16 +1,15 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HoldNotice } from './HoldNotice';
 import { hasStageProgress, StageSummary, type StageSummaryProps } from './StageSummary';
+import { VehicleStatusPills } from './VehicleStatusPills';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { VehicleSummary } from '../../services/generated/api';
 import { formatMakeAndModel, joinDetails } from '../../utils/formatting';
 import { NumberPlate } from '../NumberPlate';
 import { MediaThumbnail } from '../media/MediaThumbnail';
 import { Card, Divider } from '../ui/Card';
-import { Pill } from '../ui/Pill';
 import { Column, Row, SplitRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -46,13 +45,11 @@ export const VehicleCard = memo(function VehicleCardView({
   children,
   ...summaryProps
 }: PropsWithChildren<StageSummaryProps>) {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}>
       <VehicleHeading vehicle={vehicle}>
-        {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
-        {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
+        <VehicleStatusPills vehicle={vehicle} />
       </VehicleHeading>
       <HoldNotice compact vehicleId={vehicle.id} holdReason={vehicle.holdReason} stage={vehicle.stage} />
       {!hasStageProgress(vehicle) && <Divider />}

@@ -5,10 +5,10 @@ import { useStyles } from './styles';
 import { NumberPlate } from '../../components/NumberPlate';
 import { MediaThumbnail } from '../../components/media/MediaThumbnail';
 import { MediaViewer } from '../../components/media/MediaViewer';
-import { Pill } from '../../components/ui/Pill';
 import { Column, Row, SplitRow } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { VehicleStatusPills } from '../../components/vehicles/VehicleStatusPills';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { VehicleDetail, VehicleSummary } from '../../services/generated/api';
 import { formatVehicleDescription, joinDetails } from '../../utils/formatting';
@@ -65,8 +65,7 @@ export function VehicleHeader({ vehicle }: { vehicle: VehicleDetail | VehicleSum
       <Column fill gap="sm">
         <SplitRow>
           <NumberPlate large registrationNumber={subject.registrationNumber} />
-          {vehicle.isOverdue && <Pill tone="danger" label={t('vehicles.overdue')} />}
-          {vehicle.cancelledAt ? <Pill tone="neutral" label={t('orders.cancel.status')} /> : null}
+          <VehicleStatusPills vehicle={vehicle} />
         </SplitRow>
         <Column>
           <Text variant="small" color="onGradientMuted">
