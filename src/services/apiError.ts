@@ -60,7 +60,7 @@ export function toApiError(error: unknown): ApiError {
   }
   const body = anyErrorSchema.safeParse(response.data);
   if (body.success) {
-    // A newer server can send details with values that this app cannot word.
+    // A newer server can send details with values that this app cannot translate.
     const knownError = zErrorResponse.safeParse(response.data).data;
     return { ...(knownError ?? { ...body.data, code: 'unknown' }), httpStatus: response.status };
   }

@@ -9,7 +9,7 @@ export function formatCustomerName(
   return lead.erasedAt ? t('records.erasure.customerName') : lead.customerName;
 }
 
-/** Words an automatic task from its lead's current name if `subject` is given, since `title` can be stale. */
+/** Builds an automatic task's title from the current name in `subject`, if given, since `title` can be stale. */
 export function formatTaskTitle(
   { kind, title, erasedAt, subject }: TaskName & Partial<Pick<TaskSummary, 'subject'>>,
   t: TFunction,

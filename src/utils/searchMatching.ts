@@ -44,7 +44,7 @@ export function matchesAllWords(search: string, matchesWord: (word: string) => b
   );
 }
 
-function matchesPhone(compactWord: string, phones: OptionalText[]): boolean {
+function matchesPhoneDigits(compactWord: string, phones: OptionalText[]): boolean {
   // E.164 has no trunk prefix. In a short word, a leading zero is one of the quoted last digits.
   const digits = compactWord.length > QUOTED_DIGIT_COUNT ? compactWord.replace(/^0{1,3}/, '') : compactWord;
   return digits.length >= MIN_PHONE_DIGIT_COUNT && phones.some(phone => phone?.includes(digits));
@@ -77,7 +77,7 @@ export function matchesSubject(
     const spellings = [word, compactWord, compactWord.replace(LEADING_ZEROS, '')].filter(Boolean);
     return (
       spellings.some(spelling => searchText.includes(spelling)) ||
-      matchesPhone(compactWord, phones) ||
+      matchesPhoneDigits(compactWord, phones) ||
       matchesNumber(word, numbers)
     );
   });

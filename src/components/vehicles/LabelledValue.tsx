@@ -4,9 +4,7 @@ import { spacing } from '../../theme';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/**
- * Renders a `value` that does not fit beside its `label` starts a new line, so that a number is not split.
- */
+/** Renders `value` beside `label`, or on a new line if it does not fit, so that a number is not split. */
 export function LabelledValue({ label, value }: { label: string; value?: string | null }) {
   return value ? (
     <Row accessible style={styles.row}>

@@ -9,7 +9,7 @@ export function dependsOn(item: QueueItem, earlierItem: QueueItem): boolean {
 }
 
 /** Returns the later `items` that depend on `item`, directly or through one another. */
-export function listDependents(items: QueueItem[], item: QueueItem): QueueItem[] {
+function listDependents(items: QueueItem[], item: QueueItem): QueueItem[] {
   const chain = [item];
   for (const laterItem of items.slice(items.findIndex(({ id }) => id === item.id) + 1)) {
     if (chain.some(member => dependsOn(laterItem, member))) {

@@ -8,7 +8,7 @@ export interface Version1Record {
   drafts: UnsentWork['drafts'];
 }
 
-/** Words a name that format 1 stored as "[code]" or "[code] value". */
+/** Translates a name that format 1 stored as "[code]" or "[code] value". */
 function replaceTextCode(name: string): string {
   return name
     .replace(

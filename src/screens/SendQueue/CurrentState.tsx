@@ -40,7 +40,7 @@ function CurrentEvidence({ vehicleId, stage }: { vehicleId: string; stage: Stage
   );
 }
 
-/** Shows the newer decision that replaced a rejected item, where the error message cannot state it. */
+/** Renders the newer decision that replaced a rejected item, where the error message cannot state it. */
 export function CurrentState({ item: { write, rejection } }: { item: QueueItem }) {
   const { t } = useTranslation();
 

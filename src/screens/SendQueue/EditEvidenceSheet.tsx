@@ -56,7 +56,8 @@ export function EditEvidenceSheet({ write, onSubmit, onClose }: EditEvidenceShee
         control={control}
         name="note"
         label={t('common.note')}
-        placeholder={t('common.optional')}
+        isOptional
+        placeholder={t('forms.examples.stageNote')}
         multiline
       />
     </FormSheet>

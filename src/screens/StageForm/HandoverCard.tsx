@@ -46,7 +46,7 @@ export function HandoverCard({ form, vehicle }: Pick<MediaFieldProps, 'form' | '
     setUnconfirmedTerms(null);
   }
 
-  // A signature must never stand under terms that its signer did not see.
+  // A signature is valid only for the terms that were displayed when it was drawn.
   const changeTerms = signature ? setUnconfirmedTerms : updateHandover;
 
   function togglePart(toggledPart: MissingPart): void {

@@ -25,11 +25,5 @@ export function buildTaskFormValues({
   dueAt,
   priority,
 }: TaskDetail): TaskFormValues {
-  return {
-    title: title,
-    description: description,
-    assignee,
-    dueAt: new Date(dueAt),
-    priority,
-  };
+  return { title, description, assignee, dueAt: new Date(dueAt), priority };
 }

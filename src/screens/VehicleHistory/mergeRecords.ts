@@ -3,7 +3,7 @@ import type { OrderRecordDetail, StageRecordDetail, VehicleDetail } from '../../
 type HistoryRecord = StageRecordDetail | OrderRecordDetail;
 
 /**
- * Merges the stage and order records. Newest first. Stage records keep their sequence, because a queued one
+ * Merges the stage and order records, newest first. Stage records keep their sequence, because a queued one
  * can have an earlier time.
  */
 export function mergeRecords({ stageRecords, orderRecords }: VehicleDetail): HistoryRecord[] {
