@@ -86,6 +86,13 @@ function listIds(attachments: Attachment[]): string[] {
   return attachments.map(attachment => attachment.id);
 }
 
+function listStageTexts({
+  handover,
+  note,
+}: Pick<api.StageMove, 'handover' | 'note'>): WriteDefinition['freeText'] {
+  return [handover?.handedOverBy, handover?.priceReduction?.reason, note];
+}
+
 const WRITE_DEFINITIONS: { [Type in WriteType]: (write: QueueableWrite<Type>) => WriteDefinition } = {
   createLead: ({ body }) => ({
     target: { name: body.customerName, registrationNumber: body.registrationNumber || null },
@@ -121,7 +128,7 @@ const WRITE_DEFINITIONS: { [Type in WriteType]: (write: QueueableWrite<Type>) =>
   }),
   advanceStage: ({ vehicleId, attachments, reusedMediaIds = [], body }) => ({
     target: { id: vehicleId },
-    freeText: [body.handover?.handedOverBy, body.handover?.priceReduction?.reason, body.note],
+    freeText: listStageTexts(body),
     displayTags: [],
     createMutation: metadata =>
       advanceStage.initiate({
@@ -141,7 +148,7 @@ const WRITE_DEFINITIONS: { [Type in WriteType]: (write: QueueableWrite<Type>) =>
   }),
   addEvidence: ({ vehicleId, attachments, body }) => ({
     target: { id: vehicleId },
-    freeText: [body.note],
+    freeText: listStageTexts(body),
     displayTags: [],
     createMutation: metadata =>
       addEvidence.initiate({
