@@ -4,6 +4,7 @@ import { i18n } from '../../i18n';
 import type { LeadSubject } from '../../services/generated/api';
 import { formatTaskTitle } from '../../utils/formatNames';
 import { selectCachedResponses } from '../offlineCache/cachedResponses';
+import { selectSavedLeads, selectSavedTasks, selectSavedVehicles } from '../offlineCache/savedRows';
 import type { RootState } from '../rootReducer';
 
 export function toWriteSubject({ customerName, registrationNumber }: LeadSubject): WriteSubject {
@@ -21,16 +22,13 @@ export function findSubject(state: RootState, write: QueueableWrite): WriteSubje
 /** Returns the subject of a saved or unsent lead, task or vehicle. */
 export function findTargetSubject(state: RootState, targetId: string): WriteSubject | undefined {
   const isTarget = ({ id }: { id: string }) => id === targetId;
-  const listedTasks = selectCachedResponses(state, 'listTaskPages').flatMap(list =>
-    list.pages.flatMap(page => page.items),
-  );
-  const task = [...selectCachedResponses(state, 'getTask'), ...listedTasks].find(isTarget);
+  const task = selectSavedTasks(state).find(isTarget);
   if (task) {
     return { name: formatTaskTitle(task, i18n.t), registrationNumber: null };
   }
   const lead =
-    selectCachedResponses(state, 'getLead').find(isTarget) ??
-    selectCachedResponses(state, 'getVehicle').find(isTarget)?.subject ??
+    selectSavedLeads(state).find(isTarget) ??
+    selectSavedVehicles(state).find(isTarget)?.subject ??
     selectCachedResponses(state, 'getPickup').find(pickup =>
       [pickup.leadId, pickup.vehicleId].includes(targetId),
     )?.subject;
