@@ -20,6 +20,9 @@ import { omitUnknownItems } from './omitUnknownItems';
 import { type Cursor, cursorPaginationOptions, MAX_SHORT_LIST_PAGES, type PageFilters } from './pagination';
 import { allowReceipt } from './writeReceipt';
 
+/** The records show customers' names, so an erasure must refetch them with every other `LeadList`. */
+const FIGURE_RECORDS_TAG = { type: 'LeadList', id: 'figureRecords' } as const;
+
 const savedReportSchema = omitUnknownItems(zSavedReportDetail);
 // A report whose metrics were all chosen in a newer app cannot be run.
 const savedReportPageSchema = omitUnknownItems(zSavedReportPage).transform(page => ({
@@ -62,7 +65,10 @@ export const reportsApi = generatedApi
         infiniteQueryOptions: cursorPaginationOptions,
         responseSchema: zFigureRecordPage,
         // A tick would refetch every page of a long list.
-        providesTags: list => ((list?.pages.length ?? 0) <= MAX_SHORT_LIST_PAGES ? ['Dashboard'] : []),
+        providesTags: list => [
+          FIGURE_RECORDS_TAG,
+          ...((list?.pages.length ?? 0) <= MAX_SHORT_LIST_PAGES ? (['Dashboard'] as const) : []),
+        ],
       }),
       listSavedReportPages: build.infiniteQuery<SavedReportPage, void, Cursor>({
         query: ({ pageParam }) => ({ url: '/saved-reports', params: { cursor: pageParam } }),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildLead } from '../../../dev/jest/factories/leads';
 import { buildDashboard, buildFigureRecordPage, JUNE } from '../../../dev/jest/factories/reports';
@@ -12,9 +12,9 @@ async function openRecords(fields: Partial<FigureRecord>, page = {}) {
     'GET /reports/records',
     buildFigureRecordPage(fields, page),
   );
-  await renderDashboard(backend);
+  const testContext = await renderDashboard(backend);
   await pressButton(/^Weight received/);
-  return backend;
+  return testContext;
 }
 
 test('shows the total and each record’s part of it', async () => {
@@ -34,12 +34,29 @@ test('marks a task that was not done on time', async () => {
 
 test('a record of a vehicle opens that vehicle', async () => {
   const vehicle = buildVehicle();
-  const backend = await openRecords({ lead: buildLead(), vehicleId: vehicle.id });
+  const { backend } = await openRecords({ lead: buildLead(), vehicleId: vehicle.id });
   backend.setResponse(`GET /vehicles/${vehicle.id}`, vehicle);
 
   await pressButton(/Rakesh Sharma/);
 
   expect(backend.getRequests(`GET /vehicles/${vehicle.id}`)).toHaveLength(1);
+});
+
+test('removes the name of a customer who is erased while the list is open', async () => {
+  const lead = buildLead();
+  const { backend, socketServer } = await openRecords({ lead });
+  await act(async () => socketServer.getLastSocket().acceptConnection());
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await screen.findByText('Rakesh Sharma');
+  const erasedLead = { ...lead, customerName: '', erasedAt: new Date().toISOString() };
+  backend
+    .setResponse('GET /erasures', [{ id: lead.customerId, itemIds: [lead.id] }])
+    .setResponse('GET /reports/records', buildFigureRecordPage({ lead: erasedLead }));
+
+  socketServer.getLastSocket().emitEvent({ type: 'customer.erased' });
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(screen.queryByText('Rakesh Sharma')).not.toBeOnTheScreen();
 });
 
 test.each([
