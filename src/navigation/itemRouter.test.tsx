@@ -22,8 +22,8 @@ test('a double tap on a lead opens one screen', async () => {
   await renderApp({ path: 'leads', backend });
   const card = await screen.findByRole('button', { name: /^Meena Rao/ });
 
-  await fireEventAsync.press(card);
-  await fireEventAsync.press(card);
+  await fireEventAsync.press(card, { nativeEvent: {} });
+  await fireEventAsync.press(card, { nativeEvent: {} });
   await screen.findByRole('heading', { name: 'Meena Rao' });
   await pressButton('Back');
 
