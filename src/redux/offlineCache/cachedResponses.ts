@@ -35,6 +35,7 @@ const CACHED_SCHEMAS = {
   listRecyclers: schemas.zListRecyclersResponse,
   listReminders: schemas.zListRemindersResponse,
   listTaskPages: buildPagesSchema(schemas.zTaskPage),
+  listTeamTaskPages: buildPagesSchema(schemas.zTaskPage),
   listUnreadMentionPages: buildPagesSchema(schemas.zUnreadMentionPage),
   listUsers: schemas.zListUsersResponse,
   listVehicleModels: schemas.zListVehicleModelsResponse,
