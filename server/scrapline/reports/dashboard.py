@@ -15,9 +15,10 @@ from scrapline.reports.dashboard_schemas import (
 )
 from scrapline.reports.metrics import METRIC_DEFINITIONS, Metric
 from scrapline.reports.periods import (
+    ONE_DAY,
     DateRange,
+    get_comparison_range,
     get_enclosing_period,
-    get_previous_range,
     split_range,
     validate_range_length,
 )
@@ -32,7 +33,7 @@ COMPARED_METRICS = (
     Metric.AMOUNT_PAID,
     Metric.WEIGHT_RECEIVED,
 )
-PREVIOUS_PERIOD_KEY, CURRENT_PERIOD_KEY = "0", "1"
+PREVIOUS_PERIOD_KEY, CURRENT_PERIOD_KEY = "0", "2"
 
 
 def list_chart_weeks(date_range: DateRange, today: date) -> list[DateRange]:
@@ -72,13 +73,17 @@ async def get_dashboard(
         DateRange.model_validate(query) if query.start_date else get_enclosing_period(today, Grouping.MONTH)
     )
     validate_range_length(date_range)
-    previous_range = get_previous_range(date_range)
+    previous_range = get_comparison_range(date_range, today)
+    # `aggregate_metrics` needs consecutive periods. `gap_range` has no days unless `previous_range` is clipped.
+    gap_range = DateRange(
+        start_date=previous_range.end_date + ONE_DAY, end_date=date_range.start_date - ONE_DAY
+    )
     weeks = list_chart_weeks(date_range, today)
 
     added_leads, conversion_rate, days_to_certificate, amount_paid, weight_received = await aggregate_metrics(
         session,
         [METRIC_DEFINITIONS[metric] for metric in COMPARED_METRICS],
-        periods=[previous_range, date_range],
+        periods=[previous_range, gap_range, date_range],
         timezone=timezone,
         now=now,
     )

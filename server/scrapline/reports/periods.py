@@ -101,6 +101,15 @@ def get_previous_range(date_range: DateRange) -> DateRange:
     return DateRange(start_date=start_date, end_date=date_range.start_date - ONE_DAY)
 
 
+def get_comparison_range(date_range: DateRange, today: date) -> DateRange:
+    """Return the previous range, clipped to as many days as have begun if `date_range` is unfinished."""
+    previous_range = get_previous_range(date_range)
+    if not date_range.start_date <= today < date_range.end_date:
+        return previous_range
+    end_date = min(previous_range.start_date + (today - date_range.start_date), previous_range.end_date)
+    return DateRange(start_date=previous_range.start_date, end_date=end_date)
+
+
 def get_period_boundaries(periods: list[DateRange], timezone: ZoneInfo) -> list[datetime]:
     """Return the first instant of each of the consecutive `periods`, then the instant after the last."""
     days = [*(period.start_date for period in periods), periods[-1].end_date + ONE_DAY]

@@ -21,11 +21,29 @@ async def test_default_range_is_the_month_in_the_business_time_zone(clock, creat
     assert (await fetch_dashboard(await create_client(manager)))["range"] == JULY
 
 
-async def test_conversion_rate_comes_with_that_of_the_previous_month(session, manager_client):
+async def test_unfinished_month_is_compared_with_the_same_days_of_the_previous_one(session, manager_client):
     await create_resolved_leads(session, "2026-06-01 00:00", converted_count=3, lost_count=1)
-    await create_resolved_leads(session, "2026-05-31 23:59", converted_count=1, lost_count=1)
+    await create_resolved_leads(session, "2026-05-15 23:59", converted_count=1, lost_count=1)
+    await create_resolved_leads(session, "2026-05-16 00:00", converted_count=0, lost_count=1)
 
     assert (await fetch_dashboard(manager_client))["conversionRate"] == {"value": 0.75, "previousValue": 0.5}
+
+
+async def test_finished_month_is_compared_with_the_whole_previous_one(session, manager_client):
+    await create_resolved_leads(session, "2026-05-01 00:00", converted_count=3, lost_count=1)
+    await create_resolved_leads(session, "2026-04-30 23:59", converted_count=1, lost_count=1)
+
+    dashboard = await fetch_dashboard(manager_client, startDate="2026-05-01", endDate="2026-05-31")
+
+    assert dashboard["conversionRate"] == {"value": 0.75, "previousValue": 0.5}
+
+
+async def test_previous_range_ends_with_a_shorter_previous_month(clock, create_client, manager):
+    clock.current_time = parse_local_time("2026-03-30 10:00")
+
+    dashboard = await fetch_dashboard(await create_client(manager))
+
+    assert dashboard["previousRange"] == {"startDate": "2026-02-01", "endDate": "2026-02-28"}
 
 
 async def test_days_to_certificate_has_no_previous_value_after_an_empty_month(session, manager_client):
@@ -39,13 +57,14 @@ async def test_days_to_certificate_has_no_previous_value_after_an_empty_month(se
 @pytest.mark.parametrize(
     ("start_date", "end_date", "expected_start_date", "expected_end_date"),
     [
-        ("2026-06-15", "2026-06-21", "2026-06-08", "2026-06-14"),
+        ("2026-06-08", "2026-06-14", "2026-06-01", "2026-06-07"),
+        ("2026-06-15", "2026-06-21", "2026-06-08", "2026-06-08"),
         ("2026-03-01", "2026-03-31", "2026-02-01", "2026-02-28"),
         ("2024-04-01", "2025-03-31", "2023-04-01", "2024-03-31"),
         ("2026-06-01", "2026-06-10", "2026-05-22", "2026-05-31"),
     ],
 )
-async def test_previous_range_has_as_many_whole_months_or_days(
+async def test_previous_range_has_as_many_elapsed_months_or_days(
     manager_client, start_date, end_date, expected_start_date, expected_end_date
 ):
     dashboard = await fetch_dashboard(manager_client, startDate=start_date, endDate=end_date)

@@ -89,7 +89,7 @@ def test_known_lost_reasons_are_the_suggestions_of_every_language():
 
 async def test_dashboard_compares_the_amount_paid_and_the_weight_received(session, manager_client):
     await create_vehicle(
-        session, stage=Stage.RECEIVED_AT_YARD, stage_entered_at=parse_local_time("2026-05-20 12:00")
+        session, stage=Stage.RECEIVED_AT_YARD, stage_entered_at=parse_local_time("2026-05-10 12:00")
     )
     await create_vehicle(session, stage=Stage.RECEIVED_AT_YARD)
     await post_payment(manager_client, await create_vehicle(session, stage=Stage.RECEIVED_AT_YARD), 1_850_000)
