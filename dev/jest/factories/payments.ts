@@ -24,6 +24,7 @@ export function buildPayment(overrides: Partial<PaymentDetail> = {}): PaymentDet
 export function buildVehiclePayments(overrides: Partial<VehiclePayments> = {}): VehiclePayments {
   return {
     subject: buildLeadSubject(),
+    stage: 'collected',
     holdReason: null,
     cancelledAt: null,
     agreedPricePaise: 1_850_000,

@@ -6,7 +6,7 @@ from pydantic import Field
 from scrapline.core.schemas import MAX_AMOUNT_PAISE, ApiModel, CalendarDate, Paise, Reason
 from scrapline.idempotency import IdempotentWrite
 from scrapline.leads.schemas import LeadSubject
-from scrapline.models import PaymentMethod
+from scrapline.models import PaymentMethod, Stage
 from scrapline.users.schemas import UserReference
 from scrapline.vehicles.schemas import Balance
 
@@ -42,6 +42,7 @@ class PaymentDetail(ApiModel):
 
 class VehiclePayments(ApiModel):
     subject: LeadSubject
+    stage: Stage
     hold_reason: str | None
     cancelled_at: datetime | None
     agreed_price_paise: int | None

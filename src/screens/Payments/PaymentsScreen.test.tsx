@@ -98,3 +98,12 @@ test('hides the empty payment list of a cancelled order', async () => {
 
   expect(screen.queryByText('No payments yet')).not.toBeOnTheScreen();
 });
+
+test.each([
+  ['pickup_scheduled', 'Do not collect'],
+  ['received_at_yard', 'Do not dismantle'],
+] as const)('a hold at %s says "%s"', async (stage, expectedWarning) => {
+  await openPayments(buildVehiclePayments({ stage, holdReason: 'Open loan' }));
+
+  expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+});

@@ -41,7 +41,7 @@ function PaymentsView({ vehicleId, vehiclePayments, query }: PaymentsViewProps) 
   return (
     <Screen title={t('payments.title')} footer={footer}>
       <ScrollBody query={query}>
-        <HoldNotice vehicleId={vehicleId} holdReason={holdReason} />
+        <HoldNotice vehicleId={vehicleId} holdReason={holdReason} stage={vehiclePayments.stage} />
         <SubjectCard subject={subject} />
         <BalanceCard vehiclePayments={vehiclePayments} onSetPrice={() => setOpenSheet('price')} />
         {(payments.length > 0 || !cancelledAt) && <SectionTitle title={t('payments.list.title')} />}
