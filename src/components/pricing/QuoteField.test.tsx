@@ -37,6 +37,20 @@ test('the owner saves the suggestion after 24 hours', async () => {
   expect(backend.getBodies(`PATCH /leads/${lead.id}`)).toEqual([{ quotedPricePaise: 1_800_000 }]);
 });
 
+test('marks a quote that the server rejects', async () => {
+  const { backend, lead } = await openQuoteSheet();
+  backend.setError(`PATCH /leads/${lead.id}`, 422, {
+    code: 'validation_failed',
+    invalidFields: ['quotedPricePaise'],
+    fieldCauses: { quotedPricePaise: 'too_large' },
+  });
+
+  await pressButton('Use');
+  await pressButton('Save quote');
+
+  expect(await screen.findByText('This is too large')).toBeOnTheScreen();
+});
+
 test('a typed weight replaces the median', async () => {
   await openQuoteSheet();
 

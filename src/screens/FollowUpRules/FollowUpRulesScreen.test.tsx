@@ -66,3 +66,17 @@ test.each(['0', '721', '1.5'])('rejects a delay of %s hours', async delayText =>
 
   expect(await screen.findByText('Enter whole hours from 1 to 720')).toBeOnTheScreen();
 });
+
+test('marks a delay that the server rejects', async () => {
+  const backend = await openRule('First follow-up');
+  backend.setError('PUT /follow-up-rules', 422, {
+    code: 'validation_failed',
+    invalidFields: ['delayHours'],
+    fieldCauses: { delayHours: 'too_large' },
+  });
+
+  await fillField('Delay in hours', '720');
+  await pressButton('Save');
+
+  expect(await screen.findByText('This is too large')).toBeOnTheScreen();
+});

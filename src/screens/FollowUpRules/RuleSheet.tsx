@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { formatDelay, getRuleTitle } from './ruleText';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
@@ -31,7 +32,7 @@ export function RuleSheet({ rule, onClose }: { rule: FollowUpRuleFields; onClose
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [saveFollowUpRule] = useSaveFollowUpRuleMutation();
-  const { control, formState, handleSubmit, resetField, setValue, watch } = useZodForm(ruleSchema, {
+  const { control, formState, handleSubmit, resetField, setError, setValue, watch } = useZodForm(ruleSchema, {
     active: rule.active,
     delayHours: String(rule.delayHours),
   });
@@ -47,6 +48,8 @@ export function RuleSheet({ rule, onClose }: { rule: FollowUpRuleFields; onClose
     const result = await awaitMutation(saveFollowUpRule({ followUpRuleFields }), t('admin.rules.saved'));
     if (result.status === 'sent') {
       onClose();
+    } else {
+      setFieldError(setError, result.error);
     }
   });
 

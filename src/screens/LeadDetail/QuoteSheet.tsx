@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LeadSheetProps } from './types';
 import { FormSheet } from '../../components/form/FormSheet';
+import { setFieldError } from '../../components/form/setFieldError';
 import { CategoryField } from '../../components/leads/CategoryField';
 import { QuoteField } from '../../components/pricing/QuoteField';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
@@ -24,7 +25,7 @@ export function QuoteSheet({ lead, onClose }: LeadSheetProps) {
   // A live update must not hide a field that holds the user's input.
   const [isCategoryEditable] = useState(lead.canEdit || !category);
   const trackChanges = useChangeTracker<LeadChanges>({ category, quotedPricePaise });
-  const { control, formState, handleSubmit, watch } = useZodForm(quoteSchema, {
+  const { control, formState, handleSubmit, setError, watch } = useZodForm(quoteSchema, {
     category,
     quotedPricePaise: formatAmount(quotedPricePaise),
   });
@@ -36,6 +37,8 @@ export function QuoteSheet({ lead, onClose }: LeadSheetProps) {
     );
     if (result.status === 'sent') {
       onClose();
+    } else {
+      setFieldError(setError, result.error);
     }
   });
 

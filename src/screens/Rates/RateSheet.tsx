@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
+import { setFieldError } from '../../components/form/setFieldError';
 import { Text } from '../../components/ui/Text';
 import { useAwaitMutation } from '../../hooks/useAwaitMutation';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -29,7 +30,7 @@ export function RateSheet({ category, paisePerKg, onClose }: RateSheetProps) {
   const { t } = useTranslation();
   const awaitMutation = useAwaitMutation();
   const [saveRate] = useSaveRateMutation();
-  const { control, formState, handleSubmit } = useZodForm(rateSchema, {
+  const { control, formState, handleSubmit, setError } = useZodForm(rateSchema, {
     paisePerKg: formatAmount(paisePerKg),
   });
 
@@ -40,6 +41,8 @@ export function RateSheet({ category, paisePerKg, onClose }: RateSheetProps) {
     );
     if (result.status === 'sent') {
       onClose();
+    } else {
+      setFieldError(setError, result.error);
     }
   });
 
