@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Footer } from './Footer';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
-import { createStylesHook, spacing } from '../../theme';
+import { createStylesHook } from '../../theme';
 
 interface ScreenFrameProps {
   title?: string;
@@ -49,7 +50,7 @@ export function ScreenFrame({
         {headerContent}
       </Header>
       {children}
-      {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -69,13 +70,4 @@ export function Screen({ children, ...frameProps }: ScreenProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  footer: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -13,10 +13,11 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useFooterHeight } from './footerHeight';
 import { registerToastHost, type ToastAction } from './toastRouting';
 import { radii, shadows, sizes, spacing, type Tone, useTheme } from '../../theme';
 
-/** Clears a screen's footer and the tab bar. */
+/** Clears the tab bar, and a footer with one row of buttons. */
 const BOTTOM_OFFSET = sizes.control + 3 * spacing.md;
 // The card fades in instead of sliding, so that its button never moves under a finger.
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
@@ -74,6 +75,8 @@ const toastConfig: ToastConfig = {
 export function ToastHost({ position }: { position: ToastPosition }) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const extraFooterHeight = Math.max(useFooterHeight() - sizes.control, 0);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + extraFooterHeight;
   const [params, setParams] = useState<ToastShowParams>();
 
   useLayoutEffect(() => registerToastHost(setParams), []);
@@ -87,7 +90,7 @@ export function ToastHost({ position }: { position: ToastPosition }) {
 
   // The library's own keyboard avoidance works only on iOS.
   return (
-    <View style={[styles.host, { top: insets.top, bottom: Math.max(insets.bottom, keyboardHeight) }]}>
+    <View style={[styles.host, { top: insets.top, bottom }]}>
       <Toast
         config={toastConfig}
         position={position}
