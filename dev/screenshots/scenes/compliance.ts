@@ -6,7 +6,7 @@ const closedVehicle: Scene = {
   role: 'compliance',
   path: data => `/vehicles/${data.vehicleIdsByStage.closed}`,
 };
-const papers = addSteps(heldVehicle, pressButton('papers.names.original_rc'));
+const papers = addSteps(heldVehicle, pressButton('papers.title'));
 const heirPapers = addSteps(papers, selectOption('papers.sellers.heir'));
 const list: Scene = { role: 'compliance', path: '/missing-records' };
 const cutoutForm = addSteps(

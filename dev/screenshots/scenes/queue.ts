@@ -26,7 +26,7 @@ const STAGE_CONFLICT = buildErrorResponse(409, {
   movedByName: 'Manoj Tiwari',
 });
 
-/** Also waits for the confirmation toast to expire, because it covers the header. */
+/** Also waits for the confirmation toast to expire, because it covers the end of the page. */
 export const waitUntilQueued: Step = async (app, t) => {
   await expectText('queue.pendingCount')(app, t);
   await app.getByText(t('queue.causes.offline')).waitFor({ state: 'hidden' });
@@ -45,7 +45,7 @@ const pendingMove = addSteps(
   pressButton('stages.actions.received_at_yard'),
   waitUntilQueued,
 );
-const pendingLead: Scene = {
+const savedLeadToast: Scene = {
   role: 'telecaller',
   path: '/leads',
   steps: [
@@ -54,7 +54,19 @@ const pendingLead: Scene = {
     fillField('leads.form.phone', '9711300001'),
     fillField('leads.form.name', LONG_NAME),
     pressButton('leads.form.save'),
-    waitUntilQueued,
+    expectText('queue.causes.offline'),
+  ],
+};
+const pendingLead = addSteps(savedLeadToast, waitUntilQueued);
+const savedCallToast: Scene = {
+  role: 'admin',
+  path: data => `/leads/${data.interestedLeadId}`,
+  steps: [
+    pressButton('interactions.log'),
+    goOffline,
+    selectOption('interactions.outcomes.reached'),
+    pressButton('common.save'),
+    expectText('queue.causes.offline'),
   ],
 };
 
@@ -115,7 +127,7 @@ const signOutSheet = addSteps(pendingLead, openMoreTab, pressButton('account.mor
 
 export const queue = {
   EditQueueItem: { lead: addSteps(rejectedLead, pressButton('common.edit')) },
-  LeadDetail: { unsent: openedLead },
+  LeadDetail: { unsent: openedLead, toast: savedCallToast },
   NotificationSettings: {
     lateAlarms: { role: 'agent', path: '/notification-settings', device: { areExactAlarmsDenied: true } },
   },
@@ -152,6 +164,7 @@ export const queue = {
   },
   Leads: {
     pendingLead,
+    toastWithAction: savedLeadToast,
     saved: savedLeads,
     sentDuplicate: addSteps(
       { ...pendingLead, responses: { '/leads/duplicates': { status: 200, body: [DUPLICATE] } } },
