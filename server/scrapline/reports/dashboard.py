@@ -74,7 +74,7 @@ async def get_dashboard(
     )
     validate_range_length(date_range)
     previous_range = get_comparison_range(date_range, today)
-    # `aggregate_metrics` needs consecutive periods. `gap_range` has no days unless `previous_range` is clipped.
+    # `aggregate_metrics` needs consecutive periods. The gap is empty unless `previous_range` is clipped.
     gap_range = DateRange(
         start_date=previous_range.end_date + ONE_DAY, end_date=date_range.start_date - ONE_DAY
     )

@@ -3956,6 +3956,7 @@ export type PaymentDetail = {
 };
 export type VehiclePayments = {
   subject: LeadSubject;
+  stage: Stage;
   holdReason: string | null;
   cancelledAt: string | null;
   agreedPricePaise: number | null;
