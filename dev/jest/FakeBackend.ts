@@ -9,6 +9,7 @@ interface FakeRequest {
   params: Record<string, unknown>;
   body: unknown;
   authorization: unknown;
+  mutationId: unknown;
 }
 
 export interface FakeResponse {
@@ -62,6 +63,7 @@ export class FakeBackend {
       params: config.params ?? {},
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       authorization: config.headers.get('Authorization'),
+      mutationId: config.headers.get('X-Mutation-Id'),
     };
     this.requests.push({ route, request });
 

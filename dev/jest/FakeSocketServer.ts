@@ -25,7 +25,7 @@ class FakeSocket {
   /** Opens the socket and confirms its token. */
   acceptConnection(): void {
     this.openConnection();
-    this.emitEvent({ type: 'heartbeat' });
+    this.emitEvent({ type: 'heartbeat', mutationId: null });
   }
 
   emitEvent(event: ServerEvent): void {

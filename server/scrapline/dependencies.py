@@ -17,6 +17,7 @@ from scrapline.core.executors import Executor
 from scrapline.core.mail import Mailer
 from scrapline.core.write_limiter import WriteLimiter
 from scrapline.notifications.gateway import PushGateway
+from scrapline.realtime.events import set_mutation_id
 from scrapline.realtime.hub import EventHub
 
 # Each login in progress reserves a rate limit attempt and can wait for a row lock on a pooled connection.
@@ -90,6 +91,7 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
     )
     try:
         async with context.session_factory.begin() as session:
+            set_mutation_id(session, connection.headers.get("X-Mutation-Id", ""))
             yield session
     finally:
         semaphore.release()

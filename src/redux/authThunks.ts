@@ -8,8 +8,9 @@ import {
 } from './authSlice';
 import type { AppThunk } from './rootReducer';
 import { loadUnsentWork } from './sendQueue/commitChanges';
-import { baseApi } from '../services/baseApi';
+import { baseApi, FORCE_FETCH_OPTIONS } from '../services/baseApi';
 import type { Credentials } from '../services/generated/api';
+import { homeApi } from '../services/homeApi';
 
 /** Call after the API client's tokens have changed. */
 function startSession(): AppThunk<void> {
@@ -46,6 +47,8 @@ export function signIn(credentials: Omit<Credentials, 'deviceId'>): AppThunk {
   return async (dispatch, _getState, { apiClient, platform }) => {
     await apiClient.logIn({ ...credentials, deviceId: await platform.deviceInfo.getDeviceId() });
     dispatch(startSession());
+    // Home is mounted only once the profile has loaded, which would cost another round trip.
+    dispatch(homeApi.endpoints.getHome.initiate(undefined, FORCE_FETCH_OPTIONS));
   };
 }
 

@@ -16,6 +16,7 @@ import { addAcceptedItemListener } from './sendQueue/acceptedItemListener';
 import { addSendQueueListeners } from './sendQueue/sendQueueListeners';
 import type { DevicePlatform } from '../platform/PlatformContext';
 import { ApiClient } from '../services/ApiClient';
+import { MutationLog } from '../services/MutationLog';
 import { type AppServices, baseApi } from '../services/baseApi';
 import { NotificationPresenter } from '../services/notifications/NotificationPresenter';
 import type { CreateWebSocket } from '../services/realtime/EventSocket';
@@ -39,6 +40,7 @@ export function createStore({
   const services: AppServices = {
     platform,
     createWebSocket,
+    mutationLog: new MutationLog(),
     notificationPresenter: new NotificationPresenter(platform),
     flushCache: () => persistor.flush(),
     activePicks: new Set(),

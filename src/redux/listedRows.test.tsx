@@ -5,9 +5,10 @@ import { createDeferred } from '../../dev/jest/createDeferred';
 import { buildLead } from '../../dev/jest/factories/leads';
 import { buildPage } from '../../dev/jest/factories/pages';
 import { buildPickup } from '../../dev/jest/factories/pickups';
-import { buildTask } from '../../dev/jest/factories/tasks';
-import { buildVehicle } from '../../dev/jest/factories/vehicles';
+import { buildHome, buildTask } from '../../dev/jest/factories/tasks';
+import { buildLeadSubject, buildVehicle } from '../../dev/jest/factories/vehicles';
 import { renderApp } from '../../dev/jest/renderApp';
+import { pressButton } from '../../dev/jest/userActions';
 
 /** Opens the only row of the list at `path`, whose detail never arrives. */
 async function openRow(path: string, row: { id: string }, rowText: string | RegExp) {
@@ -48,4 +49,26 @@ test('a pickup shows its customer while it loads', async () => {
   await user.press(await screen.findByRole('button', { name: /9 am–12 pm/ }));
 
   expect(await screen.findByRole('heading', { name: vehicle.subject.customerName })).toBeOnTheScreen();
+});
+
+test('a collected pickup requests its vehicle while it loads', async () => {
+  const subject = buildLeadSubject({ customerName: 'Meena Joshi' });
+  const pickup = buildPickup({
+    subject,
+    status: 'collected',
+    finishedAt: new Date().toISOString(),
+    canOpen: true,
+  });
+  const pickups = [buildPickup()];
+  const backend = new FakeBackend()
+    .setResponse('GET /home', buildHome({ sectionOrder: ['pickups'], pickups, finishedPickups: [pickup] }))
+    .setResponse('GET /home/pickups', buildPage(pickups))
+    .setHandler(`GET /pickups/${pickup.id}`, () => createDeferred().promise);
+  const { user } = await renderApp({ path: 'home', backend });
+  await pressButton('See all: Your pickups');
+
+  await user.press(await screen.findByText(/Meena Joshi/));
+  await screen.findByRole('progressbar');
+
+  expect(backend.getRequests(`GET /vehicles/${pickup.vehicleId}`)).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import { invalidateVisibleTags } from './hiddenTabs';
 import { displayPendingPushes, registerForPushes } from './notificationThunks';
 import { applyErasures } from './offlineCache/applyErasures';
 import { allItemsChanged, itemsChanged, workListChanged } from './offlineCache/staleWorkSlice';
+import { selectIsTagRefetched } from './ownEvents';
 import { refreshReminders, scheduleReminders } from './reminders';
 import type { AppThunk, RootState } from './rootReducer';
 import { subscribeToLanguageChange } from '../i18n';
@@ -14,7 +15,7 @@ import { isLeadWrite } from './sendQueue/leadProgress';
 import { selectPendingItems } from './sendQueue/selectors';
 import { selectUnsentWorkStatus } from './sendQueue/unsentWorkSlice';
 import type { Unsubscribe } from '../platform/system';
-import { baseApi } from '../services/baseApi';
+import { baseApi, type CacheTag } from '../services/baseApi';
 import { EventBatcher } from '../services/realtime/EventBatcher';
 import { EventSocket, type ServerEvent } from '../services/realtime/EventSocket';
 import { getEventTags, LIVE_TAGS } from '../services/realtime/eventTags';
@@ -48,7 +49,7 @@ function selectReminderInputs(state: RootState): unknown[] {
 
 /** Synchronizes the cache, the pushes and the reminders of `userId` with the server. */
 export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThunk<Unsubscribe> {
-  return (dispatch, getState, { apiClient, createWebSocket, platform }) => {
+  return (dispatch, getState, { apiClient, createWebSocket, mutationLog, platform }) => {
     const abortController = new AbortController();
     const recipient = { userId, timeZone, signal: abortController.signal };
     const reportError = (error: Error) => platform.crashReporter.recordError(error);
@@ -64,7 +65,22 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       await dispatch(displayPendingPushes(recipient));
     }, reportError);
 
-    const batcher = new EventBatcher(events => {
+    /** Omits the tags that the response of the event's mutation has refetched, if this app sent it. */
+    function listStaleTags(event: ServerEvent): CacheTag[] {
+      const tags = getEventTags(event, userId);
+      const responseTimeMs = mutationLog.getResponseTimeMs(event.mutationId);
+      // Only a response of Home starts the load of the work that a bulk event calls for.
+      return responseTimeMs === undefined || BULK_EVENT_TYPES.includes(event.type)
+        ? tags
+        : tags.filter(tag => !selectIsTagRefetched(getState(), tag, responseTimeMs));
+    }
+
+    const batcher = new EventBatcher(batch => {
+      // An event that overtakes the response of its mutation moves to the next batch.
+      const earlyEvents = batch.filter(event => mutationLog.isPending(event.mutationId));
+      earlyEvents.forEach(event => batcher.addEvent(event));
+      const events = batch.filter(event => !earlyEvents.includes(event));
+
       dispatch(itemsChanged(events.flatMap(listChangedIds)));
       if (events.some(({ type }) => BULK_EVENT_TYPES.includes(type))) {
         dispatch(allItemsChanged());
@@ -72,7 +88,7 @@ export function subscribeToLiveUpdates(userId: string, timeZone: string): AppThu
       if (events.some(({ type }) => WORK_LIST_EVENT_TYPES.includes(type))) {
         dispatch(workListChanged());
       }
-      dispatch(invalidateVisibleTags(events.flatMap(event => getEventTags(event, userId))));
+      dispatch(invalidateVisibleTags(events.flatMap(listStaleTags)));
       if (events.some(({ type }) => REMINDER_EVENT_TYPES.includes(type))) {
         syncReminders();
       }

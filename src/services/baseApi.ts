@@ -2,6 +2,7 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiClient } from './ApiClient';
+import type { MutationLog } from './MutationLog';
 import { type ApiError, toApiError, toSchemaError } from './apiError';
 import type { NotificationPresenter } from './notifications/NotificationPresenter';
 import type { CreateWebSocket } from './realtime/EventSocket';
@@ -17,6 +18,7 @@ export interface AppServices {
   createWebSocket: CreateWebSocket;
   /** Stores the offline cache now. */
   flushCache(): Promise<void>;
+  mutationLog: MutationLog;
   notificationPresenter: NotificationPresenter;
   platform: DevicePlatform;
   /** Serializes access to the stored queue and drafts. */
@@ -29,15 +31,21 @@ interface JsonRequest extends Omit<AxiosRequestConfig, 'data'> {
 
 const sendApiRequest: BaseQueryFn<JsonRequest | FormUpload, unknown, ApiError> = async (
   request,
-  { extra },
+  { extra, type },
 ) => {
-  const { apiClient } = extra as AppServices;
+  const { apiClient, mutationLog } = extra as AppServices;
   try {
     if ('form' in request) {
       return { data: await uploadForm(apiClient, request) };
     }
     const { body, ...config } = request;
-    return { data: await apiClient.sendRequest({ ...config, data: body }) };
+    const sendRequest = (mutationId?: string) =>
+      apiClient.sendRequest({
+        ...config,
+        headers: { ...config.headers, 'X-Mutation-Id': mutationId },
+        data: body,
+      });
+    return { data: await (type === 'mutation' ? mutationLog.trackRequest(sendRequest) : sendRequest()) };
   } catch (error) {
     return { error: toApiError(error) };
   }

@@ -6,7 +6,11 @@ const WORK_TIMEOUT_MS = 60_000;
 
 export const offlineApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    getOfflineReference: { responseSchema: zOfflineReference },
+    getOfflineReference: {
+      // The server expects a repeated parameter without brackets.
+      query: params => ({ url: '/offline/reference', params, paramsSerializer: { indexes: null } }),
+      responseSchema: zOfflineReference,
+    },
     loadOfflineWork: {
       query: ({ offlineWorkQuery }) => ({
         url: '/offline/work',

@@ -9,6 +9,8 @@ import { FakeBackend } from '../FakeBackend';
 export function buildOfflineWork(overrides: Partial<OfflineWork> = {}): OfflineWork {
   const { leads = [], tasks = [], pickups = [], vehicles = [] } = overrides;
   return {
+    digests: {},
+    lostIds: [],
     workIds: [...leads, ...tasks, ...pickups, ...vehicles].map(({ id }) => id),
     leads,
     tasks,
@@ -26,6 +28,9 @@ export function buildOfflineWork(overrides: Partial<OfflineWork> = {}): OfflineW
 
 function buildOfflineReference(stages: StageDefinition[]): OfflineReference {
   return {
+    digests: {},
+    rates: [],
+    vehicleModels: [],
     stageCatalog: buildStageCatalog(stages),
     followUpRules: [
       { id: generateUuid(), onOutcome: null, delayHours: 1, active: true },

@@ -1,10 +1,12 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from scrapline.auth.dependencies import CurrentUser
 from scrapline.dependencies import READ_ONLY, AppSettings, CurrentTime, DatabaseSession
 from scrapline.home.section import SectionContext
 from scrapline.offline import service
-from scrapline.offline.schemas import OfflineReference, OfflineWork, OfflineWorkQuery
+from scrapline.offline.schemas import DigestQuery, OfflineReference, OfflineWork, OfflineWorkQuery
 
 router = APIRouter(prefix="/offline", tags=["offline"])
 
@@ -24,6 +26,6 @@ async def load_offline_work(
 
 @router.get("/reference")
 async def get_offline_reference(
-    session: DatabaseSession, user: CurrentUser, now: CurrentTime
+    query: Annotated[DigestQuery, Query()], session: DatabaseSession, user: CurrentUser, now: CurrentTime
 ) -> OfflineReference:
-    return await service.get_offline_reference(session, user, now)
+    return await service.get_offline_reference(session, query, user, now)

@@ -27,7 +27,18 @@ StaleIds = Annotated[
 ]
 
 
-class OfflineWorkQuery(RequestModel):
+SentDigests = Annotated[
+    dict[str, str], Field(description="The digest of each part that is present, by field name or item id.")
+]
+
+
+class DigestQuery(RequestModel):
+    digests: list[Annotated[str, Field(max_length=64)]] = Field(
+        default=[], max_length=MAX_SAVED_ITEMS, description="Omits the parts that still have these digests."
+    )
+
+
+class OfflineWorkQuery(DigestQuery):
     current_ids: list[UUID] = Field(
         default=[],
         max_length=MAX_SAVED_ITEMS,
@@ -41,30 +52,34 @@ class OfflineWorkQuery(RequestModel):
 
 
 class OfflineWork(ApiModel):
-    """A user's current work. A stale item is absent if the user may no longer open it."""
+    """A user's current work. A detail is absent, and a page is null, if the phone has it."""
+
+    digests: SentDigests
+    lost_ids: list[UUID] = Field(description="The stale items that the user may no longer open.")
 
     work_ids: list[UUID] = Field(description="Every item of the user's work, including the omitted ones.")
     leads: list[LeadDetail]
     tasks: list[TaskDetail]
     pickups: list[PickupDetail]
     vehicles: list[VehicleDetail]
-    assigned_pickup_page: AssignedPickupPage
-    due_follow_up_page: DueFollowUpPage
-    queued_vehicle_page: VehiclePage
-    unread_mention_page: UnreadMentionPage
+    assigned_pickup_page: AssignedPickupPage | None
+    due_follow_up_page: DueFollowUpPage | None
+    queued_vehicle_page: VehiclePage | None
+    unread_mention_page: UnreadMentionPage | None
     notification_page: NotificationPage | None
     notification_settings: list[NotificationSetting] | None
 
 
 class OfflineReference(ApiModel):
-    """The data that forms need offline, and the first page of each tab."""
+    """The data that forms need offline, and the first page of each tab. A part that the phone has is null."""
 
-    stage_catalog: StageCatalog
-    follow_up_rules: list[FollowUpRuleDetail]
-    rates: list[RateDetail] = []
-    vehicle_models: list[VehicleModel] = []
-    users: list[UserSummary]
-    lead_page: LeadPage
-    task_page: TaskPage
-    vehicle_page: VehiclePage
-    vehicle_counts: VehicleCounts
+    digests: SentDigests
+    stage_catalog: StageCatalog | None
+    follow_up_rules: list[FollowUpRuleDetail] | None
+    rates: list[RateDetail] | None
+    vehicle_models: list[VehicleModel] | None
+    users: list[UserSummary] | None
+    lead_page: LeadPage | None
+    task_page: TaskPage | None
+    vehicle_page: VehiclePage | None
+    vehicle_counts: VehicleCounts | None

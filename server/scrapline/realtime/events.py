@@ -1,6 +1,7 @@
 """Events for connected apps. They carry ids only; an app fetches the data through the authorized routes."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from typing import Literal
 from uuid import UUID
 
@@ -12,11 +13,18 @@ from scrapline.core.schemas import ApiModel
 from scrapline.models import Role
 
 EVENT_CHANNEL = "scrapline_events"
+MUTATION_ID_KEY = "mutation_id"
 
 
 class BaseEvent(ApiModel):
     # `type` has a default, but is present in every serialized event.
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+    mutation_id: UUID | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="The `X-Mutation-Id` header of the request that caused the event.",
+    )
 
 
 class VehicleStageEvent(BaseEvent):
@@ -118,10 +126,19 @@ class EventEnvelope(BaseModel):
     audience: Audience
 
 
+def set_mutation_id(session: AsyncSession, header_value: str) -> None:
+    """Add `header_value` to the events of `session`, if it is a UUID."""
+    with suppress(ValueError):
+        session.info[MUTATION_ID_KEY] = UUID(header_value)
+
+
 async def publish_events(session: AsyncSession, *events: tuple[Event, Audience]) -> None:
     """Send `events` to every worker when the transaction commits. A rollback discards them."""
+    origin = {"mutation_id": session.info.get(MUTATION_ID_KEY)}
     payloads = [
-        EventEnvelope(event=event, audience=audience).model_dump_json(by_alias=False)
+        EventEnvelope(event=event.model_copy(update=origin), audience=audience).model_dump_json(
+            by_alias=False
+        )
         for event, audience in events
     ]
     # Unlike `session.execute`, the connection does not flush an entity that the caller is still changing.

@@ -1,4 +1,4 @@
-import { usePendingItems } from '../../hooks/usePendingItems';
+import { useUnlistedItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
 import type { QueueItem } from '../../redux/sendQueue/types';
 import type { InteractionDetail, UserReference } from '../../services/generated/api';
@@ -25,14 +25,14 @@ export function buildUnsentInteraction(
   };
 }
 
-/** Returns the lead's unsent interactions, newest first, followed by `interactions`. */
+/** Returns the user's interactions that `interactions` lacks, newest first, followed by `interactions`. */
 export function useTimelineInteractions(
   leadId: string,
   interactions: InteractionDetail[],
 ): TimelineInteraction[] {
   const user = useProfile();
-  const pendingInteractions = usePendingItems(['logInteraction'], leadId, interactions).map(item =>
-    buildUnsentInteraction(item, user),
+  const unlistedInteractions = useUnlistedItems('logInteraction', leadId, interactions).map(
+    ({ item, isPending }) => ({ ...buildUnsentInteraction(item, user), isPending }),
   );
-  return [...pendingInteractions.reverse(), ...interactions];
+  return [...unlistedInteractions.reverse(), ...interactions];
 }

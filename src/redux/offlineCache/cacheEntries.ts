@@ -2,6 +2,7 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 import type { CachedEndpointName, CachedResponse } from './cachedResponses';
 import type { CacheEntry } from './offlineCacheSlice';
+import { APP_VERSION } from '../../services/appVersion';
 import type { OfflineReference, OfflineWork } from '../../services/generated/api';
 import { cursorPaginationOptions, type Page } from '../../services/pagination';
 
@@ -51,32 +52,53 @@ export function toPages<Item>(firstPage: Page<Item>) {
   return { pages: [firstPage], pageParams: [cursorPaginationOptions.initialPageParam] };
 }
 
+function addDigest(entry: CacheEntry, value: string | undefined): CacheEntry {
+  return value ? { ...entry, digest: { value, appVersion: APP_VERSION } } : entry;
+}
+
+/** Returns a function that builds the entry of one field of `response`, or none if the server omitted it. */
+function createPartBuilder<Response extends OfflineWork | OfflineReference>(response: Response) {
+  return <Field extends keyof Response & string>(
+    field: Field,
+    build: (part: NonNullable<Response[Field]>) => CacheEntry,
+  ): CacheEntry[] => {
+    const part = response[field];
+    return part ? [addDigest(build(part), response.digests[field])] : [];
+  };
+}
+
 /** Returns the entries of `work` in priority order, because the last are evicted first. */
 export function buildWorkEntries(work: OfflineWork): CacheEntry[] {
+  const buildPart = createPartBuilder(work);
+  const buildDetails = (endpointName: DetailEndpointName, details: { id: string }[]) =>
+    details.map(detail => addDigest(buildDetailEntry(endpointName, detail), work.digests[detail.id]));
   return [
-    buildEntry('listAssignedPickupPages', toPages(work.assignedPickupPage)),
-    buildEntry('listDueFollowUpPages', toPages(work.dueFollowUpPage)),
-    buildEntry('listQueuedVehiclePages', toPages(work.queuedVehiclePage)),
-    buildEntry('listUnreadMentionPages', toPages(work.unreadMentionPage)),
-    ...(work.notificationPage ? [buildEntry('listNotificationPages', toPages(work.notificationPage))] : []),
-    ...(work.notificationSettings ? [buildEntry('listNotificationSettings', work.notificationSettings)] : []),
-    ...work.pickups.map(pickup => buildDetailEntry('getPickup', pickup)),
-    ...work.vehicles.map(vehicle => buildDetailEntry('getVehicle', vehicle)),
-    ...work.tasks.map(task => buildDetailEntry('getTask', task)),
-    ...work.leads.map(lead => buildDetailEntry('getLead', lead)),
-  ];
+    buildPart('assignedPickupPage', page => buildEntry('listAssignedPickupPages', toPages(page))),
+    buildPart('dueFollowUpPage', page => buildEntry('listDueFollowUpPages', toPages(page))),
+    buildPart('queuedVehiclePage', page => buildEntry('listQueuedVehiclePages', toPages(page))),
+    buildPart('unreadMentionPage', page => buildEntry('listUnreadMentionPages', toPages(page))),
+    buildPart('notificationPage', page => buildEntry('listNotificationPages', toPages(page))),
+    buildPart('notificationSettings', settings => buildEntry('listNotificationSettings', settings)),
+    buildDetails('getPickup', work.pickups),
+    buildDetails('getVehicle', work.vehicles),
+    buildDetails('getTask', work.tasks),
+    buildDetails('getLead', work.leads),
+  ].flat();
 }
 
 export function buildReferenceEntries(reference: OfflineReference): CacheEntry[] {
+  const buildPart = createPartBuilder(reference);
   return [
-    buildEntry('getStageCatalog', reference.stageCatalog),
-    buildEntry('listFollowUpRules', reference.followUpRules),
-    buildEntry('listRates', reference.rates ?? []),
-    buildEntry('listVehicleModels', reference.vehicleModels ?? []),
-    buildEntry('listUsers', reference.users),
-    buildEntry('listLeadPages', toPages(reference.leadPage), { search: '' }),
-    buildEntry('listTaskPages', toPages(reference.taskPage), { view: 'mine' }),
-    buildEntry('listVehiclePages', toPages(reference.vehiclePage), { search: '' }),
-    buildEntry('countVehicles', reference.vehicleCounts, { search: '' }),
-  ];
+    buildPart('stageCatalog', catalog => buildEntry('getStageCatalog', catalog)),
+    buildPart('followUpRules', rules => buildEntry('listFollowUpRules', rules)),
+    buildPart('rates', rates => buildEntry('listRates', rates)),
+    buildPart('vehicleModels', models => buildEntry('listVehicleModels', models)),
+    buildPart('users', users => buildEntry('listUsers', users)),
+    buildPart('leadPage', page => buildEntry('listLeadPages', toPages(page), { search: '' })),
+    buildPart('taskPage', page => buildEntry('listTaskPages', toPages(page), { view: 'mine' })),
+    buildPart('vehiclePage', page => buildEntry('listVehiclePages', toPages(page), { search: '' })),
+    buildPart('vehicleCounts', counts =>
+      buildEntry('countVehicles', { isClosedCountPartial: false, ...counts }, { search: '' }),
+    ),
+  ].flat();
 }

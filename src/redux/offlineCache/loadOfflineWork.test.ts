@@ -114,7 +114,7 @@ test('repeats a failed load after the next response of Home', async () => {
 
 test('deletes an item that the user may no longer open', async () => {
   const { backend, emitLeadChange, listSavedLeads } = await startWithSavedWork();
-  serveOfflineWork(backend, { workIds: [secondLead.id] });
+  serveOfflineWork(backend, { workIds: [secondLead.id], lostIds: [firstLead.id] });
 
   await emitLeadChange(firstLead.id);
 

@@ -7,7 +7,7 @@ import {
   DETAIL_ENDPOINT_NAMES,
   type DetailEndpointName,
 } from './cacheEntries';
-import { type CachedResponse, selectCachedResponses } from './cachedResponses';
+import { type CachedResponse, isValidEntry, selectCachedResponses } from './cachedResponses';
 import {
   type CacheEntry,
   selectAppliedErasureIds,
@@ -16,8 +16,9 @@ import {
   workReceived,
 } from './offlineCacheSlice';
 import { itemsChanged, workLoadFailed, workLoadStarted } from './staleWorkSlice';
+import { APP_VERSION } from '../../services/appVersion';
 import { FORCE_FETCH_OPTIONS } from '../../services/baseApi';
-import type { Home, OfflineWork, OfflineWorkQuery } from '../../services/generated/api';
+import type { Home, OfflineWorkQuery } from '../../services/generated/api';
 import { offlineApi } from '../../services/offlineApi';
 import { Mutex } from '../../utils/Mutex';
 import { selectUserId } from '../authSlice';
@@ -28,7 +29,6 @@ import type { AppThunk, RootState, StartListening } from '../rootReducer';
 /** This delay merges the triggers of one change, or of the app's start, into one load. */
 export const WORK_LOAD_DELAY_MS = 500;
 const SOCKET_TIMEOUT_MS = 3000;
-const MAX_STALE_ID_COUNT = 250;
 
 type Detail = CachedResponse<DetailEndpointName>;
 
@@ -47,6 +47,19 @@ function hasChanged(detail: Detail, changedIds: string[]): boolean {
   return listSourceIds(detail).some(id => id !== null && changedIds.includes(id));
 }
 
+function isDetailEntry(entry: CacheEntry): boolean {
+  return DETAIL_ENDPOINT_NAMES.some(name => name === entry.endpointName);
+}
+
+/** Returns the digests of the entries that match `predicate`, which the server omits if they are unchanged. */
+function selectDigests(state: RootState, predicate: (entry: CacheEntry) => boolean): string[] {
+  return selectCacheEntries(state).flatMap(entry =>
+    entry.digest?.appVersion === APP_VERSION && isValidEntry(entry) && predicate(entry)
+      ? entry.digest.value
+      : [],
+  );
+}
+
 function buildWorkQuery(state: RootState, isFullLoad: boolean): Required<OfflineWorkQuery> {
   const workIds = new Set(selectWorkIds(state));
   const isStale = (detail: Detail) =>
@@ -54,28 +67,18 @@ function buildWorkQuery(state: RootState, isFullLoad: boolean): Required<Offline
   const listStaleIds = (endpointName: DetailEndpointName) =>
     selectCachedResponses(state, endpointName)
       .filter(isStale)
-      .slice(0, MAX_STALE_ID_COUNT)
       .map(({ id }) => id);
   return {
     currentIds: selectCachedResponses(state, ...DETAIL_ENDPOINT_NAMES)
       .filter(detail => workIds.has(detail.id) && !isStale(detail))
       .map(({ id }) => id),
+    digests: selectDigests(state, entry => !isDetailEntry(entry) || isStale(entry.data as Detail)),
     isInboxCurrent: !isFullLoad && !state.staleWork.isListStale,
     staleLeadIds: listStaleIds('getLead'),
     staleTaskIds: listStaleIds('getTask'),
     stalePickupIds: listStaleIds('getPickup'),
     staleVehicleIds: listStaleIds('getVehicle'),
   };
-}
-
-/** Returns the stale items that the server left out, because the user may no longer open them. */
-function listLostIds(query: Required<OfflineWorkQuery>, work: OfflineWork): string[] {
-  const receivedIds = new Set(
-    [...work.leads, ...work.tasks, ...work.pickups, ...work.vehicles].map(({ id }) => id),
-  );
-  return [query.staleLeadIds, query.staleTaskIds, query.stalePickupIds, query.staleVehicleIds]
-    .flat()
-    .filter(id => !receivedIds.has(id));
 }
 
 /** Returns what decides which data the phone may hold. A response is discarded if this has changed. */
@@ -91,6 +94,7 @@ export function loadOfflineWork(): AppThunk {
     // Without a socket, no event reports a change.
     const isFullLoad = startState.staleWork.isAllStale || !selectIsSocketConnected(startState);
     const offlineWorkQuery = buildWorkQuery(startState, isFullLoad);
+    const referenceQuery = { digests: selectDigests(startState, entry => !isDetailEntry(entry)) };
     const { endpoints } = offlineApi;
 
     function isScopeUnchanged(): boolean {
@@ -109,7 +113,9 @@ export function loadOfflineWork(): AppThunk {
     dispatch(workLoadStarted());
     const [{ data: work }, reference] = await Promise.all([
       dispatch(endpoints.loadOfflineWork.initiate({ offlineWorkQuery }, { track: false })),
-      isFullLoad ? dispatch(endpoints.getOfflineReference.initiate(undefined, FORCE_FETCH_OPTIONS)) : null,
+      isFullLoad
+        ? dispatch(endpoints.getOfflineReference.initiate(referenceQuery, FORCE_FETCH_OPTIONS))
+        : null,
     ]);
     if (!work || reference?.isError || !isScopeUnchanged()) {
       dispatch(workLoadFailed(startState.staleWork));
@@ -120,7 +126,7 @@ export function loadOfflineWork(): AppThunk {
         workReceived({
           entries: omitRefreshedEntries([...buildWorkEntries(work), ...referenceEntries]),
           workIds: work.workIds,
-          lostIds: listLostIds(offlineWorkQuery, work),
+          lostIds: work.lostIds,
           receivedAtMs: Date.now(),
         }),
       );

@@ -24,6 +24,8 @@ export interface CacheEntry {
   endpointName: string;
   data: unknown;
   sizeBytes: number;
+  /** The server's digest of `data`. Another app version may parse fields that this one has dropped. */
+  digest?: { value: string; appVersion: string };
 }
 
 interface OfflineCacheState {

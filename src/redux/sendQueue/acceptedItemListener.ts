@@ -1,6 +1,5 @@
-import { itemAccepted, refetchDelayed, refetchFinished, selectAcceptedItems } from './acceptedItemsSlice';
+import { itemAccepted, refetchDelayed, refetchFinished, refetchStarted } from './acceptedItemsSlice';
 import { getWriteDefinition } from './writeDefinitions';
-import { getTargetId } from './writeProperties';
 import { baseApi } from '../../services/baseApi';
 import { selectUserId } from '../authSlice';
 import { selectCanReachServer } from '../deviceListeners';
@@ -28,6 +27,7 @@ export function addAcceptedItemListener(startListening: StartListening): void {
       );
       const isRefetched = () => !queries.some(query => hasStaleData(getState(), query.queryCacheKey));
 
+      dispatch(refetchStarted(item));
       if (!isRefetched() && selectCanReachServer(getState())) {
         await condition(() => isRefetched() || !selectCanReachServer(getState()), SLOW_REFETCH_MS);
       }
@@ -35,10 +35,7 @@ export function addAcceptedItemListener(startListening: StartListening): void {
         dispatch(refetchDelayed(item));
         await condition(isRefetched);
       }
-      const displayedItems = selectAcceptedItems(getState()).filter(
-        other => getTargetId(other) === getTargetId(item),
-      );
-      dispatch(refetchFinished(displayedItems.map(({ id }) => id)));
+      dispatch(refetchFinished(item));
     },
   });
 }

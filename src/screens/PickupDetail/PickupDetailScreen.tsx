@@ -5,6 +5,7 @@ import { AddressCard } from './AddressCard';
 import { FailureSheet } from './FailureSheet';
 import { ScheduleCard } from './ScheduleCard';
 import { usePickupPreview } from './usePickupPreview';
+import { usePickupVehicle } from './usePickupVehicle';
 import { CustomerHeader } from '../../components/CustomerHeader';
 import { InteractionEvent } from '../../components/interactions/InteractionEvent';
 import { useInteractionSheet } from '../../components/interactions/useInteractionSheet';
@@ -31,12 +32,17 @@ import { Column } from '../../components/ui/Stack';
 import { HoldNotice } from '../../components/vehicles/HoldNotice';
 import { usePendingPickupStatus } from '../../hooks/usePendingStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { PickupDetail } from '../../services/generated/api';
+import type { PickupDetail, VehicleDetail } from '../../services/generated/api';
 import { useGetPickupQuery } from '../../services/pickupsApi';
-import { useGetVehicleQuery } from '../../services/vehiclesApi';
 import type { StackScreenProps } from '../../types/navigation';
 
-function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: QueryStatus }) {
+interface PickupDetailViewProps {
+  pickup: PickupDetail;
+  vehicle?: VehicleDetail;
+  query: QueryStatus;
+}
+
+function PickupDetailView({ pickup, vehicle, query }: PickupDetailViewProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [isFailureSheetOpen, setIsFailureSheetOpen] = useState(false);
@@ -46,10 +52,6 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
   const pendingStatus = usePendingPickupStatus(pickup);
   const canPerform = pickup.canPerform && (!pendingStatus || pendingStatus === 'en_route');
   const isCollected = (pendingStatus ?? pickup.status) === 'collected';
-  const { currentData: vehicle } = useGetVehicleQuery(
-    { vehicleId },
-    { skip: pickup.status !== 'failed' && !isCollected },
-  );
   const logInteraction = () => openInteractionSheet({ leadId: pickup.leadId, isLeadOpen: false });
   const recipient = { leadId: pickup.leadId, subject: pickup.subject, phone: pickup.phone };
   const pickupMessages = pickup.holdReason
@@ -180,6 +182,7 @@ function PickupDetailView({ pickup, query }: { pickup: PickupDetail; query: Quer
 export function PickupDetailScreen({ route }: StackScreenProps<'PickupDetail'>) {
   const { t } = useTranslation();
   const pickupQuery = useGetPickupQuery({ pickupId: route.params.pickupId });
+  const vehicle = usePickupVehicle(route.params.pickupId, pickupQuery.currentData);
   const preview = usePickupPreview(route.params.pickupId, Boolean(pickupQuery.currentData));
   return (
     <QueryScreen
@@ -189,7 +192,7 @@ export function PickupDetailScreen({ route }: StackScreenProps<'PickupDetail'>) 
       preview={preview}
       query={pickupQuery}
     >
-      {pickup => <PickupDetailView pickup={pickup} query={pickupQuery} />}
+      {pickup => <PickupDetailView pickup={pickup} vehicle={vehicle} query={pickupQuery} />}
     </QueryScreen>
   );
 }

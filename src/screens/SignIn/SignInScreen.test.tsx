@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { buildProfile, TEST_TOKENS } from '../../../dev/jest/factories/users';
 import { openLead } from '../../../dev/jest/openScreens';
 import { renderApp } from '../../../dev/jest/renderApp';
@@ -25,6 +26,15 @@ test('sends the device id with the credentials', async () => {
   expect(backend.getRequests('POST /auth/login')).toMatchObject([
     { body: { email: 'priya@example.com', password: 'correct-horse', deviceId: 'test-device' } },
   ]);
+});
+
+test('requests Home without waiting for the profile', async () => {
+  const { backend } = await renderApp({ profile: null });
+  backend.setResponse('POST /auth/login', TEST_TOKENS).setHandler('GET /me', () => createDeferred().promise);
+
+  await submitCredentials();
+
+  await waitFor(() => expect(backend.getRequests('GET /home')).toHaveLength(1));
 });
 
 test('stores the tokens', async () => {

@@ -1,14 +1,21 @@
-import { usePendingItems } from '../../hooks/usePendingItems';
+import { useUnlistedItems } from '../../hooks/usePendingItems';
 import { useProfile } from '../../hooks/useProfile';
 import type { CommentDetail, TaskDetail } from '../../services/generated/api';
 
 export type ListedComment = CommentDetail & { isPending?: boolean };
 
-/** Returns the task's comments, followed by the unsent ones. Only the server resolves mentions. */
+/** Returns the task's comments, followed by those that it does not have yet. Only the server resolves mentions. */
 export function useListedComments({ id: taskId, comments }: TaskDetail): ListedComment[] {
   const user = useProfile();
-  const pendingComments = usePendingItems(['addComment'], taskId, comments).map(
-    ({ id, write: { body }, submittedAtMs }): ListedComment => ({
+  const unlistedComments = useUnlistedItems('addComment', taskId, comments).map(
+    ({
+      item: {
+        id,
+        write: { body },
+        submittedAtMs,
+      },
+      isPending,
+    }): ListedComment => ({
       id,
       taskId,
       user,
@@ -20,8 +27,8 @@ export function useListedComments({ id: taskId, comments }: TaskDetail): ListedC
       erasedAt: null,
       canEdit: false,
       hasUnreadMention: false,
-      isPending: true,
+      isPending,
     }),
   );
-  return [...comments, ...pendingComments];
+  return [...comments, ...unlistedComments];
 }

@@ -734,7 +734,12 @@ const injectedRtkApi = api.injectEndpoints({
       GetOfflineReferenceApiResponse,
       GetOfflineReferenceApiArg
     >({
-      query: () => ({ url: `/offline/reference` }),
+      query: (queryArg) => ({
+        url: `/offline/reference`,
+        params: {
+          digests: queryArg.digests,
+        },
+      }),
     }),
     checkReadiness: build.query<
       CheckReadinessApiResponse,
@@ -1696,7 +1701,10 @@ export type LoadOfflineWorkApiArg = {
 };
 export type GetOfflineReferenceApiResponse =
   /** status 200 Successful Response */ OfflineReference;
-export type GetOfflineReferenceApiArg = void;
+export type GetOfflineReferenceApiArg = {
+  /** Omits the parts that still have these digests. */
+  digests?: string[];
+};
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
 export type GetServerStatusApiResponse =
@@ -3773,20 +3781,28 @@ export type PickupDetail = {
   canLogInteraction: boolean;
 };
 export type OfflineWork = {
+  /** The digest of each part that is present, by field name or item id. */
+  digests: {
+    [key: string]: string;
+  };
+  /** The stale items that the user may no longer open. */
+  lostIds: string[];
   /** Every item of the user's work, including the omitted ones. */
   workIds: string[];
   leads: LeadDetail[];
   tasks: TaskDetail[];
   pickups: PickupDetail[];
   vehicles: VehicleDetail[];
-  assignedPickupPage: AssignedPickupPage;
-  dueFollowUpPage: DueFollowUpPage;
-  queuedVehiclePage: VehiclePage;
-  unreadMentionPage: UnreadMentionPage;
+  assignedPickupPage: AssignedPickupPage | null;
+  dueFollowUpPage: DueFollowUpPage | null;
+  queuedVehiclePage: VehiclePage | null;
+  unreadMentionPage: UnreadMentionPage | null;
   notificationPage: NotificationPage | null;
   notificationSettings: NotificationSetting[] | null;
 };
 export type OfflineWorkQuery = {
+  /** Omits the parts that still have these digests. */
+  digests?: string[];
   /** Items to omit, because their saved details are current. */
   currentIds?: string[];
   /** Omits the notifications and their settings. */
@@ -3882,15 +3898,19 @@ export type VehicleCounts = {
   unpaidPaise: number | null;
 };
 export type OfflineReference = {
-  stageCatalog: StageCatalog;
-  followUpRules: FollowUpRuleDetail[];
-  rates?: RateDetail[];
-  vehicleModels?: VehicleModel[];
-  users: UserSummary[];
-  leadPage: LeadPage;
-  taskPage: TaskPage;
-  vehiclePage: VehiclePage;
-  vehicleCounts: VehicleCounts;
+  /** The digest of each part that is present, by field name or item id. */
+  digests: {
+    [key: string]: string;
+  };
+  stageCatalog: StageCatalog | null;
+  followUpRules: FollowUpRuleDetail[] | null;
+  rates: RateDetail[] | null;
+  vehicleModels: VehicleModel[] | null;
+  users: UserSummary[] | null;
+  leadPage: LeadPage | null;
+  taskPage: TaskPage | null;
+  vehiclePage: VehiclePage | null;
+  vehicleCounts: VehicleCounts | null;
 };
 export type ServerStatus = {
   lastBackupAt: string | null;
