@@ -10,15 +10,7 @@ import {
   overrideResponse,
   type Scene,
 } from '../scene';
-import {
-  awaitRequest,
-  expectText,
-  fillField,
-  fillSearch,
-  goOffline,
-  pressButton,
-  selectOption,
-} from '../steps';
+import { awaitRequest, expectText, fillField, fillSearch, pressButton, selectOption } from '../steps';
 import { goOfflineWithWork } from './queue';
 
 const search: Scene = { role: 'telecaller', path: '/home', steps: [pressButton('search.title')] };
@@ -71,13 +63,6 @@ export const salesDesk = {
       pressButton('pricing.use'),
     ),
     anotherVehicle: addSteps(fleetLead, pressButton('leads.detail.addVehicle')),
-    savedOffline: addSteps(
-      newLead,
-      goOffline,
-      fillField('leads.form.phone', '9811122233'),
-      fillField('leads.form.name', 'Asha Verma'),
-      pressButton('leads.form.save'),
-    ),
   },
   EditLead: {
     windowClosed: {

@@ -49,7 +49,7 @@ export function usePriceSuggestion(vehicle: QuotedVehicle, weightText: string): 
       return t(weightKg ? 'pricing.typedWeight' : 'stages.weightInvalid');
     }
     if (knownModel && weightKg) {
-      return t('pricing.medianWeight', { count: knownModel.weighedCount, model: knownModel.model });
+      return t('pricing.medianWeight', { count: knownModel.weighedCount });
     }
     return t(vehicle.model ? 'pricing.missing.weight' : 'pricing.missing.model');
   }

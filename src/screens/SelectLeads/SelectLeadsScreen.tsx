@@ -104,4 +104,5 @@ export function SelectLeadsScreen({
   );
 }
 
-const styles = StyleSheet.create({ selectAllButton: { maxWidth: '42%', paddingHorizontal: spacing.md } });
+// `maxWidth` cannot be a percentage, because the header's row of actions takes its width from this button.
+const styles = StyleSheet.create({ selectAllButton: { maxWidth: 140, paddingHorizontal: spacing.md } });
