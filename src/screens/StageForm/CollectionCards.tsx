@@ -19,6 +19,7 @@ export function CollectionCards({ requirements, ...fieldProps }: CollectionCards
   const [documentRequirement, ...optionalRequirements] = requirements.filter(
     requirement => requirement !== vehicleRequirement,
   );
+  const hasPrice = fieldProps.vehicle.agreedPricePaise !== null;
   return (
     <>
       {vehicleRequirement && <VehiclePhotosCard {...fieldProps} requirement={vehicleRequirement} />}
@@ -31,7 +32,7 @@ export function CollectionCards({ requirements, ...fieldProps }: CollectionCards
       )}
       <OptionalFields
         label={t('forms.optional.handover')}
-        hint={t('forms.optional.handoverHint')}
+        hint={t(hasPrice ? 'forms.optional.handoverHintWithPrice' : 'forms.optional.handoverHint')}
         hasValue={Object.values(handover).flat().some(Boolean)}
       >
         <HandoverCard form={fieldProps.form} vehicle={fieldProps.vehicle} />
