@@ -40,7 +40,7 @@ test('a saved rate suggests a price for a new lead offline', async ({ server, op
   const app = await openApp('manager', { path: '/more' });
   await app.pressButton(/^Rates per kg/);
   await app.pressButton(/^Car/);
-  await app.fillFields({ 'Rate (₹ a kg)': '25' });
+  await app.fillFields({ 'Rate (₹ per kg)': '25' });
   await app.pressButton('Save rate');
   await expect(app.getByText('₹25')).toBeVisible();
   const telecallerApp = await openApp('telecaller');

@@ -22,7 +22,7 @@ test('suggests the rate times the median weight, with the last prices paid', asy
   await openQuoteSheet();
 
   expect(await screen.findByText('₹18,000')).toBeOnTheScreen();
-  expect(screen.getByText('720 kg × ₹25 a kg')).toBeOnTheScreen();
+  expect(screen.getByText('720 kg × ₹25 per kg')).toBeOnTheScreen();
   expect(screen.getByText('Last paid: ₹17,500 · ₹18,200')).toBeOnTheScreen();
 });
 

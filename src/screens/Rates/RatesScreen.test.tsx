@@ -19,7 +19,7 @@ async function saveCarRate(text, backend = createBackend()) {
   await renderApp({ path: 'more', backend, profile: buildProfile({ permissions }) });
   await pressButton(/Rates per kg/);
   await pressButton(/Car/);
-  await fillField('Rate (₹ a kg)', text);
+  await fillField('Rate (₹ per kg)', text);
   await pressButton('Save rate');
 }
 
