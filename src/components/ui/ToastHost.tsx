@@ -41,7 +41,7 @@ function ToastCard({ tone, icon, text, action }: ToastCardProps) {
   return (
     <Animated.View style={[styles.card, toneStyle, action && styles.cardWithAction, fadeStyle]}>
       <Row accessible role="alert" gap="md" style={styles.message}>
-        <Icon name={icon} color={tone} size={24} />
+        {!action && <Icon name={icon} color={tone} size={24} />}
         <Text variant="smallStrong" style={styles.text}>
           {text}
         </Text>

@@ -147,7 +147,6 @@ const useStyles = createStylesHook(({ colors, tints, isDark }) => ({
   tile: {
     flex: 1,
     minHeight: TILE_HEIGHT,
-    justifyContent: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
