@@ -1,11 +1,9 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.factories.leads import build_lead_create
 from tests.sockets import receive_event
 
-MUTATION_ID = str(uuid4())
+MUTATION_ID = "d2370fda-128e-49eb-886b-4f6f6477263d"
 
 
 @pytest.mark.parametrize(("header_value", "expected_id"), [(MUTATION_ID, MUTATION_ID), ("invalid", None)])
