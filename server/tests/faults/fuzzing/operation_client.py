@@ -35,6 +35,8 @@ def get_part_schemas(operation):
 
 
 def encode_query_value(value):
+    if isinstance(value, list):
+        return list(map(encode_query_value, value))
     return value.encode(errors="surrogatepass") if isinstance(value, str) else value
 
 
