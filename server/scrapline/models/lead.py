@@ -107,6 +107,7 @@ class Lead(Entity):
         ),
         Index(None, "created_at", "id"),
         Index(None, "owner_id", "next_follow_up_at", "id", postgresql_where="next_follow_up_at IS NOT NULL"),
+        Index(None, "next_follow_up_at", "id", postgresql_where="next_follow_up_at IS NOT NULL"),
         Index(None, "status", "created_at", "id"),
         Index(None, "owner_id", "created_at", "id"),
         # Most leads are lost, so PostgreSQL would otherwise filter by date and read every open lead first.

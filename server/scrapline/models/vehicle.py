@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Boolean, CheckConstraint, ForeignKey, Index, Text, literal_column
+from sqlalchemy import BigInteger, Boolean, CheckConstraint, Computed, ForeignKey, Index, Text, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -17,9 +17,10 @@ from scrapline.models.stage_record import IN_PROCESS_STAGES, Stage, StageRecord,
 from scrapline.models.user import User
 from scrapline.models.vehicle_file import MissingRecord
 
+# A vehicle without a price is unpaid until it is closed.
 UNPAID_PREDICATE = (
-    "cancelled_at IS NULL AND stage <> 'pickup_scheduled' AND (paid_paise < agreed_price_paise"
-    " OR agreed_price_paise IS NULL AND stage <> 'closed')"
+    "cancelled_at IS NULL AND stage <> 'pickup_scheduled'"
+    " AND coalesce(paid_paise < agreed_price_paise, stage <> 'closed')"
 )
 
 INCOMPLETE_PREDICATE = "missing_records <> '{}'"
@@ -42,6 +43,8 @@ class Vehicle(Entity):
     """A scrap order. Its registration, make, model and customer are stored once, on its lead."""
 
     __tablename__ = "vehicles"
+    # Each UPDATE then returns `is_unpaid`.
+    __mapper_args__ = {"eager_defaults": True}
     __table_args__ = (
         CheckConstraint("paid_paise BETWEEN 0 AND agreed_price_paise", name="paid_within_price"),
         Index(
@@ -49,7 +52,7 @@ class Vehicle(Entity):
         ),
         Index("ix_vehicles_cancelled", "stage_entered_at", "id", postgresql_where="cancelled_at IS NOT NULL"),
         Index("ix_vehicles_held", "stage_entered_at", "id", postgresql_where="hold_reason IS NOT NULL"),
-        Index("ix_vehicles_unpaid", "stage_entered_at", "id", postgresql_where=UNPAID_PREDICATE),
+        Index("ix_vehicles_unpaid", "stage_entered_at", "id", postgresql_where="is_unpaid"),
         Index(None, "created_at", postgresql_include=["creator_id"]),
         Index(None, "stage_entered_at", "id"),
         build_trigram_index("ix_vehicles_search_text_trigram", "search_text"),
@@ -115,6 +118,8 @@ class Vehicle(Entity):
     reported_collector_name: Mapped[str | None]
     # The sum of the payments that are not voided.
     paid_paise: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
+    # A column has statistics. For the predicate, PostgreSQL estimates a third of all past vehicles.
+    is_unpaid: Mapped[bool] = mapped_column(Computed(UNPAID_PREDICATE, persisted=True))
 
     lead: Mapped[Lead] = relationship(lazy="raise", innerjoin=True)
     creator: Mapped[User] = relationship(lazy="raise", innerjoin=True)

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, RowMapping, Select, func, select
+from sqlalchemy import ColumnElement, RowMapping, Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.auth.access import PAYMENT_VIEWER_ROLES
@@ -19,7 +19,6 @@ from scrapline.models import (
     VehicleTotals,
     build_enum_filter,
 )
-from scrapline.vehicles.balance import UNPAID_FILTER
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import StageCount, StageCounts, VehicleCounts
 from scrapline.vehicles.search import build_vehicle_search_filter
@@ -39,7 +38,7 @@ def select_in_process_counts(now: datetime) -> Select[*tuple[Any, ...]]:
     )
 
 
-def select_count(*conditions: ColumnElement[bool]) -> Select[int]:
+def select_count(*conditions: SQLColumnExpression[bool]) -> Select[int]:
     """Return an uncorrelated subquery, which reads only the partial index that matches `conditions`."""
     return select(func.count()).select_from(Vehicle).where(*conditions).correlate(None)
 
@@ -47,7 +46,7 @@ def select_count(*conditions: ColumnElement[bool]) -> Select[int]:
 def select_unpaid_total(*conditions: ColumnElement[bool]) -> Select[int | None]:
     """Return an uncorrelated subquery for the paise that are due on the matching unpaid vehicles."""
     total_paise = func.coalesce(func.sum(Vehicle.agreed_price_paise - Vehicle.paid_paise), 0)
-    return select(total_paise).where(UNPAID_FILTER, *conditions).correlate(None)
+    return select(total_paise).where(Vehicle.is_unpaid, *conditions).correlate(None)
 
 
 def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
@@ -55,7 +54,7 @@ def select_all_counts(now: datetime) -> Select[*tuple[Any, ...]]:
         select(VehicleTotals.closed_count).label(Stage.CLOSED),
         select(VehicleTotals.cancelled_count).label("cancelled"),
         select_count(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER).label("held"),
-        select_count(UNPAID_FILTER).label("unpaid"),
+        select_count(Vehicle.is_unpaid).label("unpaid"),
         select_unpaid_total().label("unpaid_paise"),
     )
 
@@ -72,7 +71,7 @@ def select_search_counts(search: str, user: User, now: datetime) -> Select[*tupl
         .correlate(None)
         .subquery()
     )
-    # PostgreSQL estimates that a third of all vehicles are unpaid, so a join would read every matching lead.
+    # Few vehicles are held or unpaid, and a join could read every matching lead first.
     lead_matches = (
         select(search_filter).where(Lead.id == Vehicle.lead_id).correlate(Vehicle).scalar_subquery()
     )
@@ -84,7 +83,7 @@ def select_search_counts(search: str, user: User, now: datetime) -> Select[*tupl
             select(func.count()).select_from(closed_matches).label(Stage.CLOSED),
             select_count(~UNCANCELLED_VEHICLE_FILTER, search_filter).join(Vehicle.lead).label("cancelled"),
             select_count(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER, lead_matches).label("held"),
-            select_count(UNPAID_FILTER, lead_matches).label("unpaid"),
+            select_count(Vehicle.is_unpaid, lead_matches).label("unpaid"),
             select_unpaid_total(lead_matches).label("unpaid_paise"),
         )
     )

@@ -26,7 +26,7 @@ from scrapline.models import (
 from scrapline.models.locality import get_area_name
 from scrapline.pickups.access import CUSTOMER_CONTACT_ROLES
 from scrapline.pickups.schemas import PickupTime
-from scrapline.vehicles.balance import BALANCE_COLUMNS, UNPAID_FILTER
+from scrapline.vehicles.balance import BALANCE_COLUMNS
 from scrapline.vehicles.overdue import build_overdue_filter
 from scrapline.vehicles.schemas import (
     Balance,
@@ -104,7 +104,7 @@ async def list_vehicles(
         statement = statement.where(build_overdue_filter(now))
     if query.unpaid:
         require_role(user, PAYMENT_VIEWER_ROLES)
-        statement = statement.where(UNPAID_FILTER)
+        statement = statement.where(Vehicle.is_unpaid)
     if query.held:
         statement = statement.where(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER)
     if query.cancelled:
