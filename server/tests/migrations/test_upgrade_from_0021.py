@@ -1,6 +1,7 @@
+import asyncpg
 import pytest
 
-from tests.migrations.upgrade import build_row_id, upgrade_from_revision
+from tests.migrations.upgrade import build_row_id, build_upgrade_url, upgrade_from_revision
 
 
 @pytest.fixture(scope="module")
@@ -44,6 +45,18 @@ def test_only_derived_values_and_markers_change(upgrade):
 )
 def test_column_agrees_with_the_records(upgrade, table_name, row_name, column_name, expected_value):
     assert upgrade.get_new_value(table_name, row_name, column_name) == expected_value
+
+
+@pytest.mark.usefixtures("upgrade")
+@pytest.mark.parametrize(
+    ("table_name", "sort_column"), [("leads", "created_at"), ("vehicles", "stage_entered_at")]
+)
+async def test_rows_are_stored_in_list_order_without_gaps(settings, table_name, sort_column):
+    connection = await asyncpg.connect(build_upgrade_url(settings))
+    rows = await connection.fetch(f"SELECT ctid FROM {table_name} ORDER BY {sort_column}, id")
+    await connection.close()
+
+    assert [row["ctid"] for row in rows] == [(0, offset + 1) for offset in range(len(rows))]
 
 
 def test_signed_in_device_becomes_a_known_device(upgrade):

@@ -52,11 +52,15 @@ async def read_values(connection):
     return values
 
 
-async def upgrade_from_revision(settings, revision):
-    rows_script = await asyncio.to_thread(Path(__file__).with_name(f"rows_{revision}.sql").read_text, "utf-8")
+def build_upgrade_url(settings):
     test_url = make_url(settings.database_url)
     upgrade_url = test_url.set(drivername="postgresql", database=f"{test_url.database}_upgrade")
-    database_url = upgrade_url.render_as_string(hide_password=False)
+    return upgrade_url.render_as_string(hide_password=False)
+
+
+async def upgrade_from_revision(settings, revision):
+    rows_script = await asyncio.to_thread(Path(__file__).with_name(f"rows_{revision}.sql").read_text, "utf-8")
+    database_url = build_upgrade_url(settings)
     await create_database(database_url, drop_existing=True)
     await asyncio.to_thread(command.upgrade, build_alembic_config(database_url), revision)
     connection = await asyncpg.connect(database_url, statement_cache_size=0)
