@@ -136,7 +136,7 @@ def build_task_section(context: SectionContext) -> Section[TaskSummary]:
             ~Task.lead.has(and_(Task.kind == TaskKind.FOLLOW_UP, build_due_follow_up_filter(context))),
         ],
         sort_column=Task.due_at,
-        build_item=build_task_summary,
+        build_item=lambda row: build_task_summary(row, context.user),
         preview_limit=5,
     )
 
@@ -151,7 +151,7 @@ def build_team_task_section(context: SectionContext) -> Section[TaskSummary]:
             or_(Task.due_at < context.now, Task.assignee_id.in_(inactive_user_ids)),
         ],
         sort_column=Task.due_at,
-        build_item=build_task_summary,
+        build_item=lambda row: build_task_summary(row, context.user),
     )
 
 

@@ -6,7 +6,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field
-from sqlalchemy import func, select
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from scrapline.core.schemas import ApiModel
@@ -143,7 +143,10 @@ async def publish_events(session: AsyncSession, *events: tuple[Event, Audience])
     ]
     # Unlike `session.execute`, the connection does not flush an entity that the caller is still changing.
     connection = await session.connection()
-    await connection.execute(select(*(func.pg_notify(EVENT_CHANNEL, payload) for payload in payloads)))
+    await connection.execute(
+        text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))"),
+        {"channel": EVENT_CHANNEL, "payloads": payloads},
+    )
 
 
 async def publish_event(session: AsyncSession, event: Event, audience: Audience) -> None:

@@ -102,7 +102,7 @@ async def search_tasks(
         .order_by(Task.due_at.desc())
         .limit(ROW_LIMIT)
     )
-    return [build_task_summary(row) for row in rows]
+    return [build_task_summary(row, user) for row in rows]
 
 
 async def search_records(

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, exists, func, select
+from sqlalchemy import Row, Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,6 +12,7 @@ from scrapline.core.errors import NotFoundError
 from scrapline.core.pagination import fetch_page
 from scrapline.models import (
     UNFINISHED_TASK_FILTER,
+    UNFINISHED_TASK_STATUSES,
     Comment,
     Lead,
     Mention,
@@ -31,8 +32,7 @@ from scrapline.tasks.related import (
     can_open_task_pickup,
     get_visible_description,
 )
-from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSubject, TaskSummary, TaskView
-from scrapline.users.schemas import UserReference
+from scrapline.tasks.schemas import TaskDetail, TaskListQuery, TaskPage, TaskSummary, TaskView
 
 TASK_SUMMARIES = select(
     Task.id,
@@ -60,18 +60,17 @@ HAS_COMMENTS = exists().where(Comment.task_id == Task.id).label("has_comments")
 
 def select_task_summaries(user: User) -> Select[*tuple[Any, ...]]:
     """Select the columns that `build_task_summary` reads."""
-    is_assignee = Task.assignee_id == user.id
-    return TASK_SUMMARIES.add_columns(
-        and_(is_assignee, Task.status == TaskStatus.OPEN).label("can_start"),
-        and_(is_assignee, UNFINISHED_TASK_FILTER).label("can_complete"),
-    ).outerjoin_from(Task, Lead, build_visible_subject_filter(user))
+    return TASK_SUMMARIES.outerjoin_from(Task, Lead, build_visible_subject_filter(user))
 
 
-def build_task_summary(row: Row[*tuple[Any, ...]]) -> TaskSummary:
+def build_task_summary(row: Row[*tuple[Any, ...]], user: User) -> TaskSummary:
+    is_assignee = row.assignee_id == user.id
     return TaskSummary.from_entity(
         row,
-        assignee=UserReference(id=row.assignee_id, name=row.assignee_name),
-        subject=TaskSubject.model_validate(row) if row.can_open_related else None,
+        assignee={"id": row.assignee_id, "name": row.assignee_name},
+        subject=row if row.can_open_related else None,
+        can_start=is_assignee and row.status == TaskStatus.OPEN,
+        can_complete=is_assignee and row.status in UNFINISHED_TASK_STATUSES,
     )
 
 
@@ -94,7 +93,7 @@ async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User, no
     rows, next_cursor = await fetch_page(
         session, statement, sort_column=Task.due_at, page_query=query, descending=is_finished
     )
-    return TaskPage(items=[build_task_summary(row) for row in rows], next_cursor=next_cursor)
+    return TaskPage(items=[build_task_summary(row, user) for row in rows], next_cursor=next_cursor)
 
 
 async def list_comments(
@@ -144,7 +143,7 @@ async def get_task_detail(session: AsyncSession, task_id: UUID, *, user: User, n
     task = row.Task
     return TaskDetail.from_entity(
         task,
-        **dict(build_task_summary(row)),
+        **dict(build_task_summary(row, user)),
         description=get_visible_description(task, user),
         is_agent_unavailable=task.kind == TaskKind.REBOOKING and not task.description,
         comments=await list_comments(session, task.id, user=user, now=now) if row.has_comments else [],
