@@ -14,20 +14,23 @@ from scrapline.models import UNFINISHED_TASK_FILTER, Lead, NotificationKind, Tas
 from scrapline.notifications.service import notify_user
 from scrapline.tasks.due_times import calculate_due_at
 from scrapline.tasks.events import publish_task_changed
+from scrapline.tasks.timeline import change_due_time
 
 
 async def assign_follow_up(session: AsyncSession, lead: Lead, *, settings: Settings, now: datetime) -> None:
     """Give the owner of the locked `lead` a task and a notification for its `next_follow_up_at`."""
     await replace_inactive_owner(session, lead, user=None, now=now)
+    due_at = calculate_due_at(now, settings.business_timezone)
     # Editing an interaction moves the follow-up and may leave its task unfinished, which is then reused.
     task = await session.scalar(
         select(Task)
         .where(build_follow_up_task_filter(lead.id), UNFINISHED_TASK_FILTER)
         .with_for_update(key_share=True)
-    ) or Task(kind=TaskKind.FOLLOW_UP, lead_id=lead.id, created_at=now)
+    ) or Task(kind=TaskKind.FOLLOW_UP, lead_id=lead.id, due_at=due_at, created_at=now)
+    if task.due_at != due_at:
+        change_due_time(session, task, due_at, user=None, now=now)
     task.title = lead.customer_name
     task.assignee_id = lead.owner_id
-    task.due_at = calculate_due_at(now, settings.business_timezone)
     session.add(task)
     await publish_task_changed(session, task)
     lead.notified_follow_up_at = lead.next_follow_up_at

@@ -43,7 +43,7 @@ def change_assignee(
 
 
 def change_due_time(
-    session: AsyncSession, task: Task, due_at: datetime, *, user: User, now: datetime
+    session: AsyncSession, task: Task, due_at: datetime, *, user: User | None, now: datetime
 ) -> None:
     change = record_task_change(session, TaskChangeKind.RESCHEDULED, task, user=user, now=now)
     record_passed_due_time(change, task)

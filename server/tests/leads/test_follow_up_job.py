@@ -102,6 +102,23 @@ async def test_moved_follow_up_reuses_the_unfinished_task(session, lead, run_job
     assert (await load_entity(session, Task)).due_at == parse_local_time("2026-06-16 19:00")
 
 
+async def test_moved_follow_up_keeps_the_missed_due_time_in_reports(
+    session, lead, run_job_at, create_client, manager, telecaller
+):
+    await run_job_at(FOLLOW_UP_TIME)
+    lead.next_follow_up_at = FOLLOW_UP_TIME + timedelta(days=1)
+    await save_entity(session, lead)
+
+    await run_job_at(lead.next_follow_up_at)
+
+    client = await create_client(manager)
+    response = await client.get(
+        "/staff-performance", params={"startDate": "2026-06-15", "endDate": "2026-06-15"}
+    )
+    [row] = (row for row in response.json() if row["user"]["id"] == str(telecaller.id))
+    assert (row["onTimeTaskCount"], row["dueTaskCount"]) == (0, 1)
+
+
 async def test_database_rejects_a_second_unfinished_follow_up_task(session, lead):
     await create_follow_up_task(session, lead)
 
