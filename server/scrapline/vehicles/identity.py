@@ -88,13 +88,14 @@ def require_unlocked_registration(lead: Lead, vehicles: Sequence[Vehicle], *, is
 
 
 async def lock_lead_without_vehicle(session: AsyncSession, lead_id: UUID, user: User) -> Lead | None:
-    """Return the lead unless it has ever had a vehicle. Its own lock then suffices for any change."""
+    """Return the lead unless it is locked or has ever had a vehicle. Its own lock suffices for any change."""
     return await session.scalar(
         select(Lead)
         .where(Lead.id == lead_id, build_visible_lead_filter(user), Lead.erased_at.is_(None))
-        # After waiting for a conversion, PostgreSQL checks the status again, but not the subquery.
+        # After a concurrent conversion, PostgreSQL checks the status again, but not the subquery.
         .where(Lead.status != LeadStatus.CONVERTED, ~exists().where(Vehicle.lead_id == Lead.id))
-        .with_for_update()
+        # Waiting would lock the lead even if it no longer matched, and so before its vehicle.
+        .with_for_update(skip_locked=True)
     )
 
 

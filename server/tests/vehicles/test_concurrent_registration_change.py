@@ -7,11 +7,13 @@ from scrapline.core.database import acquire_advisory_lock
 from scrapline.leads.search import build_registration_key
 from scrapline.leads.service import build_registration_columns
 from scrapline.models import Lead
+from scrapline.workflows.convert_lead import LeadConversion, convert_lead
 from tests.factories.leads import build_lead_fields, create_lead
 from tests.factories.orders import post_cancellation, post_hold
 from tests.factories.vehicles import create_vehicle
 from tests.locks import wait_until_blocked
 from tests.polling import wait_until
+from tests.times import NOW
 
 IS_WAITING_FOR_ADVISORY_LOCK = text(
     "SELECT count(*) > 0 FROM pg_locks JOIN pg_database ON pg_database.oid = database "
@@ -54,3 +56,21 @@ async def test_conversion_locks_the_registration_that_a_concurrent_edit_gave_its
 
         await wait_until(lambda: session.scalar(IS_WAITING_FOR_ADVISORY_LOCK))
     assert (await conversion).json()["subject"]["registrationNumber"] == "AB12CD3456"
+
+
+async def test_edit_and_second_conversion_both_succeed_after_waiting_for_a_conversion(
+    session, manager_client, manager, settings
+):
+    lead = await create_lead(session, registration_number="AB12CD3465")
+    await convert_lead(
+        session, lead_id=lead.id, conversion=LeadConversion(), user=manager, settings=settings, now=NOW
+    )
+    conversion = asyncio.create_task(manager_client.post(f"/leads/{lead.id}/convert", json={}))
+    await wait_until_blocked(session, connection_count=1)
+    changes = {"registrationNumber": "AB 12 CD 3465"}
+    edit = asyncio.create_task(manager_client.patch(f"/leads/{lead.id}", json=changes))
+    await wait_until_blocked(session, connection_count=2)
+
+    await session.commit()
+
+    assert [response.status_code for response in await asyncio.gather(conversion, edit)] == [200, 200]
