@@ -14,6 +14,14 @@ async function sendMessage(app: AppDriver, expectedText: string): Promise<void> 
   await expect(app.getByText('Message logged')).toBeVisible();
 }
 
+/** Adds a vehicle for the customer of the open lead. */
+async function addAnotherVehicle(app: AppDriver, registration: string): Promise<void> {
+  await app.pressButton('More actions');
+  await app.pressButton('Add another vehicle');
+  await app.fillFields({ Registration: registration });
+  await app.pressButton('Save lead');
+}
+
 test('a status call takes one tap and the typed digits, and a second tap opens the vehicle', async ({
   server,
   openApp,
@@ -106,10 +114,7 @@ test('compliance sends the certificate, and the lead’s timeline continues to i
 test('one call moves the follow-up of a customer’s other vehicle', async ({ server, openApp }) => {
   const lead = await createLead(server);
   const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
-  await app.pressButton('More actions');
-  await app.pressButton('Add another vehicle');
-  await app.fillFields({ Registration: 'HR26AK7310' });
-  await app.pressButton('Save lead');
+  await addAnotherVehicle(app, 'HR26AK7310');
   await expect(app.getByText('HR 26 AK 7310')).toBeVisible();
   await app.pressButton('Open');
   const otherLeadCard = app.getByRole('button', /^Rakesh Sharma Maruti 800/);
@@ -127,10 +132,7 @@ test('Add another vehicle appears on the lead that it was added from', async ({ 
   const lead = await createLead(server);
   const app = await openApp('telecaller', { path: `/leads/${lead.id}` });
 
-  await app.pressButton('More actions');
-  await app.pressButton('Add another vehicle');
-  await app.fillFields({ Registration: 'HR26AK7310' });
-  await app.pressButton('Save lead');
+  await addAnotherVehicle(app, 'HR26AK7310');
 
   await expectLive(app.getByText('HR 26 AK 7310')).toBeVisible();
 });
