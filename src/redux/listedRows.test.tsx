@@ -72,3 +72,23 @@ test('a collected pickup requests its vehicle while it loads', async () => {
 
   expect(backend.getRequests(`GET /vehicles/${pickup.vehicleId}`)).toHaveLength(1);
 });
+
+test('a pickup opened from its task requests its vehicle while it loads', async () => {
+  const { id: pickupId, vehicleId } = buildPickup();
+  const task = buildTask({
+    relatedType: 'vehicle',
+    relatedId: vehicleId,
+    pickupId,
+    canOpenRelated: true,
+    canOpenPickup: true,
+  });
+  const backend = new FakeBackend()
+    .setResponse(`GET /tasks/${task.id}`, task)
+    .setHandler(`GET /pickups/${pickupId}`, () => createDeferred().promise);
+  await renderApp({ path: `tasks/${task.id}`, backend });
+
+  await pressButton('Open pickup');
+  await screen.findByRole('progressbar');
+
+  expect(backend.getRequests(`GET /vehicles/${vehicleId}`)).toHaveLength(1);
+});

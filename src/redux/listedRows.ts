@@ -7,6 +7,7 @@ import type {
   Home,
   PickupBoard,
   SearchResults,
+  TaskDetail,
   TaskSummary,
   VehicleDetail,
   VehicleSummary,
@@ -22,6 +23,7 @@ export type ListedPickup = Pick<
 interface Responses {
   getHome: Home;
   getPickupBoard: PickupBoard;
+  getTask: TaskDetail;
   getVehicle: VehicleDetail;
   searchRecords: SearchResults;
 }
@@ -74,6 +76,10 @@ export function selectListedTask(state: RootState, taskId: string): TaskSummary 
     ...selectResponses(state, 'getHome').flatMap(home => [...home.tasks, ...home.teamTasks]),
     ...selectResponses(state, 'searchRecords').flatMap(results => results.tasks),
   ].find(({ id }) => id === taskId);
+}
+
+export function selectTaskOfPickup(state: RootState, pickupId: string): TaskDetail | undefined {
+  return selectResponses(state, 'getTask').find(task => task.pickupId === pickupId);
 }
 
 /** Returns a new object for a vehicle's pickup, so the caller must compare results shallowly. */
