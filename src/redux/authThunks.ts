@@ -11,6 +11,7 @@ import { loadUnsentWork } from './sendQueue/commitChanges';
 import { baseApi, FORCE_FETCH_OPTIONS } from '../services/baseApi';
 import type { Credentials } from '../services/generated/api';
 import { homeApi } from '../services/homeApi';
+import { notificationsApi } from '../services/notificationsApi';
 
 /** Call after the API client's tokens have changed. */
 function startSession(): AppThunk<void> {
@@ -49,6 +50,7 @@ export function signIn(credentials: Omit<Credentials, 'deviceId'>): AppThunk {
     dispatch(startSession());
     // Home is mounted only once the profile has loaded, which would cost another round trip.
     dispatch(homeApi.endpoints.getHome.initiate(undefined, FORCE_FETCH_OPTIONS));
+    dispatch(notificationsApi.endpoints.getUnreadSummary.initiate(undefined, FORCE_FETCH_OPTIONS));
   };
 }
 

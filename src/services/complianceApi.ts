@@ -12,9 +12,6 @@ import { type Cursor, cursorPaginationOptions, getListTags, type PageFilters } f
 import { DOWNLOAD_TIMEOUT_MS } from './recordsApi';
 import { getVehicleTags } from './vehiclesApi';
 
-/** Home shows these counts, so their tag differs from that of the Vehicles tab, which may be hidden. */
-export const INCOMPLETE_COUNTS_TAG = { type: 'VehicleList', id: 'incompleteCounts' } as const;
-
 const complianceApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
@@ -32,13 +29,14 @@ const complianceApi = generatedApi
         responseSchema: zLeadPapers,
         invalidatesTags: (_papers, _error, { leadId }) => [
           { type: 'Lead', id: leadId },
+          'Home',
           'Pickup',
           'VehicleList',
         ],
       },
       countIncompleteVehicles: {
         responseSchema: zIncompleteVehicleCounts,
-        providesTags: [INCOMPLETE_COUNTS_TAG],
+        providesTags: getListTags('VehicleList'),
       },
       updateCertificate: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },
       fillMissingRecord: { responseSchema: zVehicleDetail, invalidatesTags: getVehicleTags },

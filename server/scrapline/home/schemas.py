@@ -96,6 +96,7 @@ class DayFigures(ApiModel):
     unpaid_paise: int = Field(description="Due on all collected vehicles, whenever they were collected.")
     overdue_vehicle_count: int
     held_vehicle_count: int
+    incomplete_vehicle_count: int = Field(description="With missing records, in this financial year.")
 
 
 class SetupProgress(ApiModel):

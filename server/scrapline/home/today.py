@@ -3,6 +3,8 @@
 from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from scrapline.compliance.listing import build_incomplete_filter
+from scrapline.compliance.schemas import MissingRecordsRange
 from scrapline.home.schemas import DayFigures, FinishedPickup, PickupProgress
 from scrapline.home.section import SectionContext
 from scrapline.models import (
@@ -35,6 +37,7 @@ async def get_day_figures(session: AsyncSession, context: SectionContext) -> Day
     day_start, day_end = context.day_start, context.day_end
     is_new_lead = and_(Lead.created_at >= day_start, Lead.created_at < day_end)
     is_received = and_(Vehicle.yard_received_at >= day_start, Vehicle.yard_received_at < day_end)
+    is_incomplete = build_incomplete_filter(MissingRecordsRange(), context.timezone, context.now)
     result = await session.execute(
         select(
             select(func.count()).select_from(Lead).where(is_new_lead).label("new_lead_count"),
@@ -44,6 +47,7 @@ async def get_day_figures(session: AsyncSession, context: SectionContext) -> Day
             select_unpaid_total().label("unpaid_paise"),
             select_count(build_overdue_filter(context.now)).label("overdue_vehicle_count"),
             select_count(HELD_VEHICLE_FILTER, UNCANCELLED_VEHICLE_FILTER).label("held_vehicle_count"),
+            select_count(is_incomplete).label("incomplete_vehicle_count"),
         )
     )
     return DayFigures.model_validate(result.one())

@@ -49,6 +49,16 @@ async def test_unpaid_total_is_the_sum_of_its_list(manager_client, session):
     assert figures["unpaidPaise"] == item["balance"]["duePaise"] == 700_000
 
 
+async def test_incomplete_vehicle_count_equals_the_length_of_its_list(manager_client, session):
+    await create_vehicle(session, stage=Stage.DISMANTLED)
+    await create_vehicle(session)
+
+    figures = (await fetch_json(manager_client, "/home"))["dayFigures"]
+    page = await fetch_json(manager_client, "/missing-records")
+
+    assert figures["incompleteVehicleCount"] == len(page["items"]) == 1
+
+
 async def test_team_task_count_equals_the_length_of_its_list(manager_client, session, manager, agent):
     await create_due_task(session, manager, "2026-06-10 19:00")
     await create_due_task(session, agent, "2026-06-10 19:00")

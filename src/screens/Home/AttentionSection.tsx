@@ -1,16 +1,13 @@
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { usePeriod } from '../../components/reports/PeriodSwitch';
 import { ListCard } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useOpenList } from '../../hooks/useOpenList';
-import { useProfile } from '../../hooks/useProfile';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useCountIncompleteVehiclesQuery } from '../../services/complianceApi';
 import type { Home } from '../../services/generated/api';
 import type { Tone } from '../../theme';
 import { formatNumber } from '../../utils/formatting';
@@ -27,9 +24,6 @@ interface AttentionItem {
 export function useAttentionItems(home: Home | undefined): AttentionItem[] {
   const navigation = useStackNavigation();
   const openList = useOpenList();
-  const { range } = usePeriod('thisFinancialYear');
-  const { canViewReports } = useProfile().permissions;
-  const { data: incompleteCounts } = useCountIncompleteVehiclesQuery(range, { skip: !canViewReports });
   if (!home?.dayFigures) {
     return [];
   }
@@ -60,7 +54,7 @@ export function useAttentionItems(home: Home | undefined): AttentionItem[] {
       icon: 'document-text-outline',
       titleKey: 'compliance.title',
       tone: 'warning',
-      count: incompleteCounts?.totalCount ?? 0,
+      count: dayFigures.incompleteVehicleCount,
       onPress: () => navigation.navigate('MissingRecords'),
     },
     {

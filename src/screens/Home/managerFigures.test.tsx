@@ -18,6 +18,7 @@ function openManagerHome() {
       unpaidPaise: 100_000,
       overdueVehicleCount: 2,
       heldVehicleCount: 1,
+      incompleteVehicleCount: 5,
     },
   });
   const backend = createReportsBackend().setResponse('GET /home', {
@@ -27,7 +28,7 @@ function openManagerHome() {
   const { permissions, ...profile } = buildReportViewer();
   return renderApp({
     path: 'home',
-    profile: { ...profile, permissions: { ...permissions, canBookPickups: true } },
+    profile: { ...profile, permissions: { ...permissions, canBookPickups: true, canExportRecords: true } },
     backend,
   });
 }
@@ -38,6 +39,7 @@ test.each([
   [/^₹1,000/, 'GET /vehicles', { unpaid: true }],
   [/Overdue vehicles/, 'GET /vehicles', { overdue: true }],
   [/Vehicles on hold/, 'GET /vehicles', { held: true }],
+  [/Missing records/, 'GET /missing-records', {}],
   [/Overdue team tasks/, 'GET /home/team-tasks', {}],
 ] as const)('%s opens the records that it counts', async (label, route, expectedParams) => {
   const { backend } = await openManagerHome();

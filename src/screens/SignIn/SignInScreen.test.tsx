@@ -28,14 +28,19 @@ test('sends the device id with the credentials', async () => {
   ]);
 });
 
-test('requests Home without waiting for the profile', async () => {
-  const { backend } = await renderApp({ profile: null });
-  backend.setResponse('POST /auth/login', TEST_TOKENS).setHandler('GET /me', () => createDeferred().promise);
+test.each(['GET /home', 'GET /notifications/unread'])(
+  'sends %s without waiting for the profile',
+  async route => {
+    const { backend } = await renderApp({ profile: null });
+    backend
+      .setResponse('POST /auth/login', TEST_TOKENS)
+      .setHandler('GET /me', () => createDeferred().promise);
 
-  await submitCredentials();
+    await submitCredentials();
 
-  await waitFor(() => expect(backend.getRequests('GET /home')).toHaveLength(1));
-});
+    await waitFor(() => expect(backend.getRequests(route)).toHaveLength(1));
+  },
+);
 
 test('stores the tokens', async () => {
   const { platform } = await signIn();

@@ -2822,6 +2822,8 @@ export type DayFigures = {
   unpaidPaise: number;
   overdueVehicleCount: number;
   heldVehicleCount: number;
+  /** With missing records, in this financial year. */
+  incompleteVehicleCount: number;
 };
 export type PickupProgress = {
   scheduled: number;

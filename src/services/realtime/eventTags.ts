@@ -1,6 +1,5 @@
 import type { ServerEvent } from './EventSocket';
 import { type CacheTag, DAY_FIGURES_TAG } from '../baseApi';
-import { INCOMPLETE_COUNTS_TAG } from '../complianceApi';
 import { getChangedItemTags } from '../pagination';
 
 /** Every tag type that `getEventTags` can return. */
@@ -26,7 +25,6 @@ export function getEventTags(event: ServerEvent, signedInUserId: string): CacheT
       return [
         { type: 'Vehicle', id: event.vehicleId },
         ...getChangedItemTags('VehicleList', event.vehicleId),
-        INCOMPLETE_COUNTS_TAG,
         'Home',
       ];
     case 'lead.changed':
