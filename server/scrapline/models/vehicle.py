@@ -118,7 +118,7 @@ class Vehicle(Entity):
     reported_collector_name: Mapped[str | None]
     # The sum of the payments that are not voided.
     paid_paise: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
-    # A column has statistics. For the predicate, PostgreSQL estimates a third of all past vehicles.
+    # Stored so that it has statistics. PostgreSQL estimates UNPAID_PREDICATE at a third of all rows.
     is_unpaid: Mapped[bool] = mapped_column(Computed(UNPAID_PREDICATE, persisted=True))
 
     lead: Mapped[Lead] = relationship(lazy="raise", innerjoin=True)

@@ -1,4 +1,4 @@
-"""Rewrite leads and vehicles in list order. The backfills leave them several times larger, and shuffled."""
+"""Rewrite leads and vehicles in list order. The backfills leave them bloated and out of index order."""
 
 import sqlalchemy as sa
 from alembic import op
