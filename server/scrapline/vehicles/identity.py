@@ -12,14 +12,13 @@ from scrapline.auth.access import require_role
 from scrapline.config import Settings
 from scrapline.core.errors import ConflictError, ErrorCode, InvalidInputError
 from scrapline.core.text import compact_identifier
-from scrapline.core.vehicle_locks import lock_vehicles
 from scrapline.idempotency import claim_write_id
 from scrapline.leads.access import build_visible_lead_filter
 from scrapline.leads.edit_window import require_lead_edit_access
 from scrapline.leads.events import publish_lead_changed
 from scrapline.leads.schemas import LeadChanges
 from scrapline.leads.search import build_registration_key
-from scrapline.leads.service import apply_lead_values, get_lead_for_update, read_lead_values
+from scrapline.leads.service import apply_lead_values, read_lead_values
 from scrapline.models import (
     IDENTITY_FIELDS,
     FieldChange,
@@ -94,7 +93,7 @@ async def lock_lead_without_vehicle(session: AsyncSession, lead_id: UUID, user: 
         .where(Lead.id == lead_id, build_visible_lead_filter(user), Lead.erased_at.is_(None))
         # After a concurrent conversion, PostgreSQL checks the status again, but not the subquery.
         .where(Lead.status != LeadStatus.CONVERTED, ~exists().where(Vehicle.lead_id == Lead.id))
-        # Waiting would lock the lead even if it no longer matched, and so before its vehicle.
+        # A waiting FOR UPDATE also locks a row that no longer matches, which would violate the lock order.
         .with_for_update(skip_locked=True)
     )
 
@@ -103,11 +102,8 @@ async def lock_lead_with_vehicles(
     session: AsyncSession, lead_id: UUID, values: dict[str, Any], access_filter: ColumnElement[bool]
 ) -> Lead:
     """Return the lead, with every lock that `change_lead_details` needs to apply `values`."""
-    if "registration_number" in values:
-        new_key = build_registration_key(values["registration_number"])
-        return await lock_lead_with_registration(session, lead_id, new_key, access_filter)
-    await lock_vehicles(session, Vehicle.lead_id == lead_id)
-    return await get_lead_for_update(session, lead_id, access_filter)
+    new_key = build_registration_key(values.get("registration_number"))
+    return await lock_lead_with_registration(session, lead_id, new_key, access_filter)
 
 
 async def announce_registration(

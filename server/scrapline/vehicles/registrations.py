@@ -47,12 +47,18 @@ async def lock_registration(session: AsyncSession, lead_id: UUID, new_key: str |
 async def lock_lead_with_registration(
     session: AsyncSession, lead_id: UUID, new_key: str | None, access_filter: ColumnElement[bool]
 ) -> Lead:
-    locked_key = await lock_registration(session, lead_id, new_key)
-    lead = await get_lead_for_update(session, lead_id, access_filter)
-    # An edit of a lead without a vehicle takes no registration lock, so it may have changed the key since.
-    if lead.registration_key != locked_key:
-        await lock_registration(session, lead_id, new_key)
-    return lead
+    """Lock the registration, then the lead, and return the lead. Call it before changing any entity."""
+    # Unlike the session's savepoint, that of the connection expires no entity when it is rolled back.
+    connection = await session.connection()
+    while True:
+        async with connection.begin_nested() as savepoint:
+            locked_key = await lock_registration(session, lead_id, new_key)
+            lead = await get_lead_for_update(session, lead_id, access_filter)
+            if lead.registration_key == locked_key:
+                return lead
+            # The key changed during the wait. Its lock must precede the lead's, so all locks are released.
+            await savepoint.rollback()
+        session.expunge(lead)
 
 
 async def get_lead_id(session: AsyncSession, vehicle_id: UUID) -> UUID:

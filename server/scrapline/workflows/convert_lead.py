@@ -27,14 +27,10 @@ from scrapline.models import (
 )
 from scrapline.vehicles.drop_offs import append_drop_off_record
 from scrapline.vehicles.holds import propagate_hold
-from scrapline.vehicles.identity import change_lead_details, require_registration
+from scrapline.vehicles.identity import change_lead_details, lock_lead_with_vehicles, require_registration
 from scrapline.vehicles.loading import load_vehicles
 from scrapline.vehicles.records import save_records
-from scrapline.vehicles.registrations import (
-    lock_lead_with_registration,
-    require_available_registration,
-    require_expected_registration,
-)
+from scrapline.vehicles.registrations import require_available_registration, require_expected_registration
 
 
 class LeadConversion(IdempotentWrite):
@@ -121,8 +117,7 @@ async def convert_lead(
         return await load_newest_vehicle(session, lead_id)
     require_role(user, SALES_ROLES)
     values = read_lead_values(conversion, user, settings)
-    new_key = build_registration_key(values.get("registration_number"))
-    lead = await lock_lead_with_registration(session, lead_id, new_key, build_visible_lead_filter(user))
+    lead = await lock_lead_with_vehicles(session, lead_id, values, build_visible_lead_filter(user))
     require_expected_registration(lead, conversion.expected_registration)
     if lead.status == LeadStatus.CONVERTED:
         vehicle = await load_newest_vehicle(session, lead_id)

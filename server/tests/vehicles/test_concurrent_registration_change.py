@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -58,19 +59,30 @@ async def test_conversion_locks_the_registration_that_a_concurrent_edit_gave_its
     assert (await conversion).json()["subject"]["registrationNumber"] == "AB12CD3456"
 
 
-async def test_edit_and_second_conversion_both_succeed_after_waiting_for_a_conversion(
-    session, manager_client, manager, settings
+@pytest.mark.parametrize(
+    ("stored_registration", "changes"),
+    [
+        ("AB12CD3465", {"registrationNumber": "AB 12 CD 3465"}),
+        ("", {"registrationNumber": "AB12CD9999"}),
+        ("", {"make": "Tata"}),
+    ],
+)
+async def test_edit_and_second_conversion_do_not_deadlock_after_waiting_for_a_conversion(
+    session, manager_client, manager, settings, stored_registration, changes
 ):
-    lead = await create_lead(session, registration_number="AB12CD3465")
+    lead = await create_lead(session, registration_number=stored_registration)
+    body = {"registrationNumber": "AB12CD3465"}
     await convert_lead(
-        session, lead_id=lead.id, conversion=LeadConversion(), user=manager, settings=settings, now=NOW
+        session, lead_id=lead.id, conversion=LeadConversion(**body), user=manager, settings=settings, now=NOW
     )
-    conversion = asyncio.create_task(manager_client.post(f"/leads/{lead.id}/convert", json={}))
+    conversion = asyncio.create_task(manager_client.post(f"/leads/{lead.id}/convert", json=body))
     await wait_until_blocked(session, connection_count=1)
-    changes = {"registrationNumber": "AB 12 CD 3465"}
     edit = asyncio.create_task(manager_client.patch(f"/leads/{lead.id}", json=changes))
     await wait_until_blocked(session, connection_count=2)
 
     await session.commit()
 
-    assert [response.status_code for response in await asyncio.gather(conversion, edit)] == [200, 200]
+    conversion_response, edit_response = await asyncio.gather(conversion, edit)
+    assert edit_response.status_code == 200
+    # The conversion is rejected if the edit replaces the registration first.
+    assert conversion_response.json().get("code") in (None, "lead_converted")
