@@ -58,6 +58,7 @@ export const home = {
     empty: overrideResponse(openHome('agent'), '/home', { patch: NO_WORK }),
     error: buildErrorScene(openHome('agent'), '/home'),
     offline: addSteps(openHome('agent'), goOffline),
+    managerOffline: addSteps(openHome('manager'), goOffline),
   },
   HomeSection: {
     ...buildQueryScenes(followUps, '/home/follow-ups'),

@@ -1,4 +1,4 @@
-import { addSteps, buildQueryScenes, type FeatureScenes, type Scene } from '../scene';
+import { addSteps, buildQueryScenes, type FeatureScenes, overrideResponse, type Scene } from '../scene';
 import { fillField, pressButton } from '../steps';
 
 const openPayments = pressButton('payments.agreedPrice');
@@ -22,6 +22,7 @@ export const payments = {
     paid: { ...partPaid, path: data => `/vehicles/${data.vehicleIdsByStage.closed}` },
     longAndVoided: { ...partPaid, path: data => `/vehicles/${data.orders.long.id}` },
     cancelledOrder: { ...partPaid, path: data => `/vehicles/${data.orders.cancelled.id}` },
+    held: overrideResponse(partPaid, '/vehicles/*/payments', { patch: { holdReason: 'Open loan' } }),
     recordSheet,
     recordSheetInvalid: addSteps(
       recordSheet,

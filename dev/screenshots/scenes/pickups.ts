@@ -8,7 +8,7 @@ import {
   overrideResponse,
   type Scene,
 } from '../scene';
-import { awaitRequest, fillSearch, goOffline, pressButton } from '../steps';
+import { awaitRequest, fillSearch, goOffline, pressButton, selectOption } from '../steps';
 
 const pickup: Scene = { role: 'agent', path: data => `/pickups/${data.orders.booked.pickupId}` };
 const longPickup: Scene = { role: 'agent', path: data => `/pickups/${data.orders.long.pickupId}` };
@@ -49,6 +49,15 @@ export const pickups = {
     long: longPickup,
     started: { role: 'agent', path: data => `/pickups/${data.orders.started.pickupId}` },
     failed: failedPickup,
+    collectedFromTask: {
+      role: 'agent',
+      path: '/tasks',
+      steps: [
+        selectOption('tasks.statuses.done'),
+        pressButton('tasks.automaticTitles.pickup'),
+        pressButton('tasks.detail.openPickup'),
+      ],
+    },
     cancelled: { role: 'agent', path: data => `/pickups/${data.orders.cancelled.pickupId}` },
     interactionSheet: addSteps(pickup, pressButton('interactions.log')),
     failureSheet,

@@ -79,6 +79,7 @@ export const stages = {
     error: buildErrorScene(received, '/stages'),
     offline: addSteps(received, goOffline),
     collected,
+    collectedWithoutPrice: overrideResponse(collected, '/vehicles/*', { patch: { agreedPricePaise: null } }),
     collectedInvalid: addSteps(collected, pressButton('stages.actions.collected')),
     collectedComplete,
     priceSheetInvalid: addSteps(priceSheet, pressButton('payments.price.save')),
